@@ -1,0 +1,75 @@
+const js = require('@eslint/js');
+const reactHooks = require('eslint-plugin-react-hooks');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+// A layer may import only from the layers after it.
+const LAYERS = ['components', 'hooks', 'stores', 'services', 'schemas', 'domain', 'theme'];
+
+const layerRules = LAYERS.map((layer, depth) => ({
+  files: [`src/${layer}/**`],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(@/|(\\.\\./)+)(${['app', 'scripts', '__tests__', ...LAYERS.slice(0, depth)].join('|')})(/|$)`,
+            message: `Imports point down this list only: app, ${LAYERS.join(', ')}.`,
+          },
+          ...(['schemas', 'domain'].includes(layer)
+            ? [{ regex: '^(react|expo|zustand|axios|@react|@expo)', message: 'No React, no I/O.' }]
+            : []),
+        ],
+      },
+    ],
+  },
+}));
+
+const NOT_ON_HERMES = 'Works in Node and browsers, but is missing or very slow on Hermes.';
+
+const hermesRules = {
+  'no-restricted-properties': [
+    'error',
+    ...['RelativeTimeFormat', 'DisplayNames', 'PluralRules', 'supportedValuesOf']
+      .concat('Segmenter', 'ListFormat', 'Collator', 'Locale')
+      .map((property) => ({ object: 'Intl', property, message: NOT_ON_HERMES })),
+    ...['formatToParts', 'toSorted', 'localeCompare'].map((property) => ({
+      property,
+      message: NOT_ON_HERMES,
+    })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: 'Literal[regex.flags=/v/]', message: NOT_ON_HERMES },
+  ],
+};
+
+module.exports = typescript.config(
+  { ignores: ['dist/', 'dist-*/', '.expo/', 'android/', 'ios/', 'coverage/'] },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] },
+  },
+  {
+    files: ['**/*.js', '__tests__/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['app/**', 'src/**', 'scripts/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['app/**', 'src/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-console': 'error',
+      ...hermesRules,
+    },
+  },
+  layerRules
+);

@@ -1,0 +1,10 @@
+/** Text limits count characters as people see them, see `countCharacters`. */
+export const LIMITS = {
+  listName: 60,
+  name: 120,
+  /** Brand, size, colour and category. */
+  detail: 120,
+  note: 2000,
+  link: 8192,
+  price: 999_999_999_999.99,
+} as const;

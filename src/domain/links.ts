@@ -1,0 +1,82 @@
+import { LIMITS } from './limits';
+
+export const NOT_A_WEB_LINK = 'Only web links are supported';
+export const LINK_TOO_LONG = 'This link is longer than 8,192 characters';
+
+export type LinkReading =
+  | { ok: true; url: string }
+  | {
+      ok: false;
+      message: string;
+      /** The text with https:// in front, where that makes it a link. */
+      suggestion: string | null;
+    };
+
+// A link ends at a space, at an invisible mark, or at the punctuation of Chinese or Japanese prose.
+const LINK =
+  /https?:\/\/[^\s<>"“”«»\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069。，、！？「」『』【】]+/i;
+const BARE_ADDRESS =
+  /(?:^|[\s(])((?:[\p{L}\p{N}-]{1,63}\.){1,8}\p{L}{2,24}(?::\d+)?(?:[/?#]\S*)?)(?=[\s).,!]|$)/u;
+const SENTENCE_MARKS = ".,;:!?…'’*";
+const OPENER_OF: Record<string, string> = { ')': '(', ']': '[', '}': '{', '）': '（' };
+const TRACKER =
+  /^(utm_\w*|fbclid|gclid|gclsrc|gad_source|gad_campaignid|gbraid|wbraid|dclid|msclkid|yclid|ysclid|ttclid|twclid|igshid|igsh|srsltid|mc_cid|mc_eid|mkt_tok|_hsenc|_hsmi|_ga|_gl|li_fat_id|epik|irclickid)(=|$)/i;
+
+export function isWebLink(text: string): boolean {
+  if (!/^https?:\/\/[^\s/]\S*$/i.test(text)) return false;
+  try {
+    return new URL(text).hostname !== '';
+  } catch {
+    return false;
+  }
+}
+
+/** Drops what the sentence around a link left on its end, but keeps brackets that it opened. */
+function withoutSentenceEnd(text: string): string {
+  let link = text.split('](')[0] ?? text;
+  for (;;) {
+    const last = link.slice(-1);
+    const opener = OPENER_OF[last];
+    const stray = opener
+      ? link.split(last).length > link.split(opener).length
+      : last !== '' && SENTENCE_MARKS.includes(last);
+    if (!stray) return link;
+    link = link.slice(0, -1);
+  }
+}
+
+function withoutTrackers(link: string): string {
+  const [, base, query, fragment] = /^([^?#]*)\?([^#]*)(.*)$/.exec(link) ?? [];
+  if (!query) return link;
+  const kept = query.split('&').filter((pair) => !TRACKER.test(pair));
+  return `${base}${kept.length > 0 ? `?${kept.join('&')}` : ''}${fragment}`;
+}
+
+/** Finds the first web link in pasted text. Apart from click trackers, it stays as pasted. */
+export function readLink(text: string): LinkReading {
+  const found = LINK.exec(text)?.[0];
+  if (found === undefined) {
+    const bare = text.length <= LIMITS.link ? BARE_ADDRESS.exec(text)?.[1] : undefined;
+    const completed = bare ? readLink(`https://${bare}`) : null;
+    return { ok: false, message: NOT_A_WEB_LINK, suggestion: completed?.ok ? completed.url : null };
+  }
+  const tooLong: LinkReading = { ok: false, message: LINK_TOO_LONG, suggestion: null };
+  if (found.length > 2 * LIMITS.link) return tooLong;
+  const url = withoutTrackers(withoutSentenceEnd(found));
+  if (url.length > LIMITS.link) return tooLong;
+  return isWebLink(url)
+    ? { ok: true, url }
+    : { ok: false, message: NOT_A_WEB_LINK, suggestion: null };
+}
+
+const ORIGIN = /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)/i;
+
+/** The shop as people name it: "pine.test" for "https://www.Pine.test/stool". */
+export function shopOf(link: string): string {
+  return (ORIGIN.exec(link)?.[1] ?? '').toLowerCase();
+}
+
+/** Equal for links that differ only in scheme, "www.", the host's case or a closing slash. */
+export function linkKey(link: string): string {
+  return shopOf(link) + link.replace(ORIGIN, '').replace(/\/(?=$|[?#])/, '');
+}

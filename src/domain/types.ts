@@ -1,0 +1,100 @@
+export const STATUSES = ['wanted', 'considering', 'purchased', 'paused'] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const PRIORITIES = [1, 2, 3] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export const SORTS = ['score', 'newest', 'price', 'decisionDate', 'name'] as const;
+export type Sort = (typeof SORTS)[number];
+
+export type Layout = 'grid' | 'list';
+
+/** A calendar day where the user is, as YYYY-MM-DD. */
+export type Day = string;
+
+/** A moment in UTC, as `Date.toISOString` writes it, so that text order is time order. */
+export type Instant = string;
+
+export interface Wishlist {
+  id: string;
+  name: string;
+  /** An emoji, or a colour as #RRGGBB. */
+  tag: string | null;
+  createdAt: Instant;
+  updatedAt: Instant;
+  sortIndex: number;
+}
+
+export interface Wish {
+  id: string;
+  wishlistId: string;
+  name: string;
+  url: string | null;
+  price: number | null;
+  currency: string;
+  brand: string | null;
+  size: string | null;
+  color: string | null;
+  category: string | null;
+  targetDate: Day | null;
+  decisionDate: Day | null;
+  priority: Priority;
+  priceComfort: number | null;
+  status: Status;
+  pausedAt: Instant | null;
+  purchasedAt: Instant | null;
+  whyIWantIt: string | null;
+  notes: string | null;
+  /** A file name in the images folder. Never a full path: iOS moves that folder on update. */
+  imagePath: string | null;
+  source: 'manual' | 'link';
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export interface FetchedMetadata {
+  title: string | null;
+  imageUrl: string | null;
+  price: number | null;
+  currency: string | null;
+  brand: string | null;
+  siteName: string | null;
+}
+
+export interface Settings {
+  defaultCurrency: string;
+  defaultSort: Sort;
+  layout: Layout;
+  remindersOn: boolean;
+  /** HH:mm on the device's clock. */
+  reminderTime: string;
+  /** The list that a wish was last added to. */
+  lastListId: string | null;
+  /** How many unreadable records the user has already been told about. */
+  unreadableSeen: number;
+}
+
+export interface ScheduledReminder {
+  wishId: string;
+  notificationId: string;
+  fireAt: Instant;
+}
+
+export interface Filters {
+  /** Category keys, see `categoryKey`. */
+  categories: string[];
+  statuses: Status[];
+  priorities: Priority[];
+}
+
+export interface Order {
+  sort: Sort;
+  reversed: boolean;
+}
+
+/** What a view (a list, or All wishes) remembers. With no order it follows the default sort. */
+export interface ViewPrefs {
+  id: string;
+  order: Order | null;
+  filters: Filters;
+}
