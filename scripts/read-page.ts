@@ -1,0 +1,28 @@
+// Reads saved pages with the app's own decoder and reader, and prints one JSON line for each.
+import { readFile } from 'node:fs/promises';
+import { MetadataError } from '../src/services/metadata/errors';
+import { readPage } from '../src/services/metadata/reader';
+
+async function describe(file: string, url: string): Promise<object> {
+  try {
+    return await readPage({ bytes: await readFile(file), contentType: 'text/html', url });
+  } catch (error) {
+    if (error instanceof MetadataError) return { error: error.message };
+    throw error;
+  }
+}
+
+async function main(pairs: string[]): Promise<void> {
+  if (pairs.length === 0 || pairs.length % 2 !== 0) {
+    throw new Error('Usage: npm run -s read-page -- FILE URL [FILE URL …]');
+  }
+  for (let index = 0; index < pairs.length; index += 2) {
+    const [file = '', url = ''] = pairs.slice(index, index + 2);
+    console.log(JSON.stringify(await describe(file, url)));
+  }
+}
+
+main(process.argv.slice(2)).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
