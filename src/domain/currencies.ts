@@ -1,4 +1,4 @@
-import table from 'currency-codes/data';
+import { data as table } from 'currency-codes';
 import { fold } from './text';
 
 export interface Currency {

@@ -81,7 +81,7 @@ export interface ScheduledReminder {
 }
 
 export interface Filters {
-  /** Category keys, see `categoryKey`. */
+  /** Category keys, see `spellingKey`. */
   categories: string[];
   statuses: Status[];
   priorities: Priority[];

@@ -1,0 +1,56 @@
+import type { Wish, Wishlist } from './types';
+
+/** The id of the view that holds every wish. */
+export const ALL_WISHES = 'all';
+
+export function isColorTag(tag: string): boolean {
+  return /^#[0-9a-f]{6}$/i.test(tag);
+}
+
+export function inListOrder(lists: readonly Wishlist[]): Wishlist[] {
+  return [...lists].sort((a, b) => a.sortIndex - b.sortIndex || (a.id < b.id ? -1 : 1));
+}
+
+export interface ListSummary {
+  count: number;
+  /** From the newest wish that has a picture. */
+  imagePath: string | null;
+}
+
+/** By list id. `wishes` is newest first. */
+export function summarizeLists(wishes: readonly Wish[]): Map<string, ListSummary> {
+  const summaries = new Map<string, ListSummary>();
+  for (const { wishlistId, imagePath } of wishes) {
+    const summary = summaries.get(wishlistId);
+    if (summary === undefined) summaries.set(wishlistId, { count: 1, imagePath });
+    else {
+      summary.count += 1;
+      summary.imagePath ??= imagePath;
+    }
+  }
+  return summaries;
+}
+
+/** Stand-ins for lists whose record is gone or unreadable, so that their wishes stay in reach. */
+export function recoveredLists(lists: readonly Wishlist[], wishes: readonly Wish[]): Wishlist[] {
+  const known = new Set(lists.map((list) => list.id));
+  const recovered: Wishlist[] = [];
+  for (const { wishlistId: id, createdAt } of wishes) {
+    if (known.has(id)) continue;
+    known.add(id);
+    const sortIndex = nextSortIndex(lists) + recovered.length;
+    recovered.push({
+      id,
+      name: 'Recovered wishes',
+      tag: null,
+      createdAt,
+      updatedAt: createdAt,
+      sortIndex,
+    });
+  }
+  return recovered;
+}
+
+export function nextSortIndex(lists: readonly Wishlist[]): number {
+  return Math.max(-1, ...lists.map((list) => list.sortIndex)) + 1;
+}

@@ -1,0 +1,58 @@
+import { hasMinorUnits } from './currencies';
+import { memoize } from './memoize';
+
+export function toCents(amount: number): number {
+  return Math.round(amount * 100);
+}
+
+const formats = memoize((locale: string) => ({
+  whole: new Intl.NumberFormat(locale, { maximumFractionDigits: 0 }),
+  exact: new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 }),
+}));
+
+/** "1,299.00 EUR", "8,400 JPY". */
+export function formatMoney(amount: number, currency: string, locale: string): string {
+  const { whole, exact } = formats(locale);
+  const format = Number.isInteger(amount) && !hasMinorUnits(currency) ? whole : exact;
+  return `${format.format(amount)} ${currency}`;
+}
+
+/** How the locale writes 1,234.5. Its grouping may be a space or an apostrophe. */
+export const separatorsOf = memoize((locale: string): { group: string; decimal: string } => {
+  const marks =
+    formats(locale)
+      .exact.format(1234567.5)
+      .match(/\P{Nd}/gu) ?? [];
+  return { group: marks.length > 1 ? (marks[0] ?? '') : '', decimal: marks.pop() ?? '.' };
+});
+
+/** An amount as a field holds it: no grouping, so that it reads back the same in any locale. */
+export function amountAsText(amount: number | null, locale: string): string {
+  if (amount === null) return '';
+  if (Number.isInteger(amount)) return String(amount);
+  return amount.toFixed(2).replace('.', separatorsOf(locale).decimal === ',' ? ',' : '.');
+}
+
+export interface ComfortGap {
+  side: 'under' | 'at' | 'over';
+  amount: number;
+  /** Of the comfort amount; none when that is 0. */
+  percent: number | null;
+}
+
+export function comfortGap(price: number, comfort: number): ComfortGap {
+  const over = toCents(price) - toCents(comfort);
+  return {
+    side: over === 0 ? 'at' : over > 0 ? 'over' : 'under',
+    amount: Math.abs(over) / 100,
+    percent: comfort === 0 ? null : Math.round((100 * Math.abs(over)) / toCents(comfort)),
+  };
+}
+
+/** "10.00 EUR (17%) under comfort". */
+export function describeGap(gap: ComfortGap, currency: string, locale: string): string {
+  if (gap.side === 'at') return 'Right at comfort';
+  const percent = gap.percent === 0 ? '<1' : gap.percent?.toLocaleString(locale);
+  const share = percent === undefined ? '' : ` (${percent}%)`;
+  return `${formatMoney(gap.amount, currency, locale)}${share} ${gap.side} comfort`;
+}

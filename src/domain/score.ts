@@ -1,0 +1,80 @@
+import { dayNumber } from './dates';
+import { toCents } from './money';
+import type { Day, Wish } from './types';
+
+export type Plan = Pick<
+  Wish,
+  'priority' | 'price' | 'priceComfort' | 'decisionDate' | 'targetDate'
+>;
+
+export const SCORE_MAXIMUMS = { priority: 40, time: 30, price: 30 } as const;
+
+export type ScoreParts = Record<keyof typeof SCORE_MAXIMUMS, number>;
+
+/**
+ * All of a score that does not change with the date. Parts are held in thirds of a point and the
+ * price part as a fraction, so that a total of exactly 62.5 is not rounded down by float error.
+ */
+export interface ScoreBasis {
+  priorityThirds: number;
+  priceThirds: number;
+  priceDivisor: number;
+  dueDay: number | null;
+}
+
+export function scoreBasis(plan: Plan): ScoreBasis {
+  const { price, priceComfort, decisionDate, targetDate } = plan;
+  const due =
+    decisionDate !== null && targetDate !== null && targetDate < decisionDate
+      ? targetDate
+      : (decisionDate ?? targetDate);
+  let priceThirds = 45;
+  let priceDivisor = 1;
+  if (price !== null && priceComfort !== null) {
+    if (price <= priceComfort) priceThirds = 90;
+    else if (price >= 2 * priceComfort) priceThirds = 0;
+    else {
+      priceDivisor = toCents(priceComfort);
+      priceThirds = 90 * (2 * priceDivisor - toCents(price));
+    }
+  }
+  return {
+    priorityThirds: plan.priority * 40,
+    priceThirds,
+    priceDivisor,
+    dueDay: due === null ? null : dayNumber(due),
+  };
+}
+
+function timeThirds(dueDay: number | null, today: number): number {
+  if (dueDay === null) return 30;
+  const days = dueDay - today;
+  return days <= 0 ? 90 : days >= 90 ? 0 : 90 - days;
+}
+
+/** `today` is a day number. */
+export function scoreOn(basis: ScoreBasis, today: number): number {
+  const thirds = basis.priorityThirds + timeThirds(basis.dueDay, today);
+  return Math.round((thirds * basis.priceDivisor + basis.priceThirds) / (3 * basis.priceDivisor));
+}
+
+export function wishScore(plan: Plan, today: Day): number {
+  return scoreOn(scoreBasis(plan), dayNumber(today));
+}
+
+/** Whole parts that add up to the score: the largest remainders take the spare points. */
+export function scoreParts(plan: Plan, today: Day): ScoreParts {
+  const basis = scoreBasis(plan);
+  const exact: ScoreParts = {
+    priority: basis.priorityThirds / 3,
+    time: timeThirds(basis.dueDay, dayNumber(today)) / 3,
+    price: basis.priceThirds / (3 * basis.priceDivisor),
+  };
+  const names = Object.keys(exact) as (keyof ScoreParts)[];
+  const parts = { ...exact };
+  for (const name of names) parts[name] = Math.floor(exact[name]);
+  const spare = wishScore(plan, today) - parts.priority - parts.time - parts.price;
+  names.sort((a, b) => (exact[b] % 1) - (exact[a] % 1));
+  for (const name of names.slice(0, spare)) parts[name] += 1;
+  return parts;
+}

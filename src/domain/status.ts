@@ -1,0 +1,37 @@
+import type { Instant, Priority, Status, Wish } from './types';
+
+export const STATUS_NAMES: Record<Status, string> = {
+  wanted: 'Wanted',
+  considering: 'Considering',
+  purchased: 'Purchased',
+  paused: 'Paused',
+};
+
+export const PRIORITY_NAMES: Record<Priority, string> = { 1: 'Low', 2: 'Medium', 3: 'High' };
+
+type Stamped = Pick<Wish, 'status' | 'pausedAt' | 'purchasedAt'>;
+
+/** Entering Paused or Purchased stamps it, staying keeps the stamp, and leaving clears it. */
+export function statusStamps(before: Stamped | undefined, status: Status, now: Instant): Stamped {
+  const stays = before?.status === status;
+  return {
+    status,
+    pausedAt: status !== 'paused' ? null : stays ? before.pausedAt : now,
+    purchasedAt: status !== 'purchased' ? null : stays ? before.purchasedAt : now,
+  };
+}
+
+export interface StatusStep {
+  label: string;
+  to: Status;
+}
+
+/** The changes that a swipe or a long press offers. */
+export function quickSteps(status: Status): StatusStep[] {
+  const resting = status === 'paused' || status === 'purchased';
+  const steps: StatusStep[] = [
+    resting ? { label: 'Resume', to: 'wanted' } : { label: 'Pause', to: 'paused' },
+  ];
+  if (status !== 'purchased') steps.push({ label: 'Mark purchased', to: 'purchased' });
+  return steps;
+}

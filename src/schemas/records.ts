@@ -1,0 +1,113 @@
+// Stored records, format 1. They check shape, not today's form rules: what one release saved must
+// open in the next, even if a limit tightens or a currency leaves ISO 4217.
+import { z } from 'zod';
+import { TEXT_FIELDS, type Draft, type TextFieldName } from '@/domain/drafts';
+import {
+  PRIORITIES,
+  SORTS,
+  STATUSES,
+  type ScheduledReminder,
+  type Settings,
+  type ViewPrefs,
+  type Wish,
+  type Wishlist,
+} from '@/domain/types';
+
+/** Empty values are left out of a stored record. */
+const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
+
+const id = z.string().regex(/^[\w-]+$/);
+const text = optional(z.string());
+const instant = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/);
+const day = z.string().regex(/^\d{4}-\d\d-\d\d$/);
+const amount = z.number().nonnegative();
+const currency = z.string().length(3);
+const fileName = z.string().regex(/^\w[\w.-]*$/);
+const priority = z.literal(PRIORITIES);
+const status = z.enum(STATUSES);
+const sort = z.enum(SORTS);
+const source = z.enum(['manual', 'link']);
+
+export const wishlistRecord: z.ZodType<Wishlist> = z.object({
+  id,
+  name: z.string(),
+  tag: text,
+  createdAt: instant,
+  updatedAt: instant,
+  sortIndex: z.int(),
+});
+
+export const wishRecord: z.ZodType<Wish> = z.object({
+  id,
+  wishlistId: id,
+  name: z.string(),
+  url: text,
+  price: optional(amount),
+  currency,
+  brand: text,
+  size: text,
+  color: text,
+  category: text,
+  targetDate: optional(day),
+  decisionDate: optional(day),
+  priority,
+  priceComfort: optional(amount),
+  status,
+  pausedAt: optional(instant),
+  purchasedAt: optional(instant),
+  whyIWantIt: text,
+  notes: text,
+  imagePath: optional(fileName),
+  source,
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export type SettingRecord = {
+  [Name in keyof Settings]: { id: Name; value: Settings[Name] };
+}[keyof Settings];
+
+const setting = <Name extends keyof Settings>(name: Name, value: z.ZodType<Settings[Name]>) =>
+  z.object({ id: z.literal(name), value });
+
+export const settingRecord: z.ZodType<SettingRecord> = z.union([
+  setting('defaultCurrency', currency),
+  setting('defaultSort', sort),
+  setting('layout', z.enum(['grid', 'list'])),
+  setting('remindersOn', z.boolean()),
+  setting('reminderTime', z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
+  setting('lastListId', optional(id)),
+  setting('unreadableSeen', z.int()),
+]);
+
+export const viewRecord: z.ZodType<ViewPrefs> = z.object({
+  id,
+  order: optional(z.object({ sort, reversed: z.boolean() })),
+  filters: z.object({
+    categories: z.array(z.string()),
+    statuses: z.array(status),
+    priorities: z.array(priority),
+  }),
+});
+
+export const reminderRecord: z.ZodType<ScheduledReminder> = z.object({
+  wishId: id,
+  notificationId: z.string(),
+  fireAt: instant,
+});
+
+const typedText = Object.fromEntries(TEXT_FIELDS.map((field) => [field, z.string()]));
+const typedFields = z
+  .object({ ...(typedText as Record<TextFieldName, z.ZodString>), priority, status })
+  .partial();
+
+export const draftRecord: z.ZodType<Draft> = z.object({
+  id,
+  isNew: z.boolean(),
+  source,
+  changes: typedFields,
+  loaded: typedFields,
+  imagePath: fileName.nullable().optional(),
+  websiteImagePath: optional(fileName),
+  updatedAt: instant,
+});
