@@ -9,6 +9,7 @@ const UNBUILT = [
   '@exodus',
   'htmlparser2',
   'entities',
+  'country-to-currency',
   'dom(handler|utils|elementtype|-serializer)',
 ];
 
