@@ -1,0 +1,43 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { extensionOf, newFileName } from './names';
+import type { ImageFiles } from './types';
+
+const folder = new Directory(Paths.document, 'images');
+
+async function remove(name: string): Promise<void> {
+  const file = new File(folder, name);
+  if (file.exists) file.delete();
+}
+
+async function add(sourceUri: string, extension: string): Promise<string> {
+  const source = new File(sourceUri);
+  // On a full disk Android's encoder reports success and leaves an empty file.
+  if (!source.size) throw new Error('The picture could not be written');
+  const name = newFileName(extension);
+  folder.create({ idempotent: true });
+  try {
+    await source.copy(new File(folder, name));
+    return name;
+  } catch (error) {
+    // A copy that runs out of space leaves part of the file.
+    await remove(name);
+    throw error;
+  }
+}
+
+async function loadUri(name: string): Promise<string | null> {
+  const file = new File(folder, name);
+  return file.exists ? file.uri : null;
+}
+
+export const imageFiles: ImageFiles = {
+  add,
+  remove,
+  loadUri,
+  async copy(name) {
+    const uri = await loadUri(name);
+    return uri === null ? null : add(uri, extensionOf(name));
+  },
+  list: async () => (folder.exists ? folder.list().map((file) => file.name) : []),
+  peekUri: (name) => Paths.join(folder, name),
+};

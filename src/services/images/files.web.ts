@@ -1,0 +1,42 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import { extensionOf, newFileName } from './names';
+import type { ImageFiles } from './types';
+
+const store = createStore('wishlist-images', 'images');
+const objectUrls = new Map<string, string>();
+
+function uriOf(name: string, picture: Blob): string {
+  const uri = objectUrls.get(name) ?? URL.createObjectURL(picture);
+  objectUrls.set(name, uri);
+  return uri;
+}
+
+async function keep(picture: Blob, extension: string): Promise<string> {
+  const name = newFileName(extension);
+  await set(name, picture, store);
+  // Known at once, so that a new picture is drawn without a blank frame.
+  uriOf(name, picture);
+  return name;
+}
+
+export const imageFiles: ImageFiles = {
+  async add(sourceUri, extension) {
+    const response = await fetch(sourceUri);
+    return keep(await response.blob(), extension);
+  },
+  async copy(name) {
+    const picture = await get<Blob>(name, store);
+    return picture ? keep(picture, extensionOf(name)) : null;
+  },
+  async remove(name) {
+    await del(name, store);
+    URL.revokeObjectURL(objectUrls.get(name) ?? '');
+    objectUrls.delete(name);
+  },
+  list: () => keys<string>(store),
+  peekUri: (name) => objectUrls.get(name) ?? null,
+  async loadUri(name) {
+    const picture = await get<Blob>(name, store);
+    return picture ? uriOf(name, picture) : null;
+  },
+};

@@ -1,0 +1,41 @@
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+import { requestCameraAccess } from './cameraAccess';
+
+export type PhotoSource = 'camera' | 'library';
+export type PhotoPick = { outcome: 'picked'; uri: string } | { outcome: 'cancelled' | 'refused' };
+
+// Full quality spares the picker an encoding that `storePicture` does anyway.
+const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
+const LAUNCH = { camera: launchCameraAsync, library: launchImageLibraryAsync };
+
+/** Android 9 and older also ask for storage as the camera opens, and reject when it is refused. */
+function isRefusal(error: unknown): boolean {
+  return (error as { code?: string } | null)?.code === 'ERR_USER_REJECTED_PERMISSIONS';
+}
+
+export async function pickPhoto(source: PhotoSource): Promise<PhotoPick> {
+  if (source === 'camera' && !(await requestCameraAccess())) return { outcome: 'refused' };
+  try {
+    const uri = (await LAUNCH[source](OPTIONS)).assets?.[0]?.uri;
+    return uri ? { outcome: 'picked', uri } : { outcome: 'cancelled' };
+  } catch (error) {
+    if (isRefusal(error)) return { outcome: 'refused' };
+    throw error;
+  }
+}
+
+/** The photo that was being picked when Android killed the app. It is handed over once. */
+export async function takePendingPhoto(): Promise<string | null> {
+  const result = await getPendingResultAsync().catch(() => null);
+  return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
+}
+
+/** The system's photo picker runs outside the app, so the library needs no permission. */
+export async function askPhotoPermissions(): Promise<{ camera: boolean; library: boolean }> {
+  return { camera: await requestCameraAccess(), library: true };
+}
