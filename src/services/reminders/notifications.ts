@@ -1,0 +1,93 @@
+import notifee, {
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import { escapeText } from 'entities/escape';
+import { Platform } from 'react-native';
+import type { Notifications } from './types';
+
+const CHANNEL = { id: 'decisions', name: 'Decision reminders', sound: 'default' };
+
+const listeners = new Set<(wishId: string) => void>();
+const seenTaps = new Set<string>();
+let unheardWishId: string | null = null;
+
+function deliverTap(): void {
+  const wishId = unheardWishId;
+  if (wishId === null || listeners.size === 0) return;
+  unheardWishId = null;
+  listeners.forEach((listener) => listener(wishId));
+}
+
+/** One tap can arrive both as an event and as the notification that opened the app. */
+function noteTap(notification: Notification | undefined): void {
+  const { wishId, fireAt } = notification?.data ?? {};
+  const tap = `${notification?.id} ${fireAt}`;
+  if (typeof wishId !== 'string' || seenTaps.has(tap)) return;
+  seenTaps.add(tap);
+  unheardWishId = wishId;
+  deliverTap();
+}
+
+async function onEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) noteTap(detail.notification);
+}
+
+// notifee drops events that have no handler, and a tap can come before the first screen.
+notifee.onForegroundEvent(onEvent);
+notifee.onBackgroundEvent(onEvent);
+
+async function allowsReminders({ authorizationStatus }: NotificationSettings): Promise<boolean> {
+  return (
+    authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+    !(await notifee.isChannelBlocked(CHANNEL.id))
+  );
+}
+
+/** Android reads a notification's title and body as HTML. */
+function asPlainText(text: string): string {
+  return Platform.OS === 'android' ? escapeText(text) : text;
+}
+
+export const notifications: Notifications = {
+  supported: true,
+  requestPermission: async () => allowsReminders(await notifee.requestPermission()),
+  isPermitted: async () => allowsReminders(await notifee.getNotificationSettings()),
+  pendingIds: () => notifee.getTriggerNotificationIds(),
+
+  async schedule({ notificationId, wishId, fireAt, title, body }) {
+    await notifee.createChannel(CHANNEL);
+    await notifee.createTriggerNotification(
+      {
+        id: notificationId,
+        title: asPlainText(title),
+        body: asPlainText(body),
+        data: { wishId, fireAt },
+        android: { channelId: CHANNEL.id, pressAction: { id: 'default' } },
+        ios: { sound: 'default' },
+      },
+      { type: TriggerType.TIMESTAMP, timestamp: Date.parse(fireAt) }
+    );
+  },
+
+  async cancel(ids) {
+    if (ids.length > 0) await notifee.cancelTriggerNotifications(ids);
+  },
+
+  onOpen(listener) {
+    listeners.add(listener);
+    deliverTap();
+    notifee.getInitialNotification().then(
+      (initial) => noteTap(initial?.notification),
+      // The app then opens on its first screen, as it does from its icon.
+      () => undefined
+    );
+    return () => {
+      listeners.delete(listener);
+    };
+  },
+};

@@ -1,0 +1,20 @@
+export interface ReminderNotification {
+  notificationId: string;
+  wishId: string;
+  /** An ISO time in the future. */
+  fireAt: string;
+  title: string;
+  body: string;
+}
+
+export interface Notifications {
+  supported: boolean;
+  requestPermission(): Promise<boolean>;
+  isPermitted(): Promise<boolean>;
+  pendingIds(): Promise<string[]>;
+  /** Replaces a pending notification of the same id. Rejects a time that has passed. */
+  schedule(reminder: ReminderNotification): Promise<void>;
+  cancel(ids: string[]): Promise<void>;
+  /** Reports each tap once, also one that came before anything listened. Returns a way to stop. */
+  onOpen(listener: (wishId: string) => void): () => void;
+}
