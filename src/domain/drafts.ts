@@ -34,8 +34,10 @@ export interface Draft {
   loaded: Partial<WishForm>;
   /** A new picture's file, null when removed, and absent when the wish's own stays. */
   imagePath?: string | null;
-  /** The website's picture, kept beside the chosen one so that it can be chosen again. */
-  websiteImagePath: string | null;
+  imageFromWebsite: boolean;
+  websiteImageUrl: string | null;
+  /** Set while the camera or the photo library is open, when Android may kill the app. */
+  awaitingPhoto: boolean;
   updatedAt: Instant;
 }
 
@@ -81,6 +83,16 @@ export function fillFromWebsite(
   return filled;
 }
 
-export function imagesOfDraft({ imagePath, websiteImagePath }: Draft): string[] {
-  return [imagePath, websiteImagePath].filter((name) => typeof name === 'string');
+export function emptyDraft(id: string, isNew: boolean, now: Instant): Draft {
+  return {
+    id,
+    isNew,
+    source: 'manual',
+    changes: {},
+    loaded: {},
+    imageFromWebsite: false,
+    websiteImageUrl: null,
+    awaitingPhoto: false,
+    updatedAt: now,
+  };
 }

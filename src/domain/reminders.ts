@@ -26,7 +26,8 @@ export function reminderOf(wish: Wish, time: string): PlannedReminder | null {
 export function planReminders(
   wishes: readonly Wish[],
   { remindersOn, reminderTime }: Pick<Settings, 'remindersOn' | 'reminderTime'>,
-  now: Date
+  now: Date,
+  placesTaken = 0
 ): PlannedReminder[] {
   if (!remindersOn) return [];
   const today = dayOf(now);
@@ -41,7 +42,8 @@ export function planReminders(
   for (const day of [...byDay.keys()].sort()) {
     for (const wish of byDay.get(day) ?? []) {
       const reminder = reminderOf(wish, reminderTime);
-      if (reminder && planned.push(reminder) === MOST_PENDING) return planned;
+      if (planned.length + placesTaken >= MOST_PENDING) return planned;
+      if (reminder) planned.push(reminder);
     }
   }
   return planned;

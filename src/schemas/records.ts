@@ -13,7 +13,7 @@ import {
   type Wishlist,
 } from '@/domain/types';
 
-/** Empty values are left out of a stored record. */
+/** An empty value may be left out of a stored record. */
 const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
 
 const id = z.string().regex(/^[\w-]+$/);
@@ -108,6 +108,8 @@ export const draftRecord: z.ZodType<Draft> = z.object({
   changes: typedFields,
   loaded: typedFields,
   imagePath: fileName.nullable().optional(),
-  websiteImagePath: optional(fileName),
+  imageFromWebsite: z.boolean(),
+  websiteImageUrl: text,
+  awaitingPhoto: z.boolean(),
   updatedAt: instant,
 });

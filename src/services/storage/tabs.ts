@@ -1,0 +1,9 @@
+// On a phone the app is its storage's only user.
+
+export function withoutOtherTabs<Result>(task: () => Promise<Result>): Promise<Result> {
+  return task();
+}
+
+export function watchOtherTabs(_listener: (key: string) => void): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,79 @@
+import { emptyDraft, fillFromWebsite, type Draft } from '@/domain/drafts';
+import type { FetchedMetadata, Wish } from '@/domain/types';
+import { changedWish, newWish, type WishFields } from '@/domain/wishes';
+import { deviceLocale } from '@/services/device/locale';
+import { StorageRefusal } from '@/services/storage/errors';
+import { newId } from '@/services/storage/ids';
+import { findDraft, putDraft, removeDrafts } from './draftStore';
+import { releaseImages } from './imageCleanup';
+import { allLists, findList, requireList } from './listStore';
+import { transact } from './loadStore';
+import { cancelDraftPicture, loadWebsitePicture, redirectPictureToWish } from './pictureStore';
+import { changeSetting, useSettingsStore } from './settingsStore';
+import { findWish, writeWish } from './wishStore';
+
+/** The given list if it exists, else the last one used, else the first. Empty with no lists. */
+export function presetListId(listId?: string): string {
+  const { lastListId } = useSettingsStore.getState();
+  return (findList(listId) ?? findList(lastListId) ?? allLists()[0])?.id ?? '';
+}
+
+export function blankDraft(id: string, listId?: string): Draft {
+  const { defaultCurrency } = useSettingsStore.getState();
+  return {
+    ...emptyDraft(id, true, new Date().toISOString()),
+    changes: { wishlistId: presetListId(listId), currency: defaultCurrency },
+  };
+}
+
+export interface LinkStart {
+  url: string;
+  /** None when loading failed. */
+  details: FetchedMetadata | null;
+}
+
+/** Begins a new wish, by hand or from a link, and returns its id. */
+export function beginWish(listId: string | undefined, link?: LinkStart): string {
+  const draft = blankDraft(newId(), listId);
+  if (link) {
+    draft.source = 'link';
+    draft.loaded = link.details ? fillFromWebsite({}, link.details, deviceLocale()) : {};
+    draft.changes = { ...draft.changes, ...draft.loaded, url: link.url };
+    draft.websiteImageUrl = link.details?.imageUrl ?? null;
+  }
+  void putDraft(draft);
+  if (draft.websiteImageUrl !== null) void loadWebsitePicture(draft.id, draft.websiteImageUrl);
+  return draft.id;
+}
+
+function wishFrom(draft: Draft, fields: WishFields, before: Wish | undefined): Wish {
+  const now = new Date().toISOString();
+  const imagePath = draft.imagePath === undefined ? (before?.imagePath ?? null) : draft.imagePath;
+  if (!before) return newWish({ ...fields, id: draft.id, source: draft.source, imagePath }, now);
+  const touched = Object.entries(fields).filter(([field]) => draft.isNew || field in draft.changes);
+  return changedWish(before, { ...Object.fromEntries(touched), imagePath }, now);
+}
+
+/** Resolves once the wish is stored. On failure the draft stays as it was. */
+export function saveDraft(id: string, fields: WishFields): Promise<Wish> {
+  return transact(async () => {
+    const draft = findDraft(id);
+    if (!draft) throw new StorageRefusal('This wish is no longer open for editing.');
+    const before = findWish(id);
+    const wish = wishFrom(draft, fields, before);
+    requireList(wish.wishlistId);
+    await writeWish(wish);
+
+    // The wish is safe now, so a failure to tidy up is not a failure to save.
+    redirectPictureToWish(id);
+    await removeDrafts([id]).catch(() => undefined);
+    if (before?.imagePath !== wish.imagePath) await releaseImages([before?.imagePath]);
+    if (!before) changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
+    return wish;
+  });
+}
+
+export function discardDraft(id: string): Promise<void> {
+  cancelDraftPicture(id);
+  return transact(async () => releaseImages(await removeDrafts([id])));
+}

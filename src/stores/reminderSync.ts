@@ -1,0 +1,67 @@
+import { planReminders, reminderOf } from '@/domain/reminders';
+import type { ScheduledReminder } from '@/domain/types';
+import { notifications } from '@/services/reminders/notifications';
+import { tables } from '@/services/storage/tables';
+import { transact } from './loadStore';
+import { changeSetting, useSettingsStore } from './settingsStore';
+import { showToast } from './toastStore';
+import { allWishes, findWish } from './wishStore';
+
+export const NOTIFICATIONS_REFUSED =
+  'Reminders are off because notifications are not allowed for this app.';
+
+/** Android delivers inexactly, so a reminder that is just past its time may be still to come. */
+function isRunningLate({ wishId, notificationId, fireAt }: ScheduledReminder): boolean {
+  const { remindersOn, reminderTime } = useSettingsStore.getState();
+  if (!remindersOn || new Date(fireAt) > new Date()) return false;
+  const wish = findWish(wishId);
+  return wish !== undefined && reminderOf(wish, reminderTime)?.notificationId === notificationId;
+}
+
+async function bringIntoStep(): Promise<void> {
+  if (useSettingsStore.getState().remindersOn && !(await notifications.isPermitted())) {
+    await changeSetting('remindersOn', false);
+    showToast(NOTIFICATIONS_REFUSED);
+  }
+  const recorded = await tables.reminders.read().catch(() => []);
+  const pending = await notifications.pendingIds();
+  const late = recorded.filter((one) => pending.includes(one.notificationId) && isRunningLate(one));
+  const planned = planReminders(allWishes(), useSettingsStore.getState(), new Date(), late.length);
+
+  const wanted = [...late, ...planned];
+  const wantedIds = wanted.map(({ notificationId }) => notificationId);
+  await notifications.cancel(pending.filter((id) => !wantedIds.includes(id)));
+  for (const reminder of planned) {
+    if (!pending.includes(reminder.notificationId)) await notifications.schedule(reminder);
+  }
+
+  const records = wanted.map(({ wishId, notificationId, fireAt }) => ({
+    wishId,
+    notificationId,
+    fireAt,
+  }));
+  const recordedIds = recorded.map(({ wishId }) => wishId);
+  // The device is in step by now, and the next run writes the records again.
+  await transact(() => tables.reminders.write(records, recordedIds)).catch(() => undefined);
+}
+
+let last = Promise.resolve();
+let waiting = false;
+
+/** Works out which reminders should exist and makes the device agree. Calls in a burst share a run. */
+export function syncReminders(): Promise<void> {
+  if (waiting || !notifications.supported) return last;
+  waiting = true;
+  last = last.then(() => {
+    waiting = false;
+    return bringIntoStep().catch(() => showToast("Couldn't update your reminders."));
+  });
+  return last;
+}
+
+/** Resolves to false, and leaves reminders off, when the system refuses notifications. */
+export async function switchReminders(on: boolean): Promise<boolean> {
+  const allowed = !on || (await notifications.requestPermission());
+  await changeSetting('remindersOn', on && allowed);
+  return allowed;
+}
