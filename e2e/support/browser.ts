@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import {
+  chromium,
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from 'playwright-core';
+import { RELAY_PATH, type RelayOrder } from '@/services/http/relayProtocol';
+import { findChromium } from '../../scripts/findChromium';
+import { settingsFrom, startPreview, type Preview } from '../../scripts/preview/server';
+
+/** Playwright's own options pass through: viewport, hasTouch, locale, timezoneId, reducedMotion… */
+export interface AppOptions extends BrowserContextOptions {
+  /** The route to open first. */
+  path?: string;
+  /** Stored before the first load only, so a reload shows what the app has saved since. */
+  localStorage?: Record<string, string>;
+  /** For what must be in place before the app starts, such as `page.clock`. */
+  beforeLoad?: (page: Page) => Promise<unknown>;
+}
+
+export interface App {
+  page: Page;
+  context: BrowserContext;
+  origin: string;
+  sampleUrl: string;
+  /** Every address that the app's tabs requested. */
+  requests: string[];
+  /** Every address that the app asked the relay for, whether or not it was allowed. */
+  relayed: string[];
+  newTab(path?: string): Promise<Page>;
+  /** Rejects if a tab threw an error, or requested anything that is not the preview's. */
+  close(): Promise<void>;
+}
+
+export interface AppBrowser {
+  openApp(options?: AppOptions): Promise<App>;
+  close(): Promise<void>;
+}
+
+const PHONE: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  permissions: ['clipboard-read', 'clipboard-write'],
+};
+
+const LOOPBACK_ONLY_FLAGS = [
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  '--no-proxy-server',
+  '--disable-quic',
+];
+
+async function openApp(browser: Browser, preview: Preview, options: AppOptions): Promise<App> {
+  const { origin, sampleUrl } = preview;
+  const { path, localStorage = {}, beforeLoad, ...contextOptions } = options;
+  const stored = Object.entries(localStorage).map(([name, value]) => ({ name, value }));
+  const context = await browser.newContext({
+    ...PHONE,
+    baseURL: origin,
+    storageState: { cookies: [], origins: [{ origin, localStorage: stored }] },
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(20_000);
+
+  const requests: string[] = [];
+  const relayed: string[] = [];
+  const errors: string[] = [];
+
+  async function newTab(route = '/'): Promise<Page> {
+    const page = await context.newPage();
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    page.on('request', (request) => {
+      const url = request.url();
+      if (!/^(blob|data):/.test(url)) requests.push(url);
+      if (url === origin + RELAY_PATH) relayed.push((request.postDataJSON() as RelayOrder).url);
+    });
+    await beforeLoad?.(page);
+    await page.goto(route);
+    return page;
+  }
+
+  async function close(): Promise<void> {
+    await context.close();
+    const strays = requests.filter((url) => new URL(url).origin !== origin);
+    assert.ok(strays.length === 0, `The app contacted another host:\n${strays.join('\n')}`);
+    assert.ok(errors.length === 0, `The app threw:\n${errors.join('\n')}`);
+  }
+
+  return { page: await newTab(path), context, origin, sampleUrl, requests, relayed, newTab, close };
+}
+
+/** Starts the preview on a free port, and a Chromium. Neither can reach any host but loopback. */
+export async function startBrowser(): Promise<AppBrowser> {
+  const executablePath = findChromium(process.env);
+  const preview = await startPreview({ ...settingsFrom(process.env), port: 0, loopbackOnly: true });
+  const browser = await chromium
+    .launch({ executablePath, args: LOOPBACK_ONLY_FLAGS })
+    .catch(async (error: unknown) => {
+      await preview.close();
+      throw error;
+    });
+  return {
+    openApp: (options = {}) => openApp(browser, preview, options),
+    async close() {
+      await browser.close();
+      await preview.close();
+    },
+  };
+}

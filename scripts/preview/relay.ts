@@ -1,0 +1,72 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { z } from 'zod';
+import { readUpTo } from '@/services/http/readUpTo';
+import { RELAY_HEADERS, type RelayOrder } from '@/services/http/relayProtocol';
+import { withDeadline } from '@/services/http/withDeadline';
+import { followRedirects } from './followRedirects';
+import { isLoopback, postedByOwnPage } from './guards';
+
+// The app states its own limits with each order. These only bound what an order may ask for.
+const MOST_BYTES = 32 * 1024 * 1024;
+const MOST_MS = 60_000;
+
+const orderSchema: z.ZodType<RelayOrder> = z.object({
+  url: z.string(),
+  headers: z.object({
+    'User-Agent': z.string(),
+    Accept: z.string(),
+    'Accept-Language': z.string(),
+  }),
+  maxBytes: z.int().positive().max(MOST_BYTES),
+  timeoutMs: z.number().positive().max(MOST_MS),
+});
+
+// A shop's page must never run as if it were the app's own.
+const NEVER_RENDERED = {
+  'content-type': 'application/octet-stream',
+  'content-disposition': 'attachment',
+  'content-security-policy': "sandbox; default-src 'none'",
+  'x-content-type-options': 'nosniff',
+  'cache-control': 'no-store',
+};
+
+/** Makes one of the app's requests for the browser build, which may not read other sites itself. */
+export async function relay(
+  request: IncomingMessage,
+  response: ServerResponse,
+  loopbackOnly: boolean
+): Promise<void> {
+  const refuse = (status: number, reason: string) =>
+    void response.writeHead(status, NEVER_RENDERED).end(reason);
+
+  if (!postedByOwnPage(request)) return refuse(403, 'The relay answers only its own page');
+
+  const pageLeft = new AbortController();
+  response.on('close', () => pageLeft.abort());
+
+  const { data: order } = orderSchema.safeParse(await json(request).catch(() => null));
+  if (!order) return refuse(400, 'Not a relay order');
+
+  try {
+    const { site, bytes } = await withDeadline(order.timeoutMs, pageLeft.signal, async (signal) => {
+      const site = await followRedirects(
+        order.url,
+        { headers: order.headers, signal },
+        (url) => !loopbackOnly || isLoopback(url)
+      );
+      // The byte past the limit lets the app see that the body was cut.
+      return { site, bytes: await readUpTo(site.ok ? site.body : null, order.maxBytes + 1) };
+    });
+    const contentType = site.headers.get('content-type');
+    response.writeHead(200, {
+      ...NEVER_RENDERED,
+      [RELAY_HEADERS.status]: site.status,
+      [RELAY_HEADERS.url]: site.url,
+      ...(contentType !== null && { [RELAY_HEADERS.contentType]: contentType }),
+    });
+    response.end(bytes);
+  } catch (error) {
+    refuse(502, String(error));
+  }
+}
