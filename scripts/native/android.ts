@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { AndroidConfig } from 'expo/config-plugins';
+import { dependencies } from '../../package.json';
+
+const { readAndroidManifestAsync, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+
+// Notifee's prebuilt core adds more at build time: docs/phone-build.md lists them.
+const USED = [
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+async function permissionsIn(path: string): Promise<{ name: string; removed: boolean }[]> {
+  const { manifest } = await readAndroidManifestAsync(path);
+  return (manifest['uses-permission'] ?? []).map(({ $ }) => ({
+    name: $['android:name'].replace('android.permission.', ''),
+    removed: $['tools:node'] === 'remove',
+  }));
+}
+
+/** Merges the app's permissions with those of its libraries, as Gradle will. */
+async function checkPermissions(appManifest: string): Promise<void> {
+  const libraryManifests = Object.keys(dependencies)
+    .map((name) => join('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter((path) => existsSync(path));
+  const all = (await Promise.all([appManifest, ...libraryManifests].map(permissionsIn))).flat();
+  const removed = all.filter((permission) => permission.removed).map(({ name }) => name);
+  const kept = all.map(({ name }) => name).filter((name) => !removed.includes(name));
+
+  assert.deepEqual([...new Set(kept)].sort(), USED);
+  assert.ok(removed.includes('SCHEDULE_EXACT_ALARM'), "Notifee's exact alarm permission is kept");
+}
+
+async function checkApplication(main: string): Promise<void> {
+  const manifest = await readAndroidManifestAsync(join(main, 'AndroidManifest.xml'));
+  const { $: application } = getMainApplicationOrThrow(manifest);
+  assert.equal(application['android:usesCleartextTraffic'], 'true', 'http links are blocked');
+  assert.equal(application['android:allowBackup'], 'false', 'Cloud backup is on');
+
+  const rulesFile = `${application['android:dataExtractionRules']?.replace('@', 'res/')}.xml`;
+  const rules = readFileSync(join(main, rulesFile), 'utf8');
+  const transfer = /<device-transfer>(.*)<\/device-transfer>/s.exec(rules)?.[1] ?? '';
+  for (const domain of ['database', 'file']) {
+    assert.ok(transfer.includes(`<exclude domain="${domain}"`), `Device transfer takes ${domain}`);
+  }
+}
+
+function checkGradleProperties(project: string): void {
+  const text = readFileSync(join(project, 'gradle.properties'), 'utf8');
+  const properties = new Map(
+    AndroidConfig.Properties.parsePropertiesFile(text).flatMap((line) =>
+      line.type === 'property' ? [[line.key, line.value]] : []
+    )
+  );
+  // 10,000 wishes with the longest link and notes take about 250 MB.
+  assert.ok(
+    Number(properties.get('AsyncStorage_db_size_in_MB')) >= 500,
+    'AsyncStorage is too small'
+  );
+
+  const repos: { url: string }[] = JSON.parse(properties.get('android.extraMavenRepos') ?? '[]');
+  assert.ok(
+    repos.some(({ url }) => existsSync(resolve(project, 'app', url, 'app/notifee/core'))),
+    "No Maven repository holds Notifee's core"
+  );
+}
+
+export async function checkAndroid(project: string): Promise<void> {
+  const main = join(project, 'app/src/main');
+  await checkApplication(main);
+  await checkPermissions(join(main, 'AndroidManifest.xml'));
+  checkGradleProperties(project);
+}
