@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
+import { File, Paths } from './fileSystem';
+import { decodePicture, encodePicture, type Picture } from './pictures';
+import { state } from './state';
+
+export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
+
+/** Decoding applies the orientation and keeps nothing but pixels. */
+function load(uri: string): Picture {
+  const file = decodePicture(new File(uri).bytesSync());
+  const [width, height] = file.sideways ? [file.height, file.width] : [file.width, file.height];
+  return { width, height, subject: file.subject, transparent: file.transparent };
+}
+
+function imageRef(picture: Picture) {
+  let released = false;
+  return {
+    width: picture.width,
+    height: picture.height,
+    release: () => void (released = true),
+    async saveAsync({ format = SaveFormat.JPEG } = {}) {
+      if (released) throw new Error('The image was released');
+      const file = new File(Paths.cache, `${randomUUID()}.${format}`);
+      const transparent = format === SaveFormat.JPEG ? undefined : picture.transparent;
+      // iOS writes all or nothing. Android ignores whether its encoder could write.
+      if (!state.diskFull) file.write(encodePicture({ ...picture, transparent }));
+      else if (Platform.OS === 'android') state.files.set(file.uri, new Uint8Array());
+      else throw new Error('No space left on device');
+      return { uri: file.uri, width: picture.width, height: picture.height };
+    },
+  };
+}
+
+function manipulate(uri: string) {
+  let size: Pick<Picture, 'width' | 'height'> | undefined;
+  const context = {
+    resize(to: typeof size) {
+      size = to;
+      return context;
+    },
+    async renderAsync() {
+      const picture = { ...load(uri), ...size };
+      if (picture.width < 1 || picture.height < 1) throw new Error('width and height must be > 0');
+      return imageRef(picture);
+    },
+    release: () => undefined,
+  };
+  return context;
+}
+
+export const ImageManipulator = { manipulate };

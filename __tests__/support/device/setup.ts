@@ -1,0 +1,45 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./asyncStorage'));
+jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
+jest.mock('@notifee/react-native', () => require('./notifee'));
+jest.mock('expo-file-system', () => require('./fileSystem'));
+jest.mock('expo-image-manipulator', () => require('./imageManipulator'));
+jest.mock('expo-image-picker', () => require('./imagePicker'));
+jest.mock('expo-clipboard', () => require('./clipboard'));
+jest.mock('expo-localization', () => require('./localization'));
+jest.mock('expo/fetch', () => require('./fetch'));
+
+// One level below expo-linking, whose mock expo-router's testing library replaces with its own.
+jest.mock('react-native/Libraries/Linking/Linking', () => require('./linking'));
+
+const PICKER_SPECS = '@react-native-community/datetimepicker/src/specs/NativeModule';
+for (const design of ['', 'Material']) {
+  const { dateDialog } = require('./dateDialog');
+  jest.doMock(`${PICKER_SPECS}${design}DatePicker`, () => dateDialog('date'));
+  jest.doMock(`${PICKER_SPECS}${design}TimePicker`, () => dateDialog('time'));
+}
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest')
+);
+
+// expo-router's testing library installs Reanimated's own mock, so its gaps are filled there.
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  __esModule: true,
+  useReducedMotion: () => false,
+  isSharedValue: (value: unknown) => typeof (value as { get?: unknown })?.get === 'function',
+}));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (width: number, height: number) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(390, 844),
+    measureFirstChildLayout: box(390, 844),
+    measureItemLayout: box(390, 100),
+  };
+});

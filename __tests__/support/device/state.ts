@@ -1,0 +1,76 @@
+import type { Event, Notification } from '@notifee/react-native';
+import type { Locale } from 'expo-localization';
+import type { Picture } from './pictures';
+
+export interface Write {
+  kind: 'setKey' | 'removeKey' | 'writeFile' | 'deleteFile';
+  /** A storage key or a file's address. */
+  target: string;
+}
+
+interface DateDialog {
+  mode: 'date' | 'time';
+  value: Date;
+  /** Null dismisses the dialog. */
+  answer(date: Date | null): void;
+}
+
+export function freshState() {
+  return {
+    storage: new Map<string, string>(),
+    files: new Map<string, Uint8Array>(),
+    folders: new Set<string>(),
+    writes: [] as Write[],
+
+    writesBeforeStop: Infinity,
+    stopped: false,
+    diskFull: false,
+    unreadableKeys: new Set<string>(),
+    readsFail: false,
+
+    /** How the user answers when asked. `storage` is what Android 9 needs for the camera. */
+    permissions: { camera: true, storage: true, notifications: true },
+    /** What the next picker returns. Null is Cancel. */
+    nextPhoto: null as Picture | Error | null,
+    /** The photo that Android holds for an app that it killed. */
+    pendingPhoto: null as Picture | null,
+
+    /** The pending ones, by id. */
+    notifications: new Map<string, Notification & { fireAt: number }>(),
+    channels: new Set<string>(),
+    channelBlocked: false,
+    launchTap: null as Notification | null,
+
+    offline: false,
+    requests: [] as string[],
+    clipboard: { text: '', url: null as string | null, refused: false },
+    openedLinks: [] as string[],
+    settingsOpened: 0,
+    /** Android's date or time dialog, while it is open. */
+    dateDialog: null as DateDialog | null,
+    locale: {
+      languageTag: 'en-US',
+      languageCode: 'en',
+      languageRegionCode: 'US',
+      regionCode: 'US',
+      currencyCode: 'USD',
+      decimalSeparator: '.',
+      digitGroupingSeparator: ',',
+    } as Partial<Locale>,
+  };
+}
+
+function freshDevice() {
+  return {
+    state: freshState(),
+    /** Set by each fake as it loads, so only the app that was started last is told. */
+    app: {
+      onNotification: (_event: Event, _where: 'foreground' | 'background'): void => undefined,
+      onConnectionChange: (): void => undefined,
+    },
+  };
+}
+
+// On the global object, so that the device outlives a reload of the app's modules.
+const host = globalThis as { fakeDevice?: ReturnType<typeof freshDevice> };
+export const { state, app } = (host.fakeDevice ??= freshDevice());
