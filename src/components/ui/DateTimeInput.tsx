@@ -15,7 +15,7 @@ const MODES = {
     icon: 'calendar-outline',
     display: 'inline',
     format: formatDay,
-    toDate: (day: string) => dateOf(day, '12:00'),
+    toDate: dateOf,
     fromDate: dayOf,
   },
   time: {

@@ -24,7 +24,7 @@ export function DateTimeInput({ mode, value, onChange, label }: DateTimeInputPro
   // Erasing the last part of a date fires no change, and a half-typed one must not look saved.
   function settle(field: HTMLInputElement): void {
     if (field.validity.valid && field.value === '' && value !== null) onChange(null);
-    field.value = value ?? '';
+    else field.value = value ?? '';
   }
 
   return (
