@@ -34,6 +34,11 @@ jest.mock('react-native-reanimated/mock', () => ({
   isSharedValue: (value: unknown) => typeof (value as { get?: unknown })?.get === 'function',
 }));
 
+// Metro takes the source. Jest would take the build, whose callbacks Babel cannot make worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
+);
+
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (width: number, height: number) => () => ({ x: 0, y: 0, width, height });
   return {
