@@ -29,10 +29,11 @@ export async function phone(): Promise<Platform> {
   jest.doMock('expo/fetch', () => ({
     fetch(url: string, init: RequestInit) {
       // expo/fetch sends the phone's cookies unless it is told not to.
-      const cookies = init.credentials === 'omit' ? {} : { cookie: 'visitor=1' };
+      const headers = new node.Headers(init.headers);
+      if (init.credentials !== 'omit') headers.set('cookie', 'visitor=1');
       const stop = new node.AbortController();
       init.signal?.addEventListener('abort', () => stop.abort());
-      return node.fetch(url, { headers: { ...init.headers, ...cookies }, signal: stop.signal });
+      return node.fetch(url, { headers, signal: stop.signal });
     },
   }));
   const { Headers, Request, Response } = require('whatwg-fetch');
