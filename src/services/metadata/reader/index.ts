@@ -16,7 +16,7 @@ export interface LoadedPage {
 
 function* decodeAndRead(page: LoadedPage): Steps<FetchedMetadata> {
   const html = yield* decode(page.bytes.subarray(0, PAGE_BYTE_LIMIT), page.contentType);
-  return yield* readHtml(html, page.url, page.pastedUrl);
+  return yield* readHtml(html, page);
 }
 
 /**

@@ -1,32 +1,39 @@
-import { Parser } from 'htmlparser2';
-import { isCurrencyCode } from '../../../domain/currencies';
 import { LIMITS } from '../../../domain/limits';
-import { firstCharacters, singleLine } from '../../../domain/text';
 import type { FetchedMetadata } from '../../../domain/types';
 import { MetadataError } from '../errors';
 import type { Steps } from './pace';
+import { describePage, type Address, type Page } from './page/page';
+import { pageParser } from './page/parse';
+import { DECLARED_SOURCES, emptyChoice, INFERRED_SOURCES, rank, type Choice } from './rank';
+import { isRefusal } from './refusal';
+import { earlyStop } from './earlyStop';
+import { cutAtWord } from './values/words';
 
-export function* readHtml(html: string, url: string, _pastedUrl?: string): Steps<FetchedMetadata> {
-  const meta = new Map<string, string>();
-  const parser = new Parser({
-    onopentag(name, { property, content }) {
-      if (name === 'meta' && property && content) meta.set(property, content);
-    },
-  });
-  parser.end(html);
-  yield;
-  const title = /<title>([^<]*)/i.exec(html)?.[1];
-  const name = firstCharacters(singleLine(meta.get('og:title') ?? title ?? ''), LIMITS.name);
-  if (/^robot check$/i.test(name)) throw new MetadataError('failed');
-  if (!name) throw new MetadataError('empty');
-  const image = meta.get('og:image');
-  const currency = meta.get('product:price:currency') ?? '';
+function detailsOf(page: Page, { names, images, prices, brands }: Choice): FetchedMetadata {
+  if (!names && !images && !prices && !brands) throw new MetadataError('empty');
   return {
-    title: name,
-    imageUrl: image ? new URL(image, url).href : null,
-    price: Number(meta.get('product:price:amount')) || null,
-    currency: isCurrencyCode(currency) ? currency : null,
-    brand: null,
-    siteName: meta.get('og:site_name') ?? null,
+    title: names,
+    imageUrl: images,
+    price: prices?.amount ?? null,
+    currency: prices?.currency ?? null,
+    brand: brands,
+    siteName: cutAtWord(page.siteName, LIMITS.detail) || null,
   };
+}
+
+/** From a page's text to the product's details. */
+export function* readHtml(html: string, address: Address): Steps<FetchedMetadata> {
+  const parser = pageParser(html);
+  const settle = earlyStop(parser.outline, address);
+  for (let position = parser.step(); position < html.length; position = parser.step()) {
+    const settled = yield* settle(position);
+    if (settled) return detailsOf(settled.page, settled.choice);
+    yield;
+  }
+
+  const page = yield* describePage(parser.outline, address);
+  const declared = yield* rank(page, DECLARED_SOURCES, emptyChoice());
+  // A page that declares a price is selling something, even if that is a "404 Not Found" T-shirt.
+  if (!declared.prices && isRefusal(page)) throw new MetadataError('failed');
+  return detailsOf(page, yield* rank(page, INFERRED_SOURCES, declared));
 }

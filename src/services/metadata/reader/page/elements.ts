@@ -1,0 +1,113 @@
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
+import { LIMITS } from '../../../../domain/limits';
+import { singleLine } from '../../../../domain/text';
+import type { Element, Outline, RawText, Run } from './outline';
+
+// One more than a link may have, so that a longer one is refused and not cut short.
+const LONGEST_VALUE = LIMITS.link + 1;
+const LONGEST_TEXT = 1000;
+const LONGEST_RUN = 4000;
+const MOST_RUNS = 40;
+const LONGEST_HINT = 300;
+
+function rawAttribute(
+  { html, attributes }: Outline,
+  element: Element,
+  name: string
+): string | null {
+  for (let at = element.firstAttribute; at < element.endAttribute; at += 4) {
+    const start = attributes[at] ?? 0;
+    if (attributes[at + 1] !== start + name.length) continue;
+    if (html.slice(start, start + name.length).toLowerCase() !== name) continue;
+    const valueStart = attributes[at + 2] ?? 0;
+    return html.slice(valueStart, Math.min(attributes[at + 3] ?? 0, valueStart + LONGEST_VALUE));
+  }
+  return null;
+}
+
+/** The attribute's value, or null where the element has none. `name` is in lower case. */
+export function attribute(outline: Outline, element: Element, name: string): string | null {
+  const value = rawAttribute(outline, element, name);
+  return value?.includes('&') ? decodeHTMLAttribute(value) : value;
+}
+
+/** The first of these attributes that is not empty. */
+export function firstAttribute(outline: Outline, element: Element, names: string[]): string {
+  for (const name of names) {
+    const value = attribute(outline, element, name);
+    if (value) return value;
+  }
+  return '';
+}
+
+function decoded(html: string, { start, end }: Run | RawText): string {
+  const text = html.slice(start, Math.min(end, start + LONGEST_RUN));
+  return text.includes('&') ? decodeHTML(text) : text;
+}
+
+export function runText({ html }: Outline, run: Run | RawText | undefined): string {
+  return run ? singleLine(decoded(html, run)) : '';
+}
+
+/** The start of the element's visible text, on one line. */
+export function textOf({ html, runs }: Outline, element: Element): string {
+  let text = '';
+  const end = Math.min(element.endRun, element.firstRun + MOST_RUNS);
+  for (const run of runs.slice(element.firstRun, end)) {
+    text += (run.spaced ? ' ' : '') + decoded(html, run).replace(/\s+/g, ' ');
+    if (text.length > LONGEST_TEXT) break;
+  }
+  return singleLine(text.slice(0, LONGEST_TEXT));
+}
+
+const NAMING_ATTRIBUTES = [
+  'class',
+  'id',
+  'itemprop',
+  'data-testid',
+  'data-test',
+  'data-test-id',
+  'data-qa',
+  'data-hook',
+  'data-price-type',
+];
+
+/**
+ * What the page's author called the element, as lower-case words with a space on either side:
+ * `<s class="oldPrice__2">` gives " s old price 2 ".
+ */
+export function hintsOf(outline: Outline, element: Element): string {
+  if (element.hints === null) {
+    let written = element.tag.slice(0, LONGEST_HINT);
+    for (const name of NAMING_ATTRIBUTES) {
+      const value = rawAttribute(outline, element, name);
+      if (value) written += ` ${value.slice(0, LONGEST_HINT)}`;
+    }
+    // Classes such as "hover:line-through" or "md:hidden" apply only some of the time.
+    if (written.includes(':')) written = written.replace(/ [^ :]*:[^ ]*/g, '');
+    const words = written.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
+    element.hints = ` ${words.replace(/[^a-z0-9]+/g, ' ')} `;
+  }
+  return element.hints;
+}
+
+export function contains(outer: Element, inner: Element): boolean {
+  return outer.parent === null || (outer.index <= inner.index && inner.index < outer.endElement);
+}
+
+export function runCount({ runs }: Outline, element: Element): number {
+  return Math.min(element.endRun, runs.length) - element.firstRun;
+}
+
+/** The element and its ancestors, innermost first, for as long as `belongs` holds. */
+export function ancestry(
+  element: Element,
+  most: number,
+  belongs: (ancestor: Element) => boolean = () => true
+): Element[] {
+  const line: Element[] = [];
+  for (let at: Element | null = element; at && line.length < most && belongs(at); at = at.parent) {
+    line.push(at);
+  }
+  return line;
+}

@@ -1,0 +1,51 @@
+import { isObject, type Json, type JsonObject } from './looseJson';
+
+const MOST_ITEMS = 500;
+const MOST_KEYS = 200;
+
+/** A value that may be one or many, as many. */
+export function listOf(value: Json): Json[] {
+  if (Array.isArray(value)) return value.slice(0, MOST_ITEMS);
+  return value === undefined || value === null ? [] : [value];
+}
+
+const lowerCased = new WeakMap<JsonObject, Map<string, Json>>();
+
+/** The object's members by lower-case name, without any prefix such as "schema:". */
+export function membersOf(node: JsonObject): Map<string, Json> {
+  let members = lowerCased.get(node);
+  if (!members) {
+    members = new Map();
+    for (const key of Object.keys(node).slice(0, MOST_KEYS)) {
+      members.set(key.slice(key.lastIndexOf(':') + 1).toLowerCase(), node[key]);
+    }
+    lowerCased.set(node, members);
+  }
+  return members;
+}
+
+/** The values under these lower-case keys, whatever case the page wrote them in. */
+export function valuesAt(node: Json, ...keys: string[]): Json[] {
+  if (!isObject(node)) return [];
+  const members = membersOf(node);
+  const values: Json[] = [];
+  for (const key of keys) if (members.has(key)) values.push(...listOf(members.get(key)));
+  return values;
+}
+
+export function isScalar(value: Json): value is string | number {
+  return typeof value === 'number' || (typeof value === 'string' && value !== '');
+}
+
+/** The texts under these keys. An object there stands for the text under one of its `inner` keys. */
+export function textsAt(node: Json, keys: string[], inner: string[] = ['@value']): string[] {
+  return valuesAt(node, ...keys)
+    .flatMap((value) => (isObject(value) ? valuesAt(value, ...inner).slice(0, 1) : [value]))
+    .filter(isScalar)
+    .slice(0, 8)
+    .map((value) => String(value).slice(0, 10_000));
+}
+
+export function textAt(node: Json, ...keys: string[]): string {
+  return textsAt(node, keys)[0] ?? '';
+}

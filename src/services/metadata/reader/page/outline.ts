@@ -1,0 +1,49 @@
+/** An element as offsets into the page. Its attributes and text are cut out only when asked for. */
+export interface Element {
+  tag: string;
+  parent: Element | null;
+  /** Its place in `Outline.elements`. Its descendants follow it, up to `endElement`. */
+  index: number;
+  endElement: number;
+  /** Where its tag's name starts in the page. */
+  offset: number;
+  firstAttribute: number;
+  endAttribute: number;
+  /** Its text is `Outline.runs` from `firstRun` up to `endRun`. */
+  firstRun: number;
+  endRun: number;
+  /** Kept by `hintsOf`. */
+  hints: string | null;
+}
+
+/** A stretch of visible text between two tags. */
+export interface Run {
+  start: number;
+  end: number;
+  parent: Element;
+  /** Whether white space or the edge of a block parts it from the run before. */
+  spaced: boolean;
+}
+
+/** The content of a script or of the title. */
+export interface RawText {
+  element: Element;
+  start: number;
+  end: number;
+}
+
+/** The end of an element that is still open. */
+export const OPEN = 0x3fffffff;
+
+export interface Outline {
+  html: string;
+  elements: Element[];
+  runs: Run[];
+  /** Four offsets for each attribute: the start and end of its name, then of its value. */
+  attributes: number[];
+  scripts: RawText[];
+  titles: RawText[];
+  /** Elements with a microdata or RDFa attribute. */
+  annotated: Element[];
+  byTag: Record<'html' | 'base' | 'meta' | 'link' | 'img' | 'h1' | 'h2', Element[]>;
+}

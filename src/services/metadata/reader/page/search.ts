@@ -1,0 +1,56 @@
+import { attribute, contains } from './elements';
+import type { Element, Outline } from './outline';
+
+const MOST_MENTIONS = 200;
+
+/** Where `needle` is written in `text`, up to `most` times. */
+export function offsetsOf(text: string, needle: string, most: number): number[] {
+  const offsets = [];
+  for (let at = text.indexOf(needle); at >= 0 && offsets.length < most;) {
+    offsets.push(at);
+    at = text.indexOf(needle, at + needle.length + Number(needle === ''));
+  }
+  return offsets;
+}
+
+/** The index of the last item that starts at or before `offset`, or -1. */
+export function lastStartingBy<Item>(
+  items: Item[],
+  offset: number,
+  startOf: (item: Item) => number
+): number {
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (startOf(items[middle] as Item) <= offset) low = middle + 1;
+    else high = middle;
+  }
+  return low - 1;
+}
+
+/** Searches the page's text for the name, which costs far less than visiting every element. */
+function named(outline: Outline, selector: string, from: number, to: number): Element[] {
+  const name = selector.slice(1);
+  const key = selector.startsWith('#') ? 'id' : 'class';
+  const mentioning = offsetsOf(outline.html.slice(from, to), name, MOST_MENTIONS).flatMap(
+    (at) =>
+      outline.elements[lastStartingBy(outline.elements, from + at, ({ offset }) => offset)] ?? []
+  );
+  return [...new Set(mentioning)].filter((element) =>
+    attribute(outline, element, key)?.split(/\s+/).includes(name)
+  );
+}
+
+/** Finds the first element for a selector made of `#id` and `.class` steps, each inside the last. */
+export function select(outline: Outline, selector: string): Element | undefined {
+  let found: Element | undefined;
+  for (const step of selector.split(' ')) {
+    const outer = found;
+    const after = outer && outline.elements[outer.endElement];
+    found = named(outline, step, outer?.offset ?? 0, after?.offset ?? outline.html.length).find(
+      (element) => !outer || contains(outer, element)
+    );
+    if (!found) return undefined;
+  }
+  return found;
+}

@@ -1,0 +1,92 @@
+import { shopOf } from '../../../../domain/links';
+import type { Source } from '../findings';
+import type { Steps } from '../pace';
+import { firstAttribute, textOf } from '../page/elements';
+import type { Element } from '../page/outline';
+import type { Page } from '../page/page';
+import { select } from '../page/search';
+import { figuresOf } from './visible/figures';
+
+/** Where a shop keeps each detail, as selectors in order of trust. */
+interface ShopRule {
+  host: RegExp;
+  name: string[];
+  image: string[];
+  price: string[];
+  brand: string[];
+}
+
+const SHOPS: ShopRule[] = [
+  {
+    host: /(?:^|\.)amazon\.[a-z.]+$/,
+    name: ['#productTitle', '#ebooksProductTitle', '#btAsinTitle', '#title'],
+    image: ['#landingImage', '#imgBlkFront', '#ebooksImgBlkFront', '#main-image'],
+    price: [
+      '#corePriceDisplay_desktop_feature_div .priceToPay',
+      '#corePriceDisplay_mobile_feature_div .priceToPay',
+      '#corePrice_desktop .apexPriceToPay',
+      '#corePrice_feature_div .a-price',
+      '#corePrice_mobile_feature_div .a-price',
+      '#priceblock_dealprice',
+      '#priceblock_saleprice',
+      '#priceblock_ourprice',
+      '#price_inside_buybox',
+      '#newBuyBoxPrice',
+      '#kindle-price',
+      '#buybox .offer-price',
+      '#buybox .kindle-price',
+      '#tmmSwatches .selected',
+    ],
+    brand: ['.po-brand .po-break-word', '#bylineInfo', '#brand'],
+  },
+  {
+    host: /(?:^|\.)ebay\.[a-z.]+$/,
+    name: ['.x-item-title__mainTitle'],
+    image: [],
+    price: ['.x-price-primary', '#prcIsum', '#mm-saleDscPrc'],
+    brand: ['.ux-labels-values--brand .ux-labels-values__values'],
+  },
+];
+
+function* firstValues<Value>(
+  page: Page,
+  selectors: string[],
+  valuesOf: (element: Element) => Value[]
+): Steps<Value[]> {
+  for (const selector of selectors) {
+    const element = select(page, selector);
+    const values = element ? valuesOf(element).filter(Boolean) : [];
+    if (values.length > 0) return values;
+    yield;
+  }
+  return [];
+}
+
+/** The largest shops, whose pages carry few tags and are too crowded for the general rules. */
+export const shops: Source = {
+  gives: ['names', 'images', 'prices', 'brands'],
+  *read(page) {
+    const rule = SHOPS.find(({ host }) => host.test(shopOf(page.url)));
+    if (!rule) return {};
+    const text = (element: Element): string[] => [textOf(page, element)];
+    const names = yield* firstValues(page, rule.name, text);
+    return {
+      names,
+      images: yield* firstValues(page, rule.image, (element) => [
+        firstAttribute(page, element, ['data-old-hires', 'data-a-hires']),
+        /"(https?:[^"]+)"/.exec(firstAttribute(page, element, ['data-a-dynamic-image']))?.[1] ?? '',
+        firstAttribute(page, element, ['src']),
+      ]),
+      prices: yield* firstValues(page, rule.price, ({ firstRun, endRun }) =>
+        figuresOf(page, firstRun, Math.min(endRun, firstRun + 12))
+          .filter(({ sign }) => sign !== '')
+          .map(({ sign, digits }) => ({ amount: `${sign} ${digits}` }))
+      ),
+      // A book's byline is a long row of authors and links.
+      brands: yield* firstValues(page, rule.brand, (element) =>
+        element.endRun - element.firstRun <= 2 ? text(element) : []
+      ),
+      closes: names.length > 0 ? ['prices'] : [],
+    };
+  },
+};

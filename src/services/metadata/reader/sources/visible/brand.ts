@@ -1,0 +1,69 @@
+import type { Source } from '../../findings';
+import { ancestry, attribute, hintsOf, runCount, runText } from '../../page/elements';
+import type { Element, Run } from '../../page/outline';
+import type { Page } from '../../page/page';
+import { isShopName } from '../../values/shop';
+import { anyWord, keyOf, spaced } from '../../values/words';
+import { anchorsOf } from './heading';
+import { branchOf, isElsewhere } from './surroundings';
+
+const RUNS_AROUND = 8;
+const RUNS_AFTER = 500;
+const LONGEST_BRAND = 40;
+const LABEL =
+  /^(?:brand(?: name)?|manufacturer|vendor|designer|marke|hersteller|marque|fabricant|marca|fabricante|produttore|merk|marka|producent|značka|výrobce|výrobca|varumärke|mærke|merke|tuotemerkki|kaubamärk|бренд|производитель|виробник|торговая марка|ブランド|メーカー|品牌|브랜드|מותג|יצרן)\s*(?:[:：]\s*(.*))?$/i;
+const BRAND_HINT = anyWord('brand(?:name)?|vendor|manufacturer|designer');
+const BRAND_LINK = /\/(?:brands?|designers?|manufacturers?|marken?|marques?|marcas?|vendors)[/?]./i;
+
+function isBrandElement(page: Page, { parent }: Run): boolean {
+  return ancestry(parent, 3, (element) => runCount(page, element) <= 2).some(
+    (element) =>
+      BRAND_HINT.test(hintsOf(page, element)) ||
+      BRAND_LINK.test(attribute(page, element, 'href') ?? '')
+  );
+}
+
+/** The value of a row such as "Brand: Pine", which may be in the same run or the next. */
+function labelled(page: Page, index: number): string {
+  const match = LABEL.exec(runText(page, page.runs[index]));
+  if (!match) return '';
+  const next = runText(page, page.runs[index + 1]);
+  return (
+    match[1] || (next === ':' ? runText(page, page.runs[index + 2]) : next.replace(/^: ?/, ''))
+  );
+}
+
+/** A brand that stands by the heading, or in the table of details below it. */
+export const shownBrand: Source = {
+  gives: ['brands'],
+  *read(page, name) {
+    const anchors: Element[] = anchorsOf(page, name);
+    const [anchor] = anchors;
+    if (!anchor) return {};
+    const end = Math.min(page.runs.length, anchor.firstRun + RUNS_AFTER);
+    for (let index = Math.max(0, anchor.firstRun - RUNS_AROUND); index < end; index += 1) {
+      if (index % 20 === 0) yield;
+      const run = page.runs[index];
+      if (!run || run.end - run.start > 300) continue;
+      const isMarked = index <= anchor.firstRun + RUNS_AROUND && isBrandElement(page, run);
+      const brand = labelled(page, index) || (isMarked ? runText(page, run) : '');
+      if (brand.length < 2 || brand.length > LONGEST_BRAND || /^(?:by|from)$/i.test(brand))
+        continue;
+      if (keyOf(brand) !== keyOf(name) && !isElsewhere(page, branchOf(run.parent, anchors)))
+        return { brands: [brand] };
+    }
+    return {};
+  },
+};
+
+/** A shop that starts a product's name with its own is selling what it makes. */
+export const ownBrand: Source = {
+  gives: ['brands'],
+  read(page, name) {
+    const words = name.split(' ');
+    const starts = [1, 2, 3].map((count) => words.slice(0, count).join(' '));
+    return {
+      brands: starts.filter((start) => spaced(start) !== spaced(name) && isShopName(page, start)),
+    };
+  },
+};

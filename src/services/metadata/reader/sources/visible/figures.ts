@@ -1,0 +1,73 @@
+import { ancestry, runCount, runText } from '../../page/elements';
+import type { Element, Outline } from '../../page/outline';
+import { figuresIn, isSign, type Figure } from '../../values/money';
+
+/** A number as people see it on the page, however many elements it is drawn with. */
+export interface ShownFigure extends Figure {
+  holder: Element;
+  firstRun: number;
+  lastRun: number;
+}
+
+const LONGEST_LINE = 90;
+const DIGIT = /[\d٠-٩۰-۹０-９]/;
+const WHOLE_NUMBER_END = /(?:^|[^\d.,])\d+(?:[., ]\d{3})*([.,]?)$/;
+const CENTS = /^([^\d\s.,]{0,3}) ?[.,]? ?(\d\d|[-–]{1,2})(?: ?(\D{1,4}))?$/;
+
+/** Whether two runs sit in one small element, as the parts of a price and its label do. */
+export function areTogether(outline: Outline, first: number, second: number): boolean {
+  const parent = outline.runs[first]?.parent;
+  if (!parent || !outline.runs[second]) return false;
+  const common = ancestry(parent, 4).find(
+    ({ firstRun, endRun }) => firstRun <= second && second < endRun
+  );
+  return common !== undefined && (common === parent || runCount(outline, common) <= 8);
+}
+
+/** `line` with the next run joined on, if that goes on with the same number. */
+function continued(line: string, next: string): string | null {
+  const whole = WHOLE_NUMBER_END.exec(line);
+  if (whole && /^[.,]$/.test(next)) return whole[1] ? line : line + next;
+  if (whole && /^[.,]?\d{3}(?:[.,]\d\d)?$/.test(next) && /^[.,]/.test(whole[1] + next))
+    return line + next;
+  const signed = figuresIn(line).at(-1)?.sign;
+  const [, lead = '', cents, trail = ''] = CENTS.exec(next) ?? [];
+  const sign = lead || trail.replace('*', '');
+  if (whole && cents && (sign === '' || (isSign(sign) && !signed))) {
+    const units = line.replace(/[.,]$/, '');
+    const mark = /\.\d{3}$/.test(units) ? ',' : '.';
+    return `${units}${DIGIT.test(cents) ? mark + cents : ''} ${sign}`.trim();
+  }
+  const startsWithSign = !DIGIT.test(next) && figuresIn(`1 ${next.slice(0, 20)}`)[0]?.sign;
+  return startsWithSign && /[\d.,–-]$/.test(line) && (!signed || /^[A-Z]{3}$/.test(next))
+    ? `${line} ${next}`
+    : null;
+}
+
+/** The numbers in the runs from `from` up to `to`. */
+export function figuresOf(outline: Outline, from: number, to: number): ShownFigure[] {
+  const figures: ShownFigure[] = [];
+  const textAt = (index: number): string => runText(outline, outline.runs[index]);
+  let free = Math.max(0, from - 1);
+  for (let index = from; index < to; index += 1) {
+    const holder = outline.runs[index]?.parent;
+    let line = textAt(index);
+    if (!holder || line.length > LONGEST_LINE || !DIGIT.test(line)) continue;
+
+    const firstRun = index;
+    if (index > free && DIGIT.test(line.charAt(0)) && areTogether(outline, index, index - 1)) {
+      const lead = textAt(index - 1).slice(-LONGEST_LINE);
+      if (!DIGIT.test(lead) && figuresIn(`${lead} 1`)[0]?.sign) line = `${lead} ${line}`;
+    }
+    while (index < firstRun + 4 && areTogether(outline, firstRun, index + 1)) {
+      const longer = continued(line, textAt(index + 1));
+      if (longer === null) break;
+      line = longer;
+      index += 1;
+    }
+    free = index + 1;
+    for (const figure of figuresIn(line))
+      figures.push({ ...figure, holder, firstRun, lastRun: index });
+  }
+  return figures;
+}

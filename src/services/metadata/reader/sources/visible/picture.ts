@@ -1,0 +1,88 @@
+import type { Source } from '../../findings';
+import { ancestry, attribute, firstAttribute, hintsOf } from '../../page/elements';
+import type { Element } from '../../page/outline';
+import type { Page } from '../../page/page';
+import { anyWord, shareIn } from '../../values/words';
+import { anchorsOf } from './heading';
+import { branchOf, isElsewhere, leadsAway } from './surroundings';
+
+const MOST_IMAGES = 2000;
+const MOST_WEIGHED = 40;
+const ENOUGH = 2;
+const LAZY_SOURCES = [
+  'data-zoom-image',
+  'data-large_image',
+  'data-src',
+  'data-lazy-src',
+  'data-original',
+  'data-lazy',
+];
+const GALLERY_HINT =
+  /gallery|zoom|fotorama|(?:product|prod|pdp|main|primary|hero|featured|big|large) ?(?:detail )?(?:image|img|photo|media|pic)/;
+const DECORATION_HINT = anyWord(
+  'logo|icons?|badges?|flags?|banner|avatar|rating|stars?|swatch(?:es)?|payment|brand|sticker'
+);
+const THUMBNAIL_HINT = /thumb/;
+
+/** The widest picture of a `srcset`. Its addresses may hold commas, but never a space. */
+function widest(srcset: string): string {
+  const options = [...srcset.matchAll(/(?:^|[\s,])([^\s,]\S{0,500}) +([\d.]+)[wx]/g)];
+  return options.sort((a, b) => Number(b[2]) - Number(a[2]))[0]?.[1] ?? srcset.split(/\s/)[0] ?? '';
+}
+
+function addressesOf(page: Page, image: Element): string[] {
+  return [
+    firstAttribute(page, image, LAZY_SOURCES).replace(/\{width\}|%7Bwidth%7D/, '1024'),
+    firstAttribute(page, image, ['src']),
+    widest(firstAttribute(page, image, ['data-srcset', 'srcset'])),
+  ].filter((address) => address !== '' && !address.startsWith('data:'));
+}
+
+function weigh(
+  page: Page,
+  image: Element,
+  anchors: Element[],
+  name: string,
+  distance: number
+): number {
+  const branch = branchOf(image, anchors);
+  const close = branch
+    .slice(0, 2)
+    .map((element) => hintsOf(page, element))
+    .join('');
+  const width = Number(attribute(page, image, 'width')?.replace('px', '')) || 0;
+  const label = firstAttribute(page, image, ['alt', 'title']).slice(0, 300);
+  return (
+    3 * Number(label !== '' && shareIn(name, label) > 0.6) +
+    3 * Number(ancestry(image, 6).some((element) => GALLERY_HINT.test(hintsOf(page, element)))) +
+    (width === 0 ? 0 : width >= 300 ? 1.5 : width < 120 ? -4 : 0) +
+    (2.5 - Math.log2(1 + distance / 10)) -
+    2 * Number(THUMBNAIL_HINT.test(close)) -
+    5 * Number(DECORATION_HINT.test(close)) -
+    3 * Number(isElsewhere(page, branch)) -
+    4 * Number(leadsAway(page, branch))
+  );
+}
+
+/** The main picture: near the name, described by it, large, or in a gallery. */
+export const shownPicture: Source = {
+  gives: ['images'],
+  *read(page, name) {
+    const anchors = anchorsOf(page, name);
+    const from = anchors[0]?.firstRun ?? 0;
+    const nearest = page.byTag.img
+      .slice(0, MOST_IMAGES)
+      .map((image) => ({ image, distance: Math.abs(image.firstRun - from) }))
+      .sort((a, b) => a.distance - b.distance)
+      .slice(0, MOST_WEIGHED);
+    const weighed = [];
+    for (const { image, distance } of nearest) {
+      yield;
+      weighed.push({ image, weight: Math.round(weigh(page, image, anchors, name, distance)) });
+    }
+    const best = weighed
+      .filter(({ weight }) => weight >= ENOUGH)
+      .sort((a, b) => b.weight - a.weight || a.image.index - b.image.index);
+    return { images: best.slice(0, 4).flatMap(({ image }) => addressesOf(page, image)) };
+  },
+};

@@ -1,0 +1,57 @@
+import { ancestry, attribute, contains, hintsOf } from '../../page/elements';
+import type { Element } from '../../page/outline';
+import type { Page } from '../../page/page';
+import { anyWord } from '../../values/words';
+
+const MOST_LEVELS = 25;
+const ELSEWHERE = anyWord(
+  'footer|nav|navigation|menu|megamenu|breadcrumbs?|mini ?(?:cart|basket)|cart (?:drawer|items?|summary)',
+  'related[a-z]*|recommend[a-z]*|recs|similar|(?:up|cross) ?sell[a-z]*|also|recently|viewed|sponsored',
+  'suggest[a-z]*|accessor(?:y|ies)|bought together|complete the look|complementary|best ?sellers?',
+  'announcement|newsletter|cookies?|usps?|product (?:card|tile|list|grid item)|products grid'
+);
+const HIDDEN = anyWord('hidden|hide|d none|invisible|template|modal|popup|dialog|tooltip|popover');
+const FOR_SCREEN_READERS = / (?:visually|overflow(?: [xy])?|aria) hidden/g;
+
+/** The element's ancestors, short of the first that also holds the product's name. */
+export function branchOf(element: Element, anchors: Element[]): Element[] {
+  return ancestry(
+    element,
+    MOST_LEVELS,
+    (ancestor) => ancestor.tag !== 'body' && !anchors.some((anchor) => contains(ancestor, anchor))
+  );
+}
+
+/** Whether the branch is in a menu, a basket or a row of other products. */
+export function isElsewhere(page: Page, branch: Element[]): boolean {
+  return branch.some((element) => ELSEWHERE.test(hintsOf(page, element)));
+}
+
+export function isHidden(page: Page, branch: Element[]): boolean {
+  return branch.some(
+    (element) =>
+      HIDDEN.test(hintsOf(page, element).replace(FOR_SCREEN_READERS, '')) ||
+      attribute(page, element, 'hidden') !== null ||
+      /display: ?none/.test(attribute(page, element, 'style') ?? '')
+  );
+}
+
+/** Whether the branch is inside a link to another page. */
+export function leadsAway(page: Page, branch: Element[]): boolean {
+  const link = branch.find(({ tag }) => tag === 'a');
+  const target = (link && attribute(page, link, 'href')?.split(/[?#]/)[0]) ?? '';
+  return (
+    target !== '' &&
+    !/^javascript:|\.(?:jpe?g|png|webp|avif|gif)$/i.test(target) &&
+    !page.url.includes(target)
+  );
+}
+
+/** How many runs of text lie between this one and the name. What stands above it counts as farther. */
+export function distanceTo(anchors: Element[], run: number): number {
+  return Math.min(
+    ...anchors.map(({ firstRun, endRun }) =>
+      run >= firstRun ? Math.max(0, run - Math.min(endRun, firstRun + 8)) : 3 * (firstRun - run)
+    )
+  );
+}

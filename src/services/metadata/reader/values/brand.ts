@@ -1,0 +1,23 @@
+import { LIMITS } from '../../../../domain/limits';
+import { fitsWithin } from '../../../../domain/text';
+import { keyOf, plainText } from './words';
+
+// "Visit the Pine Store", "Brand: Pine" and "by Pine", in the languages of the largest shops.
+const WRAPPERS = [
+  /^visit the (.+) store$/i,
+  /^besuchen? (?:sie )?den (.+?)[- ]store$/i,
+  /^(?:visiter la boutique|visita (?:lo store di|la tienda de|la store de)|visite a loja) (.+)$/i,
+  /^(?:bezoek de|de) (.+?)[- ]store(?: openen)?$/i,
+  /^(.+)のストアを表示$/,
+  /^[^:：]{2,14}[:：]\s*(.+)$/,
+  /^(?:by|(?:shop|view|see) (?:all|more)(?: from| by)?|more (?:from|by)) (.+)$/i,
+];
+const NO_BRAND =
+  /^(?:\d*|na|brands?|nobrand|noname|unbranded|unknown|generic|generique|generico|generisch|default|other|notset|notspecified|mystore|true|false|нетбренда)$/;
+
+export function brandOf(written: string): string | null {
+  const text = plainText(written);
+  if (/^(?:https?:)?\/|^#/.test(text)) return null;
+  const brand = WRAPPERS.map((wrapper) => wrapper.exec(text)?.[1]).find(Boolean) ?? text;
+  return NO_BRAND.test(keyOf(brand)) || !fitsWithin(brand, LIMITS.detail) ? null : brand;
+}

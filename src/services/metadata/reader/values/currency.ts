@@ -1,0 +1,48 @@
+import { isCurrencyCode } from '../../../../domain/currencies';
+import { tagOf, type Page } from '../page/page';
+import { offsetsOf } from '../page/search';
+import { regionalCurrencies } from './region';
+import { currenciesOfSign } from './signs';
+
+const CURRENCY_TAGS = [
+  'product:price:currency',
+  'og:price:currency',
+  'product:sale_price:currency',
+];
+// Follows "currency" in `priceCurrency: 'EUR'`, `"currencyCode":"EUR"`, `currency = {"active":"EUR"}`
+// and `itemprop="priceCurrency" content="EUR"`, also where the quotes are escaped.
+const STATED =
+  /^(?:_?(?:iso)?_?code|_?iso)?(?:\\*["']|&quot;)?\s*(?:[:=]|content=)\s*(?:\{\\*"(?:active|code|iso_code)\\*":)?(?:\\*["']|&quot;)([a-z]{3})(?:\\*["']|&quot;)/i;
+const MOST_MENTIONS = 150;
+
+/** The codes that the page's tags and scripts name as their currency, the most named first. */
+function statedCurrencies(page: Page): string[] {
+  const counts = new Map<string, number>();
+  for (const at of offsetsOf(page.html, 'urrency', MOST_MENTIONS)) {
+    const code = STATED.exec(page.html.slice(at + 7, at + 60))?.[1]?.toUpperCase();
+    if (code) counts.set(code, (counts.get(code) ?? 0) + 1);
+  }
+  const [first, second] = [...counts].sort((a, b) => b[1] - a[1]);
+  // A currency picker names each of many codes equally often, and so tells nothing.
+  const leading = first && (!second || first[1] > second[1]) ? first[0] : '';
+  return [tagOf(page, ...CURRENCY_TAGS).toUpperCase(), leading].filter(isCurrencyCode);
+}
+
+/** The one currency that a code or a sign stands for wherever it is written, if any. */
+export function certainCurrency(written: string): string | null {
+  const code = written.trim().toUpperCase();
+  if (isCurrencyCode(code)) return code;
+  const [only, other] = currenciesOfSign(code);
+  return only && !other && isCurrencyCode(only) ? only : null;
+}
+
+/** The ISO code for a code or sign on this page. With neither, it is the one that the page states. */
+export function currencyOf(page: Page, written: string): string | null {
+  const certain = certainCurrency(written);
+  if (certain) return certain;
+  const possible = currenciesOfSign(written);
+  const stated = statedCurrencies(page);
+  if (possible.length === 0) return stated[0] ?? null;
+  const clues = [...stated, ...regionalCurrencies(page), ...possible];
+  return clues.find((code) => possible.includes(code) && isCurrencyCode(code)) ?? null;
+}

@@ -1,0 +1,29 @@
+import { LIMITS } from '../../../../domain/limits';
+import { isWebLink } from '../../../../domain/links';
+import { absolute, type Page } from '../page/page';
+import { anyWord, spaced } from './words';
+
+const UNDRAWABLE = /\.(?:svgz?|ico|mp4|webm|html?)$/i;
+const NOT_THE_PRODUCT = anyWord(
+  '[a-z]*logo(?:s|type|tipo)?\\d*|favicon|apple touch icon|sprites?|spinner|loader|loading|spacer',
+  'placeholder|no ?(?:image|photo|picture|img)|image not (?:found|available)|coming soon|1x1',
+  '(?:transparent|grey) pixel|(?:og|social|share|facebook|fb) (?:default|shar(?:e|ing))|default (?:og|share|social)'
+);
+const STAND_IN =
+  /^ (?:blank|pixel|transparent|clear|empty|undefined|null|icon|og|og image|share) (?:\w{3,4} )?$/;
+
+/** The address of a picture that a phone can draw and that may be of the product, or null. */
+export function imageOf(page: Page, written: string, name: string): string | null {
+  const address = written.trim().replace(/&amp;/g, '&');
+  if (address === '' || address.length > LIMITS.link || /\{\{|\$\{|^#/.test(address)) return null;
+  const url = absolute(address.replace(/^https?:(?=https?:)/, ''), page.base);
+  if (!url || url.length > LIMITS.link || !isWebLink(url) || url === page.url) return null;
+
+  const { pathname, search } = new URL(url);
+  if (UNDRAWABLE.test(pathname) || (pathname === '/' && search === '')) return null;
+  const file = spaced(pathname.slice(pathname.lastIndexOf('/') + 1));
+  const folder = /\/(?:logos?|placeholders?)\//i.test(pathname);
+  // A "Logo T-shirt" may well have a picture called logo-t-shirt.jpg.
+  const word = NOT_THE_PRODUCT.exec(file)?.[0];
+  return folder || STAND_IN.test(file) || (word && !spaced(name).includes(word)) ? null : url;
+}

@@ -1,0 +1,96 @@
+import { isCurrencyCode } from '../../../../domain/currencies';
+import { toAsciiDigits } from '../../../../domain/text';
+import { currenciesOfSign } from './signs';
+
+/** A number in a line of text, with the currency sign or code beside it, if any. */
+export interface Figure {
+  digits: string;
+  sign: string;
+  before: string;
+  after: string;
+}
+
+const NUMBER = /\d{1,3}(?:[ '’]\d{3}(?!\d))+(?:[.,]\d{1,2})?|\d+(?:[.,]\d+)*|[.]\d\d(?!\d)/g;
+const NO_CENTS = /^(?:[.,:] ?[-–—]{1,2}|\/-)/;
+const LETTER = /[a-zà-ɏа-я]/i;
+const LONGEST_SIGN = 6;
+// Currency codes that are far more often an English word or a maker's name.
+const WORDS = new Set(['ALL', 'AMD', 'CUP', 'GEL', 'MAD', 'MOP', 'PEN', 'SOS', 'TOP', 'BOB']);
+
+export function isSign(text: string): boolean {
+  if (text.length === 1 && text !== 'R' && /[a-z]/i.test(text)) return false;
+  return (isCurrencyCode(text) && !WORDS.has(text)) || currenciesOfSign(text).length > 0;
+}
+
+function signEnding(text: string): string {
+  for (let length = Math.min(LONGEST_SIGN, text.length); length > 0; length -= 1) {
+    const sign = text.slice(-length);
+    const inWord =
+      LETTER.test(sign.charAt(0)) && LETTER.test(text.charAt(text.length - length - 1));
+    if (!inWord && sign[0] !== ' ' && isSign(sign)) return sign;
+  }
+  return '';
+}
+
+function signStarting(text: string): string {
+  for (let length = Math.min(LONGEST_SIGN, text.length); length > 0; length -= 1) {
+    const sign = text.slice(0, length);
+    const inWord = LETTER.test(sign.slice(-1)) && LETTER.test(text.charAt(length));
+    if (!inWord && sign !== 'R' && isSign(sign)) return sign;
+  }
+  return '';
+}
+
+/** The numbers in a short line, such as "Was 40 €, now 29 €". */
+export function figuresIn(line: string): Figure[] {
+  const text = toAsciiDigits(line)
+    .replace(/[٫．]/g, '.')
+    .replace(/[٬，]/g, ',')
+    .replace(/[\u200e\u200f]/g, '')
+    .replace(/\s+/g, ' ')
+    .replace(
+      /(\d) ?([€$])(\d\d)(?![\d.,])/,
+      (all, units, sign, cents, at: number, whole: string) =>
+        /[€$]/.test(whole.slice(0, at)) ? all : `${units},${cents} ${sign}`
+    )
+    .replace(/([a-zа-я])\.(?=\d)/gi, '$1. ');
+  const matches = [...text.matchAll(NUMBER)];
+  let taken = 0;
+  return matches.map((match, index) => {
+    const end = match.index + match[0].length;
+    const left = text.slice(taken, match.index).trimEnd();
+    const next = matches[index + 1]?.index ?? text.length;
+    const right = text.slice(end, next).replace(NO_CENTS, '').trimStart();
+    const leading = signEnding(left);
+    const trailing = signStarting(right);
+    // In "$20 $30" the second sign is the next number's, but in "$20 CAD" the code is this one's.
+    const own = leading === '' || isCurrencyCode(trailing) ? trailing : '';
+    taken = next - right.length + own.length;
+    const before = left.slice(0, left.length - leading.length).trimEnd();
+    const code = /(?:^| )([A-Z]{3})$/.exec(before)?.[1] ?? '';
+    return {
+      digits: match[0],
+      sign: own || (leading && isSign(code) ? code : leading),
+      before,
+      after: right.slice(own.length).trim(),
+    };
+  });
+}
+
+/**
+ * The value of digits with separators. A lone dot or comma before three digits can be read both
+ * ways, so `groups` says whether that mark separates thousands.
+ */
+export function valueOf(digits: string, groups: (mark: string) => boolean = () => true): number {
+  const compact = digits.replace(/[ '’]/g, '');
+  const marks = compact.match(/[.,]/g) ?? [];
+  const last = marks.at(-1);
+  if (last === undefined) return Number(compact);
+  const cut = compact.lastIndexOf(last);
+  const [whole, tail] = [compact.slice(0, cut), compact.slice(cut + 1)];
+  if (marks.length > 1 && marks[0] === last) {
+    return tail.length === 3 ? Number(compact.replace(/[.,]/g, '')) : NaN;
+  }
+  const grouped = tail.length === 3 && /^[1-9]\d{0,2}$/.test(whole) && groups(last);
+  return Number(`${whole.replace(/[.,]/g, '')}${grouped ? '' : '.'}${tail}`);
+}

@@ -1,0 +1,70 @@
+import { CURRENCY_OF_SIGN } from '../../../../domain/currencies';
+
+const OWN_SIGNS: Record<string, string> = {
+  EUR: 'euro euros',
+  USD: 'u$s $us',
+  CAD: 'c$ ca$ can$ cdn$ $ca',
+  AUD: 'a$ au$',
+  NZD: 'nz$',
+  HKD: 'hk$',
+  SGD: 's$ sg$',
+  TWD: 'nt$ ntd',
+  MXN: 'mx$ mex$',
+  RUB: 'rur',
+  UAH: 'грн',
+  KZT: 'тг тенге',
+  BGN: 'лв',
+  RSD: 'дин рсд din',
+  PLN: 'zl',
+  HUF: 'ft',
+  RON: 'lei',
+  TRY: 'tl',
+  CHF: 'fr sfr',
+  ILS: 'nis ש"ח ש״ח',
+  CNY: 'rmb cn¥',
+  JPY: 'yen jp¥',
+  IDR: 'rp',
+  MYR: 'rm',
+  VND: 'đ vnđ',
+  THB: 'บาท',
+  BDT: '৳ tk',
+  KES: 'ksh',
+  PEN: 's/',
+  AED: 'د.إ dhs',
+  SAR: 'ر.س',
+  EGP: 'ج.م e£',
+  KWD: 'د.ك kd',
+  GEL: '₾',
+  AZN: '₼',
+  AMD: '֏',
+};
+
+/** Signs that several currencies share. The first is taken where the page gives no other clue. */
+const SHARED_SIGNS: Record<string, string> = {
+  $: 'USD CAD AUD NZD MXN SGD HKD TWD ARS CLP COP UYU',
+  '¥': 'JPY CNY',
+  元: 'CNY TWD HKD',
+  kr: 'SEK NOK DKK ISK',
+  rs: 'INR PKR LKR NPR',
+  '₨': 'PKR INR LKR NPR',
+  руб: 'RUB BYN',
+  р: 'RUB BYN',
+  r: 'ZAR',
+};
+
+const FULL_WIDTH: Record<string, string> = { '＄': '$', '￥': '¥', '￡': '£', '￦': '₩' };
+
+const CURRENCIES_OF_SIGN = new Map<string, string[]>([
+  ...Object.entries({ ...CURRENCY_OF_SIGN, ...SHARED_SIGNS }).map(
+    ([sign, codes]): [string, string[]] => [sign, codes.split(' ')]
+  ),
+  ...Object.entries(OWN_SIGNS).flatMap(([code, signs]) =>
+    signs.split(' ').map((sign): [string, string[]] => [sign, [code]])
+  ),
+]);
+
+/** The currencies that a sign such as "€", "kr." or "Rs" may stand for. */
+export function currenciesOfSign(written: string): string[] {
+  const sign = written.toLowerCase().replace(/\s|\.$/g, '');
+  return CURRENCIES_OF_SIGN.get(FULL_WIDTH[sign] ?? sign) ?? [];
+}

@@ -1,0 +1,56 @@
+import { decodeHTML } from 'entities/decode';
+import { fitsWithin, firstCharacters, fold, singleLine } from '../../../../domain/text';
+
+const LONGEST_TEXT = 1000;
+const MARKUP = /<\/?(?:a|b|br|div|em|font|h\d|i|p|small|span|strong|su[bp])(?:\s[^<>]*)?\/?>/gi;
+const CONTROLS = /[^\t-\r -~\u00a0-\uffff]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff\ufffd]/g;
+const BROKEN_PAIR = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+const PUNCTUATION =
+  /[\s!-/:-@[-`{-~\u00a1-\u00bf\u00d7\u2000-\u206f\u2190-\u27bf\u3000-\u3004\u3008-\u301f\u30fb]+/g;
+const UNFILLED = /\{\{|\$\{|^(?:undefined|null|none|n\/a|\[object object\])$/i;
+
+/** One clean line from text that may hold entities, escaped twice over, and tags. */
+export function plainText(written: string): string {
+  let text = written.slice(0, LONGEST_TEXT);
+  for (let round = 0; round < 2 && /&#?\w+;/.test(text); round += 1) {
+    text = text.replace(/&#?\w+;/g, (entity) => decodeHTML(entity));
+  }
+  text = singleLine(text.replace(MARKUP, ' ').replace(CONTROLS, '').replace(BROKEN_PAIR, '$1'));
+  return UNFILLED.test(text) ? '' : text;
+}
+
+/** Folded words, for comparing two spellings of a name. */
+export function wordsOf(text: string): string[] {
+  return fold(text.replace(/[®™©]/g, '')).split(PUNCTUATION).filter(Boolean);
+}
+
+/** The letters and digits alone. */
+export function keyOf(text: string): string {
+  return wordsOf(text).join('');
+}
+
+/** How much of `text`, from 0 to 1, is made of words that `other` has too. */
+export function shareIn(text: string, other: string): number {
+  const words = wordsOf(text);
+  const key = keyOf(other);
+  const length = (some: string[]): number => some.join('').length;
+  return length(words.filter((word) => key.includes(word))) / (length(words) || 1);
+}
+
+/** Cuts text to `limit` characters, at a word where there is one near the end. */
+export function cutAtWord(text: string, limit: number): string {
+  if (fitsWithin(text, limit)) return text;
+  const head = firstCharacters(text, limit);
+  const space = text[head.length] === ' ' ? head.length : head.lastIndexOf(' ');
+  return (space > head.length / 2 ? head.slice(0, space) : head).replace(/[\s,;:|/(–—-]+$/, '');
+}
+
+/** A pattern for any of these alternatives as whole words, in text with a space around each word. */
+export function anyWord(...lists: string[]): RegExp {
+  return new RegExp(` (?:${lists.join('|')}) `);
+}
+
+/** Folded words in the form that `anyWord` patterns expect. */
+export function spaced(text: string): string {
+  return ` ${wordsOf(text).join(' ')} `;
+}
