@@ -59,6 +59,13 @@ export function differences(form: WishForm, base: WishForm): Partial<WishForm> {
   );
 }
 
+/** The loaded values that the user has not changed. */
+export function stillLoaded(loaded: Partial<WishForm>, form: WishForm): Partial<WishForm> {
+  return Object.fromEntries(
+    Object.entries(loaded).filter(([field, value]) => value === form[field as keyof WishForm])
+  );
+}
+
 /** A new wish's list and currency are preset, so they alone are nothing to lose. */
 export function hasUnsavedWork({ isNew, changes, imagePath }: Draft): boolean {
   const fields = Object.keys(changes);
@@ -95,4 +102,8 @@ export function emptyDraft(id: string, isNew: boolean, now: Instant): Draft {
     awaitingPhoto: false,
     updatedAt: now,
   };
+}
+
+export function pictureOf({ imagePath }: Draft, wish: Wish | undefined): string | null {
+  return imagePath === undefined ? (wish?.imagePath ?? null) : imagePath;
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from './limits';
+import type { Wish } from './types';
 
 export const NOT_A_WEB_LINK = 'Only web links are supported';
 export const LINK_TOO_LONG = 'This link is longer than 8,192 characters';
@@ -77,6 +78,13 @@ export function shopOf(link: string): string {
 }
 
 /** Equal for links that differ only in scheme, "www.", the host's case or a closing slash. */
-export function linkKey(link: string): string {
+function linkKey(link: string): string {
   return shopOf(link) + link.replace(ORIGIN, '').replace(/\/(?=$|[?#])/, '');
+}
+
+export function findByLink(wishes: readonly Wish[], link: string): Wish[] {
+  const key = linkKey(link);
+  // Most links are ruled out by their last few characters, which is far cheaper than their key.
+  const ending = /^[^/?#]*[/?#].*?([^/?#]{0,12})$/.exec(key)?.[1] ?? '';
+  return wishes.filter(({ url }) => url !== null && url.includes(ending) && linkKey(url) === key);
 }

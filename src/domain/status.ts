@@ -23,7 +23,7 @@ export function statusStamps(before: Stamped | undefined, status: Status, now: I
 
 export interface StatusStep {
   label: string;
-  to: Status;
+  to: Exclude<Status, 'considering'>;
 }
 
 /** The changes that a swipe or a long press offers. */

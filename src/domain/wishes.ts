@@ -7,7 +7,9 @@ export type WishFields = Omit<
   'id' | 'pausedAt' | 'purchasedAt' | 'imagePath' | 'source' | 'createdAt' | 'updatedAt'
 >;
 
-export type WishChanges = Partial<WishFields & Pick<Wish, 'imagePath'>>;
+export type WishChanges = Partial<
+  WishFields & Pick<Wish, 'imagePath' | 'pausedAt' | 'purchasedAt'>
+>;
 
 export function newWish(
   fields: WishFields & Pick<Wish, 'id' | 'imagePath' | 'source'>,
@@ -23,7 +25,7 @@ export function newWish(
 
 export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
   const stamps = statusStamps(wish, changes.status ?? wish.status, now);
-  return { ...wish, ...changes, ...stamps, updatedAt: now };
+  return { ...wish, ...stamps, ...changes, updatedAt: now };
 }
 
 function byNewest(a: Wish, b: Wish): number {

@@ -57,6 +57,11 @@ export async function changeDraft(id: string, changes: Partial<Draft>): Promise<
   if (draft) await putDraft({ ...draft, ...changes, updatedAt: new Date().toISOString() });
 }
 
+/** For a draft that holds no work, and so is not stored. */
+export function forgetDraft(id: string): void {
+  useDraftStore.setState({ drafts: allDrafts().filter((draft) => draft.id !== id) });
+}
+
 /** For use inside `transact`. Resolves to the pictures that the removed drafts held. */
 export async function removeDrafts(ids: readonly string[]): Promise<(string | null)[]> {
   const removed = allDrafts().filter(({ id }) => ids.includes(id));
@@ -67,4 +72,12 @@ export async function removeDrafts(ids: readonly string[]): Promise<(string | nu
     removed.map(({ id }) => id)
   );
   return removed.map(({ imagePath }) => imagePath ?? null);
+}
+
+/** Selects from one draft, so that a keystroke re-renders only what it changes. */
+export function useDraft<Value>(id: string, select: (draft: Draft) => Value): Value | undefined {
+  return useDraftStore(({ drafts }) => {
+    const draft = drafts.find((one) => one.id === id);
+    return draft && select(draft);
+  });
 }

@@ -1,14 +1,26 @@
-import { emptyDraft, fillFromWebsite, type Draft } from '@/domain/drafts';
+import {
+  emptyDraft,
+  fillFromWebsite,
+  hasUnsavedWork,
+  pictureOf,
+  type Draft,
+  type WishForm,
+} from '@/domain/drafts';
 import type { FetchedMetadata, Wish } from '@/domain/types';
 import { changedWish, newWish, type WishFields } from '@/domain/wishes';
 import { deviceLocale } from '@/services/device/locale';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
-import { findDraft, putDraft, removeDrafts } from './draftStore';
+import { changeDraft, findDraft, forgetDraft, putDraft, removeDrafts } from './draftStore';
 import { releaseImages } from './imageCleanup';
 import { allLists, findList, requireList } from './listStore';
 import { transact } from './loadStore';
-import { cancelDraftPicture, loadWebsitePicture, redirectPictureToWish } from './pictureStore';
+import {
+  cancelPicture,
+  isDraftPictureComing,
+  loadWebsitePicture,
+  redirectPictureToWish,
+} from './pictureStore';
 import { changeSetting, useSettingsStore } from './settingsStore';
 import { findWish, writeWish } from './wishStore';
 
@@ -18,12 +30,20 @@ export function presetListId(listId?: string): string {
   return (findList(listId) ?? findList(lastListId) ?? allLists()[0])?.id ?? '';
 }
 
-export function blankDraft(id: string, listId?: string): Draft {
+function blankDraft(id: string, listId?: string): Draft {
   const { defaultCurrency } = useSettingsStore.getState();
   return {
     ...emptyDraft(id, true, new Date().toISOString()),
     changes: { wishlistId: presetListId(listId), currency: defaultCurrency },
   };
+}
+
+/** The draft left for this wish, or a fresh one. */
+export function draftToOpen(id: string): Draft {
+  return (
+    findDraft(id) ??
+    (findWish(id) ? emptyDraft(id, false, new Date().toISOString()) : blankDraft(id))
+  );
 }
 
 export interface LinkStart {
@@ -46,9 +66,28 @@ export function beginWish(listId: string | undefined, link?: LinkStart): string 
   return draft.id;
 }
 
+/** Marks what a link filled in, and takes its picture if there is none. Tells whether it did. */
+export function noteLoadedDetails(
+  id: string,
+  filled: Partial<WishForm>,
+  imageUrl: string | null
+): boolean {
+  const draft = findDraft(id);
+  if (!draft) return false;
+  void changeDraft(id, {
+    source: 'link',
+    loaded: { ...draft.loaded, ...filled },
+    websiteImageUrl: imageUrl,
+  });
+  const wanted =
+    imageUrl !== null && pictureOf(draft, findWish(id)) === null && !isDraftPictureComing(id);
+  if (wanted) void loadWebsitePicture(id, imageUrl);
+  return wanted;
+}
+
 function wishFrom(draft: Draft, fields: WishFields, before: Wish | undefined): Wish {
   const now = new Date().toISOString();
-  const imagePath = draft.imagePath === undefined ? (before?.imagePath ?? null) : draft.imagePath;
+  const imagePath = pictureOf(draft, before);
   if (!before) return newWish({ ...fields, id: draft.id, source: draft.source, imagePath }, now);
   const touched = Object.entries(fields).filter(([field]) => draft.isNew || field in draft.changes);
   return changedWish(before, { ...Object.fromEntries(touched), imagePath }, now);
@@ -74,6 +113,12 @@ export function saveDraft(id: string, fields: WishFields): Promise<Wish> {
 }
 
 export function discardDraft(id: string): Promise<void> {
-  cancelDraftPicture(id);
+  if (isDraftPictureComing(id)) cancelPicture(id);
   return transact(async () => releaseImages(await removeDrafts([id])));
+}
+
+/** For when an editor closes: a draft that holds work stays, to be offered again. */
+export function releaseDraft(id: string): void {
+  const draft = findDraft(id);
+  if (draft && !hasUnsavedWork(draft) && !isDraftPictureComing(id)) forgetDraft(id);
 }

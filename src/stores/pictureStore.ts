@@ -29,9 +29,9 @@ export function redirectPictureToWish(id: string): void {
   if (arrival) arrival.saved = true;
 }
 
-/** Leaves a picture that a saved wish is waiting for. */
-export function cancelDraftPicture(id: string): void {
-  if (!usePictureStore.getState()[id]?.saved) cancelPicture(id);
+/** Not counting a picture that a saved wish is waiting for. */
+export function isDraftPictureComing(id: string): boolean {
+  return usePictureStore.getState()[id]?.saved === false;
 }
 
 function setDraftPicture(id: string, imagePath: string | null, fromWebsite: boolean): void {

@@ -67,7 +67,11 @@ export const notifications: Notifications = {
         title: asPlainText(title),
         body: asPlainText(body),
         data: { wishId, fireAt },
-        android: { channelId: CHANNEL.id, pressAction: { id: 'default' } },
+        android: {
+          channelId: CHANNEL.id,
+          smallIcon: 'ic_launcher_monochrome',
+          pressAction: { id: 'default' },
+        },
         ios: { sound: 'default' },
       },
       { type: TriggerType.TIMESTAMP, timestamp: Date.parse(fireAt) }

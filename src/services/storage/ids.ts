@@ -9,3 +9,7 @@ export function newId(): string {
     if (!unreadableKeys.has(layout.keyOf(id))) return id;
   }
 }
+
+export function isId(text: string): boolean {
+  return uuid.validate(text);
+}

@@ -1,0 +1,3 @@
+export { MainFrame as default } from '@/components/frame/MainFrame';
+
+export const unstable_settings = { anchor: 'index' };

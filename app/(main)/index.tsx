@@ -1,0 +1,1 @@
+export { ListsHome as default } from '@/components/lists/ListsHome';

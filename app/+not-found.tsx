@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { NotFound } from '@/components/frame/NotFound';
+
+export default function NotFoundRoute(): ReactElement {
+  return <NotFound what="Page" />;
+}

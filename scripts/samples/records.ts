@@ -1,0 +1,83 @@
+// Wishes and lists for tests, benchmarks and screenshots. None of this is in the app.
+import type { Settings, Wish, Wishlist } from '@/domain/types';
+import type { SettingRecord } from '@/schemas/records';
+import { FORMAT, FORMAT_KEY } from '@/services/storage/format';
+import type { Table } from '@/services/storage/table';
+import { tables } from '@/services/storage/tables';
+
+const START = Date.UTC(2026, 0, 1);
+
+/** A UUID that is the same for the same number, and spreads over the storage keys. */
+export function idOf(number: number): string {
+  const head = (Math.imul(number + 1, 2654435761) >>> 0).toString(16).padStart(8, '0');
+  return `${head}-0000-4000-8000-${String(number).padStart(12, '0')}`;
+}
+
+export function sampleList(number: number, fields: Partial<Wishlist> = {}): Wishlist {
+  const createdAt = new Date(START).toISOString();
+  const id = idOf(900_000 + number);
+  return {
+    id,
+    name: `List ${number}`,
+    tag: null,
+    createdAt,
+    updatedAt: createdAt,
+    sortIndex: number,
+    ...fields,
+  };
+}
+
+/** In list 0 unless told otherwise. A higher number is newer. */
+export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
+  const createdAt = new Date(START + number * 60_000).toISOString();
+  return {
+    id: idOf(number),
+    wishlistId: sampleList(0).id,
+    name: `Wish ${number}`,
+    url: null,
+    price: null,
+    currency: 'EUR',
+    brand: null,
+    size: null,
+    color: null,
+    category: null,
+    targetDate: null,
+    decisionDate: null,
+    priority: 2,
+    priceComfort: null,
+    status: 'wanted',
+    pausedAt: fields.status === 'paused' ? createdAt : null,
+    purchasedAt: fields.status === 'purchased' ? createdAt : null,
+    whyIWantIt: null,
+    notes: null,
+    imagePath: null,
+    source: 'manual',
+    createdAt,
+    updatedAt: createdAt,
+    ...fields,
+  };
+}
+
+export interface Library {
+  lists: Wishlist[];
+  wishes?: Wish[];
+  settings?: Partial<Settings>;
+}
+
+/** The keys and values that the app would have stored. */
+export function asStored({ lists, wishes = [], settings = {} }: Library): Record<string, string> {
+  const stored: Record<string, string> = { [FORMAT_KEY]: String(FORMAT) };
+  const add = <Item extends { id: string }>({ layout }: Table<Item>, records: Item[]): void => {
+    for (const record of records) {
+      const key = layout.keyOf(record.id);
+      stored[key] = [stored[key], layout.toLine(record)].filter(Boolean).join('\n');
+    }
+  };
+  add(tables.lists, lists);
+  add(tables.wishes, wishes);
+  add(
+    tables.settings,
+    Object.entries(settings).map(([id, value]) => ({ id, value }) as SettingRecord)
+  );
+  return stored;
+}

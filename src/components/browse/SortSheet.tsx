@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
+import { describeOrder, SORT_WORDS } from '@/domain/browse/orders';
+import { SORTS, type Order } from '@/domain/types';
+
+interface Props {
+  title: string;
+  order: Order;
+  reversible?: boolean;
+  onChoose: (order: Order) => void;
+  onClose: () => void;
+}
+
+export function SortSheet({ title, order, reversible, onChoose, onClose }: Props): ReactElement {
+  const choose = (chosen: Order): void => {
+    onClose();
+    onChoose(chosen);
+  };
+  const opposite = { ...order, reversed: !order.reversed };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <RowGroup>
+        {SORTS.map((sort) => {
+          const offered = sort === order.sort ? order : { sort, reversed: false };
+          return (
+            <Row
+              key={sort}
+              label={SORT_WORDS[sort].name}
+              hint={describeOrder(offered)}
+              chosen={sort === order.sort}
+              onPress={() => choose(offered)}
+            />
+          );
+        })}
+      </RowGroup>
+      {reversible && (
+        <Button
+          kind="outlined"
+          icon="swap-vertical"
+          label="Reverse order"
+          spokenLabel={`Reverse order: ${describeOrder(opposite)}`}
+          onPress={() => choose(opposite)}
+        />
+      )}
+    </Sheet>
+  );
+}

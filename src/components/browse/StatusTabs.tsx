@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Tab } from '@/domain/browse/pipeline';
+import { STATUS_NAMES } from '@/domain/status';
+import { STATUSES } from '@/domain/types';
+import { deviceLocale } from '@/services/device/locale';
+import { centered, colors, spacing } from '@/theme';
+
+const TABS: Tab[] = ['all', ...STATUSES];
+
+interface Props {
+  tab: Tab;
+  counts: Record<Tab, number>;
+  onChange: (tab: Tab) => void;
+}
+
+export function StatusTabs({ tab, counts, onChange }: Props): ReactElement {
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tabs}
+      >
+        {TABS.map((one) => {
+          const name = one === 'all' ? 'All' : STATUS_NAMES[one];
+          const count = counts[one].toLocaleString(deviceLocale());
+          const current = one === tab;
+          return (
+            <Touchable
+              key={one}
+              role="tab"
+              aria-selected={current}
+              aria-label={`${name}, ${count}`}
+              onPress={() => onChange(one)}
+              style={[styles.tab, current && styles.current]}
+            >
+              <Text variant="strong" quiet={!current} maxFontSizeMultiplier={1.3}>
+                {count}
+              </Text>
+              <Text variant="caption" quiet={!current} maxFontSizeMultiplier={1.3}>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: spacing.md, borderBottomWidth: 1, borderColor: colors.hairline },
+  tabs: { flexGrow: 1 },
+  tab: {
+    ...centered,
+    flexGrow: 1,
+    padding: spacing.xs,
+    borderBottomWidth: 2,
+    borderColor: colors.clear,
+  },
+  current: { borderColor: colors.ink },
+});

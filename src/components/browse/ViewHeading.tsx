@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { goBack } from '@/components/frame/navigation';
+import { ListPicker } from '@/components/lists/ListPicker';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { row, sizes, spacing } from '@/theme';
+
+interface Props {
+  viewId: string;
+  name: string;
+  /** Buttons for the end of the line. */
+  children?: ReactNode;
+}
+
+export function ViewHeading({ viewId, name, children }: Props): ReactElement {
+  const [switching, setSwitching] = useState(false);
+  return (
+    <View style={styles.line}>
+      <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+      <Touchable
+        aria-label={`${name}, switch list`}
+        onPress={() => setSwitching(true)}
+        style={styles.switcher}
+      >
+        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+          {name}
+        </Text>
+        <Icon name="chevron-down" size={sizes.smallIcon} />
+      </Touchable>
+      {children}
+      {switching && (
+        <ListPicker
+          withAllWishes
+          title="Switch list"
+          value={viewId}
+          onChoose={(id) => router.setParams({ id })}
+          onClose={() => setSwitching(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...row, padding: spacing.xs },
+  switcher: { ...row, flex: 1, gap: spacing.xs },
+  name: { flexShrink: 1 },
+});

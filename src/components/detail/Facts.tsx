@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { dayOf, formatDay } from '@/domain/dates';
+import { shopOf } from '@/domain/links';
+import { formatMoney } from '@/domain/money';
+import type { Day, Instant, Wish } from '@/domain/types';
+import { useList } from '@/hooks/useLibrary';
+import { deviceLocale } from '@/services/device/locale';
+
+const day = (value: Day | null): string | null => value && formatDay(value, deviceLocale());
+const moment = (value: Instant | null): string | null => value && day(dayOf(new Date(value)));
+
+/** The fields that have a value. */
+export function Facts({ wish }: { wish: Wish }): ReactElement {
+  const { priceComfort, currency } = wish;
+  const facts = {
+    List: useList(wish.wishlistId)?.name,
+    'Price comfort':
+      priceComfort === null ? null : formatMoney(priceComfort, currency, deviceLocale()),
+    'Decision date': day(wish.decisionDate),
+    'Target date': day(wish.targetDate),
+    Shop: wish.url && shopOf(wish.url),
+    Brand: wish.brand,
+    Size: wish.size,
+    Colour: wish.color,
+    Category: wish.category,
+    Added: moment(wish.createdAt),
+    'Paused on': moment(wish.pausedAt),
+    'Purchased on': moment(wish.purchasedAt),
+  };
+  return (
+    <RowGroup>
+      {Object.entries(facts).map(([label, value]) =>
+        value ? <Row key={label} label={label} value={value} /> : null
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactElement } from 'react';
+import { hasUnsavedWork } from '@/domain/drafts';
+import type { Editor } from '@/hooks/useWishForm';
+import { useDraft } from '@/stores/draftStore';
+import { discardDraft } from '@/stores/editorActions';
+import { usePictureStore } from '@/stores/pictureStore';
+import { reported } from '@/stores/toastStore';
+import { DiscardSheet } from './DiscardSheet';
+
+/** Asks before the button, the back key or a swipe leaves an editor that holds changes. */
+export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): ReactElement | null {
+  const navigation = useNavigation();
+  const changed = useDraft(id, hasUnsavedWork);
+  const pictureComing = usePictureStore((arrivals) => arrivals[id]?.saved === false);
+  const [asked, setAsked] = useState<NavigationAction | null>(null);
+  const [allowed, setAllowed] = useState<NavigationAction | null>(null);
+
+  // Saving removes the draft, which lifts the guard.
+  const guarded = changed !== undefined && (changed || pictureComing) && allowed === null;
+  usePreventRemove(guarded, ({ data }) => setAsked(data.action));
+
+  useEffect(() => {
+    if (allowed) navigation.dispatch(allowed);
+  }, [allowed, navigation]);
+
+  if (!asked) return null;
+  return (
+    <DiscardSheet
+      isNew={isNew}
+      onClose={() => setAsked(null)}
+      onDiscard={() => reported(discardDraft(id)).then(() => setAllowed(asked))}
+    />
+  );
+}

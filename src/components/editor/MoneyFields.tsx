@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { CurrencySheet } from '@/components/ui/CurrencySheet';
+import { SelectBox } from '@/components/ui/SelectBox';
+import { Text } from '@/components/ui/Text';
+import { readTypedAmount } from '@/domain/typedAmount';
+import type { Editor } from '@/hooks/useWishForm';
+import { deviceLocale } from '@/services/device/locale';
+import { centered, sizes } from '@/theme';
+import { setField } from './setField';
+import { TextField } from './TextField';
+
+const useCurrency = ({ form }: Editor): string =>
+  useWatch({ control: form.control, name: 'currency', exact: true });
+
+export function PriceField({ editor }: { editor: Editor }): ReactElement {
+  const currency = useCurrency(editor);
+  const [choosing, setChoosing] = useState(false);
+
+  const choose = (code: string): void => {
+    setField(editor, 'currency', code);
+    for (const name of ['price', 'priceComfort'] as const) {
+      if (editor.form.getFieldState(name).invalid) void editor.form.trigger(name);
+    }
+  };
+  const followTypedCurrency = (text: string): void => {
+    const typed = readTypedAmount(text, deviceLocale());
+    if (typed.ok && typed.currency !== null && typed.currency !== currency) choose(typed.currency);
+  };
+
+  return (
+    <>
+      <TextField
+        editor={editor}
+        name="price"
+        label="Price"
+        inputMode="decimal"
+        next="whyIWantIt"
+        onChangeText={followTypedCurrency}
+        beside={<SelectBox label="Currency" value={currency} onPress={() => setChoosing(true)} />}
+      />
+      {choosing && (
+        <CurrencySheet
+          title="Currency"
+          value={currency}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ComfortField({ editor }: { editor: Editor }): ReactElement {
+  return (
+    <TextField
+      editor={editor}
+      name="priceComfort"
+      label="Price comfort"
+      placeholder="What feels right to pay"
+      inputMode="decimal"
+      next="url"
+      beside={
+        <View style={styles.code}>
+          <Text quiet>{useCurrency(editor)}</Text>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ code: { ...centered, minWidth: sizes.touch } });

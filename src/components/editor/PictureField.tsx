@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { WebsiteMark } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { Picture } from '@/components/ui/Picture';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { pictureOf } from '@/domain/drafts';
+import { useWish } from '@/hooks/useLibrary';
+import type { Editor } from '@/hooks/useWishForm';
+import { useDraft } from '@/stores/draftStore';
+import { usePictureStore } from '@/stores/pictureStore';
+import { centered, colors, outline, radius, row, sizes, spacing } from '@/theme';
+import { PictureSheet } from './PictureSheet';
+
+export function PictureField({ editor }: { editor: Editor }): ReactElement {
+  const { id } = editor;
+  const wish = useWish(id);
+  const drafted = useDraft(id, (draft) => pictureOf(draft, wish));
+  const imagePath = drafted === undefined ? (wish?.imagePath ?? null) : drafted;
+  const fromWebsite = useDraft(id, (draft) => draft.imageFromWebsite);
+  const coming = usePictureStore((arrivals) => arrivals[id] !== undefined);
+  const [open, setOpen] = useState(false);
+  const has = coming || imagePath !== null;
+  const label = has ? 'Change picture' : 'Add picture';
+
+  return (
+    <>
+      <Touchable aria-label={label} onPress={() => setOpen(true)} style={styles.line}>
+        {imagePath !== null && !coming ? (
+          <Picture
+            imagePath={imagePath}
+            name={wish?.name ?? ''}
+            alt="The wish's picture"
+            style={styles.frame}
+          />
+        ) : (
+          <View style={[styles.frame, styles.empty]}>
+            {coming ? (
+              <ActivityIndicator aria-label="Loading the picture" color={colors.ink} />
+            ) : (
+              <Icon name="camera-outline" size={spacing.xl} />
+            )}
+          </View>
+        )}
+        <View style={styles.words}>
+          <Text variant="strong">{label}</Text>
+          {fromWebsite && !coming ? (
+            <WebsiteMark />
+          ) : (
+            <Text variant="small" quiet>
+              {coming
+                ? 'On its way. You can save meanwhile.'
+                : 'From the camera, your photos or the website'}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {open && <PictureSheet editor={editor} removable={has} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...row, gap: spacing.md },
+  frame: {
+    ...outline,
+    width: sizes.editorPicture,
+    height: sizes.editorPicture,
+    borderRadius: radius.card,
+  },
+  empty: { ...centered, borderStyle: 'dashed' },
+  words: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,46 @@
+import { useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { LIMITS } from '@/domain/limits';
+import { suggest, valuesInUse } from '@/domain/suggestions';
+import { allWishes } from '@/stores/wishStore';
+import { spacing } from '@/theme';
+import { setField } from './setField';
+import { TextField, type TextFieldProps } from './TextField';
+
+const MOST_SUGGESTIONS = 6;
+
+/** A text field that offers what the user has put in it before. */
+export function SuggestingField(
+  props: TextFieldProps & { name: 'brand' | 'category' }
+): ReactElement {
+  const { editor, name } = props;
+  const typed = useWatch({ control: editor.form.control, name, exact: true });
+  const known = useMemo(() => valuesInUse(allWishes(), name), [name]);
+  const offered = suggest(known, typed, MOST_SUGGESTIONS);
+  return (
+    <View style={styles.field}>
+      <TextField limit={LIMITS.detail} autoCapitalize="words" {...props} />
+      {offered.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.field}
+        >
+          {offered.map((value) => (
+            <Chip
+              key={value}
+              label={value}
+              spokenLabel={`Use ${value}`}
+              onPress={() => setField(editor, name, value)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

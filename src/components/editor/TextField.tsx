@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Counter } from '@/components/ui/Counter';
+import { Field } from '@/components/ui/Field';
+import { TextBox, type TextBoxProps } from '@/components/ui/TextBox';
+import type { TextFieldName } from '@/domain/drafts';
+import type { Editor } from '@/hooks/useWishForm';
+import { useDraft } from '@/stores/draftStore';
+import { spacing } from '@/theme';
+
+export interface TextFieldProps extends TextBoxProps {
+  editor: Editor;
+  name: TextFieldName;
+  limit?: number;
+  /** The field that the keyboard's Next key goes to. */
+  next?: TextFieldName;
+  /** A control on the same line. */
+  beside?: ReactNode;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { editor, name, limit, next, beside, onChangeText, ...box } = props;
+  const { id, form } = editor;
+  const { field, fieldState } = useController({ control: form.control, name });
+  const fromWebsite = useDraft(id, (draft) => name in draft.loaded);
+  return (
+    <Field
+      label={box.label}
+      fromWebsite={fromWebsite}
+      error={fieldState.error?.message}
+      aside={limit !== undefined && <Counter text={field.value} limit={limit} />}
+    >
+      <View style={styles.line}>
+        <TextBox
+          ref={field.ref}
+          value={field.value}
+          invalid={fieldState.invalid}
+          autoComplete="off"
+          onChangeText={(text) => {
+            field.onChange(text);
+            onChangeText?.(text);
+            if (fieldState.invalid) void form.trigger(name);
+          }}
+          onBlur={() => field.value !== '' && form.trigger(name)}
+          {...(next && {
+            returnKeyType: 'next',
+            submitBehavior: 'submit',
+            blurOnSubmit: false,
+            onSubmitEditing: () => form.setFocus(next),
+          })}
+          style={styles.box}
+          {...box}
+        />
+        {beside}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.sm },
+  box: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,79 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/components/frame/navigation';
+import { NotFound } from '@/components/frame/NotFound';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Screen, TopBar } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useWishesReady } from '@/hooks/useLibrary';
+import { useWishForm, type Editor } from '@/hooks/useWishForm';
+import { METADATA_MESSAGES } from '@/services/metadata/errors';
+import { isId } from '@/services/storage/ids';
+import { findDraft } from '@/stores/draftStore';
+import { findWish } from '@/stores/wishStore';
+import { column, sizes, spacing } from '@/theme';
+import { LeaveGuard } from './LeaveGuard';
+import { SaveBar } from './SaveBar';
+import { Sections } from './Sections';
+
+interface Props {
+  id: string;
+  /** Opens empty when there is no such wish or draft. */
+  mayBeNew?: boolean;
+  /** Why the link's details did not load. */
+  failure?: string;
+}
+
+export function WishEditor({ id, mayBeNew, failure }: Props): ReactElement {
+  const ready = useWishesReady();
+  const exists = ready && (mayBeNew ? isId(id) : Boolean(findWish(id) ?? findDraft(id)));
+  return exists ? <OpenEditor key={id} id={id} failure={failure} /> : <NotFound what="Wish" />;
+}
+
+function OpenEditor({ id, failure }: Props): ReactElement {
+  return <EditorPage editor={useWishForm(id)} failure={failure} />;
+}
+
+// The Save bar, and under the focused field room for its error or its suggestions.
+const KEYBOARD_CLEARANCE = 2 * sizes.field + spacing.xl;
+
+const EditorPage = memo(function EditorPage({
+  editor,
+  failure,
+}: {
+  editor: Editor;
+  failure?: string;
+}): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const message = Object.entries(METADATA_MESSAGES).find(([reason]) => reason === failure)?.[1];
+  return (
+    <Screen>
+      <TopBar>
+        <IconButton icon="close" label="Close" onPress={goBack} />
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          {editor.isNew ? 'New wish' : 'Edit wish'}
+        </Text>
+      </TopBar>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.form}
+      >
+        {message !== undefined && <Notice text={message} />}
+        {editor.resumed && <Notice tone="blue" text="Your unsaved changes are back." />}
+        <Sections editor={editor} />
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <SaveBar editor={editor} />
+      </KeyboardStickyView>
+      <LeaveGuard editor={editor} />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  form: { ...column, gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+});

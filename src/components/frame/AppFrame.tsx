@@ -1,0 +1,45 @@
+import overlockBlack from '@expo-google-fonts/overlock/Overlock_900Black.ttf';
+import shanti from '@expo-google-fonts/shanti/Shanti_400Regular.ttf';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { ICON_FONT } from '@/components/ui/Icon';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { colors, fonts } from '@/theme';
+import { paperTheme } from '@/theme/paper';
+import { RootStack } from './RootStack';
+import { Toaster } from './Toaster';
+
+void SplashScreen.preventAutoHideAsync();
+
+const FACES = { [fonts.heading]: overlockBlack, [fonts.body]: shanti, ...ICON_FONT };
+
+export function AppFrame(): ReactElement | null {
+  useAppLifecycle();
+  const [loaded, error] = useFonts(FACES);
+  const fontsSettled = loaded || error !== null;
+
+  useEffect(() => {
+    if (fontsSettled) SplashScreen.hide();
+  }, [fontsSettled]);
+
+  if (!fontsSettled) return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar style="dark" />
+          <RootStack />
+          <Toaster />
+        </PaperProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.page } });

@@ -1,0 +1,71 @@
+import { router, usePathname } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AddWishSheet } from '@/components/capture/AddWishSheet';
+import { ListEditor } from '@/components/lists/ListEditor';
+import { BarButton } from '@/components/ui/BarButton';
+import { Icon } from '@/components/ui/Icon';
+import { FootBar } from '@/components/ui/Screen';
+import { Touchable } from '@/components/ui/Touchable';
+import { centered, colors, radius, row, sizes, spacing } from '@/theme';
+import { goHome } from './navigation';
+import { PlainStack } from './PlainStack';
+
+/** Lists home, the wishlist view and Settings, over the bottom bar that they share. */
+export function MainFrame(): ReactElement {
+  return (
+    <View style={styles.frame}>
+      <PlainStack />
+      <BottomBar />
+    </View>
+  );
+}
+
+function BottomBar(): ReactElement {
+  const path = usePathname();
+  const [adding, setAdding] = useState(false);
+  const close = (): void => setAdding(false);
+  const atHome = path === '/';
+  const inSettings = path === '/settings';
+  return (
+    <FootBar>
+      <View style={styles.bar}>
+        <BarButton
+          label="Lists"
+          icon={inSettings ? 'albums-outline' : 'albums'}
+          color={inSettings ? colors.quiet : colors.ink}
+          onPress={() => atHome || goHome()}
+        />
+        <Touchable
+          aria-label={atHome ? 'Add list' : 'Add wish'}
+          onPress={() => setAdding(true)}
+          style={styles.add}
+        >
+          <Icon name="add" size={spacing.xl} color={colors.card} />
+        </Touchable>
+        <BarButton
+          label="Settings"
+          icon={inSettings ? 'settings' : 'settings-outline'}
+          color={inSettings ? colors.ink : colors.quiet}
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
+      {adding && atHome && <ListEditor onClose={close} />}
+      {adding && !atHome && (
+        <AddWishSheet listId={/^\/list\/(.+)/.exec(path)?.[1]} onClose={close} />
+      )}
+    </FootBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  bar: row,
+  add: {
+    ...centered,
+    width: sizes.field,
+    height: sizes.field,
+    borderRadius: radius.pill,
+    backgroundColor: colors.ink,
+  },
+});

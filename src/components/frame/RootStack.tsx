@@ -1,0 +1,51 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { notifications } from '@/services/reminders/notifications';
+import { useLoadStore } from '@/stores/loadStore';
+import { useSheetStore } from '@/stores/sheetStore';
+import { openLibrary } from '@/stores/startup';
+import { openWish } from './navigation';
+import { PlainStack } from './PlainStack';
+
+const REFUSALS = {
+  failed: {
+    title: "Couldn't open your wishes",
+    text: "The device's storage didn't answer. Nothing has been changed or lost.",
+  },
+  newer: {
+    title: 'Update the app',
+    text: 'Your wishes were saved by a newer version of the app. They are untouched.',
+  },
+};
+
+export function RootStack(): ReactElement {
+  const phase = useLoadStore((state) => state.phase);
+  const covered = useSheetStore((state) => state.open > 0);
+  const ready = phase === 'ready';
+
+  useEffect(() => (ready ? notifications.onOpen(openWish) : undefined), [ready]);
+
+  if (phase === 'failed' || phase === 'newer') {
+    return (
+      <Screen>
+        <EmptyState
+          icon="lock-closed-outline"
+          {...REFUSALS[phase]}
+          action="Try again"
+          onPress={openLibrary}
+        />
+      </Screen>
+    );
+  }
+  // `inert` keeps a browser's Tab key inside the sheet; phones ignore it.
+  const underSheet = { 'aria-hidden': covered, inert: covered };
+  return (
+    <View {...underSheet} collapsable={false} style={styles.fill}>
+      <PlainStack />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,69 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { DiscardSheet } from '@/components/editor/DiscardSheet';
+import { openEditor } from '@/components/frame/navigation';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { hasUnsavedWork, type Draft } from '@/domain/drafts';
+import { firstCharacters } from '@/domain/text';
+import { useDraftStore } from '@/stores/draftStore';
+import { discardDraft } from '@/stores/editorActions';
+import { useLoadStore } from '@/stores/loadStore';
+import { changeSetting, useSettingsStore } from '@/stores/settingsStore';
+import { reported } from '@/stores/toastStore';
+import { findWish } from '@/stores/wishStore';
+
+export function UnreadableNotice(): ReactElement | null {
+  const count = useLoadStore((state) => state.unreadable);
+  const seen = useSettingsStore((settings) => settings.unreadableSeen);
+  if (count === 0 || count === seen) return null;
+  const [records, were] =
+    count === 1 ? ['1 saved record', 'It was'] : [`${count} saved records`, 'They were'];
+  return (
+    <Notice
+      text={`${records} couldn't be read. ${were} set aside untouched, and everything else opened.`}
+    >
+      <Button
+        kind="outlined"
+        label="Got it"
+        onPress={() => reported(changeSetting('unreadableSeen', count))}
+      />
+    </Notice>
+  );
+}
+
+/** Offers again the drafts that the app was closed on. */
+export function DraftNotices(): ReactElement {
+  // Out of sight it must not follow the draft, which changes with each keystroke in the editor.
+  const focused = useIsFocused();
+  const drafts = useDraftStore((state) => (focused ? state.drafts : undefined));
+  return (
+    <>
+      {drafts?.filter(hasUnsavedWork).map((draft) => (
+        <DraftNotice key={draft.id} draft={draft} />
+      ))}
+    </>
+  );
+}
+
+function DraftNotice({ draft: { id, isNew, changes } }: { draft: Draft }): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const name = firstCharacters((changes.name ?? findWish(id)?.name ?? '').trim(), 60);
+  const subject = name === '' ? 'a wish' : `“${name}”`;
+  return (
+    <Notice
+      tone="blue"
+      text={`You were ${isNew ? 'adding' : 'editing'} ${subject} and haven't saved it yet.`}
+    >
+      <Button label="Continue" onPress={() => openEditor(id, isNew)} />
+      <Button kind="plain" label="Discard" onPress={() => setAsking(true)} />
+      {asking && (
+        <DiscardSheet
+          isNew={isNew}
+          onDiscard={() => reported(discardDraft(id))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { Refusal } from '@/components/ui/Refusal';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { askPhotoPermissions } from '@/services/images/picker';
+import { showToast } from '@/stores/toastStore';
+
+export function PermissionsGroup(): ReactElement {
+  const [refused, setRefused] = useState(false);
+
+  const ask = async (): Promise<void> => {
+    const answer = await askPhotoPermissions().catch(() => null);
+    const allowed = answer !== null && answer.camera && answer.library;
+    setRefused(!allowed);
+    if (allowed) showToast('The camera and your photos can be used.');
+  };
+
+  return (
+    <>
+      <RowGroup caption="Permissions">
+        <Row
+          icon="camera-outline"
+          label="Ask again for camera and photo permission"
+          onPress={ask}
+        />
+      </RowGroup>
+      {refused && (
+        <Refusal text="The camera isn't allowed. Allow it in settings. Choose photo works without it." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { DateTimeInput } from '@/components/ui/DateTimeInput';
+import { Field } from '@/components/ui/Field';
+import { Refusal } from '@/components/ui/Refusal';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { notifications } from '@/services/reminders/notifications';
+import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/reminderSync';
+import { changeSetting, useSettingsStore } from '@/stores/settingsStore';
+import { reported } from '@/stores/toastStore';
+import { spacing } from '@/theme';
+
+const LABEL = 'Decision-date reminders';
+
+export function RemindersGroup(): ReactElement {
+  const { remindersOn, reminderTime } = useSettingsStore();
+  const [refused, setRefused] = useState(false);
+
+  if (!notifications.supported) {
+    return (
+      <RowGroup caption="Reminders">
+        <Row
+          label={LABEL}
+          hint="Notifications aren't available in a browser. Reminders work in the phone app."
+        />
+      </RowGroup>
+    );
+  }
+  const toggle = (on: boolean): void =>
+    void reported(switchReminders(on).then((allowed) => setRefused(!allowed)));
+  return (
+    <>
+      <RowGroup caption="Reminders">
+        <Row
+          label={LABEL}
+          hint="A notification on the day you meant to decide"
+          trailing={
+            <Switch
+              aria-label={LABEL}
+              value={remindersOn}
+              onValueChange={toggle}
+              hitSlop={spacing.sm}
+            />
+          }
+        />
+        <View style={styles.time}>
+          <Field label="Reminder time">
+            <DateTimeInput
+              mode="time"
+              label="Reminder time"
+              placeholder="Choose a time"
+              value={reminderTime}
+              onChange={(time) => time !== null && reported(changeSetting('reminderTime', time))}
+            />
+          </Field>
+        </View>
+      </RowGroup>
+      {refused && <Refusal text={NOTIFICATIONS_REFUSED} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ time: { padding: spacing.md } });

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { STATUS_NAMES } from '@/domain/status';
+import type { Status } from '@/domain/types';
+import { colors, outline, radius, row, sizes, spacing, tones, type Tone } from '@/theme';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  /** Tinted when given, outlined otherwise. */
+  tone?: Tone;
+  dot?: boolean;
+}
+
+export function Badge({ label, tone, dot }: Props): ReactElement {
+  const shades = tone && tones[tone];
+  return (
+    <View style={[styles.badge, shades ? { backgroundColor: shades.tint } : styles.outlined]}>
+      {dot && <View style={[styles.dot, { backgroundColor: shades?.dot }]} />}
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={[styles.label, shades && { color: shades.text }]}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export const STATUS_TONES: Record<Status, Tone> = {
+  wanted: 'blue',
+  considering: 'amber',
+  purchased: 'green',
+  paused: 'grey',
+};
+
+export function StatusBadge({ status }: { status: Status }): ReactElement {
+  return <Badge dot tone={STATUS_TONES[status]} label={STATUS_NAMES[status]} />;
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    ...row,
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs / 2,
+    borderRadius: radius.pill,
+  },
+  outlined: { ...outline, paddingVertical: spacing.xs / 4, backgroundColor: colors.card },
+  dot: { width: sizes.dot, height: sizes.dot, borderRadius: radius.pill },
+  label: { flexShrink: 1 },
+});

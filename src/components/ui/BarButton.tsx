@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { centered, colors } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  spokenLabel?: string;
+  color?: string;
+  onPress: () => void;
+}
+
+/** An icon over a word, for the bars at the foot of a screen. */
+export function BarButton(props: Props): ReactElement {
+  const { icon, label, spokenLabel = label, color = colors.ink, onPress } = props;
+  return (
+    <Touchable aria-label={spokenLabel} onPress={onPress} style={styles.button}>
+      <Icon name={icon} color={color} />
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ button: { ...centered, flex: 1 } });

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { cardBox, cardShadow, colors, radius, spacing } from '@/theme';
+import { Picture } from './Picture';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  imagePath: string | null;
+  name: string;
+  /** Laid over the picture's top corner. */
+  corner?: ReactNode;
+  children: ReactNode;
+}
+
+/** A square picture over a caption strip: a list on the home screen, a wish in the grid. */
+export function CaptionedCard({ imagePath, name, corner, children, ...rest }: Props): ReactElement {
+  return (
+    <Touchable shrinks style={styles.card} {...rest}>
+      <Picture imagePath={imagePath} name={name} style={styles.picture} />
+      {corner && <View style={styles.corner}>{corner}</View>}
+      <View style={styles.caption}>{children}</View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...cardBox, ...cardShadow, flexGrow: 1 },
+  picture: {
+    aspectRatio: 1,
+    borderTopLeftRadius: radius.card - 1,
+    borderTopRightRadius: radius.card - 1,
+  },
+  corner: { position: 'absolute', top: spacing.sm, start: spacing.sm, end: spacing.sm },
+  caption: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.ink,
+  },
+});

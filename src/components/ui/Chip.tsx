@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { centered, colors, outline, radius, sizes, spacing } from '@/theme';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  role?: 'button' | 'radio' | 'checkbox';
+  chosen?: boolean;
+  spokenLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+// Paper's own Chip is 32 high and cannot tell a browser that it is checked.
+export function Chip(props: Props): ReactElement {
+  const { label, onPress, role = 'button', chosen, spokenLabel = label, style } = props;
+  return (
+    <TouchableRipple
+      borderless
+      role={role}
+      aria-checked={chosen}
+      aria-label={spokenLabel}
+      onPress={onPress}
+      style={[styles.chip, role === 'button' && styles.offer, chosen && styles.chosen, style]}
+    >
+      <Text variant="small" numberOfLines={1} style={chosen && styles.chosenText}>
+        {label}
+      </Text>
+    </TouchableRipple>
+  );
+}
+
+interface RowProps {
+  children: ReactNode;
+  role?: 'radiogroup' | 'group';
+  label?: string;
+}
+
+export function ChipRow({ children, role, label }: RowProps): ReactElement {
+  return (
+    <View role={role} aria-label={label} style={styles.row}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    ...outline,
+    ...centered,
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+  offer: { borderColor: colors.wash, backgroundColor: colors.wash },
+  chosen: { backgroundColor: colors.ink },
+  chosenText: { color: colors.card },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

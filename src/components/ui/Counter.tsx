@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { countCharacters } from '@/domain/text';
+import { tones } from '@/theme';
+import { Text } from './Text';
+
+const SHOWN_FROM = 0.8;
+
+/** Appears near the limit. Text past it is kept for the user to shorten, never cut. */
+export function Counter({ text, limit }: { text: string; limit: number }): ReactElement | null {
+  const count = text.length < limit * SHOWN_FROM ? 0 : countCharacters(text.trim());
+  if (count < limit * SHOWN_FROM) return null;
+  return (
+    <Text variant="caption" quiet style={count > limit && styles.over}>
+      {`${count.toLocaleString('en')} / ${limit.toLocaleString('en')}`}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ over: { color: tones.red.text } });

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { row, spacing, tones } from '@/theme';
+import { Badge } from './Badge';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  fromWebsite?: boolean;
+  /** At the far end of the label's line, such as a counter. */
+  aside?: ReactNode;
+  error?: string;
+}
+
+/** A control with its label above and its error below. */
+export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
+  const { label, fromWebsite, aside, error, children } = props;
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelLine}>
+        <Text variant="small">{label}</Text>
+        {fromWebsite && <WebsiteMark />}
+        <View style={styles.aside}>{aside}</View>
+      </View>
+      {children}
+      <ErrorText>{error}</ErrorText>
+    </View>
+  );
+}
+
+export function WebsiteMark(): ReactElement {
+  return <Badge tone="blue" label="from website" />;
+}
+
+export function ErrorText({ children }: { children?: string | null }): ReactElement | null {
+  if (!children) return null;
+  return (
+    <Text variant="small" role="alert" aria-live="polite" style={styles.error}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  labelLine: { ...row, flexWrap: 'wrap', columnGap: spacing.sm },
+  aside: { marginStart: 'auto' },
+  error: { color: tones.red.text },
+});

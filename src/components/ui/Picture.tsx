@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useImageUri } from '@/hooks/useImageUri';
+import { colors } from '@/theme';
+import { Placeholder } from './Placeholder';
+
+interface Props {
+  imagePath: string | null;
+  /** What it is a picture of. The placeholder is drawn from this. */
+  name: string;
+  small?: boolean;
+  /** For screen readers, where nothing beside the picture says what it is. */
+  alt?: string;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows a picture whole, whatever its shape, or a placeholder if it has none or its file is gone. */
+export function Picture({ imagePath, name, small, alt = '', style }: Props): ReactElement {
+  const uri = useImageUri(imagePath);
+  const [brokenUri, setBrokenUri] = useState<string>();
+  const missing = uri === null || (uri !== undefined && uri === brokenUri);
+  return (
+    <View style={[styles.frame, style]}>
+      {missing && <Placeholder name={name} small={small} />}
+      {!missing && uri !== undefined && (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          contentFit="contain"
+          cachePolicy="memory"
+          accessibilityLabel={alt}
+          onError={() => setBrokenUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', backgroundColor: colors.photo },
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { canOpenSystemSettings, openSystemSettings } from '@/services/device/system';
+import { showToast } from '@/stores/toastStore';
+import { Button } from './Button';
+import { Notice } from './Notice';
+
+function openSettings(): void {
+  if (canOpenSystemSettings)
+    openSystemSettings().catch(() => showToast("Couldn't open the settings."));
+  else showToast("A page can't open the browser's settings. Use the icon beside the address.");
+}
+
+/** Explains a refused permission and leads to where it can be given. */
+export function Refusal({ text }: { text: string }): ReactElement {
+  return (
+    <Notice text={text}>
+      <Button kind="outlined" label="Open settings" onPress={openSettings} />
+    </Notice>
+  );
+}

@@ -1,0 +1,105 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { cardBox, colors, row, sizes, spacing, tones } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function Caption({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="caption" quiet role="heading" style={styles.caption}>
+      {children}
+    </Text>
+  );
+}
+
+/** Rows in one outlined card, with a hairline between them. */
+export function RowGroup({
+  caption,
+  children,
+}: {
+  caption?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.section}>
+      {caption !== undefined && <Caption>{caption}</Caption>}
+      <View style={styles.group}>
+        {Children.toArray(children).map((child, at) => (
+          <View key={(child as ReactElement).key} style={at > 0 && styles.divided}>
+            {child}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface RowProps {
+  label: string;
+  hint?: string;
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Makes the row one of a set of choices. */
+  chosen?: boolean;
+  danger?: boolean;
+  onPress?: () => void;
+}
+
+export function Row(props: RowProps): ReactElement {
+  const { label, hint, value, icon, leading, trailing, chosen, danger, onPress } = props;
+  const color = danger ? tones.red.text : colors.ink;
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={color} /> : leading}
+      <View style={styles.words}>
+        <Text style={{ color }}>{label}</Text>
+        {hint !== undefined && (
+          <Text variant="small" quiet>
+            {hint}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text quiet style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {value !== undefined && onPress && chosen === undefined && (
+        <Icon name="chevron-forward" size={sizes.smallIcon} color={colors.quiet} />
+      )}
+      {chosen && <Icon name="checkmark" />}
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-checked={chosen}
+      aria-label={[label, value, hint].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  caption: { textTransform: 'uppercase', letterSpacing: 1 },
+  group: { ...cardBox, overflow: 'hidden' },
+  divided: { borderTopWidth: 1, borderColor: colors.hairline },
+  row: {
+    ...row,
+    minHeight: sizes.field + spacing.xs,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  words: { flex: 1 },
+  value: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
+});

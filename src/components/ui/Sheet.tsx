@@ -1,0 +1,115 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Animated,
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDismissKey } from '@/hooks/useDismissKey';
+import { holdSheet } from '@/stores/sheetStore';
+import { colors, outline, radius, row, sizes, spacing } from '@/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Drawn through a portal: keep a text field's state inside these, or its caret jumps. */
+  children: ReactNode;
+  /** Stays in view under the scrolling part. */
+  footer?: ReactNode;
+  /** Takes the whole height and leaves scrolling to the children. */
+  tall?: boolean;
+}
+
+/** A bottom sheet, open for as long as it is rendered. Every menu and question is one. */
+export function Sheet({ title, onClose, children, footer, tall }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const still = useReducedMotion();
+  const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
+  const [rise] = useState(() =>
+    shown.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxl, 0] })
+  );
+
+  useDismissKey(onClose);
+  useEffect(holdSheet, []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const useNativeDriver = Platform.OS !== 'web';
+    Animated.timing(shown, { toValue: 1, duration: 160, useNativeDriver }).start();
+  }, [shown]);
+
+  return (
+    <Portal>
+      <Animated.View style={[styles.scrim, { opacity: shown }]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            tall && styles.fill,
+            { marginTop: insets.top + spacing.md, marginBottom: insets.bottom + spacing.sm },
+            { opacity: shown, transform: [{ translateY: rise }] },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          {tall ? (
+            <View style={[styles.fill, styles.content]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    ...outline,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.sheet,
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  header: { ...row, padding: spacing.sm, paddingStart: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  footer: { ...row, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

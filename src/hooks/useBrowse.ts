@@ -1,0 +1,75 @@
+import { useEffect, useMemo, useState } from 'react';
+import { NO_FILTERS, withoutLostCategories } from '@/domain/browse/filters';
+import { browse, type Browsed, type Query, type Tab } from '@/domain/browse/pipeline';
+import { ALL_WISHES } from '@/domain/lists';
+import type { Filters, Order, Wish } from '@/domain/types';
+import { useSettingsStore } from '@/stores/settingsStore';
+import { reported } from '@/stores/toastStore';
+import { changeView, useViewStore } from '@/stores/viewStore';
+import { useWishes } from './useLibrary';
+import { useToday } from './useToday';
+
+export interface Browsing extends Browsed {
+  /** All that the view holds, before any search or filter. */
+  wishes: readonly Wish[];
+  query: Query;
+  setSearch: (search: string) => void;
+  setTab: (tab: Tab) => void;
+  setOrder: (order: Order) => void;
+  setFilters: (filters: Filters) => void;
+  setUnfolded: (unfolded: boolean) => void;
+  clear: () => void;
+}
+
+/** One view's wishes as they are shown. Call it only once the wishes have loaded. */
+export function useBrowse(viewId: string): Browsing {
+  const everyWish = useWishes();
+  const prefs = useViewStore((views) => views[viewId]);
+  const defaultSort = useSettingsStore((settings) => settings.defaultSort);
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const [tab, setTab] = useState<Tab>('all');
+  const [unfolded, setUnfolded] = useState(false);
+
+  const wishes = useMemo(
+    () =>
+      viewId === ALL_WISHES ? everyWish : everyWish.filter((one) => one.wishlistId === viewId),
+    [everyWish, viewId]
+  );
+
+  const storedFilters = prefs?.filters ?? NO_FILTERS;
+  const filters = useMemo(
+    () => withoutLostCategories(storedFilters, wishes),
+    [storedFilters, wishes]
+  );
+  // Keyed on the wishes alone: a write that fails puts the stored filters back, and must not loop.
+  useEffect(() => {
+    const stored = useViewStore.getState()[viewId]?.filters ?? NO_FILTERS;
+    const kept = withoutLostCategories(stored, wishes);
+    if (kept !== stored) changeView(viewId, { filters: kept }).catch(() => undefined);
+  }, [viewId, wishes]);
+
+  const { sort = defaultSort, reversed = false } = prefs?.order ?? {};
+  const query = useMemo(
+    (): Query => ({ search, filters, tab, order: { sort, reversed }, unfolded, today }),
+    [search, filters, tab, sort, reversed, unfolded, today]
+  );
+  const browsed = useMemo(() => browse(wishes, query), [wishes, query]);
+
+  const setFilters = (next: Filters): void => void reported(changeView(viewId, { filters: next }));
+  return {
+    ...browsed,
+    wishes,
+    query,
+    setSearch,
+    setTab,
+    setUnfolded,
+    setFilters,
+    setOrder: (order) => void reported(changeView(viewId, { order })),
+    clear: () => {
+      setSearch('');
+      setTab('all');
+      setFilters(NO_FILTERS);
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import { useTodayStore } from '@/stores/todayStore';
+import type { Day } from '@/domain/types';
+
+export function useToday(): Day {
+  return useTodayStore((state) => state.today);
+}

@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { dayOf, msUntilTomorrow } from '@/domain/dates';
+import type { Day } from '@/domain/types';
+
+export const useTodayStore = create<{ today: Day }>(() => ({ today: dayOf(new Date()) }));
+
+// The clock or the time zone may be changed while a timer waits.
+const LONGEST_WAIT_MS = 60_000;
+
+export function refreshToday(): void {
+  useTodayStore.setState({ today: dayOf(new Date()) });
+}
+
+/** Moves the day on at midnight, until the returned function is called. */
+export function followClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const tick = (): void => {
+    refreshToday();
+    timer = setTimeout(tick, Math.min(msUntilTomorrow(new Date()), LONGEST_WAIT_MS));
+  };
+  tick();
+  return () => clearTimeout(timer);
+}
