@@ -1,58 +1,54 @@
 import type { Steps } from './pace';
 import { OPEN, type Outline } from './page/outline';
 import { describePage, type Address, type Page } from './page/page';
-import { emptyChoice, LEADING_SOURCES, rank, type Choice } from './rank';
-import { isJsonLd } from './sources/jsonLd';
+import { offsetsOf } from './page/search';
+import { emptyChoice, isPriceInDoubt, LEADING_SOURCES, rank, type Choice } from './rank';
 import { openGraph, PRICE_TAG } from './sources/metaTags';
 import { titleHeadings } from './sources/visible/heading';
 
-const MOST_ATTEMPTS = 3;
+const JSON_LD = 'ld+json';
+const MOST_ATTEMPTS = 2;
+const MOST_SCRIPTS = 1000;
 
 interface Settled {
   page: Page;
   choice: Choice;
 }
 
-function isFinal({ page, choice }: Settled, position: number): boolean {
-  const { from, prices, brands } = choice;
+function isMentionedLater({ html, elements }: Outline, text: string): boolean {
+  return html.includes(text, elements.at(-1)?.offset);
+}
+
+function* isFinal({ page, choice }: Settled): Steps<boolean> {
+  const { from } = choice;
   return (
     from.names === openGraph &&
     from.images === openGraph &&
-    Boolean(prices?.currency && brands) &&
-    titleHeadings(page).length > 0 &&
-    (from.prices === openGraph || !page.html.includes(PRICE_TAG, position - 1000))
+    choice.brands !== null &&
+    choice.prices !== null &&
+    !isPriceInDoubt(choice) &&
+    (from.prices === openGraph || !isMentionedLater(page, PRICE_TAG)) &&
+    (yield* titleHeadings(page)).length > 0
   );
 }
 
 /**
- * Returns a check to run between the parser's steps. It gives the answer once the leading sources
- * have filled every field and the heading has confirmed the name: no later source outranks them.
+ * Returns a check to run between the parser's steps. It gives the answer once all JSON-LD is read,
+ * the leading sources fill every field and a heading confirms the name, as nothing outranks that.
  */
-export function earlyStop(
-  outline: Outline,
-  address: Address
-): (position: number) => Steps<Settled | null> {
-  let scriptsSeen = 0;
-  let hasNews = false;
+export function earlyStop(outline: Outline, address: Address): () => Steps<Settled | null> {
+  const { html, elements, byTag } = outline;
+  let lastJsonLd: number | undefined;
+  let headingsTried = 0;
   let attempts = 0;
-  return function* settle(position) {
-    for (
-      let script;
-      (script = outline.scripts[scriptsSeen]) && script.element.endRun !== OPEN;
-      scriptsSeen += 1
-    ) {
-      hasNews ||= isJsonLd(outline, script);
-    }
-    const heading = outline.byTag.h1.at(-1);
-    if (!hasNews || !heading || heading.endRun === OPEN || attempts === MOST_ATTEMPTS) return null;
-    if (outline.html.includes('ld+json', position)) {
-      hasNews = false;
-      return null;
-    }
-    hasNews = false;
+  return function* settle() {
+    if (byTag.h1.length === headingsTried || byTag.h1.at(-1)?.endRun === OPEN) return null;
+    lastJsonLd ??= offsetsOf(html, JSON_LD, MOST_SCRIPTS).at(-1) ?? Infinity;
+    if (attempts === MOST_ATTEMPTS || (elements.at(-1)?.offset ?? 0) < lastJsonLd) return null;
+    headingsTried = byTag.h1.length;
     attempts += 1;
     const page = yield* describePage(outline, address);
     const settled = { page, choice: yield* rank(page, LEADING_SOURCES, emptyChoice()) };
-    return isFinal(settled, position) ? settled : null;
+    return (yield* isFinal(settled)) ? settled : null;
   };
 }

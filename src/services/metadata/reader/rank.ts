@@ -4,6 +4,7 @@ import type { Page } from './page/page';
 import { jsonLd } from './sources/jsonLd';
 import { documentTitle, openGraph, productTags, twitterCard } from './sources/metaTags';
 import { microdata } from './sources/microdata';
+import { scriptBrand } from './sources/scriptBrand';
 import { scriptData } from './sources/scriptData';
 import { shopify } from './sources/shopify';
 import { shops } from './sources/shops';
@@ -13,9 +14,8 @@ import { shownPicture } from './sources/visible/picture';
 import { shownPrice } from './sources/visible/price';
 import { brandOf } from './values/brand';
 import { imageOf } from './values/image';
-import { nameOf } from './values/name';
+import { nameOf, trimmedTo } from './values/name';
 import { priceOf, type Price } from './values/price';
-import { plainText } from './values/words';
 
 /** The sources that the specification names, in its order. */
 export const LEADING_SOURCES = [openGraph, jsonLd];
@@ -32,6 +32,7 @@ export const INFERRED_SOURCES = [
   shownPicture,
   scriptData,
   shownBrand,
+  scriptBrand,
   ownBrand,
 ];
 
@@ -44,63 +45,95 @@ export interface Choice {
   brands: string | null;
   /** The source of each field that is decided. */
   from: Partial<Record<Field, Source>>;
-  /** The title that the name was taken from. */
-  title: string;
+  /** The source's prices for other variants, where the link names none. */
+  otherPrices: Price[];
 }
 
 export function emptyChoice(): Choice {
-  return { names: null, images: null, prices: null, brands: null, from: {}, title: '' };
+  return { names: null, images: null, prices: null, brands: null, from: {}, otherPrices: [] };
 }
 
-function* firstValid<Written, Value>(
-  all: Written[] = [],
-  check: (written: Written) => Value | null
-): Steps<Value | null> {
-  for (const written of all.slice(0, MOST_TRIES)) {
-    const value = check(written);
-    if (value !== null) return value;
+function* valid<Written, Value>(
+  written: Written[] = [],
+  check: (one: Written) => Value | null,
+  most = 1
+): Steps<Value[]> {
+  const values = [];
+  for (const one of written.slice(0, MOST_TRIES)) {
+    const value = check(one);
+    if (value !== null && values.push(value) === most) break;
     yield;
   }
-  return null;
+  return values;
 }
 
-function* take(page: Page, choice: Choice, source: Source, findings: Findings): Steps {
-  const { from } = choice;
-  const witnesses = [
-    ...(titleHeadings(page)[0]?.texts ?? []),
-    ...(findings.names ?? []).slice(0, 1).map(plainText),
-  ];
-  yield;
-  if (!from.names) {
-    choice.names = yield* firstValid(findings.names, (title) =>
-      nameOf(page, (choice.title = title), witnesses.slice(0, -1))
-    );
-  } else if (findings.names?.length && source !== heading) {
-    choice.names = nameOf(page, choice.title, witnesses);
+function* takeName(page: Page, choice: Choice, { names = [] }: Findings): Steps {
+  const [stated] = names;
+  if (stated === undefined) return;
+  const headings = (yield* titleHeadings(page))[0]?.texts ?? [];
+  if (choice.names === null) {
+    [choice.names = null] = yield* valid(names, (title) => nameOf(page, title, headings));
+  } else if (headings.length === 0) {
+    choice.names = trimmedTo(choice.names, stated);
   }
-  if (!from.images)
-    choice.images = yield* firstValid(findings.images, (image) =>
+}
+
+function* takePrice(page: Page, choice: Choice, { prices: quotes = [] }: Findings): Steps {
+  const isLinked = quotes[0]?.linked === true;
+  // A tag's one price for all variants is not the price of the variant that the link names.
+  if (choice.from.prices && !(isLinked && choice.from.prices === openGraph)) return;
+  const distinct = quotes.filter(({ amount }, index) => amount !== quotes[index - 1]?.amount);
+  const [price, ...others] = yield* valid(
+    distinct,
+    (quote) => priceOf(page, quote),
+    isLinked ? 1 : MOST_TRIES
+  );
+  if (!price) return;
+  choice.prices = price;
+  choice.otherPrices = others.filter(({ amount }) => amount !== price.amount);
+}
+
+function* take(page: Page, choice: Choice, findings: Findings): Steps {
+  yield* takeName(page, choice, findings);
+  yield* takePrice(page, choice, findings);
+  if (choice.images === null) {
+    [choice.images = null] = yield* valid(findings.images, (image) =>
       imageOf(page, image, choice.names ?? '')
     );
-  if (!from.brands) choice.brands = yield* firstValid(findings.brands, brandOf);
+  }
+  if (choice.brands === null) [choice.brands = null] = yield* valid(findings.brands, brandOf);
+}
 
-  // A tag's one price for all variants is not the price of the variant that the link names.
-  if (!from.prices || (from.prices === openGraph && findings.prices?.[0]?.linked)) {
-    choice.prices =
-      (yield* firstValid(findings.prices, (quote) => priceOf(page, quote))) ?? choice.prices;
-  }
-  for (const field of source.gives) {
-    if (choice[field] !== null || findings.closes?.includes(field)) from[field] ??= source;
-  }
+function* findingsOf(page: Page, source: Source, { names }: Choice): Steps<Findings> {
+  const reading = source.read(page, names ?? '');
+  return 'next' in reading ? yield* reading : reading;
 }
 
 /** Fills what is still open in `choice`, field by field, from the first source with a valid value. */
 export function* rank(page: Page, sources: Source[], choice: Choice): Steps<Choice> {
   for (const source of sources) {
     if (source.gives.every((field) => choice.from[field])) continue;
-    const reading = source.read(page, choice.names ?? '');
-    yield* take(page, choice, source, 'next' in reading ? yield* reading : reading);
+    const findings = yield* findingsOf(page, source, choice);
+    yield* take(page, choice, findings);
+    for (const field of source.gives) {
+      if (choice[field] !== null || findings.closes?.includes(field)) choice.from[field] ??= source;
+    }
     yield;
   }
   return choice;
+}
+
+export function isPriceInDoubt({ prices, otherPrices }: Choice): boolean {
+  return prices !== null && (prices.currency === null || otherPrices.length > 0);
+}
+
+/** Lets the price on show say which of several stated prices applies, and in what currency. */
+export function* confirmPrice(page: Page, choice: Choice): Steps<Choice> {
+  if (!choice.prices || !isPriceInDoubt(choice)) return choice;
+  const [quote] = (yield* findingsOf(page, shownPrice, choice)).prices ?? [];
+  const shown = quote && priceOf(page, quote);
+  const price =
+    [choice.prices, ...choice.otherPrices].find(({ amount }) => amount === shown?.amount) ??
+    choice.prices;
+  return { ...choice, prices: { ...price, currency: price.currency ?? shown?.currency ?? null } };
 }

@@ -4,7 +4,14 @@ import { MetadataError } from '../errors';
 import type { Steps } from './pace';
 import { describePage, type Address, type Page } from './page/page';
 import { pageParser } from './page/parse';
-import { DECLARED_SOURCES, emptyChoice, INFERRED_SOURCES, rank, type Choice } from './rank';
+import {
+  confirmPrice,
+  DECLARED_SOURCES,
+  emptyChoice,
+  INFERRED_SOURCES,
+  rank,
+  type Choice,
+} from './rank';
 import { isRefusal } from './refusal';
 import { earlyStop } from './earlyStop';
 import { cutAtWord } from './values/words';
@@ -25,8 +32,8 @@ function detailsOf(page: Page, { names, images, prices, brands }: Choice): Fetch
 export function* readHtml(html: string, address: Address): Steps<FetchedMetadata> {
   const parser = pageParser(html);
   const settle = earlyStop(parser.outline, address);
-  for (let position = parser.step(); position < html.length; position = parser.step()) {
-    const settled = yield* settle(position);
+  while (parser.step()) {
+    const settled = yield* settle();
     if (settled) return detailsOf(settled.page, settled.choice);
     yield;
   }
@@ -35,5 +42,6 @@ export function* readHtml(html: string, address: Address): Steps<FetchedMetadata
   const declared = yield* rank(page, DECLARED_SOURCES, emptyChoice());
   // A page that declares a price is selling something, even if that is a "404 Not Found" T-shirt.
   if (!declared.prices && isRefusal(page)) throw new MetadataError('failed');
-  return detailsOf(page, yield* rank(page, INFERRED_SOURCES, declared));
+  const choice = yield* rank(page, INFERRED_SOURCES, declared);
+  return detailsOf(page, yield* confirmPrice(page, choice));
 }

@@ -1,7 +1,7 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { LIMITS } from '../../../../domain/limits';
 import { singleLine } from '../../../../domain/text';
-import type { Element, Outline, RawText, Run } from './outline';
+import { TEXT_JOINT, type Element, type Outline, type RawText, type Run } from './outline';
 
 // One more than a link may have, so that a longer one is refused and not cut short.
 const LONGEST_VALUE = LIMITS.link + 1;
@@ -41,7 +41,10 @@ export function firstAttribute(outline: Outline, element: Element, names: string
 }
 
 function decoded(html: string, { start, end }: Run | RawText): string {
-  const text = html.slice(start, Math.min(end, start + LONGEST_RUN));
+  const text = html
+    .slice(start, Math.min(end, start + LONGEST_RUN))
+    .split(TEXT_JOINT)
+    .join('');
   return text.includes('&') ? decodeHTML(text) : text;
 }
 

@@ -35,6 +35,9 @@ export interface RawText {
 /** The end of an element that is still open. */
 export const OPEN = 0x3fffffff;
 
+/** The one comment that a run may hold. */
+export const TEXT_JOINT = '<!-- -->';
+
 export interface Outline {
   html: string;
   elements: Element[];

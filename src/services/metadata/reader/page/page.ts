@@ -78,3 +78,15 @@ export function* describePage(outline: Outline, address: Address): Steps<Page> {
     siteName: plainText(tagOf({ tags }, 'og:site_name', 'application-name')),
   };
 }
+
+/** Works out something about a page once, however many sources ask for it. */
+export function remembered<Rest extends unknown[], Value>(
+  work: (page: Page, ...rest: Rest) => Steps<Value>
+): (page: Page, ...rest: Rest) => Steps<Value> {
+  const known = new WeakMap<Page, Value>();
+  return function* (page, ...rest) {
+    const value = known.get(page) ?? (yield* work(page, ...rest));
+    known.set(page, value);
+    return value;
+  };
+}

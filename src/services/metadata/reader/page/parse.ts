@@ -1,5 +1,5 @@
 import { Tokenizer } from 'htmlparser2';
-import { OPEN, type Element, type Outline, type RawText, type Run } from './outline';
+import { OPEN, TEXT_JOINT, type Element, type Outline, type RawText, type Run } from './outline';
 import { kindOf, type TagKind } from './tags';
 
 const CHARACTERS_PER_STEP = 8192;
@@ -11,8 +11,8 @@ const ANNOTATIONS = new Set(['itemprop', 'itemtype', 'property', 'typeof']);
 export interface PageParser {
   /** Grows with each step. */
   outline: Outline;
-  /** Reads a little more, and returns how far into the page it has come. */
-  step: () => number;
+  /** Reads a little more, and says whether any of the page is left. */
+  step: () => boolean;
 }
 
 function ignore(): void {}
@@ -160,11 +160,16 @@ export function pageParser(html: string): PageParser {
           spaced = false;
         }
       },
+      oncomment(start, end) {
+        // React puts an empty comment between the parts of one text.
+        const from = start - '<!--'.length;
+        if (lastRun?.end === from && html.startsWith(TEXT_JOINT, from)) lastRun.end = end + 1;
+      },
       isInForeignContext: () => svg.open > 0,
       onattribend: ignore,
       onattribentity: ignore,
       oncdata: ignore,
-      oncomment: ignore,
+
       ondeclaration: ignore,
       onend: ignore,
       onprocessinginstruction: ignore,
@@ -176,8 +181,8 @@ export function pageParser(html: string): PageParser {
     outline,
     step() {
       tokenizer.write(html.slice(position, position + CHARACTERS_PER_STEP));
-      position = Math.min(html.length, position + CHARACTERS_PER_STEP);
-      return position;
+      position += CHARACTERS_PER_STEP;
+      return position < html.length;
     },
   };
 }

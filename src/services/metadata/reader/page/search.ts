@@ -6,11 +6,15 @@ const MOST_MENTIONS = 200;
 /** Where `needle` is written in `text`, up to `most` times. */
 export function offsetsOf(text: string, needle: string, most: number): number[] {
   const offsets = [];
-  for (let at = text.indexOf(needle); at >= 0 && offsets.length < most;) {
-    offsets.push(at);
-    at = text.indexOf(needle, at + needle.length + Number(needle === ''));
-  }
+  let at = needle === '' ? -1 : text.indexOf(needle);
+  while (at >= 0 && offsets.push(at) < most) at = text.indexOf(needle, at + needle.length);
   return offsets;
+}
+
+/** The longest part of a name that markup and scripts would write without escapes. */
+export function plainestPart(name: string): string {
+  const [part = ''] = name.split(/["'’&<>/\\®™]/).sort((a, b) => b.length - a.length);
+  return part.trim().slice(0, 40);
 }
 
 /** The index of the last item that starts at or before `offset`, or -1. */

@@ -7,7 +7,7 @@ import { readSchema } from './schema/product';
 
 const MOST_ESCAPED = 100_000;
 
-export function isJsonLd(outline: Outline, script: RawText): boolean {
+function isJsonLd(outline: Outline, script: RawText): boolean {
   return /ld\+json/i.test(attribute(outline, script.element, 'type') ?? '');
 }
 

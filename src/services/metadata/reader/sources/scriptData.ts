@@ -4,7 +4,7 @@ import type { Steps } from '../pace';
 import { isScalar, membersOf, textAt, textsAt, valuesAt } from '../page/json';
 import { isObject, parseLoosely, unescaped, type Json, type JsonObject } from '../page/looseJson';
 import type { Page } from '../page/page';
-import { offsetsOf } from '../page/search';
+import { offsetsOf, plainestPart } from '../page/search';
 import { keyOf, plainText, shareIn } from '../values/words';
 
 const NAME_KEYS = [
@@ -15,6 +15,7 @@ const NAME_KEYS = [
   'item_name',
   'producttitle',
   'displayname',
+  'content_name',
 ];
 const BRAND_KEYS = [
   'brand',
@@ -45,6 +46,7 @@ const PRICE_KEYS = [
     'currentprice',
     'current_price',
     'sellingprice',
+    'product_sale_price',
   ],
   ...[
     'price',
@@ -55,6 +57,9 @@ const PRICE_KEYS = [
     'priceinfo',
     'pricerange',
     'price_range',
+    'product_unit_price',
+    'unitprice',
+    'unit_price',
   ],
 ];
 const INNER_PRICE_KEYS = [
@@ -70,10 +75,9 @@ const MOST_OBJECTS = 5;
 const REACH_BACK = 4000;
 const REACH_ON = 10_000;
 
-/** The longest part of the name that no kind of escaping would change, and its `\u` spelling. */
+/** How to find the name in a script, which may spell letters beyond ASCII as `\u` escapes. */
 function needlesFor(name: string): string[] {
-  const [part = ''] = name.split(/["'’&<>/\\®™]/).sort((a, b) => b.length - a.length);
-  const plain = part.trim().slice(0, 40);
+  const plain = plainestPart(name);
   const escaped = plain.replace(
     /[^ -~]/g,
     (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`

@@ -17,7 +17,7 @@ const NO_BRAND =
 
 export function brandOf(written: string): string | null {
   const text = plainText(written);
-  if (/^(?:https?:)?\/|^#/.test(text)) return null;
+  if (/^(?:https?:)?\/|^#| \| /.test(text)) return null;
   const brand = WRAPPERS.map((wrapper) => wrapper.exec(text)?.[1]).find(Boolean) ?? text;
   return NO_BRAND.test(keyOf(brand)) || !fitsWithin(brand, LIMITS.detail) ? null : brand;
 }

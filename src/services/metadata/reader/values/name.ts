@@ -3,7 +3,9 @@ import type { Page } from '../page/page';
 import { isShopName, mentionsShop } from './shop';
 import { anyWord, cutAtWord, keyOf, plainText, shareIn, spaced } from './words';
 
+const LONGEST_TITLE = 500;
 const SEPARATOR = /(\s*[|｜]\s*|\s+(?:[-–—•·»>]|::|--)\s+|\s*:\s+)/;
+const BAR = /\s*[|｜]\s*/;
 const OPENING_PITCH =
   /^(?:\[[^\]]{0,3}[\d.,]+\]|【[^】]*(?:送料|公式|通販|楽天)[^】]*】|buy(?: online)?|shop(?: for)?|acheter|achetez|comprar?|acquista|koop|kup|köp|kjøp|køb|osta|купить|купити)\s+/i;
 const CLOSING_PITCH =
@@ -17,19 +19,27 @@ const PITCH = anyWord(
 const NOT_A_NAME =
   /^(?:home(?:page)?|index|untitled(?:document)?|document|loading|products?|product(?:details?|page)|shop|store|welcome|redirecting|reactapp|startseite|accueil|inicio|главная)?$/;
 
+export const CUT_SHORT = /(?:\.\.\.|…)$/;
+
 function withoutShop(page: Page, title: string): string {
   // Segments and their separators, in turn.
   const parts = title.split(SEPARATOR);
   while (parts.length > 1 && isShopName(page, parts[0] ?? '')) parts.splice(0, 2);
   const end = parts.findIndex((part, index) => {
     if (index === 0 || index % 2 === 1) return false;
-    const separator = parts[index - 1] ?? '';
     if (isShopName(page, part)) return true;
-    if (separator.includes(':')) return false;
-    const closes = index === parts.length - 1 && /[|｜]/.test(separator);
-    return PITCH.test(spaced(part)) || mentionsShop(page, part) || (closes && !page.siteName);
+    if (parts[index - 1]?.includes(':')) return false;
+    return PITCH.test(spaced(part)) || mentionsShop(page, part);
   });
   return (end < 0 ? parts : parts.slice(0, end - 1)).join('');
+}
+
+/** What follows a bar is a category or a slogan, unless only a brand came before it. */
+function beforeBar(title: string): string {
+  const [first = '', second = '', ...rest] = title.split(BAR);
+  const isBrandFirst =
+    first.split(' ').length < 3 && second.length > first.length && rest.length > 0;
+  return isBrandFirst ? `${first} ${second}` : first;
 }
 
 function withoutPitch(page: Page, title: string): string {
@@ -37,30 +47,42 @@ function withoutPitch(page: Page, title: string): string {
   return bare.replace(AT_SHOP, (all, place: string) => (isShopName(page, place) ? '' : all));
 }
 
-/** Whether `name` is what is left of `title` without padding. */
-function isCoreOf(title: string, name: string): boolean {
-  const key = keyOf(name);
-  if (/(?:\.\.\.|…)$/.test(name) || shareIn(name, title) < 1) return false;
+/** Whether `heading` is what is left of `title` without padding. */
+function isCoreOf(title: string, heading: string): boolean {
+  if (CUT_SHORT.test(heading) || shareIn(heading, title) < 1) return false;
+  const key = keyOf(heading);
+  const isPhrase = heading.includes(' ');
   const segments = title.split(SEPARATOR).map(keyOf);
   const segment = segments.find((each) => each.includes(key));
-  if (segment === undefined) return name.includes(' ') && keyOf(title).length >= key.length;
+  if (segment === undefined) return isPhrase;
   return segment === key
-    ? segment === segments[0] || name.includes(' ')
+    ? isPhrase || segment === segments[0]
     : key.length >= segment.length * 0.35;
 }
 
 /**
- * The product's name within a title. `witnesses` are the names that the page gives the product
- * elsewhere, which show where the padding starts in any language.
+ * The product's name within a title. The page's `headings` show where the padding starts, in any
+ * language; without one, only the shop's name and well-known sales words are dropped.
  */
-export function nameOf(page: Page, written: string, witnesses: string[]): string | null {
-  const title = plainText(written);
-  const bare = withoutPitch(page, withoutShop(page, title));
+export function nameOf(page: Page, written: string, headings: string[]): string | null {
+  const bare = withoutPitch(page, withoutShop(page, plainText(written).slice(0, LONGEST_TITLE)));
   if (NOT_A_NAME.test(keyOf(bare)) || isShopName(page, bare)) return null;
-  const cutShort = /(?:\.\.\.|…)$/.test(bare);
-  const core = witnesses.find(
-    (name) => isCoreOf(title, name) || (cutShort && keyOf(name).startsWith(keyOf(bare)))
+  const core = headings.find(
+    (heading) =>
+      isCoreOf(plainText(written), heading) ||
+      (CUT_SHORT.test(bare) && keyOf(heading).startsWith(keyOf(bare)))
   );
-  const name = core && shareIn(core, bare) < 1 ? core : core ? withoutShop(page, core) : bare;
+  const name = core && !isShopName(page, core) ? core : beforeBar(bare);
   return cutAtWord(name, LIMITS.name) || null;
+}
+
+/** `name` without what a separator adds to the name that the page's data states. */
+export function trimmedTo(name: string, stated: string): string {
+  const key = keyOf(plainText(stated));
+  const parts = name.split(SEPARATOR);
+  for (let count = 1; count < parts.length; count += 2) {
+    const start = parts.slice(0, count).join('');
+    if (key !== '' && keyOf(start) === key) return start;
+  }
+  return name;
 }

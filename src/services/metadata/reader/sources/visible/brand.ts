@@ -1,6 +1,6 @@
 import type { Source } from '../../findings';
 import { ancestry, attribute, hintsOf, runCount, runText } from '../../page/elements';
-import type { Element, Run } from '../../page/outline';
+import type { Run } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { isShopName } from '../../values/shop';
 import { anyWord, keyOf, spaced } from '../../values/words';
@@ -37,7 +37,7 @@ function labelled(page: Page, index: number): string {
 export const shownBrand: Source = {
   gives: ['brands'],
   *read(page, name) {
-    const anchors: Element[] = anchorsOf(page, name);
+    const anchors = yield* anchorsOf(page, name);
     const [anchor] = anchors;
     if (!anchor) return {};
     const end = Math.min(page.runs.length, anchor.firstRun + RUNS_AFTER);

@@ -1,8 +1,10 @@
 import type { Source } from '../../findings';
+import type { Steps } from '../../pace';
 import { ancestry, hintsOf, runText, textOf } from '../../page/elements';
-import { OPEN, type Element } from '../../page/outline';
-import { tagOf, type Page } from '../../page/page';
-import { lastStartingBy, offsetsOf } from '../../page/search';
+import type { Element } from '../../page/outline';
+import { remembered, tagOf, type Page } from '../../page/page';
+import { lastStartingBy, offsetsOf, plainestPart } from '../../page/search';
+import { CUT_SHORT } from '../../values/name';
 import { isShopName } from '../../values/shop';
 import { anyWord, keyOf, plainText, shareIn } from '../../values/words';
 
@@ -13,6 +15,8 @@ export interface Heading {
 }
 
 const MOST_HEADINGS = 20;
+const MOST_MENTIONS = 40;
+const RESEMBLES = 0.6;
 const FURNITURE = anyWord('nav|footer|logo|modal|dialog|popup|cookies?|newsletter|breadcrumbs?');
 
 function headingOf(page: Page, element: Element): Heading {
@@ -24,11 +28,14 @@ function headingOf(page: Page, element: Element): Heading {
   return { element, texts: [...new Set(texts)].filter((text) => keyOf(text) !== '') };
 }
 
-function headingsAmong(page: Page, elements: Element[]): Heading[] {
-  return elements
-    .slice(0, MOST_HEADINGS)
-    .map((element) => headingOf(page, element))
-    .filter(({ texts: [text] }) => text !== undefined && !isShopName(page, text));
+function* headingsAmong(page: Page, elements: Element[]): Steps<Heading[]> {
+  const headings = [];
+  for (const element of elements.slice(0, MOST_HEADINGS)) {
+    const heading = headingOf(page, element);
+    if (heading.texts[0] && !isShopName(page, heading.texts[0])) headings.push(heading);
+    yield;
+  }
+  return headings;
 }
 
 function isFurniture(page: Page, { element }: Heading): boolean {
@@ -37,15 +44,17 @@ function isFurniture(page: Page, { element }: Heading): boolean {
   );
 }
 
-/** The headings that say the most of what the titles say. Pages often have one for each screen size. */
-function likeTitles(page: Page, elements: Element[], titles: string, least: number): Heading[] {
-  const scored = headingsAmong(page, elements).map((heading) => {
+/** The headings that say the most of what `titles` says. Pages often have one for each screen size. */
+function* resembling(page: Page, elements: Element[], titles: string): Steps<Heading[]> {
+  const scored = [];
+  for (const heading of yield* headingsAmong(page, elements)) {
     const matched = heading.texts.map((text) => {
       const share = shareIn(text, titles);
-      return share >= least ? share * keyOf(text).length : 0;
+      return share >= RESEMBLES ? share * keyOf(text).length : 0;
     });
-    return { heading, matched: Math.max(...matched) };
-  });
+    scored.push({ heading, matched: Math.max(...matched) });
+    yield;
+  }
   const best = Math.max(...scored.map(({ matched }) => matched), 1);
   return scored.filter(({ matched }) => matched === best).map(({ heading }) => heading);
 }
@@ -54,68 +63,67 @@ function titlesOf(page: Page): string {
   return `${plainText(tagOf(page, 'og:title'))} ${page.title}`;
 }
 
-const known = new WeakMap<Page, Heading[]>();
-
 /** The headings that name the page's subject, going by its titles. */
-export function titleHeadings(page: Page): Heading[] {
-  let headings = known.get(page);
-  if (!headings) {
-    const closed = page.byTag.h1.slice(0, MOST_HEADINGS).filter(({ endRun }) => endRun !== OPEN);
-    headings = likeTitles(page, closed, titlesOf(page), 0.6);
-    known.set(page, headings);
-  }
-  return headings;
-}
+export const titleHeadings = remembered((page) => resembling(page, page.byTag.h1, titlesOf(page)));
 
-function firstHeading(page: Page): Heading[] {
-  return headingsAmong(page, page.byTag.h1)
-    .filter((heading) => !isFurniture(page, heading))
-    .slice(0, 1);
+function* firstHeading(page: Page): Steps<Heading[]> {
+  const headings = yield* headingsAmong(page, page.byTag.h1);
+  return headings.filter((each) => !isFurniture(page, each)).slice(0, 1);
 }
 
 /** Elements whose whole text is the name, for pages that put it in no heading. */
-function namesakes(page: Page, name: string): Heading[] {
-  const [part = ''] = name.split(/["'’&<>®™]/).sort((a, b) => b.length - a.length);
+function* namesakes(page: Page, name: string): Steps<Heading[]> {
   const key = keyOf(name);
-  return offsetsOf(page.html, part.trim().slice(0, 30), 40)
-    .flatMap((at) => {
-      const run = page.runs[lastStartingBy(page.runs, at, ({ start }) => start)];
-      return run && at < run.end && keyOf(runText(page, run)) === key
-        ? [{ element: run.parent, texts: [name] }]
-        : [];
-    })
-    .filter((heading) => heading.element.tag !== 'a' && !isFurniture(page, heading));
+  const headings = [];
+  for (const at of offsetsOf(page.html, plainestPart(name), MOST_MENTIONS)) {
+    const run = page.runs[lastStartingBy(page.runs, at, ({ start }) => start)];
+    if (run && at < run.end && run.parent.tag !== 'a' && keyOf(runText(page, run)) === key) {
+      headings.push({ element: run.parent, texts: [name] });
+    }
+    yield;
+  }
+  return headings.filter((each) => !isFurniture(page, each));
+}
+
+function* subheadings(page: Page, name: string): Steps<Heading[]> {
+  const headings = yield* resembling(page, page.byTag.h2, name);
+  return headings.filter(({ texts }) => shareIn(name, texts[0] ?? '') > 0.5);
 }
 
 /** Where the page shows the product's name: its details are what stands near. */
-export function anchorsOf(page: Page, name: string): Element[] {
+export const anchorsOf = remembered(function* (page, name: string) {
   const searches = [
-    () => titleHeadings(page),
-    () => likeTitles(page, page.byTag.h1, name, 0.6),
-    () => (name ? namesakes(page, name) : []),
-    () =>
-      likeTitles(page, page.byTag.h2, name, 0.8).filter(
-        ({ texts }) => shareIn(name, texts[0] ?? '') > 0.5
-      ),
-    () => firstHeading(page),
+    titleHeadings(page),
+    resembling(page, page.byTag.h1, name),
+    namesakes(page, name),
+    subheadings(page, name),
+    firstHeading(page),
   ];
   for (const search of searches) {
-    const found = search();
+    const found = yield* search;
     if (found.length > 0) return found.slice(0, 3).map(({ element }) => element);
   }
   return [];
-}
+});
 
 export const heading: Source = {
   gives: ['names'],
-  read(page) {
-    const [match] = titleHeadings(page);
+  *read(page) {
+    const [match] = yield* titleHeadings(page);
     if (!match) {
       // A heading that shares nothing with a real title is a banner or a section's name.
       const hasTitle = page.title !== '' && !isShopName(page, page.title);
-      return { names: hasTitle && page.byTag.h1.length > 1 ? [] : firstHeading(page)[0]?.texts };
+      return {
+        names: hasTitle && page.byTag.h1.length > 1 ? [] : (yield* firstHeading(page))[0]?.texts,
+      };
     }
-    const names = match.texts.filter((text) => shareIn(text, titlesOf(page)) >= 0.6);
-    return { names: names.filter((text) => text.includes(' ') || shareIn(page.title, text) > 0.3) };
+    const [whole = ''] = match.texts;
+    const share = (text: string): number => shareIn(text, titlesOf(page));
+    const names = match.texts
+      .filter((text) => share(text) >= RESEMBLES && text.length >= whole.length / 2)
+      .filter(
+        (text) => !CUT_SHORT.test(text) && (text.includes(' ') || shareIn(page.title, text) > 0.3)
+      );
+    return { names: names.sort((a, b) => share(b) - share(a)) };
   },
 };

@@ -22,6 +22,7 @@ const GALLERY_HINT =
 const DECORATION_HINT = anyWord(
   'logo|icons?|badges?|flags?|banner|avatar|rating|stars?|swatch(?:es)?|payment|brand|sticker'
 );
+const PRODUCT_FOLDER = /\/(?:product|goods|item|sku)[\w-]{0,8}\//i;
 const THUMBNAIL_HINT = /thumb/;
 
 /** The widest picture of a `srcset`. Its addresses may hold commas, but never a space. */
@@ -51,13 +52,20 @@ function weigh(
     .map((element) => hintsOf(page, element))
     .join('');
   const width = Number(attribute(page, image, 'width')?.replace('px', '')) || 0;
-  const label = firstAttribute(page, image, ['alt', 'title']).slice(0, 300);
+  const label =
+    ancestry(image, 3)
+      .map((element) => firstAttribute(page, element, ['alt', 'title']))
+      .find(Boolean)
+      ?.slice(0, 300) ?? '';
+  const [address = ''] = addressesOf(page, image);
   return (
     3 * Number(label !== '' && shareIn(name, label) > 0.6) +
     3 * Number(ancestry(image, 6).some((element) => GALLERY_HINT.test(hintsOf(page, element)))) +
+    2 * Number(PRODUCT_FOLDER.test(address)) +
     (width === 0 ? 0 : width >= 300 ? 1.5 : width < 120 ? -4 : 0) +
     (2.5 - Math.log2(1 + distance / 10)) -
     2 * Number(THUMBNAIL_HINT.test(close)) -
+    3 * Number(/\.gif\b/i.test(address)) -
     5 * Number(DECORATION_HINT.test(close)) -
     3 * Number(isElsewhere(page, branch)) -
     4 * Number(leadsAway(page, branch))
@@ -68,7 +76,7 @@ function weigh(
 export const shownPicture: Source = {
   gives: ['images'],
   *read(page, name) {
-    const anchors = anchorsOf(page, name);
+    const anchors = yield* anchorsOf(page, name);
     const from = anchors[0]?.firstRun ?? 0;
     const nearest = page.byTag.img
       .slice(0, MOST_IMAGES)

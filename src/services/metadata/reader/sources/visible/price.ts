@@ -19,10 +19,14 @@ import {
   PRICE_HINT,
   REGULAR_HINT,
 } from './priceClues';
-import { branchOf, distanceTo, isElsewhere, isHidden, leadsAway } from './surroundings';
+import { branchOf, distanceTo, isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
 
 interface Candidate extends ShownFigure {
   value: number;
+}
+
+interface Weighed extends Candidate {
+  weight: number;
 }
 
 const RUNS_BEFORE = 80;
@@ -126,7 +130,20 @@ function weigh(
     0.5 * Number(hasHint(page, own, REGULAR_HINT)) -
     2 * Number(isHidden(page, branch)) -
     2 * Number(sign === '') -
+    3 * Number(isInTile(page, branch)) -
     5 * Number(isProse)
+  );
+}
+
+/** Whether `lower` is the reduced price, and `higher` is struck out only by a style sheet. */
+function replaces(page: Page, lower: Weighed, higher: Weighed, all: Candidate[]): boolean {
+  const saving = higher.value - lower.value;
+  const gap = Math.abs(lower.firstRun - higher.firstRun);
+  if (saving <= 0 || lower.value < higher.value / 4) return false;
+  if (gap <= 3 && areTogether(page, lower.firstRun, higher.firstRun))
+    return lower.weight > higher.weight - 1.5;
+  return (
+    gap <= 12 && all.some(({ value }) => value !== lower.value && Math.abs(value - saving) < 0.005)
   );
 }
 
@@ -134,13 +151,12 @@ function weigh(
 export const shownPrice: Source = {
   gives: ['prices'],
   *read(page, name) {
-    const anchors = anchorsOf(page, name);
-    yield;
+    const anchors = yield* anchorsOf(page, name);
     const candidates = yield* candidatesNear(page, anchors);
     const nearest = [...candidates]
       .sort((a, b) => distanceTo(anchors, a.firstRun) - distanceTo(anchors, b.firstRun))
       .slice(0, MOST_CANDIDATES);
-    const weighed = [];
+    const weighed: Weighed[] = [];
     for (const candidate of nearest) {
       const weight = weigh(page, anchors, candidate, nearest);
       if (weight !== null && weight >= ENOUGH) weighed.push({ ...candidate, weight });
@@ -148,16 +164,7 @@ export const shownPrice: Source = {
     }
     const [best] = weighed.sort((a, b) => b.weight - a.weight);
     if (!best) return {};
-    // Of two prices side by side, the higher is struck out by a style sheet that is not at hand.
-    const lower = weighed.find(
-      ({ value, weight, firstRun }) =>
-        value < best.value &&
-        value > best.value * 0.25 &&
-        weight > best.weight - 1.5 &&
-        Math.abs(firstRun - best.firstRun) <= 3 &&
-        areTogether(page, firstRun, best.firstRun)
-    );
-    const { sign, digits } = lower ?? best;
+    const { sign, digits } = weighed.find((other) => replaces(page, other, best, nearest)) ?? best;
     return { prices: [{ amount: `${sign} ${digits}` }] };
   },
 };

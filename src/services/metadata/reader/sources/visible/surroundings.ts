@@ -1,9 +1,10 @@
-import { ancestry, attribute, contains, hintsOf } from '../../page/elements';
+import { ancestry, attribute, contains, hintsOf, runCount } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { anyWord } from '../../values/words';
 
 const MOST_LEVELS = 25;
+const MOST_RUNS_OF_A_TILE = 14;
 const ELSEWHERE = anyWord(
   'footer|nav|navigation|menu|megamenu|breadcrumbs?|mini ?(?:cart|basket)|cart (?:drawer|items?|summary)',
   'related[a-z]*|recommend[a-z]*|recs|similar|(?:up|cross) ?sell[a-z]*|also|recently|viewed|sponsored',
@@ -45,6 +46,15 @@ export function leadsAway(page: Page, branch: Element[]): boolean {
     !/^javascript:|\.(?:jpe?g|png|webp|avif|gif)$/i.test(target) &&
     !page.url.includes(target)
   );
+}
+
+/** Whether the branch is in a small block with a picture that links away: another product's tile. */
+export function isInTile(page: Page, branch: Element[]): boolean {
+  const block = branch.filter((element) => runCount(page, element) <= MOST_RUNS_OF_A_TILE).at(-1);
+  if (!block) return false;
+  return page.elements
+    .slice(block.index, Math.min(block.endElement, block.index + 100))
+    .some((element) => element.tag === 'img' && leadsAway(page, ancestry(element, 5)));
 }
 
 /** How many runs of text lie between this one and the name. What stands above it counts as farther. */
