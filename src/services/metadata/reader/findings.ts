@@ -8,6 +8,8 @@ export interface Quote {
   currency?: string;
   /** It belongs to the variant that the link names. */
   linked?: boolean;
+  /** The page leaves no doubt that it shows the product's price. */
+  sure?: boolean;
 }
 
 /** What one source says about the product, as written and best first. Ranking checks each value. */

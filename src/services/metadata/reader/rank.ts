@@ -9,13 +9,14 @@ import { scriptData } from './sources/scriptData';
 import { shopify } from './sources/shopify';
 import { shops } from './sources/shops';
 import { ownBrand, shownBrand } from './sources/visible/brand';
-import { heading, titleHeadings } from './sources/visible/heading';
+import { heading, headingTexts } from './sources/visible/heading';
 import { shownPicture } from './sources/visible/picture';
 import { shownPrice } from './sources/visible/price';
 import { brandOf } from './values/brand';
 import { imageOf } from './values/image';
 import { nameOf, trimmedTo } from './values/name';
 import { priceOf, type Price } from './values/price';
+import { keyOf, plainText } from './values/words';
 
 /** The sources that the specification names, in its order. */
 export const LEADING_SOURCES = [openGraph, jsonLd];
@@ -67,12 +68,18 @@ function* valid<Written, Value>(
   return values;
 }
 
-function* takeName(page: Page, choice: Choice, { names = [] }: Findings): Steps {
+function* takeName(page: Page, choice: Choice, { names = [], brands = [] }: Findings): Steps {
   const [stated] = names;
   if (stated === undefined) return;
-  const headings = (yield* titleHeadings(page))[0]?.texts ?? [];
+  const headings = yield* headingTexts(page);
   if (choice.names === null) {
-    [choice.names = null] = yield* valid(names, (title) => nameOf(page, title, headings));
+    // Product data keeps the brand apart, where the heading has it in front of the name.
+    const whole = headings.filter(
+      (text) => keyOf(text) === keyOf(plainText(`${brands[0] ?? ''} ${stated}`))
+    );
+    [choice.names = null] = yield* valid([...whole, ...names], (title) =>
+      nameOf(page, title, headings)
+    );
   } else if (headings.length === 0) {
     choice.names = trimmedTo(choice.names, stated);
   }
@@ -123,17 +130,31 @@ export function* rank(page: Page, sources: Source[], choice: Choice): Steps<Choi
   return choice;
 }
 
-export function isPriceInDoubt({ prices, otherPrices }: Choice): boolean {
-  return prices !== null && (prices.currency === null || otherPrices.length > 0);
+export function isPriceInDoubt({ prices, otherPrices, from }: Choice): boolean {
+  return (
+    prices !== null &&
+    from.prices !== shownPrice &&
+    (prices.currency === null || otherPrices.length > 0 || from.prices === productTags)
+  );
 }
 
-/** Lets the price on show say which of several stated prices applies, and in what currency. */
+/**
+ * Lets the price on show say which of several stated prices applies, and in what currency. It also
+ * overrules a stale `og:price`, which shop themes often fill from another variant.
+ */
 export function* confirmPrice(page: Page, choice: Choice): Steps<Choice> {
-  if (!choice.prices || !isPriceInDoubt(choice)) return choice;
-  const [quote] = (yield* findingsOf(page, shownPrice, choice)).prices ?? [];
-  const shown = quote && priceOf(page, quote);
-  const price =
-    [choice.prices, ...choice.otherPrices].find(({ amount }) => amount === shown?.amount) ??
-    choice.prices;
-  return { ...choice, prices: { ...price, currency: price.currency ?? shown?.currency ?? null } };
+  const stated = choice.prices;
+  if (!stated || !isPriceInDoubt(choice)) return choice;
+  const { prices: quotes } = yield* findingsOf(page, shownPrice, choice);
+  const onShow = yield* valid(quotes, (quote) => priceOf(page, quote), MOST_TRIES);
+  const [shown] = onShow;
+  if (!shown) return choice;
+  const isStale =
+    choice.from.prices === productTags &&
+    quotes?.[0]?.sure &&
+    !onShow.some(({ amount }) => amount === stated.amount);
+  const price = isStale
+    ? shown
+    : (choice.otherPrices.find(({ amount }) => amount === shown.amount) ?? stated);
+  return { ...choice, prices: { ...price, currency: price.currency ?? shown.currency } };
 }

@@ -86,8 +86,8 @@ export function hintsOf(outline: Outline, element: Element): string {
       const value = rawAttribute(outline, element, name);
       if (value) written += ` ${value.slice(0, LONGEST_HINT)}`;
     }
-    // Classes such as "hover:line-through" or "md:hidden" apply only some of the time.
-    if (written.includes(':')) written = written.replace(/ [^ :]*:[^ ]*/g, '');
+    // "hover:line-through" applies only some of the time, and "top-[var(--nav)]" is no name.
+    written = written.replace(/ [^ :[]*[:[][^ ]*/g, '');
     const words = written.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
     element.hints = ` ${words.replace(/[^a-z0-9]+/g, ' ')} `;
   }

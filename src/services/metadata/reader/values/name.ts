@@ -4,12 +4,13 @@ import { isShopName, mentionsShop } from './shop';
 import { anyWord, cutAtWord, keyOf, plainText, shareIn, spaced } from './words';
 
 const LONGEST_TITLE = 500;
+const KEY_OF_CUT_TITLE = 40;
 const SEPARATOR = /(\s*[|｜]\s*|\s+(?:[-–—•·»>]|::|--)\s+|\s*:\s+)/;
 const BAR = /\s*[|｜]\s*/;
 const OPENING_PITCH =
   /^(?:\[[^\]]{0,3}[\d.,]+\]|【[^】]*(?:送料|公式|通販|楽天)[^】]*】|buy(?: online)?|shop(?: for)?|acheter|achetez|comprar?|acquista|koop|kup|köp|kjøp|køb|osta|купить|купити)\s+/i;
 const CLOSING_PITCH =
-  /\s+(?:(?:(?:jetzt|günstig|online) )*(?:kaufen|bestellen|kopen)|(?:buy )?online(?: (?:at|in|from) |$)|for sale|at (?:the )?(?:best|low(?:est)?) prices?|pas cher|au meilleur prix|al mejor precio|купить|купити|по (?:низкой|выгодной|лучшей) цене|в интернет-магазине|satın al|の通販)(?:\b.*|\s.*|[?!.]?)$/i;
+  /\s+(?:(?:(?:jetzt|günstig|online) )*(?:kaufen|bestellen|kopen)|(?:buy )?online(?: (?:at|in|from) |$)|for sale|(?:at (?:the )?)?(?:best|low(?:est)?) prices?|price in |pas cher|au meilleur prix|al mejor precio|купить|купити|по (?:низкой|выгодной|лучшей) цене|в интернет-магазине|satın al|の通販)(?:\b.*|\s.*|[?!.]?)$/i;
 const AT_SHOP =
   /\s+(?:at|from|by|on|bei|von|chez|sur|en|su|bij|hos|@)\s+(?!.*\s(?:at|from|by|on)\s)(.{2,40})$/i;
 const PITCH = anyWord(
@@ -47,6 +48,12 @@ function withoutPitch(page: Page, title: string): string {
   return bare.replace(AT_SHOP, (all, place: string) => (isShopName(page, place) ? '' : all));
 }
 
+/** Whether a title starts as the heading does, for so long that the shop may have cut it to fit. */
+export function completes(heading: string, title: string): boolean {
+  const start = keyOf(heading).slice(0, KEY_OF_CUT_TITLE);
+  return start.length === KEY_OF_CUT_TITLE && keyOf(title).startsWith(start);
+}
+
 /** Whether `heading` is what is left of `title` without padding. */
 function isCoreOf(title: string, heading: string): boolean {
   if (CUT_SHORT.test(heading) || shareIn(heading, title) < 1) return false;
@@ -67,11 +74,12 @@ function isCoreOf(title: string, heading: string): boolean {
 export function nameOf(page: Page, written: string, headings: string[]): string | null {
   const bare = withoutPitch(page, withoutShop(page, plainText(written).slice(0, LONGEST_TITLE)));
   if (NOT_A_NAME.test(keyOf(bare)) || isShopName(page, bare)) return null;
-  const core = headings.find(
-    (heading) =>
-      isCoreOf(plainText(written), heading) ||
-      (CUT_SHORT.test(bare) && keyOf(heading).startsWith(keyOf(bare)))
-  );
+  const core =
+    headings.find((heading) => isCoreOf(plainText(written), heading)) ??
+    headings.find(
+      (heading) =>
+        (CUT_SHORT.test(bare) || completes(heading, bare)) && keyOf(heading).startsWith(keyOf(bare))
+    );
   const name = core && !isShopName(page, core) ? core : beforeBar(bare);
   return cutAtWord(name, LIMITS.name) || null;
 }

@@ -26,7 +26,8 @@ function isBrandElement(page: Page, { parent }: Run): boolean {
 /** The value of a row such as "Brand: Pine", which may be in the same run or the next. */
 function labelled(page: Page, index: number): string {
   const match = LABEL.exec(runText(page, page.runs[index]));
-  if (!match) return '';
+  // A link that says "Brand" is a menu entry.
+  if (!match || page.runs[index]?.parent.tag === 'a') return '';
   const next = runText(page, page.runs[index + 1]);
   return (
     match[1] || (next === ':' ? runText(page, page.runs[index + 2]) : next.replace(/^: ?/, ''))

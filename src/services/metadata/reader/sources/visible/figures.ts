@@ -1,5 +1,5 @@
-import { ancestry, runCount, runText } from '../../page/elements';
-import type { Element, Outline } from '../../page/outline';
+import { ancestry, hintsOf, runCount, runText } from '../../page/elements';
+import type { Element, Outline, Run } from '../../page/outline';
 import { figuresIn, isSign, type Figure } from '../../values/money';
 
 /** A number as people see it on the page, however many elements it is drawn with. */
@@ -12,6 +12,7 @@ export interface ShownFigure extends Figure {
 const LONGEST_LINE = 90;
 const DIGIT = /[\d٠-٩۰-۹０-９]/;
 const WHOLE_NUMBER_END = /(?:^|[^\d.,])\d+(?:[., ]\d{3})*([.,]?)$/;
+const CENTS_HINT = / sup | small |cent|decimal|fraction|penn(?:y|ies)/;
 const CENTS = /^([^\d\s.,]{0,3}) ?[.,]? ?(\d\d|[-–]{1,2})(?: ?(\D{1,4}))?$/;
 
 /** Whether two runs sit in one small element, as the parts of a price and its label do. */
@@ -24,8 +25,12 @@ export function areTogether(outline: Outline, first: number, second: number): bo
   return common !== undefined && (common === parent || runCount(outline, common) <= 8);
 }
 
+function mayBeCents(outline: Outline, run: Run | undefined): boolean {
+  return run !== undefined && (!run.spaced || CENTS_HINT.test(hintsOf(outline, run.parent)));
+}
+
 /** `line` with the next run joined on, if that goes on with the same number. */
-function continued(line: string, next: string): string | null {
+function continued(line: string, next: string, takesCents: boolean): string | null {
   const whole = WHOLE_NUMBER_END.exec(line);
   if (whole && /^[.,]$/.test(next)) return whole[1] ? line : line + next;
   if (whole && /^[.,]?\d{3}(?:[.,]\d\d)?$/.test(next) && /^[.,]/.test(whole[1] + next))
@@ -33,7 +38,12 @@ function continued(line: string, next: string): string | null {
   const signed = figuresIn(line).at(-1)?.sign;
   const [, lead = '', cents, trail = ''] = CENTS.exec(next) ?? [];
   const sign = lead || trail.replace('*', '');
-  if (whole && cents && (sign === '' || (isSign(sign) && !signed))) {
+  if (
+    whole &&
+    cents &&
+    (takesCents || next !== cents || whole[1]) &&
+    (sign === '' || (isSign(sign) && !signed))
+  ) {
     const units = line.replace(/[.,]$/, '');
     const mark = /\.\d{3}$/.test(units) ? ',' : '.';
     return `${units}${DIGIT.test(cents) ? mark + cents : ''} ${sign}`.trim();
@@ -60,7 +70,11 @@ export function figuresOf(outline: Outline, from: number, to: number): ShownFigu
       if (!DIGIT.test(lead) && figuresIn(`${lead} 1`)[0]?.sign) line = `${lead} ${line}`;
     }
     while (index < firstRun + 4 && areTogether(outline, firstRun, index + 1)) {
-      const longer = continued(line, textAt(index + 1));
+      const longer = continued(
+        line,
+        textAt(index + 1),
+        mayBeCents(outline, outline.runs[index + 1])
+      );
       if (longer === null) break;
       line = longer;
       index += 1;

@@ -4,7 +4,7 @@ import { ancestry, hintsOf, runText, textOf } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import { remembered, tagOf, type Page } from '../../page/page';
 import { lastStartingBy, offsetsOf, plainestPart } from '../../page/search';
-import { CUT_SHORT } from '../../values/name';
+import { completes, CUT_SHORT } from '../../values/name';
 import { isShopName } from '../../values/shop';
 import { anyWord, keyOf, plainText, shareIn } from '../../values/words';
 
@@ -50,7 +50,7 @@ function* resembling(page: Page, elements: Element[], titles: string): Steps<Hea
   for (const heading of yield* headingsAmong(page, elements)) {
     const matched = heading.texts.map((text) => {
       const share = shareIn(text, titles);
-      return share >= RESEMBLES ? share * keyOf(text).length : 0;
+      return share >= RESEMBLES || completes(text, titles) ? share * keyOf(text).length : 0;
     });
     scored.push({ heading, matched: Math.max(...matched) });
     yield;
@@ -65,6 +65,15 @@ function titlesOf(page: Page): string {
 
 /** The headings that name the page's subject, going by its titles. */
 export const titleHeadings = remembered((page) => resembling(page, page.byTag.h1, titlesOf(page)));
+
+/** How the page's own heading spells the name. A lesser heading must say most of the title. */
+export const headingTexts = remembered(function* (page) {
+  const [main] = yield* titleHeadings(page);
+  return (
+    (main ?? (yield* subheadings(page, plainText(tagOf(page, 'og:title')) || page.title))[0])
+      ?.texts ?? []
+  );
+});
 
 function* firstHeading(page: Page): Steps<Heading[]> {
   const headings = yield* headingsAmong(page, page.byTag.h1);

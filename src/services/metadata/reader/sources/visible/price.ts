@@ -11,10 +11,12 @@ import {
   BUY_BUTTON,
   CURRENT_HINT,
   CURRENT_LABEL,
+  CURRENT_LABEL_WITHIN,
   isStruck,
   OTHER_AMOUNT_AFTER,
   OTHER_AMOUNT_BEFORE,
   OTHER_AMOUNT_HINT,
+  OTHER_AMOUNT_WITHIN,
   PER_UNIT,
   PRICE_HINT,
   REGULAR_HINT,
@@ -33,7 +35,8 @@ const RUNS_BEFORE = 80;
 const RUNS_AFTER = 200;
 const RUNS_PER_STEP = 40;
 const MOST_CANDIDATES = 40;
-const ENOUGH = 1;
+const ENOUGH = 1.5;
+const SURE = 5;
 
 function hasHint(page: Page, elements: Element[], hint: RegExp): boolean {
   return elements.some((element) => hint.test(hintsOf(page, element)));
@@ -75,7 +78,8 @@ function isOtherAmount(page: Page, candidate: Candidate, label: string): boolean
   const following = after || labelAt(page, lastRun, lastRun + 1);
   const lastWords = spaced(label).split(' ').slice(-6).join(' ');
   return (
-    /^[-–−+]$|\+$/.test(before) ||
+    /^[-–−]$|[+=]$/.test(before) ||
+    OTHER_AMOUNT_WITHIN.test(label) ||
     OTHER_AMOUNT_BEFORE.test(` ${lastWords}`) ||
     PER_UNIT.test(following) ||
     OTHER_AMOUNT_AFTER.test(spaced(after || (following.length < 5 ? following : '')))
@@ -125,7 +129,7 @@ function weigh(
     Math.log2(1 + distanceTo(anchors, firstRun) / 3) +
     2 * Number(hasHint(page, ancestry(holder, 4), PRICE_HINT)) +
     Number(hasHint(page, own, CURRENT_HINT)) +
-    0.5 * Number(CURRENT_LABEL.test(spaced(label))) +
+    0.5 * Number(CURRENT_LABEL.test(spaced(label)) || CURRENT_LABEL_WITHIN.test(label)) +
     Number(isNearBuyButton(page, candidate)) -
     0.5 * Number(hasHint(page, own, REGULAR_HINT)) -
     2 * Number(isHidden(page, branch)) -
@@ -142,8 +146,13 @@ function replaces(page: Page, lower: Weighed, higher: Weighed, all: Candidate[])
   if (saving <= 0 || lower.value < higher.value / 4) return false;
   if (gap <= 3 && areTogether(page, lower.firstRun, higher.firstRun))
     return lower.weight > higher.weight - 1.5;
+  // "Price 40, you save 11, you pay 29".
   return (
-    gap <= 12 && all.some(({ value }) => value !== lower.value && Math.abs(value - saving) < 0.005)
+    gap <= 12 &&
+    all.some(
+      ({ value, firstRun }) =>
+        higher.firstRun < firstRun && firstRun < lower.firstRun && Math.abs(value - saving) < 0.005
+    )
   );
 }
 
@@ -164,7 +173,11 @@ export const shownPrice: Source = {
     }
     const [best] = weighed.sort((a, b) => b.weight - a.weight);
     if (!best) return {};
-    const { sign, digits } = weighed.find((other) => replaces(page, other, best, nearest)) ?? best;
-    return { prices: [{ amount: `${sign} ${digits}` }] };
+    const current = weighed.find((other) => replaces(page, other, best, nearest)) ?? best;
+    const prices = [current, ...weighed].map(({ sign, digits }) => ({
+      amount: `${sign} ${digits}`,
+      sure: best.weight >= SURE,
+    }));
+    return { prices };
   },
 };

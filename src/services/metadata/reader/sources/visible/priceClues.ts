@@ -28,12 +28,16 @@ export const OTHER_AMOUNT_HINT = anyWord(
 
 export const OTHER_AMOUNT_BEFORE = anyWord(
   'was|rrp|msrp|srp|uvp|mrp|m r p|list|compare(?: at| to)?|originally|orig|previous(?:ly)?|retail|valued?|worth',
-  'statt|vorher|avant|conseille|antes|pvpr?|listino|adviesprijs|старая|lowest|najnizsza|niedrigster|定価|原價|原价',
+  'statt|vorher|avant|conseille|antes|pvpr?|listino|adviesprijs|старая|lowest|najnizsza|niedrigster',
   'sav(?:e|ings?)|discount|sparen?|ersparnis|economi[a-z]*|ahorr[a-z]*|risparmi[a-z]*|bespaar|экономия|скидка|выгода',
-  'shipping|delivery|postage|versand[a-z]*|lieferung|livraison|envio|spedizione|frete|verzend[a-z]*|frakt|dostawa|доставка|送料',
+  'shipping|delivery|postage|versand[a-z]*|lieferung|livraison|envio|spedizione|frete|verzend[a-z]*|frakt|dostawa|доставка',
   'over|above|orders?|spend|under|up to|as low as \\d|earn|extra|get|payments?(?: of)?|instal+ments?(?: of)?|x(?: de)?',
   'cuotas?(?: de)?|raten?|кредит|рассрочка|subtotal|deposit|fee|gift card|coupon'
 );
+// Chinese, Japanese and Korean labels are not set off by spaces.
+export const OTHER_AMOUNT_WITHIN =
+  /定価|参考価格|希望小売|送料|[原定市][價价]|建議售價|[運运][費费]|[滿满省]|折抵|分期|정가|소비자가|배송비|적립/;
+export const CURRENT_LABEL_WITHIN = /価格|税込|[售特惠購路][價价]|판매가|할인가/;
 export const OTHER_AMOUNT_AFTER = new RegExp(
   '^ (?:off|discount|savings?|rabatt|de (?:reduction|remise|descuento)|shipping|delivery|versand|value|credit' +
     '|cash ?back|or more|gift|coupon|reward|bonus|monthly|mtl|monatlich|в месяц|with (?:affirm|klarna|afterpay)) '
@@ -41,7 +45,7 @@ export const OTHER_AMOUNT_AFTER = new RegExp(
 export const PER_UNIT =
   /^[(\s]*(?:\/|(?:per|pro|par|por|al?|je|за) )\s*(?:mo|mth|mon|mes|mês|мес|week|wk|day|k?g\b|кг|m?l\b|lit|oz|fl|ounce|count|lb|serving|meal|wash|load|$)/i;
 export const CURRENT_LABEL = anyWord(
-  'price|now|sale|only|preis|jetzt|prix|precio|prezzo|prijs|preco|pris|cena|hinta|цена|ціна|価格|售價|特價|מחיר'
+  'price|now|sale|only|preis|jetzt|prix|precio|prezzo|prijs|preco|pris|cena|hinta|цена|ціна|מחיר'
 );
 export const BUY_BUTTON = anyWord(
   'add to (?:shopping )?(?:cart|bag|basket|trolley)|buy (?:it )?now|in den warenkorb|ajouter au panier',
