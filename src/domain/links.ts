@@ -49,8 +49,13 @@ function withoutSentenceEnd(text: string): string {
 function withoutTrackers(link: string): string {
   const [, base, query, fragment] = /^([^?#]*)\?([^#]*)(.*)$/.exec(link) ?? [];
   if (!query) return link;
-  const kept = query.split('&').filter((pair) => !TRACKER.test(pair));
-  return `${base}${kept.length > 0 ? `?${kept.join('&')}` : ''}${fragment}`;
+  const kept = query
+    .split('&')
+    .filter((pair) => !TRACKER.test(pair))
+    .join('&');
+  const clean = `${base}${kept && `?${kept}`}${fragment}`;
+  // "/Hello!?utm_x=1" would leave an ending that a second reading takes for a sentence's.
+  return withoutSentenceEnd(clean) === clean ? clean : `${clean}#`;
 }
 
 /** Finds the first web link in pasted text. Apart from click trackers, it stays as pasted. */

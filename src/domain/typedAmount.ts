@@ -16,7 +16,7 @@ const LONGEST = 60;
 const PARTS = /^(\D*?)((?:[.,]?\d)(?:[\d.,' ]*\d)?)(?:[.,][-–—]{0,2})?(\D*)$/;
 // Signs and words that several currencies share.
 const SHARED_SIGN =
-  /^(\p{L}{0,3}\p{Sc}|kr|fr|ft|rs|rp|rm|r|tl|lei|zl|kc|лв|руб|р|грн|元|euros?|dollars?|pounds?|yen)\.?$/u;
+  /^(\p{L}{0,3}(?!¢)\p{Sc}|kr|fr|ft|rs|rp|rm|r|tl|lei|zl|kc|лв|руб|р|грн|元|euros?|dollars?|pounds?|yen)\.?$/u;
 const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 
 const refuse = (message: string): TypedAmount => ({ ok: false, message });
@@ -52,7 +52,8 @@ export function readTypedAmount(text: string, locale: string): TypedAmount {
   if (text.trim() === '') return { ok: true, amount: null, currency: null };
   const { group, decimal } = separatorsOf(locale);
   const notANumber = refuse(`Enter a number, such as 24${decimal === ',' ? ',' : '.'}50`);
-  if (text.length > LONGEST) return notANumber;
+  // Normalizing would turn the ² of "10²" into a digit.
+  if (text.length > LONGEST || /\p{No}/u.test(text)) return notANumber;
 
   // The dot of "Rs.499" belongs to the sign.
   const plain = inPlainCharacters(text).replace(/^(\p{L}{1,3})\./u, '$1 ');

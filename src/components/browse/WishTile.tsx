@@ -26,7 +26,9 @@ export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }
         testID="wish-tile"
         name={wish.name}
         imagePath={wish.imagePath}
-        corner={value && <Badge label={value} tone={value === OVERDUE ? 'red' : undefined} />}
+        corner={
+          value && <Badge outlined label={value} tone={value === OVERDUE ? 'red' : undefined} />
+        }
         {...cellBehaviour(props, [value])}
       >
         <Text variant="strong" numberOfLines={2} style={styles.name}>

@@ -98,7 +98,7 @@ function Methods({ listId, onClose }: Props): ReactElement {
       </Text>
       <Button
         kind="outlined"
-        icon="pencil-outline"
+        icon="create-outline"
         label="Enter manually"
         onPress={() => {
           onClose();

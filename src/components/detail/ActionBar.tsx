@@ -38,7 +38,7 @@ export function ActionBar({ wish }: { wish: Wish }): ReactElement {
   return (
     <FootBar>
       <View style={styles.bar}>
-        <BarButton icon="pencil-outline" label="Edit" onPress={() => openEditor(id, false)} />
+        <BarButton icon="create-outline" label="Edit" onPress={() => openEditor(id, false)} />
         {url !== null && (
           <BarButton
             icon="open-outline"

@@ -47,7 +47,7 @@ export function ListMenu({ list, count, firstStep, onClose }: Props): ReactEleme
     return (
       <Sheet title={list.name} onClose={onClose}>
         <RowGroup>
-          <Row icon="pencil-outline" label="Rename" onPress={() => setStep('rename')} />
+          <Row icon="create-outline" label="Rename" onPress={() => setStep('rename')} />
           <Row danger icon="trash-outline" label="Delete" onPress={() => setStep('delete')} />
         </RowGroup>
       </Sheet>

@@ -7,15 +7,22 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
-  /** Tinted when given, outlined otherwise. */
   tone?: Tone;
+  /** A badge with no tone always is. */
+  outlined?: boolean;
   dot?: boolean;
 }
 
-export function Badge({ label, tone, dot }: Props): ReactElement {
+export function Badge({ label, tone, outlined = !tone, dot }: Props): ReactElement {
   const shades = tone && tones[tone];
   return (
-    <View style={[styles.badge, shades ? { backgroundColor: shades.tint } : styles.outlined]}>
+    <View
+      style={[
+        styles.badge,
+        outlined && styles.outlined,
+        shades && { backgroundColor: shades.tint },
+      ]}
+    >
       {dot && <View style={[styles.dot, { backgroundColor: shades?.dot }]} />}
       <Text
         variant="caption"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { spacing } from '@/theme';
 import { Chip, ChipRow } from './Chip';
 import { Field } from './Field';
 
@@ -33,6 +34,6 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
 }
 
 const styles = StyleSheet.create({
-  share: { flexGrow: 1, minWidth: '30%' },
-  half: { flexGrow: 1, minWidth: '45%' },
+  share: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.xs },
+  half: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.xs },
 });

@@ -26,22 +26,29 @@ export interface Sorted {
  */
 export function sortEntries(entries: readonly Keyed[], order: Order, today: number): Sorted {
   const keyOf = KEY_OF[order.sort];
-  const groups = new Map<Key, Wish[]>();
-  for (const entry of entries) {
-    const key = keyOf(entry, today);
-    const group = groups.get(key);
-    if (group === undefined) groups.set(key, [entry.wish]);
-    else group.push(entry.wish);
+  // Each key leads to its first entry, and each entry to the next with that key.
+  const firstWith = new Map<Key, number>();
+  const following = new Int32Array(entries.length);
+  for (let at = entries.length - 1; at >= 0; at -= 1) {
+    const key = keyOf(entries[at] as Keyed, today);
+    following[at] = firstWith.get(key) ?? -1;
+    firstWith.set(key, at);
   }
-  const unranked = groups.get(null) ?? [];
-  groups.delete(null);
+  const wishesWith = (keys: Iterable<Key>): Wish[] => {
+    const wishes: Wish[] = [];
+    for (const key of keys) {
+      for (let at = firstWith.get(key) ?? -1; at >= 0; at = following[at] as number) {
+        wishes.push((entries[at] as Keyed).wish);
+      }
+    }
+    return wishes;
+  };
+  const unranked = wishesWith([null]);
+  firstWith.delete(null);
 
-  const found = [...groups.keys()];
+  const found = [...firstWith.keys()];
   const keys = typeof found[0] === 'number' ? new Float64Array(found as number[]) : found;
   keys.sort();
   if (HIGHEST_FIRST.includes(order.sort) !== order.reversed) keys.reverse();
-
-  const ranked: Wish[] = [];
-  for (const key of keys) for (const wish of groups.get(key) as Wish[]) ranked.push(wish);
-  return { ranked, unranked };
+  return { ranked: wishesWith(keys), unranked };
 }

@@ -1,0 +1,218 @@
+import fc from 'fast-check';
+import { NO_FILTERS, withoutLostCategories } from '@/domain/browse/filters';
+import { browse } from '@/domain/browse/pipeline';
+import { addDays } from '@/domain/dates';
+import { wishScore } from '@/domain/score';
+import { PRIORITIES, SORTS, STATUSES } from '@/domain/types';
+import { sampleWish } from '../../scripts/samples/records';
+
+const TODAY = '2027-01-06';
+const order = (sort, reversed = false) => ({ sort, reversed });
+const run = (wishes, query = {}) =>
+  browse(wishes, {
+    search: '',
+    filters: NO_FILTERS,
+    tab: 'all',
+    order: order('score'),
+    unfolded: false,
+    today: TODAY,
+    ...query,
+  });
+const lines = (wishes, query) => run(wishes, query).rows.map((row) => row.name ?? `[${row.text}]`);
+const made = (...all) => all.map((fields, at) => sampleWish(at, fields));
+
+describe('the Active sort', () => {
+  const wishes = made(
+    { name: 'Low', priority: 1, status: 'considering', category: 'Home' },
+    { name: 'High', priority: 3, category: 'home' },
+    { name: 'Resting', priority: 3, status: 'paused' },
+    { name: 'Bought', priority: 3, status: 'purchased' },
+    { name: 'Dozing', priority: 1, status: 'paused' }
+  );
+  const FOLD = '[2 paused, 1 purchased]';
+
+  test('folds Paused and Purchased into one row at the end', () => {
+    expect(lines(wishes)).toEqual(['High', 'Low', FOLD]);
+    expect(lines(wishes, { unfolded: true })).toEqual([
+      'High',
+      'Low',
+      FOLD,
+      'Resting',
+      'Dozing',
+      'Bought',
+    ]);
+  });
+
+  test('a search or a status filter unfolds it', () => {
+    expect(lines(wishes, { search: 'ing' })).toEqual(['[2 paused]', 'Resting', 'Dozing']);
+    const filters = { ...NO_FILTERS, statuses: ['purchased'] };
+    expect(lines(wishes, { filters })).toEqual(['[1 purchased]', 'Bought']);
+  });
+
+  test('the status filter narrows the All tab and its count only', () => {
+    const filters = { ...NO_FILTERS, statuses: ['wanted'] };
+    expect(run(wishes, { filters }).counts).toEqual({
+      all: 1,
+      wanted: 1,
+      considering: 1,
+      paused: 2,
+      purchased: 1,
+    });
+    expect(lines(wishes, { filters, tab: 'paused' })).toEqual(['Resting', 'Dozing']);
+  });
+
+  test('counts follow the other filters, and categories match in any case', () => {
+    const filters = { ...NO_FILTERS, categories: ['home'] };
+    expect(run(wishes, { filters }).counts).toEqual({
+      all: 2,
+      wanted: 1,
+      considering: 1,
+      paused: 0,
+      purchased: 0,
+    });
+  });
+
+  test('a category that no wish has leaves the filter', () => {
+    const filters = { ...NO_FILTERS, categories: ['home', 'gone'] };
+    expect(withoutLostCategories(filters, wishes).categories).toEqual(['home']);
+  });
+});
+
+test('names sort as people read them', () => {
+  const names = [
+    '3D pen',
+    '10 mugs',
+    'Äpfel',
+    '“Bowl”',
+    'éclair',
+    'Lamp',
+    'lamp 2',
+    'Lamp 10',
+    'Łódź',
+    'Zip',
+    'Ящик',
+  ];
+  expect(lines(made(...names.map((name) => ({ name }))), { order: order('name') })).toEqual(names);
+});
+
+test('wishes with no price stand last under a heading, in both directions', () => {
+  const wishes = made({ name: 'Free', price: 0 }, { name: 'Unknown' }, { name: 'Dear', price: 9 });
+  expect(lines(wishes, { order: order('price') })).toEqual([
+    'Free',
+    'Dear',
+    '[No price]',
+    'Unknown',
+  ]);
+  expect(lines(wishes, { order: order('price', true) })).toEqual([
+    'Dear',
+    'Free',
+    '[No price]',
+    'Unknown',
+  ]);
+});
+
+test.each([
+  ['SISTER', true],
+  ['creme  PINE', true],
+  ['strasse', true],
+  ["mum's", true],
+  ['kitchen gift', true],
+  ['sister brother', false],
+  ['teal', false],
+  ['.*', false],
+])('searching %j finds the wish: %s', (search, found) => {
+  const wishes = made({
+    name: 'Crème jug',
+    brand: 'Pine',
+    category: 'Kitchen',
+    notes: 'gift for sister',
+    whyIWantIt: 'Like mum’s in the Hauptstraße',
+    color: 'teal',
+  });
+  expect(run(wishes, { search }).counts.all).toBe(found ? 1 : 0);
+});
+
+test('the total still to buy is exact, per currency, without Paused and Purchased', () => {
+  const wishes = made(
+    { price: 0.1 },
+    { price: 0.2, status: 'considering' },
+    { price: 5, currency: 'USD' },
+    { price: 7, status: 'paused' },
+    { price: 9, status: 'purchased' }
+  );
+  expect(run(wishes)).toMatchObject({
+    toBuy: [
+      { currency: 'USD', amount: 5 },
+      { currency: 'EUR', amount: 0.3 },
+    ],
+    mixedCurrencies: true,
+  });
+});
+
+describe('against a plain reference', () => {
+  const collator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+  const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+  const VALUES = {
+    score: (wish) => (wish.status === 'purchased' ? null : -wishScore(wish, TODAY)),
+    newest: (wish) => -Date.parse(wish.createdAt),
+    price: (wish) => wish.price,
+    decisionDate: (wish) => wish.decisionDate,
+    name: (wish) => wish.name,
+  };
+
+  function reference(wishes, { sort, reversed }, tab) {
+    const band = (wish) =>
+      Number(sort === 'score' && wish.status === 'paused') +
+      2 * Number(VALUES[sort](wish) === null);
+    const byValue = sort === 'name' ? collator.compare : compare;
+    return wishes
+      .filter((wish) => tab === 'all' || wish.status === tab)
+      .sort(
+        (a, b) =>
+          band(a) - band(b) ||
+          byValue(VALUES[sort](a), VALUES[sort](b)) * (reversed ? -1 : 1) ||
+          compare(b.createdAt, a.createdAt) ||
+          compare(a.id, b.id)
+      );
+  }
+
+  const word = fc.constantFrom('lamp', 'Lamp', 'Écru', 'ecru', 'zebra', '2', '10', '007', 'Öl');
+  const amount = fc.option(fc.nat(12).map((count) => count * 2.5));
+  const fields = fc.record({
+    name: fc.array(word, { minLength: 1, maxLength: 3 }).map((words) => words.join(' ')),
+    price: amount,
+    priceComfort: amount,
+    priority: fc.constantFrom(...PRIORITIES),
+    status: fc.constantFrom(...STATUSES),
+    decisionDate: fc.option(
+      fc.integer({ min: -3, max: 12 }).map((days) => addDays(TODAY, days * 9))
+    ),
+    createdAt: fc.nat(4).map((hour) => `2027-01-01T0${hour}:00:00.000Z`),
+  });
+  const shuffled = fc
+    .array(fields, { maxLength: 30, size: 'max' })
+    .chain((all) => fc.shuffledSubarray(made(...all), { minLength: all.length }));
+
+  test.each(SORTS)(
+    '%s gives one order from any input order, with no wish lost or doubled',
+    (sort) => {
+      fc.assert(
+        fc.property(
+          shuffled,
+          fc.boolean(),
+          fc.constantFrom('all', 'all', ...STATUSES),
+          (wishes, reversed, tab) => {
+            const query = { order: order(sort, reversed), tab, unfolded: true };
+            const ids = (all) => all.filter((row) => !('divider' in row)).map(({ id }) => id);
+            const expected = ids(reference(wishes, query.order, tab));
+            const { rows, counts } = run(wishes, query);
+            expect(ids(rows)).toEqual(expected);
+            expect(ids(run([...wishes].reverse(), query).rows)).toEqual(expected);
+            expect(counts[tab]).toBe(expected.length);
+          }
+        ),
+        { seed: 5, numRuns: 200 }
+      );
+    }
+  );
+});

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { appTest } from './support/appTest';
+import axe from 'axe-core';
+import { asStored } from '../scripts/samples/records';
+import { showcase } from '../scripts/samples/showcase';
+import { addByHand, control, field, sees, settles, tap } from './support/steps';
+
+const CONTROLS =
+  'button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab]';
+
+async function audit(page, screen) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run());
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  const small = await page
+    .locator(CONTROLS)
+    .evaluateAll((all) =>
+      all
+        .filter((one) => one.offsetWidth > 0 && Math.min(one.offsetWidth, one.offsetHeight) < 44)
+        .map((one) => `under 44 points: ${one.ariaLabel}`)
+    );
+  const tooWide = await page.evaluate(() => document.documentElement.scrollWidth > innerWidth);
+  assert.deepEqual(
+    { screen, faults: [...serious, ...small], tooWide },
+    { screen, faults: [], tooWide: false }
+  );
+}
+
+async function auditSheet(page, opener) {
+  await tap(page, opener);
+  await page.getByRole('dialog').waitFor();
+  await audit(page, `the sheet of ${opener}`);
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+const SMALL_PHONE = {
+  viewport: { width: 320, height: 568 },
+  reducedMotion: 'reduce',
+  localStorage: asStored(showcase(new Date().toISOString().slice(0, 10))),
+} as const;
+
+appTest(
+  'every screen passes axe-core, has 44-point targets, and asks for nothing online',
+  async ({ page, relayed }) => {
+    await control(page, 'All wishes, 9 wishes').waitFor();
+    await audit(page, 'Lists home');
+    for (const opener of ['Add list', 'Add a wish', 'Options for Birthday'])
+      await auditSheet(page, opener);
+
+    await tap(page, /^All wishes/);
+    await audit(page, 'grid');
+    for (const opener of [/^Sort:/, 'Filter', /switch list/]) await auditSheet(page, opener);
+    await tap(page, 'Show as list');
+    await audit(page, 'list');
+
+    await tap(page, /^Oak chair/);
+    await audit(page, 'Wish detail');
+    for (const opener of ['Delete', 'Move to list']) await auditSheet(page, opener);
+    await tap(page, 'Back');
+
+    await tap(page, 'Settings');
+    await audit(page, 'Settings');
+
+    await addByHand(page);
+    await field(page, 'Price').fill('x');
+    await tap(page, 'Save');
+    await sees(page, 'Enter a name');
+    await audit(page, 'Wish editor');
+    for (const opener of ['Add picture', /^Currency/, 'Close']) await auditSheet(page, opener);
+    assert.deepEqual(relayed, []);
+  },
+  SMALL_PHONE
+);
+
+appTest(
+  'a sheet takes the keyboard focus and gives it back',
+  async ({ page }) => {
+    const focused = () => page.evaluate(() => document.activeElement.ariaLabel);
+    await control(page, 'Options for Birthday').focus();
+    await page.keyboard.press('Enter');
+    await page.getByRole('dialog').waitFor();
+    await page.keyboard.press('Tab');
+    await settles(focused, 'Close');
+    await page.keyboard.press('Escape');
+    await settles(focused, 'Options for Birthday');
+  },
+  SMALL_PHONE
+);

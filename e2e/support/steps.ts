@@ -1,0 +1,154 @@
+import assert from 'node:assert/strict';
+import type { Locator, Page } from 'playwright-core';
+import type { Settings, Wish } from '@/domain/types';
+import { asStored, sampleList, sampleWish } from '../../scripts/samples/records';
+import type { AppOptions } from './browser';
+
+type Name = string | RegExp;
+type Role = Parameters<Page['getByRole']>[0];
+
+export const DESK = sampleList(0, { name: 'Desk' });
+export const GIFTS = sampleList(1, { name: 'Gifts' });
+
+/** An install with the lists Desk and Gifts, opened on Desk. Later wishes are newer. */
+export function onDesk(wishes: Partial<Wish>[] = [], settings?: Partial<Settings>): AppOptions {
+  return {
+    path: `/list/${DESK.id}`,
+    localStorage: asStored({
+      lists: [DESK, GIFTS],
+      wishes: wishes.map((fields, at) => sampleWish(at, fields)),
+      settings,
+    }),
+  };
+}
+
+/** While a sheet is open, only its controls count. */
+export const control = (page: Page, name: Name, role: Role = 'button'): Locator =>
+  page.getByRole(role, { name, exact: true });
+
+export const tap = (page: Page, name: Name, role?: Role) => control(page, name, role).click();
+
+export const field = (page: Page, name: string) => control(page, name, 'textbox');
+
+const text = (page: Page, words: Name) =>
+  page.getByText(words, { exact: true }).filter({ visible: true }).first();
+
+export const sees = (page: Page, words: Name) => text(page, words).waitFor();
+
+export const seesNo = (page: Page, words: Name) => text(page, words).waitFor({ state: 'hidden' });
+
+/** Asserts that a reading comes to equal `expected`. */
+export async function settles(read: () => unknown, expected: unknown): Promise<void> {
+  for (let tries = 200; ; tries -= 1) {
+    try {
+      return assert.deepEqual(await read(), expected);
+    } catch (error) {
+      if (tries === 0) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+  }
+}
+
+export const CELLS = '[data-testid=wish-tile], [data-testid=wish-row]';
+
+/** The names of the wishes in or below the visible part of the list, as the eye reads them. */
+export function shownNames(page: Page): Promise<string[]> {
+  return page.locator(CELLS).evaluateAll((cells) => {
+    const top = document.querySelector('[data-testid=wishes]')?.getBoundingClientRect().top ?? 0;
+    return cells
+      .map((cell) => ({ box: cell.getBoundingClientRect(), name: cell.ariaLabel.split(', ')[0] }))
+      .filter(({ box }) => box.height > 0 && box.bottom > top + 1)
+      .sort((a, b) => Math.round(a.box.top - b.box.top) || a.box.left - b.box.left)
+      .map(({ name }) => name);
+  });
+}
+
+export const shows = (page: Page, names: string[]) => settles(() => shownNames(page), names);
+
+export async function addByHand(page: Page): Promise<void> {
+  await tap(page, 'Add wish');
+  await tap(page, 'Enter manually');
+}
+
+export async function loadLink(page: Page, link: string): Promise<void> {
+  await tap(page, 'Add wish');
+  await field(page, 'Link').fill(link);
+  await tap(page, 'Load details');
+}
+
+/** Saves the editor and waits for Wish detail. */
+export async function save(page: Page): Promise<void> {
+  await tap(page, 'Save');
+  await control(page, 'Duplicate').waitFor();
+}
+
+export async function sortBy(page: Page, name: string): Promise<void> {
+  await tap(page, /^Sort:/);
+  await tap(page, new RegExp(`^${name},`), 'radio');
+}
+
+export async function choosePhoto(page: Page, buffer: Buffer): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Choose photo');
+  await (await chooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+}
+
+/** The size of the picture with that description, once it has loaded. */
+export async function pictureSize(page: Page, description: Name): Promise<number[]> {
+  return page
+    .getByAltText(description)
+    .filter({ visible: true })
+    .last()
+    .evaluate((image: HTMLImageElement) =>
+      image.decode().then(() => [image.naturalWidth, image.naturalHeight])
+    );
+}
+
+export function storedRecords(page: Page, table = 'wishes'): Promise<Wish[]> {
+  return page.evaluate(
+    (prefix) =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .flatMap((key) => localStorage[key].split('\n').filter(Boolean))
+        .map((line) => JSON.parse(line)),
+    `wishlist:${table}`
+  );
+}
+
+export function countImageFiles(page: Page): Promise<number> {
+  return page.evaluate(async () => {
+    const opening = indexedDB.open('wishlist-images');
+    await new Promise((resolve) => opening.addEventListener('success', resolve));
+    const counting = opening.result.transaction('images').objectStore('images').count();
+    await new Promise((resolve) => counting.addEventListener('success', resolve));
+    return counting.result;
+  });
+}
+
+export function productPage({
+  title = 'Oak Chair',
+  image = '/oak.png',
+  price = '120',
+  currency = '',
+} = {}): string {
+  const tags = {
+    'og:title': title,
+    'og:image': image,
+    'product:price:amount': price,
+    'product:price:currency': currency,
+  };
+  const metas = Object.entries(tags).map(([name, value]) =>
+    value ? `<meta property="${name}" content="${value}">` : ''
+  );
+  return `<!doctype html><html><head>${metas.join('')}</head><body></body></html>`;
+}
+
+export async function swipe(page: Page, name: string): Promise<void> {
+  const row = control(page, new RegExp(`^${name},`));
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.move(x + width - 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 60, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}
