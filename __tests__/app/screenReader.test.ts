@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { sampleWish } from '../../scripts/samples/records';
+import { device } from '../support/device';
+import {
+  button,
+  DESK_ROUTE,
+  fire,
+  heading,
+  keep,
+  launch,
+  launchIntoNewWish,
+  onFreshPhone,
+  reminderSwitch,
+  tap,
+  write,
+} from '../support/phoneApp';
+
+onFreshPhone();
+
+type Action = { name: string; label: string };
+
+const actionsOf = (name: string | RegExp): Action[] => button(name).props.accessibilityActions;
+const labelsOf = (name: string | RegExp) => actionsOf(name).map(({ label }) => label);
+
+function perform(label: string, on: string | RegExp): Promise<void> {
+  const actionName = actionsOf(on).find((action) => action.label === label)?.name;
+  return fire(button(on), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+test('a list card offers Rename and Delete', async () => {
+  keep();
+  await launch();
+  expect(labelsOf('Desk, 0 wishes')).toEqual(['Rename', 'Delete']);
+
+  await perform('Rename', 'Desk, 0 wishes');
+  await write('Name', 'Study');
+  await tap('Save');
+  await perform('Delete', 'Study, 0 wishes');
+  await tap('Delete list');
+  expect(heading('No wishlists yet')).toBeOnTheScreen();
+});
+
+test.each(['grid', 'list'] as const)(
+  'a wish in the %s offers what a swipe does',
+  async (layout) => {
+    keep([sampleWish(1, { name: 'Lamp' })], { layout, defaultSort: 'name' });
+    await launch(DESK_ROUTE);
+    expect(labelsOf(/^Lamp, .*Wanted/)).toEqual(['Pause', 'Mark purchased']);
+
+    await perform('Pause', /^Lamp, /);
+    expect(labelsOf(/^Lamp, .*Paused/)).toEqual(['Resume', 'Mark purchased']);
+
+    await perform('Mark purchased', /^Lamp, /);
+    expect(labelsOf(/^Lamp, .*Purchased/)).toEqual(['Resume']);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      '“Lamp” moved to Purchased'
+    );
+  }
+);
+
+test('a sheet hides the screen under it until the escape gesture closes it', async () => {
+  keep();
+  await launch();
+  await tap('Options for Desk');
+  expect(heading('Wishlists')).toBeNull();
+
+  await fire(screen.getByText('Rename'), 'accessibilityEscape');
+  expect(heading('Wishlists')).toBeOnTheScreen();
+});
+
+test('the reminders switch has a name that the phone reads', async () => {
+  await launch('/settings');
+  // Unlike a View, a Switch does not turn `aria-label` into this.
+  expect(reminderSwitch().props.accessibilityLabel).toBe('Decision-date reminders');
+});
+
+test('a failed save is spoken', async () => {
+  await launchIntoNewWish();
+  await write('Name', 'Lamp');
+  device.diskFull = true;
+  await tap('Save');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/^Couldn't save/)
+  );
+});
