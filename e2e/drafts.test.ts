@@ -44,6 +44,12 @@ appTest(
     await addByHand(page);
     await field(page, 'Name').fill('Lamp');
     await page.goBack();
+    await tap(page, 'Discard');
+    await sees(page, 'Add your first wish');
+
+    await addByHand(page);
+    await field(page, 'Name').fill('Lamp');
+    await page.goBack();
     await tap(page, 'Keep editing');
     await save(page);
     await tap(page, 'Back');

@@ -62,7 +62,7 @@ async function openApp(browser: Browser, preview: Preview, options: AppOptions):
     storageState: { cookies: [], origins: [{ origin, localStorage: stored }] },
     ...contextOptions,
   });
-  context.setDefaultTimeout(20_000);
+  context.setDefaultTimeout(15_000);
 
   const requests: string[] = [];
   const relayed: string[] = [];

@@ -39,11 +39,11 @@ export function StatusTabs({ tab, counts, onChange }: Props): ReactElement {
               onPress={() => onChange(one)}
               style={[styles.tab, current && styles.current]}
             >
-              <Text variant="strong" quiet={!current} maxFontSizeMultiplier={1.3}>
-                {count}
-              </Text>
               <Text variant="caption" quiet={!current} maxFontSizeMultiplier={1.3}>
                 {name}
+              </Text>
+              <Text variant="strong" quiet={!current} maxFontSizeMultiplier={1.3}>
+                {count}
               </Text>
             </Touchable>
           );
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   tabs: { flexGrow: 1 },
   tab: {
     ...centered,
+    flexDirection: 'column-reverse',
     flexGrow: 1,
     padding: spacing.xs,
     borderBottomWidth: 2,

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { STATUS_TONES } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -19,7 +19,8 @@ export function SwipeActions({
   children,
 }: {
   wish: Wish;
-  children: ReactNode;
+  /** A browser ends a drag with a click, which an open row must ignore. */
+  children: (open: boolean) => ReactNode;
 }): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
   const [swiped, setSwiped] = useState<Wish | null>(null);
@@ -33,8 +34,6 @@ export function SwipeActions({
     setSwiped(null);
   }, [swiped, wish]);
 
-  const close = (): void => swipeable.current?.close();
-
   const actions = (): ReactElement => (
     <View style={[styles.actions, { width: steps.length * ACTION_WIDTH }]}>
       {open &&
@@ -46,7 +45,7 @@ export function SwipeActions({
               aria-label={label}
               style={[styles.action, { backgroundColor: tint }]}
               onPress={() => {
-                close();
+                swipeable.current?.close();
                 void changeStatus(wish, to);
               }}
             >
@@ -74,16 +73,7 @@ export function SwipeActions({
       onSwipeableClose={() => setSwiped(null)}
       childrenContainerStyle={styles.front}
     >
-      {children}
-      {open && (
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={close}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {children(open)}
     </Swipeable>
   );
 }

@@ -17,35 +17,38 @@ export const WishRow = memo(function WishRow(props: CellProps): ReactElement {
   const due = dueText(wish, today);
   return (
     <SwipeActions wish={wish}>
-      <Touchable
-        testID="wish-row"
-        style={styles.row}
-        {...cellBehaviour(props, [`${priority} priority`, score, due])}
-      >
-        <Picture small name={wish.name} imagePath={wish.imagePath} style={styles.thumbnail} />
-        <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {wish.name}
-          </Text>
-          <View style={styles.line}>
-            <Text variant="small" quiet={wish.price === null} style={styles.wide}>
-              {priceText(wish)}
+      {(open) => (
+        <Touchable
+          testID="wish-row"
+          style={styles.row}
+          {...cellBehaviour(props, [priority, score, due])}
+          {...(open && { onPress: undefined, onLongPress: undefined })}
+        >
+          <Picture small name={wish.name} imagePath={wish.imagePath} style={styles.thumbnail} />
+          <View style={styles.words}>
+            <Text variant="strong" numberOfLines={2}>
+              {wish.name}
             </Text>
-            <StatusBadge status={wish.status} />
+            <View style={styles.line}>
+              <Text variant="small" quiet={wish.price === null} style={styles.wide}>
+                {priceText(wish)}
+              </Text>
+              <StatusBadge status={wish.status} />
+            </View>
+            <View style={styles.line}>
+              <Text variant="caption" quiet style={styles.priority}>
+                {priority}
+              </Text>
+              <Text variant="caption" quiet style={styles.wide}>
+                {score}
+              </Text>
+              <Text variant="caption" quiet style={due === OVERDUE && styles.overdue}>
+                {due}
+              </Text>
+            </View>
           </View>
-          <View style={styles.line}>
-            <Text variant="caption" quiet style={styles.priority}>
-              {priority}
-            </Text>
-            <Text variant="caption" quiet style={styles.wide}>
-              {score}
-            </Text>
-            <Text variant="caption" quiet style={due === OVERDUE && styles.overdue}>
-              {due}
-            </Text>
-          </View>
-        </View>
-      </Touchable>
+        </Touchable>
+      )}
     </SwipeActions>
   );
 });

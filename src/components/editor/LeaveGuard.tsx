@@ -1,7 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { hasUnsavedWork } from '@/domain/drafts';
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import type { Editor } from '@/hooks/useWishForm';
 import { useDraft } from '@/stores/draftStore';
 import { discardDraft } from '@/stores/editorActions';
@@ -20,6 +21,10 @@ export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): React
   // Saving removes the draft, which lifts the guard.
   const guarded = changed !== undefined && (changed || pictureComing) && allowed === null;
   usePreventRemove(guarded, ({ data }) => setAsked(data.action));
+  useBrowserBack(
+    useIsFocused() && guarded,
+    useCallback(() => setAsked({ type: 'GO_BACK' }), [])
+  );
 
   useEffect(() => {
     if (allowed) navigation.dispatch(allowed);

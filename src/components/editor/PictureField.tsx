@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { WebsiteMark } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
@@ -26,36 +27,35 @@ export function PictureField({ editor }: { editor: Editor }): ReactElement {
 
   return (
     <>
-      <Touchable aria-label={label} onPress={() => setOpen(true)} style={styles.line}>
-        {imagePath !== null && !coming ? (
-          <Picture
-            imagePath={imagePath}
-            name={wish?.name ?? ''}
-            alt="The wish's picture"
-            style={styles.frame}
-          />
-        ) : (
-          <View style={[styles.frame, styles.empty]}>
-            {coming ? (
-              <ActivityIndicator aria-label="Loading the picture" color={colors.ink} />
-            ) : (
-              <Icon name="camera-outline" size={spacing.xl} />
-            )}
-          </View>
-        )}
-        <View style={styles.words}>
-          <Text variant="strong">{label}</Text>
-          {fromWebsite && !coming ? (
-            <WebsiteMark />
+      <View style={styles.line}>
+        <Touchable aria-hidden accessible={false} tabIndex={-1} onPress={() => setOpen(true)}>
+          {imagePath !== null && !coming ? (
+            <Picture
+              imagePath={imagePath}
+              name={wish?.name ?? ''}
+              alt="The wish's picture"
+              style={styles.frame}
+            />
           ) : (
-            <Text variant="small" quiet>
-              {coming
-                ? 'On its way. You can save meanwhile.'
-                : 'From the camera, your photos or the website'}
+            <View style={[styles.frame, styles.empty]}>
+              {coming ? (
+                <ActivityIndicator aria-label="Loading the picture" color={colors.ink} />
+              ) : (
+                <Icon name="camera-outline" size={spacing.xl} />
+              )}
+            </View>
+          )}
+        </Touchable>
+        <View style={styles.words}>
+          <Button kind="outlined" label={label} onPress={() => setOpen(true)} />
+          {fromWebsite && !coming && <WebsiteMark />}
+          {coming && (
+            <Text variant="caption" quiet>
+              On its way. You can save meanwhile.
             </Text>
           )}
         </View>
-      </Touchable>
+      </View>
       {open && <PictureSheet editor={editor} removable={has} onClose={() => setOpen(false)} />}
     </>
   );
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   empty: { ...centered, borderStyle: 'dashed' },
-  words: { flex: 1, gap: spacing.xs },
+  words: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
 });

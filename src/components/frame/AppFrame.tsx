@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import '@/hooks/useBrowserBack';
 import { colors, fonts } from '@/theme';
 import { paperTheme } from '@/theme/paper';
 import { RootStack } from './RootStack';

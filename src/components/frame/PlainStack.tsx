@@ -2,14 +2,17 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '@/theme';
+import { presentation, screenLayout } from './stacking';
 
 /** Screens draw their own headers. */
 export function PlainStack(): ReactElement {
   const still = useReducedMotion();
   return (
     <Stack
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
+        presentation,
         animation: still ? 'none' : 'default',
         contentStyle: { backgroundColor: colors.page },
       }}

@@ -17,8 +17,8 @@ export function CaptionedCard({ imagePath, name, corner, children, ...rest }: Pr
   return (
     <Touchable shrinks style={styles.card} {...rest}>
       <Picture imagePath={imagePath} name={name} style={styles.picture} />
-      {corner && <View style={styles.corner}>{corner}</View>}
       <View style={styles.caption}>{children}</View>
+      {corner && <View style={styles.corner}>{corner}</View>}
     </Touchable>
   );
 }

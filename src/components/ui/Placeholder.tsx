@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { firstCharacters } from '@/domain/text';
 import { cardShadow, centered, colors, outline, pastels, radius, sizes, spacing } from '@/theme';
-import { Text } from './Text';
+import { Icon, type IconName } from './Icon';
 
-function groundOf(name: string): string | undefined {
+const CHARMS: IconName[] = [
+  'heart-outline',
+  'star-outline',
+  'sparkles-outline',
+  'gift-outline',
+  'flower-outline',
+];
+
+function numberOf(name: string): number {
   let sum = 0;
   for (let at = 0; at < name.length; at += 1) sum += name.charCodeAt(at) * (at + 1);
-  return pastels[sum % pastels.length];
+  return sum;
 }
 
-/** A gift tag with the name's initial, on a colour that the name always gets. */
+/** A gift tag with a charm. The same name always gets the same charm and colour. */
 export function Placeholder({ name, small }: { name: string; small?: boolean }): ReactElement {
-  const initial = firstCharacters(name.replace(/^[\s\p{P}]+/u, ''), 1).toUpperCase() || '?';
-  const backgroundColor = groundOf(name);
+  const number = numberOf(name);
+  const backgroundColor = pastels[number % pastels.length];
   return (
     <View aria-hidden style={[styles.ground, { backgroundColor }]}>
       <View style={[styles.tag, small && styles.small]}>
         <View style={[styles.hole, { backgroundColor }]} />
-        <Text variant="display" allowFontScaling={false}>
-          {initial}
-        </Text>
+        <Icon name={CHARMS[number % CHARMS.length] as IconName} size={spacing.xl} />
       </View>
     </View>
   );
@@ -33,8 +38,9 @@ const styles = StyleSheet.create({
     ...cardShadow,
     alignItems: 'center',
     width: sizes.touch + spacing.sm,
-    gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
     borderRadius: radius.sm,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -79,7 +79,7 @@ export function Row(props: RowProps): ReactElement {
     <Touchable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
-      aria-label={[label, value, hint].filter(Boolean).join(', ')}
+      aria-label={[label, hint, value].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >

@@ -12,7 +12,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDismissKey } from '@/hooks/useDismissKey';
+import { useSheetKeys } from '@/hooks/useSheetKeys';
 import { holdSheet } from '@/stores/sheetStore';
 import { colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
@@ -38,7 +38,7 @@ export function Sheet({ title, onClose, children, footer, tall }: Props): ReactE
     shown.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxl, 0] })
   );
 
-  useDismissKey(onClose);
+  useSheetKeys(onClose);
   useEffect(holdSheet, []);
   useEffect(() => {
     Keyboard.dismiss();

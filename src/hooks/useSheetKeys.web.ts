@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+/** Escape closes a sheet, and the keyboard's focus then goes back to what opened it. */
+export function useSheetKeys(onDismiss: () => void): void {
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+
+  useEffect(
+    () => () => {
+      // Once the screen under the sheet can take the focus again.
+      setTimeout(() => {
+        if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+      });
+    },
+    [opener]
+  );
+
+  useEffect(() => {
+    const onKey = (event: KeyboardEvent): void => {
+      if (event.key === 'Escape') onDismiss();
+    };
+    // Text fields stop key events from bubbling.
+    window.addEventListener('keydown', onKey, { capture: true });
+    return () => window.removeEventListener('keydown', onKey, { capture: true });
+  }, [onDismiss]);
+}
