@@ -22,12 +22,12 @@ function isMentionedLater({ html, elements }: Outline, text: string): boolean {
 function* isFinal({ page, choice }: Settled): Steps<boolean> {
   const { from } = choice;
   return (
-    from.names === openGraph &&
-    from.images === openGraph &&
-    choice.brands !== null &&
-    choice.prices !== null &&
+    from.name === openGraph &&
+    from.image === openGraph &&
+    choice.brand !== null &&
+    choice.price !== null &&
     !isPriceInDoubt(choice) &&
-    (from.prices === openGraph || !isMentionedLater(page, PRICE_TAG)) &&
+    (from.price === openGraph || !isMentionedLater(page, PRICE_TAG)) &&
     (yield* titleHeadings(page)).length > 0
   );
 }

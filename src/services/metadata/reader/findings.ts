@@ -22,7 +22,7 @@ export interface Findings {
   closes?: Field[];
 }
 
-export type Field = 'names' | 'images' | 'prices' | 'brands';
+export type Field = 'name' | 'image' | 'price' | 'brand';
 
 export interface Source {
   /** The source is not read once these are all filled. */

@@ -40,10 +40,10 @@ export const INFERRED_SOURCES = [
 const MOST_TRIES = 12;
 
 export interface Choice {
-  names: string | null;
-  images: string | null;
-  prices: Price | null;
-  brands: string | null;
+  name: string | null;
+  image: string | null;
+  price: Price | null;
+  brand: string | null;
   /** The source of each field that is decided. */
   from: Partial<Record<Field, Source>>;
   /** The source's prices for other variants, where the link names none. */
@@ -51,7 +51,7 @@ export interface Choice {
 }
 
 export function emptyChoice(): Choice {
-  return { names: null, images: null, prices: null, brands: null, from: {}, otherPrices: [] };
+  return { name: null, image: null, price: null, brand: null, from: {}, otherPrices: [] };
 }
 
 function* valid<Written, Value>(
@@ -72,23 +72,23 @@ function* takeName(page: Page, choice: Choice, { names = [], brands = [] }: Find
   const [stated] = names;
   if (stated === undefined) return;
   const headings = yield* headingTexts(page);
-  if (choice.names === null) {
+  if (choice.name === null) {
     // Product data keeps the brand apart, where the heading has it in front of the name.
     const whole = headings.filter(
       (text) => keyOf(text) === keyOf(plainText(`${brands[0] ?? ''} ${stated}`))
     );
-    [choice.names = null] = yield* valid([...whole, ...names], (title) =>
+    [choice.name = null] = yield* valid([...whole, ...names], (title) =>
       nameOf(page, title, headings)
     );
   } else if (headings.length === 0) {
-    choice.names = trimmedTo(choice.names, stated);
+    choice.name = trimmedTo(choice.name, stated);
   }
 }
 
 function* takePrice(page: Page, choice: Choice, { prices: quotes = [] }: Findings): Steps {
   const isLinked = quotes[0]?.linked === true;
   // A tag's one price for all variants is not the price of the variant that the link names.
-  if (choice.from.prices && !(isLinked && choice.from.prices === openGraph)) return;
+  if (choice.from.price && !(isLinked && choice.from.price === openGraph)) return;
   const distinct = quotes.filter(({ amount }, index) => amount !== quotes[index - 1]?.amount);
   const [price, ...others] = yield* valid(
     distinct,
@@ -96,23 +96,23 @@ function* takePrice(page: Page, choice: Choice, { prices: quotes = [] }: Finding
     isLinked ? 1 : MOST_TRIES
   );
   if (!price) return;
-  choice.prices = price;
+  choice.price = price;
   choice.otherPrices = others.filter(({ amount }) => amount !== price.amount);
 }
 
 function* take(page: Page, choice: Choice, findings: Findings): Steps {
   yield* takeName(page, choice, findings);
   yield* takePrice(page, choice, findings);
-  if (choice.images === null) {
-    [choice.images = null] = yield* valid(findings.images, (image) =>
-      imageOf(page, image, choice.names ?? '')
+  if (choice.image === null) {
+    [choice.image = null] = yield* valid(findings.images, (image) =>
+      imageOf(page, image, choice.name ?? '')
     );
   }
-  if (choice.brands === null) [choice.brands = null] = yield* valid(findings.brands, brandOf);
+  if (choice.brand === null) [choice.brand = null] = yield* valid(findings.brands, brandOf);
 }
 
-function* findingsOf(page: Page, source: Source, { names }: Choice): Steps<Findings> {
-  const reading = source.read(page, names ?? '');
+function* findingsOf(page: Page, source: Source, { name }: Choice): Steps<Findings> {
+  const reading = source.read(page, name ?? '');
   return 'next' in reading ? yield* reading : reading;
 }
 
@@ -130,11 +130,11 @@ export function* rank(page: Page, sources: Source[], choice: Choice): Steps<Choi
   return choice;
 }
 
-export function isPriceInDoubt({ prices, otherPrices, from }: Choice): boolean {
+export function isPriceInDoubt({ price, otherPrices, from }: Choice): boolean {
   return (
-    prices !== null &&
-    from.prices !== shownPrice &&
-    (prices.currency === null || otherPrices.length > 0 || from.prices === productTags)
+    price !== null &&
+    from.price !== shownPrice &&
+    (price.currency === null || otherPrices.length > 0 || from.price === productTags)
   );
 }
 
@@ -143,18 +143,18 @@ export function isPriceInDoubt({ prices, otherPrices, from }: Choice): boolean {
  * overrules a stale `og:price`, which shop themes often fill from another variant.
  */
 export function* confirmPrice(page: Page, choice: Choice): Steps<Choice> {
-  const stated = choice.prices;
+  const stated = choice.price;
   if (!stated || !isPriceInDoubt(choice)) return choice;
   const { prices: quotes } = yield* findingsOf(page, shownPrice, choice);
   const onShow = yield* valid(quotes, (quote) => priceOf(page, quote), MOST_TRIES);
   const [shown] = onShow;
   if (!shown) return choice;
   const isStale =
-    choice.from.prices === productTags &&
+    choice.from.price === productTags &&
     quotes?.[0]?.sure &&
     !onShow.some(({ amount }) => amount === stated.amount);
   const price = isStale
     ? shown
     : (choice.otherPrices.find(({ amount }) => amount === shown.amount) ?? stated);
-  return { ...choice, prices: { ...price, currency: price.currency ?? shown.currency } };
+  return { ...choice, price: { ...price, currency: price.currency ?? shown.currency } };
 }

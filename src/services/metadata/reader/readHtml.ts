@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../domain/limits';
 import type { FetchedMetadata } from '../../../domain/types';
 import { MetadataError } from '../errors';
+import { earlyStop } from './earlyStop';
 import type { Steps } from './pace';
 import { describePage, type Address, type Page } from './page/page';
 import { pageParser } from './page/parse';
@@ -13,17 +14,17 @@ import {
   type Choice,
 } from './rank';
 import { isRefusal } from './refusal';
-import { earlyStop } from './earlyStop';
+
 import { cutAtWord } from './values/words';
 
-function detailsOf(page: Page, { names, images, prices, brands }: Choice): FetchedMetadata {
-  if (!names && !images && !prices && !brands) throw new MetadataError('empty');
+function detailsOf(page: Page, { name, image, price, brand }: Choice): FetchedMetadata {
+  if (!name && !image && !price && !brand) throw new MetadataError('empty');
   return {
-    title: names,
-    imageUrl: images,
-    price: prices?.amount ?? null,
-    currency: prices?.currency ?? null,
-    brand: brands,
+    title: name,
+    imageUrl: image,
+    price: price?.amount ?? null,
+    currency: price?.currency ?? null,
+    brand,
     siteName: cutAtWord(page.siteName, LIMITS.detail) || null,
   };
 }
@@ -41,7 +42,7 @@ export function* readHtml(html: string, address: Address): Steps<FetchedMetadata
   const page = yield* describePage(parser.outline, address);
   const declared = yield* rank(page, DECLARED_SOURCES, emptyChoice());
   // A page that declares a price is selling something, even if that is a "404 Not Found" T-shirt.
-  if (!declared.prices && isRefusal(page)) throw new MetadataError('failed');
+  if (!declared.price && isRefusal(page)) throw new MetadataError('failed');
   const choice = yield* rank(page, INFERRED_SOURCES, declared);
   return detailsOf(page, yield* confirmPrice(page, choice));
 }

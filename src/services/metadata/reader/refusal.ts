@@ -1,5 +1,6 @@
 import { textOf } from './page/elements';
 import type { Page } from './page/page';
+import { SEPARATOR } from './values/name';
 import { wordsOf } from './values/words';
 
 const REFUSALS = [
@@ -20,11 +21,10 @@ const REFUSALS = [
   '.*ページが見つかりません.*|页面不存在|頁面不存在|找不到(?:页面|網頁|頁面)|访问被拒绝|安全验证',
 ];
 const STATUS =
-  '(?:(?:http |error |fehler |erreur |ошибка )?(?:40[0-5]|410|429|50[0-4])(?: error| page)?)';
+  '(?:(?:http |error |fehler |erreur |ошибка )?(?:40[134]|429|50[023])(?: error| page)?)';
 const REFUSAL = new RegExp(
   `^(?:${STATUS}|(?:${STATUS} )?(?:${REFUSALS.join('|')})(?: ${STATUS})?)$`
 );
-const SEPARATOR = /\s*[|:]\s+|\s+[-–—·]\s+/;
 
 // The scripts of bot walls. Shops also load them on real pages, which have far more text.
 const WALLS =
@@ -41,7 +41,8 @@ function refuses(text: string): boolean {
 
 /** Whether this is a robot check, a block page or a not-found page. */
 export function isRefusal(page: Page): boolean {
-  const headings = page.byTag.h1.length <= 2 ? page.byTag.h1.slice(0, 1) : [];
+  // Among several headings, "Something went wrong" is a dialog that waits hidden.
+  const headings = page.byTag.h1.length === 1 ? page.byTag.h1 : [];
   return (
     [page.title, ...headings.map((heading) => textOf(page, heading))].some(refuses) ||
     (page.runs.length <= MOST_RUNS_OF_A_WALL &&

@@ -41,10 +41,8 @@ export function firstAttribute(outline: Outline, element: Element, names: string
 }
 
 function decoded(html: string, { start, end }: Run | RawText): string {
-  const text = html
-    .slice(start, Math.min(end, start + LONGEST_RUN))
-    .split(TEXT_JOINT)
-    .join('');
+  const written = html.slice(start, Math.min(end, start + LONGEST_RUN));
+  const text = written.split(TEXT_JOINT).join('').replace(/\s+/g, ' ').slice(0, LONGEST_TEXT);
   return text.includes('&') ? decodeHTML(text) : text;
 }
 
@@ -57,7 +55,7 @@ export function textOf({ html, runs }: Outline, element: Element): string {
   let text = '';
   const end = Math.min(element.endRun, element.firstRun + MOST_RUNS);
   for (const run of runs.slice(element.firstRun, end)) {
-    text += (run.spaced ? ' ' : '') + decoded(html, run).replace(/\s+/g, ' ');
+    text += (run.spaced ? ' ' : '') + decoded(html, run);
     if (text.length > LONGEST_TEXT) break;
   }
   return singleLine(text.slice(0, LONGEST_TEXT));

@@ -5,19 +5,27 @@ const MOST_KEYS = 200;
 
 /** A value that may be one or many, as many. */
 export function listOf(value: Json): Json[] {
-  if (Array.isArray(value)) return value.slice(0, MOST_ITEMS);
+  // Some themes wrap a list in another.
+  if (Array.isArray(value))
+    return (value.length === 1 && Array.isArray(value[0]) ? value[0] : value).slice(0, MOST_ITEMS);
   return value === undefined || value === null ? [] : [value];
 }
 
 const lowerCased = new WeakMap<JsonObject, Map<string, Json>>();
 
-/** The object's members by lower-case name, without any prefix such as "schema:". */
+/** The object's members by lower-case name, without underscores or a prefix such as "schema:". */
 export function membersOf(node: JsonObject): Map<string, Json> {
   let members = lowerCased.get(node);
   if (!members) {
     members = new Map();
     for (const key of Object.keys(node).slice(0, MOST_KEYS)) {
-      members.set(key.slice(key.lastIndexOf(':') + 1).toLowerCase(), node[key]);
+      members.set(
+        key
+          .slice(key.lastIndexOf(':') + 1)
+          .replace(/_/g, '')
+          .toLowerCase(),
+        node[key]
+      );
     }
     lowerCased.set(node, members);
   }

@@ -36,7 +36,8 @@ export function lastStartingBy<Item>(
 function named(outline: Outline, selector: string, from: number, to: number): Element[] {
   const name = selector.slice(1);
   const key = selector.startsWith('#') ? 'id' : 'class';
-  const mentioning = offsetsOf(outline.html.slice(from, to), name, MOST_MENTIONS).flatMap(
+  const needle = key === 'id' ? `"${name}"` : name;
+  const mentioning = offsetsOf(outline.html.slice(from, to), needle, MOST_MENTIONS).flatMap(
     (at) =>
       outline.elements[lastStartingBy(outline.elements, from + at, ({ offset }) => offset)] ?? []
   );

@@ -12,7 +12,7 @@ function isJsonLd(outline: Outline, script: RawText): boolean {
 }
 
 export const jsonLd: Source = {
-  gives: ['names', 'images', 'prices', 'brands'],
+  gives: ['name', 'image', 'price', 'brand'],
   *read(page, name) {
     const roots: Json[] = [];
     for (const script of page.scripts) {

@@ -20,7 +20,7 @@ function cardRows(page: Page, label: RegExp): string[] {
 }
 
 export const openGraph: Source = {
-  gives: ['names', 'images', 'prices'],
+  gives: ['name', 'image', 'price'],
   read: (page) => ({
     names: contents(page, 'og:title'),
     images: contents(page, 'og:image'),
@@ -29,7 +29,7 @@ export const openGraph: Source = {
 };
 
 export const productTags: Source = {
-  gives: ['images', 'prices', 'brands'],
+  gives: ['image', 'price', 'brand'],
   read: (page) => ({
     images: contents(page, 'og:image:secure_url', 'og:image:url'),
     prices: ['product:sale_price', 'og:price', 'og:product:price'].flatMap((prefix) =>
@@ -40,7 +40,7 @@ export const productTags: Source = {
 };
 
 export const twitterCard: Source = {
-  gives: ['names', 'images', 'prices', 'brands'],
+  gives: ['name', 'image', 'price', 'brand'],
   read: (page) => ({
     names: contents(page, 'twitter:title'),
     images: contents(page, 'twitter:image', 'twitter:image:src', 'link:image_src'),
@@ -52,6 +52,6 @@ export const twitterCard: Source = {
 };
 
 export const documentTitle: Source = {
-  gives: ['names'],
+  gives: ['name'],
   read: (page) => ({ names: [page.title] }),
 };

@@ -11,7 +11,7 @@ const STATED =
 
 /** A brand that a script or an attribute mentions anywhere. It counts only if the name has it too. */
 export const scriptBrand: Source = {
-  gives: ['brands'],
+  gives: ['brand'],
   *read(page, name) {
     const words = spaced(name);
     for (const at of offsetsOf(page.html, 'rand', MOST_MENTIONS)) {

@@ -1,72 +1,32 @@
 import { decodeHTML } from 'entities/decode';
-import type { Findings, Quote, Source } from '../findings';
+import { hasMinorUnits } from '../../../../domain/currencies';
+import type { Quote, Source } from '../findings';
 import type { Steps } from '../pace';
-import { isScalar, membersOf, textAt, textsAt, valuesAt } from '../page/json';
+import { isScalar, textAt, textsAt, valuesAt } from '../page/json';
 import { isObject, parseLoosely, unescaped, type Json, type JsonObject } from '../page/looseJson';
 import type { Page } from '../page/page';
 import { offsetsOf, plainestPart } from '../page/search';
-import { keyOf, plainText, shareIn } from '../values/words';
+import { currencyOf } from '../values/currency';
+import { plainText, shareIn } from '../values/words';
 
-const NAME_KEYS = [
-  'name',
-  'title',
-  'productname',
-  'product_name',
-  'item_name',
-  'producttitle',
-  'displayname',
-  'content_name',
-];
-const BRAND_KEYS = [
-  'brand',
-  'brandname',
-  'brand_name',
-  'item_brand',
-  'productbrand',
-  'product_brand',
-  'vendor',
-  'manufacturer',
-  'manufacturer_name',
-];
-const IMAGE_KEYS = [
-  'image',
-  'imageurl',
-  'image_url',
-  'featured_image',
-  'featuredimage',
-  'mainimage',
-  'images',
-];
-const PRICE_KEYS = [
-  ...[
-    'saleprice',
-    'sale_price',
-    'finalprice',
-    'final_price',
-    'currentprice',
-    'current_price',
-    'sellingprice',
-    'product_sale_price',
-  ],
-  ...[
-    'price',
-    'productprice',
-    'product_price',
-    'prices',
-    'pricing',
-    'priceinfo',
-    'pricerange',
-    'price_range',
-    'product_unit_price',
-    'unitprice',
-    'unit_price',
-  ],
-];
-const INNER_PRICE_KEYS = [
-  ...['sale', 'sales', 'current', 'final', 'now', ...PRICE_KEYS],
-  ...['minvariantprice', 'minimum_price', 'min', 'gross', 'centamount', 'amount', 'value'],
-];
-const CURRENCY_KEYS = ['currency', 'currencycode', 'currency_code', 'currencyiso', 'pricecurrency'];
+const keys = (...lists: string[]): string[] => lists.join(' ').split(' ');
+
+const NAME_KEYS = keys('name title productname itemname producttitle displayname contentname');
+const BRAND_KEYS = keys(
+  'brand brandname itembrand productbrand vendor manufacturer manufacturername'
+);
+const IMAGE_KEYS = keys('image imageurl featuredimage mainimage images');
+const CURRENCY_KEYS = keys('currency currencycode currencyiso pricecurrency');
+const PRICE_KEYS = keys(
+  'saleprice finalprice currentprice sellingprice productsaleprice price productprice',
+  'prices pricing priceinfo pricerange offers lowprice productunitprice'
+);
+const INNER_PRICE_KEYS = keys(
+  'sale sales current final now',
+  ...PRICE_KEYS,
+  'minvariantprice minimumprice min gross centamount amount value'
+);
+const AMOUNT = /^\D{0,5}[0., ]{0,5}[1-9][\d., ]{0,20}\D{0,5}$/;
 
 const NAME_KEY_BEFORE =
   /(?:name|title)(\\?["']|&quot;|&#34;)?\s*:\s*\[?(\\?["']|&quot;|&#34;)[^"<>]{0,160}$/i;
@@ -110,57 +70,72 @@ function* objectsNamed({ html }: Page, name: string): Steps<JsonObject[]> {
       quote[0] === '&' ? decodeHTML(written) : quote[0] === '\\' ? unescaped(written) : written;
     const [object] = yield* parseLoosely(text, 1);
     const found = plainText(textAt(object, ...NAME_KEYS));
-    if (isObject(object) && shareIn(found, name) > 0.7 && keyOf(found) !== '') objects.push(object);
+    if (isObject(object) && shareIn(found, name) > 0.7) objects.push(object);
     if (++tries === MOST_OBJECTS) break;
   }
   return objects;
 }
 
-/** A whole number may count cents. The page's own spelling of the price decides, where it has one. */
-function inUnits({ html }: Page, amount: string | number): string | number | null {
-  if (!/^\d{3,}$/.test(String(amount))) return amount;
-  const [units, cents] = [String(amount).slice(0, -2), String(amount).slice(-2)];
-  if (new RegExp(`[^\\d.,]${units}[.,]${cents}(?!\\d)`).test(html)) return Number(amount) / 100;
-  return Number(amount) >= 1000 && /^(?:00|50|9\d)$/.test(cents) ? null : amount;
+function isWritten(html: string, spellings: string[]): boolean {
+  return spellings.some((number) =>
+    offsetsOf(html, number, MOST_MENTIONS).some(
+      (at) => !/[\d.,]/.test(html.charAt(at - 1)) && !/\d/.test(html.charAt(at + number.length))
+    )
+  );
 }
 
-function quoteIn(page: Page, node: Json, keys: string[], depth: number): Quote | undefined {
-  for (const key of keys) {
+/** A whole number may count cents, so a large one needs the page to spell it out one way or the other. */
+function inUnits(page: Page, amount: string | number, currency: string): string | number | null {
+  const digits = String(amount);
+  if (!/^\d{3,}$/.test(digits) || !hasMinorUnits(currencyOf(page, currency) ?? '')) return amount;
+  const split = (at: number, marks: string): string[] =>
+    [...marks].map((mark) => digits.slice(0, -at) + mark + digits.slice(-at));
+  if (isWritten(page.html, split(2, '.,'))) return Number(amount) / 100;
+  return digits.length === 3 || isWritten(page.html, split(3, '., \u00a0')) ? amount : null;
+}
+
+function* quoteIn(
+  page: Page,
+  node: Json,
+  names: string[],
+  outerCurrency = '',
+  depth = 3
+): Steps<Quote | undefined> {
+  const currency = textAt(node, ...CURRENCY_KEYS) || outerCurrency;
+  for (const key of names) {
     const [value] = valuesAt(node, key);
-    let quote: Quote | undefined;
-    if (isScalar(value) && /^\D{0,5}[\d.,]*[1-9]/.test(String(value).slice(0, 40))) {
-      const amount = key === 'centamount' ? Number(value) / 100 : inUnits(page, value);
-      if (amount === null) return undefined;
-      quote = { amount };
-    } else if (isObject(value) && depth > 0) {
-      quote = quoteIn(page, value, INNER_PRICE_KEYS, depth - 1);
+    if (isScalar(value) && AMOUNT.test(String(value))) {
+      const amount = key === 'centamount' ? Number(value) / 100 : inUnits(page, value, currency);
+      yield;
+      return amount === null ? undefined : { amount, currency };
     }
-    if (quote) return { ...quote, currency: quote.currency || textAt(node, ...CURRENCY_KEYS) };
+    const inner =
+      isObject(value) &&
+      depth > 0 &&
+      (yield* quoteIn(page, value, INNER_PRICE_KEYS, currency, depth - 1));
+    if (inner) return inner;
   }
   return undefined;
 }
 
 /** Analytics data layers, and the state that Next, Nuxt and their like hand to the browser. */
 export const scriptData: Source = {
-  gives: ['images', 'prices', 'brands'],
+  gives: ['image', 'price', 'brand'],
   *read(page, name) {
-    const findings = { images: [], prices: [], brands: [] } as Required<
-      Omit<Findings, 'names' | 'closes'>
-    >;
-    for (const object of yield* objectsNamed(page, name)) {
-      const [variant] = membersOf(object).has('variants') ? valuesAt(object, 'variants') : [];
-      const quote = quoteIn(page, object, PRICE_KEYS, 3) ?? quoteIn(page, variant, PRICE_KEYS, 3);
-      if (quote) findings.prices.push(quote);
-      findings.brands.push(
-        ...textsAt(object, BRAND_KEYS, ['name', 'title', 'displayname', 'label'])
-      );
-      findings.images.push(
-        ...textsAt(object, IMAGE_KEYS, ['url', 'src']).filter((image) =>
-          /^(?:https?:)?\//.test(image)
-        )
-      );
-      yield;
+    const objects = yield* objectsNamed(page, name);
+    const prices = [];
+    for (const object of objects) {
+      const [variant] = valuesAt(object, 'variants');
+      const quote =
+        (yield* quoteIn(page, object, PRICE_KEYS)) ?? (yield* quoteIn(page, variant, PRICE_KEYS));
+      if (quote) prices.push(quote);
     }
-    return findings;
+    return {
+      prices,
+      brands: objects.flatMap((object) => textsAt(object, BRAND_KEYS, [...NAME_KEYS, 'label'])),
+      images: objects
+        .flatMap((object) => textsAt(object, IMAGE_KEYS, ['url', 'src']))
+        .filter((image) => /^(?:https?:)?\//.test(image)),
+    };
   },
 };

@@ -8,7 +8,7 @@ const LONGEST = 60_000;
 
 /** The product that every Shopify storefront hands to its analytics, with prices in hundredths. */
 export const shopify: Source = {
-  gives: ['prices', 'brands'],
+  gives: ['price', 'brand'],
   *read(page) {
     const start = page.html.indexOf(ANALYTICS);
     if (start < 0) return {};

@@ -5,7 +5,7 @@ import { firstAttribute, textOf } from '../page/elements';
 import type { Element } from '../page/outline';
 import type { Page } from '../page/page';
 import { select } from '../page/search';
-import { figuresOf } from './visible/figures';
+import { figuresWithin, spelled } from './visible/figures';
 
 /** Where a shop keeps each detail, as selectors in order of trust. */
 interface ShopRule {
@@ -27,17 +27,20 @@ const SHOPS: ShopRule[] = [
       '#corePrice_desktop .apexPriceToPay',
       '#corePrice_feature_div .a-price',
       '#corePrice_mobile_feature_div .a-price',
+      '#apex_desktop .priceToPay',
+      '#apex_desktop .apexPriceToPay',
       '#priceblock_dealprice',
       '#priceblock_saleprice',
       '#priceblock_ourprice',
       '#price_inside_buybox',
       '#newBuyBoxPrice',
       '#kindle-price',
+      '#price',
       '#buybox .offer-price',
       '#buybox .kindle-price',
       '#tmmSwatches .selected',
     ],
-    brand: ['.po-brand .po-break-word', '#bylineInfo', '#brand'],
+    brand: ['.po-brand .a-span9', '#bylineInfo', '#brand'],
   },
   {
     host: /(?:^|\.)ebay\.[a-z.]+$/,
@@ -64,7 +67,7 @@ function* firstValues<Value>(
 
 /** The largest shops, whose pages carry few tags and are too crowded for the general rules. */
 export const shops: Source = {
-  gives: ['names', 'images', 'prices', 'brands'],
+  gives: ['name', 'image', 'price', 'brand'],
   *read(page) {
     const rule = SHOPS.find(({ host }) => host.test(shopOf(page.url)));
     if (!rule) return {};
@@ -77,16 +80,16 @@ export const shops: Source = {
         /"(https?:[^"]+)"/.exec(firstAttribute(page, element, ['data-a-dynamic-image']))?.[1] ?? '',
         firstAttribute(page, element, ['src']),
       ]),
-      prices: yield* firstValues(page, rule.price, ({ firstRun, endRun }) =>
-        figuresOf(page, firstRun, Math.min(endRun, firstRun + 12))
+      prices: yield* firstValues(page, rule.price, (element) =>
+        figuresWithin(page, element)
           .filter(({ sign }) => sign !== '')
-          .map(({ sign, digits }) => ({ amount: `${sign} ${digits}` }))
+          .map((figure) => ({ amount: spelled(figure) }))
       ),
       // A book's byline is a long row of authors and links.
       brands: yield* firstValues(page, rule.brand, (element) =>
         element.endRun - element.firstRun <= 2 ? text(element) : []
       ),
-      closes: names.length > 0 ? ['prices'] : [],
+      closes: names.length > 0 ? ['price'] : [],
     };
   },
 };

@@ -1,7 +1,8 @@
 import { LIMITS } from '../../../../domain/limits';
 import { isWebLink } from '../../../../domain/links';
 import { absolute, type Page } from '../page/page';
-import { anyWord, spaced } from './words';
+import { isShopName, mentionsShop } from './shop';
+import { anyWord, keyOf, spaced, wordsOf } from './words';
 
 const UNDRAWABLE = /\.(?:svgz?|ico|mp4|webm|html?)$/i;
 const NOT_THE_PRODUCT = anyWord(
@@ -9,8 +10,15 @@ const NOT_THE_PRODUCT = anyWord(
   'placeholder|no ?(?:image|photo|picture|img)|image not (?:found|available)|coming soon|1x1',
   '(?:transparent|grey) pixel|(?:og|social|share|facebook|fb) (?:default|shar(?:e|ing))|default (?:og|share|social)'
 );
-const STAND_IN =
-  /^ (?:blank|pixel|transparent|clear|empty|undefined|null|icon|og|og image|share) (?:\w{3,4} )?$/;
+const STAND_IN = /^ (?:blank|pixel|transparent|clear|empty|undefined|null) $/;
+
+/** A "Crest T-shirt" may well have a picture called crest-logo-front.jpg. */
+function isNamedAfter(page: Page, file: string, name: string): boolean {
+  const words = wordsOf(name || page.title);
+  return wordsOf(file).some(
+    (word) => word.length > 3 && words.includes(word) && !mentionsShop(page, word)
+  );
+}
 
 /** The address of a picture that a phone can draw and that may be of the product, or null. */
 export function imageOf(page: Page, written: string, name: string): string | null {
@@ -21,9 +29,14 @@ export function imageOf(page: Page, written: string, name: string): string | nul
 
   const { pathname, search } = new URL(url);
   if (UNDRAWABLE.test(pathname) || (pathname === '/' && search === '')) return null;
-  const file = spaced(pathname.slice(pathname.lastIndexOf('/') + 1));
-  const folder = /\/(?:logos?|placeholders?)\//i.test(pathname);
-  // A "Logo T-shirt" may well have a picture called logo-t-shirt.jpg.
-  const word = NOT_THE_PRODUCT.exec(file)?.[0];
-  return folder || STAND_IN.test(file) || (word && !spaced(name).includes(word)) ? null : url;
+  const file = pathname
+    .slice(pathname.lastIndexOf('/') + 1)
+    .replace(/\.\w{3,4}$/, '')
+    .slice(0, 200);
+  const isStandIn =
+    /\/(?:logos?|placeholders?)\//i.test(pathname) ||
+    STAND_IN.test(spaced(file)) ||
+    (isShopName(page, file) && !keyOf(name).includes(keyOf(file))) ||
+    (NOT_THE_PRODUCT.test(spaced(file)) && !isNamedAfter(page, file, name));
+  return isStandIn ? null : url;
 }

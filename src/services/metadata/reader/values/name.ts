@@ -1,16 +1,16 @@
 import { LIMITS } from '../../../../domain/limits';
+import { singleLine } from '../../../../domain/text';
 import type { Page } from '../page/page';
 import { isShopName, mentionsShop } from './shop';
 import { anyWord, cutAtWord, keyOf, plainText, shareIn, spaced } from './words';
 
-const LONGEST_TITLE = 500;
 const KEY_OF_CUT_TITLE = 40;
-const SEPARATOR = /(\s*[|｜]\s*|\s+(?:[-–—•·»>]|::|--)\s+|\s*:\s+)/;
+export const SEPARATOR = /(\s*[|｜]\s*|\s+(?:[-–—•·»>]|::|--)\s+|\s*:\s+)/;
 const BAR = /\s*[|｜]\s*/;
 const OPENING_PITCH =
   /^(?:\[[^\]]{0,3}[\d.,]+\]|【[^】]*(?:送料|公式|通販|楽天)[^】]*】|buy(?: online)?|shop(?: for)?|acheter|achetez|comprar?|acquista|koop|kup|köp|kjøp|køb|osta|купить|купити)\s+/i;
 const CLOSING_PITCH =
-  /\s+(?:(?:(?:jetzt|günstig|online) )*(?:kaufen|bestellen|kopen)|(?:buy )?online(?: (?:at|in|from) |$)|for sale|(?:at (?:the )?)?(?:best|low(?:est)?) prices?|price in |pas cher|au meilleur prix|al mejor precio|купить|купити|по (?:низкой|выгодной|лучшей) цене|в интернет-магазине|satın al|の通販)(?:\b.*|\s.*|[?!.]?)$/i;
+  /\s+(?:(?:(?:jetzt|günstig|online) )*(?:kaufen|bestellen|kopen)|buy online|online (?:at|in|from)|for sale|(?:at (?:the )?)?(?:best|low(?:est)?) prices?|price in |pas cher|au meilleur prix|al mejor precio|купить|купити|по (?:низкой|выгодной|лучшей) цене|в интернет-магазине|satın al|の通販)(?:\b.*|\s.*|[?!.]?)$/i;
 const AT_SHOP =
   /\s+(?:at|from|by|on|bei|von|chez|sur|en|su|bij|hos|@)\s+(?!.*\s(?:at|from|by|on)\s)(.{2,40})$/i;
 const PITCH = anyWord(
@@ -44,8 +44,21 @@ function beforeBar(title: string): string {
 }
 
 function withoutPitch(page: Page, title: string): string {
-  const bare = title.replace(OPENING_PITCH, '').replace(CLOSING_PITCH, '');
+  const opened = title.replace(OPENING_PITCH, '');
+  const bare = (opened === title ? title : opened.replace(/ online$/i, '')).replace(
+    CLOSING_PITCH,
+    ''
+  );
   return bare.replace(AT_SHOP, (all, place: string) => (isShopName(page, place) ? '' : all));
+}
+
+/** "Pine – furniture for life" on a page whose heading and other title name a product. */
+function isSlogan(page: Page, title: string, [heading]: string[]): boolean {
+  return (
+    heading !== undefined &&
+    shareIn(heading, title) < 0.2 &&
+    isShopName(page, title.split(SEPARATOR)[0] ?? '')
+  );
 }
 
 /** Whether a title starts as the heading does, for so long that the shop may have cut it to fit. */
@@ -72,16 +85,17 @@ function isCoreOf(title: string, heading: string): boolean {
  * language; without one, only the shop's name and well-known sales words are dropped.
  */
 export function nameOf(page: Page, written: string, headings: string[]): string | null {
-  const bare = withoutPitch(page, withoutShop(page, plainText(written).slice(0, LONGEST_TITLE)));
+  const title = plainText(written);
+  const bare = singleLine(withoutPitch(page, beforeBar(withoutShop(page, title))));
   if (NOT_A_NAME.test(keyOf(bare)) || isShopName(page, bare)) return null;
   const core =
-    headings.find((heading) => isCoreOf(plainText(written), heading)) ??
+    headings.find((heading) => isCoreOf(title, heading)) ??
     headings.find(
       (heading) =>
         (CUT_SHORT.test(bare) || completes(heading, bare)) && keyOf(heading).startsWith(keyOf(bare))
     );
-  const name = core && !isShopName(page, core) ? core : beforeBar(bare);
-  return cutAtWord(name, LIMITS.name) || null;
+  if (core === undefined && isSlogan(page, title, headings)) return null;
+  return cutAtWord(core ?? bare, LIMITS.name) || null;
 }
 
 /** `name` without what a separator adds to the name that the page's data states. */

@@ -1,7 +1,7 @@
 import { decodeHTML } from 'entities/decode';
 import { fitsWithin, firstCharacters, fold, singleLine } from '../../../../domain/text';
 
-const LONGEST_TEXT = 1000;
+const LONGEST_TEXT = 500;
 const MARKUP = /<\/?(?:a|b|br|div|em|font|h\d|i|p|small|span|strong|su[bp])(?:\s[^<>]*)?\/?>/gi;
 const CONTROLS = /[^\t-\r -~\u00a0-\uffff]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff\ufffd]/g;
 const BROKEN_PAIR = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;

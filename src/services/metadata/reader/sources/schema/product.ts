@@ -1,6 +1,6 @@
 import type { Findings, Quote } from '../../findings';
 import type { Steps } from '../../pace';
-import { listOf, textAt, textsAt, valuesAt } from '../../page/json';
+import { textAt, textsAt, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
 import { absolute, tagOf, type Page } from '../../page/page';
 import { choicesIn, choicesMet } from '../../values/variant';
@@ -10,60 +10,72 @@ import { offerOf, type Offer } from './offers';
 
 const MOST_OFFERS = 500;
 const RESEMBLES = 0.5;
+const SAME = 0.9;
 
-const pathOf = (url: string): string => url.replace(/^https?:\/\/[^/]*|\/?(?:[?#].*)?$/g, '');
+const pathOf = (url: string): string =>
+  (url.split(/[?#]/)[0] ?? '').replace(/^[^/]*\/\/[^/]*|\/$/g, '');
 
-/** How surely the product is the one that the page is about: from 0, and 1 more for its address. */
-function likeness(page: Page, product: Json, titles: string): number {
-  const name = plainText(textAt(product, 'name'));
-  const url = absolute(textAt(product, 'url').slice(0, 500) || '/', page.base) ?? '';
-  const isHere = pathOf(url) !== '' && pathOf(url) === pathOf(page.url.slice(0, 500));
-  return (name ? shareIn(name, titles) : RESEMBLES) + Number(isHere);
+function isAtPage(page: Page, product: Json): boolean {
+  const path = pathOf(absolute(textAt(product, 'url').slice(0, 500) || '/', page.base) ?? '');
+  return path !== '' && path === pathOf(page.url);
 }
 
-/** The page's own product. Themes and review widgets often describe it several times over. */
+/** The page's own product first, then its other descriptions, as themes and widgets each add one. */
 function* ownProducts(page: Page, graph: Graph, name: string, strict: boolean): Steps<Json[]> {
   const titles = `${name} ${plainText(tagOf(page, 'og:title'))} ${page.title}`.trim();
-  const ranked: { product: Json; key: string; sells: boolean; likeness: number }[] = [];
+  const ranked = [];
   for (const product of graph.products) {
-    const key = keyOf(plainText(textAt(product, 'name')));
+    const stated = plainText(textAt(product, 'name'));
+    const likeness =
+      (stated ? shareIn(stated, titles) : RESEMBLES) + Number(isAtPage(page, product));
     const sells = valuesAt(product, 'offers', 'hasvariant').length > 0;
-    ranked.push({ product, key, sells, likeness: likeness(page, product, titles) });
+    const worth = likeness + 0.2 * Number(sells) + 0.1 * shareIn(titles, stated);
+    ranked.push({ product, key: keyOf(stated), likeness, worth });
     yield;
   }
-  const worth = (one: (typeof ranked)[number]): number =>
-    one.likeness + 0.2 * Number(one.sells) + 0.1 * Number(one.key === keyOf(name));
-  const [best] = ranked
-    .map((one) => ({ ...one, worth: worth(one) }))
-    .sort((a, b) => b.worth - a.worth);
+  const [best] = ranked.sort((a, b) => b.worth - a.worth);
   if (!best) return [];
   const crowded = new Set(ranked.map(({ key }) => key)).size > 2;
   if ((strict || crowded) && titles !== '' && best.likeness < RESEMBLES) return [];
-  const same = ranked.filter(
-    ({ key, likeness }) => key === best.key || (!crowded && likeness >= RESEMBLES)
-  );
-  return [...new Set([best.product, ...same.map(({ product }) => product)])];
+  return ranked
+    .filter(({ key, likeness }) => key === best.key || likeness >= SAME || (key === '' && !crowded))
+    .map(({ product }) => product);
 }
 
-function* offersOf(products: Json[], { resolve }: Graph): Steps<(Offer & { variant: Json })[]> {
-  const offers = [];
-  const variants = products.flatMap((product) => [product, ...valuesAt(product, 'hasvariant')]);
+interface RankedOffer extends Offer {
+  variant: Json;
+  /** The place of its product among the page's own. */
+  order: number;
+  /** How many of the link's choices it answers to. */
+  met: number;
+}
+
+/** Each node that may state a price for the product, with the variant and the offer that hold it. */
+function* priceHolders(product: Json, { resolve }: Graph): Generator<[Json, Json, Json]> {
+  for (const variant of [product, ...valuesAt(product, 'hasvariant').map(resolve)]) {
+    for (const offer of valuesAt(variant, 'offers', 'offer').slice(0, MOST_OFFERS).map(resolve)) {
+      for (const node of [offer, ...valuesAt(offer, 'offers').map(resolve)])
+        yield [node, offer, variant];
+    }
+    yield [variant, variant, variant];
+  }
+}
+
+/** The offers, best first: the link's variant, then the first product's, then new goods in stock. */
+function* offersOf(page: Page, products: Json[], graph: Graph): Steps<RankedOffer[]> {
+  const choices = choicesIn(page);
+  const offers: RankedOffer[] = [];
   let left = MOST_OFFERS;
-  for (const variant of variants.slice(0, MOST_OFFERS).map(resolve)) {
-    for (const outer of [
-      ...valuesAt(variant, 'offers', 'offer').flatMap(listOf).map(resolve),
-      variant,
-    ]) {
-      const inner = outer === variant ? [] : valuesAt(outer, 'offers').map(resolve);
-      for (const node of [outer, ...inner]) {
-        if (left-- <= 0) return offers;
-        const offer = offerOf(node, [outer, variant]);
-        if (offer) offers.push({ ...offer, variant });
-        yield;
-      }
+  for (const [order, product] of products.entries()) {
+    for (const [node, outer, variant] of priceHolders(product, graph)) {
+      if (left-- <= 0) break;
+      const offer = offerOf(node, [outer, variant]);
+      if (offer)
+        offers.push({ ...offer, variant, order, met: choicesMet(choices, offer.links, offer.ids) });
+      yield;
     }
   }
-  return offers;
+  return offers.sort((a, b) => b.met - a.met || a.order - b.order || a.drawbacks - b.drawbacks);
 }
 
 /**
@@ -78,13 +90,7 @@ export function* readSchema(
 ): Steps<Findings> {
   const graph = yield* graphOf(roots);
   const products = yield* ownProducts(page, graph, name, strict);
-  const choices = choicesIn(page);
-  const offers = [];
-  for (const offer of yield* offersOf(products, graph)) {
-    offers.push({ ...offer, met: choicesMet(choices, offer.links, offer.ids) });
-    yield;
-  }
-  offers.sort((a, b) => b.met - a.met || a.drawbacks - b.drawbacks);
+  const offers = yield* offersOf(page, products, graph);
   const leastMet = offers.at(-1)?.met ?? 0;
   const prices = offers.map(({ quote, met }): Quote => ({ ...quote, linked: met > leastMet }));
 

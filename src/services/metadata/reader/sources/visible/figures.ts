@@ -10,6 +10,8 @@ export interface ShownFigure extends Figure {
 }
 
 const LONGEST_LINE = 90;
+const MOST_IN_A_LINE = 4;
+const MOST_RUNS_OF_A_PRICE = 12;
 const DIGIT = /[\d٠-٩۰-۹０-９]/;
 const WHOLE_NUMBER_END = /(?:^|[^\d.,])\d+(?:[., ]\d{3})*([.,]?)$/;
 const CENTS_HINT = / sup | small |cent|decimal|fraction|penn(?:y|ies)/;
@@ -80,8 +82,17 @@ export function figuresOf(outline: Outline, from: number, to: number): ShownFigu
       index += 1;
     }
     free = index + 1;
-    for (const figure of figuresIn(line))
+    for (const figure of figuresIn(line).slice(0, MOST_IN_A_LINE))
       figures.push({ ...figure, holder, firstRun, lastRun: index });
   }
   return figures;
+}
+
+/** The numbers at the start of an element. */
+export function figuresWithin(outline: Outline, { firstRun, endRun }: Element): ShownFigure[] {
+  return figuresOf(outline, firstRun, Math.min(endRun, firstRun + MOST_RUNS_OF_A_PRICE));
+}
+
+export function spelled({ sign, digits }: Figure): string {
+  return `${sign} ${digits}`;
 }

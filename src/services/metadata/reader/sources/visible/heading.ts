@@ -116,7 +116,7 @@ export const anchorsOf = remembered(function* (page, name: string) {
 });
 
 export const heading: Source = {
-  gives: ['names'],
+  gives: ['name'],
   *read(page) {
     const [match] = yield* titleHeadings(page);
     if (!match) {

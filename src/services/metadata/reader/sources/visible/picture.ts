@@ -25,10 +25,14 @@ const DECORATION_HINT = anyWord(
 const PRODUCT_FOLDER = /\/(?:product|goods|item|sku)[\w-]{0,8}\//i;
 const THUMBNAIL_HINT = /thumb/;
 
-/** The widest picture of a `srcset`. Its addresses may hold commas, but never a space. */
+/** The widest picture of a `srcset`. Its addresses may hold commas, so the sizes part them. */
 function widest(srcset: string): string {
-  const options = [...srcset.matchAll(/(?:^|[\s,])([^\s,]\S{0,500}) +([\d.]+)[wx]/g)];
-  return options.sort((a, b) => Number(b[2]) - Number(a[2]))[0]?.[1] ?? srcset.split(/\s/)[0] ?? '';
+  const parts = srcset.split(/\s([\d.]{1,6})[wx]\s?(?:,|$)/);
+  let best = 0;
+  for (let at = 2; at < parts.length - 1; at += 2) {
+    if (Number(parts[at + 1]) > Number(parts[best + 1])) best = at;
+  }
+  return parts[best]?.trim() ?? '';
 }
 
 function addressesOf(page: Page, image: Element): string[] {
@@ -74,7 +78,7 @@ function weigh(
 
 /** The main picture: near the name, described by it, large, or in a gallery. */
 export const shownPicture: Source = {
-  gives: ['images'],
+  gives: ['image'],
   *read(page, name) {
     const anchors = yield* anchorsOf(page, name);
     const from = anchors[0]?.firstRun ?? 0;

@@ -5,7 +5,7 @@ import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { valueOf } from '../../values/money';
 import { spaced } from '../../values/words';
-import { areTogether, figuresOf, type ShownFigure } from './figures';
+import { areTogether, figuresOf, spelled, type ShownFigure } from './figures';
 import { anchorsOf } from './heading';
 import {
   BUY_BUTTON,
@@ -20,6 +20,7 @@ import {
   PER_UNIT,
   PRICE_HINT,
   REGULAR_HINT,
+  WITHOUT_TAX,
 } from './priceClues';
 import { branchOf, distanceTo, isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
 
@@ -33,7 +34,7 @@ interface Weighed extends Candidate {
 
 const RUNS_BEFORE = 80;
 const RUNS_AFTER = 200;
-const RUNS_PER_STEP = 40;
+const RUNS_PER_STEP = 8;
 const MOST_CANDIDATES = 40;
 const ENOUGH = 1.5;
 const SURE = 5;
@@ -73,9 +74,13 @@ function labelAt(page: Page, run: number, beside: number): string {
   return text.length <= 60 && !/\d[.,]\d/.test(text) ? text : '';
 }
 
+function followingOf(page: Page, { after, lastRun }: Candidate): string {
+  return after || labelAt(page, lastRun, lastRun + 1);
+}
+
 function isOtherAmount(page: Page, candidate: Candidate, label: string): boolean {
-  const { before, after, lastRun } = candidate;
-  const following = after || labelAt(page, lastRun, lastRun + 1);
+  const { before, after } = candidate;
+  const following = followingOf(page, candidate);
   const lastWords = spaced(label).split(' ').slice(-6).join(' ');
   return (
     /^[-–−]$|[+=]$/.test(before) ||
@@ -134,6 +139,7 @@ function weigh(
     0.5 * Number(hasHint(page, own, REGULAR_HINT)) -
     2 * Number(isHidden(page, branch)) -
     2 * Number(sign === '') -
+    2.5 * Number(WITHOUT_TAX.test(spaced(`${before} ${followingOf(page, candidate)}`))) -
     3 * Number(isInTile(page, branch)) -
     5 * Number(isProse)
   );
@@ -158,7 +164,7 @@ function replaces(page: Page, lower: Weighed, higher: Weighed, all: Candidate[])
 
 /** The price that the page shows beside the product's name. */
 export const shownPrice: Source = {
-  gives: ['prices'],
+  gives: ['price'],
   *read(page, name) {
     const anchors = yield* anchorsOf(page, name);
     const candidates = yield* candidatesNear(page, anchors);
@@ -174,8 +180,8 @@ export const shownPrice: Source = {
     const [best] = weighed.sort((a, b) => b.weight - a.weight);
     if (!best) return {};
     const current = weighed.find((other) => replaces(page, other, best, nearest)) ?? best;
-    const prices = [current, ...weighed].map(({ sign, digits }) => ({
-      amount: `${sign} ${digits}`,
+    const prices = [current, ...weighed].map((figure) => ({
+      amount: spelled(figure),
       sure: best.weight >= SURE,
     }));
     return { prices };

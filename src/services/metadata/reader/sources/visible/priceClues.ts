@@ -32,7 +32,7 @@ export const OTHER_AMOUNT_BEFORE = anyWord(
   'sav(?:e|ings?)|discount|sparen?|ersparnis|economi[a-z]*|ahorr[a-z]*|risparmi[a-z]*|bespaar|экономия|скидка|выгода',
   'shipping|delivery|postage|versand[a-z]*|lieferung|livraison|envio|spedizione|frete|verzend[a-z]*|frakt|dostawa|доставка',
   'over|above|orders?|spend|under|up to|as low as \\d|earn|extra|get|payments?(?: of)?|instal+ments?(?: of)?|x(?: de)?',
-  'cuotas?(?: de)?|raten?|кредит|рассрочка|subtotal|deposit|fee|gift card|coupon'
+  'cuotas?(?: de)?|raten?|кредит|рассрочка|subtotal|deposit|fee|gift card|coupon|members?'
 );
 // Chinese, Japanese and Korean labels are not set off by spaces.
 export const OTHER_AMOUNT_WITHIN =
@@ -44,6 +44,9 @@ export const OTHER_AMOUNT_AFTER = new RegExp(
 );
 export const PER_UNIT =
   /^[(\s]*(?:\/|(?:per|pro|par|por|al?|je|за) )\s*(?:mo|mth|mon|mes|mês|мес|week|wk|day|k?g\b|кг|m?l\b|lit|oz|fl|ounce|count|lb|serving|meal|wash|load|$)/i;
+export const WITHOUT_TAX = anyWord(
+  'ex(?:cl?|cluding)? (?:vat|tax|gst|btw|moms)|(?:ohne|zzgl|exkl) (?:mwst|ust|moms)|netto|ht|sin iva|iva esclusa|bez dph|без ндс'
+);
 export const CURRENT_LABEL = anyWord(
   'price|now|sale|only|preis|jetzt|prix|precio|prezzo|prijs|preco|pris|cena|hinta|цена|ціна|מחיר'
 );

@@ -1,0 +1,116 @@
+import { HEADING, priceTags, read } from './pages';
+
+describe('a stated price', () => {
+  it.each([
+    ['2.349 €', '', 2349, 'EUR'],
+    ['3 480,50 zł', '', 3480.5, 'PLN'],
+    ['8,400', 'JPY', 8400, 'JPY'],
+    ['48,00', 'EUR', 48, 'EUR'],
+    ['1.299,95', 'EUR', 1299.95, 'EUR'],
+    ["1'299.50", 'CHF', 1299.5, 'CHF'],
+    ['1,29,999', 'INR', 129999, 'INR'],
+    ['49.990', 'CLP', 49990, 'CLP'],
+    ['12.500', 'KWD', 12.5, 'KWD'],
+    ['26.5000', 'USD', 26.5, 'USD'],
+    ['19.999', 'USD', 20, 'USD'],
+    ['1.005', 'USD', 1.01, 'USD'],
+    ['Rs. 1,499', '', 1499, 'INR'],
+    ['R$ 59,90', '', 59.9, 'BRL'],
+    ['$20 CAD', '', 20, 'CAD'],
+    ['29€99', '', 29.99, 'EUR'],
+    ['١٢٠ د.إ', '', 120, 'AED'],
+    ['10', 'RUR', 10, 'RUB'],
+    ['10', 'eur', 10, 'EUR'],
+    ['10', '€', 10, 'EUR'],
+    ['10', '', 10, null],
+    ['10', 'XYZ', 10, null],
+  ])('"%s" in "%s" is %d %s', async (amount, written, price, currency) => {
+    expect(await read(priceTags(amount, written))).toMatchObject({ price, currency });
+  });
+
+  it.each(['0', '0.001', '-5', '1e3', 'Call us', '1.2.3', '9'.repeat(13)])(
+    '"%s" is no price, and takes its currency with it',
+    async (amount) => {
+      expect(await read(HEADING + priceTags(amount, 'EUR'))).toMatchObject({
+        price: null,
+        currency: null,
+      });
+    }
+  );
+
+  it('groups with a dot on a page whose language does', async () => {
+    expect((await read(`<html lang="de">${priceTags('1.299', 'EUR')}`)).price).toBe(1299);
+  });
+
+  it('takes a missing currency from the price on show', async () => {
+    const html = `${priceTags('29')}${HEADING}<p>£29.00</p>`;
+    expect(await read(html)).toMatchObject({ price: 29, currency: 'GBP' });
+  });
+});
+
+describe('a sign that several currencies share', () => {
+  it.each([
+    ['$29', 'https://pine.test/s', '', 'USD'],
+    ['$29', 'https://pine.com.au/s', '', 'AUD'],
+    ['$29', 'https://pine.co/s', '', 'USD'],
+    ['$29', 'https://pine.test/en-ca/s', '', 'CAD'],
+    ['$29', 'https://pine.test/s', '<html lang="es-MX">', 'MXN'],
+    ['$29', 'https://pine.test/s', '<script>shop = { currency: "NZD" }</script>', 'NZD'],
+    ['299 kr', 'https://pine.dk/s', '', 'DKK'],
+    ['299,- kr', 'https://pine.test/s', '<html lang="nb">', 'NOK'],
+    ['¥299', 'https://pine.test/s', '<html lang="zh">', 'CNY'],
+    ['￥299', 'https://pine.test/s', '<html lang="ja">', 'JPY'],
+  ])('in "%s" at %s %s is %s', async (price, url, head, currency) => {
+    expect(await read(`${head}${HEADING}<p>${price}</p>`, { url })).toMatchObject({ currency });
+  });
+});
+
+describe('the price on show', () => {
+  it.each([
+    '<s>€40</s> <span>€29</span>',
+    '<span style="text-decoration: line-through">€40</span> <b>€29</b>',
+    '<span class="price--compare">€40</span><span class="price">€29</span>',
+    '<div><span class="x1">€40</span> <span class="x2">€29</span></div>',
+    '<p>Was €40, now €29</p>',
+    '<p>Save €11</p><p>€29</p>',
+    '<p>Price: €40</p><p>Saving: €11</p><p>You pay: €29</p>',
+    '<p>€5.80 / kg</p><p>€29</p>',
+    '<p><b>€2.50</b><i>/month</i></p><p>€29</p>',
+    '<p>4 payments of €7.25</p><p>€29</p>',
+    '<p>Free delivery over €50</p><p>€29</p>',
+    '<p>€24.17 excl. VAT</p><p>€29 incl. VAT</p>',
+    '<p>€29 – €35</p>',
+    '<div class="related-products"><p class="price">€9</p></div><p>€29</p>',
+    '<a href="/p/bench"><p class="price">€9</p></a><p>€29</p>',
+    '<p style="display:none">€35</p><ul><li>Oak<li>Oiled<li>Small<li>Light</ul><p>€29</p>',
+    '<p><span>€</span><span>29</span></p>',
+    '<p><span>29</span><span>,-</span> <span>€</span></p>',
+    '<p>€<!-- -->29</p>',
+  ])('is 29 in %s', async (body) => {
+    expect(await read(HEADING + body)).toMatchObject({ price: 29, currency: 'EUR' });
+  });
+
+  it.each([
+    '$<strong>1,029</strong><sup>.95</sup>',
+    '<span>$</span><span>1,029<span>.</span></span><span>95</span>',
+    '<span>1.029</span> <sup>95</sup> <span>€</span>',
+    '<span>1 029</span><sup>€95</sup>',
+  ])('is put together from %s', async (parts) => {
+    expect((await read(`${HEADING}<p>${parts}</p>`)).price).toBe(1029.95);
+  });
+
+  it.each([
+    '<p>Sold out</p><del>€40</del>',
+    '<p>Shipping: €4.90</p>',
+    '<p>45 cm high, 3 legs</p>',
+    '<p>The first one cost us just €12 to make, back in the old workshop.</p>',
+    '<footer><p class="price">€9</p></footer>',
+  ])('is absent from %s', async (body) => {
+    expect((await read(HEADING + body)).price).toBeNull();
+  });
+
+  it('is found by a name that is in no heading', async () => {
+    const html = '<title>Oak stool | Pine</title><div>Oak stool</div><div>€29</div>';
+    expect((await read(html)).price).toBe(29);
+  });
+});
