@@ -9,6 +9,9 @@ import { deviceLocale } from '@/services/device/locale';
 import { spacing } from '@/theme';
 import { cellBehaviour, dueText, priceText, scoreText, type CellProps } from './cell';
 
+/** A longer price is set smaller, so that a narrow tile does not break it between digits. */
+const LONG_PRICE = 18;
+
 /** The value that the tile is sorted by, unless its caption already shows it. */
 function sortValue(wish: Wish, sort: Sort, today: Day): string | null {
   if (sort === 'score') return scoreText(wish, today);
@@ -19,6 +22,7 @@ function sortValue(wish: Wish, sort: Sort, today: Day): string | null {
 
 export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }): ReactElement {
   const { wish, sort, today } = props;
+  const price = priceText(wish);
   const value = sortValue(wish, sort, today);
   return (
     <View style={styles.cell}>
@@ -34,8 +38,12 @@ export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }
         <Text variant="strong" numberOfLines={2} style={styles.name}>
           {wish.name}
         </Text>
-        <Text variant="small" quiet={wish.price === null}>
-          {priceText(wish)}
+        <Text
+          variant={price.length > LONG_PRICE ? 'caption' : 'small'}
+          quiet={wish.price === null}
+          maxFontSizeMultiplier={1.4}
+        >
+          {price}
         </Text>
         <StatusBadge status={wish.status} />
       </CaptionedCard>

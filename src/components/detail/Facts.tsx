@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { dayOf, formatDay } from '@/domain/dates';
-import { shopOf } from '@/domain/links';
 import { formatMoney } from '@/domain/money';
 import type { Day, Instant, Wish } from '@/domain/types';
 import { useList } from '@/hooks/useLibrary';
@@ -19,7 +18,6 @@ export function Facts({ wish }: { wish: Wish }): ReactElement {
       priceComfort === null ? null : formatMoney(priceComfort, currency, deviceLocale()),
     'Decision date': day(wish.decisionDate),
     'Target date': day(wish.targetDate),
-    Shop: wish.url && shopOf(wish.url),
     Brand: wish.brand,
     Size: wish.size,
     Colour: wish.color,

@@ -53,6 +53,7 @@ export function WishDetail({ id }: { id: string }): ReactElement {
         />
         <Facts wish={wish} />
         <Note caption="Notes" text={wish.notes} />
+        <Note caption="Link" text={wish.url} lines={3} />
       </ScrollView>
       <ActionBar wish={wish} />
     </Screen>
@@ -87,12 +88,20 @@ function Headline({ wish }: { wish: Wish }): ReactElement {
   );
 }
 
-function Note({ caption, text }: { caption: string; text: string | null }): ReactElement | null {
+interface NoteProps {
+  caption: string;
+  text: string | null;
+  lines?: number;
+}
+
+function Note({ caption, text, lines }: NoteProps): ReactElement | null {
   if (text === null) return null;
   return (
     <View style={styles.block}>
       <Caption>{caption}</Caption>
-      <Text selectable>{text}</Text>
+      <Text selectable numberOfLines={lines}>
+        {text}
+      </Text>
     </View>
   );
 }

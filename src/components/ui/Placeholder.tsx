@@ -45,8 +45,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
-    transform: [{ rotate: '-8deg' }],
+    transform: [{ rotate: '-8deg' }, { scale: 0.85 }],
   },
-  small: { transform: [{ rotate: '-8deg' }, { scale: 0.65 }] },
+  small: { transform: [{ rotate: '-8deg' }, { scale: 0.6 }] },
   hole: { ...outline, width: sizes.dot, height: sizes.dot, borderRadius: radius.pill },
 });

@@ -1,0 +1,37 @@
+// Takes the README's pictures from the browser build.
+import type { Page } from 'playwright-core';
+import { dayOf } from '@/domain/dates';
+import { startBrowser } from '../e2e/support/browser';
+import { asStored } from './samples/records';
+import { drawPictures, showcase } from './samples/showcase';
+
+const tap = (page: Page, name: RegExp): Promise<void> => page.getByRole('button', { name }).click();
+
+async function shoot(page: Page, name: string): Promise<void> {
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(1000);
+  await page.screenshot({ path: `docs/images/${name}.png` });
+}
+
+async function main(): Promise<void> {
+  const browser = await startBrowser();
+  try {
+    const localStorage = asStored(showcase(dayOf(new Date())));
+    const { page, sampleUrl } = await browser.openApp({ localStorage, deviceScaleFactor: 1.5 });
+    await page.getByText('Home office').waitFor();
+    await drawPictures(page);
+    await shoot(page, 'lists');
+    await tap(page, /^All wishes/);
+    await shoot(page, 'grid');
+    await tap(page, /^Show as list/);
+    await shoot(page, 'list');
+    await tap(page, /^Add wish/);
+    await page.getByRole('textbox', { name: 'Link' }).fill(sampleUrl);
+    await tap(page, /^Load details/);
+    await shoot(page, 'editor');
+  } finally {
+    await browser.close();
+  }
+}
+
+void main();
