@@ -11,7 +11,14 @@ import { changedWish, newWish, type WishFields } from '@/domain/wishes';
 import { deviceLocale } from '@/services/device/locale';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
-import { changeDraft, findDraft, forgetDraft, putDraft, removeDrafts } from './draftStore';
+import {
+  changeDraft,
+  findDraft,
+  forgetDrafts,
+  putDraft,
+  removeDrafts,
+  retireDrafts,
+} from './draftStore';
 import { releaseImages } from './imageCleanup';
 import { allLists, findList, requireList } from './listStore';
 import { transact } from './loadStore';
@@ -103,10 +110,8 @@ export function saveDraft(id: string, fields: WishFields): Promise<Wish> {
     requireList(wish.wishlistId);
     await writeWish(wish);
 
-    // The wish is safe now, so a failure to tidy up is not a failure to save.
     redirectPictureToWish(id);
-    await removeDrafts([id]).catch(() => undefined);
-    if (before?.imagePath !== wish.imagePath) await releaseImages([before?.imagePath]);
+    await releaseImages([before?.imagePath, ...(await retireDrafts([id]))]);
     if (!before) changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
     return wish;
   });
@@ -120,5 +125,5 @@ export function discardDraft(id: string): Promise<void> {
 /** For when an editor closes: a draft that holds work stays, to be offered again. */
 export function releaseDraft(id: string): void {
   const draft = findDraft(id);
-  if (draft && !hasUnsavedWork(draft) && !isDraftPictureComing(id)) forgetDraft(id);
+  if (draft && !hasUnsavedWork(draft) && !isDraftPictureComing(id)) forgetDrafts([id]);
 }

@@ -1,7 +1,7 @@
 import { imageFiles } from '@/services/images/files';
 import { tables } from '@/services/storage/tables';
 import { timeSlices } from '@/services/timeSlices';
-import { allDrafts } from './draftStore';
+import { knownDrafts } from './draftStore';
 import { allWishes } from './wishStore';
 
 /**
@@ -12,7 +12,7 @@ export async function releaseImages(names: readonly (string | null | undefined)[
   const unheld = new Set<string | null | undefined>(names.filter(Boolean));
   if (unheld.size === 0) return;
   for (const { imagePath } of allWishes()) unheld.delete(imagePath);
-  for (const { imagePath } of allDrafts()) unheld.delete(imagePath);
+  for (const { imagePath } of knownDrafts()) unheld.delete(imagePath);
   const slices = timeSlices();
   for (const name of unheld) {
     await imageFiles.remove(name as string).catch(() => undefined);
@@ -22,8 +22,8 @@ export async function releaseImages(names: readonly (string | null | undefined)[
 
 /** An unreadable record may hold any file, so nothing is swept while there is one. */
 export async function sweepImages(): Promise<void> {
-  const damaged = [tables.wishes, tables.drafts].some(
-    (table) => table.unreadableKeys.size + table.unreadableLines.size > 0
-  );
-  if (!damaged) await releaseImages(await imageFiles.list());
+  if (tables.wishes.unreadableCount + tables.drafts.unreadableCount > 0) return;
+  // The wishes have only just been read, and drawing them comes first.
+  await timeSlices().rest();
+  await releaseImages(await imageFiles.list());
 }

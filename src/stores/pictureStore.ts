@@ -53,6 +53,8 @@ async function receivePicture(
   const { signal } = arrival.controller;
   usePictureStore.setState({ [id]: arrival });
   try {
+    // The start-up sweep would take a file that no record holds yet for a stray.
+    await transact(async () => undefined);
     const imagePath = await produce(signal);
     // In turn, so that a Save under way has either taken the draft or left it.
     await transact(async () => {

@@ -18,11 +18,13 @@ function isRunningLate({ wishId, notificationId, fireAt }: ScheduledReminder): b
   return wish !== undefined && reminderOf(wish, reminderTime)?.notificationId === notificationId;
 }
 
+async function heedRefusal(): Promise<void> {
+  if (!useSettingsStore.getState().remindersOn || (await notifications.isPermitted())) return;
+  await changeSetting('remindersOn', false);
+  showToast(NOTIFICATIONS_REFUSED);
+}
+
 async function bringIntoStep(): Promise<void> {
-  if (useSettingsStore.getState().remindersOn && !(await notifications.isPermitted())) {
-    await changeSetting('remindersOn', false);
-    showToast(NOTIFICATIONS_REFUSED);
-  }
   const recorded = await tables.reminders.read().catch(() => []);
   const pending = await notifications.pendingIds();
   const late = recorded.filter((one) => pending.includes(one.notificationId) && isRunningLate(one));
@@ -31,9 +33,9 @@ async function bringIntoStep(): Promise<void> {
   const wanted = [...late, ...planned];
   const wantedIds = wanted.map(({ notificationId }) => notificationId);
   await notifications.cancel(pending.filter((id) => !wantedIds.includes(id)));
-  for (const reminder of planned) {
-    if (!pending.includes(reminder.notificationId)) await notifications.schedule(reminder);
-  }
+  // Together, so that one whose time passes this very moment does not hold up the rest.
+  const missing = planned.filter(({ notificationId }) => !pending.includes(notificationId));
+  await Promise.all(missing.map(notifications.schedule));
 
   const records = wanted.map(({ wishId, notificationId, fireAt }) => ({
     wishId,
@@ -52,10 +54,12 @@ let waiting = false;
 export function syncReminders(): Promise<void> {
   if (waiting || !notifications.supported) return last;
   waiting = true;
-  last = last.then(() => {
-    waiting = false;
-    return bringIntoStep().catch(() => showToast("Couldn't update your reminders."));
-  });
+  last = last
+    .then(heedRefusal)
+    // Only now, or switching off and failing to store that would ask for another run, for ever.
+    .finally(() => (waiting = false))
+    .then(bringIntoStep)
+    .catch(() => showToast("Couldn't update your reminders."));
   return last;
 }
 

@@ -3,7 +3,7 @@ import type { Settings } from '@/domain/types';
 import type { SettingRecord } from '@/schemas/records';
 import { regionCurrency } from '@/services/device/locale';
 import { tables } from '@/services/storage/tables';
-import { transact } from './loadStore';
+import { optimistic } from './optimistic';
 
 const firstSettings = (): Settings => ({
   defaultCurrency: regionCurrency(),
@@ -17,22 +17,18 @@ const firstSettings = (): Settings => ({
 
 export const useSettingsStore = create<Settings>(firstSettings);
 
+const settings = optimistic(useSettingsStore);
+
 export async function readSettings(): Promise<void> {
   const stored = (await tables.settings.read()).map(({ id, value }) => [id, value]);
-  useSettingsStore.setState({ ...firstSettings(), ...Object.fromEntries(stored) });
+  settings.loaded({ ...firstSettings(), ...Object.fromEntries(stored) });
 }
 
 /** Shows at once, and is taken back if it cannot be stored. */
-export async function changeSetting<Name extends keyof Settings>(
+export function changeSetting<Name extends keyof Settings>(
   id: Name,
   value: Settings[Name]
 ): Promise<void> {
-  const before = useSettingsStore.getState()[id];
-  useSettingsStore.setState({ [id]: value });
-  try {
-    await transact(() => tables.settings.write([{ id, value } as SettingRecord]));
-  } catch (error) {
-    useSettingsStore.setState({ [id]: before });
-    throw error;
-  }
+  const record = { id, value } as SettingRecord;
+  return settings.change({ [id]: value }, () => tables.settings.write([record]));
 }

@@ -3,28 +3,30 @@ import { NewerFormatError } from '@/services/storage/errors';
 import { checkFormat } from '@/services/storage/format';
 import { inTurn } from '@/services/storage/queue';
 import { countUnreadable, tables } from '@/services/storage/tables';
-import { watchOtherTabs } from '@/services/storage/tabs';
+import { isOnlyTab, watchOtherTabs } from '@/services/storage/tabs';
 import { timeSlices } from '@/services/timeSlices';
-import { allDrafts, readDrafts, removeDrafts } from './draftStore';
+import { readDrafts, storeDrafts } from './draftStore';
 import { sweepImages } from './imageCleanup';
 import { readLists, recoverLists } from './listStore';
 import { transact, useLoadStore } from './loadStore';
 import { claimPendingPhoto } from './pictureStore';
 import { syncReminders } from './reminderSync';
 import { readSettings, useSettingsStore } from './settingsStore';
+import { retireSpentDrafts } from './spentDrafts';
 import { readViews } from './viewStore';
-import { allWishes, findWish, readWishes, useWishStore } from './wishStore';
+import { allWishes, readWishes, useWishStore } from './wishStore';
 
 const SMALL_TABLES = [
   [tables.lists, readLists],
   [tables.settings, readSettings],
   [tables.views, readViews],
+  [tables.drafts, readDrafts],
 ] as const;
 
 async function load(): Promise<void> {
   await checkFormat();
   await Promise.all(
-    [...SMALL_TABLES, [tables.drafts, readDrafts] as const].map(([table, read]) =>
+    SMALL_TABLES.map(([table, read]) =>
       read().catch(() => table.layout.keys.forEach((key) => table.unreadableKeys.add(key)))
     )
   );
@@ -32,17 +34,13 @@ async function load(): Promise<void> {
   if (tables.lists.unreadableKeys.size === 0) useLoadStore.setState({ phase: 'lists' });
   await readWishes();
   recoverLists();
-  useLoadStore.setState({ phase: 'ready', unreadable: countUnreadable() });
-}
 
-/** Clears what a stop in the middle of an action may have left. */
-async function tidy(): Promise<void> {
-  const spent = allDrafts().filter(({ id, isNew, updatedAt }) => {
-    const wish = findWish(id);
-    return wish ? isNew && wish.updatedAt >= updatedAt : !isNew && countUnreadable() === 0;
-  });
-  await removeDrafts(spent.map(({ id }) => id));
-  await sweepImages();
+  // What looks left over from a stop may be another browser tab's work under way.
+  const alone = await isOnlyTab();
+  if (alone) await retireSpentDrafts();
+  useLoadStore.setState({ phase: 'ready', unreadable: countUnreadable() });
+  // In this same turn, while memory is still known to equal storage.
+  if (alone) await sweepImages().catch(() => undefined);
 }
 
 async function prepareBrowsing(): Promise<void> {
@@ -57,13 +55,11 @@ async function prepareBrowsing(): Promise<void> {
 /** Loads everything stored, then does the chores that no screen waits for. Never rejects. */
 export async function openLibrary(): Promise<void> {
   useLoadStore.setState({ phase: 'starting' });
-  const loading = inTurn(() =>
+  await inTurn(() =>
     load().catch((error) =>
       useLoadStore.setState({ phase: error instanceof NewerFormatError ? 'newer' : 'failed' })
     )
   );
-  // Next in line, so that the sweep is over before any new picture can be on its way to a record.
-  await Promise.allSettled([loading, transact(tidy)]);
   if (useLoadStore.getState().phase !== 'ready') return;
   await Promise.allSettled([claimPendingPhoto(), syncReminders(), prepareBrowsing()]);
 }
@@ -82,12 +78,14 @@ async function catchUp(): Promise<void> {
   recoverLists();
 }
 
-/** Keeps reminders in step with the wishes, and this browser tab in step with others. */
+/** Keeps reminders and stored drafts in step with the wishes, and this browser tab in step with others. */
 export function followChanges(): () => void {
   const remind = (): void => {
     if (useLoadStore.getState().phase === 'ready') void syncReminders();
   };
   const stops = [
+    // A wish was stored, so there is room again for a write of drafts that had failed.
+    useWishStore.subscribe(() => void storeDrafts()),
     useWishStore.subscribe(() => useSettingsStore.getState().remindersOn && remind()),
     useSettingsStore.subscribe((now, before) => {
       if (now.remindersOn !== before.remindersOn || now.reminderTime !== before.reminderTime)

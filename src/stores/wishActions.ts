@@ -4,7 +4,7 @@ import { imageFiles } from '@/services/images/files';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
 import { tables } from '@/services/storage/tables';
-import { removeDrafts } from './draftStore';
+import { knownDrafts, retireDrafts } from './draftStore';
 import { releaseImages } from './imageCleanup';
 import { removeList, requireList } from './listStore';
 import { transact } from './loadStore';
@@ -42,12 +42,13 @@ export function duplicateWish(id: string): Promise<Wish> {
 
 async function removeWishes(wishes: readonly Wish[]): Promise<void> {
   const ids = wishes.map(({ id }) => id);
-  const images = wishes.map(({ imagePath }) => imagePath);
   try {
     await rewriteWishes([], ids);
-    images.push(...(await removeDrafts(ids).catch(() => [])));
   } finally {
-    await releaseImages(images);
+    // A failure may come after some of the wishes have gone.
+    const drafted = knownDrafts().map(({ id }) => id);
+    const images = await retireDrafts(drafted.filter((id) => ids.includes(id) && !findWish(id)));
+    await releaseImages([...images, ...wishes.map(({ imagePath }) => imagePath)]);
   }
 }
 

@@ -33,7 +33,8 @@ export async function rewriteWishes(replace: Wish[], remove: string[]): Promise<
     await tables.wishes.write(replace, remove);
   } catch (error) {
     // Some keys may have been written before the failure.
-    await readWishes();
+    const ids = [...remove, ...replace.map(({ id }) => id)];
+    await readWishes([...new Set(ids.map(tables.wishes.layout.keyOf))]).catch(() => undefined);
     throw error;
   }
   const replaced = new Map(replace.map((wish) => [wish.id, wish]));

@@ -38,11 +38,16 @@ function refuseOversized(value: string): void {
  */
 export class Table<Item> {
   /** Lines that were set aside when read. */
-  readonly unreadableLines = new Set<string>();
+  private readonly unreadableLines = new Set<string>();
   /** Keys that the device failed to read. */
   readonly unreadableKeys = new Set<string>();
 
   constructor(readonly layout: Layout<Item>) {}
+
+  /** Records, or whole keys, that could not be read. */
+  get unreadableCount(): number {
+    return this.unreadableLines.size + this.unreadableKeys.size;
+  }
 
   /** Throws if no key can be read; otherwise the failures are noted and the rest is returned. */
   async read(keys: readonly string[] = this.layout.keys): Promise<Item[]> {
@@ -83,7 +88,9 @@ export class Table<Item> {
 
     const values = await Promise.all(
       [...changesByKey.keys()].map((key) => AsyncStorage.getItem(key))
-    );
+    ).catch(() => {
+      throw new StorageRefusal("Couldn't save, because some stored data can't be read.");
+    });
     const writes: [string, string][] = [];
     const slices = timeSlices();
     for (const [at, [key, changes]] of [...changesByKey].entries()) {

@@ -45,10 +45,6 @@ export const tables = {
   }),
 };
 
-/** Records, or whole keys, that could not be read. */
 export function countUnreadable(): number {
-  return Object.values(tables).reduce(
-    (sum, table) => sum + table.unreadableLines.size + table.unreadableKeys.size,
-    0
-  );
+  return Object.values(tables).reduce((sum, table) => sum + table.unreadableCount, 0);
 }

@@ -7,3 +7,7 @@ export function withoutOtherTabs<Result>(task: () => Promise<Result>): Promise<R
 export function watchOtherTabs(_listener: (key: string) => void): () => void {
   return () => undefined;
 }
+
+export async function isOnlyTab(): Promise<boolean> {
+  return true;
+}

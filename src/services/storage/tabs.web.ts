@@ -10,3 +10,19 @@ export function watchOtherTabs(listener: (key: string) => void): () => void {
   window.addEventListener('storage', onStorage);
   return () => window.removeEventListener('storage', onStorage);
 }
+
+const PRESENCE = 'wishlist:tab';
+
+// Each tab holds a share of this lock until it closes.
+const present = new Promise<void>((granted) => {
+  void navigator.locks.request(PRESENCE, { mode: 'shared' }, () => {
+    granted();
+    return new Promise(() => undefined);
+  });
+});
+
+export async function isOnlyTab(): Promise<boolean> {
+  await present;
+  const { held = [] } = await navigator.locks.query();
+  return held.filter(({ name }) => name === PRESENCE).length === 1;
+}
