@@ -37,7 +37,7 @@ export const wishlistRecord: z.ZodType<Wishlist> = z.object({
   sortIndex: z.int(),
 });
 
-export const wishRecord: z.ZodType<Wish> = z.object({
+const wish = z.object({
   id,
   wishlistId: id,
   name: z.string(),
@@ -62,6 +62,9 @@ export const wishRecord: z.ZodType<Wish> = z.object({
   createdAt: instant,
   updatedAt: instant,
 });
+
+// Checking wishes is most of start-up. Where code cannot be generated, zod keeps its usual parser.
+export const wishRecord: z.ZodType<Wish> = z.compile(wish);
 
 export type SettingRecord = {
   [Name in keyof Settings]: { id: Name; value: Settings[Name] };
