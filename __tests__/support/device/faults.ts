@@ -8,8 +8,9 @@ export function failIfStopped(): void {
 export function beginWrite(kind: Write['kind'], target: string): void {
   if (state.writesBeforeStop-- <= 0) state.stopped = true;
   failIfStopped();
-  if (state.diskFull && (kind === 'setKey' || kind === 'writeFile')) {
-    throw new Error('No space left on device');
+  if (kind === 'setKey' || kind === 'writeFile') {
+    if (state.writesBeforeFull-- <= 0) state.diskFull = true;
+    if (state.diskFull) throw new Error('No space left on device');
   }
   state.writes.push({ kind, target });
 }

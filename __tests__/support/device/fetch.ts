@@ -2,7 +2,7 @@ import { runInThisContext } from 'node:vm';
 import { state } from './state';
 
 // Expo replaces the global inside the test's sandbox.
-const nodeFetch: typeof globalThis.fetch = runInThisContext('fetch');
+const nodeFetch: typeof globalThis.fetch = runInThisContext('globalThis.fetch');
 
 const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 const MAX_REDIRECTS = 20;

@@ -63,8 +63,8 @@ export class File {
   write(bytes: Uint8Array): void {
     const folder = new Directory(this.uri.slice(0, -this.name.length));
     if (!folder.exists) throw new Error(`${folder.uri} does not exist`);
-    // A full disk still lets the file be made, and fails on its content.
-    if (state.diskFull && !state.stopped) state.files.set(this.uri, new Uint8Array());
+    // A full disk or a stop still lets the file be made, and fails on its content.
+    if (!state.stopped) state.files.set(this.uri, new Uint8Array());
     beginWrite('writeFile', this.uri);
     state.files.set(this.uri, bytes);
   }

@@ -24,9 +24,15 @@ function imageRef(picture: Picture) {
       const file = new File(Paths.cache, `${randomUUID()}.${format}`);
       const transparent = format === SaveFormat.JPEG ? undefined : picture.transparent;
       // iOS writes all or nothing. Android ignores whether its encoder could write.
-      if (!state.diskFull) file.write(encodePicture({ ...picture, transparent }));
-      else if (Platform.OS === 'android') state.files.set(file.uri, new Uint8Array());
-      else throw new Error('No space left on device');
+      try {
+        file.write(encodePicture({ ...picture, transparent }));
+      } catch (error) {
+        if (state.stopped) throw error;
+        if (Platform.OS === 'ios') {
+          state.files.delete(file.uri);
+          throw error;
+        }
+      }
       return { uri: file.uri, width: picture.width, height: picture.height };
     },
   };

@@ -13,7 +13,7 @@ const controls = {
     Object.assign(state, freshState());
   },
 
-  /** Counted from now, 1 being the next: that write and all later ones throw and change nothing. */
+  /** Counted from now, 1 being the next: that write and all later ones throw. */
   stopAtWrite(position: number): void {
     state.writesBeforeStop = position - 1;
   },
@@ -21,6 +21,15 @@ const controls = {
   /** Lifts a stop. To start the app afresh, also reset Jest's modules and load it again. */
   restart(): void {
     Object.assign(state, { stopped: false, writesBeforeStop: Infinity });
+  },
+
+  /** Counted from now, among writes that need room: that one and all later ones find none. */
+  fillDiskAtWrite(position: number): void {
+    state.writesBeforeFull = position - 1;
+  },
+
+  freeDisk(): void {
+    Object.assign(state, { diskFull: false, writesBeforeFull: Infinity });
   },
 
   imageNames: (): string[] => filesIn(IMAGES).map((uri) => uri.slice(IMAGES.length)),

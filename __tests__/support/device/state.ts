@@ -25,6 +25,8 @@ export function freshState() {
     writesBeforeStop: Infinity,
     stopped: false,
     diskFull: false,
+    /** How many more writes that need room succeed before `diskFull` sets itself. */
+    writesBeforeFull: Infinity,
     unreadableKeys: new Set<string>(),
     readsFail: false,
 

@@ -1,0 +1,153 @@
+import { device } from '../support/device';
+import {
+  expectExactImages,
+  NOW,
+  restart,
+  start,
+  startWith,
+  subjectOf,
+  withHeldClock,
+  type App,
+} from '../support/storedApp';
+import { CHAIR, DESK, LAMP, LAMP_KEY, LIBRARY, NEW_ID } from './library';
+
+withHeldClock();
+
+let app: App;
+beforeEach(async () => {
+  app = await startWith(LIBRARY);
+});
+
+const setClockBack = (): void => jest.setSystemTime(NOW.getTime() - 3_600_000);
+
+test('a save writes one key of wishes, and then removes its draft', async () => {
+  await app.type(LAMP.id, { name: 'Tall lamp' });
+  device.writes.length = 0;
+
+  await app.save(LAMP.id);
+  await app.settle();
+
+  expect(device.writes.map(({ target }) => target)).toEqual([LAMP_KEY, 'wishlist:drafts']);
+});
+
+test('drafts outlive a restart as typed, with their pictures, newest first', async () => {
+  await app.type(LAMP.id, { price: 'about 5' });
+  await app.type(NEW_ID, { name: ' Mug', notes: 'a\nb' });
+  setClockBack();
+  await app.choosePhoto(CHAIR.id, 'stool');
+
+  const reopened = await restart(app);
+
+  expect(reopened.allDrafts()).toEqual(app.allDrafts());
+  expect(reopened.allDrafts().map(({ id }) => id)).toEqual([CHAIR.id, NEW_ID, LAMP.id]);
+  expectExactImages(reopened);
+});
+
+test('an editor that holds no work stores nothing, and leaves nothing when it closes', async () => {
+  const id = app.beginWish(DESK.id);
+  await app.settle();
+  app.releaseDraft(id);
+
+  expect(app.allDrafts()).toEqual([]);
+  expect(device.writes).toEqual([]);
+});
+
+test('a burst of keystrokes shares one write, of the last', async () => {
+  await Promise.all(['M', 'Mu', 'Mug'].map((name) => app.type(NEW_ID, { name })));
+
+  expect(device.writes).toHaveLength(1);
+  expect((await restart(app)).findDraft(NEW_ID)?.changes.name).toBe('Mug');
+});
+
+test('a second Save at once is refused, and stores nothing twice', async () => {
+  await app.type(NEW_ID, { name: 'Mug' });
+
+  const saves = await Promise.allSettled([app.save(NEW_ID), app.save(NEW_ID)]);
+
+  expect(saves.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
+  expect(app.allWishes().filter(({ name }) => name === 'Mug')).toHaveLength(1);
+});
+
+test('saving an edit keeps what was changed elsewhere meanwhile', async () => {
+  await app.type(LAMP.id, { name: 'Tall lamp' });
+  const saving = [app.changeWish(LAMP.id, { status: 'paused' }), app.save(LAMP.id)];
+
+  expect((await Promise.all(saving))[1]).toMatchObject({ name: 'Tall lamp', status: 'paused' });
+});
+
+test('a draft whose list has been deleted is refused and kept', async () => {
+  await app.type(NEW_ID, { name: 'Mug', wishlistId: DESK.id });
+  await app.deleteList(DESK.id, null);
+
+  await expect(app.save(NEW_ID)).rejects.toThrow('Choose another');
+  expect((await restart(app)).findDraft(NEW_ID)?.changes.name).toBe('Mug');
+});
+
+test.each([
+  ['new wish', NEW_ID],
+  ['edit', LAMP.id],
+])('a saved %s is not offered again after a stop, with the clock set back', async (_, id) => {
+  await app.type(id, { name: ' Mug ', price: '5.50' });
+  await app.choosePhoto(id, 'mug');
+  setClockBack();
+  device.stopAtWrite(2);
+  await app.save(id);
+
+  const reopened = await restart(app);
+
+  expect(reopened.findWish(id)).toMatchObject({ name: 'Mug', price: 5.5 });
+  expect(reopened.allDrafts()).toEqual([]);
+});
+
+test('an unsaved edit stays, though its wish has changed since', async () => {
+  await app.type(LAMP.id, { name: 'Tall lamp' });
+  jest.setSystemTime(NOW.getTime() + 1000);
+  await app.changeWish(LAMP.id, { status: 'paused' });
+
+  expect((await restart(app)).findDraft(LAMP.id)?.changes).toEqual({ name: 'Tall lamp' });
+});
+
+describe('on a full disk', () => {
+  test('typing goes on with one warning, and is stored once there is room', async () => {
+    device.diskFull = true;
+    await app.type(NEW_ID, { name: 'Mu' });
+    await app.type(NEW_ID, { name: 'Mug' });
+    expect(app.toasts).toHaveLength(1);
+
+    device.freeDisk();
+    await app.type(LAMP.id, { name: 'Tall lamp' });
+
+    expect((await restart(app)).findDraft(NEW_ID)?.changes.name).toBe('Mug');
+  });
+
+  test('the stored draft keeps its picture when removing that cannot be stored', async () => {
+    await app.choosePhoto(NEW_ID, 'mug');
+    device.diskFull = true;
+    app.removePicture(NEW_ID);
+
+    expect(subjectOf((await restart(app)).findDraft(NEW_ID)?.imagePath)).toBe('mug');
+  });
+
+  test.each<[string, string, () => Promise<void>]>([
+    ['deleted', NEW_ID, () => app.deleteWish(NEW_ID)],
+    ['changed', LAMP.id, () => app.changeWish(LAMP.id, { status: 'wanted' })],
+  ])('a draft left stored by Save does not return once its wish is %s', async (_, id, next) => {
+    await app.type(id, { name: 'Mug', status: 'paused' });
+    device.fillDiskAtWrite(2);
+    await app.save(id);
+    await app.settle();
+    expect(app.allDrafts()).toEqual([]);
+    expect(app.toasts).toEqual([]);
+
+    device.freeDisk();
+    await next();
+
+    expect((await restart(app)).allDrafts()).toEqual([]);
+  });
+});
+
+test('a stray picture is swept at the next start', async () => {
+  device.putImage('stray.webp');
+
+  expectExactImages(await start());
+});

@@ -1,0 +1,125 @@
+// The real stores and services on the fake phone, without screens. Each start loads them afresh.
+import { formOf, type WishForm } from '@/domain/drafts';
+import type { Wish } from '@/domain/types';
+import { asStored, type Library } from '../../scripts/samples/records';
+import { device } from './device';
+
+function loadModules() {
+  return {
+    ...(require('@/schemas/forms') as typeof import('@/schemas/forms')),
+    ...(require('@/services/storage/queue') as typeof import('@/services/storage/queue')),
+    ...(require('@/stores/draftStore') as typeof import('@/stores/draftStore')),
+    ...(require('@/stores/editorActions') as typeof import('@/stores/editorActions')),
+    ...(require('@/stores/listStore') as typeof import('@/stores/listStore')),
+    ...(require('@/stores/loadStore') as typeof import('@/stores/loadStore')),
+    ...(require('@/stores/pictureStore') as typeof import('@/stores/pictureStore')),
+    ...(require('@/stores/reminderSync') as typeof import('@/stores/reminderSync')),
+    ...(require('@/stores/settingsStore') as typeof import('@/stores/settingsStore')),
+    ...(require('@/stores/startup') as typeof import('@/stores/startup')),
+    ...(require('@/stores/toastStore') as typeof import('@/stores/toastStore')),
+    ...(require('@/stores/viewStore') as typeof import('@/stores/viewStore')),
+    ...(require('@/stores/wishActions') as typeof import('@/stores/wishActions')),
+    ...(require('@/stores/wishStore') as typeof import('@/stores/wishStore')),
+  };
+}
+
+// These keep no state of the app's, and are most of the time that a fresh load takes.
+for (const name of ['axios', 'react', 'react-native', 'zod', 'zustand']) {
+  const loaded = jest.requireActual(name);
+  jest.doMock(name, () => loaded);
+}
+
+export type App = ReturnType<typeof load>;
+
+/** The app as a phone loads it, before it opens its storage. */
+export function load() {
+  jest.resetModules();
+  device.restart();
+  const stores = loadModules();
+  const toasts: string[] = [];
+  stores.useToastStore.subscribe(({ toast }) => toast && toasts.push(toast.text));
+  stores.followChanges();
+
+  /** Waits for all work that is under way, other than on the network. The fakes answer at once. */
+  async function settle(): Promise<void> {
+    await stores.inTurn(async () => undefined);
+    await new Promise((resolve) => setImmediate(resolve));
+  }
+
+  /** Types into a wish's editor, opening it if need be. */
+  async function type(id: string, typed: Partial<WishForm>): Promise<void> {
+    const draft = stores.draftToOpen(id);
+    await stores.putDraft({ ...draft, changes: { ...draft.changes, ...typed } });
+  }
+
+  async function choosePhoto(id: string, subject: string): Promise<void> {
+    await type(id, {});
+    device.nextPhoto = { width: 800, height: 600, subject };
+    await stores.addPhoto(id, 'library');
+    await settle();
+  }
+
+  function save(id: string): Promise<Wish> {
+    const form = { ...formOf(stores.findWish(id), 'en-US'), ...stores.draftToOpen(id).changes };
+    return stores.saveDraft(id, stores.wishFormSchema('en-US').parse(form));
+  }
+
+  return { ...stores, toasts, settle, type, choosePhoto, save };
+}
+
+export async function start(): Promise<App> {
+  const app = load();
+  await app.openLibrary();
+  await app.settle();
+  return app;
+}
+
+export async function restart(app: App): Promise<App> {
+  await app.settle();
+  return start();
+}
+
+/** A fresh phone that holds the library. Each picture's subject is its file name. */
+export function install(library: Library): void {
+  device.reset();
+  device.storage = new Map(Object.entries(asStored(library)));
+  for (const { imagePath } of library.wishes ?? []) {
+    if (imagePath) device.putImage(imagePath, { width: 800, height: 600, subject: imagePath });
+  }
+}
+
+export function startWith(library: Library): Promise<App> {
+  install(library);
+  return start();
+}
+
+export const NOW = new Date(2027, 2, 1, 12);
+
+/** Holds the date at noon on 1 March 2027 until a test sets it. Timers stay real. */
+export function withHeldClock(): void {
+  const timers = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'] as const;
+  const ticks = ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'] as const;
+  beforeEach(() => {
+    jest.useFakeTimers({ now: NOW, doNotFake: [...timers, ...ticks, 'performance', 'hrtime'] });
+  });
+  afterEach(() => void jest.useRealTimers());
+}
+
+/** What a picture shows: null for none, and 'missing' when its file has gone. */
+export function subjectOf(imagePath: string | null | undefined): string | null {
+  return imagePath ? (device.image(imagePath)?.subject ?? 'missing') : null;
+}
+
+/** Every picture that a wish or a draft names has its file, and there is no other file. */
+export function expectExactImages(app: App): void {
+  const held = [...app.allWishes(), ...app.allDrafts()].flatMap((one) => one.imagePath ?? []);
+  expect(device.imageNames().sort()).toEqual([...new Set(held)].sort());
+}
+
+export function expectEveryWishListed(app: App): void {
+  const lists = app.allLists().filter(({ name }) => name !== 'Recovered wishes');
+  const unlisted = app
+    .allWishes()
+    .filter((wish) => !lists.some(({ id }) => id === wish.wishlistId));
+  expect(unlisted).toEqual([]);
+}
