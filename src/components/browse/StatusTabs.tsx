@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Tab } from '@/domain/browse/pipeline';
@@ -9,6 +9,9 @@ import { deviceLocale } from '@/services/device/locale';
 import { centered, colors, spacing } from '@/theme';
 
 const TABS: Tab[] = ['all', ...STATUSES];
+
+// iOS has no trait for a tab, and would not say that it can be tapped.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface Props {
   tab: Tab;
@@ -33,7 +36,7 @@ export function StatusTabs({ tab, counts, onChange }: Props): ReactElement {
           return (
             <Touchable
               key={one}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={current}
               aria-label={`${name}, ${count}`}
               onPress={() => onChange(one)}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
 import { NotFound } from '@/components/frame/NotFound';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,7 +22,11 @@ export function WishlistView({ viewId }: { viewId: string }): ReactElement {
   const list = useList(viewId);
   const name = viewId === ALL_WISHES ? 'All wishes' : list?.name;
   if (!ready || name === undefined) return <NotFound what="List" />;
-  return <LoadedView key={viewId} viewId={viewId} name={name} />;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <LoadedView key={viewId} viewId={viewId} name={name} />
+    </KeyboardAvoidingView>
+  );
 }
 
 function LoadedView({ viewId, name }: { viewId: string; name: string }): ReactElement {
@@ -48,7 +53,7 @@ function LoadedView({ viewId, name }: { viewId: string; name: string }): ReactEl
           label="Search"
           value={query.search}
           onChange={view.setSearch}
-          style={styles.search}
+          style={styles.fill}
         />
         <SortButton view={view} />
       </View>
@@ -94,5 +99,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.xs,
   },
-  search: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useSpoken } from '@/hooks/useSpoken';
 import { colors, radius, row, spacing } from '@/theme';
 
 export function LoadingLine({
@@ -11,11 +12,13 @@ export function LoadingLine({
   shop: string;
   onCancel: () => void;
 }): ReactElement {
+  const words = `Reading ${shop}…`;
+  useSpoken(words);
   return (
     <View style={styles.line}>
       <ActivityIndicator aria-label="Loading details" color={colors.ink} />
       <Text numberOfLines={1} ellipsizeMode="middle" aria-live="polite" style={styles.words}>
-        {`Reading ${shop}…`}
+        {words}
       </Text>
       <Button kind="plain" label="Cancel" onPress={onCancel} />
     </View>

@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useSpoken } from '@/hooks/useSpoken';
 import { hideToast, useToastStore } from '@/stores/toastStore';
 import { centered, colors, radius, row, sizes, spacing, tones } from '@/theme';
 
@@ -15,9 +16,9 @@ export function Toaster(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const { bottom } = useSafeAreaInsets();
 
+  useSpoken(toast?.text);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -26,7 +27,10 @@ export function Toaster(): ReactElement | null {
   const { text, action } = toast;
   return (
     <Portal>
-      <KeyboardStickyView style={[styles.stage, { bottom: bottom + ABOVE_FOOT_BAR }]}>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        style={[styles.stage, { bottom: bottom + ABOVE_FOOT_BAR }]}
+      >
         <View role="status" style={[styles.toast, !action && styles.passive]}>
           <Text variant="small" numberOfLines={4} style={styles.text}>
             {text}

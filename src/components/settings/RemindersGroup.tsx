@@ -37,7 +37,7 @@ export function RemindersGroup(): ReactElement {
           hint="A notification on the day you meant to decide"
           trailing={
             <Switch
-              aria-label={LABEL}
+              accessibilityLabel={LABEL}
               value={remindersOn}
               onValueChange={toggle}
               hitSlop={spacing.sm}

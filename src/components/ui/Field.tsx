@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSpoken } from '@/hooks/useSpoken';
 import { row, spacing, tones } from '@/theme';
 import { Badge } from './Badge';
 import { Text } from './Text';
@@ -33,9 +34,10 @@ export function WebsiteMark(): ReactElement {
 }
 
 export function ErrorText({ children }: { children?: string | null }): ReactElement | null {
+  useSpoken(children);
   if (!children) return null;
   return (
-    <Text variant="small" role="alert" aria-live="polite" style={styles.error}>
+    <Text variant="small" role="alert" style={styles.error}>
       {children}
     </Text>
   );

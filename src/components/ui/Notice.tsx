@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSpoken } from '@/hooks/useSpoken';
 import { radius, spacing, tones, type Tone } from '@/theme';
 import { Text } from './Text';
 
@@ -12,11 +13,12 @@ interface Props {
 
 /** A message that stays in place for as long as it holds. */
 export function Notice({ text, tone = 'amber', children }: Props): ReactElement {
+  useSpoken(text);
   return (
     <View
       style={[styles.notice, { backgroundColor: tones[tone].tint, borderColor: tones[tone].dot }]}
     >
-      <Text variant="small" role="alert" aria-live="polite">
+      <Text variant="small" role="alert">
         {text}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}

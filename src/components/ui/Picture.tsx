@@ -29,6 +29,7 @@ export function Picture({ imagePath, name, small, alt = '', style }: Props): Rea
           recyclingKey={uri}
           contentFit="contain"
           cachePolicy="memory"
+          accessible={alt !== ''}
           accessibilityLabel={alt}
           onError={() => setBrokenUri(uri)}
           style={StyleSheet.absoluteFill}

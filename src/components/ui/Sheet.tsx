@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
@@ -38,6 +39,13 @@ export function Sheet({ title, onClose, children, footer, tall }: Props): ReactE
     shown.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxl, 0] })
   );
 
+  // A tapped reminder opens its wish on the stack, which is under the sheet.
+  const path = usePathname();
+  const [openedOn] = useState(path);
+  useEffect(() => {
+    if (path !== openedOn) onClose();
+  }, [path, openedOn, onClose]);
+
   useSheetKeys(onClose);
   useEffect(holdSheet, []);
   useEffect(() => {
@@ -57,7 +65,11 @@ export function Sheet({ title, onClose, children, footer, tall }: Props): ReactE
           style={styles.fill}
         />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.stage}
+      >
         <Animated.View
           role="dialog"
           aria-modal

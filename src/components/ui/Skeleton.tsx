@@ -7,7 +7,7 @@ const BLOCKS = [0, 1, 2, 3];
 /** Holds a screen's place while the wishes load. */
 export function Skeleton(): ReactElement {
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.page}>
+    <View accessible role="progressbar" aria-label="Loading" style={styles.page}>
       <View style={styles.bar} />
       {BLOCKS.map((block) => (
         <View key={block} style={styles.card} />

@@ -21,7 +21,7 @@ export function TextBox({ label, invalid, ref, style, ...rest }: TextBoxProps): 
       placeholderTextColor={colors.quiet}
       maxFontSizeMultiplier={1.6}
       style={[styles.box, !rest.multiline && styles.line, style]}
-      contentStyle={rest.multiline && styles.lines}
+      contentStyle={rest.multiline ? styles.lines : styles.flush}
       outlineStyle={styles.outline}
       {...rest}
     />
@@ -32,5 +32,7 @@ const styles = StyleSheet.create({
   box: { fontSize: type.body.fontSize, backgroundColor: colors.card },
   line: { height: sizes.field },
   lines: { minHeight: 2 * sizes.field, paddingTop: spacing.md, paddingBottom: spacing.md },
+  // On iOS, Paper's own padding leaves a single line less room than this font needs.
+  flush: { paddingTop: 0, paddingBottom: 0 },
   outline: { borderRadius: radius.md },
 });
