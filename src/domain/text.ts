@@ -19,6 +19,12 @@ export function firstCharacters(text: string, count: number): string {
   return kept;
 }
 
+/** For naming something inside a sentence, where a long name would crowd out the rest. */
+export function quoted(name: string): string {
+  const start = firstCharacters(name, 32);
+  return `“${start === name ? name : `${start.trimEnd()}…`}”`;
+}
+
 /** One line with single spaces, as a name is stored. */
 export function singleLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();

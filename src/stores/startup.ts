@@ -78,7 +78,7 @@ async function catchUp(): Promise<void> {
   recoverLists();
 }
 
-/** Keeps reminders and stored drafts in step with the wishes, and this browser tab in step with others. */
+/** Keeps reminders and stored drafts in step with the wishes, and this tab in step with others. */
 export function followChanges(): () => void {
   const remind = (): void => {
     if (useLoadStore.getState().phase === 'ready') void syncReminders();

@@ -1,5 +1,5 @@
 import { STATUS_NAMES } from '@/domain/status';
-import { firstCharacters } from '@/domain/text';
+import { quoted } from '@/domain/text';
 import type { Status, Wish } from '@/domain/types';
 import { reported, showToast } from '@/stores/toastStore';
 import { changeWish } from '@/stores/wishActions';
@@ -8,7 +8,7 @@ import { changeWish } from '@/stores/wishActions';
 export async function changeStatus(wish: Wish, status: Status): Promise<void> {
   if (!(await reported(changeWish(wish.id, { status })))) return;
   const { pausedAt, purchasedAt } = wish;
-  showToast(`“${firstCharacters(wish.name, 40)}” moved to ${STATUS_NAMES[status]}`, {
+  showToast(`${quoted(wish.name)} moved to ${STATUS_NAMES[status]}`, {
     label: 'Undo',
     onPress: () => reported(changeWish(wish.id, { status: wish.status, pausedAt, purchasedAt })),
   });

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { findByLink, readLink } from '@/domain/links';
+import { quoted } from '@/domain/text';
 import { useWishes } from '@/hooks/useLibrary';
 import { findList } from '@/stores/listStore';
 
@@ -48,7 +49,7 @@ export function AlreadySaved({ text, ownId, onOpen }: SavedProps): ReactElement 
   const list = findList(saved.wishlistId)?.name;
   return (
     <Notice
-      text={`This link is already saved as “${saved.name}” in ${list}. You can add it again.`}
+      text={`This link is already saved as ${quoted(saved.name)} in ${list}. You can add it again.`}
     >
       <Button kind="outlined" label="Open that wish" onPress={() => onOpen(saved.id)} />
     </Notice>

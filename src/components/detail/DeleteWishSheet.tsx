@@ -3,6 +3,7 @@ import { changeStatus } from '@/components/browse/changeStatus';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { quoted } from '@/domain/text';
 import type { Wish } from '@/domain/types';
 
 interface Props {
@@ -18,7 +19,7 @@ export function DeleteWishSheet({ wish, onDelete, onClose }: Props): ReactElemen
     act();
   };
   return (
-    <Sheet title={`Delete “${wish.name}”?`} onClose={onClose}>
+    <Sheet title={`Delete ${quoted(wish.name)}?`} onClose={onClose}>
       <Text>{`A deleted wish can't be brought back.${pausable ? ' Pausing keeps it out of the way while you cool off.' : ''}`}</Text>
       {pausable && (
         <Button label="Pause instead" onPress={closing(() => changeStatus(wish, 'paused'))} />

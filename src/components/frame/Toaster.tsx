@@ -26,7 +26,8 @@ export function Toaster(): ReactElement | null {
   if (!toast) return null;
   const { text, action } = toast;
   return (
-    <Portal>
+    // The newest portal is drawn on top, so each message gets its own.
+    <Portal key={text}>
       <KeyboardStickyView
         offset={{ opened: bottom }}
         style={[styles.stage, { bottom: bottom + ABOVE_FOOT_BAR }]}

@@ -5,7 +5,7 @@ import { openEditor } from '@/components/frame/navigation';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { hasUnsavedWork, type Draft } from '@/domain/drafts';
-import { firstCharacters } from '@/domain/text';
+import { quoted } from '@/domain/text';
 import { useDraftStore } from '@/stores/draftStore';
 import { discardDraft } from '@/stores/editorActions';
 import { useLoadStore } from '@/stores/loadStore';
@@ -48,8 +48,8 @@ export function DraftNotices(): ReactElement {
 
 function DraftNotice({ draft: { id, isNew, changes } }: { draft: Draft }): ReactElement {
   const [asking, setAsking] = useState(false);
-  const name = firstCharacters((changes.name ?? findWish(id)?.name ?? '').trim(), 60);
-  const subject = name === '' ? 'a wish' : `“${name}”`;
+  const name = (changes.name ?? findWish(id)?.name ?? '').trim();
+  const subject = name === '' ? 'a wish' : quoted(name);
   return (
     <Notice
       tone="blue"

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { countWishes } from '@/domain/text';
+import { countWishes, quoted } from '@/domain/text';
 import type { Wishlist } from '@/domain/types';
 import { useLists } from '@/hooks/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
@@ -28,7 +28,7 @@ export function ListMenu({ list, count, firstStep, onClose }: Props): ReactEleme
 
   const remove = async (moveTo: string | null): Promise<void> => {
     onClose();
-    if (await reported(deleteList(list.id, moveTo))) showToast(`Deleted “${list.name}”`);
+    if (await reported(deleteList(list.id, moveTo))) showToast(`Deleted ${quoted(list.name)}`);
   };
 
   if (step === 'rename') return <ListEditor list={list} onClose={onClose} />;
@@ -37,7 +37,7 @@ export function ListMenu({ list, count, firstStep, onClose }: Props): ReactEleme
       <ListPicker
         title="Move wishes to"
         except={list.id}
-        reason={`Name the list that takes the wishes from “${list.name}”.`}
+        reason={`Name the list that takes the wishes from ${quoted(list.name)}.`}
         onChoose={remove}
         onClose={onClose}
       />
@@ -54,7 +54,7 @@ export function ListMenu({ list, count, firstStep, onClose }: Props): ReactEleme
     );
   }
   return (
-    <Sheet key="delete" title={`Delete “${list.name}”?`} onClose={onClose}>
+    <Sheet key="delete" title={`Delete ${quoted(list.name)}?`} onClose={onClose}>
       <Text>
         {count === 0
           ? 'This list is empty.'
