@@ -8,7 +8,7 @@ const MOST_ATTRIBUTE_OFFSETS = 64 * 4;
 const DEEPEST = 400;
 const ANNOTATIONS = new Set(['itemprop', 'itemtype', 'property', 'typeof']);
 
-export interface PageParser {
+interface PageParser {
   /** Grows with each step. */
   outline: Outline;
   /** Reads a little more, and says whether any of the page is left. */

@@ -15,7 +15,7 @@ const NOT_THE_CURRENT_PRICE =
   /list|strike|msrp|srp|regular|retail|invoice|minimumadvertised|installment/i;
 const ID_KEYS = ['sku', 'productid', 'mpn', 'gtin', 'gtin13', 'gtin12', 'color', 'size'];
 
-export function identifiersOf(node: Json): Pick<Offer, 'links' | 'ids'> {
+function identifiersOf(node: Json): Pick<Offer, 'links' | 'ids'> {
   return { links: textsAt(node, ['url', '@id']), ids: textsAt(node, ID_KEYS) };
 }
 

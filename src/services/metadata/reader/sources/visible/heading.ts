@@ -8,7 +8,7 @@ import { completes, CUT_SHORT } from '../../values/name';
 import { isShopName } from '../../values/shop';
 import { anyWord, keyOf, plainText, shareIn } from '../../values/words';
 
-export interface Heading {
+interface Heading {
   element: Element;
   /** Its whole text, then its longest part, as a heading may also hold a badge or an item number. */
   texts: string[];

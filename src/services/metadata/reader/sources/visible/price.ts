@@ -20,6 +20,7 @@ import {
   PER_UNIT,
   PRICE_HINT,
   REGULAR_HINT,
+  SELF_CONTAINED,
   WITHOUT_TAX,
 } from './priceClues';
 import { branchOf, distanceTo, isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
@@ -71,7 +72,7 @@ function* candidatesNear(page: Page, anchors: Element[]): Steps<Candidate[]> {
 /** The words of the run beside a price, where they are its label and not another number's. */
 function labelAt(page: Page, run: number, beside: number): string {
   const text = areTogether(page, run, beside) ? runText(page, page.runs[beside]) : '';
-  return text.length <= 60 && !/\d[.,]\d/.test(text) ? text : '';
+  return text.length <= 60 && !SELF_CONTAINED.test(text) ? text : '';
 }
 
 function followingOf(page: Page, { after, lastRun }: Candidate): string {

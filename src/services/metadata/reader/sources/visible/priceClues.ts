@@ -32,7 +32,7 @@ export const OTHER_AMOUNT_BEFORE = anyWord(
   'sav(?:e|ings?)|discount|sparen?|ersparnis|economi[a-z]*|ahorr[a-z]*|risparmi[a-z]*|bespaar|экономия|скидка|выгода',
   'shipping|delivery|postage|versand[a-z]*|lieferung|livraison|envio|spedizione|frete|verzend[a-z]*|frakt|dostawa|доставка',
   'over|above|orders?|spend|under|up to|as low as \\d|earn|extra|get|payments?(?: of)?|instal+ments?(?: of)?|x(?: de)?',
-  'cuotas?(?: de)?|raten?|кредит|рассрочка|subtotal|deposit|fee|gift card|coupon|members?'
+  'cuotas?(?: de)?|raten?|кредит|рассрочка|subtotal|deposit|fee|gift card|coupon|members?|or more|subscri[a-z]*'
 );
 // Chinese, Japanese and Korean labels are not set off by spaces.
 export const OTHER_AMOUNT_WITHIN =
@@ -42,6 +42,8 @@ export const OTHER_AMOUNT_AFTER = new RegExp(
   '^ (?:off|discount|savings?|rabatt|de (?:reduction|remise|descuento)|shipping|delivery|versand|value|credit' +
     '|cash ?back|or more|gift|coupon|reward|bonus|monthly|mtl|monatlich|в месяц|with (?:affirm|klarna|afterpay)) '
 );
+/** "Free shipping" and "Save 25%" say all that they mean, so they label no amount beside them. */
+export const SELF_CONTAINED = /\d[.,]\d|%\W*$|^(?:free|gratis|kostenlose?r?) \S+$/i;
 export const PER_UNIT =
   /^[(\s]*(?:\/|(?:per|pro|par|por|al?|je|за) )\s*(?:mo|mth|mon|mes|mês|мес|week|wk|day|k?g\b|кг|m?l\b|lit|oz|fl|ounce|count|lb|serving|meal|wash|load|$)/i;
 export const WITHOUT_TAX = anyWord(
