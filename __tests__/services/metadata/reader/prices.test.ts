@@ -114,3 +114,17 @@ describe('the price on show', () => {
     expect((await read(html)).price).toBe(29);
   });
 });
+
+test('prices under a heading for other products are not taken', async () => {
+  const others = '<h2>You may also like</h2><p>Ash table</p><span class="price">$300</span>';
+  const details = await read(`${HEADING}<p>Sold out</p><section>${others}</section>`);
+  expect(details.price).toBeNull();
+});
+
+test.each([
+  ['加入購物車', 'TWD'],
+  ['加入购物车', 'CNY'],
+])('元 beside %s is %s', async (button, currency) => {
+  const page = `<html lang="zh">${HEADING}<p class="price">294元</p><button>${button}</button>`;
+  expect(await read(page)).toMatchObject({ price: 294, currency });
+});

@@ -37,7 +37,7 @@ const GROUPS_WITH_DOT = /^(?:de|es|it|nl|pt|tr|da|id|ro|el|vi|hr|sl|sr|is)\b/;
 const COUNTRY_IN_PATH = /^[^/]*\/\/[^/]*\/(?:[a-z]{2}[-_/])?([a-z]{2})(?:[-_][a-z]{2})?\//;
 
 /** The currencies of the countries that the address and the language point to, surest first. */
-export function regionalCurrencies({ url, locale }: Page): string[] {
+export function regionalCurrencies({ url, locale, html }: Page): string[] {
   const labels = shopOf(url).split('.');
   // ".co" is sold worldwide as a short ".com".
   const domain = labels.at(-1) === 'co' && labels.at(-2) !== 'com' ? '' : labels.at(-1);
@@ -48,6 +48,8 @@ export function regionalCurrencies({ url, locale }: Page): string[] {
     /^[^/]*\/\/[^/]*\/([a-z]{2})\//.exec(url)?.[1],
     labels[0],
     subtags.at(-1),
+    // "Shopping" in traditional characters: 元 is then not the mainland's.
+    html.includes('購物') ? 'tw' : '',
     COUNTRY_OF_LANGUAGE.get(language),
   ].flatMap((country) => CURRENCY_OF_COUNTRY.get(country ?? '') ?? []);
 }

@@ -1,7 +1,7 @@
-import { ancestry, attribute, contains, hintsOf, runCount } from '../../page/elements';
+import { ancestry, attribute, contains, hintsOf, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
-import { anyWord } from '../../values/words';
+import { anyWord, spaced } from '../../values/words';
 
 const MOST_LEVELS = 25;
 const MOST_RUNS_OF_A_TILE = 14;
@@ -10,6 +10,11 @@ const ELSEWHERE = anyWord(
   'related[a-z]*|recommend[a-z]*|recs|similar|(?:up|cross) ?sell[a-z]*|also|recently|viewed|sponsored',
   'suggest[a-z]*|accessor(?:y|ies)|bought together|complete the look|complementary|best ?sellers?',
   'announcement|newsletter|cookies?|usps?|product (?:card|tile|list|grid item)|products grid'
+);
+const OTHER_PRODUCTS = anyWord(
+  'also (?:like|love|bought|viewed|need)|(?:related|similar|recommended) (?:products|items)|recently viewed',
+  'pairs? well|bought together|ahnliche|auch gefallen|kauften auch|aimerez|similaires|relacionados|correlati',
+  'vergelijkbare|podobne|похожие|関連商品|相關商品|相关商品'
 );
 const HIDDEN = anyWord('hidden|hide|d none|invisible|template|modal|popup|dialog|tooltip|popover');
 const FOR_SCREEN_READERS = / (?:visually|overflow(?: [xy])?|aria) hidden/g;
@@ -23,9 +28,20 @@ export function branchOf(element: Element, anchors: Element[]): Element[] {
   );
 }
 
+function isHeadedAsOtherProducts(page: Page, element: Element): boolean {
+  const run = runCount(page, element) > 1 ? page.runs[element.firstRun] : undefined;
+  return (
+    run !== undefined &&
+    ancestry(run.parent, 2).some(({ tag }) => /^h[2-5]$/.test(tag)) &&
+    OTHER_PRODUCTS.test(spaced(runText(page, run)))
+  );
+}
+
 /** Whether the branch is in a menu, a basket or a row of other products. */
 export function isElsewhere(page: Page, branch: Element[]): boolean {
-  return branch.some((element) => ELSEWHERE.test(hintsOf(page, element)));
+  return branch.some(
+    (element) => ELSEWHERE.test(hintsOf(page, element)) || isHeadedAsOtherProducts(page, element)
+  );
 }
 
 export function isHidden(page: Page, branch: Element[]): boolean {
