@@ -159,6 +159,43 @@ appTest(
 );
 
 appTest(
+  'the toggle keeps the place at the very end of a long list',
+  async ({ page }) => {
+    const seesLast = () =>
+      settles(
+        () =>
+          page
+            .locator(CELLS)
+            .evaluateAll((cells) =>
+              cells.some(
+                (cell) =>
+                  cell.ariaLabel.startsWith('Wish 500,') &&
+                  cell.getBoundingClientRect().top < innerHeight
+              )
+            ),
+        true
+      );
+    await tap(page, 'Show as list');
+    await page.locator(CELLS).first().hover();
+    await settles(async () => {
+      await page.mouse.wheel(0, 100_000);
+      return (await shownNames(page)).at(-1);
+    }, 'Wish 500');
+    await seesLast();
+    await page.waitForTimeout(400);
+    const top = Number((await first(page)).split(' ')[1]);
+    await tap(page, 'Show as grid');
+    await settles(
+      async () => Math.abs(Number((await first(page))?.split(' ')[1]) - top) <= 1,
+      true
+    );
+    await tap(page, 'Show as list');
+    await seesLast();
+  },
+  MANY
+);
+
+appTest(
   'a swiped row does not stay open for the next wish that it shows',
   async ({ page }) => {
     await tap(page, 'Show as list');

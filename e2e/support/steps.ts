@@ -8,7 +8,7 @@ type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
 export const DESK = sampleList(0, { name: 'Desk' });
-export const GIFTS = sampleList(1, { name: 'Gifts' });
+const GIFTS = sampleList(1, { name: 'Gifts' });
 
 /** An install with the lists Desk and Gifts, opened on Desk. Later wishes are newer. */
 export function onDesk(wishes: Partial<Wish>[] = [], settings?: Partial<Settings>): AppOptions {

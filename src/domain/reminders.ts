@@ -2,7 +2,7 @@ import { dateOf, dayOf } from './dates';
 import type { ScheduledReminder, Settings, Wish } from './types';
 
 /** Android keeps 50 pending notifications and iOS 64. Later ones are scheduled as these pass. */
-export const MOST_PENDING = 50;
+const MOST_PENDING = 50;
 
 export interface PlannedReminder extends ScheduledReminder {
   title: string;

@@ -2,11 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
+import { WebsiteMark } from '@/components/ui/Field';
 import { SelectBox } from '@/components/ui/SelectBox';
 import { Text } from '@/components/ui/Text';
 import { readTypedAmount } from '@/domain/typedAmount';
 import type { Editor } from '@/hooks/useWishForm';
 import { deviceLocale } from '@/services/device/locale';
+import { useDraft } from '@/stores/draftStore';
 import { centered, sizes } from '@/theme';
 import { setField } from './setField';
 import { TextField } from './TextField';
@@ -16,6 +18,7 @@ const useCurrency = ({ form }: Editor): string =>
 
 export function PriceField({ editor }: { editor: Editor }): ReactElement {
   const currency = useCurrency(editor);
+  const currencyLoaded = useDraft(editor.id, (draft) => 'currency' in draft.loaded);
   const [choosing, setChoosing] = useState(false);
 
   const choose = (code: string): void => {
@@ -38,6 +41,7 @@ export function PriceField({ editor }: { editor: Editor }): ReactElement {
         inputMode="decimal"
         next="whyIWantIt"
         onChangeText={followTypedCurrency}
+        aside={currencyLoaded ? <WebsiteMark /> : <Text variant="small">Currency</Text>}
         beside={<SelectBox label="Currency" value={currency} onPress={() => setChoosing(true)} />}
       />
       {choosing && (

@@ -17,10 +17,12 @@ export interface TextFieldProps extends TextBoxProps {
   next?: TextFieldName;
   /** A control on the same line. */
   beside?: ReactNode;
+  /** Stands over that control. */
+  aside?: ReactNode;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { editor, name, limit, next, beside, onChangeText, ...box } = props;
+  const { editor, name, limit, next, beside, aside, onChangeText, ...box } = props;
   const { id, form } = editor;
   const { field, fieldState } = useController({ control: form.control, name });
   const fromWebsite = useDraft(id, (draft) => name in draft.loaded);
@@ -29,7 +31,7 @@ export function TextField(props: TextFieldProps): ReactElement {
       label={box.label}
       fromWebsite={fromWebsite}
       error={fieldState.error?.message}
-      aside={limit !== undefined && <Counter text={field.value} limit={limit} />}
+      aside={limit === undefined ? aside : <Counter text={field.value} limit={limit} />}
     >
       <View style={styles.line}>
         <TextBox
