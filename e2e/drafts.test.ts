@@ -107,16 +107,39 @@ appTest(
 );
 
 appTest(
-  'a double tap saves once',
+  'the second tap of a double tap does not act on what the first one brought',
   async ({ page }) => {
-    await addByHand(page);
+    const doubleTap = async (name) => {
+      await control(page, name).hover();
+      for (let count = 0; count < 2; count += 1) {
+        await page.mouse.down();
+        await page.mouse.up();
+        await page.waitForTimeout(100);
+      }
+    };
+    await doubleTap('Add wish');
+    await tap(page, 'Enter manually');
     await field(page, 'Name').fill('Lamp');
-    await control(page, 'Save').dblclick();
+    await doubleTap('Save');
     await control(page, 'Duplicate').waitFor();
     assert.equal((await storedRecords(page)).length, 1);
     assert.equal(await page.getByRole('dialog').count(), 0);
   },
   onDesk()
+);
+
+appTest(
+  'coming back to a changed editor asks nothing',
+  async ({ page }) => {
+    await addByHand(page);
+    await field(page, 'Name').fill('Another stool');
+    await field(page, 'Link').fill('https://pine.test/stool');
+    await tap(page, 'Open that wish');
+    await tap(page, 'Back');
+    await save(page);
+    await sees(page, 'Another stool');
+  },
+  onDesk([{ name: 'Stool', url: 'https://pine.test/stool' }])
 );
 
 appTest(

@@ -162,3 +162,19 @@ appTest(
   },
   onDesk()
 );
+
+appTest(
+  'a date with a two-digit year stops Save',
+  async ({ page }) => {
+    await addByHand(page);
+    await field(page, 'Name').fill('Lamp');
+    await page.getByLabel('Decision date').pressSequentially('031528');
+    await tap(page, 'Save');
+    await sees(page, 'Enter a whole date, with a four-digit year');
+    await settles(() => page.evaluate(() => document.activeElement.ariaLabel), 'Decision date');
+    await tap(page, 'Clear the day to decide');
+    await save(page);
+    assert.equal((await storedRecords(page))[0].decisionDate, undefined);
+  },
+  onDesk()
+);

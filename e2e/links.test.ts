@@ -12,6 +12,7 @@ import {
   productPage,
   save,
   sees,
+  seesNo,
   settles,
   storedRecords,
   tap,
@@ -204,6 +205,22 @@ appTest(
     );
     await save(page);
     await sees(page, 'Käse & Brot <3');
+  },
+  onDesk()
+);
+
+appTest(
+  "a loaded currency does not silently become the comfort amount's",
+  async ({ page, shop }) => {
+    await loadLink(page, `${shop.origin}/missing`);
+    await field(page, 'Price comfort').fill('300');
+    await field(page, 'Link').fill(shop.page('/p', productPage({ currency: 'JPY', image: '' })));
+    await tap(page, 'Load details');
+    await sees(page, 'This is in USD, but the wish is in JPY');
+    await seesNo(page, "Couldn't load details.");
+    await field(page, 'Price comfort').fill('45000');
+    await save(page);
+    await sees(page, '45,000 JPY');
   },
   onDesk()
 );

@@ -149,3 +149,16 @@ appTest(
   },
   { localStorage: { ...ONLY_DESK.localStorage, 'wishlist:wishes:00': '{"id":"00' } }
 );
+
+appTest('a tap outside closes a sheet, unless it holds typed text', async ({ page }) => {
+  await tap(page, 'Create');
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.click(20, 20);
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await tap(page, 'Create');
+  await field(page, 'Name').fill('Desk');
+  await page.mouse.click(20, 20);
+  await tap(page, 'Save');
+  await control(page, 'Desk, 0 wishes').waitFor();
+});

@@ -39,7 +39,7 @@ test('loaded details open the editor filled in and marked', async () => {
   expect(field('Name')).toHaveDisplayValue('Oak Chair');
   expect(field('Price')).toHaveDisplayValue('120');
   expect(button('Currency: EUR')).toBeOnTheScreen();
-  expect(screen.getAllByText('from website')).toHaveLength(2);
+  expect(screen.getAllByText('from website')).toHaveLength(3);
 });
 
 test.each([

@@ -24,6 +24,11 @@ test.each([
   ['https://pine.test/a?utm_source=x#top', 'https://pine.test/a#top'],
   ['https://pine.test/a?q=a%20b+c&&x', 'https://pine.test/a?q=a%20b+c&&x'],
   ['https://pine.test/#/a?utm_source=x', 'https://pine.test/#/a?utm_source=x'],
+  ...['😍', '❤️', '（おすすめ）', '—so nice', '`', '；好'].map((after) => [
+    `https://pine.test/a${after}`,
+    'https://pine.test/a',
+  ]),
+  ['https://pine.test/椅子（赤）/p/1', 'https://pine.test/椅子（赤）/p/1'],
   ['<https://pine.test/a>', 'https://pine.test/a'],
   ['[https://pine.test/a](https://pine.test/a)', 'https://pine.test/a'],
   ['【椅子】https://pine.test/a。見て', 'https://pine.test/a'],

@@ -17,7 +17,7 @@ test.each([
   ['priceComfort', '-1', "An amount can't be negative"],
   ['priceComfort', '£5', 'This is in GBP, but the wish is in EUR'],
   ['currency', 'EURO', 'Choose a currency'],
-  ['decisionDate', '2027-02-30', 'Choose a date'],
+  ['decisionDate', '2027-02-30', 'Enter a whole date, with a four-digit year'],
 ])('a bad %s is refused (case %#)', (field, value, message) => {
   expect(check({ [field]: value }).error.issues).toMatchObject([{ path: [field], message }]);
 });

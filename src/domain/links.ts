@@ -13,9 +13,9 @@ export type LinkReading =
       suggestion: string | null;
     };
 
-// A link ends at a space, at an invisible mark, or at the punctuation of Chinese or Japanese prose.
+// A link ends at a space, an invisible mark, an emoji, or punctuation that belongs to prose.
 const LINK =
-  /https?:\/\/[^\s<>"“”«»\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069。，、！？「」『』【】]+/i;
+  /https?:\/\/[^\s<>"`“”«»—،\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u2600-\u27bf\ud83c-\ud83e。，、；！？「」『』【】]+/i;
 const BARE_ADDRESS =
   /(?:^|[\s(])((?:[\p{L}\p{N}-]{1,63}\.){1,8}\p{L}{2,24}(?::\d+)?(?:[/?#]\S*)?)(?=[\s).,!]|$)/u;
 const SENTENCE_MARKS = ".,;:!?…'’*";
@@ -34,7 +34,7 @@ export function isWebLink(text: string): boolean {
 
 /** Drops what the sentence around a link left on its end, but keeps brackets that it opened. */
 function withoutSentenceEnd(text: string): string {
-  let link = text.split('](')[0] ?? text;
+  let link = (text.split('](')[0] ?? text).replace(/（[^（/]*）$/, '');
   for (;;) {
     const last = link.slice(-1);
     const opener = OPENER_OF[last];

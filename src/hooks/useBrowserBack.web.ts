@@ -1,26 +1,28 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-let holder: (() => void) | null = null;
+let holder: { path: string; onBack: () => void } | null = null;
 let returning = false;
 
 // Listeners on the window run in the order added, so this module must load before the router starts.
 window.addEventListener('popstate', (event) => {
-  if (!holder && !returning) return;
-  event.stopImmediatePropagation();
-  returning = !returning;
-  if (!returning) return;
+  const leaving = holder !== null && location.pathname !== holder.path;
+  if (leaving || returning) event.stopImmediatePropagation();
+  returning = leaving;
+  if (!leaving) return;
   history.forward();
-  holder?.();
+  holder?.onBack();
 });
 
 /** While `held`, the browser's Back button, which the router does not guard, calls `onBack`. */
 export function useBrowserBack(held: boolean, onBack: () => void): void {
+  const path = usePathname();
   useEffect(() => {
     if (!held) return;
-    holder = onBack;
+    holder = { path, onBack };
     return () => {
       holder = null;
       returning = false;
     };
-  }, [held, onBack]);
+  }, [held, path, onBack]);
 }

@@ -28,7 +28,7 @@ const note = text(LIMITS.note, (value) => value.trim()).transform(orNull);
 
 const day = z
   .string()
-  .refine((value) => value === '' || isDay(value), 'Choose a date')
+  .refine((value) => value === '' || isDay(value), 'Enter a whole date, with a four-digit year')
   .transform(orNull);
 
 function refuse(context: z.RefinementCtx, message: string): never {

@@ -25,6 +25,7 @@ export function DateField({ editor, name, label }: Props): ReactElement {
     <Field label={label} error={fieldState.error?.message}>
       <View style={styles.parts}>
         <DateTimeInput
+          ref={field.ref}
           mode="date"
           label={label}
           placeholder={`When to ${verb} by`}

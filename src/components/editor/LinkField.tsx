@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { fillFromWebsite } from '@/domain/drafts';
 import { readLink } from '@/domain/links';
+import { readTypedAmount } from '@/domain/typedAmount';
 import type { FetchedMetadata } from '@/domain/types';
 import { useLinkLoader } from '@/hooks/useLinkLoader';
 import type { Editor } from '@/hooks/useWishForm';
@@ -19,16 +21,31 @@ import { spacing } from '@/theme';
 import { setField } from './setField';
 import { TextField } from './TextField';
 
+/** Writes the old currency beside the comfort amount, which is then an error until mended. */
+function pinComfortCurrency(editor: Editor): void {
+  const { priceComfort, currency } = editor.form.getValues();
+  const typed = readTypedAmount(priceComfort, deviceLocale());
+  if (typed.ok && typed.amount !== null && typed.currency === null) {
+    setField(editor, 'priceComfort', `${priceComfort.trim()} ${currency}`);
+  }
+}
+
 function fillEmptyFields(editor: Editor, details: FetchedMetadata): void {
   const filled = fillFromWebsite(editor.form.getValues(), details, deviceLocale());
+  const newCurrency =
+    filled.currency !== undefined && filled.currency !== editor.form.getValues('currency');
+  if (newCurrency) pinComfortCurrency(editor);
   for (const name of ['currency', 'name', 'price', 'brand'] as const) {
     const value = filled[name];
     if (value !== undefined) setField(editor, name, value);
   }
+  if (newCurrency) void editor.form.trigger('priceComfort');
   const tookPicture = noteLoadedDetails(editor.id, filled, details.imageUrl);
   const names = [...Object.keys(filled), ...(tookPicture ? ['picture'] : [])];
   showToast(
-    names.length > 0 ? `Filled in: ${names.join(', ')}` : 'Nothing new: your own entries were kept.'
+    names.length > 0
+      ? `Filled in: ${names.join(', ')}`
+      : 'Only empty fields are filled. Clear one to load it again.'
   );
 }
 
@@ -44,8 +61,11 @@ export function LinkField({ editor }: { editor: Editor }): ReactElement {
     const reading = readLink(text);
     if (!reading.ok) return void editor.form.trigger('url');
     const outcome = await loader.load(reading.url);
-    if (outcome?.details) fillEmptyFields(editor, outcome.details);
-    else if (outcome) setFailure(METADATA_MESSAGES[outcome.failure]);
+    if (!outcome) return;
+    // This outcome replaces the one that the editor may have opened with.
+    router.setParams({ failure: undefined });
+    if (outcome.details) fillEmptyFields(editor, outcome.details);
+    else setFailure(METADATA_MESSAGES[outcome.failure]);
   };
 
   return (

@@ -3,11 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ComfortText } from '@/components/detail/ComfortText';
 import { Text } from '@/components/ui/Text';
+import { isDay } from '@/domain/dates';
 import { wishScore } from '@/domain/score';
 import { readTypedAmount } from '@/domain/typedAmount';
 import { useToday } from '@/hooks/useToday';
 import type { Editor } from '@/hooks/useWishForm';
 import { deviceLocale } from '@/services/device/locale';
+
+const dayOrNone = (text: string): string | null => (isDay(text) ? text : null);
 
 function amountOf(text: string): number | null {
   const typed = readTypedAmount(text, deviceLocale());
@@ -24,7 +27,7 @@ export function PlanLine({ editor }: { editor: Editor }): ReactElement {
   const today = useToday();
   const price = amountOf(priceText);
   const priceComfort = amountOf(comfortText);
-  const dates = { decisionDate: decisionDate || null, targetDate: targetDate || null };
+  const dates = { decisionDate: dayOrNone(decisionDate), targetDate: dayOrNone(targetDate) };
   const score = wishScore({ priority, price, priceComfort, ...dates }, today);
   return (
     <View style={styles.line}>

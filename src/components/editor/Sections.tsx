@@ -21,6 +21,7 @@ export function Sections({ editor }: { editor: Editor }): ReactElement {
         <PictureField editor={editor} />
         <TextField
           editor={editor}
+          wraps
           name="name"
           label="Name"
           placeholder="What do you wish for?"

@@ -48,7 +48,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           {...(next && {
             returnKeyType: 'next',
             submitBehavior: 'submit',
-            blurOnSubmit: false,
+            // A browser goes by this instead, and submits a field that wraps only when it is set.
+            blurOnSubmit: box.wraps === true,
             onSubmitEditing: () => form.setFocus(next),
           })}
           style={styles.box}

@@ -13,6 +13,7 @@ import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import '@/hooks/useBrowserBack';
 import { colors, fonts } from '@/theme';
 import { paperTheme } from '@/theme/paper';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { RootStack } from './RootStack';
 import { Toaster } from './Toaster';
 
@@ -33,11 +34,13 @@ export function AppFrame(): ReactElement | null {
   return (
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
-        <PaperProvider theme={paperTheme}>
-          <StatusBar style="dark" />
-          <RootStack />
-          <Toaster />
-        </PaperProvider>
+        <DoubleTapGuard>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar style="dark" />
+            <RootStack />
+            <Toaster />
+          </PaperProvider>
+        </DoubleTapGuard>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

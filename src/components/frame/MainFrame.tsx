@@ -23,8 +23,8 @@ export function MainFrame(): ReactElement {
 
 function BottomBar(): ReactElement {
   const path = usePathname();
-  const [adding, setAdding] = useState(false);
-  const close = (): void => setAdding(false);
+  const [adding, setAdding] = useState<'list' | 'wish' | null>(null);
+  const close = (): void => setAdding(null);
   const atHome = path === '/';
   const inSettings = path === '/settings';
   return (
@@ -38,7 +38,7 @@ function BottomBar(): ReactElement {
         />
         <Touchable
           aria-label={atHome ? 'Add list' : 'Add wish'}
-          onPress={() => setAdding(true)}
+          onPress={() => setAdding(atHome ? 'list' : 'wish')}
           style={styles.add}
         >
           <Icon name="add" size={spacing.xl} color={colors.card} />
@@ -50,8 +50,8 @@ function BottomBar(): ReactElement {
           onPress={() => router.navigate('/settings')}
         />
       </View>
-      {adding && atHome && <ListEditor onClose={close} />}
-      {adding && !atHome && (
+      {adding === 'list' && <ListEditor onClose={close} />}
+      {adding === 'wish' && (
         <AddWishSheet listId={/^\/list\/(.+)/.exec(path)?.[1]} onClose={close} />
       )}
     </FootBar>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm, useFormState, type Control } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Counter } from '@/components/ui/Counter';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElement {
-  const { control, handleSubmit, setError } = useForm<ListForm>({
+  const { control, handleSubmit, setError, formState } = useForm<ListForm>({
     resolver: zodResolver(listFormSchema),
     defaultValues: { name: list?.name ?? '', tag: list?.tag ?? null },
   });
@@ -48,9 +48,10 @@ export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElem
     <Sheet
       title={list ? 'Rename list' : 'New list'}
       onClose={onClose}
+      holdsWork={formState.isDirty}
       footer={
         <View style={styles.footer}>
-          <SaveFailure control={control} />
+          <ErrorText>{formState.errors.root?.message}</ErrorText>
           <Button label="Save" busy={saving} onPress={save} />
         </View>
       }
@@ -86,10 +87,6 @@ export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElem
       />
     </Sheet>
   );
-}
-
-function SaveFailure({ control }: { control: Control<ListForm> }): ReactElement {
-  return <ErrorText>{useFormState({ control }).errors.root?.message}</ErrorText>;
 }
 
 const styles = StyleSheet.create({ footer: { flex: 1, gap: spacing.sm } });

@@ -1,3 +1,5 @@
+import type { Ref } from 'react';
+
 export interface DateTimeInputProps {
   mode: 'date' | 'time';
   /** YYYY-MM-DD or HH:mm, where the user is. */
@@ -6,4 +8,6 @@ export interface DateTimeInputProps {
   /** The name that a screen reader says. */
   label: string;
   placeholder: string;
+  /** Set in a browser only, where a date can be typed wrongly and so need the focus. */
+  ref?: Ref<{ focus: () => void }>;
 }

@@ -1,4 +1,10 @@
-import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isDay } from '@/domain/dates';
 import { colors, fieldBox, spacing, type } from '@/theme';
@@ -6,12 +12,24 @@ import type { DateTimeInputProps } from './DateTimeInput.types';
 
 const YEARS = { min: '1900-01-01', max: '9999-12-31' };
 
+/** Handed on in place of a date that is not whole, so that the form refuses it. */
+const HALF_TYPED = 'half-typed';
+
 /** The input is uncontrolled, because setting its value wipes the parts typed so far. */
-export function DateTimeInput({ mode, value, onChange, label }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({
+  mode,
+  value,
+  onChange,
+  label,
+  ref,
+}: DateTimeInputProps): ReactElement {
   const input = useRef<HTMLInputElement>(null);
 
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+
   useEffect(() => {
-    if (input.current && input.current.value !== (value ?? '')) input.current.value = value ?? '';
+    const field = input.current;
+    if (field && value !== HALF_TYPED && field.value !== value) field.value = value ?? '';
   }, [value]);
 
   // On the way to 2027 the browser reports the years 2, 20 and 202, which are out of range.
@@ -23,7 +41,8 @@ export function DateTimeInput({ mode, value, onChange, label }: DateTimeInputPro
 
   // Erasing the last part of a date fires no change, and a half-typed one must not look saved.
   function settle(field: HTMLInputElement): void {
-    if (field.validity.valid && field.value === '' && value !== null) onChange(null);
+    if (mode === 'date' && !field.validity.valid) onChange(HALF_TYPED);
+    else if (field.validity.valid && field.value === '' && value !== null) onChange(null);
     else field.value = value ?? '';
   }
 

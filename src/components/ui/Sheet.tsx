@@ -28,10 +28,13 @@ interface Props {
   footer?: ReactNode;
   /** Takes the whole height and leaves scrolling to the children. */
   tall?: boolean;
+  /** Holds typed text, which a stray tap outside must not throw away. */
+  holdsWork?: boolean;
 }
 
 /** A bottom sheet, open for as long as it is rendered. Every menu and question is one. */
-export function Sheet({ title, onClose, children, footer, tall }: Props): ReactElement {
+export function Sheet(props: Props): ReactElement {
+  const { title, onClose, children, footer, tall, holdsWork } = props;
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
   const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
@@ -61,12 +64,14 @@ export function Sheet({ title, onClose, children, footer, tall }: Props): ReactE
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={holdsWork ? Keyboard.dismiss : onClose}
           style={styles.fill}
         />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        // As a style, this is lost on its way through Reanimated in a browser.
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={styles.stage}
       >
@@ -110,7 +115,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.sm,
-    pointerEvents: 'box-none',
   },
   sheet: {
     ...outline,

@@ -1,0 +1,72 @@
+import { usePathname } from 'expo-router';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useSheetStore } from '@/stores/sheetStore';
+import { sizes } from '@/theme';
+
+const DOUBLE_TAP_MS = 350;
+
+interface Spot {
+  left: number;
+  top: number;
+}
+
+/**
+ * When a tap brings a new screen or sheet, or takes one away, the spot under the finger is covered
+ * for a moment. A second tap would otherwise act on whatever now stands there.
+ */
+export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
+  const touched = useRef<Spot>(null);
+  const noteTouch = ({ nativeEvent }: GestureResponderEvent): boolean => {
+    touched.current = { left: nativeEvent.pageX, top: nativeEvent.pageY };
+    return false;
+  };
+  return (
+    <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
+      {children}
+      <Cover touched={touched} />
+    </View>
+  );
+}
+
+function Cover({ touched }: { touched: RefObject<Spot | null> }): ReactElement | null {
+  const path = usePathname();
+  const [spot, setSpot] = useState<Spot | null>(null);
+  const raise = useCallback(() => {
+    if (touched.current) setSpot({ ...touched.current });
+  }, [touched]);
+
+  useLayoutEffect(raise, [raise, path]);
+  useEffect(() => useSheetStore.subscribe(raise), [raise]);
+  useEffect(() => {
+    if (!spot) return;
+    const timer = setTimeout(() => setSpot(null), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [spot]);
+
+  return (
+    <View style={styles.clip}>
+      {spot && <View collapsable={false} style={[styles.cover, spot]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  clip: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  cover: {
+    position: 'absolute',
+    width: sizes.field,
+    height: sizes.field,
+    margin: -sizes.field / 2,
+  },
+});
