@@ -233,3 +233,22 @@ appTest(
   },
   MANY
 );
+
+appTest(
+  'lifting the finger after a long press leaves its menu open',
+  async ({ page, context }) => {
+    const { x, y } = await page.locator(CELLS).first().boundingBox();
+    const screen = await context.newCDPSession(page);
+    await screen.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: x + 40, y: y + 60 }],
+    });
+    await page.getByRole('dialog').waitFor();
+    await page.waitForTimeout(380);
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await page.waitForTimeout(200);
+    await control(page, 'Pause').tap();
+    await control(page, 'Paused, 1', 'tab').waitFor();
+  },
+  { ...MIXED, hasTouch: true }
+);

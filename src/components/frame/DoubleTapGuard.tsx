@@ -7,7 +7,6 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
-  type RefObject,
 } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSheetStore } from '@/stores/sheetStore';
@@ -25,25 +24,25 @@ interface Spot {
  * for a moment. A second tap would otherwise act on whatever now stands there.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
-  const touched = useRef<Spot>(null);
-  const noteTouch = ({ nativeEvent }: GestureResponderEvent): boolean => {
-    touched.current = { left: nativeEvent.pageX, top: nativeEvent.pageY };
+  const path = usePathname();
+  const touch = useRef<{ spot: Spot; changedScreen: boolean }>(null);
+  const [spot, setSpot] = useState<Spot | null>(null);
+
+  const raise = useCallback(() => {
+    if (!touch.current) return;
+    touch.current.changedScreen = true;
+    setSpot({ ...touch.current.spot });
+  }, []);
+
+  const noteTouch = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean => {
+    touch.current = { spot: { left: pageX, top: pageY }, changedScreen: false };
     return false;
   };
-  return (
-    <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
-      {children}
-      <Cover touched={touched} />
-    </View>
-  );
-}
 
-function Cover({ touched }: { touched: RefObject<Spot | null> }): ReactElement | null {
-  const path = usePathname();
-  const [spot, setSpot] = useState<Spot | null>(null);
-  const raise = useCallback(() => {
-    if (touched.current) setSpot({ ...touched.current });
-  }, [touched]);
+  // A long press opens its sheet before the finger lifts, and a browser may then send a click.
+  const noteLift = (): void => {
+    if (touch.current?.changedScreen) raise();
+  };
 
   useLayoutEffect(raise, [raise, path]);
   useEffect(() => useSheetStore.subscribe(raise), [raise]);
@@ -54,8 +53,11 @@ function Cover({ touched }: { touched: RefObject<Spot | null> }): ReactElement |
   }, [spot]);
 
   return (
-    <View style={styles.clip}>
-      {spot && <View collapsable={false} style={[styles.cover, spot]} />}
+    <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch} onTouchEnd={noteLift}>
+      {children}
+      <View style={styles.clip}>
+        {spot && <View collapsable={false} style={[styles.cover, spot]} />}
+      </View>
     </View>
   );
 }
