@@ -20,6 +20,11 @@ export function dateOf(day: Day, time = '12:00'): Date {
   return new Date(year, month - 1, date, hours, minutes);
 }
 
+/** Some date at that time. No clock changes in mid-January, so every time of day exists on it. */
+export function dateAtTime(time: string): Date {
+  return dateOf('2001-01-15', time);
+}
+
 /** Days since 1970, so that a difference counts calendar days in any time zone. */
 export function dayNumber(day: Day): number {
   return Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10)) / MS_PER_DAY;
@@ -52,7 +57,7 @@ export function formatDay(day: Day, locale: string): string {
 }
 
 export function formatTime(time: string, locale: string): string {
-  return dateOf('2000-01-15', time).toLocaleTimeString(locale, {
+  return dateAtTime(time).toLocaleTimeString(locale, {
     hour: 'numeric',
     minute: '2-digit',
   });

@@ -104,6 +104,9 @@ export function emptyDraft(id: string, isNew: boolean, now: Instant): Draft {
   };
 }
 
-export function pictureOf({ imagePath }: Draft, wish: Wish | undefined): string | null {
+export function pictureOf(
+  { imagePath }: Pick<Draft, 'imagePath'>,
+  wish: Wish | undefined
+): string | null {
   return imagePath === undefined ? (wish?.imagePath ?? null) : imagePath;
 }

@@ -9,6 +9,10 @@ export const STATUS_NAMES: Record<Status, string> = {
 
 export const PRIORITY_NAMES: Record<Priority, string> = { 1: 'Low', 2: 'Medium', 3: 'High' };
 
+export function isActive(status: Status): boolean {
+  return status === 'wanted' || status === 'considering';
+}
+
 type Stamped = Pick<Wish, 'status' | 'pausedAt' | 'purchasedAt'>;
 
 /** Entering Paused or Purchased stamps it, staying keeps the stamp, and leaving clears it. */
@@ -28,9 +32,8 @@ export interface StatusStep {
 
 /** The changes that a swipe or a long press offers. */
 export function quickSteps(status: Status): StatusStep[] {
-  const resting = status === 'paused' || status === 'purchased';
   const steps: StatusStep[] = [
-    resting ? { label: 'Resume', to: 'wanted' } : { label: 'Pause', to: 'paused' },
+    isActive(status) ? { label: 'Pause', to: 'paused' } : { label: 'Resume', to: 'wanted' },
   ];
   if (status !== 'purchased') steps.push({ label: 'Mark purchased', to: 'purchased' });
   return steps;

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useLoadStore } from '@/stores/loadStore';
 import { syncReminders } from '@/stores/reminderSync';
 import { followChanges, openLibrary } from '@/stores/startup';
 import { followClock, refreshToday } from '@/stores/todayStore';
@@ -13,7 +12,7 @@ export function useAppLifecycle(): void {
     const returning = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
       refreshToday();
-      if (useLoadStore.getState().phase === 'ready') void syncReminders();
+      void syncReminders();
     });
     return () => {
       returning.remove();

@@ -30,8 +30,8 @@ export function redirectPictureToWish(id: string): void {
 }
 
 /** Not counting a picture that a saved wish is waiting for. */
-export function isDraftPictureComing(id: string): boolean {
-  return usePictureStore.getState()[id]?.saved === false;
+export function isDraftPictureComing(id: string, arrivals = usePictureStore.getState()): boolean {
+  return arrivals[id]?.saved === false;
 }
 
 function setDraftPicture(id: string, imagePath: string | null, fromWebsite: boolean): void {

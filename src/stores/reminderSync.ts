@@ -2,7 +2,7 @@ import { planReminders, reminderOf } from '@/domain/reminders';
 import type { ScheduledReminder } from '@/domain/types';
 import { notifications } from '@/services/reminders/notifications';
 import { tables } from '@/services/storage/tables';
-import { transact } from './loadStore';
+import { transact, useLoadStore } from './loadStore';
 import { changeSetting, useSettingsStore } from './settingsStore';
 import { showToast } from './toastStore';
 import { allWishes, findWish } from './wishStore';
@@ -52,7 +52,9 @@ let waiting = false;
 
 /** Works out which reminders should exist and makes the device agree. Calls in a burst share a run. */
 export function syncReminders(): Promise<void> {
-  if (waiting || !notifications.supported) return last;
+  // Before the wishes have loaded, every pending reminder would look unwanted.
+  const loaded = useLoadStore.getState().phase === 'ready';
+  if (waiting || !loaded || !notifications.supported) return last;
   waiting = true;
   last = last
     .then(heedRefusal)

@@ -80,16 +80,13 @@ async function catchUp(): Promise<void> {
 
 /** Keeps reminders and stored drafts in step with the wishes, and this tab in step with others. */
 export function followChanges(): () => void {
-  const remind = (): void => {
-    if (useLoadStore.getState().phase === 'ready') void syncReminders();
-  };
   const stops = [
     // A wish was stored, so there is room again for a write of drafts that had failed.
     useWishStore.subscribe(() => void storeDrafts()),
-    useWishStore.subscribe(() => useSettingsStore.getState().remindersOn && remind()),
+    useWishStore.subscribe(() => useSettingsStore.getState().remindersOn && syncReminders()),
     useSettingsStore.subscribe((now, before) => {
       if (now.remindersOn !== before.remindersOn || now.reminderTime !== before.reminderTime)
-        remind();
+        void syncReminders();
     }),
     watchOtherTabs((key) => {
       changedKeys.add(key);

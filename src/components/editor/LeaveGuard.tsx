@@ -6,7 +6,7 @@ import { useBrowserBack } from '@/hooks/useBrowserBack';
 import type { Editor } from '@/hooks/useWishForm';
 import { useDraft } from '@/stores/draftStore';
 import { discardDraft } from '@/stores/editorActions';
-import { usePictureStore } from '@/stores/pictureStore';
+import { isDraftPictureComing, usePictureStore } from '@/stores/pictureStore';
 import { reported } from '@/stores/toastStore';
 import { DiscardSheet } from './DiscardSheet';
 
@@ -14,7 +14,7 @@ import { DiscardSheet } from './DiscardSheet';
 export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): ReactElement | null {
   const navigation = useNavigation();
   const changed = useDraft(id, hasUnsavedWork);
-  const pictureComing = usePictureStore((arrivals) => arrivals[id]?.saved === false);
+  const pictureComing = usePictureStore((arrivals) => isDraftPictureComing(id, arrivals));
   const [asked, setAsked] = useState<NavigationAction | null>(null);
   const [allowed, setAllowed] = useState<NavigationAction | null>(null);
 

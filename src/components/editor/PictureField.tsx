@@ -17,8 +17,7 @@ import { PictureSheet } from './PictureSheet';
 export function PictureField({ editor }: { editor: Editor }): ReactElement {
   const { id } = editor;
   const wish = useWish(id);
-  const drafted = useDraft(id, (draft) => pictureOf(draft, wish));
-  const imagePath = drafted === undefined ? (wish?.imagePath ?? null) : drafted;
+  const imagePath = pictureOf({ imagePath: useDraft(id, (draft) => draft.imagePath) }, wish);
   const fromWebsite = useDraft(id, (draft) => draft.imageFromWebsite);
   const coming = usePictureStore((arrivals) => arrivals[id] !== undefined);
   const [open, setOpen] = useState(false);

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useWishesReady } from '@/hooks/useLibrary';
 import { notifications } from '@/services/reminders/notifications';
 import { useLoadStore } from '@/stores/loadStore';
 import { useSheetStore } from '@/stores/sheetStore';
@@ -23,7 +24,7 @@ const REFUSALS = {
 export function RootStack(): ReactElement {
   const phase = useLoadStore((state) => state.phase);
   const covered = useSheetStore((state) => state.open > 0);
-  const ready = phase === 'ready';
+  const ready = useWishesReady();
 
   useEffect(() => (ready ? notifications.onOpen(openWish) : undefined), [ready]);
 

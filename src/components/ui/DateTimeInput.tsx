@@ -1,14 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
-import { dateOf, dayOf, formatDay, formatTime, timeOf } from '@/domain/dates';
+import { Keyboard, Platform, StyleSheet, Text, View } from 'react-native';
+import { dateAtTime, dateOf, dayOf, formatDay, formatTime, timeOf } from '@/domain/dates';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, fieldBox, spacing, type } from '@/theme';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 import { Icon } from './Icon';
-
-// No clock changes in mid-January, so every time of day exists on it.
-const DAY_FOR_TIMES = '2001-01-15';
+import { Touchable } from './Touchable';
 
 const MODES = {
   date: {
@@ -22,7 +20,7 @@ const MODES = {
     icon: 'time-outline',
     display: 'spinner',
     format: formatTime,
-    toDate: (time: string) => dateOf(DAY_FOR_TIMES, time),
+    toDate: dateAtTime,
     fromDate: timeOf,
   },
 } as const;
@@ -49,17 +47,16 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
 
   return (
     <View>
-      <Pressable
-        accessibilityRole="button"
+      <Touchable
         accessibilityLabel={label}
         accessibilityValue={{ text }}
         accessibilityState={Platform.OS === 'ios' ? { expanded } : undefined}
         onPress={press}
-        style={({ pressed }) => [styles.field, pressed && styles.pressed]}
+        style={styles.field}
       >
         <Text style={[styles.text, value === null && styles.placeholder]}>{text}</Text>
         <Icon name={icon} size={20} color={colors.ink} />
-      </Pressable>
+      </Touchable>
       {expanded && (
         <DateTimePicker
           {...picker}
@@ -75,7 +72,6 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
 
 const styles = StyleSheet.create({
   field: { ...fieldBox, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
-  pressed: { opacity: 0.6 },
   text: { ...type.body, flex: 1, color: colors.ink },
   placeholder: { color: colors.quiet },
   picker: { alignSelf: 'center' },

@@ -1,5 +1,6 @@
 import { dayNumber } from '../dates';
 import { toCents } from '../money';
+import { isActive } from '../status';
 import { fold } from '../text';
 import type { Day, Filters, Order, Sort, Status, Wish } from '../types';
 import { indexOf, searchText, type Keyed } from './keys';
@@ -59,16 +60,13 @@ function totals(entries: readonly Keyed[]): Pick<Browsed, 'toBuy' | 'mixedCurren
   for (const { wish } of entries) {
     if (wish.price === null) continue;
     priced.add(wish.currency);
-    if (isActive(wish)) cents[wish.currency] = (cents[wish.currency] ?? 0) + toCents(wish.price);
+    if (isActive(wish.status))
+      cents[wish.currency] = (cents[wish.currency] ?? 0) + toCents(wish.price);
   }
   const toBuy = Object.entries(cents)
     .map(([currency, sum]) => ({ currency, amount: sum / 100 }))
     .sort((a, b) => b.amount - a.amount);
   return { toBuy, mixedCurrencies: priced.size > 1 };
-}
-
-function isActive({ status }: Wish): boolean {
-  return status === 'wanted' || status === 'considering';
 }
 
 function plainRows(entries: readonly Keyed[], order: Order, today: number): Row[] {
