@@ -1,7 +1,7 @@
 // Takes the README's pictures from the browser build.
 import type { Page } from 'playwright-core';
 import { dayOf } from '@/domain/dates';
-import { startBrowser } from '../e2e/support/browser';
+import { startBrowser } from './browser';
 import { asStored } from './samples/records';
 import { drawPictures, showcase } from './samples/showcase';
 

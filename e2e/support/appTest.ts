@@ -1,5 +1,5 @@
 import { after, test } from 'node:test';
-import { startBrowser, type App, type AppBrowser, type AppOptions } from './browser';
+import { startBrowser, type App, type AppBrowser, type AppOptions } from '../../scripts/browser';
 import { startShop, type Shop } from './shop';
 
 let started: Promise<AppBrowser> | undefined;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { Locator, Page } from 'playwright-core';
 import type { Settings, Wish } from '@/domain/types';
 import { asStored, sampleList, sampleWish } from '../../scripts/samples/records';
-import type { AppOptions } from './browser';
+import type { AppOptions } from '../../scripts/browser';
 
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];

@@ -7,8 +7,8 @@ import {
   type Page,
 } from 'playwright-core';
 import { RELAY_PATH, type RelayOrder } from '@/services/http/relayProtocol';
-import { findChromium } from '../../scripts/findChromium';
-import { settingsFrom, startPreview, type Preview } from '../../scripts/preview/server';
+import { findChromium } from './findChromium';
+import { settingsFrom, startPreview, type Preview } from './preview/server';
 
 /** Playwright's own options pass through: viewport, hasTouch, locale, timezoneId, reducedMotion… */
 export interface AppOptions extends BrowserContextOptions {
