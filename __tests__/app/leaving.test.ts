@@ -6,7 +6,7 @@ import {
   field,
   fire,
   heading,
-  keep,
+  storeDesk,
   launch,
   launchIntoNewWish,
   onFreshPhone,
@@ -23,7 +23,7 @@ onFreshPhone();
 const QUESTION = 'Discard this wish?';
 
 testOn('android', 'the back key closes a sheet first, and then the screen', async () => {
-  keep();
+  storeDesk();
   await launch();
   await tap(/^Desk, /);
   await tap('Add wish');

@@ -7,7 +7,7 @@ import {
   DESK_ROUTE,
   field,
   heading,
-  keep,
+  storeDesk,
   launch,
   onFreshPhone,
   readLinksLocally,
@@ -25,7 +25,7 @@ let source: LocalMetadataSource;
 beforeEach(async () => {
   source = readLinksLocally();
   device.clipboard.text = `Look: ${LINK}`;
-  keep();
+  storeDesk();
   await launch(DESK_ROUTE);
   await tap('Add wish');
   await tap('Paste from clipboard');

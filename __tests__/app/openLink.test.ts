@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
-import { keep, launch, onFreshPhone, tap } from '../support/phoneApp';
+import { storeDesk, launch, onFreshPhone, tap } from '../support/phoneApp';
 
 onFreshPhone();
 
 beforeEach(async () => {
   const wish = sampleWish(1, { url: 'https://shop.test/stühle?size=m#oak' });
-  keep([wish]);
+  storeDesk([wish]);
   await launch(`/wish/${wish.id}`);
 });
 

@@ -5,7 +5,7 @@ import {
   currentPath,
   fire,
   heading,
-  keep,
+  storeDesk,
   launch,
   onFreshPhone,
   pickMoment,
@@ -20,7 +20,7 @@ const pendingTimes = () => [...device.notifications.values()].map(({ fireAt }) =
 
 describe('the switch', () => {
   beforeEach(async () => {
-    keep([sampleWish(1, { decisionDate: '2027-03-09' })]);
+    storeDesk([sampleWish(1, { decisionDate: '2027-03-09' })]);
     await launch('/settings');
   });
 
@@ -53,7 +53,7 @@ describe('a tap on a reminder', () => {
   beforeEach(async () => {
     // The app acts on one reminder only once, so each test has its own.
     const lamp = sampleWish(++count, { name: 'Lamp', decisionDate: '2027-03-09' });
-    keep([lamp], { remindersOn: true });
+    storeDesk([lamp], { remindersOn: true });
     await launch();
     [reminderId = ''] = device.notifications.keys();
   });

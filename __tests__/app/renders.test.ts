@@ -8,7 +8,7 @@ import { changeWish } from '@/stores/wishActions';
 import { idOf, sampleWish } from '../../scripts/samples/records';
 import {
   DESK_ROUTE,
-  keep,
+  storeDesk,
   launch,
   launchIntoNewWish,
   onFreshPhone,
@@ -48,7 +48,7 @@ test.each([
 test.each(['grid', 'list'] as const)(
   'a change to one wish redraws one cell of the %s',
   async (layout) => {
-    keep(
+    storeDesk(
       [1, 2, 3, 4, 5, 6].map((number) => sampleWish(number)),
       { layout, defaultSort: 'name' }
     );

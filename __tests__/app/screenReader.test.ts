@@ -7,7 +7,7 @@ import {
   DESK_ROUTE,
   fire,
   heading,
-  keep,
+  storeDesk,
   launch,
   launchIntoNewWish,
   onFreshPhone,
@@ -29,7 +29,7 @@ function perform(label: string, on: string | RegExp): Promise<void> {
 }
 
 test('a list card offers Rename and Delete', async () => {
-  keep();
+  storeDesk();
   await launch();
   expect(labelsOf('Desk, 0 wishes')).toEqual(['Rename', 'Delete']);
 
@@ -44,7 +44,7 @@ test('a list card offers Rename and Delete', async () => {
 test.each(['grid', 'list'] as const)(
   'a wish in the %s offers what a swipe does',
   async (layout) => {
-    keep([sampleWish(1, { name: 'Lamp' })], { layout, defaultSort: 'name' });
+    storeDesk([sampleWish(1, { name: 'Lamp' })], { layout, defaultSort: 'name' });
     await launch(DESK_ROUTE);
     expect(labelsOf(/^Lamp, .*Wanted/)).toEqual(['Pause', 'Mark purchased']);
 
@@ -60,7 +60,7 @@ test.each(['grid', 'list'] as const)(
 );
 
 test('a sheet hides the screen under it until the escape gesture closes it', async () => {
-  keep();
+  storeDesk();
   await launch();
   await tap('Options for Desk');
   expect(heading('Wishlists')).toBeNull();

@@ -2,11 +2,11 @@ import * as lists from '@/domain/lists';
 import { FORMAT, FORMAT_KEY } from '@/services/storage/format';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
-import { button, heading, keep, launch, onFreshPhone, tap } from '../support/phoneApp';
+import { button, heading, storeDesk, launch, onFreshPhone, tap } from '../support/phoneApp';
 
 onFreshPhone();
 
-beforeEach(() => keep([sampleWish(1)]));
+beforeEach(() => storeDesk([sampleWish(1)]));
 
 test('storage that cannot be read is left alone, and Try again opens it', async () => {
   device.readsFail = true;

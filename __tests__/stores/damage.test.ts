@@ -106,10 +106,10 @@ test('a key that fails after the load refuses a save, says why and keeps the dra
   await app.type(LAMP.id, { name: 'Tall lamp' });
   device.unreadableKeys.add(LAMP_KEY);
 
-  await app.reported(app.save(LAMP.id));
-  await app.reported(app.deleteList(DESK.id, null));
+  await app.tellIfFails(app.save(LAMP.id));
+  await app.tellIfFails(app.deleteList(DESK.id, null));
 
-  expect(app.toasts).toEqual(Array(2).fill(expect.stringContaining("can't be read")));
+  expect(app.messages).toEqual(Array(2).fill(expect.stringContaining("can't be read")));
   expect(app.allWishes()).toEqual(WISHES);
   expect(app.findDraft(LAMP.id)?.changes).toEqual({ name: 'Tall lamp' });
   expectExactImages(app);

@@ -112,7 +112,7 @@ describe('on a full disk', () => {
     device.diskFull = true;
     await app.type(NEW_ID, { name: 'Mu' });
     await app.type(NEW_ID, { name: 'Mug' });
-    expect(app.toasts).toHaveLength(1);
+    expect(app.messages).toHaveLength(1);
 
     device.freeDisk();
     await app.type(LAMP.id, { name: 'Tall lamp' });
@@ -137,7 +137,7 @@ describe('on a full disk', () => {
     await app.save(id);
     await app.settle();
     expect(app.allDrafts()).toEqual([]);
-    expect(app.toasts).toEqual([]);
+    expect(app.messages).toEqual([]);
 
     device.freeDisk();
     await next();

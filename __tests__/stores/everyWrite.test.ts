@@ -55,7 +55,7 @@ async function begin(): Promise<App> {
 }
 
 async function succeeds(app: App, step: Step): Promise<boolean> {
-  const done = await app.reported(step(app));
+  const done = await app.tellIfFails(step(app));
   await app.settle();
   return done;
 }
@@ -77,7 +77,7 @@ async function undisturbed(steps: Step[]) {
   const app = await begin();
   const before = contents(app);
   for (const step of steps) expect(await succeeds(app, step)).toBe(true);
-  expect(app.toasts).toEqual([]);
+  expect(app.messages).toEqual([]);
   expect(app.allDrafts()).toEqual([]);
   expect(device.temporaryFiles()).toEqual([]);
   expectExactImages(app);
@@ -143,12 +143,12 @@ describe.each(ACTIONS)('%s', (_name, stopPoints, fullPoints, steps) => {
       const app = await begin();
       device.fillDiskAtWrite(at);
       for (const step of steps) {
-        const told = app.toasts.length;
+        const told = app.messages.length;
         const drafts = app.allDrafts();
         const done = await succeeds(app, step);
-        if (done && app.toasts.length === told) continue;
+        if (done && app.messages.length === told) continue;
 
-        expect(app.toasts.at(-1)).toMatch(/^Couldn't/);
+        expect(app.messages.at(-1)).toMatch(/^Couldn't/);
         if (!done) {
           const stillWanted = drafts.filter(({ id, isNew }) => isNew || app.findWish(id));
           expect(app.allDrafts()).toEqual(stillWanted);

@@ -78,7 +78,7 @@ describe("while the website's picture is loading", () => {
     await arrival(id);
 
     expect(app.findWish(id)).toEqual(wish);
-    expect(app.toasts).toEqual(["Couldn't load the website's picture."]);
+    expect(app.messages).toEqual(["Couldn't load the website's picture."]);
     expectExactImages(app);
   });
 
@@ -111,7 +111,7 @@ describe("while the website's picture is loading", () => {
 
     await Promise.all([app.discardDraft(id), once(response, 'close')]);
 
-    expect(app.toasts).toEqual([]);
+    expect(app.messages).toEqual([]);
     expect((await restart(app)).allDrafts()).toEqual([]);
   });
 

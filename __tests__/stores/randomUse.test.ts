@@ -169,7 +169,7 @@ async function use(count: number, steps: (Step | typeof RESTART)[]): Promise<voi
       ({ data, fireAt, body }) => `${data?.wishId} ${fireAt} ${body}`
     );
     expect(pending.sort()).toEqual(expectedReminders(app).sort());
-    expect(app.toasts).toEqual([]);
+    expect(app.messages).toEqual([]);
     expectEveryWishListed(app);
     expectExactImages(app);
   }

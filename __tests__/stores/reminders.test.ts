@@ -101,7 +101,7 @@ test('a time that has passed schedules nothing, and later today does', async () 
 
   await app.changeSetting('reminderTime', '12:01');
   expect(await pending()).toEqual([[today.id, inMarch(1, 12, 1)]]);
-  expect(app.toasts).toEqual([]);
+  expect(app.messages).toEqual([]);
 });
 
 test('one that the system is late to deliver is not cancelled', async () => {
@@ -151,7 +151,7 @@ test('a permission taken away turns the switch off for good, with a note', async
   await app.syncReminders();
 
   expect(await pending()).toEqual([]);
-  expect(app.toasts).toEqual([app.NOTIFICATIONS_REFUSED]);
+  expect(app.messages).toEqual([app.NOTIFICATIONS_REFUSED]);
   device.permissions.notifications = true;
   app = await restart(app);
   expect(remindersOn()).toBe(false);
@@ -161,10 +161,10 @@ test('a permission taken away on a full disk is tried once, not for ever', async
   await open();
   Object.assign(device, { diskFull: true, permissions: { notifications: false } });
   // Ends a loop, so that the test fails rather than hangs.
-  app.useToastStore.subscribe(() => app.toasts.length > 3 && device.freeDisk());
+  app.useMessageStore.subscribe(() => app.messages.length > 3 && device.freeDisk());
 
   await app.syncReminders();
   await app.settle();
 
-  expect(app.toasts).toEqual(["Couldn't update your reminders."]);
+  expect(app.messages).toEqual(["Couldn't update your reminders."]);
 });

@@ -7,7 +7,7 @@ import { useListStore } from '@/stores/listStore';
 import { useLoadStore } from '@/stores/loadStore';
 import { usePictureStore } from '@/stores/pictureStore';
 import { useSettingsStore } from '@/stores/settingsStore';
-import { useToastStore } from '@/stores/toastStore';
+import { useMessageStore } from '@/stores/messageStore';
 import { useViewStore } from '@/stores/viewStore';
 import { useWishStore } from '@/stores/wishStore';
 import { asStored, sampleList } from '../../scripts/samples/records';
@@ -35,7 +35,7 @@ const STORES = [
   useLoadStore,
   usePictureStore,
   useSettingsStore,
-  useToastStore,
+  useMessageStore,
   useViewStore,
   useWishStore,
 ];
@@ -59,7 +59,7 @@ export const testOn = (platform: 'ios' | 'android', name: string, run: () => Pro
   Platform.OS === platform && test(name, run);
 
 /** Stores the list "Desk" with these wishes. */
-export function keep(wishes: Wish[] = [], settings: Partial<Settings> = {}): void {
+export function storeDesk(wishes: Wish[] = [], settings: Partial<Settings> = {}): void {
   device.storage = new Map(Object.entries(asStored({ lists: [DESK], wishes, settings })));
 }
 
@@ -113,7 +113,7 @@ export async function pressBackKey(): Promise<void> {
 
 /** Opens the app on Desk and begins a wish by hand. */
 export async function launchIntoNewWish(): Promise<void> {
-  keep();
+  storeDesk();
   await launch(DESK_ROUTE);
   await tap('Add wish');
   await tap('Enter manually');

@@ -16,7 +16,7 @@ function loadModules() {
     ...(require('@/stores/reminderSync') as typeof import('@/stores/reminderSync')),
     ...(require('@/stores/settingsStore') as typeof import('@/stores/settingsStore')),
     ...(require('@/stores/startup') as typeof import('@/stores/startup')),
-    ...(require('@/stores/toastStore') as typeof import('@/stores/toastStore')),
+    ...(require('@/stores/messageStore') as typeof import('@/stores/messageStore')),
     ...(require('@/stores/viewStore') as typeof import('@/stores/viewStore')),
     ...(require('@/stores/wishActions') as typeof import('@/stores/wishActions')),
     ...(require('@/stores/wishStore') as typeof import('@/stores/wishStore')),
@@ -36,8 +36,8 @@ export function load() {
   jest.resetModules();
   device.restart();
   const stores = loadModules();
-  const toasts: string[] = [];
-  stores.useToastStore.subscribe(({ toast }) => toast && toasts.push(toast.text));
+  const messages: string[] = [];
+  stores.useMessageStore.subscribe(({ message }) => message && messages.push(message.text));
   stores.followChanges();
 
   /** Waits for all work that is under way, other than on the network. The fakes answer at once. */
@@ -64,7 +64,7 @@ export function load() {
     return stores.saveDraft(id, stores.wishFormSchema('en-US').parse(form));
   }
 
-  return { ...stores, toasts, settle, type, choosePhoto, save };
+  return { ...stores, messages, settle, type, choosePhoto, save };
 }
 
 export async function start(): Promise<App> {

@@ -1,4 +1,5 @@
 import { data as table } from 'currency-codes';
+import { currenciesOfSign } from './currencySigns';
 import { fold } from './text';
 
 export interface Currency {
@@ -24,35 +25,12 @@ export function hasMinorUnits(code: string): boolean {
   return BY_CODE.get(code)?.hasMinorUnits ?? true;
 }
 
-/** Signs that stand for one currency wherever they are written. `$`, `¥` and `kr` do not. */
-export const CURRENCY_OF_SIGN: Readonly<Record<string, string>> = {
-  '€': 'EUR',
-  '£': 'GBP',
-  '₹': 'INR',
-  '₽': 'RUB',
-  '₴': 'UAH',
-  '₺': 'TRY',
-  '₩': 'KRW',
-  '₪': 'ILS',
-  '₫': 'VND',
-  '฿': 'THB',
-  '₱': 'PHP',
-  '₦': 'NGN',
-  '₸': 'KZT',
-  zł: 'PLN',
-  kč: 'CZK',
-  円: 'JPY',
-  원: 'KRW',
-  r$: 'BRL',
-  us$: 'USD',
-};
-
 /** Currencies whose code or name matches: code matches first, and among equals the user's `own`. */
 export function searchCurrencies(query: string, own: readonly string[]): Currency[] {
   const wanted = fold(query.trim());
   const ownFirst = [...new Set([...own.flatMap((code) => BY_CODE.get(code) ?? []), ...CURRENCIES])];
   const byCode = ownFirst.filter(
-    ({ code }) => code.toLowerCase().startsWith(wanted) || code === CURRENCY_OF_SIGN[query.trim()]
+    ({ code }) => code.toLowerCase().startsWith(wanted) || currenciesOfSign(query).includes(code)
   );
   const byName = ownFirst.filter(({ name }) => fold(name).includes(wanted));
   return [...new Set([...byCode, ...byName])];

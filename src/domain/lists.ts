@@ -43,6 +43,7 @@ export function recoveredLists(lists: readonly Wishlist[], wishes: readonly Wish
       id,
       name: 'Recovered wishes',
       tag: null,
+      budget: null,
       createdAt,
       updatedAt: createdAt,
       sortIndex,

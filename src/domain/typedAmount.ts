@@ -1,4 +1,5 @@
-import { CURRENCY_OF_SIGN, isCurrencyCode } from './currencies';
+import { isCurrencyCode } from './currencies';
+import { currenciesOfSign } from './currencySigns';
 import { LIMITS } from './limits';
 import { formatMoney, separatorsOf } from './money';
 import { toAsciiDigits } from './text';
@@ -35,7 +36,8 @@ function inPlainCharacters(text: string): string {
 function currencyOf(affix: string): string | null | undefined {
   const sign = affix.trim().toLowerCase();
   if (isCurrencyCode(sign.toUpperCase())) return sign.toUpperCase();
-  if (Object.hasOwn(CURRENCY_OF_SIGN, sign)) return CURRENCY_OF_SIGN[sign];
+  const [only, other] = currenciesOfSign(sign);
+  if (only && !other) return only;
   return sign === '' || SHARED_SIGN.test(sign) ? null : undefined;
 }
 

@@ -15,11 +15,17 @@ export type Day = string;
 /** A moment in UTC, as `Date.toISOString` writes it, so that text order is time order. */
 export type Instant = string;
 
+export interface Money {
+  amount: number;
+  currency: string;
+}
+
 export interface Wishlist {
   id: string;
   name: string;
   /** An emoji, or a colour as #RRGGBB. */
   tag: string | null;
+  budget: Money | null;
   createdAt: Instant;
   updatedAt: Instant;
   sortIndex: number;
@@ -43,13 +49,37 @@ export interface Wish {
   status: Status;
   pausedAt: Instant | null;
   purchasedAt: Instant | null;
+  /** In the wish's currency, and only while Purchased. With none, the price is what was paid. */
+  amountPaid: number | null;
   whyIWantIt: string | null;
   notes: string | null;
   /** A file name in the images folder. Never a full path: iOS moves that folder on update. */
   imagePath: string | null;
+  /** The address of a picture still to fetch, which then takes the place of `imagePath`. */
+  pendingImageUrl: string | null;
   source: 'manual' | 'link';
   createdAt: Instant;
   updatedAt: Instant;
+}
+
+export interface PricePoint {
+  day: Day;
+  price: number;
+  currency: string;
+}
+
+/** Stored once a wish's price has changed. Read it through `priceHistoryOf`. */
+export interface PriceHistory {
+  /** The wish's id. */
+  id: string;
+  /** Oldest first. */
+  points: PricePoint[];
+}
+
+export interface PagePrice {
+  price: number;
+  /** None when the page names no currency. */
+  currency: string | null;
 }
 
 export interface FetchedMetadata {
@@ -59,6 +89,11 @@ export interface FetchedMetadata {
   currency: string | null;
   brand: string | null;
   siteName: string | null;
+  color: string | null;
+  size: string | null;
+  category: string | null;
+  /** Up to three more believable prices, where the page disagrees with itself. */
+  otherPrices: PagePrice[];
 }
 
 export interface Settings {
@@ -72,6 +107,15 @@ export interface Settings {
   lastListId: string | null;
   /** How many unreadable records the user has already been told about. */
   unreadableSeen: number;
+  /** Reminders were asked for, and are off only because the system refuses notifications. */
+  remindersRefused: boolean;
+  /** The app has offered to turn reminders on, which it does once. */
+  remindersOffered: boolean;
+  lastBackupAt: Instant | null;
+  /** When the suggestion to back up was last dismissed. */
+  backupDismissedAt: Instant | null;
+  /** Picture files that were found beside an empty store, and are never swept. */
+  sparedPictures: string[];
 }
 
 export interface ScheduledReminder {

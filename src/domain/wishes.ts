@@ -4,11 +4,20 @@ import type { Instant, Wish } from './types';
 /** What the editor sets; the rest of a wish is identity and stamps. */
 export type WishFields = Omit<
   Wish,
-  'id' | 'pausedAt' | 'purchasedAt' | 'imagePath' | 'source' | 'createdAt' | 'updatedAt'
+  | 'id'
+  | 'pausedAt'
+  | 'purchasedAt'
+  | 'amountPaid'
+  | 'imagePath'
+  | 'pendingImageUrl'
+  | 'source'
+  | 'createdAt'
+  | 'updatedAt'
 >;
 
 export type WishChanges = Partial<
-  WishFields & Pick<Wish, 'imagePath' | 'pausedAt' | 'purchasedAt'>
+  WishFields &
+    Pick<Wish, 'imagePath' | 'pendingImageUrl' | 'pausedAt' | 'purchasedAt' | 'amountPaid'>
 >;
 
 export function newWish(
@@ -16,6 +25,8 @@ export function newWish(
   now: Instant
 ): Wish {
   return {
+    amountPaid: null,
+    pendingImageUrl: null,
     ...fields,
     ...statusStamps(undefined, fields.status, now),
     createdAt: now,

@@ -4,7 +4,7 @@ import { browse, type Browsed, type Query, type Tab } from '@/domain/browse/pipe
 import { ALL_WISHES } from '@/domain/lists';
 import type { Filters, Order, Wish } from '@/domain/types';
 import { useSettingsStore } from '@/stores/settingsStore';
-import { reported } from '@/stores/toastStore';
+import { tellIfFails } from '@/stores/messageStore';
 import { changeView, useViewStore } from '@/stores/viewStore';
 import { useWishes } from './useLibrary';
 import { useToday } from './useToday';
@@ -56,7 +56,8 @@ export function useBrowse(viewId: string): Browsing {
   );
   const browsed = useMemo(() => browse(wishes, query), [wishes, query]);
 
-  const setFilters = (next: Filters): void => void reported(changeView(viewId, { filters: next }));
+  const setFilters = (next: Filters): void =>
+    void tellIfFails(changeView(viewId, { filters: next }));
   return {
     ...browsed,
     wishes,
@@ -65,7 +66,7 @@ export function useBrowse(viewId: string): Browsing {
     setTab,
     setUnfolded,
     setFilters,
-    setOrder: (order) => void reported(changeView(viewId, { order })),
+    setOrder: (order) => void tellIfFails(changeView(viewId, { order })),
     clear: () => {
       setSearch('');
       setTab('all');

@@ -32,6 +32,7 @@ export const wishlistRecord: z.ZodType<Wishlist> = z.object({
   id,
   name: z.string(),
   tag: text,
+  budget: optional(z.object({ amount, currency })),
   createdAt: instant,
   updatedAt: instant,
   sortIndex: z.int(),
@@ -55,9 +56,11 @@ const wish = z.object({
   status,
   pausedAt: optional(instant),
   purchasedAt: optional(instant),
+  amountPaid: optional(amount),
   whyIWantIt: text,
   notes: text,
   imagePath: optional(fileName),
+  pendingImageUrl: text,
   source,
   createdAt: instant,
   updatedAt: instant,
@@ -81,6 +84,11 @@ export const settingRecord: z.ZodType<SettingRecord> = z.union([
   setting('reminderTime', z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
   setting('lastListId', optional(id)),
   setting('unreadableSeen', z.int()),
+  setting('remindersRefused', z.boolean()),
+  setting('remindersOffered', z.boolean()),
+  setting('lastBackupAt', optional(instant)),
+  setting('backupDismissedAt', optional(instant)),
+  setting('sparedPictures', z.array(z.string())),
 ]);
 
 export const viewRecord: z.ZodType<ViewPrefs> = z.object({

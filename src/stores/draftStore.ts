@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { hasUnsavedWork, type Draft } from '@/domain/drafts';
 import { tables } from '@/services/storage/tables';
 import { transact } from './loadStore';
-import { showToast } from './toastStore';
+import { showMessage } from './messageStore';
 
 interface DraftState {
   /** The drafts of open editors, and those that a closed app left behind. Newest first. */
@@ -81,7 +81,7 @@ export async function putDraft(draft: Draft): Promise<void> {
     ownIds: ownIds.includes(draft.id) ? ownIds : [...ownIds, draft.id],
   }));
   const done = await storeDrafts();
-  if (!done && !warned) showToast("Couldn't keep a draft. The device may be out of space.");
+  if (!done && !warned) showMessage("Couldn't keep a draft. The device may be out of space.");
   warned = !done;
 }
 

@@ -45,7 +45,14 @@ export function createList(form: ListForm): Promise<Wishlist> {
   return transact(() => {
     const now = new Date().toISOString();
     const sortIndex = nextSortIndex(allLists());
-    return writeList({ id: newId(), ...form, createdAt: now, updatedAt: now, sortIndex });
+    return writeList({
+      id: newId(),
+      ...form,
+      budget: null,
+      createdAt: now,
+      updatedAt: now,
+      sortIndex,
+    });
   });
 }
 

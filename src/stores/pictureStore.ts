@@ -6,7 +6,7 @@ import { storePicture } from '@/services/images/store';
 import { allDrafts, changeDraft, findDraft } from './draftStore';
 import { releaseImages } from './imageCleanup';
 import { transact } from './loadStore';
-import { showToast } from './toastStore';
+import { showMessage } from './messageStore';
 import { findWish, writeWish } from './wishStore';
 
 interface Arrival {
@@ -69,7 +69,7 @@ async function receivePicture(
     });
   } catch {
     if (signal.aborted) return;
-    showToast(fromWebsite ? "Couldn't load the website's picture." : "Couldn't use that photo.");
+    showMessage(fromWebsite ? "Couldn't load the website's picture." : "Couldn't use that photo.");
   } finally {
     if (!signal.aborted) usePictureStore.setState({ [id]: undefined });
   }
@@ -92,7 +92,7 @@ export async function addPhoto(id: string, source: PhotoSource): Promise<'done' 
     if (picked.outcome === 'picked') void receivePicture(id, false, () => storePicture(picked.uri));
     return picked.outcome === 'refused' ? 'refused' : 'done';
   } catch {
-    showToast(source === 'camera' ? "Couldn't open the camera." : "Couldn't open that photo.");
+    showMessage(source === 'camera' ? "Couldn't open the camera." : "Couldn't open that photo.");
     return 'done';
   } finally {
     void changeDraft(id, { awaitingPhoto: false });

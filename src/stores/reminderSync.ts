@@ -4,7 +4,7 @@ import { notifications } from '@/services/reminders/notifications';
 import { tables } from '@/services/storage/tables';
 import { transact, useLoadStore } from './loadStore';
 import { changeSetting, useSettingsStore } from './settingsStore';
-import { showToast } from './toastStore';
+import { showMessage } from './messageStore';
 import { allWishes, findWish } from './wishStore';
 
 export const NOTIFICATIONS_REFUSED =
@@ -18,13 +18,13 @@ function isRunningLate({ wishId, notificationId, fireAt }: ScheduledReminder): b
   return wish !== undefined && reminderOf(wish, reminderTime)?.notificationId === notificationId;
 }
 
-async function heedRefusal(): Promise<void> {
+async function switchOffIfRefused(): Promise<void> {
   if (!useSettingsStore.getState().remindersOn || (await notifications.isPermitted())) return;
   await changeSetting('remindersOn', false);
-  showToast(NOTIFICATIONS_REFUSED);
+  showMessage(NOTIFICATIONS_REFUSED);
 }
 
-async function bringIntoStep(): Promise<void> {
+async function scheduleWanted(): Promise<void> {
   const recorded = await tables.reminders.read().catch(() => []);
   const pending = await notifications.pendingIds();
   const late = recorded.filter((one) => pending.includes(one.notificationId) && isRunningLate(one));
@@ -57,11 +57,11 @@ export function syncReminders(): Promise<void> {
   if (waiting || !loaded || !notifications.supported) return last;
   waiting = true;
   last = last
-    .then(heedRefusal)
+    .then(switchOffIfRefused)
     // Only now, or switching off and failing to store that would ask for another run, for ever.
     .finally(() => (waiting = false))
-    .then(bringIntoStep)
-    .catch(() => showToast("Couldn't update your reminders."));
+    .then(scheduleWanted)
+    .catch(() => showMessage("Couldn't update your reminders."));
   return last;
 }
 

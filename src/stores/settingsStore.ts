@@ -13,6 +13,11 @@ const firstSettings = (): Settings => ({
   reminderTime: '09:00',
   lastListId: null,
   unreadableSeen: 0,
+  remindersRefused: false,
+  remindersOffered: false,
+  lastBackupAt: null,
+  backupDismissedAt: null,
+  sparedPictures: [],
 });
 
 export const useSettingsStore = create<Settings>(firstSettings);

@@ -9,7 +9,7 @@ import { describeOrder, nameOrder } from '@/domain/browse/orders';
 import type { Layout } from '@/domain/types';
 import type { Browsing } from '@/hooks/useBrowse';
 import { changeSetting } from '@/stores/settingsStore';
-import { reported } from '@/stores/toastStore';
+import { tellIfFails } from '@/stores/messageStore';
 import { centered, colors, fieldBox, radius, row, sizes, spacing } from '@/theme';
 import { FilterSheet } from './FilterSheet';
 import { SortSheet } from './SortSheet';
@@ -78,7 +78,7 @@ export function LayoutButton({ layout }: { layout: Layout }): ReactElement {
     <IconButton
       icon={`${other}-outline`}
       label={`Show as ${other}`}
-      onPress={() => reported(changeSetting('layout', other))}
+      onPress={() => tellIfFails(changeSetting('layout', other))}
     />
   );
 }

@@ -9,7 +9,7 @@ import type { Wish } from '@/domain/types';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { openWebLink } from '@/services/device/system';
 import { findList } from '@/stores/listStore';
-import { reported, showToast } from '@/stores/toastStore';
+import { tellIfFails, showMessage } from '@/stores/messageStore';
 import { changeWish, deleteWish, duplicateWish } from '@/stores/wishActions';
 import { row, tones } from '@/theme';
 import { DeleteWishSheet } from './DeleteWishSheet';
@@ -21,18 +21,18 @@ export function ActionBar({ wish }: { wish: Wish }): ReactElement {
   const close = (): void => setSheet(null);
 
   const move = async (wishlistId: string): Promise<void> => {
-    if (await reported(changeWish(id, { wishlistId })))
-      showToast(`Moved to ${findList(wishlistId)?.name}`);
+    if (await tellIfFails(changeWish(id, { wishlistId })))
+      showMessage(`Moved to ${findList(wishlistId)?.name}`);
   };
   const duplicate = async (): Promise<void> => {
     const copy = await duplicateWish(id);
     router.replace(wishRoute(copy.id));
-    showToast('Duplicated. This is the copy.');
+    showMessage('Duplicated. This is the copy.');
   };
   const remove = async (): Promise<void> => {
     await deleteWish(id);
     goBack();
-    showToast('Wish deleted');
+    showMessage('Wish deleted');
   };
 
   return (
@@ -43,7 +43,7 @@ export function ActionBar({ wish }: { wish: Wish }): ReactElement {
           <BarButton
             icon="open-outline"
             label="Open link"
-            onPress={() => openWebLink(url).catch(() => showToast("Couldn't open the link."))}
+            onPress={() => openWebLink(url).catch(() => showMessage("Couldn't open the link."))}
           />
         )}
         <BarButton
@@ -55,7 +55,7 @@ export function ActionBar({ wish }: { wish: Wish }): ReactElement {
         <BarButton
           icon="copy-outline"
           label="Duplicate"
-          onPress={() => runOnce(() => reported(duplicate()))}
+          onPress={() => runOnce(() => tellIfFails(duplicate()))}
         />
         <BarButton
           icon="trash-outline"
@@ -68,7 +68,7 @@ export function ActionBar({ wish }: { wish: Wish }): ReactElement {
         <ListPicker title="Move to list" value={wish.wishlistId} onChoose={move} onClose={close} />
       )}
       {sheet === 'delete' && (
-        <DeleteWishSheet wish={wish} onDelete={() => reported(remove())} onClose={close} />
+        <DeleteWishSheet wish={wish} onDelete={() => tellIfFails(remove())} onClose={close} />
       )}
     </FootBar>
   );

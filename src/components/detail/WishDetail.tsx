@@ -16,7 +16,7 @@ import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
 import { STATUSES, type Wish } from '@/domain/types';
 import { useWish } from '@/hooks/useLibrary';
 import { useToday } from '@/hooks/useToday';
-import { reported } from '@/stores/toastStore';
+import { tellIfFails } from '@/stores/messageStore';
 import { changeWish } from '@/stores/wishActions';
 import { column, outline, radius, sizes, spacing } from '@/theme';
 import { ActionBar } from './ActionBar';
@@ -49,7 +49,7 @@ export function WishDetail({ id }: { id: string }): ReactElement {
           values={STATUSES}
           names={STATUS_NAMES}
           value={wish.status}
-          onChange={(status) => reported(changeWish(id, { status }))}
+          onChange={(status) => tellIfFails(changeWish(id, { status }))}
         />
         <Facts wish={wish} />
         <Note caption="Notes" text={wish.notes} />

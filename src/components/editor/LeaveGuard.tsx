@@ -7,7 +7,7 @@ import type { Editor } from '@/hooks/useWishForm';
 import { useDraft } from '@/stores/draftStore';
 import { discardDraft } from '@/stores/editorActions';
 import { isDraftPictureComing, usePictureStore } from '@/stores/pictureStore';
-import { reported } from '@/stores/toastStore';
+import { tellIfFails } from '@/stores/messageStore';
 import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before the button, the back key or a swipe leaves an editor that holds changes. */
@@ -35,7 +35,7 @@ export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): React
     <DiscardSheet
       isNew={isNew}
       onClose={() => setAsked(null)}
-      onDiscard={() => reported(discardDraft(id)).then(() => setAllowed(asked))}
+      onDiscard={() => tellIfFails(discardDraft(id)).then(() => setAllowed(asked))}
     />
   );
 }

@@ -16,7 +16,7 @@ import type { Editor } from '@/hooks/useWishForm';
 import { deviceLocale } from '@/services/device/locale';
 import { METADATA_MESSAGES } from '@/services/metadata/errors';
 import { noteLoadedDetails } from '@/stores/editorActions';
-import { showToast } from '@/stores/toastStore';
+import { showMessage } from '@/stores/messageStore';
 import { spacing } from '@/theme';
 import { setField } from './setField';
 import { TextField } from './TextField';
@@ -42,7 +42,7 @@ function fillEmptyFields(editor: Editor, details: FetchedMetadata): void {
   if (newCurrency) void editor.form.trigger('priceComfort');
   const tookPicture = noteLoadedDetails(editor.id, filled, details.imageUrl);
   const names = [...Object.keys(filled), ...(tookPicture ? ['picture'] : [])];
-  showToast(
+  showMessage(
     names.length > 0
       ? `Filled in: ${names.join(', ')}`
       : 'Only empty fields are filled. Clear one to load it again.'

@@ -11,7 +11,7 @@ import { useSingleRun } from '@/hooks/useSingleRun';
 import type { Editor } from '@/hooks/useWishForm';
 import { saveDraft } from '@/stores/editorActions';
 import { findList } from '@/stores/listStore';
-import { saveFailureText } from '@/stores/toastStore';
+import { saveFailureText } from '@/stores/messageStore';
 import { row, sizes, spacing } from '@/theme';
 import { PlanLine } from './PlanLine';
 import { setField } from './setField';

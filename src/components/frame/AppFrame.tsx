@@ -15,7 +15,7 @@ import { colors, fonts } from '@/theme';
 import { paperTheme } from '@/theme/paper';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { RootStack } from './RootStack';
-import { Toaster } from './Toaster';
+import { MessageBar } from './MessageBar';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -38,7 +38,7 @@ export function AppFrame(): ReactElement | null {
           <PaperProvider theme={paperTheme}>
             <StatusBar style="dark" />
             <RootStack />
-            <Toaster />
+            <MessageBar />
           </PaperProvider>
         </DoubleTapGuard>
       </KeyboardProvider>

@@ -10,7 +10,7 @@ import { useDraftStore } from '@/stores/draftStore';
 import { discardDraft } from '@/stores/editorActions';
 import { useLoadStore } from '@/stores/loadStore';
 import { changeSetting, useSettingsStore } from '@/stores/settingsStore';
-import { reported } from '@/stores/toastStore';
+import { tellIfFails } from '@/stores/messageStore';
 import { findWish } from '@/stores/wishStore';
 
 export function UnreadableNotice(): ReactElement | null {
@@ -26,7 +26,7 @@ export function UnreadableNotice(): ReactElement | null {
       <Button
         kind="outlined"
         label="Got it"
-        onPress={() => reported(changeSetting('unreadableSeen', count))}
+        onPress={() => tellIfFails(changeSetting('unreadableSeen', count))}
       />
     </Notice>
   );
@@ -60,7 +60,7 @@ function DraftNotice({ draft: { id, isNew, changes } }: { draft: Draft }): React
       {asking && (
         <DiscardSheet
           isNew={isNew}
-          onDiscard={() => reported(discardDraft(id))}
+          onDiscard={() => tellIfFails(discardDraft(id))}
           onClose={() => setAsking(false)}
         />
       )}

@@ -13,7 +13,7 @@ import type { Wishlist } from '@/domain/types';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { listFormSchema, type ListForm } from '@/schemas/forms';
 import { createList, editList } from '@/stores/listStore';
-import { saveFailureText } from '@/stores/toastStore';
+import { saveFailureText } from '@/stores/messageStore';
 import { spacing } from '@/theme';
 import { TagPicker } from './TagPicker';
 

@@ -7,7 +7,7 @@ import { countWishes, quoted } from '@/domain/text';
 import type { Wishlist } from '@/domain/types';
 import { useLists } from '@/hooks/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
-import { reported, showToast } from '@/stores/toastStore';
+import { tellIfFails, showMessage } from '@/stores/messageStore';
 import { deleteList } from '@/stores/wishActions';
 import { ListEditor } from './ListEditor';
 import { ListPicker } from './ListPicker';
@@ -28,7 +28,7 @@ export function ListMenu({ list, count, firstStep, onClose }: Props): ReactEleme
 
   const remove = async (moveTo: string | null): Promise<void> => {
     onClose();
-    if (await reported(deleteList(list.id, moveTo))) showToast(`Deleted ${quoted(list.name)}`);
+    if (await tellIfFails(deleteList(list.id, moveTo))) showMessage(`Deleted ${quoted(list.name)}`);
   };
 
   if (step === 'rename') return <ListEditor list={list} onClose={onClose} />;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Refusal } from '@/components/ui/Refusal';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { askPhotoPermissions } from '@/services/images/picker';
-import { showToast } from '@/stores/toastStore';
+import { showMessage } from '@/stores/messageStore';
 
 export function PermissionsGroup(): ReactElement {
   const [refused, setRefused] = useState(false);
@@ -11,7 +11,7 @@ export function PermissionsGroup(): ReactElement {
     const answer = await askPhotoPermissions().catch(() => null);
     const allowed = answer !== null && answer.camera && answer.library;
     setRefused(!allowed);
-    if (allowed) showToast('The camera and your photos can be used.');
+    if (allowed) showMessage('The camera and your photos can be used.');
   };
 
   return (

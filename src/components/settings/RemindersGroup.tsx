@@ -8,7 +8,7 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { notifications } from '@/services/reminders/notifications';
 import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/reminderSync';
 import { changeSetting, useSettingsStore } from '@/stores/settingsStore';
-import { reported } from '@/stores/toastStore';
+import { tellIfFails } from '@/stores/messageStore';
 import { spacing } from '@/theme';
 
 const LABEL = 'Decision-date reminders';
@@ -28,7 +28,7 @@ export function RemindersGroup(): ReactElement {
     );
   }
   const toggle = (on: boolean): void =>
-    void reported(switchReminders(on).then((allowed) => setRefused(!allowed)));
+    void tellIfFails(switchReminders(on).then((allowed) => setRefused(!allowed)));
   return (
     <>
       <RowGroup caption="Reminders">
@@ -51,7 +51,7 @@ export function RemindersGroup(): ReactElement {
               label="Reminder time"
               placeholder="Choose a time"
               value={reminderTime}
-              onChange={(time) => time !== null && reported(changeSetting('reminderTime', time))}
+              onChange={(time) => time !== null && tellIfFails(changeSetting('reminderTime', time))}
             />
           </Field>
         </View>

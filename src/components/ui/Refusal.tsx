@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { canOpenSystemSettings, openSystemSettings } from '@/services/device/system';
-import { showToast } from '@/stores/toastStore';
+import { showMessage } from '@/stores/messageStore';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
 function openSettings(): void {
   if (canOpenSystemSettings)
-    openSystemSettings().catch(() => showToast("Couldn't open the settings."));
-  else showToast("A page can't open the browser's settings. Use the icon beside the address.");
+    openSystemSettings().catch(() => showMessage("Couldn't open the settings."));
+  else showMessage("A page can't open the browser's settings. Use the icon beside the address.");
 }
 
 /** Explains a refused permission and leads to where it can be given. */

@@ -11,7 +11,7 @@ function uriOf(name: string, picture: Blob): string {
   return uri;
 }
 
-async function keep(picture: Blob, extension: string): Promise<string> {
+async function addBlob(picture: Blob, extension: string): Promise<string> {
   const name = newFileName(extension);
   await set(name, picture, store);
   // Known at once, so that a new picture is drawn without a blank frame.
@@ -22,11 +22,11 @@ async function keep(picture: Blob, extension: string): Promise<string> {
 export const imageFiles: ImageFiles = {
   async add(sourceUri, extension) {
     const response = await fetch(sourceUri);
-    return keep(await response.blob(), extension);
+    return addBlob(await response.blob(), extension);
   },
   async copy(name) {
     const picture = await get<Blob>(name, store);
-    return picture ? keep(picture, extensionOf(name)) : null;
+    return picture ? addBlob(picture, extensionOf(name)) : null;
   },
   async remove(name) {
     await del(name, store);

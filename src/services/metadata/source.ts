@@ -19,7 +19,18 @@ const PAGE_TYPE = /^\s*(text\/html|application\/xhtml\+xml)/i;
 const PICTURE_TYPE = /^\s*image\/(?!svg)/i;
 
 function pictureOnly(imageUrl: string): FetchedMetadata {
-  return { title: null, imageUrl, price: null, currency: null, brand: null, siteName: null };
+  return {
+    title: null,
+    imageUrl,
+    price: null,
+    currency: null,
+    brand: null,
+    siteName: null,
+    color: null,
+    size: null,
+    category: null,
+    otherPrices: [],
+  };
 }
 
 export const metadataSource: MetadataSource = {

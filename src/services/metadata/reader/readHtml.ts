@@ -26,6 +26,10 @@ function detailsOf(page: Page, { name, image, price, brand }: Choice): FetchedMe
     currency: price?.currency ?? null,
     brand,
     siteName: cutAtWord(page.siteName, LIMITS.detail) || null,
+    color: null,
+    size: null,
+    category: null,
+    otherPrices: [],
   };
 }
 

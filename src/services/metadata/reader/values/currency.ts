@@ -2,7 +2,7 @@ import { isCurrencyCode } from '../../../../domain/currencies';
 import { tagOf, type Page } from '../page/page';
 import { offsetsOf } from '../page/search';
 import { regionalCurrencies } from './region';
-import { currenciesOfSign } from './signs';
+import { currenciesOfSign } from '../../../../domain/currencySigns';
 
 const CURRENCY_TAGS = [
   'product:price:currency',

@@ -1,6 +1,6 @@
 import { isCurrencyCode } from '../../../../domain/currencies';
 import { toAsciiDigits } from '../../../../domain/text';
-import { currenciesOfSign } from './signs';
+import { currenciesOfSign } from '../../../../domain/currencySigns';
 
 /** A number in a line of text, with the currency sign or code beside it, if any. */
 export interface Figure {

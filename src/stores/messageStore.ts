@@ -1,19 +1,19 @@
 import { create } from 'zustand';
 import { StorageRefusal } from '@/services/storage/errors';
 
-export interface Toast {
+export interface Message {
   text: string;
   action?: { label: string; onPress: () => void };
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useMessageStore = create<{ message: Message | null }>(() => ({ message: null }));
 
-export function showToast(text: string, action?: Toast['action']): void {
-  useToastStore.setState({ toast: { text, action } });
+export function showMessage(text: string, action?: Message['action']): void {
+  useMessageStore.setState({ message: { text, action } });
 }
 
-export function hideToast(): void {
-  useToastStore.setState({ toast: null });
+export function hideMessage(): void {
+  useMessageStore.setState({ message: null });
 }
 
 export function saveFailureText(error: unknown): string {
@@ -23,12 +23,12 @@ export function saveFailureText(error: unknown): string {
 }
 
 /** Tells the user when a change could not be stored. Resolves to whether it was. */
-export async function reported(change: Promise<unknown>): Promise<boolean> {
+export async function tellIfFails(change: Promise<unknown>): Promise<boolean> {
   try {
     await change;
     return true;
   } catch (error) {
-    showToast(saveFailureText(error));
+    showMessage(saveFailureText(error));
     return false;
   }
 }

@@ -6,25 +6,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSpoken } from '@/hooks/useSpoken';
-import { hideToast, useToastStore } from '@/stores/toastStore';
+import { hideMessage, useMessageStore } from '@/stores/messageStore';
 import { centered, colors, radius, row, sizes, spacing, tones } from '@/theme';
 
 const SHOWN_MS = 5000;
 const ABOVE_FOOT_BAR = sizes.field + spacing.lg;
 
-export function Toaster(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+export function MessageBar(): ReactElement | null {
+  const message = useMessageStore((state) => state.message);
   const { bottom } = useSafeAreaInsets();
 
-  useSpoken(toast?.text);
+  useSpoken(message?.text);
   useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, SHOWN_MS);
+    if (!message) return;
+    const timer = setTimeout(hideMessage, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [message]);
 
-  if (!toast) return null;
-  const { text, action } = toast;
+  if (!message) return null;
+  const { text, action } = message;
   return (
     // The newest portal is drawn on top, so each message gets its own.
     <Portal key={text}>
@@ -32,7 +32,7 @@ export function Toaster(): ReactElement | null {
         offset={{ opened: bottom }}
         style={[styles.stage, { bottom: bottom + ABOVE_FOOT_BAR }]}
       >
-        <View role="status" style={[styles.toast, !action && styles.passive]}>
+        <View role="status" style={[styles.message, !action && styles.passive]}>
           <Text variant="small" numberOfLines={4} style={styles.text}>
             {text}
           </Text>
@@ -41,7 +41,7 @@ export function Toaster(): ReactElement | null {
               aria-label={action.label}
               style={styles.action}
               onPress={() => {
-                hideToast();
+                hideMessage();
                 action.onPress();
               }}
             >
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: {
+  message: {
     ...row,
     width: '100%',
     maxWidth: sizes.sheet,

@@ -1,8 +1,7 @@
-import { CURRENCY_OF_SIGN } from '../../../../domain/currencies';
-
+/** Signs and words that stand for one currency wherever they are written, in lower case. */
 const OWN_SIGNS: Record<string, string> = {
-  EUR: 'euro euros',
-  USD: 'u$s $us',
+  EUR: '€ euro euros',
+  USD: 'us$ u$s $us',
   CAD: 'c$ ca$ can$ cdn$ $ca',
   AUD: 'a$ au$',
   NZD: 'nz$',
@@ -10,23 +9,23 @@ const OWN_SIGNS: Record<string, string> = {
   SGD: 's$ sg$',
   TWD: 'nt$ ntd',
   MXN: 'mx$ mex$',
-  RUB: 'rur',
-  UAH: 'грн',
-  KZT: 'тг тенге',
+  RUB: '₽ rur',
+  UAH: '₴ грн',
+  KZT: '₸ тг тенге',
   BGN: 'лв',
   RSD: 'дин рсд din',
-  PLN: 'zl',
+  PLN: 'zł zl',
   HUF: 'ft',
   RON: 'lei',
-  TRY: 'tl',
+  TRY: '₺ tl',
   CHF: 'fr sfr',
-  ILS: 'nis ש"ח ש״ח',
+  ILS: '₪ nis ש"ח ש״ח',
   CNY: 'rmb cn¥',
-  JPY: 'yen jp¥',
+  JPY: '円 yen jp¥',
   IDR: 'rp',
   MYR: 'rm',
-  VND: 'đ vnđ',
-  THB: 'บาท',
+  VND: '₫ đ vnđ',
+  THB: '฿ บาท',
   BDT: '৳ tk',
   KES: 'ksh',
   PEN: 's/',
@@ -37,9 +36,16 @@ const OWN_SIGNS: Record<string, string> = {
   GEL: '₾',
   AZN: '₼',
   AMD: '֏',
+  GBP: '£',
+  INR: '₹',
+  KRW: '원 ₩',
+  PHP: '₱',
+  NGN: '₦',
+  CZK: 'kč',
+  BRL: 'r$',
 };
 
-/** Signs that several currencies share. The first is taken where the page gives no other clue. */
+/** Signs that several currencies share. The first is taken where there is no other clue. */
 const SHARED_SIGNS: Record<string, string> = {
   $: 'USD CAD AUD NZD MXN SGD HKD TWD ARS CLP COP UYU',
   '¥': 'JPY CNY',
@@ -55,9 +61,10 @@ const SHARED_SIGNS: Record<string, string> = {
 const FULL_WIDTH: Record<string, string> = { '＄': '$', '￥': '¥', '￡': '£', '￦': '₩' };
 
 const CURRENCIES_OF_SIGN = new Map<string, string[]>([
-  ...Object.entries({ ...CURRENCY_OF_SIGN, ...SHARED_SIGNS }).map(
-    ([sign, codes]): [string, string[]] => [sign, codes.split(' ')]
-  ),
+  ...Object.entries(SHARED_SIGNS).map(([sign, codes]): [string, string[]] => [
+    sign,
+    codes.split(' '),
+  ]),
   ...Object.entries(OWN_SIGNS).flatMap(([code, signs]) =>
     signs.split(' ').map((sign): [string, string[]] => [sign, [code]])
   ),
