@@ -1,4 +1,4 @@
-import type { Instant, Priority, Status, Wish } from './types';
+import type { Day, Instant, Priority, Status, Wish } from './types';
 
 export const STATUS_NAMES: Record<Status, string> = {
   wanted: 'Wanted',
@@ -11,6 +11,16 @@ export const PRIORITY_NAMES: Record<Priority, string> = { 1: 'Low', 2: 'Medium',
 
 export function isActive(status: Status): boolean {
   return status === 'wanted' || status === 'considering';
+}
+
+/** Its decision date has come. A Paused wish is due like any other; a purchase has been decided. */
+export function isDue({ status, decisionDate }: Wish, today: Day): boolean {
+  return status !== 'purchased' && decisionDate !== null && decisionDate <= today;
+}
+
+/** In the wish's currency. It is the price until the user corrects it, and none unless Purchased. */
+export function amountPaidOf({ status, amountPaid, price }: Wish): number | null {
+  return status === 'purchased' ? (amountPaid ?? price) : null;
 }
 
 type Stamped = Pick<Wish, 'status' | 'pausedAt' | 'purchasedAt'>;
