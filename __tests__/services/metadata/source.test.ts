@@ -14,6 +14,7 @@ const chairPage = (title = 'Oak Chair', image = '/oak.jpg') => `<html><head>
 </head><body>`;
 
 const FAILED = { reason: 'failed', message: "Couldn't load details." };
+const REFUSED = { ...FAILED, reason: 'refused' };
 
 let shop: Shop;
 beforeEach(async () => {
@@ -90,6 +91,10 @@ it('gives only the image for a link straight to one', async () => {
     currency: null,
     brand: null,
     siteName: null,
+    color: null,
+    size: null,
+    category: null,
+    otherPrices: [],
   });
 });
 
@@ -104,8 +109,13 @@ describe('a load that fails', () => {
     expect(shop.requests).toEqual([]);
   });
 
+  it.each([401, 403, 429, 503])('is a refusal with status %d', (status) =>
+    expect(load(shop.route('/a', replies.status(status, chairPage())))).rejects.toMatchObject(
+      REFUSED
+    )
+  );
+
   it.each([
-    ['status 403', replies.status(403, chairPage())],
     ['status 404', replies.status(404, chairPage())],
     ['status 500', replies.status(500, chairPage())],
     ['a dropped connection', replies.droppedMidway],
@@ -132,7 +142,7 @@ describe('a load that fails', () => {
     expect(failed).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);
     await loading;
-    expect(failed).toHaveBeenCalledWith(expect.objectContaining(FAILED));
+    expect(failed).toHaveBeenCalledWith(expect.objectContaining(REFUSED));
   });
 
   it('rejects and hangs up on Cancel', async () => {

@@ -1,6 +1,11 @@
+const NOT_LOADED = "Couldn't load details.";
+
 export const METADATA_MESSAGES = {
   offline: "You're offline — enter details manually.",
-  failed: "Couldn't load details.",
+  /** The shop turned the app away: a wall, a queue, a sign-in page, such a status, or silence. */
+  refused: NOT_LOADED,
+  /** The page is gone, broken or out of reach, which says nothing about the shop's other pages. */
+  failed: NOT_LOADED,
   empty: 'No details found.',
 } as const;
 
@@ -14,5 +19,12 @@ export class MetadataError extends Error {
   ) {
     super(METADATA_MESSAGES[reason], options);
     this.name = 'MetadataError';
+  }
+}
+
+/** The page has no product and sends the browser on. It is a failure unless `target` is loaded. */
+export class PageMovedError extends MetadataError {
+  constructor(readonly target: string) {
+    super('failed');
   }
 }

@@ -1,7 +1,9 @@
+import { isAxiosError } from 'axios';
 import type { FetchedMetadata } from '@/domain/types';
 import { isOffline } from '@/services/device/network';
 import { loadBytes } from '@/services/http/loadBytes';
-import { MetadataError } from './errors';
+import { withDeadline } from '@/services/http/withDeadline';
+import { MetadataError, PageMovedError } from './errors';
 import { PAGE_BYTE_LIMIT, readPage } from './reader';
 
 export interface MetadataSource {
@@ -15,6 +17,8 @@ const PAGE_REQUEST = {
   accept: 'text/html,application/xhtml+xml,application/xml;q=0.9,*/*;q=0.8',
 };
 
+const MOST_REFRESHES = 2;
+const REFUSING_STATUSES = [401, 403, 429, 503];
 const PAGE_TYPE = /^\s*(text\/html|application\/xhtml\+xml)/i;
 const PICTURE_TYPE = /^\s*image\/(?!svg)/i;
 
@@ -33,21 +37,51 @@ function pictureOnly(imageUrl: string): FetchedMetadata {
   };
 }
 
+async function loadOnce(
+  address: string,
+  pastedUrl: string,
+  signal: AbortSignal
+): Promise<FetchedMetadata> {
+  const { bytes, contentType, url } = await loadBytes(address, { ...PAGE_REQUEST, signal });
+  if (contentType === null || PAGE_TYPE.test(contentType)) {
+    return readPage({ bytes, contentType, url, pastedUrl }, signal);
+  }
+  if (PICTURE_TYPE.test(contentType)) return pictureOnly(url);
+  throw new MetadataError('failed');
+}
+
+function asMetadataError(cause: unknown): MetadataError {
+  if (cause instanceof MetadataError) return cause;
+  const isRefused = isAxiosError(cause) && REFUSING_STATUSES.includes(cause.response?.status ?? 0);
+  return new MetadataError(isRefused ? 'refused' : 'failed', { cause });
+}
+
+async function loadFollowingRefreshes(
+  pastedUrl: string,
+  signal: AbortSignal
+): Promise<FetchedMetadata> {
+  for (let address = pastedUrl, refreshes = 0; ; refreshes += 1) {
+    try {
+      return await loadOnce(address, pastedUrl, signal);
+    } catch (error) {
+      if (!(error instanceof PageMovedError) || refreshes === MOST_REFRESHES) {
+        throw asMetadataError(error);
+      }
+      address = error.target;
+    }
+  }
+}
+
 export const metadataSource: MetadataSource = {
   async load(pastedUrl, signal) {
     if (await isOffline()) throw new MetadataError('offline');
 
-    const { bytes, contentType, url } = await loadBytes(pastedUrl, {
-      ...PAGE_REQUEST,
-      signal,
-    }).catch((cause: unknown) => {
-      throw new MetadataError('failed', { cause });
+    // One deadline covers every request and the reading.
+    return withDeadline(PAGE_REQUEST.timeoutMs, signal, (stop) =>
+      loadFollowingRefreshes(pastedUrl, stop)
+    ).catch((cause: unknown) => {
+      if (cause instanceof MetadataError) throw cause;
+      throw new MetadataError(signal.aborted ? 'failed' : 'refused', { cause });
     });
-
-    if (contentType === null || PAGE_TYPE.test(contentType)) {
-      return readPage({ bytes, contentType, url, pastedUrl }, signal);
-    }
-    if (PICTURE_TYPE.test(contentType)) return pictureOnly(url);
-    throw new MetadataError('failed');
   },
 };

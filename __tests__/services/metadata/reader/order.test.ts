@@ -25,6 +25,10 @@ describe('the order of sources', () => {
       currency: 'EUR',
       brand: null,
       siteName: 'Shop',
+      color: null,
+      size: null,
+      category: null,
+      otherPrices: [],
     });
   });
 
