@@ -7,6 +7,7 @@ const UNBUILT = [
   '@notifee',
   '@shopify/flash-list',
   '@exodus',
+  '@zip.js',
   'htmlparser2',
   'entities',
   'country-to-currency',
@@ -29,7 +30,14 @@ const phone = (platform, testMatch) => ({
   testMatch,
 });
 
-const ON_BOTH_PHONES = ['app', 'components', 'services/images', 'services/reminders'];
+const ON_BOTH_PHONES = [
+  'app',
+  'components',
+  'services/backup',
+  'services/files',
+  'services/images',
+  'services/reminders',
+];
 
 module.exports = {
   testTimeout: 60_000,

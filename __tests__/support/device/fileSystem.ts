@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { beginWrite } from './faults';
 import { state } from './state';
 
@@ -14,6 +15,17 @@ export const filesIn = (folder: string): string[] =>
 
 export class Directory {
   readonly uri: string;
+
+  static async pickDirectoryAsync(): Promise<Directory> {
+    const answer = state.nextFolder;
+    state.nextFolder = null;
+    if (answer instanceof Error) throw answer;
+    const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    if (answer === null) throw Object.assign(new Error('Cancelled by the user'), { code });
+    const folder = new Directory(answer);
+    folder.create({ idempotent: true });
+    return folder;
+  }
 
   constructor(...parts: Part[]) {
     this.uri = `${join(...parts)}/`;
@@ -33,10 +45,57 @@ export class Directory {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     return filesIn(this.uri).map((uri) => new File(uri));
   }
+
+  delete(): void {
+    this.list().forEach((file) => file.delete());
+    state.folders.delete(this.uri);
+  }
+}
+
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+
+class FileHandle {
+  offset = 0;
+  private closed = false;
+
+  constructor(
+    private readonly file: File,
+    private readonly mode: string
+  ) {}
+
+  private expectOpenFor(mode: string): void {
+    if (this.closed || this.mode !== mode) throw new Error(`The handle is not open as "${mode}"`);
+  }
+
+  readBytes(length: number): Uint8Array {
+    this.expectOpenFor(FileMode.ReadOnly);
+    const bytes = new Uint8Array(this.file.bytesSync().subarray(this.offset, this.offset + length));
+    this.offset += bytes.length;
+    return bytes;
+  }
+
+  writeBytes(bytes: Uint8Array): void {
+    this.expectOpenFor(FileMode.WriteOnly);
+    beginWrite('writeFile', this.file.uri);
+    const end = this.offset + bytes.length;
+    // The buffer grows in large steps, or appending would copy the file each time.
+    let room = new Uint8Array(this.file.bytesSync().buffer);
+    if (room.length < end) {
+      room = new Uint8Array(Math.max(2 * end, state.roomPerFile));
+      room.set(this.file.bytesSync());
+    }
+    room.set(bytes, this.offset);
+    state.files.set(this.file.uri, room.subarray(0, end));
+    this.offset = end;
+  }
+
+  close(): void {
+    this.closed = true;
+  }
 }
 
 export class File {
-  readonly uri: string;
+  uri: string;
 
   constructor(...parts: Part[]) {
     this.uri = join(...parts);
@@ -57,7 +116,22 @@ export class File {
   bytesSync(): Uint8Array {
     const bytes = state.files.get(this.uri);
     if (!bytes) throw new Error(`${this.uri} does not exist`);
+    if (state.unreadableFiles.has(this.uri)) throw new Error(`Cannot read ${this.uri}`);
     return bytes;
+  }
+
+  async bytes(): Promise<Uint8Array> {
+    return new Uint8Array(this.bytesSync());
+  }
+
+  create(): void {
+    if (this.exists) throw new Error(`${this.uri} already exists`);
+    this.write(new Uint8Array());
+  }
+
+  open(mode: string): FileHandle {
+    this.bytesSync();
+    return new FileHandle(this, mode);
   }
 
   write(bytes: Uint8Array): void {
@@ -69,7 +143,17 @@ export class File {
     state.files.set(this.uri, bytes);
   }
 
-  async copy(destination: File): Promise<void> {
+  rename(name: string): void {
+    const uri = this.uri.slice(0, -this.name.length) + name;
+    if (state.files.has(uri)) throw new Error(`${uri} already exists`);
+    beginWrite('renameFile', uri);
+    state.files.set(uri, this.bytesSync());
+    state.files.delete(this.uri);
+    this.uri = uri;
+  }
+
+  async copy(to: File | Directory): Promise<void> {
+    const destination = to instanceof Directory ? new File(to, this.name) : to;
     if (destination.exists) throw new Error(`${destination.uri} already exists`);
     destination.write(this.bytesSync());
   }

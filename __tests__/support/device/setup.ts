@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('@react-native-async-storage/async-storage', () => require('./asyncStorage'));
 jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
 jest.mock('@notifee/react-native', () => require('./notifee'));
+jest.mock('expo-document-picker', () => require('./documentPicker'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-image-manipulator', () => require('./imageManipulator'));
 jest.mock('expo-image-picker', () => require('./imagePicker'));

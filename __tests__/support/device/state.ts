@@ -3,7 +3,7 @@ import type { Locale } from 'expo-localization';
 import type { Picture } from './pictures';
 
 export interface Write {
-  kind: 'setKey' | 'removeKey' | 'writeFile' | 'deleteFile';
+  kind: 'setKey' | 'removeKey' | 'writeFile' | 'renameFile' | 'deleteFile';
   /** A storage key or a file's address. */
   target: string;
 }
@@ -20,6 +20,8 @@ export function freshState() {
     storage: new Map<string, string>(),
     files: new Map<string, Uint8Array>(),
     folders: new Set<string>(),
+    /** Set aside for a file that is written in pieces. A benchmark must not time its growth. */
+    roomPerFile: 0,
     writes: [] as Write[],
 
     writesBeforeStop: Infinity,
@@ -28,6 +30,7 @@ export function freshState() {
     /** How many more writes that need room succeed before `diskFull` sets itself. */
     writesBeforeFull: Infinity,
     unreadableKeys: new Set<string>(),
+    unreadableFiles: new Set<string>(),
     readsFail: false,
 
     /** How the user answers when asked. `storage` is what Android 9 needs for the camera. */
@@ -36,6 +39,11 @@ export function freshState() {
     nextPhoto: null as Picture | Error | null,
     /** The photo that Android holds for an app that it killed. */
     pendingPhoto: null as Picture | null,
+
+    /** What the next file picker returns. Null is Cancel. */
+    nextFile: null as { name: string; bytes: Uint8Array } | Error | null,
+    /** The address that the next folder picker returns. Null is Cancel. */
+    nextFolder: null as string | Error | null,
 
     /** The pending ones, by id. */
     notifications: new Map<string, Notification & { fireAt: number }>(),

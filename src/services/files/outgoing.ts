@@ -1,0 +1,55 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { discardTemporary } from '../images/temporary';
+import { safeFileName } from './names';
+import type { OutgoingFile } from './types';
+
+const outbox = new Directory(Paths.cache, 'Outgoing');
+/** Where expo-document-picker puts its copies, on both phones. */
+const inbox = new Directory(Paths.cache, 'DocumentPicker');
+
+/** iOS's code and Android's. */
+const NO_FOLDER_CHOSEN = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+
+async function saveToFolder(file: File): Promise<boolean> {
+  const folder = await Directory.pickDirectoryAsync().catch((error) => {
+    if (NO_FOLDER_CHOSEN.includes(error?.code)) return null;
+    throw error;
+  });
+  if (!folder) return false;
+  // Rejects, and overwrites nothing, where the folder has a file of that name.
+  await file.copy(folder);
+  return true;
+}
+
+/** Begins an empty file in the cache, in place of the one that went out last. */
+export function beginOutgoingFile(wantedName: string, mimeType: string): OutgoingFile {
+  if (outbox.exists) outbox.delete();
+  outbox.create();
+  const name = safeFileName(wantedName);
+  const file = new File(outbox, name);
+  file.create();
+  // A handle reports a full disk. `write` with `append` would crash on iOS.
+  const handle = file.open(FileMode.WriteOnly);
+  let open = true;
+  function close(): void {
+    if (open) handle.close();
+    open = false;
+  }
+  return {
+    name,
+    append: (bytes) => handle.writeBytes(bytes),
+    close,
+    share: () => shareAsync(file.uri, { mimeType }),
+    saveToFolder: () => saveToFolder(file),
+    discard() {
+      close();
+      discardTemporary(file.uri);
+    },
+  };
+}
+
+/** Deletes the working copies that an earlier run of the app handed out or took in. */
+export function clearWorkingFiles(): void {
+  for (const folder of [outbox, inbox]) if (folder.exists) folder.delete();
+}
