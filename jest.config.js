@@ -15,7 +15,11 @@ const UNBUILT = [
 ];
 
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // It offers its parts to `import` only.
+    '^(@zip\\.js/.*)$': '<rootDir>/node_modules/$1',
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${UNBUILT.join('|')}))`],
 };
 
