@@ -1,0 +1,38 @@
+import Papa from 'papaparse';
+import { amountAsText, separatorsOf } from '../money';
+import { PRIORITY_NAMES, STATUS_NAMES } from '../status';
+import type { Steps } from '../steps';
+import type { Wish, Wishlist } from '../types';
+import { EXPORT_COLUMNS, EXPORT_HEADINGS, FORMULA } from './columns';
+
+const ROWS_PER_STEP = 50;
+/** Without it Excel takes the file for the system's old code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Writes the wishes as a spreadsheet in that locale expects them, a few rows at a time. */
+export function* writeCsv(
+  wishes: readonly Wish[],
+  lists: readonly Wishlist[],
+  locale: string,
+  write: (text: string) => void
+): Steps {
+  const listNames = new Map(lists.map(({ id, name }) => [id, name]));
+  const delimiter = separatorsOf(locale).decimal === ',' ? ';' : ',';
+  const lines = (rows: (string | null | undefined)[][]): string =>
+    `${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA })}\r\n`;
+
+  const cellsOf = (wish: Wish) =>
+    EXPORT_COLUMNS.map((column) => {
+      if (column === 'list') return listNames.get(wish.wishlistId);
+      if (column === 'status') return STATUS_NAMES[wish.status];
+      if (column === 'priority') return PRIORITY_NAMES[wish.priority];
+      const value = wish[column];
+      return typeof value === 'number' ? amountAsText(value, locale) : value;
+    });
+
+  write(BYTE_ORDER_MARK + lines([Object.values(EXPORT_HEADINGS)]));
+  for (let start = 0; start < wishes.length; start += ROWS_PER_STEP) {
+    write(lines(wishes.slice(start, start + ROWS_PER_STEP).map(cellsOf)));
+    yield;
+  }
+}

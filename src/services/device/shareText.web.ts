@@ -1,0 +1,11 @@
+export async function shareText(title: string, text: string): Promise<boolean> {
+  if (typeof navigator.share !== 'function') {
+    await navigator.clipboard.writeText(text);
+    return true;
+  }
+  await navigator.share({ title, text }).catch((error: Error) => {
+    // Closing the sheet is no failure.
+    if (error.name !== 'AbortError') throw error;
+  });
+  return false;
+}

@@ -1,0 +1,39 @@
+import { writeCsv } from '@/domain/export/csv';
+import { wishesAsText } from '@/domain/export/text';
+import type { Wish, Wishlist } from '@/domain/types';
+import { deviceLocale } from './device/locale';
+import { shareText } from './device/shareText';
+import { beginOutgoingFile } from './files/outgoing';
+import { shareTextFile } from './files/shareTextFile';
+import { runInSlices } from './runInSlices';
+
+/** Android passes text between apps through a buffer of 1 MB, and fails on what does not fit. */
+const LONGEST_MESSAGE = 100_000;
+const UNTITLED = 'Wishes';
+
+/** Text too long for a message goes as a file. Resolves to whether it was copied instead. */
+export async function sendAsText(wishes: readonly Wish[], title: string | null): Promise<boolean> {
+  const text = await runInSlices(wishesAsText(wishes, title, deviceLocale()));
+  if (text.length <= LONGEST_MESSAGE) return shareText(title ?? UNTITLED, text);
+  await shareTextFile(`${title ?? UNTITLED}.txt`, 'text/plain', text);
+  return false;
+}
+
+export async function sendAsCsv(
+  wishes: readonly Wish[],
+  lists: readonly Wishlist[],
+  title: string
+): Promise<void> {
+  const file = beginOutgoingFile(`${title}.csv`, 'text/csv');
+  const encoder = new TextEncoder();
+  try {
+    await runInSlices(
+      writeCsv(wishes, lists, deviceLocale(), (text) => file.append(encoder.encode(text)))
+    );
+    file.close();
+  } catch (error) {
+    file.discard();
+    throw error;
+  }
+  await file.share();
+}
