@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { CURRENCIES, searchCurrencies } from '@/domain/currencies';
-import { amountAsText, comfortGap, describeGap, formatMoney } from '@/domain/money';
+import { amountAsText, gapBetween, describeGap, formatMoney } from '@/domain/money';
 import { readTypedAmount } from '@/domain/typedAmount';
 
 const LOCALES = ['en-US', 'de-DE', 'fr-FR', 'ja-JP', 'de-CH', 'en-IN', 'es-ES', 'ar-EG', 'fa-IR'];
@@ -96,10 +96,12 @@ test.each([
   [50, 60, '10.00 EUR (17%) under comfort'],
   [0.3, 0.1, '0.20 EUR (200%) over comfort'],
   [1000.01, 1000, '0.01 EUR (<1%) over comfort'],
+  [0.4, 100, '99.60 EUR (99%) under comfort'],
+  [0, 100, '100.00 EUR (100%) under comfort'],
   [5, 0, '5.00 EUR over comfort'],
   [0, 0, 'Right at comfort'],
 ])('price %d against comfort %d is %s', (price, comfort, words) => {
-  expect(describeGap(comfortGap(price, comfort), 'EUR', 'en-US')).toBe(words);
+  expect(describeGap(gapBetween(price, comfort), 'EUR', 'en-US')).toBe(words);
 });
 
 test("currencies are found by code, name or sign, the user's own first", () => {

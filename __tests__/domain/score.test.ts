@@ -51,9 +51,20 @@ test('the score is the exact total rounded once, and its parts add up to it', ()
       const parts = scoreParts(wish, TODAY);
       expect(score).toBe(exactScore(priority, due, price, comfort));
       expect(parts.priority + parts.time + parts.price).toBe(score);
-      expect(Math.abs(parts.priority - (priority * 40) / 3)).toBeLessThan(1);
+      expect(parts.priority).toBe([13, 27, 40][priority - 1]);
+      expect(Math.min(parts.time, parts.price)).toBeGreaterThanOrEqual(0);
       expect(Math.max(parts.time, parts.price)).toBeLessThanOrEqual(30);
     }),
     { seed: 3, numRuns: 3000 }
   );
+});
+
+test('Low priority shows 13 on every day before a decision', () => {
+  const wish = plan({ priority: 1, price: 50, priceComfort: 60, decisionDate: inDays(3) });
+  expect([0, 1, 2, 3].map((days) => scoreParts(wish, inDays(days)))).toEqual([
+    { priority: 13, time: 29, price: 30 },
+    { priority: 13, time: 30, price: 30 },
+    { priority: 13, time: 30, price: 30 },
+    { priority: 13, time: 30, price: 30 },
+  ]);
 });

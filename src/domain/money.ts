@@ -10,11 +10,21 @@ const formats = memoize((locale: string) => ({
   exact: new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 }),
 }));
 
+/** "1,299.00", for where the currency's code stands close by. */
+export function formatAmount(amount: number, currency: string, locale: string): string {
+  const { whole, exact } = formats(locale);
+  return (Number.isInteger(amount) && !hasMinorUnits(currency) ? whole : exact).format(amount);
+}
+
 /** "1,299.00 EUR", "8,400 JPY". */
 export function formatMoney(amount: number, currency: string, locale: string): string {
+  return `${formatAmount(amount, currency, locale)} ${currency}`;
+}
+
+/** "1,200", "18.75": a sum on a budget, where room is short and most amounts are round. */
+export function formatBriefly(amount: number, locale: string): string {
   const { whole, exact } = formats(locale);
-  const format = Number.isInteger(amount) && !hasMinorUnits(currency) ? whole : exact;
-  return `${format.format(amount)} ${currency}`;
+  return (Number.isInteger(amount) ? whole : exact).format(amount);
 }
 
 /** How the locale writes 1,234.5. Its grouping may be a space or an apostrophe. */
@@ -33,26 +43,35 @@ export function amountAsText(amount: number | null, locale: string): string {
   return amount.toFixed(2).replace('.', separatorsOf(locale).decimal === ',' ? ',' : '.');
 }
 
-export interface ComfortGap {
+/** How far a price is from another amount: its comfort, or what it was before. */
+export interface Gap {
   side: 'under' | 'at' | 'over';
   amount: number;
-  /** Of the comfort amount; none when that is 0. */
+  /** Of the other amount; none when that is 0. */
   percent: number | null;
 }
 
-export function comfortGap(price: number, comfort: number): ComfortGap {
-  const over = toCents(price) - toCents(comfort);
+export function gapBetween(price: number, other: number): Gap {
+  const over = toCents(price) - toCents(other);
+  const percent = Math.round((100 * Math.abs(over)) / toCents(other));
+  // Only what is free is 100% under.
+  const most = over < 0 && price > 0 ? 99 : Infinity;
   return {
     side: over === 0 ? 'at' : over > 0 ? 'over' : 'under',
     amount: Math.abs(over) / 100,
-    percent: comfort === 0 ? null : Math.round((100 * Math.abs(over)) / toCents(comfort)),
+    percent: other === 0 ? null : Math.min(percent, most),
   };
 }
 
-/** "10.00 EUR (17%) under comfort". */
-export function describeGap(gap: ComfortGap, currency: string, locale: string): string {
-  if (gap.side === 'at') return 'Right at comfort';
+/** "10.00 EUR (17%)". */
+export function formatGap(gap: Gap, currency: string, locale: string): string {
   const percent = gap.percent === 0 ? '<1' : gap.percent?.toLocaleString(locale);
   const share = percent === undefined ? '' : ` (${percent}%)`;
-  return `${formatMoney(gap.amount, currency, locale)}${share} ${gap.side} comfort`;
+  return `${formatMoney(gap.amount, currency, locale)}${share}`;
+}
+
+/** "10.00 EUR (17%) under comfort". */
+export function describeGap(gap: Gap, currency: string, locale: string): string {
+  if (gap.side === 'at') return 'Right at comfort';
+  return `${formatGap(gap, currency, locale)} ${gap.side} comfort`;
 }

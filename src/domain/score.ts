@@ -62,19 +62,16 @@ export function wishScore(plan: Plan, today: Day): number {
   return scoreOn(scoreBasis(plan), dayNumber(today));
 }
 
-/** Whole parts that add up to the score: the largest remainders take the spare points. */
+/**
+ * Whole parts that add up to the score, each within a point of its exact value. Only time moves
+ * with the date, so it takes up the rounding where it can, and priority never does.
+ */
 export function scoreParts(plan: Plan, today: Day): ScoreParts {
   const basis = scoreBasis(plan);
-  const exact: ScoreParts = {
-    priority: basis.priorityThirds / 3,
-    time: timeThirds(basis.dueDay, dayNumber(today)) / 3,
-    price: basis.priceThirds / (3 * basis.priceDivisor),
-  };
-  const names = Object.keys(exact) as (keyof ScoreParts)[];
-  const parts = { ...exact };
-  for (const name of names) parts[name] = Math.floor(exact[name]);
-  const spare = wishScore(plan, today) - parts.priority - parts.time - parts.price;
-  names.sort((a, b) => (exact[b] % 1) - (exact[a] % 1));
-  for (const name of names.slice(0, spare)) parts[name] += 1;
-  return parts;
+  const priority = Math.round(basis.priorityThirds / 3);
+  const rest = wishScore(plan, today) - priority;
+  const exactTime = timeThirds(basis.dueDay, dayNumber(today)) / 3;
+  const besidePrice = rest - Math.round(basis.priceThirds / (3 * basis.priceDivisor));
+  const time = Math.min(Math.ceil(exactTime), Math.max(Math.floor(exactTime), besidePrice));
+  return { priority, time, price: rest - time };
 }

@@ -10,16 +10,14 @@ const MOST_REFUSALS = 2;
 export type PageOutcome =
   { details: FetchedMetadata; failure?: undefined } | { details: null; failure: PageFailure };
 
-function failureOf(error: unknown): PageFailure {
-  if (!(error instanceof MetadataError)) return 'failed';
-  return error.reason === 'failed' ? 'refused' : error.reason;
-}
-
 /** One page, with no picture. Never rejects, so check `signal.aborted` first. */
 export function loadPage(url: string, signal: AbortSignal): Promise<PageOutcome> {
   return metadataSource.load(url, signal).then(
     (details) => ({ details }),
-    (error: unknown) => ({ details: null, failure: failureOf(error) })
+    (error: unknown) => ({
+      details: null,
+      failure: error instanceof MetadataError ? error.reason : 'failed',
+    })
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { comfortGap, describeGap } from '@/domain/money';
+import { gapBetween, describeGap } from '@/domain/money';
 import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { tones } from '@/theme';
@@ -18,7 +18,7 @@ export function ComfortText({
   variant,
 }: Props): ReactElement | null {
   if (price === null || priceComfort === null) return null;
-  const gap = comfortGap(price, priceComfort);
+  const gap = gapBetween(price, priceComfort);
   return (
     <Text
       variant={variant}

@@ -1,0 +1,124 @@
+import { indexOf, type Keyed } from './browse/keys';
+import { dayNumber } from './dates';
+import { memoizeWeakly } from './memoize';
+import { formatBriefly, toCents } from './money';
+import { scoreOn } from './score';
+import { amountPaidOf } from './status';
+import type { Day, Money, Wish } from './types';
+
+/** Wishes that a budget leaves out, by why. */
+export interface Uncounted {
+  noPrice: number;
+  otherCurrency: number;
+}
+
+export interface Spending {
+  budget: Money;
+  spent: number;
+  /** Below 0 once the budget is overspent. */
+  left: number;
+  uncounted: Uncounted;
+}
+
+export interface Fit {
+  /** Highest score first, as are those that do not fit. */
+  fitting: Wish[];
+  beyond: Wish[];
+  /** What the fitting wishes cost together. */
+  total: number;
+  /** The purchases and the Wanted wishes together. */
+  uncounted: Uncounted;
+}
+
+/** One pass serves every list's bar. */
+const purchasesByList = memoizeWeakly((wishes: readonly Wish[]): Map<string, Wish[]> => {
+  const byList = new Map<string, Wish[]>();
+  for (let at = 0; at < wishes.length; at += 1) {
+    const wish = wishes[at] as Wish;
+    if (wish.status !== 'purchased') continue;
+    if (!byList.get(wish.wishlistId)?.push(wish)) byList.set(wish.wishlistId, [wish]);
+  }
+  return byList;
+});
+
+/** `wishes` is the whole library, so no search or filter changes what is left. */
+export function spendingOf(listId: string, budget: Money, wishes: readonly Wish[]): Spending {
+  const uncounted = { noPrice: 0, otherCurrency: 0 };
+  let cents = 0;
+  for (const wish of purchasesByList(wishes).get(listId) ?? []) {
+    const paid = amountPaidOf(wish);
+    if (paid === null) uncounted.noPrice += 1;
+    else if (wish.currency !== budget.currency) uncounted.otherCurrency += 1;
+    else cents += toCents(paid);
+  }
+  return { budget, spent: cents / 100, left: (toCents(budget.amount) - cents) / 100, uncounted };
+}
+
+/** Going down by score, newest first among equals, takes each Wanted wish that still fits. */
+export function fitOf(
+  listId: string,
+  spending: Spending,
+  wishes: readonly Wish[],
+  today: Day
+): Fit {
+  const uncounted = { ...spending.uncounted };
+  const { currency } = spending.budget;
+  const day = dayNumber(today);
+  // A score is a whole number up to 100, so a place for each does the sorting.
+  const byScore = Array.from({ length: 101 }, (): Wish[] => []);
+  const index = indexOf(wishes);
+  for (let at = 0; at < index.length; at += 1) {
+    const { wish, basis } = index[at] as Keyed;
+    if (wish.status !== 'wanted' || wish.wishlistId !== listId) continue;
+    if (wish.price === null) uncounted.noPrice += 1;
+    else if (wish.currency !== currency) uncounted.otherCurrency += 1;
+    else byScore[scoreOn(basis, day)]?.push(wish);
+  }
+
+  const fitting: Wish[] = [];
+  const beyond: Wish[] = [];
+  let cents = 0;
+  let left = spending.left;
+  for (const wish of ([] as Wish[]).concat(...byScore.reverse())) {
+    const price = wish.price as number;
+    if (price > left) beyond.push(wish);
+    else {
+      fitting.push(wish);
+      cents += toCents(price);
+      left = (toCents(spending.left) - cents) / 100;
+    }
+  }
+  return { fitting, beyond, total: cents / 100, uncounted };
+}
+
+/** "379 EUR spent" and "821 EUR left", or "40 EUR over". */
+export function describeSpending(
+  { budget, spent, left }: Spending,
+  locale: string
+): [spent: string, left: string] {
+  const sum = (amount: number): string => `${formatBriefly(amount, locale)} ${budget.currency}`;
+  return [`${sum(spent)} spent`, left < 0 ? `${sum(-left)} over` : `${sum(left)} left`];
+}
+
+/** "These 5 fit: 1,140 of 1,200 EUR". */
+export function describeFit(fit: Fit, { budget, spent, left }: Spending, locale: string): string {
+  const count = fit.fitting.length;
+  if (count === 0 && fit.beyond.length === 0) return 'No Wanted wish to count yet';
+  if (count === 0 && left <= 0) return 'Nothing is left to spend';
+  const room = `${formatBriefly(left, locale)} ${budget.currency}${spent > 0 ? ' left' : ''}`;
+  if (count === 0) return `No Wanted wish fits in ${room}`;
+  const these = count === 1 ? 'This one fits' : `These ${count.toLocaleString(locale)} fit`;
+  return `${these}: ${formatBriefly(fit.total, locale)} of ${room}`;
+}
+
+/** "Not counted: 2 with no price, 1 in another currency." */
+export function describeUncounted(uncounted: Uncounted, locale: string): string | null {
+  const kinds = [
+    [uncounted.noPrice, 'with no price'],
+    [uncounted.otherCurrency, 'in another currency'],
+  ] as const;
+  const some = kinds.flatMap(([count, why]) =>
+    count > 0 ? `${count.toLocaleString(locale)} ${why}` : []
+  );
+  return some.length > 0 ? `Not counted: ${some.join(', ')}.` : null;
+}

@@ -1,0 +1,38 @@
+import { dayNumber, dayOf } from './dates';
+import { isDue } from './status';
+import type { Day, Wish } from './types';
+
+/** The waits that a pause and a due wish offer, in days. */
+export const WAITS = [7, 30] as const;
+
+/** Longest overdue first. `wishes` is newest first, and those of one day stay so. */
+export function dueWishes(wishes: readonly Wish[], today: Day): Wish[] {
+  const byDay = new Map<Day | null, Wish[]>();
+  for (let at = 0; at < wishes.length; at += 1) {
+    const wish = wishes[at] as Wish;
+    if (!isDue(wish, today)) continue;
+    if (!byDay.get(wish.decisionDate)?.push(wish)) byDay.set(wish.decisionDate, [wish]);
+  }
+  return ([] as Wish[]).concat(...[...byDay.keys()].sort().map((day) => byDay.get(day) ?? []));
+}
+
+/** The one after this wish, going round to any that were passed over. */
+export function nextDue(due: readonly Wish[], id: string): Wish | undefined {
+  const next = due[(due.findIndex((wish) => wish.id === id) + 1) % due.length];
+  return next?.id === id ? undefined : next;
+}
+
+const days = (count: number, locale: string): string =>
+  `${count.toLocaleString(locale)} ${count === 1 ? 'day' : 'days'}`;
+
+/** "You have waited 31 days", counted from the day the wish was added. */
+export function describeWait({ createdAt }: Wish, today: Day, locale: string): string {
+  const waited = dayNumber(today) - dayNumber(dayOf(new Date(createdAt)));
+  return waited > 0 ? `You have waited ${days(waited, locale)}` : 'You added it today';
+}
+
+/** "Due today", "3 days overdue". */
+export function describeLateness(due: Day, today: Day, locale: string): string {
+  const late = dayNumber(today) - dayNumber(due);
+  return late > 0 ? `${days(late, locale)} overdue` : 'Due today';
+}
