@@ -1,3 +1,4 @@
+import { memoizeWeakly } from './memoize';
 import { fold } from './text';
 import type { Wish } from './types';
 
@@ -6,11 +7,9 @@ export function spellingKey(value: string): string {
   return value.toLowerCase();
 }
 
-/** What the user has put in a field before, most used first, each in its most used spelling. */
-export function valuesInUse(
-  wishes: readonly Wish[],
-  field: 'category' | 'brand' | 'currency'
-): string[] {
+type Field = 'category' | 'brand' | 'currency';
+
+function gatherValues(wishes: readonly Wish[], field: Field): string[] {
   const uses = new Map<string, number>();
   for (const wish of wishes) {
     const value = wish[field];
@@ -21,6 +20,13 @@ export function valuesInUse(
     if (!spellings.has(spellingKey(value))) spellings.set(spellingKey(value), value);
   }
   return [...spellings.values()];
+}
+
+const gathered = memoizeWeakly<readonly Wish[], Partial<Record<Field, string[]>>>(() => ({}));
+
+/** What the user has put in a field before, most used first, each in its most used spelling. */
+export function valuesInUse(wishes: readonly Wish[], field: Field): readonly string[] {
+  return (gathered(wishes)[field] ??= gatherValues(wishes, field));
 }
 
 /** Up to `most` values that have a word starting with what is typed, other than that text itself. */

@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { usePressStore } from '@/stores/pressStore';
 import { useSheetStore } from '@/stores/sheetStore';
 import { sizes } from '@/theme';
 
@@ -20,32 +21,33 @@ interface Spot {
 }
 
 /**
- * When a tap brings a new screen or sheet, or takes one away, the spot under the finger is covered
- * for a moment. A second tap would otherwise act on whatever now stands there.
+ * When a tap presses a control, or a screen or sheet comes or goes, the spot under the finger is
+ * covered for a moment. A second tap would otherwise act again, or on whatever now stands there.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
   const path = usePathname();
-  const touch = useRef<{ spot: Spot; changedScreen: boolean }>(null);
+  const touch = useRef<{ spot: Spot; acted: boolean }>(null);
   const [spot, setSpot] = useState<Spot | null>(null);
 
   const raise = useCallback(() => {
     if (!touch.current) return;
-    touch.current.changedScreen = true;
+    touch.current.acted = true;
     setSpot({ ...touch.current.spot });
   }, []);
 
   const noteTouch = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean => {
-    touch.current = { spot: { left: pageX, top: pageY }, changedScreen: false };
+    touch.current = { spot: { left: pageX, top: pageY }, acted: false };
     return false;
   };
 
   // A long press opens its sheet before the finger lifts, and a browser may then send a click.
   const noteLift = (): void => {
-    if (touch.current?.changedScreen) raise();
+    if (touch.current?.acted) raise();
   };
 
   useLayoutEffect(raise, [raise, path]);
   useEffect(() => useSheetStore.subscribe(raise), [raise]);
+  useEffect(() => usePressStore.subscribe(raise), [raise]);
   useEffect(() => {
     if (!spot) return;
     const timer = setTimeout(() => setSpot(null), DOUBLE_TAP_MS);

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { FootBar } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import { centered, colors, radius, row, sizes, spacing } from '@/theme';
-import { goHome } from './navigation';
+import { goBack, goHome } from './navigation';
 import { PlainStack } from './PlainStack';
 
 /** Lists home, the wishlist view and Settings, over the bottom bar that they share. */
@@ -34,7 +34,7 @@ function BottomBar(): ReactElement {
           label="Lists"
           icon={inSettings ? 'albums-outline' : 'albums'}
           color={inSettings ? colors.quiet : colors.ink}
-          onPress={() => atHome || goHome()}
+          onPress={inSettings ? goBack : () => atHome || goHome()}
         />
         <Touchable
           aria-label={atHome ? 'Add list' : 'Add wish'}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
+import { actingOnce } from '@/stores/pressStore';
 import { colors, radius, sizes, spacing, tones, type } from '@/theme';
 import { Icon, type IconName } from './Icon';
 
@@ -30,7 +31,7 @@ export function Button(props: Props): ReactElement {
       {...KINDS[kind]}
       compact
       accessibilityLabel={spokenLabel}
-      onPress={onPress}
+      onPress={actingOnce(onPress)}
       loading={busy}
       icon={
         icon &&

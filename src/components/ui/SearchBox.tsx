@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, fieldBox, radius, row, sizes, spacing, type } from '@/theme';
 import { Icon } from './Icon';
@@ -9,14 +9,16 @@ interface Props {
   value: string;
   onChange: (value: string) => void;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
 }
 
-export function SearchBox({ label, value, onChange, style }: Props): ReactElement {
+export function SearchBox({ label, value, onChange, style, ref }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.pill, focused && styles.focused, style]}>
       <Icon name="search" size={sizes.smallIcon} color={colors.quiet} />
       <TextInput
+        ref={ref}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -7,20 +7,25 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { actingOnce } from '@/stores/pressStore';
 import { sizes } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** Cards shrink a little under the finger; everything else dims. */
   shrinks?: boolean;
+  /** Meant to be tapped in quick succession. Any other takes a double tap as one. */
+  repeats?: boolean;
 }
 
-export function Touchable({ style, shrinks, ...rest }: TouchableProps): ReactElement {
+export function Touchable(props: TouchableProps): ReactElement {
+  const { style, shrinks, repeats, onPress, ...rest } = props;
   const still = useReducedMotion();
   const feedback = shrinks && !still ? styles.shrunk : styles.dimmed;
   return (
     <Pressable
       role="button"
+      onPress={onPress && !repeats ? actingOnce(onPress) : onPress}
       style={({ pressed }) => [styles.target, style, pressed && feedback]}
       {...rest}
     />
