@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { CURRENCIES, searchCurrencies } from '@/domain/currencies';
 import { amountAsText, gapBetween, describeGap, formatMoney } from '@/domain/money';
+import { CURRENCIES, isCurrencyCode, searchCurrencies } from '@/domain/currencies';
 import { readTypedAmount } from '@/domain/typedAmount';
 
 const LOCALES = ['en-US', 'de-DE', 'fr-FR', 'ja-JP', 'de-CH', 'en-IN', 'es-ES', 'ar-EG', 'fa-IR'];
@@ -43,6 +43,7 @@ describe('a typed price', () => {
     ['en-US', '1.2.3', 'Enter a number'],
     ['en-US', '10²', 'Enter a number'],
     ['en-US', '50¢', 'Enter a number'],
+    ['en-US', '€40 USD', 'Use one currency'],
     ['en-US', 'free', 'Enter a number'],
     ['en-US', '1000000000000', 'The most is 999,999,999,999.99'],
   ])('in %s, %j is refused: %s', (locale, text, cause) => {
@@ -55,9 +56,42 @@ describe('a typed price', () => {
   test.each([
     ['40 €', 'EUR'],
     ['usd 40', 'USD'],
-    ['$40', null],
+    ['CA$40', 'CAD'],
+    ['CDN$ 40', 'CAD'],
+    ['$40 CAD', 'CAD'],
+    ['CAD $40', 'CAD'],
+    ['US $40', 'USD'],
+    ['S$40', 'SGD'],
+    ['R$ 40', 'BRL'],
+    ['40 yen', 'JPY'],
+    ['40円', 'JPY'],
+    ['40 грн', 'UAH'],
   ])('%j names the currency %j', (text, currency) => {
-    expect(readTypedAmount(text, 'en-US')).toEqual({ ok: true, amount: 40, currency });
+    expect(readTypedAmount(text, 'en-US')).toEqual({
+      ok: true,
+      amount: 40,
+      currency,
+      currencies: [currency],
+    });
+  });
+
+  test.each([
+    ['$40', ['USD', 'CAD', 'MXN', 'JMD']],
+    ['40 Dollars', ['USD', 'AUD']],
+    ['40 pounds', ['GBP', 'EGP']],
+    ['Rs. 40', ['INR', 'PKR']],
+    ['40 руб.', ['RUB', 'BYN']],
+    ['40 kr.', ['SEK', 'DKK']],
+  ])('%j may be any of %j, and is no euro amount', (text, codes) => {
+    const reading = readTypedAmount(text, 'en-US');
+    expect(reading).toMatchObject({ currency: null, currencies: expect.arrayContaining(codes) });
+    expect(reading.currencies[0]).toBe(codes[0]);
+    expect(reading.currencies).not.toContain('EUR');
+    expect(reading.currencies.every(isCurrencyCode)).toBe(true);
+  });
+
+  test.each(['40', ''])('%j has no sign', (text) => {
+    expect(readTypedAmount(text, 'en-US')).toMatchObject({ currency: null, currencies: [] });
   });
 
   test('any price, shown in any locale and typed back, is the same price', () => {
@@ -74,6 +108,7 @@ describe('a typed price', () => {
           ok: true,
           amount,
           currency,
+          currencies: [currency],
         });
         expect(readTypedAmount(amountAsText(amount, locale), locale)).toMatchObject({ amount });
       }),

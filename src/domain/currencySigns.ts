@@ -43,20 +43,55 @@ const OWN_SIGNS: Record<string, string> = {
   NGN: '₦',
   CZK: 'kč',
   BRL: 'r$',
+  DOP: 'rd$',
+  JMD: 'j$',
+  TTD: 'tt$',
+  CRC: '₡',
+  PYG: '₲',
+  GHS: '₵ gh₵',
+  MNT: '₮',
+  LAK: '₭',
+  KHR: '៛',
+  AFN: '؋',
 };
+
+const OTHER_DOLLARS = 'BBD BMD BND BSD BZD FJD GYD JMD KYD LRD NAD SBD SRD TTD XCD';
 
 /** Signs that several currencies share. The first is taken where there is no other clue. */
 const SHARED_SIGNS: Record<string, string> = {
-  $: 'USD CAD AUD NZD MXN SGD HKD TWD ARS CLP COP UYU',
+  $: `USD CAD AUD NZD MXN SGD HKD TWD ARS CLP COP UYU BRL CUP CVE DOP MOP NIO ${OTHER_DOLLARS}`,
   '¥': 'JPY CNY',
   元: 'CNY TWD HKD',
   kr: 'SEK NOK DKK ISK',
-  rs: 'INR PKR LKR NPR',
-  '₨': 'PKR INR LKR NPR',
+  rs: 'INR PKR LKR NPR MUR SCR',
+  '₨': 'PKR INR LKR NPR MUR SCR',
   руб: 'RUB BYN',
   р: 'RUB BYN',
   r: 'ZAR',
 };
+
+/** Words that are money in a price field, but on a page may be a weight or part of a name. */
+const TYPED_WORDS: Record<string, string> = {
+  'dollar dollars': `USD CAD AUD NZD SGD HKD TWD ${OTHER_DOLLARS}`,
+  'pound pounds': 'GBP EGP FKP GIP LBP SDG SHP SSP SYP',
+  'peso pesos': 'MXN ARS CLP COP PHP UYU CUP DOP',
+  'rupee rupees': 'INR PKR LKR NPR MUR SCR',
+  'franc francs': 'CHF XOF XAF XPF BIF CDF DJF GNF KMF RWF',
+  'ruble rubles rouble roubles рублей': 'RUB BYN',
+  'krona kronor': 'SEK ISK',
+  'krone kroner': 'NOK DKK',
+  franken: 'CHF',
+  yuan: 'CNY',
+  won: 'KRW',
+  zloty: 'PLN',
+  kc: 'CZK',
+};
+
+const CURRENCIES_OF_WORD = new Map(
+  Object.entries(TYPED_WORDS).flatMap(([words, codes]) =>
+    words.split(' ').map((word): [string, string[]] => [word, codes.split(' ')])
+  )
+);
 
 const FULL_WIDTH: Record<string, string> = { '＄': '$', '￥': '¥', '￡': '£', '￦': '₩' };
 
@@ -74,4 +109,9 @@ const CURRENCIES_OF_SIGN = new Map<string, string[]>([
 export function currenciesOfSign(written: string): string[] {
   const sign = written.toLowerCase().replace(/\s|\.$/g, '');
   return CURRENCIES_OF_SIGN.get(FULL_WIDTH[sign] ?? sign) ?? [];
+}
+
+/** The same for what a user writes beside an amount, where "40 pounds" is no weight. */
+export function currenciesOfTypedSign(written: string): string[] {
+  return CURRENCIES_OF_WORD.get(written.trim().toLowerCase()) ?? currenciesOfSign(written);
 }

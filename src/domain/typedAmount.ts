@@ -1,5 +1,5 @@
 import { isCurrencyCode } from './currencies';
-import { currenciesOfSign } from './currencySigns';
+import { currenciesOfTypedSign } from './currencySigns';
 import { LIMITS } from './limits';
 import { formatMoney, separatorsOf } from './money';
 import { toAsciiDigits } from './text';
@@ -10,14 +10,13 @@ export type TypedAmount =
       amount: number | null;
       /** The currency typed with it, where a sign or code names exactly one. */
       currency: string | null;
+      /** All that its sign can mean, the likeliest first. Empty where it has no sign. */
+      currencies: string[];
     }
   | { ok: false; message: string };
 
 const LONGEST = 60;
 const PARTS = /^(\D*?)((?:[.,]?\d)(?:[\d.,' ]*\d)?)(?:[.,][-–—]{0,2})?(\D*)$/;
-// Signs and words that several currencies share.
-const SHARED_SIGN =
-  /^(\p{L}{0,3}(?!¢)\p{Sc}|kr|fr|ft|rs|rp|rm|r|tl|lei|zl|kc|лв|руб|р|грн|元|euros?|dollars?|pounds?|yen)\.?$/u;
 const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 
 const refuse = (message: string): TypedAmount => ({ ok: false, message });
@@ -32,13 +31,22 @@ function inPlainCharacters(text: string): string {
     .trim();
 }
 
-/** A currency code, null for a sign that names no single one, undefined for any other text. */
-function currencyOf(affix: string): string | null | undefined {
-  const sign = affix.trim().toLowerCase();
-  if (isCurrencyCode(sign.toUpperCase())) return sign.toUpperCase();
-  const [only, other] = currenciesOfSign(sign);
-  if (only && !other) return only;
-  return sign === '' || SHARED_SIGN.test(sign) ? null : undefined;
+function meaningsOf(sign: string): string[] {
+  const code = sign.toUpperCase();
+  return isCurrencyCode(code) ? [code] : currenciesOfTypedSign(sign);
+}
+
+/** What all of an amount's signs can mean: CAD for "$40 CAD", and nothing for "€40 CAD". */
+function sharedMeanings(signs: string[]): string[] {
+  const [first = [], ...others] = signs.map(meaningsOf);
+  return first.filter((code) => others.every((meanings) => meanings.includes(code)));
+}
+
+/** One side of an amount may hold a code and a sign, as in "CAD $40". */
+function signsIn(affix: string): string[] {
+  const text = affix.trim();
+  if (meaningsOf(text).length > 0) return [text];
+  return text.match(/\p{Sc}|[^\s\p{Sc}]+/gu) ?? [];
 }
 
 function splitAtDecimal(digits: string, localeGroup: string): [whole: string, fraction: string] {
@@ -51,7 +59,7 @@ function splitAtDecimal(digits: string, localeGroup: string): [whole: string, fr
 
 /** Reads a price as people type it. Empty text is no price. */
 export function readTypedAmount(text: string, locale: string): TypedAmount {
-  if (text.trim() === '') return { ok: true, amount: null, currency: null };
+  if (text.trim() === '') return { ok: true, amount: null, currency: null, currencies: [] };
   const { group, decimal } = separatorsOf(locale);
   const notANumber = refuse(`Enter a number, such as 24${decimal === ',' ? ',' : '.'}50`);
   // Normalizing would turn the ² of "10²" into a digit.
@@ -63,14 +71,17 @@ export function readTypedAmount(text: string, locale: string): TypedAmount {
   if (digits === undefined) return notANumber;
   if (/[-−–]/.test(before)) return refuse("An amount can't be negative");
 
-  const [leading, trailing] = [currencyOf(before), currencyOf(after)];
+  const signs = [before, after].flatMap(signsIn);
+  const currencies = sharedMeanings(signs);
   const [whole, fraction] = splitAtDecimal(digits, group);
   const wellFormed = (/^\d*$/.test(whole) || GROUPED.test(whole)) && /^\d*$/.test(fraction);
-  if (leading === undefined || trailing === undefined || !wellFormed) return notANumber;
+  if (!wellFormed || signs.some((sign) => meaningsOf(sign).length === 0)) return notANumber;
+  if (signs.length > 0 && currencies.length === 0) return refuse('Use one currency');
   if (fraction.length > 2) return refuse('Use at most 2 decimals');
 
   const amount = Number(`0${whole.replace(/\D/g, '')}.${fraction}`);
   if (amount > LIMITS.price)
     return refuse(`The most is ${formatMoney(LIMITS.price, '', locale).trim()}`);
-  return { ok: true, amount, currency: trailing ?? leading };
+  const [only = null, other] = currencies;
+  return { ok: true, amount, currency: other ? null : only, currencies };
 }
