@@ -9,6 +9,14 @@ const check = (fields) =>
 
 test.each([
   ['name', ' \u200b ', 'Enter a name'],
+  ['name', '\u0001\u007f', 'Enter a name'],
+  ['name', '\u3164\u2800\uffa0\ufe0f', 'Enter a name'],
+  ['name', `a${'\u0301'.repeat(80_000)}`, 'Use at most 120 characters'],
+  ['name', `a${'\u0301'.repeat(500)}`, 'One letter has too many accents'],
+  ['notes', `a${'\u0301'.repeat(20_000)}`, 'One letter has too many accents'],
+  ['price', '$40', 'This is in USD, CAD or the like, but the wish is in EUR'],
+  ['price', '¥8400', 'This is in JPY or CNY, but the wish is in EUR'],
+  ['price', '8400 yen', 'This is in JPY, but the wish is in EUR'],
   ['name', 'a'.repeat(121), 'Use at most 120 characters'],
   ['notes', 'a'.repeat(2001), 'Use at most 2,000 characters'],
   ['whyIWantIt', 'a'.repeat(1e6), 'Use at most 2,000 characters'],
@@ -20,6 +28,22 @@ test.each([
   ['decisionDate', '2027-02-30', 'Enter a whole date, with a four-digit year'],
 ])('a bad %s is refused (case %#)', (field, value, message) => {
   expect(check({ [field]: value }).error.issues).toMatchObject([{ path: [field], message }]);
+});
+
+test("a sign that can mean the wish's currency is taken", () => {
+  expect(check({ currency: 'CAD', price: '$40' }).data).toMatchObject({ price: 40 });
+});
+
+test('a wrong sign is named while other fields are wrong too', () => {
+  const { issues } = check({ name: '', url: 'lamp', price: '$40' }).error;
+  expect(issues.map(({ path }) => path[0])).toEqual(['name', 'url', 'price']);
+});
+
+test('a name is stored without what would turn the words after it', () => {
+  expect(check({ name: '\u202eLamp\u0000', brand: '\u3164' }).data).toMatchObject({
+    name: 'Lamp',
+    brand: null,
+  });
 });
 
 test('lengths count characters as people see them', () => {

@@ -1,4 +1,5 @@
 import { dateOf, dayOf } from './dates';
+import { inSentence } from './text';
 import type { ScheduledReminder, Settings, Wish } from './types';
 
 /** Android keeps 50 pending notifications and iOS 64. Later ones are scheduled as these pass. */
@@ -18,7 +19,7 @@ export function reminderOf(wish: Wish, time: string): PlannedReminder | null {
     notificationId: `${wish.id}|${fireAt}|${wish.name}`,
     fireAt,
     title: 'Time to decide',
-    body: `Do you still want ${wish.name}?`,
+    body: `Do you still want ${inSentence(wish.name)}?`,
   };
 }
 

@@ -5,7 +5,16 @@ export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
 
+/** The longest emoji takes 15 UTF-16 units. */
+const UNITS_PER_CHARACTER = 16;
+
+/** The `length` past which no text fits a limit, however few characters it makes. */
+export function longestRaw(limit: number): number {
+  return limit * UNITS_PER_CHARACTER;
+}
+
 export function fitsWithin(text: string, limit: number): boolean {
+  if (text.length > longestRaw(limit)) return false;
   return text.length <= limit || firstCharacters(text, limit).length === text.length;
 }
 
@@ -13,21 +22,59 @@ export function firstCharacters(text: string, count: number): string {
   let kept = '';
   let left = count;
   for (const character of splitGraphemes(text)) {
-    if (left-- === 0) break;
+    if (left-- === 0 || kept.length + character.length > longestRaw(count)) break;
     kept += character;
   }
   return kept;
 }
 
-/** For naming something inside a sentence, where a long name would crowd out the rest. */
-export function quoted(name: string): string {
-  const start = firstCharacters(name, 32);
-  return `“${start === name ? name : `${start.trimEnd()}…`}”`;
+// Unicode's own bound (stream-safe text). Sorting and drawing a longer pile takes quadratic time.
+const PILE_OF_MARKS = /(\p{M}{30})\p{M}+/gu;
+// Rules out most text, and far faster.
+const MAY_BE_PILED = /[\u0300-\uffff]{31}/;
+
+/** Keeps at most 30 accents on a letter, which is more than any script needs. */
+export function withoutPiledMarks(text: string): string {
+  return MAY_BE_PILED.test(text) ? text.replace(PILE_OF_MARKS, '$1') : text;
 }
 
-/** One line with single spaces, as a name is stored. */
+/** One line with single spaces. */
 export function singleLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+// Control characters, and those that set the direction of whatever follows them.
+const CONTROLS = /(?!\s)[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
+// The last five are letters and signs that draw nothing.
+const INK = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+
+/** A name as it is stored: one line with no control characters, and empty if it shows nothing. */
+export function tidyName(text: string): string {
+  return INK.test(text) ? singleLine(text.replace(CONTROLS, '')) : '';
+}
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\ud802\ud803\ud83a\ud83b]/;
+
+/** Keeps right-to-left words from turning the sentence around them. */
+function isolated(text: string): string {
+  return RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
+}
+
+/** A whole name, safe to put among the app's own words. */
+export function inSentence(name: string): string {
+  return isolated(tidyName(withoutPiledMarks(name)));
+}
+
+const QUOTED = { whole: 36, start: 22, end: 12 };
+
+/** For naming something inside a sentence. A long name loses its middle: its end may tell it apart. */
+export function quoted(name: string): string {
+  const characters = [...splitGraphemes(tidyName(withoutPiledMarks(name)))];
+  const parts =
+    characters.length > QUOTED.whole
+      ? [characters.slice(0, QUOTED.start), characters.slice(-QUOTED.end)]
+      : [characters];
+  return `“${isolated(parts.map((part) => part.join('').trim()).join('…'))}”`;
 }
 
 const NON_ASCII = /[\u0080-\uffff]/;
@@ -45,17 +92,21 @@ const UNDECOMPOSED: Record<string, string> = {
   þ: 'th',
   ı: 'i',
   ς: 'σ',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
 };
 const UNDECOMPOSED_LETTER = new RegExp(`[${Object.keys(UNDECOMPOSED).join('')}]`, 'g');
 
-/** The form in which text is compared: no case, no accents, straight quotes. */
+const DASHES = /[\u2010-\u2015\u2212\u05be\ufe58]/g;
+const APOSTROPHES = /[`´‘’‚‛′ʹʻʼ׳]/g;
+const QUOTES = /[“”„‟″״]/g;
+const NEEDS_FOLDING = /[`\u0080-\uffff]/;
+
+/** The form in which text is compared: no case, no accents, one kind of dash, straight quotes. */
 export function fold(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase();
-  return text
+  if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
+  return withoutPiledMarks(text)
+    .replace(DASHES, '-')
+    .replace(APOSTROPHES, "'")
+    .replace(QUOTES, '"')
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')

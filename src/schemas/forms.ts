@@ -4,7 +4,7 @@ import { isDay } from '@/domain/dates';
 import type { WishForm } from '@/domain/drafts';
 import { LIMITS } from '@/domain/limits';
 import { readLink } from '@/domain/links';
-import { fitsWithin, singleLine } from '@/domain/text';
+import { fitsWithin, longestRaw, tidyName, withoutPiledMarks } from '@/domain/text';
 import { readTypedAmount } from '@/domain/typedAmount';
 import { PRIORITIES, STATUSES } from '@/domain/types';
 import type { WishFields } from '@/domain/wishes';
@@ -16,15 +16,19 @@ const tooLong = (limit: number): string => `Use at most ${limit.toLocaleString('
 const text = (limit: number, tidy: (text: string) => string) =>
   z
     .string()
+    .max(longestRaw(limit), tooLong(limit))
     .transform(tidy)
-    .refine((value) => fitsWithin(value, limit), tooLong(limit));
+    .refine((value) => fitsWithin(value, limit), { error: tooLong(limit), abort: true })
+    .refine((value) => withoutPiledMarks(value) === value, 'One letter has too many accents');
 
-const name = (limit: number) =>
-  text(limit, singleLine).refine((value) => /[^\s\p{Cf}]/u.test(value), 'Enter a name');
+const name = (limit: number) => text(limit, tidyName).refine(Boolean, 'Enter a name');
 
-const detail = text(LIMITS.detail, singleLine).transform(orNull);
+export const nameSchema = name(LIMITS.name);
 
-const note = text(LIMITS.note, (value) => value.trim()).transform(orNull);
+/** Brand, size, colour and category. */
+export const detailSchema = text(LIMITS.detail, tidyName).transform(orNull);
+
+export const noteSchema = text(LIMITS.note, (value) => value.trim()).transform(orNull);
 
 const day = z
   .string()
@@ -36,45 +40,65 @@ function refuse(context: z.RefinementCtx, message: string): never {
   return z.NEVER;
 }
 
-const link = z.string().transform((value, context) => {
+export const linkSchema = z.string().transform((value, context) => {
   if (value.trim() === '') return null;
   const reading = readLink(value);
   return reading.ok ? reading.url : refuse(context, reading.message);
 });
 
+const AMOUNT_FIELDS = ['price', 'priceComfort'] as const;
+
+/** "GBP", "JPY or CNY", "USD, CAD or the like". */
+function nameCurrencies(codes: string[]): string {
+  return codes.length > 2 ? `${codes.slice(0, 2).join(', ')} or the like` : codes.join(' or ');
+}
+
 export function wishFormSchema(locale: string): z.ZodType<WishFields, WishForm> {
-  const amount = z.string().transform((value, context) => {
-    const reading = readTypedAmount(value, locale);
-    return reading.ok ? reading : refuse(context, reading.message);
-  });
+  const amountOf = (typed: string): number | null => {
+    const reading = readTypedAmount(typed, locale);
+    return reading.ok ? reading.amount : null;
+  };
+  const faultOf = (typed: string, currency: string): string | null => {
+    const reading = readTypedAmount(typed, locale);
+    if (!reading.ok) return reading.message;
+    const { currencies } = reading;
+    if (currencies.length === 0 || currencies.includes(currency)) return null;
+    return `This is in ${nameCurrencies(currencies)}, but the wish is in ${currency}`;
+  };
   return z
     .object({
       wishlistId: z.string(),
-      name: name(LIMITS.name),
-      url: link,
-      price: amount,
+      name: nameSchema,
+      url: linkSchema,
+      price: z.string(),
       currency: z.string().refine(isCurrencyCode, 'Choose a currency'),
-      brand: detail,
-      size: detail,
-      color: detail,
-      category: detail,
+      brand: detailSchema,
+      size: detailSchema,
+      color: detailSchema,
+      category: detailSchema,
       targetDate: day,
       decisionDate: day,
       priority: z.literal(PRIORITIES),
-      priceComfort: amount,
+      priceComfort: z.string(),
       status: z.enum(STATUSES),
-      whyIWantIt: note,
-      notes: note,
+      whyIWantIt: noteSchema,
+      notes: noteSchema,
     })
-    .transform((form, context) => {
-      for (const field of ['price', 'priceComfort'] as const) {
-        const typed = form[field].currency;
-        if (typed === null || typed === form.currency) continue;
-        const message = `This is in ${typed}, but the wish is in ${form.currency}`;
-        context.addIssue({ code: 'custom', message, path: [field] });
-      }
-      return { ...form, price: form.price.amount, priceComfort: form.priceComfort.amount };
-    });
+    .superRefine(
+      (form, context) => {
+        for (const field of AMOUNT_FIELDS) {
+          const message = faultOf(form[field], form.currency);
+          if (message) context.addIssue({ code: 'custom', message, path: [field] });
+        }
+      },
+      // An amount's error must not wait until every other field is right.
+      { when: () => true }
+    )
+    .transform((form) => ({
+      ...form,
+      price: amountOf(form.price),
+      priceComfort: amountOf(form.priceComfort),
+    }));
 }
 
 export const listFormSchema = z.object({ name: name(LIMITS.listName), tag: z.string().nullable() });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { countCharacters } from '@/domain/text';
+import { countCharacters, longestRaw } from '@/domain/text';
 import { tones } from '@/theme';
 import { Text } from './Text';
 
@@ -8,7 +8,9 @@ const SHOWN_FROM = 0.8;
 
 /** Appears near the limit. Text past it is kept for the user to shorten, never cut. */
 export function Counter({ text, limit }: { text: string; limit: number }): ReactElement | null {
-  const count = text.length < limit * SHOWN_FROM ? 0 : countCharacters(text.trim());
+  if (text.length < limit * SHOWN_FROM) return null;
+  // Counting a pasted megabyte by characters would hold up every key press.
+  const count = text.length > longestRaw(limit) ? text.length : countCharacters(text.trim());
   if (count < limit * SHOWN_FROM) return null;
   return (
     <Text variant="caption" quiet style={count > limit && styles.over}>
