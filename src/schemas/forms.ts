@@ -30,7 +30,7 @@ export const detailSchema = text(LIMITS.detail, tidyName).transform(orNull);
 
 export const noteSchema = text(LIMITS.note, (value) => value.trim()).transform(orNull);
 
-const day = z
+export const daySchema = z
   .string()
   .refine((value) => value === '' || isDay(value), 'Enter a whole date, with a four-digit year')
   .transform(orNull);
@@ -53,18 +53,26 @@ function nameCurrencies(codes: string[]): string {
   return codes.length > 2 ? `${codes.slice(0, 2).join(', ')} or the like` : codes.join(' or ');
 }
 
+export function amountOf(typed: string, locale: string): number | null {
+  const reading = readTypedAmount(typed, locale);
+  return reading.ok ? reading.amount : null;
+}
+
+/** Why a typed amount cannot stand in that currency, if it cannot. */
+export function amountFault(
+  typed: string,
+  currency: string,
+  locale: string,
+  holder = 'wish'
+): string | null {
+  const reading = readTypedAmount(typed, locale);
+  if (!reading.ok) return reading.message;
+  const { currencies } = reading;
+  if (currencies.length === 0 || currencies.includes(currency)) return null;
+  return `This is in ${nameCurrencies(currencies)}, but the ${holder} is in ${currency}`;
+}
+
 export function wishFormSchema(locale: string): z.ZodType<WishFields, WishForm> {
-  const amountOf = (typed: string): number | null => {
-    const reading = readTypedAmount(typed, locale);
-    return reading.ok ? reading.amount : null;
-  };
-  const faultOf = (typed: string, currency: string): string | null => {
-    const reading = readTypedAmount(typed, locale);
-    if (!reading.ok) return reading.message;
-    const { currencies } = reading;
-    if (currencies.length === 0 || currencies.includes(currency)) return null;
-    return `This is in ${nameCurrencies(currencies)}, but the wish is in ${currency}`;
-  };
   return z
     .object({
       wishlistId: z.string(),
@@ -76,8 +84,8 @@ export function wishFormSchema(locale: string): z.ZodType<WishFields, WishForm> 
       size: detailSchema,
       color: detailSchema,
       category: detailSchema,
-      targetDate: day,
-      decisionDate: day,
+      targetDate: daySchema,
+      decisionDate: daySchema,
       priority: z.literal(PRIORITIES),
       priceComfort: z.string(),
       status: z.enum(STATUSES),
@@ -87,7 +95,7 @@ export function wishFormSchema(locale: string): z.ZodType<WishFields, WishForm> 
     .superRefine(
       (form, context) => {
         for (const field of AMOUNT_FIELDS) {
-          const message = faultOf(form[field], form.currency);
+          const message = amountFault(form[field], form.currency, locale);
           if (message) context.addIssue({ code: 'custom', message, path: [field] });
         }
       },
@@ -96,8 +104,8 @@ export function wishFormSchema(locale: string): z.ZodType<WishFields, WishForm> 
     )
     .transform((form) => ({
       ...form,
-      price: amountOf(form.price),
-      priceComfort: amountOf(form.priceComfort),
+      price: amountOf(form.price, locale),
+      priceComfort: amountOf(form.priceComfort, locale),
     }));
 }
 
