@@ -10,6 +10,7 @@ const UNBUILT = [
   '@zip.js',
   'htmlparser2',
   'entities',
+  'image-dimensions',
   'country-to-currency',
   'dom(handler|utils|elementtype|-serializer)',
 ];

@@ -11,7 +11,8 @@ const REPLIES: Record<string, (response: ServerResponse) => void> = {
   '/lamp': (response) => response.end(PICTURE),
   '/moved': (response) => response.writeHead(302, { location: '/lamp' }).end(),
   '/huge': (response) => response.end(PADDED),
-  '/vector': (response) => response.setHeader('content-type', 'image/svg+xml').end(PICTURE),
+  '/vector': (response) => response.setHeader('content-type', 'image/svg+xml').end('<svg/>'),
+  '/pixel': (response) => response.end(encodePicture({ width: 1, height: 1 })),
   '/page': (response) => response.end('<html>'),
   '/empty': (response) => response.end(),
   '/missing': (response) => response.writeHead(404).end(PICTURE),
@@ -51,7 +52,7 @@ test('a redirect is followed', async () => {
   expect([await download('/moved')]).toEqual(device.imageNames());
 });
 
-test.each(['/huge', '/vector', '/page', '/empty', '/missing'])(
+test.each(['/huge', '/vector', '/pixel', '/page', '/empty', '/missing'])(
   '%s leaves no file',
   async (path) => {
     await expect(download(path)).rejects.toThrow();

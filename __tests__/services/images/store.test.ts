@@ -1,4 +1,5 @@
 import { imageFiles } from '@/services/images/files';
+import { NoPictureError, PictureTooLargeError } from '@/services/images/size';
 import { storePicture } from '@/services/images/store';
 import { writeTemporary } from '@/services/images/temporary';
 import { device, encodePicture, type Picture } from '../../support/device';
@@ -18,6 +19,26 @@ test.each([
 
   expect(device.image(name)).toEqual({ width: storedWidth, height: storedHeight });
   expect(device.temporaryFiles()).toEqual([]);
+});
+
+test.each([
+  [10_000, 10_000],
+  [16_320, 12_240],
+])('%i by %i is decoded small, and no copy stays in a cache', async (width, height) => {
+  const name = await storePicture(source({ width, height }));
+
+  expect(device.image(name)?.width).toBe(1200);
+  expect(device.mostPixelsDecoded).toBeLessThanOrEqual(1200 * 1200);
+  expect(device.imageDiskCache).toEqual([]);
+});
+
+test.each([
+  [20_000, PictureTooLargeError],
+  [1, NoPictureError],
+])('a square of %i is refused before it is decoded', async (side, refusal) => {
+  await expect(storePicture(source({ width: side, height: side }))).rejects.toThrow(refusal);
+  expect(device.mostPixelsDecoded).toBe(0);
+  expect(device.files.size).toBe(0);
 });
 
 test('even a small picture is turned upright, loses its location and stays transparent', async () => {

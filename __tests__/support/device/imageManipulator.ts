@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { File, Paths } from './fileSystem';
-import { decodePicture, encodePicture, type Picture } from './pictures';
+import { encodePicture, upright, type Picture } from './pictures';
 import { state } from './state';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 
-/** Decoding applies the orientation and keeps nothing but pixels. */
-function load(uri: string): Picture {
-  const file = decodePicture(new File(uri).bytesSync());
-  const [width, height] = file.sideways ? [file.height, file.width] : [file.width, file.height];
-  return { width, height, subject: file.subject, transparent: file.transparent };
+/** A file's address, or what expo-image has loaded. */
+type Source = string | { picture: Picture };
+
+function load(source: Source): Picture {
+  const picture =
+    typeof source === 'string' ? upright(new File(source).bytesSync()) : source.picture;
+  state.mostPixelsDecoded = Math.max(state.mostPixelsDecoded, picture.width * picture.height);
+  return picture;
 }
 
 function imageRef(picture: Picture) {
@@ -38,7 +41,7 @@ function imageRef(picture: Picture) {
   };
 }
 
-function manipulate(uri: string) {
+function manipulate(source: Source) {
   let size: Pick<Picture, 'width' | 'height'> | undefined;
   const context = {
     resize(to: typeof size) {
@@ -46,7 +49,7 @@ function manipulate(uri: string) {
       return context;
     },
     async renderAsync() {
-      const picture = { ...load(uri), ...size };
+      const picture = { ...load(source), ...size };
       if (picture.width < 1 || picture.height < 1) throw new Error('width and height must be > 0');
       return imageRef(picture);
     },

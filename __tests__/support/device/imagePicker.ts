@@ -17,10 +17,17 @@ export async function requestCameraPermissionsAsync() {
   return { granted: state.permissions.camera };
 }
 
+export const getCameraPermissionsAsync = requestCameraPermissionsAsync;
+
 export async function launchImageLibraryAsync() {
-  const photo = state.nextPhoto;
+  const photo = state.pickerOpen ? null : state.nextPhoto;
   state.nextPhoto = null;
   if (photo instanceof Error) throw photo;
+  if (state.killActivity) {
+    // The call never returns, and the library goes on believing that its picker is open.
+    Object.assign(state, { killActivity: false, pickerOpen: true, pendingPhoto: photo });
+    await new Promise(() => undefined);
+  }
   return photo ? picked(photo) : { canceled: true, assets: null };
 }
 

@@ -48,6 +48,14 @@ const controls = {
     state.files.delete(IMAGES + name);
   },
 
+  /** Another app shares these, as iOS hands them over: a link apart from its words. */
+  shareIn(...values: string[]): void {
+    state.incomingShare = values.map((value) => ({
+      value,
+      shareType: /^https?:\/\/\S+$/.test(value) ? 'url' : 'text',
+    }));
+  },
+
   setOffline(offline: boolean): void {
     state.offline = offline;
     app.onConnectionChange();

@@ -1,5 +1,6 @@
 import type { Event, Notification, TimestampTrigger } from '@notifee/react-native';
 import { AuthorizationStatus } from '@notifee/react-native/dist/types/Notification';
+import { AlarmType } from '@notifee/react-native/dist/types/Trigger';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
 import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import { Platform } from 'react-native';
@@ -7,7 +8,7 @@ import { failIfStopped } from './faults';
 import { app, state } from './state';
 
 export { AuthorizationStatus, EventType } from '@notifee/react-native/dist/types/Notification';
-export { TriggerType } from '@notifee/react-native/dist/types/Trigger';
+export { AlarmType, TriggerType } from '@notifee/react-native/dist/types/Trigger';
 
 type Handler = (event: Event) => unknown;
 
@@ -35,14 +36,15 @@ export default {
   async createTriggerNotification(notification: Notification, trigger: TimestampTrigger) {
     failIfStopped();
     const { id = '' } = validateNotification(notification);
-    validateTrigger(trigger);
+    const { alarmManager } = validateTrigger(trigger) as { alarmManager?: { type: AlarmType } };
+    const whileIdle = alarmManager?.type === AlarmType.SET_AND_ALLOW_WHILE_IDLE;
     if (onAndroid && !state.channels.has(notification.android?.channelId ?? '')) {
       throw new Error('The channel does not exist');
     }
     if (!state.notifications.has(id) && state.notifications.size >= PENDING_LIMIT) {
       throw new Error('Too many pending notifications');
     }
-    state.notifications.set(id, { ...notification, fireAt: trigger.timestamp });
+    state.notifications.set(id, { ...notification, fireAt: trigger.timestamp, whileIdle });
     return id;
   },
 

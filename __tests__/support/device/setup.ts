@@ -9,6 +9,12 @@ jest.mock('expo-image-manipulator', () => require('./imageManipulator'));
 jest.mock('expo-image-picker', () => require('./imagePicker'));
 jest.mock('expo-clipboard', () => require('./clipboard'));
 jest.mock('expo-localization', () => require('./localization'));
+jest.mock('expo-sharing', () => require('./sharing'));
+jest.mock('expo-image', () => ({
+  ...jest.requireActual('expo-image'),
+  Image: Object.assign(jest.requireActual('expo-image').Image, require('./image').Image),
+}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), ...require('./expo') }));
 jest.mock('expo/fetch', () => require('./fetch'));
 
 // One level below expo-linking, whose mock expo-router's testing library replaces with its own.

@@ -1,5 +1,6 @@
 import type { Event, Notification } from '@notifee/react-native';
 import type { Locale } from 'expo-localization';
+import type { SharePayload } from 'expo-sharing';
 import type { Picture } from './pictures';
 
 export interface Write {
@@ -39,6 +40,18 @@ export function freshState() {
     nextPhoto: null as Picture | Error | null,
     /** The photo that Android holds for an app that it killed. */
     pendingPhoto: null as Picture | null,
+    /** Android kills the activity, but not the process, behind the next picker. */
+    killActivity: false,
+    pickerOpen: false,
+    reloads: 0,
+    mostPixelsDecoded: 0,
+    imageDiskCache: [] as string[],
+
+    /** What another app has shared with this one. */
+    incomingShare: [] as SharePayload[] | Error,
+    /** What this app has handed to the share sheet. */
+    sharedFiles: [] as { name: string; mimeType?: string; bytes: Uint8Array }[],
+    shareSheetFails: false,
 
     /** What the next file picker returns. Null is Cancel. */
     nextFile: null as { name: string; bytes: Uint8Array } | Error | null,
@@ -46,7 +59,7 @@ export function freshState() {
     nextFolder: null as string | Error | null,
 
     /** The pending ones, by id. */
-    notifications: new Map<string, Notification & { fireAt: number }>(),
+    notifications: new Map<string, Notification & { fireAt: number; whileIdle: boolean }>(),
     channels: new Set<string>(),
     channelBlocked: false,
     launchTap: null as Notification | null,
@@ -58,6 +71,8 @@ export function freshState() {
     settingsOpened: 0,
     /** Android's date or time dialog, while it is open. */
     dateDialog: null as DateDialog | null,
+    /** Changing it leaves `Date` in the zone that it started in, as on Hermes. */
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     locale: {
       languageTag: 'en-US',
       languageCode: 'en',

@@ -1,6 +1,7 @@
 import { isWebLink, NOT_A_WEB_LINK } from '@/domain/links';
 import { loadBytes } from '@/services/http/loadBytes';
 import { imageFiles } from './files';
+import { PictureTooLargeError, statedSize } from './size';
 import { storePicture } from './store';
 import { writeTemporary } from './temporary';
 
@@ -14,9 +15,10 @@ const REQUEST = {
 /** Stores the picture at a web address and returns its file name. */
 export async function downloadPicture(url: string, signal: AbortSignal): Promise<string> {
   if (!isWebLink(url)) throw new Error(NOT_A_WEB_LINK);
-  const { bytes, truncated, contentType } = await loadBytes(url, { ...REQUEST, signal });
-  if (truncated) throw new Error('The picture is too large');
-  if (/svg/i.test(contentType ?? '')) throw new Error('SVG pictures are not supported');
+  const { bytes, truncated } = await loadBytes(url, { ...REQUEST, signal });
+  if (truncated) throw new PictureTooLargeError('That picture is larger than 10 MB.');
+  // A file from a stranger is decoded only if its size can be checked first. That rules out SVG.
+  if (!statedSize(bytes)) throw new Error('The file is not a picture');
 
   const name = await storePicture(writeTemporary(bytes));
   if (signal.aborted) {

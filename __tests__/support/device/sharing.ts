@@ -1,0 +1,18 @@
+import { File } from './fileSystem';
+import { state } from './state';
+
+export function getSharedPayloads() {
+  if (state.incomingShare instanceof Error) throw state.incomingShare;
+  return state.incomingShare;
+}
+
+export function clearSharedPayloads(): void {
+  state.incomingShare = [];
+}
+
+/** Both phones resolve alike whether the file was sent or the sheet was closed. */
+export async function shareAsync(uri: string, { mimeType }: { mimeType?: string } = {}) {
+  if (state.shareSheetFails) throw new Error('Failed to share the file');
+  const file = new File(uri);
+  state.sharedFiles.push({ name: file.name, mimeType, bytes: await file.bytes() });
+}
