@@ -1,0 +1,4 @@
+/** Other apps cannot share to a web page. */
+export function takeSharedText(): string | null {
+  return null;
+}
