@@ -1,5 +1,10 @@
-import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
 export async function requestCameraAccess(): Promise<boolean> {
   return (await requestCameraPermissionsAsync()).granted;
+}
+
+/** Never prompts. */
+export async function hasCameraAccess(): Promise<boolean> {
+  return (await getCameraPermissionsAsync()).granted;
 }

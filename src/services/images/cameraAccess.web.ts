@@ -6,6 +6,9 @@ navigator.permissions?.query({ name: 'camera' }).then(
   () => undefined
 );
 
-export async function requestCameraAccess(): Promise<boolean> {
+export async function hasCameraAccess(): Promise<boolean> {
   return permission?.state !== 'denied';
 }
+
+/** A browser's file chooser asks by itself. */
+export const requestCameraAccess = hasCameraAccess;

@@ -1,10 +1,10 @@
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   type ImagePickerOptions,
 } from 'expo-image-picker';
 import { requestCameraAccess } from './cameraAccess';
+import { recoverPhoto } from './pendingPhoto';
 
 export type PhotoSource = 'camera' | 'library';
 export type PhotoPick = { outcome: 'picked'; uri: string } | { outcome: 'cancelled' | 'refused' };
@@ -13,6 +13,8 @@ export type PhotoPick = { outcome: 'picked'; uri: string } | { outcome: 'cancell
 const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
 const LAUNCH = { camera: launchCameraAsync, library: launchImageLibraryAsync };
 
+let openPickers = 0;
+
 /** Android 9 and older also ask for storage as the camera opens, and reject when it is refused. */
 function isRefusal(error: unknown): boolean {
   return (error as { code?: string } | null)?.code === 'ERR_USER_REJECTED_PERMISSIONS';
@@ -20,19 +22,24 @@ function isRefusal(error: unknown): boolean {
 
 export async function pickPhoto(source: PhotoSource): Promise<PhotoPick> {
   if (source === 'camera' && !(await requestCameraAccess())) return { outcome: 'refused' };
+  openPickers += 1;
   try {
     const uri = (await LAUNCH[source](OPTIONS)).assets?.[0]?.uri;
     return uri ? { outcome: 'picked', uri } : { outcome: 'cancelled' };
   } catch (error) {
     if (isRefusal(error)) return { outcome: 'refused' };
     throw error;
+  } finally {
+    openPickers -= 1;
   }
 }
 
-/** The photo that was being picked when Android killed the app. It is handed over once. */
-export async function takePendingPhoto(): Promise<string | null> {
-  const result = await getPendingResultAsync().catch(() => null);
-  return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
+/**
+ * The photo that was being picked when Android killed the app or its activity, handed over once.
+ * Call it whenever the app's root mounts, as it also puts a picker that was cut off back in order.
+ */
+export function takePendingPhoto(): Promise<string | null> {
+  return recoverPhoto(openPickers > 0).catch(() => null);
 }
 
 /** The system's photo picker runs outside the app, so the library needs no permission. */

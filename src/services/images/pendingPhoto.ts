@@ -1,0 +1,42 @@
+import { reloadAppAsync } from 'expo';
+import { Directory, File, Paths } from 'expo-file-system';
+import { getPendingResultAsync } from 'expo-image-picker';
+import { newFileName } from './names';
+
+const kept = new Directory(Paths.cache, 'pending-photo');
+
+// The library hears of the photo only once the new activity has resumed.
+const RESUME_MS = 500;
+
+async function move(photo: File, folder: Directory): Promise<string> {
+  const moved = new File(folder, newFileName('tmp'));
+  folder.create({ idempotent: true });
+  await photo.copy(moved);
+  photo.delete();
+  return moved.uri;
+}
+
+async function photoHeldByAndroid(): Promise<string | null> {
+  const result = await getPendingResultAsync().catch(() => null);
+  return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
+}
+
+/**
+ * Where Android killed the activity but not the process, expo-image-picker believes for good that
+ * its picker is open, and answers every later call with "cancelled". Only a reload resets it.
+ */
+async function reloadKeepingPhoto(): Promise<never> {
+  await new Promise((resolve) => setTimeout(resolve, RESUME_MS));
+  const uri = await photoHeldByAndroid();
+  if (uri !== null) await move(new File(uri), kept).catch(() => undefined);
+  await reloadAppAsync();
+  // The code that is about to end must not go on as if there had been no photo.
+  return new Promise(() => undefined);
+}
+
+/** `unanswered` says that this same run of the code opened a picker that never came back. */
+export async function recoverPhoto(unanswered: boolean): Promise<string | null> {
+  if (unanswered) return reloadKeepingPhoto();
+  const [photo] = kept.exists ? kept.list() : [];
+  return photo ? move(new File(photo.uri), Paths.cache) : photoHeldByAndroid();
+}
