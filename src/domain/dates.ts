@@ -1,28 +1,36 @@
 import { memoize } from './memoize';
+import { instantAt, MS_PER_DAY, wallTimeAt } from './timeZone';
 import type { Day } from './types';
 
-const MS_PER_DAY = 86_400_000;
-
-const pad = (value: number, width = 2): string => String(value).padStart(width, '0');
+const wallClock = (date: Date): string => new Date(wallTimeAt(date.getTime())).toISOString();
 
 export function dayOf(date: Date): Day {
-  return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+  return wallClock(date).slice(0, 10);
 }
 
 export function timeOf(date: Date): string {
-  return `${pad(date.getHours())}:${pad(date.getMinutes())}`;
+  return wallClock(date).slice(11, 16);
+}
+
+function msIntoDay(time: string): number {
+  const [hours, minutes] = time.split(':').map(Number);
+  return Date.UTC(1970, 0, 1, hours, minutes);
 }
 
 /** That day and time on the device's clock. Noon exists on every day, whatever the clocks do. */
 export function dateOf(day: Day, time = '12:00'): Date {
-  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  return new Date(year, month - 1, date, hours, minutes);
+  return new Date(instantAt(dayNumber(day) * MS_PER_DAY + msIntoDay(time)));
 }
 
-/** Some date at that time. No clock changes in mid-January, so every time of day exists on it. */
+/**
+ * That time today, or tomorrow if the clocks change today. It must be about now: Hermes applies
+ * today's offset to the past, while the system's picker applies the one of that time.
+ */
 export function dateAtTime(time: string): Date {
-  return dateOf('2001-01-15', time);
+  const today = dayOf(new Date());
+  const tomorrow = addDays(today, 1);
+  const steady = +dateOf(tomorrow, '00:00') - +dateOf(today, '00:00') === MS_PER_DAY;
+  return dateOf(steady ? today : tomorrow, time);
 }
 
 /** Days since 1970, so that a difference counts calendar days in any time zone. */
@@ -39,7 +47,7 @@ export function isDay(text: string): boolean {
 }
 
 export function msUntilTomorrow(now: Date): number {
-  return new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1).getTime() - now.getTime();
+  return dateOf(addDays(dayOf(now), 1), '00:00').getTime() - now.getTime();
 }
 
 const dayFormat = memoize(
@@ -56,10 +64,22 @@ export function formatDay(day: Day, locale: string): string {
   return dayFormat(locale).format(dayNumber(day) * MS_PER_DAY);
 }
 
+const shortDayFormat = memoize(
+  (locale: string) =>
+    new Intl.DateTimeFormat(locale, { month: 'short', day: 'numeric', timeZone: 'UTC' })
+);
+
+/** "Jan 6", with its year only where that is not this one. */
+export function formatShortDay(day: Day, today: Day, locale: string): string {
+  const format = day.slice(0, 4) === today.slice(0, 4) ? shortDayFormat : dayFormat;
+  return format(locale).format(dayNumber(day) * MS_PER_DAY);
+}
+
 export function formatTime(time: string, locale: string): string {
-  return dateAtTime(time).toLocaleTimeString(locale, {
+  return new Date(msIntoDay(time)).toLocaleTimeString(locale, {
     hour: 'numeric',
     minute: '2-digit',
+    timeZone: 'UTC',
   });
 }
 

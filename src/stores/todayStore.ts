@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { dayOf, msUntilTomorrow } from '@/domain/dates';
 import type { Day } from '@/domain/types';
+import { followTimeZone } from '@/services/device/timeZone';
 
 export const useTodayStore = create<{ today: Day }>(() => ({ today: dayOf(new Date()) }));
 
@@ -8,6 +9,7 @@ export const useTodayStore = create<{ today: Day }>(() => ({ today: dayOf(new Da
 const LONGEST_WAIT_MS = 60_000;
 
 export function refreshToday(): void {
+  followTimeZone();
   useTodayStore.setState({ today: dayOf(new Date()) });
 }
 

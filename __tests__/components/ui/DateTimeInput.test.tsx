@@ -58,7 +58,7 @@ test.each([
 test.each([
   ['date', '2027-03-09', new Date(2027, 11, 31, 23, 59), '2027-12-31'],
   ['date', '2027-03-09', new Date(2028, 0, 1, 0, 0), '2028-01-01'],
-  ['time', '09:00', new Date(2001, 0, 15, 7, 5), '07:05'],
+  ['time', '09:00', new Date(2027, 2, 1, 7, 5), '07:05'],
 ] as const)('a %s is reported as the local one', async (mode, value, chosen, expected) => {
   const onChange = await show(mode, value);
   fireEvent.press(field());

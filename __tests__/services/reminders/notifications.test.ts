@@ -47,6 +47,14 @@ test('scheduling an id again moves it, and a tap on it opens the app', async () 
   });
 });
 
+test('a reminder does not wait for an idle phone to wake, and has its own icon', async () => {
+  await schedule('a');
+  expect(device.notifications.get('a')).toMatchObject({
+    whileIdle: true,
+    android: { smallIcon: 'ic_reminder' },
+  });
+});
+
 test('a time that has passed is rejected', async () => {
   await expect(schedule('a', { fireAt: inDays(-1) })).rejects.toThrow('must be in the future');
 });

@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -69,12 +70,17 @@ export const notifications: Notifications = {
         data: { wishId, fireAt },
         android: {
           channelId: CHANNEL.id,
-          smallIcon: 'ic_launcher_monochrome',
+          smallIcon: 'ic_reminder',
           pressAction: { id: 'default' },
         },
         ios: { sound: 'default' },
       },
-      { type: TriggerType.TIMESTAMP, timestamp: Date.parse(fireAt) }
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: Date.parse(fireAt),
+        // Android's Doze holds back the default trigger. This one needs no exact-alarm permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      }
     );
   },
 

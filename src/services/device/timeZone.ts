@@ -1,0 +1,19 @@
+import { getCalendars } from 'expo-localization';
+import { setTimeZone } from '@/domain/timeZone';
+
+const deviceZone = (): string | null => getCalendars()[0].timeZone;
+
+const startingZone = deviceZone();
+let followedZone = startingZone;
+
+/** Moves the app's days and times to the device's time zone, if that has changed. */
+export function followTimeZone(): void {
+  const zone = deviceZone();
+  if (zone === followedZone) return;
+  followedZone = zone;
+  try {
+    setTimeZone(zone === startingZone ? null : zone);
+  } catch {
+    // A zone that Intl does not know is taken up at the next start.
+  }
+}
