@@ -28,7 +28,7 @@ const layerRules = LAYERS.map((layer, depth) => ({
 
 const NOT_ON_HERMES = 'Works in Node and browsers, but is missing or very slow on Hermes.';
 
-const hermesRules = {
+const restrictions = {
   'no-restricted-properties': [
     'error',
     ...['RelativeTimeFormat', 'DisplayNames', 'PluralRules', 'supportedValuesOf']
@@ -42,6 +42,11 @@ const hermesRules = {
   'no-restricted-syntax': [
     'error',
     { selector: 'Literal[regex.flags=/v/]', message: NOT_ON_HERMES },
+    {
+      selector:
+        'MemberExpression[property.name="write"][object.object.name="tables"][object.property.name=/^(lists|wishes|prices)$/]',
+      message: 'Only changeLibrary writes lists, wishes and price histories.',
+    },
   ],
 };
 
@@ -68,7 +73,7 @@ module.exports = typescript.config(
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'no-console': 'error',
-      ...hermesRules,
+      ...restrictions,
     },
   },
   layerRules

@@ -37,7 +37,7 @@ describe.each<[string, (line: string) => string]>([
 
     await app.changeWish(LAMP.id, { status: 'paused' });
     await app.deleteList(TRIPS.id, null);
-    await app.deleteWish(LAMP.id);
+    await app.deleteWishes([LAMP.id]);
 
     expect(unreadable(await restart(app))).toBe(1);
     expect(linesOf(LAMP_KEY)).toEqual([line]);
@@ -124,7 +124,7 @@ test.each(['lists', 'settings', 'views', 'drafts', 'reminders'])(
     await app.type(NEW_ID, { name: 'Mug' });
     await app.save(NEW_ID);
     await app.type(LAMP.id, { name: 'Tall lamp' });
-    await app.discardDraft(LAMP.id);
+    await app.discardEdit(LAMP.id);
 
     expect((await restart(app)).allWishes()).toHaveLength(WISHES.length + 1);
     expect(app.allDrafts()).toEqual([]);
@@ -141,7 +141,7 @@ test('a wish whose picture is missing opens, and can be copied, mended and delet
   expect(await app.duplicateWish(LAMP.id)).toMatchObject({ name: 'Lamp', imagePath: null });
   await app.choosePhoto(LAMP.id, 'new lamp');
   expect(subjectOf((await app.save(LAMP.id)).imagePath)).toBe('new lamp');
-  await app.deleteWish(CHAIR.id);
+  await app.deleteWishes([CHAIR.id]);
   expectExactImages(app);
 });
 
@@ -169,7 +169,7 @@ test.each<[string, () => void]>([
 
   Object.assign(device, { readsFail: false, unreadableKeys: new Set() });
   await app.openLibrary();
-  expect(app.useLoadStore.getState()).toEqual({ phase: 'ready', unreadable: 0 });
+  expect(app.useLoadStore.getState()).toEqual({ phase: 'ready', unreadable: 0, foundEmpty: false });
   expect(app.allWishes()).toEqual(WISHES);
   expectExactImages(app);
 });
@@ -192,7 +192,7 @@ test('data that a newer release takes over while the app runs is not written to'
   const app = await start();
   device.storage.set('wishlist:format', '2');
 
-  await expect(app.deleteWish(LAMP.id)).rejects.toThrow('newer version');
+  await expect(app.deleteWishes([LAMP.id])).rejects.toThrow('newer version');
   expect(device.writes).toEqual([]);
 });
 

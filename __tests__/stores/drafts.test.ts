@@ -129,7 +129,7 @@ describe('on a full disk', () => {
   });
 
   test.each<[string, string, () => Promise<void>]>([
-    ['deleted', NEW_ID, () => app.deleteWish(NEW_ID)],
+    ['deleted', NEW_ID, () => app.deleteWishes([NEW_ID])],
     ['changed', LAMP.id, () => app.changeWish(LAMP.id, { status: 'wanted' })],
   ])('a draft left stored by Save does not return once its wish is %s', async (_, id, next) => {
     await app.type(id, { name: 'Mug', status: 'paused' });

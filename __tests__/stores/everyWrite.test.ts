@@ -36,11 +36,11 @@ const ACTIONS: [name: string, writes: number, writesThatNeedRoom: number, steps:
     [(app) => app.choosePhoto(LAMP.id, 'blurred'), newLampPhoto, saveLamp],
   ],
   ['remove a picture', 4, 3, [removeLampPicture, saveLamp]],
-  ['discard a new picture', 9, 6, [newLampPhoto, (app) => app.discardDraft(LAMP.id)]],
+  ['discard a new picture', 9, 6, [newLampPhoto, (app) => app.discardEdit(LAMP.id)]],
   ['duplicate', 3, 3, [(app) => app.duplicateWish(LAMP.id)]],
   ['move', 1, 1, [(app) => app.changeWish(LAMP.id, { wishlistId: TRIPS.id })]],
   ['change status', 2, 2, [(app) => app.changeWish(LAMP.id, { status: 'purchased' })]],
-  ['delete a wish that has a draft', 12, 8, [newLampPhoto, (app) => app.deleteWish(LAMP.id)]],
+  ['delete a wish that has a draft', 12, 8, [newLampPhoto, (app) => app.deleteWishes([LAMP.id])]],
   ['create a list', 1, 1, [(app) => app.createList({ name: 'Gifts', tag: '🎁' })]],
   ['rename a list', 1, 1, [(app) => app.editList(DESK.id, { name: 'Office', tag: null })]],
   ['delete a list, moving its wishes', 5, 5, [(app) => app.deleteList(DESK.id, TRIPS.id)]],
@@ -90,7 +90,7 @@ function expectSound(app: App, { before, after }: Awaited<ReturnType<typeof undi
     expect([before.wishes[id], after.wishes[id]]).toContainEqual(now.wishes[id]);
   }
   expect([before.lists, after.lists]).toContainEqual(now.lists);
-  expect(app.useLoadStore.getState()).toEqual({ phase: 'ready', unreadable: 0 });
+  expect(app.useLoadStore.getState()).toEqual({ phase: 'ready', unreadable: 0, foundEmpty: false });
   expectEveryWishListed(app);
   expectExactImages(app);
 }

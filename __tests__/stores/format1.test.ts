@@ -32,7 +32,7 @@ beforeEach(() => {
 test('every record opens with every field', async () => {
   const app = await start();
 
-  expect(app.useLoadStore.getState()).toEqual({ phase: 'ready', unreadable: 0 });
+  expect(app.useLoadStore.getState()).toEqual({ phase: 'ready', unreadable: 0, foundEmpty: false });
   expect([app.allLists(), app.allWishes(), app.allDrafts()].map((all) => all.length)).toEqual([
     3, 4, 3,
   ]);

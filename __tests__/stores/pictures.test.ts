@@ -97,7 +97,7 @@ describe("while the website's picture is loading", () => {
   test('deleting the saved wish leaves no file, and does not bring it back', async () => {
     const { id, response } = await beginFromLink();
     await app.save(id);
-    await app.deleteWish(id);
+    await app.deleteWishes([id]);
 
     response.end(PICTURE);
     await arrival(id);
@@ -109,7 +109,7 @@ describe("while the website's picture is loading", () => {
   test('Discard ends the request', async () => {
     const { id, response } = await beginFromLink();
 
-    await Promise.all([app.discardDraft(id), once(response, 'close')]);
+    await Promise.all([app.discardEdit(id), once(response, 'close')]);
 
     expect(app.messages).toEqual([]);
     expect((await restart(app)).allDrafts()).toEqual([]);
@@ -128,7 +128,7 @@ describe("while the website's picture is loading", () => {
 
 describe.each<[string, () => Promise<unknown>, string]>([
   ['Save', () => app.save(LAMP.id), 'new lamp'],
-  ['Discard', () => app.discardDraft(LAMP.id), 'lamp.webp'],
+  ['Discard', () => app.discardEdit(LAMP.id), 'lamp.webp'],
 ])('%s', (_name, finish, expected) => {
   test('at any moment while a photo is being stored ends with the right files', async () => {
     let steps = 0;
@@ -167,7 +167,7 @@ test('a picture asked for while the wishes are still opening escapes the sweep',
 
 test('a copy has a file of its own, which outlasts the original', async () => {
   const { id } = await app.duplicateWish(LAMP.id);
-  await app.deleteWish(LAMP.id);
+  await app.deleteWishes([LAMP.id]);
 
   expect(pictureOfWish(id)).toBe('lamp.webp');
   expectExactImages(app);

@@ -74,9 +74,7 @@ const RESTART = 'restart';
 
 const anyStep = fc.oneof(
   fc.constant(RESTART),
-  step('add', [name, day, fc.boolean()], (app, ...typed) =>
-    edit(app, app.beginWish(undefined), ...typed)
-  ),
+  step('add', [name, day, fc.boolean()], (app, ...typed) => edit(app, app.beginWish(), ...typed)),
   step('edit', [place, name, day, fc.boolean()], onWish(edit)),
   step(
     'photo for a wish',
@@ -97,7 +95,7 @@ const anyStep = fc.oneof(
   step(
     'discard',
     [place],
-    onDraft((app, id) => app.discardDraft(id))
+    onDraft((app, id) => app.discardEdit(id))
   ),
   step(
     'status',
@@ -112,7 +110,7 @@ const anyStep = fc.oneof(
   step(
     'delete',
     [place],
-    onWish((app, id) => app.deleteWish(id))
+    onWish((app, id) => app.deleteWishes([id]))
   ),
   step('create a list', [name], (app, text) => app.createList({ name: text, tag: null })),
   step(

@@ -84,7 +84,7 @@ test('Purchased cancels it, leaving Purchased brings it back, and Paused keeps i
 
 test.each<[string, () => Promise<void>]>([
   ['clearing the date', () => app.changeWish(LAMP.id, { decisionDate: null })],
-  ['deleting the wish', () => app.deleteWish(LAMP.id)],
+  ['deleting the wish', () => app.deleteWishes([LAMP.id])],
   ['deleting its list', () => app.deleteList(DESK.id, null)],
 ])('%s cancels it and removes its record', async (_name, act) => {
   await open();

@@ -2,14 +2,12 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { DeviceEventEmitter, Platform, Switch } from 'react-native';
 import type { Settings, Wish } from '@/domain/types';
 import { metadataSource } from '@/services/metadata/source';
-import { useDraftStore } from '@/stores/draftStore';
-import { useListStore } from '@/stores/listStore';
+import { useDraftStore } from '@/stores/edit';
+import { useLibraryStore } from '@/stores/libraryStore';
 import { useLoadStore } from '@/stores/loadStore';
-import { usePictureStore } from '@/stores/pictureStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { useMessageStore } from '@/stores/messageStore';
 import { useViewStore } from '@/stores/viewStore';
-import { useWishStore } from '@/stores/wishStore';
 import { asStored, sampleList } from '../../scripts/samples/records';
 import { device } from './device';
 import { localMetadataSource, type LocalMetadataSource } from './localMetadataSource';
@@ -31,13 +29,11 @@ export const DESK_ROUTE = `/list/${DESK.id}`;
 const NOW = new Date(2027, 2, 1, 12);
 const STORES = [
   useDraftStore,
-  useListStore,
+  useLibraryStore,
   useLoadStore,
-  usePictureStore,
   useSettingsStore,
   useMessageStore,
   useViewStore,
-  useWishStore,
 ];
 
 /** Gives each test a fresh phone at noon on 1 March 2027, and fails it on any console warning. */

@@ -1,5 +1,5 @@
 // The real stores and services on the fake phone, without screens. Each start loads them afresh.
-import { formOf, type WishForm } from '@/domain/drafts';
+import type { WishForm } from '@/domain/drafts';
 import type { Wish } from '@/domain/types';
 import { asStored, type Library } from '../../scripts/samples/records';
 import { device } from './device';
@@ -8,18 +8,19 @@ function loadModules() {
   return {
     ...(require('@/schemas/forms') as typeof import('@/schemas/forms')),
     ...(require('@/services/storage/queue') as typeof import('@/services/storage/queue')),
-    ...(require('@/stores/draftStore') as typeof import('@/stores/draftStore')),
-    ...(require('@/stores/editorActions') as typeof import('@/stores/editorActions')),
-    ...(require('@/stores/listStore') as typeof import('@/stores/listStore')),
+    ...(require('@/stores/changeLibrary') as typeof import('@/stores/changeLibrary')),
+    ...(require('@/stores/edit') as typeof import('@/stores/edit')),
+    ...(require('@/stores/followChanges') as typeof import('@/stores/followChanges')),
+    ...(require('@/stores/libraryStore') as typeof import('@/stores/libraryStore')),
+    ...(require('@/stores/listActions') as typeof import('@/stores/listActions')),
     ...(require('@/stores/loadStore') as typeof import('@/stores/loadStore')),
-    ...(require('@/stores/pictureStore') as typeof import('@/stores/pictureStore')),
+    ...(require('@/stores/messageStore') as typeof import('@/stores/messageStore')),
+    ...(require('@/stores/openLibrary') as typeof import('@/stores/openLibrary')),
     ...(require('@/stores/reminderSync') as typeof import('@/stores/reminderSync')),
     ...(require('@/stores/settingsStore') as typeof import('@/stores/settingsStore')),
-    ...(require('@/stores/startup') as typeof import('@/stores/startup')),
-    ...(require('@/stores/messageStore') as typeof import('@/stores/messageStore')),
+    ...(require('@/stores/undo') as typeof import('@/stores/undo')),
     ...(require('@/stores/viewStore') as typeof import('@/stores/viewStore')),
     ...(require('@/stores/wishActions') as typeof import('@/stores/wishActions')),
-    ...(require('@/stores/wishStore') as typeof import('@/stores/wishStore')),
   };
 }
 
@@ -48,8 +49,9 @@ export function load() {
 
   /** Types into a wish's editor, opening it if need be. */
   async function type(id: string, typed: Partial<WishForm>): Promise<void> {
-    const draft = stores.draftToOpen(id);
-    await stores.putDraft({ ...draft, changes: { ...draft.changes, ...typed } });
+    stores.openEdit(id);
+    stores.editFields(id, typed);
+    await stores.storeDrafts();
   }
 
   async function choosePhoto(id: string, subject: string): Promise<void> {
@@ -60,8 +62,7 @@ export function load() {
   }
 
   function save(id: string): Promise<Wish> {
-    const form = { ...formOf(stores.findWish(id), 'en-US'), ...stores.draftToOpen(id).changes };
-    return stores.saveDraft(id, stores.wishFormSchema('en-US').parse(form));
+    return stores.saveEdit(id, stores.wishFormSchema('en-US').parse(stores.fieldsOf(id)));
   }
 
   return { ...stores, messages, settle, type, choosePhoto, save };
@@ -82,7 +83,8 @@ export async function restart(app: App): Promise<App> {
 /** A fresh phone that holds the library. Each picture's subject is its file name. */
 export function install(library: Library): void {
   device.reset();
-  device.storage = new Map(Object.entries(asStored(library)));
+  const settings = { defaultCurrency: 'USD', ...library.settings };
+  device.storage = new Map(Object.entries(asStored({ ...library, settings })));
   for (const { imagePath } of library.wishes ?? []) {
     if (imagePath) device.putImage(imagePath, { width: 800, height: 600, subject: imagePath });
   }

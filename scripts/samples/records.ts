@@ -1,7 +1,8 @@
 // Wishes and lists for tests, benchmarks and screenshots. None of this is in the app.
-import type { Settings, Wish, Wishlist } from '@/domain/types';
+import type { PriceHistory, Settings, Wish, Wishlist } from '@/domain/types';
+import { FORMAT } from '@/schemas/formats';
 import type { SettingRecord } from '@/schemas/records';
-import { FORMAT, FORMAT_KEY } from '@/services/storage/format';
+import { FORMAT_KEY } from '@/services/storage/format';
 import type { Table } from '@/services/storage/table';
 import { tables } from '@/services/storage/tables';
 
@@ -64,11 +65,13 @@ export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
 export interface Library {
   lists: Wishlist[];
   wishes?: Wish[];
+  histories?: PriceHistory[];
   settings?: Partial<Settings>;
 }
 
 /** The keys and values that the app would have stored. */
-export function asStored({ lists, wishes = [], settings = {} }: Library): Record<string, string> {
+export function asStored(library: Library): Record<string, string> {
+  const { lists, wishes = [], histories = [], settings = {} } = library;
   const stored: Record<string, string> = { [FORMAT_KEY]: String(FORMAT) };
   const add = <Item extends { id: string }>({ layout }: Table<Item>, records: Item[]): void => {
     for (const record of records) {
@@ -78,6 +81,7 @@ export function asStored({ lists, wishes = [], settings = {} }: Library): Record
   };
   add(tables.lists, lists);
   add(tables.wishes, wishes);
+  add(tables.prices, histories);
   add(
     tables.settings,
     Object.entries(settings).map(([id, value]) => ({ id, value }) as SettingRecord)

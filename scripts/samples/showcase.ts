@@ -15,7 +15,7 @@ const PICTURES: Record<string, [string, string, number, number]> = {
 };
 
 /** A small library that looks lived in. Its pictures come from `drawPictures`. */
-export function showcase(today: Day): Required<Library> {
+export function showcase(today: Day): Required<Omit<Library, 'histories'>> {
   const [office, birthday, outdoors] = [
     sampleList(0, { name: 'Home office', tag: '💻' }),
     sampleList(1, { name: 'Birthday', tag: '🎂' }),

@@ -1,5 +1,7 @@
 import { amountAsText } from './money';
-import type { FetchedMetadata, Instant, Priority, Status, Wish } from './types';
+import { spellingKey } from './suggestions';
+import { readTypedAmount } from './typedAmount';
+import type { FetchedMetadata, Instant, PagePrice, Priority, Status, Wish } from './types';
 
 export const TEXT_FIELDS = [
   'wishlistId',
@@ -34,8 +36,14 @@ export interface Draft {
   loaded: Partial<WishForm>;
   /** A new picture's file, null when removed, and absent when the wish's own stays. */
   imagePath?: string | null;
+  /** The address of a new picture that is still to fetch. */
+  pendingImageUrl: string | null;
   imageFromWebsite: boolean;
   websiteImageUrl: string | null;
+  /** Every believable price of a page that disagrees with itself, and otherwise none. */
+  pagePrices: PagePrice[];
+  /** The shop's category, where the user has no such category yet. */
+  suggestedCategory: string | null;
   /** Set while the camera or the photo library is open, when Android may kill the app. */
   awaitingPhoto: boolean;
   updatedAt: Instant;
@@ -53,43 +61,6 @@ export function formOf(wish: Wish | undefined, locale: string): WishForm {
   };
 }
 
-export function differences(form: WishForm, base: WishForm): Partial<WishForm> {
-  return Object.fromEntries(
-    Object.entries(form).filter(([field, value]) => value !== base[field as keyof WishForm])
-  );
-}
-
-/** The loaded values that the user has not changed. */
-export function stillLoaded(loaded: Partial<WishForm>, form: WishForm): Partial<WishForm> {
-  return Object.fromEntries(
-    Object.entries(loaded).filter(([field, value]) => value === form[field as keyof WishForm])
-  );
-}
-
-/** A new wish's list and currency are preset, so they alone are nothing to lose. */
-export function hasUnsavedWork({ isNew, changes, imagePath }: Draft): boolean {
-  const fields = Object.keys(changes);
-  return isNew
-    ? Boolean(imagePath) || fields.some((field) => field !== 'wishlistId' && field !== 'currency')
-    : imagePath !== undefined || fields.length > 0;
-}
-
-/** The loaded details that fit into empty fields. A price brings its currency. */
-export function fillFromWebsite(
-  form: Partial<WishForm>,
-  details: FetchedMetadata,
-  locale: string
-): Partial<WishForm> {
-  const filled: Partial<WishForm> = {};
-  if (details.title !== null && !form.name?.trim()) filled.name = details.title;
-  if (details.brand !== null && !form.brand?.trim()) filled.brand = details.brand;
-  if (details.price !== null && !form.price?.trim()) {
-    filled.price = amountAsText(details.price, locale);
-    if (details.currency !== null) filled.currency = details.currency;
-  }
-  return filled;
-}
-
 export function emptyDraft(id: string, isNew: boolean, now: Instant): Draft {
   return {
     id,
@@ -97,16 +68,112 @@ export function emptyDraft(id: string, isNew: boolean, now: Instant): Draft {
     source: 'manual',
     changes: {},
     loaded: {},
+    pendingImageUrl: null,
     imageFromWebsite: false,
     websiteImageUrl: null,
+    pagePrices: [],
+    suggestedCategory: null,
     awaitingPhoto: false,
     updatedAt: now,
   };
 }
 
-export function pictureOf(
-  { imagePath }: Pick<Draft, 'imagePath'>,
+function fieldsWhere(
+  fields: Partial<WishForm>,
+  holds: (value: unknown, field: keyof WishForm) => boolean
+): Partial<WishForm> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([field, value]) => holds(value, field as keyof WishForm))
+  );
+}
+
+export function differences(fields: Partial<WishForm>, base: Partial<WishForm>): Partial<WishForm> {
+  return fieldsWhere(fields, (value, field) => value !== base[field]);
+}
+
+/** A new wish's list and currency are preset, so they alone are nothing to lose. */
+export function hasUnsavedWork({ isNew, changes, imagePath, pendingImageUrl }: Draft): boolean {
+  if (pendingImageUrl !== null) return true;
+  const fields = Object.keys(changes);
+  return isNew
+    ? Boolean(imagePath) || fields.some((field) => field !== 'wishlistId' && field !== 'currency')
+    : imagePath !== undefined || fields.length > 0;
+}
+
+/** Amounts that do not come with the currency, as a price does, but are only measured in it. */
+export const AMOUNTS_IN_CURRENCY = ['priceComfort'] as const;
+
+/** Writes the currency beside each bare amount, which is then an error in any other until mended. */
+function pinnedAmounts(form: WishForm, locale: string): Partial<WishForm> {
+  const pinned: Partial<WishForm> = {};
+  for (const field of AMOUNTS_IN_CURRENCY) {
+    const typed = readTypedAmount(form[field], locale);
+    if (typed.ok && typed.amount !== null && typed.currency === null) {
+      pinned[field] = `${amountAsText(typed.amount, locale)} ${form.currency}`;
+    }
+  }
+  return pinned;
+}
+
+/** The draft once these fields are set. `saved` is the form of its wish. */
+export function withFields(
+  draft: Draft,
+  fields: Partial<WishForm>,
+  saved: WishForm,
+  locale: string
+): Draft {
+  const before = { ...saved, ...draft.changes };
+  const newCurrency = fields.currency !== undefined && fields.currency !== before.currency;
+  const form = { ...before, ...(newCurrency && pinnedAmounts(before, locale)), ...fields };
+  return {
+    ...draft,
+    changes: differences(form, saved),
+    loaded: fieldsWhere(draft.loaded, (value, field) => value === form[field]),
+    websiteImageUrl: form.url === before.url ? draft.websiteImageUrl : null,
+  };
+}
+
+export function priceFields({ price, currency }: PagePrice, locale: string): Partial<WishForm> {
+  return { price: amountAsText(price, locale), ...(currency !== null && { currency }) };
+}
+
+/**
+ * The loaded details that fit into empty fields. A price brings its currency, and a category is
+ * taken only if it is one of the user's `categories`, in their spelling.
+ */
+export function fillFromWebsite(
+  form: Partial<WishForm>,
+  details: FetchedMetadata,
+  locale: string,
+  categories: readonly string[] = []
+): Partial<WishForm> {
+  const { title, price, currency, brand, color, size } = details;
+  const shopCategory = details.category && spellingKey(details.category);
+  const category = categories.find((own) => spellingKey(own) === shopCategory) ?? null;
+  const filled: Partial<WishForm> = {};
+  for (const [name, value] of Object.entries({ name: title, brand, color, size, category })) {
+    const field = name as TextFieldName;
+    if (value !== null && !form[field]?.trim()) filled[field] = value;
+  }
+  return price === null || form.price?.trim()
+    ? filled
+    : { ...filled, ...priceFields({ price, currency }, locale) };
+}
+
+type Pictured = Pick<Wish, 'imagePath' | 'pendingImageUrl'>;
+
+/** The picture that saving would give the wish. An old one stays until a new one has arrived. */
+export function pictureAfter(
+  { imagePath, pendingImageUrl }: Pick<Draft, 'imagePath' | 'pendingImageUrl'>,
   wish: Wish | undefined
-): string | null {
-  return imagePath === undefined ? (wish?.imagePath ?? null) : imagePath;
+): Pictured {
+  if (imagePath !== undefined) return { imagePath, pendingImageUrl };
+  return {
+    imagePath: wish?.imagePath ?? null,
+    pendingImageUrl: pendingImageUrl ?? wish?.pendingImageUrl ?? null,
+  };
+}
+
+export function hasPicture({ imagePath, pendingImageUrl }: Pictured): boolean {
+  return imagePath !== null || pendingImageUrl !== null;
 }

@@ -6,5 +6,7 @@ export const LIMITS = {
   detail: 120,
   note: 2000,
   link: 8192,
+  /** What a field takes in at all, in UTF-16 units. Far past every limit, and quick to store. */
+  typed: 40_000,
   price: 999_999_999_999.99,
 } as const;

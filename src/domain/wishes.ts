@@ -21,22 +21,30 @@ export type WishChanges = Partial<
 >;
 
 export function newWish(
-  fields: WishFields & Pick<Wish, 'id' | 'imagePath' | 'source'>,
+  fields: WishFields & Pick<Wish, 'id' | 'source'> & WishChanges,
   now: Instant
 ): Wish {
+  const { id, amountPaid = null, imagePath = null, pendingImageUrl = null, ...rest } = fields;
   return {
-    amountPaid: null,
-    pendingImageUrl: null,
-    ...fields,
+    id,
+    ...rest,
     ...statusStamps(undefined, fields.status, now),
+    amountPaid: fields.status === 'purchased' ? amountPaid : null,
+    imagePath,
+    pendingImageUrl,
     createdAt: now,
     updatedAt: now,
   };
 }
 
+/** Stamps follow the status unless they are given, and what was paid goes with Purchased. */
 export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
-  const stamps = statusStamps(wish, changes.status ?? wish.status, now);
-  return { ...wish, ...stamps, ...changes, updatedAt: now };
+  const { status = wish.status } = changes;
+  const stamps = status === wish.status ? undefined : statusStamps(wish, status, now);
+  const changed = Object.assign({ ...wish }, stamps, changes);
+  changed.updatedAt = now;
+  if (status !== 'purchased') changed.amountPaid = null;
+  return changed;
 }
 
 function byNewest(a: Wish, b: Wish): number {
@@ -52,10 +60,29 @@ export function newestFirst(wishes: readonly Wish[]): readonly Wish[] {
   return wishes;
 }
 
-/** Adds or replaces one wish in a newest-first array. */
-export function withWish(wishes: readonly Wish[], wish: Wish): readonly Wish[] {
-  const next = wishes.filter((other) => other.id !== wish.id);
-  const at = next.findIndex((other) => byNewest(wish, other) < 0);
-  next.splice(at < 0 ? next.length : at, 0, wish);
-  return next;
+/** Puts and removes wishes in a newest-first array. `changes` is by id, and null removes. */
+export function withWishes(
+  wishes: readonly Wish[],
+  changes: ReadonlyMap<string, Wish | null>
+): readonly Wish[] {
+  const unplaced = new Map(changes);
+  const kept: Wish[] = [];
+  for (let at = 0; at < wishes.length; at += 1) {
+    const wish = wishes[at] as Wish;
+    const changed = changes.get(wish.id);
+    if (changed === undefined) kept.push(wish);
+    else if (changed?.createdAt === wish.createdAt) {
+      kept.push(changed);
+      unplaced.delete(wish.id);
+    }
+  }
+  const added = newestFirst([...unplaced.values()].filter((wish) => wish !== null));
+  const merged: Wish[] = [];
+  let next = 0;
+  for (const wish of added) {
+    while (next < kept.length && byNewest(kept[next] as Wish, wish) < 0)
+      merged.push(kept[next++] as Wish);
+    merged.push(wish);
+  }
+  return merged.concat(kept.slice(next));
 }

@@ -1,24 +1,28 @@
-import type { Wish, Wishlist } from '@/domain/types';
-import { useListStore } from '@/stores/listStore';
+import type { PriceHistory, Wish, Wishlist } from '@/domain/types';
+import { useLibraryStore } from '@/stores/libraryStore';
 import { useLoadStore } from '@/stores/loadStore';
-import { useWishStore } from '@/stores/wishStore';
 
 export function useWishesReady(): boolean {
   return useLoadStore((state) => state.phase === 'ready');
 }
 
 export function useWishes(): readonly Wish[] {
-  return useWishStore((state) => state.wishes);
+  return useLibraryStore((library) => library.wishes);
 }
 
 export function useWish(id: string): Wish | undefined {
-  return useWishStore((state) => state.wishes.find((wish) => wish.id === id));
+  return useLibraryStore((library) => library.wishById.get(id));
+}
+
+/** By wish id. A wish whose price has never changed has none. */
+export function usePriceHistories(): ReadonlyMap<string, PriceHistory> {
+  return useLibraryStore((library) => library.histories);
 }
 
 export function useLists(): readonly Wishlist[] {
-  return useListStore((state) => state.lists);
+  return useLibraryStore((library) => library.lists);
 }
 
 export function useList(id: string): Wishlist | undefined {
-  return useListStore((state) => state.lists.find((list) => list.id === id));
+  return useLibraryStore((library) => library.lists.find((list) => list.id === id));
 }

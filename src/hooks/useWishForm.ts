@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { differences, formOf, hasUnsavedWork, stillLoaded, type WishForm } from '@/domain/drafts';
+import { AMOUNTS_IN_CURRENCY, differences, hasUnsavedWork, type WishForm } from '@/domain/drafts';
 import type { WishFields } from '@/domain/wishes';
 import { wishFormSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
-import { changeDraft, findDraft, putDraft } from '@/stores/draftStore';
-import { draftToOpen, presetListId, releaseDraft } from '@/stores/editorActions';
-import { findWish } from '@/stores/wishStore';
+import { fieldsOf, findDraft, openEdit, useDraftStore } from '@/stores/edit';
+import { findWish, useLibraryStore } from '@/stores/libraryStore';
+
+type Form = UseFormReturn<WishForm, unknown, WishFields>;
 
 /** Stays the same object while the editor is open, so passing it down re-renders nothing. */
 export interface Editor {
@@ -15,52 +16,42 @@ export interface Editor {
   isNew: boolean;
   /** It opened on unsaved changes to a saved wish. */
   resumed: boolean;
-  form: UseFormReturn<WishForm, unknown, WishFields>;
+  /** Shows the draft, and holds its errors and focus. Change a field with `editFields`. */
+  form: Form;
 }
 
-/** The form of one wish. Every change goes on to its draft, which outlives the app. */
+/** An error is checked again as its field changes, and a new currency may mend or cause one. */
+function showDraft(id: string, form: Form): void {
+  if (!findDraft(id)) return;
+  const changed = differences(fieldsOf(id), form.getValues());
+  const names = Object.keys(changed) as (keyof WishForm)[];
+  for (const name of names) form.setValue(name, changed[name] as never);
+
+  const newCurrency = changed.currency !== undefined;
+  const checked = [...names, ...(newCurrency ? (['price'] as const) : [])].filter(
+    (name) => form.getFieldState(name).invalid
+  );
+  if (newCurrency) checked.push(...AMOUNTS_IN_CURRENCY);
+  if (checked.length > 0) void form.trigger(checked);
+}
+
 export function useWishForm(id: string): Editor {
-  const [{ draft, saved, defaultValues, resolver }] = useState(() => {
-    const draft = draftToOpen(id);
-    const saved = formOf(findWish(id), deviceLocale());
-    const values = { ...saved, ...draft.changes };
-    return {
-      draft,
-      saved,
-      defaultValues: { ...values, wishlistId: presetListId(values.wishlistId) },
-      resolver: zodResolver(wishFormSchema(deviceLocale())),
-    };
-  });
-  const form = useForm<WishForm, unknown, WishFields>({ defaultValues, resolver });
-
-  useEffect(() => {
-    const record = (values: WishForm): void => {
-      const before = findDraft(id);
-      if (!before) return;
-      const changes = differences(values, saved);
-      void changeDraft(id, {
-        changes,
-        loaded: stillLoaded(before.loaded, values),
-        websiteImageUrl: changes.url === before.changes.url ? before.websiteImageUrl : null,
-      });
-    };
-    if (!findDraft(id)) void putDraft(draft);
-    record(form.getValues());
-    const stop = form.subscribe({
-      formState: { values: true },
-      callback: ({ values }) => record(values),
-    });
-    return () => {
-      stop();
-      releaseDraft(id);
-    };
-  }, [id, draft, saved, form]);
-
-  const [editor] = useState(() => ({
-    id,
-    isNew: draft.isNew,
-    resumed: !draft.isNew && hasUnsavedWork(draft),
-    form,
+  const [options] = useState(() => ({
+    defaultValues: fieldsOf(id),
+    resolver: zodResolver(wishFormSchema(deviceLocale())),
   }));
+  const form = useForm<WishForm, unknown, WishFields>(options);
+
+  useLayoutEffect(() => {
+    const show = (): void => showDraft(id, form);
+    const stops = [useDraftStore.subscribe(show), useLibraryStore.subscribe(show), openEdit(id)];
+    return () => stops.forEach((stop) => stop());
+  }, [id, form]);
+
+  const [editor] = useState(() => {
+    const draft = findDraft(id);
+    const isNew = draft?.isNew ?? !findWish(id);
+    return { id, isNew, resumed: !isNew && draft !== undefined && hasUnsavedWork(draft), form };
+  });
   return editor;
 }

@@ -1,4 +1,4 @@
-// Stored records, format 1. They check shape, not today's form rules: what one release saved must
+// Stored records in today's format. They check shape, not form rules: what one release saved must
 // open in the next, even if a limit tightens or a currency leaves ISO 4217.
 import { z } from 'zod';
 import { TEXT_FIELDS, type Draft, type TextFieldName } from '@/domain/drafts';
@@ -6,6 +6,7 @@ import {
   PRIORITIES,
   SORTS,
   STATUSES,
+  type PriceHistory,
   type ScheduledReminder,
   type Settings,
   type ViewPrefs,
@@ -18,8 +19,8 @@ const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable()
 
 const id = z.string().regex(/^[\w-]+$/);
 const text = optional(z.string());
-const instant = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/);
-const day = z.string().regex(/^\d{4}-\d\d-\d\d$/);
+const instant = z.iso.datetime({ precision: 3 });
+const day = z.iso.date();
 const amount = z.number().nonnegative();
 const currency = z.string().length(3);
 const fileName = z.string().regex(/^\w[\w.-]*$/);
@@ -68,6 +69,10 @@ const wish = z.object({
 
 // Checking wishes is most of start-up. Where code cannot be generated, zod keeps its usual parser.
 export const wishRecord: z.ZodType<Wish> = z.compile(wish);
+
+export const priceHistoryRecord: z.ZodType<PriceHistory> = z.compile(
+  z.object({ id, points: z.array(z.object({ day, price: amount, currency })) })
+);
 
 export type SettingRecord = {
   [Name in keyof Settings]: { id: Name; value: Settings[Name] };
@@ -119,8 +124,11 @@ export const draftRecord: z.ZodType<Draft> = z.object({
   changes: typedFields,
   loaded: typedFields,
   imagePath: fileName.nullable().optional(),
+  pendingImageUrl: text,
   imageFromWebsite: z.boolean(),
   websiteImageUrl: text,
+  pagePrices: z.array(z.object({ price: amount, currency: optional(currency) })),
+  suggestedCategory: text,
   awaitingPhoto: z.boolean(),
   updatedAt: instant,
 });

@@ -1,5 +1,25 @@
 const SLICE_MS = 12;
 
+let onScreen = true;
+const resting = new Set<() => void>();
+
+/** Android stops all timers while the app is in the background, so work then goes on unrested. */
+export function noteOnScreen(now: boolean): void {
+  onScreen = now;
+  if (!now) resting.forEach((resume) => resume());
+}
+
+function nextTurn(): Promise<void> {
+  return new Promise((resolve) => {
+    const resume = (): void => {
+      resting.delete(resume);
+      resolve();
+    };
+    resting.add(resume);
+    setTimeout(resume, 0);
+  });
+}
+
 /**
  * Shares the thread during long work. Call `due` between small steps, and await `rest` when it
  * says so; touches and drawing get their turn meanwhile.
@@ -9,8 +29,16 @@ export function timeSlices(): { due: () => boolean; rest: () => Promise<void> } 
   return {
     due: () => Date.now() - started >= SLICE_MS,
     rest: async () => {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      if (onScreen) await nextTurn();
       started = Date.now();
     },
   };
+}
+
+/** Does work that cannot be sliced, and rests afterwards if it took a slice or more. */
+export async function restAfterLongWork<Result>(work: () => Result): Promise<Result> {
+  const slices = timeSlices();
+  const result = work();
+  if (slices.due()) await slices.rest();
+  return result;
 }

@@ -6,16 +6,29 @@ interface LoadState {
   /** Lists and settings come first, so that the first screen does not wait for every wish. */
   phase: 'starting' | 'lists' | 'ready' | 'failed' | 'newer';
   unreadable: number;
+  /** Storage held nothing at this start: a fresh install, or a store that the system has reset. */
+  foundEmpty: boolean;
 }
 
-export const useLoadStore = create<LoadState>(() => ({ phase: 'starting', unreadable: 0 }));
+export const useLoadStore = create<LoadState>(() => ({
+  phase: 'starting',
+  unreadable: 0,
+  foundEmpty: false,
+}));
 
-/** Every change to stored data runs through here: in turn, and only after a good load. */
-export function transact<Result>(change: () => Promise<Result>): Promise<Result> {
+export function isLibraryOpen(): boolean {
+  return useLoadStore.getState().phase === 'ready';
+}
+
+/** For the one writer of each table: writes run in turn, and only after a good load. */
+export function writeInTurn<Result>(write: () => Promise<Result>): Promise<Result> {
   return inTurn(() => {
-    if (useLoadStore.getState().phase !== 'ready') {
-      throw new StorageRefusal("Your wishes haven't opened, so nothing can be saved yet.");
-    }
-    return change();
+    if (isLibraryOpen()) return write();
+    throw new StorageRefusal("Your wishes haven't opened, so nothing can be saved yet.");
   });
+}
+
+/** Await it before making a picture file, which the start-up sweep would take for a stray. */
+export function afterOpening(): Promise<void> {
+  return writeInTurn(async () => undefined);
 }

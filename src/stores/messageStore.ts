@@ -1,34 +1,45 @@
 import { create } from 'zustand';
-import { StorageRefusal } from '@/services/storage/errors';
+import { deviceLocale } from '@/services/device/locale';
+import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
+
+export interface MessageAction {
+  label: string;
+  onPress: () => unknown;
+}
 
 export interface Message {
   text: string;
-  action?: { label: string; onPress: () => void };
+  actions: readonly MessageAction[];
 }
 
+/** The one short message that shows over the foot of the screen. */
 export const useMessageStore = create<{ message: Message | null }>(() => ({ message: null }));
 
-export function showMessage(text: string, action?: Message['action']): void {
-  useMessageStore.setState({ message: { text, action } });
+export function showMessage(text: string, ...actions: MessageAction[]): void {
+  useMessageStore.setState({ message: { text, actions } });
 }
 
 export function hideMessage(): void {
   useMessageStore.setState({ message: null });
 }
 
-export function saveFailureText(error: unknown): string {
-  return error instanceof StorageRefusal
-    ? error.message
-    : "Couldn't save. The device may be out of space. Free some and try again.";
+const OUT_OF_SPACE = 'The device may be out of space. Free some and try again.';
+
+/** `verb` says what became of the wishes that were stored before the failure. */
+export function saveFailureText(error: unknown, verb = 'saved'): string {
+  if (error instanceof StorageRefusal) return error.message;
+  if (!(error instanceof PartlyStoredError)) return `Couldn't save. ${OUT_OF_SPACE}`;
+  const [stored, total] = [error.stored, error.total].map((n) => n.toLocaleString(deviceLocale()));
+  return `${stored} of ${total} ${verb}. ${OUT_OF_SPACE}`;
 }
 
 /** Tells the user when a change could not be stored. Resolves to whether it was. */
-export async function tellIfFails(change: Promise<unknown>): Promise<boolean> {
+export async function tellIfFails(change: Promise<unknown>, verb?: string): Promise<boolean> {
   try {
     await change;
     return true;
   } catch (error) {
-    showMessage(saveFailureText(error));
+    showMessage(saveFailureText(error, verb));
     return false;
   }
 }

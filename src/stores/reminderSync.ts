@@ -1,11 +1,12 @@
 import { planReminders, reminderOf } from '@/domain/reminders';
 import type { ScheduledReminder } from '@/domain/types';
+import { mergeBursts } from '@/services/mergeBursts';
 import { notifications } from '@/services/reminders/notifications';
 import { tables } from '@/services/storage/tables';
-import { transact, useLoadStore } from './loadStore';
+import { isLibraryOpen, writeInTurn } from './loadStore';
 import { changeSetting, useSettingsStore } from './settingsStore';
 import { showMessage } from './messageStore';
-import { allWishes, findWish } from './wishStore';
+import { allWishes, findWish } from './libraryStore';
 
 export const NOTIFICATIONS_REFUSED =
   'Reminders are off because notifications are not allowed for this app.';
@@ -25,7 +26,7 @@ async function switchOffIfRefused(): Promise<void> {
 }
 
 async function scheduleWanted(): Promise<void> {
-  const recorded = await tables.reminders.read().catch(() => []);
+  const recorded = [...(await tables.reminders.read()).values()];
   const pending = await notifications.pendingIds();
   const late = recorded.filter((one) => pending.includes(one.notificationId) && isRunningLate(one));
   const planned = planReminders(allWishes(), useSettingsStore.getState(), new Date(), late.length);
@@ -44,25 +45,26 @@ async function scheduleWanted(): Promise<void> {
   }));
   const recordedIds = recorded.map(({ wishId }) => wishId);
   // The device is in step by now, and the next run writes the records again.
-  await transact(() => tables.reminders.write(records, recordedIds)).catch(() => undefined);
+  await writeInTurn(() => tables.reminders.write(records, recordedIds)).catch(() => undefined);
 }
 
-let last = Promise.resolve();
-let waiting = false;
+let switchingOff = false;
 
-/** Works out which reminders should exist and makes the device agree. Calls in a burst share a run. */
-export function syncReminders(): Promise<void> {
+const sync = mergeBursts(async () => {
+  try {
+    // Switching off and failing to store that would otherwise ask for another run, for ever.
+    switchingOff = true;
+    await switchOffIfRefused().finally(() => (switchingOff = false));
+    await scheduleWanted();
+  } catch {
+    showMessage("Couldn't update your reminders.");
+  }
+});
+
+/** Works out which reminders should exist and makes the device agree. */
+export async function syncReminders(): Promise<void> {
   // Before the wishes have loaded, every pending reminder would look unwanted.
-  const loaded = useLoadStore.getState().phase === 'ready';
-  if (waiting || !loaded || !notifications.supported) return last;
-  waiting = true;
-  last = last
-    .then(switchOffIfRefused)
-    // Only now, or switching off and failing to store that would ask for another run, for ever.
-    .finally(() => (waiting = false))
-    .then(scheduleWanted)
-    .catch(() => showMessage("Couldn't update your reminders."));
-  return last;
+  if (isLibraryOpen() && notifications.supported && !switchingOff) await sync();
 }
 
 /** Resolves to false, and leaves reminders off, when the system refuses notifications. */

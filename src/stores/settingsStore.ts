@@ -24,16 +24,23 @@ export const useSettingsStore = create<Settings>(firstSettings);
 
 const settings = optimistic(useSettingsStore);
 
-export async function readSettings(): Promise<void> {
-  const stored = (await tables.settings.read()).map(({ id, value }) => [id, value]);
-  settings.loaded({ ...firstSettings(), ...Object.fromEntries(stored) });
+/** Resolves to those that are stored. */
+export async function readSettings(): Promise<Partial<Settings>> {
+  const records = [...(await tables.settings.read()).values()];
+  const stored = Object.fromEntries(records.map(({ id, value }) => [id, value]));
+  settings.loaded({ ...firstSettings(), ...stored });
+  return stored;
 }
 
-/** Shows at once, and is taken back if it cannot be stored. */
+/** They show at once, are stored together, and are taken back if they cannot be. */
+export function changeSettings(changes: Partial<Settings>): Promise<void> {
+  const records = Object.entries(changes).map(([id, value]) => ({ id, value }) as SettingRecord);
+  return settings.change(changes, () => tables.settings.write(records));
+}
+
 export function changeSetting<Name extends keyof Settings>(
-  id: Name,
+  name: Name,
   value: Settings[Name]
 ): Promise<void> {
-  const record = { id, value } as SettingRecord;
-  return settings.change({ [id]: value }, () => tables.settings.write([record]));
+  return changeSettings({ [name]: value });
 }

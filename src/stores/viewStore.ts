@@ -9,11 +9,15 @@ export const useViewStore = create<Record<string, ViewPrefs | undefined>>(() => 
 const views = optimistic(useViewStore);
 
 export async function readViews(): Promise<void> {
-  views.loaded(Object.fromEntries((await tables.views.read()).map((view) => [view.id, view])));
+  views.loaded(Object.fromEntries(await tables.views.read()));
 }
 
 /** Shows at once, and is taken back if it cannot be stored. */
 export function changeView(id: string, changes: Partial<ViewPrefs>): Promise<void> {
   const view = { id, order: null, filters: NO_FILTERS, ...useViewStore.getState()[id], ...changes };
   return views.change({ [id]: view }, () => tables.views.write([view]));
+}
+
+export function forgetView(id: string): Promise<void> {
+  return views.change({ [id]: undefined }, () => tables.views.write([], [id]));
 }

@@ -3,12 +3,9 @@ import { changedWish, newWish, type WishChanges } from '@/domain/wishes';
 import { imageFiles } from '@/services/images/files';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
-import { tables } from '@/services/storage/tables';
-import { knownDrafts, retireDrafts } from './draftStore';
-import { releaseImages } from './imageCleanup';
-import { removeList, requireList } from './listStore';
-import { transact } from './loadStore';
-import { allWishes, findWish, rewriteWishes, writeWish } from './wishStore';
+import { changeLibrary, type Change } from './changeLibrary';
+import { findWish } from './libraryStore';
+import { afterOpening } from './loadStore';
 
 function requireWish(id: string): Wish {
   const wish = findWish(id);
@@ -16,60 +13,40 @@ function requireWish(id: string): Wish {
   return wish;
 }
 
-export function changeWish(id: string, changes: WishChanges): Promise<void> {
-  return transact(async () => {
-    if (changes.wishlistId !== undefined) requireList(changes.wishlistId);
-    await writeWish(changedWish(requireWish(id), changes, new Date().toISOString()));
-  });
+export function changeWish(id: string, changes: WishChanges): Promise<Change> {
+  return changeLibrary((_library, now) => ({
+    putWishes: [changedWish(requireWish(id), changes, now)],
+  }));
 }
 
-export function duplicateWish(id: string): Promise<Wish> {
-  return transact(async () => {
-    const wish = requireWish(id);
-    const imagePath = wish.imagePath === null ? null : await imageFiles.copy(wish.imagePath);
-    const copy = newWish(
-      { ...wish, id: newId(), status: 'wanted', imagePath },
-      new Date().toISOString()
-    );
-    try {
-      await writeWish(copy);
-    } finally {
-      await releaseImages([imagePath]);
+/** One batch. A wish that has gone meanwhile, or whose changes are null, is passed over. */
+export function changeWishes(
+  ids: readonly string[],
+  changes: WishChanges | ((wish: Wish) => WishChanges | null)
+): Promise<Change> {
+  return changeLibrary(({ wishById }, now) => {
+    const putWishes: Wish[] = [];
+    for (const id of ids) {
+      const wish = wishById.get(id);
+      const own = wish && (typeof changes === 'function' ? changes(wish) : changes);
+      if (own) putWishes.push(changedWish(wish, own, now));
     }
-    return copy;
+    return { putWishes };
   });
 }
 
-async function removeWishes(wishes: readonly Wish[]): Promise<void> {
-  const ids = wishes.map(({ id }) => id);
-  try {
-    await rewriteWishes([], ids);
-  } finally {
-    // A failure may come after some of the wishes have gone.
-    const drafted = knownDrafts().map(({ id }) => id);
-    const images = await retireDrafts(drafted.filter((id) => ids.includes(id) && !findWish(id)));
-    await releaseImages([...images, ...wishes.map(({ imagePath }) => imagePath)]);
-  }
+export function deleteWishes(ids: readonly string[]): Promise<Change> {
+  return changeLibrary(({ wishById }) => ({ removeWishes: ids.filter((id) => wishById.has(id)) }));
 }
 
-export function deleteWish(id: string): Promise<void> {
-  return transact(() => removeWishes([requireWish(id)]));
-}
-
-/** Moves the list's wishes to `moveTo`, or deletes them. The list goes last, once it is empty. */
-export function deleteList(id: string, moveTo: string | null): Promise<void> {
-  return transact(async () => {
-    const held = allWishes().filter((wish) => wish.wishlistId === id);
-    if (moveTo === null) await removeWishes(held);
-    else {
-      const moved = { wishlistId: requireList(moveTo).id, updatedAt: new Date().toISOString() };
-      await rewriteWishes(
-        held.map((wish) => ({ ...wish, ...moved })),
-        []
-      );
-    }
-    await removeList(id);
-    // A sort and filters left behind by a failure here belong to no view, and do no harm.
-    await tables.views.write([], [id]).catch(() => undefined);
+/** A Wanted copy with a picture file of its own. */
+export async function duplicateWish(id: string): Promise<Wish> {
+  await afterOpening();
+  const wish = requireWish(id);
+  const imagePath = wish.imagePath && (await imageFiles.copy(wish.imagePath));
+  const fields = { ...wish, id: newId(), status: 'wanted', imagePath } as const;
+  await changeLibrary((_library, now) => ({ putWishes: [newWish(fields, now)] }), {
+    newPictures: [imagePath],
   });
+  return requireWish(fields.id);
 }

@@ -9,7 +9,7 @@ import { TextBox } from '@/components/ui/TextBox';
 import { readLink } from '@/domain/links';
 import { useLinkLoader } from '@/hooks/useLinkLoader';
 import { readClipboardText } from '@/services/device/clipboard';
-import { beginWish } from '@/stores/editorActions';
+import { applyDetails, beginWish } from '@/stores/edit';
 import { row, spacing } from '@/theme';
 import { AlreadySaved, LINK_KEYBOARD, LinkCompletion } from './LinkHelp';
 import { LoadingLine } from './LoadingLine';
@@ -54,7 +54,8 @@ function Methods({ listId, onClose }: Props): ReactElement {
     const outcome = await loader.load(reading.url);
     if (!outcome) return;
     onClose();
-    const id = beginWish(listId, { url: reading.url, details: outcome.details });
+    const id = beginWish({ listId, url: reading.url });
+    if (outcome.details) applyDetails(id, outcome.details);
     openEditor(id, true, outcome.failure);
   };
 
@@ -102,7 +103,7 @@ function Methods({ listId, onClose }: Props): ReactElement {
         label="Enter manually"
         onPress={() => {
           onClose();
-          openEditor(beginWish(listId), true);
+          openEditor(beginWish({ listId }), true);
         }}
       />
     </>

@@ -8,9 +8,9 @@ import { FootBar } from '@/components/ui/Screen';
 import type { Wish } from '@/domain/types';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { openWebLink } from '@/services/device/system';
-import { findList } from '@/stores/listStore';
+import { findList } from '@/stores/libraryStore';
 import { tellIfFails, showMessage } from '@/stores/messageStore';
-import { changeWish, deleteWish, duplicateWish } from '@/stores/wishActions';
+import { changeWish, deleteWishes, duplicateWish } from '@/stores/wishActions';
 import { row, tones } from '@/theme';
 import { DeleteWishSheet } from './DeleteWishSheet';
 
@@ -30,7 +30,7 @@ export function ActionBar({ wish }: { wish: Wish }): ReactElement {
     showMessage('Duplicated. This is the copy.');
   };
   const remove = async (): Promise<void> => {
-    await deleteWish(id);
+    await deleteWishes([id]);
     goBack();
     showMessage('Wish deleted');
   };

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { dueText, priceText } from '@/components/browse/cell';
+import { changeStatus } from '@/components/browse/changeStatus';
 import { goBack } from '@/components/frame/navigation';
 import { NotFound } from '@/components/frame/NotFound';
 import { Badge, StatusBadge } from '@/components/ui/Badge';
@@ -16,8 +17,6 @@ import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
 import { STATUSES, type Wish } from '@/domain/types';
 import { useWish } from '@/hooks/useLibrary';
 import { useToday } from '@/hooks/useToday';
-import { tellIfFails } from '@/stores/messageStore';
-import { changeWish } from '@/stores/wishActions';
 import { column, outline, radius, sizes, spacing } from '@/theme';
 import { ActionBar } from './ActionBar';
 import { ComfortText } from './ComfortText';
@@ -49,7 +48,7 @@ export function WishDetail({ id }: { id: string }): ReactElement {
           values={STATUSES}
           names={STATUS_NAMES}
           value={wish.status}
-          onChange={(status) => tellIfFails(changeWish(id, { status }))}
+          onChange={(status) => status === wish.status || changeStatus(wish, status)}
         />
         <Facts wish={wish} />
         <Note caption="Notes" text={wish.notes} />

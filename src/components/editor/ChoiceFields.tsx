@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
@@ -8,10 +8,11 @@ import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
 import { PRIORITIES, STATUSES } from '@/domain/types';
 import { useList } from '@/hooks/useLibrary';
 import type { Editor } from '@/hooks/useWishForm';
+import { editFields } from '@/stores/edit';
 
 export function ListField({ editor }: { editor: Editor }): ReactElement {
-  const { field } = useController({ control: editor.form.control, name: 'wishlistId' });
-  const list = useList(field.value);
+  const value = useWatch({ control: editor.form.control, name: 'wishlistId', exact: true });
+  const list = useList(value);
   const [choosing, setChoosing] = useState(false);
   return (
     <Field label="List">
@@ -23,8 +24,8 @@ export function ListField({ editor }: { editor: Editor }): ReactElement {
       {choosing && (
         <ListPicker
           title="List"
-          value={field.value}
-          onChoose={field.onChange}
+          value={value}
+          onChoose={(wishlistId) => editFields(editor.id, { wishlistId })}
           onClose={() => setChoosing(false)}
         />
       )}
@@ -33,30 +34,27 @@ export function ListField({ editor }: { editor: Editor }): ReactElement {
 }
 
 export function PriorityField({ editor }: { editor: Editor }): ReactElement {
-  const { value, onChange } = useController({
-    control: editor.form.control,
-    name: 'priority',
-  }).field;
+  const value = useWatch({ control: editor.form.control, name: 'priority', exact: true });
   return (
     <Choices
       label="Priority"
       values={PRIORITIES}
       names={PRIORITY_NAMES}
       value={value}
-      onChange={onChange}
+      onChange={(priority) => editFields(editor.id, { priority })}
     />
   );
 }
 
 export function StatusField({ editor }: { editor: Editor }): ReactElement {
-  const { value, onChange } = useController({ control: editor.form.control, name: 'status' }).field;
+  const value = useWatch({ control: editor.form.control, name: 'status', exact: true });
   return (
     <Choices
       label="Status"
       values={STATUSES}
       names={STATUS_NAMES}
       value={value}
-      onChange={onChange}
+      onChange={(status) => editFields(editor.id, { status })}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { addDays } from '@/domain/dates';
 import { useToday } from '@/hooks/useToday';
 import type { Editor } from '@/hooks/useWishForm';
+import { editFields } from '@/stores/edit';
 import { spacing } from '@/theme';
 
 const SHORTCUTS = Object.entries({ 'In a week': 7, 'In 30 days': 30 });
@@ -21,6 +22,7 @@ export function DateField({ editor, name, label }: Props): ReactElement {
   const { field, fieldState } = useController({ control: editor.form.control, name });
   const today = useToday();
   const verb = name === 'decisionDate' ? 'decide' : 'buy';
+  const setDay = (day: string): boolean => editFields(editor.id, { [name]: day });
   return (
     <Field label={label} error={fieldState.error?.message}>
       <View style={styles.parts}>
@@ -30,7 +32,7 @@ export function DateField({ editor, name, label }: Props): ReactElement {
           label={label}
           placeholder={`When to ${verb} by`}
           value={field.value || null}
-          onChange={(day) => field.onChange(day ?? '')}
+          onChange={(day) => setDay(day ?? '')}
         />
         <ChipRow>
           {SHORTCUTS.map(([words, days]) => (
@@ -38,14 +40,14 @@ export function DateField({ editor, name, label }: Props): ReactElement {
               key={days}
               label={words}
               spokenLabel={`${words}, to ${verb}`}
-              onPress={() => field.onChange(addDays(today, days))}
+              onPress={() => setDay(addDays(today, days))}
             />
           ))}
           {field.value !== '' && (
             <Chip
               label="Clear"
               spokenLabel={`Clear the day to ${verb}`}
-              onPress={() => field.onChange('')}
+              onPress={() => setDay('')}
             />
           )}
         </ChipRow>

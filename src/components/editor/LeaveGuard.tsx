@@ -3,10 +3,9 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { hasUnsavedWork } from '@/domain/drafts';
 import { useBrowserBack } from '@/hooks/useBrowserBack';
+import { useDraft, usePhotoComing } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
-import { useDraft } from '@/stores/draftStore';
-import { discardDraft } from '@/stores/editorActions';
-import { isDraftPictureComing, usePictureStore } from '@/stores/pictureStore';
+import { discardEdit } from '@/stores/edit';
 import { tellIfFails } from '@/stores/messageStore';
 import { DiscardSheet } from './DiscardSheet';
 
@@ -14,12 +13,12 @@ import { DiscardSheet } from './DiscardSheet';
 export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): ReactElement | null {
   const navigation = useNavigation();
   const changed = useDraft(id, hasUnsavedWork);
-  const pictureComing = usePictureStore((arrivals) => isDraftPictureComing(id, arrivals));
+  const photoComing = usePhotoComing(id);
   const [asked, setAsked] = useState<NavigationAction | null>(null);
   const [allowed, setAllowed] = useState<NavigationAction | null>(null);
 
   // Saving removes the draft, which lifts the guard.
-  const guarded = changed !== undefined && (changed || pictureComing) && allowed === null;
+  const guarded = changed !== undefined && (changed || photoComing) && allowed === null;
   usePreventRemove(guarded, ({ data }) => setAsked(data.action));
   useBrowserBack(
     useIsFocused() && guarded,
@@ -35,7 +34,7 @@ export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): React
     <DiscardSheet
       isNew={isNew}
       onClose={() => setAsked(null)}
-      onDiscard={() => tellIfFails(discardDraft(id)).then(() => setAllowed(asked))}
+      onDiscard={() => tellIfFails(discardEdit(id)).then(() => setAllowed(asked))}
     />
   );
 }

@@ -6,11 +6,11 @@ import { WebsiteMark } from '@/components/ui/Field';
 import { SelectBox } from '@/components/ui/SelectBox';
 import { Text } from '@/components/ui/Text';
 import { readTypedAmount } from '@/domain/typedAmount';
+import { useDraft } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
 import { deviceLocale } from '@/services/device/locale';
-import { useDraft } from '@/stores/draftStore';
+import { editFields } from '@/stores/edit';
 import { centered, sizes } from '@/theme';
-import { setField } from './setField';
 import { TextField } from './TextField';
 
 const useCurrency = ({ form }: Editor): string =>
@@ -21,12 +21,7 @@ export function PriceField({ editor }: { editor: Editor }): ReactElement {
   const currencyLoaded = useDraft(editor.id, (draft) => 'currency' in draft.loaded);
   const [choosing, setChoosing] = useState(false);
 
-  const choose = (code: string): void => {
-    setField(editor, 'currency', code);
-    for (const name of ['price', 'priceComfort'] as const) {
-      if (editor.form.getFieldState(name).invalid) void editor.form.trigger(name);
-    }
-  };
+  const choose = (code: string): boolean => editFields(editor.id, { currency: code });
   const followTypedCurrency = (text: string): void => {
     const typed = readTypedAmount(text, deviceLocale());
     if (typed.ok && typed.currency !== null && typed.currency !== currency) choose(typed.currency);

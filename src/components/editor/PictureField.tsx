@@ -6,22 +6,28 @@ import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { pictureOf } from '@/domain/drafts';
+import { hasPicture, pictureAfter } from '@/domain/drafts';
 import { useWish } from '@/hooks/useLibrary';
+import { useDraft, usePhotoComing } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
-import { useDraft } from '@/stores/draftStore';
-import { usePictureStore } from '@/stores/pictureStore';
 import { centered, colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { PictureSheet } from './PictureSheet';
 
 export function PictureField({ editor }: { editor: Editor }): ReactElement {
   const { id } = editor;
   const wish = useWish(id);
-  const imagePath = pictureOf({ imagePath: useDraft(id, (draft) => draft.imagePath) }, wish);
+  const picture = pictureAfter(
+    {
+      imagePath: useDraft(id, (draft) => draft.imagePath),
+      pendingImageUrl: useDraft(id, (draft) => draft.pendingImageUrl) ?? null,
+    },
+    wish
+  );
+  const { imagePath } = picture;
   const fromWebsite = useDraft(id, (draft) => draft.imageFromWebsite);
-  const coming = usePictureStore((arrivals) => arrivals[id] !== undefined);
+  const coming = usePhotoComing(id) || picture.pendingImageUrl !== null;
   const [open, setOpen] = useState(false);
-  const has = coming || imagePath !== null;
+  const has = coming || hasPicture(picture);
   const label = has ? 'Change picture' : 'Add picture';
 
   return (

@@ -9,8 +9,7 @@ import { useLinkLoader } from '@/hooks/useLinkLoader';
 import type { Editor } from '@/hooks/useWishForm';
 import type { PhotoSource } from '@/services/images/picker';
 import { METADATA_MESSAGES } from '@/services/metadata/errors';
-import { findDraft } from '@/stores/draftStore';
-import { addPhoto, loadWebsitePicture, removePicture } from '@/stores/pictureStore';
+import { addPhoto, findDraft, removePicture, takeWebsitePicture } from '@/stores/edit';
 
 const REFUSALS: Record<PhotoSource, string> = {
   camera:
@@ -36,7 +35,7 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
   };
 
   const take = (imageUrl: string): void => {
-    void loadWebsitePicture(id, imageUrl);
+    takeWebsitePicture(id, imageUrl);
     onClose();
   };
 

@@ -9,12 +9,11 @@ import { FootBar } from '@/components/ui/Screen';
 import type { WishFields } from '@/domain/wishes';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import type { Editor } from '@/hooks/useWishForm';
-import { saveDraft } from '@/stores/editorActions';
-import { findList } from '@/stores/listStore';
+import { editFields, saveEdit } from '@/stores/edit';
+import { findList } from '@/stores/libraryStore';
 import { saveFailureText } from '@/stores/messageStore';
 import { row, sizes, spacing } from '@/theme';
 import { PlanLine } from './PlanLine';
-import { setField } from './setField';
 
 export function SaveBar({ editor }: { editor: Editor }): ReactElement {
   const { id, form } = editor;
@@ -31,7 +30,7 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
   const store = async (fields: WishFields): Promise<void> => {
     if (!findList(fields.wishlistId)) return setNeedsList(true);
     try {
-      await saveDraft(id, fields);
+      await saveEdit(id, fields);
       Keyboard.dismiss();
       setSaved(true);
     } catch (error) {
@@ -56,7 +55,7 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
           title="Save to"
           reason="A wish lives in a list. Name your first one, and this wish goes into it."
           onChoose={(listId) => {
-            setField(editor, 'wishlistId', listId);
+            editFields(id, { wishlistId: listId });
             save();
           }}
           onClose={() => setNeedsList(false)}

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { LIMITS } from '@/domain/limits';
 import { suggest, valuesInUse } from '@/domain/suggestions';
-import { allWishes } from '@/stores/wishStore';
+import { editFields } from '@/stores/edit';
+import { allWishes } from '@/stores/libraryStore';
 import { spacing } from '@/theme';
-import { setField } from './setField';
 import { TextField, type TextFieldProps } from './TextField';
 
 const MOST_SUGGESTIONS = 6;
@@ -34,7 +34,7 @@ export function SuggestingField(
               key={value}
               label={value}
               spokenLabel={`Use ${value}`}
-              onPress={() => setField(editor, name, value)}
+              onPress={() => editFields(editor.id, { [name]: value })}
             />
           ))}
         </ScrollView>

@@ -5,8 +5,9 @@ import { Counter } from '@/components/ui/Counter';
 import { Field } from '@/components/ui/Field';
 import { TextBox, type TextBoxProps } from '@/components/ui/TextBox';
 import type { TextFieldName } from '@/domain/drafts';
+import { useDraft } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
-import { useDraft } from '@/stores/draftStore';
+import { editFields } from '@/stores/edit';
 import { spacing } from '@/theme';
 
 export interface TextFieldProps extends TextBoxProps {
@@ -19,6 +20,12 @@ export interface TextFieldProps extends TextBoxProps {
   beside?: ReactNode;
   /** Stands over that control. */
   aside?: ReactNode;
+}
+
+function tooLongToTake(limit: number | undefined): string {
+  const advice =
+    limit === undefined ? '' : ` Use at most ${limit.toLocaleString('en')} characters.`;
+  return `That text is too long to add.${advice}`;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
@@ -40,9 +47,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           invalid={fieldState.invalid}
           autoComplete="off"
           onChangeText={(text) => {
-            field.onChange(text);
-            onChangeText?.(text);
-            if (fieldState.invalid) void form.trigger(name);
+            if (editFields(id, { [name]: text })) onChangeText?.(text);
+            else form.setError(name, { message: tooLongToTake(limit) });
           }}
           onBlur={() => field.value !== '' && form.trigger(name)}
           {...(next && {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,12 +8,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useCloseWithWish } from '@/hooks/useCloseWithWish';
 import { useWishesReady } from '@/hooks/useLibrary';
 import { useWishForm, type Editor } from '@/hooks/useWishForm';
 import { METADATA_MESSAGES } from '@/services/metadata/errors';
 import { isId } from '@/services/storage/ids';
-import { findDraft } from '@/stores/draftStore';
-import { findWish } from '@/stores/wishStore';
+import { findDraft } from '@/stores/edit';
+import { findWish } from '@/stores/libraryStore';
 import { column, sizes, spacing } from '@/theme';
 import { LeaveGuard } from './LeaveGuard';
 import { SaveBar } from './SaveBar';
@@ -29,11 +30,16 @@ interface Props {
 
 export function WishEditor({ id, mayBeNew, failure }: Props): ReactElement {
   const ready = useWishesReady();
-  const exists = ready && (mayBeNew ? isId(id) : Boolean(findWish(id) ?? findDraft(id)));
+  // Asked once: an editor that has opened closes by itself if its wish goes.
+  const exists = useMemo(
+    () => ready && (mayBeNew ? isId(id) : Boolean(findWish(id) ?? findDraft(id))),
+    [ready, mayBeNew, id]
+  );
   return exists ? <OpenEditor key={id} id={id} failure={failure} /> : <NotFound what="Wish" />;
 }
 
 function OpenEditor({ id, failure }: Props): ReactElement {
+  useCloseWithWish(id);
   return <EditorPage editor={useWishForm(id)} failure={failure} />;
 }
 

@@ -24,7 +24,7 @@ export function MessageBar(): ReactElement | null {
   }, [message]);
 
   if (!message) return null;
-  const { text, action } = message;
+  const { text, actions } = message;
   return (
     // The newest portal is drawn on top, so each message gets its own.
     <Portal key={text}>
@@ -32,12 +32,13 @@ export function MessageBar(): ReactElement | null {
         offset={{ opened: bottom }}
         style={[styles.stage, { bottom: bottom + ABOVE_FOOT_BAR }]}
       >
-        <View role="status" style={[styles.message, !action && styles.passive]}>
+        <View role="status" style={[styles.message, actions.length === 0 && styles.passive]}>
           <Text variant="small" numberOfLines={4} style={styles.text}>
             {text}
           </Text>
-          {action && (
+          {actions.map((action) => (
             <Touchable
+              key={action.label}
               aria-label={action.label}
               style={styles.action}
               onPress={() => {
@@ -49,7 +50,7 @@ export function MessageBar(): ReactElement | null {
                 {action.label}
               </Text>
             </Touchable>
-          )}
+          ))}
         </View>
       </KeyboardStickyView>
     </Portal>

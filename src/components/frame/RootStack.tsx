@@ -6,7 +6,7 @@ import { useWishesReady } from '@/hooks/useLibrary';
 import { notifications } from '@/services/reminders/notifications';
 import { useLoadStore } from '@/stores/loadStore';
 import { useSheetStore } from '@/stores/sheetStore';
-import { openLibrary } from '@/stores/startup';
+import { openLibrary } from '@/stores/openLibrary';
 import { openWish } from './navigation';
 import { PlainStack } from './PlainStack';
 

@@ -6,12 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { hasUnsavedWork, type Draft } from '@/domain/drafts';
 import { quoted } from '@/domain/text';
-import { useDraftStore } from '@/stores/draftStore';
-import { discardDraft } from '@/stores/editorActions';
+import { discardEdit, useDraftStore } from '@/stores/edit';
 import { useLoadStore } from '@/stores/loadStore';
 import { changeSetting, useSettingsStore } from '@/stores/settingsStore';
 import { tellIfFails } from '@/stores/messageStore';
-import { findWish } from '@/stores/wishStore';
+import { findWish } from '@/stores/libraryStore';
 
 export function UnreadableNotice(): ReactElement | null {
   const count = useLoadStore((state) => state.unreadable);
@@ -60,7 +59,7 @@ function DraftNotice({ draft: { id, isNew, changes } }: { draft: Draft }): React
       {asking && (
         <DiscardSheet
           isNew={isNew}
-          onDiscard={() => tellIfFails(discardDraft(id))}
+          onDiscard={() => tellIfFails(discardEdit(id))}
           onClose={() => setAsking(false)}
         />
       )}

@@ -12,7 +12,7 @@ import { LIMITS } from '@/domain/limits';
 import type { Wishlist } from '@/domain/types';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { listFormSchema, type ListForm } from '@/schemas/forms';
-import { createList, editList } from '@/stores/listStore';
+import { createList, editList } from '@/stores/listActions';
 import { saveFailureText } from '@/stores/messageStore';
 import { spacing } from '@/theme';
 import { TagPicker } from './TagPicker';

@@ -8,7 +8,7 @@ import type { Wishlist } from '@/domain/types';
 import { useLists } from '@/hooks/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
 import { tellIfFails, showMessage } from '@/stores/messageStore';
-import { deleteList } from '@/stores/wishActions';
+import { deleteList } from '@/stores/listActions';
 import { ListEditor } from './ListEditor';
 import { ListPicker } from './ListPicker';
 
@@ -28,7 +28,8 @@ export function ListMenu({ list, count, firstStep, onClose }: Props): ReactEleme
 
   const remove = async (moveTo: string | null): Promise<void> => {
     onClose();
-    if (await tellIfFails(deleteList(list.id, moveTo))) showMessage(`Deleted ${quoted(list.name)}`);
+    if (await tellIfFails(deleteList(list.id, moveTo), moveTo ? 'moved' : 'deleted'))
+      showMessage(`Deleted ${quoted(list.name)}`);
   };
 
   if (step === 'rename') return <ListEditor list={list} onClose={onClose} />;

@@ -4,7 +4,7 @@ import { searchCurrencies } from '@/domain/currencies';
 import { valuesInUse } from '@/domain/suggestions';
 import { regionCurrency } from '@/services/device/locale';
 import { useSettingsStore } from '@/stores/settingsStore';
-import { allWishes } from '@/stores/wishStore';
+import { allWishes } from '@/stores/libraryStore';
 import { Row } from './Rows';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';

@@ -6,3 +6,14 @@ export class NewerFormatError extends StorageRefusal {
     super('Your wishes were saved by a newer version of the app. Update the app to open them.');
   }
 }
+
+/** A change to many wishes that failed after some of them were stored. */
+export class PartlyStoredError extends Error {
+  constructor(
+    readonly stored: number,
+    readonly total: number,
+    options: ErrorOptions
+  ) {
+    super(`Stored ${stored} of ${total} wishes`, options);
+  }
+}

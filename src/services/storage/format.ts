@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { FORMAT } from '@/schemas/formats';
 import { NewerFormatError } from './errors';
 
-export const FORMAT = 1;
 export const FORMAT_KEY = 'wishlist:format';
 
 /** Refuses data from a newer release. Tells whether the data is marked with this format yet. */

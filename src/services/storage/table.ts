@@ -1,46 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { z } from 'zod';
 import { timeSlices } from '../timeSlices';
-import { StorageRefusal } from './errors';
-import { claimFormat } from './format';
-
-/** Android cannot read back a value of more than about 2 MB. */
-const MOST_BYTES_PER_KEY = 1_900_000;
+import { rewriteKeys } from './keys';
+import { idReader, linesOf, parseLine } from './lines';
 
 interface Layout<Item> {
-  schema: z.ZodType<Item>;
   idField: keyof Item & string;
   keys: readonly string[];
   keyOf: (id: string) => string;
+  toRecord: (raw: unknown) => Item | undefined;
   toLine: (record: Item) => string;
 }
 
-function parseLine(line: string): Record<string, unknown> | null {
-  try {
-    return JSON.parse(line);
-  } catch {
-    return null;
-  }
-}
+/** By key, then by id. Null removes the record. */
+type Edits<Item> = Map<string, Map<string, Item | null>>;
 
-const linesOf = (value: string | null): string[] => (value ? value.split('\n') : []);
-
-function refuseOversized(value: string): void {
-  if (value.length * 3 <= MOST_BYTES_PER_KEY) return;
-  if (new TextEncoder().encode(value).length <= MOST_BYTES_PER_KEY) return;
-  throw new StorageRefusal('There is too much text to store. Shorten it and try again.');
+function addEdit<Item>(edits: Edits<Item>, key: string, id: string, record: Item | null): void {
+  if (!edits.get(key)?.set(id, record)) edits.set(key, new Map([[id, record]]));
 }
 
 /**
- * Records kept in AsyncStorage, one line of JSON each, so that damage to one spares the others.
- * A write reads its key afresh and replaces only its own lines: it cannot erase a record that it
- * has not seen, and an unreadable line stays as it is, byte for byte.
+ * Records kept in AsyncStorage. A write replaces only its own lines: it cannot erase a record that
+ * it has not seen, and an unreadable line stays as it is, byte for byte.
  */
 export class Table<Item> {
   /** Lines that were set aside when read. */
-  private readonly unreadableLines = new Set<string>();
+  readonly unreadableLines = new Set<string>();
   /** Keys that the device failed to read. */
   readonly unreadableKeys = new Set<string>();
+  /** For a record found under a key that its id does not lead to: those keys. */
+  private readonly wrongKeys = new Map<string, string[]>();
 
   constructor(readonly layout: Layout<Item>) {}
 
@@ -49,14 +37,14 @@ export class Table<Item> {
     return this.unreadableLines.size + this.unreadableKeys.size;
   }
 
-  /** Throws if no key can be read; otherwise the failures are noted and the rest is returned. */
-  async read(keys: readonly string[] = this.layout.keys): Promise<Item[]> {
+  /**
+   * One record for each id, in the order written. Keys and lines that cannot be read are noted,
+   * and the rest is returned.
+   */
+  async read(keys: readonly string[] = this.layout.keys): Promise<Map<string, Item>> {
+    const { idField, keyOf, toRecord } = this.layout;
     const values = await Promise.allSettled(keys.map((key) => AsyncStorage.getItem(key)));
-    const [first] = values;
-    if (first?.status === 'rejected' && values.every(({ status }) => status === 'rejected')) {
-      throw first.reason;
-    }
-    const records: Item[] = [];
+    const records = new Map<string, Item>();
     const slices = timeSlices();
     for (const [at, value] of values.entries()) {
       const key = keys[at] as string;
@@ -66,46 +54,70 @@ export class Table<Item> {
       }
       this.unreadableKeys.delete(key);
       for (const line of linesOf(value.value)) {
-        const { data } = this.layout.schema.safeParse(parseLine(line));
-        if (data === undefined) this.unreadableLines.add(line);
-        else records.push(data);
+        const record = toRecord(parseLine(line));
+        if (!record) {
+          this.unreadableLines.add(line);
+          continue;
+        }
+        const id = record[idField] as string;
+        const misplaced = keyOf(id) !== key;
+        if (misplaced) this.wrongKeys.set(id, [...(this.wrongKeys.get(id) ?? []), key]);
+        if (!misplaced || !records.has(id)) records.set(id, record);
       }
       if (slices.due()) await slices.rest();
     }
     return records;
   }
 
-  /** Each key is written whole or not at all, but a failure may come between two keys. */
-  async write(put: readonly Item[], remove: readonly string[] = []): Promise<void> {
-    const { idField, keyOf, toLine } = this.layout;
-    const changesByKey = new Map<string, Map<unknown, Item | null>>();
+  /** A failure may come midway. Until then, `onStored` hears of each id that is put or removed. */
+  async write(
+    put: readonly Item[],
+    remove: readonly string[] = [],
+    onStored?: (id: string, record: Item | null) => void
+  ): Promise<void> {
+    const { idField, keyOf } = this.layout;
+    const edits: Edits<Item> = new Map();
+    const leftovers: Edits<Item> = new Map();
     const note = (id: string, record: Item | null): void => {
-      const key = keyOf(id);
-      changesByKey.set(key, (changesByKey.get(key) ?? new Map()).set(id, record));
+      addEdit(edits, keyOf(id), id, record);
+      this.wrongKeys.get(id)?.forEach((key) => addEdit(leftovers, key, id, null));
     };
     for (const id of remove) note(id, null);
     for (const record of put) note(record[idField] as string, record);
 
-    const values = await Promise.all(
-      [...changesByKey.keys()].map((key) => AsyncStorage.getItem(key))
-    ).catch(() => {
-      throw new StorageRefusal("Couldn't save, because some stored data can't be read.");
-    });
-    const writes: [string, string][] = [];
-    const slices = timeSlices();
-    for (const [at, [key, changes]] of [...changesByKey].entries()) {
-      const before = values[at] ?? '';
-      const lines = linesOf(before).filter(
-        (line) => this.unreadableLines.has(line) || !changes.has(parseLine(line)?.[idField])
+    await this.apply(edits, (key) =>
+      edits.get(key)?.forEach((record, id) => onStored?.(id, record))
+    );
+    // Only now, so that a misplaced record is never under neither key.
+    await this.apply(leftovers);
+  }
+
+  /** Stores lines that could not be read where they came from, unless they are here already. */
+  async setAside(lines: readonly string[]): Promise<void> {
+    const { keys, toRecord } = this.layout;
+    const fresh = [...new Set(lines.flatMap(linesOf))].filter(
+      (line) => !this.unreadableLines.has(line) && toRecord(parseLine(line)) === undefined
+    );
+    const keyFor = (at: number): string => keys[at % keys.length] as string;
+    const linesFor = (key: string): string[] => fresh.filter((_line, at) => keyFor(at) === key);
+    await rewriteKeys(
+      keys.slice(0, fresh.length),
+      (key, value) => [...linesOf(value), ...linesFor(key)].join('\n'),
+      (key) => linesFor(key).forEach((line) => this.unreadableLines.add(line))
+    );
+  }
+
+  private async apply(edits: Edits<Item>, onStored?: (key: string) => void): Promise<void> {
+    if (edits.size === 0) return;
+    const idOf = idReader(this.layout.idField);
+    const edit = (key: string, value: string): string => {
+      const records = edits.get(key) as Map<unknown, Item | null>;
+      const lines = linesOf(value).filter(
+        (line) => !records.has(idOf(line)) || this.unreadableLines.has(line)
       );
-      for (const record of changes.values()) if (record !== null) lines.push(toLine(record));
-      const after = lines.join('\n');
-      refuseOversized(after);
-      if (after !== before) writes.push([key, after]);
-      if (slices.due()) await slices.rest();
-    }
-    if (writes.length === 0) return;
-    await claimFormat();
-    await AsyncStorage.multiSet(writes);
+      records.forEach((record) => record !== null && lines.push(this.layout.toLine(record)));
+      return lines.join('\n');
+    };
+    await rewriteKeys([...edits.keys()], edit, onStored);
   }
 }

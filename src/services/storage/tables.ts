@@ -1,48 +1,52 @@
-import type { z } from 'zod';
-import type { Wish } from '@/domain/types';
-import {
-  draftRecord,
-  reminderRecord,
-  settingRecord,
-  viewRecord,
-  wishlistRecord,
-  wishRecord,
-} from '@/schemas/records';
+import { readRecord, type RecordKind, type RecordOf } from '@/schemas/formats';
 import { Table } from './table';
 
-function underOneKey<Item>(
-  name: string,
-  schema: z.ZodType<Item>,
-  idField: keyof Item & string
-): Table<Item> {
-  const key = `wishlist:${name}`;
-  return new Table({ schema, idField, keys: [key], keyOf: () => key, toLine: JSON.stringify });
+function underOneKey<Kind extends RecordKind>(
+  kind: Kind,
+  idField: keyof RecordOf<Kind> & string
+): Table<RecordOf<Kind>> {
+  const key = `wishlist:${kind}`;
+  return new Table({
+    idField,
+    keys: [key],
+    keyOf: () => key,
+    toRecord: (raw) => readRecord(kind, raw),
+    toLine: JSON.stringify,
+  });
 }
 
-// One key for all wishes would overflow, and one key each is slow to load.
-const WISH_KEYS = Array.from(
-  { length: 256 },
-  (_, at) => `wishlist:wishes:${at.toString(16).padStart(2, '0')}`
-);
+function withoutEmptyFields(record: object): string {
+  const filled: Record<string, unknown> = {};
+  for (const field in record) {
+    const value = record[field as keyof object];
+    if (value !== null) filled[field] = value;
+  }
+  return JSON.stringify(filled);
+}
 
-function withoutEmptyFields(wish: Wish): string {
-  const filled = Object.keys(wish).filter((field) => wish[field as keyof Wish] !== null);
-  return JSON.stringify(wish, filled);
+/** By the first two digits of the id. One key would overflow, and one key each is slow to load. */
+function spreadOverKeys<Kind extends 'wishes' | 'prices'>(kind: Kind): Table<RecordOf<Kind>> {
+  const keys = Array.from(
+    { length: 256 },
+    (_, at) => `wishlist:${kind}:${at.toString(16).padStart(2, '0')}`
+  );
+  return new Table<RecordOf<Kind>>({
+    idField: 'id',
+    keys,
+    keyOf: (id) => keys[parseInt(id.slice(0, 2), 16)] ?? (keys[0] as string),
+    toRecord: (raw) => readRecord(kind, raw),
+    toLine: withoutEmptyFields,
+  });
 }
 
 export const tables = {
-  lists: underOneKey('lists', wishlistRecord, 'id'),
-  settings: underOneKey('settings', settingRecord, 'id'),
-  views: underOneKey('views', viewRecord, 'id'),
-  drafts: underOneKey('drafts', draftRecord, 'id'),
-  reminders: underOneKey('reminders', reminderRecord, 'wishId'),
-  wishes: new Table<Wish>({
-    schema: wishRecord,
-    idField: 'id',
-    keys: WISH_KEYS,
-    keyOf: (id) => WISH_KEYS[parseInt(id.slice(0, 2), 16) || 0] as string,
-    toLine: withoutEmptyFields,
-  }),
+  lists: underOneKey('lists', 'id'),
+  wishes: spreadOverKeys('wishes'),
+  prices: spreadOverKeys('prices'),
+  settings: underOneKey('settings', 'id'),
+  views: underOneKey('views', 'id'),
+  drafts: underOneKey('drafts', 'id'),
+  reminders: underOneKey('reminders', 'wishId'),
 };
 
 export function countUnreadable(): number {

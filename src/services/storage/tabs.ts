@@ -1,6 +1,9 @@
 // On a phone the app is its storage's only user.
 
-export function withoutOtherTabs<Result>(task: () => Promise<Result>): Promise<Result> {
+export function withoutOtherTabs<Result>(
+  _subject: string,
+  task: () => Promise<Result>
+): Promise<Result> {
   return task();
 }
 

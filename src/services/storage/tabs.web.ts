@@ -1,5 +1,9 @@
-export async function withoutOtherTabs<Result>(task: () => Promise<Result>): Promise<Result> {
-  return await navigator.locks.request('wishlist:storage', task);
+/** Waits until no other tab is at work on the same subject. */
+export async function withoutOtherTabs<Result>(
+  subject: string,
+  task: () => Promise<Result>
+): Promise<Result> {
+  return await navigator.locks.request(`wishlist:${subject}`, task);
 }
 
 /** Calls back with each key that another tab changes. */

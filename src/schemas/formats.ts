@@ -1,0 +1,50 @@
+import type { z } from 'zod';
+import {
+  draftRecord,
+  priceHistoryRecord,
+  reminderRecord,
+  settingRecord,
+  viewRecord,
+  wishlistRecord,
+  wishRecord,
+} from './records';
+
+/** The format that this release writes, in storage and in backups. */
+export const FORMAT = 2;
+
+const SCHEMAS = {
+  lists: wishlistRecord,
+  wishes: wishRecord,
+  prices: priceHistoryRecord,
+  settings: settingRecord,
+  views: viewRecord,
+  drafts: draftRecord,
+  reminders: reminderRecord,
+};
+
+export type RecordKind = keyof typeof SCHEMAS;
+export type RecordOf<Kind extends RecordKind> = z.infer<(typeof SCHEMAS)[Kind]>;
+
+type Upgrade = Partial<Record<RecordKind, (record: object) => object>>;
+
+/**
+ * By the format that they lead to. Storage is never rewritten just to upgrade it, so records of
+ * several formats stand side by side, and a step must leave a later record as it is. A new field
+ * that may be empty needs no step.
+ */
+const UPGRADES: Record<number, Upgrade> = {
+  2: { drafts: (draft) => ({ pagePrices: [], ...draft }) },
+};
+
+const STEPS = Object.values(UPGRADES);
+
+/** A record of this or any earlier format as today's, or undefined if it is no such record. */
+export function readRecord<Kind extends RecordKind>(
+  kind: Kind,
+  raw: unknown
+): RecordOf<Kind> | undefined {
+  if (typeof raw !== 'object' || raw === null) return undefined;
+  let record = raw;
+  for (let at = 0; at < STEPS.length; at += 1) record = STEPS[at]?.[kind]?.(record) ?? record;
+  return SCHEMAS[kind].safeParse(record).data as RecordOf<Kind> | undefined;
+}

@@ -1,0 +1,17 @@
+/**
+ * For work that makes one thing agree with another. Runs never overlap, and all calls made before a
+ * run begins share it, so each call resolves after a run that began later than the call.
+ */
+export function mergeBursts<Result>(work: () => Promise<Result>): () => Promise<Result> {
+  let last: Promise<unknown> = Promise.resolve();
+  let waiting: Promise<Result> | undefined;
+  return () => {
+    if (waiting) return waiting;
+    waiting = last.then(() => {
+      waiting = undefined;
+      return work();
+    });
+    last = waiting.catch(() => undefined);
+    return waiting;
+  };
+}

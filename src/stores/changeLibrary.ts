@@ -1,0 +1,107 @@
+import {
+  completeBatch,
+  leavesWishWithoutList,
+  reverseBatch,
+  type Batch,
+  type FullBatch,
+  type Library,
+} from '@/domain/batch';
+import type { Instant } from '@/domain/types';
+import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
+import type { Table } from '@/services/storage/table';
+import { tables } from '@/services/storage/tables';
+import { restAfterLongWork } from '@/services/timeSlices';
+import { showStored, useLibraryStore, type StoredChanges } from './libraryStore';
+import { writeInTurn } from './loadStore';
+import { releasePictures } from './pictureCleanup';
+
+/** Works out a change from the library as it is at its turn. It cannot wait, so it cannot nest. */
+export type Plan = (library: Library, now: Instant) => Batch;
+
+export interface Change {
+  /** What was stored. */
+  batch: FullBatch;
+  /** What would put the records back as they were. */
+  reverse: FullBatch;
+}
+
+interface Options {
+  /** Files made for this change. Those that no record holds afterwards are deleted. */
+  newPictures?: readonly (string | null)[];
+  /** The records come from a backup or an import, and are not what the user has just set. */
+  broughtIn?: boolean;
+}
+
+const listeners = new Set<(change: Change, options: Options) => void>();
+
+/** Hears of each change that this app has stored, until the returned function is called. */
+export function onStored(listener: (change: Change, options: Options) => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+async function write<Item extends { id: string }>(
+  table: Table<Item>,
+  stored: Map<string, Item | null>,
+  put: readonly Item[],
+  remove: readonly string[] = []
+): Promise<void> {
+  if (put.length + remove.length === 0) return;
+  await table.write(put, remove, (id, record) => stored.set(id, record));
+}
+
+/** A stop between any two writes leaves each wish old or new, in a list, and with its history. */
+async function writeInOrder(batch: FullBatch, stored: StoredChanges): Promise<void> {
+  await write(tables.lists, stored.lists, batch.putLists);
+  await write(tables.prices, stored.histories, batch.putHistories);
+  await write(tables.wishes, stored.wishes, batch.putWishes, batch.removeWishes);
+  await write(tables.lists, stored.lists, [], batch.removeLists);
+  // The change is made by now. A history left without its wish goes at the next start.
+  await write(tables.prices, stored.histories, [], batch.removeHistories).catch(() => undefined);
+}
+
+/** The pictures that the wishes had before the change, and no longer have after it. */
+export function picturesDropped({ batch, reverse }: Change): string[] {
+  const kept = new Set(batch.putWishes.map(({ imagePath }) => imagePath));
+  return reverse.putWishes.flatMap(({ imagePath }) =>
+    kept.has(imagePath) ? [] : (imagePath ?? [])
+  );
+}
+
+async function makeChange(plan: Plan): Promise<Change> {
+  const library = useLibraryStore.getState();
+  const now = new Date().toISOString();
+  const planned = await restAfterLongWork(() => plan(library, now));
+  const change = await restAfterLongWork(() => {
+    const batch = completeBatch(planned, library, now);
+    if (leavesWishWithoutList(batch, library)) {
+      throw new StorageRefusal('That list no longer exists. Choose another.');
+    }
+    return { batch, reverse: reverseBatch(batch, library) };
+  });
+
+  const stored: StoredChanges = { lists: new Map(), wishes: new Map(), histories: new Map() };
+  try {
+    await writeInOrder(change.batch, stored);
+    return change;
+  } catch (cause) {
+    const total = change.batch.putWishes.length + change.batch.removeWishes.length;
+    const { size } = stored.wishes;
+    throw size > 0 && size < total ? new PartlyStoredError(size, total, { cause }) : cause;
+  } finally {
+    await restAfterLongWork(() => showStored(stored));
+    await releasePictures(picturesDropped(change));
+  }
+}
+
+/**
+ * The one way to change lists, wishes and price histories. If it fails midway, memory shows just
+ * what was stored, and it rejects.
+ */
+export async function changeLibrary(plan: Plan, options: Options = {}): Promise<Change> {
+  const change = await writeInTurn(() =>
+    makeChange(plan).finally(() => releasePictures(options.newPictures ?? []))
+  );
+  listeners.forEach((listener) => listener(change, options));
+  return change;
+}

@@ -1,0 +1,92 @@
+import { differences, emptyDraft, hasUnsavedWork, type Draft } from '@/domain/drafts';
+import { mergeBursts } from '@/services/mergeBursts';
+import { tables } from '@/services/storage/tables';
+import { isOnlyTab } from '@/services/storage/tabs';
+import { findWish } from '../libraryStore';
+import { writeInTurn } from '../loadStore';
+import { showMessage } from '../messageStore';
+import { releasePictures } from '../pictureCleanup';
+import { allDrafts, draftPictures, findDraft, useDraftStore } from './draftStore';
+
+const worthStoring = (draft: Draft): boolean => hasUnsavedWork(draft) || draft.awaitingPhoto;
+
+/** The pictures that drafts have held since the last write. */
+let heldPictures: string[] = [];
+
+async function writeDrafts(): Promise<void> {
+  const { drafts, stored } = useDraftStore.getState();
+  const kept = drafts.filter(worthStoring);
+  const changed = kept.filter((draft) => !stored.includes(draft));
+  const outdated = stored.filter((draft) => !kept.includes(draft)).map(({ id }) => id);
+  const pictures = [...heldPictures, ...draftPictures()];
+  heldPictures = [];
+  try {
+    if (changed.length + outdated.length === 0) return;
+    await tables.drafts.write(changed.reverse(), outdated);
+    useDraftStore.setState({ stored: kept });
+  } finally {
+    // Another browser tab may still save a picture that this one has let go.
+    if (pictures.length > 0 && (await isOnlyTab())) await releasePictures(pictures);
+  }
+}
+
+/** Makes storage agree with memory, and tells whether it could. */
+export const storeDrafts = mergeBursts(() =>
+  writeInTurn(writeDrafts).then(
+    () => true,
+    () => false
+  )
+);
+
+function setDrafts(drafts: readonly Draft[]): Promise<boolean> {
+  heldPictures.push(...draftPictures());
+  useDraftStore.setState({ drafts });
+  return storeDrafts();
+}
+
+let warned = false;
+
+/** The editor goes on working from memory if the draft cannot be stored. */
+export async function putDraft(draft: Draft): Promise<void> {
+  const stamped = { ...draft, updatedAt: new Date().toISOString() };
+  const done = await setDrafts([stamped, ...allDrafts().filter(({ id }) => id !== draft.id)]);
+  if (!done && !warned) showMessage("Couldn't keep a draft. The device may be out of space.");
+  warned = !done;
+}
+
+export async function changeDraft(id: string, changes: Partial<Draft>): Promise<void> {
+  const draft = findDraft(id);
+  if (draft) await putDraft({ ...draft, ...changes });
+}
+
+/** They leave memory at once. Resolves to whether they have left storage too. */
+export function dropDrafts(isDropped: (draft: Draft) => boolean): Promise<boolean> {
+  return setDrafts(allDrafts().filter((draft) => !isDropped(draft)));
+}
+
+/** What becomes of a draft here, given how it was `stored` when last seen and how it is `now`. */
+function follow(own: Draft, stored: Draft | undefined, now: Draft | undefined): Draft | undefined {
+  if (JSON.stringify(stored) === JSON.stringify(now)) return own === stored ? now : own;
+  const unstored = differences(own.changes, stored?.changes ?? {});
+  if (now) return own === stored ? now : { ...now, changes: { ...now.changes, ...unstored } };
+
+  if (!useDraftStore.getState().open.includes(own.id)) return undefined;
+  // Another tab has ended this edit. What it saved is in the wish; what it discarded stays here.
+  const wish = findWish(own.id);
+  const saved = wish && (own.isNew || wish.updatedAt >= own.updatedAt);
+  return saved ? { ...emptyDraft(own.id, false, own.updatedAt), changes: unstored } : own;
+}
+
+/** Takes in the stored drafts: at the start, and whenever another browser tab has changed them. */
+export async function readDrafts(): Promise<void> {
+  const read = await tables.drafts.read();
+  const { drafts, stored } = useDraftStore.getState();
+  const lastSeen = new Map(stored.map((draft) => [draft.id, draft]));
+  const followed = drafts.flatMap(
+    (own) => follow(own, lastSeen.get(own.id), read.get(own.id)) ?? []
+  );
+  // A write puts its record last, so this is newest first whatever the clock has done.
+  const newestFirst = [...read.values()].reverse();
+  const unseen = newestFirst.filter(({ id }) => !findDraft(id) && !lastSeen.has(id));
+  useDraftStore.setState({ drafts: [...followed, ...unseen], stored: newestFirst });
+}

@@ -1,0 +1,101 @@
+import { emptyDraft, hasUnsavedWork, pictureAfter, type Draft } from '@/domain/drafts';
+import type { Instant, Wish } from '@/domain/types';
+import { changedWish, newWish, type WishFields } from '@/domain/wishes';
+import { StorageRefusal } from '@/services/storage/errors';
+import { newId } from '@/services/storage/ids';
+import { changeLibrary } from '../changeLibrary';
+import { findWish } from '../libraryStore';
+import { changeSetting, useSettingsStore } from '../settingsStore';
+import { dropDrafts, putDraft } from './draftStorage';
+import { findDraft, noteWork, useDraftStore } from './draftStore';
+import { presetListId } from './fields';
+
+interface Start {
+  listId?: string;
+  url?: string;
+  name?: string;
+}
+
+function newDraft(id: string, { listId, url, name }: Start): Draft {
+  const { defaultCurrency: currency } = useSettingsStore.getState();
+  return {
+    ...emptyDraft(id, true, new Date().toISOString()),
+    source: url ? 'link' : 'manual',
+    changes: {
+      wishlistId: presetListId(listId),
+      currency,
+      ...(url && { url }),
+      ...(name && { name }),
+    },
+  };
+}
+
+/** Begins a new wish, and returns its id. */
+export function beginWish(start: Start = {}): string {
+  const id = newId();
+  void putDraft(newDraft(id, start));
+  return id;
+}
+
+/** Holds an edit open until the returned function is called. A draft with work in it then stays. */
+export function openEdit(id: string): () => void {
+  useDraftStore.setState(({ open }) => ({ open: [...open, id] }));
+  if (!findDraft(id)) {
+    void putDraft(
+      findWish(id) ? emptyDraft(id, false, new Date().toISOString()) : newDraft(id, {})
+    );
+  }
+  return () => {
+    const { open, photos } = useDraftStore.getState();
+    const stillOpen = open.filter((_id, at) => at !== open.indexOf(id));
+    useDraftStore.setState({ open: stillOpen });
+    if (stillOpen.includes(id) || photos[id]) return;
+    void dropDrafts((draft) => draft.id === id && !hasUnsavedWork(draft));
+  };
+}
+
+/** Only the fields that were touched are set, so a change made elsewhere meanwhile stays. */
+function wishFrom(draft: Draft, fields: WishFields, now: Instant): Wish {
+  const { id, source, changes } = draft;
+  const before = findWish(id);
+  const picture = pictureAfter(draft, before);
+  if (!before) return newWish({ ...fields, ...picture, id, source }, now);
+  const touched = Object.entries(fields).filter(([field]) => field in changes);
+  return changedWish(before, { ...Object.fromEntries(touched), ...picture }, now);
+}
+
+async function save(id: string, fields: WishFields): Promise<Wish> {
+  await useDraftStore.getState().photos[id];
+  const { batch, reverse } = await changeLibrary((_library, now) => {
+    const draft = findDraft(id);
+    if (!draft) throw new StorageRefusal('This wish is no longer open for editing.');
+    return { putWishes: [wishFrom(draft, fields, now)] };
+  });
+  // The wish is stored. A draft that cannot be removed now is seen to be spent at the next start.
+  void dropDrafts((draft) => draft.id === id);
+  const wish = batch.putWishes[0] as Wish;
+  const isNew = reverse.removeWishes.length > 0;
+  if (isNew) changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
+  return wish;
+}
+
+/** `fields` is the checked form. Resolves once the wish is stored; on failure the draft stays. */
+export function saveEdit(id: string, fields: WishFields): Promise<Wish> {
+  const underWay = useDraftStore.getState().saves[id];
+  if (underWay) return underWay as Promise<Wish>;
+  const saving = save(id, fields).finally(() => noteWork('saves', id));
+  noteWork('saves', id, saving);
+  return saving;
+}
+
+/** Rejects if the draft cannot leave storage, and it is then offered again. */
+export async function discardEdit(id: string): Promise<void> {
+  const isThis = (draft: Draft): boolean => draft.id === id;
+  noteWork('photos', id);
+  await dropDrafts(isThis);
+  const { drafts, stored } = useDraftStore.getState();
+  const left = stored.find(isThis);
+  if (!left || findDraft(id)) return;
+  useDraftStore.setState({ drafts: [left, ...drafts] });
+  throw new Error('The draft could not be removed');
+}
