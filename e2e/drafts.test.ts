@@ -6,6 +6,7 @@ import {
   choosePhoto,
   control,
   countImageFiles,
+  doubleTap,
   field,
   onDesk,
   pictureSize,
@@ -109,18 +110,10 @@ appTest(
 appTest(
   'the second tap of a double tap does not act on what the first one brought',
   async ({ page }) => {
-    const doubleTap = async (name) => {
-      await control(page, name).hover();
-      for (let count = 0; count < 2; count += 1) {
-        await page.mouse.down();
-        await page.mouse.up();
-        await page.waitForTimeout(100);
-      }
-    };
-    await doubleTap('Add wish');
+    await doubleTap(page, 'Add wish');
     await tap(page, 'Enter manually');
     await field(page, 'Name').fill('Lamp');
-    await doubleTap('Save');
+    await doubleTap(page, 'Save');
     await control(page, 'Duplicate').waitFor();
     assert.equal((await storedRecords(page)).length, 1);
     assert.equal(await page.getByRole('dialog').count(), 0);

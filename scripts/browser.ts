@@ -92,9 +92,9 @@ async function openApp(browser: Browser, preview: Preview, options: AppOptions):
 }
 
 /** Starts the preview on a free port, and a Chromium. Neither can reach any host but loopback. */
-export async function startBrowser(): Promise<AppBrowser> {
+export async function startBrowser(dist = settingsFrom(process.env).dist): Promise<AppBrowser> {
   const executablePath = findChromium(process.env);
-  const preview = await startPreview({ ...settingsFrom(process.env), port: 0, loopbackOnly: true });
+  const preview = await startPreview({ dist, port: 0, loopbackOnly: true });
   const browser = await chromium
     .launch({ executablePath, args: LOOPBACK_ONLY_FLAGS })
     .catch(async (error: unknown) => {

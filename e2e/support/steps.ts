@@ -28,6 +28,16 @@ export const control = (page: Page, name: Name, role: Role = 'button'): Locator 
 
 export const tap = (page: Page, name: Name, role?: Role) => control(page, name, role).click();
 
+/** Both taps land on the same spot, whatever stands there by then. */
+export async function doubleTap(page: Page, name: Name): Promise<void> {
+  await control(page, name).hover();
+  for (let count = 0; count < 2; count += 1) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.waitForTimeout(100);
+  }
+}
+
 export const field = (page: Page, name: string) => control(page, name, 'textbox');
 
 const text = (page: Page, words: Name) =>

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { centered, colors } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props {
+interface Props extends Pick<TouchableProps, 'disabled' | 'repeats'> {
   icon: IconName;
   label: string;
   spokenLabel?: string;
@@ -15,9 +15,16 @@ interface Props {
 
 /** An icon over a word, for the bars at the foot of a screen. */
 export function BarButton(props: Props): ReactElement {
-  const { icon, label, spokenLabel = label, color = colors.ink, onPress } = props;
+  const { icon, label, spokenLabel = label, onPress, disabled, repeats } = props;
+  const color = disabled ? colors.faint : (props.color ?? colors.ink);
   return (
-    <Touchable aria-label={spokenLabel} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={spokenLabel}
+      disabled={disabled}
+      repeats={repeats}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name={icon} color={color} />
       <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color }}>
         {label}

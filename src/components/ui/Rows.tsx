@@ -39,6 +39,8 @@ interface RowProps {
   label: string;
   hint?: string;
   value?: string;
+  /** Shown like a value, but read after the row's name and no part of it. */
+  note?: string;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -49,7 +51,7 @@ interface RowProps {
 }
 
 export function Row(props: RowProps): ReactElement {
-  const { label, hint, value, icon, leading, trailing, chosen, danger, onPress } = props;
+  const { label, hint, value, note, icon, leading, trailing, chosen, danger, onPress } = props;
   const color = danger ? tones.red.text : colors.ink;
   const content = (
     <>
@@ -62,9 +64,9 @@ export function Row(props: RowProps): ReactElement {
           </Text>
         )}
       </View>
-      {value !== undefined && (
+      {(value ?? note) !== undefined && (
         <Text quiet style={styles.value}>
-          {value}
+          {value ?? note}
         </Text>
       )}
       {value !== undefined && onPress && chosen === undefined && (
@@ -80,6 +82,7 @@ export function Row(props: RowProps): ReactElement {
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
       aria-label={[label, hint, value].filter(Boolean).join(', ')}
+      accessibilityHint={note}
       onPress={onPress}
       style={styles.row}
     >

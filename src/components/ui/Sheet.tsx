@@ -88,7 +88,7 @@ export function Sheet(props: Props): ReactElement {
           ]}
         >
           <View style={styles.header}>
-            <Text variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
+            <Text variant="heading" role="heading" numberOfLines={4} style={styles.fill}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
