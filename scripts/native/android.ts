@@ -2,9 +2,14 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
+import { expo } from '../../app.json';
 import { dependencies } from '../../package.json';
 
-const { readAndroidManifestAsync, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+const { readAndroidManifestAsync, getMainActivityOrThrow, getMainApplicationOrThrow } =
+  AndroidConfig.Manifest;
+
+const STORAGE_SOURCE =
+  'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java';
 
 // Notifee's prebuilt core adds more at build time: docs/phone-build.md lists them.
 const USED = [
@@ -45,10 +50,48 @@ async function checkApplication(main: string): Promise<void> {
 
   const rulesFile = `${application['android:dataExtractionRules']?.replace('@', 'res/')}.xml`;
   const rules = readFileSync(join(main, rulesFile), 'utf8');
-  const transfer = /<device-transfer>(.*)<\/device-transfer>/s.exec(rules)?.[1] ?? '';
-  for (const domain of ['database', 'file']) {
-    assert.ok(transfer.includes(`<exclude domain="${domain}"`), `Device transfer takes ${domain}`);
+  const section = (name: string): string =>
+    new RegExp(`<${name}>(.*)</${name}>`, 's').exec(rules)?.[1] ?? '';
+  for (const domain of ['root', 'database', 'file']) {
+    const excluded = section('cloud-backup').includes(`<exclude domain="${domain}" path="."`);
+    assert.ok(excluded, `Cloud backup takes ${domain}`);
   }
+  const transfer = section('device-transfer');
+  assert.doesNotMatch(transfer, /<exclude/, 'Device transfer leaves something out');
+  assert.match(transfer, /<include domain="file" path="\."/, 'Device transfer leaves the pictures');
+  const database = /<include domain="database" path="(\w+)"/.exec(transfer)?.[1];
+  assert.ok(
+    readFileSync(STORAGE_SOURCE, 'utf8').includes(`DATABASE_NAME = "${database}"`),
+    'Device transfer leaves the wishes'
+  );
+}
+
+async function checkShareTarget(main: string): Promise<void> {
+  const activity = getMainActivityOrThrow(
+    await readAndroidManifestAsync(join(main, 'AndroidManifest.xml'))
+  );
+  const sharedTypes = (activity['intent-filter'] ?? [])
+    .filter(({ action }) => action?.some(({ $ }) => $['android:name'].includes('.SEND')))
+    .flatMap(({ data = [] }) => data.map(({ $ }) => $['android:mimeType']));
+  assert.deepEqual(sharedTypes, ['text/plain']);
+  assert.equal(activity.$['android:launchMode'], 'singleTask', 'A share opens a second app');
+
+  const read = (path: string) => readFileSync(join(main, path), 'utf8');
+  assert.match(
+    read('res/values/strings.xml'),
+    new RegExp(`"share_into_scheme"[^>]*>${expo.scheme}<`)
+  );
+  assert.match(
+    read(`java/${expo.android.package.replaceAll('.', '/')}/MainActivity.kt`),
+    /LAUNCHED_FROM_HISTORY.*ACTION_MAIN.*super\.onCreate/s,
+    'An old share is handled again'
+  );
+}
+
+function checkReminderIcon(main: string): void {
+  const adapter = readFileSync('src/services/reminders/notifications.ts', 'utf8');
+  const icon = /smallIcon: '(\w+)'/.exec(adapter)?.[1];
+  assert.ok(existsSync(join(main, `res/drawable/${icon}.xml`)), 'Reminders have no icon');
 }
 
 function checkGradleProperties(project: string): void {
@@ -74,6 +117,8 @@ function checkGradleProperties(project: string): void {
 export async function checkAndroid(project: string): Promise<void> {
   const main = join(project, 'app/src/main');
   await checkApplication(main);
+  await checkShareTarget(main);
+  checkReminderIcon(main);
   await checkPermissions(join(main, 'AndroidManifest.xml'));
   checkGradleProperties(project);
 }

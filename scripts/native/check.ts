@@ -22,7 +22,7 @@ async function main(): Promise<void> {
   const scratch = mkdtempSync(join(tmpdir(), 'wishlist-native-'));
   try {
     await checkProjects(join(scratch, 'project'));
-    checkBundles(join(scratch, 'bundles'));
+    await checkBundles(join(scratch, 'bundles'));
     console.log('The phone settings and both bundles are in order.');
   } finally {
     rmSync(scratch, { recursive: true });

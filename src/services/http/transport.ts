@@ -9,7 +9,7 @@ const AFTER_HOST = /^([^/]*\/\/[^/?#]*)(.*)$/;
 export async function send({ url, accept, signal }: TransportRequest): Promise<TransportReply> {
   const address = url.replace(AFTER_HOST, (_, origin, rest) => origin + encodeOnce(rest));
   const response = await fetch(address, {
-    // Android would keep the reply on disk. On iOS plugins/withoutUrlCache.ts sees to that.
+    // Android would keep the reply on disk. On iOS plugins/withoutIosCopies.ts sees to that.
     headers: { ...browserHeaders(accept), 'Cache-Control': 'no-cache, no-store' },
     credentials: 'omit',
     signal,
