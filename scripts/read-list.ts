@@ -13,7 +13,9 @@ async function describe(file: string): Promise<object> {
   try {
     checkSize((await stat(file)).size);
     const source = await runInSlices(findSource(textOfFile(await readFile(file)), file));
-    return await runInSlices(readWishes(source, CHOICES));
+    const { wishes, skipped, questions } = await runInSlices(readWishes(source, CHOICES));
+    const flat = wishes.map(({ fields, ...rest }) => ({ ...fields, ...rest }));
+    return { wishes: flat, skipped, questions };
   } catch (error) {
     const isFileError = error instanceof Error && 'syscall' in error;
     if (error instanceof ImportRefusal || isFileError) return { error: error.message };

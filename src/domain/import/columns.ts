@@ -1,6 +1,7 @@
 // The first guess at what each column holds, from its heading and its cells.
 import { isCurrencyCode } from '../currencies';
 import type { Steps } from '../steps';
+import { fold } from '../text';
 import { isBlank, kindOf, type Kind } from './cells';
 import { meaningOf, wholeMeaningOf } from './headings';
 import { priorityNamed, statusNamed } from './marks';
@@ -9,6 +10,7 @@ import { currenciesInHeading } from './prices';
 import type { Column, Field, Row } from './types';
 
 const SAMPLE_ROWS = 60;
+const MOST_LISTS = 25;
 
 interface Profile {
   at: number;
@@ -21,6 +23,7 @@ interface Profile {
   shareThat: (test: (cell: string) => unknown) => number;
   /** Of the filled cells, the share that differ. */
   variety: number;
+  distinct: number;
   meanLength: number;
   /** Counts upwards, as row numbers do. */
   counts: boolean;
@@ -44,6 +47,7 @@ function profileOf(sample: Row[], heading: string, at: number): Profile {
     .map((row) => shown(row.cells[at]?.trim().slice(0, 1000) ?? ''))
     .filter((cell) => !isBlank(cell));
   const kinds = cells.map(kindOf);
+  const distinct = new Set(cells.map((cell) => fold(cell).replace(/\.$/, ''))).size;
   const of = (count: number): number => count / (cells.length || 1);
   return {
     at,
@@ -51,7 +55,8 @@ function profileOf(sample: Row[], heading: string, at: number): Profile {
     filled: cells.length / (sample.length || 1),
     share: (...wanted) => of(kinds.filter((kind) => wanted.includes(kind)).length),
     shareThat: (test) => of(cells.filter(test).length),
-    variety: of(new Set(cells).size),
+    variety: of(distinct),
+    distinct,
     meanLength: of(cells.join('').length),
     counts: cells.every(
       (cell, row) =>
@@ -62,6 +67,7 @@ function profileOf(sample: Row[], heading: string, at: number): Profile {
 
 const CODE_LIKE = /^(?=.*\d)[\w-]+$/;
 const LONG_TEXT = 90;
+const NAME_STAND_INS: Partial<Record<Field, number>> = { notes: 2, brand: 2 };
 
 /** How likely a column is to hold the names. Below zero, it cannot. */
 function nameScore(column: Profile): number {
@@ -77,9 +83,7 @@ function nameScore(column: Profile): number {
     ? meaning.strength
     : meaning === undefined
       ? 3
-      : meaning.field === 'notes'
-        ? 2
-        : 0;
+      : (NAME_STAND_INS[meaning.field] ?? 0);
   const byCells =
     4 * variety + 4 * filled + 2 * share('text') - 3 * shareThat((cell) => CODE_LIKE.test(cell));
   const byLength = meanLength > LONG_TEXT ? -2 : meanLength < 4 ? -2 : 0;
@@ -105,14 +109,15 @@ function priceScore(column: Profile, hasHeader: boolean): number {
   if (money > 0.5 || (amounts > 0.5 && currenciesInHeading(heading).length > 0))
     return 2.5 + byCells;
   if (amounts < 0.6 || counts) return -1;
-  if (hasHeader) return cents > 0.5 && /[^\p{ASCII}]/u.test(heading) ? byCells : -1;
+  if (hasHeader && heading !== '')
+    return cents > 0.5 && /[^\p{ASCII}]/u.test(heading) ? byCells : -1;
   // Whole numbers with no heading may also be years, counts, ranks or codes.
   const unlike = shareThat((cell) => /^(\d|10|(19[5-9]|20[0-3])\d|\d{8,}|0\d+)$/.test(cell));
   return unlike > 0.7 || (at === 0 && cents === 0) ? -1 : byCells + 1 - unlike;
 }
 
 /** The field of a column that is neither the names' nor the prices'. */
-function otherField({ heading, share, shareThat, counts, filled }: Profile): Field {
+function otherField({ heading, share, shareThat, counts, filled, distinct }: Profile): Field {
   const field = meaningOf(heading)?.field;
   if (share('picture') > 0.5 || field === 'skip') return 'skip';
   if (share('link') > 0.5 || field === 'url')
@@ -120,6 +125,7 @@ function otherField({ heading, share, shareThat, counts, filled }: Profile): Fie
   if (field === 'name' || field === 'price') return 'extra';
   // A list's id is no name for it.
   if ((field === 'list' || field === 'category') && share('number') > 0.5) return 'extra';
+  if (field === 'list' && distinct > MOST_LISTS) return 'extra';
   if (field || filled === 0) return field ?? 'extra';
   if (counts) return 'skip';
   if (shareThat(isCurrencyCode) > 0.8) return 'currency';
@@ -127,8 +133,9 @@ function otherField({ heading, share, shareThat, counts, filled }: Profile): Fie
   return shareThat(statusNamed) > 0.8 ? 'status' : 'extra';
 }
 
-/** Fields that several columns can feed. Any other is the strongest column's alone. */
-const SHARED: Field[] = ['url', 'notes', 'status', 'extra', 'skip'];
+/** Whether several columns can feed a field. Any other is one column's alone. */
+export const isShared = (field: Field): boolean =>
+  ['url', 'notes', 'status', 'extra', 'skip'].includes(field);
 
 export const strengthOf = (heading: string): number => meaningOf(heading)?.strength ?? 0;
 
@@ -150,16 +157,13 @@ export function* guessColumns(headings: string[], rows: Row[]): Steps<Column[]> 
 
   const prices = ranked((column) => priceScore(column, hasHeader));
   const hasLinks = profiles.some(({ share }) => share('link') > 0.5);
-  // A link makes a better name than a category or a shop does.
+  // A link makes a better name than a category, a shop or a remark does.
+  const hasOwnJob = ({ heading }: Profile): boolean => {
+    const meaning = wholeMeaningOf(heading);
+    return meaning !== undefined && meaning.field !== 'name' && meaning.strength > 8;
+  };
   const [name] = ranked(nameScore).filter(
-    (column) =>
-      column !== prices[0] &&
-      !(
-        hasLinks &&
-        ['category', 'list', 'extra', 'priority', 'status'].includes(
-          wholeMeaningOf(column.heading)?.field ?? ''
-        )
-      )
+    (column) => column !== prices[0] && !(hasLinks && hasOwnJob(column))
   );
   const fields = profiles.map((column) =>
     column === name ? 'name' : column === prices[0] ? 'price' : otherField(column)
@@ -186,7 +190,7 @@ export function* guessColumns(headings: string[], rows: Row[]): Steps<Column[]> 
     );
     return {
       heading,
-      field: outranked && field !== 'price' && !SHARED.includes(field) ? 'extra' : field,
+      field: outranked && field !== 'price' && !isShared(field) ? 'extra' : field,
     };
   });
 }

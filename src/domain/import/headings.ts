@@ -94,7 +94,7 @@ const WHOLE_HEADINGS: [Field, number, string][] = [
   [
     'status',
     8,
-    'owned own have have_it got got_it bought purchased acquired obtained received done gekauft erledigt achete comprado comprato acquistato gekocht kopt куплено 購入済',
+    'owned own have has have_it got got_it bought purchased acquired obtained received done gekauft erledigt achete comprado comprato acquistato gekocht kopt куплено 購入済',
   ],
   [
     'createdAt',

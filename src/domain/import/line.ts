@@ -16,8 +16,8 @@ export interface Line {
   /** The label and its value, in case it is a wish after all, as "Console: PS5" can be. */
   labelled?: string;
   done: boolean;
-  /** A closing number with no sign. It is the price only if the other lines end in one too. */
-  unsigned?: { name: string; price: string };
+  /** The line as it reads if a number that stands apart, with no sign, is its price. */
+  unsigned?: { name: string; price: string; notes: string[] };
 }
 
 const OPENING_LABEL = new RegExp(
@@ -33,8 +33,8 @@ const LABELS_OF_LINES_BELOW: Field[] = ['url', 'price', 'notes', 'whyIWantIt'];
 const BUYING_LABEL = /^(buy|buy it|buy here|get it|where to buy|available at|amazon|ebay|etsy)$/i;
 const HEDGE_BEFORE_PRICE =
   /(?:^|[\s(])(?:for|at|about|around|approx\.?|ca\.?|from|under|only|costs?|price|für|ab|за|от)\s*$/i;
-const CLOSING_NUMBER = new RegExp(
-  `(?:\\s[-–—=]+\\s|[:,;|]\\s|${CUT})\\s*(~?\\d[\\d.,]*)[\\s\\-–—,|${CUT}]*$`
+const NUMBER_APART = new RegExp(
+  `(?:\\s[-–—=]+\\s|[:,;|]\\s|${CUT}| (?=\\d\\d+[.,]\\d\\d$))\\s*(~?\\d[\\d.,]*)\\s*(?=$|${CUT}|[-–—|]\\s|,\\s*${CUT})`
 );
 const DONE =
   /^(?:✅|✔|✓|☑|☒|DONE\s)\ufe0f?|(?:✅|✔|✓|☑)\ufe0f?\s*$|[([](?:bought|purchased|owned|got it|done|gekauft)!?[)\]]/i;
@@ -95,11 +95,10 @@ export function readLine(written: string): Line {
   text = takePrice(takeInnerLabels(takeOpeningLabel(text, line), line), line);
 
   const [name = '', ...rest] = piecesOf(text.replace(BEFORE_REMARK, CUT));
-  const [closing, number = ''] =
-    (line.values.price === undefined && CLOSING_NUMBER.exec(text)) || [];
-  if (closing && priceInCell(number)) {
-    const [shorter] = piecesOf(text.slice(0, -closing.length));
-    if (shorter) line.unsigned = { name: shorter, price: number };
+  const apart = line.values.price === undefined ? NUMBER_APART.exec(text) : null;
+  if (apart?.[1] && priceInCell(apart[1])) {
+    const [shorter, ...notes] = piecesOf(text.replace(NUMBER_APART, CUT));
+    if (shorter) line.unsigned = { name: shorter, price: apart[1], notes };
   }
   return { ...line, name, notes: [...rest, ...line.notes] };
 }

@@ -83,13 +83,14 @@ export function plainOf(written: string): Plain {
 
   if (!labelledLater) text = text.replace(BOLD_TITLE, `$2${CUT}`);
   text = text
+    .replace(/<br\s*\/?>/gi, CUT)
     .replace(TAG, ' ')
     .replace(EMPHASIS, '$2')
     .replace(/\\([^\w\s])/g, '$1');
   return { text: decodeHTMLStrict(text), links, struck: STRUCK.test(written) };
 }
 
-const LOOSE_START = /^(?:[\s\-–—:|,;/=>→)\]]|\.(?!\w))+/;
+const LOOSE_START = /^(?:[\s\-–—:|,;/=>→)\]]|[.#](?!\w))+/;
 const LOOSE_END = /(?:[\s\-–—:|,;/=>→@~≈([]|\s#)$/;
 
 function withoutLooseEnds(piece: string): string {

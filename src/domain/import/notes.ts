@@ -79,9 +79,10 @@ function takeUnsignedPrices(wishes: Entry[]): void {
   for (const wish of wishes) {
     const { unsigned } = wish;
     if (!unsigned || wish.values.price || !(areUsual || WITH_CENTS.test(unsigned.price))) continue;
+    const rest = wish.name === unsigned.name ? [] : unsigned.notes;
     wish.name = unsigned.name;
     wish.values.price = unsigned.price;
-    wish.notes = wish.notes.filter((note) => note !== unsigned.price);
+    wish.notes = [...new Set([...rest, ...wish.notes])].filter((note) => note !== unsigned.price);
   }
 }
 

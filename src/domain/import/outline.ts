@@ -1,4 +1,5 @@
 // Cuts Markdown or plain text into its tables and a tree of its other lines.
+import { shopOf } from '../links';
 import type { Steps } from '../steps';
 import { MOST_ROWS, TOO_MANY_ROWS } from './intake';
 import { LONGEST_LINE, readLine, type Line } from './line';
@@ -103,6 +104,24 @@ function entryOf(
   };
 }
 
+/** A line of bare links holds a wish for each, unless they are one wish's offers in several shops. */
+function splitAtLinks(entry: Entry): Entry[] {
+  const { form, name, label, links, values, written } = entry;
+  if (links.length < 2 || form !== 'plain' || label || values.price || /\]\(|href=/.test(written))
+    return [entry];
+  const areOffers = name !== '' && entry.line > 1 && new Set(links.map(shopOf)).size > 1;
+  if (areOffers) return [entry];
+  return links.map((link) => ({
+    ...entry,
+    name: '',
+    written: link,
+    links: [link],
+    values: {},
+    notes: [],
+    children: [],
+  }));
+}
+
 export function* outlineOf(text: string, skipped: Skipped[]): Steps<Outline> {
   const lines = visibleText(text).split('\n');
   if (lines.length > LINES_PER_WISH * MOST_ROWS) throw new ImportRefusal(TOO_MANY_ROWS);
@@ -118,7 +137,10 @@ export function* outlineOf(text: string, skipped: Skipped[]): Steps<Outline> {
       skipped.push({ line, text: raw, reason: 'Longer than 12,000 characters' });
       continue;
     }
-    const written = raw.replace(/^\s*(?:>\s*)*/, '').trimEnd();
+    const written = raw
+      .replace(/^[\s>]*/, '')
+      .replace(/\u00a0/g, ' ')
+      .trimEnd();
     const next = lines[at + 1]?.slice(0, LONGEST_LINE).trim() ?? '';
     if (
       written.includes('|') &&
@@ -140,7 +162,7 @@ export function* outlineOf(text: string, skipped: Skipped[]): Steps<Outline> {
     const entry = { ...entryOf(written, indent < 2 ? 0 : indent, next), line, paragraph };
     if (entry.form === 'heading') section = entry.name;
     const saysSomething = entry.name || entry.label || entry.links[0] || entry.values.price;
-    if (saysSomething) outline.entries.push(entry);
+    if (saysSomething) outline.entries.push(...splitAtLinks(entry));
   }
   return outline;
 }

@@ -41,7 +41,7 @@ function amountOf({ digits, times }: WrittenPrice, decimal: string): number | un
 
 /** The currency in a heading such as "Preis (EUR)", "price_usd" or "Cost in £". */
 export function currenciesInHeading(heading: string): readonly string[] {
-  const words = heading.replace(/([a-z])([A-Z])/g, '$1 $2').split(/[\s()[\],_/:-]+/);
+  const words = heading.replace(/([a-z])([A-Z])/g, '$1 $2').split(/[\s()（）[\],_/:-]+/);
   const named = words.filter((word) => word !== '' && !/^(all|try|top)$/i.test(word));
   return named.map(currenciesNamedBy).find((currencies) => currencies.length > 0) ?? [];
 }
@@ -83,7 +83,9 @@ export function* priceReaderFor(cells: string[], choices: Choices, ask: Ask): St
     }
     // Few prices have three decimals, so even a column that allows them does not settle it.
     const likeliestFirst =
-      decimalOfSign.get(price.sign) === mark ? [mark, asGrouping] : [asGrouping, mark];
+      mark === '.' && decimalOfSign.get(price.sign) === mark
+        ? [mark, asGrouping]
+        : [asGrouping, mark];
     return ask(`mark ${mark}`, () => ({
       text: `How much is ${price.digits}?`,
       options: likeliestFirst.map((value) => ({

@@ -1,5 +1,7 @@
 import type { Steps } from '../steps';
+import { kindOf } from './cells';
 import { rowReaderFor } from './rowReader';
+import { skippedRow } from './sheet';
 import type { Ask, Choices, Question, Reading, Source } from './types';
 
 /** The wishes of a source, with its columns as they are now set. */
@@ -16,14 +18,16 @@ export function* readWishes(source: Source, choices: Choices): Steps<Reading> {
   };
 
   const reading: Reading = { wishes: [], skipped: [...source.skipped], questions: [] };
+  let key = 0;
   for (const table of source.tables) {
     const wishOf = yield* rowReaderFor(table, choices, ask);
     for (const row of table.rows) {
       const wish = wishOf(row);
-      if (wish) reading.wishes.push(wish);
-      else {
-        const text = row.cells.filter((cell) => cell.trim() !== '').join(', ');
-        if (text) reading.skipped.push({ line: row.line, text, reason: 'No name or link' });
+      key += 1;
+      if (wish) reading.wishes.push({ key, line: row.line, ...wish });
+      // A sheet's unused rows often hold an unticked box.
+      else if (row.cells.some((cell) => !['empty', 'mark'].includes(kindOf(cell)))) {
+        reading.skipped.push(skippedRow(row, 'No name or link'));
       }
       yield;
     }

@@ -71,12 +71,16 @@ export function realignerFor(
           anchors[at] !== 'amount' &&
           anchors[at] !== 'link' &&
           parts.every((part) => part.trim() && anchorOf(part) !== 'link');
-        if (!isAmount && !isText) continue;
+        const isLink =
+          anchors[at] === 'link' && /^\s*http\S+[^\s,]$/.test(cell) && !cell.includes(',http');
+        if (!isAmount && !isText && !isLink) continue;
         const candidate = [...cells.slice(0, at), cell, ...cells.slice(at + count + 1)];
         // People put a space after a comma in a sentence, but seldom after one between cells.
         const readsAsOne = isAmount || parts.slice(1).every((part) => part.startsWith(' '));
         const spacedAnyway = cells.slice(1).every((part) => part.startsWith(' ') || part === '');
-        const score = fit(candidate) + (isAmount || (readsAsOne && !spacedAnyway) ? 0.5 : 0);
+        const likely = isAmount || (readsAsOne && !spacedAnyway);
+        const goesOn = /^ \p{Ll}/u.test(parts[1] ?? '');
+        const score = fit(candidate) + (likely ? 0.5 : 0) + (goesOn ? 0.1 : 0);
         if (score > best.score) best = { cells: candidate, score };
       }
     }

@@ -53,7 +53,7 @@ export class RowCells {
     const isPlain =
       this.kind === 'lines' ||
       cell.length > LIMITS.link ||
-      (field === 'url' && isLinkCell(cell)) ||
+      (field === 'url' && isLinkCell(cell) && !cell.includes(' ')) ||
       !MARKUP.test(cell);
     if (isPlain) return cell;
 
@@ -62,6 +62,7 @@ export class RowCells {
     else this.links.push(...links);
     const [first = '', ...rest] = text.includes(CUT) ? piecesOf(text) : [text.trim()];
     if (field === 'url' && links.length > 0) return '';
+    if (field !== 'name' && first !== '' && links.length > 0 && !/[[<]/.test(cell)) return cell;
     if (field !== 'name') return [first, ...rest].join(' ');
     this.struck ||= struck;
     this.unfit.push(...rest);

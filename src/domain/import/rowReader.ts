@@ -13,7 +13,7 @@ import { nameFromLink } from './nameFromLink';
 import { priceReaderFor } from './prices';
 import { isTitle } from './roles';
 import { placesIn, RowCells } from './rowCells';
-import type { Ask, Choices, Field, ReadWish, Row, Table } from './types';
+import type { Ask, Choices, Field, ReadFields, ReadWish, Row, Table } from './types';
 import { currenciesNamedBy } from './writtenPrice';
 
 const AMOUNTS: Field[] = ['price', 'priceComfort', 'amountPaid'];
@@ -44,7 +44,7 @@ function noteOf(parts: string[], remarks: string[]): string | null {
 /** What a heading above some rows says of them: "Bought", "Must have", or else their category. */
 function meaningOfSection(
   section: string
-): Partial<Pick<ReadWish, 'status' | 'priority' | 'category'>> {
+): Partial<Pick<ReadFields, 'status' | 'priority' | 'category'>> {
   const [status, priority] = [statusNamed(section), priorityNamed(section)];
   if (status || priority || isTitle(section)) return { status, priority };
   return { category: cutAtWord(tidied(section), LIMITS.detail) || null };
@@ -55,7 +55,7 @@ export function* rowReaderFor(
   table: Table,
   choices: Choices,
   ask: Ask
-): Steps<(row: Row) => ReadWish | null> {
+): Steps<(row: Row) => Omit<ReadWish, 'key' | 'line'> | null> {
   const places = placesIn(table);
   function* cellsOf(fields: Field[]): Steps<string[]> {
     const distinct = new Set<string>();
@@ -130,9 +130,7 @@ export function* rowReaderFor(
       unfit.unshift(written);
       remarks.push(REMARKS.name);
     }
-    const wish: ReadWish = {
-      line: row.line,
-      list: cells.take('list', listIn),
+    const fields: ReadFields = {
       name,
       url,
       price,
@@ -155,10 +153,12 @@ export function* rowReaderFor(
         cells.take('source', (text) => (text === 'link' ? 'link' : 'manual')) ??
         (url ? 'link' : 'manual'),
       createdAt: cells.take('createdAt', momentIn, REMARKS.date),
-      remarks,
     };
-    for (const link of links) if (link !== url) unfit.push(link);
-    wish.notes = noteOf(notes.concat(unfit, choices.keepExtras ? extras : []), remarks);
-    return wish;
+    for (const link of links) {
+      if (link !== url && ![...notes, ...extras].some((text) => text.includes(link)))
+        unfit.push(link);
+    }
+    fields.notes = noteOf(notes.concat(unfit, choices.keepExtras ? extras : []), remarks);
+    return { list: cells.take('list', listIn), fields, remarks };
   };
 }

@@ -21,6 +21,10 @@ const VALUES = ['link', 'picture', 'money', 'number', 'date'];
 const filledCells = ({ cells }: Row): string[] => cells.map((cell) => cell.trim()).filter(Boolean);
 const isValue = (cell = ''): boolean => VALUES.includes(kindOf(cell));
 
+export function skippedRow(row: Row, reason: string): Skipped {
+  return { line: row.line, text: filledCells(row).join(', '), reason };
+}
+
 /** How many of a row's cells are known headings. None, if it holds what only a wish's row does. */
 export function headingsIn(row: Row): number {
   const cells = filledCells(row).slice(0, MOST_COLUMNS);
@@ -73,7 +77,7 @@ function findHeader(rows: Row[]): number {
 }
 
 function isSum({ cells }: Row): boolean {
-  const label = cells.find((cell) => cell.trim() !== '') ?? '';
+  const label = cells.find((cell) => cell.trim() !== '' && !/^\W*\d/.test(cell)) ?? '';
   return (
     label.length <= LONGEST_SUM &&
     SUM.test(fold(label)) &&
@@ -133,9 +137,10 @@ function* tableOf(
     yield;
     const heads =
       row.cells[0]?.trim() && row.cells[1]?.trim() ? undefined : sectionIn(row, rowsAreFull);
+    const skip = (reason: string): number => skipped.push(skippedRow(row, reason));
     if (heads !== undefined) section = heads;
-    else if (isSum(row))
-      skipped.push({ line: row.line, text: filledCells(row).join(', '), reason: 'A sum' });
+    else if (row.cells[0]?.startsWith('# ')) skip('A comment');
+    else if (isSum(row)) skip('A sum');
     else {
       const cells = realign?.(row.cells) ?? row.cells;
       widest = Math.max(widest, cells.length);
@@ -173,11 +178,7 @@ export function* tablesOfGrid(
     !isValue(title) &&
     (isTitle(title) || (grid[1]?.line ?? 0) > first.line + 1);
   for (const row of grid.slice(0, hasTitle ? 1 : Math.max(at, 0))) {
-    skipped.push({
-      line: row.line,
-      text: filledCells(row).join(', '),
-      reason: 'Stands above the list',
-    });
+    skipped.push(skippedRow(row, 'Stands above the list'));
   }
 
   const parts = [{ header: grid[at], body: [] as Row[] }];

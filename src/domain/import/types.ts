@@ -64,13 +64,19 @@ export interface Choices {
 type SetOnImport =
   'id' | 'wishlistId' | 'imagePath' | 'pendingImageUrl' | 'currency' | 'createdAt' | 'updatedAt';
 
-export interface ReadWish extends Omit<Wish, SetOnImport> {
-  line: number;
-  /** The name of its list, where the file has a column for that. */
-  list: string | null;
+export interface ReadFields extends Omit<Wish, SetOnImport> {
   /** None where the text names none. */
   currency: string | null;
   createdAt: Instant | null;
+}
+
+export interface ReadWish {
+  /** Stays the same when the columns are set another way. */
+  key: number;
+  line: number;
+  /** The name of its list, where the file has a column for that. */
+  list: string | null;
+  fields: ReadFields;
   /** What could not be taken as it stood. Such text is kept in the notes. */
   remarks: string[];
 }

@@ -16,7 +16,7 @@ export interface WrittenPrice {
 }
 
 const NUMBER =
-  "(?:\\d{1,3}(?:[ \\u00a0\\u202f]\\d{3}(?!\\d))+(?:[.,]\\d+)?|\\d(?:[\\d.,'’]*\\d)?|\\.\\d+)";
+  "(?:\\d{1,3}(?:[ \\u00a0\\u202f]\\d{3}(?!\\d))+(?:[.,]\\d+)?|\\d(?:[\\d.,'’]*\\d)?|(?<![A-Za-z])\\.\\d+)";
 const SYMBOLS = '$£¥֏؋৳฿៛\\u20a0-\\u20c0＄￡￥￦';
 const LETTERS = 'A-Za-zÀ-žА-я\\u0590-\\u06ff\\u0e00-\\u0e7f';
 const SIGN = `(?:[A-Z]{2,3} ?|[A-Za-z]{1,3})?[${SYMBOLS}](?: ?[A-Z]{2,3}\\b|[Ss])?|[円元원]|S/\\.?|[${LETTERS}]{1,8}\\.?`;
@@ -36,6 +36,8 @@ const UNIT_OF_LENGTH = /^(ft|r)$/;
 /** What may stand beside a number with no sign, for it to be a price. */
 const HEDGE =
   /^(?:[\s~≈<>≤?*+]|\([^()]*\)|about|approx\.?|around|ca\.?|circa|est\.?|from|under|max\.?|ab|от|до|each|ea\.?|-?ish|\/-|:-)*$/i;
+/** What may follow a price that opens its cell, as in "12 + shipping". */
+const ADDITION = /^\s*(?:[+/(]|(?:or|plus|new|used|per)\b)/i;
 const FREE = /^(free|gratis|kostenlos|gratuit|grátis|бесплатно)!?$/i;
 
 const MOST_KNOWN_SIGNS = 2000;
@@ -119,5 +121,7 @@ export function priceInCell(cell: string): WrittenPrice | undefined {
   if (!price || (price.start === 0 && price.end === text.length)) return price;
   const [before, after] = [text.slice(0, price.start), text.slice(price.end)];
   if (/^[-−]\s*$/.test(before)) return undefined;
-  return price.sign !== '' || HEDGE.test(before + after) ? price : undefined;
+  const isPrice =
+    price.sign !== '' || HEDGE.test(before + after) || (HEDGE.test(before) && ADDITION.test(after));
+  return isPrice ? price : undefined;
 }

@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { goBack } from '@/components/frame/navigation';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen, TopBar } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { findSource } from '@/domain/import/source';
+import { ImportRefusal, type Source } from '@/domain/import/types';
+import type { Wish } from '@/domain/types';
+import { useWish, useWishesReady } from '@/hooks/useLibrary';
+import { useSingleRun } from '@/hooks/useSingleRun';
+import { runInSlices } from '@/services/runInSlices';
+import { useImportStore } from '@/stores/importStore';
+import { DetailsStep } from './DetailsStep';
+import { PreviewStep } from './PreviewStep';
+import { TextStep, type GetText } from './TextStep';
+
+const UNREADABLE = "Couldn't read that. Try again, or copy the list and paste it.";
+
+/** From a text or a file, through its preview, to the offer to load details. */
+export function ImportScreen(): ReactElement {
+  const ready = useWishesReady();
+  const handed = useImportStore((state) => state.handed);
+  const [found, setFound] = useState<{ source: Source; fileName?: string } | null>(null);
+  const [failure, setFailure] = useState<string>();
+  const [reading, run] = useSingleRun();
+  const [imported, setImported] = useState<readonly Wish[]>([]);
+  // Undo takes the wishes away, and so leads back to their preview.
+  const stored = useWish(imported[0]?.id ?? '') !== undefined;
+
+  const read = (getText: GetText): void =>
+    run(async () => {
+      setFailure(undefined);
+      try {
+        const given = await getText();
+        if (!given) return;
+        setFound({
+          source: await runInSlices(findSource(given.text, given.name)),
+          fileName: given.name,
+        });
+      } catch (error) {
+        setFailure(error instanceof ImportRefusal ? error.message : UNREADABLE);
+      }
+    });
+
+  const startWith = useEffectEvent((text: string) => {
+    useImportStore.setState({ handed: null });
+    setFound(null);
+    setImported([]);
+    read(async () => ({ text }));
+  });
+  useEffect(() => {
+    if (handed !== null && !reading) startWith(handed);
+  }, [handed, reading]);
+
+  const previewing = found !== null && ready && !stored;
+  return (
+    <Screen>
+      <TopBar>
+        {previewing ? (
+          <IconButton icon="chevron-back" label="Back" onPress={() => setFound(null)} />
+        ) : (
+          <IconButton icon="close" label="Close" onPress={goBack} />
+        )}
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          Import a list
+        </Text>
+      </TopBar>
+      {found && ready ? (
+        <PreviewStep {...found} hidden={stored} onImported={setImported} />
+      ) : (
+        <TextStep busy={reading} failure={failure} onRead={read} />
+      )}
+      {stored && <DetailsStep wishes={imported} />}
+    </Screen>
+  );
+}

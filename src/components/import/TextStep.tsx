@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
+import { ErrorText, Field } from '@/components/ui/Field';
+import { FootBar } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TextBox } from '@/components/ui/TextBox';
+import { ImportRefusal } from '@/domain/import/types';
+import { readClipboardText } from '@/services/device/clipboard';
+import { pickListFile } from '@/services/pickListFile';
+import { useImportStore } from '@/stores/importStore';
+import { column, sizes, spacing } from '@/theme';
+
+/** Resolves to null where the user cancels. */
+export type GetText = () => Promise<{ text: string; name?: string } | null>;
+
+interface Props {
+  busy: boolean;
+  failure?: string;
+  onRead: (getText: GetText) => void;
+}
+
+/** A text box is slow with more, so a longer paste goes straight to its preview. */
+const LONGEST_IN_BOX = 20_000;
+const EXAMPLE = 'Desk lamp, 40 €\nWool socks\nhttps://shop.example/stool';
+
+function unlessEmpty(text: string, advice: string): { text: string } {
+  if (text.trim() === '') throw new ImportRefusal(advice);
+  return { text };
+}
+
+export function TextStep({ busy, failure, onRead }: Props): ReactElement {
+  const typed = useImportStore((state) => state.typed);
+  const { bottom } = useSafeAreaInsets();
+
+  const read = (getText: GetText): void => {
+    Keyboard.dismiss();
+    onRead(getText);
+  };
+  const type = (text: string): void => {
+    if (text.length > LONGEST_IN_BOX) read(async () => ({ text }));
+    else useImportStore.setState({ typed: text });
+  };
+  const paste = (): void =>
+    read(async () => {
+      const pasted = unlessEmpty(
+        await readClipboardText(),
+        'Nothing to paste. Copy your list first.'
+      );
+      if (typed === '' && pasted.text.length <= LONGEST_IN_BOX)
+        useImportStore.setState({ typed: pasted.text });
+      return pasted;
+    });
+  const preview = (): void =>
+    read(async () => unlessEmpty(typed, 'Paste or type a list, or choose a file.'));
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={2 * sizes.field}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.page}
+      >
+        <Text quiet>
+          Bring in a note, cells from a spreadsheet, or a CSV, TSV, text or Markdown file. You see
+          every wish before it is saved.
+        </Text>
+        <View style={styles.ways}>
+          <Button
+            kind="outlined"
+            icon="clipboard-outline"
+            label="Paste"
+            onPress={paste}
+            style={styles.way}
+          />
+          <Button
+            kind="outlined"
+            icon="document-text-outline"
+            label="Choose a file"
+            onPress={() => read(pickListFile)}
+            style={styles.way}
+          />
+        </View>
+        <ErrorText>{failure}</ErrorText>
+        <Field label="Or type one wish on each line">
+          <TextBox
+            multiline
+            label="Or type one wish on each line"
+            placeholder={EXAMPLE}
+            autoCorrect={false}
+            value={typed}
+            onChangeText={type}
+          />
+        </Field>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <FootBar>
+          <Button label="Preview" busy={busy} onPress={preview} />
+        </FootBar>
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...column, gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  way: { flexGrow: 1 },
+});
