@@ -1,32 +1,9 @@
 import assert from 'node:assert/strict';
 import { appTest } from './support/appTest';
-import axe from 'axe-core';
+import { audit } from './support/audit';
 import { asStored } from '../scripts/samples/records';
 import { showcase } from '../scripts/samples/showcase';
 import { addByHand, control, field, sees, settles, tap } from './support/steps';
-
-const CONTROLS =
-  'button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab]';
-
-async function audit(page, screen) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-  const small = await page
-    .locator(CONTROLS)
-    .evaluateAll((all) =>
-      all
-        .filter((one) => one.offsetWidth > 0 && Math.min(one.offsetWidth, one.offsetHeight) < 44)
-        .map((one) => `under 44 points: ${one.ariaLabel}`)
-    );
-  const tooWide = await page.evaluate(() => document.documentElement.scrollWidth > innerWidth);
-  assert.deepEqual(
-    { screen, faults: [...serious, ...small], tooWide },
-    { screen, faults: [], tooWide: false }
-  );
-}
 
 async function auditSheet(page, opener) {
   await tap(page, opener);

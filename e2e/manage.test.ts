@@ -109,7 +109,7 @@ appTest(
     await field(page, 'Link').fill(link);
     await tap(page, 'Save');
     const opened = context.waitForEvent('page');
-    await tap(page, 'Open link');
+    await tap(page, /^Open link/);
     await (await opened).waitForURL(link);
   },
   LAMP

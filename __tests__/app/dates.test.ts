@@ -20,6 +20,7 @@ test("a day from the system's picker is scored and saved as that day", async () 
 
   await write('Name', 'Lamp');
   await tap('Save');
+  await tap('No thanks');
   expect(screen.getByText('Mar 9, 2027')).toBeOnTheScreen();
   expect(screen.getByText('Decide: In 8 days')).toBeOnTheScreen();
 });

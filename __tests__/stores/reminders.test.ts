@@ -145,7 +145,7 @@ test('a refusal leaves the switch off', async () => {
   expect(await pending()).toEqual([]);
 });
 
-test('a permission taken away turns the switch off for good, with a note', async () => {
+test('a permission taken away turns the switch off, with a note, until it is given back', async () => {
   await open();
   device.permissions.notifications = false;
   await app.syncReminders();
@@ -153,8 +153,9 @@ test('a permission taken away turns the switch off for good, with a note', async
   expect(await pending()).toEqual([]);
   expect(app.messages).toEqual([app.NOTIFICATIONS_REFUSED]);
   device.permissions.notifications = true;
-  app = await restart(app);
   expect(remindersOn()).toBe(false);
+  app = await restart(app);
+  expect(await pending()).toEqual([LAMP_REMINDER]);
 });
 
 test('a permission taken away on a full disk is tried once, not for ever', async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter, Platform, Switch } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform, Switch } from 'react-native';
 import type { Settings, Wish } from '@/domain/types';
 import { metadataSource } from '@/services/metadata/source';
 import { useDraftStore } from '@/stores/edit';
@@ -104,6 +104,18 @@ export const write = (label: string, text: string): Promise<void> =>
 
 export async function pressBackKey(): Promise<void> {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await settle();
+}
+
+/** The app comes back to the foreground. React Native's own mock keeps who listens for that. */
+export async function returnToApp(): Promise<void> {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  act(() =>
+    calls.forEach(([event, listener], at) => {
+      const removed = results[at]?.value.remove.mock.calls.length > 0;
+      if (event === 'change' && !removed) listener('active');
+    })
+  );
   await settle();
 }
 

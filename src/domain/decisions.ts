@@ -1,9 +1,20 @@
-import { dayNumber, dayOf } from './dates';
+import { addDays, dayNumber, dayOf } from './dates';
 import { isDue } from './status';
 import type { Day, Wish } from './types';
+import type { WishChanges } from './wishes';
 
 /** The waits that a pause and a due wish offer, in days. */
 export const WAITS = [7, 30] as const;
+
+/** A number is that many days' wait. `shelve` lets the wish go without deleting it. */
+export type Answer = 'keep' | 'buy' | 'shelve' | (typeof WAITS)[number];
+
+/** After any answer, the wish is no longer due. */
+export function changesOf(answer: Answer, today: Day): WishChanges {
+  if (answer === 'buy') return { status: 'purchased' };
+  if (typeof answer === 'number') return { decisionDate: addDays(today, answer) };
+  return { status: answer === 'keep' ? 'wanted' : 'paused', decisionDate: null };
+}
 
 /** Longest overdue first. `wishes` is newest first, and those of one day stay so. */
 export function dueWishes(wishes: readonly Wish[], today: Day): Wish[] {

@@ -1,4 +1,4 @@
-import { formatGap, gapBetween, toCents } from './money';
+import { formatAmount, formatGap, formatMoney, gapBetween, toCents } from './money';
 import { amountPaidOf } from './status';
 import type { FetchedMetadata, Money, PricePoint, Wish } from './types';
 import type { WishChanges } from './wishes';
@@ -15,6 +15,15 @@ export const CHECK_FAILURES: Record<PageFailure, string> = {
 };
 
 export type Linked = Wish & { url: string };
+
+/** A wish as it was when its page was loaded, and what came of that. */
+export type PriceCheck = FoundPrices | { wish: Linked; prices?: undefined; failure: PageFailure };
+
+export interface FoundPrices {
+  wish: Linked;
+  prices: [Money, ...Money[]];
+  failure?: undefined;
+}
 
 export function hasLink(wish: Wish): wish is Linked {
   return wish.url !== null;
@@ -52,6 +61,38 @@ export function priceMove({ price, currency }: Wish, found: Money): PriceMove {
   return found.amount === price ? 'stayed' : found.amount < price ? 'fell' : 'rose';
 }
 
+export function groupChecks(
+  checks: readonly PriceCheck[]
+): Record<PriceMove | 'failed', PriceCheck[]> {
+  const groups: ReturnType<typeof groupChecks> = {
+    fell: [],
+    rose: [],
+    stayed: [],
+    first: [],
+    currency: [],
+    failed: [],
+  };
+  for (const check of checks) {
+    groups[check.prices ? priceMove(check.wish, check.prices[0]) : 'failed'].push(check);
+  }
+  return groups;
+}
+
+/** "379.00 EUR, was 449.00 on 6 Jan". `since` is the day of the saved price, as it is written. */
+export function describeFound(
+  { price, currency }: Wish,
+  found: Money,
+  since: string | null,
+  locale: string
+): string {
+  const now = formatMoney(found.amount, found.currency, locale);
+  if (price === null) return now;
+  const same = found.currency === currency;
+  if (same && found.amount === price) return since ? `${now}, the same as on ${since}` : now;
+  const was = (same ? formatAmount : formatMoney)(price, currency, locale);
+  return `${now}, was ${was}${since ? ` on ${since}` : ''}`;
+}
+
 /** "70.00 EUR (16%) lower", for a price that fell or rose. */
 export function describeMove(wish: Wish, found: Money, locale: string): string | null {
   if (wish.price === null || found.currency !== wish.currency) return null;
@@ -73,16 +114,33 @@ export function strandedComfort({ priceComfort, currency }: Wish, found: Money):
     : { amount: priceComfort, currency };
 }
 
-export type Doubt = 'currency' | 'large' | 'stillShown';
+export const PAID_IN_OTHER_CURRENCY = 'You paid in another currency, so the saved price stays';
 
-/** Why the leading price may be a misreading or another product's, and so is not ticked unasked. */
-export function doubtAbout(wish: Wish, prices: readonly [Money, ...Money[]]): Doubt | null {
+/** What the user should know before taking the leading price. */
+export function describeDoubt({ wish, prices }: FoundPrices, locale: string): string | null {
   const [found] = prices;
-  if (strandedComfort(wish, found) || priceMove(wish, found) === 'currency') return 'currency';
+  const move = priceMove(wish, found);
+  if (move === 'stayed') return null;
+  if (!canTake(wish, found)) return PAID_IN_OTHER_CURRENCY;
+  const comfort = strandedComfort(wish, found);
+  if (comfort)
+    return `Clears your price comfort of ${formatMoney(comfort.amount, comfort.currency, locale)}`;
+  if (move === 'currency') return 'Nothing is converted';
   if (wish.price === null) return null;
   const saved = toCents(wish.price);
-  if (2 * Math.abs(toCents(found.amount) - saved) > saved) return 'large';
-  return prices.some((money) => priceMove(wish, money) === 'stayed') ? 'stillShown' : null;
+  if (2 * Math.abs(toCents(found.amount) - saved) > saved)
+    return 'Changed by more than half: is it the same product?';
+  const stillShown = prices.some((other) => priceMove(wish, other) === 'stayed');
+  return stillShown ? 'The page also still shows your saved price' : null;
+}
+
+/** A change that may be a misreading, or that costs the user something, waits for their own tick. */
+export function startsTicked(check: PriceCheck): boolean {
+  return (
+    check.prices !== undefined &&
+    canTake(check.wish, check.prices[0]) &&
+    describeDoubt(check, 'en') === null
+  );
 }
 
 /** No amount is carried into another currency, and a purchase goes on costing what it did. */

@@ -4,7 +4,7 @@ import { mergeBursts } from '@/services/mergeBursts';
 import { notifications } from '@/services/reminders/notifications';
 import { tables } from '@/services/storage/tables';
 import { isLibraryOpen, writeInTurn } from './loadStore';
-import { changeSetting, useSettingsStore } from './settingsStore';
+import { changeSettings, useSettingsStore } from './settingsStore';
 import { showMessage } from './messageStore';
 import { allWishes, findWish } from './libraryStore';
 
@@ -19,10 +19,13 @@ function isRunningLate({ wishId, notificationId, fireAt }: ScheduledReminder): b
   return wish !== undefined && reminderOf(wish, reminderTime)?.notificationId === notificationId;
 }
 
-async function switchOffIfRefused(): Promise<void> {
-  if (!useSettingsStore.getState().remindersOn || (await notifications.isPermitted())) return;
-  await changeSetting('remindersOn', false);
-  showMessage(NOTIFICATIONS_REFUSED);
+/** Reminders that were asked for are on exactly while the system allows notifications. */
+async function followPermission(): Promise<void> {
+  const permitted = await notifications.isPermitted();
+  const { remindersOn, remindersRefused } = useSettingsStore.getState();
+  if (!(permitted ? remindersRefused : remindersOn)) return;
+  await changeSettings({ remindersOn: permitted, remindersRefused: !permitted });
+  if (!permitted) showMessage(NOTIFICATIONS_REFUSED);
 }
 
 async function scheduleWanted(): Promise<void> {
@@ -48,13 +51,13 @@ async function scheduleWanted(): Promise<void> {
   await writeInTurn(() => tables.reminders.write(records, recordedIds)).catch(() => undefined);
 }
 
-let switchingOff = false;
+let switching = false;
 
 const sync = mergeBursts(async () => {
   try {
-    // Switching off and failing to store that would otherwise ask for another run, for ever.
-    switchingOff = true;
-    await switchOffIfRefused().finally(() => (switchingOff = false));
+    // Switching them and failing to store that would otherwise ask for another run, for ever.
+    switching = true;
+    await followPermission().finally(() => (switching = false));
     await scheduleWanted();
   } catch {
     showMessage("Couldn't update your reminders.");
@@ -64,12 +67,16 @@ const sync = mergeBursts(async () => {
 /** Works out which reminders should exist and makes the device agree. */
 export async function syncReminders(): Promise<void> {
   // Before the wishes have loaded, every pending reminder would look unwanted.
-  if (isLibraryOpen() && notifications.supported && !switchingOff) await sync();
+  if (isLibraryOpen() && notifications.supported && !switching) await sync();
 }
 
-/** Resolves to false, and leaves reminders off, when the system refuses notifications. */
+/** Resolves to false, and leaves reminders off for now, when the system refuses notifications. */
 export async function switchReminders(on: boolean): Promise<boolean> {
   const allowed = !on || (await notifications.requestPermission());
-  await changeSetting('remindersOn', on && allowed);
+  await changeSettings({
+    remindersOn: on && allowed,
+    remindersRefused: !allowed,
+    remindersOffered: true,
+  });
   return allowed;
 }

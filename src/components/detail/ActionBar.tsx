@@ -1,51 +1,43 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { goBack, openEditor, wishRoute } from '@/components/frame/navigation';
+import { openEditor, wishRoute } from '@/components/frame/navigation';
 import { ListPicker } from '@/components/lists/ListPicker';
+import { shareWishes } from '@/components/send/send';
 import { BarButton } from '@/components/ui/BarButton';
 import { FootBar } from '@/components/ui/Screen';
 import type { Wish } from '@/domain/types';
 import { useSingleRun } from '@/hooks/useSingleRun';
-import { openWebLink } from '@/services/device/system';
 import { findList } from '@/stores/libraryStore';
 import { tellIfFails, showMessage } from '@/stores/messageStore';
-import { changeWish, deleteWishes, duplicateWish } from '@/stores/wishActions';
+import { changeStatus } from '@/stores/planActions';
+import { offerUndo } from '@/stores/undo';
+import { changeWish, duplicateWish } from '@/stores/wishActions';
 import { row, tones } from '@/theme';
 import { DeleteWishSheet } from './DeleteWishSheet';
 
-export function ActionBar({ wish }: { wish: Wish }): ReactElement {
-  const { id, url } = wish;
+export function ActionBar({ wish, onDelete }: { wish: Wish; onDelete: () => void }): ReactElement {
+  const { id } = wish;
   const [sheet, setSheet] = useState<'move' | 'delete' | null>(null);
   const [, runOnce] = useSingleRun();
   const close = (): void => setSheet(null);
 
-  const move = async (wishlistId: string): Promise<void> => {
-    if (await tellIfFails(changeWish(id, { wishlistId })))
-      showMessage(`Moved to ${findList(wishlistId)?.name}`);
+  const move = (wishlistId: string): void => {
+    if (wishlistId === wish.wishlistId) return;
+    const text = `Moved to ${findList(wishlistId)?.name}`;
+    void offerUndo(changeWish(id, { wishlistId }), { text });
   };
   const duplicate = async (): Promise<void> => {
     const copy = await duplicateWish(id);
     router.replace(wishRoute(copy.id));
     showMessage('Duplicated. This is the copy.');
   };
-  const remove = async (): Promise<void> => {
-    await deleteWishes([id]);
-    goBack();
-    showMessage('Wish deleted');
-  };
 
   return (
     <FootBar>
       <View style={styles.bar}>
         <BarButton icon="create-outline" label="Edit" onPress={() => openEditor(id, false)} />
-        {url !== null && (
-          <BarButton
-            icon="open-outline"
-            label="Open link"
-            onPress={() => openWebLink(url).catch(() => showMessage("Couldn't open the link."))}
-          />
-        )}
+        <BarButton icon="share-outline" label="Share" onPress={() => shareWishes([wish])} />
         <BarButton
           icon="albums-outline"
           label="Move"
@@ -68,7 +60,12 @@ export function ActionBar({ wish }: { wish: Wish }): ReactElement {
         <ListPicker title="Move to list" value={wish.wishlistId} onChoose={move} onClose={close} />
       )}
       {sheet === 'delete' && (
-        <DeleteWishSheet wish={wish} onDelete={() => tellIfFails(remove())} onClose={close} />
+        <DeleteWishSheet
+          wish={wish}
+          onPause={wish.status === 'paused' ? undefined : () => changeStatus(wish, 'paused')}
+          onDelete={onDelete}
+          onClose={close}
+        />
       )}
     </FootBar>
   );

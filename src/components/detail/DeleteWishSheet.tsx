@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { changeStatus } from '@/components/browse/changeStatus';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -8,21 +7,25 @@ import type { Wish } from '@/domain/types';
 
 interface Props {
   wish: Wish;
+  /** The gentler way out, where there is one. */
+  onPause?: () => void;
   onDelete: () => void;
   onClose: () => void;
 }
 
-export function DeleteWishSheet({ wish, onDelete, onClose }: Props): ReactElement {
-  const pausable = wish.status !== 'paused';
+export function DeleteWishSheet({ wish, onPause, onDelete, onClose }: Props): ReactElement {
   const closing = (act: () => unknown) => () => {
     onClose();
     act();
   };
   return (
     <Sheet title={`Delete ${quoted(wish.name)}?`} onClose={onClose}>
-      <Text>{`A deleted wish can't be brought back.${pausable ? ' Pausing keeps it out of the way while you cool off.' : ''}`}</Text>
-      {pausable && (
-        <Button label="Pause instead" onPress={closing(() => changeStatus(wish, 'paused'))} />
+      <Text>{`A deleted wish can't be brought back.${onPause ? ' Pausing keeps it out of the way while you cool off.' : ''}`}</Text>
+      {onPause && (
+        <Button
+          label={wish.status === 'paused' ? 'Leave it paused' : 'Pause instead'}
+          onPress={closing(onPause)}
+        />
       )}
       <Button kind="danger" label="Delete wish" onPress={closing(onDelete)} />
       <Button kind="outlined" label="Cancel" onPress={onClose} />

@@ -24,7 +24,6 @@ export function Facts({ wish }: { wish: Wish }): ReactElement {
     Category: wish.category,
     Added: moment(wish.createdAt),
     'Paused on': moment(wish.pausedAt),
-    'Purchased on': moment(wish.purchasedAt),
   };
   return (
     <RowGroup>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { SCORE_MAXIMUMS, scoreParts, wishScore } from '@/domain/score';
 import type { Wish } from '@/domain/types';
 import { useToday } from '@/hooks/useToday';
-import { cardBox, colors, radius, row, sizes, spacing } from '@/theme';
+import { cardBox, row, spacing } from '@/theme';
 
 const PARTS = [
   ['priority', 'Priority'],
@@ -28,11 +29,7 @@ export function ScoreCard({ wish }: { wish: Wish }): ReactElement {
             <Text variant="small">{name}</Text>
             <Text variant="small" quiet>{`${parts[part]} of ${SCORE_MAXIMUMS[part]}`}</Text>
           </View>
-          <View style={styles.track}>
-            <View
-              style={[styles.bar, { width: `${(100 * parts[part]) / SCORE_MAXIMUMS[part]}%` }]}
-            />
-          </View>
+          <Meter share={parts[part] / SCORE_MAXIMUMS[part]} />
         </View>
       ))}
     </View>
@@ -43,6 +40,4 @@ const styles = StyleSheet.create({
   card: { ...cardBox, gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
   line: { ...row, justifyContent: 'space-between' },
   part: { gap: spacing.xs },
-  track: { borderRadius: radius.pill, backgroundColor: colors.wash },
-  bar: { height: sizes.dot, borderRadius: radius.pill, backgroundColor: colors.ink },
 });

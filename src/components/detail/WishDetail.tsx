@@ -1,89 +1,140 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { dueText, priceText } from '@/components/browse/cell';
-import { changeStatus } from '@/components/browse/changeStatus';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { goBack } from '@/components/frame/navigation';
 import { NotFound } from '@/components/frame/NotFound';
-import { Badge, StatusBadge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
 import { ChipRow } from '@/components/ui/Chip';
 import { Choices } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
-import { Picture } from '@/components/ui/Picture';
 import { Caption } from '@/components/ui/Rows';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
-import { STATUSES, type Wish } from '@/domain/types';
+import { describeDue } from '@/domain/dates';
+import { formatMoney } from '@/domain/money';
+import { hasLink } from '@/domain/priceCheck';
+import { isDue, PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
+import { STATUSES, type Status, type Wish } from '@/domain/types';
 import { useWish } from '@/hooks/useLibrary';
 import { useToday } from '@/hooks/useToday';
-import { column, outline, radius, sizes, spacing } from '@/theme';
+import { deviceLocale } from '@/services/device/locale';
+import { showMessage, tellIfFails } from '@/stores/messageStore';
+import { changeStatus } from '@/stores/planActions';
+import { deleteWishes } from '@/stores/wishActions';
+import { column, sizes, spacing } from '@/theme';
 import { ActionBar } from './ActionBar';
 import { ComfortText } from './ComfortText';
+import { DetailPicture } from './DetailPicture';
 import { Facts } from './Facts';
+import { LinkActions } from './LinkActions';
+import { PriceHistory } from './PriceHistory';
+import { Purchase } from './Purchase';
+import { Question } from './Question';
 import { ScoreCard } from './ScoreCard';
 
+/** About what the bars, the name, the price and the question take on the first screen. */
+const ROOM_FOR_QUESTION = 600;
+
 export function WishDetail({ id }: { id: string }): ReactElement {
-  const wish = useWish(id);
-  const focused = useIsFocused();
-  // A screen that slides away after Delete should not say that its wish is missing.
-  if (!wish) return focused ? <NotFound what="Wish" /> : <Screen>{null}</Screen>;
+  const stored = useWish(id);
+  // A wish that is being deleted stays on show until its screen has gone.
+  const [leaving, setLeaving] = useState<Wish>();
+  const wish = stored ?? leaving;
+  if (!wish) return <NotFound what="Wish" />;
+
+  const remove = async (leave = goBack): Promise<void> => {
+    setLeaving(wish);
+    if (!(await tellIfFails(deleteWishes([id])))) return setLeaving(undefined);
+    leave();
+    showMessage('Wish deleted');
+  };
   return (
     <Screen>
       <TopBar>
         <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       </TopBar>
-      <ScrollView contentContainerStyle={styles.page}>
-        <Picture
-          imagePath={wish.imagePath}
-          name={wish.name}
-          alt={`Picture of ${wish.name}`}
-          style={[styles.picture, wish.imagePath === null && styles.noPicture]}
+      <Page key={id} wish={wish} onDelete={remove} />
+      <ActionBar wish={wish} onDelete={() => remove()} />
+    </Screen>
+  );
+}
+
+interface PageProps {
+  wish: Wish;
+  onDelete: (leave?: () => void) => void;
+}
+
+/** Nothing above the status buttons depends on the status, so a tap on one never moves them. */
+function Page({ wish, onDelete }: PageProps): ReactElement {
+  const due = isDue(wish, useToday());
+  const [asking, setAsking] = useState(due);
+  if (due && !asking) setAsking(true);
+  const spare = useWindowDimensions().height - ROOM_FOR_QUESTION;
+  const height = useRef(0);
+  const [minHeight, setMinHeight] = useState<number>();
+
+  const choose = (status: Status): void => {
+    // A page that got shorter would scroll back by itself.
+    setMinHeight(height.current);
+    if (status !== wish.status) void changeStatus(wish, status);
+  };
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.page, { minHeight }]}
+      onContentSizeChange={(_width, content) => (height.current = content)}
+    >
+      <View style={styles.top}>
+        <DetailPicture
+          wish={wish}
+          maxHeight={asking ? Math.max(sizes.thumbnail, spare) : undefined}
         />
         <Headline wish={wish} />
-        <Note caption="Why I want it" text={wish.whyIWantIt} />
-        {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
+        {asking && <Question wish={wish} onDelete={onDelete} />}
+        {hasLink(wish) && <LinkActions wish={wish} />}
+      </View>
+      <View style={styles.top}>
         <Choices
           label="Status"
           values={STATUSES}
           names={STATUS_NAMES}
           value={wish.status}
-          onChange={(status) => status === wish.status || changeStatus(wish, status)}
+          onChange={choose}
         />
-        <Facts wish={wish} />
-        <Note caption="Notes" text={wish.notes} />
-        <Note caption="Link" text={wish.url} lines={3} />
-      </ScrollView>
-      <ActionBar wish={wish} />
-    </Screen>
+        <Badges wish={wish} />
+      </View>
+      {wish.status === 'purchased' && <Purchase wish={wish} />}
+      {!asking && <Note caption="Why I want it" text={wish.whyIWantIt} />}
+      <PriceHistory wish={wish} />
+      {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
+      <Facts wish={wish} />
+      <Note caption="Notes" text={wish.notes} />
+      <Note caption="Link" text={wish.url} lines={3} />
+    </ScrollView>
   );
 }
 
-function Headline({ wish }: { wish: Wish }): ReactElement {
-  const { price, priceComfort, currency, status } = wish;
-  const due = dueText(wish, useToday());
+function Headline({ wish: { name, price, priceComfort, currency } }: { wish: Wish }): ReactElement {
   return (
-    <View style={styles.block}>
+    <View>
       <Text variant="title" role="heading" selectable>
-        {wish.name}
+        {name}
       </Text>
-      <View>
-        <Text variant="heading" quiet={price === null}>
-          {priceText(wish)}
-        </Text>
-        <ComfortText
-          variant="small"
-          price={price}
-          priceComfort={priceComfort}
-          currency={currency}
-        />
-      </View>
-      <ChipRow>
-        <StatusBadge status={status} />
-        <Badge label={`${PRIORITY_NAMES[wish.priority]} priority`} />
-        {due !== null && status !== 'purchased' && <Badge label={`Decide: ${due}`} />}
-      </ChipRow>
+      <Text variant="heading" quiet={price === null}>
+        {price === null ? 'No price' : formatMoney(price, currency, deviceLocale())}
+      </Text>
+      <ComfortText variant="small" price={price} priceComfort={priceComfort} currency={currency} />
     </View>
+  );
+}
+
+function Badges({ wish: { priority, decisionDate, status } }: { wish: Wish }): ReactElement {
+  const today = useToday();
+  return (
+    <ChipRow>
+      <Badge label={`${PRIORITY_NAMES[priority]} priority`} />
+      {decisionDate !== null && status !== 'purchased' && (
+        <Badge label={`Decide: ${describeDue(decisionDate, today, deviceLocale())}`} />
+      )}
+    </ChipRow>
   );
 }
 
@@ -96,7 +147,7 @@ interface NoteProps {
 function Note({ caption, text, lines }: NoteProps): ReactElement | null {
   if (text === null) return null;
   return (
-    <View style={styles.block}>
+    <View style={styles.note}>
       <Caption>{caption}</Caption>
       <Text selectable numberOfLines={lines}>
         {text}
@@ -107,7 +158,6 @@ function Note({ caption, text, lines }: NoteProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   page: { ...column, gap: spacing.lg, padding: spacing.md, paddingTop: 0 },
-  picture: { ...outline, borderRadius: radius.card, height: sizes.detailPicture },
-  noPicture: { height: sizes.tile },
-  block: { gap: spacing.sm },
+  top: { gap: spacing.md },
+  note: { gap: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
+import { ReminderOffer } from '@/components/planner/ReminderOffer';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import '@/hooks/useBrowserBack';
@@ -38,6 +39,7 @@ export function AppFrame(): ReactElement | null {
           <PaperProvider theme={paperTheme}>
             <StatusBar style="dark" />
             <RootStack />
+            <ReminderOffer />
             <MessageBar />
           </PaperProvider>
         </DoubleTapGuard>

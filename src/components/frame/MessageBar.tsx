@@ -6,12 +6,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSpoken } from '@/hooks/useSpoken';
-import { hideMessage, useMessageStore } from '@/stores/messageStore';
+import { hideMessage, useMessageStore, type MessageAction } from '@/stores/messageStore';
 import { centered, colors, radius, row, sizes, spacing, tones } from '@/theme';
 
 const SHOWN_MS = 5000;
 const ABOVE_FOOT_BAR = sizes.field + spacing.lg;
 
+function drawAction({ label, onPress }: MessageAction): ReactElement {
+  return (
+    <Touchable
+      key={label}
+      aria-label={label}
+      style={styles.action}
+      onPress={() => {
+        hideMessage();
+        onPress();
+      }}
+    >
+      <Text variant="strong" maxFontSizeMultiplier={1.4} style={styles.actionText}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The last action stands beside the text, and any others on a line of their own. */
 export function MessageBar(): ReactElement | null {
   const message = useMessageStore((state) => state.message);
   const { bottom } = useSafeAreaInsets();
@@ -19,7 +38,7 @@ export function MessageBar(): ReactElement | null {
   useSpoken(message?.text);
   useEffect(() => {
     if (!message) return;
-    const timer = setTimeout(hideMessage, SHOWN_MS);
+    const timer = setTimeout(hideMessage, message.actions.length > 1 ? 2 * SHOWN_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [message]);
 
@@ -33,24 +52,15 @@ export function MessageBar(): ReactElement | null {
         style={[styles.stage, { bottom: bottom + ABOVE_FOOT_BAR }]}
       >
         <View role="status" style={[styles.message, actions.length === 0 && styles.passive]}>
-          <Text variant="small" numberOfLines={4} style={styles.text}>
-            {text}
-          </Text>
-          {actions.map((action) => (
-            <Touchable
-              key={action.label}
-              aria-label={action.label}
-              style={styles.action}
-              onPress={() => {
-                hideMessage();
-                action.onPress();
-              }}
-            >
-              <Text variant="strong" style={styles.actionText}>
-                {action.label}
-              </Text>
-            </Touchable>
-          ))}
+          <View style={styles.line}>
+            <Text variant="small" numberOfLines={4} style={styles.text}>
+              {text}
+            </Text>
+            {actions.slice(-1).map(drawAction)}
+          </View>
+          {actions.length > 1 && (
+            <View style={styles.further}>{actions.slice(0, -1).map(drawAction)}</View>
+          )}
         </View>
       </KeyboardStickyView>
     </Portal>
@@ -66,12 +76,18 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   message: {
-    ...row,
     width: '100%',
     maxWidth: sizes.sheet,
-    minHeight: sizes.field,
     borderRadius: radius.md,
     backgroundColor: colors.ink,
+  },
+  line: { ...row, minHeight: sizes.field },
+  further: {
+    ...row,
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    borderTopWidth: 1,
+    borderColor: colors.quiet,
   },
   passive: { pointerEvents: 'none' },
   text: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, color: colors.card },

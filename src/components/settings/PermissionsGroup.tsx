@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Refusal } from '@/components/ui/Refusal';
 import { Row, RowGroup } from '@/components/ui/Rows';
+import { useCameraAllowed } from '@/hooks/useCameraAllowed';
 import { askPhotoPermissions } from '@/services/images/picker';
 import { showMessage } from '@/stores/messageStore';
 
 export function PermissionsGroup(): ReactElement {
   const [refused, setRefused] = useState(false);
+  useCameraAllowed(() => setRefused(false));
 
   const ask = async (): Promise<void> => {
     const answer = await askPhotoPermissions().catch(() => null);

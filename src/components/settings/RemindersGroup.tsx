@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { Button } from '@/components/ui/Button';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Field } from '@/components/ui/Field';
 import { Refusal } from '@/components/ui/Refusal';
@@ -14,8 +15,7 @@ import { spacing } from '@/theme';
 const LABEL = 'Decision-date reminders';
 
 export function RemindersGroup(): ReactElement {
-  const { remindersOn, reminderTime } = useSettingsStore();
-  const [refused, setRefused] = useState(false);
+  const { remindersOn, remindersRefused, reminderTime } = useSettingsStore();
 
   if (!notifications.supported) {
     return (
@@ -27,8 +27,7 @@ export function RemindersGroup(): ReactElement {
       </RowGroup>
     );
   }
-  const toggle = (on: boolean): void =>
-    void tellIfFails(switchReminders(on).then((allowed) => setRefused(!allowed)));
+  const toggle = (on: boolean): void => void tellIfFails(switchReminders(on));
   return (
     <>
       <RowGroup caption="Reminders">
@@ -56,7 +55,11 @@ export function RemindersGroup(): ReactElement {
           </Field>
         </View>
       </RowGroup>
-      {refused && <Refusal text={NOTIFICATIONS_REFUSED} />}
+      {remindersRefused && (
+        <Refusal text={`${NOTIFICATIONS_REFUSED} They come on once you allow them.`}>
+          <Button kind="plain" label="Leave them off" onPress={() => toggle(false)} />
+        </Refusal>
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { canOpenSystemSettings, openSystemSettings } from '@/services/device/system';
 import { showMessage } from '@/stores/messageStore';
 import { Button } from './Button';
@@ -11,10 +11,11 @@ function openSettings(): void {
 }
 
 /** Explains a refused permission and leads to where it can be given. */
-export function Refusal({ text }: { text: string }): ReactElement {
+export function Refusal({ text, children }: { text: string; children?: ReactNode }): ReactElement {
   return (
     <Notice text={text}>
       <Button kind="outlined" label="Open settings" onPress={openSettings} />
+      {children}
     </Notice>
   );
 }

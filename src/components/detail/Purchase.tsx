@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { AmountField } from '@/components/planner/AmountField';
+import { DateTimeInput } from '@/components/ui/DateTimeInput';
+import { Field } from '@/components/ui/Field';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { Text } from '@/components/ui/Text';
+import { formatDay } from '@/domain/dates';
+import { amountAsText, formatMoney } from '@/domain/money';
+import { correctedPurchase, purchaseDayOf, type PurchaseFacts } from '@/domain/purchase';
+import { amountPaidOf } from '@/domain/status';
+import type { Wish } from '@/domain/types';
+import { useToday } from '@/hooks/useToday';
+import { purchaseFormSchema } from '@/schemas/planForms';
+import { deviceLocale } from '@/services/device/locale';
+import { changeWish } from '@/stores/wishActions';
+
+type Part = keyof PurchaseFacts;
+
+/** What was paid and when, each a tap from being corrected. */
+export function Purchase({ wish }: { wish: Wish }): ReactElement {
+  const [editing, setEditing] = useState<Part | null>(null);
+  const paid = amountPaidOf(wish);
+  return (
+    <>
+      <RowGroup caption="Purchase">
+        <Row
+          label="Amount paid"
+          value={paid === null ? 'Not given' : formatMoney(paid, wish.currency, deviceLocale())}
+          onPress={() => setEditing('amount')}
+        />
+        <Row
+          label="Purchased on"
+          value={formatDay(purchaseDayOf(wish), deviceLocale())}
+          onPress={() => setEditing('day')}
+        />
+      </RowGroup>
+      {editing && <PurchaseSheet wish={wish} first={editing} onClose={() => setEditing(null)} />}
+    </>
+  );
+}
+
+interface SheetProps {
+  wish: Wish;
+  first: Part;
+  onClose: () => void;
+}
+
+function PurchaseSheet({ wish, first, onClose }: SheetProps): ReactElement {
+  const locale = deviceLocale();
+  const today = useToday();
+  const day = purchaseDayOf(wish);
+  const form = useForm({
+    resolver: zodResolver(purchaseFormSchema(locale, wish.currency, day > today ? day : today)),
+    defaultValues: { amount: amountAsText(amountPaidOf(wish), locale), day },
+  });
+  const store = (facts: PurchaseFacts): Promise<unknown> =>
+    changeWish(wish.id, correctedPurchase(wish, facts));
+  return (
+    <FormSheet title="What you paid" form={form} store={store} onClose={onClose}>
+      {(save) => (
+        <>
+          <AmountField
+            control={form.control}
+            label="Amount paid"
+            placeholder={amountAsText(wish.price, locale)}
+            autoFocus={first === 'amount'}
+            onSubmitEditing={save}
+            beside={<Text quiet>{wish.currency}</Text>}
+          />
+          <Controller
+            control={form.control}
+            name="day"
+            render={({ field, fieldState }) => (
+              <Field label="Purchased on" error={fieldState.error?.message}>
+                <DateTimeInput
+                  ref={field.ref}
+                  mode="date"
+                  label="Purchased on"
+                  placeholder="The day you bought it"
+                  value={field.value || null}
+                  onChange={(chosen) => field.onChange(chosen ?? '')}
+                />
+              </Field>
+            )}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}

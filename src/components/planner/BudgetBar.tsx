@@ -1,0 +1,52 @@
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useList } from '@/hooks/useLibrary';
+import { useSpending } from '@/hooks/useSpending';
+import { row, sizes, spacing } from '@/theme';
+import { BudgetMeter, spokenSpending } from './BudgetMeter';
+import { BudgetSheet } from './BudgetSheet';
+import { InBudgetSheet } from './InBudgetSheet';
+
+/** A view's budget, if it is a list that has one. A tap shows what is in budget. */
+export const BudgetBar = memo(function BudgetBar({
+  listId,
+}: {
+  listId: string;
+}): ReactElement | null {
+  const list = useList(listId);
+  const spending = useSpending(list);
+  const [sheet, setSheet] = useState<'fit' | 'edit' | null>(null);
+  const close = (): void => setSheet(null);
+  return (
+    <>
+      {spending && (
+        <Touchable
+          aria-label={`Budget: ${spokenSpending(spending)}`}
+          onPress={() => setSheet('fit')}
+          style={styles.bar}
+        >
+          <View style={styles.meter}>
+            <BudgetMeter spending={spending} variant="small" />
+          </View>
+          <Icon name="chevron-forward" size={sizes.smallIcon} />
+        </Touchable>
+      )}
+      {spending && sheet === 'fit' && (
+        <InBudgetSheet
+          listId={listId}
+          spending={spending}
+          onEdit={() => setSheet('edit')}
+          onClose={close}
+        />
+      )}
+      {list && sheet === 'edit' && <BudgetSheet list={list} onClose={close} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { ...row, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  meter: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { dayOf, formatShortDay } from '@/domain/dates';
+import { changesOf, WAITS, type Answer } from '@/domain/decisions';
+import { formatMoney } from '@/domain/money';
+import { canTake, takingPrice } from '@/domain/priceCheck';
+import { STATUS_NAMES } from '@/domain/status';
+import { countWishes, quoted } from '@/domain/text';
+import type { Day, Money, Status, Wish } from '@/domain/types';
+import { deviceLocale } from '@/services/device/locale';
+import type { MessageAction } from './messageStore';
+import { offerUndo } from './undo';
+import { changeWish, changeWishes } from './wishActions';
+
+const today = (): Day => dayOf(new Date());
+
+function askAgain(ids: readonly string[], days: (typeof WAITS)[number]): Promise<boolean> {
+  const changes = changesOf(days, today());
+  const day = formatShortDay(changes.decisionDate ?? today(), today(), deviceLocale());
+  return offerUndo(changeWishes(ids, changes), { text: `You'll be asked again on ${day}` });
+}
+
+/** What a message offers once these wishes have been paused. */
+export function coolOffActions(ids: readonly string[]): MessageAction[] {
+  return WAITS.map((days) => ({
+    label: `Ask in ${days} days`,
+    onPress: () => askAgain(ids, days),
+  }));
+}
+
+/** The wish may leave the screen, so a message says where it went and offers the way back. */
+export function changeStatus(wish: Wish, status: Status): Promise<boolean> {
+  return offerUndo(changeWish(wish.id, { status }), {
+    text: `${quoted(wish.name)} moved to ${STATUS_NAMES[status]}`,
+    actions: status === 'paused' ? coolOffActions([wish.id]) : [],
+  });
+}
+
+const OUTCOMES = { keep: 'is still wanted', shelve: 'is paused', buy: 'moved to Purchased' };
+
+/** Resolves to whether the answer was stored. */
+export function answerQuestion(
+  wish: Wish,
+  answer: Answer,
+  actions: MessageAction[] = []
+): Promise<boolean> {
+  if (typeof answer === 'number') return askAgain([wish.id], answer);
+  return offerUndo(changeWish(wish.id, changesOf(answer, today())), {
+    text: `${quoted(wish.name)} ${OUTCOMES[answer]}`,
+    actions,
+  });
+}
+
+export interface TakenPrice {
+  /** As it was when its price was checked. */
+  wish: Wish;
+  price: Money;
+  /** In the new currency, if there is one. */
+  comfort?: number | null;
+}
+
+/** One batch, with Undo. It rejects if it fails, so that the prices found can stay on show. */
+export async function takePrices(taken: readonly TakenPrice[]): Promise<void> {
+  const byId = new Map(taken.map((one) => [one.wish.id, one]));
+  const changing = changeWishes([...byId.keys()], (wish) => {
+    const { wish: checked, price, comfort = null } = byId.get(wish.id) as TakenPrice;
+    // Another browser tab may have changed the wish since, and the user has not seen that.
+    const same = checked.url === wish.url && checked.currency === wish.currency;
+    return same && canTake(wish, price) ? takingPrice(wish, price, comfort) : null;
+  });
+  const [first, ...others] = (await changing).batch.putWishes;
+  const locale = deviceLocale();
+  const text =
+    first && others.length === 0
+      ? `${quoted(first.name)} is now ${formatMoney(first.price ?? 0, first.currency, locale)}`
+      : `New prices for ${countWishes(first ? others.length + 1 : 0, locale)}`;
+  await offerUndo(changing, { text });
+}
