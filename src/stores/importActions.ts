@@ -1,4 +1,4 @@
-import { wishesToStore } from '@/domain/import/batch';
+import { wishesToStore, type Placing } from '@/domain/import/batch';
 import { changesFromPage } from '@/domain/import/loadedDetails';
 import type { ReadWish } from '@/domain/import/types';
 import { memoize } from '@/domain/memoize';
@@ -6,7 +6,6 @@ import { spellingKey, valuesInUse } from '@/domain/suggestions';
 import type { Wish, Wishlist } from '@/domain/types';
 import { loadPages } from '@/services/pageQueue';
 import { runInSlices } from '@/services/runInSlices';
-import { newId } from '@/services/storage/ids';
 import { changeLibrary, type Change } from './changeLibrary';
 import { allLists, allWishes } from './libraryStore';
 import { newList } from './listActions';
@@ -23,7 +22,7 @@ export function listNamed(lists: readonly Wishlist[], name: string): Wishlist | 
 export async function importWishes(
   read: readonly ReadWish[],
   target: Target,
-  currency: string
+  placing: Pick<Placing, 'currency' | 'idOf'>
 ): Promise<Change> {
   const now = new Date().toISOString();
   const putLists: Wishlist[] = [];
@@ -35,7 +34,7 @@ export async function importWishes(
   });
   const listIdFor = (name: string | null): string =>
     (name === null && target.id) || idOfListNamed(name ?? target.name);
-  const putWishes = await runInSlices(wishesToStore(read, { now, currency, newId, listIdFor }));
+  const putWishes = await runInSlices(wishesToStore(read, { ...placing, now, listIdFor }));
   return changeLibrary(() => ({ putLists, putWishes }), { broughtIn: true });
 }
 

@@ -9,10 +9,19 @@ import type { Wish } from '@/domain/types';
 import { useWish, useWishesReady } from '@/hooks/useLibrary';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { runInSlices } from '@/services/runInSlices';
+import { hasLink } from '@/stores/importActions';
 import { useImportStore } from '@/stores/importStore';
 import { DetailsStep } from './DetailsStep';
 import { PreviewStep } from './PreviewStep';
+import { showImported } from './showImported';
 import { TextStep, type GetText } from './TextStep';
+
+interface Found {
+  source: Source;
+  fileName?: string;
+  /** It was read from the text box. */
+  typed: boolean;
+}
 
 const UNREADABLE = "Couldn't read that. Try again, or copy the list and paste it.";
 
@@ -20,7 +29,7 @@ const UNREADABLE = "Couldn't read that. Try again, or copy the list and paste it
 export function ImportScreen(): ReactElement {
   const ready = useWishesReady();
   const handed = useImportStore((state) => state.handed);
-  const [found, setFound] = useState<{ source: Source; fileName?: string } | null>(null);
+  const [found, setFound] = useState<Found | null>(null);
   const [failure, setFailure] = useState<string>();
   const [reading, run] = useSingleRun();
   const [imported, setImported] = useState<readonly Wish[]>([]);
@@ -36,6 +45,7 @@ export function ImportScreen(): ReactElement {
         setFound({
           source: await runInSlices(findSource(given.text, given.name)),
           fileName: given.name,
+          typed: given.text === useImportStore.getState().typed,
         });
       } catch (error) {
         setFailure(error instanceof ImportRefusal ? error.message : UNREADABLE);
@@ -52,6 +62,12 @@ export function ImportScreen(): ReactElement {
     if (handed !== null && !reading) startWith(handed);
   }, [handed, reading]);
 
+  const finish = (wishes: readonly Wish[]): void => {
+    if (found?.typed) useImportStore.setState({ typed: '' });
+    if (wishes.some(hasLink)) setImported(wishes);
+    else showImported(wishes);
+  };
+
   const previewing = found !== null && ready && !stored;
   return (
     <Screen>
@@ -66,7 +82,12 @@ export function ImportScreen(): ReactElement {
         </Text>
       </TopBar>
       {found && ready ? (
-        <PreviewStep {...found} hidden={stored} onImported={setImported} />
+        <PreviewStep
+          source={found.source}
+          fileName={found.fileName}
+          hidden={stored}
+          onImported={finish}
+        />
       ) : (
         <TextStep busy={reading} failure={failure} onRead={read} />
       )}

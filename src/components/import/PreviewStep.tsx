@@ -5,22 +5,23 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { cutAtWord } from '@/domain/cutAtWord';
+import { fitted } from '@/domain/import/cells';
 import type { ReadWish, Source } from '@/domain/import/types';
 import { LIMITS } from '@/domain/limits';
-import { countWishes, tidyName } from '@/domain/text';
+import { memoize } from '@/domain/memoize';
+import { countWishes } from '@/domain/text';
 import type { Wish } from '@/domain/types';
 import { useImportPreview } from '@/hooks/useImportPreview';
 import { useLists } from '@/hooks/useLibrary';
 import { useSingleRun } from '@/hooks/useSingleRun';
-import { importWishes, hasLink, type Target } from '@/stores/importActions';
+import { newId } from '@/services/storage/ids';
+import { importWishes, type Target } from '@/stores/importActions';
 import { useImportStore } from '@/stores/importStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { offerUndo } from '@/stores/undo';
 import { column, row, spacing } from '@/theme';
 import { PreviewRow } from './PreviewRow';
 import { PreviewSettings } from './PreviewSettings';
-import { showImported } from './showImported';
 
 interface Props {
   source: Source;
@@ -41,11 +42,8 @@ function useTarget(fileName = ''): Target {
   const [list = lists[0]] = [chosen, last].flatMap(
     (id) => lists.find((each) => each.id === id) ?? []
   );
-  const stem = cutAtWord(
-    tidyName(fileName.replace(/\.\w+$/, '').replace(/_/g, ' ')),
-    LIMITS.listName
-  );
-  return list ?? { name: stem || 'My wishes' };
+  const stem = fitted(fileName.replace(/\.\w+$/, '').replace(/_/g, ' '), LIMITS.listName);
+  return list ?? { name: stem ?? 'My wishes' };
 }
 
 export function PreviewStep({ source, fileName, hidden, onImported }: Props): ReactElement | null {
@@ -54,6 +52,8 @@ export function PreviewStep({ source, fileName, hidden, onImported }: Props): Re
   const { currency, locale } = choices;
   const target = useTarget(fileName);
   const [storing, run] = useSingleRun();
+  // A second try after a full disk replaces the wishes that the first one stored.
+  const [idOf] = useState(() => memoize<number, string>(newId));
   const [refused, setRefused] = useState(false);
 
   const renderItem: ListRenderItem<ReadWish> = useCallback(
@@ -72,11 +72,9 @@ export function PreviewStep({ source, fileName, hidden, onImported }: Props): Re
 
   const count = countWishes(ticked.length, locale);
   const store = async (): Promise<void> => {
-    const importing = importWishes(ticked, target, currency);
+    const importing = importWishes(ticked, target, { currency, idOf });
     if (!(await offerUndo(importing, { text: `Imported ${count}`, verb: 'imported' }))) return;
-    const { putWishes } = (await importing).batch;
-    if (putWishes.some(hasLink)) onImported(putWishes);
-    else showImported(putWishes);
+    onImported((await importing).batch.putWishes);
   };
   const press = (): void => {
     setRefused(fresh && ticked.length === 0);

@@ -2,12 +2,10 @@ import { router } from 'expo-router';
 import { openView } from '@/components/frame/navigation';
 import { ALL_WISHES } from '@/domain/lists';
 import type { Wish } from '@/domain/types';
-import { useImportStore } from '@/stores/importStore';
 
 /** Leaves the import for the list that took the wishes, or All wishes where several did. */
 export function showImported(wishes: readonly Wish[]): void {
   const listId = wishes[0]?.wishlistId ?? ALL_WISHES;
-  useImportStore.setState({ typed: '', listId: null });
   router.dismissTo('/');
   openView(wishes.every(({ wishlistId }) => wishlistId === listId) ? listId : ALL_WISHES);
 }

@@ -7,21 +7,22 @@ export interface Placing {
   now: Instant;
   /** For wishes whose price names none. */
   currency: string;
-  newId: () => string;
+  /** The id for the wish with that key. */
+  idOf: (key: number) => string;
   /** The id of the list of that name, or of the chosen list for none. */
   listIdFor: (name: string | null) => string;
 }
 
 export function* wishesToStore(read: readonly ReadWish[], placing: Placing): Steps<Wish[]> {
-  const { now, newId, listIdFor } = placing;
+  const { now, idOf, listIdFor } = placing;
   const wishes: Wish[] = [];
   // A day is taken at noon, which may be still to come.
   const past = (moment: Instant | null): Instant | null => (moment && moment > now ? now : moment);
-  for (const [at, { list, fields }] of read.entries()) {
+  for (const [at, { key, list, fields }] of read.entries()) {
     const stamps = statusStamps(undefined, fields.status, now);
     wishes.push({
       ...fields,
-      id: newId(),
+      id: idOf(key),
       wishlistId: listIdFor(list),
       currency: fields.currency ?? placing.currency,
       pausedAt: past(fields.pausedAt) ?? stamps.pausedAt,

@@ -1,4 +1,6 @@
+import { cutAtWord } from '../cutAtWord';
 import { readLink } from '../links';
+import { tidyName, withoutPiledMarks } from '../text';
 import { daysMeantBy } from './dates';
 import { priorityNamed, statusNamed, yesOrNo } from './marks';
 import { priceInCell } from './writtenPrice';
@@ -13,8 +15,8 @@ export const LINK_WITHOUT_SCHEME =
   'www\\.[\\w-]+\\.[a-z]\\S+|(?:[a-z\\d-]{1,63}\\.){1,4}[a-z]{2,6}/[^\\s/]\\S*';
 const SCHEMELESS = new RegExp(`^(?:${LINK_WITHOUT_SCHEME})$`);
 const PICTURE = /\.(?:jpe?g|png|gif|webp|avif|svg)(?:$|[?#])|^data:image/i;
-/** The most that may stand around an amount in a cell that is one, as in "about $20". */
-const WORDS_AROUND_AMOUNT = 8;
+/** The one word that may stand beside the amount in a cell that is one. */
+const HEDGE = /^(about|around|approx|circa|from|under)/i;
 const LONGEST_MARK = 16;
 
 /** Empty, or one of the ways to write "nothing". */
@@ -32,16 +34,9 @@ export function kindOf(written: string): Kind {
   if (/\d/.test(cell)) {
     if (daysMeantBy(cell).length > 0) return 'date';
     const price = priceInCell(cell);
-    const around = price ? cell.length - (price.end - price.start) : Infinity;
-    if (
-      price?.sign &&
-      around <= WORDS_AROUND_AMOUNT &&
-      !/^\p{L}{4}.* /u.test(
-        cell.slice(0, price.start).replace(/^(about|around|from|under|approx)/i, '')
-      )
-    )
-      return 'money';
-    if (price && !price.sign) return 'number';
+    if (price && price.sign === '') return 'number';
+    const words = price && cell.slice(0, price.start).replace(HEDGE, '') + cell.slice(price.end);
+    if (words !== undefined && !/\p{L}{4}/u.test(words)) return 'money';
   }
   if (cell.length > LONGEST_MARK) return 'text';
   const isMark =
@@ -56,3 +51,10 @@ export function linkInCell(cell: string): string | null {
   if (reading.ok) return reading.url;
   return /\s/.test(cell) || !/^www\.|\/|\.(com|org|net)$/.test(cell) ? null : reading.suggestion;
 }
+
+/** A name or a detail as the editor would store it. */
+export const tidied = (text: string): string => withoutPiledMarks(tidyName(text));
+
+/** The same within a limit, and null where it shows nothing. */
+export const fitted = (text: string, limit: number): string | null =>
+  cutAtWord(tidied(text), limit) || null;

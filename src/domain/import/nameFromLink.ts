@@ -1,7 +1,6 @@
-import { cutAtWord } from '../cutAtWord';
 import { LIMITS } from '../limits';
 import { shopOf } from '../links';
-import { tidyName, withoutPiledMarks } from '../text';
+import { fitted } from './cells';
 
 const NO_NAME =
   /^(p|d|dp|gp|ip|pd|itm|item|items|product|products|produkt|listing|index|detail|details|shop|store|app|catalog|view|watch|[a-z]{2}([ ][a-z]{2})?)$/i;
@@ -33,6 +32,6 @@ export function nameFromLink(url: string): string {
     if (/\p{L}{2}/u.test(text) && !NO_NAME.test(text) && words.length >= Math.min(best.length, 2))
       best = words;
   }
-  const name = tidyName(withoutPiledMarks(best.join(' ')));
-  return cutAtWord(name ? name.charAt(0).toUpperCase() + name.slice(1) : shopOf(url), LIMITS.name);
+  const name = best.join(' ').replace(/^\p{Ll}/u, (first) => first.toUpperCase());
+  return fitted(name, LIMITS.name) ?? fitted(shopOf(url), LIMITS.name) ?? 'Link';
 }

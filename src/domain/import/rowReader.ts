@@ -3,9 +3,9 @@ import { dateOf } from '../dates';
 import { LIMITS } from '../limits';
 import { memoize } from '../memoize';
 import type { Steps } from '../steps';
-import { tidyName, withoutPiledMarks } from '../text';
+import { withoutPiledMarks } from '../text';
 import type { Instant } from '../types';
-import { isPicture, linkInCell } from './cells';
+import { fitted, isPicture, linkInCell, tidied } from './cells';
 import { strengthOf } from './columns';
 import { dateReaderFor } from './dates';
 import { priorityNamed, priorityReaderFor, statusInCell, statusNamed } from './marks';
@@ -31,8 +31,6 @@ const REMARKS = {
   notes: 'Its notes are cut at 2,000 characters',
 };
 
-const tidied = (text: string): string => tidyName(withoutPiledMarks(text));
-
 function noteOf(parts: string[], remarks: string[]): string | null {
   if (parts.length === 0) return null;
   const whole = withoutPiledMarks(parts.join('\n'));
@@ -47,7 +45,7 @@ function meaningOfSection(
 ): Partial<Pick<ReadFields, 'status' | 'priority' | 'category'>> {
   const [status, priority] = [statusNamed(section), priorityNamed(section)];
   if (status || priority || isTitle(section)) return { status, priority };
-  return { category: cutAtWord(tidied(section), LIMITS.detail) || null };
+  return { category: fitted(section, LIMITS.detail) };
 }
 
 /** Looks through the table, then makes a wish of any row that has a name or a link. */
@@ -71,8 +69,8 @@ export function* rowReaderFor(
   const statusUnder = memoize((heading: string) =>
     memoize((cell: string) => statusInCell(cell, strengthOf(heading) < 9))
   );
-  const detailIn = memoize((cell: string) => cutAtWord(tidied(cell), LIMITS.detail) || null);
-  const listIn = memoize((cell: string) => cutAtWord(tidied(cell), LIMITS.listName) || null);
+  const detailIn = memoize((cell: string) => fitted(cell, LIMITS.detail));
+  const listIn = memoize((cell: string) => fitted(cell, LIMITS.listName));
   const sectionMeans = memoize(meaningOfSection);
   const noonOf = memoize((day: string) => dateOf(day).toISOString());
   const momentIn = (cell: string): Instant | undefined => {

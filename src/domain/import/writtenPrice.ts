@@ -32,7 +32,8 @@ const AROUND_SYMBOL = new RegExp(`^.*([${SYMBOLS}]\\s*)$|^(\\s?[${SYMBOLS}]).*$`
 /** Among other words, "AMD 5600", "6 ft" and "Type R 2" are no prices. These words always are. */
 const SURE_WORD =
   /^(USD|EUR|GBP|CAD|AUD|NZD|CHF|SEK|NOK|DKK|PLN|CZK|HUF|RUB|UAH|INR|JPY|CNY|RMB|BRL|MXN|SGD|HKD|KRW|ZAR|euros?|dollars?|kr|zł|zl|kč|lei|руб|рублей|грн|лв|rs|rp|yen|円|元|원)\.?$/i;
-const UNIT_OF_LENGTH = /^(ft|r)$/;
+/** Signs that are a unit or part of a name more often than money, even between two dashes. */
+const UNLIKELY = /^(ft|r|all|amd|bob|cup|gel|mad|mop|pen|php|sos|top|try)$/i;
 /** What may stand beside a number with no sign, for it to be a price. */
 const HEDGE =
   /^(?:[\s~≈<>≤?*+]|\([^()]*\)|about|approx\.?|around|ca\.?|circa|est\.?|from|under|max\.?|ab|от|до|each|ea\.?|-?ish|\/-|:-)*$/i;
@@ -101,7 +102,7 @@ export function priceAmongWords(text: string): WrittenPrice | undefined {
     const standsApart =
       /(^|[-–—:(,|])\s*$/.test(text.slice(Math.max(0, each.start - 3), each.start)) &&
       /^\s*($|[-–—),|])/.test(text.slice(each.end, each.end + 3));
-    return isSure(each) || (each.sign !== '' && standsApart && !UNIT_OF_LENGTH.test(each.sign));
+    return isSure(each) || (each.sign !== '' && standsApart && !UNLIKELY.test(each.sign));
   });
   // "Phone 15 999 €": a space groups thousands only where prices often have them.
   const [, model] = /^(\d{1,2} )\d{3}/.exec(price ? text.slice(price.start) : '') ?? [];

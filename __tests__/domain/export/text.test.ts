@@ -1,0 +1,36 @@
+import { wishesAsText, wishesToTell } from '@/domain/export/text';
+import { sampleWish } from '../../../scripts/samples/records';
+import { fieldsOf, finish } from '../import/read';
+
+const STOOL = {
+  name: 'Stool',
+  size: 'M',
+  color: 'oak',
+  price: 1045.5,
+  currency: 'EUR',
+  url: 'https://a.test/s',
+};
+const WISHES = [
+  sampleWish(1, { name: 'Socks', notes: 'secret', whyIWantIt: 'secret', priceComfort: 7 }),
+  sampleWish(2, { ...STOOL, priority: 3, status: 'considering' }),
+  sampleWish(3, { name: 'Kettle', status: 'purchased' }),
+  sampleWish(4, { name: 'Drone', status: 'paused' }),
+];
+
+test('a list tells its open wishes, most wanted first, and nothing private', () => {
+  expect(finish(wishesAsText(wishesToTell(WISHES), 'Birthday', 'de-DE'))).toBe(
+    'Birthday\n\n• Stool (size: M, colour: oak) – 1.045,50 EUR\nhttps://a.test/s\n\n• Socks'
+  );
+});
+
+test('one wish is told without a bullet, whatever its status', () => {
+  expect(finish(wishesAsText([WISHES[2]], null, 'en-US'))).toBe('Kettle');
+});
+
+test.each(['en-US', 'de-DE', 'fr-FR', 'de-CH'])(
+  'whoever gets the text in %s can import it',
+  (locale) => {
+    const text = finish(wishesAsText(wishesToTell(WISHES), 'Birthday', locale));
+    expect(fieldsOf(text)).toMatchObject([STOOL, { name: 'Socks' }]);
+  }
+);

@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+import { formOf } from '@/domain/drafts';
+import { wishesToStore } from '@/domain/import/batch';
+import { MOST_BYTES, MOST_ROWS, textOfFile } from '@/domain/import/intake';
+import { ImportRefusal } from '@/domain/import/types';
+import { wishFormSchema } from '@/schemas/forms';
+import { wishRecord } from '@/schemas/records';
+import { finish, read } from './read';
+
+test('UTF-8 is read with or without its mark', () => {
+  for (const text of ['Théière', '\ufeffThéière'])
+    expect(textOfFile(Buffer.from(text))).toBe('Théière');
+});
+
+test.each<[string, Uint8Array, string]>([
+  ['windows-1252', Buffer.from('Théière,4', 'latin1'), 'CSV UTF-8'],
+  ['UTF-16', Buffer.from('\ufeffLamp,4', 'utf16le'), 'CSV UTF-8'],
+  ['UTF-16 with no mark', Buffer.from('Lamp,4', 'utf16le'), 'CSV UTF-8'],
+  ['a workbook', Buffer.from('PK\x03\x04\x14\0'), 'Save it as CSV first'],
+  ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'Save it as CSV first'],
+  ['JSON', Buffer.from('[\n {"name": "Lamp"}]'), "isn't a CSV"],
+  ['too large a file', new Uint8Array(MOST_BYTES + 1), 'larger than 10 MB'],
+])('%s is refused with advice', (_, bytes, advice) => {
+  expect(() => textOfFile(bytes)).toThrow(advice);
+});
+
+test('a list with too many rows, or none, is refused', () => {
+  expect(() => read(`Item,Price\n${'Lamp,4\n'.repeat(MOST_ROWS + 1)}`)).toThrow('20,000 rows');
+  for (const text of ['', ' \n', 'Item,Price'])
+    expect(() => read(text, 'a.csv')).toThrow('No wishes');
+});
+
+test('any text gives a refusal, or wishes that the editor and the store accept', () => {
+  const piece = fc.constantFrom(
+    ...[
+      '\n',
+      '\n',
+      '\n- ',
+      '\n  - ',
+      '\n# ',
+      ',',
+      ',',
+      ';',
+      '\t',
+      '|',
+      '"',
+      ' ',
+      '**',
+      '~~',
+      '[',
+      '](',
+      ')',
+      ':',
+    ],
+    ...[
+      'Name,Price,Link,Added,Budget,Size\n',
+      '|---|---|',
+      'Price',
+      'Lamp',
+      '\u202e',
+      '\u0301'.repeat(40),
+      'long '.repeat(500),
+    ],
+    ...[
+      '1',
+      '1.299',
+      '18,75',
+      '$',
+      '€',
+      'k',
+      '31/02/2026',
+      '2026-02-30T12:00:00.000Z',
+      'https://a.test/p',
+      '%E0%A4',
+      'www.',
+    ]
+  );
+  const form = wishFormSchema('en-US');
+  const placing = {
+    now: '2027-01-06T12:00:00.000Z',
+    currency: 'EUR',
+    idOf: String,
+    listIdFor: () => 'list',
+  };
+  fc.assert(
+    fc.property(
+      fc.array(piece, { maxLength: 40, size: 'max' }),
+      fc.constantFrom('', 'a.csv'),
+      (pieces, fileName) => {
+        let wishes;
+        try {
+          wishes = read(pieces.join(''), fileName).wishes;
+        } catch (error) {
+          return expect(error).toBeInstanceOf(ImportRefusal);
+        }
+        for (const wish of finish(wishesToStore(wishes, placing))) {
+          expect(wishRecord.parse(wish)).toEqual(wish);
+          expect(wish).toMatchObject(form.parse(formOf(wish, 'en-US')));
+        }
+      }
+    ),
+    { seed: 14, numRuns: 600 }
+  );
+});

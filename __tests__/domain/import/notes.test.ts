@@ -1,0 +1,137 @@
+import { briefs, fieldsOf, read } from './read';
+
+test.each<[string, string]>([
+  ['[Oak bench](https://a.test/b) - 45 €', 'Oak bench | 45 EUR | a.test/b'],
+  [
+    '[Lamp (tall)](https://a.test/Lamp_(desk) "A lamp") by Pine',
+    'Lamp (tall) | a.test/Lamp_(desk)',
+  ],
+  [
+    '**Monitor** – 27" 4K, around 400€ ([Amazon](https://a.test/1))',
+    'Monitor | 400 EUR | a.test/1',
+  ],
+  ['<a href="https://a.test/1">K&auml;se</a>', 'Käse | a.test/1'],
+  ['![](https://a.test/a.png) Rug <https://a.test/rug>', 'Rug | a.test/rug'],
+  ['Kettle: www.a.test/kettle', 'Kettle | www.a.test/kettle'],
+  ['https://a.test/1 # the stool', 'the stool | a.test/1'],
+  ['Lampe (ca. 20,- €)', 'Lampe | 20 EUR'],
+  ['Lamp - for the desk at home', 'Lamp'],
+  ['Phone 15 999 €', 'Phone 15 | 999 EUR'],
+  ['Lamp 2 $40', 'Lamp 2 | 40 USD'],
+  ['Console 349.99', 'Console | 349.99'],
+  ['A $50 gift card', 'A $50 gift card | 50 USD'],
+  ...[
+    'Lamp 2000',
+    'Socks, size 42',
+    'AMD 5600',
+    'Cable - 6 ft',
+    'Dune - 1965',
+    'Pine - Low Tide',
+    'M*A*S*H',
+    'Node.js book',
+  ].map((name): [string, string] => [name, name]),
+])('the line %s is %s', (line, expected) => {
+  expect(briefs(`- ${line}`)).toEqual([expected]);
+});
+
+test.each<[string, string, string[]]>([
+  [
+    'details and wishes under bullets',
+    '- Headphones\n  - Price: $199\n  - [Shop](https://a.test/h)\n- Cables\n  - [USB](https://a.test/u) $9\n  - HDMI\n- Bike\n  - blue',
+    ['Headphones | 199 USD | a.test/h', 'USB | 9 USD | a.test/u', 'HDMI', 'Bike'],
+  ],
+  [
+    'a link under its numbered line',
+    '1. Desk lamp\n   https://a.test/lamp\n2. Rug\nhttps://a.test/rug',
+    ['Desk lamp | a.test/lamp', 'Rug | a.test/rug'],
+  ],
+  [
+    'a heading for each wish',
+    '# Christmas\n## Stool\nA small one, so that I can put my shoes on.\n\n**Price:** 45 €\n\n[Buy here](https://a.test/s)\n## [Lamp](https://a.test/l)\n## Socks\nI always need more of these in winter.',
+    ['Stool | 45 EUR | a.test/s', 'Lamp | a.test/l', 'Socks'],
+  ],
+  [
+    'bare links under headings',
+    'Wishlist\n====\n\nHome\n----\n* https://a.test/lamp\n* https://a.test/rug\n\nOther\n----\n* https://a.test/hat',
+    ['Lamp | a.test/lamp', 'Rug | a.test/rug', 'Hat | a.test/hat'],
+  ],
+  [
+    'a paragraph for each wish',
+    'Stool\nFor the hallway\n$45\nhttps://a.test/s\n\nhttps://a.test/k\nKettle',
+    ['Stool | 45 USD | a.test/s', 'Kettle | a.test/k'],
+  ],
+  [
+    'labelled lines',
+    'Name: Stool\nPrice: 45\nURL: https://a.test/s\nName: Lamp\nPrice: 20',
+    ['Stool | 45 | a.test/s', 'Lamp | 20'],
+  ],
+  [
+    'plain lines under a title',
+    'Birthday wishlist\n\nBooks:\nDo Androids Dream of Electric Sheep?\nTides - £12',
+    ['Do Androids Dream of Electric Sheep?', 'Tides | 12 GBP'],
+  ],
+  [
+    'numbers with no sign on most lines',
+    'lamp - 45\nstool - 1,200\nphone 15',
+    ['lamp | 45', 'stool | 1200', 'phone 15'],
+  ],
+  [
+    'commas that separate nothing',
+    'Lamp - $1,299\nDesk - $2,499\nChair, red',
+    ['Lamp | 1299 USD', 'Desk | 2499 USD', 'Chair, red'],
+  ],
+  [
+    'columns lined up with spaces',
+    'Item      Price    Shop\nLamp      20       Pine\nStool     45       Oak',
+    ['Lamp | 20', 'Stool | 45'],
+  ],
+  [
+    'several links in a message',
+    'Look at https://a.test/lamp and https://b.test/rug',
+    ['Lamp | a.test/lamp', 'Rug | b.test/rug'],
+  ],
+  [
+    'tables among other lines',
+    '| Item | Price | Link |\n|:-|-:|---|\n| Kettle | $30 | [Amazon](https://a.test/k) |\n| **Total** | $30 | |\n\n- Socks\n\nName | Cost\n--- | ---\n[Tides](https://a.test/t)<br>PC | $9',
+    ['Kettle | 30 USD | a.test/k', 'Socks', 'Tides | 9 USD | a.test/t'],
+  ],
+])('reads a text with %s', (_, text, expected) => {
+  expect(briefs(text)).toEqual(expected);
+});
+
+const PAGE = `---
+title: Wishes
+---
+# My wishlist
+
+This is what I'd like some day. Inspired by [Sam's list](https://sam.test/list).
+
+- [Tech](#tech)
+
+## Tech
+- [ ] [Keyboard][k] - brown switches
+- [x] Mouse
+- ~~Webcam~~
+<!-- - Secret -->
+## Bought
+- Rug
+## Licence
+MIT
+
+[k]: https://a.test/k`;
+
+test('headings give categories, ticks and strokes give Purchased, and talk is left out by name', () => {
+  expect(fieldsOf(PAGE)).toMatchObject([
+    {
+      name: 'Keyboard',
+      url: 'https://a.test/k',
+      category: 'Tech',
+      status: 'wanted',
+      notes: 'brown switches',
+    },
+    { name: 'Mouse', status: 'purchased' },
+    { name: 'Webcam', status: 'purchased' },
+    { name: 'Rug', category: null, status: 'purchased' },
+  ]);
+  expect(read(PAGE).skipped.map(({ line }) => line)).toEqual([6, 17]);
+});

@@ -1,0 +1,173 @@
+import { dayOf } from '@/domain/dates';
+import { briefs, fieldsOf, read } from './read';
+
+test.each<[string, string, string[]]>([
+  [
+    'a title, semicolons, the currency in the header and a sum',
+    '\ufeffMeine Liste;;\r\n;;\r\nArtikel;Preis (EUR);Link\r\nBank;1.299,50;https://a.test/b\r\nKanne;18,75;\r\n;;\r\nSumme;1.318,25;',
+    ['Bank | 1299.5 EUR | a.test/b', 'Kanne | 18.75 EUR'],
+  ],
+  [
+    'no header, the link first and spaces after the commas',
+    'https://a.test/b, Bench, CA$45.00\nhttps://a.test/l, "Lamp, tall",',
+    ['Bench | 45 CAD | a.test/b', 'Lamp, tall | a.test/l'],
+  ],
+  [
+    'no header, an id and a category first',
+    '1,Books,Tide Tables,12.99\n2,Books,Knots,9.5\n3,Home,Lamp, with arm,40',
+    ['Tide Tables | 12.99', 'Knots | 9.5', 'Lamp, with arm | 40'],
+  ],
+  [
+    'no header, where years and ranks are no prices',
+    'Pine,Low Tide,1977,1\nPine,High Tide,1979,2\nOak,Acorns,2001,3',
+    ['Low Tide', 'High Tide', 'Acorns'],
+  ],
+  [
+    'only links',
+    'https://a.test/p/oak-bench\nhttps://a.test/Steel-Kettle/dp/B01ABCDEFG?utm_source=x\nhttps://a.test/12345',
+    [
+      'Oak bench | a.test/p/oak-bench',
+      'Steel Kettle | a.test/Steel-Kettle/dp/B01ABCDEFG',
+      'a.test | a.test/12345',
+    ],
+  ],
+  [
+    'one column',
+    'title\nDune\n"Oak, Ash and Thorn"\nTotal Recall',
+    ['Dune', 'Oak, Ash and Thorn', 'Total Recall'],
+  ],
+  [
+    'headings in an unknown language',
+    'Nimike,Maksaa,Osoite\nLamppu,20,https://a.test/1\nTuoli,35,https://a.test/2',
+    ['Lamppu | 20 | a.test/1', 'Tuoli | 35 | a.test/2'],
+  ],
+  [
+    'Russian headings, and a link with no scheme',
+    'Название;Цена, руб.;Ссылка\nЛампа;1 299;a.test/lampa',
+    ['Лампа | 1299 RUB | a.test/lampa'],
+  ],
+  [
+    'unquoted commas in a name and a price',
+    'name, price, url\nStool, alder, $1,299.00, https://a.test/s\nKettle, steel, $35, https://a.test/k',
+    ['Stool, alder | 1299 USD | a.test/s', 'Kettle, steel | 35 USD | a.test/k'],
+  ],
+  [
+    'rows narrower than the header',
+    'name,price,url\nMug\nRug,https://a.test/rug\nPot,4,https://a.test/pot',
+    ['Mug', 'Rug | a.test/rug', 'Pot | 4 | a.test/pot'],
+  ],
+  [
+    'rows wider than the header',
+    'name;url\nLamp;https://a.test/1;20\nStool;https://a.test/2;45',
+    ['Lamp | 20 | a.test/1', 'Stool | 45 | a.test/2'],
+  ],
+  [
+    'row numbers that the header leaves out',
+    'name,price\n1,Lamp,20\n2,Stool,45',
+    ['Lamp | 20', 'Stool | 45'],
+  ],
+  [
+    'stray quotes',
+    'Artist,Album\nPine,"Low" Tide\nElm,"The 12" Mixes"\nOak,"Acorns\nAsh,Keys',
+    ['"Low" Tide', 'The 12" Mixes', '"Acorns', 'Keys'],
+  ],
+  [
+    'a title that is a number',
+    'Id,Title,Title Type,Year\n1,1917,movie,2019\n2,1984,movie,1984',
+    ['1917', '1984'],
+  ],
+  [
+    'items that are row numbers, and a sale on one',
+    'Item,Description,Price,Sale Price,Shipping Cost\n1,Desk lamp,40,30,5\n2,Stool,45,,5',
+    ['Desk lamp | 30', 'Stool | 45'],
+  ],
+  [
+    'a name that is the wisher’s',
+    'Name,Gift,Cost\nAnn,Lamp,20\nAnn,Stool,free',
+    ['Lamp | 20', 'Stool | 0'],
+  ],
+  [
+    'a database’s columns',
+    'user_id,product_id,product_name,product_price,image_url,product_url\n1,101,Lamp,19.989999,https://i.test/1,https://a.test/1',
+    ['Lamp | 19.99 | a.test/1'],
+  ],
+  [
+    'a unit price beside a total',
+    '"No.","Product Name","Unit Price","Qty","Total Price"\n"1","Lamp","£4.00","2","£8.00"\n"","","","Subtotal","£8.00"',
+    ['Lamp | 4 GBP'],
+  ],
+  [
+    'a second header, and a repeated one',
+    'Item,Price\nLamp,20\nItem,Price\nRug,30\n\nLink,Title\nhttps://a.test/1,Dune',
+    ['Lamp | 20', 'Rug | 30', 'Dune | a.test/1'],
+  ],
+  [
+    'a named delimiter and a formula’s link',
+    'sep=;\nItem;Price\n"=HYPERLINK(""https://a.test/1"";""Lamp"")";20',
+    ['Lamp | 20 | a.test/1'],
+  ],
+])('reads a sheet with %s', (_, text, expected) => {
+  expect(briefs(text, 'list.csv')).toEqual(expected);
+});
+
+test('pasted cells are a table without a file’s name to say so', () => {
+  expect(briefs('Tides\tA Pine\t$12.00\nKnots\tB Oak\t$9.00')).toEqual([
+    'Tides | 12 USD',
+    'Knots | 9 USD',
+  ]);
+  expect(briefs('Item,Price\nLamp,20')).toEqual(['Lamp | 20']);
+});
+
+const SHELF = `Id\tList\tAuthor\tTitle\tOriginal price\tCurrent price\tPriority\tDate added\tOwned
+4\tReading\tElm Press\tRiver Maps\t$30.00\t$21.50\t★★★\t14/02/2026\tno
+5\tReading\tElm Press\t=Ropes\t$8.00\t$8.00\t★\t02/03/2026\tyes`;
+
+test('a shop’s export fills every field that it has, and the rest goes to the notes', () => {
+  const { wishes, questions } = read(SHELF);
+  expect(wishes).toMatchObject([
+    {
+      list: 'Reading',
+      fields: {
+        name: 'River Maps',
+        price: 21.5,
+        brand: 'Elm Press',
+        priority: 3,
+        status: 'wanted',
+        notes: 'Original price: $30.00',
+      },
+    },
+    { fields: { name: '=Ropes', priority: 1, status: 'purchased' } },
+  ]);
+  expect(wishes.map(({ fields }) => dayOf(new Date(fields.createdAt)))).toEqual([
+    '2026-02-14',
+    '2026-03-02',
+  ]);
+  expect(questions).toEqual([]);
+  expect(fieldsOf(SHELF, '', { keepExtras: false })[0].notes).toBeNull();
+});
+
+test('each row that is left out is named, with the reason', () => {
+  const text = 'Gifts 2027\n\nItem,Price\nLamp,20\n,5\n# Rug,9\nTotal,25';
+  expect(read(text, 'a.csv').skipped).toEqual([
+    { line: 1, text: 'Gifts 2027', reason: 'Stands above the list' },
+    { line: 5, text: '5', reason: 'No name or link' },
+    { line: 6, text: '# Rug, 9', reason: 'A comment' },
+    { line: 7, text: 'Total, 25', reason: 'A sum' },
+  ]);
+});
+
+test('what a field cannot hold is kept in the notes, with a remark', () => {
+  const name = 'Very long '.repeat(15).trim();
+  const [{ fields, remarks }] = read(`Item,Price,Link,Due\n${name},TBD,ftp://a.test/1,soon`).wishes;
+  expect(fields).toMatchObject({ name: 'Very long '.repeat(12).trim(), price: null, url: null });
+  expect(fields.notes).toBe(`${name}\nLink: ftp://a.test/1\nPrice: TBD\nDue: soon`);
+  expect(remarks).toHaveLength(4);
+});
+
+test('cells that span lines keep their rows apart, however long the file', () => {
+  const rows = Array.from({ length: 2000 }, (_, at) => `Wish ${at},"one\n""two"", three"`);
+  const { wishes } = read(`Name,Notes\n${rows.join('\n')}`);
+  expect(wishes.map(({ line, fields }) => [line, fields.name, fields.notes])).toEqual(
+    rows.map((_, at) => [at + 2, `Wish ${at}`, 'one\n"two", three'])
+  );
+});

@@ -1,0 +1,119 @@
+import { fieldsOf, read } from './read';
+
+const column = (heading: string, ...cells: string[]): string =>
+  [`Item\t${heading}`, ...cells.map((cell, at) => `Wish ${at}\t${cell}`)].join('\n');
+
+test.each<[string, number | null, string | null]>([
+  ['S$1,899', 1899, 'SGD'],
+  ['CDN$ 199.99', 199.99, 'CAD'],
+  ['R$ 1.299,90', 1299.9, 'BRL'],
+  ['Rs.299', 299, 'INR'],
+  ['₹1,23,456/-', 123456, 'INR'],
+  ['1 299 руб.', 1299, 'RUB'],
+  ['US $4.20', 4.2, 'USD'],
+  ['$40 CAD', 40, 'CAD'],
+  ['1.980円', 1980, 'JPY'],
+  ['20,- €', 20, 'EUR'],
+  ['٤٠ €', 40, 'EUR'],
+  ['20-30€', 20, 'EUR'],
+  ['$5.00 - $9.99', 5, 'USD'],
+  ['~15 eur', 15, 'EUR'],
+  ['about 20', 20, null],
+  ['12.50 + shipping', 12.5, null],
+  ['2 for $10', 10, 'USD'],
+  ['~~$60~~ $30', 30, 'USD'],
+  ['$1.5k', 1500, 'USD'],
+  ['0', 0, null],
+  ['-5', null, null],
+  ['500 coins', null, null],
+  ['n/a', null, null],
+  ['9999999999999', null, null],
+])('the price %s is %s %s', (cell, price, currency) => {
+  expect(fieldsOf(column('Price', cell))).toMatchObject([{ price, currency }]);
+});
+
+test('a range is kept in the notes', () => {
+  expect(fieldsOf(column('Price', '$20-30'))[0].notes).toBe('Price: $20-30');
+});
+
+test('the rest of its column settles 1.299, and otherwise it is asked', () => {
+  const settled = read(column('Price', '1.299', '18,75'));
+  expect([settled.wishes[0].fields.price, settled.questions]).toEqual([1299, []]);
+
+  const alone = column('Price', '1.299', '40');
+  const [question] = read(alone).questions;
+  expect(question.options.map(({ label }) => label)).toEqual(['1,299.00 USD', '1.30 USD']);
+  const answers = { [question.id]: question.options[1].value };
+  expect(fieldsOf(alone, '', { answers })[0].price).toBe(1.3);
+  expect(read(alone, '', { locale: 'de-DE' }).questions).toEqual([]);
+});
+
+test('$ is the user’s own dollar or the one that the row names, and otherwise it is asked', () => {
+  expect(fieldsOf(column('Price', '$40'), '', { currency: 'AUD' })[0].currency).toBe('AUD');
+  expect(fieldsOf(column('Price\tCurrency', '$40\tNZD'))[0].currency).toBe('NZD');
+  const { questions } = read(column('Price', '$40', '$50'), '', { currency: 'EUR' });
+  expect(questions).toMatchObject([{ text: 'Which currency is $?', answer: 'USD' }]);
+});
+
+test('a comfort in another currency than the price is not re-labelled', () => {
+  expect(fieldsOf(column('Price\tBudget', '£40\t€30', '£40\t30'))).toMatchObject([
+    { currency: 'GBP', priceComfort: null, notes: 'Budget: €30' },
+    { currency: 'GBP', priceComfort: 30 },
+  ]);
+});
+
+test.each([
+  '2026-03-14',
+  '2026/3/14 10:00',
+  '14.03.26',
+  '3/14/2026',
+  '14 March 2026',
+  '14. März 2026',
+  'Added Mar 14th, 2026',
+  '46095',
+])('%s is 14 March', (cell) =>
+  expect(fieldsOf(column('Due', cell))[0].targetDate).toBe('2026-03-14')
+);
+
+test('the rest of its column settles 01/03/2026, and otherwise it is asked', () => {
+  const first = (text: string, choices = {}) => fieldsOf(text, '', choices)[0].targetDate;
+  expect(first(column('Due', '01/03/2026', '13/02/2026'))).toBe('2026-03-01');
+  expect(first(column('Due', '01/03/2026', '02/13/2026'))).toBe('2026-01-03');
+
+  const alone = column('Due', '01/03/2026');
+  const [{ id, text }] = read(alone).questions;
+  expect(text).toBe('Which day is 01/03/2026?');
+  expect([
+    first(alone),
+    first(alone, { locale: 'en-GB' }),
+    first(alone, { answers: { [id]: 'day' } }),
+  ]).toEqual(['2026-01-03', '2026-03-01', '2026-03-01']);
+});
+
+test('a column’s own scale of priorities is spread over the three', () => {
+  const priorities = (...cells: string[]) =>
+    fieldsOf(column('Priority', ...cells)).map(({ priority }) => priority);
+  expect(priorities('low', 'Mittel', 'Must have', '')).toEqual([1, 2, 3, 2]);
+  expect(priorities('⭐', '⭐⭐⭐', '⭐⭐⭐⭐⭐')).toEqual([1, 2, 3]);
+  expect(priorities('2/10', '9/10')).toEqual([1, 3]);
+  expect(priorities('1', '3', '5')).toEqual([3, 2, 1]);
+  expect(read(column('Priority', '1')).questions[0].text).toBe('Which priority is 1?');
+});
+
+test('a yes or a count under Owned makes a wish Purchased, whatever its status says', () => {
+  const text = column(
+    'Status\tOwned',
+    'to-read\t0',
+    'to-read\t1',
+    '\t✅',
+    'On hold\tno',
+    'maybe\t'
+  );
+  expect(fieldsOf(text).map(({ status }) => status)).toEqual([
+    'wanted',
+    'purchased',
+    'purchased',
+    'paused',
+    'considering',
+  ]);
+});
