@@ -11,6 +11,7 @@ import {
   launch,
   launchIntoNewWish,
   onFreshPhone,
+  pressBackKey,
   reminderSwitch,
   tap,
   write,
@@ -46,18 +47,34 @@ test.each(['grid', 'list'] as const)(
   async (layout) => {
     storeDesk([sampleWish(1, { name: 'Lamp' })], { layout, defaultSort: 'name' });
     await launch(DESK_ROUTE);
-    expect(labelsOf(/^Lamp, .*Wanted/)).toEqual(['Pause', 'Mark purchased']);
+    expect(labelsOf(/^Lamp, .*Wanted/)).toEqual(['Pause', 'Mark purchased', 'Select']);
 
     await perform('Pause', /^Lamp, /);
-    expect(labelsOf(/^Lamp, .*Paused/)).toEqual(['Resume', 'Mark purchased']);
+    expect(labelsOf(/^Lamp, .*Paused/)).toEqual(['Resume', 'Mark purchased', 'Select']);
 
     await perform('Mark purchased', /^Lamp, /);
-    expect(labelsOf(/^Lamp, .*Purchased/)).toEqual(['Resume']);
+    expect(labelsOf(/^Lamp, .*Purchased/)).toEqual(['Move to Wanted', 'Select']);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       '“Lamp” moved to Purchased'
     );
   }
 );
+
+test.each(['grid', 'list'] as const)('wishes in the %s are selected and ticked', async (layout) => {
+  storeDesk([sampleWish(1, { name: 'Lamp' }), sampleWish(2, { name: 'Mat' })], { layout });
+  await launch(DESK_ROUTE);
+  await perform('Select', /^Lamp, /);
+  expect(screen.getByRole('checkbox', { name: /^Lamp, / })).toBeChecked();
+
+  await fire(screen.getByRole('checkbox', { name: /^Mat, /, checked: false }), 'press');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 selected');
+
+  await tap('Status');
+  await pressBackKey();
+  expect(heading('2 selected')).toBeOnTheScreen();
+  await pressBackKey();
+  expect(button(/^Lamp, /)).toBeOnTheScreen();
+});
 
 test('a sheet hides the screen under it until the escape gesture closes it', async () => {
   storeDesk();

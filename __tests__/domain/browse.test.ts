@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { NO_FILTERS, withoutLostCategories } from '@/domain/browse/filters';
+import { NO_FILTERS, offerCategories, withoutLostCategories } from '@/domain/browse/filters';
 import { browse } from '@/domain/browse/pipeline';
 import { addDays } from '@/domain/dates';
 import { wishScore } from '@/domain/score';
@@ -95,6 +95,26 @@ test('names sort as people read them', () => {
   expect(lines(made(...names.map((name) => ({ name }))), { order: order('name') })).toEqual(names);
 });
 
+test.each([
+  [['Cable 0.125 m', 'Cable 0.5 m', 'Cable 1 m', 'Cable 1.25 m', 'Cable 1.5 m', 'Cable 10 m']],
+  [['1m', '1,25m', '1,5m', '2m']],
+  [
+    [
+      'Puzzle 500',
+      'Puzzle 1,000',
+      'Puzzle 1500',
+      'Puzzle 2.000',
+      'Puzzle 3\u00a0000',
+      '“Puzzle 4’000',
+    ],
+  ],
+  [['1.125 in', '1.2 in', '999', '1,299.5', '1.299,75', '1,00,000', '1.000.001']],
+  [['v1.2.9', 'v1.2.10', 'v1.10.1']],
+  [['Vol ٩', 'Vol 10']],
+])('numbers in names sort by their value: %j', (names) => {
+  expect(lines(made(...names.map((name) => ({ name }))), { order: order('name') })).toEqual(names);
+});
+
 test('wishes with no price stand last under a heading, in both directions', () => {
   const wishes = made({ name: 'Free', price: 0 }, { name: 'Unknown' }, { name: 'Dear', price: 9 });
   expect(lines(wishes, { order: order('price') })).toEqual([
@@ -132,21 +152,60 @@ test.each([
   expect(run(wishes, { search }).counts.all).toBe(found ? 1 : 0);
 });
 
-test('the total still to buy is exact, per currency, without Paused and Purchased', () => {
+test.each([
+  ['wi-fi', 'Wi‑Fi plug'],
+  ['wi–fi', 'Wi-Fi plug'],
+  ["l'eau", 'Lʼeau'],
+  ['mum’s', "Mum's jug"],
+])('searching %j finds %j', (search, name) => {
+  expect(lines(made({ name }), { search })).toEqual([name]);
+});
+
+test.each([
+  ['https://www.Pine.test/stool', ['pine', 'PI', 'pine.test', 'lamp pine'], ['ine', 'www', 'test']],
+  ['https://uk.heron.co.uk:8443/p', ['heron', 'uk.her'], ['co', '8443', 'https']],
+  ['https://bücher.test/stool', ['bucher', 'Büch'], ['stool']],
+])('a search finds the shop of %s by how its name begins', (url, finding, missing) => {
+  const finds = (search) => run(made({ name: 'Lamp', url }), { search }).counts.all === 1;
+  expect([...finding, ...missing].filter(finds)).toEqual(finding);
+});
+
+test('totals are exact, per status and currency, and a purchase counts what was paid', () => {
   const wishes = made(
     { price: 0.1 },
-    { price: 0.2, status: 'considering' },
+    { price: 0.2 },
     { price: 5, currency: 'USD' },
-    { price: 7, status: 'paused' },
-    { price: 9, status: 'purchased' }
+    { price: 3, status: 'considering' },
+    { status: 'paused' },
+    { price: 9, status: 'purchased' },
+    { price: 9, amountPaid: 0, status: 'purchased' },
+    { amountPaid: 4, currency: 'GBP', status: 'purchased' }
   );
-  expect(run(wishes)).toMatchObject({
-    toBuy: [
+  expect(run(wishes).totals).toEqual({
+    wanted: [
       { currency: 'USD', amount: 5 },
       { currency: 'EUR', amount: 0.3 },
     ],
-    mixedCurrencies: true,
+    considering: [{ currency: 'EUR', amount: 3 }],
+    paused: [],
+    purchased: [
+      { currency: 'EUR', amount: 9 },
+      { currency: 'GBP', amount: 4 },
+    ],
   });
+});
+
+test('of many categories, the filter offers the chosen, the most used and the sought', () => {
+  const wishes = made(
+    ...['Tech', 'Tech', 'Home', 'Home', 'Art', 'Café'].map((category) => ({ category }))
+  );
+  const offer = (chosen, typed) => {
+    const { offered, more } = offerCategories(wishes, chosen, typed, 2);
+    return [offered.map(({ name }) => name), more];
+  };
+  expect(offer([], '')).toEqual([['Home', 'Tech'], true]);
+  expect(offer(['art'], '')).toEqual([['Art', 'Home', 'Tech'], true]);
+  expect(offer(['tech'], 'CAFE')).toEqual([['Café', 'Tech'], false]);
 });
 
 describe('against a plain reference', () => {
@@ -205,7 +264,9 @@ describe('against a plain reference', () => {
             const query = { order: order(sort, reversed), tab, unfolded: true };
             const ids = (all) => all.filter((row) => !('divider' in row)).map(({ id }) => id);
             const expected = ids(reference(wishes, query.order, tab));
-            const { rows, counts } = run(wishes, query);
+            const { rows, counts, held, dividerAt } = run(wishes, query);
+            expect(ids(held)).toEqual(expected);
+            expect(dividerAt).toBe(rows.findIndex((row) => 'divider' in row));
             expect(ids(rows)).toEqual(expected);
             expect(ids(run([...wishes].reverse(), query).rows)).toEqual(expected);
             expect(counts[tab]).toBe(expected.length);

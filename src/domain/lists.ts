@@ -1,7 +1,13 @@
+import { spellingKey } from './suggestions';
+import { tidyName } from './text';
 import type { Wish, Wishlist } from './types';
 
 /** The id of the view that holds every wish. */
 export const ALL_WISHES = 'all';
+
+export function wishesIn(wishes: readonly Wish[], viewId: string): readonly Wish[] {
+  return viewId === ALL_WISHES ? wishes : wishes.filter((wish) => wish.wishlistId === viewId);
+}
 
 export function isColorTag(tag: string): boolean {
   return /^#[0-9a-f]{6}$/i.test(tag);
@@ -54,4 +60,19 @@ export function recoveredLists(lists: readonly Wishlist[], wishes: readonly Wish
 
 export function nextSortIndex(lists: readonly Wishlist[]): number {
   return Math.max(-1, ...lists.map((list) => list.sortIndex)) + 1;
+}
+
+/** A place past either end is that end. The same array if nothing moves. */
+export function movedTo(lists: readonly Wishlist[], from: number, to: number): readonly Wishlist[] {
+  const place = Math.min(Math.max(to, 0), lists.length - 1);
+  if (place === from || lists[from] === undefined) return lists;
+  const order = [...lists];
+  order.splice(place, 0, ...order.splice(from, 1));
+  return order;
+}
+
+/** Whether a list other than `exceptId` has that name, as people would read it. */
+export function isNameInUse(lists: readonly Wishlist[], name: string, exceptId?: string): boolean {
+  const key = spellingKey(tidyName(name));
+  return lists.some((list) => list.id !== exceptId && spellingKey(list.name) === key);
 }

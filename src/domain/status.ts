@@ -42,9 +42,9 @@ export interface StatusStep {
 
 /** The changes that a swipe or a long press offers. */
 export function quickSteps(status: Status): StatusStep[] {
-  const steps: StatusStep[] = [
+  if (status === 'purchased') return [{ label: 'Move to Wanted', to: 'wanted' }];
+  return [
     isActive(status) ? { label: 'Pause', to: 'paused' } : { label: 'Resume', to: 'wanted' },
+    { label: 'Mark purchased', to: 'purchased' },
   ];
-  if (status !== 'purchased') steps.push({ label: 'Mark purchased', to: 'purchased' });
-  return steps;
 }

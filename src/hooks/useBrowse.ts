@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { NO_FILTERS, withoutLostCategories } from '@/domain/browse/filters';
-import { browse, type Browsed, type Query, type Tab } from '@/domain/browse/pipeline';
-import { ALL_WISHES } from '@/domain/lists';
+import { arrange, find, rank, type Browsed, type Query, type Tab } from '@/domain/browse/pipeline';
+import { wishesIn } from '@/domain/lists';
 import type { Filters, Order, Wish } from '@/domain/types';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { tellIfFails } from '@/stores/messageStore';
@@ -13,9 +13,11 @@ export interface Browsing extends Browsed {
   /** All that the view holds, before any search or filter. */
   wishes: readonly Wish[];
   query: Query;
+  /** Whether the view has a sort of its own, or follows the default. */
+  ownOrder: boolean;
   setSearch: (search: string) => void;
   setTab: (tab: Tab) => void;
-  setOrder: (order: Order) => void;
+  setOrder: (order: Order | null) => void;
   setFilters: (filters: Filters) => void;
   setUnfolded: (unfolded: boolean) => void;
   clear: () => void;
@@ -31,11 +33,7 @@ export function useBrowse(viewId: string): Browsing {
   const [tab, setTab] = useState<Tab>('all');
   const [unfolded, setUnfolded] = useState(false);
 
-  const wishes = useMemo(
-    () =>
-      viewId === ALL_WISHES ? everyWish : everyWish.filter((one) => one.wishlistId === viewId),
-    [everyWish, viewId]
-  );
+  const wishes = useMemo(() => wishesIn(everyWish, viewId), [everyWish, viewId]);
 
   const storedFilters = prefs?.filters ?? NO_FILTERS;
   const filters = useMemo(
@@ -50,23 +48,28 @@ export function useBrowse(viewId: string): Browsing {
   }, [viewId, wishes]);
 
   const { sort = defaultSort, reversed = false } = prefs?.order ?? {};
+  const order = useMemo(() => ({ sort, reversed }), [sort, reversed]);
   const query = useMemo(
-    (): Query => ({ search, filters, tab, order: { sort, reversed }, unfolded, today }),
-    [search, filters, tab, sort, reversed, unfolded, today]
+    (): Query => ({ search, filters, tab, order, unfolded, today }),
+    [search, filters, tab, order, unfolded, today]
   );
-  const browsed = useMemo(() => browse(wishes, query), [wishes, query]);
+  const found = useMemo(() => find(wishes, search, filters), [wishes, search, filters]);
+  const sorted = useMemo(() => rank(found, order, today), [found, order, today]);
+  const arranged = useMemo(() => arrange(sorted, query), [sorted, query]);
 
   const setFilters = (next: Filters): void =>
     void tellIfFails(changeView(viewId, { filters: next }));
   return {
-    ...browsed,
+    ...found,
+    ...arranged,
     wishes,
     query,
+    ownOrder: Boolean(prefs?.order),
     setSearch,
     setTab,
     setUnfolded,
     setFilters,
-    setOrder: (order) => void tellIfFails(changeView(viewId, { order })),
+    setOrder: (next) => void tellIfFails(changeView(viewId, { order: next })),
     clear: () => {
       setSearch('');
       setTab('all');

@@ -5,19 +5,17 @@ import { Caption } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Divider } from '@/domain/browse/pipeline';
-import type { Layout } from '@/domain/types';
 import { colors, radius, row, sizes, spacing } from '@/theme';
 
 interface Props {
   row: Divider;
-  layout: Layout;
   onUnfold: (unfolded: boolean) => void;
 }
 
-export function DividerRow({ row: { divider, text }, layout, onUnfold }: Props): ReactElement {
+export function DividerRow({ row: { divider, text }, onUnfold }: Props): ReactElement {
   const unfolded = divider === 'unfolded';
   return (
-    <View style={[styles.frame, layout === 'list' && styles.inList]}>
+    <View style={styles.frame}>
       {divider === 'heading' ? (
         <Caption>{text}</Caption>
       ) : (
@@ -27,7 +25,7 @@ export function DividerRow({ row: { divider, text }, layout, onUnfold }: Props):
           onPress={() => onUnfold(!unfolded)}
           style={styles.fold}
         >
-          <Text variant="small" style={styles.words}>
+          <Text variant="small" numberOfLines={1} style={styles.words}>
             {text}
           </Text>
           <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={sizes.smallIcon} />
@@ -38,8 +36,7 @@ export function DividerRow({ row: { divider, text }, layout, onUnfold }: Props):
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingHorizontal: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  inList: { paddingHorizontal: spacing.md },
+  frame: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
   fold: {
     ...row,
     paddingHorizontal: spacing.md,

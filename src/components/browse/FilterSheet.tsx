@@ -1,11 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
+import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { categoriesInUse, NO_FILTERS } from '@/domain/browse/filters';
+import { NO_FILTERS, offerCategories } from '@/domain/browse/filters';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
 import { PRIORITIES, STATUSES, type Filters, type Wish } from '@/domain/types';
 
@@ -18,7 +19,6 @@ interface Props {
 
 export function FilterSheet({ wishes, filters, onApply, onClose }: Props): ReactElement {
   const [chosen, setChosen] = useState(filters);
-  const [categories] = useState(() => categoriesInUse(wishes));
   const apply = (applied: Filters): void => {
     onClose();
     onApply(applied);
@@ -51,13 +51,41 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
         chosen={chosen.statuses}
         onChange={(statuses) => setChosen({ ...chosen, statuses })}
       />
-      <AnyOf
-        label="Category"
-        options={categories}
+      <Categories
+        wishes={wishes}
         chosen={chosen.categories}
         onChange={(keys) => setChosen({ ...chosen, categories: keys })}
       />
     </Sheet>
+  );
+}
+
+const FIRST_CATEGORIES = 12;
+
+type CategoriesProps = Pick<Props, 'wishes'> & Pick<AnyOfProps<string>, 'chosen' | 'onChange'>;
+
+/** Where there are many, the most used come first and the rest are a search or a tap away. */
+function Categories({ wishes, chosen, onChange }: CategoriesProps): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [most, setMost] = useState(FIRST_CATEGORIES);
+  const { offered, more } = offerCategories(wishes, chosen, typed, most);
+  const [many] = useState(more);
+  return (
+    <>
+      <AnyOf label="Category" options={offered} chosen={chosen} onChange={onChange}>
+        {many && <SearchBox label="Find a category" value={typed} onChange={setTyped} />}
+        {offered.length === 0 && (
+          <Text quiet>{many ? 'No category has that name.' : 'No wish here has one yet.'}</Text>
+        )}
+      </AnyOf>
+      {more && (
+        <Button
+          kind="plain"
+          label="More categories"
+          onPress={() => setMost(most + 2 * FIRST_CATEGORIES)}
+        />
+      )}
+    </>
   );
 }
 
@@ -66,6 +94,8 @@ interface AnyOfProps<Key> {
   options: { key: Key; name: string }[];
   chosen: Key[];
   onChange: (chosen: Key[]) => void;
+  /** Stands above the options. */
+  children?: ReactNode;
 }
 
 function AnyOf<Key extends string | number>({
@@ -73,10 +103,11 @@ function AnyOf<Key extends string | number>({
   options,
   chosen,
   onChange,
+  children,
 }: AnyOfProps<Key>): ReactElement {
   return (
     <Field label={label}>
-      {options.length === 0 && <Text quiet>No wish here has one yet.</Text>}
+      {children}
       <ChipRow role="group" label={label}>
         {options.map(({ key, name }) => (
           <Chip

@@ -4,16 +4,21 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { describeOrder, SORT_WORDS } from '@/domain/browse/orders';
 import { SORTS, type Order } from '@/domain/types';
+import { useSettingsStore } from '@/stores/settingsStore';
 
 interface Props {
   title: string;
   order: Order;
   reversible?: boolean;
   onChoose: (order: Order) => void;
+  /** Offered to a view that has a sort of its own. */
+  onFollowDefault?: () => void;
   onClose: () => void;
 }
 
-export function SortSheet({ title, order, reversible, onChoose, onClose }: Props): ReactElement {
+export function SortSheet(props: Props): ReactElement {
+  const { title, order, reversible, onChoose, onFollowDefault, onClose } = props;
+  const defaultSort = useSettingsStore((settings) => settings.defaultSort);
   const choose = (chosen: Order): void => {
     onClose();
     onChoose(chosen);
@@ -42,6 +47,16 @@ export function SortSheet({ title, order, reversible, onChoose, onClose }: Props
           label="Reverse order"
           spokenLabel={`Reverse order: ${describeOrder(opposite)}`}
           onPress={() => choose(opposite)}
+        />
+      )}
+      {onFollowDefault && (
+        <Button
+          kind="plain"
+          label={`Follow the default sort (${SORT_WORDS[defaultSort].name})`}
+          onPress={() => {
+            onClose();
+            onFollowDefault();
+          }}
         />
       )}
     </Sheet>

@@ -1,86 +1,63 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { STATUS_TONES } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { quickSteps } from '@/domain/status';
 import type { Wish } from '@/domain/types';
-import { centered, colors, sizes, spacing, tones } from '@/theme';
+import { centered, spacing, tones } from '@/theme';
 import { changeStatus } from './changeStatus';
-import { STEP_ICONS } from './WishMenu';
+import { STATUS_ICONS } from './statusIcons';
+import { ACTION_WIDTH, type Swipe } from './useSwipe';
 
-const ACTION_WIDTH = sizes.thumbnail + spacing.md;
-
-/** Slides a row aside to offer its quick status changes. */
-export function SwipeActions({
-  wish,
-  children,
-}: {
-  wish: Wish;
-  /** A browser ends a drag with a click, which an open row must ignore. */
-  children: (open: boolean) => ReactNode;
-}): ReactElement {
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [swiped, setSwiped] = useState<Wish | null>(null);
+/** A row's quick status changes. They slide in over its end, so that its name stays in view. */
+export function SwipeActions({ wish, swipe }: { wish: Wish; swipe: Swipe }): ReactElement {
   const steps = quickSteps(wish.status);
-  const open = swiped === wish;
-
-  // A recycled row would otherwise stay open for the next wish that it shows.
-  useEffect(() => {
-    if (swiped === null || swiped === wish) return;
-    swipeable.current?.reset();
-    setSwiped(null);
-  }, [swiped, wish]);
-
-  const actions = (): ReactElement => (
-    <View style={[styles.actions, { width: steps.length * ACTION_WIDTH }]}>
-      {open &&
-        steps.map(({ label, to }) => {
+  const width = steps.length * ACTION_WIDTH;
+  const translateX = swipe.reach.interpolate({ inputRange: [0, width], outputRange: [width, 0] });
+  return (
+    <View style={styles.clip}>
+      <Animated.View style={[styles.actions, { width, transform: [{ translateX }] }]}>
+        {steps.map(({ label, to }) => {
           const { tint, text } = tones[STATUS_TONES[to]];
           return (
-            <Touchable
-              key={to}
-              aria-label={label}
-              style={[styles.action, { backgroundColor: tint }]}
-              onPress={() => {
-                swipeable.current?.close();
-                void changeStatus(wish, to);
-              }}
-            >
-              <Icon name={STEP_ICONS[to]} color={text} />
-              <Text
-                variant="caption"
-                maxFontSizeMultiplier={1.3}
-                style={[styles.label, { color: text }]}
+            <View key={to} style={[styles.ground, { backgroundColor: tint }]}>
+              <Touchable
+                aria-label={label}
+                style={styles.action}
+                onPress={() => {
+                  if (swipe.dragging()) return;
+                  swipe.close();
+                  void changeStatus(wish, to);
+                }}
               >
-                {label}
-              </Text>
-            </Touchable>
+                <Icon name={STATUS_ICONS[to]} color={text} />
+                <Text
+                  variant="caption"
+                  maxFontSizeMultiplier={1.15}
+                  style={[styles.label, { color: text }]}
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            </View>
           );
         })}
+      </Animated.View>
     </View>
-  );
-
-  return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      rightThreshold={sizes.touch}
-      renderRightActions={actions}
-      onSwipeableOpenStartDrag={() => setSwiped(wish)}
-      onSwipeableClose={() => setSwiped(null)}
-      childrenContainerStyle={styles.front}
-    >
-      {children(open)}
-    </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  front: { backgroundColor: colors.page },
-  actions: { flexDirection: 'row' },
+  clip: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'flex-end',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  actions: { flex: 1, flexDirection: 'row' },
+  ground: { flex: 1 },
   action: { ...centered, flex: 1, padding: spacing.xs },
   label: { textAlign: 'center' },
 });

@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { ListMenu } from '@/components/lists/ListMenu';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { countFilters } from '@/domain/browse/filters';
-import { describeOrder, nameOrder } from '@/domain/browse/orders';
-import type { Layout } from '@/domain/types';
+import { nameDirection, nameOrder } from '@/domain/browse/orders';
+import type { Layout, Wishlist } from '@/domain/types';
 import type { Browsing } from '@/hooks/useBrowse';
+import { selectOnly } from '@/stores/selectionStore';
 import { changeSetting } from '@/stores/settingsStore';
 import { tellIfFails } from '@/stores/messageStore';
-import { centered, colors, fieldBox, radius, row, sizes, spacing } from '@/theme';
+import { centered, colors, fieldBox, radius, sizes, spacing } from '@/theme';
 import { FilterSheet } from './FilterSheet';
 import { SortSheet } from './SortSheet';
 
@@ -20,13 +22,15 @@ export function SortButton({ view }: { view: Browsing }): ReactElement {
   return (
     <>
       <Touchable
-        aria-label={`Sort: ${nameOrder(order)}, ${describeOrder(order)}`}
+        aria-label={`Sort: ${nameOrder(order)}, ${nameDirection(order)}`}
         onPress={() => setOpen(true)}
         style={styles.sort}
       >
-        <Icon name={order.reversed ? 'arrow-up' : 'arrow-down'} size={sizes.smallIcon} />
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {nameOrder(order)}
+        </Text>
+        <Text variant="caption" quiet numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {nameDirection(order)}
         </Text>
       </Touchable>
       {open && (
@@ -35,6 +39,7 @@ export function SortButton({ view }: { view: Browsing }): ReactElement {
           title="Sort by"
           order={order}
           onChoose={view.setOrder}
+          onFollowDefault={view.ownOrder ? () => view.setOrder(null) : undefined}
           onClose={() => setOpen(false)}
         />
       )}
@@ -83,12 +88,29 @@ export function LayoutButton({ layout }: { layout: Layout }): ReactElement {
   );
 }
 
+export function MenuButton({ list, view }: { list?: Wishlist; view: Browsing }): ReactElement {
+  const [open, setOpen] = useState(false);
+  const select = (): void => {
+    setOpen(false);
+    selectOnly([]);
+  };
+  return (
+    <>
+      <IconButton icon="ellipsis-vertical" label="List options" onPress={() => setOpen(true)} />
+      {open && (
+        <ListMenu list={list} wishes={view.wishes} shown={view.held} onClose={() => setOpen(false)}>
+          <Row icon="checkmark-circle-outline" label="Select wishes" onPress={select} />
+        </ListMenu>
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   sort: {
     ...fieldBox,
-    ...row,
+    ...centered,
     minHeight: sizes.touch,
-    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
   },

@@ -12,11 +12,13 @@ import { row, sizes, spacing } from '@/theme';
 interface Props {
   viewId: string;
   name: string;
+  /** Makes room for one more button. */
+  compact?: boolean;
   /** Buttons for the end of the line. */
   children?: ReactNode;
 }
 
-export function ViewHeading({ viewId, name, children }: Props): ReactElement {
+export function ViewHeading({ viewId, name, compact, children }: Props): ReactElement {
   const [switching, setSwitching] = useState(false);
   return (
     <View style={styles.line}>
@@ -26,7 +28,13 @@ export function ViewHeading({ viewId, name, children }: Props): ReactElement {
         onPress={() => setSwitching(true)}
         style={styles.switcher}
       >
-        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text
+          variant={compact ? 'subheading' : 'title'}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
           {name}
         </Text>
         <Icon name="chevron-down" size={sizes.smallIcon} />

@@ -1,74 +1,157 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Query, Row } from '@/domain/browse/pipeline';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { openWish } from '@/components/frame/navigation';
+import { columnOf, heightOf, indexAt, topOf, type Grid } from '@/domain/browse/grid';
+import type { Row } from '@/domain/browse/pipeline';
+import { droppedFrom } from '@/domain/priceHistory';
 import type { Layout, Wish } from '@/domain/types';
-import { useColumns } from '@/hooks/useColumns';
+import type { Browsing } from '@/hooks/useBrowse';
+import { usePriceHistories } from '@/hooks/useLibrary';
 import { usePlace } from '@/hooks/usePlace';
-import { spacing } from '@/theme';
+import { useSelectionStore } from '@/stores/selectionStore';
+import { sizes, spacing } from '@/theme';
+import { useCellSize } from './cellSize';
 import { DividerRow } from './DividerRow';
+import { NothingShown } from './NothingShown';
+import { SwipeActions } from './SwipeActions';
+import { useSwipe } from './useSwipe';
 import { WishMenu } from './WishMenu';
 import { WishRow } from './WishRow';
 import { WishTile } from './WishTile';
 
+export interface CollectionHandle {
+  scrollToTop: () => void;
+}
+
 interface Props {
-  rows: Row[];
-  query: Query;
+  view: Browsing;
   layout: Layout;
-  onUnfold: (unfolded: boolean) => void;
+  /** Scrolls away with the wishes. */
+  header: ReactNode;
+  onScrolled: (offset: number) => void;
+  ref: Ref<CollectionHandle>;
 }
 
-const keyOf = (row: Row): string => row.id;
-const typeOf = (row: Row): string => ('divider' in row ? 'divider' : 'wish');
+const IN_BROWSER = Platform.OS === 'web';
 
-function spanOf(layout: { span?: number }, row: Row, _index: number, columns: number): void {
-  layout.span = 'divider' in row ? columns : 1;
-}
-
-// Otherwise the list would follow its old first wish to wherever a new sort puts it.
-const FIXED_OFFSET = { disabled: true };
-
-/** The virtualised grid or list. */
-export function WishCollection({ rows, query, layout, onUnfold }: Props): ReactElement {
+/** The grid or list. Only the cells near the screen exist, and each is reused for other wishes. */
+export function WishCollection({ view, layout, header, onScrolled, ref }: Props): ReactElement {
+  const { rows, dividerAt, query } = view;
   const { order, today, tab, search, filters } = query;
-  const gridColumns = useColumns();
-  const columns = layout === 'grid' ? gridColumns : 1;
+  const ticked = useSelectionStore((selection) => selection.ticked);
+  const histories = usePriceHistories();
+  const still = useReducedMotion();
   const [menuFor, setMenuFor] = useState<Wish | null>(null);
-  const place = usePlace<Row>(columns, JSON.stringify([order, tab, search, filters]));
 
-  const renderItem: ListRenderItem<Row> = useCallback(
-    ({ item }) => {
-      if ('divider' in item) return <DividerRow row={item} layout={layout} onUnfold={onUnfold} />;
-      const cell = { wish: item, today, onLongPress: setMenuFor };
-      return layout === 'grid' ? <WishTile {...cell} sort={order.sort} /> : <WishRow {...cell} />;
-    },
-    [layout, order.sort, today, onUnfold]
+  const { columns, width, height, gap, room, dividerHeight } = useCellSize(layout);
+  const count = rows.length;
+  const grid: Grid = { count, columns, cellHeight: height, gap, dividerAt, dividerHeight };
+  const arrangement = useMemo(
+    () => JSON.stringify([order, tab, search, filters]),
+    [order, tab, search, filters]
   );
 
+  const swipes = layout === 'list' && ticked === null;
+  const swipe = useSwipe(swipes, (y) => {
+    const row = rows[indexAt(grid, y)];
+    return row && 'divider' in row ? undefined : row;
+  });
+  const { close, allowsPress } = swipe;
+  useEffect(close, [close, arrangement, swipes]);
+
+  const place = usePlace(grid, arrangement, (offset) => {
+    close();
+    onScrolled(offset);
+  });
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => place.scrollProps.ref.current?.scrollTo({ y: 0, animated: false }),
+  }));
+
+  const onUnfold = (unfolding: boolean): void => {
+    view.setUnfolded(unfolding);
+    if (unfolding) place.reveal(dividerAt, !still);
+  };
+  const onOpen = useCallback((wish: Wish) => allowsPress(wish) && openWish(wish.id), [allowsPress]);
+  const onLongPress = useCallback(
+    (wish: Wish) => allowsPress(wish) && setMenuFor(wish),
+    [allowsPress]
+  );
+
+  const draw = (index: number): ReactElement => {
+    const row = rows[index] as Row;
+    const top = topOf(grid, index);
+    if ('divider' in row) {
+      return (
+        <View key="divider" style={[styles.cell, { top, width: '100%', height: dividerHeight }]}>
+          <DividerRow row={row} onUnfold={onUnfold} />
+        </View>
+      );
+    }
+    const left = gap + columnOf(grid, index) * (width + gap);
+    const cell = {
+      wish: row,
+      today,
+      priceDropped: droppedFrom(row, histories.get(row.id)) !== null,
+      ticked: ticked?.has(row.id),
+      room,
+      onOpen,
+      onLongPress,
+    };
+    return (
+      <View key={index % place.slots} style={[styles.cell, { top, left, width, height }]}>
+        {layout === 'grid' ? <WishTile {...cell} sort={order.sort} /> : <WishRow {...cell} />}
+        {swipe.wish === row && <SwipeActions wish={row} swipe={swipe} />}
+      </View>
+    );
+  };
+  // A browser reads cells in the order given. A phone goes by position, and moves no view this way.
+  const drawn = IN_BROWSER
+    ? place.drawn
+    : place.drawn.sort((a, b) => (a % place.slots) - (b % place.slots));
+
   return (
-    <View style={[styles.frame, layout === 'grid' && styles.grid]}>
-      <FlashList
-        key={columns}
-        {...place}
+    <>
+      <ScrollView
+        {...place.scrollProps}
         testID="wishes"
-        data={rows}
-        numColumns={columns}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        overrideItemLayout={layout === 'grid' ? spanOf : undefined}
-        maintainVisibleContentPosition={FIXED_OFFSET}
-        keyboardDismissMode="on-drag"
+        // A browser would also drop the keyboard when a search scrolls the view to its top.
+        keyboardDismissMode={IN_BROWSER ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
+        style={styles.scroller}
+        contentContainerStyle={[styles.content, { minHeight: place.leastHeight }]}
+      >
+        <View onLayout={place.onHeaderLayout}>{header}</View>
+        {count === 0 && <NothingShown view={view} />}
+        <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+          <View
+            collapsable={false}
+            onLayout={place.onGridLayout}
+            style={{ height: heightOf(grid) }}
+          >
+            {drawn.map(draw)}
+          </View>
+        </GestureDetector>
+      </ScrollView>
       {menuFor && <WishMenu wish={menuFor} onClose={() => setMenuFor(null)} />}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
-  grid: { paddingHorizontal: spacing.sm },
-  content: { paddingBottom: spacing.md },
+  // A browser would otherwise follow a cell that is being reused.
+  scroller: Platform.select({ web: { overflowAnchor: 'none' } as ViewStyle, default: {} }),
+  // The last line can be scrolled clear of a message.
+  content: { flexGrow: 1, paddingBottom: 2 * sizes.field + spacing.md },
+  cell: { position: 'absolute' },
 });

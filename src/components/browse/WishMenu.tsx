@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
-import type { IconName } from '@/components/ui/Icon';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { quickSteps, type StatusStep } from '@/domain/status';
+import { quickSteps } from '@/domain/status';
 import type { Wish } from '@/domain/types';
+import { selectOnly } from '@/stores/selectionStore';
 import { changeStatus } from './changeStatus';
-
-export const STEP_ICONS: Record<StatusStep['to'], IconName> = {
-  paused: 'pause-outline',
-  wanted: 'play-outline',
-  purchased: 'bag-check-outline',
-};
+import { STATUS_ICONS } from './statusIcons';
 
 /** What a long press offers. */
 export function WishMenu({ wish, onClose }: { wish: Wish; onClose: () => void }): ReactElement {
@@ -21,13 +16,21 @@ export function WishMenu({ wish, onClose }: { wish: Wish; onClose: () => void })
           <Row
             key={to}
             label={label}
-            icon={STEP_ICONS[to]}
+            icon={STATUS_ICONS[to]}
             onPress={() => {
               onClose();
               void changeStatus(wish, to);
             }}
           />
         ))}
+        <Row
+          label="Select"
+          icon="checkmark-circle-outline"
+          onPress={() => {
+            onClose();
+            selectOnly([wish.id]);
+          }}
+        />
       </RowGroup>
     </Sheet>
   );

@@ -2,75 +2,74 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatusBadge } from '@/components/ui/Badge';
 import { Picture } from '@/components/ui/Picture';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { OVERDUE } from '@/domain/dates';
+import { describeDate, SIGNAL_NAMES, signalOf } from '@/domain/browse/captions';
+import { shopOf } from '@/domain/links';
 import { PRIORITY_NAMES } from '@/domain/status';
-import { colors, outline, radius, row, sizes, spacing, tones } from '@/theme';
-import { cellBehaviour, dueText, priceText, scoreText, type CellProps } from './cell';
-import { SwipeActions } from './SwipeActions';
+import { deviceLocale } from '@/services/device/locale';
+import { colors, outline, radius, row, sizes, spacing } from '@/theme';
+import { cellBehaviour, scoreOf, type CellProps } from './cell';
+import { cellStyles, Cost, Fact, Name, Note, Tick } from './CellParts';
+
+/** What the longest status takes of the price's line. */
+const STATUS_ROOM = 100;
 
 export const WishRow = memo(function WishRow(props: CellProps): ReactElement {
-  const { wish, today } = props;
+  const { wish, today, priceDropped, ticked, room } = props;
+  const shop = wish.url && shopOf(wish.url);
+  const signal = signalOf(wish, today, priceDropped);
   const priority = PRIORITY_NAMES[wish.priority];
-  const score = scoreText(wish, today);
-  const due = dueText(wish, today);
+  const score = scoreOf(wish, today);
+  const scoreText = score === null ? null : `Score ${score}`;
+  const date = describeDate(wish, today, deviceLocale());
   return (
-    <SwipeActions wish={wish}>
-      {(open) => (
-        <Touchable
-          testID="wish-row"
-          style={styles.row}
-          {...cellBehaviour(props, [priority, score, due])}
-          {...(open && { onPress: undefined, onLongPress: undefined })}
-        >
-          <Picture small name={wish.name} imagePath={wish.imagePath} style={styles.thumbnail} />
-          <View style={styles.words}>
-            <Text variant="strong" numberOfLines={2}>
-              {wish.name}
-            </Text>
-            <View style={styles.line}>
-              <Text variant="small" quiet={wish.price === null} style={styles.wide}>
-                {priceText(wish)}
-              </Text>
-              <StatusBadge status={wish.status} />
-            </View>
-            <View style={styles.line}>
-              <Text variant="caption" quiet style={styles.priority}>
-                {priority}
-              </Text>
-              <Text variant="caption" quiet style={styles.wide}>
-                {score}
-              </Text>
-              <Text variant="caption" quiet style={due === OVERDUE && styles.overdue}>
-                {due}
-              </Text>
-            </View>
+    <Touchable
+      testID="wish-row"
+      style={[styles.row, ticked && styles.ticked]}
+      {...cellBehaviour(props, [priority, scoreText, date, shop, signal && SIGNAL_NAMES[signal]])}
+    >
+      <Picture small name={wish.name} imagePath={wish.imagePath} style={styles.thumbnail} />
+      <View style={styles.words}>
+        <View style={[cellStyles.top, ticked !== undefined && styles.besideTick]}>
+          <Name wish={wish} lines={shop || signal ? 1 : 2} />
+          <Note atEnd shop={shop} signal={signal} />
+        </View>
+        <View style={cellStyles.line}>
+          <Cost wish={wish} room={room - STATUS_ROOM} />
+          <StatusBadge status={wish.status} />
+        </View>
+        <View style={cellStyles.line}>
+          <Fact>{scoreText === null ? priority : `${priority} · ${scoreText}`}</Fact>
+          {date !== null && <Fact style={cellStyles.yielding}>{date}</Fact>}
+        </View>
+        {ticked !== undefined && (
+          <View style={styles.tick}>
+            <Tick ticked={ticked} />
           </View>
-        </Touchable>
-      )}
-    </SwipeActions>
+        )}
+      </View>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
     ...row,
+    flex: 1,
     gap: spacing.md,
-    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
+  ticked: { backgroundColor: colors.wash },
   thumbnail: {
     ...outline,
     width: sizes.thumbnail,
     height: sizes.thumbnail,
     borderRadius: radius.md,
   },
-  words: { flex: 1, gap: spacing.xs },
-  line: { ...row, flexWrap: 'wrap', columnGap: spacing.xs },
-  wide: { flexGrow: 1, flexShrink: 1 },
-  priority: { minWidth: '28%' },
-  overdue: { color: tones.red.text },
+  words: { flex: 1, alignSelf: 'stretch', gap: spacing.xs / 2 },
+  besideTick: { marginEnd: spacing.xl },
+  tick: { position: 'absolute', top: 0, end: 0 },
 });

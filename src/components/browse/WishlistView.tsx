@@ -1,77 +1,106 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
 import { NotFound } from '@/components/frame/NotFound';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
+import type { Tab } from '@/domain/browse/pipeline';
 import { ALL_WISHES } from '@/domain/lists';
+import type { Wishlist } from '@/domain/types';
 import { useBrowse } from '@/hooks/useBrowse';
 import { useList, useWishesReady } from '@/hooks/useLibrary';
+import { stopSelecting, useSelectionStore } from '@/stores/selectionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
+import { SelectionBar } from './selection/SelectionBar';
+import { SelectionHeading } from './selection/SelectionHeading';
 import { StatusTabs } from './StatusTabs';
-import { Summary } from './Summary';
-import { FilterButton, LayoutButton, SortButton } from './ToolbarButtons';
+import { FilterButton, LayoutButton, MenuButton, SortButton } from './ToolbarButtons';
+import { Totals } from './Totals';
 import { ViewHeading } from './ViewHeading';
-import { WishCollection } from './WishCollection';
+import { WishCollection, type CollectionHandle } from './WishCollection';
 
 export function WishlistView({ viewId }: { viewId: string }): ReactElement {
   const ready = useWishesReady();
   const list = useList(viewId);
-  const name = viewId === ALL_WISHES ? 'All wishes' : list?.name;
-  if (!ready || name === undefined) return <NotFound what="List" />;
+  if (!ready || (!list && viewId !== ALL_WISHES)) return <NotFound what="List" />;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <LoadedView key={viewId} viewId={viewId} name={name} />
+      <LoadedView key={viewId} list={list} />
     </KeyboardAvoidingView>
   );
 }
 
-function LoadedView({ viewId, name }: { viewId: string; name: string }): ReactElement {
+/** With no list, it is All wishes. */
+function LoadedView({ list }: { list?: Wishlist }): ReactElement {
+  const { id: viewId, name } = list ?? { id: ALL_WISHES, name: 'All wishes' };
   const view = useBrowse(viewId);
   const layout = useSettingsStore((settings) => settings.layout);
-  const { query, rows } = view;
+  const selecting = useSelectionStore(({ ticked }) => ticked !== null);
+  const [searchHidden, setSearchHidden] = useState(false);
+  const collection = useRef<CollectionHandle>(null);
+  const searchBox = useRef<TextInput>(null);
+  useFocusEffect(useCallback(() => stopSelecting, []));
 
   if (view.wishes.length === 0) {
     return (
       <Screen>
-        <ViewHeading viewId={viewId} name={name} />
+        <ViewHeading viewId={viewId} name={name}>
+          {list && <MenuButton list={list} view={view} />}
+        </ViewHeading>
         <FirstWish listId={viewId} />
       </Screen>
     );
   }
+
+  const showSearch = (): void => {
+    collection.current?.scrollToTop();
+    searchBox.current?.focus();
+  };
+  const chooseTab = (tab: Tab): void =>
+    tab === view.query.tab ? collection.current?.scrollToTop() : view.setTab(tab);
+
   return (
     <Screen>
-      <ViewHeading viewId={viewId} name={name}>
-        <FilterButton view={view} />
-        <LayoutButton layout={layout} />
-      </ViewHeading>
-      <View style={styles.tools}>
-        <SearchBox
-          label="Search"
-          value={query.search}
-          onChange={view.setSearch}
-          style={styles.fill}
-        />
-        <SortButton view={view} />
-      </View>
-      <StatusTabs tab={query.tab} counts={view.counts} onChange={view.setTab} />
-      {rows.length === 0 ? (
-        <EmptyState
-          icon="search"
-          title="No wishes match"
-          text="Try other words, another tab or fewer filters."
-          action="Clear filters"
-          onPress={view.clear}
-        />
+      {selecting ? (
+        <SelectionHeading view={view}>
+          <LayoutButton layout={layout} />
+        </SelectionHeading>
       ) : (
-        <>
-          <Summary view={view} />
-          <WishCollection rows={rows} query={query} layout={layout} onUnfold={view.setUnfolded} />
-        </>
+        <ViewHeading viewId={viewId} name={name} compact={searchHidden}>
+          {searchHidden && <IconButton icon="search" label="Go to search" onPress={showSearch} />}
+          <FilterButton view={view} />
+          <LayoutButton layout={layout} />
+          <MenuButton list={list} view={view} />
+        </ViewHeading>
       )}
+      <StatusTabs tab={view.query.tab} counts={view.counts} onChange={chooseTab} />
+      <WishCollection
+        ref={collection}
+        view={view}
+        layout={layout}
+        onScrolled={(offset) => setSearchHidden(offset > sizes.touch)}
+        header={
+          <View style={styles.header}>
+            <View style={styles.tools}>
+              <SearchBox
+                ref={searchBox}
+                label="Search"
+                value={view.query.search}
+                onChange={view.setSearch}
+                style={styles.fill}
+              />
+              <SortButton view={view} />
+            </View>
+            <Totals view={view} />
+          </View>
+        }
+      />
+      {selecting && <SelectionBar view={view} />}
     </Screen>
   );
 }
@@ -93,11 +122,7 @@ function FirstWish({ listId }: { listId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.xs,
-  },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  tools: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
 });

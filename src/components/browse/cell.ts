@@ -1,26 +1,37 @@
 import type { AccessibilityActionEvent } from 'react-native';
-import { openWish } from '@/components/frame/navigation';
 import type { TouchableProps } from '@/components/ui/Touchable';
 import { describeDue, formatDay } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
 import { wishScore } from '@/domain/score';
-import { quickSteps, STATUS_NAMES } from '@/domain/status';
+import { amountPaidOf, quickSteps, STATUS_NAMES } from '@/domain/status';
 import type { Day, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
+import { selectOnly, toggleTick } from '@/stores/selectionStore';
 import { changeStatus } from './changeStatus';
 
 export interface CellProps {
   wish: Wish;
   today: Day;
+  priceDropped: boolean;
+  /** None unless the user is selecting. */
+  ticked: boolean | undefined;
+  /** See `CellSize`. */
+  room: number;
+  onOpen: (wish: Wish) => void;
   onLongPress: (wish: Wish) => void;
 }
 
-export function priceText({ price, currency }: Wish): string {
+export function priceText({ price, currency }: Pick<Wish, 'price' | 'currency'>): string {
   return price === null ? 'No price' : formatMoney(price, currency, deviceLocale());
 }
 
-export function scoreText(wish: Wish, today: Day): string | null {
-  return wish.status === 'purchased' ? null : `Score ${wishScore(wish, today)}`;
+/** A purchase shows what was paid, which is what its tab adds up. */
+export function costText(wish: Wish): string {
+  return priceText({ price: amountPaidOf(wish) ?? wish.price, currency: wish.currency });
+}
+
+export function scoreOf(wish: Wish, today: Day): number | null {
+  return wish.status === 'purchased' ? null : wishScore(wish, today);
 }
 
 /** A purchase has been decided, so its date is never overdue. */
@@ -30,18 +41,30 @@ export function dueText({ decisionDate, status }: Wish, today: Day): string | nu
   return describeDue(decisionDate, today, deviceLocale());
 }
 
+const SELECT = { name: 'select', label: 'Select' };
+
 /** What a tile and a row both do when touched, and say and offer to a screen reader. */
 export function cellBehaviour(
-  { wish, onLongPress }: CellProps,
+  { wish, ticked, onOpen, onLongPress }: CellProps,
   facts: (string | null)[]
 ): Omit<TouchableProps, 'children'> {
-  const words = [wish.name, priceText(wish), STATUS_NAMES[wish.status], ...facts];
+  const words = [wish.name, costText(wish), STATUS_NAMES[wish.status], ...facts];
+  const label = words.filter(Boolean).join(', ');
+  if (ticked !== undefined) {
+    return {
+      role: 'checkbox',
+      'aria-label': label,
+      'aria-checked': ticked,
+      onPress: () => toggleTick(wish.id),
+    };
+  }
+  const steps = quickSteps(wish.status).map(({ label, to }) => ({ name: to, label }));
   return {
-    'aria-label': words.filter(Boolean).join(', '),
-    onPress: () => openWish(wish.id),
+    'aria-label': label,
+    onPress: () => onOpen(wish),
     onLongPress: () => onLongPress(wish),
-    accessibilityActions: quickSteps(wish.status).map(({ label, to }) => ({ name: to, label })),
-    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
-      changeStatus(wish, nativeEvent.actionName as Status),
+    accessibilityActions: [...steps, SELECT],
+    onAccessibilityAction: ({ nativeEvent: { actionName } }: AccessibilityActionEvent) =>
+      actionName === SELECT.name ? selectOnly([wish.id]) : changeStatus(wish, actionName as Status),
   };
 }

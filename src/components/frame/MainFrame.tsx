@@ -7,6 +7,7 @@ import { BarButton } from '@/components/ui/BarButton';
 import { Icon } from '@/components/ui/Icon';
 import { FootBar } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
+import { useSelectionStore } from '@/stores/selectionStore';
 import { centered, colors, radius, row, sizes, spacing } from '@/theme';
 import { goBack, goHome } from './navigation';
 import { PlainStack } from './PlainStack';
@@ -21,12 +22,15 @@ export function MainFrame(): ReactElement {
   );
 }
 
-function BottomBar(): ReactElement {
+function BottomBar(): ReactElement | null {
+  const selecting = useSelectionStore(({ ticked }) => ticked !== null);
   const path = usePathname();
   const [adding, setAdding] = useState<'list' | 'wish' | null>(null);
   const close = (): void => setAdding(null);
   const atHome = path === '/';
   const inSettings = path === '/settings';
+  // The view puts the selection's actions in its place.
+  if (selecting) return null;
   return (
     <FootBar>
       <View style={styles.bar}>

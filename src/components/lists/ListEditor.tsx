@@ -1,20 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Counter } from '@/components/ui/Counter';
-import { ErrorText, Field } from '@/components/ui/Field';
-import { Sheet } from '@/components/ui/Sheet';
+import { Field } from '@/components/ui/Field';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
 import { LIMITS } from '@/domain/limits';
+import { isNameInUse } from '@/domain/lists';
 import type { Wishlist } from '@/domain/types';
-import { useSingleRun } from '@/hooks/useSingleRun';
 import { listFormSchema, type ListForm } from '@/schemas/forms';
+import { allLists } from '@/stores/libraryStore';
 import { createList, editList } from '@/stores/listActions';
-import { saveFailureText } from '@/stores/messageStore';
-import { spacing } from '@/theme';
 import { TagPicker } from './TagPicker';
 
 interface Props {
@@ -27,66 +25,61 @@ interface Props {
 }
 
 export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElement {
-  const { control, handleSubmit, setError, formState } = useForm<ListForm>({
+  const form = useForm<ListForm>({
     resolver: zodResolver(listFormSchema),
     defaultValues: { name: list?.name ?? '', tag: list?.tag ?? null },
   });
-  const [saving, run] = useSingleRun();
+  const { control } = form;
+  // As they were before Save, which would have the new list take its own name.
+  const [lists] = useState(allLists);
+  const saved = useRef<Wishlist>(null);
 
-  const store = async (form: ListForm): Promise<void> => {
-    try {
-      const saved = await (list ? editList(list.id, form) : createList(form));
-      onClose();
-      onSaved?.(saved);
-    } catch (error) {
-      setError('root', { message: saveFailureText(error) });
-    }
+  const store = async (values: ListForm): Promise<void> => {
+    saved.current = await (list ? editList(list.id, values) : createList(values));
   };
-  const save = (): void => run(handleSubmit(store));
+  const close = (): void => {
+    onClose();
+    if (saved.current) onSaved?.(saved.current);
+  };
 
   return (
-    <Sheet
-      title={list ? 'Rename list' : 'New list'}
-      onClose={onClose}
-      holdsWork={formState.isDirty}
-      footer={
-        <View style={styles.footer}>
-          <ErrorText>{formState.errors.root?.message}</ErrorText>
-          <Button label="Save" busy={saving} onPress={save} />
-        </View>
-      }
-    >
-      {reason !== undefined && <Text quiet>{reason}</Text>}
-      <Controller
-        control={control}
-        name="name"
-        render={({ field, fieldState: { error } }) => (
-          <Field
-            label="Name"
-            error={error?.message}
-            aside={<Counter text={field.value} limit={LIMITS.listName} />}
-          >
-            <TextBox
-              ref={field.ref}
-              label="Name"
-              placeholder="Birthday, Home office…"
-              autoFocus
-              returnKeyType="done"
-              invalid={error !== undefined}
-              value={field.value}
-              onChangeText={field.onChange}
-              onSubmitEditing={save}
-            />
-          </Field>
-        )}
-      />
-      <Controller
-        control={control}
-        name="tag"
-        render={({ field }) => <TagPicker value={field.value} onChange={field.onChange} />}
-      />
-    </Sheet>
+    <FormSheet title={list ? 'Rename list' : 'New list'} form={form} store={store} onClose={close}>
+      {(save) => (
+        <>
+          {reason !== undefined && <Text quiet>{reason}</Text>}
+          <Controller
+            control={control}
+            name="name"
+            render={({ field, fieldState: { error } }) => (
+              <Field
+                label="Name"
+                error={error?.message}
+                aside={<Counter text={field.value} limit={LIMITS.listName} />}
+              >
+                <TextBox
+                  ref={field.ref}
+                  label="Name"
+                  placeholder="Birthday, Home office…"
+                  autoFocus
+                  returnKeyType="done"
+                  invalid={error !== undefined}
+                  value={field.value}
+                  onChangeText={field.onChange}
+                  onSubmitEditing={save}
+                />
+                {isNameInUse(lists, field.value, list?.id) && (
+                  <Notice text="Another list already has this name." />
+                )}
+              </Field>
+            )}
+          />
+          <Controller
+            control={control}
+            name="tag"
+            render={({ field }) => <TagPicker value={field.value} onChange={field.onChange} />}
+          />
+        </>
+      )}
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ footer: { flex: 1, gap: spacing.sm } });

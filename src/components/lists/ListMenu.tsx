@@ -1,78 +1,58 @@
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ExportRow, ShareListRow } from '@/components/send/SendRows';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { countWishes, quoted } from '@/domain/text';
-import type { Wishlist } from '@/domain/types';
+import type { Wish, Wishlist } from '@/domain/types';
 import { useLists } from '@/hooks/useLibrary';
-import { deviceLocale } from '@/services/device/locale';
-import { tellIfFails, showMessage } from '@/stores/messageStore';
-import { deleteList } from '@/stores/listActions';
+import { DeleteListSheet } from './DeleteListSheet';
 import { ListEditor } from './ListEditor';
-import { ListPicker } from './ListPicker';
+import { ReorderSheet } from './ReorderSheet';
 
-export type ListStep = 'menu' | 'rename' | 'delete' | 'move';
+export type ListStep = 'menu' | 'rename' | 'delete' | 'reorder' | 'budget' | 'prices';
 
 interface Props {
-  list: Wishlist;
-  count: number;
-  firstStep: ListStep;
+  /** None for All wishes. */
+  list?: Wishlist;
+  /** All that the list holds. */
+  wishes: readonly Wish[];
+  /** Those whose prices to check, where a view shows only some. */
+  shown?: readonly Wish[];
+  firstStep?: ListStep;
+  /** A row to stand first. */
+  children?: ReactNode;
   onClose: () => void;
 }
 
-/** Renaming and deleting a list, one sheet at a time. */
-export function ListMenu({ list, count, firstStep, onClose }: Props): ReactElement {
+/** What can be done with a list, from its card or its view, one sheet at a time. */
+export function ListMenu(props: Props): ReactElement {
+  const { list, wishes, firstStep = 'menu', children, onClose } = props;
   const [step, setStep] = useState(firstStep);
-  const onlyList = useLists().length === 1;
+  const several = useLists().length > 1;
 
-  const remove = async (moveTo: string | null): Promise<void> => {
-    onClose();
-    if (await tellIfFails(deleteList(list.id, moveTo), moveTo ? 'moved' : 'deleted'))
-      showMessage(`Deleted ${quoted(list.name)}`);
-  };
-
-  if (step === 'rename') return <ListEditor list={list} onClose={onClose} />;
-  if (step === 'move') {
-    return (
-      <ListPicker
-        title="Move wishes to"
-        except={list.id}
-        reason={`Name the list that takes the wishes from ${quoted(list.name)}.`}
-        onChoose={remove}
-        onClose={onClose}
-      />
-    );
-  }
-  if (step === 'menu') {
-    return (
-      <Sheet title={list.name} onClose={onClose}>
-        <RowGroup>
-          <Row icon="create-outline" label="Rename" onPress={() => setStep('rename')} />
-          <Row danger icon="trash-outline" label="Delete" onPress={() => setStep('delete')} />
-        </RowGroup>
-      </Sheet>
-    );
+  if (list) {
+    if (step === 'rename') return <ListEditor list={list} onClose={onClose} />;
+    if (step === 'reorder') return <ReorderSheet listId={list.id} onClose={onClose} />;
+    if (step === 'delete')
+      return <DeleteListSheet list={list} count={wishes.length} onClose={onClose} />;
   }
   return (
-    <Sheet key="delete" title={`Delete ${quoted(list.name)}?`} onClose={onClose}>
-      <Text>
-        {count === 0
-          ? 'This list is empty.'
-          : `It holds ${countWishes(count, deviceLocale())}. Deleted wishes can't be brought back.`}
-      </Text>
-      {count > 0 && (
-        <Button
-          label={`Move wishes to ${onlyList ? 'a new' : 'another'} list`}
-          onPress={() => setStep('move')}
-        />
+    <Sheet title={list?.name ?? 'All wishes'} onClose={onClose}>
+      {wishes.length > 0 && (
+        <RowGroup>
+          {children}
+          <ShareListRow list={list} onDone={onClose} />
+          <ExportRow list={list} onDone={onClose} />
+        </RowGroup>
       )}
-      <Button
-        kind="danger"
-        label={count > 0 ? 'Delete list and wishes' : 'Delete list'}
-        onPress={() => remove(null)}
-      />
-      <Button kind="outlined" label="Cancel" onPress={onClose} />
+      {list && (
+        <RowGroup>
+          <Row icon="create-outline" label="Rename" onPress={() => setStep('rename')} />
+          {several && (
+            <Row icon="swap-vertical" label="Reorder lists" onPress={() => setStep('reorder')} />
+          )}
+          <Row danger icon="trash-outline" label="Delete" onPress={() => setStep('delete')} />
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

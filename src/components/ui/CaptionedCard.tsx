@@ -7,18 +7,15 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface Props extends Omit<TouchableProps, 'children'> {
   imagePath: string | null;
   name: string;
-  /** Laid over the picture's top corner. */
-  corner?: ReactNode;
   children: ReactNode;
 }
 
 /** A square picture over a caption strip: a list on the home screen, a wish in the grid. */
-export function CaptionedCard({ imagePath, name, corner, children, ...rest }: Props): ReactElement {
+export function CaptionedCard({ imagePath, name, style, children, ...rest }: Props): ReactElement {
   return (
-    <Touchable shrinks style={styles.card} {...rest}>
+    <Touchable shrinks style={[styles.card, style]} {...rest}>
       <Picture imagePath={imagePath} name={name} style={styles.picture} />
       <View style={styles.caption}>{children}</View>
-      {corner && <View style={styles.corner}>{corner}</View>}
     </Touchable>
   );
 }
@@ -30,10 +27,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card - 1,
     borderTopRightRadius: radius.card - 1,
   },
-  corner: { position: 'absolute', top: spacing.sm, start: spacing.sm, end: spacing.sm },
   caption: {
     flexGrow: 1,
-    gap: spacing.xs,
     padding: spacing.sm,
     borderTopWidth: 1,
     borderColor: colors.ink,

@@ -1,6 +1,7 @@
 import { spellingKey, valuesInUse } from '../suggestions';
+import { fold } from '../text';
 import type { Filters, Wish } from '../types';
-import { readingOrderKey } from './keys';
+import { readingOrderKey } from './readingOrder';
 
 export const NO_FILTERS: Filters = { categories: [], statuses: [], priorities: [] };
 
@@ -13,11 +14,27 @@ export interface Category {
   name: string;
 }
 
-/** In reading order. */
-export function categoriesInUse(wishes: readonly Wish[]): Category[] {
-  return valuesInUse(wishes, 'category')
+export interface CategoryOffer {
+  /** In reading order. */
+  offered: Category[];
+  more: boolean;
+}
+
+/** The `chosen` categories, and the `most` most used of those that match what is typed. */
+export function offerCategories(
+  wishes: readonly Wish[],
+  chosen: readonly string[],
+  typed: string,
+  most: number
+): CategoryOffer {
+  const inUse = valuesInUse(wishes, 'category');
+  const sought = fold(typed.trim());
+  const matching = sought === '' ? inUse : inUse.filter((name) => fold(name).includes(sought));
+  const kept = chosen.length > 0 ? inUse.filter((name) => chosen.includes(spellingKey(name))) : [];
+  const offered = [...new Set([...kept, ...matching.slice(0, most)])]
     .map((name) => ({ key: spellingKey(name), name, order: readingOrderKey(name) }))
     .sort((a, b) => (a.order < b.order ? -1 : 1));
+  return { offered, more: matching.length > most };
 }
 
 /** The same object when every chosen category is still some wish's. */

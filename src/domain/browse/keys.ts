@@ -1,10 +1,12 @@
 import { dayNumber } from '../dates';
-import { memoizeWeakly } from '../memoize';
+import { shopOf } from '../links';
+import { memoize, memoizeWeakly } from '../memoize';
 import { scoreBasis, type ScoreBasis } from '../score';
 import { spellingKey } from '../suggestions';
 import { fold } from '../text';
 import type { Wish } from '../types';
 import { newestFirst } from '../wishes';
+import { readingOrderKey } from './readingOrder';
 
 /** A wish with all that browsing compares, worked out once. The text keys wait for first use. */
 export interface Keyed {
@@ -14,6 +16,7 @@ export interface Keyed {
   decisionDay: number | null;
   name: string | undefined;
   text: string | undefined;
+  shop: string | undefined;
 }
 
 const keyed = memoizeWeakly((wish: Wish): Keyed => ({
@@ -23,27 +26,38 @@ const keyed = memoizeWeakly((wish: Wish): Keyed => ({
   decisionDay: wish.decisionDate === null ? null : dayNumber(wish.decisionDate),
   name: undefined,
   text: undefined,
+  shop: undefined,
 }));
-
-const OPENING_MARKS = /^[^\p{L}\p{N}]+(?=[\p{L}\p{N}])/u;
-
-/** A number is led by its length, so that plain text order puts "Lamp 2" before "Lamp 10". */
-export function readingOrderKey(name: string): string {
-  return fold(name)
-    .replace(OPENING_MARKS, '')
-    .replace(
-      /0*(\d+)/g,
-      (_all, digits: string) => `0${String.fromCharCode(digits.length)}${digits}`
-    );
-}
 
 export function nameKey(entry: Keyed): string {
   return (entry.name ??= readingOrderKey(entry.wish.name));
 }
 
-export function searchText(entry: Keyed): string {
+function searchText(entry: Keyed): string {
   const { name, brand, category, notes, whyIWantIt } = entry.wish;
   return (entry.text ??= fold([name, brand, category, notes, whyIWantIt].join('\n')));
+}
+
+const HOST_ENDING = /(?:\.(?:com?|org?|net?|ac|edu|gov)(?=\.[a-z]{2}$))?\.[^.]*$/;
+
+/** A line for each place where a shop's name may begin: "\nuk.pine.test\npine.test". */
+const shopLines = memoize((shop: string): string => {
+  const labels = fold(shop).split('.');
+  const named = shop.replace(HOST_ENDING, '').split('.');
+  return named.map((_label, at) => `\n${labels.slice(at).join('.')}`).join('');
+});
+
+function shopText(entry: Keyed): string {
+  const { url } = entry.wish;
+  return (entry.shop ??= url === null ? '' : shopLines(shopOf(url)));
+}
+
+/** Whether a folded word occurs in a wish's text, or begins the name of its shop. */
+export function matchesWord(word: string): (entry: Keyed) => boolean {
+  const lineStart = `\n${word}`;
+  return (entry) =>
+    (entry.text ?? searchText(entry)).includes(word) ||
+    (entry.shop ?? shopText(entry)).includes(lineStart);
 }
 
 /** Builds every key of a wish ahead of need. */
@@ -51,6 +65,7 @@ export function prepareKeys(wish: Wish): void {
   const entry = keyed(wish);
   nameKey(entry);
   searchText(entry);
+  shopText(entry);
 }
 
 /** The wishes with their keys, newest first. */

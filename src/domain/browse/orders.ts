@@ -22,6 +22,19 @@ export function describeOrder({ sort, reversed }: Order): string {
   return SORT_WORDS[sort][reversed ? 'reversed' : 'forward'];
 }
 
+const DIRECTIONS: Record<Sort, [forward: string, reversed: string]> = {
+  score: ['top score first', 'low score first'],
+  newest: ['new to old', 'old to new'],
+  price: ['low to high', 'high to low'],
+  decisionDate: ['soonest first', 'latest first'],
+  name: ['A to Z', 'Z to A'],
+};
+
+/** Short enough for a button. An arrow would mean the highest score, but the lowest price. */
+export function nameDirection({ sort, reversed }: Order): string {
+  return DIRECTIONS[sort][reversed ? 1 : 0];
+}
+
 export function nameOrder({ sort, reversed }: Order): string {
   return sort === 'newest' && reversed ? 'Oldest' : SORT_WORDS[sort].name;
 }

@@ -1,10 +1,9 @@
 import { dayNumber } from '../dates';
-import { toCents } from '../money';
-import { isActive } from '../status';
 import { fold } from '../text';
-import type { Day, Filters, Order, Sort, Status, Wish } from '../types';
-import { indexOf, searchText, type Keyed } from './keys';
-import { sortEntries } from './sort';
+import type { Day, Filters, Money, Order, Sort, Status, Wish } from '../types';
+import { indexOf, matchesWord, type Keyed } from './keys';
+import { sortEntries, type Sorted } from './sort';
+import { totalOf } from './totals';
 
 export type Tab = 'all' | Status;
 
@@ -27,13 +26,22 @@ export interface Divider {
 
 export type Row = Wish | Divider;
 
-export interface Browsed {
-  rows: Row[];
+/** What the search and the filters leave, whatever the tab and the order. */
+export interface Found {
+  entries: readonly Keyed[];
   counts: Record<Tab, number>;
-  /** The prices of Wanted and Considering wishes, by currency, largest first. */
-  toBuy: { currency: string; amount: number }[];
-  mixedCurrencies: boolean;
+  totals: Record<Status, Money[]>;
 }
+
+export interface Arranged {
+  rows: Row[];
+  /** Where the divider stands among the rows, or -1. */
+  dividerAt: number;
+  /** The tab's wishes in order, with those that are folded away. */
+  held: Wish[];
+}
+
+export type Browsed = Found & Arranged;
 
 const UNRANKED_HEADINGS: Partial<Record<Sort, string>> = {
   price: 'No price',
@@ -42,80 +50,78 @@ const UNRANKED_HEADINGS: Partial<Record<Sort, string>> = {
 
 const searchWords = (search: string): string[] => [...new Set(fold(search).match(/\S+/g))];
 
-function matching(index: readonly Keyed[], words: string[], filters: Filters): readonly Keyed[] {
-  const { priorities } = filters;
+export function find(wishes: readonly Wish[], search: string, filters: Filters): Found {
+  const { priorities, statuses } = filters;
   const categories = new Set<string | null>(filters.categories);
-  let found = index;
-  if (priorities.length > 0) found = found.filter(({ wish }) => priorities.includes(wish.priority));
-  if (categories.size > 0) found = found.filter(({ category }) => categories.has(category));
-  for (const word of words) {
-    found = found.filter((entry) => (entry.text ?? searchText(entry)).includes(word));
-  }
-  return found;
+  let entries = indexOf(wishes);
+  if (priorities.length > 0)
+    entries = entries.filter(({ wish }) => priorities.includes(wish.priority));
+  if (categories.size > 0) entries = entries.filter(({ category }) => categories.has(category));
+  for (const word of searchWords(search)) entries = entries.filter(matchesWord(word));
+
+  const withStatus: Record<Status, Wish[]> = {
+    wanted: [],
+    considering: [],
+    purchased: [],
+    paused: [],
+  };
+  for (const { wish } of entries) withStatus[wish.status].push(wish);
+  const byStatus = <Value>(read: (some: Wish[]) => Value): Record<Status, Value> =>
+    Object.fromEntries(
+      Object.entries(withStatus).map(([status, some]) => [status, read(some)])
+    ) as Record<Status, Value>;
+
+  const counts = byStatus(({ length }) => length);
+  const all =
+    statuses.length > 0 ? statuses.reduce((sum, one) => sum + counts[one], 0) : entries.length;
+  return { entries, counts: { ...counts, all }, totals: byStatus(totalOf) };
 }
 
-function totals(entries: readonly Keyed[]): Pick<Browsed, 'toBuy' | 'mixedCurrencies'> {
-  const cents: Record<string, number> = {};
-  const priced = new Set<string>();
-  for (const { wish } of entries) {
-    if (wish.price === null) continue;
-    priced.add(wish.currency);
-    if (isActive(wish.status))
-      cents[wish.currency] = (cents[wish.currency] ?? 0) + toCents(wish.price);
-  }
-  const toBuy = Object.entries(cents)
-    .map(([currency, sum]) => ({ currency, amount: sum / 100 }))
-    .sort((a, b) => b.amount - a.amount);
-  return { toBuy, mixedCurrencies: priced.size > 1 };
+export function rank({ entries }: Found, order: Order, today: Day): Sorted {
+  return sortEntries(entries, order, dayNumber(today));
 }
 
-function plainRows(entries: readonly Keyed[], order: Order, today: number): Row[] {
-  const { ranked, unranked } = sortEntries(entries, order, today);
-  const text = unranked.length > 0 ? UNRANKED_HEADINGS[order.sort] : undefined;
-  const heading: Row[] = text ? [{ id: 'unranked', divider: 'heading', text }] : [];
-  return (ranked as Row[]).concat(heading, unranked);
+/** The statuses that the tab, or in All the status filter, narrows to. None means every status. */
+export function statusesShown({ tab, filters }: Pick<Query, 'tab' | 'filters'>): Status[] {
+  return tab === 'all' ? filters.statuses : [tab];
+}
+
+function divided(before: Wish[], divider: Divider | null, after: Wish[]): Arranged {
+  const held = before.concat(after);
+  if (divider === null || after.length === 0) return { rows: held, dividerAt: -1, held };
+  const rows = (before as Row[]).concat(divider, divider.divider === 'folded' ? [] : after);
+  return { rows, dividerAt: before.length, held };
 }
 
 /** Wanted and Considering by score, then Paused and Purchased behind one row. */
-function activeRows(
-  entries: readonly Keyed[],
-  order: Order,
-  today: number,
-  divider: Divider['divider']
-): Row[] {
-  const { ranked, unranked: purchased } = sortEntries(entries, order, today);
-  const active: Row[] = [];
+function activeFirst(scored: Wish[], purchased: Wish[], divider: Divider['divider']): Arranged {
+  const active: Wish[] = [];
   const paused: Wish[] = [];
-  for (const wish of ranked) (wish.status === 'paused' ? paused : active).push(wish);
+  for (const wish of scored) (wish.status === 'paused' ? paused : active).push(wish);
   const text = Object.entries({ paused, purchased })
     .flatMap(([status, { length }]) => (length > 0 ? `${length} ${status}` : []))
     .join(', ');
-  if (text !== '') active.push({ id: 'resting', divider, text });
-  return divider === 'folded' ? active : active.concat(paused, purchased);
+  return divided(active, { id: 'resting', divider, text }, paused.concat(purchased));
 }
 
-/** Searches, filters, counts and sorts the wishes of one view. */
+/** Picks one tab's rows from the sorted wishes. */
+export function arrange(sorted: Sorted, query: Query): Arranged {
+  const statuses = statusesShown(query);
+  const inTab = (wishes: Wish[]): Wish[] =>
+    statuses.length === 0 ? wishes : wishes.filter(({ status }) => statuses.includes(status));
+  const [ranked, unranked] = [inTab(sorted.ranked), inTab(sorted.unranked)];
+
+  if (query.order.sort === 'score' && query.tab === 'all') {
+    const sought = statuses.length > 0 || searchWords(query.search).length > 0;
+    const folding = query.unfolded ? 'unfolded' : 'folded';
+    return activeFirst(ranked, unranked, sought ? 'heading' : folding);
+  }
+  const text = UNRANKED_HEADINGS[query.order.sort];
+  return divided(ranked, text ? { id: 'unranked', divider: 'heading', text } : null, unranked);
+}
+
+/** All three steps at once. A screen keeps each step's result, and redoes only those that change. */
 export function browse(wishes: readonly Wish[], query: Query): Browsed {
-  const { filters, tab, order } = query;
-  const words = searchWords(query.search);
-  const found = matching(indexOf(wishes), words, filters);
-
-  const counts = { all: 0, wanted: 0, considering: 0, purchased: 0, paused: 0 };
-  for (const { wish } of found) counts[wish.status] += 1;
-  const narrowed = filters.statuses.length > 0;
-  counts.all = narrowed
-    ? filters.statuses.reduce((sum, one) => sum + counts[one], 0)
-    : found.length;
-
-  const statuses = tab === 'all' ? filters.statuses : [tab];
-  const shown =
-    statuses.length === 0 ? found : found.filter(({ wish }) => statuses.includes(wish.status));
-
-  const today = dayNumber(query.today);
-  const folding = query.unfolded ? 'unfolded' : 'folded';
-  const rows =
-    order.sort === 'score' && tab === 'all'
-      ? activeRows(shown, order, today, narrowed || words.length > 0 ? 'heading' : folding)
-      : plainRows(shown, order, today);
-  return { rows, counts, ...totals(shown) };
+  const found = find(wishes, query.search, query.filters);
+  return { ...found, ...arrange(rank(found, query.order, query.today), query) };
 }

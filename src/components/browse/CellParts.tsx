@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { SIGNAL_NAMES, type Signal } from '@/domain/browse/captions';
+import type { Wish } from '@/domain/types';
+import { colors, row, spacing, tones, type } from '@/theme';
+import { costText } from './cell';
+import { FACT_SCALE, NAME_SCALE } from './cellSize';
+
+/** The width of a digit of the body font, as a share of its size. */
+const DIGIT_WIDTH = 0.53;
+
+export function Name({ wish, lines }: { wish: Wish; lines: number }): ReactElement {
+  return (
+    <Text
+      variant="strong"
+      numberOfLines={lines}
+      maxFontSizeMultiplier={NAME_SCALE}
+      style={styles.name}
+    >
+      {wish.name}
+    </Text>
+  );
+}
+
+/** A price too long for its `room` is set smaller, never cut. */
+export function Cost({ wish, room }: { wish: Wish; room: number }): ReactElement {
+  const text = costText(wish);
+  const fontSize = room / (text.length * DIGIT_WIDTH);
+  return (
+    <Text
+      variant="small"
+      quiet={wish.price === null}
+      numberOfLines={1}
+      maxFontSizeMultiplier={FACT_SCALE}
+      style={fontSize < type.small.fontSize && { fontSize }}
+    >
+      {text}
+    </Text>
+  );
+}
+
+interface FactProps {
+  children: string;
+  style?: StyleProp<TextStyle>;
+}
+
+export function Fact({ children, style }: FactProps): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      quiet
+      numberOfLines={1}
+      maxFontSizeMultiplier={FACT_SCALE}
+      style={style}
+    >
+      {children}
+    </Text>
+  );
+}
+
+interface NoteProps {
+  shop: string | null;
+  signal: Signal | null;
+  /** Stands in for the signal. */
+  date?: string | null;
+  /** Keeps the signal at the line's end, also with no shop before it. */
+  atEnd?: boolean;
+}
+
+/** The line under a name: where the wish is from, and what presses. */
+export function Note({ shop, signal, date, atEnd }: NoteProps): ReactElement | null {
+  const note = signal ? SIGNAL_NAMES[signal] : date;
+  if (!shop && !note) return null;
+  return (
+    <View style={cellStyles.line}>
+      {shop !== null && <Fact style={cellStyles.yielding}>{shop}</Fact>}
+      {!!note && (
+        <Fact style={[styles.note, atEnd && styles.atEnd, signal && styles[signal]]}>{note}</Fact>
+      )}
+    </View>
+  );
+}
+
+export function Tick({ ticked }: { ticked: boolean }): ReactElement {
+  return (
+    <Icon
+      name={ticked ? 'checkmark-circle' : 'ellipse-outline'}
+      color={ticked ? colors.ink : colors.quiet}
+    />
+  );
+}
+
+export const cellStyles = StyleSheet.create({
+  line: { ...row, justifyContent: 'space-between', gap: spacing.xs },
+  yielding: { flexShrink: 1 },
+  /** Takes up what a short name leaves, so that prices line up from cell to cell. */
+  top: { flex: 1 },
+});
+
+const styles = StyleSheet.create({
+  name: { alignSelf: 'flex-start' },
+  note: { flexShrink: 0 },
+  atEnd: { marginStart: 'auto' },
+  due: { color: tones.red.text },
+  dropped: { color: tones.green.text },
+  underComfort: { color: tones.green.text },
+});

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListPicker } from '@/components/lists/ListPicker';
+import { shareWishes } from '@/components/send/send';
+import { BarButton } from '@/components/ui/BarButton';
+import type { IconName } from '@/components/ui/Icon';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { FootBar } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { STATUS_NAMES } from '@/domain/status';
+import { countWishes } from '@/domain/text';
+import { STATUSES } from '@/domain/types';
+import type { Browsing } from '@/hooks/useBrowse';
+import { deviceLocale } from '@/services/device/locale';
+import { row, sizes, tones } from '@/theme';
+import { STATUS_ICONS } from '../statusIcons';
+import { moveWishes, setStatuses } from './batches';
+import { CategorySheet } from './CategorySheet';
+import { DeleteSheet } from './DeleteSheet';
+import { useSelected } from './useSelected';
+
+type Step = 'status' | 'move' | 'category' | 'delete' | 'more' | 'prices';
+
+const BUTTONS: { step: Step; label: string; icon: IconName; color?: string }[] = [
+  { step: 'status', label: 'Status', icon: 'flag-outline' },
+  { step: 'move', label: 'Move', icon: 'albums-outline' },
+  { step: 'category', label: 'Category', icon: 'pricetag-outline' },
+  { step: 'delete', label: 'Delete', icon: 'trash-outline', color: tones.red.text },
+  { step: 'more', label: 'More', icon: 'ellipsis-horizontal' },
+];
+
+/** What can be done to the ticked wishes. It stands where the bottom bar does. */
+export function SelectionBar({ view }: { view: Browsing }): ReactElement {
+  const selected = useSelected(view.wishes);
+  const shown = useSelected(view.held);
+  const [step, setStep] = useState<Step | null>(null);
+  const close = (): void => setStep(null);
+  const closing = (act: () => unknown) => () => {
+    close();
+    act();
+  };
+  const count = countWishes(selected.length, deviceLocale());
+  const inOneList = selected.every(({ wishlistId }) => wishlistId === selected[0]?.wishlistId);
+
+  return (
+    <FootBar>
+      <View style={styles.bar}>
+        {BUTTONS.map(({ step: opened, ...button }) => (
+          <BarButton
+            key={opened}
+            {...button}
+            disabled={selected.length === 0}
+            onPress={() => setStep(opened)}
+          />
+        ))}
+      </View>
+      {step === 'status' && (
+        <Sheet title={`Status of ${count}`} onClose={close}>
+          <RowGroup>
+            {STATUSES.map((status) => (
+              <Row
+                key={status}
+                icon={STATUS_ICONS[status]}
+                label={STATUS_NAMES[status]}
+                onPress={closing(() => setStatuses(selected, status))}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+      {step === 'move' && (
+        <ListPicker
+          title={`Move ${count} to`}
+          except={inOneList ? selected[0]?.wishlistId : undefined}
+          reason="Name the list to move them to."
+          onChoose={(listId) => moveWishes(selected, listId)}
+          onClose={close}
+        />
+      )}
+      {step === 'category' && <CategorySheet wishes={selected} onClose={close} />}
+      {step === 'delete' && (
+        <DeleteSheet wishes={selected} hidden={selected.length - shown.length} onClose={close} />
+      )}
+      {step === 'more' && (
+        <Sheet title={count} onClose={close}>
+          <RowGroup>
+            <Row
+              icon="share-outline"
+              label="Share as text"
+              onPress={closing(() => shareWishes([...new Set([...shown, ...selected])]))}
+            />
+          </RowGroup>
+        </Sheet>
+      )}
+    </FootBar>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { ...row, minHeight: sizes.field } });

@@ -1,0 +1,22 @@
+import { formatMoney, toCents } from '../money';
+import { amountPaidOf } from '../status';
+import type { Money, Wish } from '../types';
+
+/** What the wishes cost, or did cost once purchased, by currency. The largest sum comes first. */
+export function totalOf(wishes: readonly Wish[]): Money[] {
+  const cents: Record<string, number> = {};
+  for (const wish of wishes) {
+    const amount = amountPaidOf(wish) ?? wish.price;
+    if (amount !== null) cents[wish.currency] = (cents[wish.currency] ?? 0) + toCents(amount);
+  }
+  return Object.entries(cents)
+    .map(([currency, sum]) => ({ currency, amount: sum / 100 }))
+    .sort((a, b) => b.amount - a.amount);
+}
+
+/** "30.00 EUR + 5.00 GBP". A line breaks only at the `gap` before a plus. */
+export function formatTotal(total: readonly Money[], locale: string, gap = ' '): string {
+  return total
+    .map(({ amount, currency }) => formatMoney(amount, currency, locale).replace(/ /g, '\u00a0'))
+    .join(`${gap}+\u00a0`);
+}
