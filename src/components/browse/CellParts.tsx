@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SIGNAL_NAMES, type Signal } from '@/domain/browse/captions';
+import { costOf } from '@/domain/browse/totals';
 import type { Wish } from '@/domain/types';
 import { colors, row, spacing, tones, type } from '@/theme';
 import { costText } from './cell';
@@ -31,7 +32,7 @@ export function Cost({ wish, room }: { wish: Wish; room: number }): ReactElement
   return (
     <Text
       variant="small"
-      quiet={wish.price === null}
+      quiet={costOf(wish) === null}
       numberOfLines={1}
       maxFontSizeMultiplier={FACT_SCALE}
       style={fontSize < type.small.fontSize && { fontSize }}

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { NO_FILTERS, offerCategories } from '@/domain/browse/filters';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
 import { PRIORITIES, STATUSES, type Filters, type Wish } from '@/domain/types';
+import { spacing } from '@/theme';
 
 interface Props {
   wishes: readonly Wish[];
@@ -73,7 +74,14 @@ function Categories({ wishes, chosen, onChange }: CategoriesProps): ReactElement
   return (
     <>
       <AnyOf label="Category" options={offered} chosen={chosen} onChange={onChange}>
-        {many && <SearchBox label="Find a category" value={typed} onChange={setTyped} />}
+        {many && (
+          <SearchBox
+            label="Find a category"
+            value={typed}
+            onChange={setTyped}
+            style={styles.search}
+          />
+        )}
         {offered.length === 0 && (
           <Text quiet>{many ? 'No category has that name.' : 'No wish here has one yet.'}</Text>
         )}
@@ -127,4 +135,4 @@ function AnyOf<Key extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1 }, search: { marginBottom: spacing.xs } });

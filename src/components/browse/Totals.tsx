@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: spacing.xs,
-    marginHorizontal: -spacing.sm,
+    marginHorizontal: spacing.sm,
   },
   total: { minWidth: '50%', paddingHorizontal: spacing.sm },
   note: { width: '100%', paddingHorizontal: spacing.sm },

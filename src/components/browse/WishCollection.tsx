@@ -20,7 +20,7 @@ import type { Browsing } from '@/hooks/useBrowse';
 import { usePriceHistories } from '@/hooks/useLibrary';
 import { usePlace } from '@/hooks/usePlace';
 import { useSelectionStore } from '@/stores/selectionStore';
-import { sizes, spacing } from '@/theme';
+import { sizes } from '@/theme';
 import { useCellSize } from './cellSize';
 import { DividerRow } from './DividerRow';
 import { NothingShown } from './NothingShown';
@@ -152,6 +152,6 @@ const styles = StyleSheet.create({
   // A browser would otherwise follow a cell that is being reused.
   scroller: Platform.select({ web: { overflowAnchor: 'none' } as ViewStyle, default: {} }),
   // The last line can be scrolled clear of a message.
-  content: { flexGrow: 1, paddingBottom: 2 * sizes.field + spacing.md },
+  content: { flexGrow: 1, paddingBottom: 3 * sizes.field },
   cell: { position: 'absolute' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
 import { NotFound } from '@/components/frame/NotFound';
+import { BudgetBar } from '@/components/planner/BudgetBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -52,6 +53,7 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
         <ViewHeading viewId={viewId} name={name}>
           {list && <MenuButton list={list} view={view} />}
         </ViewHeading>
+        <BudgetBar listId={viewId} />
         <FirstWish listId={viewId} />
       </Screen>
     );
@@ -97,6 +99,7 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
               <SortButton view={view} />
             </View>
             <Totals view={view} />
+            <BudgetBar listId={viewId} />
           </View>
         }
       />
@@ -122,7 +125,7 @@ function FirstWish({ listId }: { listId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  tools: { flexDirection: 'row', gap: spacing.sm },
+  header: { gap: spacing.sm, paddingVertical: spacing.sm },
+  tools: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
   fill: { flex: 1 },
 });

@@ -1,13 +1,13 @@
 import type { AccessibilityActionEvent } from 'react-native';
 import type { TouchableProps } from '@/components/ui/Touchable';
-import { describeDue, formatDay } from '@/domain/dates';
+import { costOf } from '@/domain/browse/totals';
 import { formatMoney } from '@/domain/money';
 import { wishScore } from '@/domain/score';
-import { amountPaidOf, quickSteps, STATUS_NAMES } from '@/domain/status';
+import { quickSteps, STATUS_NAMES } from '@/domain/status';
 import type { Day, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
+import { changeStatus } from '@/stores/planActions';
 import { selectOnly, toggleTick } from '@/stores/selectionStore';
-import { changeStatus } from './changeStatus';
 
 export interface CellProps {
   wish: Wish;
@@ -21,24 +21,13 @@ export interface CellProps {
   onLongPress: (wish: Wish) => void;
 }
 
-export function priceText({ price, currency }: Pick<Wish, 'price' | 'currency'>): string {
-  return price === null ? 'No price' : formatMoney(price, currency, deviceLocale());
-}
-
-/** A purchase shows what was paid, which is what its tab adds up. */
 export function costText(wish: Wish): string {
-  return priceText({ price: amountPaidOf(wish) ?? wish.price, currency: wish.currency });
+  const cost = costOf(wish);
+  return cost === null ? 'No price' : formatMoney(cost, wish.currency, deviceLocale());
 }
 
 export function scoreOf(wish: Wish, today: Day): number | null {
   return wish.status === 'purchased' ? null : wishScore(wish, today);
-}
-
-/** A purchase has been decided, so its date is never overdue. */
-export function dueText({ decisionDate, status }: Wish, today: Day): string | null {
-  if (decisionDate === null) return null;
-  if (status === 'purchased') return formatDay(decisionDate, deviceLocale());
-  return describeDue(decisionDate, today, deviceLocale());
 }
 
 const SELECT = { name: 'select', label: 'Select' };

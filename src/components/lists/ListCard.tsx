@@ -1,12 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openView } from '@/components/frame/navigation';
+import { BudgetMeter, spokenSpending } from '@/components/planner/BudgetMeter';
 import { CaptionedCard } from '@/components/ui/CaptionedCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { countWishes } from '@/domain/text';
 import type { Wishlist } from '@/domain/types';
+import { useSpending } from '@/hooks/useSpending';
 import { deviceLocale } from '@/services/device/locale';
 import { centered, outline, radius, row, sizes, spacing } from '@/theme';
 import type { ListStep } from './ListMenu';
@@ -29,12 +31,15 @@ interface Props {
 export const ListCard = memo(function ListCard(props: Props): ReactElement {
   const { list, count, imagePath, onMenu } = props;
   const held = count === null ? '…' : countWishes(count, deviceLocale());
+  const spending = useSpending(list);
   return (
     <>
       <CaptionedCard
         name={list.name}
         imagePath={imagePath}
-        aria-label={`${list.name}, ${held}`}
+        aria-label={[list.name, held, spending && spokenSpending(spending)]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => openView(list.id)}
         onLongPress={() => onMenu(list, 'menu')}
         accessibilityActions={SPOKEN_ACTIONS}
@@ -48,9 +53,12 @@ export const ListCard = memo(function ListCard(props: Props): ReactElement {
             {list.name}
           </Text>
         </View>
-        <Text variant="small" quiet style={styles.count}>
-          {held}
-        </Text>
+        <View style={styles.facts}>
+          <Text variant="small" quiet>
+            {held}
+          </Text>
+          {spending && <BudgetMeter spending={spending} />}
+        </View>
       </CaptionedCard>
       <Touchable
         aria-label={`Options for ${list.name}`}
@@ -75,7 +83,7 @@ export function NewListCard({ onPress }: { onPress: () => void }): ReactElement 
 const styles = StyleSheet.create({
   title: { ...row, alignItems: 'flex-start', gap: spacing.xs },
   name: { flexShrink: 1 },
-  count: { marginTop: 'auto', paddingEnd: spacing.lg },
+  facts: { marginTop: 'auto', gap: spacing.xs, paddingTop: spacing.xs, paddingEnd: spacing.lg },
   options: { ...centered, position: 'absolute', end: spacing.sm, bottom: spacing.xs },
   newCard: {
     ...outline,

@@ -1,4 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { BudgetSheet } from '@/components/planner/BudgetSheet';
+import { CheckPricesSheet } from '@/components/planner/CheckPricesSheet';
 import { ExportRow, ShareListRow } from '@/components/send/SendRows';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
@@ -25,12 +27,14 @@ interface Props {
 
 /** What can be done with a list, from its card or its view, one sheet at a time. */
 export function ListMenu(props: Props): ReactElement {
-  const { list, wishes, firstStep = 'menu', children, onClose } = props;
+  const { list, wishes, shown = wishes, firstStep = 'menu', children, onClose } = props;
   const [step, setStep] = useState(firstStep);
   const several = useLists().length > 1;
 
+  if (step === 'prices') return <CheckPricesSheet wishes={shown} onClose={onClose} />;
   if (list) {
     if (step === 'rename') return <ListEditor list={list} onClose={onClose} />;
+    if (step === 'budget') return <BudgetSheet list={list} onClose={onClose} />;
     if (step === 'reorder') return <ReorderSheet listId={list.id} onClose={onClose} />;
     if (step === 'delete')
       return <DeleteListSheet list={list} count={wishes.length} onClose={onClose} />;
@@ -40,6 +44,7 @@ export function ListMenu(props: Props): ReactElement {
       {wishes.length > 0 && (
         <RowGroup>
           {children}
+          <Row icon="refresh-outline" label="Check prices" onPress={() => setStep('prices')} />
           <ShareListRow list={list} onDone={onClose} />
           <ExportRow list={list} onDone={onClose} />
         </RowGroup>
@@ -47,6 +52,7 @@ export function ListMenu(props: Props): ReactElement {
       {list && (
         <RowGroup>
           <Row icon="create-outline" label="Rename" onPress={() => setStep('rename')} />
+          <Row icon="wallet-outline" label="Budget" onPress={() => setStep('budget')} />
           {several && (
             <Row icon="swap-vertical" label="Reorder lists" onPress={() => setStep('reorder')} />
           )}

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
 import { openView } from '@/components/frame/navigation';
+import { DecideStrip } from '@/components/planner/DecideStrip';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -111,6 +112,7 @@ function Top({ count }: { count: number | null }): ReactElement {
         <Icon name="chevron-forward" size={sizes.smallIcon} />
       </Touchable>
       <Button kind="dashed" icon="add" label="Add a wish" onPress={() => setAdding(true)} />
+      <DecideStrip />
       {adding && <AddWishSheet onClose={() => setAdding(false)} />}
     </View>
   );

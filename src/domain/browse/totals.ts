@@ -2,11 +2,16 @@ import { formatMoney, toCents } from '../money';
 import { amountPaidOf } from '../status';
 import type { Money, Wish } from '../types';
 
-/** What the wishes cost, or did cost once purchased, by currency. The largest sum comes first. */
+/** The price, or what was paid once the wish is purchased. */
+export function costOf(wish: Wish): number | null {
+  return amountPaidOf(wish) ?? wish.price;
+}
+
+/** By currency. The largest sum comes first. */
 export function totalOf(wishes: readonly Wish[]): Money[] {
   const cents: Record<string, number> = {};
   for (const wish of wishes) {
-    const amount = amountPaidOf(wish) ?? wish.price;
+    const amount = costOf(wish);
     if (amount !== null) cents[wish.currency] = (cents[wish.currency] ?? 0) + toCents(amount);
   }
   return Object.entries(cents)

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListPicker } from '@/components/lists/ListPicker';
+import { CheckPricesSheet } from '@/components/planner/CheckPricesSheet';
 import { shareWishes } from '@/components/send/send';
 import { BarButton } from '@/components/ui/BarButton';
 import type { IconName } from '@/components/ui/Icon';
@@ -84,6 +85,7 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
       {step === 'more' && (
         <Sheet title={count} onClose={close}>
           <RowGroup>
+            <Row icon="refresh-outline" label="Check prices" onPress={() => setStep('prices')} />
             <Row
               icon="share-outline"
               label="Share as text"
@@ -92,6 +94,7 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
           </RowGroup>
         </Sheet>
       )}
+      {step === 'prices' && <CheckPricesSheet wishes={selected} onClose={close} />}
     </FootBar>
   );
 }

@@ -4,6 +4,7 @@ import type { Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { findList } from '@/stores/libraryStore';
 import { showMessage, tellIfFails } from '@/stores/messageStore';
+import { coolOffActions } from '@/stores/planActions';
 import { stopSelecting } from '@/stores/selectionStore';
 import { offerUndo } from '@/stores/undo';
 import { changeWishes, deleteWishes } from '@/stores/wishActions';
@@ -26,7 +27,8 @@ async function setField<Field extends 'status' | 'wishlistId' | 'category'>(
 
 export function setStatuses(wishes: readonly Wish[], status: Status): Promise<void> {
   const text = `${counted(wishes)} moved to ${STATUS_NAMES[status]}`;
-  return setField(wishes, 'status', status, { text, verb: 'moved' });
+  const actions = status === 'paused' ? coolOffActions(idsOf(wishes)) : [];
+  return setField(wishes, 'status', status, { text, verb: 'moved', actions });
 }
 
 export function moveWishes(wishes: readonly Wish[], listId: string): Promise<void> {
