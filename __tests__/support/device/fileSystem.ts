@@ -124,9 +124,14 @@ export class File {
     return new Uint8Array(this.bytesSync());
   }
 
+  async text(): Promise<string> {
+    return Buffer.from(this.bytesSync()).toString();
+  }
+
   create(): void {
     if (this.exists) throw new Error(`${this.uri} already exists`);
-    this.write(new Uint8Array());
+    beginWrite('writeFile', this.uri);
+    state.files.set(this.uri, new Uint8Array());
   }
 
   open(mode: string): FileHandle {
@@ -134,7 +139,8 @@ export class File {
     return new FileHandle(this, mode);
   }
 
-  write(bytes: Uint8Array): void {
+  write(content: Uint8Array | string): void {
+    const bytes = typeof content === 'string' ? Buffer.from(content) : content;
     const folder = new Directory(this.uri.slice(0, -this.name.length));
     if (!folder.exists) throw new Error(`${folder.uri} does not exist`);
     // A full disk or a stop still lets the file be made, and fails on its content.

@@ -9,20 +9,24 @@ async function remove(name: string): Promise<void> {
   if (file.exists) file.delete();
 }
 
+async function create(name: string, fill: (file: File) => void | Promise<void>): Promise<void> {
+  folder.create({ idempotent: true });
+  try {
+    await fill(new File(folder, name));
+  } catch (error) {
+    // Running out of space leaves part of the file.
+    await remove(name);
+    throw error;
+  }
+}
+
 async function add(sourceUri: string, extension: string): Promise<string> {
   const source = new File(sourceUri);
   // On a full disk Android's encoder reports success and leaves an empty file.
   if (!source.size) throw new Error('The picture could not be written');
   const name = newFileName(extension);
-  folder.create({ idempotent: true });
-  try {
-    await source.copy(new File(folder, name));
-    return name;
-  } catch (error) {
-    // A copy that runs out of space leaves part of the file.
-    await remove(name);
-    throw error;
-  }
+  await create(name, (file) => source.copy(file));
+  return name;
 }
 
 async function loadUri(name: string): Promise<string | null> {
@@ -38,6 +42,18 @@ export const imageFiles: ImageFiles = {
     const uri = await loadUri(name);
     return uri === null ? null : add(uri, extensionOf(name));
   },
+  async read(name) {
+    const file = new File(folder, name);
+    return file.exists ? file.bytes() : null;
+  },
+  // A wish may name the file already, so a stop must not leave part of it under that name.
+  write: (name, bytes) =>
+    create(newFileName('part'), (file) => {
+      file.write(bytes);
+      // Android writes what fits on the disk, and reports success.
+      if (file.size !== bytes.length) throw new Error('The picture could not be written');
+      file.rename(name);
+    }),
   list: async () => (folder.exists ? folder.list().map((file) => file.name) : []),
   peekUri: (name) => Paths.join(folder, name),
 };

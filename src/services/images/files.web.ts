@@ -28,6 +28,12 @@ export const imageFiles: ImageFiles = {
     const picture = await get<Blob>(name, store);
     return picture ? addBlob(picture, extensionOf(name)) : null;
   },
+  async read(name) {
+    const picture = await get<Blob>(name, store);
+    return picture ? new Uint8Array(await picture.arrayBuffer()) : null;
+  },
+  // A blob without a type is decoded by its content, and never as SVG.
+  write: (name, bytes) => set(name, new Blob([bytes.slice()]), store),
   async remove(name) {
     await del(name, store);
     URL.revokeObjectURL(objectUrls.get(name) ?? '');

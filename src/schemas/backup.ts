@@ -1,0 +1,19 @@
+// What a backup holds beside the records themselves, see docs/backup.md.
+import { z } from 'zod';
+
+export const BACKUP_APP = 'wishlist-purchase-planner';
+
+/** All that a backup of any release is sure to say. */
+export const backupMark = z.object({ app: z.literal(BACKUP_APP), format: z.int().positive() });
+
+export const backupManifest = backupMark.extend({
+  createdAt: z.iso.datetime({ precision: 3 }),
+  /** The CRC-32 of every other file, which shows a change even after zipping again. */
+  files: z.record(z.string(), z.number()),
+});
+
+export type BackupManifest = z.infer<typeof backupManifest>;
+
+export const recordsFile = z.array(z.unknown());
+
+export const unreadableFile = z.array(z.string().regex(/^[^\n]*$/));

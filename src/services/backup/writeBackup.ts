@@ -1,0 +1,101 @@
+import { dayOf, timeOf } from '@/domain/dates';
+import { BACKUP_APP, type BackupManifest } from '@/schemas/backup';
+import { FORMAT } from '@/schemas/formats';
+import { beginOutgoingFile } from '../files/outgoing';
+import type { OutgoingFile } from '../files/types';
+import { imageFiles } from '../images/files';
+import { tables } from '../storage/tables';
+import {
+  MANIFEST,
+  partName,
+  PICTURES,
+  picturesOf,
+  picturesOfUnreadable,
+  SAVED_TABLES,
+  type Contents,
+} from './contents';
+import { pausesOf, type Job } from './job';
+import { loadZip } from './loadZip';
+import { BACKUP_LIMITS, BackupRefusal, sizeGuard } from './refusals';
+
+/** Records come in parts, each of which is parsed without holding the thread. */
+const CHARACTERS_PER_PART = 64_000;
+
+const encode = (text: string): Uint8Array => new TextEncoder().encode(text);
+
+/** JSON arrays, with one item on each line. */
+function* inParts<Item>(items: readonly Item[], toLine: (item: Item) => string): Generator<string> {
+  let lines: string[] = [];
+  let length = 0;
+  for (let at = 0; at < items.length; at += 1) {
+    const line = toLine(items[at] as Item);
+    lines.push(line);
+    length += line.length;
+    if (length < CHARACTERS_PER_PART && at < items.length - 1) continue;
+    yield `[\n${lines.join(',\n')}\n]\n`;
+    lines = [];
+    length = 0;
+  }
+}
+
+function* partsOf(contents: Contents): Generator<[name: string, text: string]> {
+  for (const table of SAVED_TABLES) {
+    const toLine = tables[table].layout.toLine as (record: unknown) => string;
+    const texts = {
+      records: inParts<unknown>(contents[table], toLine),
+      unreadable: inParts(contents.unreadable[table], JSON.stringify),
+    };
+    for (const folder of ['records', 'unreadable'] as const) {
+      let number = 0;
+      for (const text of texts[folder]) yield [partName(folder, table, (number += 1)), text];
+    }
+  }
+}
+
+export interface WrittenBackup {
+  file: OutgoingFile;
+  pictures: number;
+}
+
+async function fill(file: OutgoingFile, contents: Contents, now: Date, job: Job): Promise<number> {
+  const pause = pausesOf(job);
+  const zip = loadZip().beginZip(file.append, pause);
+  const files: BackupManifest['files'] = {};
+  const admit = sizeGuard();
+  let entries = 0;
+  async function add(name: string, bytes: Uint8Array): Promise<void> {
+    admit(bytes.length, !name.startsWith(PICTURES));
+    if ((entries += 1) > BACKUP_LIMITS.entries / 2) throw new BackupRefusal('tooMany');
+    files[name] = await zip.add(name, bytes);
+  }
+
+  for (const [name, text] of partsOf(contents)) await add(name, encode(text));
+  const names = [...new Set([...picturesOf(contents.wishes), ...picturesOfUnreadable(contents)])];
+  let pictures = 0;
+  for (const [at, name] of names.entries()) {
+    job.onProgress(at, names.length);
+    await pause();
+    const bytes = await imageFiles.read(name);
+    if (bytes === null) continue;
+    await add(PICTURES + name, bytes);
+    pictures += 1;
+  }
+  const manifest = { app: BACKUP_APP, format: FORMAT, createdAt: now.toISOString(), files };
+  await zip.add(MANIFEST, encode(JSON.stringify(manifest, null, 2)));
+  await zip.finish();
+  return pictures;
+}
+
+/** Streams a backup into a file that is ready to hand over. A failure or Cancel leaves none. */
+export async function writeBackup(contents: Contents, now: Date, job: Job): Promise<WrittenBackup> {
+  const name = `Wishlist backup ${dayOf(now)} ${timeOf(now).replace(':', '')}.zip`;
+  const file = beginOutgoingFile(name, 'application/zip');
+  try {
+    const pictures = await fill(file, contents, now, job);
+    file.close();
+    return { file, pictures };
+  } catch (error) {
+    file.discard();
+    throw error;
+  }
+}

@@ -1,0 +1,114 @@
+// All that the app asks of zip.js. Reach it through `loadZip`, so that start-up does not run it.
+import * as zip from '@zip.js/zip.js/lib/zip-core-native.js';
+import type { ReadableFile } from '../files/types';
+import type { Pause } from './job';
+import { BACKUP_LIMITS, BackupRefusal } from './refusals';
+
+// Hermes has no workers and no CompressionStream. A browser goes the same way, and so tests it.
+zip.configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: 64 * 1024 });
+
+/** zip.js never yields by itself, so each piece that it reads waits for a pause. */
+class PausingReader extends zip.Reader<ReadableFile> {
+  constructor(
+    private readonly file: ReadableFile,
+    private readonly pause: Pause
+  ) {
+    super(file);
+    this.size = file.size;
+  }
+
+  override async readUint8Array(start: number, length: number): Promise<Uint8Array<ArrayBuffer>> {
+    await this.pause();
+    // The directory is read in one piece, at the length that the file claims for it.
+    if (length > BACKUP_LIMITS.bytesPerFile) throw new BackupRefusal('tooMany');
+    return (await this.file.read(start, length).catch(() => {
+      throw new BackupRefusal('unreadable');
+    })) as Uint8Array<ArrayBuffer>;
+  }
+}
+
+export interface ZipWriter {
+  /** Resolves to the file's CRC-32. */
+  add(name: string, bytes: Uint8Array): Promise<number>;
+  finish(): Promise<void>;
+}
+
+/** Files are stored as they are: pictures do not shrink, and deflating is slow without a JIT. */
+export function beginZip(append: (bytes: Uint8Array) => void, pause: Pause): ZipWriter {
+  // Some unzippers, Android's among them, refuse a stored file whose size comes after it.
+  const options = { level: 0, dataDescriptor: false, extendedTimestamp: false };
+  const writer = new zip.ZipWriter(new WritableStream({ write: append }), options);
+  return {
+    async add(name, bytes) {
+      const read = async (start: number, length: number) => bytes.subarray(start, start + length);
+      const added = await writer.add(name, new PausingReader({ size: bytes.length, read }, pause));
+      return added.crc32 as number;
+    },
+    finish: async () => void (await writer.close()),
+  };
+}
+
+export interface ZippedFile {
+  /** A label to look up, never a path to write to. */
+  name: string;
+  size: number;
+  crc: number | undefined;
+  read(options: { checkCrc: boolean }): Promise<Uint8Array>;
+}
+
+const REASONS: Record<string, BackupRefusal['reason']> = {
+  [zip.ERR_ENCRYPTED]: 'locked',
+  [zip.ERR_UNSUPPORTED_ENCRYPTION]: 'locked',
+  [zip.ERR_ENCRYPTED_CENTRAL_DIRECTORY]: 'locked',
+  [zip.ERR_UNSUPPORTED_COMPRESSION]: 'packing',
+  [zip.ERR_SPLIT_ZIP_FILE]: 'packing',
+  [zip.ERR_EOCDR_NOT_FOUND]: 'cut',
+};
+
+function refuse(error: unknown): never {
+  if (error instanceof BackupRefusal) throw error;
+  throw new BackupRefusal(REASONS[(error as Error).message] ?? 'altered');
+}
+
+async function contentOf(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uint8Array> {
+  if (entry.uncompressedSize > BACKUP_LIMITS.bytesPerFile) throw new BackupRefusal('tooLarge');
+  const bytes = new Uint8Array(entry.uncompressedSize);
+  let filled = 0;
+  // `set` throws past the end, which stops a file that unpacks to more than it claims.
+  const write = (piece: Uint8Array): void => {
+    bytes.set(piece, filled);
+    filled += piece.length;
+  };
+  await entry.getData(new WritableStream({ write }), { checkCrc32 }).catch(refuse);
+  return bytes;
+}
+
+/**
+ * Visits the files that the central directory lists, one at a time. An entry takes several
+ * kilobytes, so none is kept: call this again for another pass.
+ */
+export async function forEachZipped(
+  file: ReadableFile,
+  pause: Pause,
+  visit: (zipped: ZippedFile) => void | Promise<void>
+): Promise<void> {
+  let listed = 0;
+  const entries = new zip.ZipReader(new PausingReader(file, pause)).getEntriesGenerator({
+    onprogress: (_done, total) => void (listed = total),
+  });
+  for (;;) {
+    const next = await entries.next().catch(refuse);
+    if (next.done) return;
+    if (listed > BACKUP_LIMITS.entries) throw new BackupRefusal('tooMany');
+    await pause();
+    const entry = next.value;
+    if (entry.directory) continue;
+    await visit({
+      // Some Windows tools write backslashes.
+      name: entry.filename.replaceAll('\\', '/'),
+      size: entry.uncompressedSize,
+      crc: entry.crc32,
+      read: ({ checkCrc }) => contentOf(entry, checkCrc),
+    });
+  }
+}
