@@ -4,6 +4,7 @@ import { noteOnScreen } from '@/services/timeSlices';
 import { followChanges } from '@/stores/followChanges';
 import { openLibrary } from '@/stores/openLibrary';
 import { syncReminders } from '@/stores/reminderSync';
+import { refreshCopyIfStale } from '@/stores/secondCopySync';
 import { followClock, refreshToday } from '@/stores/todayStore';
 
 /** Opens the stored data, and keeps the day and the reminders current while the app runs. */
@@ -13,7 +14,8 @@ export function useAppLifecycle(): void {
     const stops = [followChanges(), followClock()];
     const switching = AppState.addEventListener('change', (state) => {
       noteOnScreen(state !== 'background');
-      if (state !== 'active') return;
+      // On iOS an app that is closed from the switcher is only ever inactive.
+      if (state !== 'active') return void refreshCopyIfStale();
       refreshToday();
       void syncReminders();
     });

@@ -5,6 +5,7 @@ import { isLibraryOpen } from './loadStore';
 import { followOtherTabs } from './otherTabs';
 import { downloadPendingPictures } from './pictureDownloads';
 import { syncReminders } from './reminderSync';
+import { watchCopiedRecords } from './secondCopySync';
 import { useSettingsStore } from './settingsStore';
 
 /** Keeps all that depends on the wishes in step with them, until the returned function is called. */
@@ -25,6 +26,7 @@ export function followChanges(): () => void {
         void syncReminders();
     }),
     followOtherTabs(),
+    watchCopiedRecords(),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,4 +1,5 @@
 import { prepareKeys } from '@/domain/browse/keys';
+import { clearWorkingFiles } from '@/services/files/outgoing';
 import { imageFiles } from '@/services/images/files';
 import { NewerFormatError } from '@/services/storage/errors';
 import { checkFormat } from '@/services/storage/format';
@@ -13,6 +14,7 @@ import { isLibraryOpen, useLoadStore } from './loadStore';
 import { releasePictures } from './pictureCleanup';
 import { downloadPendingPictures } from './pictureDownloads';
 import { syncReminders } from './reminderSync';
+import { recoverIfReset } from './secondCopySync';
 import { changeSettings, readSettings, useSettingsStore } from './settingsStore';
 import { readViews } from './viewStore';
 
@@ -35,6 +37,7 @@ async function sweepPictures(): Promise<void> {
 
 async function load(): Promise<Found> {
   await checkFormat();
+  await recoverIfReset();
   const [storedSettings] = await Promise.all([
     readSettings(),
     readLists(),
@@ -94,6 +97,7 @@ export async function openLibrary(): Promise<void> {
     found.firstStart && storeFirstSettings(),
     found.alone && claimPendingPhoto(),
     dropHistoriesOfDeleted(),
+    clearWorkingFiles(),
     syncReminders(),
     prepareBrowsing(),
   ]);

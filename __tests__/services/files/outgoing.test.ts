@@ -1,17 +1,11 @@
-import { shareAsync } from 'expo-sharing';
 import { safeFileName } from '@/services/files/names';
 import { beginOutgoingFile } from '@/services/files/outgoing';
 import { shareTextFile } from '@/services/files/shareTextFile';
 import { device } from '../../support/device';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
 const FOLDER = 'file:///drive/Backups';
 
-beforeEach(() => {
-  device.reset();
-  jest.mocked(shareAsync).mockReset();
-});
+beforeEach(device.reset);
 
 function written() {
   const file = beginOutgoingFile('a.zip', 'application/zip');
@@ -25,18 +19,17 @@ test('text is shared as a UTF-8 file, which takes the place of the last one', as
   await shareTextFile('Old.csv', 'text/csv', 'old');
   await shareTextFile('Küche.csv', 'text/csv', 'Fußmatte');
 
-  const [uri, options] = jest.mocked(shareAsync).mock.lastCall ?? [''];
-  expect(options).toEqual({ mimeType: 'text/csv' });
-  expect(uri).toMatch(/\/Küche\.csv$/);
-  expect(Buffer.from(device.files.get(uri) ?? []).toString()).toBe('Fußmatte');
-  expect(device.temporaryFiles()).toEqual([uri]);
+  const { name, mimeType, bytes } = device.sharedFiles[1];
+  expect([name, mimeType]).toEqual(['Küche.csv', 'text/csv']);
+  expect(Buffer.from(bytes).toString()).toBe('Fußmatte');
+  expect(device.temporaryFiles()).toHaveLength(1);
 });
 
 test('on a full disk nothing is shared and no part of the file stays', async () => {
   device.fillDiskAtWrite(2);
 
   await expect(shareTextFile('a.csv', 'text/csv', 'text')).rejects.toThrow('No space');
-  expect(shareAsync).not.toHaveBeenCalled();
+  expect(device.sharedFiles).toEqual([]);
   expect(device.temporaryFiles()).toEqual([]);
 });
 

@@ -36,6 +36,6 @@ test('the working copy goes when it is released, or else at the next start', asy
   expect(device.temporaryFiles()).toEqual([]);
 
   await pick(1);
-  clearWorkingFiles();
+  await clearWorkingFiles();
   expect(device.temporaryFiles()).toEqual([]);
 });

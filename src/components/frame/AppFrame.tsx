@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { ReminderOffer } from '@/components/planner/ReminderOffer';
+import { BackupSheet } from '@/components/backup/BackupSheet';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import '@/hooks/useBrowserBack';
@@ -40,6 +41,7 @@ export function AppFrame(): ReactElement | null {
             <StatusBar style="dark" />
             <RootStack />
             <ReminderOffer />
+            <BackupSheet />
             <MessageBar />
           </PaperProvider>
         </DoubleTapGuard>

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { BackupGroup } from '@/components/backup/BackupGroup';
+import { ImportRow } from '@/components/import/ImportRow';
+import { ExportRow } from '@/components/send/SendRows';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +20,11 @@ export function SettingsScreen(): ReactElement {
         </Text>
         <DefaultsGroup />
         <RemindersGroup />
+        <BackupGroup />
+        <RowGroup caption="Import and export">
+          <ImportRow />
+          <ExportRow />
+        </RowGroup>
         <PermissionsGroup />
         <RowGroup caption="About">
           <Row
@@ -25,7 +33,7 @@ export function SettingsScreen(): ReactElement {
           />
           <Row
             label="Your data"
-            hint="Everything stays on this device, with no account and no backup. The app goes online only to read a link that you give it, and that page's picture."
+            hint="Your wishes stay on this device, with no account and no cloud. They leave it only when you back up, export or share them, or move to a new Android phone. The app goes online only to read a link, check a price or load a picture, after you tap or share a link to it."
           />
         </RowGroup>
       </ScrollView>

@@ -50,6 +50,6 @@ export function beginOutgoingFile(wantedName: string, mimeType: string): Outgoin
 }
 
 /** Deletes the working copies that an earlier run of the app handed out or took in. */
-export function clearWorkingFiles(): void {
+export async function clearWorkingFiles(): Promise<void> {
   for (const folder of [outbox, inbox]) if (folder.exists) folder.delete();
 }

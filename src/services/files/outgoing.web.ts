@@ -38,4 +38,4 @@ export function beginOutgoingFile(wantedName: string, mimeType: string): Outgoin
   };
 }
 
-export function clearWorkingFiles(): void {}
+export async function clearWorkingFiles(): Promise<void> {}

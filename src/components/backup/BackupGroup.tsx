@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { dayOf, formatDay } from '@/domain/dates';
+import { deviceLocale } from '@/services/device/locale';
+import { backUp, chooseBackup } from '@/stores/backupFlow';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+export function BackupGroup(): ReactElement {
+  const last = useSettingsStore((settings) => settings.lastBackupAt);
+  const day = last && formatDay(dayOf(new Date(last)), deviceLocale());
+  return (
+    <RowGroup caption="Backup">
+      <Row
+        icon="archive-outline"
+        label="Back up now"
+        hint={day ? `Last backup: ${day}` : 'No backup yet'}
+        onPress={backUp}
+      />
+      <Row icon="refresh-outline" label="Restore from a backup" onPress={chooseBackup} />
+    </RowGroup>
+  );
+}

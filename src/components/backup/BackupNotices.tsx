@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { isBackupDue } from '@/domain/backup';
+import { useWishes, useWishesReady } from '@/hooks/useLibrary';
+import { backUp } from '@/stores/backupFlow';
+import { tellIfFails } from '@/stores/messageStore';
+import { useRecoveryStore } from '@/stores/secondCopySync';
+import { changeSetting, useSettingsStore } from '@/stores/settingsStore';
+import { cardBox, colors, row, spacing } from '@/theme';
+
+/** Says that the wishes came back from the second copy. */
+export function RecoveryNotice(): ReactElement | null {
+  const recovered = useRecoveryStore((state) => state.recovered);
+  if (!recovered) return null;
+  return (
+    <Notice text="The device had emptied the app's storage. Your wishes were brought back from a second copy, as they were when you last left the app.">
+      <Button
+        kind="outlined"
+        label="Got it"
+        onPress={() => useRecoveryStore.setState({ recovered: false })}
+      />
+    </Notice>
+  );
+}
+
+const dismiss = (): unknown =>
+  tellIfFails(changeSetting('backupDismissedAt', new Date().toISOString()));
+
+export function BackupSuggestion(): ReactElement | null {
+  const ready = useWishesReady();
+  const wishes = useWishes();
+  const lastBackupAt = useSettingsStore((settings) => settings.lastBackupAt);
+  const backupDismissedAt = useSettingsStore((settings) => settings.backupDismissedAt);
+  const due = useMemo(
+    () => isBackupDue(wishes, { lastBackupAt, backupDismissedAt }, new Date()),
+    [wishes, lastBackupAt, backupDismissedAt]
+  );
+  if (!ready || !due) return null;
+  return (
+    <View style={styles.card}>
+      <Text variant="small" quiet>
+        {lastBackupAt
+          ? 'Your latest wishes are in no backup, and would go with this device.'
+          : 'Your wishes are only on this device. A backup keeps them if it is lost.'}
+      </Text>
+      <View style={styles.actions}>
+        <Button kind="outlined" label="Back up now" onPress={backUp} />
+        <Button kind="plain" label="Not now" onPress={dismiss} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...cardBox, gap: spacing.sm, padding: spacing.md, borderColor: colors.hairline },
+  actions: { ...row, flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { dayOf, formatDay, formatTime, timeOf } from '@/domain/dates';
+import { deviceLocale } from '@/services/device/locale';
+import type { Holdings as Counts } from '@/stores/backupFlow';
+
+/** What a backup holds. */
+export function Holdings({ createdAt, lists, wishes, pictures }: Counts): ReactElement {
+  const locale = deviceLocale();
+  const made = new Date(createdAt);
+  return (
+    <RowGroup>
+      <Row
+        label="Made"
+        value={`${formatDay(dayOf(made), locale)}, ${formatTime(timeOf(made), locale)}`}
+      />
+      <Row label="Lists" value={lists.toLocaleString(locale)} />
+      <Row label="Wishes" value={wishes.toLocaleString(locale)} />
+      <Row label="Pictures" value={pictures.toLocaleString(locale)} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,94 @@
+// The stored keys and their values, as they are, in a file. Both phones' stores can reset themselves.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { FORMAT } from '@/schemas/formats';
+import { NewerFormatError } from '../storage/errors';
+import { FORMAT_KEY } from '../storage/format';
+import { rewriteKeys } from '../storage/keys';
+import { idReader, linesOf, parseLine } from '../storage/lines';
+import { tables } from '../storage/tables';
+import { SAVED_TABLES } from './contents';
+import { readCopyFile, replaceCopyFile } from './copyFile';
+
+/**
+ * Says that the store has lost nothing that the copy holds. It goes when the store is reset, and
+ * comes back as the last write of a recovery. Without it the copy is never overwritten.
+ */
+export const COPIED_KEY = 'wishlist:copied';
+
+type Values = Map<string, string>;
+
+const COPIED = SAVED_TABLES.flatMap((name) =>
+  tables[name].layout.keys.map((key) => ({ key, table: tables[name] }))
+);
+
+const toText = (values: Values): string =>
+  [...values].map((pair) => JSON.stringify(pair)).join('\n');
+
+/** One line for each key, so that damage to one spares the others. */
+function fromText(text: string): Values {
+  const pairs = linesOf(text).map((line): unknown => parseLine(line));
+  const isPair = (pair: unknown): pair is [string, string] =>
+    Array.isArray(pair) && typeof pair[1] === 'string';
+  return new Map(pairs.filter(isPair));
+}
+
+const idOf = idReader('id');
+
+/** All of `stored`, and those lines of `copied` that none of its `readable` lines replaces. */
+function withMissingLines(stored: string[], readable: string[], copied: string[]): string {
+  const ids = new Set(readable.map(idOf));
+  const held = new Set(stored);
+  const missing = copied.filter((line) => !held.has(line) && !ids.has(idOf(line)));
+  return [...stored, ...missing].join('\n');
+}
+
+/** Run it in turn, after a good load. It takes no rests, since timers stop in the background. */
+export async function refreshSecondCopy(): Promise<void> {
+  const [format, marked, before] = await Promise.all([
+    AsyncStorage.getItem(FORMAT_KEY),
+    AsyncStorage.getItem(COPIED_KEY),
+    readCopyFile(),
+  ]);
+  if (format === null || (marked === null && before !== '')) return;
+
+  const stored = await Promise.allSettled(COPIED.map(({ key }) => AsyncStorage.getItem(key)));
+  const values: Values = new Map([[FORMAT_KEY, format]]);
+  let copied: Values | undefined;
+  for (const [at, { key, table }] of COPIED.entries()) {
+    const read = stored[at];
+    let value = read?.status === 'fulfilled' ? (read.value ?? '') : '';
+    const lines = table.unreadableLines.size > 0 ? linesOf(value) : [];
+    const readable = lines.filter((line) => !table.unreadableLines.has(line));
+    if (read?.status === 'rejected' || readable.length < lines.length) {
+      // What a damaged key has lost may now be in the copy alone.
+      copied ??= fromText(before);
+      value = withMissingLines(lines, readable, linesOf(copied.get(key) ?? ''));
+    }
+    if (value !== '') values.set(key, value);
+  }
+
+  if (marked === null) await AsyncStorage.setItem(COPIED_KEY, 'yes');
+  const text = toText(values);
+  if (text !== before) await replaceCopyFile(text);
+}
+
+/**
+ * Run it in turn, before the load. If the store has been reset, it adds what the copy holds, and
+ * resolves to whether that had any list. After a stop or a failure, the next call finishes the job.
+ */
+export async function recoverFromSecondCopy(): Promise<boolean> {
+  if ((await AsyncStorage.getItem(COPIED_KEY)) !== null) return false;
+  const copied = fromText(await readCopyFile());
+  const format = copied.get(FORMAT_KEY);
+  if (format === undefined) return false;
+  if (Number(format) > FORMAT) throw new NewerFormatError();
+
+  copied.delete(FORMAT_KEY);
+  await rewriteKeys([...copied.keys()], (key, stored) => {
+    // A record that was saved since the reset is later than the copy's.
+    const lines = linesOf(stored);
+    return withMissingLines(lines, lines, linesOf(copied.get(key) ?? ''));
+  });
+  await AsyncStorage.setItem(COPIED_KEY, 'yes');
+  return tables.lists.layout.keys.some((key) => copied.has(key));
+}
