@@ -1,10 +1,10 @@
-import { indexOf, type Keyed } from './browse/keys';
+import { indexOf } from './browse/keys';
+import { sortEntries } from './browse/sort';
 import { dayNumber } from './dates';
 import { memoizeWeakly } from './memoize';
 import { formatBriefly, toCents } from './money';
-import { scoreOn } from './score';
 import { amountPaidOf } from './status';
-import type { Day, Money, Wish } from './types';
+import type { Day, Money, Order, Wish } from './types';
 
 /** Wishes that a budget leaves out, by why. */
 export interface Uncounted {
@@ -29,6 +29,8 @@ export interface Fit {
   /** The purchases and the Wanted wishes together. */
   uncounted: Uncounted;
 }
+
+const BY_SCORE: Order = { sort: 'score', reversed: false };
 
 /** One pass serves every list's bar. */
 const purchasesByList = memoizeWeakly((wishes: readonly Wish[]): Map<string, Wish[]> => {
@@ -63,23 +65,21 @@ export function fitOf(
 ): Fit {
   const uncounted = { ...spending.uncounted };
   const { currency } = spending.budget;
-  const day = dayNumber(today);
-  // A score is a whole number up to 100, so a place for each does the sorting.
-  const byScore = Array.from({ length: 101 }, (): Wish[] => []);
-  const index = indexOf(wishes);
-  for (let at = 0; at < index.length; at += 1) {
-    const { wish, basis } = index[at] as Keyed;
+  const wanted: Wish[] = [];
+  for (let at = 0; at < wishes.length; at += 1) {
+    const wish = wishes[at] as Wish;
     if (wish.status !== 'wanted' || wish.wishlistId !== listId) continue;
     if (wish.price === null) uncounted.noPrice += 1;
     else if (wish.currency !== currency) uncounted.otherCurrency += 1;
-    else byScore[scoreOn(basis, day)]?.push(wish);
+    else wanted.push(wish);
   }
+  const { ranked } = sortEntries(indexOf(wanted), BY_SCORE, dayNumber(today));
 
   const fitting: Wish[] = [];
   const beyond: Wish[] = [];
   let cents = 0;
   let left = spending.left;
-  for (const wish of ([] as Wish[]).concat(...byScore.reverse())) {
+  for (const wish of ranked) {
     const price = wish.price as number;
     if (price > left) beyond.push(wish);
     else {

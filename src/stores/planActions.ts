@@ -1,4 +1,4 @@
-import { dayOf, formatShortDay } from '@/domain/dates';
+import { addDays, dayOf, formatShortDay } from '@/domain/dates';
 import { changesOf, WAITS, type Answer } from '@/domain/decisions';
 import { formatMoney } from '@/domain/money';
 import { canTake, takingPrice } from '@/domain/priceCheck';
@@ -6,6 +6,7 @@ import { STATUS_NAMES } from '@/domain/status';
 import { countWishes, quoted } from '@/domain/text';
 import type { Day, Money, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
+import { findWish } from './libraryStore';
 import type { MessageAction } from './messageStore';
 import { offerUndo } from './undo';
 import { changeWish, changeWishes } from './wishActions';
@@ -13,9 +14,13 @@ import { changeWish, changeWishes } from './wishActions';
 const today = (): Day => dayOf(new Date());
 
 function askAgain(ids: readonly string[], days: (typeof WAITS)[number]): Promise<boolean> {
-  const changes = changesOf(days, today());
-  const day = formatShortDay(changes.decisionDate ?? today(), today(), deviceLocale());
-  return offerUndo(changeWishes(ids, changes), { text: `You'll be asked again on ${day}` });
+  const locale = deviceLocale();
+  const only = ids.length === 1 ? findWish(ids[0] as string) : undefined;
+  const what = only ? quoted(only.name) : countWishes(ids.length, locale);
+  const day = formatShortDay(addDays(today(), days), today(), locale);
+  return offerUndo(changeWishes(ids, changesOf(days, today())), {
+    text: `You'll be asked about ${what} on ${day}`,
+  });
 }
 
 /** What a message offers once these wishes have been paused. */
@@ -57,6 +62,14 @@ export interface TakenPrice {
   comfort?: number | null;
 }
 
+function describeTaken(wishes: readonly Wish[]): string {
+  const [first, second] = wishes;
+  const locale = deviceLocale();
+  if (!first) return 'No price was taken: what was checked has changed since.';
+  if (second) return `New prices for ${countWishes(wishes.length, locale)}`;
+  return `${quoted(first.name)} is now ${formatMoney(first.price ?? 0, first.currency, locale)}`;
+}
+
 /** One batch, with Undo. It rejects if it fails, so that the prices found can stay on show. */
 export async function takePrices(taken: readonly TakenPrice[]): Promise<void> {
   const byId = new Map(taken.map((one) => [one.wish.id, one]));
@@ -66,11 +79,5 @@ export async function takePrices(taken: readonly TakenPrice[]): Promise<void> {
     const same = checked.url === wish.url && checked.currency === wish.currency;
     return same && canTake(wish, price) ? takingPrice(wish, price, comfort) : null;
   });
-  const [first, ...others] = (await changing).batch.putWishes;
-  const locale = deviceLocale();
-  const text =
-    first && others.length === 0
-      ? `${quoted(first.name)} is now ${formatMoney(first.price ?? 0, first.currency, locale)}`
-      : `New prices for ${countWishes(first ? others.length + 1 : 0, locale)}`;
-  await offerUndo(changing, { text });
+  await offerUndo(changing, { text: describeTaken((await changing).batch.putWishes) });
 }

@@ -7,18 +7,12 @@ import { useOffline } from '@/hooks/useOffline';
 import { centered, colors, outline, radius, sizes, spacing } from '@/theme';
 
 /** One that is still coming already takes its full room, so nothing moves when it arrives. */
-export function DetailPicture({
-  wish: { name, imagePath, pendingImageUrl },
-  maxHeight,
-}: {
-  wish: Wish;
-  maxHeight?: number;
-}): ReactElement {
+export function DetailPicture({ wish }: { wish: Wish }): ReactElement {
+  const { name, imagePath, pendingImageUrl } = wish;
   const offline = useOffline();
-  const frame = [styles.frame, { maxHeight }];
   if (pendingImageUrl !== null) {
     return (
-      <View style={[frame, styles.coming]}>
+      <View style={[styles.frame, styles.coming]}>
         {!offline && <ActivityIndicator aria-label="Loading the picture" color={colors.ink} />}
         <Text variant="small" quiet>
           {offline ? "The picture will come once you're online" : 'The picture is on its way'}
@@ -31,7 +25,7 @@ export function DetailPicture({
       imagePath={imagePath}
       name={name}
       alt={`Picture of ${name}`}
-      style={[frame, imagePath === null && styles.noPicture]}
+      style={[styles.frame, imagePath === null && styles.noPicture]}
     />
   );
 }

@@ -59,9 +59,9 @@ export function Question({ wish, onDelete }: Props): ReactElement {
       </View>
       <View>
         <Text variant="small" quiet>
-          {describeWait(wish, today, locale) + (wish.whyIWantIt ? '. Why you wanted it:' : '.')}
+          {describeWait(wish, today, locale) + (wish.whyIWantIt ? '. Your reason:' : '.')}
         </Text>
-        {wish.whyIWantIt !== null && <Text selectable>{wish.whyIWantIt}</Text>}
+        {wish.whyIWantIt !== null && <Text numberOfLines={4}>{wish.whyIWantIt}</Text>}
       </View>
       <View>
         <View

@@ -1,15 +1,17 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { goBack } from '@/components/frame/navigation';
 import { NotFound } from '@/components/frame/NotFound';
 import { Badge } from '@/components/ui/Badge';
 import { ChipRow } from '@/components/ui/Chip';
 import { Choices } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
+import { Picture } from '@/components/ui/Picture';
 import { Caption } from '@/components/ui/Rows';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { describeDue } from '@/domain/dates';
+import { hasPicture } from '@/domain/drafts';
 import { formatMoney } from '@/domain/money';
 import { hasLink } from '@/domain/priceCheck';
 import { isDue, PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
@@ -20,7 +22,7 @@ import { deviceLocale } from '@/services/device/locale';
 import { showMessage, tellIfFails } from '@/stores/messageStore';
 import { changeStatus } from '@/stores/planActions';
 import { deleteWishes } from '@/stores/wishActions';
-import { column, sizes, spacing } from '@/theme';
+import { column, outline, radius, row, sizes, spacing } from '@/theme';
 import { ActionBar } from './ActionBar';
 import { ComfortText } from './ComfortText';
 import { DetailPicture } from './DetailPicture';
@@ -30,9 +32,6 @@ import { PriceHistory } from './PriceHistory';
 import { Purchase } from './Purchase';
 import { Question } from './Question';
 import { ScoreCard } from './ScoreCard';
-
-/** About what the bars, the name, the price and the question take on the first screen. */
-const ROOM_FOR_QUESTION = 600;
 
 export function WishDetail({ id }: { id: string }): ReactElement {
   const stored = useWish(id);
@@ -63,12 +62,14 @@ interface PageProps {
   onDelete: (leave?: () => void) => void;
 }
 
-/** Nothing above the status buttons depends on the status, so a tap on one never moves them. */
+/**
+ * A due wish gives the picture's place to the question. Nothing above the status buttons changes
+ * size with the status, so a tap on one never moves them.
+ */
 function Page({ wish, onDelete }: PageProps): ReactElement {
   const due = isDue(wish, useToday());
   const [asking, setAsking] = useState(due);
   if (due && !asking) setAsking(true);
-  const spare = useWindowDimensions().height - ROOM_FOR_QUESTION;
   const height = useRef(0);
   const [minHeight, setMinHeight] = useState<number>();
 
@@ -83,12 +84,20 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
       onContentSizeChange={(_width, content) => (height.current = content)}
     >
       <View style={styles.top}>
-        <DetailPicture
-          wish={wish}
-          maxHeight={asking ? Math.max(sizes.thumbnail, spare) : undefined}
-        />
-        <Headline wish={wish} />
-        {asking && <Question wish={wish} onDelete={onDelete} />}
+        {asking ? (
+          <>
+            <View style={styles.beside}>
+              <Picture small imagePath={wish.imagePath} name={wish.name} style={styles.thumbnail} />
+              <Headline wish={wish} compact />
+            </View>
+            <Question wish={wish} onDelete={onDelete} />
+          </>
+        ) : (
+          <>
+            <DetailPicture wish={wish} />
+            <Headline wish={wish} />
+          </>
+        )}
         {hasLink(wish) && <LinkActions wish={wish} />}
       </View>
       <View style={styles.top}>
@@ -102,7 +111,8 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
         <Badges wish={wish} />
       </View>
       {wish.status === 'purchased' && <Purchase wish={wish} />}
-      {!asking && <Note caption="Why I want it" text={wish.whyIWantIt} />}
+      {asking && hasPicture(wish) && <DetailPicture wish={wish} />}
+      <Note caption="Why I want it" text={wish.whyIWantIt} />
       <PriceHistory wish={wish} />
       {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
       <Facts wish={wish} />
@@ -112,13 +122,14 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
   );
 }
 
-function Headline({ wish: { name, price, priceComfort, currency } }: { wish: Wish }): ReactElement {
+function Headline({ wish, compact }: { wish: Wish; compact?: boolean }): ReactElement {
+  const { name, price, priceComfort, currency } = wish;
   return (
-    <View>
-      <Text variant="title" role="heading" selectable>
+    <View style={styles.headline}>
+      <Text variant={compact ? 'heading' : 'title'} role="heading" selectable style={styles.name}>
         {name}
       </Text>
-      <Text variant="heading" quiet={price === null}>
+      <Text variant={compact ? 'subheading' : 'heading'} quiet={price === null}>
         {price === null ? 'No price' : formatMoney(price, currency, deviceLocale())}
       </Text>
       <ComfortText variant="small" price={price} priceComfort={priceComfort} currency={currency} />
@@ -159,5 +170,14 @@ function Note({ caption, text, lines }: NoteProps): ReactElement | null {
 const styles = StyleSheet.create({
   page: { ...column, gap: spacing.lg, padding: spacing.md, paddingTop: 0 },
   top: { gap: spacing.md },
+  beside: { ...row, gap: spacing.md },
+  thumbnail: {
+    ...outline,
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    borderRadius: radius.md,
+  },
+  headline: { flexShrink: 1 },
+  name: { marginBottom: spacing.xs },
   note: { gap: spacing.sm },
 });

@@ -89,7 +89,7 @@ export function BudgetSheet({
           </Text>
           {list.budget && (
             <Button
-              kind="outlined"
+              kind="plain"
               label="Remove budget"
               onPress={() => tellIfFails(store({ budget: null }).then(onClose))}
             />

@@ -10,7 +10,7 @@ import type { Day, Wish } from '@/domain/types';
 import { useWishes } from '@/hooks/useLibrary';
 import { useToday } from '@/hooks/useToday';
 import { deviceLocale } from '@/services/device/locale';
-import { row, sizes, spacing, tones } from '@/theme';
+import { colors, row, sizes, spacing, tones } from '@/theme';
 
 /** Narrower than a list's card, so that the next one shows at the edge. */
 const CARD_WIDTH = sizes.tile - spacing.xl;
@@ -28,7 +28,7 @@ export const DecideStrip = memo(function DecideStrip(): ReactElement | null {
           To decide
         </Text>
         <View>
-          <Badge tone="amber" label={countWishes(due.length, deviceLocale())} />
+          <Badge label={countWishes(due.length, deviceLocale())} />
         </View>
       </View>
       <FlatList
@@ -71,11 +71,16 @@ function DueCard({ wish, today }: { wish: Wish; today: Day }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  whole: { gap: spacing.sm },
-  heading: { ...row, gap: spacing.sm },
-  strip: { flexGrow: 0, marginHorizontal: -spacing.md },
+  whole: {
+    gap: spacing.sm,
+    marginHorizontal: -spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.wash,
+  },
+  heading: { ...row, gap: spacing.sm, paddingHorizontal: spacing.md },
+  strip: { flexGrow: 0 },
   // The room below is for the cards' shadow.
-  cards: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+  cards: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   card: { flexGrow: 1, width: CARD_WIDTH, marginHorizontal: spacing.sm },
   lateness: { color: tones.amber.text },
 });

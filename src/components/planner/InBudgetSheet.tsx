@@ -76,7 +76,7 @@ function PricedRow({ wish }: { wish: Wish }): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: spacing.xs },
   row: { ...row, gap: spacing.sm, paddingVertical: spacing.xs },
-  picture: { ...outline, width: sizes.touch, height: sizes.touch, borderRadius: radius.sm },
-  price: { maxWidth: '45%', textAlign: 'right' },
+  picture: { ...outline, width: sizes.field + spacing.sm, aspectRatio: 1, borderRadius: radius.sm },
+  price: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
   fill: { flex: 1 },
 });
