@@ -3,6 +3,7 @@ import { device } from '../support/device';
 import {
   expectEveryWishListed,
   expectExactImages,
+  load,
   restart,
   start,
   startWith,
@@ -170,10 +171,11 @@ describe.each(ACTIONS)('%s', (_name, stopPoints, fullPoints, steps) => {
 });
 
 test('a stop at the very first writes leaves storage that opens', async () => {
-  for (const at of [1, 2]) {
+  for (const at of [1, 2, 3]) {
     device.reset();
-    const app = await start();
+    const app = load();
     device.stopAtWrite(at);
+    await app.openLibrary();
     await expect(app.createList({ name: 'Desk', tag: null })).rejects.toThrow();
 
     const reopened = await restart(app);

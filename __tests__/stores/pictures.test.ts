@@ -11,7 +11,7 @@ import {
   subjectOf,
   type App,
 } from '../support/storedApp';
-import { CHAIR, DESK, LAMP, LIBRARY } from './library';
+import { CHAIR, DESK, LAMP, LIBRARY, pageDetails } from './library';
 
 const PICTURE = encodePicture({ width: 800, height: 600, subject: 'from the shop' });
 
@@ -31,15 +31,25 @@ afterEach(() => jest.restoreAllMocks());
 /** Begins a wish from a link. The shop holds its picture back until the test answers. */
 async function beginFromLink(): Promise<{ id: string; response: ServerResponse }> {
   const asked = once(requests, 'picture');
-  const blank = { price: null, currency: null, brand: null, siteName: null };
-  const details = { ...blank, title: 'Oak chair', imageUrl: `${shop.origin}/oak.jpg` };
-  const id = app.beginWish(DESK.id, { url: `${shop.origin}/oak`, details });
+  const id = app.beginWish({ listId: DESK.id, url: `${shop.origin}/oak` });
+  app.applyDetails(id, pageDetails({ title: 'Oak chair', imageUrl: `${shop.origin}/oak.jpg` }));
   return { id, response: (await asked)[0] };
 }
 
-async function arrival(id: string): Promise<void> {
-  while (app.usePictureStore.getState()[id]) await app.settle();
+/** Waits until no picture is on its way. */
+async function arrival(): Promise<void> {
+  const waiting = () => [...app.allWishes(), ...app.allDrafts()].some((one) => one.pendingImageUrl);
+  for (let tries = 0; waiting(); tries += 1) {
+    if (tries === 500) throw new Error('A picture is still on its way');
+    await new Promise((resolve) => setTimeout(resolve, 10));
+  }
   await app.settle();
+}
+
+async function restartAndAnswer(): Promise<void> {
+  requests.once('picture', (response) => response.end(PICTURE));
+  app = await restart(app);
+  await arrival();
 }
 
 const pictureOfWish = (id: string): string | null => subjectOf(app.findWish(id)?.imagePath);
@@ -51,7 +61,7 @@ describe("while the website's picture is loading", () => {
     await app.changeWish(id, { status: 'paused' });
 
     response.end(PICTURE);
-    await arrival(id);
+    await arrival();
     app = await restart(app);
 
     expect(pictureOfWish(id)).toBe('from the shop');
@@ -60,26 +70,96 @@ describe("while the website's picture is loading", () => {
     expectExactImages(app);
   });
 
-  test.each<[string, (response: ServerResponse) => void]>([
-    ['the shop fails', (response) => response.writeHead(500).end()],
-    [
-      'the disk fills',
-      (response) => {
-        device.fillDiskAtWrite(4);
-        response.end(PICTURE);
-      },
-    ],
-  ])('a saved wish is kept, and the user told, if %s', async (_name, answer) => {
+  test('a saved wish is kept and the user told if the shop fails, and nothing is retried', async () => {
     const { id, response } = await beginFromLink();
-    const wish = await app.save(id);
+    await app.save(id);
+
+    response.writeHead(500).end();
+    await arrival();
+    expect(app.messages).toEqual(["Couldn't load the website's picture."]);
+    app = await restart(app);
+
+    expect(app.findWish(id)).toMatchObject({ imagePath: null, pendingImageUrl: null });
+    expect(device.requests).toHaveLength(1);
+  });
+
+  test('on a full disk the user is told once, and the picture comes at the next start', async () => {
+    const { id, response } = await beginFromLink();
+    await app.save(id);
     await app.settle();
 
-    answer(response);
-    await arrival(id);
-
-    expect(app.findWish(id)).toEqual(wish);
+    device.fillDiskAtWrite(4);
+    response.end(PICTURE);
+    await new Promise((told) => app.useMessageStore.subscribe(told));
+    await app.settle();
     expect(app.messages).toEqual(["Couldn't load the website's picture."]);
+    expect(device.requests).toHaveLength(1);
     expectExactImages(app);
+
+    device.freeDisk();
+    await restartAndAnswer();
+    expect(pictureOfWish(id)).toBe('from the shop');
+  });
+
+  test.each([true, false])('the picture comes after a restart (saved: %s)', async (saved) => {
+    const { id } = await beginFromLink();
+    if (saved) await app.save(id);
+
+    await restartAndAnswer();
+
+    const holder = saved ? app.findWish(id) : app.findDraft(id);
+    expect(subjectOf(holder?.imagePath)).toBe('from the shop');
+    expectExactImages(app);
+  });
+
+  test('a start without a connection waits for one', async () => {
+    const { id } = await beginFromLink();
+    await app.save(id);
+    device.offline = true;
+    app = await restart(app);
+    expect(device.requests).toHaveLength(1);
+
+    requests.once('picture', (response) => response.end(PICTURE));
+    device.setOffline(false);
+    await arrival();
+
+    expect(pictureOfWish(id)).toBe('from the shop');
+  });
+
+  test('a copy made meanwhile gets it too, from the same request', async () => {
+    const { id, response } = await beginFromLink();
+    await app.save(id);
+    const copy = await app.duplicateWish(id);
+
+    response.end(PICTURE);
+    await arrival();
+
+    expect([id, copy.id].map(pictureOfWish)).toEqual(['from the shop', 'from the shop']);
+    expect(app.findWish(id)?.imagePath).not.toBe(app.findWish(copy.id)?.imagePath);
+    expect(device.requests).toHaveLength(1);
+    expectExactImages(app);
+  });
+
+  describe.each<[string, (id: string) => unknown, string | null]>([
+    ['Choose photo', (id) => app.choosePhoto(id, 'own'), 'own'],
+    ['Remove', (id) => app.removePicture(id), null],
+  ])('%s in a later edit', (_name, change, changed) => {
+    test.each([
+      ['discarded', 'from the shop'],
+      ['saved', changed],
+    ])('that is %s leaves the picture: %s', async (end, expected) => {
+      const { id, response } = await beginFromLink();
+      await app.save(id);
+      await app.type(id, {});
+      await change(id);
+      await (end === 'saved' ? app.save(id) : app.discardEdit(id));
+
+      response.end(PICTURE);
+      await arrival();
+
+      expect(pictureOfWish(id)).toBe(expected);
+      expectExactImages(app);
+    });
   });
 
   test('a failed Save leaves the picture to the draft', async () => {
@@ -89,7 +169,7 @@ describe("while the website's picture is loading", () => {
     device.freeDisk();
 
     response.end(PICTURE);
-    await arrival(id);
+    await arrival();
 
     expect(subjectOf(app.findDraft(id)?.imagePath)).toBe('from the shop');
   });
@@ -100,7 +180,7 @@ describe("while the website's picture is loading", () => {
     await app.deleteWishes([id]);
 
     response.end(PICTURE);
-    await arrival(id);
+    await arrival();
 
     expect(app.findWish(id)).toBeUndefined();
     expectExactImages(app);
@@ -138,10 +218,10 @@ describe.each<[string, () => Promise<unknown>, string]>([
       device.nextPhoto = { width: 800, height: 600, subject: 'new lamp' };
       await app.addPhoto(LAMP.id, 'library');
       for (let step = 0; step < steps; step += 1) await undefined;
-      inTime = app.isDraftPictureComing(LAMP.id);
+      inTime = app.useDraftStore.getState().photos[LAMP.id] !== undefined;
 
       await finish();
-      await arrival(LAMP.id);
+      await arrival();
 
       expect(pictureOfWish(LAMP.id)).toBe(expected);
       expect(app.allDrafts()).toEqual([]);
@@ -160,7 +240,7 @@ test('a picture asked for while the wishes are still opening escapes the sweep',
   expect(app.useLoadStore.getState().phase).toBe('ready');
 
   response.end(PICTURE);
-  await Promise.all([opening, arrival(id)]);
+  await Promise.all([opening, arrival()]);
 
   expect(subjectOf(app.findDraft(id)?.imagePath)).toBe('from the shop');
 });
@@ -203,7 +283,7 @@ describe('after Android killed the app behind the camera', () => {
     expect(pictureOfWish(LAMP.id)).toBe('lamp.webp');
   });
 
-  test('with no photo taken, what was typed is still there', async () => {
+  test('with no photo handed over, the user is told, and what was typed is still there', async () => {
     await app.type(LAMP.id, { name: 'Tall lamp' });
     await openCameraFor(LAMP.id);
 
@@ -212,5 +292,6 @@ describe('after Android killed the app behind the camera', () => {
     expect(app.allDrafts()).toMatchObject([
       { changes: { name: 'Tall lamp' }, awaitingPhoto: false },
     ]);
+    expect(app.messages).toEqual([expect.stringContaining('add the photo again')]);
   });
 });

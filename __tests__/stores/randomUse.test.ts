@@ -50,10 +50,7 @@ const onWish = on((app) => app.allWishes());
 const onDraft = on((app) => app.allDrafts());
 const onList = on((app) => app.allLists());
 
-/** As the editor does, it falls back to another list when the draft's own has gone. */
 async function save(app: App, id: string): Promise<unknown> {
-  const chosen = app.draftToOpen(id).changes.wishlistId ?? app.findWish(id)?.wishlistId;
-  await app.type(id, { wishlistId: app.presetListId(chosen) });
   return app.allLists().length > 0 && app.save(id);
 }
 

@@ -1,6 +1,6 @@
 import { device } from '../support/device';
 import { expectExactImages, start, startWith, subjectOf, type App } from '../support/storedApp';
-import { LAMP, LIBRARY, NEW_ID, TENT } from './library';
+import { LAMP, LIBRARY, NEW_ID, TENT, TRIPS } from './library';
 
 const mockTabs: ((key: string) => void)[] = [];
 
@@ -18,6 +18,7 @@ beforeEach(async () => {
 });
 
 async function tell(...tabs: App[]): Promise<void> {
+  for (const tab of tabs) await tab.settle();
   for (const { target } of device.writes.splice(0)) mockTabs.forEach((hear) => hear(target));
   for (const tab of tabs) await tab.settle();
 }
@@ -53,5 +54,51 @@ test('a draft that one tab saves is no longer offered by the other, whose own st
 
   expect(second.allDrafts().map(({ id }) => id)).toEqual([LAMP.id]);
   expect(subjectOf(second.findWish(NEW_ID)?.imagePath)).toBe('mug');
-  expectExactImages(second);
+  mockTabs.length = 0;
+  expectExactImages(await start());
+});
+
+test("a wish begun in one tab and saved in the other keeps the other's fields", async () => {
+  await first.type(NEW_ID, { name: 'Mug' });
+  const second = await start();
+  await second.type(NEW_ID, { name: 'Tall mug', notes: 'Blue', wishlistId: TRIPS.id });
+  await second.save(NEW_ID);
+  await second.settle();
+  await tell(first, second);
+
+  await first.type(NEW_ID, { size: 'L' });
+
+  expect(await first.save(NEW_ID)).toMatchObject({
+    name: 'Tall mug',
+    notes: 'Blue',
+    wishlistId: TRIPS.id,
+    size: 'L',
+  });
+});
+
+test('notes typed in one tab outlast a Save of another field in the other', async () => {
+  const second = await start();
+  await second.type(LAMP.id, {});
+  await first.type(LAMP.id, { notes: 'Brass' });
+  await tell(first, second);
+
+  await second.type(LAMP.id, { price: '35' });
+  await second.save(LAMP.id);
+  await second.settle();
+
+  expect((await start()).fieldsOf(LAMP.id)).toMatchObject({ notes: 'Brass', price: '35' });
+});
+
+test('a draft that one tab discards can still be saved, photo and all, in the other', async () => {
+  await first.type(NEW_ID, { name: 'Mug' });
+  await first.choosePhoto(NEW_ID, 'mug');
+  const second = await start();
+  await second.type(NEW_ID, {});
+  await tell(first, second);
+
+  await first.discardEdit(NEW_ID);
+  await tell(first, second);
+  const wish = await second.save(NEW_ID);
+
+  expect([wish.name, subjectOf(wish.imagePath)]).toEqual(['Mug', 'mug']);
 });

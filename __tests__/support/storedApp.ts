@@ -43,6 +43,7 @@ export function load() {
 
   /** Waits for all work that is under way, other than on the network. The fakes answer at once. */
   async function settle(): Promise<void> {
+    await new Promise((resolve) => setImmediate(resolve));
     await stores.inTurn(async () => undefined);
     await new Promise((resolve) => setImmediate(resolve));
   }

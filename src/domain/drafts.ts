@@ -16,6 +16,7 @@ export const TEXT_FIELDS = [
   'targetDate',
   'decisionDate',
   'priceComfort',
+  'amountPaid',
   'whyIWantIt',
   'notes',
 ] as const;
@@ -101,14 +102,15 @@ export function hasUnsavedWork({ isNew, changes, imagePath, pendingImageUrl }: D
 }
 
 /** Amounts that do not come with the currency, as a price does, but are only measured in it. */
-export const AMOUNTS_IN_CURRENCY = ['priceComfort'] as const;
+export const AMOUNTS_IN_CURRENCY = ['priceComfort', 'amountPaid'] as const;
 
-/** Writes the currency beside each bare amount, which is then an error in any other until mended. */
+/** Writes the currency beside each amount in it, which is then an error in any other until mended. */
 function pinnedAmounts(form: WishForm, locale: string): Partial<WishForm> {
   const pinned: Partial<WishForm> = {};
   for (const field of AMOUNTS_IN_CURRENCY) {
     const typed = readTypedAmount(form[field], locale);
-    if (typed.ok && typed.amount !== null && typed.currency === null) {
+    if (!typed.ok || typed.amount === null) continue;
+    if (typed.currencies.length === 0 || typed.currencies.includes(form.currency)) {
       pinned[field] = `${amountAsText(typed.amount, locale)} ${form.currency}`;
     }
   }
@@ -125,6 +127,10 @@ export function withFields(
   const before = { ...saved, ...draft.changes };
   const newCurrency = fields.currency !== undefined && fields.currency !== before.currency;
   const form = { ...before, ...(newCurrency && pinnedAmounts(before, locale)), ...fields };
+  if (form.status !== 'purchased') form.amountPaid = '';
+  else if (before.status !== 'purchased' && form.currency === saved.currency) {
+    form.amountPaid = fields.amountPaid ?? saved.amountPaid;
+  }
   return {
     ...draft,
     changes: differences(form, saved),

@@ -7,7 +7,6 @@ export type WishFields = Omit<
   | 'id'
   | 'pausedAt'
   | 'purchasedAt'
-  | 'amountPaid'
   | 'imagePath'
   | 'pendingImageUrl'
   | 'source'
@@ -16,15 +15,14 @@ export type WishFields = Omit<
 >;
 
 export type WishChanges = Partial<
-  WishFields &
-    Pick<Wish, 'imagePath' | 'pendingImageUrl' | 'pausedAt' | 'purchasedAt' | 'amountPaid'>
+  WishFields & Pick<Wish, 'imagePath' | 'pendingImageUrl' | 'pausedAt' | 'purchasedAt'>
 >;
 
 export function newWish(
   fields: WishFields & Pick<Wish, 'id' | 'source'> & WishChanges,
   now: Instant
 ): Wish {
-  const { id, amountPaid = null, imagePath = null, pendingImageUrl = null, ...rest } = fields;
+  const { id, amountPaid, imagePath = null, pendingImageUrl = null, ...rest } = fields;
   return {
     id,
     ...rest,

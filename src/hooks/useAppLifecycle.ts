@@ -5,17 +5,20 @@ import { followChanges } from '@/stores/followChanges';
 import { openLibrary } from '@/stores/openLibrary';
 import { syncReminders } from '@/stores/reminderSync';
 import { refreshCopyIfStale } from '@/stores/secondCopySync';
+import { receiveShare } from '@/stores/shareStore';
 import { followClock, refreshToday } from '@/stores/todayStore';
 
-/** Opens the stored data, and keeps the day and the reminders current while the app runs. */
+/** Opens the stored data, and keeps the day, the reminders and shares current while the app runs. */
 export function useAppLifecycle(): void {
   useEffect(() => {
     void openLibrary();
+    receiveShare();
     const stops = [followChanges(), followClock()];
     const switching = AppState.addEventListener('change', (state) => {
       noteOnScreen(state !== 'background');
       // On iOS an app that is closed from the switcher is only ever inactive.
       if (state !== 'active') return void refreshCopyIfStale();
+      receiveShare();
       refreshToday();
       void syncReminders();
     });

@@ -1,4 +1,6 @@
 import type { z } from 'zod';
+import { LIMITS } from '@/domain/limits';
+import { longestRaw, withoutPiledMarks } from '@/domain/text';
 import {
   draftRecord,
   priceHistoryRecord,
@@ -27,13 +29,20 @@ export type RecordOf<Kind extends RecordKind> = z.infer<(typeof SCHEMAS)[Kind]>;
 
 type Upgrade = Partial<Record<RecordKind, (record: object) => object>>;
 
+/** Format 1 took names with any number of accents on one letter, which take seconds to draw. */
+function withDrawableName(wish: { name?: unknown }): object {
+  const { name } = wish;
+  const piled = typeof name === 'string' && name.length > longestRaw(LIMITS.name);
+  return piled ? { ...wish, name: withoutPiledMarks(name) } : wish;
+}
+
 /**
  * By the format that they lead to. Storage is never rewritten just to upgrade it, so records of
  * several formats stand side by side, and a step must leave a later record as it is. A new field
  * that may be empty needs no step.
  */
 const UPGRADES: Record<number, Upgrade> = {
-  2: { drafts: (draft) => ({ pagePrices: [], ...draft }) },
+  2: { wishes: withDrawableName, drafts: (draft) => ({ pagePrices: [], ...draft }) },
 };
 
 const STEPS = Object.values(UPGRADES);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isCurrencyCode } from '@/domain/currencies';
 import { isDay } from '@/domain/dates';
-import type { WishForm } from '@/domain/drafts';
+import { AMOUNTS_IN_CURRENCY, type WishForm } from '@/domain/drafts';
 import { LIMITS } from '@/domain/limits';
 import { readLink } from '@/domain/links';
 import { fitsWithin, longestRaw, tidyName, withoutPiledMarks } from '@/domain/text';
@@ -46,7 +46,7 @@ export const linkSchema = z.string().transform((value, context) => {
   return reading.ok ? reading.url : refuse(context, reading.message);
 });
 
-const AMOUNT_FIELDS = ['price', 'priceComfort'] as const;
+const AMOUNT_FIELDS = ['price', ...AMOUNTS_IN_CURRENCY] as const;
 
 /** "GBP", "JPY or CNY", "USD, CAD or the like". */
 function nameCurrencies(codes: string[]): string {
@@ -88,6 +88,7 @@ export function wishFormSchema(locale: string): z.ZodType<WishFields, WishForm> 
       decisionDate: daySchema,
       priority: z.literal(PRIORITIES),
       priceComfort: z.string(),
+      amountPaid: z.string(),
       status: z.enum(STATUSES),
       whyIWantIt: noteSchema,
       notes: noteSchema,
@@ -106,6 +107,7 @@ export function wishFormSchema(locale: string): z.ZodType<WishFields, WishForm> 
       ...form,
       price: amountOf(form.price, locale),
       priceComfort: amountOf(form.priceComfort, locale),
+      amountPaid: amountOf(form.amountPaid, locale),
     }));
 }
 

@@ -11,8 +11,8 @@ import { changeLibrary } from './changeLibrary';
 import { allDrafts, finishDraftDownload } from './edit';
 import { allWishes } from './libraryStore';
 import { afterOpening, isLibraryOpen } from './loadStore';
-import { showMessage } from './messageStore';
 import { releasePictures } from './pictureCleanup';
+import { tellDownloadFailure } from './pictureFailure';
 
 const MOST_AT_ONCE = 3;
 
@@ -55,15 +55,13 @@ async function handOut(url: string, file: string | null): Promise<void> {
   }
 }
 
-const tellFailure = (): void => showMessage("Couldn't load the website's picture.");
-
 /** Resolves to false if the device is offline, and nothing was tried. */
 async function download(url: string, signal: AbortSignal): Promise<boolean> {
   if (await isOffline()) return false;
   await afterOpening();
   if (signal.aborted) return true;
-  const file = await downloadPicture(url, signal).catch(() => {
-    if (!signal.aborted) tellFailure();
+  const file = await downloadPicture(url, signal).catch((error) => {
+    if (!signal.aborted) tellDownloadFailure(error);
     return null;
   });
   if (file !== null || !signal.aborted) await handOut(url, file);
@@ -73,11 +71,13 @@ async function download(url: string, signal: AbortSignal): Promise<boolean> {
 async function run(url: string): Promise<void> {
   const controller = new AbortController();
   running.set(url, controller);
-  const tried = await withoutOtherTabs(url, () => download(url, controller.signal)).catch(() => {
-    stuck.add(url);
-    tellFailure();
-    return true;
-  });
+  const tried = await withoutOtherTabs(url, () => download(url, controller.signal)).catch(
+    (error) => {
+      stuck.add(url);
+      tellDownloadFailure(error);
+      return true;
+    }
+  );
   running.delete(url);
   if (tried) downloadPendingPictures();
 }

@@ -1,63 +1,51 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openEditor, openWish } from '@/components/frame/navigation';
+import { openWish } from '@/components/frame/navigation';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
-import { readLink } from '@/domain/links';
-import { useLinkLoader } from '@/hooks/useLinkLoader';
-import { readClipboardText } from '@/services/device/clipboard';
-import { applyDetails, beginWish } from '@/stores/edit';
+import { findByLink, readLinks } from '@/domain/links';
+import { allWishes } from '@/stores/libraryStore';
 import { row, spacing } from '@/theme';
 import { AlreadySaved, LINK_KEYBOARD, LinkCompletion } from './LinkHelp';
 import { LoadingLine } from './LoadingLine';
+import { useCapture } from './useCapture';
 
 interface Props {
   listId?: string;
+  /** Text from another app. Its link loads at once, unless there is something to ask first. */
+  shared?: string;
   onClose: () => void;
 }
 
 export function AddWishSheet(props: Props): ReactElement {
+  const [holdsText, setHoldsText] = useState(false);
   return (
-    <Sheet title="Add wish" onClose={props.onClose}>
-      <Methods {...props} />
+    <Sheet title="Add wish" holdsWork={holdsText} onClose={props.onClose}>
+      <Methods {...props} onHoldsText={setHoldsText} />
     </Sheet>
   );
 }
 
-function Methods({ listId, onClose }: Props): ReactElement {
-  const [text, setText] = useState('');
-  const [error, setError] = useState<string>();
-  const loader = useLinkLoader();
+function needsQuestion(shared: string): boolean {
+  const [first, second] = readLinks(shared);
+  return (
+    second !== undefined || (first !== undefined && findByLink(allWishes(), first.url).length > 0)
+  );
+}
 
-  const change = (next: string): void => {
-    loader.cancel();
-    setText(next);
-    setError(undefined);
-  };
+function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): ReactElement {
+  const { listId, shared, onClose, onHoldsText } = props;
+  const capture = useCapture({ listId, firstText: shared, onLeave: onClose });
+  const { text, error, loader, load } = capture;
 
-  const paste = async (): Promise<void> => {
-    const pasted = (await readClipboardText()).trim();
-    if (pasted === '') return setError('Nothing to paste. Copy a link first, or allow pasting.');
-    const reading = readLink(pasted);
-    change(reading.ok ? reading.url : pasted);
-    if (!reading.ok) setError(reading.message);
-  };
+  const holdsText = text.trim() !== '';
+  useEffect(() => onHoldsText(holdsText), [holdsText, onHoldsText]);
 
-  const load = async (typed: string): Promise<void> => {
-    if (typed.trim() === '') return setError('Paste or type a link first');
-    const reading = readLink(typed);
-    if (!reading.ok) return setError(reading.message);
-    change(reading.url);
-    const outcome = await loader.load(reading.url);
-    if (!outcome) return;
-    onClose();
-    const id = beginWish({ listId, url: reading.url });
-    if (outcome.details) applyDetails(id, outcome.details);
-    openEditor(id, true, outcome.failure);
-  };
+  const loadShared = useEffectEvent(() => shared && !needsQuestion(shared) && load(shared));
+  useEffect(() => void loadShared(), []);
 
   return (
     <>
@@ -69,7 +57,7 @@ function Methods({ listId, onClose }: Props): ReactElement {
             returnKeyType="go"
             invalid={error !== undefined}
             value={text}
-            onChangeText={change}
+            onChangeText={capture.change}
             onSubmitEditing={() => load(text)}
             style={styles.link}
           />
@@ -77,7 +65,7 @@ function Methods({ listId, onClose }: Props): ReactElement {
             kind="outlined"
             label="Paste"
             spokenLabel="Paste from clipboard"
-            onPress={paste}
+            onPress={capture.paste}
           />
         </View>
       </Field>
@@ -101,10 +89,7 @@ function Methods({ listId, onClose }: Props): ReactElement {
         kind="outlined"
         icon="create-outline"
         label="Enter manually"
-        onPress={() => {
-          onClose();
-          openEditor(beginWish({ listId }), true);
-        }}
+        onPress={capture.enterManually}
       />
     </>
   );

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
@@ -9,9 +8,11 @@ import { PRIORITIES, STATUSES } from '@/domain/types';
 import { useList } from '@/hooks/useLibrary';
 import type { Editor } from '@/hooks/useWishForm';
 import { editFields } from '@/stores/edit';
+import { AmountField } from './AmountField';
+import { useFieldValue } from './useFieldValue';
 
 export function ListField({ editor }: { editor: Editor }): ReactElement {
-  const value = useWatch({ control: editor.form.control, name: 'wishlistId', exact: true });
+  const value = useFieldValue(editor, 'wishlistId');
   const list = useList(value);
   const [choosing, setChoosing] = useState(false);
   return (
@@ -34,7 +35,7 @@ export function ListField({ editor }: { editor: Editor }): ReactElement {
 }
 
 export function PriorityField({ editor }: { editor: Editor }): ReactElement {
-  const value = useWatch({ control: editor.form.control, name: 'priority', exact: true });
+  const value = useFieldValue(editor, 'priority');
   return (
     <Choices
       label="Priority"
@@ -47,14 +48,24 @@ export function PriorityField({ editor }: { editor: Editor }): ReactElement {
 }
 
 export function StatusField({ editor }: { editor: Editor }): ReactElement {
-  const value = useWatch({ control: editor.form.control, name: 'status', exact: true });
+  const value = useFieldValue(editor, 'status');
   return (
-    <Choices
-      label="Status"
-      values={STATUSES}
-      names={STATUS_NAMES}
-      value={value}
-      onChange={(status) => editFields(editor.id, { status })}
-    />
+    <>
+      <Choices
+        label="Status"
+        values={STATUSES}
+        names={STATUS_NAMES}
+        value={value}
+        onChange={(status) => editFields(editor.id, { status })}
+      />
+      {value === 'purchased' && (
+        <AmountField
+          editor={editor}
+          name="amountPaid"
+          label="Amount paid"
+          placeholder="The price"
+        />
+      )}
+    </>
   );
 }

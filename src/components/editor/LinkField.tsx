@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AlreadySaved, LINK_KEYBOARD, LinkCompletion } from '@/components/capture/LinkHelp';
 import { LoadingLine } from '@/components/capture/LoadingLine';
@@ -15,6 +14,7 @@ import { applyDetails, editFields } from '@/stores/edit';
 import { showMessage } from '@/stores/messageStore';
 import { spacing } from '@/theme';
 import { TextField } from './TextField';
+import { useFieldValue } from './useFieldValue';
 
 function describeFilled(fields: string[]): string {
   return fields.length > 0
@@ -23,7 +23,7 @@ function describeFilled(fields: string[]): string {
 }
 
 export function LinkField({ editor }: { editor: Editor }): ReactElement {
-  const text = useWatch({ control: editor.form.control, name: 'url', exact: true });
+  const text = useFieldValue(editor, 'url');
   const loader = useLinkLoader();
   const [failure, setFailure] = useState<string>();
   // The Add wish sheet has already said so for the link that the editor opened with.

@@ -6,59 +6,89 @@ import { ListPicker } from '@/components/lists/ListPicker';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { FootBar } from '@/components/ui/Screen';
+import { quoted } from '@/domain/text';
+import type { Wish } from '@/domain/types';
 import type { WishFields } from '@/domain/wishes';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import type { Editor } from '@/hooks/useWishForm';
-import { editFields, saveEdit } from '@/stores/edit';
+import { beginWish, editFields, saveEdit } from '@/stores/edit';
 import { findList } from '@/stores/libraryStore';
-import { saveFailureText } from '@/stores/messageStore';
+import { saveFailureText, showMessage } from '@/stores/messageStore';
 import { row, sizes, spacing } from '@/theme';
 import { PlanLine } from './PlanLine';
 
+/** Where Save leads. */
+type Next = 'detail' | 'another';
+
+function leave(wish: Wish, next: Next, isNew: boolean): void {
+  if (next === 'another') {
+    router.replace(`/wish/${beginWish({ listId: wish.wishlistId })}/new`);
+    showMessage(`Saved ${quoted(wish.name)}`);
+    return;
+  }
+  Keyboard.dismiss();
+  // A new wish may lie over another's screens, which must stay.
+  if (isNew) router.replace(wishRoute(wish.id));
+  else router.dismissTo(wishRoute(wish.id));
+}
+
 export function SaveBar({ editor }: { editor: Editor }): ReactElement {
-  const { id, form } = editor;
+  const { id, isNew, form } = editor;
   const [saving, run] = useSingleRun();
-  const [saved, setSaved] = useState(false);
+  const [saved, setSaved] = useState<{ wish: Wish; next: Next }>();
   const [failure, setFailure] = useState<string>();
-  const [needsList, setNeedsList] = useState(false);
+  const [awaitingList, setAwaitingList] = useState<Next>();
 
   // In an effect, so that the leave guard has seen the draft go.
   useEffect(() => {
-    if (saved) router.dismissTo(wishRoute(id));
-  }, [saved, id]);
+    if (saved) leave(saved.wish, saved.next, isNew);
+  }, [saved, isNew]);
 
-  const store = async (fields: WishFields): Promise<void> => {
-    if (!findList(fields.wishlistId)) return setNeedsList(true);
+  const store = async (fields: WishFields, next: Next): Promise<void> => {
+    if (!findList(fields.wishlistId)) return setAwaitingList(next);
     try {
-      await saveEdit(id, fields);
-      Keyboard.dismiss();
-      setSaved(true);
+      setSaved({ wish: await saveEdit(id, fields), next });
     } catch (error) {
       setFailure(saveFailureText(error));
     }
   };
 
-  const save = (): void => {
+  const save = (next: Next): void => {
     setFailure(undefined);
-    if (!saved) run(form.handleSubmit(store));
+    if (!saved) run(form.handleSubmit((fields) => store(fields, next)));
   };
 
   return (
     <FootBar>
       <ErrorText>{failure}</ErrorText>
+      {isNew && <PlanLine editor={editor} style={styles.above} />}
       <View style={styles.line}>
-        <PlanLine editor={editor} />
-        <Button label="Save" busy={saving} onPress={save} style={styles.save} />
+        {isNew ? (
+          <Button
+            kind="outlined"
+            label="Save and add another"
+            onPress={() => save('another')}
+            style={styles.another}
+          />
+        ) : (
+          <PlanLine editor={editor} style={styles.beside} />
+        )}
+        <Button
+          label="Save"
+          busy={saving}
+          onPress={() => save('detail')}
+          style={isNew ? styles.wideSave : styles.save}
+        />
       </View>
-      {needsList && (
+      {awaitingList && (
         <ListPicker
           title="Save to"
           reason="A wish lives in a list. Name your first one, and this wish goes into it."
-          onChoose={(listId) => {
-            editFields(id, { wishlistId: listId });
-            save();
+          onChoose={(wishlistId) => {
+            editFields(id, { wishlistId });
+            save(awaitingList);
           }}
-          onClose={() => setNeedsList(false)}
+          onClose={() => setAwaitingList(undefined)}
         />
       )}
     </FootBar>
@@ -67,5 +97,9 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
 
 const styles = StyleSheet.create({
   line: { ...row, gap: spacing.sm },
+  above: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  beside: { flex: 1 },
+  another: { flexShrink: 1 },
   save: { minWidth: sizes.editorPicture + spacing.lg },
+  wideSave: { flexGrow: 1 },
 });

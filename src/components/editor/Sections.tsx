@@ -1,20 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/domain/limits';
 import type { Editor } from '@/hooks/useWishForm';
 import { spacing } from '@/theme';
+import { AmountField } from './AmountField';
 import { ListField, PriorityField, StatusField } from './ChoiceFields';
 import { DateField } from './DateField';
 import { LinkField } from './LinkField';
-import { ComfortField, PriceField } from './MoneyFields';
 import { PictureField } from './PictureField';
+import { PriceField } from './PriceField';
 import { SuggestingField } from './SuggestingField';
 import { TextField } from './TextField';
 
 /** Every field, in the order that people think of them. Save moves to the first error in it. */
 export function Sections({ editor }: { editor: Editor }): ReactElement {
   const { name, url } = editor.form.getValues();
+  // The first paint holds what stands at the top, and the rest follows it.
+  const whole = useDeferredValue(true, false);
   return (
     <>
       <Section>
@@ -31,6 +34,14 @@ export function Sections({ editor }: { editor: Editor }): ReactElement {
         />
         <PriceField editor={editor} />
       </Section>
+      {whole && <LaterSections editor={editor} />}
+    </>
+  );
+}
+
+function LaterSections({ editor }: { editor: Editor }): ReactElement {
+  return (
+    <>
       <Section>
         <ListField editor={editor} />
         <PriorityField editor={editor} />
@@ -44,7 +55,13 @@ export function Sections({ editor }: { editor: Editor }): ReactElement {
           label="Why I want it"
           limit={LIMITS.note}
         />
-        <ComfortField editor={editor} />
+        <AmountField
+          editor={editor}
+          name="priceComfort"
+          label="Price comfort"
+          placeholder="What feels right to pay"
+          next="url"
+        />
         <DateField editor={editor} name="decisionDate" label="Decision date" />
       </Section>
       <Section title="Details">

@@ -1,24 +1,28 @@
 import { useMemo, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { LIMITS } from '@/domain/limits';
 import { suggest, valuesInUse } from '@/domain/suggestions';
+import { useDraft } from '@/hooks/useDraft';
 import { editFields } from '@/stores/edit';
 import { allWishes } from '@/stores/libraryStore';
 import { spacing } from '@/theme';
 import { TextField, type TextFieldProps } from './TextField';
+import { useFieldValue } from './useFieldValue';
 
 const MOST_SUGGESTIONS = 6;
 
-/** A text field that offers what the user has put in it before. */
+/** A text field that offers what the user has put in it before, after the shop's category. */
 export function SuggestingField(
   props: TextFieldProps & { name: 'brand' | 'category' }
 ): ReactElement {
   const { editor, name } = props;
-  const typed = useWatch({ control: editor.form.control, name, exact: true });
+  const typed = useFieldValue(editor, name);
   const known = useMemo(() => valuesInUse(allWishes(), name), [name]);
-  const offered = suggest(known, typed, MOST_SUGGESTIONS);
+  const shops = useDraft(editor.id, (draft) =>
+    name === 'category' ? draft.suggestedCategory : null
+  );
+  const offered = suggest(shops ? [...new Set([shops, ...known])] : known, typed, MOST_SUGGESTIONS);
   return (
     <View style={styles.field}>
       <TextField limit={LIMITS.detail} autoCapitalize="words" {...props} />

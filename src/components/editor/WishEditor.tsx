@@ -44,7 +44,7 @@ function OpenEditor({ id, failure }: Props): ReactElement {
 }
 
 // The Save bar, and under the focused field room for its error or its suggestions.
-const KEYBOARD_CLEARANCE = 2 * sizes.field + spacing.xl;
+const KEYBOARD_CLEARANCE = 3 * sizes.field + spacing.sm;
 
 const EditorPage = memo(function EditorPage({
   editor,

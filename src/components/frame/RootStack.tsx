@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ShareReceiver } from '@/components/capture/ShareReceiver';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useWishesReady } from '@/hooks/useLibrary';
@@ -45,6 +46,7 @@ export function RootStack(): ReactElement {
   return (
     <View {...underSheet} collapsable={false} style={styles.fill}>
       <PlainStack />
+      <ShareReceiver />
     </View>
   );
 }

@@ -1,10 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { searchCurrencies } from '@/domain/currencies';
-import { valuesInUse } from '@/domain/suggestions';
-import { regionCurrency } from '@/services/device/locale';
-import { useSettingsStore } from '@/stores/settingsStore';
-import { allWishes } from '@/stores/libraryStore';
+import { ownCurrencies } from '@/stores/ownCurrencies';
 import { Row } from './Rows';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
@@ -27,12 +24,7 @@ export function CurrencySheet(props: Props): ReactElement {
 
 function CurrencySearch({ value, onChoose, onClose }: Props): ReactElement {
   const [query, setQuery] = useState('');
-  const [own] = useState(() => [
-    value,
-    useSettingsStore.getState().defaultCurrency,
-    ...valuesInUse(allWishes(), 'currency'),
-    regionCurrency(),
-  ]);
+  const [own] = useState(() => [value, ...ownCurrencies()]);
   return (
     <>
       <SearchBox label="Search by code or name" value={query} onChange={setQuery} />

@@ -5,6 +5,7 @@ import { findWish } from '../libraryStore';
 import { afterOpening } from '../loadStore';
 import { showMessage } from '../messageStore';
 import { releasePictures } from '../pictureCleanup';
+import { tellPhotoFailure } from '../pictureFailure';
 import { changeDraft } from './draftStorage';
 import { allDrafts, findDraft, noteWork, useDraftStore } from './draftStore';
 
@@ -53,10 +54,10 @@ function storePhoto(id: string, uri: string): Promise<void> {
         if (isLatest()) choosePicture(id, { ...OWN_PICTURE, imagePath });
         await releasePictures([imagePath]);
       },
-      () => {
+      (error) => {
         if (!isLatest()) return;
         noteWork('photos', id);
-        showMessage("Couldn't use that photo.");
+        tellPhotoFailure(error);
       }
     );
   noteWork('photos', id, storing);

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { openEditor } from '@/components/frame/navigation';
+import { readLink, readLinks } from '@/domain/links';
+import { useLinkLoader, type LinkLoader } from '@/hooks/useLinkLoader';
+import { readClipboardText } from '@/services/device/clipboard';
+import { applyDetails, beginWish } from '@/stores/edit';
+
+export interface Capture {
+  text: string;
+  error?: string;
+  loader: LinkLoader;
+  change: (text: string) => void;
+  paste: () => Promise<void>;
+  load: (text: string) => Promise<void>;
+  enterManually: () => void;
+}
+
+interface Options {
+  listId?: string;
+  firstText?: string;
+  /** Called as the editor opens. */
+  onLeave: () => void;
+}
+
+/** The way from some text, pasted or shared, to the editor of a new wish. */
+export function useCapture({ listId, firstText = '', onLeave }: Options): Capture {
+  const [text, setText] = useState(firstText);
+  const [error, setError] = useState<string>();
+  const loader = useLinkLoader();
+
+  const change = (next: string): void => {
+    loader.cancel();
+    setText(next);
+    setError(undefined);
+  };
+
+  /** Shows just the link, unless the text holds more of them, which can still be imported. */
+  const take = (typed: string): string | null => {
+    const reading = readLink(typed);
+    change(reading.ok && readLinks(typed).length === 1 ? reading.url : typed);
+    if (!reading.ok) setError(reading.message);
+    return reading.ok ? reading.url : null;
+  };
+
+  const paste = async (): Promise<void> => {
+    const pasted = (await readClipboardText()).trim();
+    if (pasted === '') setError('Nothing to paste. Copy a link first, or allow pasting.');
+    else take(pasted);
+  };
+
+  const load = async (typed: string): Promise<void> => {
+    if (typed.trim() === '') return setError('Paste or type a link first');
+    const url = take(typed);
+    const outcome = url === null ? null : await loader.load(url);
+    if (url === null || outcome === null) return;
+    onLeave();
+    const id = beginWish({ listId, url });
+    if (outcome.details) applyDetails(id, outcome.details);
+    openEditor(id, true, outcome.failure);
+  };
+
+  const enterManually = (): void => {
+    const reading = readLink(text);
+    onLeave();
+    openEditor(beginWish({ listId, url: reading.ok ? reading.url : undefined }), true);
+  };
+
+  return { text, error, loader, change, paste, load, enterManually };
+}
