@@ -27,6 +27,12 @@ describe.each<[string, (line: string) => string]>([
   ['cut short', (line) => line.slice(0, -30)],
   ['with a value of the wrong kind', (line) => line.replace('"wanted"', '"lent"')],
   ['with a picture outside its folder', (line) => line.replace('"tent.webp"', '"../tent.webp"')],
+  ['added in month 96', (line) => line.replace('"createdAt":"2026-01', '"createdAt":"2026-96')],
+  ['paused in month 96', (line) => line.replace('{', '{"pausedAt":"2026-96-01T00:00:00.000Z",')],
+  [
+    'bought on 30 February',
+    (line) => line.replace('{', '{"purchasedAt":"2026-02-30T00:00:00.000Z",'),
+  ],
   ['that is no object', () => 'null'],
 ])('a wish %s', (_name, damage) => {
   test('is reported, and kept byte for byte with its picture through later writes', async () => {
@@ -203,4 +209,53 @@ test('a record too large for Android to read back is refused', async () => {
     'too much text'
   );
   expect(device.writes).toEqual([]);
+});
+
+describe('a wish stored under a key that its id does not lead to', () => {
+  const WRONG_KEY = 'wishlist:wishes:01';
+  beforeEach(() => {
+    const [tent = '', lamp = ''] = linesOf(LAMP_KEY);
+    device.storage.set(LAMP_KEY, tent).set(WRONG_KEY, lamp);
+  });
+
+  test('stays one wish when it changes, and goes with its list', async () => {
+    let app = await start();
+    await app.changeWish(LAMP.id, { status: 'paused' });
+    app = await restart(app);
+    expect(app.allWishes().filter(({ id }) => id === LAMP.id)).toMatchObject([
+      { status: 'paused' },
+    ]);
+
+    await app.deleteList(DESK.id, null);
+
+    expect((await restart(app)).allWishes()).toEqual([TENT]);
+  });
+
+  test('is one wish, the changed one, after a stop between its two keys', async () => {
+    const app = await start();
+    device.stopAtWrite(2);
+    await app.tellIfFails(app.changeWish(LAMP.id, { status: 'paused' }));
+
+    const lamps = (await start()).allWishes().filter(({ id }) => id === LAMP.id);
+    expect(lamps).toMatchObject([{ status: 'paused' }]);
+  });
+});
+
+test('pictures found beside an empty store stay, also once the app is in use again', async () => {
+  const pictures = device.imageNames();
+  device.storage.clear();
+
+  const app = await start();
+  expect(app.useLoadStore.getState().foundEmpty).toBe(true);
+  await app.createList({ name: 'Gifts', tag: null });
+  device.putImage('stray.webp');
+  await restart(app);
+
+  expect(device.imageNames()).toEqual(pictures);
+});
+
+test('a name that format 1 took with 80,000 accents opens with few enough to draw', async () => {
+  spoil(LAMP_KEY, (line) => line.replace('"Tent"', `"Te${'\u0301'.repeat(80_000)}nt"`));
+
+  expect((await start()).findWish(TENT.id)?.name).toMatch(/^Te\u0301{1,30}nt$/);
 });

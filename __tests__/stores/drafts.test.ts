@@ -129,9 +129,9 @@ test.each([
 ])('a saved %s is not offered again after a stop, with the clock set back', async (_, id) => {
   await app.type(id, { name: ' Mug ', price: '5.50' });
   await app.choosePhoto(id, 'mug');
-  await app.settle();
   setClockBack();
-  device.stopAtWrite(2);
+  // An edit of the price writes its history first.
+  device.stopAtWrite(id === NEW_ID ? 2 : 3);
   await app.save(id);
 
   const reopened = await restart(app);

@@ -1,4 +1,3 @@
-import type { FetchedMetadata } from '@/domain/types';
 import { tables } from '@/services/storage/tables';
 import { idOf, sampleList, sampleWish, type Library } from '../../scripts/samples/records';
 
@@ -27,9 +26,3 @@ export const LIBRARY: Library = { lists: [DESK, TRIPS], wishes: WISHES };
 /** For a wish that is still to be added. */
 export const NEW_ID = idOf(5);
 export const LAMP_KEY = tables.wishes.layout.keyOf(LAMP.id);
-
-export function pageDetails(found: Partial<FetchedMetadata>): FetchedMetadata {
-  const names = ['title', 'imageUrl', 'price', 'currency', 'brand', 'siteName', 'color', 'size'];
-  const none = Object.fromEntries([...names, 'category'].map((name) => [name, null]));
-  return { ...none, otherPrices: [], ...found } as FetchedMetadata;
-}

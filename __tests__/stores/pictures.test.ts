@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import type { ServerResponse } from 'node:http';
 import { listenOnLoopback, type Listening } from '../../scripts/preview/listen';
 import { device, encodePicture } from '../support/device';
+import { NO_DETAILS } from '../support/localMetadataSource';
 import {
   expectExactImages,
   install,
@@ -11,7 +12,7 @@ import {
   subjectOf,
   type App,
 } from '../support/storedApp';
-import { CHAIR, DESK, LAMP, LIBRARY, pageDetails } from './library';
+import { CHAIR, DESK, LAMP, LIBRARY } from './library';
 
 const PICTURE = encodePicture({ width: 800, height: 600, subject: 'from the shop' });
 
@@ -32,7 +33,7 @@ afterEach(() => jest.restoreAllMocks());
 async function beginFromLink(): Promise<{ id: string; response: ServerResponse }> {
   const asked = once(requests, 'picture');
   const id = app.beginWish({ listId: DESK.id, url: `${shop.origin}/oak` });
-  app.applyDetails(id, pageDetails({ title: 'Oak chair', imageUrl: `${shop.origin}/oak.jpg` }));
+  app.applyDetails(id, { ...NO_DETAILS, title: 'Oak chair', imageUrl: `${shop.origin}/oak.jpg` });
   return { id, response: (await asked)[0] };
 }
 
@@ -193,6 +194,28 @@ describe("while the website's picture is loading", () => {
 
     expect(app.messages).toEqual([]);
     expect((await restart(app)).allDrafts()).toEqual([]);
+  });
+
+  test("a second link's picture takes its place", async () => {
+    const { id, response } = await beginFromLink();
+    const second = encodePicture({ width: 800, height: 600, subject: 'second' });
+    requests.once('picture', (reply) => reply.end(second));
+
+    app.applyDetails(id, { ...NO_DETAILS, imageUrl: `${shop.origin}/ash.jpg` });
+    await Promise.all([once(response, 'close'), arrival()]);
+
+    expect(subjectOf(app.findDraft(id)?.imagePath)).toBe('second');
+    expectExactImages(app);
+  });
+
+  test('a single pixel counts as no picture, and no failure', async () => {
+    const { id, response } = await beginFromLink();
+
+    response.end(encodePicture({ width: 1, height: 1 }));
+    await arrival();
+
+    expect((await app.save(id)).imagePath).toBeNull();
+    expect(app.messages).toEqual([]);
   });
 
   test("the user's own photo takes its place", async () => {

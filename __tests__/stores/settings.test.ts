@@ -67,3 +67,13 @@ test('a new wish is preset to the list used last, or the first once that has gon
   await app.deleteList(TRIPS.id, DESK.id);
   expect(app.presetListId()).toBe(DESK.id);
 });
+
+test("the first default currency is the region's, and stays when the region changes", async () => {
+  device.reset();
+  Object.assign(device.locale, { regionCode: 'GB', currencyCode: 'GBP' });
+  app = await restart(app);
+
+  Object.assign(device.locale, { regionCode: 'US', currencyCode: 'USD' });
+
+  expect((await restart(app)).useSettingsStore.getState().defaultCurrency).toBe('GBP');
+});

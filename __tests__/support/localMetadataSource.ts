@@ -12,13 +12,17 @@ export interface LocalMetadataSource extends MetadataSource {
   replyWith(reply: LocalReply | Promise<LocalReply>): void;
 }
 
-const NO_DETAILS: FetchedMetadata = {
+export const NO_DETAILS: FetchedMetadata = {
   title: null,
   imageUrl: null,
   price: null,
   currency: null,
   brand: null,
   siteName: null,
+  color: null,
+  size: null,
+  category: null,
+  otherPrices: [],
 };
 
 function untilCancelled(signal: AbortSignal): Promise<never> {

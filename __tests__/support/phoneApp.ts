@@ -7,6 +7,7 @@ import { useLibraryStore } from '@/stores/libraryStore';
 import { useLoadStore } from '@/stores/loadStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { useMessageStore } from '@/stores/messageStore';
+import { useShareStore } from '@/stores/shareStore';
 import { useViewStore } from '@/stores/viewStore';
 import { asStored, sampleList } from '../../scripts/samples/records';
 import { device } from './device';
@@ -32,6 +33,7 @@ const STORES = [
   useLibraryStore,
   useLoadStore,
   useSettingsStore,
+  useShareStore,
   useMessageStore,
   useViewStore,
 ];

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openWish } from '@/components/frame/navigation';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
@@ -41,6 +42,7 @@ function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): Reac
   const capture = useCapture({ listId, firstText: shared, onLeave: onClose });
   const { text, error, loader, load } = capture;
 
+  const links = useMemo(() => readLinks(text).length, [text]);
   const holdsText = text.trim() !== '';
   useEffect(() => onHoldsText(holdsText), [holdsText, onHoldsText]);
 
@@ -77,6 +79,11 @@ function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): Reac
           openWish(id);
         }}
       />
+      {links > 1 && (
+        <Notice tone="blue" text={`This text holds ${links} links. Load details takes the first.`}>
+          <Button kind="outlined" label="Import them all" onPress={capture.importList} />
+        </Notice>
+      )}
       {loader.shop === null ? (
         <Button label="Load details" onPress={() => load(text)} />
       ) : (
@@ -91,6 +98,12 @@ function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): Reac
         label="Enter manually"
         onPress={capture.enterManually}
       />
+      <Button
+        kind="plain"
+        label="Import a list"
+        onPress={capture.importList}
+        style={styles.import}
+      />
     </>
   );
 }
@@ -98,5 +111,6 @@ function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): Reac
 const styles = StyleSheet.create({
   linkLine: { ...row, gap: spacing.sm },
   link: { flex: 1, minWidth: 0 },
+  import: { marginVertical: -spacing.sm },
   or: { marginVertical: -spacing.sm, textAlign: 'center' },
 });

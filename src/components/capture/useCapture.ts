@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { openEditor } from '@/components/frame/navigation';
+import { openImport } from '@/components/import/openImport';
 import { readLink, readLinks } from '@/domain/links';
 import { useLinkLoader, type LinkLoader } from '@/hooks/useLinkLoader';
 import { readClipboardText } from '@/services/device/clipboard';
@@ -13,12 +14,13 @@ export interface Capture {
   paste: () => Promise<void>;
   load: (text: string) => Promise<void>;
   enterManually: () => void;
+  importList: () => void;
 }
 
 interface Options {
   listId?: string;
   firstText?: string;
-  /** Called as the editor opens. */
+  /** Called as the editor or the import opens. */
   onLeave: () => void;
 }
 
@@ -27,9 +29,12 @@ export function useCapture({ listId, firstText = '', onLeave }: Options): Captur
   const [text, setText] = useState(firstText);
   const [error, setError] = useState<string>();
   const loader = useLinkLoader();
+  /** With all its lines and words, where the field shows only the link among them. */
+  const pastedText = useRef('');
 
   const change = (next: string): void => {
     loader.cancel();
+    pastedText.current = '';
     setText(next);
     setError(undefined);
   };
@@ -44,8 +49,9 @@ export function useCapture({ listId, firstText = '', onLeave }: Options): Captur
 
   const paste = async (): Promise<void> => {
     const pasted = (await readClipboardText()).trim();
-    if (pasted === '') setError('Nothing to paste. Copy a link first, or allow pasting.');
-    else take(pasted);
+    if (pasted === '') return setError('Nothing to paste. Copy a link first, or allow pasting.');
+    take(pasted);
+    pastedText.current = pasted;
   };
 
   const load = async (typed: string): Promise<void> => {
@@ -65,5 +71,10 @@ export function useCapture({ listId, firstText = '', onLeave }: Options): Captur
     openEditor(beginWish({ listId, url: reading.ok ? reading.url : undefined }), true);
   };
 
-  return { text, error, loader, change, paste, load, enterManually };
+  const importList = (): void => {
+    onLeave();
+    openImport({ listId, text: pastedText.current || text.trim() || undefined });
+  };
+
+  return { text, error, loader, change, paste, load, enterManually, importList };
 }

@@ -1,0 +1,157 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { allWishes } from '@/stores/libraryStore';
+import { redirectSystemPath } from '../../app/+native-intent';
+import { sampleWish } from '../../scripts/samples/records';
+import { device } from '../support/device';
+import type { LocalMetadataSource } from '../support/localMetadataSource';
+import {
+  currentPath,
+  DESK_ROUTE,
+  field,
+  heading,
+  launch,
+  onFreshPhone,
+  readLinksLocally,
+  relaunch,
+  settle,
+  storeDesk,
+  tap,
+  write,
+} from '../support/phoneApp';
+
+onFreshPhone();
+
+const LINK = 'https://pine.test/stool';
+const LAMP = sampleWish(1, { name: 'Lamp', url: 'https://pine.test/lamp' });
+const SHARE_ADDRESS = 'wishlist://expo-sharing';
+
+let shop: LocalMetadataSource;
+beforeEach(() => {
+  storeDesk([LAMP]);
+  shop = readLinksLocally();
+  shop.replyWith({ title: 'Stool', price: 45, currency: 'EUR' });
+  jest.mocked(AppState.addEventListener).mockClear();
+});
+
+function comeToFront(): void {
+  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+    if (event === 'change') listener('active');
+  }
+}
+
+/** The system both opens the share's address and brings the app to the front. */
+async function shareWhileRunning(...values: string[]): Promise<void> {
+  device.shareIn(...values);
+  act(() => {
+    expect(redirectSystemPath({ path: SHARE_ADDRESS, initial: false })).toBeNull();
+    comeToFront();
+  });
+  await settle();
+  await settle();
+}
+
+const names = (): string[] => allWishes().map(({ name }) => name);
+
+test('from a cold start, a link among words is one Save from being a wish, and only once', async () => {
+  device.shareIn(`Look at this! ${LINK}?utm_source=app`);
+  await launch(redirectSystemPath({ path: SHARE_ADDRESS, initial: true })!);
+  await settle();
+  expect(field('Name').props.value).toBe('Stool');
+
+  await tap('Save');
+  expect(allWishes()[0]).toMatchObject({ name: 'Stool', url: LINK, price: 45, source: 'link' });
+  act(comeToFront);
+  await relaunch();
+
+  expect(currentPath()).toBe('/');
+  expect(shop.requests).toEqual([LINK]);
+});
+
+test('a share whose address never arrives is found on return', async () => {
+  await launch();
+  device.shareIn(LINK);
+
+  act(comeToFront);
+  await settle();
+  await settle();
+
+  expect(field('Name').props.value).toBe('Stool');
+});
+
+test.each([
+  ['an edit', async () => [await tap(/^Lamp, /), await tap('Edit')]],
+  ['a new wish', async () => [await tap('Add wish'), await tap('Enter manually')]],
+])('a share over %s costs that draft nothing', async (_name, openEditor) => {
+  await launch(DESK_ROUTE);
+  await openEditor();
+  await write('Name', 'Tall lamp');
+  const editing = currentPath();
+
+  await shareWhileRunning(LINK);
+  expect(field('Name').props.value).toBe('Stool');
+  await tap('Save');
+  await tap('Back');
+
+  expect(currentPath()).toBe(editing);
+  await tap('Save');
+  expect(names()).toEqual(expect.arrayContaining(['Stool', 'Tall lamp']));
+  expect(shop.requests).toEqual([LINK]);
+});
+
+test('words with no link become the name, and those that do not fit stay in the notes', async () => {
+  await launch();
+  await shareWhileRunning('A red\nkettle');
+  expect(field('Name').props.value).toBe('A red kettle');
+
+  const long = 'A kettle that sings. '.repeat(10).trim();
+  await shareWhileRunning(long);
+  await tap('Save');
+
+  expect(allWishes()[0]).toMatchObject({ notes: long, source: 'manual' });
+  expect(long.startsWith(names()[0]!)).toBe(true);
+  expect(shop.requests).toEqual([]);
+});
+
+test('a link that fails to load opens the editor with that link', async () => {
+  shop.replyWith('offline');
+  await launch();
+
+  await shareWhileRunning(LINK);
+
+  expect(screen.getByText("You're offline — enter details manually.")).toBeTruthy();
+  expect(field('Link').props.value).toBe(LINK);
+});
+
+test('a link that is already saved says so before anything is loaded', async () => {
+  await launch();
+  await shareWhileRunning(LAMP.url!);
+
+  await tap('Open that wish');
+
+  expect(currentPath()).toBe(`/wish/${LAMP.id}`);
+  expect(shop.requests).toEqual([]);
+});
+
+test('a second share during a load joins the first, and both can be imported', async () => {
+  shop.replyWith('hang');
+  await launch();
+  await shareWhileRunning(LINK);
+  await shareWhileRunning('https://pine.test/bench');
+
+  await tap('Import them all');
+
+  expect(currentPath()).toBe('/import');
+  expect(screen.getAllByRole('checkbox', { name: /stool|bench/i })).toHaveLength(2);
+});
+
+test('the address alone does nothing, and any other is left as it is', async () => {
+  await launch();
+
+  await shareWhileRunning();
+
+  expect(heading('Add wish')).toBeNull();
+  expect(redirectSystemPath({ path: 'wishlist://settings', initial: false })).toBe(
+    'wishlist://settings'
+  );
+});

@@ -1,0 +1,44 @@
+import fc from 'fast-check';
+import { droppedFrom, historyAfter, priceHistoryOf } from '@/domain/priceHistory';
+import type { PriceHistory, Wish } from '@/domain/types';
+import { sampleWish } from '../../scripts/samples/records';
+
+function afterChanges(first: number | null, changes: Partial<Wish>[]) {
+  let wish = sampleWish(1, { price: first });
+  let stored: PriceHistory | undefined;
+  for (const change of changes) {
+    const changed = { ...wish, ...change };
+    stored = historyAfter(wish, changed, stored, '2027-03-01') ?? stored;
+    wish = changed;
+  }
+  return { wish, stored, prices: priceHistoryOf(wish, stored).map(({ price }) => price) };
+}
+
+test('it holds each price that differs from the one before: the first and the latest 100', () => {
+  const price = fc.option(fc.nat(5));
+  fc.assert(
+    fc.property(price, fc.array(price, { maxLength: 250, size: 'max' }), (first, later) => {
+      const priced = [first, ...later].filter((one) => one !== null);
+      const all = priced.filter((one, at) => one !== priced[at - 1]);
+
+      const { prices } = afterChanges(
+        first,
+        later.map((one) => ({ price: one }))
+      );
+
+      expect(prices).toEqual([...all.slice(0, 1), ...all.slice(1).slice(-100)]);
+    }),
+    { seed: 20270301, numRuns: 100 }
+  );
+});
+
+test.each<[string, Partial<Wish>[], number | undefined]>([
+  ['fell', [{ price: 379 }], 449],
+  ['fell and rose', [{ price: 379 }, { price: 399 }], undefined],
+  ['is lower in another currency', [{ price: 379, currency: 'GBP' }], undefined],
+  ['fell and was cleared', [{ price: 379 }, { price: null }], undefined],
+])('a price that %s dropped from %j', (_name, changes, expected) => {
+  const { wish, stored } = afterChanges(449, changes);
+
+  expect(droppedFrom(wish, stored)?.price).toBe(expected);
+});
