@@ -23,7 +23,7 @@ import {
 appTest('acceptance 1: a fresh install has no wishlists and no wishes', async ({ page }) => {
   await sees(page, 'No wishlists yet');
   await control(page, 'All wishes, 0 wishes').waitFor();
-  assert.deepEqual(await page.evaluate(() => Object.keys(localStorage)), []);
+  assert.deepEqual([await storedRecords(page, 'lists'), await storedRecords(page)], [[], []]);
 });
 
 appTest('acceptance 2: a new list gets a card with count 0', async ({ page }) => {

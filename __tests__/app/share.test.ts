@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { allWishes } from '@/stores/libraryStore';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { sampleWish } from '../../scripts/samples/records';
@@ -14,6 +13,7 @@ import {
   onFreshPhone,
   readLinksLocally,
   relaunch,
+  returnToApp,
   settle,
   storeDesk,
   tap,
@@ -31,37 +31,30 @@ beforeEach(() => {
   storeDesk([LAMP]);
   shop = readLinksLocally();
   shop.replyWith({ title: 'Stool', price: 45, currency: 'EUR' });
-  jest.mocked(AppState.addEventListener).mockClear();
 });
-
-function comeToFront(): void {
-  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-    if (event === 'change') listener('active');
-  }
-}
 
 /** The system both opens the share's address and brings the app to the front. */
 async function shareWhileRunning(...values: string[]): Promise<void> {
   device.shareIn(...values);
   act(() => {
     expect(redirectSystemPath({ path: SHARE_ADDRESS, initial: false })).toBeNull();
-    comeToFront();
   });
-  await settle();
+  await returnToApp();
   await settle();
 }
 
 const names = (): string[] => allWishes().map(({ name }) => name);
 
 test('from a cold start, a link among words is one Save from being a wish, and only once', async () => {
+  const firstScreen = redirectSystemPath({ path: SHARE_ADDRESS, initial: true });
   device.shareIn(`Look at this! ${LINK}?utm_source=app`);
-  await launch(redirectSystemPath({ path: SHARE_ADDRESS, initial: true })!);
+  await launch(firstScreen!);
   await settle();
   expect(field('Name').props.value).toBe('Stool');
 
   await tap('Save');
   expect(allWishes()[0]).toMatchObject({ name: 'Stool', url: LINK, price: 45, source: 'link' });
-  act(comeToFront);
+  await returnToApp();
   await relaunch();
 
   expect(currentPath()).toBe('/');
@@ -72,8 +65,7 @@ test('a share whose address never arrives is found on return', async () => {
   await launch();
   device.shareIn(LINK);
 
-  act(comeToFront);
-  await settle();
+  await returnToApp();
   await settle();
 
   expect(field('Name').props.value).toBe('Stool');

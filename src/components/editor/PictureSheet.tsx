@@ -5,6 +5,7 @@ import { Refusal } from '@/components/ui/Refusal';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { readLink } from '@/domain/links';
+import { useCameraAllowed } from '@/hooks/useCameraAllowed';
 import { useLinkLoader } from '@/hooks/useLinkLoader';
 import type { Editor } from '@/hooks/useWishForm';
 import type { PhotoSource } from '@/services/images/picker';
@@ -27,6 +28,7 @@ interface Props {
 export function PictureSheet({ editor: { id, form }, removable, onClose }: Props): ReactElement {
   const [refused, setRefused] = useState<PhotoSource>();
   const [problem, setProblem] = useState<string>();
+  useCameraAllowed(() => setRefused(undefined));
   const loader = useLinkLoader();
 
   const pick = async (source: PhotoSource): Promise<void> => {
