@@ -1,0 +1,160 @@
+import { act, screen } from '@testing-library/react-native';
+import { openImport } from '@/components/import/openImport';
+import { useImportStore } from '@/stores/importStore';
+import { allLists, allWishes } from '@/stores/libraryStore';
+import { sampleWish } from '../../scripts/samples/records';
+import { device } from '../support/device';
+import {
+  currentPath,
+  DESK,
+  DESK_ROUTE,
+  field,
+  fire,
+  launch,
+  onFreshPhone,
+  readLinksLocally,
+  settle,
+  storeDesk,
+  tap,
+  write,
+} from '../support/phoneApp';
+
+onFreshPhone();
+beforeEach(() => useImportStore.setState(useImportStore.getInitialState()));
+
+const BOX = 'Or type one wish on each line';
+const names = (): string[] => allWishes().map(({ name }) => name);
+const tickBox = (name: RegExp) => screen.getByRole('checkbox', { name });
+const choose = (name: string) => fire(screen.getByRole('radio', { name }), 'press');
+
+async function openOn(text: string): Promise<void> {
+  await launch(DESK_ROUTE);
+  act(() => openImport({ text, listId: DESK.id }));
+  await settle();
+  await settle();
+}
+
+async function chooseFile(name: string, bytes: Uint8Array): Promise<void> {
+  device.nextFile = { name, bytes };
+  await tap('Choose a file');
+}
+
+test('a pasted note is previewed, stored in its order as one batch, and undone as one', async () => {
+  storeDesk();
+  await launch('/import?text=Drone');
+  expect(field(BOX)).toHaveDisplayValue('');
+  device.clipboard.text = '- Lamp, 40 €\n- Socks\n- Rug';
+  await tap('Paste');
+  await fire(tickBox(/^Socks/), 'press');
+  expect(names()).toEqual([]);
+
+  await tap('Import 2 wishes');
+  expect(allWishes()).toMatchObject([
+    { name: 'Lamp', price: 40, currency: 'EUR' },
+    { name: 'Rug' },
+  ]);
+  expect(currentPath()).toBe(DESK_ROUTE);
+  await tap('Undo');
+  expect(names()).toEqual([]);
+});
+
+test('a file on a fresh install gets a list of its name, and its working copy goes', async () => {
+  await launch('/import');
+  await chooseFile('Garden_tools.csv', Buffer.from('Item,Price\nSpade,20'));
+  await tap('Import 1 wish');
+  expect(allLists()).toMatchObject([{ name: 'Garden tools' }]);
+  expect(device.temporaryFiles()).toEqual([]);
+});
+
+test('a cancelled, failing, empty or foreign file changes nothing, and typed text stays', async () => {
+  await launch('/import');
+  await write(BOX, 'Lamp');
+  await tap('Choose a file');
+  expect(screen.queryByRole('alert')).toBeNull();
+  device.nextFile = new Error('Provider gone');
+  await tap('Choose a file');
+  expect(screen.getByText(/^Couldn't read that/)).toBeOnTheScreen();
+  await chooseFile('a.csv', new Uint8Array());
+  expect(screen.getByText(/^No wishes were found/)).toBeOnTheScreen();
+  await chooseFile('a.xlsx', Buffer.from('PK\x03\x04'));
+  expect(screen.getByText(/Save it as CSV first/)).toBeOnTheScreen();
+  expect(field(BOX)).toHaveDisplayValue('Lamp');
+  expect(device.temporaryFiles()).toEqual([]);
+});
+
+test('the file’s lists are matched or made, unless the user chooses one', async () => {
+  const text = 'List,Item\ndesk,Lamp\nBooks,Dune';
+  storeDesk();
+  await openOn(text);
+  await tap('Import 2 wishes');
+  expect(allWishes().map(({ wishlistId }) => wishlistId)).toEqual(allLists().map(({ id }) => id));
+  await tap('Undo');
+
+  act(() => openImport({ text }));
+  await settle();
+  await tap('List, Desk, Books (new)');
+  await choose('Desk');
+  await tap('Import 2 wishes');
+  expect(allLists()).toHaveLength(1);
+  expect(allWishes()[1]).toMatchObject({ wishlistId: DESK.id, notes: 'List: Books' });
+});
+
+test('a column can become another field, and a question can be answered', async () => {
+  storeDesk();
+  await openOn('Title\tOther\tDue\nLampe\tLamp\t01/03/2028');
+  await choose('Mar 1, 2028');
+  await tap(/^Columns/);
+  await tap(/^Other/);
+  await choose('Name');
+  await fire(tickBox(/in the notes$/), 'press');
+  await tap('Close');
+  await tap('Import 1 wish');
+  expect(allWishes()).toMatchObject([{ name: 'Lamp', targetDate: '2028-03-01', notes: null }]);
+});
+
+test('a saved link starts unticked, and pages load only when asked for', async () => {
+  storeDesk([sampleWish(1, { name: 'Rug', url: 'https://www.a.test/rug/' })]);
+  const source = readLinksLocally();
+  source.replyWith({ title: 'Oak Bench 120', price: 80, currency: 'GBP' });
+  await openOn('https://a.test/rug\nhttps://a.test/bench\n\nPorch seat, $5 https://a.test/seat');
+  expect(tickBox(/already saved$/)).not.toBeChecked();
+  await tap('Import 2 wishes');
+  await tap('Undo');
+  await tap('Import 2 wishes');
+  expect(source.requests).toEqual([]);
+
+  await tap('Load details');
+  expect(allWishes()).toMatchObject([
+    { name: 'Oak Bench 120', price: 80, currency: 'GBP' },
+    { name: 'Porch seat', price: 5, currency: 'USD' },
+    { name: 'Rug' },
+  ]);
+  expect(screen.getByText('Loaded details for 2 wishes')).toBeOnTheScreen();
+});
+
+test('Cancel stops loading and keeps the wishes', async () => {
+  storeDesk();
+  const source = readLinksLocally();
+  source.replyWith('hang');
+  await openOn('https://a.test/lamp\nhttps://a.test/bench');
+  await tap('Import 2 wishes');
+  await tap('Load details');
+  await tap('Cancel');
+  expect([source.requests.length, names(), currentPath()]).toEqual([
+    1,
+    ['Lamp', 'Bench'],
+    DESK_ROUTE,
+  ]);
+});
+
+test('a full disk says how far it got, and a second try adds no wish twice', async () => {
+  storeDesk();
+  await openOn(Array.from({ length: 60 }, (_, at) => `- Wish ${at}`).join('\n'));
+  device.fillDiskAtWrite(40);
+  await tap('Import 60 wishes');
+  expect(screen.getByText(/^\d+ of 60 imported/)).toBeOnTheScreen();
+  device.freeDisk();
+  await tap('Import 60 wishes');
+  expect(new Set(names()).size).toBe(60);
+  expect(names()).toHaveLength(60);
+});

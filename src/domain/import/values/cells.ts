@@ -1,0 +1,60 @@
+import { cutAtWord } from '../../cutAtWord';
+import { readLink } from '../../links';
+import { tidyName, withoutPiledMarks } from '../../text';
+import { daysMeantBy } from './dates';
+import { priorityNamed, statusNamed, yesOrNo } from './marks';
+import { priceInCell } from './writtenPrice';
+
+/** What a cell looks like, whatever its heading says. `mark` is a yes, a status or the like. */
+export type Kind = 'empty' | 'link' | 'picture' | 'money' | 'number' | 'date' | 'mark' | 'text';
+
+const BLANK = /^(?:[-–—?.]{0,3}|n\/?a|null|none|nan|undefined|-?infinity|#(?:n\/a|ref!|value!))$/i;
+const WEB_LINK = /^<?https?:\/\//i;
+/** "www.pine.test" or "pine.test/stool", but not "Node.js". */
+export const LINK_WITHOUT_SCHEME =
+  'www\\.[\\w-]+\\.[a-z]\\S+|(?:[a-z\\d-]{1,63}\\.){1,4}[a-z]{2,6}/[^\\s/]\\S*';
+const SCHEMELESS = new RegExp(`^(?:${LINK_WITHOUT_SCHEME})$`);
+const PICTURE = /\.(?:jpe?g|png|gif|webp|avif|svg)(?:$|[?#])|^data:image/i;
+/** The one word that may stand beside the amount in a cell that is one. */
+const HEDGE = /^(about|around|approx|circa|from|under)/i;
+const LONGEST_MARK = 16;
+
+/** Empty, or one of the ways to write "nothing". */
+export const isBlank = (cell: string): boolean => cell.length < 10 && BLANK.test(cell);
+
+export const isPicture = (link: string): boolean => PICTURE.test(link);
+
+export const isLinkCell = (cell: string): boolean => WEB_LINK.test(cell) || SCHEMELESS.test(cell);
+
+export function kindOf(written: string): Kind {
+  const cell = written.trim();
+  if (isBlank(cell)) return 'empty';
+  if (isPicture(cell)) return 'picture';
+  if (isLinkCell(cell)) return 'link';
+  if (/\d/.test(cell)) {
+    if (daysMeantBy(cell).length > 0) return 'date';
+    const price = priceInCell(cell);
+    if (price && price.sign === '') return 'number';
+    const words = price && cell.slice(0, price.start).replace(HEDGE, '') + cell.slice(price.end);
+    if (words !== undefined && !/\p{L}{4}/u.test(words)) return 'money';
+  }
+  if (cell.length > LONGEST_MARK) return 'text';
+  const isMark =
+    !/[\p{L}\d]/u.test(cell) ||
+    (yesOrNo(cell) ?? statusNamed(cell) ?? priorityNamed(cell)) !== undefined;
+  return isMark ? 'mark' : 'text';
+}
+
+/** The link in a cell that is meant to hold one, where "pine.test/stool" is one too. */
+export function linkInCell(cell: string): string | null {
+  const reading = readLink(cell);
+  if (reading.ok) return reading.url;
+  return /\s/.test(cell) || !/^www\.|\/|\.(com|org|net)$/.test(cell) ? null : reading.suggestion;
+}
+
+/** A name or a detail as the editor would store it. */
+export const tidied = (text: string): string => withoutPiledMarks(tidyName(text));
+
+/** The same within a limit, and null where it shows nothing. */
+export const fitted = (text: string, limit: number): string | null =>
+  cutAtWord(tidied(text), limit) || null;

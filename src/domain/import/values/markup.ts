@@ -1,0 +1,109 @@
+// Markdown, HTML and spreadsheet formulas inside one line or cell.
+import { decodeHTMLStrict } from 'entities/decode';
+import { readLink, readLinks, shopOf } from '../../links';
+import { fold } from '../../text';
+import { isPicture, LINK_WITHOUT_SCHEME } from './cells';
+
+/** Stands where a link or a price was taken out, or a title ends: a name does not run past it. */
+export const CUT = '\ue000';
+
+export interface Plain {
+  /** With no markup, and with cuts. */
+  text: string;
+  links: string[];
+  /** Struck out from its start. */
+  struck: boolean;
+}
+
+const TARGET =
+  '\\(\\s*<?((?:[^\\s()<>]|\\([^\\s()]*\\)){0,9000})>?(?:\\s+["\'][^\\n]{0,200}?["\'])?\\s*\\)';
+const LABEL = '\\[((?:[^[\\]]|\\[[^[\\]]*\\]){0,500})\\]';
+const PICTURE = new RegExp(`!${LABEL}${TARGET}|<img\\b[^<>]*>`, 'gi');
+const LINK = new RegExp(`${LABEL} ?${TARGET}`, 'g');
+const SCHEMELESS = new RegExp(`(^|[\\s(])(?=${LINK_WITHOUT_SCHEME})`, 'g');
+/** Other ways to write a labelled link, each rewritten as Markdown's. */
+const OTHER_LINKS: [RegExp, string][] = [
+  [/<a\s[^<>]*?href=["']([^"'<>]*)["'][^<>]*>(.{0,500}?)<\/a>/gi, '[$2]($1)'],
+  [/^=HYPERLINK\("([^"]*)"\s*[,;]\s*"(.*)"\)$/i, '[$2]($1)'],
+  [/\[\[(https?:[^\]]*)\]\[([^\]]*)\]\]/g, '[$2]($1)'],
+  [/\(([^()]{1,200})\)\[(https?:[^\]\s]*)\]/g, '[$1]($2)'],
+  [/\[\[(?:[^[\]|]*\|)?([^[\]]*)\]\]/g, '$1'],
+];
+const TAG =
+  /<\/?(?:a|b|i|u|s|p|br|hr|em|del|ins|strike|strong|span|div|small|su[bp]|li|[uo]l|h\d|details|summary|center|font|kbd|code|mark)\b[^<>]*>/gi;
+const STRUCK = /^[\s*_[]*(?:~~|<(?:s|del|strike)>)(?!\W{0,3}\d[\d.,]*\W{0,2}~~)/i;
+const STRUCK_PRICE = /~~\D{0,4}\d[\d.,]*\D{0,4}~~(?=\s*\D{0,4}\d)/g;
+const BOLD_TITLE = /^(\*\*|__)(.+?)\1(?=\s*(?:[-–—:|(,]|by\s|$))/;
+const AFTER_TITLE = /^[*_~\s]*(?:[-–—:|(,.@]|(?:by|from|von|par|de)\s|$)/;
+const EMPHASIS = /\*\*|~~|`|(?<!\w)__|__(?!\w)|(?<![\w*\\])([*_])(?=\S)([^*_]{1,300})\1(?![\w*])/g;
+const MARKUP = /[[<*_~`&\\]|:\/\/|www\.|\.[a-z]{2,6}\/|^=HYPERLINK/i;
+
+/** A label made of these words alone says where a link leads, not what the wish is. */
+const POINTING_WORDS = new Set(
+  'a at on to the it this here click link links url buy purchase order get view see more details info shop store site website web page product item source official option example ref or alt hier kaufen zum ansehen lien ici voir acheter enlace aqui ver comprar qui ссылка купить тут リンク 链接 amazon amzn ebay etsy aliexpress walmart target ikea steam goodreads discogs bandcamp bgg flipkart newegg thomann com uk us de'.split(
+    ' '
+  )
+);
+
+function onlyPoints(label: string, url: string, opensLine: boolean): boolean {
+  const words = fold(label).match(/\p{L}+/gu) ?? [];
+  if (/^(https?:|www\.)/i.test(label)) return true;
+  if (words.length === 0) return !/\d{3}|\p{Sc}/u.test(label);
+  if (words.every((word) => POINTING_WORDS.has(word))) return !/\p{Sc}|^It$/u.test(label);
+  const shop = shopOf(url);
+  const namesShop = [shop, ...shop.split('.')].includes(fold(label).replace(/\s/g, ''));
+  // A line that opens with a maker's name and home page wishes for that maker's product.
+  return namesShop && (!opensLine || label.includes('.'));
+}
+
+export const hasMarkup = (text: string): boolean => MARKUP.test(text);
+
+export function plainOf(written: string): Plain {
+  if (!hasMarkup(written)) return { text: written, links: [], struck: false };
+  const links: string[] = [];
+  let text = OTHER_LINKS.reduce((so, [form, markdown]) => so.replace(form, markdown), written);
+  text = text.replace(PICTURE, '').replace(STRUCK_PRICE, '').trim();
+
+  let labelledLater = false;
+  text = text.replace(LINK, (whole, label: string, target: string, at: number, line: string) => {
+    const reading = readLink(target.replace(/^www\./, 'https://www.'));
+    if (!reading.ok || isPicture(reading.url)) return label;
+    links.push(reading.url);
+    const opensLine = !/[\p{L}\d]/u.test(line.slice(0, at));
+    if (onlyPoints(label.replace(/[*_]/g, ''), reading.url, opensLine)) return CUT;
+    labelledLater ||= !opensLine;
+    return opensLine && AFTER_TITLE.test(line.slice(at + whole.length)) ? label + CUT : label;
+  });
+
+  text = text.replace(/<(https?:[^\s<>]+)>/gi, ' $1 ').replace(SCHEMELESS, '$1https://');
+  const bare = text.includes('://') ? readLinks(text) : [];
+  for (const { start, end } of [...bare].reverse())
+    text = text.slice(0, start) + CUT + text.slice(end);
+  links.push(...bare.map(({ url }) => url).filter((url) => !isPicture(url)));
+
+  if (!labelledLater) text = text.replace(BOLD_TITLE, `$2${CUT}`);
+  text = text
+    .replace(/<br\s*\/?>/gi, CUT)
+    .replace(TAG, ' ')
+    .replace(EMPHASIS, '$2')
+    .replace(/\\([^\w\s])/g, '$1');
+  return { text: decodeHTMLStrict(text), links, struck: STRUCK.test(written) };
+}
+
+const LOOSE_START = /^(?:[\s\-–—:|,;/=>→)\]]|[.#](?!\w))+/;
+const LOOSE_END = /(?:[\s\-–—:|,;/=>→@~≈([]|\s#)$/;
+
+function withoutLooseEnds(piece: string): string {
+  let text = piece.replace(LOOSE_START, '');
+  while (LOOSE_END.test(text.slice(-2))) text = text.slice(0, -1);
+  if (text.endsWith(')') && !text.includes('(')) return text.slice(0, -1);
+  return text;
+}
+
+/** The stretches between cuts, without the dashes and brackets that joined them. */
+export function piecesOf(text: string): string[] {
+  return text
+    .split(CUT)
+    .map(withoutLooseEnds)
+    .filter((piece) => /[\p{L}\p{N}]/u.test(piece));
+}

@@ -1,0 +1,152 @@
+import { toAsciiDigits } from '../../text';
+import { readTypedAmount } from '../../typedAmount';
+
+/** A price as it stands in a text, before its column says what its marks mean. */
+export interface WrittenPrice {
+  digits: string;
+  /** 1,000 for "$2k". */
+  times: number;
+  sign: string;
+  /** What the sign can mean, the likeliest first. Empty with no sign. */
+  currencies: readonly string[];
+  /** The lower end stands for a range. */
+  isRange: boolean;
+  start: number;
+  end: number;
+}
+
+const NUMBER =
+  "(?:\\d{1,3}(?:[ \\u00a0\\u202f]\\d{3}(?!\\d))+(?:[.,]\\d+)?|\\d(?:[\\d.,'’]*\\d)?|(?<![A-Za-z])\\.\\d+)";
+const SYMBOLS = '$£¥֏؋৳฿៛\\u20a0-\\u20c0＄￡￥￦';
+const LETTERS = 'A-Za-zÀ-žА-я\\u0590-\\u06ff\\u0e00-\\u0e7f';
+const SIGN = `(?:[A-Z]{2,3} ?|[A-Za-z]{1,3})?[${SYMBOLS}](?: ?[A-Z]{2,3}\\b|[Ss])?|[円元원]|S/\\.?|[${LETTERS}]{1,8}\\.?`;
+const AMOUNT = new RegExp(`(${NUMBER})([kK]\\b)?(?:[.,][-–]{1,2}|\\+)?`, 'g');
+const UPPER_END = new RegExp(
+  `(\\s?(?:[-–—~]|to|bis)\\s?)([${SYMBOLS}]?)(${NUMBER})([kK]\\b)?\\+?`,
+  'y'
+);
+const SIGN_BEFORE = new RegExp(`(?:^|[^${LETTERS}\\d])((?:${SIGN})\\s{0,4})$`);
+const SIGN_AFTER = new RegExp(`\\s?(?:${SIGN})(?![${LETTERS}\\d])`, 'y');
+const SIGN_REACH = 12;
+const SYMBOL = new RegExp(`[${SYMBOLS}]`);
+const AROUND_SYMBOL = new RegExp(`^.*([${SYMBOLS}]\\s*)$|^(\\s?[${SYMBOLS}]).*$`);
+/** Among other words, "AMD 5600", "6 ft" and "Type R 2" are no prices. These words always are. */
+const SURE_WORD =
+  /^(USD|EUR|GBP|CAD|AUD|NZD|CHF|SEK|NOK|DKK|PLN|CZK|HUF|RUB|UAH|INR|JPY|CNY|RMB|BRL|MXN|SGD|HKD|KRW|ZAR|euros?|dollars?|kr|zł|zl|kč|lei|руб|рублей|грн|лв|rs|rp|yen|円|元|원)\.?$/i;
+/** Signs that are a unit or part of a name more often than money, even between two dashes. */
+const UNLIKELY = /^(ft|r|all|amd|bob|cup|gel|mad|mop|pen|php|sos|top|try)$/i;
+/** What may stand beside a number with no sign, for it to be a price. */
+const HEDGE =
+  /^(?:[\s~≈<>≤?*+]|\([^()]*\)|about|approx\.?|around|ca\.?|circa|est\.?|from|under|max\.?|ab|от|до|each|ea\.?|-?ish|\/-|:-)*$/i;
+/** What may follow a price that opens its cell, as in "12 + shipping". */
+const ADDITION = /^\s*(?:[+/(]|(?:or|plus|new|used|per)\b)/i;
+const FREE = /^(free|gratis|kostenlos|gratuit|grátis|бесплатно)!?$/i;
+
+const MOST_KNOWN_SIGNS = 2000;
+const knownSigns = new Map<string, readonly string[]>();
+
+/** What a sign, a code or a word such as "dollars" can mean. Empty for any other text. */
+export function currenciesNamedBy(sign: string): readonly string[] {
+  let currencies = knownSigns.get(sign);
+  if (!currencies) {
+    const reading = readTypedAmount(`1 ${sign}`, 'en');
+    currencies = reading.ok && reading.amount === 1 ? reading.currencies : [];
+    if (knownSigns.size === MOST_KNOWN_SIGNS) knownSigns.clear();
+    knownSigns.set(sign, currencies);
+  }
+  return currencies;
+}
+
+/** The part of what stands beside a number that is a sign: all of "CA$", and the $ of "PS5 $". */
+function signIn(beside = ''): string {
+  const candidates = SYMBOL.test(beside)
+    ? [beside, beside.replace(AROUND_SYMBOL, '$1$2')]
+    : [beside];
+  return candidates.find((each) => currenciesNamedBy(each.trim()).length > 0) ?? '';
+}
+
+const wholePartOf = (digits: string): number => Number(digits.replace(/[.,]\d\d?$|\D/g, ''));
+
+/** The rest of a range that the amount opens. "PS5 - $499" and "$20 - 2 colours" hold none. */
+function upperEndAfter(
+  text: string,
+  amount: RegExpExecArray,
+  signed: boolean
+): RegExpExecArray | null {
+  UPPER_END.lastIndex = amount.index + amount[0].length;
+  const upper = UPPER_END.exec(text);
+  if (!upper) return null;
+  const [, dash = '', symbol, digits = '', thousands] = upper;
+  const before = text.slice(Math.max(0, amount.index - 2), amount.index);
+  const endsName = (dash.length > 1 ? /\p{L} ?$/u : /\p{L}$/u).test(before);
+  const rises = thousands !== undefined || wholePartOf(digits) >= wholePartOf(amount[1] ?? '');
+  return rises && (signed || !(symbol || endsName)) ? upper : null;
+}
+
+/** Each number of the text, with the signs beside it. */
+function amountsIn(text: string): WrittenPrice[] {
+  const amounts: WrittenPrice[] = [];
+  AMOUNT.lastIndex = 0;
+  for (let match = AMOUNT.exec(text); match; match = AMOUNT.exec(text)) {
+    const [whole, digits = '', thousands] = match;
+    const { index: at } = match;
+    const before =
+      at > 0 ? signIn(SIGN_BEFORE.exec(text.slice(Math.max(0, at - SIGN_REACH), at))?.[1]) : '';
+    const upper = upperEndAfter(text, match, before !== '');
+    const end = at + whole.length + (upper?.[0].length ?? 0);
+    AMOUNT.lastIndex = SIGN_AFTER.lastIndex = end;
+    let after = end < text.length ? signIn(SIGN_AFTER.exec(text)?.[0]) : '';
+    // In "Lamp 2 $40" the sign is the next number's, and in "$40 all" the word is no sign.
+    const isNext =
+      !before && after.startsWith(' ') && /^\s?\d/.test(text.slice(end + after.length));
+    if (
+      isNext ||
+      (before && after && currenciesNamedBy(`${before.trim()} ${after.trim()}`).length === 0)
+    )
+      after = '';
+    const sign = `${before.trim()} ${after.trim()}`.trim();
+    amounts.push({
+      digits,
+      times: thousands || (upper?.[4] && digits.length < 3) ? 1000 : 1,
+      sign,
+      currencies: currenciesNamedBy(sign),
+      isRange: upper !== null,
+      start: at - before.length,
+      end: end + after.length,
+    });
+  }
+  return amounts;
+}
+
+const isSure = ({ sign }: WrittenPrice): boolean => SYMBOL.test(sign) || SURE_WORD.test(sign);
+
+/** The first price with a sign among other words. */
+export function priceAmongWords(text: string): WrittenPrice | undefined {
+  const price = amountsIn(text).find((each) => {
+    const standsApart =
+      /(^|[-–—:(,|])\s*$/.test(text.slice(Math.max(0, each.start - 3), each.start)) &&
+      /^\s*($|[-–—),|])/.test(text.slice(each.end, each.end + 3));
+    return isSure(each) || (each.sign !== '' && standsApart && !UNLIKELY.test(each.sign));
+  });
+  // "Phone 15 999 €": a space groups thousands only where prices often have them.
+  const [, model] = /^(\d{1,2} )\d{3}/.exec(price ? text.slice(price.start) : '') ?? [];
+  if (!price || !model || !/[$€£]/.test(price.sign)) return price;
+  if (!/\p{L} $/u.test(text.slice(0, price.start))) return price;
+  return { ...price, digits: price.digits.slice(model.length), start: price.start + model.length };
+}
+
+const LONGEST_PRICE_CELL = 200;
+
+/** The price in a cell that is meant to hold one. */
+export function priceInCell(cell: string): WrittenPrice | undefined {
+  if (cell.length > LONGEST_PRICE_CELL) return undefined;
+  const text = FREE.test(cell) ? '0' : toAsciiDigits(cell);
+  const amounts = amountsIn(text);
+  const price = amounts.find(({ sign }) => sign !== '') ?? amounts[0];
+  if (!price || (price.start === 0 && price.end === text.length)) return price;
+  const [before, after] = [text.slice(0, price.start), text.slice(price.end)];
+  if (/^[-−]\s*$/.test(before)) return undefined;
+  const isPrice =
+    price.sign !== '' || HEDGE.test(before + after) || (HEDGE.test(before) && ADDITION.test(after));
+  return isPrice ? price : undefined;
+}
