@@ -1,0 +1,153 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import type { Page } from 'playwright-core';
+import { appTest } from './support/appTest';
+import { audit } from './support/audit';
+import {
+  control,
+  countImageFiles,
+  field,
+  onDesk,
+  productPage,
+  sees,
+  settles,
+  shows,
+  storedRecords,
+  tap,
+} from './support/steps';
+
+async function chooseFile(page: Page, name: string, content: string | Buffer): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Choose a file');
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
+
+appTest(
+  'a note with links goes from Add wish into the list, and its pages load only when asked',
+  async ({ page, shop, relayed }) => {
+    shop.picture('/oak.png');
+    const chair = shop.page('/p/chair-1', productPage({ currency: 'EUR' }));
+    const note = `Birthday list\n- Socks, 8 €\n- ${chair}\n- Lamp ${shop.origin}/gone`;
+    await page.evaluate((text) => navigator.clipboard.writeText(text), note);
+    await tap(page, 'Add wish');
+    await tap(page, 'Import a list');
+    await tap(page, 'Paste');
+    await tap(page, 'Import 3 wishes');
+    await sees(page, 'Add pictures and prices?');
+    assert.deepEqual(relayed, []);
+
+    await tap(page, 'Load details');
+    await sees(page, 'Loaded details for 1 of 2 wishes');
+    await shows(page, ['Socks', 'Oak Chair', 'Lamp']);
+    await settles(() => countImageFiles(page), 1);
+    await tap(page, 'Back');
+    await control(page, /^Desk, 3 wishes/).waitFor();
+  },
+  onDesk()
+);
+
+appTest(
+  'an exported CSV brings the same wishes back after they were lost',
+  async ({ page }) => {
+    const fieldsOfStored = async () =>
+      (await storedRecords(page))
+        .map((wish) => ({ ...wish, id: '', wishlistId: '', updatedAt: '' }))
+        .sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
+    await tap(page, 'List options');
+    const before = await fieldsOfStored();
+    const downloading = page.waitForEvent('download');
+    await tap(page, 'Export as CSV');
+    const download = await downloading;
+    assert.equal(download.suggestedFilename(), 'Desk.csv');
+    const file = await readFile(await download.path());
+
+    await page.evaluate(() => localStorage.clear());
+    await page.goto('/settings');
+    await tap(page, /^Import a list/);
+    await chooseFile(page, 'old.csv', file);
+    await control(page, 'List, Desk (new)').waitFor();
+    await tap(page, 'Import 2 wishes');
+    await sees(page, 'Imported 2 wishes');
+    assert.deepEqual(await fieldsOfStored(), before);
+  },
+  {
+    ...onDesk([
+      { name: '=Knots; "rope"', price: 1299.5, notes: 'two\nlines', decisionDate: '2030-03-01' },
+      { name: 'Théière', price: 8400, currency: 'JPY', status: 'purchased', amountPaid: 8000 },
+    ]),
+    locale: 'de-DE',
+  }
+);
+
+appTest(
+  'a list, a selection and a wish are copied as text where the browser cannot share',
+  async ({ page }) => {
+    await tap(page, 'List options');
+    await tap(page, 'Share as text');
+    await sees(page, 'Copied. Paste it into a message.');
+    assert.equal(await clipboard(page), 'Desk\n\n• Lamp (colour: red) – 40.00 EUR');
+
+    await tap(page, /^Lamp,/);
+    await tap(page, 'Share');
+    await settles(() => clipboard(page), 'Lamp (colour: red) – 40.00 EUR');
+
+    await tap(page, 'Back');
+    await tap(page, /1 paused/);
+    await tap(page, 'List options');
+    await tap(page, 'Select wishes');
+    await tap(page, 'Select all');
+    await tap(page, 'More');
+    await tap(page, 'Share as text');
+    await settles(() => clipboard(page), '• Lamp (colour: red) – 40.00 EUR\n\n• Drone');
+  },
+  onDesk([
+    { name: 'Lamp', price: 40, color: 'red', notes: 'secret' },
+    { name: 'Drone', status: 'paused' },
+  ])
+);
+
+appTest(
+  'a preview of 10,000 rows draws only those in view, and every step passes axe-core',
+  async ({ page }) => {
+    await control(page, 'Choose a file').waitFor();
+    await audit(page, 'Import');
+    const rows = Array.from(
+      { length: 10_000 },
+      (_, at) => `Wish ${at};${at},50;https://a.test/${at};Pine;01/03/2030`
+    );
+    await chooseFile(page, 'big.csv', ['Gifts', 'Item;Price;Link;Shop;Due', ...rows].join('\n'));
+    await control(page, 'Import 10,000 wishes').waitFor();
+    assert.ok((await page.getByRole('checkbox').count()) < 50);
+    await audit(page, 'its preview');
+    for (const opener of [/^Columns/, /^Left out/]) {
+      await tap(page, opener);
+      await page.getByRole('dialog').waitFor();
+      await audit(page, `the sheet of ${opener}`);
+      await tap(page, 'Close');
+    }
+
+    await tap(page, 'Untick all');
+    await tap(page, 'Import 0 wishes');
+    await sees(page, 'Tick at least one wish.');
+    await tap(page, /^Wish 0,/, 'checkbox');
+    await tap(page, 'Import 1 wish');
+    await sees(page, 'Add pictures and prices?');
+    await audit(page, 'the offer to load details');
+  },
+  { path: '/import', viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' }
+);
+
+appTest(
+  'several links pasted into Add wish can be imported together',
+  async ({ page }) => {
+    await tap(page, 'Add wish');
+    await field(page, 'Link').fill('https://a.test/oak-bench https://b.test/rug');
+    await tap(page, 'Import them all');
+    await tap(page, 'Import 2 wishes');
+    await tap(page, 'Not now');
+    await shows(page, ['Oak bench', 'Rug']);
+  },
+  onDesk()
+);
