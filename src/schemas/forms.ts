@@ -18,7 +18,7 @@ const text = (limit: number, tidy: (text: string) => string) =>
     .string()
     .max(longestRaw(limit), tooLong(limit))
     .transform(tidy)
-    .refine((value) => fitsWithin(value, limit), { error: tooLong(limit), abort: true })
+    .refine((value) => fitsWithin(value, limit), tooLong(limit))
     .refine((value) => withoutPiledMarks(value) === value, 'One letter has too many accents');
 
 const name = (limit: number) => text(limit, tidyName).refine(Boolean, 'Enter a name');

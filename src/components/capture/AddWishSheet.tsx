@@ -98,12 +98,14 @@ function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): Reac
         label="Enter manually"
         onPress={capture.enterManually}
       />
-      <Button
-        kind="plain"
-        label="Import a list"
-        onPress={capture.importList}
-        style={styles.import}
-      />
+      {links < 2 && (
+        <Button
+          kind="plain"
+          label="Import a list"
+          onPress={capture.importList}
+          style={styles.import}
+        />
+      )}
     </>
   );
 }

@@ -73,7 +73,7 @@ function WhichCurrency({ editor, onChoose, onOther }: WhichProps): ReactElement 
       {[...likeliest].slice(0, MOST_OFFERED).map((code) => (
         <Chip key={code} label={code} onPress={() => onChoose(code)} />
       ))}
-      {meant.length > MOST_OFFERED && <Chip label="Another" onPress={onOther} />}
+      {meant.length > MOST_OFFERED && <Chip label="Other" onPress={onOther} />}
     </Offers>
   );
 }

@@ -97,7 +97,13 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
 
 const styles = StyleSheet.create({
   line: { ...row, gap: spacing.sm },
-  above: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  above: {
+    ...row,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   beside: { flex: 1 },
   another: { flexShrink: 1 },
   save: { minWidth: sizes.editorPicture + spacing.lg },

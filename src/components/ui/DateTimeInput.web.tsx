@@ -1,5 +1,5 @@
 import {
-  useEffect,
+  useLayoutEffect,
   useImperativeHandle,
   useRef,
   type CSSProperties,
@@ -27,7 +27,7 @@ export function DateTimeInput({
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const field = input.current;
     if (field && value !== HALF_TYPED && field.value !== value) field.value = value ?? '';
   }, [value]);
