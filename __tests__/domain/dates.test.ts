@@ -6,7 +6,6 @@ import {
   dayNumber,
   dayOf,
   describeDue,
-  describePast,
   formatShortDay,
   isDay,
   msUntilTomorrow,
@@ -31,16 +30,13 @@ test.each([
 });
 
 test.each([
-  [-1, 'Overdue', 'Yesterday'],
-  [0, 'Today', 'Today'],
-  [1, 'Tomorrow', 'Jan 7, 2027'],
-  [3, 'In 3 days', 'Jan 9, 2027'],
-  [31, 'Feb 6, 2027', 'Feb 6, 2027'],
-  [-5, 'Overdue', '5 days ago'],
-])('%d days on reads %s when due and %s when past', (days, due, past) => {
-  const day = addDays('2027-01-06', days);
-  expect(describeDue(day, '2027-01-06', 'en-US')).toBe(due);
-  expect(describePast(day, '2027-01-06', 'en-US')).toBe(past);
+  [-1, 'Overdue'],
+  [0, 'Today'],
+  [1, 'Tomorrow'],
+  [3, 'In 3 days'],
+  [31, 'Feb 6, 2027'],
+])('a day due %d days on reads %s', (days, due) => {
+  expect(describeDue(addDays('2027-01-06', days), '2027-01-06', 'en-US')).toBe(due);
 });
 
 test('a day survives the trip through a local date, and days count one by one', () => {

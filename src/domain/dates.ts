@@ -85,21 +85,11 @@ export function formatTime(time: string, locale: string): string {
 
 const COUNTED_DAYS = 30;
 
-export const OVERDUE = 'Overdue';
-
 /** A day still to come: "Today", "In 3 days", "Overdue", or its date when it is far off. */
 export function describeDue(day: Day, today: Day, locale: string): string {
   const days = dayNumber(day) - dayNumber(today);
-  if (days < 0) return OVERDUE;
+  if (days < 0) return 'Overdue';
   if (days === 0) return 'Today';
   if (days === 1) return 'Tomorrow';
   return days <= COUNTED_DAYS ? `In ${days} days` : formatDay(day, locale);
-}
-
-/** A day that has been: "Today", "3 days ago", or its date. */
-export function describePast(day: Day, today: Day, locale: string): string {
-  const days = dayNumber(today) - dayNumber(day);
-  if (days === 0) return 'Today';
-  if (days === 1) return 'Yesterday';
-  return days > 0 && days <= COUNTED_DAYS ? `${days} days ago` : formatDay(day, locale);
 }
