@@ -10,9 +10,19 @@ const withoutImportCalls = ({ template }) => ({
 });
 
 module.exports = (api) => {
-  api.cache(true);
+  const web = api.caller((caller) => caller?.platform === 'web');
   return {
-    presets: ['babel-preset-expo'],
+    presets: [['babel-preset-expo', { web: { worklets: false, reanimated: false } }]],
+    // Phones run each worklet from a copy of its source. A browser needs none.
+    plugins: web ? [['react-native-worklets/plugin', { omitNativeOnlyData: true }]] : [],
+    // Takes only the Paper components that are imported.
+    env: {
+      production: {
+        plugins: [
+          ['react-native-paper/babel', { mappings: require.resolve('./scripts/paperImports') }],
+        ],
+      },
+    },
     overrides: [{ test: (file) => /@zip\.js/.test(file ?? ''), plugins: [withoutImportCalls] }],
   };
 };

@@ -8,6 +8,8 @@ import { runExpo } from './runExpo';
 
 const PLATFORMS = ['ios', 'android'];
 const NOT_FOR_PHONES = /^\/?(scripts|e2e|__tests__)\/|^\/?(app|src)\/.*\.web\.tsx?$/;
+const UNUSED =
+  /react-native-paper\/(lib\/module|src)\/index\.|zod\/v4\/locales\/(?!en\.)|\/Material(Community|Symbols)\w*\.ttf/;
 
 const HERMESC: Record<string, string> = {
   'linux-x64': 'linux64-bin/hermesc',
@@ -46,7 +48,7 @@ export async function checkBundles(folder: string): Promise<void> {
       sources.some((source) => /^\/?src\/services\/http\/transport\.ts$/.test(source)),
       `The ${platform} bundle lacks the phone's own transport`
     );
-    const strays = sources.filter((source) => NOT_FOR_PHONES.test(source));
+    const strays = sources.filter((source) => NOT_FOR_PHONES.test(source) || UNUSED.test(source));
     assert.ok(strays.length === 0, `The ${platform} bundle holds ${strays.join(', ')}`);
     assert.ok(!read(bundle).includes(RELAY_PATH), `The ${platform} bundle names the relay`);
   }

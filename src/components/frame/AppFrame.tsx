@@ -13,6 +13,7 @@ import { BackupSheet } from '@/components/backup/BackupSheet';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import '@/hooks/useBrowserBack';
+import '@/services/images/cameraAccess';
 import { colors, fonts } from '@/theme';
 import { paperTheme } from '@/theme/paper';
 import { DoubleTapGuard } from './DoubleTapGuard';

@@ -1,4 +1,5 @@
-// The status is live. Asking for it at the tap could outlast the gesture that a file chooser needs.
+// The status is live. Asking for it at the tap could outlast the gesture that a file chooser needs,
+// so AppFrame loads this module at the start.
 let permission: PermissionStatus | undefined;
 navigator.permissions?.query({ name: 'camera' }).then(
   (status) => (permission = status),
