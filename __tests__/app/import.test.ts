@@ -11,6 +11,7 @@ import {
   field,
   fire,
   launch,
+  launchIntoNewWish,
   onFreshPhone,
   readLinksLocally,
   settle,
@@ -145,6 +146,18 @@ test('Cancel stops loading and keeps the wishes', async () => {
     ['Lamp', 'Bench'],
     DESK_ROUTE,
   ]);
+});
+
+test('an import that opens over an editor returns to it', async () => {
+  await launchIntoNewWish();
+  await write('Name', 'Half a thought');
+  act(() => openImport({ text: 'Lamp\nRug' }));
+  await settle();
+  await settle();
+  await tap('Import 2 wishes');
+  expect(names()).toEqual(['Lamp', 'Rug']);
+  expect(field('Name')).toHaveDisplayValue('Half a thought');
+  expect(screen.queryByRole('dialog')).toBeNull();
 });
 
 test('a full disk says how far it got, and a second try adds no wish twice', async () => {

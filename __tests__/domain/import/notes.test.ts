@@ -17,6 +17,9 @@ test.each<[string, string]>([
   ['Lampe (ca. 20,- €)', 'Lampe | 20 EUR'],
   ['Lamp - for the desk at home', 'Lamp'],
   ['Phone 15 999 €', 'Phone 15 | 999 EUR'],
+  ['PS5 - $499', 'PS5 | 499 USD'],
+  ['Phone 15 - 999 €', 'Phone 15 | 999 EUR'],
+  ['Lamp: 20 - 30 €', 'Lamp | 20 EUR'],
   ['Lamp 2 $40', 'Lamp 2 | 40 USD'],
   ['Console 349.99', 'Console | 349.99'],
   ['A $50 gift card', 'A $50 gift card | 50 USD'],
@@ -69,6 +72,11 @@ test.each<[string, string, string[]]>([
     'plain lines under a title',
     'Birthday wishlist\n\nBooks:\nDo Androids Dream of Electric Sheep?\nTides - £12',
     ['Do Androids Dream of Electric Sheep?', 'Tides | 12 GBP'],
+  ],
+  [
+    'names under a heading, beside a heading with one link',
+    '# Books\nDune\nHello Kitty\n# Other\nhttps://a.test/hat',
+    ['Dune', 'Hello Kitty', 'Hat | a.test/hat'],
   ],
   [
     'numbers with no sign on most lines',

@@ -102,6 +102,16 @@ test.each<[string, string, string[]]>([
     ['Lamp | 20', 'Rug | 30', 'Dune | a.test/1'],
   ],
   [
+    'rows that head sections',
+    'Item,Price,Qty\nHOME,,\nLamp,20,1\nRug,30,1\nTOOLS,,\nSaw,9,1\nAxe,9,1',
+    ['Lamp | 20', 'Rug | 30', 'Saw | 9', 'Axe | 9'],
+  ],
+  [
+    'a name in capitals with nothing beside it',
+    'Item,Price,Qty\nLamp,20,1\nLEGO,,\nRug,30,1',
+    ['Lamp | 20', 'LEGO', 'Rug | 30'],
+  ],
+  [
     'a named delimiter and a formula’s link',
     'sep=;\nItem;Price\n"=HYPERLINK(""https://a.test/1"";""Lamp"")";20',
     ['Lamp | 20 | a.test/1'],

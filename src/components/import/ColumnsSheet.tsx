@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
 import { cutAtWord } from '@/domain/cutAtWord';
 import { EXPORT_HEADINGS } from '@/domain/export/columns';
-import { isShared } from '@/domain/import/columns';
+import { isShared } from '@/domain/import/sheets/columns';
 import type { Field, Source } from '@/domain/import/types';
 import { tidyName } from '@/domain/text';
 import type { ImportPreview } from '@/hooks/useImportPreview';

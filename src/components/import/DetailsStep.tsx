@@ -11,11 +11,12 @@ import { deviceLocale } from '@/services/device/locale';
 import { loadImportedDetails, hasLink } from '@/stores/importActions';
 import { showMessage, tellIfFails } from '@/stores/messageStore';
 import { column, spacing } from '@/theme';
-import { showImported } from './showImported';
+import { useShowImported } from './useShowImported';
 
 /** Offers to load the imported links, which is the import's only request. */
 export function DetailsStep({ wishes }: { wishes: readonly Wish[] }): ReactElement {
   const linked = useMemo(() => wishes.filter(hasLink), [wishes]);
+  const showImported = useShowImported();
   const offline = useOffline();
   const [asked, setAsked] = useState<number | null>(null);
   const stop = useRef<AbortController>(null);

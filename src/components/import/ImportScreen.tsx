@@ -13,7 +13,7 @@ import { hasLink } from '@/stores/importActions';
 import { useImportStore } from '@/stores/importStore';
 import { DetailsStep } from './DetailsStep';
 import { PreviewStep } from './PreviewStep';
-import { showImported } from './showImported';
+import { useShowImported } from './useShowImported';
 import { TextStep, type GetText } from './TextStep';
 
 interface Found {
@@ -28,6 +28,7 @@ const UNREADABLE = "Couldn't read that. Try again, or copy the list and paste it
 /** From a text or a file, through its preview, to the offer to load details. */
 export function ImportScreen(): ReactElement {
   const ready = useWishesReady();
+  const showImported = useShowImported();
   const handed = useImportStore((state) => state.handed);
   const [found, setFound] = useState<Found | null>(null);
   const [failure, setFailure] = useState<string>();

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { fitted } from '@/domain/import/cells';
+import { fitted } from '@/domain/import/values/cells';
 import type { ReadWish, Source } from '@/domain/import/types';
 import { LIMITS } from '@/domain/limits';
 import { memoize } from '@/domain/memoize';

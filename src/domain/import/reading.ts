@@ -1,7 +1,7 @@
 import type { Steps } from '../steps';
-import { kindOf } from './cells';
+import { kindOf } from './values/cells';
 import { rowReaderFor } from './rowReader';
-import { skippedRow } from './sheet';
+import { skippedRow } from './sheets/rows';
 import type { Ask, Choices, Question, Reading, Source } from './types';
 
 /** The wishes of a source, with its columns as they are now set. */

@@ -1,9 +1,9 @@
 import { FORMULA } from '../export/columns';
 import { LIMITS } from '../limits';
-import { isBlank, isLinkCell } from './cells';
-import { strengthOf } from './columns';
-import { CUT, piecesOf, plainOf } from './markup';
-import { currenciesInHeading } from './prices';
+import { isBlank, isLinkCell } from './values/cells';
+import { strengthOf } from './sheets/columns';
+import { CUT, piecesOf, plainOf } from './values/markup';
+import { currenciesInHeading } from './values/prices';
 import type { Field, Row, Table } from './types';
 
 const MARKUP = /[[<*~`]|&#?\w+;|:\/\/|^=HYPERLINK/i;
