@@ -27,14 +27,14 @@ const LAMP = sampleWish(1, { name: 'Lamp', price: 40, url: 'https://pine.test/la
 const LAMP_ROUTE = `/wish/${LAMP.id}`;
 const OFFER = 'Remind you on the day?';
 
-const setStatus = (name: string) => fire(screen.getByRole('radio', { name }), 'press');
+const choose = (name: string) => fire(screen.getByRole('radio', { name }), 'press');
 const pendingTimes = () => [...device.notifications.values()].map(({ fireAt }) => new Date(fireAt));
 
 describe('the offer to turn reminders on', () => {
   test('follows a cool-off, and schedules its reminder', async () => {
     storeDesk([LAMP]);
     await launch(LAMP_ROUTE);
-    await setStatus('Paused');
+    await choose('Paused');
     expect(heading(OFFER)).toBeNull();
     await tap('Ask in 7 days');
     await tap('Turn on reminders');
@@ -53,7 +53,7 @@ describe('the offer to turn reminders on', () => {
 
     screen.unmount();
     await launch(route);
-    await setStatus('Paused');
+    await choose('Paused');
     await tap('Ask in 30 days');
     expect(screen.getByText('Decide: In 30 days')).toBeOnTheScreen();
     expect(heading(OFFER)).toBeNull();
@@ -121,6 +121,18 @@ describe('Settings', () => {
     await allow({ camera: true });
     expect(screen.queryByText(/camera isn't allowed/)).toBeNull();
   });
+});
+
+test("another of the page's prices can be taken in place of the first", async () => {
+  storeDesk([LAMP]);
+  readLinksLocally().replyWith({ price: 30, otherPrices: [{ price: 36, currency: null }] });
+  await launch(LAMP_ROUTE);
+  await tap('Check price');
+  await choose('36.00 EUR');
+  expect(screen.getByText('36.00 EUR, was 40.00 on Jan 1, 2026')).toBeOnTheScreen();
+
+  await tap('Use new price');
+  expect(findWish(LAMP.id)).toMatchObject({ price: 36, currency: 'EUR' });
 });
 
 describe('on a full disk', () => {

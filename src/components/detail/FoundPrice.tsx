@@ -44,7 +44,7 @@ export function FoundPrice({
 }): ReactElement {
   const locale = deviceLocale();
   const [price, setPrice] = useState(prices[0]);
-  const [saved] = useState(priceHistoryOf(wish, usePriceHistories().get(wish.id)).pop());
+  const [[saved]] = useState(priceHistoryOf(wish, usePriceHistories().get(wish.id)).slice(-1));
   const today = useToday();
   const [saving, run] = useSingleRun();
   const move = priceMove(wish, price);
