@@ -4,18 +4,19 @@ import { newestFirst, withWishes } from '@/domain/wishes';
 import { idOf, sampleWish } from '../../scripts/samples/records';
 
 const wish = fc
-  .tuple(fc.nat(20), fc.nat(5), fc.string())
+  .tuple(fc.nat(200), fc.nat(5), fc.string())
   .map(([id, age, name]) => sampleWish(age, { id: idOf(id), name }));
-const wishes = fc.uniqueArray(wish, { selector: ({ id }) => id });
+const wishes = fc.uniqueArray(wish, { selector: ({ id }) => id, maxLength: 120, size: 'max' });
 
 test('putting and removing wishes equals building the array afresh', () => {
   fc.assert(
-    fc.property(wishes, wishes, fc.array(fc.nat(20)), (held, put, removed) => {
+    fc.property(wishes, wishes, fc.array(fc.nat(200)), (held, put, removed) => {
       const changes = new Map<string, Wish | null>(put.map((one) => [one.id, one]));
       for (const number of removed) changes.set(idOf(number), null);
+      const wishById = new Map(held.map((one) => [one.id, one]));
       const expected = [...held.filter(({ id }) => !changes.has(id)), ...changes.values()];
 
-      expect(withWishes(newestFirst(held), changes)).toEqual(
+      expect(withWishes({ wishes: newestFirst(held), wishById }, changes)).toEqual(
         newestFirst(expected.filter((one) => one !== null))
       );
     }),

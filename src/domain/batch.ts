@@ -1,5 +1,6 @@
 import { dayOf } from './dates';
 import { historyAfter } from './priceHistory';
+import type { Steps } from './steps';
 import type { Instant, PriceHistory, Wish, Wishlist } from './types';
 
 export interface Library {
@@ -25,8 +26,10 @@ export interface Batch {
 
 export type FullBatch = Required<Batch>;
 
+const HISTORIES_PER_STEP = 200;
+
 /** The batch with all its parts, and with the changes of price history that it implies. */
-export function completeBatch(batch: Batch, library: Library, now: Instant): FullBatch {
+export function* completeBatch(batch: Batch, library: Library, now: Instant): Steps<FullBatch> {
   const { putLists = [], removeLists = [], putWishes = [], removeWishes = [] } = batch;
   const putHistories = [...(batch.putHistories ?? [])];
   const removeHistories = [...(batch.removeHistories ?? [])];
@@ -35,7 +38,8 @@ export function completeBatch(batch: Batch, library: Library, now: Instant): Ful
   for (const wish of putWishes) {
     const before = library.wishById.get(wish.id);
     const history = before && historyAfter(before, wish, library.histories.get(wish.id), today);
-    if (history && !named.has(wish.id)) putHistories.push(history);
+    if (!history || named.has(wish.id)) continue;
+    if (putHistories.push(history) % HISTORIES_PER_STEP === 0) yield;
   }
   for (const id of removeWishes) if (library.histories.has(id)) removeHistories.push(id);
   return { putLists, removeLists, putWishes, removeWishes, putHistories, removeHistories };

@@ -58,29 +58,41 @@ export function newestFirst(wishes: readonly Wish[]): readonly Wish[] {
   return wishes;
 }
 
+/** Where a wish stands, or would stand, in a newest-first array. */
+function placeOf(wish: Wish, wishes: readonly Wish[]): number {
+  let low = 0;
+  for (let high = wishes.length; low < high;) {
+    const middle = (low + high) >> 1;
+    const other = wishes[middle] as Wish;
+    if (other.id === wish.id && other.createdAt === wish.createdAt) return middle;
+    if (byNewest(other, wish) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Up to here, finding each wish costs less than one pass over 10,000. */
+const FEW_CHANGES = 50;
+
 /** Puts and removes wishes in a newest-first array. `changes` is by id, and null removes. */
 export function withWishes(
-  wishes: readonly Wish[],
+  { wishes, wishById }: { wishes: readonly Wish[]; wishById: ReadonlyMap<string, Wish> },
   changes: ReadonlyMap<string, Wish | null>
 ): readonly Wish[] {
-  const unplaced = new Map(changes);
-  const kept: Wish[] = [];
-  for (let at = 0; at < wishes.length; at += 1) {
-    const wish = wishes[at] as Wish;
+  if (changes.size <= FEW_CHANGES) {
+    const next = wishes.slice();
+    changes.forEach((wish, id) => {
+      const before = wishById.get(id);
+      if (before) next.splice(placeOf(before, next), 1);
+      if (wish) next.splice(placeOf(wish, next), 0, wish);
+    });
+    return next;
+  }
+  const next: Wish[] = [];
+  for (const wish of wishes) {
     const changed = changes.get(wish.id);
-    if (changed === undefined) kept.push(wish);
-    else if (changed?.createdAt === wish.createdAt) {
-      kept.push(changed);
-      unplaced.delete(wish.id);
-    }
+    if (changed !== null) next.push(changed ?? wish);
   }
-  const added = newestFirst([...unplaced.values()].filter((wish) => wish !== null));
-  const merged: Wish[] = [];
-  let next = 0;
-  for (const wish of added) {
-    while (next < kept.length && byNewest(kept[next] as Wish, wish) < 0)
-      merged.push(kept[next++] as Wish);
-    merged.push(wish);
-  }
-  return merged.concat(kept.slice(next));
+  changes.forEach((wish, id) => wish && !wishById.has(id) && next.push(wish));
+  return newestFirst(next);
 }

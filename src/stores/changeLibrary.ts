@@ -7,6 +7,7 @@ import {
   type Library,
 } from '@/domain/batch';
 import type { Instant } from '@/domain/types';
+import { runInSlices } from '@/services/runInSlices';
 import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
 import type { Table } from '@/services/storage/table';
 import { tables } from '@/services/storage/tables';
@@ -72,24 +73,22 @@ async function makeChange(plan: Plan): Promise<Change> {
   const library = useLibraryStore.getState();
   const now = new Date().toISOString();
   const planned = await restAfterLongWork(() => plan(library, now));
-  const change = await restAfterLongWork(() => {
-    const batch = completeBatch(planned, library, now);
-    if (leavesWishWithoutList(batch, library)) {
-      throw new StorageRefusal('That list no longer exists. Choose another.');
-    }
-    return { batch, reverse: reverseBatch(batch, library) };
-  });
+  const batch = await runInSlices(completeBatch(planned, library, now));
+  if (leavesWishWithoutList(batch, library)) {
+    throw new StorageRefusal('That list no longer exists. Choose another.');
+  }
+  const change = { batch, reverse: await restAfterLongWork(() => reverseBatch(batch, library)) };
 
   const stored: StoredChanges = { lists: new Map(), wishes: new Map(), histories: new Map() };
   try {
-    await writeInOrder(change.batch, stored);
+    await writeInOrder(batch, stored);
     return change;
   } catch (cause) {
-    const total = change.batch.putWishes.length + change.batch.removeWishes.length;
+    const total = batch.putWishes.length + batch.removeWishes.length;
     const { size } = stored.wishes;
     throw size > 0 && size < total ? new PartlyStoredError(size, total, { cause }) : cause;
   } finally {
-    await restAfterLongWork(() => showStored(stored));
+    await showStored(stored);
     await releasePictures(picturesDropped(change));
   }
 }

@@ -4,6 +4,7 @@ import { inListOrder, recoveredLists } from '@/domain/lists';
 import type { PriceHistory, Wish, Wishlist } from '@/domain/types';
 import { newestFirst, withWishes } from '@/domain/wishes';
 import { tables } from '@/services/storage/tables';
+import { restAfterLongWork } from '@/services/timeSlices';
 
 /** Mirrors storage: a record shows here only once it is stored. Change it with `changeLibrary`. */
 export const useLibraryStore = create<Library>(() => ({
@@ -41,14 +42,14 @@ function applyTo<Item>(
 }
 
 /** Shows what has been stored, in one step. */
-export function showStored({ lists, wishes, histories }: StoredChanges): void {
+export async function showStored({ lists, wishes, histories }: StoredChanges): Promise<void> {
   const next = { ...useLibraryStore.getState() };
   if (lists.size > 0) {
     const byId = new Map(next.lists.map((list) => [list.id, list]));
     next.lists = inListOrder([...applyTo(byId, lists).values()]);
   }
   if (wishes.size > 0) {
-    next.wishes = withWishes(next.wishes, wishes);
+    next.wishes = await restAfterLongWork(() => withWishes(next, wishes));
     // In place: a copy would cost more than all the rest of a save. `wishes` is what to watch.
     applyTo(next.wishById as Map<string, Wish>, wishes);
   }
@@ -65,8 +66,9 @@ export async function readWishes(): Promise<void> {
   const wishById = await tables.wishes.read();
   const { unreadableKeys, layout } = tables.wishes;
   if (unreadableKeys.size === layout.keys.length) throw new Error('No wishes can be read');
-  const histories = await tables.prices.read();
-  useLibraryStore.setState({ wishes: newestFirst([...wishById.values()]), wishById, histories });
+  const histories = await tables.prices.read(await tables.prices.keysInUse());
+  const wishes = await restAfterLongWork(() => newestFirst([...wishById.values()]));
+  useLibraryStore.setState({ wishes, wishById, histories });
 }
 
 /** Gives a list to every wish whose own could not be read. */

@@ -39,7 +39,7 @@ async function readChangedKeys(): Promise<void> {
   if (touches(tables.settings)) await readSettings();
   if (touches(tables.views)) await readViews();
   const { wishById, histories } = useLibraryStore.getState();
-  showStored({
+  await showStored({
     lists: new Map(),
     wishes: await readChanges(tables.wishes, wishById, changed),
     histories: await readChanges(tables.prices, histories, changed),

@@ -69,6 +69,13 @@ export class Table<Item> {
     return records;
   }
 
+  /** Spares a table that is mostly empty a read of each key. */
+  async keysInUse(): Promise<readonly string[]> {
+    const { keys } = this.layout;
+    const inUse = new Set(await AsyncStorage.getAllKeys().catch(() => keys));
+    return keys.filter((key) => inUse.has(key));
+  }
+
   /** A failure may come midway. Until then, `onStored` hears of each id that is put or removed. */
   async write(
     put: readonly Item[],
