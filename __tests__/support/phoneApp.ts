@@ -109,17 +109,20 @@ export async function pressBackKey(): Promise<void> {
   await settle();
 }
 
-/** The app comes back to the foreground. React Native's own mock keeps who listens for that. */
-export async function returnToApp(): Promise<void> {
+/** React Native's own mock keeps who listens for the app's state. */
+async function changeAppState(state: 'active' | 'background'): Promise<void> {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   act(() =>
     calls.forEach(([event, listener], at) => {
       const removed = results[at]?.value.remove.mock.calls.length > 0;
-      if (event === 'change' && !removed) listener('active');
+      if (event === 'change' && !removed) listener(state);
     })
   );
   await settle();
 }
+
+export const returnToApp = (): Promise<void> => changeAppState('active');
+export const leaveApp = (): Promise<void> => changeAppState('background');
 
 /** Opens the app on Desk and begins a wish by hand. */
 export async function launchIntoNewWish(): Promise<void> {
