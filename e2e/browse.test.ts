@@ -159,8 +159,8 @@ for (const layout of ['grid', 'list'] as const) {
     async ({ page }) => {
       const reads = async (name, expected) =>
         assert.match(words(await control(page, name).innerText()), expected);
-      await reads(/^Lamp, 40/, /Lamp pine.test Under comfort 40.00 EUR Wanted .*Score 67/);
-      await reads(/^Lamp, 45/, layout === 'list' ? /heron.test .*Decide 13 Jan/ : /heron.test/);
+      await reads(/^Lamp, 40/, /Lamp 40.00 EUR Wanted .*Score 67 pine.test Under comfort$/);
+      await reads(/^Lamp, 45/, layout === 'list' ? /Decide 13 Jan heron.test/ : /heron.test/);
       await reads(/^Desk, 3/, /^(?!.*Under comfort).*Due to decide/);
       await reads(/^Rug,/, /By 1 Mar/);
       assert.equal(words(await total(page, 'wanted')), 'Wanted 385.00 EUR');

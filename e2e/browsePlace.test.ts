@@ -92,6 +92,11 @@ appTest(
       assert.ok(top > 50, `scrolled only to ${top}`);
       assert.ok((await switchLayout(page)).topLine.includes(top));
     }
+
+    await scrollTo(page, 4800);
+    await tap(page, '30 paused');
+    await scrollTo(page, 1e6);
+    await settles(async () => (await shownNames(page)).map(numberOf).at(-1), 30);
   },
   {
     ...onDesk(numbered(61, (at) => ({ status: at < 30 ? 'paused' : 'wanted' }))),

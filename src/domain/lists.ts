@@ -51,7 +51,8 @@ export function recoveredLists(lists: readonly Wishlist[], wishes: readonly Wish
       tag: null,
       budget: null,
       createdAt,
-      updatedAt: createdAt,
+      // Older than any real list, so that the real one wins in a restore.
+      updatedAt: new Date(0).toISOString(),
       sortIndex,
     });
   }

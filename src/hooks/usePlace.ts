@@ -54,7 +54,8 @@ export function usePlace(
 
   if (start.arrangement !== arrangement || start.shape !== shape) {
     const kept = start.arrangement === arrangement;
-    const index = kept && live.offset > live.header ? Math.min(live.top, grid.count - 1) : null;
+    const amongCells = kept && live.offset > live.header && grid.count > 0;
+    const index = amongCells ? Math.min(live.top, grid.count - 1) : null;
     const offset = index === null ? (kept ? live.offset : 0) : offsetOf(index);
     setStart({ arrangement, shape, index, offset });
     setSeen({ offset, spares: false });
@@ -97,7 +98,8 @@ export function usePlace(
     live.header = layout.height;
   };
 
-  const leastHeight = start.index === null ? 0 : start.offset + live.viewport;
+  const leastHeight =
+    start.index !== null && start.index < grid.count ? offsetOf(start.index) + live.viewport : 0;
   const lowest = Math.max(heightOf(grid), leastHeight - live.header) - live.viewport;
   const y = Math.min(seen.offset - live.header, lowest);
   const spare = seen.spares ? live.viewport : 0;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -12,13 +12,19 @@ import { FACT_SCALE, NAME_SCALE } from './cellSize';
 /** The width of a digit of the body font, as a share of its size. */
 const DIGIT_WIDTH = 0.53;
 
-export function Name({ wish, lines }: { wish: Wish; lines: number }): ReactElement {
+interface NameProps {
+  wish: Wish;
+  lines: number;
+  style?: StyleProp<TextStyle>;
+}
+
+export function Name({ wish, lines, style }: NameProps): ReactElement {
   return (
     <Text
       variant="strong"
       numberOfLines={lines}
       maxFontSizeMultiplier={NAME_SCALE}
-      style={styles.name}
+      style={[styles.name, style]}
     >
       {wish.name}
     </Text>
@@ -54,7 +60,7 @@ export function Fact({ children, style }: FactProps): ReactElement {
       quiet
       numberOfLines={1}
       maxFontSizeMultiplier={FACT_SCALE}
-      style={style}
+      style={[styles.fact, style]}
     >
       {children}
     </Text>
@@ -70,16 +76,27 @@ interface NoteProps {
   atEnd?: boolean;
 }
 
-/** The line under a name: where the wish is from, and what presses. */
+/** Where the wish is from, and what presses. */
 export function Note({ shop, signal, date, atEnd }: NoteProps): ReactElement | null {
   const note = signal ? SIGNAL_NAMES[signal] : date;
   if (!shop && !note) return null;
   return (
     <View style={cellStyles.line}>
       {shop !== null && <Fact style={cellStyles.yielding}>{shop}</Fact>}
-      {!!note && (
-        <Fact style={[styles.note, atEnd && styles.atEnd, signal && styles[signal]]}>{note}</Fact>
-      )}
+      {!!note && <Fact style={[atEnd && styles.atEnd, signal && styles[signal]]}>{note}</Fact>}
+    </View>
+  );
+}
+
+/**
+ * Stands at a cell's foot, so that prices line up whatever the name's length. The note is drawn
+ * above the rest and read after it.
+ */
+export function Facts({ note, children }: { note: ReactNode; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.facts}>
+      <View>{children}</View>
+      {note}
     </View>
   );
 }
@@ -96,13 +113,12 @@ export function Tick({ ticked }: { ticked: boolean }): ReactElement {
 export const cellStyles = StyleSheet.create({
   line: { ...row, justifyContent: 'space-between', gap: spacing.xs },
   yielding: { flexShrink: 1 },
-  /** Takes up what a short name leaves, so that prices line up from cell to cell. */
-  top: { flex: 1 },
 });
 
 const styles = StyleSheet.create({
   name: { alignSelf: 'flex-start' },
-  note: { flexShrink: 0 },
+  fact: { flexShrink: 0 },
+  facts: { flex: 1, flexDirection: 'column-reverse' },
   atEnd: { marginStart: 'auto' },
   due: { color: tones.red.text },
   dropped: { color: tones.green.text },

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { goBack } from '@/components/frame/navigation';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +8,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { row, sizes, spacing } from '@/theme';
+
+/** About, in the title's type. A name that would be cut is set smaller. */
+const LETTER_WIDTH = 12;
+const BUTTONS_WIDTH = 4 * sizes.touch + spacing.xl;
 
 interface Props {
   viewId: string;
@@ -19,6 +23,8 @@ interface Props {
 }
 
 export function ViewHeading({ viewId, name, compact, children }: Props): ReactElement {
+  const { width } = useWindowDimensions();
+  const small = compact || name.length * LETTER_WIDTH > width - BUTTONS_WIDTH;
   const [switching, setSwitching] = useState(false);
   return (
     <View style={styles.line}>
@@ -29,7 +35,7 @@ export function ViewHeading({ viewId, name, compact, children }: Props): ReactEl
         style={styles.switcher}
       >
         <Text
-          variant={compact ? 'subheading' : 'title'}
+          variant={small ? 'subheading' : 'title'}
           numberOfLines={1}
           ellipsizeMode="middle"
           maxFontSizeMultiplier={1.3}

@@ -8,8 +8,8 @@ import { shopOf } from '@/domain/links';
 import { PRIORITY_NAMES } from '@/domain/status';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, outline, radius, row, sizes, spacing } from '@/theme';
-import { cellBehaviour, scoreOf, type CellProps } from './cell';
-import { cellStyles, Cost, Fact, Name, Note, Tick } from './CellParts';
+import { cellBehaviour, scoreText, type CellProps } from './cell';
+import { cellStyles, Cost, Fact, Facts, Name, Note, Tick } from './CellParts';
 
 /** What the longest status takes of the price's line. */
 const STATUS_ROOM = 100;
@@ -19,29 +19,31 @@ export const WishRow = memo(function WishRow(props: CellProps): ReactElement {
   const shop = wish.url && shopOf(wish.url);
   const signal = signalOf(wish, today, priceDropped);
   const priority = PRIORITY_NAMES[wish.priority];
-  const score = scoreOf(wish, today);
-  const scoreText = score === null ? null : `Score ${score}`;
+  const score = scoreText(wish, today);
   const date = describeDate(wish, today, deviceLocale());
   return (
     <Touchable
       testID="wish-row"
       style={[styles.row, ticked && styles.ticked]}
-      {...cellBehaviour(props, [priority, scoreText, date, shop, signal && SIGNAL_NAMES[signal]])}
+      {...cellBehaviour(props, [priority, score, date, shop, signal && SIGNAL_NAMES[signal]])}
     >
       <Picture small name={wish.name} imagePath={wish.imagePath} style={styles.thumbnail} />
       <View style={styles.words}>
-        <View style={[cellStyles.top, ticked !== undefined && styles.besideTick]}>
-          <Name wish={wish} lines={shop || signal ? 1 : 2} />
-          <Note atEnd shop={shop} signal={signal} />
-        </View>
-        <View style={cellStyles.line}>
-          <Cost wish={wish} room={room - STATUS_ROOM} />
-          <StatusBadge status={wish.status} />
-        </View>
-        <View style={cellStyles.line}>
-          <Fact>{scoreText === null ? priority : `${priority} · ${scoreText}`}</Fact>
-          {date !== null && <Fact style={cellStyles.yielding}>{date}</Fact>}
-        </View>
+        <Name
+          wish={wish}
+          lines={shop || signal ? 1 : 2}
+          style={ticked !== undefined && styles.besideTick}
+        />
+        <Facts note={<Note atEnd shop={shop} signal={signal} />}>
+          <View style={[cellStyles.line, styles.price]}>
+            <Cost wish={wish} room={room - STATUS_ROOM} />
+            <StatusBadge status={wish.status} />
+          </View>
+          <View style={cellStyles.line}>
+            <Fact>{score === null ? priority : `${priority} · ${score}`}</Fact>
+            {date !== null && <Fact style={cellStyles.yielding}>{date}</Fact>}
+          </View>
+        </Facts>
         {ticked !== undefined && (
           <View style={styles.tick}>
             <Tick ticked={ticked} />
@@ -69,7 +71,8 @@ const styles = StyleSheet.create({
     height: sizes.thumbnail,
     borderRadius: radius.md,
   },
-  words: { flex: 1, alignSelf: 'stretch', gap: spacing.xs / 2 },
+  words: { flex: 1, alignSelf: 'stretch' },
+  price: { marginVertical: spacing.xs / 2 },
   besideTick: { marginEnd: spacing.xl },
   tick: { position: 'absolute', top: 0, end: 0 },
 });

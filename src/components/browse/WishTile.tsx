@@ -1,17 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StatusBadge } from '@/components/ui/Badge';
+import { Badge, STATUS_TONES } from '@/components/ui/Badge';
 import { CaptionedCard } from '@/components/ui/CaptionedCard';
 import { describeAdded, describeDate, SIGNAL_NAMES, signalOf } from '@/domain/browse/captions';
 import { shopOf } from '@/domain/links';
+import { STATUS_NAMES } from '@/domain/status';
 import type { Day, Sort, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, spacing, type } from '@/theme';
-import { cellBehaviour, scoreOf, type CellProps } from './cell';
-import { cellStyles, Cost, Fact, Name, Note, Tick } from './CellParts';
+import { cellBehaviour, scoreText, type CellProps } from './cell';
+import { cellStyles, Cost, Fact, Facts, Name, Note, Tick } from './CellParts';
 
-/** With less, the word "Score" has no room beside the longest status. */
-const ROOM_FOR_SCORE = 146;
+/** With less, the longest status has no room for its dot beside the score. */
+const ROOM_FOR_DOT = 144;
 
 /** Under a sort by date, a tile shows that date. */
 function sortDate(wish: Wish, sort: Sort, today: Day): string | null {
@@ -23,8 +24,7 @@ function sortDate(wish: Wish, sort: Sort, today: Day): string | null {
 export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }): ReactElement {
   const { wish, sort, today, priceDropped, ticked, room } = props;
   const shop = wish.url && shopOf(wish.url);
-  const score = scoreOf(wish, today);
-  const scoreText = score === null ? null : `Score ${score}`;
+  const score = scoreText(wish, today);
   const sorted = sortDate(wish, sort, today);
   const pressing = signalOf(wish, today, priceDropped);
   const signal = sorted === null || pressing === 'due' ? pressing : null;
@@ -35,24 +35,31 @@ export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }
       name={wish.name}
       imagePath={wish.imagePath}
       style={ticked && styles.ticked}
-      {...cellBehaviour(props, [scoreText, shop, signal ? SIGNAL_NAMES[signal] : date])}
+      {...cellBehaviour(props, [
+        ticked === undefined ? score : null,
+        shop,
+        signal ? SIGNAL_NAMES[signal] : date,
+      ])}
     >
-      <View style={cellStyles.top}>
-        <Name wish={wish} lines={2} />
-        <Note shop={shop} signal={signal} date={date} />
-      </View>
-      <Cost wish={wish} room={room} />
-      <View style={[cellStyles.line, styles.foot]}>
-        <StatusBadge status={wish.status} />
-        {ticked !== undefined && (
-          <View style={styles.tick}>
-            <Tick ticked={ticked} />
+      <Name wish={wish} lines={2} />
+      <Facts note={<Note shop={shop} signal={signal} date={date} />}>
+        <Cost wish={wish} room={room} />
+        <View style={[cellStyles.line, styles.foot]}>
+          <View style={cellStyles.yielding}>
+            <Badge
+              dot={room >= ROOM_FOR_DOT}
+              tone={STATUS_TONES[wish.status]}
+              label={STATUS_NAMES[wish.status]}
+            />
           </View>
-        )}
-        {ticked === undefined && scoreText !== null && (
-          <Fact>{room < ROOM_FOR_SCORE ? String(score) : scoreText}</Fact>
-        )}
-      </View>
+          {ticked !== undefined && (
+            <View style={styles.tick}>
+              <Tick ticked={ticked} />
+            </View>
+          )}
+          {ticked === undefined && score !== null && <Fact>{score}</Fact>}
+        </View>
+      </Facts>
     </CaptionedCard>
   );
 });

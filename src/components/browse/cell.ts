@@ -26,8 +26,8 @@ export function costText(wish: Wish): string {
   return cost === null ? 'No price' : formatMoney(cost, wish.currency, deviceLocale());
 }
 
-export function scoreOf(wish: Wish, today: Day): number | null {
-  return wish.status === 'purchased' ? null : wishScore(wish, today);
+export function scoreText(wish: Wish, today: Day): string | null {
+  return wish.status === 'purchased' ? null : `Score ${wishScore(wish, today)}`;
 }
 
 const SELECT = { name: 'select', label: 'Select' };

@@ -1,5 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { BackupSuggestion, RecoveryNotice } from '@/components/backup/BackupNotices';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
 import { openView } from '@/components/frame/navigation';
 import { DecideStrip } from '@/components/planner/DecideStrip';
@@ -61,6 +63,8 @@ export function ListsHome(): ReactElement {
         contentContainerStyle={styles.page}
         ListHeaderComponent={<Top count={ready ? wishes.length : null} />}
         ListEmptyComponent={ready ? <FirstList onCreate={create} /> : null}
+        ListFooterComponent={<BackupSuggestion />}
+        ListFooterComponentStyle={styles.cell}
         renderItem={({ item }) => (
           <View style={[styles.cell, { width: `${100 / columns}%` }]}>
             {'name' in item ? (
@@ -95,6 +99,7 @@ function Top({ count }: { count: number | null }): ReactElement {
         Wishlists
       </Text>
       <UnreadableNotice />
+      <RecoveryNotice />
       {count !== null && <DraftNotices />}
       <Touchable
         shrinks
@@ -126,7 +131,9 @@ function FirstList({ onCreate }: { onCreate: () => void }): ReactElement {
       text="Make one for a birthday, a room or a hobby. It stays on this device."
       action="Create"
       onPress={onCreate}
-    />
+    >
+      <RestoreButton />
+    </EmptyState>
   );
 }
 

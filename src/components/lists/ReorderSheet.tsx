@@ -15,6 +15,8 @@ import { centered, colors, outline, radius, row, sizes, spacing } from '@/theme'
 import { ListTag } from './ListTag';
 
 const ROW_HEIGHT = sizes.field + spacing.sm;
+/** As many as fit on a small phone. */
+const MOST_UNSCROLLED = 6;
 
 interface Props {
   /** The list that the arrows move at first. */
@@ -23,15 +25,19 @@ interface Props {
 }
 
 export function ReorderSheet({ listId, onClose }: Props): ReactElement {
+  const scrolls = useLists().length > MOST_UNSCROLLED;
   return (
-    <Sheet tall title="Reorder lists" onClose={onClose}>
-      <Order firstId={listId} />
+    <Sheet tall={scrolls} title="Reorder lists" onClose={onClose}>
+      <Text variant="small" quiet>
+        Drag a list by its handle, or choose one and use the arrows.
+      </Text>
+      <Order firstId={listId} scrolls={scrolls} />
     </Sheet>
   );
 }
 
 /** A list moves by its handle, or by arrows that stay under the finger while it travels. */
-function Order({ firstId }: { firstId: string }): ReactElement {
+function Order({ firstId, scrolls }: { firstId: string; scrolls: boolean }): ReactElement {
   const stored = useLists();
   const [unstored, setUnstored] = useState<readonly Wishlist[] | null>(null);
   const [chosenId, setChosenId] = useState(firstId);
@@ -66,10 +72,10 @@ function Order({ firstId }: { firstId: string }): ReactElement {
         role="radiogroup"
         aria-label="The list to move"
         data={lists}
-        scrollEnabled={drag === null}
+        scrollEnabled={scrolls && drag === null}
         initialNumToRender={12}
         windowSize={3}
-        initialScrollIndex={firstAt < 6 ? undefined : firstAt - 3}
+        initialScrollIndex={firstAt < MOST_UNSCROLLED ? undefined : firstAt - 3}
         getItemLayout={(_lists, index) => ({
           index,
           length: ROW_HEIGHT,

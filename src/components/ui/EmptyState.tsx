@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { centered, outline, pastels, radius, sizes, spacing } from '@/theme';
 import { Button } from './Button';
@@ -11,9 +11,11 @@ interface Props {
   text: string;
   action: string;
   onPress: () => void;
+  /** A second way on, under the button. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, text, action, onPress }: Props): ReactElement {
+export function EmptyState({ icon, title, text, action, onPress, children }: Props): ReactElement {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
       <View style={styles.seal}>
@@ -26,6 +28,7 @@ export function EmptyState({ icon, title, text, action, onPress }: Props): React
         {text}
       </Text>
       <Button label={action} onPress={onPress} style={styles.button} />
+      {children}
     </ScrollView>
   );
 }

@@ -38,7 +38,7 @@ function searchText(entry: Keyed): string {
   return (entry.text ??= fold([name, brand, category, notes, whyIWantIt].join('\n')));
 }
 
-const HOST_ENDING = /(?:\.(?:com?|org?|net?|ac|edu|gov)(?=\.[a-z]{2}$))?\.[^.]*$/;
+const HOST_ENDING = /(?:\.(?:com?|org?|net?|ac|edu|gov)(?=\.[a-z]{2}(?::|$)))?\.[^.]*$/;
 
 /** A line for each place where a shop's name may begin: "\nuk.pine.test\npine.test". */
 const shopLines = memoize((shop: string): string => {

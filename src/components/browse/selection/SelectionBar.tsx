@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { CheckPricesSheet } from '@/components/planner/CheckPricesSheet';
@@ -8,12 +8,14 @@ import type { IconName } from '@/components/ui/Icon';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { FootBar } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { formatTotal, totalOf } from '@/domain/browse/totals';
 import { STATUS_NAMES } from '@/domain/status';
 import { countWishes } from '@/domain/text';
 import { STATUSES } from '@/domain/types';
 import type { Browsing } from '@/hooks/useBrowse';
 import { deviceLocale } from '@/services/device/locale';
-import { row, sizes, tones } from '@/theme';
+import { row, sizes, spacing, tones } from '@/theme';
 import { STATUS_ICONS } from '../statusIcons';
 import { moveWishes, setStatuses } from './batches';
 import { CategorySheet } from './CategorySheet';
@@ -41,10 +43,16 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
     act();
   };
   const count = countWishes(selected.length, deviceLocale());
+  const sum = useMemo(() => formatTotal(totalOf(selected), deviceLocale()), [selected]);
   const inOneList = selected.every(({ wishlistId }) => wishlistId === selected[0]?.wishlistId);
 
   return (
     <FootBar>
+      {sum !== '' && (
+        <Text variant="strong" maxFontSizeMultiplier={1.2} style={styles.sum}>
+          {sum}
+        </Text>
+      )}
       <View style={styles.bar}>
         {BUTTONS.map(({ step: opened, ...button }) => (
           <BarButton
@@ -99,4 +107,7 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ bar: { ...row, minHeight: sizes.field } });
+const styles = StyleSheet.create({
+  sum: { marginBottom: spacing.xs, textAlign: 'center' },
+  bar: { ...row, minHeight: sizes.field },
+});

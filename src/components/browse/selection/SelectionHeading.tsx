@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatTotal, totalOf } from '@/domain/browse/totals';
 import type { Browsing } from '@/hooks/useBrowse';
 import { useSheetKeys } from '@/hooks/useSheetKeys';
 import { useSpoken } from '@/hooks/useSpoken';
@@ -25,12 +24,10 @@ interface Props {
 }
 
 export function SelectionHeading({ view, children }: Props): ReactElement {
-  const locale = deviceLocale();
   const selected = useSelected(view.wishes);
   const selectedHere = useSelected(view.held);
   const all = selectedHere.length > 0 && selectedHere.length === view.held.length;
-  const count = `${selected.length.toLocaleString(locale)} selected`;
-  const sum = formatTotal(totalOf(selected), locale);
+  const count = `${selected.length.toLocaleString(deviceLocale())} selected`;
   const toggleLabel = all ? 'Select none' : 'Select all';
   useSpoken(count);
   useSheetKeys(stopUnlessCovered);
@@ -50,11 +47,6 @@ export function SelectionHeading({ view, children }: Props): ReactElement {
         <Text variant="subheading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {count}
         </Text>
-        {sum !== '' && (
-          <Text variant="caption" quiet maxFontSizeMultiplier={1.2}>
-            {sum}
-          </Text>
-        )}
       </View>
       <Touchable aria-label={toggleLabel} onPress={toggleAll} style={styles.toggle}>
         <Text variant="strong" maxFontSizeMultiplier={1.2}>
