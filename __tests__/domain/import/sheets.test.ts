@@ -112,6 +112,16 @@ test.each<[string, string, string[]]>([
     ['Lamp | 20', 'LEGO', 'Rug | 30'],
   ],
   [
+    'brackets that are no link',
+    'Title,Price per copy\nDune [Blu-ray] (2021),9',
+    ['Dune [Blu-ray] (2021) | 9'],
+  ],
+  [
+    'article numbers, and a set’s name',
+    'Item,Theme,Set name\n10294,Ships,Liner\n10182,Town,Corner café',
+    ['Liner', 'Corner café'],
+  ],
+  [
     'a named delimiter and a formula’s link',
     'sep=;\nItem;Price\n"=HYPERLINK(""https://a.test/1"";""Lamp"")";20',
     ['Lamp | 20 | a.test/1'],

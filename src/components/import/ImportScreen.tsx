@@ -13,8 +13,8 @@ import { hasLink } from '@/stores/importActions';
 import { useImportStore } from '@/stores/importStore';
 import { DetailsStep } from './DetailsStep';
 import { PreviewStep } from './PreviewStep';
-import { useShowImported } from './useShowImported';
 import { TextStep, type GetText } from './TextStep';
+import { useShowImported } from './useShowImported';
 
 interface Found {
   source: Source;

@@ -1,5 +1,5 @@
-import type { Steps } from '../steps';
 import { statusStamps } from '../status';
+import type { Steps } from '../steps';
 import type { Instant, Wish } from '../types';
 import type { ReadWish } from './types';
 

@@ -1,8 +1,8 @@
 import type { Steps } from '../steps';
-import { kindOf } from './values/cells';
 import { rowReaderFor } from './rowReader';
 import { skippedRow } from './sheets/rows';
 import type { Ask, Choices, Question, Reading, Source } from './types';
+import { kindOf } from './values/cells';
 
 /** The wishes of a source, with its columns as they are now set. */
 export function* readWishes(source: Source, choices: Choices): Steps<Reading> {

@@ -1,10 +1,10 @@
 import { FORMULA } from '../export/columns';
 import { LIMITS } from '../limits';
-import { isBlank, isLinkCell } from './values/cells';
 import { strengthOf } from './sheets/columns';
+import type { Field, Row, Table } from './types';
+import { isBlank, isLinkCell } from './values/cells';
 import { CUT, piecesOf, plainOf } from './values/markup';
 import { currenciesInHeading } from './values/prices';
-import type { Field, Row, Table } from './types';
 
 const MARKUP = /[[<*~`]|&#?\w+;|:\/\/|^=HYPERLINK/i;
 

@@ -1,10 +1,10 @@
 import type { Steps } from '../steps';
-import { findDelimiter } from './sheets/delimiter';
 import { checkSize, MOST_ROWS, TOO_MANY_ROWS } from './intake';
-import { tableOfLines } from './text/notes';
-import { outlineOf } from './text/outline';
+import { findDelimiter } from './sheets/delimiter';
 import { readRecords } from './sheets/records';
 import { tablesOfGrid } from './sheets/sheet';
+import { tableOfLines } from './text/notes';
+import { outlineOf } from './text/outline';
 import { ImportRefusal, type Skipped, type Source, type Table } from './types';
 
 /** Excel's way to name the delimiter, on a line before the table. */

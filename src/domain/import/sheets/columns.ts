@@ -2,12 +2,12 @@
 import { isCurrencyCode } from '../../currencies';
 import type { Steps } from '../../steps';
 import { fold } from '../../text';
+import type { Column, Field, Row } from '../types';
 import { isBlank, kindOf, type Kind } from '../values/cells';
 import { meaningOf, wholeMeaningOf } from '../values/headings';
 import { priorityNamed, statusNamed } from '../values/marks';
 import { hasMarkup, piecesOf, plainOf } from '../values/markup';
 import { currenciesInHeading } from '../values/prices';
-import type { Column, Field, Row } from '../types';
 import { sampleOf } from './rows';
 
 const MOST_LISTS = 25;
@@ -69,8 +69,8 @@ function nameScore(column: Profile): number {
   const meaning = meaningOf(heading);
   const headed = meaning?.field === 'name';
   // Under "Title", 1984 is a name. Under "Item", it is a row's number.
-  const textual =
-    headed && !column.counts ? share('text', 'number', 'mark', 'date') : share('text');
+  const mayBeNumbers = headed && !column.counts && (meaning.strength > 9 || share('number') < 0.8);
+  const textual = mayBeNumbers ? share('text', 'number', 'mark', 'date') : share('text');
   if (textual < 0.4) return -1;
   // With no better column, a description, a maker or an unknown heading has to do.
   const byHeading = headed
@@ -93,11 +93,12 @@ function priceScore(column: Profile, hasHeader: boolean): number {
   if (meaning?.field === 'price') {
     // A plain "Amount" is as often a quantity.
     const isQuantity = meaning.strength < 4 && shareThat((cell) => /^\d$/.test(cell)) > 0.8;
-    return isQuantity || share('link', 'date') > 0.5
-      ? -1
-      : meaning.strength + (filled > 0 ? byCells : -2.5);
+    if (isQuantity || share('link', 'date') > 0.5) return -1;
+    return amounts > 0 ? meaning.strength + byCells : meaning.strength / 10;
   }
-  if (meaning?.field === 'priceComfort') return amounts > 0.5 ? 2 : -1;
+  // With nothing better, a budget or a "Price with shipping" is the price.
+  const willDo = meaning?.field === 'priceComfort' || /^price (with|inc)/i.test(heading);
+  if (willDo) return amounts > 0.5 ? 2 : -1;
   if (meaning && !(meaning.field === 'extra' && money > 0.5 && /store|shop/i.test(heading)))
     return -1;
   if (money > 0.5 || (amounts > 0.5 && currenciesInHeading(heading).length > 0))

@@ -1,8 +1,8 @@
 import type { Steps } from '../../steps';
 import { BULLET, TABLE_RULE } from '../text/outline';
-import { commonest } from './rows';
-import { readRecords } from './records';
 import { headingsIn, isValue } from './header';
+import { readRecords } from './records';
+import { commonest } from './rows';
 
 /** Among equals the first wins: a comma is the likeliest to be part of a name or a price. */
 const DELIMITERS = ['\t', ';', '|', ','];

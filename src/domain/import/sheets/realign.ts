@@ -1,8 +1,8 @@
 // A typed row with a comma in its name or its price has more cells than its table has columns.
-import { kindOf, type Kind } from '../values/cells';
-import { commonest, sampleOf } from './rows';
-import { meaningOf } from '../values/headings';
 import type { Field, Row } from '../types';
+import { kindOf, type Kind } from '../values/cells';
+import { meaningOf } from '../values/headings';
+import { commonest, sampleOf } from './rows';
 
 /** Kinds that tell where a cell belongs. A price may be written with or without its sign. */
 type Anchor = 'link' | 'amount' | 'date' | 'mark' | 'text' | undefined;

@@ -1,6 +1,6 @@
+import type { Field } from '../types';
 import { wholeMeaningOf } from '../values/headings';
 import { CUT, piecesOf, plainOf } from '../values/markup';
-import type { Field } from '../types';
 import { priceAmongWords, priceInCell } from '../values/writtenPrice';
 
 /** One line of running text, taken apart. */

@@ -1,10 +1,10 @@
 // Turns the outline of a text into a table with one row for each wish.
 import type { Steps } from '../../steps';
+import type { Field, Skipped, Table } from '../types';
 import { hasGoods, nest } from './nesting';
 import type { Entry, Outline } from './outline';
 import { rolesOf, settingOf } from './roles';
 import { isAside, isTitle } from './wording';
-import type { Field, Skipped, Table } from '../types';
 
 const FIELDS: Field[] = [
   'name',

@@ -2,8 +2,8 @@
 import { shopOf } from '../../links';
 import type { Steps } from '../../steps';
 import { MOST_ROWS, TOO_MANY_ROWS } from '../intake';
-import { LONGEST_LINE, readLine, type Line } from './line';
 import { ImportRefusal, type Row, type Skipped } from '../types';
+import { LONGEST_LINE, readLine, type Line } from './line';
 
 export interface Entry extends Line {
   line: number;
@@ -26,7 +26,7 @@ export interface Outline {
 
 export const TABLE_RULE = /^(?=.*\|)(?=.*--)[\s|:+-]+$|^\s*\|(?:\s*:?-:?\s*\|)+\s*$/;
 export const BULLET =
-  /^(?:[-*+•◦▪‣·–—○●]\s+|[-•◦▪・](?=\p{L}|\[)|\(?\d{1,4}[.)](?:\s+|(?=\p{L}{2}))|(?=\[[ xX]?\]\s|[☐☑☒✅⬜]))/u;
+  /^(?:<li>|[-*+•◦▪‣·–—○●]\s+|[-•◦▪・](?=\p{L}|\[)|\(?\d{1,4}[.)](?:\s+|(?=\p{L}{2}))|(?=\[[ xX]?\]\s|[☐☑☒✅⬜]))/u;
 const CHECKBOX = /^\[([ xX✓✔]?)\](?!\()\s*/;
 const HEADING =
   /^(#{1,6})(?:\s+|(?=\p{Lu}))|^<h([1-6])\b[^>]*>|^(?=<summary>)|^(?:={2,}|-{2,})\s*(?=\p{L}.*[=-]{2}$)/u;
@@ -70,36 +70,43 @@ function cellsOf(row: string): string[] {
     .map((cell) => cell.trim().replace(/\\\|/g, '|'));
 }
 
-function entryOf(
+/** A line's form and depth, and its text without the marks that give them. */
+function formOf(
   written: string,
   indent: number,
-  underline: string
-): Omit<Entry, 'line' | 'paragraph'> {
+  next: string
+): Pick<Entry, 'form' | 'depth'> & { text: string } {
   const heading = HEADING.exec(written);
-  const bullet = heading ? null : BULLET.exec(written.replace(/^<li>/i, '- '));
-  const marked = written.replace(/^<li>/i, '- ').slice((heading ?? bullet)?.[0].length ?? 0);
-  const rest = heading
-    ? marked.replace(/\s*(?:\s#+|[=-]{2,})$/, '').replace(/^\d{1,3}[.)]\s+/, '')
-    : marked;
-  const box = CHECKBOX.exec(rest);
-  const line = readLine(rest.slice(box?.[0].length ?? 0));
-  const underlined = !heading && !bullet && UNDERLINE.test(underline) && line.links.length === 0;
-  const form = heading || underlined ? 'heading' : bullet ? 'bullet' : 'plain';
-  const level = underlined
-    ? underline[0] === '='
-      ? 1
-      : 2
-    : (heading?.[1]?.length ?? Number(heading?.[2] ?? DEEPEST_HEADING));
+  if (heading) {
+    const text = written
+      .slice(heading[0].length)
+      .replace(/\s*(?:\s#+|[=-]{2,})$|^\d{1,3}[.)]\s+/g, '');
+    return {
+      form: 'heading',
+      depth: heading[1]?.length ?? Number(heading[2] ?? DEEPEST_HEADING),
+      text,
+    };
+  }
+  const depth = DEEPEST_HEADING + 1 + 2 * Math.min(indent, DEEPEST_INDENT);
+  const bullet = BULLET.exec(written);
+  // One deeper, so that bullets belong to the plain line above them.
+  if (bullet) return { form: 'bullet', depth: depth + 1, text: written.slice(bullet[0].length) };
+  if (!UNDERLINE.test(next) || written.includes('://'))
+    return { form: 'plain', depth, text: written };
+  return { form: 'heading', depth: next[0] === '=' ? 1 : 2, text: written };
+}
+
+function entryOf(written: string, indent: number, next: string): Omit<Entry, 'line' | 'paragraph'> {
+  const { form, depth, text } = formOf(written, indent, next);
+  const box = CHECKBOX.exec(text);
+  const line = readLine(text.slice(box?.[0].length ?? 0));
+  const done = line.done || Boolean(box?.[1]?.trim());
   return {
     ...line,
     written,
     form,
-    // Bullets belong to the plain line above them.
-    depth:
-      form === 'heading'
-        ? level
-        : DEEPEST_HEADING + 1 + 2 * Math.min(indent, DEEPEST_INDENT) + (bullet ? 1 : 0),
-    done: line.done || Boolean(box?.[1]?.trim()),
+    depth,
+    done,
     hasCheckbox: box !== null,
     headsTable: false,
     children: [],

@@ -24,7 +24,7 @@ const WHOLE_HEADINGS: [Field, number, string][] = [
   [
     'name',
     6,
-    'what thing object idea article toy card record release song track part gear equipment tool plant fragrance perfume wishlist wish_list want gegenstand was objet quoi cosa objeto vad hva hvad что',
+    'set set_name series what thing object idea article toy card record release song track part gear equipment tool plant fragrance perfume wishlist wish_list want gegenstand was objet quoi cosa objeto vad hva hvad что',
   ],
   [
     'url',
@@ -34,7 +34,7 @@ const WHOLE_HEADINGS: [Field, number, string][] = [
   [
     'price',
     10,
-    'current_price sale_price price_now final_price discount_price discounted_price offer_price our_price new_price actual_price special_price latest_price aktueller_preis prix_actuel precio_actual prezzo_attuale preco_atual текущая_цена',
+    'current current_price sale_price price_now final_price discount_price discounted_price offer_price our_price new_price actual_price special_price latest_price aktueller_preis prix_actuel precio_actual prezzo_attuale preco_atual текущая_цена',
   ],
   [
     'price',
@@ -128,7 +128,7 @@ const WHOLE_HEADINGS: [Field, number, string][] = [
   [
     'extra',
     9,
-    'quantity qty count anzahl menge quantite cantidad quantita quantidade количество 数量 store shop seller vendor retailer source where site laden magasin tienda negozio loja магазин year jahr annee ano anno год isbn asin sku ean upc publisher developer label platform console system format edition condition series set rating rank review tag for who person recipient user username owner email occasion shipping tax discount stock availability weight',
+    'quantity qty count anzahl menge quantite cantidad quantita quantidade количество 数量 store shop seller vendor retailer source where site laden magasin tienda negozio loja магазин year jahr annee ano anno год isbn asin sku ean upc publisher developer label platform console system format edition condition rating rank review tag for who person recipient user username owner email occasion shipping tax discount stock availability weight',
   ],
 ];
 
@@ -138,7 +138,7 @@ const WORDS_IN_HEADINGS: [Field, string][] = [
   ['url', 'link url lien enlace ссылка'],
   [
     'extra',
-    'shipping delivery tax fee drop change difference diff saving saved percent % history per date updated checked code number no count qty quantity rating year versand',
+    'shipping delivery tax fee drop change difference diff saving saved percent % # history date updated checked code number no count qty quantity rating year versand',
   ],
   [
     'price',
@@ -149,10 +149,7 @@ const WORDS_IN_HEADINGS: [Field, string][] = [
   ['priority', 'priority'],
   ['status', 'status owned bought purchased'],
   ['notes', 'note comment description detail'],
-  [
-    'extra',
-    'store shop seller vendor user customer first last set series console platform file list',
-  ],
+  ['extra', 'store shop seller vendor user customer first last console platform file list'],
   [
     'name',
     'name title item product gift wish model album book game nombre nome nom titulo titolo titel название',

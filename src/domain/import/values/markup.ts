@@ -67,7 +67,10 @@ export function plainOf(written: string): Plain {
   let labelledLater = false;
   text = text.replace(LINK, (whole, label: string, target: string, at: number, line: string) => {
     const reading = readLink(target.replace(/^www\./, 'https://www.'));
-    if (!reading.ok || isPicture(reading.url)) return label;
+    // "Dune [Blu-ray] (2021)" holds no link.
+    if (!reading.ok)
+      return /^$|[/#]|\.[a-z]/.test(target) && !whole.includes('] (') ? label : whole;
+    if (isPicture(reading.url)) return label;
     links.push(reading.url);
     const opensLine = !/[\p{L}\d]/u.test(line.slice(0, at));
     if (onlyPoints(label.replace(/[*_]/g, ''), reading.url, opensLine)) return CUT;
