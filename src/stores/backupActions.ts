@@ -47,8 +47,11 @@ export function currentContents(): Promise<Contents> {
   });
 }
 
-const sameBytes = (a: Uint8Array, b: Uint8Array): boolean =>
-  a.length === b.length && a.every((byte, at) => byte === b[at]);
+function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at += 1;
+  return at === a.length && at === b.length;
+}
 
 /**
  * Stores the pictures that the restore needs, each under the name that its record gives it unless
@@ -59,21 +62,28 @@ async function restorePictures(
   written: string[],
   job: Job
 ): Promise<Map<string, string>> {
+  const pause = pausesOf(job);
   const present = new Set(await imageFiles.list());
   const coming = picturesOf(planRestore(useLibraryStore.getState(), backup.contents).putWishes);
   const lost = [...picturesOf(allWishes()), ...picturesOfUnreadable(backup.contents)].filter(
     (name) => !present.has(name)
   );
   const renamed = new Map<string, string>();
-  const needed = new Set([...coming, ...lost].filter((name) => backup.pictures.has(name)));
-  await backup.readPictures(needed, job, async (name, bytes) => {
+  const needed = new Set([...coming, ...lost]);
+  const pictures = [...backup.pictures].filter(([name]) => needed.has(name));
+  for (const [at, [name, read]] of pictures.entries()) {
+    job.onProgress(at, pictures.length);
+    await pause();
+    const bytes = await read();
     const held = present.has(name) ? await imageFiles.read(name) : null;
-    if (held && sameBytes(held, bytes)) return;
+    if (held && sameBytes(held, bytes)) continue;
     if (held) renamed.set(name, newFileName(extensionOf(name)));
     const storedAs = renamed.get(name) ?? name;
     await imageFiles.write(storedAs, bytes);
     written.push(storedAs);
-  });
+  }
+  job.onProgress(1, 1);
+  await pause();
   return renamed;
 }
 
@@ -100,7 +110,6 @@ export async function restoreBackup(backup: CheckedBackup, job: Job): Promise<nu
   try {
     await afterOpening();
     const renamed = await restorePictures(backup, written, job);
-    await pausesOf(job)();
     await restoreChoices(backup);
     const withItsPicture = (wish: Wish): Wish => {
       const imagePath = wish.imagePath && renamed.get(wish.imagePath);

@@ -81,6 +81,7 @@ export async function backUp(): Promise<void> {
   const job = begin('writing');
   try {
     const contents = await currentContents();
+    if (job.signal.aborted) return;
     const now = new Date();
     const { file, pictures } = await writeBackup(contents, now, job);
     if (job.signal.aborted) return file.discard();
@@ -154,7 +155,7 @@ export async function restore(backup: CheckedBackup): Promise<void> {
     );
   } catch (error) {
     if (job.signal.aborted) return;
-    const failure = `${saveFailureText(error)} Nothing is lost, and restoring again finishes it.`;
+    const failure = `${saveFailureText(error, 'restored')} Nothing is lost.`;
     show({ name: 'checked', backup, failure });
   }
 }

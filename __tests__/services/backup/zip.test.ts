@@ -1,4 +1,3 @@
-import { loadZip } from '@/services/backup/loadZip';
 import { asReadable, PICTURE_WITH_ZIP_SIGNATURES, unzip, zipUp } from '../../support/zips';
 
 // As on a phone: Expo's own streams, and nothing else to lean on.
@@ -7,6 +6,8 @@ jest.isolateModules(() => require('expo/virtual/streams'));
 for (const name of ['CompressionStream', 'DecompressionStream', 'WebAssembly', 'Worker', 'Blob']) {
   Object.defineProperty(globalThis, name, { value: undefined });
 }
+
+const { beginZip, forEachZipped } = require('@/services/backup/zip');
 
 const noPause = async () => undefined;
 const FILES: [string, Buffer][] = [
@@ -17,7 +18,7 @@ const FILES: [string, Buffer][] = [
 
 async function written(append?: (bytes: Uint8Array) => void): Promise<Buffer> {
   const pieces: Uint8Array[] = [];
-  const zip = loadZip().beginZip(append ?? ((bytes) => void pieces.push(bytes)), noPause);
+  const zip = beginZip(append ?? ((bytes) => void pieces.push(bytes)), noPause);
   for (const [name, bytes] of FILES) await zip.add(name, new Uint8Array(bytes));
   await zip.finish();
   return Buffer.concat(pieces);
@@ -25,8 +26,10 @@ async function written(append?: (bytes: Uint8Array) => void): Promise<Buffer> {
 
 async function read(zip: Uint8Array): Promise<[string, Buffer][]> {
   const files: [string, Buffer][] = [];
-  await loadZip().forEachZipped(asReadable(zip), noPause, async (zipped) => {
-    files.push([zipped.name, Buffer.from(await zipped.read({ checkCrc: true }))]);
+  await forEachZipped(asReadable(zip), noPause, async (zipped) => {
+    const bytes = Buffer.from(await zipped.read());
+    expect(bytes.equals(await (await zipped.check())())).toBe(true);
+    files.push([zipped.name, bytes]);
   });
   return files;
 }

@@ -54,6 +54,8 @@ test('a failing picker, a full folder and a taken name are failures, not Cancel'
   device.diskFull = true;
   device.nextFolder = 'file:///card';
   await expect(file.saveToFolder?.()).rejects.toThrow('No space');
+  expect(device.files.has('file:///card/a.zip')).toBe(false);
+  expect([...(device.files.get(`${FOLDER}/a.zip`) ?? [])]).toEqual([9]);
 });
 
 test.each([

@@ -40,9 +40,10 @@ export const backupModules = () => ({
 });
 
 // zip.js keeps no state of the app's, and is slow to load afresh.
-const ZIP_JS = '@zip.js/zip.js/lib/zip-core-native.js';
-const zipJs = jest.requireActual(ZIP_JS);
-jest.doMock(ZIP_JS, () => zipJs);
+for (const part of ['custom', 'native']) {
+  const loaded = jest.requireActual(`@zip.js/zip.js/lib/zip-core-${part}.js`);
+  jest.doMock(`@zip.js/zip.js/lib/zip-core-${part}.js`, () => loaded);
+}
 
 export async function backUp(job = unwatched()): Promise<Buffer> {
   const { currentContents, writeBackup } = backupModules();

@@ -16,7 +16,7 @@ export interface Contents extends SavedRecords {
 export const MANIFEST = 'wishlist-backup.json';
 export const PICTURES = 'pictures/';
 
-type Folder = 'records' | 'unreadable';
+export type Folder = 'records' | 'unreadable';
 
 export function partName(folder: Folder, table: SavedTable, number: number): string {
   return `${folder}/${table}-${number}.json`;
@@ -24,9 +24,9 @@ export function partName(folder: Folder, table: SavedTable, number: number): str
 
 const PART_NAME = new RegExp(`^(records|unreadable)/(${SAVED_TABLES.join('|')})-\\d+\\.json$`);
 
-export function readPartName(name: string): { folder: Folder; table: SavedTable } | null {
+export function readPartName(name: string): { folder: Folder; table: SavedTable } | undefined {
   const match = PART_NAME.exec(name);
-  return match && { folder: match[1] as Folder, table: match[2] as SavedTable };
+  return match ? { folder: match[1] as Folder, table: match[2] as SavedTable } : undefined;
 }
 
 const NAMED_PICTURE = /"imagePath":"(\w[\w.-]*)"/g;

@@ -1,36 +1,31 @@
 import { recoveredLists } from '@/domain/lists';
 import type { Instant } from '@/domain/types';
-import {
-  backupManifest,
-  backupMark,
-  recordsFile,
-  unreadableFile,
-  type BackupManifest,
-} from '@/schemas/backup';
+import { backupManifest, backupMark, recordsFile, unreadableFile } from '@/schemas/backup';
 import { FORMAT, readRecord } from '@/schemas/formats';
 import type { ReadableFile } from '../files/types';
 import { parseLine } from '../storage/lines';
-import { MANIFEST, PICTURES, readPartName, type Contents, type SavedTable } from './contents';
+import {
+  MANIFEST,
+  PICTURES,
+  readPartName,
+  type Contents,
+  type Folder,
+  type SavedTable,
+} from './contents';
 import { pausesOf, type Job, type Pause } from './job';
-import { loadZip } from './loadZip';
 import { BackupRefusal, sizeGuard } from './refusals';
-import type { ZippedFile } from './zip';
+import { forEachZipped, type ReadLater, type ZippedFile } from './zip';
 
 /** A backup whose every byte has been checked. Its pictures are still in the file. */
 export interface CheckedBackup {
   createdAt: Instant;
   contents: Contents;
-  pictures: ReadonlySet<string>;
-  /** Reads these pictures, one at a time. */
-  readPictures(
-    names: ReadonlySet<string>,
-    job: Job,
-    take: (name: string, bytes: Uint8Array) => Promise<void>
-  ): Promise<void>;
+  /** By file name. */
+  pictures: ReadonlyMap<string, ReadLater>;
 }
 
 async function jsonOf(zipped: ZippedFile): Promise<unknown> {
-  return parseLine(new TextDecoder().decode(await zipped.read({ checkCrc: true })));
+  return parseLine(new TextDecoder().decode(await zipped.read()));
 }
 
 function orAltered<Value>(value: Value | undefined): Value {
@@ -39,24 +34,22 @@ function orAltered<Value>(value: Value | undefined): Value {
 }
 
 async function refuseAllButZips(file: ReadableFile): Promise<void> {
-  const start = await file.read(0, 2).catch(() => {
-    throw new BackupRefusal('unreadable');
-  });
+  const start = await file.read(0, 2);
   if (!'PK'.startsWith(String.fromCharCode(...start))) throw new BackupRefusal('foreign');
   if (start.length < 2) throw new BackupRefusal('cut');
 }
 
 interface Directory {
-  manifest: BackupManifest;
-  /** The folder that zipping again may have put around the files. */
-  root: string;
+  createdAt: Instant;
+  /** Each file's name in the backup, by its name in the zip, which may have a folder around it. */
+  names: Map<string, string>;
 }
 
 /** Finds the manifest, and holds the zip's directory to it and to the limits. */
 async function readDirectory(file: ReadableFile, pause: Pause): Promise<Directory> {
   const listed = new Map<string, Pick<ZippedFile, 'size' | 'crc'>>();
   const manifests: ZippedFile[] = [];
-  await loadZip().forEachZipped(file, pause, (zipped) => {
+  await forEachZipped(file, pause, (zipped) => {
     const { name, size, crc } = zipped;
     if (listed.has(name)) throw new BackupRefusal('altered');
     listed.set(name, { size, crc });
@@ -71,15 +64,17 @@ async function readDirectory(file: ReadableFile, pause: Pause): Promise<Director
   const manifest = orAltered(backupManifest.safeParse(json).data);
   const root = found.name.slice(0, -MANIFEST.length);
   const admit = sizeGuard();
+  const names = new Map<string, string>();
   for (const [name, crc] of Object.entries(manifest.files)) {
     const entry = orAltered(listed.get(root + name));
     admit(entry.size, !name.startsWith(PICTURES));
     if (entry.crc !== crc) throw new BackupRefusal('altered');
+    names.set(root + name, name);
   }
-  return { manifest, root };
+  return { createdAt: manifest.createdAt, names };
 }
 
-const noItems = <Item>(): Record<SavedTable, Item[]> => ({
+const noItems = (): Record<SavedTable, unknown[]> => ({
   lists: [],
   wishes: [],
   prices: [],
@@ -87,64 +82,47 @@ const noItems = <Item>(): Record<SavedTable, Item[]> => ({
   views: [],
 });
 
-/** Checks the whole file and changes nothing. Rejects with a `BackupRefusal` that names the cause. */
-export async function readBackup(file: ReadableFile, job: Job): Promise<CheckedBackup> {
-  await refuseAllButZips(file);
-  const { manifest, root } = await readDirectory(file, pausesOf(job));
+type Gathered = Record<Folder, Record<SavedTable, unknown[]>>;
 
-  /** Whatever else the zip holds, such as a Mac's `__MACOSX`, is passed over. */
-  function forEachOf(
-    names: readonly string[],
-    pass: Job,
-    visit: (name: string, zipped: ZippedFile) => Promise<void>
-  ): Promise<void> {
-    const wanted = new Set(names.map((name) => root + name));
-    let done = 0;
-    return loadZip().forEachZipped(file, pausesOf(pass), async (zipped) => {
-      if (!wanted.has(zipped.name)) return;
-      await visit(zipped.name.slice(root.length), zipped);
-      pass.onProgress((done += 1), wanted.size);
-    });
+function gather(into: Gathered, name: string, json: unknown): void {
+  const { folder, table } = orAltered(readPartName(name));
+  if (folder === 'records') {
+    for (const raw of orAltered(recordsFile.safeParse(json).data)) {
+      into.records[table].push(orAltered(readRecord(table, raw)));
+    }
+    return;
   }
+  for (const line of orAltered(unreadableFile.safeParse(json).data)) {
+    // A line that this release can read is a record like any other.
+    const record = readRecord(table, parseLine(line));
+    into[record ? 'records' : 'unreadable'][table].push(record ?? line);
+  }
+}
 
-  const records = noItems<unknown>();
-  const unreadable = noItems<string>();
-  const pictures = new Set<string>();
-  await forEachOf(Object.keys(manifest.files), job, async (name, zipped) => {
-    if (name.startsWith(PICTURES)) {
-      await zipped.read({ checkCrc: true });
-      pictures.add(name.slice(PICTURES.length));
-      return;
-    }
-    const { folder, table } = orAltered(readPartName(name) ?? undefined);
-    const json = await jsonOf(zipped);
-    if (folder === 'records') {
-      for (const raw of orAltered(recordsFile.safeParse(json).data)) {
-        records[table].push(orAltered(readRecord(table, raw)));
-      }
-      return;
-    }
-    for (const line of orAltered(unreadableFile.safeParse(json).data)) {
-      // A line that this release can read is a record like any other.
-      const record = readRecord(table, parseLine(line));
-      if (record === undefined) unreadable[table].push(line);
-      else records[table].push(record);
-    }
+/** Checks the whole file and changes nothing. Rejects with a `BackupRefusal` that names the cause. */
+export async function readBackup(picked: ReadableFile, job: Job): Promise<CheckedBackup> {
+  const file: ReadableFile = {
+    size: picked.size,
+    read: (start, length) =>
+      picked.read(start, length).catch(() => Promise.reject(new BackupRefusal('unreadable'))),
+  };
+  const pause = pausesOf(job);
+  await refuseAllButZips(file);
+  const { createdAt, names } = await readDirectory(file, pause);
+
+  const gathered: Gathered = { records: noItems(), unreadable: noItems() };
+  const pictures = new Map<string, ReadLater>();
+  let done = 0;
+  await forEachZipped(file, pause, async (zipped) => {
+    const name = names.get(zipped.name);
+    // Whatever else the zip holds, such as a Mac's `__MACOSX`, is passed over.
+    if (name === undefined) return;
+    if (name.startsWith(PICTURES)) pictures.set(name.slice(PICTURES.length), await zipped.check());
+    else gather(gathered, name, await jsonOf(zipped));
+    job.onProgress((done += 1), names.size);
   });
 
-  const contents = { ...records, unreadable } as Contents;
+  const contents = { ...gathered.records, unreadable: gathered.unreadable } as Contents;
   const lists = [...contents.lists, ...recoveredLists(contents.lists, contents.wishes)];
-  return {
-    createdAt: manifest.createdAt,
-    contents: { ...contents, lists },
-    pictures,
-    readPictures: (names, pass, take) =>
-      forEachOf(
-        [...names].map((name) => PICTURES + name),
-        pass,
-        // The file is the one that was just checked, and a second CRC would double the time.
-        async (name, zipped) =>
-          take(name.slice(PICTURES.length), await zipped.read({ checkCrc: false }))
-      ),
-  };
+  return { createdAt, contents: { ...contents, lists }, pictures };
 }

@@ -15,8 +15,8 @@ import {
   type Contents,
 } from './contents';
 import { pausesOf, type Job } from './job';
-import { loadZip } from './loadZip';
 import { BACKUP_LIMITS, BackupRefusal, sizeGuard } from './refusals';
+import { beginZip } from './zip';
 
 /** Records come in parts, each of which is parsed without holding the thread. */
 const CHARACTERS_PER_PART = 64_000;
@@ -59,7 +59,7 @@ export interface WrittenBackup {
 
 async function fill(file: OutgoingFile, contents: Contents, now: Date, job: Job): Promise<number> {
   const pause = pausesOf(job);
-  const zip = loadZip().beginZip(file.append, pause);
+  const zip = beginZip(file.append, pause);
   const files: BackupManifest['files'] = {};
   const admit = sizeGuard();
   let entries = 0;

@@ -1,11 +1,11 @@
-// All that the app asks of zip.js. Reach it through `loadZip`, so that start-up does not run it.
-import * as zip from '@zip.js/zip.js/lib/zip-core-native.js';
+// All that the app asks of zip.js.
+import * as zip from '@zip.js/zip.js/lib/zip-core-custom.js';
 import type { ReadableFile } from '../files/types';
 import type { Pause } from './job';
 import { BACKUP_LIMITS, BackupRefusal } from './refusals';
 
 // Hermes has no workers and no CompressionStream. A browser goes the same way, and so tests it.
-zip.configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: 64 * 1024 });
+zip.configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: 128 * 1024 });
 
 /** zip.js never yields by itself, so each piece that it reads waits for a pause. */
 class PausingReader extends zip.Reader<ReadableFile> {
@@ -21,9 +21,7 @@ class PausingReader extends zip.Reader<ReadableFile> {
     await this.pause();
     // The directory is read in one piece, at the length that the file claims for it.
     if (length > BACKUP_LIMITS.bytesPerFile) throw new BackupRefusal('tooMany');
-    return (await this.file.read(start, length).catch(() => {
-      throw new BackupRefusal('unreadable');
-    })) as Uint8Array<ArrayBuffer>;
+    return (await this.file.read(start, length)) as Uint8Array<ArrayBuffer>;
   }
 }
 
@@ -48,12 +46,17 @@ export function beginZip(append: (bytes: Uint8Array) => void, pause: Pause): Zip
   };
 }
 
+export type ReadLater = () => Promise<Uint8Array>;
+
 export interface ZippedFile {
   /** A label to look up, never a path to write to. */
   name: string;
   size: number;
   crc: number | undefined;
-  read(options: { checkCrc: boolean }): Promise<Uint8Array>;
+  /** Rejects unless the content has the file's CRC. */
+  read(): Promise<Uint8Array>;
+  /** The same check, for content that is too much to keep. Resolves to a way to read it later. */
+  check(): Promise<ReadLater>;
 }
 
 const REASONS: Record<string, BackupRefusal['reason']> = {
@@ -70,8 +73,17 @@ function refuse(error: unknown): never {
   throw new BackupRefusal(REASONS[(error as Error).message] ?? 'altered');
 }
 
+const STORED = 0;
+
+/** Its tables take longer to build than all the rest, and only a zip made again needs it. */
+function loadInflater(): void {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  require('@zip.js/zip.js/lib/zip-core-native.js');
+}
+
 async function contentOf(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uint8Array> {
   if (entry.uncompressedSize > BACKUP_LIMITS.bytesPerFile) throw new BackupRefusal('tooLarge');
+  if (entry.compressionMethod !== STORED) loadInflater();
   const bytes = new Uint8Array(entry.uncompressedSize);
   let filled = 0;
   // `set` throws past the end, which stops a file that unpacks to more than it claims.
@@ -81,6 +93,19 @@ async function contentOf(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uin
   };
   await entry.getData(new WritableStream({ write }), { checkCrc32 }).catch(refuse);
   return bytes;
+}
+
+const rangeOf =
+  (file: ReadableFile, start: number, length: number): ReadLater =>
+  () =>
+    file.read(start, length);
+
+/** The file has just been checked, and a second CRC would double the time of a restore. */
+function readLater(file: ReadableFile, entry: zip.FileEntry): ReadLater {
+  const start = entry.localDirectory?.dataOffset;
+  return entry.compressionMethod === STORED && start !== undefined
+    ? rangeOf(file, start, entry.uncompressedSize)
+    : () => contentOf(entry, false);
 }
 
 /**
@@ -108,7 +133,8 @@ export async function forEachZipped(
       name: entry.filename.replaceAll('\\', '/'),
       size: entry.uncompressedSize,
       crc: entry.crc32,
-      read: ({ checkCrc }) => contentOf(entry, checkCrc),
+      read: () => contentOf(entry, true),
+      check: () => contentOf(entry, true).then(() => readLater(file, entry)),
     });
   }
 }

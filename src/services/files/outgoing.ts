@@ -17,9 +17,18 @@ async function saveToFolder(file: File): Promise<boolean> {
     throw error;
   });
   if (!folder) return false;
-  // Rejects, and overwrites nothing, where the folder has a file of that name.
-  await file.copy(folder);
-  return true;
+  // On Android an entry's `name` is a document id, which ends in the file's name.
+  const namesakes = () => folder.list().filter(({ name }) => name.endsWith(file.name));
+  const taken = namesakes().length > 0;
+  try {
+    // Rejects, and overwrites nothing, where the name is taken.
+    await file.copy(folder);
+    return true;
+  } catch (error) {
+    // A copy that runs out of space leaves part of the file, which would pass for a backup.
+    if (!taken) namesakes().forEach((part) => part.delete());
+    throw error;
+  }
 }
 
 /** Begins an empty file in the cache, in place of the one that went out last. */

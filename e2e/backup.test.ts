@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import type { Page } from 'playwright-core';
+import { unzip, zipUp } from '../__tests__/support/zips';
+import { generateWishes } from '../scripts/samples/generated';
+import { asStored, sampleList } from '../scripts/samples/records';
+import { appTest } from './support/appTest';
+import { audit } from './support/audit';
+import { control, pictureSize, sees, settles, storedRecords, tap } from './support/steps';
+
+const SAMPLE = '__tests__/fixtures/backup-format-2.zip';
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' } as const;
+
+async function choose(page: Page, buffer: Buffer, opener = 'Restore from a backup') {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, opener);
+  await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
+}
+
+async function download(page: Page): Promise<Buffer> {
+  const started = page.waitForEvent('download');
+  await tap(page, /^Back up now/);
+  const file = await started;
+  assert.match(file.suggestedFilename(), /^Wishlist backup \d{4}-\d\d-\d\d \d{4}\.zip$/);
+  return readFile(await file.path());
+}
+
+/** A stored value of the app's IndexedDB, as bytes. */
+function storedBytes(page: Page, name: string, key: string): Promise<number[] | null> {
+  return page.evaluate(
+    async ([name, key]) => {
+      const opening = indexedDB.open(`wishlist-${name}`);
+      await new Promise((resolve) => opening.addEventListener('success', resolve));
+      const getting = opening.result.transaction(name).objectStore(name).get(key);
+      await new Promise((resolve) => getting.addEventListener('success', resolve));
+      opening.result.close();
+      const { result } = getting;
+      return result ? [...new Uint8Array(await new Blob([result]).arrayBuffer())] : null;
+    },
+    [name, key]
+  );
+}
+
+async function everything(page: Page) {
+  const values = await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => /:(lists|wishes|prices|views)/.test(key))
+      .flatMap((key) => localStorage[key].split('\n'))
+  );
+  return { lines: values.sort(), picture: await storedBytes(page, 'images', 'oak-chair.png') };
+}
+
+async function wipe(page: Page): Promise<void> {
+  const origin = new URL(page.url()).origin;
+  const browser = await page.context().newCDPSession(page);
+  await page.goto('/favicon.ico');
+  await browser.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await page.goto('/');
+  await sees(page, 'No wishlists yet');
+}
+
+appTest(
+  'back up, wipe and restore gives the same records and picture bytes, offline',
+  async ({ page, context, relayed }) => {
+    const sample = await readFile(SAMPLE);
+    await choose(page, sample);
+    await sees(page, 'Restoring adds 4 wishes. Nothing on this device is deleted.');
+    await audit(page, 'what a backup holds');
+    await tap(page, 'Restore');
+    await sees(page, 'Restored 4 wishes.');
+    const before = await everything(page);
+    assert.deepEqual(before.picture, [...unzip(sample).get('pictures/oak-chair.png')]);
+    assert.ok(Buffer.from(before.picture).includes('PK\x03\x04'));
+
+    await tap(page, 'Settings');
+    await context.setOffline(true);
+    const zip = await download(page);
+    await sees(page, "The backup went to your browser's downloads.");
+    await audit(page, 'Settings');
+    await context.setOffline(false);
+
+    const zippedAgain = zipUp([...unzip(zip)].map(([name, bytes]) => [`Backup/${name}`, bytes]));
+    for (const file of [zip, zippedAgain]) {
+      await wipe(page);
+      await choose(page, file);
+      await tap(page, 'Restore');
+      await sees(page, 'Restored 4 wishes.');
+      assert.deepEqual(await everything(page), before);
+    }
+    await tap(page, 'All wishes, 4 wishes');
+    await tap(page, /^Oak chair,/);
+    assert.deepEqual(await pictureSize(page, /Oak chair/), [8, 8]);
+    assert.deepEqual(relayed, []);
+  },
+  SMALL_PHONE
+);
+
+appTest(
+  'a cut or foreign file is refused by its cause, and nothing changes',
+  async ({ page }) => {
+    await choose(page, (await readFile(SAMPLE)).subarray(0, 2000));
+    await sees(page, /^This backup is cut short/);
+    await audit(page, 'a refused backup');
+    await choose(page, Buffer.from('name\nLamp'), 'Choose another file');
+    await sees(page, /^This file isn't a Wishlist backup/);
+
+    await tap(page, 'Close');
+    await sees(page, 'No wishlists yet');
+    assert.deepEqual(await storedRecords(page), []);
+  },
+  SMALL_PHONE
+);
+
+appTest(
+  'the suggestion leads to a backup, and emptied storage comes back from the second copy',
+  async ({ page }) => {
+    await control(page, 'Not now').waitFor();
+    await audit(page, 'the suggestion');
+    await download(page);
+    await control(page, 'Not now').waitFor({ state: 'detached' });
+
+    await page.evaluate(() => {
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await settles(async () => (await storedBytes(page, 'records', 'copy')) !== null, true);
+    await page.evaluate(() => localStorage.clear());
+    await page.reload();
+
+    await control(page, 'All wishes, 12 wishes').waitFor();
+    await sees(page, /brought back from a second copy/);
+    await audit(page, 'the recovery notice');
+  },
+  {
+    ...SMALL_PHONE,
+    localStorage: asStored({
+      lists: [0, 1, 2].map((number) => sampleList(number)),
+      wishes: generateWishes(12, '2027-03-01'),
+    }),
+  }
+);
