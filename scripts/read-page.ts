@@ -2,23 +2,26 @@
 import { readFile } from 'node:fs/promises';
 import { MetadataError } from '../src/services/metadata/errors';
 import { readPage } from '../src/services/metadata/reader';
+import { explainPage } from '../src/services/metadata/reader/explain';
 
-async function describe(file: string, url: string): Promise<object> {
+async function describe(read: typeof readPage, file: string, url: string): Promise<object> {
   try {
-    return await readPage({ bytes: await readFile(file), contentType: 'text/html', url });
+    return await read({ bytes: await readFile(file), contentType: 'text/html', url });
   } catch (error) {
     if (error instanceof MetadataError) return { error: error.message };
     throw error;
   }
 }
 
-async function main(pairs: string[]): Promise<void> {
+async function main(args: string[]): Promise<void> {
+  const pairs = args.filter((arg) => arg !== '--explain');
+  const read = pairs.length < args.length ? explainPage : readPage;
   if (pairs.length === 0 || pairs.length % 2 !== 0) {
-    throw new Error('Usage: npm run -s read-page -- FILE URL [FILE URL …]');
+    throw new Error('Usage: npm run -s read-page -- [--explain] FILE URL [FILE URL …]');
   }
   for (let index = 0; index < pairs.length; index += 2) {
     const [file = '', url = ''] = pairs.slice(index, index + 2);
-    console.log(JSON.stringify(await describe(file, url)));
+    console.log(JSON.stringify(await describe(read, file, url)));
   }
 }
 

@@ -1,5 +1,6 @@
 import { isOffline } from '@/services/device/network';
 import { metadataSource } from '@/services/metadata/source';
+import * as slices from '@/services/runInSlices';
 import { startShop, type Shop } from '../../../e2e/support/shop';
 import * as replies from '../http/replies';
 
@@ -82,6 +83,42 @@ describe('a page that loads', () => {
   });
 });
 
+describe('a meta refresh', () => {
+  const refresh = (content: string) =>
+    `<title>Redirect</title><meta http-equiv="Refresh" content="${content}">`;
+  const paths = () => shop.requests.map(({ path }) => path);
+
+  it.each(['0; url=/chair', "5;URL='chair'", '0,/chair'])('"%s" is followed', async (content) => {
+    shop.page('/chair', chairPage());
+    expect(await load(shop.page('/a', refresh(content)))).toMatchObject({ title: 'Oak Chair' });
+    expect(paths()).toEqual(['/a', '/chair']);
+  });
+
+  it('is followed twice at most', async () => {
+    shop.page('/chair', chairPage());
+    shop.page('/c', refresh('0; url=/chair'));
+    const twice = shop.page('/b', refresh('0; url=/c'));
+    await expect(load(shop.page('/a', refresh('0; url=/b')))).rejects.toMatchObject(FAILED);
+    expect(paths()).toEqual(['/a', '/b', '/c']);
+    expect(await load(twice)).toMatchObject({ title: 'Oak Chair' });
+  });
+
+  it.each(['6; url=/chair', '0', '0; url=mailto:shop@pine.test'])(
+    '"%s" is not followed',
+    async (content) => {
+      await expect(load(shop.page('/a', refresh(content)))).rejects.toThrow(FAILED.message);
+      expect(paths()).toEqual(['/a']);
+    }
+  );
+
+  it("is not followed from a product's page", async () => {
+    expect(await load(shop.page('/a', chairPage() + refresh('0; url=/b')))).toMatchObject({
+      price: 120,
+    });
+    expect(paths()).toEqual(['/a']);
+  });
+});
+
 it('gives only the image for a link straight to one', async () => {
   const imageUrl = shop.picture('/oak.png');
   expect(await load(shop.redirect('/k', imageUrl))).toEqual({
@@ -143,6 +180,22 @@ describe('a load that fails', () => {
     await jest.advanceTimersByTimeAsync(1);
     await loading;
     expect(failed).toHaveBeenCalledWith(expect.objectContaining(REFUSED));
+  });
+
+  it('counts the reading in those 10 seconds', async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'setInterval', 'clearInterval'] });
+    const reading = new Promise<AbortSignal | undefined>((resolve) =>
+      jest.spyOn(slices, 'runInSlices').mockImplementationOnce((_, signal) => {
+        resolve(signal);
+        return new Promise(() => {});
+      })
+    );
+    const outcome = load(shop.page('/a', chairPage())).catch((error: unknown) => error);
+    const signal = await reading;
+
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(await outcome).toMatchObject(REFUSED);
+    expect(signal?.aborted).toBe(true);
   });
 
   it('rejects and hangs up on Cancel', async () => {

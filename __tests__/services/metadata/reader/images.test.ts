@@ -16,6 +16,13 @@ describe('the address of the image', () => {
     expect(imageUrl).toBe(`${scheme}://img.test/a.jpg`);
   });
 
+  it('is the https one where the page gives both', async () => {
+    const html =
+      withImage('http://img.test/a.jpg') +
+      tags({ 'og:image:secure_url': 'https://safe.test/a.jpg' });
+    expect((await read(html)).imageUrl).toBe('https://safe.test/a.jpg');
+  });
+
   it('follows a base tag', async () => {
     const { imageUrl } = await read(`<base href="/media/">${withImage('a.jpg')}`);
     expect(imageUrl).toBe('https://pine.test/media/a.jpg');
@@ -28,6 +35,8 @@ describe('the address of the image', () => {
     'javascript:void(0)',
     '/pine-logo.png',
     '/pine.png',
+    '/favicon/icon-192x192',
+    '/android-chrome-512x512.png',
     '/placeholder/default.jpg',
     '/{{ image }}',
     `/${'a'.repeat(9000)}.jpg`,
@@ -60,5 +69,23 @@ describe('the main picture', () => {
 
   it("is not the logo or another product's", async () => {
     expect((await read(others + HEADING)).imageUrl).toBeNull();
+  });
+});
+
+describe("a picture that may be the whole shop's", () => {
+  const own = '<img src="/a.jpg" alt="Oak stool">';
+
+  it.each([
+    tags({ 'og:type': 'website', 'og:title': 'Online store Pine.test', 'og:image': '/b.jpg' }),
+    tags({ 'og:url': 'https://pine.test/', 'og:title': 'Made to last', 'og:image': '/b.jpg' }),
+    tags({ 'og:image': '/share-b.jpg' }),
+    tags({ 'og:image': '/themes/wood/b.jpg' }),
+    `${tags({ 'og:image': '/b.png' })}<link rel="apple-touch-icon" href="/b.png">`,
+  ])("gives way to the product's own in case %#, and is taken for want of one", async (head) => {
+    expect(await read(head + HEADING + own)).toMatchObject({
+      title: 'Oak stool',
+      imageUrl: 'https://pine.test/a.jpg',
+    });
+    expect((await read(head + HEADING)).imageUrl).toMatch(/b\.(jpg|png)$/);
   });
 });

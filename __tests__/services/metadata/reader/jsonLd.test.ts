@@ -30,6 +30,10 @@ describe('JSON-LD', () => {
         offers: { priceSpecification: [offer(40, { priceType: 'StrikethroughPrice' }), offer(29)] },
       }),
     ],
+    [
+      'a sale price beside the usual one',
+      product({ offers: offer(40, { priceSpecification: offer(29, { priceType: 'SalePrice' }) }) }),
+    ],
     ['a reference', [product({ offers: { '@id': '#offer' } }), offer(29, { '@id': '#offer' })]],
     ['several products', [BENCH, STOOL]],
     ['two descriptions of one product', [product(), STOOL]],
@@ -75,6 +79,12 @@ describe('JSON-LD', () => {
     ],
   ])('takes no price from %s', async (_, data) => {
     expect((await read(TITLE + jsonLd(data))).price).toBeNull();
+  });
+
+  it('is not read from a comment', async () => {
+    expect(
+      (await read(`${TITLE}<!-- ${jsonLd({ '@type': 'Product', offers: offer(29) })} -->`)).price
+    ).toBeNull();
   });
 
   it('takes no number that the end of the page cut in two', async () => {

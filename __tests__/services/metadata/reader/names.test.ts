@@ -14,6 +14,8 @@ describe('the name', () => {
     'Oak stool günstig online kaufen',
     'Купить Oak stool по низкой цене с доставкой',
     '[$29.00] Oak stool',
+    'Save 20% on Oak stool',
+    'Oak stool-Pine.test',
   ])('in "%s" loses its padding', async (title) => {
     expect((await read(titled(title))).title).toBe('Oak stool');
   });
@@ -31,6 +33,50 @@ describe('the name', () => {
     ['the product data', 'Oak stool - Seating', jsonLd(product())],
   ])('is trimmed by %s', async (_, title, rest) => {
     expect((await read(titled(title) + rest)).title).toBe('Oak stool');
+  });
+
+  it("loses the name of the shop's account, and the heading its sales word", async () => {
+    const html = tags({ 'og:title': 'Oak stool on Alder', 'twitter:site': '@alder' });
+    expect((await read(`${html}<h1>Buy Oak stool</h1><h1>Buy the cushion</h1>`)).title).toBe(
+      'Oak stool'
+    );
+  });
+
+  it.each([
+    [
+      '<span>TORP</span> <span>Stool, oak, 45 cm</span>',
+      'TORP Stool - oak - Pine',
+      'TORP Stool, oak, 45 cm',
+    ],
+    ['<a href="/b">Alder Works</a><span>Oak stool</span>', 'Pine', 'Alder Works Oak stool'],
+    ['H<sub>2</sub>O flask<sup>®</sup>', 'Pine', 'H2O flask®'],
+    ['<i>New</i> Oak stool <b>€29</b>', 'Oak stool for €29 | Pine', 'Oak stool'],
+    ['Oak stool <small>Item: 5512</small>', 'Pine', 'Oak stool'],
+    ['Three-legged oak stool', 'Oak stool, three legs, cheap | Pine', 'Three-legged oak stool'],
+    ['橡木三腳圓凳（小）', '橡木三腳圓凳特價中 | Pine', '橡木三腳圓凳（小）'],
+  ])('is put together from the heading %s', async (heading, title, name) => {
+    expect((await read(`<title>${title}</title><h1>${heading}</h1>`)).title).toBe(name);
+  });
+
+  it('stays as a plain og:title has it, though the heading says more', async () => {
+    expect((await read(`${titled('Oak stool')}<h1>Oak stool deluxe</h1>`)).title).toBe('Oak stool');
+  });
+
+  it.each([
+    ['a sentence that holds it', '<h1>How to oil your oak stool at home</h1><h1>Oak stool</h1>'],
+    [
+      "another product's tile",
+      '<h2><a href="/p/2">Oak stool XL</a></h2><p class="product-name">Oak stool</p>',
+    ],
+  ])('is not %s', async (_, body) => {
+    expect((await read(TITLE + body)).title).toBe('Oak stool');
+  });
+
+  it("is the heading that the link spells, where the title is the whole shop's", async () => {
+    const html = '<title>Pine - made to last</title><h1>Seating</h1><h1>Low oak stool</h1>';
+    expect((await read(html, { url: 'https://pine.test/low-oak-stool' })).title).toBe(
+      'Low oak stool'
+    );
   });
 
   it('is not cut down to a heading that holds only the brand', async () => {

@@ -1,6 +1,6 @@
 import { PAGE_BYTE_LIMIT, readPage } from '@/services/metadata/reader';
 import { readHtml } from '@/services/metadata/reader/readHtml';
-import { HEADING, jsonLd, offer, priceTags, product, read, STOOL_URL, tags } from './pages';
+import { HEADING, jsonLd, lines, offer, priceTags, product, read, STOOL_URL, tags } from './pages';
 
 const OPEN_GRAPH = tags({ 'og:title': 'Oak stool', 'og:image': '/og.jpg' });
 const DATA = jsonLd(product({ image: '/data.jpg', brand: 'Alder', offers: offer(31) }));
@@ -82,6 +82,11 @@ describe('how much is read', () => {
     expect((await read(html, { url: STOOL_URL + query })).price).toBe(29);
   });
 
+  it('reads on where a field is still missing', async () => {
+    const html = OPEN_GRAPH + priceTags('29', 'EUR') + HEADING + lines(390) + ' '.repeat(20_000);
+    expect((await read(`${html}<p>Brand: Alder</p>`)).brand).toBe('Alder');
+  });
+
   it('ignores what lies beyond 2 MB', async () => {
     const html = HEADING + ' '.repeat(PAGE_BYTE_LIMIT) + priceTags('29', 'EUR');
     expect(await read(html)).toMatchObject({ title: 'Oak stool', price: null });
@@ -106,6 +111,11 @@ describe('how much is read', () => {
     ['a huge attribute', `<p title="${'a'.repeat(1_500_000)}">`],
     ['deep JSON-LD', jsonLd('{"a":['.repeat(100_000))],
     ['50,000 prices', '<i>$1</i>'.repeat(50_000)],
+    ['JSON-LD that only opens lists', jsonLd('['.repeat(1_500_000))],
+    [
+      'microdata prices inside each other',
+      '<b itemprop="price price">'.repeat(390) + '<s>$1 $2</s>'.repeat(12),
+    ],
   ])('reads past %s', async (_, awkward) => {
     expect(await read(HEADING + awkward + DATA)).toMatchObject({ title: 'Oak stool', price: 31 });
   });

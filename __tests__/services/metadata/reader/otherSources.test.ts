@@ -104,6 +104,22 @@ describe('each further source', () => {
   });
 });
 
+describe('a price in a script that does not name the product', () => {
+  const PRODUCT = tags({ 'og:type': 'product' });
+
+  it.each([
+    [PRODUCT, `a = { "productPrice": "29.50" }; b = { ecomm_totalvalue: 29.5, price: 0 }`, 29.5],
+    [PRODUCT, 'a = [{ price: 29.50 }, { price: 9.00 }]', null],
+    [PRODUCT, 'a = { price: 2950 }', null],
+    ['', 'a = { price: 29.50 }', null],
+  ])(
+    'counts if a product page has just one, with its cents: case %#',
+    async (head, code, price) => {
+      expect((await read(head + script(code))).price).toBe(price);
+    }
+  );
+});
+
 describe('Shopify', () => {
   const html = script(`Shopify.currency = {"active":"CAD","rate":"1.0"};
     var meta = {"product":{"vendor":"Alder","variants":[{"id":11,"price":2000},{"id":12,"price":2650}]}};`);
@@ -159,6 +175,18 @@ describe('the brand', () => {
       'Alder',
     ],
     ['<title>Pine stool No. 2</title>', 'Pine'],
+    [`${HEADING}<p>Every Pine Oak stool is signed.</p>`, 'Pine'],
+    [`${TITLE}<h1><a href="/a">Alder</a> Oak stool</h1>`, 'Alder'],
+    [`${HEADING}<a href="/brand/alder"><img src="/l.png" alt="Alder logo"></a>`, 'Alder'],
+    [
+      '<title>Alder stool</title><nav><a href="/brands/birch">Birch</a><a href="/brands/alder">Alder</a></nav>',
+      'Alder',
+    ],
+    [script('page = { product_brand: ["Alder"] }'), 'Alder'],
+    [script('a = { brand: "Birch" }; b = { brand: "Alder" }'), null],
+    [`${tags({ 'product:brand': 'Pine' })}${HEADING}<dl><dt>Hersteller<dd>Alder</dl>`, 'Alder'],
+    [`${tags({ 'product:brand': 'Pine' })}${HEADING}`, 'Pine'],
+    [HEADING, null],
     [`<a class="navbar-brand">Pine</a>${HEADING}`, null],
   ])('in %s is %s', async (html, brand) => {
     expect((await read(html)).brand).toBe(brand);

@@ -32,3 +32,8 @@ export function product(members: object = {}): object {
 export function offer(price: string | number, members: object = {}): object {
   return { '@type': 'Offer', price, priceCurrency: 'EUR', ...members };
 }
+
+/** Lines of text that are about nothing, to set things apart. */
+export function lines(count: number): string {
+  return '<p>Oiled by hand</p>'.repeat(count);
+}

@@ -1,4 +1,4 @@
-import { HEADING, priceTags, read } from './pages';
+import { HEADING, jsonLd, offer, priceTags, product, read } from './pages';
 
 describe('a stated price', () => {
   it.each([
@@ -23,7 +23,8 @@ describe('a stated price', () => {
     ['10', 'eur', 10, 'EUR'],
     ['10', '€', 10, 'EUR'],
     ['10', '', 10, null],
-    ['10', 'XYZ', 10, null],
+    ['118, 99 TL', '', 118.99, 'TRY'],
+    ['1.118 ,99 €', '', 1118.99, 'EUR'],
   ])('"%s" in "%s" is %d %s', async (amount, written, price, currency) => {
     expect(await read(priceTags(amount, written))).toMatchObject({ price, currency });
   });
@@ -38,8 +39,26 @@ describe('a stated price', () => {
     }
   );
 
-  it('groups with a dot on a page whose language does', async () => {
-    expect((await read(`<html lang="de">${priceTags('1.299', 'EUR')}`)).price).toBe(1299);
+  it.each([
+    ['1.299', 1299],
+    ['140.000', 140],
+  ])('"%s" is %d euros on a page whose language groups with a dot', async (amount, price) => {
+    expect((await read(`<html lang="de">${priceTags(amount, 'EUR')}`)).price).toBe(price);
+  });
+
+  it.each([
+    ['a tag', priceTags('750', 'HRK')],
+    ['its own text', priceTags('750 HRK')],
+    ['data', jsonLd(product({ offers: offer(750, { priceCurrency: 'BTC' }) }))],
+    ['a tag, and is shown bare', `${priceTags('750', 'HRK')}<p class="price">750</p>`],
+    ['the text beside it', '<p><b class="price">750</b> <i>kn</i></p>'],
+  ])('is left out where %s names a currency that the app lacks', async (_, html) => {
+    expect(await read(HEADING + html)).toMatchObject({ price: null, currency: null });
+  });
+
+  it('in a currency that the app lacks gives way to one that it has', async () => {
+    const html = `${priceTags('750', 'HRK')}${HEADING}<p class="price">99,54 €</p>`;
+    expect(await read(html)).toMatchObject({ price: 99.54, currency: 'EUR' });
   });
 
   it('takes a missing currency from the price on show', async () => {
@@ -53,6 +72,7 @@ describe('a sign that several currencies share', () => {
     ['$29', 'https://pine.test/s', '', 'USD'],
     ['$29', 'https://pine.com.au/s', '', 'AUD'],
     ['$29', 'https://pine.co/s', '', 'USD'],
+    ['$29', 'https://pine.test/s', '<html lang="en"><script>t = "購物"</script>', 'USD'],
     ['$29', 'https://pine.test/en-ca/s', '', 'CAD'],
     ['$29', 'https://pine.test/s', '<html lang="es-MX">', 'MXN'],
     ['$29', 'https://pine.test/s', '<script>shop = { currency: "NZD" }</script>', 'NZD'],
@@ -80,6 +100,7 @@ describe('the price on show', () => {
     '<p>Free delivery over €50</p><p>€29</p>',
     '<p>€24.17 excl. VAT</p><p>€29 incl. VAT</p>',
     '<p>€29 – €35</p>',
+    '<p>Pack of 2, 29 €</p>',
     '<div class="related-products"><p class="price">€9</p></div><p>€29</p>',
     '<a href="/p/bench"><p class="price">€9</p></a><p>€29</p>',
     '<p style="display:none">€35</p><ul><li>Oak<li>Oiled<li>Small<li>Light</ul><p>€29</p>',
@@ -95,6 +116,7 @@ describe('the price on show', () => {
     '<span>$</span><span>1,029<span>.</span></span><span>95</span>',
     '<span>1.029</span> <sup>95</sup> <span>€</span>',
     '<span>1 029</span><sup>€95</sup>',
+    'Fiyat: 1.029, 95 TL',
   ])('is put together from %s', async (parts) => {
     expect((await read(`${HEADING}<p>${parts}</p>`)).price).toBe(1029.95);
   });
@@ -103,6 +125,7 @@ describe('the price on show', () => {
     '<p>Sold out</p><del>€40</del>',
     '<p>Shipping: €4.90</p>',
     '<p>45 cm high, 3 legs</p>',
+    '<p>2 ft</p>',
     '<p>The first one cost us just €12 to make, back in the old workshop.</p>',
     '<footer><p class="price">€9</p></footer>',
   ])('is absent from %s', async (body) => {

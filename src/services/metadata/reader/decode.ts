@@ -1,23 +1,32 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import sniffEncoding from 'html-encoding-sniffer';
 import { MetadataError } from '../errors';
-import type { Steps } from './pace';
+import type { Steps } from '@/domain/steps';
 
-const BYTES_PER_STEP = 16_384;
+const BYTES_PER_STEP = 2048;
+// A charset named further down is more often that of a pasted fragment than the page's own.
+const CHARSET_REACH = 16_384;
+// The decoder is 300 times slower on these encodings' four-byte letters, which real pages barely use.
+const MOST_MS: Record<string, number> = { GBK: 300, gb18030: 300 };
 const CHARSET = /;\s*charset\s*=\s*["']?([^\s;"']+)/i;
 
+/** The page's text, or its start where the rest would take too long. */
 export function* decode(bytes: Uint8Array, contentType: string | null): Steps<string> {
   const encoding = sniffEncoding(bytes, {
     transportLayerEncodingLabel: CHARSET.exec(contentType ?? '')?.[1],
     defaultEncoding: 'UTF-8',
+    maxPrescanBytes: CHARSET_REACH,
   });
   // The standard's name for the encodings that browsers refuse to read.
   if (encoding === 'replacement') throw new MetadataError('failed');
 
   const decoder = new TextDecoder(encoding);
   const parts = [];
-  for (let start = 0; start < bytes.length; start += BYTES_PER_STEP) {
+  let msLeft = MOST_MS[encoding] ?? Infinity;
+  for (let start = 0; start < bytes.length && msLeft > 0; start += BYTES_PER_STEP) {
+    const began = Date.now();
     parts.push(decoder.decode(bytes.subarray(start, start + BYTES_PER_STEP), { stream: true }));
+    msLeft -= Date.now() - began;
     yield;
   }
   return parts.join('');

@@ -1,54 +1,72 @@
-import type { Steps } from './pace';
-import { OPEN, type Outline } from './page/outline';
+import type { Steps } from '@/domain/steps';
+import { chooseName } from './choose/name';
+import { chooseBrand, chooseEssentials, type Essentials } from './choose/product';
+import type { Outline } from './page/outline';
 import { describePage, type Address, type Page } from './page/page';
 import { offsetsOf } from './page/search';
-import { emptyChoice, isPriceInDoubt, LEADING_SOURCES, rank, type Choice } from './rank';
-import { openGraph, PRICE_TAG } from './sources/metaTags';
-import { titleHeadings } from './sources/visible/heading';
+import { jsonLd } from './sources/jsonLd';
+import { openGraph } from './sources/metaTags';
+import { microdata } from './sources/microdata';
+import { shops } from './sources/shops';
+import { mainHeadings } from './sources/visible/heading';
+import { amountsOnShow } from './sources/visible/price';
 
-const JSON_LD = 'ld+json';
-const MOST_ATTEMPTS = 2;
-const MOST_SCRIPTS = 1000;
+const RUNS_OF_A_BUY_BOX = 100;
+const MOST_ATTEMPTS = 3;
+const MOST_LATE_TAGS = 500;
+const SHARING_TAG = /^[^>]*["'\s=](?:og:(?:title|image)|product:)/;
+const FIRST_SOURCES = [openGraph, jsonLd, microdata];
 
-interface Settled {
+export interface Reading {
   page: Page;
-  choice: Choice;
+  essentials: Essentials;
 }
 
-function isMentionedLater({ html, elements }: Outline, text: string): boolean {
-  return html.includes(text, elements.at(-1)?.offset);
-}
+const unparsedPart = ({ html, elements }: Outline): string => html.slice(elements.at(-1)?.offset);
 
-function* isFinal({ page, choice }: Settled): Steps<boolean> {
-  const { from } = choice;
-  return (
-    from.name === openGraph &&
-    from.image === openGraph &&
-    choice.brand !== null &&
-    choice.price !== null &&
-    !isPriceInDoubt(choice) &&
-    (from.price === openGraph || !isMentionedLater(page, PRICE_TAG)) &&
-    (yield* titleHeadings(page)).length > 0
+function hasLateTag(outline: Outline): boolean {
+  const rest = unparsedPart(outline);
+  return offsetsOf(rest, '<meta', MOST_LATE_TAGS).some((at) =>
+    SHARING_TAG.test(rest.slice(at, at + 300))
   );
 }
 
+/** The essentials, if the part that is parsed has them all and the rest is not likely to differ. */
+function* settled(page: Page): Steps<Essentials | null> {
+  if (hasLateTag(page) || (yield* shops.read(page, '')).names) return null;
+  const name = (yield* chooseName(page))?.value ?? '';
+  // The brand is what pages most often lack, and asking for it first spares the rest of the work.
+  if (!(yield* chooseBrand(page, name))) return null;
+  const essentials = yield* chooseEssentials(page);
+  const { image, price, brand } = essentials;
+  if (!image || !price || !brand) return null;
+  const isStated = [image, price, brand].every(({ source }) => FIRST_SOURCES.includes(source));
+  const mayBeOutranked = !isStated && /itemprop="(?:image|price|brand)/.test(unparsedPart(page));
+  const isPriceFirm =
+    FIRST_SOURCES.includes(price.source) || (yield* amountsOnShow(page, name)).isSure;
+  return isPriceFirm && !mayBeOutranked ? essentials : null;
+}
+
 /**
- * Returns a check to run between the parser's steps. It gives the answer once all JSON-LD is read,
- * the leading sources fill every field and a heading confirms the name, as nothing outranks that.
+ * Returns a check to run between the parser's steps. It may give the reading once the product's
+ * heading and the text after it are parsed, as reviews, other products and the footer follow.
  */
-export function earlyStop(outline: Outline, address: Address): () => Steps<Settled | null> {
-  const { html, elements, byTag } = outline;
-  let lastJsonLd: number | undefined;
-  let headingsTried = 0;
+export function earlyStop(outline: Outline, address: Address): () => Steps<Reading | null> {
+  const { runs, byTag } = outline;
+  const isPassed = (firstRun = Infinity): boolean => runs.length - firstRun >= RUNS_OF_A_BUY_BOX;
+  let awaited = 0;
   let attempts = 0;
   return function* settle() {
-    if (byTag.h1.length === headingsTried || byTag.h1.at(-1)?.endRun === OPEN) return null;
-    lastJsonLd ??= offsetsOf(html, JSON_LD, MOST_SCRIPTS).at(-1) ?? Infinity;
-    if (attempts === MOST_ATTEMPTS || (elements.at(-1)?.offset ?? 0) < lastJsonLd) return null;
-    headingsTried = byTag.h1.length;
+    if (attempts === MOST_ATTEMPTS || !isPassed(byTag.h1[awaited]?.firstRun)) return null;
     attempts += 1;
     const page = yield* describePage(outline, address);
-    const settled = { page, choice: yield* rank(page, LEADING_SOURCES, emptyChoice()) };
-    return (yield* isFinal(settled)) ? settled : null;
+    const heading = (yield* mainHeadings(page)).at(-1)?.element;
+    if (!heading || !isPassed(heading.firstRun)) {
+      awaited = heading ? byTag.h1.indexOf(heading) : byTag.h1.length;
+      return null;
+    }
+    attempts = MOST_ATTEMPTS;
+    const essentials = yield* settled(page);
+    return essentials && { page, essentials };
   };
 }

@@ -1,5 +1,5 @@
-import type { Steps } from './pace';
-import type { Page } from './page/page';
+import type { Steps } from '@/domain/steps';
+import { oncePerPage, type Page } from './page/page';
 
 /** A price as the page writes it. */
 export interface Quote {
@@ -8,25 +8,47 @@ export interface Quote {
   currency?: string;
   /** It belongs to the variant that the link names. */
   linked?: boolean;
-  /** The page leaves no doubt that it shows the product's price. */
-  sure?: boolean;
+  /** It stands where the specification looks, so it holds even where the page shows another. */
+  binding?: boolean;
+  discontinued?: boolean;
 }
 
-/** What one source says about the product, as written and best first. Ranking checks each value. */
+/** What one source says about the product, as written and best first. Choosing checks each value. */
 export interface Findings {
   names?: string[];
   images?: string[];
   prices?: Quote[];
+  /** What the product cost before the first of `prices`. */
+  formerPrices?: Quote[];
   brands?: string[];
-  /** Fields that the page is known not to have if this source found none, so no guess is made. */
+  colors?: string[];
+  sizes?: string[];
+  categories?: string[];
+  /** Fields that have no right value if this source found none, so that no later one is asked. */
   closes?: Field[];
 }
 
-export type Field = 'name' | 'image' | 'price' | 'brand';
+export type TextField = 'names' | 'images' | 'brands' | 'colors' | 'sizes' | 'categories';
+export type Field = TextField | 'prices';
 
 export interface Source {
-  /** The source is not read once these are all filled. */
-  gives: readonly Field[];
-  /** `name` is the product's name so far, or empty. */
-  read: (page: Page, name: string) => Findings | Steps<Findings>;
+  name: string;
+  /** `productName` is empty for the sources of the name itself. */
+  read: (page: Page, productName: string) => Steps<Findings>;
+}
+
+/** A source that is read at most once for a page, and only if a field asks for it. */
+export function source(
+  name: string,
+  read: (page: Page, productName: string) => Findings | Steps<Findings>
+): Source {
+  return {
+    name,
+    read: oncePerPage(function* (page, productName: string) {
+      const reading = read(page, productName);
+      const findings = 'next' in reading ? yield* reading : reading;
+      yield;
+      return findings;
+    }),
+  };
 }

@@ -1,6 +1,7 @@
-import type { FetchedMetadata } from '../../../domain/types';
+import type { Steps } from '@/domain/steps';
+import type { FetchedMetadata } from '@/domain/types';
+import { runInSlices } from '../../runInSlices';
 import { decode } from './decode';
-import { pace, type Steps } from './pace';
 import { readHtml } from './readHtml';
 
 export const PAGE_BYTE_LIMIT = 2_097_152;
@@ -14,15 +15,18 @@ export interface LoadedPage {
   pastedUrl?: string;
 }
 
+export function htmlOf(page: LoadedPage): Steps<string> {
+  return decode(page.bytes.subarray(0, PAGE_BYTE_LIMIT), page.contentType);
+}
+
 function* decodeAndRead(page: LoadedPage): Steps<FetchedMetadata> {
-  const html = yield* decode(page.bytes.subarray(0, PAGE_BYTE_LIMIT), page.contentType);
-  return yield* readHtml(html, page);
+  return yield* readHtml(yield* htmlOf(page), page);
 }
 
 /**
- * Reads a product's details from its page. Throws a `MetadataError`: 'failed' for a robot check,
- * a block page or a not-found page, and 'empty' when the page tells nothing.
+ * Reads a product's details from its page. Throws a `MetadataError` where the page is a wall, is
+ * gone, has moved or tells nothing.
  */
 export function readPage(page: LoadedPage, signal?: AbortSignal): Promise<FetchedMetadata> {
-  return pace(decodeAndRead(page), signal);
+  return runInSlices(decodeAndRead(page), signal);
 }

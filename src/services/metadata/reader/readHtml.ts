@@ -1,52 +1,53 @@
-import { LIMITS } from '../../../domain/limits';
-import type { FetchedMetadata } from '../../../domain/types';
-import { MetadataError } from '../errors';
-import { earlyStop } from './earlyStop';
-import type { Steps } from './pace';
+import { cutAtWord } from '@/domain/cutAtWord';
+import { LIMITS } from '@/domain/limits';
+import type { Steps } from '@/domain/steps';
+import type { FetchedMetadata } from '@/domain/types';
+import { chooseEssentials, completeProduct, type Product } from './choose/product';
+import { earlyStop, type Reading } from './earlyStop';
+import { failureOf } from './notAProduct';
 import { describePage, type Address, type Page } from './page/page';
 import { pageParser } from './page/parse';
-import {
-  confirmPrice,
-  DECLARED_SOURCES,
-  emptyChoice,
-  INFERRED_SOURCES,
-  rank,
-  type Choice,
-} from './rank';
-import { isRefusal } from './refusal';
 
-import { cutAtWord } from './values/words';
+function* parseAndChoose(html: string, address: Address): Steps<Reading> {
+  const parser = pageParser(html);
+  const settle = earlyStop(parser.outline, address);
+  while (parser.step()) {
+    const reading = yield* settle();
+    if (reading) return reading;
+    yield;
+  }
+  const page = yield* describePage(parser.outline, address);
+  return { page, essentials: yield* chooseEssentials(page) };
+}
 
-function detailsOf(page: Page, { name, image, price, brand }: Choice): FetchedMetadata {
-  if (!name && !image && !price && !brand) throw new MetadataError('empty');
+/** The page's product, with the source of each field. Throws a `MetadataError` if it has none. */
+export function* readProduct(
+  html: string,
+  address: Address
+): Steps<{ page: Page; product: Product }> {
+  const { page, essentials } = yield* parseAndChoose(html, address);
+  const failure = yield* failureOf(page, essentials);
+  if (failure) throw failure;
+  return { page, product: yield* completeProduct(page, essentials) };
+}
+
+export function detailsOf(page: Page, product: Product): FetchedMetadata {
   return {
-    title: name,
-    imageUrl: image,
-    price: price?.amount ?? null,
-    currency: price?.currency ?? null,
-    brand,
+    title: product.name?.value ?? null,
+    imageUrl: product.image?.value ?? null,
+    price: product.price?.value.price ?? null,
+    currency: product.price?.value.currency ?? null,
+    brand: product.brand?.value ?? null,
     siteName: cutAtWord(page.siteName, LIMITS.detail) || null,
-    color: null,
-    size: null,
-    category: null,
-    otherPrices: [],
+    color: product.color?.value ?? null,
+    size: product.size?.value ?? null,
+    category: product.category?.value ?? null,
+    otherPrices: product.otherPrices,
   };
 }
 
 /** From a page's text to the product's details. */
 export function* readHtml(html: string, address: Address): Steps<FetchedMetadata> {
-  const parser = pageParser(html);
-  const settle = earlyStop(parser.outline, address);
-  while (parser.step()) {
-    const settled = yield* settle();
-    if (settled) return detailsOf(settled.page, settled.choice);
-    yield;
-  }
-
-  const page = yield* describePage(parser.outline, address);
-  const declared = yield* rank(page, DECLARED_SOURCES, emptyChoice());
-  // A page that declares a price is selling something, even if that is a "404 Not Found" T-shirt.
-  if (!declared.price && isRefusal(page)) throw new MetadataError('failed');
-  const choice = yield* rank(page, INFERRED_SOURCES, declared);
-  return detailsOf(page, yield* confirmPrice(page, choice));
+  const { page, product } = yield* readProduct(html, address);
+  return detailsOf(page, product);
 }

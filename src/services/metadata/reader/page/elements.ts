@@ -1,6 +1,6 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
-import { LIMITS } from '../../../../domain/limits';
-import { singleLine } from '../../../../domain/text';
+import { LIMITS } from '@/domain/limits';
+import { singleLine } from '@/domain/text';
 import { TEXT_JOINT, type Element, type Outline, type RawText, type Run } from './outline';
 
 // One more than a link may have, so that a longer one is refused and not cut short.
@@ -40,14 +40,15 @@ export function firstAttribute(outline: Outline, element: Element, names: string
   return '';
 }
 
-function decoded(html: string, { start, end }: Run | RawText): string {
+/** The text as written, entities decoded. A space at either end stays. */
+export function untrimmedText(html: string, { start, end }: RawText): string {
   const written = html.slice(start, Math.min(end, start + LONGEST_RUN));
   const text = written.split(TEXT_JOINT).join('').replace(/\s+/g, ' ').slice(0, LONGEST_TEXT);
   return text.includes('&') ? decodeHTML(text) : text;
 }
 
-export function runText({ html }: Outline, run: Run | RawText | undefined): string {
-  return run ? singleLine(decoded(html, run)) : '';
+export function runText({ html }: Outline, run: Run | undefined): string {
+  return run ? (run.text ??= singleLine(untrimmedText(html, run))) : '';
 }
 
 /** The start of the element's visible text, on one line. */
@@ -55,7 +56,7 @@ export function textOf({ html, runs }: Outline, element: Element): string {
   let text = '';
   const end = Math.min(element.endRun, element.firstRun + MOST_RUNS);
   for (const run of runs.slice(element.firstRun, end)) {
-    text += (run.spaced ? ' ' : '') + decoded(html, run);
+    text += (run.spaced ? ' ' : '') + untrimmedText(html, run);
     if (text.length > LONGEST_TEXT) break;
   }
   return singleLine(text.slice(0, LONGEST_TEXT));
@@ -90,6 +91,10 @@ export function hintsOf(outline: Outline, element: Element): string {
     element.hints = ` ${words.replace(/[^a-z0-9]+/g, ' ')} `;
   }
   return element.hints;
+}
+
+export function hasHint(outline: Outline, elements: Element[], hint: RegExp): boolean {
+  return elements.some((element) => hint.test(hintsOf(outline, element)));
 }
 
 export function contains(outer: Element, inner: Element): boolean {

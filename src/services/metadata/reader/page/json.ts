@@ -2,6 +2,7 @@ import { isObject, type Json, type JsonObject } from './looseJson';
 
 const MOST_ITEMS = 500;
 const MOST_KEYS = 200;
+const MOST_TEXTS = 8;
 
 /** A value that may be one or many, as many. */
 export function listOf(value: Json): Json[] {
@@ -36,8 +37,8 @@ export function membersOf(node: JsonObject): Map<string, Json> {
 export function valuesAt(node: Json, ...keys: string[]): Json[] {
   if (!isObject(node)) return [];
   const members = membersOf(node);
-  const values: Json[] = [];
-  for (const key of keys) if (members.has(key)) values.push(...listOf(members.get(key)));
+  let values: Json[] = [];
+  for (const key of keys) if (members.has(key)) values = values.concat(listOf(members.get(key)));
   return values;
 }
 
@@ -47,10 +48,15 @@ export function isScalar(value: Json): value is string | number {
 
 /** The texts under these keys. An object there stands for the text under one of its `inner` keys. */
 export function textsAt(node: Json, keys: string[], inner: string[] = ['@value']): string[] {
-  return valuesAt(node, ...keys)
-    .flatMap((value) => (isObject(value) ? valuesAt(value, ...inner).slice(0, 1) : [value]))
+  return textsOf(valuesAt(node, ...keys), inner);
+}
+
+/** The first few of these values as texts, in the same way. */
+export function textsOf(values: Json[], inner: string[]): string[] {
+  return values
+    .slice(0, MOST_TEXTS)
+    .map((value) => (isObject(value) ? valuesAt(value, ...inner)[0] : value))
     .filter(isScalar)
-    .slice(0, 8)
     .map((value) => String(value).slice(0, 10_000));
 }
 

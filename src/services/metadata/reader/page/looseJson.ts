@@ -1,11 +1,13 @@
-import type { Steps } from '../pace';
+import type { Steps } from '@/domain/steps';
 
 export type Json = unknown;
 export type JsonObject = Record<string, Json>;
 
 const TOKENS_PER_STEP = 500;
 const LONGEST_STRING = 10_000;
-const LONGEST_NATIVE_PARSE = 300_000;
+const DEEPEST = 100;
+/** Of a longer text only the start is read. */
+export const LONGEST_JSON = 300_000;
 const TOKEN = /[{}[\]"':,]|\/[/*]|[\w$.+-]{1,200}/g;
 // Shops leave inch marks and quotations unescaped, so a quote ends a string only before these.
 const AFTER_STRING =
@@ -58,6 +60,7 @@ export function* parseLoosely(text: string, mostRoots = Infinity): Steps<Json[]>
     position = TOKEN.lastIndex;
 
     if (token === '{' || token === '[') {
+      if (stack.length === DEEPEST) break;
       const container = token === '{' ? {} : [];
       add(container);
       stack.push(container);
@@ -95,12 +98,12 @@ export function* parseLoosely(text: string, mostRoots = Infinity): Steps<Json[]>
 
 /** Valid JSON of a modest size goes to the engine's parser, which is fast but cannot yield. */
 export function* parseJson(text: string): Steps<Json> {
-  if (text.length <= LONGEST_NATIVE_PARSE) {
+  if (text.length <= LONGEST_JSON) {
     try {
       return JSON.parse(text);
     } catch {
       yield;
     }
   }
-  return yield* parseLoosely(text);
+  return yield* parseLoosely(text.slice(0, LONGEST_JSON));
 }

@@ -23,11 +23,12 @@ export interface Run {
   parent: Element;
   /** Whether white space or the edge of a block parts it from the run before. */
   spaced: boolean;
+  /** Kept by `runText`. */
+  text: string | null;
 }
 
-/** The content of a script or of the title. */
+/** Text that holds no tags, as offsets into the page. */
 export interface RawText {
-  element: Element;
   start: number;
   end: number;
 }
@@ -44,9 +45,8 @@ export interface Outline {
   runs: Run[];
   /** Four offsets for each attribute: the start and end of its name, then of its value. */
   attributes: number[];
-  scripts: RawText[];
-  titles: RawText[];
+  titleText: RawText | null;
   /** Elements with a microdata or RDFa attribute. */
   annotated: Element[];
-  byTag: Record<'html' | 'base' | 'meta' | 'link' | 'img' | 'h1' | 'h2', Element[]>;
+  byTag: Record<'html' | 'base' | 'meta' | 'link' | 'img' | 'input' | 'h1' | 'h2', Element[]>;
 }

@@ -1,9 +1,11 @@
-import type { Steps } from '../pace';
+import type { Steps } from '@/domain/steps';
 import { plainText } from '../values/words';
-import { attribute, firstAttribute, runText } from './elements';
+import { attribute, firstAttribute, untrimmedText } from './elements';
 import type { Outline } from './outline';
 
+const MOST_METAS = 1000;
 const MOST_LINKS = 300;
+const LINKS_KEPT = /^(?:canonical|image_src|(?:shortcut |apple-touch-)?icon)$/;
 
 export interface Address {
   /** After redirects. */
@@ -19,7 +21,7 @@ export interface Page extends Outline, Address {
   locale: string;
   title: string;
   siteName: string;
-  /** The contents of the meta tags, by lower-case `property` or `name`, and links by "link:" + `rel`. */
+  /** The meta tags' contents by lower-case `property` or `name`, and links by "link:" + `rel`. */
   tags: Map<string, string[]>;
 }
 
@@ -31,12 +33,35 @@ export function absolute(address: string, base: string): string | null {
   }
 }
 
-/** The content of the first of these tags that the page has. */
-export function tagOf({ tags }: Pick<Page, 'tags'>, ...keys: string[]): string {
-  return keys.map((key) => tags.get(key)?.[0]).find(Boolean) ?? '';
+/** The address's path, without a closing slash. The home page's is empty. */
+export function pathOf(url: string): string {
+  return (url.split(/[?#]/)[0] ?? '').replace(/^[^/]*\/\/[^/]*|\/$/g, '');
 }
 
-function* tagsOf(outline: Outline): Steps<Page['tags']> {
+/** The longest step of the address's path, which is mostly made from the product's name. */
+export function slugOf(url: string): string {
+  const [longest = ''] = pathOf(url.slice(0, 500))
+    .split('/')
+    .sort((a, b) => b.length - a.length);
+  return longest;
+}
+
+/** The contents of all of these tags. */
+export function tagsOf({ tags }: Pick<Page, 'tags'>, ...keys: string[]): string[] {
+  return keys.flatMap((key) => tags.get(key) ?? []);
+}
+
+/** The content of the first of these tags that the page has. */
+export function tagOf(page: Pick<Page, 'tags'>, ...keys: string[]): string {
+  return tagsOf(page, ...keys)[0] ?? '';
+}
+
+/** Whether the page's Open Graph type says that it is about a product. */
+export function isProductType(page: Page): boolean {
+  return /product|book/i.test(tagOf(page, 'og:type'));
+}
+
+function* collectTags(outline: Outline): Steps<Page['tags']> {
   const tags: Page['tags'] = new Map();
   function add(key: string | null, content: string): void {
     if (!key || !content.trim()) return;
@@ -44,7 +69,7 @@ function* tagsOf(outline: Outline): Steps<Page['tags']> {
     const contents = tags.get(name) ?? [];
     if (contents.length < 8) tags.set(name, [...contents, content.trim()]);
   }
-  for (const meta of outline.byTag.meta) {
+  for (const meta of outline.byTag.meta.slice(0, MOST_METAS)) {
     const content = firstAttribute(outline, meta, ['content', 'value']);
     add(attribute(outline, meta, 'property'), content);
     add(attribute(outline, meta, 'name'), content);
@@ -52,15 +77,13 @@ function* tagsOf(outline: Outline): Steps<Page['tags']> {
   }
   for (const link of outline.byTag.link.slice(0, MOST_LINKS)) {
     const rel = attribute(outline, link, 'rel');
-    if (rel === 'canonical' || rel === 'image_src') {
-      add(`link:${rel}`, firstAttribute(outline, link, ['href']));
-    }
+    if (rel && LINKS_KEPT.test(rel)) add(`link:${rel}`, firstAttribute(outline, link, ['href']));
   }
   return tags;
 }
 
 export function* describePage(outline: Outline, address: Address): Steps<Page> {
-  const tags = yield* tagsOf(outline);
+  const tags = yield* collectTags(outline);
   const [root] = outline.byTag.html;
   const [base] = outline.byTag.base;
   const language = root ? firstAttribute(outline, root, ['lang', 'xml:lang']) : '';
@@ -74,13 +97,15 @@ export function* describePage(outline: Outline, address: Address): Steps<Page> {
     locale: (locale.startsWith(language) ? locale || language : language)
       .toLowerCase()
       .replace('_', '-'),
-    title: plainText(runText(outline, outline.titles[0])),
+    title: outline.titleText
+      ? plainText(untrimmedText(outline.html, outline.titleText).trim())
+      : '',
     siteName: plainText(tagOf({ tags }, 'og:site_name', 'application-name')),
   };
 }
 
-/** Works out something about a page once, however many sources ask for it. */
-export function remembered<Rest extends unknown[], Value>(
+/** Works out something about a page once, however many ask. Later calls' `rest` is ignored. */
+export function oncePerPage<Rest extends unknown[], Value>(
   work: (page: Page, ...rest: Rest) => Steps<Value>
 ): (page: Page, ...rest: Rest) => Steps<Value> {
   const known = new WeakMap<Page, Value>();
@@ -89,4 +114,10 @@ export function remembered<Rest extends unknown[], Value>(
     known.set(page, value);
     return value;
   };
+}
+
+/** The same, for work that is too short to need steps. */
+export function valuePerPage<Value>(work: (page: Page) => Value): (page: Page) => Value {
+  const known = new WeakMap<Page, Value>();
+  return (page) => known.get(page) ?? (known.set(page, work(page)).get(page) as Value);
 }

@@ -25,14 +25,13 @@ export function pageParser(html: string): PageParser {
   const elements: Element[] = [];
   const runs: Run[] = [];
   const attributes: number[] = [];
-  const byTag = { html: [], base: [], meta: [], link: [], img: [], h1: [], h2: [] };
+  const byTag = { html: [], base: [], meta: [], link: [], img: [], input: [], h1: [], h2: [] };
   const outline: Outline = {
     html,
     elements,
     runs,
     attributes,
-    scripts: [],
-    titles: [],
+    titleText: null,
     annotated: [],
     byTag,
   };
@@ -104,9 +103,8 @@ export function pageParser(html: string): PageParser {
     kind.open += 1;
     if (!kind.isSilent) return;
     silenced += 1;
-    if (svg.open === 0 && (kind.name === 'script' || kind.name === 'title')) {
-      raw = { element: opening, start: end + 1, end: end + 1 };
-      (kind.name === 'script' ? outline.scripts : outline.titles).push(raw);
+    if (svg.open === 0 && kind.name === 'title' && outline.titleText === null) {
+      raw = outline.titleText = { start: end + 1, end: end + 1 };
     }
   }
 
@@ -152,10 +150,11 @@ export function pageParser(html: string): PageParser {
           if (raw !== null) raw.end = end;
         } else if (lastRun !== null && lastRun.end === start) {
           lastRun.end = end;
+          lastRun.text = null;
         } else if (html.charCodeAt(start) <= 32 && html.slice(start, end).trim() === '') {
           spaced = true;
         } else {
-          lastRun = { start, end, parent: current, spaced };
+          lastRun = { start, end, parent: current, spaced, text: null };
           runs.push(lastRun);
           spaced = false;
         }
@@ -169,7 +168,6 @@ export function pageParser(html: string): PageParser {
       onattribend: ignore,
       onattribentity: ignore,
       oncdata: ignore,
-
       ondeclaration: ignore,
       onend: ignore,
       onprocessinginstruction: ignore,

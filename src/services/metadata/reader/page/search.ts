@@ -1,5 +1,5 @@
 import { attribute, contains } from './elements';
-import type { Element, Outline } from './outline';
+import type { Element, Outline, Run } from './outline';
 
 const MOST_MENTIONS = 200;
 
@@ -18,7 +18,7 @@ export function plainestPart(name: string): string {
 }
 
 /** The index of the last item that starts at or before `offset`, or -1. */
-export function lastStartingBy<Item>(
+function lastStartingBy<Item>(
   items: Item[],
   offset: number,
   startOf: (item: Item) => number
@@ -32,16 +32,33 @@ export function lastStartingBy<Item>(
   return low - 1;
 }
 
-/** Searches the page's text for the name, which costs far less than visiting every element. */
-function named(outline: Outline, selector: string, from: number, to: number): Element[] {
+/** The elements whose tag or first text holds `needle`. Far cheaper than visiting every element. */
+export function elementsMentioning(
+  { html, elements }: Outline,
+  needle: string,
+  from = 0,
+  to = html.length
+): Element[] {
+  const mentioning = offsetsOf(html.slice(from, to), needle, MOST_MENTIONS).flatMap(
+    (at) => elements[lastStartingBy(elements, from + at, ({ offset }) => offset)] ?? []
+  );
+  return [...new Set(mentioning)];
+}
+
+/** The runs of visible text that hold `needle`. */
+export function runsMentioning({ html, runs }: Outline, needle: string): Run[] {
+  const mentioning = offsetsOf(html, needle, MOST_MENTIONS).flatMap((at) => {
+    const run = runs[lastStartingBy(runs, at, ({ start }) => start)];
+    return run && at < run.end ? run : [];
+  });
+  return [...new Set(mentioning)];
+}
+
+function matching(outline: Outline, selector: string, from: number, to: number): Element[] {
   const name = selector.slice(1);
   const key = selector.startsWith('#') ? 'id' : 'class';
   const needle = key === 'id' ? `"${name}"` : name;
-  const mentioning = offsetsOf(outline.html.slice(from, to), needle, MOST_MENTIONS).flatMap(
-    (at) =>
-      outline.elements[lastStartingBy(outline.elements, from + at, ({ offset }) => offset)] ?? []
-  );
-  return [...new Set(mentioning)].filter((element) =>
+  return elementsMentioning(outline, needle, from, to).filter((element) =>
     attribute(outline, element, key)?.split(/\s+/).includes(name)
   );
 }
@@ -52,7 +69,7 @@ export function select(outline: Outline, selector: string): Element | undefined 
   for (const step of selector.split(' ')) {
     const outer = found;
     const after = outer && outline.elements[outer.endElement];
-    found = named(outline, step, outer?.offset ?? 0, after?.offset ?? outline.html.length).find(
+    found = matching(outline, step, outer?.offset ?? 0, after?.offset ?? outline.html.length).find(
       (element) => !outer || contains(outer, element)
     );
     if (!found) return undefined;

@@ -1,28 +1,42 @@
 import { decodeHTML } from 'entities/decode';
-import type { Source } from '../findings';
-import { attribute } from '../page/elements';
-import { parseJson, type Json } from '../page/looseJson';
-import type { Outline, RawText } from '../page/outline';
+import { source } from '../findings';
+import { LONGEST_JSON, parseJson, type Json } from '../page/looseJson';
+import { offsetsOf } from '../page/search';
 import { readSchema } from './schema/product';
 
-const MOST_ESCAPED = 100_000;
+const MOST_MENTIONS = 200;
+const MOST_ESCAPED = 50_000;
+const MOST_CHARACTERS = 2 * LONGEST_JSON;
+// A script this short is still read when long ones have used up the rest.
+const SHORT_SCRIPT = 3000;
+const TAG_REACH = 400;
+// Some templates write the plus as an entity.
+const TYPES = ['ld+json', 'ld&#x2B;json', 'LD+JSON'];
 
-function isJsonLd(outline: Outline, script: RawText): boolean {
-  return /ld\+json/i.test(attribute(outline, script.element, 'type') ?? '');
+/** The text of the script whose start tag holds this offset, unless it is commented out. */
+function scriptAt(html: string, at: number, longest: number): string | null {
+  const before = html.slice(Math.max(0, at - TAG_REACH), at);
+  const tag = before.lastIndexOf('<');
+  if (!/^<script\s[^>]*$/i.test(before.slice(tag))) return null;
+  if (before.lastIndexOf('<!--', tag) > before.lastIndexOf('-->', tag)) return null;
+  const start = html.indexOf('>', at) + 1;
+  const text = html.slice(start, start + longest);
+  const end = text.search(/<\/script/i);
+  return start === 0 ? null : end < 0 ? text : text.slice(0, end);
 }
 
-export const jsonLd: Source = {
-  gives: ['name', 'image', 'price', 'brand'],
-  *read(page, name) {
-    const roots: Json[] = [];
-    for (const script of page.scripts) {
-      if (isJsonLd(page, script)) {
-        const text = page.html.slice(script.start, script.end);
-        const isEscaped = /^[^"]{0,200}&(?:quot|#34);/.test(text);
-        roots.push(yield* parseJson(isEscaped ? decodeHTML(text.slice(0, MOST_ESCAPED)) : text));
-      }
-      yield;
-    }
-    return yield* readSchema(page, roots, name, false);
-  },
-};
+/** It searches the page's text, so that it does not wait for the parser to reach a late script. */
+export const jsonLd = source('JSON-LD', function* (page) {
+  const roots: Json[] = [];
+  let left = MOST_CHARACTERS;
+  for (const at of TYPES.flatMap((type) => offsetsOf(page.html, type, MOST_MENTIONS))) {
+    const text = scriptAt(page.html, at, Math.max(SHORT_SCRIPT, Math.min(left, LONGEST_JSON)));
+    if (text === null) continue;
+    left -= text.length;
+    if (left < -LONGEST_JSON) break;
+    const isEscaped = /^[^"]{0,200}&(?:quot|#34);/.test(text);
+    roots.push(yield* parseJson(isEscaped ? decodeHTML(text.slice(0, MOST_ESCAPED)) : text));
+    yield;
+  }
+  return yield* readSchema(page, roots, 'script');
+});

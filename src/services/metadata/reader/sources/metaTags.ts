@@ -1,57 +1,66 @@
-import type { Quote, Source } from '../findings';
-import { tagOf, type Page } from '../page/page';
+import { source, type Quote } from '../findings';
+import { tagOf, tagsOf, type Page } from '../page/page';
+import { taggedCurrency } from '../values/currency';
+import { findingsOfRows } from '../values/labels';
+import { priceOf } from '../values/price';
 
-export const PRICE_TAG = 'product:price:amount';
+const PRICE_LABEL = /^(?:price|preis|prix|precio|prezzo|prijs|preço|cena|цена)/i;
 
-function contents(page: Page, ...keys: string[]): string[] {
-  return keys.flatMap((key) => page.tags.get(key) ?? []);
+function quotes(page: Page, ...prefixes: string[]): Quote[] {
+  return prefixes.flatMap((prefix) => {
+    const currency = tagOf(page, `${prefix}:currency`) || taggedCurrency(page);
+    return tagsOf(page, `${prefix}:amount`).map((amount) => ({ amount, currency }));
+  });
 }
 
-function quotes(page: Page, prefix: string): Quote[] {
-  const currency = tagOf(page, `${prefix}:currency`);
-  return contents(page, `${prefix}:amount`).map((amount) => ({ amount, currency }));
+/** The sale's price, if it is one, and then the usual prices. */
+function withSale(page: Page, usual: Quote[]): Quote[] {
+  const amountOf = (quote?: Quote): number => (quote && priceOf(page, quote)?.price) ?? Infinity;
+  const [sale] = quotes(page, 'product:sale_price');
+  return sale && amountOf(sale) < amountOf(usual[0]) ? [sale, ...usual] : usual;
 }
 
-/** The values of a Twitter card's rows, such as label1 "Price" with data1 "$20". */
-function cardRows(page: Page, label: RegExp): string[] {
-  return [1, 2]
-    .filter((row) => label.test(tagOf(page, `twitter:label${row}`)))
-    .map((row) => tagOf(page, `twitter:data${row}`));
+/** A picture's https address, where the page gives one beside its http address. */
+function secured(page: Page, image: string, index: number): string[] {
+  const secure = tagsOf(page, 'og:image:secure_url')[index] ?? '';
+  return /^http:/i.test(image) && /^https:/i.test(secure) ? [secure, image] : [image];
 }
 
-export const openGraph: Source = {
-  gives: ['name', 'image', 'price'],
-  read: (page) => ({
-    names: contents(page, 'og:title'),
-    images: contents(page, 'og:image'),
-    prices: quotes(page, 'product:price'),
-  }),
-};
+export const openGraph = source('Open Graph', (page) => ({
+  names: tagsOf(page, 'og:title'),
+  images: tagsOf(page, 'og:image').flatMap((image, index) => secured(page, image, index)),
+  prices: withSale(page, quotes(page, 'product:price')).map((quote) => ({
+    ...quote,
+    binding: true,
+  })),
+}));
 
-export const productTags: Source = {
-  gives: ['image', 'price', 'brand'],
-  read: (page) => ({
-    images: contents(page, 'og:image:secure_url', 'og:image:url'),
-    prices: ['product:sale_price', 'og:price', 'og:product:price'].flatMap((prefix) =>
-      quotes(page, prefix)
-    ),
-    brands: contents(page, 'product:brand', 'og:brand', 'og:product:brand', 'brand'),
-  }),
-};
+/** A tag that is repeated lists what there is to choose from. */
+function onlyTag(page: Page, key: string): string[] {
+  const contents = [...new Set(tagsOf(page, key))];
+  return contents.length === 1 ? contents : [];
+}
 
-export const twitterCard: Source = {
-  gives: ['name', 'image', 'price', 'brand'],
-  read: (page) => ({
-    names: contents(page, 'twitter:title'),
-    images: contents(page, 'twitter:image', 'twitter:image:src', 'link:image_src'),
-    prices: cardRows(page, /^(?:price|preis|prix|precio|prezzo|prijs|preço|cena|цена)/i).map(
-      (amount) => ({ amount })
-    ),
-    brands: cardRows(page, /^(?:brand|marke|marque|marca)/i),
-  }),
-};
+export const productTags = source('product tags', (page) => ({
+  images: tagsOf(page, 'og:image:secure_url', 'og:image:url'),
+  prices: quotes(page, 'og:price', 'og:product:price'),
+  brands: tagsOf(page, 'product:brand', 'og:brand', 'og:product:brand', 'brand'),
+  colors: onlyTag(page, 'product:color'),
+  sizes: onlyTag(page, 'product:size'),
+  categories: tagsOf(page, 'product:category'),
+}));
 
-export const documentTitle: Source = {
-  gives: ['name'],
-  read: (page) => ({ names: [page.title] }),
-};
+export const twitterCard = source('Twitter card', (page) => {
+  const rows = [1, 2].map((row): [string, string] => [
+    tagOf(page, `twitter:label${row}`),
+    tagOf(page, `twitter:data${row}`),
+  ]);
+  return {
+    names: tagsOf(page, 'twitter:title'),
+    images: tagsOf(page, 'twitter:image', 'twitter:image:src', 'link:image_src'),
+    prices: rows.filter(([label]) => PRICE_LABEL.test(label)).map(([, amount]) => ({ amount })),
+    brands: findingsOfRows(rows).brands,
+  };
+});
+
+export const documentTitle = source('title', (page) => ({ names: [page.title] }));

@@ -1,33 +1,40 @@
-import type { Source } from '../findings';
-import type { Steps } from '../pace';
+import { source } from '../findings';
+import type { Steps } from '@/domain/steps';
 import { attribute, contains, firstAttribute, textOf } from '../page/elements';
 import type { Json } from '../page/looseJson';
 import type { Element } from '../page/outline';
 import type { Page } from '../page/page';
 import { readSchema } from './schema/product';
 import { figuresWithin, spelled } from './visible/figures';
-import { isFormerPrice } from './visible/priceClues';
+import { isFormerPrice } from './visible/priceWords';
 
 type Item = Record<string, Json[]>;
 
-const MOST_ANNOTATIONS = 3000;
+/** How much of the costly work is still allowed on this page. */
+interface Budget {
+  pricesShown: number;
+}
+
+const MOST_ANNOTATIONS = 2000;
+const MOST_PRICES_SHOWN = 40;
 const LONGEST_TERM = 100;
 const OPEN_GRAPH = /^(?:og|product|twitter|fb):/;
 const LINKS = /^(?:image|url|contenturl|availability|itemcondition)$/;
-const TEXTS = /^(?:name|brand|manufacturer|sku|pricecurrency|currency|pricetype)$/;
+const TEXTS =
+  /^(?:name|brand|manufacturer|sku|pricecurrency|currency|pricetype|color|size|category|value)$/;
 const PRICES = /^(?:price|lowprice)$/;
 
 /** "http://schema.org/Product" and "schema:Product" are both "product". */
 const termOf = (written: string): string => written.replace(/^.*[/:#]/, '').toLowerCase();
 
-function valueOf(page: Page, element: Element, property: string): string {
+function valueOf(page: Page, element: Element, property: string, budget: Budget): string {
   if (LINKS.test(property)) {
     return firstAttribute(page, element, ['content', 'href', 'data-src', 'src', 'resource']);
   }
-  if (TEXTS.test(property)) return attribute(page, element, 'content') || textOf(page, element);
-  if (!PRICES.test(property) || isFormerPrice(page, element)) return '';
   const content = attribute(page, element, 'content');
-  if (content) return content;
+  if (TEXTS.test(property)) return content || textOf(page, element);
+  if (!PRICES.test(property) || isFormerPrice(page, element)) return '';
+  if (content || budget.pricesShown-- <= 0) return content ?? '';
   const current = figuresWithin(page, element).find(({ holder }) => !isFormerPrice(page, holder));
   return current ? spelled(current) : '';
 }
@@ -40,15 +47,16 @@ function propertiesOf(page: Page, element: Element, type: string): string[] {
   const written = firstAttribute(page, element, ['itemprop', 'property']).slice(0, LONGEST_TERM);
   if (OPEN_GRAPH.test(written)) return [];
   if (written === '') return type.endsWith('offer') ? ['offers'] : [];
-  return written.split(' ').map(termOf);
+  return [...new Set(written.split(' ', 3).map(termOf))];
 }
 
 /** The page's items in the shape of JSON-LD. Properties outside any item go to `stray`. */
 function* itemsOf(page: Page, stray: Item): Steps<Item[]> {
   const roots: Item[] = [];
-  let scopes: { element: Element; item: Item }[] = [];
+  const scopes: { element: Element; item: Item }[] = [];
+  const budget = { pricesShown: MOST_PRICES_SHOWN };
   for (const element of page.annotated.slice(0, MOST_ANNOTATIONS)) {
-    scopes = scopes.filter((scope) => contains(scope.element, element));
+    while (!contains(scopes.at(-1)?.element ?? element, element)) scopes.pop();
     const holder = scopes.at(-1)?.item ?? stray;
     const type = termOf(
       firstAttribute(page, element, ['itemtype', 'typeof']).slice(0, LONGEST_TERM).trim()
@@ -56,11 +64,12 @@ function* itemsOf(page: Page, stray: Item): Steps<Item[]> {
     const properties = propertiesOf(page, element, type);
     const item = type ? itemOf(type) : null;
     for (const property of properties) {
-      const value = item ?? valueOf(page, element, property);
+      const value = item ?? valueOf(page, element, property, budget);
       if (value) (holder[property] ??= []).push(value);
     }
     if (item) {
-      if (properties.length === 0 || holder === stray) roots.push(item);
+      if (properties.length === 0 || holder === stray || type === 'breadcrumblist')
+        roots.push(item);
       if (properties.includes('brand')) item['@value'] = [textOf(page, element)];
       scopes.push({ element, item });
     }
@@ -70,15 +79,12 @@ function* itemsOf(page: Page, stray: Item): Steps<Item[]> {
 }
 
 /** Microdata and RDFa, which mark the same schema.org terms with different attributes. */
-export const microdata: Source = {
-  gives: ['name', 'image', 'price', 'brand'],
-  *read(page, name) {
-    const stray = itemOf('product');
-    const findings = yield* readSchema(page, yield* itemsOf(page, stray), name, true);
-    // Some themes mark the price but not the product. One such price can only be the page's own.
-    const strayPrices = (stray.offers?.length ?? 0) + (stray.price?.length ?? 0);
-    if (findings.prices?.length || strayPrices !== 1) return findings;
-    const { prices } = yield* readSchema(page, [stray], name, false);
-    return { ...findings, prices };
-  },
-};
+export const microdata = source('microdata', function* (page) {
+  const stray = itemOf('product');
+  const findings = yield* readSchema(page, yield* itemsOf(page, stray), 'markup');
+  // Some themes mark the price but not the product. One such price can only be the page's own.
+  const strayPrices = (stray.offers?.length ?? 0) + (stray.price?.length ?? 0);
+  if (findings.prices?.length || strayPrices !== 1) return findings;
+  const { prices } = yield* readSchema(page, [{ ...stray, name: [] }], 'markup');
+  return { ...findings, prices };
+});

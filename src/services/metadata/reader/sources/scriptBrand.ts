@@ -1,26 +1,39 @@
-import type { Source } from '../findings';
+import { source } from '../findings';
 import { unescaped } from '../page/looseJson';
 import { offsetsOf } from '../page/search';
-import { plainText, spaced } from '../values/words';
+import { isShopName } from '../values/shop';
+import { keyOf, plainText, spaced } from '../values/words';
 
 const MOST_MENTIONS = 150;
-// Follows "brand" in `"brand":"Pine"`, `brandName: 'Pine'`, `data-brand="Pine"` and
-// `"brand":{"name":"Pine"}`, also where the quotes are escaped.
+// Without their first letters, which may be capitals.
+const KEYS = ['rand', 'anufacturer', 'endor'];
+// Follows "brand" in `"brand":"Pine"`, `brandName: 'Pine'`, `data-brand="Pine"`,
+// `"brand":{"name":"Pine"}` and `"name":"Brand","value":"Pine"`, also where the quotes are escaped.
 const STATED =
-  /^(?:_?name)?(?:\\?["']|&quot;)?\s?[:=]\s?(?:\[|\{(?:\\?"|&quot;)name(?:\\?"|&quot;):)?(\\?["']|&quot;)([^"<>{}]{2,120}?)\1/i;
+  /^(?:[_-]?name)?(?:\\?["']|&quot;)?(?:,\\?"\w*values?\\?")?\s?[:=]\s?(?:\[|\{[^{}]{0,60}?(?:"|&quot;)name(?:\\?"|&quot;):)?(\\?["']|&quot;)([^"<>{}]{2,60}?)\1/i;
 
-/** A brand that a script or an attribute mentions anywhere. It counts only if the name has it too. */
-export const scriptBrand: Source = {
-  gives: ['brand'],
-  *read(page, name) {
-    const words = spaced(name);
-    for (const at of offsetsOf(page.html, 'rand', MOST_MENTIONS)) {
-      if (!/b/i.test(page.html.charAt(at - 1))) continue;
-      const brand = plainText(unescaped(STATED.exec(page.html.slice(at + 4, at + 170))?.[2] ?? ''));
-      if (brand && words !== spaced(brand) && words.includes(spaced(brand)))
+/**
+ * A brand that a script or an attribute mentions anywhere. It counts if the product's name has it
+ * too, or if the page mentions no other.
+ */
+export const scriptBrand = source('brand in a script', function* (page, name) {
+  const words = spaced(name);
+  const brands = new Map<string, string>();
+  for (const key of KEYS) {
+    for (const at of offsetsOf(page.html, key, MOST_MENTIONS)) {
+      if (!/[bmv]/i.test(page.html.charAt(at - 1))) continue;
+      const after = at + key.length;
+      const written = STATED.exec(page.html.slice(after, after + 170))?.[2];
+      if (written === undefined) continue;
+      const brand = plainText(unescaped(written));
+      if (keyOf(brand) && words !== spaced(brand) && words.includes(spaced(brand))) {
         return { brands: [brand] };
+      }
+      if (key === 'rand') brands.set(keyOf(brand), brand);
       yield;
     }
-    return {};
-  },
-};
+  }
+  // Code and settings are in lower case, and a shop's scripts also call the shop itself a brand.
+  const [only = '', other] = brands.values();
+  return { brands: !other && /^[A-Z].{2}/.test(only) && !isShopName(page, only) ? [only] : [] };
+});

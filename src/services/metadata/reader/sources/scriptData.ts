@@ -1,7 +1,7 @@
 import { decodeHTML } from 'entities/decode';
-import { hasMinorUnits } from '../../../../domain/currencies';
-import type { Quote, Source } from '../findings';
-import type { Steps } from '../pace';
+import { hasMinorUnits } from '@/domain/currencies';
+import { source, type Quote } from '../findings';
+import type { Steps } from '@/domain/steps';
 import { isScalar, textAt, textsAt, valuesAt } from '../page/json';
 import { isObject, parseLoosely, unescaped, type Json, type JsonObject } from '../page/looseJson';
 import type { Page } from '../page/page';
@@ -119,23 +119,23 @@ function* quoteIn(
 }
 
 /** Analytics data layers, and the state that Next, Nuxt and their like hand to the browser. */
-export const scriptData: Source = {
-  gives: ['image', 'price', 'brand'],
-  *read(page, name) {
-    const objects = yield* objectsNamed(page, name);
-    const prices = [];
-    for (const object of objects) {
-      const [variant] = valuesAt(object, 'variants');
-      const quote =
-        (yield* quoteIn(page, object, PRICE_KEYS)) ?? (yield* quoteIn(page, variant, PRICE_KEYS));
-      if (quote) prices.push(quote);
-    }
-    return {
-      prices,
-      brands: objects.flatMap((object) => textsAt(object, BRAND_KEYS, [...NAME_KEYS, 'label'])),
-      images: objects
-        .flatMap((object) => textsAt(object, IMAGE_KEYS, ['url', 'src']))
-        .filter((image) => /^(?:https?:)?\//.test(image)),
-    };
-  },
-};
+export const scriptData = source('script data', function* (page, name) {
+  const objects = yield* objectsNamed(page, name);
+  const prices = [];
+  for (const object of objects) {
+    const [variant] = valuesAt(object, 'variants');
+    const quote =
+      (yield* quoteIn(page, object, PRICE_KEYS)) ?? (yield* quoteIn(page, variant, PRICE_KEYS));
+    if (quote) prices.push(quote);
+  }
+  return {
+    prices,
+    // Analytics often shorten the brand to a code, such as "jj".
+    brands: objects
+      .flatMap((object) => textsAt(object, BRAND_KEYS, [...NAME_KEYS, 'label']))
+      .filter((brand) => !/^[a-z]{1,3}$/.test(brand)),
+    images: objects
+      .flatMap((object) => textsAt(object, IMAGE_KEYS, ['url', 'src']))
+      .filter((image) => /^(?:https?:)?\//.test(image)),
+  };
+});

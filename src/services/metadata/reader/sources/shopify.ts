@@ -1,27 +1,55 @@
-import type { Source } from '../findings';
-import { textAt, textsAt, valuesAt } from '../page/json';
-import { parseLoosely } from '../page/looseJson';
-import { choicesIn, choicesMet } from '../values/variant';
+import type { Steps } from '@/domain/steps';
+import { source } from '../findings';
+import { textAt, textsAt, textsOf, valuesAt } from '../page/json';
+import { parseLoosely, type Json } from '../page/looseJson';
+import { offsetsOf } from '../page/search';
+import { fieldOfLabel, findingsOfRows } from '../values/labels';
+import { choicesIn, choicesMet, sharedBy } from '../values/variant';
 
 const ANALYTICS = 'var meta = {"product":';
 const LONGEST = 60_000;
+const OPTIONS = '"options":';
+const LONGEST_OPTIONS = 1500;
+const MOST_MENTIONS = 120;
+
+/** A variant's title is its options' values, such as "Red / M". */
+const optionsOf = (variant: Json): string[] => textAt(variant, 'publictitle').split(' / ');
+
+/** The options' names. Only the theme's own copy of the product has them, after each variant's values. */
+function* optionNames(html: string, count: number): Steps<string[]> {
+  for (const at of offsetsOf(html, `${OPTIONS}[`, MOST_MENTIONS)) {
+    const from = at + OPTIONS.length;
+    const [options] = yield* parseLoosely(html.slice(from, from + LONGEST_OPTIONS), 1);
+    const names = textsOf(Array.isArray(options) ? options : [], ['name']);
+    if (names.length === count && names.some(fieldOfLabel)) return names;
+    yield;
+  }
+  return [];
+}
 
 /** The product that every Shopify storefront hands to its analytics, with prices in hundredths. */
-export const shopify: Source = {
-  gives: ['price', 'brand'],
-  *read(page) {
-    const start = page.html.indexOf(ANALYTICS);
-    if (start < 0) return {};
-    const from = start + ANALYTICS.length;
-    const [product] = yield* parseLoosely(page.html.slice(from, from + LONGEST), 1);
-    const choices = choicesIn(page);
-    const variants = valuesAt(product, 'variants');
-    const linked = variants.find(
-      (variant) => choicesMet(choices, [], textsAt(variant, ['id'])) > 0
-    );
-    return {
-      prices: [{ amount: Number(textAt(linked ?? variants[0], 'price')) / 100 }],
-      brands: textsAt(product, ['vendor']),
-    };
-  },
-};
+export const shopify = source('Shopify', function* (page) {
+  const start = page.html.indexOf(ANALYTICS);
+  if (start < 0) return {};
+  const from = start + ANALYTICS.length;
+  const [product] = yield* parseLoosely(page.html.slice(from, from + LONGEST), 1);
+  const choices = choicesIn(page);
+  const variants = valuesAt(product, 'variants');
+  const linked = variants.filter(
+    (variant) => choicesMet(choices, [], textsAt(variant, ['id'])).length > 0
+  );
+  const meant = linked.length > 0 ? linked : variants;
+  const values = optionsOf(meant[0]).map((_, index) =>
+    sharedBy(meant, (variant) => optionsOf(variant)[index] ?? '')
+  );
+  const names = values.some(Boolean) ? yield* optionNames(page.html, values.length) : [];
+  return {
+    ...findingsOfRows(names.map((name, index) => [name, values[index] ?? ''])),
+    prices: meant.map((variant) => ({
+      amount: Number(textAt(variant, 'price')) / 100,
+      linked: linked.length > 0,
+    })),
+    brands: textsAt(product, ['vendor']),
+    categories: textsAt(product, ['type']),
+  };
+});

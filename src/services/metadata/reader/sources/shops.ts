@@ -1,6 +1,6 @@
-import { shopOf } from '../../../../domain/links';
-import type { Source } from '../findings';
-import type { Steps } from '../pace';
+import { shopOf } from '@/domain/links';
+import { source } from '../findings';
+import type { Steps } from '@/domain/steps';
 import { firstAttribute, textOf } from '../page/elements';
 import type { Element } from '../page/outline';
 import type { Page } from '../page/page';
@@ -14,6 +14,8 @@ interface ShopRule {
   image: string[];
   price: string[];
   brand: string[];
+  color: string[];
+  size: string[];
 }
 
 const SHOPS: ShopRule[] = [
@@ -41,6 +43,16 @@ const SHOPS: ShopRule[] = [
       '#tmmSwatches .selected',
     ],
     brand: ['.po-brand .a-span9', '#bylineInfo', '#brand'],
+    color: [
+      '#inline-twister-expanded-dimension-text-color_name',
+      '#variation_color_name .selection',
+      '.po-color .a-span9',
+    ],
+    size: [
+      '#inline-twister-expanded-dimension-text-size_name',
+      '#variation_size_name .selection',
+      '.po-size .a-span9',
+    ],
   },
   {
     host: /(?:^|\.)ebay\.[a-z.]+$/,
@@ -48,6 +60,8 @@ const SHOPS: ShopRule[] = [
     image: [],
     price: ['.x-price-primary', '#prcIsum', '#mm-saleDscPrc'],
     brand: ['.ux-labels-values--brand .ux-labels-values__values'],
+    color: ['.ux-labels-values--color .ux-labels-values__values'],
+    size: ['.ux-labels-values--size .ux-labels-values__values'],
   },
 ];
 
@@ -66,30 +80,29 @@ function* firstValues<Value>(
 }
 
 /** The largest shops, whose pages carry few tags and are too crowded for the general rules. */
-export const shops: Source = {
-  gives: ['name', 'image', 'price', 'brand'],
-  *read(page) {
-    const rule = SHOPS.find(({ host }) => host.test(shopOf(page.url)));
-    if (!rule) return {};
-    const text = (element: Element): string[] => [textOf(page, element)];
-    const names = yield* firstValues(page, rule.name, text);
-    return {
-      names,
-      images: yield* firstValues(page, rule.image, (element) => [
-        firstAttribute(page, element, ['data-old-hires', 'data-a-hires']),
-        /"(https?:[^"]+)"/.exec(firstAttribute(page, element, ['data-a-dynamic-image']))?.[1] ?? '',
-        firstAttribute(page, element, ['src']),
-      ]),
-      prices: yield* firstValues(page, rule.price, (element) =>
-        figuresWithin(page, element)
-          .filter(({ sign }) => sign !== '')
-          .map((figure) => ({ amount: spelled(figure) }))
-      ),
-      // A book's byline is a long row of authors and links.
-      brands: yield* firstValues(page, rule.brand, (element) =>
-        element.endRun - element.firstRun <= 2 ? text(element) : []
-      ),
-      closes: names.length > 0 ? ['price'] : [],
-    };
-  },
-};
+export const shops = source('large shops', function* (page) {
+  const rule = SHOPS.find(({ host }) => host.test(shopOf(page.url)));
+  if (!rule) return {};
+  const text = (element: Element): string[] => [textOf(page, element)];
+  const names = yield* firstValues(page, rule.name, text);
+  return {
+    names,
+    images: yield* firstValues(page, rule.image, (element) => [
+      firstAttribute(page, element, ['data-old-hires', 'data-a-hires']),
+      /"(https?:[^"]+)"/.exec(firstAttribute(page, element, ['data-a-dynamic-image']))?.[1] ?? '',
+      firstAttribute(page, element, ['src']),
+    ]),
+    prices: yield* firstValues(page, rule.price, (element) =>
+      figuresWithin(page, element)
+        .filter(({ sign }) => sign !== '')
+        .map((figure) => ({ amount: spelled(figure) }))
+    ),
+    // A book's byline is a long row of authors and links.
+    brands: yield* firstValues(page, rule.brand, (element) =>
+      element.endRun - element.firstRun <= 2 ? text(element) : []
+    ),
+    colors: yield* firstValues(page, rule.color, text),
+    sizes: yield* firstValues(page, rule.size, text),
+    closes: names.length > 0 ? ['prices'] : [],
+  };
+});

@@ -1,5 +1,5 @@
-import { LIMITS } from '../../../../domain/limits';
-import { fitsWithin } from '../../../../domain/text';
+import { LIMITS } from '@/domain/limits';
+import { fitsWithin } from '@/domain/text';
 import { keyOf, plainText } from './words';
 
 // "Visit the Pine Store", "Brand: Pine" and "by Pine", in the languages of the largest shops.
@@ -13,7 +13,7 @@ const WRAPPERS = [
   /^(?:by|(?:shop|view|see) (?:all|more)(?: from| by)?|more (?:from|by)) (.+)$/i,
 ];
 const NO_BRAND =
-  /^(?:\d*|na|brands?|nobrand|noname|unbranded|unknown|generic|generique|generico|generisch|default|other|notset|notspecified|mystore|true|false|нетбренда)$/;
+  /^(?:\d*|na|brands?|nobrand|noname|unbranded|unknown|generic|generique|generico|generisch|default|other|notset|notspecified|mystore|true|false|nomarca|sinmarca|sansmarque|markenlos|doesnotapply|нетбренда|безбренда)$/;
 
 export function brandOf(written: string): string | null {
   const text = plainText(written);

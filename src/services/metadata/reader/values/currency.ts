@@ -1,8 +1,8 @@
-import { isCurrencyCode } from '../../../../domain/currencies';
-import { tagOf, type Page } from '../page/page';
+import { isCurrencyCode } from '@/domain/currencies';
+import { currenciesOfSign } from '@/domain/currencySigns';
+import { tagOf, valuePerPage, type Page } from '../page/page';
 import { offsetsOf } from '../page/search';
 import { regionalCurrencies } from './region';
-import { currenciesOfSign } from '../../../../domain/currencySigns';
 
 const CURRENCY_TAGS = [
   'product:price:currency',
@@ -16,7 +16,7 @@ const STATED =
 const MOST_MENTIONS = 150;
 
 /** The codes that the page's tags and scripts name as their currency, the most named first. */
-function statedCurrencies(page: Page): string[] {
+const statedCurrencies = valuePerPage((page): string[] => {
   const counts = new Map<string, number>();
   for (const at of offsetsOf(page.html, 'urrency', MOST_MENTIONS)) {
     const code = STATED.exec(page.html.slice(at + 7, at + 60))?.[1]?.toUpperCase();
@@ -25,7 +25,17 @@ function statedCurrencies(page: Page): string[] {
   const [first, second] = [...counts].sort((a, b) => b[1] - a[1]);
   // A currency picker names each of many codes equally often, and so tells nothing.
   const leading = first && (!second || first[1] > second[1]) ? first[0] : '';
-  return [tagOf(page, ...CURRENCY_TAGS).toUpperCase(), leading].filter(isCurrencyCode);
+  return [taggedCurrency(page), leading].flatMap((code) => certainCurrency(code) ?? []);
+});
+
+/** Whether this is written like a currency's code, but names none that the app has, as HRK does. */
+export function isUnknownCode(written: string): boolean {
+  return /^[a-z]{3}$/i.test(written) && !certainCurrency(written) && !currenciesOfSign(written)[0];
+}
+
+/** The currency as the page's tags write it, for an amount that names none itself. */
+export function taggedCurrency(page: Page): string {
+  return tagOf(page, ...CURRENCY_TAGS);
 }
 
 /** The one currency that a code or a sign stands for wherever it is written, if any. */
@@ -36,11 +46,19 @@ export function certainCurrency(written: string): string | null {
   return only && !other && isCurrencyCode(only) ? only : null;
 }
 
-/** The ISO code for a code or sign on this page. With neither, it is the one that the page states. */
-export function currencyOf(page: Page, written: string): string | null {
+/**
+ * The ISO code for a code or sign on this page. With neither, it is the one that the page states.
+ * The currency of another price of the product, if one is `known`, is the surest clue.
+ */
+export function currencyOf(
+  page: Page,
+  written: string,
+  known: string | null = null
+): string | null {
   const certain = certainCurrency(written);
   if (certain) return certain;
   const possible = currenciesOfSign(written);
+  if (known && (possible.length === 0 || possible.includes(known))) return known;
   const stated = statedCurrencies(page);
   if (possible.length === 0) return stated[0] ?? null;
   const clues = [...stated, ...regionalCurrencies(page), ...possible];

@@ -1,16 +1,30 @@
-import { LIMITS } from '../../../../domain/limits';
-import { isWebLink } from '../../../../domain/links';
-import { absolute, type Page } from '../page/page';
+import { LIMITS } from '@/domain/limits';
+import { isWebLink } from '@/domain/links';
+import { absolute, tagsOf, type Page } from '../page/page';
 import { isShopName, mentionsShop } from './shop';
 import { anyWord, keyOf, spaced, wordsOf } from './words';
 
 const UNDRAWABLE = /\.(?:svgz?|ico|mp4|webm|html?)$/i;
 const NOT_THE_PRODUCT = anyWord(
-  '[a-z]*logo(?:s|type|tipo)?\\d*|favicon|apple touch icon|sprites?|spinner|loader|loading|spacer',
+  '[a-z]*logo(?:s|type|tipo)?\\d*|favicon|apple touch icon|android chrome|mstile|icon \\d+x\\d+|sprites?|spinner|loader|loading|spacer',
   'placeholder|no ?(?:image|photo|picture|img)|image not (?:found|available)|coming soon|1x1',
   '(?:transparent|grey) pixel|(?:og|social|share|facebook|fb) (?:default|shar(?:e|ing))|default (?:og|share|social)'
 );
+const STAND_IN_FOLDER = /\/(?:logos?|placeholders?|favicons?)\//i;
+const ICON_LINKS = ['link:icon', 'link:shortcut icon', 'link:apple-touch-icon'];
 const STAND_IN = /^ (?:blank|pixel|transparent|clear|empty|undefined|null) $/;
+
+const FOR_SHARING = anyWord(
+  'shar(?:e|ing)|social|facebook|open ?graph|ogp|default|banner|homepage'
+);
+const THEME_FOLDER = /\/(?:themes?|skins?|templates?|icons?)\//i;
+
+function fileOf(pathname: string): string {
+  return pathname
+    .slice(pathname.lastIndexOf('/') + 1)
+    .replace(/\.\w{3,4}$/, '')
+    .slice(0, 200);
+}
 
 /** A "Crest T-shirt" may well have a picture called crest-logo-front.jpg. */
 function isNamedAfter(page: Page, file: string, name: string): boolean {
@@ -29,14 +43,23 @@ export function imageOf(page: Page, written: string, name: string): string | nul
 
   const { pathname, search } = new URL(url);
   if (UNDRAWABLE.test(pathname) || (pathname === '/' && search === '')) return null;
-  const file = pathname
-    .slice(pathname.lastIndexOf('/') + 1)
-    .replace(/\.\w{3,4}$/, '')
-    .slice(0, 200);
+  const file = fileOf(pathname);
   const isStandIn =
-    /\/(?:logos?|placeholders?)\//i.test(pathname) ||
+    STAND_IN_FOLDER.test(pathname) ||
     STAND_IN.test(spaced(file)) ||
     (isShopName(page, file) && !keyOf(name).includes(keyOf(file))) ||
     (NOT_THE_PRODUCT.test(spaced(file)) && !isNamedAfter(page, file, name));
   return isStandIn ? null : url;
+}
+
+/** Whether a valid picture is likely the one that the shop shares for all of its pages. */
+export function looksSiteWide(page: Page, url: string, name: string): boolean {
+  const { pathname } = new URL(url);
+  const file = fileOf(pathname);
+  return (
+    !isNamedAfter(page, file, name) &&
+    (FOR_SHARING.test(spaced(file)) ||
+      THEME_FOLDER.test(pathname) ||
+      tagsOf(page, ...ICON_LINKS).some((icon) => absolute(icon, page.base) === url))
+  );
 }

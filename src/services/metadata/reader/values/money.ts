@@ -1,6 +1,6 @@
-import { isCurrencyCode } from '../../../../domain/currencies';
-import { toAsciiDigits } from '../../../../domain/text';
-import { currenciesOfSign } from '../../../../domain/currencySigns';
+import { isCurrencyCode } from '@/domain/currencies';
+import { toAsciiDigits } from '@/domain/text';
+import { currenciesOfSign } from '@/domain/currencySigns';
 
 /** A number in a line of text, with the currency sign or code beside it, if any. */
 export interface Figure {
@@ -12,30 +12,33 @@ export interface Figure {
 
 const NUMBER = /\d{1,3}(?:[ '’]\d{3}(?!\d))+(?:[.,]\d{1,2})?|\d+(?:[.,]\d+)*|[.]\d\d(?!\d)/g;
 const NO_CENTS = /^(?:[.,:] ?[-–—]{1,2}|\/-)/;
-const LETTER = /[a-zà-ɏа-я]/i;
+// "118, 99 TL", alone or after its label. In a sentence the same comma would part two numbers.
+const GAP_BEFORE_CENTS = /^((?:\D{0,4}|\D*: ?\D{0,4})\d[\d.,]*?) ?([.,]) ?(\d\d)(?=\D*$)/;
+const TWO_LETTERS = /[a-zà-ɏа-я]{2}/i;
 const LONGEST_SIGN = 6;
 // Currency codes that are far more often an English word or a maker's name.
 const WORDS = new Set(['ALL', 'AMD', 'CUP', 'GEL', 'MAD', 'MOP', 'PEN', 'SOS', 'TOP', 'BOB']);
 
 export function isSign(text: string): boolean {
+  // Feet, where the forint is "Ft".
+  if (/^ft\.?$/.test(text)) return false;
   if (text.length === 1 && text !== 'R' && /[a-z]/i.test(text)) return false;
   return (isCurrencyCode(text) && !WORDS.has(text)) || currenciesOfSign(text).length > 0;
 }
 
-function signEnding(text: string): string {
+export function signEnding(text: string): string {
   for (let length = Math.min(LONGEST_SIGN, text.length); length > 0; length -= 1) {
     const sign = text.slice(-length);
-    const inWord =
-      LETTER.test(sign.charAt(0)) && LETTER.test(text.charAt(text.length - length - 1));
+    const inWord = TWO_LETTERS.test(text.charAt(text.length - length - 1) + sign.charAt(0));
     if (!inWord && sign[0] !== ' ' && isSign(sign)) return sign;
   }
   return '';
 }
 
-function signStarting(text: string): string {
+export function signStarting(text: string): string {
   for (let length = Math.min(LONGEST_SIGN, text.length); length > 0; length -= 1) {
     const sign = text.slice(0, length);
-    const inWord = LETTER.test(sign.slice(-1)) && LETTER.test(text.charAt(length));
+    const inWord = TWO_LETTERS.test(text.slice(length - 1, length + 1));
     if (!inWord && sign !== 'R' && isSign(sign)) return sign;
   }
   return '';
@@ -48,6 +51,7 @@ export function figuresIn(line: string): Figure[] {
     .replace(/[٬，]/g, ',')
     .replace(/[\u200e\u200f]/g, '')
     .replace(/\s+/g, ' ')
+    .replace(GAP_BEFORE_CENTS, '$1$2$3')
     .replace(
       /(\d) ?([€$])(\d\d)(?![\d.,])/,
       (all, units, sign, cents, at: number, whole: string) =>

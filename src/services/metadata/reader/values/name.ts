@@ -1,14 +1,16 @@
-import { LIMITS } from '../../../../domain/limits';
-import { singleLine } from '../../../../domain/text';
+import { singleLine } from '@/domain/text';
 import type { Page } from '../page/page';
-import { isShopName, mentionsShop } from './shop';
-import { anyWord, cutAtWord, keyOf, plainText, shareIn, spaced } from './words';
+import { isShopName, isShopSignature, mentionsShop } from './shop';
+import { anyWord, keyOf, plainText, shareIn, spaced } from './words';
 
 const KEY_OF_CUT_TITLE = 40;
 export const SEPARATOR = /(\s*[|｜]\s*|\s+(?:[-–—•·»>]|::|--)\s+|\s*:\s+)/;
 const BAR = /\s*[|｜]\s*/;
 const OPENING_PITCH =
-  /^(?:\[[^\]]{0,3}[\d.,]+\]|【[^】]*(?:送料|公式|通販|楽天)[^】]*】|buy(?: online)?|shop(?: for)?|acheter|achetez|comprar?|acquista|koop|kup|köp|kjøp|køb|osta|купить|купити)\s+/i;
+  /^(?:\[[^\]]{0,3}[\d.,]+\]|【[^】]*(?:送料|公式|通販|楽天)[^】]*】|save \d+% on|buy(?: online)?|acheter|achetez|comprar?|acquista|koop|kup|köp|kjøp|køb|osta|купить|купити)\s+/i;
+// In a heading it is more likely the name's own first word, as in "Shop light".
+const SHOP_FOR = /^shop(?: for)? /i;
+const GLUED_HOST = /\s*[-–—]\s*((?:www\.)?[\w-]+\.[a-z.]{2,6})$/i;
 const CLOSING_PITCH =
   /\s+(?:(?:(?:jetzt|günstig|online) )*(?:kaufen|bestellen|kopen)|buy online|online (?:at|in|from)|for sale|(?:at (?:the )?)?(?:best|low(?:est)?) prices?|price in |pas cher|au meilleur prix|al mejor precio|купить|купити|по (?:низкой|выгодной|лучшей) цене|в интернет-магазине|satın al|の通販)(?:\b.*|\s.*|[?!.]?)$/i;
 const AT_SHOP =
@@ -18,7 +20,9 @@ const PITCH = anyWord(
   'kaufen|bestellen|kopen|acheter|achat|livraison|comprar|envio|acquista|sklep|купить|купити|цена'
 );
 const NOT_A_NAME =
-  /^(?:home(?:page)?|index|untitled(?:document)?|document|loading|products?|product(?:details?|page)|shop|store|welcome|redirecting|reactapp|startseite|accueil|inicio|главная)?$/;
+  /^(?:home(?:page)?|index|untitled(?:document)?|document|loading|products?|product(?:details?|page)|shop|store|welcome|redirect(?:ing)?|reactapp|startseite|accueil|inicio|главная)?$/;
+
+const ADDRESS = /^https?:\/\/\S+$/i;
 
 export const CUT_SHORT = /(?:\.\.\.|…)$/;
 
@@ -28,7 +32,7 @@ function withoutShop(page: Page, title: string): string {
   while (parts.length > 1 && isShopName(page, parts[0] ?? '')) parts.splice(0, 2);
   const end = parts.findIndex((part, index) => {
     if (index === 0 || index % 2 === 1) return false;
-    if (isShopName(page, part)) return true;
+    if (isShopSignature(page, part)) return true;
     if (parts[index - 1]?.includes(':')) return false;
     return PITCH.test(spaced(part)) || mentionsShop(page, part);
   });
@@ -43,22 +47,24 @@ function beforeBar(title: string): string {
   return isBrandFirst ? `${first} ${second}` : first;
 }
 
-function withoutPitch(page: Page, title: string): string {
+/** The title without the sales words around it. */
+export function withoutPitch(page: Page, title: string): string {
   const opened = title.replace(OPENING_PITCH, '');
   const bare = (opened === title ? title : opened.replace(/ online$/i, '')).replace(
     CLOSING_PITCH,
     ''
   );
-  return bare.replace(AT_SHOP, (all, place: string) => (isShopName(page, place) ? '' : all));
+  const unlessShop = (all: string, place: string): string =>
+    isShopSignature(page, place) ? '' : all;
+  return bare.replace(AT_SHOP, unlessShop).replace(GLUED_HOST, unlessShop);
 }
 
-/** "Pine – furniture for life" on a page whose heading and other title name a product. */
-function isSlogan(page: Page, title: string, [heading]: string[]): boolean {
-  return (
-    heading !== undefined &&
-    shareIn(heading, title) < 0.2 &&
-    isShopName(page, title.split(SEPARATOR)[0] ?? '')
+/** A title without the shop's name and well-known sales words, or null if nothing else is in it. */
+export function bareName(page: Page, title: string): string | null {
+  const bare = singleLine(
+    withoutPitch(page, beforeBar(withoutShop(page, title))).replace(SHOP_FOR, '')
   );
+  return NOT_A_NAME.test(keyOf(bare)) || ADDRESS.test(bare) || isShopName(page, bare) ? null : bare;
 }
 
 /** Whether a title starts as the heading does, for so long that the shop may have cut it to fit. */
@@ -67,9 +73,9 @@ export function completes(heading: string, title: string): boolean {
   return start.length === KEY_OF_CUT_TITLE && keyOf(title).startsWith(start);
 }
 
-/** Whether `heading` is what is left of `title` without padding. */
-function isCoreOf(title: string, heading: string): boolean {
-  if (CUT_SHORT.test(heading) || shareIn(heading, title) < 1) return false;
+/** Whether `heading` is what is left of `title` without padding, in whatever language that is. */
+export function isCoreOf(title: string, heading: string): boolean {
+  if (shareIn(heading, title) < 1) return false;
   const key = keyOf(heading);
   const isPhrase = heading.includes(' ');
   const segments = title.split(SEPARATOR).map(keyOf);
@@ -80,22 +86,10 @@ function isCoreOf(title: string, heading: string): boolean {
     : key.length >= segment.length * 0.35;
 }
 
-/**
- * The product's name within a title. The page's `headings` show where the padding starts, in any
- * language; without one, only the shop's name and well-known sales words are dropped.
- */
-export function nameOf(page: Page, written: string, headings: string[]): string | null {
-  const title = plainText(written);
-  const bare = singleLine(withoutPitch(page, beforeBar(withoutShop(page, title))));
-  if (NOT_A_NAME.test(keyOf(bare)) || isShopName(page, bare)) return null;
-  const core =
-    headings.find((heading) => isCoreOf(title, heading)) ??
-    headings.find(
-      (heading) =>
-        (CUT_SHORT.test(bare) || completes(heading, bare)) && keyOf(heading).startsWith(keyOf(bare))
-    );
-  if (core === undefined && isSlogan(page, title, headings)) return null;
-  return cutAtWord(core ?? bare, LIMITS.name) || null;
+/** Whether two texts are wordings of one name: most of either is in the other, and neither is a scrap. */
+export function isRewording(one: string, other: string): boolean {
+  const shares = [shareIn(one, other), shareIn(other, one)];
+  return Math.max(...shares) >= 0.6 && Math.min(...shares) >= 0.35;
 }
 
 /** `name` without what a separator adds to the name that the page's data states. */

@@ -1,27 +1,26 @@
-import { hasMinorUnits } from '../../../../domain/currencies';
-import { LIMITS } from '../../../../domain/limits';
+import { hasMinorUnits } from '@/domain/currencies';
+import { LIMITS } from '@/domain/limits';
+import type { PagePrice } from '@/domain/types';
 import type { Quote } from '../findings';
 import type { Page } from '../page/page';
-import { certainCurrency, currencyOf } from './currency';
+import { certainCurrency, currencyOf, isUnknownCode, taggedCurrency } from './currency';
 import { figuresIn, valueOf, type Figure } from './money';
 import { groupsWithDot } from './region';
 import { plainText } from './words';
 
-export interface Price {
-  amount: number;
-  currency: string | null;
-}
-
 const LONGEST_QUOTE = 80;
 const THREE_DECIMALS = ['BHD', 'JOD', 'KWD', 'OMR', 'TND', 'LYD'];
 const CENTS_UNUSED = ['IDR', 'COP', 'HUF', 'ARS'];
+const PADDED_CENTS = /^\d{2,3}\.\d\d0$/;
 const DOT_IS_DECIMAL = ['USD', 'GBP', 'CAD', 'AUD', 'NZD', 'INR'];
 
 function groups(page: Page, mark: string, figure: Figure, currency: string): boolean {
   if (THREE_DECIMALS.includes(currency)) return false;
   if (mark === ',' || !hasMinorUnits(currency) || CENTS_UNUSED.includes(currency)) return true;
-  // A bare number is written for machines, and by the standards its dot is a decimal point.
-  return groupsWithDot(page) || (figure.sign !== '' && !DOT_IS_DECIMAL.includes(currency));
+  if (figure.sign !== '') return groupsWithDot(page) || !DOT_IS_DECIMAL.includes(currency);
+  // A bare number is written for machines, and by the standards its dot is a decimal point. Yet
+  // shops also put "1.299" there as they show it.
+  return groupsWithDot(page) && !(currency === 'EUR' && PADDED_CENTS.test(figure.digits));
 }
 
 /** Rounds in decimal, where 1.005 × 100 would fall short of 100.5. */
@@ -36,16 +35,26 @@ function figureOf(written: string): Figure | undefined {
   return figures.find(({ sign }) => sign !== '') ?? figures[0];
 }
 
-/** The quote as a price that the editor accepts, or null. A price of 0 stands for "not known". */
-export function priceOf(page: Page, quote: Quote): Price | null {
+/**
+ * The quote as a price that the editor accepts, or null. A price of 0 stands for "not known", and
+ * one in a currency that the app lacks would pass for one in the user's own.
+ */
+export function priceOf(page: Page, quote: Quote, known: string | null = null): PagePrice | null {
   const figure = typeof quote.amount === 'string' ? figureOf(quote.amount) : undefined;
   if (figure ? !/[1-9]/.test(figure.digits) : !(Number(quote.amount) > 0)) return null;
   const stated = plainText(quote.currency ?? '');
-  const currency = certainCurrency(stated) ?? currencyOf(page, figure?.sign || stated);
-  const amount = rounded(
+  const code = stated || /^[A-Z]{3}$/.exec(figure?.after || figure?.before || '')?.[0];
+  if (!figure?.sign && isUnknownCode(code ?? taggedCurrency(page))) return null;
+  const currency = certainCurrency(stated) ?? currencyOf(page, figure?.sign || stated, known);
+  const price = rounded(
     figure
       ? valueOf(figure.digits, (mark) => groups(page, mark, figure, currency ?? ''))
       : Number(typeof quote.amount === 'number' && quote.amount)
   );
-  return amount > 0 && amount <= LIMITS.price ? { amount, currency } : null;
+  return price > 0 && price <= LIMITS.price ? { price, currency } : null;
+}
+
+/** Whether a price written for machines is the one on show with its point in another place. */
+export function isMisplaced(written: number, shown: number): boolean {
+  return [100, 1000, 0.001].some((factor) => rounded(shown * factor) === written);
 }

@@ -1,4 +1,4 @@
-import { shopOf } from '../../../../domain/links';
+import { shopOf } from '@/domain/links';
 import type { Page } from '../page/page';
 
 // Only the places whose currency shares its sign with another.
@@ -16,6 +16,7 @@ const CURRENCY_OF_COUNTRY = new Map(
     cl: 'CLP',
     co: 'COP',
     uy: 'UYU',
+    do: 'DOP',
     jp: 'JPY',
     cn: 'CNY',
     se: 'SEK',
@@ -34,10 +35,11 @@ const COUNTRY_OF_LANGUAGE = new Map(
   Object.entries({ ja: 'jp', zh: 'cn', sv: 'se', nb: 'no', nn: 'no', no: 'no', da: 'dk', is: 'is' })
 );
 const GROUPS_WITH_DOT = /^(?:de|es|it|nl|pt|tr|da|id|ro|el|vi|hr|sl|sr|is)\b/;
+const HAN = /[\u4e00-\u9fff]/;
 const COUNTRY_IN_PATH = /^[^/]*\/\/[^/]*\/(?:[a-z]{2}[-_/])?([a-z]{2})(?:[-_][a-z]{2})?\//;
 
 /** The currencies of the countries that the address and the language point to, surest first. */
-export function regionalCurrencies({ url, locale, html }: Page): string[] {
+export function regionalCurrencies({ url, locale, title, html }: Page): string[] {
   const labels = shopOf(url).split('.');
   // ".co" is sold worldwide as a short ".com".
   const domain = labels.at(-1) === 'co' && labels.at(-2) !== 'com' ? '' : labels.at(-1);
@@ -48,8 +50,8 @@ export function regionalCurrencies({ url, locale, html }: Page): string[] {
     /^[^/]*\/\/[^/]*\/([a-z]{2})\//.exec(url)?.[1],
     labels[0],
     subtags.at(-1),
-    // "Shopping" in traditional characters: 元 is then not the mainland's.
-    html.includes('購物') ? 'tw' : '',
+    // A Chinese page that writes "shopping" in traditional characters is not the mainland's.
+    (language === 'zh' || HAN.test(title)) && html.includes('購物') ? 'tw' : '',
     COUNTRY_OF_LANGUAGE.get(language),
   ].flatMap((country) => CURRENCY_OF_COUNTRY.get(country ?? '') ?? []);
 }

@@ -1,11 +1,12 @@
-import { shopOf } from '../../../../domain/links';
-import type { Page } from '../page/page';
-import { keyOf, wordsOf } from './words';
+import { shopOf } from '@/domain/links';
+import { isProductType, tagOf, tagsOf, valuePerPage, type Page } from '../page/page';
+import { keyOf, plainText, wordsOf } from './words';
 
 const FILLER = new Set(
   `www com co org net the and official site website online shop store onlineshop webshop boutique
   tienda loja sklep eshop inc ltd llc gmbh us usa uk eu ca au nz de fr it es nl ru jp united states
-  kingdom canada australia ireland europe india deutschland france wholesale интернет магазин
+  kingdom canada australia ireland europe india deutschland france wholesale espana italia nederland
+  schweiz osterreich интернет магазин
   公式 通販`.split(/\s+/)
 );
 
@@ -15,26 +16,42 @@ function essence(text: string): string {
     .join('');
 }
 
+/** What the shop calls itself: its host, and its name in the page's tags. */
+const shopNamesOf = valuePerPage((page) => {
+  const host = shopOf(page.url).replace(/:\d+$/, '');
+  // Some themes fill the site's name with the page's title.
+  const isTitle = isProductType(page) && page.siteName === plainText(tagOf(page, 'og:title'));
+  const siteName = isTitle && page.siteName.split(' ').length > 3 ? '' : page.siteName;
+  return [host, ...host.split('.').slice(0, -1), siteName, siteName.split(/ [|–-] /)[0] ?? '']
+    .filter((name) => name !== '')
+    .map((name) => ({ key: keyOf(name), core: essence(name) }));
+});
+
 /** Whether the text is only the shop's name: "Pine", "Pine.test" or "The Pine Online Store". */
 export function isShopName(page: Page, text: string): boolean {
-  const host = shopOf(page.url).replace(/:\d+$/, '');
-  const labels = host.split('.');
-  const names = [
-    host,
-    ...labels.slice(0, -1),
-    page.siteName,
-    page.siteName.split(/ [|–-] /)[0] ?? '',
-  ];
   const [key, core] = [keyOf(text), essence(text)];
-  return names.some(
-    (name) => name !== '' && (keyOf(name) === key || (core !== '' && essence(name) === core))
+  return shopNamesOf(page).some((name) => name.key === key || (core !== '' && name.core === core));
+}
+
+/** The same for the end of a title, where the name of the shop's account or app counts too. */
+export function isShopSignature(page: Page, text: string): boolean {
+  const aliases = tagsOf(page, 'twitter:site', 'al:ios:app_name').map((tag) =>
+    essence(plainText(tag))
   );
+  return isShopName(page, text) || (essence(text) !== '' && aliases.includes(essence(text)));
 }
 
 /** Whether the shop's name is among the words of the text. */
 export function mentionsShop(page: Page, text: string): boolean {
   const key = keyOf(text);
-  return [...shopOf(page.url).split('.').slice(0, -1), page.siteName]
-    .map(essence)
-    .some((name) => name.length > 2 && key.includes(name));
+  return shopNamesOf(page).some(({ core }) => core.length > 2 && key.includes(core));
+}
+
+/** "The Pine Online Store" as "Pine". */
+export function withoutFiller(shopName: string): string {
+  return shopName
+    .replace(/[®™]|\.\w+$/g, '')
+    .split(' ')
+    .filter((word) => !FILLER.has(keyOf(word)))
+    .join(' ');
 }

@@ -1,10 +1,16 @@
 import type { Address } from '../page/page';
 
+const LONGEST_LINK = 1000;
 const NOT_A_CHOICE = /^(?:utm_|_)|^(?:ref|page|q|qty|quantity|lang|locale|country|currency)$/;
 
 /** The `key=value` pairs of a link's query and fragment. A bare fragment has an empty key. */
 function pairsOf(link: string): string[] {
-  const [, ...parts] = link.toLowerCase().replace(/&amp;/g, '&').split(/[?#&]/, 30);
+  const [, ...parts] = link
+    .slice(0, LONGEST_LINK)
+    .toLowerCase()
+    .replace(/&amp;/g, '&')
+    .replace(/\+|%20/g, ' ')
+    .split(/[?#&]/, 30);
   return parts
     .map((part) => (part.includes('=') ? part : `=${part}`))
     .filter((pair) => !pair.endsWith('=') && !NOT_A_CHOICE.test(pair.split('=')[0] ?? ''));
@@ -15,12 +21,17 @@ export function choicesIn({ url, pastedUrl = '' }: Address): string[] {
   return [...new Set([...pairsOf(pastedUrl), ...pairsOf(url)])];
 }
 
-/** How many of the link's choices a variant with these addresses and ids answers to. */
-export function choicesMet(choices: string[], links: string[], ids: string[]): number {
-  if (choices.length === 0) return 0;
+/** Those of the link's choices that a variant with these addresses and ids answers to. */
+export function choicesMet(choices: string[], links: string[], ids: string[]): string[] {
   const pairs = links.flatMap(pairsOf);
   const values = ids.map((id) => id.toLowerCase());
   return choices.filter(
     (choice) => pairs.includes(choice) || values.includes(choice.slice(choice.indexOf('=') + 1))
-  ).length;
+  );
+}
+
+/** The one value that all of these variants have, if they agree. */
+export function sharedBy<Variant>(variants: Variant[], valueOf: (one: Variant) => string): string {
+  const [only = '', other] = new Set(variants.map(valueOf));
+  return other === undefined ? only : '';
 }

@@ -1,12 +1,14 @@
 import { decodeHTML } from 'entities/decode';
-import { fitsWithin, firstCharacters, fold, singleLine } from '../../../../domain/text';
+import { fold, tidyName, withoutPiledMarks } from '@/domain/text';
 
 const LONGEST_TEXT = 500;
 const MARKUP = /<\/?(?:a|b|br|div|em|font|h\d|i|p|small|span|strong|su[bp])(?:\s[^<>]*)?\/?>/gi;
-const CONTROLS = /[^\t-\r -~\u00a0-\uffff]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff\ufffd]/g;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\ufeff\ufffd]/g;
 const BROKEN_PAIR = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const PUNCTUATION =
   /[\s!-/:-@[-`{-~\u00a1-\u00bf\u00d7\u2000-\u206f\u2190-\u27bf\u3000-\u3004\u3008-\u301f\u30fb]+/g;
+const UNSPACED = /[\u3041-\u9fff]/;
+const UNSPACED_PAIR = /[\u3041-\u9fff]{1,2}/g;
 const UNFILLED = /\{\{|\$\{|^(?:undefined|null|none|n\/a|\[object object\])$/i;
 
 /** One clean line from text that may hold entities, escaped twice over, and tags. */
@@ -15,7 +17,8 @@ export function plainText(written: string): string {
   for (let round = 0; round < 2 && /&#?\w+;/.test(text); round += 1) {
     text = text.replace(/&#?\w+;/g, (entity) => decodeHTML(entity));
   }
-  text = singleLine(text.replace(MARKUP, ' ').replace(CONTROLS, '').replace(BROKEN_PAIR, '$1'));
+  text = text.replace(MARKUP, ' ').replace(INVISIBLE, '').replace(BROKEN_PAIR, '$1');
+  text = tidyName(withoutPiledMarks(text));
   return UNFILLED.test(text) ? '' : text;
 }
 
@@ -31,18 +34,11 @@ export function keyOf(text: string): string {
 
 /** How much of `text`, from 0 to 1, is made of words that `other` has too. */
 export function shareIn(text: string, other: string): number {
-  const words = wordsOf(text);
+  // Chinese and Japanese set no spaces, so pairs of letters stand in for their words.
+  const words = wordsOf(UNSPACED.test(text) ? text.replace(UNSPACED_PAIR, ' $& ') : text);
   const key = keyOf(other);
   const length = (some: string[]): number => some.join('').length;
   return length(words.filter((word) => key.includes(word))) / (length(words) || 1);
-}
-
-/** Cuts text to `limit` characters, at a word where there is one near the end. */
-export function cutAtWord(text: string, limit: number): string {
-  if (fitsWithin(text, limit)) return text;
-  const head = firstCharacters(text, limit);
-  const space = text[head.length] === ' ' ? head.length : head.lastIndexOf(' ');
-  return (space > head.length / 2 ? head.slice(0, space) : head).replace(/[\s,;:|/(–—-]+$/, '');
 }
 
 /** A pattern for any of these alternatives as whole words, in text with a space around each word. */

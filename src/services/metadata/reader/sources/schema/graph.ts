@@ -1,9 +1,10 @@
-import type { Steps } from '../../pace';
+import type { Steps } from '@/domain/steps';
 import { listOf, membersOf, textAt, textsAt } from '../../page/json';
 import { isObject, type Json, type JsonObject } from '../../page/looseJson';
 
 export interface Graph {
   products: JsonObject[];
+  breadcrumbs: JsonObject[];
   /** The node that a reference such as `{ "@id": "#brand" }` points to, or else the value itself. */
   resolve: (value: Json) => Json;
 }
@@ -11,7 +12,7 @@ export interface Graph {
 const MOST_NODES = 3000;
 const MOST_PRODUCTS = 100;
 const PRODUCT = /(?:^|[/:#])(?:(?:individual|some)?product(?:s|group|model)?|book|vehicle|car)$/i;
-const OTHER_PRODUCTS = /^(?:itemlistelement|is\w+(?:to|for)|hasoffercatalog|breadcrumb)$/;
+const OTHER_PRODUCTS = /^(?:itemlistelement|is\w+(?:to|for)|hasoffercatalog)$/;
 
 function isProduct(node: JsonObject): boolean {
   const members = membersOf(node);
@@ -24,16 +25,18 @@ function isProduct(node: JsonObject): boolean {
 /** Finds the products in schema.org data of any shape, leaving out lists of other products. */
 export function* graphOf(roots: Json[]): Steps<Graph> {
   const products: JsonObject[] = [];
+  const breadcrumbs: JsonObject[] = [];
   const byId = new Map<string, JsonObject>();
   const queue = roots.slice(0, MOST_NODES);
   for (let next = 0; next < queue.length && products.length < MOST_PRODUCTS; next += 1) {
     const node = queue[next];
-    let children = Array.isArray(node) ? listOf(node) : [];
+    let children = Array.isArray(node) && queue.length < MOST_NODES ? listOf(node) : [];
     if (isObject(node)) {
       const members = membersOf(node);
       if (members.size > 2 && members.has('@id')) byId.set(textAt(node, '@id'), node);
       const [offered] = listOf(members.get('itemoffered'));
       if (isProduct(node)) products.push(node);
+      else if (/breadcrumblist$/i.test(textAt(node, '@type'))) breadcrumbs.push(node);
       else if (isObject(offered)) products.push({ offers: node, ...offered });
       else
         children = [...members].flatMap(([key, value]) =>
@@ -46,6 +49,7 @@ export function* graphOf(roots: Json[]): Steps<Graph> {
   }
   return {
     products,
+    breadcrumbs,
     resolve: (value) =>
       (isObject(value) && membersOf(value).size <= 2 && byId.get(textAt(value, '@id'))) || value,
   };

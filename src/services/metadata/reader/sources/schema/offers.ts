@@ -1,65 +1,66 @@
 import type { Quote } from '../../findings';
-import { isScalar, textAt, textsAt, valuesAt } from '../../page/json';
+import { isScalar, textAt, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
 
 export interface Offer {
   quote: Quote;
-  /** The addresses and ids by which a link can name it. */
-  links: string[];
-  ids: string[];
+  formerPrices: Quote[];
   /** 0 for new goods in stock, and more for sold-out or used ones. */
   drawbacks: number;
 }
 
-const NOT_THE_CURRENT_PRICE =
-  /list|strike|msrp|srp|regular|retail|invoice|minimumadvertised|installment/i;
-const ID_KEYS = ['sku', 'productid', 'mpn', 'gtin', 'gtin13', 'gtin12', 'color', 'size'];
+const MOST_SPECIFICATIONS = 6;
+const FORMER_PRICE = /list|strike|msrp|srp|regular|retail/i;
+const NOT_THE_PRICE = /invoice|minimumadvertised|installment|downpayment|delivery|subscription/i;
 
-function identifiersOf(node: Json): Pick<Offer, 'links' | 'ids'> {
-  return { links: textsAt(node, ['url', '@id']), ids: textsAt(node, ID_KEYS) };
-}
+const typeOf = (specification: Json): string =>
+  textAt(specification, 'pricetype', 'pricecomponenttype', '@type').slice(-40);
 
-function isCurrent(specification: Json): boolean {
+function isForEveryone(specification: Json): boolean {
   return (
-    !NOT_THE_CURRENT_PRICE.test(textAt(specification, 'pricetype', 'pricecomponenttype')) &&
+    !NOT_THE_PRICE.test(typeOf(specification)) &&
     valuesAt(specification, 'validformembertier', 'billingduration').length === 0
   );
 }
 
-function quoteOf(offer: Json): Quote | undefined {
-  const isPerUnit = (node: Json): number => valuesAt(node, 'referencequantity').length;
-  const specifications = valuesAt(offer, 'pricespecification')
-    .slice(0, 8)
-    .filter(isCurrent)
-    .sort((a, b) => isPerUnit(a) - isPerUnit(b));
-  for (const holder of [offer, ...specifications]) {
-    const amount = valuesAt(holder, 'price', 'lowprice', 'minprice')
-      .flatMap((value) => (isScalar(value) ? [value] : valuesAt(value, '@value', 'value')))
-      .filter(isScalar)
-      .find((value) => /[1-9]/.test(String(value).slice(0, 80)));
-    if (amount === undefined) continue;
-    const currencies = [holder, offer, ...specifications].map((node) =>
-      textAt(node, 'pricecurrency', 'currency')
-    );
-    return { amount, currency: currencies.find(Boolean) };
-  }
-  return undefined;
+function amountOf(holder: Json, ...keys: string[]): string | number | undefined {
+  return valuesAt(holder, ...keys)
+    .slice(0, 4)
+    .map((value) => (isScalar(value) ? value : valuesAt(value, '@value', 'value')[0]))
+    .filter(isScalar)
+    .find((value) => /[1-9]/.test(String(value).slice(0, 80)));
 }
 
 /** The price of an Offer, an AggregateOffer or a product that states its own. */
 export function offerOf(node: Json, owners: Json[]): Offer | undefined {
-  const quote = quoteOf(node);
+  const specifications = valuesAt(node, 'pricespecification')
+    .slice(0, MOST_SPECIFICATIONS)
+    .filter(isForEveryone);
+  const isPerUnit = (holder: Json): number => valuesAt(holder, 'referencequantity').length;
+  const former = specifications.filter((each) => FORMER_PRICE.test(typeOf(each)));
+  const current = specifications
+    .filter((each) => !former.includes(each))
+    .sort((a, b) => isPerUnit(a) - isPerUnit(b));
+  const sale = current.filter((each) => /saleprice/i.test(typeOf(each)) && !isPerUnit(each));
+
+  function quotesOf(holder: Json): Quote[] {
+    const amount = amountOf(holder, 'price', 'lowprice', 'minprice');
+    if (amount === undefined) return [];
+    const stating = [holder, node, ...current, ...owners].find((each) =>
+      textAt(each, 'pricecurrency', 'currency')
+    );
+    const binding = holder === node && amount === amountOf(node, 'price');
+    return [{ amount, currency: textAt(stating, 'pricecurrency', 'currency'), binding }];
+  }
+
+  const [quote] = [...sale, node, ...current].flatMap(quotesOf);
   if (!quote) return undefined;
-  const identifiers = [node, ...valuesAt(node, 'itemoffered').slice(0, 1), ...owners].map(
-    identifiersOf
-  );
-  const inherited = owners.map((owner) => textAt(owner, 'pricecurrency')).find(Boolean);
+  const availability = textAt(node, 'availability').slice(-40);
   return {
-    quote: { ...quote, currency: quote.currency ?? inherited },
-    links: identifiers.flatMap(({ links }) => links),
-    ids: identifiers.flatMap(({ ids }) => ids),
+    quote: { ...quote, discontinued: /discontinued/i.test(availability) },
+    formerPrices: former.flatMap(quotesOf),
     drawbacks:
-      Number(/out_?of|soldout|discontinued/i.test(textAt(node, 'availability'))) +
-      2 * Number(/used|refurb|damaged/i.test(textAt(node, 'itemcondition'))),
+      Number(/out_?of|soldout|discontinued/i.test(availability)) +
+      2 * Number(/used|refurb|damaged/i.test(textAt(node, 'itemcondition').slice(-40))),
   };
 }

@@ -1,9 +1,21 @@
-import type { Source } from '../../findings';
-import { ancestry, attribute, hintsOf, runCount, runText } from '../../page/elements';
-import type { Run } from '../../page/outline';
-import type { Page } from '../../page/page';
-import { isShopName } from '../../values/shop';
-import { anyWord, keyOf, spaced } from '../../values/words';
+import { source } from '../../findings';
+import {
+  ancestry,
+  attribute,
+  contains,
+  firstAttribute,
+  hasHint,
+  runCount,
+  runText,
+  textOf,
+} from '../../page/elements';
+import type { Element, Run } from '../../page/outline';
+import { tagOf, type Page } from '../../page/page';
+import { elementsMentioning } from '../../page/search';
+import { fieldOfLabel } from '../../values/labels';
+import { SEPARATOR } from '../../values/name';
+import { isShopName, withoutFiller } from '../../values/shop';
+import { anyWord, keyOf, plainText, spaced } from '../../values/words';
 import { anchorsOf } from './heading';
 import { branchOf, isElsewhere } from './surroundings';
 
@@ -12,76 +24,142 @@ const RUNS_NEAR = 400;
 const RUNS_AFTER = 1500;
 const LONGEST_ROW = 300;
 const LONGEST_BRAND = 40;
-const LABEL =
-  /^(?:brand(?: name)?|manufacturer|vendor|designer|marke|hersteller|marque|fabricant|marca|fabricante|produttore|merk|marka|producent|značka|výrobce|výrobca|varumärke|mærke|merke|tuotemerkki|kaubamärk|бренд|производитель|виробник|торговая марка|ブランド|メーカー|品牌|브랜드|מותג|יצרן)\s*(?:[:：]\s*(.*))?$/i;
 const BRAND_HINT = anyWord('brand(?:name)?|vendor|manufacturer|designer');
-const SHOP_HINT = anyWord('navbar|site|logo|header');
-const BRAND_LINK = /\/(?:brands?|designers?|manufacturers?|marken?|marques?|marcas?|vendors)[/?]./i;
-
-function isBrandElement(page: Page, { parent }: Run): boolean {
-  return ancestry(parent, 3, (element) => runCount(page, element) <= 2).some(
-    (element) =>
-      (BRAND_HINT.test(hintsOf(page, element)) && !SHOP_HINT.test(hintsOf(page, element))) ||
-      BRAND_LINK.test(attribute(page, element, 'href') ?? '')
-  );
-}
-
-/** The value of a row such as "Brand: Pine", which may be in the same run or the next. */
-function labelled(page: Page, index: number): string {
-  const match = LABEL.exec(runText(page, page.runs[index]));
-  // A link that says "Brand" is a menu entry.
-  if (!match || page.runs[index]?.parent.tag === 'a') return '';
-  const next = runText(page, page.runs[index + 1]);
-  return (
-    match[1] || (next === ':' ? runText(page, page.runs[index + 2]) : next.replace(/^: ?/, ''))
-  );
-}
+const SHOP_HINT = anyWord('navbar|site|logo|header|btn|button|color|text brand|bg brand');
+const BRAND_FOLDERS = [
+  'brand',
+  'designer',
+  'manufacturer',
+  'marke',
+  'marque',
+  'marca',
+  'merken',
+  'vendor',
+];
+const BRAND_LINK = new RegExp(`/(?:${BRAND_FOLDERS.join('|')})[sn]?[/?].`, 'i');
 
 function isPlausible(brand: string, name: string): boolean {
   return (
     brand.length > 1 &&
     brand.length <= LONGEST_BRAND &&
-    !/^(?:by|from)$/i.test(brand) &&
+    !/^(?:by|from)$|[:：]$/i.test(brand) &&
+    fieldOfLabel(brand) === undefined &&
     keyOf(brand) !== keyOf(name)
   );
 }
 
-/** A brand that stands by the heading, or in the table of details below it. */
-export const shownBrand: Source = {
-  gives: ['brand'],
-  *read(page, name) {
-    const anchors = yield* anchorsOf(page, name);
-    const start = anchors[0]?.firstRun ?? Infinity;
-    const end = Math.min(page.runs.length, start + RUNS_AFTER);
-    for (let index = Math.max(0, start - RUNS_AROUND); index < end; index += 1) {
-      if (index % 20 === 0) yield;
-      const run = page.runs[index];
-      if (!run || run.end - run.start > LONGEST_ROW) continue;
-      const isMarked = index <= start + RUNS_AROUND && isBrandElement(page, run);
-      const brand = labelled(page, index) || (isMarked ? runText(page, run) : '');
-      // Far down the page, a table may be about another product.
-      const belongs =
-        index < start + RUNS_NEAR || (brand !== '' && spaced(name).includes(spaced(brand)));
-      if (
-        belongs &&
-        isPlausible(brand, name) &&
-        !isElsewhere(page, branchOf(run.parent, anchors))
-      ) {
+const isIn = (name: string, brand: string): boolean =>
+  keyOf(brand) !== '' && spaced(name).includes(spaced(brand));
+
+/** The value of a row such as "Brand: Pine", which may be in the same run or the next. */
+function labelledBrand(page: Page, index: number): string {
+  const [label = '', value] = runText(page, page.runs[index]).split(/\s?[:：]\s?/, 2);
+  // A link that says "Brand" is a menu entry.
+  if (fieldOfLabel(label) !== 'brands' || page.runs[index]?.parent.tag === 'a') return '';
+  const next = runText(page, page.runs[index + 1]);
+  return value || (next === ':' ? runText(page, page.runs[index + 2]) : next.replace(/^: ?/, ''));
+}
+
+/** A row that is labelled as the brand, by the heading or in the table of details below it. */
+export const brandRow = source('brand row', function* (page, name) {
+  const anchors = yield* anchorsOf(page, name);
+  const start = anchors[0]?.firstRun ?? Infinity;
+  const end = Math.min(page.runs.length, start + RUNS_AFTER);
+  for (let index = Math.max(0, start - RUNS_AROUND); index < end; index += 1) {
+    if (index % 20 === 0) yield;
+    const run = page.runs[index];
+    const brand = run && run.end - run.start <= LONGEST_ROW ? labelledBrand(page, index) : '';
+    // Far down the page, a table may be about another product.
+    if (
+      run &&
+      isPlausible(brand, name) &&
+      (index < start + RUNS_NEAR || isIn(name, brand)) &&
+      !isElsewhere(page, branchOf(run.parent, anchors))
+    ) {
+      return { brands: [brand] };
+    }
+  }
+  return {};
+});
+
+function isMarkedAsBrand(page: Page, inner: Element): boolean {
+  return ancestry(inner, 3, (element) => runCount(page, element) <= 2).some(
+    (element) =>
+      (hasHint(page, [element], BRAND_HINT) && !hasHint(page, [element], SHOP_HINT)) ||
+      BRAND_LINK.test(attribute(page, element, 'href') ?? '')
+  );
+}
+
+/** Shops link the brand at the start of the heading, or just below it where the name starts with it. */
+function isLinkedByHeading(page: Page, run: Run, anchor: Element, name: string): boolean {
+  const text = runText(page, run);
+  return (
+    ancestry(run.parent, 2).some((each) => each.tag === 'a' && runCount(page, each) === 1) &&
+    (contains(anchor, run.parent)
+      ? run === page.runs[anchor.firstRun] && runCount(page, anchor) > 1
+      : run.start > anchor.offset && name.startsWith(`${text} `))
+  );
+}
+
+/** A name or a logo beside the heading that the markup calls a brand. */
+export const brandByHeading = source('brand by the heading', function* (page, name) {
+  const anchors = yield* anchorsOf(page, name);
+  const [anchor] = anchors;
+  if (!anchor) return {};
+  const [from, to] = [Math.max(0, anchor.firstRun - RUNS_AROUND), anchor.firstRun + RUNS_AROUND];
+  const texts = page.runs
+    .slice(from, to + 1)
+    .filter(
+      (run) => isMarkedAsBrand(page, run.parent) || isLinkedByHeading(page, run, anchor, name)
+    )
+    .map((run) => ({ element: run.parent, brand: runText(page, run) }));
+  yield;
+  const logos = page.byTag.img
+    .filter(({ firstRun }) => from <= firstRun && firstRun <= to)
+    .slice(0, 30)
+    .filter((image) => isMarkedAsBrand(page, image))
+    .map((element) => ({
+      element,
+      brand: firstAttribute(page, element, ['alt', 'title']).replace(/ logo$|^logo /i, ''),
+    }))
+    .filter(({ brand }) => !isShopName(page, brand));
+  yield;
+  const brands = [...texts, ...logos]
+    .filter(({ brand }) => isPlausible(brand, name))
+    .filter(({ element }) => !isElsewhere(page, branchOf(element, anchors)))
+    .map(({ brand }) => brand);
+  return { brands };
+});
+
+/** A link to a brand's page, as in the shop's menu, where the product's name starts with that brand. */
+export const brandLink = source('link to a brand', function* (page, name) {
+  for (const folder of BRAND_FOLDERS) {
+    for (const link of elementsMentioning(page, `/${folder}`)) {
+      if (link.tag !== 'a' || !BRAND_LINK.test(attribute(page, link, 'href') ?? '')) continue;
+      const brand = runCount(page, link) === 1 ? textOf(page, link) : '';
+      if (isPlausible(brand, name) && isIn(name.split(' ', 4).join(' '), brand)) {
         return { brands: [brand] };
       }
+      yield;
     }
-    return {};
-  },
-};
+  }
+  return {};
+});
 
-/** A shop that starts a product's name with its own is selling what it makes. */
-export const ownBrand: Source = {
-  gives: ['brand'],
-  read(page, name) {
-    const words = name.split(' ');
-    const starts = [1, 2, 3].map((count) => words.slice(0, count).join(' '));
-    return {
-      brands: starts.filter((start) => spaced(start) !== spaced(name) && isShopName(page, start)),
-    };
-  },
-};
+/** A shop that puts its own name in front of a product's, anywhere on the page, makes that product. */
+export const ownBrand = source("the shop's own brand", (page, name) => {
+  const words = name.split(' ');
+  const starts = [1, 2, 3].map((count) => words.slice(0, count).join(' '));
+  const called = [page.siteName, page.title, plainText(tagOf(page, 'og:title'))]
+    .flatMap((title) => title.split(SEPARATOR, 12))
+    .filter((part) => keyOf(part) !== '' && isShopName(page, part))
+    .map(withoutFiller);
+  return {
+    brands: [
+      ...starts.filter((start) => spaced(start) !== spaced(name) && isShopName(page, start)),
+      ...[...new Set(called)].filter(
+        (shop) => shop !== '' && words[0] !== '' && page.html.includes(`${shop} ${words[0]}`)
+      ),
+    ],
+  };
+});

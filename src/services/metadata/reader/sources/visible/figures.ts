@@ -1,6 +1,6 @@
 import { ancestry, hintsOf, runCount, runText } from '../../page/elements';
 import type { Element, Outline, Run } from '../../page/outline';
-import { figuresIn, isSign, type Figure } from '../../values/money';
+import { figuresIn, isSign, signEnding, signStarting, type Figure } from '../../values/money';
 
 /** A number as people see it on the page, however many elements it is drawn with. */
 export interface ShownFigure extends Figure {
@@ -37,23 +37,21 @@ function continued(line: string, next: string, takesCents: boolean): string | nu
   if (whole && /^[.,]$/.test(next)) return whole[1] ? line : line + next;
   if (whole && /^[.,]?\d{3}(?:[.,]\d\d)?$/.test(next) && /^[.,]/.test(whole[1] + next))
     return line + next;
-  const signed = figuresIn(line).at(-1)?.sign;
+  const isSigned = (): boolean => !!figuresIn(line).at(-1)?.sign;
   const [, lead = '', cents, trail = ''] = CENTS.exec(next) ?? [];
   const sign = lead || trail.replace('*', '');
   if (
     whole &&
     cents &&
     (takesCents || next !== cents || whole[1]) &&
-    (sign === '' || (isSign(sign) && !signed))
+    (sign === '' || (isSign(sign) && !isSigned()))
   ) {
     const units = line.replace(/[.,]$/, '');
     const mark = /\.\d{3}$/.test(units) ? ',' : '.';
     return `${units}${DIGIT.test(cents) ? mark + cents : ''} ${sign}`.trim();
   }
-  const startsWithSign = !DIGIT.test(next) && figuresIn(`1 ${next.slice(0, 20)}`)[0]?.sign;
-  return startsWithSign && /[\d.,–-]$/.test(line) && (!signed || /^[A-Z]{3}$/.test(next))
-    ? `${line} ${next}`
-    : null;
+  const takesSign = /[\d.,–-]$/.test(line) && !DIGIT.test(next) && signStarting(next) !== '';
+  return takesSign && (!isSigned() || /^[A-Z]{3}$/.test(next)) ? `${line} ${next}` : null;
 }
 
 /** The numbers in the runs from `from` up to `to`. */
@@ -69,7 +67,7 @@ export function figuresOf(outline: Outline, from: number, to: number): ShownFigu
     const firstRun = index;
     if (index > free && DIGIT.test(line.charAt(0)) && areTogether(outline, index, index - 1)) {
       const lead = textAt(index - 1).slice(-LONGEST_LINE);
-      if (!DIGIT.test(lead) && figuresIn(`${lead} 1`)[0]?.sign) line = `${lead} ${line}`;
+      if (!DIGIT.test(lead) && signEnding(lead)) line = `${lead} ${line}`;
     }
     while (index < firstRun + 4 && areTogether(outline, firstRun, index + 1)) {
       const longer = continued(

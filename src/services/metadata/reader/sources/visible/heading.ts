@@ -1,138 +1,187 @@
-import type { Source } from '../../findings';
-import type { Steps } from '../../pace';
-import { ancestry, hintsOf, runText, textOf } from '../../page/elements';
+import type { Steps } from '@/domain/steps';
+import { source } from '../../findings';
+import { ancestry, hasHint, runCount, untrimmedText } from '../../page/elements';
 import type { Element } from '../../page/outline';
-import { remembered, tagOf, type Page } from '../../page/page';
-import { lastStartingBy, offsetsOf, plainestPart } from '../../page/search';
-import { completes, CUT_SHORT } from '../../values/name';
+import { oncePerPage, slugOf, tagOf, type Page } from '../../page/page';
+import { plainestPart, runsMentioning } from '../../page/search';
+import { figuresIn } from '../../values/money';
+import { bareName, completes, isRewording, withoutPitch } from '../../values/name';
 import { isShopName } from '../../values/shop';
-import { anyWord, keyOf, plainText, shareIn } from '../../values/words';
+import { anyWord, keyOf, plainText, shareIn, wordsOf } from '../../values/words';
+import { jsonLd } from '../jsonLd';
+import { leadsAway } from './surroundings';
 
-interface Heading {
+export interface Heading {
   element: Element;
-  /** Its whole text, then its longest part, as a heading may also hold a badge or an item number. */
-  texts: string[];
+  /** Without a badge, a price or an item number that stands in it beside the name. */
+  text: string;
+}
+
+/** What the page's tags and data call its subject. */
+interface Titles {
+  /** All of them, as one text. */
+  words: string;
+  /** Each without its padding. */
+  names: string[];
 }
 
 const MOST_HEADINGS = 20;
-const MOST_MENTIONS = 40;
+const MOST_PARTS = 8;
+const MOST_ANCHORS = 3;
+const LONGEST_PART = 300;
 const RESEMBLES = 0.6;
 const FURNITURE = anyWord('nav|footer|logo|modal|dialog|popup|cookies?|newsletter|breadcrumbs?');
+const NAMED_AS_HEADING = /^ h[23] | (?:product|prod|item|page|pdp|goods) ?(?:name|title)| name $/;
+const ITEM_NUMBER = /^(?:#|[^\s:#№]+(?: [^\s:#№]+)? ?[:#№] ?)\S*\d\S*$/;
 
-function headingOf(page: Page, element: Element): Heading {
-  const parts = page.runs
-    .slice(element.firstRun, Math.min(element.endRun, element.firstRun + 8))
-    .map((run) => plainText(runText(page, run)));
-  const longest = [...parts].sort((a, b) => b.length - a.length)[0] ?? '';
-  const texts = [plainText(textOf(page, element)), parts[0] ?? '', longest];
-  return { element, texts: [...new Set(texts)].filter((text) => keyOf(text) !== '') };
+const titlesOf = oncePerPage(function* (page): Steps<Titles> {
+  const { names: [stated = ''] = [] } = yield* jsonLd.read(page, '');
+  const titles = [...new Set([tagOf(page, 'og:title'), page.title, stated].map(plainText))];
+  return {
+    words: titles.join(' '),
+    names: titles.flatMap((title) => bareName(page, title) ?? []),
+  };
+});
+
+/** A heading's pieces of text. Two that touch are one, as in "H₂O", unless a new word starts. */
+function partsOf(page: Page, { firstRun, endRun }: Element): string[] {
+  const parts: string[] = [];
+  for (const run of page.runs.slice(firstRun, Math.min(endRun, firstRun + MOST_PARTS))) {
+    const text = untrimmedText(page.html, run).slice(0, LONGEST_PART);
+    const last = parts.at(-1) ?? ' ';
+    const isApart = run.spaced || /\s$/.test(last) || /^\s/.test(text);
+    const startsWord = last.length > 2 && /^[\p{Lu}\d#$€£].{2}/u.test(text) && !/[-(/]$/.test(last);
+    parts.push(isApart || startsWord ? text : parts.pop() + text);
+  }
+  return parts.map(plainText).filter(Boolean);
 }
 
-function* headingsAmong(page: Page, elements: Element[]): Steps<Heading[]> {
+function isAside(part: string): boolean {
+  const [figure] = part.length < 20 ? figuresIn(part) : [];
+  return ITEM_NUMBER.test(part) || (!!figure?.sign && figure.before + figure.after === '');
+}
+
+/** The heading's parts, from the first to the last that the titles have too. */
+function headingOf(page: Page, element: Element, titles: string): Heading {
+  const all = partsOf(page, element);
+  const parts = all.filter((part, index) => index === 0 || !isAside(part));
+  const known = parts.map((part) => parts.length > 1 && shareIn(part, titles) >= 0.5);
+  const kept = known.includes(true)
+    ? parts.slice(known.indexOf(true), known.lastIndexOf(true) + 1)
+    : parts;
+  return { element, text: withoutPitch(page, kept.join(' ')) };
+}
+
+function* headingsAmong(page: Page, elements: Element[], titles: string): Steps<Heading[]> {
   const headings = [];
   for (const element of elements.slice(0, MOST_HEADINGS)) {
-    const heading = headingOf(page, element);
-    if (heading.texts[0] && !isShopName(page, heading.texts[0])) headings.push(heading);
+    const heading = headingOf(page, element, titles);
+    if (keyOf(heading.text) !== '' && !isShopName(page, heading.text)) headings.push(heading);
     yield;
   }
   return headings;
 }
 
-function isFurniture(page: Page, { element }: Heading): boolean {
-  return ancestry(element, 4, ({ tag }) => tag !== 'body').some((each) =>
-    FURNITURE.test(hintsOf(page, each))
+function isFurniture(page: Page, element: Element): boolean {
+  return hasHint(
+    page,
+    ancestry(element, 4, ({ tag }) => tag !== 'body'),
+    FURNITURE
   );
 }
 
-/** The headings that say the most of what `titles` says. Pages often have one for each screen size. */
-function* resembling(page: Page, elements: Element[], titles: string): Steps<Heading[]> {
+/** The headings that say the most of the titles and the address. Pages may have one per screen size. */
+function* resembling(page: Page, elements: Element[], { words, names }: Titles): Steps<Heading[]> {
   const scored = [];
-  for (const heading of yield* headingsAmong(page, elements)) {
-    const matched = heading.texts.map((text) => {
-      const share = shareIn(text, titles);
-      return share >= RESEMBLES || completes(text, titles) ? share * keyOf(text).length : 0;
-    });
-    scored.push({ heading, matched: Math.max(...matched) });
+  for (const heading of yield* headingsAmong(page, elements, words)) {
+    const { text } = heading;
+    const share = shareIn(text, `${words} ${slugOf(page.url)}`);
+    const resembles =
+      share >= RESEMBLES || names.some((name) => completes(text, name) || isRewording(text, name));
+    // Words that the titles lack count against it, and a word that it repeats counts once.
+    const length = [...new Set(wordsOf(text))].join('').length;
+    scored.push({ heading, matched: resembles ? share ** 2 * length : 0 });
     yield;
   }
   const best = Math.max(...scored.map(({ matched }) => matched), 1);
   return scored.filter(({ matched }) => matched === best).map(({ heading }) => heading);
 }
 
-function titlesOf(page: Page): string {
-  return `${plainText(tagOf(page, 'og:title'))} ${page.title}`;
+/** Whether the element is, or mainly holds, a link to another page, as a tile's name does. */
+function isLinkAway(page: Page, element: Element): boolean {
+  const last = page.runs[Math.min(element.endRun, page.runs.length) - 1];
+  return last !== undefined && leadsAway(page, ancestry(last.parent, 5));
 }
 
-/** The headings that name the page's subject, going by its titles. */
-export const titleHeadings = remembered((page) => resembling(page, page.byTag.h1, titlesOf(page)));
+/** Small elements that show the name's first words, or those after a brand that stands apart. */
+function* holdersOf(page: Page, name: string): Steps<Element[]> {
+  const words = plainestPart(name).split(' ');
+  const holders = new Set<Element>();
+  for (const start of words.length > 3 ? [0, 2] : [0]) {
+    const runs = runsMentioning(page, words.slice(start, start + 2).join(' '));
+    for (const { parent } of runs.slice(0, MOST_HEADINGS)) {
+      if (runCount(page, parent) <= 3 && !isLinkAway(page, parent) && !isFurniture(page, parent)) {
+        holders.add(parent);
+      }
+      yield;
+    }
+  }
+  return [...holders];
+}
 
-/** How the page's own heading spells the name. A lesser heading must say most of the title. */
-export const headingTexts = remembered(function* (page) {
-  const [main] = yield* titleHeadings(page);
-  return (
-    (main ?? (yield* subheadings(page, plainText(tagOf(page, 'og:title')) || page.title))[0])
-      ?.texts ?? []
+const isNamedAsHeading = (page: Page, element: Element): boolean =>
+  hasHint(page, ancestry(element, 2), NAMED_AS_HEADING);
+
+/** For a page whose name is in no `h1`: a lesser heading that says most of a title. */
+function* lesserHeadings(page: Page, titles: Titles): Steps<Heading[]> {
+  const [name] = titles.names;
+  if (name === undefined) return [];
+  const holders = (yield* holdersOf(page, name)).filter((each) => isNamedAsHeading(page, each));
+  const subheadings = page.byTag.h2.slice(0, MOST_HEADINGS).filter((h2) => !isLinkAway(page, h2));
+  const elements = [...new Set([...holders, ...subheadings])];
+  return (yield* resembling(page, elements, titles)).filter(({ text }) =>
+    titles.names.some((each) => shareIn(each, text) > 0.5 && shareIn(text, each) >= 0.9)
   );
+}
+
+/** The `h1` elements that name the page's subject, going by its titles and data. */
+export const mainHeadings = oncePerPage(function* (page) {
+  return yield* resembling(page, page.byTag.h1, yield* titlesOf(page));
 });
 
+/** The headings of any rank that do. */
+export const productHeadings = oncePerPage(function* (page) {
+  const main = yield* mainHeadings(page);
+  return main.length > 0 ? main : yield* lesserHeadings(page, yield* titlesOf(page));
+});
+
+/** For a page whose titles do not help. */
 function* firstHeading(page: Page): Steps<Heading[]> {
-  const headings = yield* headingsAmong(page, page.byTag.h1);
-  return headings.filter((each) => !isFurniture(page, each)).slice(0, 1);
-}
-
-/** Elements whose whole text is the name, for pages that put it in no heading. */
-function* namesakes(page: Page, name: string): Steps<Heading[]> {
-  const key = keyOf(name);
-  const headings = [];
-  for (const at of offsetsOf(page.html, plainestPart(name), MOST_MENTIONS)) {
-    const run = page.runs[lastStartingBy(page.runs, at, ({ start }) => start)];
-    if (run && at < run.end && run.parent.tag !== 'a' && keyOf(runText(page, run)) === key) {
-      headings.push({ element: run.parent, texts: [name] });
-    }
-    yield;
-  }
-  return headings.filter((each) => !isFurniture(page, each));
-}
-
-function* subheadings(page: Page, name: string): Steps<Heading[]> {
-  const headings = yield* resembling(page, page.byTag.h2, name);
-  return headings.filter(({ texts }) => shareIn(name, texts[0] ?? '') > 0.5);
+  const headings = yield* headingsAmong(page, page.byTag.h1, '');
+  return headings.filter(({ element }) => !isFurniture(page, element)).slice(0, 1);
 }
 
 /** Where the page shows the product's name: its details are what stands near. */
-export const anchorsOf = remembered(function* (page, name: string) {
-  const searches = [
-    titleHeadings(page),
-    resembling(page, page.byTag.h1, name),
-    namesakes(page, name),
-    subheadings(page, name),
-    firstHeading(page),
-  ];
-  for (const search of searches) {
-    const found = yield* search;
-    if (found.length > 0) return found.slice(0, 3).map(({ element }) => element);
+export const anchorsOf = oncePerPage(function* (page, name: string): Steps<Element[]> {
+  const titles = { words: name, names: [name] };
+  let headings = yield* productHeadings(page);
+  if (headings.length === 0) headings = yield* resembling(page, page.byTag.h1, titles);
+  if (headings.length === 0) {
+    headings = (yield* resembling(page, yield* holdersOf(page, name), titles)).filter(({ text }) =>
+      isRewording(text, name)
+    );
   }
-  return [];
+  if (headings.length === 0) headings = yield* firstHeading(page);
+  return headings.slice(0, MOST_ANCHORS).map(({ element }) => element);
 });
 
-export const heading: Source = {
-  gives: ['name'],
-  *read(page) {
-    const [match] = yield* titleHeadings(page);
-    if (!match) {
-      // A heading that shares nothing with a real title is a banner or a section's name.
-      const hasTitle = page.title !== '' && !isShopName(page, page.title);
-      return {
-        names: hasTitle && page.byTag.h1.length > 1 ? [] : (yield* firstHeading(page))[0]?.texts,
-      };
-    }
-    const [whole = ''] = match.texts;
-    const share = (text: string): number => shareIn(text, titlesOf(page));
-    const names = match.texts
-      .filter((text) => share(text) >= RESEMBLES && text.length >= whole.length / 2)
-      .filter(
-        (text) => !CUT_SHORT.test(text) && (text.includes(' ') || shareIn(page.title, text) > 0.3)
-      );
-    return { names: names.sort((a, b) => share(b) - share(a)) };
-  },
-};
+/** A heading that no title backs. One that a title does back is used to mend that title instead. */
+export const heading = source('heading', function* (page) {
+  const { names } = yield* titlesOf(page);
+  const [backed] = yield* productHeadings(page);
+  if (backed)
+    return { names: names.some((name) => shareIn(backed.text, name) > 0.3) ? [] : [backed.text] };
+  // Among several, a heading that shares nothing with a real title is a banner or a section's name.
+  if (names.length > 0 && page.byTag.h1.length !== 1) return {};
+  return { names: (yield* firstHeading(page)).map(({ text }) => text) };
+});

@@ -1,13 +1,15 @@
-import type { Source } from '../../findings';
+import { source } from '../../findings';
 import { ancestry, attribute, firstAttribute, hintsOf } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
+import { elementsMentioning, plainestPart } from '../../page/search';
 import { anyWord, shareIn } from '../../values/words';
 import { anchorsOf } from './heading';
 import { branchOf, isElsewhere, leadsAway } from './surroundings';
 
 const MOST_IMAGES = 2000;
 const MOST_WEIGHED = 40;
+const MOST_DESCRIBED = 5;
 const ENOUGH = 2;
 const LAZY_SOURCES = [
   'data-zoom-image',
@@ -16,6 +18,8 @@ const LAZY_SOURCES = [
   'data-lazy-src',
   'data-original',
   'data-lazy',
+  'data-image',
+  'data-zoom',
 ];
 const GALLERY_HINT =
   /gallery|zoom|fotorama|(?:product|prod|pdp|main|primary|hero|featured|big|large) ?(?:detail )?(?:image|img|photo|media|pic)/;
@@ -27,7 +31,7 @@ const THUMBNAIL_HINT = /thumb/;
 
 /** The widest picture of a `srcset`. Its addresses may hold commas, so the sizes part them. */
 function widest(srcset: string): string {
-  const parts = srcset.split(/\s([\d.]{1,6})[wx]\s?(?:,|$)/);
+  const parts = srcset.split(/\s([\d.]{1,6})[wx]\s?(?:,|$)/, 60);
   let best = 0;
   for (let at = 2; at < parts.length - 1; at += 2) {
     if (Number(parts[at + 1]) > Number(parts[best + 1])) best = at;
@@ -39,8 +43,10 @@ function addressesOf(page: Page, image: Element): string[] {
   return [
     firstAttribute(page, image, LAZY_SOURCES).replace(/\{width\}|%7Bwidth%7D/, '1024'),
     firstAttribute(page, image, ['src']),
-    widest(firstAttribute(page, image, ['data-srcset', 'srcset'])),
-  ].filter((address) => address !== '' && !address.startsWith('data:'));
+    firstAttribute(page, image, ['data-srcset', 'srcset']),
+  ]
+    .map(widest)
+    .filter((address) => address !== '' && !address.startsWith('data:'));
 }
 
 function weigh(
@@ -77,24 +83,28 @@ function weigh(
 }
 
 /** The main picture: near the name, described by it, large, or in a gallery. */
-export const shownPicture: Source = {
-  gives: ['image'],
-  *read(page, name) {
-    const anchors = yield* anchorsOf(page, name);
-    const from = anchors[0]?.firstRun ?? 0;
-    const nearest = page.byTag.img
-      .slice(0, MOST_IMAGES)
-      .map((image) => ({ image, distance: Math.abs(image.firstRun - from) }))
-      .sort((a, b) => a.distance - b.distance)
-      .slice(0, MOST_WEIGHED);
-    const weighed = [];
-    for (const { image, distance } of nearest) {
-      yield;
-      weighed.push({ image, weight: Math.round(weigh(page, image, anchors, name, distance)) });
-    }
-    const best = weighed
-      .filter(({ weight }) => weight >= ENOUGH)
-      .sort((a, b) => b.weight - a.weight || a.image.index - b.image.index);
-    return { images: best.slice(0, 4).flatMap(({ image }) => addressesOf(page, image)) };
-  },
-};
+export const shownPicture = source('picture on show', function* (page, name) {
+  const anchors = yield* anchorsOf(page, name);
+  const from = anchors[0]?.firstRun ?? 0;
+  const distanceOf = (image: Element): number => Math.abs(image.firstRun - from);
+  const nearest = page.byTag.img
+    .slice(0, MOST_IMAGES)
+    .sort((a, b) => distanceOf(a) - distanceOf(b))
+    .slice(0, MOST_WEIGHED);
+  // Reviews with pictures of their own may stand between the gallery and the name.
+  const described = elementsMentioning(page, plainestPart(name))
+    .filter(({ tag }) => tag === 'img')
+    .slice(0, MOST_DESCRIBED);
+  const weighed = [];
+  for (const image of new Set([...nearest, ...described])) {
+    yield;
+    weighed.push({
+      image,
+      weight: Math.round(weigh(page, image, anchors, name, distanceOf(image))),
+    });
+  }
+  const best = weighed
+    .filter(({ weight }) => weight >= ENOUGH)
+    .sort((a, b) => b.weight - a.weight || a.image.index - b.image.index);
+  return { images: best.slice(0, 4).flatMap(({ image }) => addressesOf(page, image)) };
+});

@@ -1,73 +1,45 @@
-import type { Source } from '../../findings';
-import type { Steps } from '../../pace';
-import { ancestry, contains, hintsOf, runCount, runText } from '../../page/elements';
+import type { Steps } from '@/domain/steps';
+import { source, type Quote } from '../../findings';
+import { contains, hasHint, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
-import type { Page } from '../../page/page';
+import { oncePerPage, type Page } from '../../page/page';
 import { valueOf } from '../../values/money';
 import { spaced } from '../../values/words';
 import { areTogether, figuresOf, spelled, type ShownFigure } from './figures';
 import { anchorsOf } from './heading';
-import {
-  BUY_BUTTON,
-  CURRENT_HINT,
-  CURRENT_LABEL,
-  CURRENT_LABEL_WITHIN,
-  isStruck,
-  OTHER_AMOUNT_AFTER,
-  OTHER_AMOUNT_BEFORE,
-  OTHER_AMOUNT_HINT,
-  OTHER_AMOUNT_WITHIN,
-  PER_UNIT,
-  PRICE_HINT,
-  REGULAR_HINT,
-  SELF_CONTAINED,
-  WITHOUT_TAX,
-} from './priceClues';
-import { branchOf, distanceTo, isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
+import { PRICE_CLUES, PRICE_THRESHOLDS as LIMIT, type Clue, type Sighting } from './priceClues';
+import { PRICE_HINT, SELF_CONTAINED, WITH_TAX } from './priceWords';
+import { branchOf, distanceTo } from './surroundings';
 
 interface Candidate extends ShownFigure {
   value: number;
+  distance: number;
 }
 
-interface Weighed extends Candidate {
+export interface WeighedAmount extends Candidate {
   weight: number;
+  /** Those that hold for it, up to the first that rules it out. */
+  clues: Clue[];
+  isWithTax: boolean;
 }
 
-const RUNS_BEFORE = 80;
-const RUNS_AFTER = 200;
+/** The amounts near the product's name, by what they seem to be. */
+export interface AmountsOnShow {
+  /** Every one, the heaviest first. */
+  all: WeighedAmount[];
+  /** Those that may be the price, the likeliest first. */
+  current: WeighedAmount[];
+  /** What the likeliest is reduced from. */
+  former: WeighedAmount[];
+  /** Others that the page presents nearly as strongly. */
+  rivals: WeighedAmount[];
+  isSure: boolean;
+}
+
 const RUNS_PER_STEP = 8;
-const MOST_CANDIDATES = 40;
-const ENOUGH = 1.5;
-const SURE = 5;
-
-function hasHint(page: Page, elements: Element[], hint: RegExp): boolean {
-  return elements.some((element) => hint.test(hintsOf(page, element)));
-}
-
-function looksLikePrice(page: Page, { sign, before, after, holder }: ShownFigure): boolean {
-  if (after.startsWith('%')) return false;
-  // A style sheet may draw the sign.
-  return sign !== '' || (before + after === '' && hasHint(page, [holder], PRICE_HINT));
-}
-
-function* candidatesNear(page: Page, anchors: Element[]): Steps<Candidate[]> {
-  const candidates: Candidate[] = [];
-  let next = 0;
-  for (const { firstRun } of anchors) {
-    next = Math.max(next, firstRun - RUNS_BEFORE);
-    const end = Math.min(page.runs.length, firstRun + RUNS_AFTER);
-    while (next < end) {
-      const figures = figuresOf(page, next, next + RUNS_PER_STEP);
-      next = Math.max(next + RUNS_PER_STEP, (figures.at(-1)?.lastRun ?? 0) + 1);
-      for (const figure of figures) {
-        const value = valueOf(figure.digits);
-        if (value > 0 && looksLikePrice(page, figure)) candidates.push({ ...figure, value });
-      }
-      yield;
-    }
-  }
-  return candidates;
-}
+const MOST_CANDIDATES = 30;
+const MOST_FIGURES = 300;
+const RUNS_OF_A_BLOCK = 12;
 
 /** The words of the run beside a price, where they are its label and not another number's. */
 function labelAt(page: Page, run: number, beside: number): string {
@@ -75,40 +47,42 @@ function labelAt(page: Page, run: number, beside: number): string {
   return text.length <= 60 && !SELF_CONTAINED.test(text) ? text : '';
 }
 
-function followingOf(page: Page, { after, lastRun }: Candidate): string {
-  return after || labelAt(page, lastRun, lastRun + 1);
-}
-
-function isOtherAmount(page: Page, candidate: Candidate, label: string): boolean {
-  const { before, after } = candidate;
-  const following = followingOf(page, candidate);
-  const lastWords = spaced(label).split(' ').slice(-6).join(' ');
+function looksLikePrice(page: Page, figure: ShownFigure): boolean {
+  const { sign, before, after, holder, lastRun } = figure;
+  if (sign !== '') return !after.startsWith('%');
+  // A style sheet may draw the sign. A short word in its place is a unit or an unknown currency.
   return (
-    /^[-–−]$|[+=]$/.test(before) ||
-    OTHER_AMOUNT_WITHIN.test(label) ||
-    OTHER_AMOUNT_BEFORE.test(` ${lastWords}`) ||
-    PER_UNIT.test(following) ||
-    OTHER_AMOUNT_AFTER.test(spaced(after || (following.length < 5 ? following : '')))
+    before + after === '' &&
+    hasHint(page, [holder], PRICE_HINT) &&
+    !/^\D{1,3}$/.test(labelAt(page, lastRun, lastRun + 1))
   );
 }
 
-function isNearBuyButton(page: Page, { lastRun }: Candidate): boolean {
-  return page.runs
-    .slice(lastRun + 1, lastRun + 13)
-    .some((run) => run.end - run.start < 200 && BUY_BUTTON.test(spaced(runText(page, run))));
+function* candidatesNear(page: Page, anchors: Element[]): Steps<Candidate[]> {
+  const candidates: Candidate[] = [];
+  let next = 0;
+  for (const { firstRun } of anchors) {
+    next = Math.max(next, firstRun - LIMIT.runsBefore);
+    const end = Math.min(page.runs.length, firstRun + LIMIT.runsAfter);
+    while (next < end && candidates.length < MOST_FIGURES) {
+      const figures = figuresOf(page, next, Math.min(end, next + RUNS_PER_STEP));
+      next = Math.max(next + RUNS_PER_STEP, (figures.at(-1)?.lastRun ?? 0) + 1);
+      for (const figure of figures.filter((each) => looksLikePrice(page, each))) {
+        const value = valueOf(figure.digits);
+        const distance = distanceTo(anchors, figure.firstRun);
+        if (value > 0) candidates.push({ ...figure, value, distance });
+      }
+      yield;
+    }
+  }
+  return candidates.sort((a, b) => a.distance - b.distance).slice(0, MOST_CANDIDATES);
 }
 
-/** How strongly the page presents this as the product's current price, or null if it is not. */
-function weigh(
-  page: Page,
-  anchors: Element[],
-  candidate: Candidate,
-  others: Candidate[]
-): number | null {
-  const { holder, firstRun, before, after, value, sign } = candidate;
+function sightingOf(page: Page, anchors: Element[], amount: Candidate, all: Candidate[]): Sighting {
+  const { holder, firstRun, lastRun, before, after, value } = amount;
   const branch = branchOf(holder, anchors);
-  const rivals = others.filter(
-    (other) => other.value !== value && Math.abs(other.firstRun - firstRun) < 12
+  const others = all.filter(
+    (other) => other.value !== value && Math.abs(other.firstRun - firstRun) < RUNS_OF_A_BLOCK
   );
   // A name on an element that also holds another amount says nothing about which is which.
   const own = branch
@@ -116,46 +90,54 @@ function weigh(
     .filter(
       (element, level) =>
         level === 0 ||
-        (runCount(page, element) <= 8 && !rivals.some((rival) => contains(element, rival.holder)))
+        (runCount(page, element) <= 8 && !others.some((other) => contains(element, other.holder)))
     );
-  const label = before || labelAt(page, firstRun, firstRun - 1);
-  const isLabelOfRival = !before && rivals.some(({ lastRun }) => lastRun === firstRun - 1);
-  if (
-    own.some((element) => isStruck(page, element)) ||
-    hasHint(page, own, OTHER_AMOUNT_HINT) ||
-    isOtherAmount(page, candidate, isLabelOfRival ? '' : label) ||
-    isElsewhere(page, branch) ||
-    leadsAway(page, branch)
-  ) {
-    return null;
-  }
-  const isProse = spaced(`${before} ${after}`).split(' ').length > 6;
-  return (
-    5 -
-    Math.log2(1 + distanceTo(anchors, firstRun) / 3) +
-    2 * Number(hasHint(page, ancestry(holder, 4), PRICE_HINT)) +
-    Number(hasHint(page, own, CURRENT_HINT)) +
-    0.5 * Number(CURRENT_LABEL.test(spaced(label)) || CURRENT_LABEL_WITHIN.test(label)) +
-    Number(isNearBuyButton(page, candidate)) -
-    0.5 * Number(hasHint(page, own, REGULAR_HINT)) -
-    2 * Number(isHidden(page, branch)) -
-    2 * Number(sign === '') -
-    2.5 * Number(WITHOUT_TAX.test(spaced(`${before} ${followingOf(page, candidate)}`))) -
-    3 * Number(isInTile(page, branch)) -
-    5 * Number(isProse)
-  );
+  const followsOther = others.some((other) => other.lastRun === firstRun - 1);
+  return {
+    ...amount,
+    page,
+    branch,
+    own,
+    label: before || (followsOther ? '' : labelAt(page, firstRun, firstRun - 1)),
+    following: after || labelAt(page, lastRun, lastRun + 1),
+  };
 }
 
+function weighed(amount: Candidate, sighting: Sighting): WeighedAmount {
+  let weight = 0;
+  const clues = [];
+  for (const clue of PRICE_CLUES) {
+    const times = Number(clue.holds(sighting));
+    if (times === 0) continue;
+    clues.push(clue);
+    weight += clue.weight * times;
+    if (weight === -Infinity) break;
+  }
+  const isWithTax = WITH_TAX.test(spaced(`${sighting.label} ${sighting.following}`));
+  return { ...amount, weight, clues, isWithTax };
+}
+
+export function areSideBySide(one: ShownFigure, other: ShownFigure): boolean {
+  return Math.max(one.firstRun - other.lastRun, other.firstRun - one.lastRun) <= LIMIT.sideBySide;
+}
+
+const isCutFrom = (lower: Candidate, higher: Candidate): boolean =>
+  lower.value < higher.value && lower.value >= higher.value * LIMIT.deepestCut;
+
 /** Whether `lower` is the reduced price, and `higher` is struck out only by a style sheet. */
-function replaces(page: Page, lower: Weighed, higher: Weighed, all: Candidate[]): boolean {
-  const saving = higher.value - lower.value;
-  const gap = Math.abs(lower.firstRun - higher.firstRun);
-  if (saving <= 0 || lower.value < higher.value / 4) return false;
-  if (gap <= 3 && areTogether(page, lower.firstRun, higher.firstRun))
-    return lower.weight > higher.weight - 1.5;
+function replaces(
+  page: Page,
+  lower: WeighedAmount,
+  higher: WeighedAmount,
+  all: Candidate[]
+): boolean {
+  if (!isCutFrom(lower, higher) || lower.sign !== higher.sign) return false;
+  const isPair = areSideBySide(lower, higher) && areTogether(page, lower.firstRun, higher.firstRun);
+  if (isPair && !higher.isWithTax && lower.weight > higher.weight - LIMIT.rivalWithin) return true;
   // "Price 40, you save 11, you pay 29".
+  const saving = higher.value - lower.value;
   return (
-    gap <= 12 &&
+    lower.firstRun - higher.firstRun <= RUNS_OF_A_BLOCK &&
     all.some(
       ({ value, firstRun }) =>
         higher.firstRun < firstRun && firstRun < lower.firstRun && Math.abs(value - saving) < 0.005
@@ -163,28 +145,39 @@ function replaces(page: Page, lower: Weighed, higher: Weighed, all: Candidate[])
   );
 }
 
+export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<AmountsOnShow> {
+  const anchors = yield* anchorsOf(page, name);
+  const candidates = yield* candidatesNear(page, anchors);
+  const all: WeighedAmount[] = [];
+  for (const candidate of candidates) {
+    all.push(weighed(candidate, sightingOf(page, anchors, candidate, candidates)));
+    yield;
+  }
+  all.sort((a, b) => (a.weight === b.weight ? 0 : b.weight - a.weight));
+  const likely = all.filter(({ weight }) => weight >= LIMIT.enough);
+  const [heaviest] = likely;
+  if (!heaviest) return { all, current: [], former: [], rivals: [], isSure: false };
+
+  const best = likely.find((other) => replaces(page, other, heaviest, all)) ?? heaviest;
+  const rest = likely.filter((other) => other !== best);
+  return {
+    all,
+    current: [best, ...rest],
+    former: all.filter(
+      (other) =>
+        other.clues.some(({ marksFormer }) => marksFormer) &&
+        other.value > best.value &&
+        areSideBySide(other, best)
+    ),
+    rivals: rest.filter(({ weight }) => weight > heaviest.weight - LIMIT.rivalWithin),
+    isSure: heaviest.weight >= LIMIT.sure,
+  };
+});
+
+export const quoteOf = (amount: WeighedAmount): Quote => ({ amount: spelled(amount) });
+
 /** The price that the page shows beside the product's name. */
-export const shownPrice: Source = {
-  gives: ['price'],
-  *read(page, name) {
-    const anchors = yield* anchorsOf(page, name);
-    const candidates = yield* candidatesNear(page, anchors);
-    const nearest = [...candidates]
-      .sort((a, b) => distanceTo(anchors, a.firstRun) - distanceTo(anchors, b.firstRun))
-      .slice(0, MOST_CANDIDATES);
-    const weighed: Weighed[] = [];
-    for (const candidate of nearest) {
-      const weight = weigh(page, anchors, candidate, nearest);
-      if (weight !== null && weight >= ENOUGH) weighed.push({ ...candidate, weight });
-      yield;
-    }
-    const [best] = weighed.sort((a, b) => b.weight - a.weight);
-    if (!best) return {};
-    const current = weighed.find((other) => replaces(page, other, best, nearest)) ?? best;
-    const prices = [current, ...weighed].map((figure) => ({
-      amount: spelled(figure),
-      sure: best.weight >= SURE,
-    }));
-    return { prices };
-  },
-};
+export const shownPrice = source('price on show', function* (page, name) {
+  const { current, former } = yield* amountsOnShow(page, name);
+  return { prices: current.map(quoteOf), formerPrices: former.map(quoteOf) };
+});

@@ -1,77 +1,168 @@
-import { ancestry, attribute, hintsOf, runCount } from '../../page/elements';
+import { ancestry, hasHint, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
-import { anyWord } from '../../values/words';
+import { spaced } from '../../values/words';
+import type { ShownFigure } from './figures';
+import * as words from './priceWords';
+import { isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
 
-// What authors call an element, matched against `hintsOf`.
-
-export const PRICE_HINT =
-  /price|pricing|preis|prix|precio|prezzo|prijs|preco|cena| pris | amount | money /;
-export const CURRENT_HINT = anyWord(
-  'sales?|current|final|now|special|our|actual|new|discounted|reduced|offer|ins|main|selling|(?:sale|our|final)price'
-);
-export const REGULAR_HINT = anyWord(
-  'reg|regular|regularprice|standard|normal|base|retail|list|full|previous'
-);
-const FORMER_HINT = anyWord(
-  'del|s|strike[a-z]*|struck|line ?through|crossed(?:out)?|slashed|old|was|compare[a-z]*|original|before',
-  'rrp|msrp|uvp|list price|price list|(?:old|was|list|retail)price|priceold|barre|streich[a-z]*|tachado'
-);
-export const OTHER_AMOUNT_HINT = anyWord(
-  'shipping|delivery|freight|versand[a-z]*|sav(?:e|ings?)|discount (?:amount|badge|label)|badge|coupon|voucher',
-  'instal+ments?|financ[a-z]*|monthly|klarna|afterpay|affirm|sezzle|credit|parcel[a-z]*|cuotas?',
-  'unit price|price unit|per unit|price per|ppu|grundpreis|warranty|protection|insurance|addons?|add on',
-  'points|rewards?|bonus|loyalty|cashback|subtotal|deposit|fee|eco ?(?:tax|part)[a-z]*|trade in|gift wrap'
-);
-
-// What the text beside a number says, matched against `spaced`.
-
-export const OTHER_AMOUNT_BEFORE = anyWord(
-  'was|rrp|msrp|srp|uvp|mrp|m r p|list|compare(?: at| to)?|originally|orig|previous(?:ly)?|retail|valued?|worth',
-  'statt|vorher|avant|conseille|antes|pvpr?|listino|adviesprijs|старая|lowest|najnizsza|niedrigster',
-  'sav(?:e|ings?)|discount|sparen?|ersparnis|economi[a-z]*|ahorr[a-z]*|risparmi[a-z]*|bespaar|экономия|скидка|выгода',
-  'shipping|delivery|postage|versand[a-z]*|lieferung|livraison|envio|spedizione|frete|verzend[a-z]*|frakt|dostawa|доставка',
-  'over|above|orders?|spend|under|up to|as low as \\d|earn|extra|get|payments?(?: of)?|instal+ments?(?: of)?|x(?: de)?',
-  'cuotas?(?: de)?|raten?|кредит|рассрочка|subtotal|deposit|fee|gift card|coupon|members?|or more|subscri[a-z]*'
-);
-// Chinese, Japanese and Korean labels are not set off by spaces.
-export const OTHER_AMOUNT_WITHIN =
-  /定価|参考価格|希望小売|送料|[原定市][價价]|建議售價|[運运][費费]|[滿满省]|折抵|分期|정가|소비자가|배송비|적립/;
-export const CURRENT_LABEL_WITHIN = /価格|税込|[售特惠購路][價价]|판매가|할인가/;
-export const OTHER_AMOUNT_AFTER = new RegExp(
-  '^ (?:off|discount|savings?|rabatt|de (?:reduction|remise|descuento)|shipping|delivery|versand|value|credit' +
-    '|cash ?back|or more|gift|coupon|reward|bonus|monthly|mtl|monatlich|в месяц|with (?:affirm|klarna|afterpay)) '
-);
-/** "Free shipping" and "Save 25%" say all that they mean, so they label no amount beside them. */
-export const SELF_CONTAINED = /\d[.,]\d|%\W*$|^(?:free|gratis|kostenlose?r?) \S+$/i;
-export const PER_UNIT =
-  /^[(\s]*(?:\/|(?:per|pro|par|por|al?|je|за) )\s*(?:mo|mth|mon|mes|mês|мес|week|wk|day|k?g\b|кг|m?l\b|lit|oz|fl|ounce|count|lb|serving|meal|wash|load|$)/i;
-export const WITHOUT_TAX = anyWord(
-  'ex(?:cl?|cluding)? (?:vat|tax|gst|btw|moms)|(?:ohne|zzgl|exkl) (?:mwst|ust|moms)|netto|ht|sin iva|iva esclusa|bez dph|без ндс'
-);
-export const CURRENT_LABEL = anyWord(
-  'price|now|sale|only|preis|jetzt|prix|precio|prezzo|prijs|preco|pris|cena|hinta|цена|ціна|מחיר'
-);
-export const BUY_BUTTON = anyWord(
-  'add to (?:shopping )?(?:cart|bag|basket|trolley)|buy (?:it )?now|in den warenkorb|ajouter au panier',
-  '(?:anadir|agregar) a(?:l| la) (?:carrito|cesta)|aggiungi al carrello|in winkel(?:wagen|mand)[a-z]*|comprar',
-  'do koszyka|do kosiku|sepete ekle|в корзину|купить|купити|加入購物車|加入购物车|カートに入れる'
-);
-
-export function isStruck(page: Page, element: Element): boolean {
-  return (
-    FORMER_HINT.test(
-      hintsOf(page, element)
-        .replace(/ (?:has|with|no|show) \w+/g, '')
-        .replace(/(?!^) s(?= )/g, '')
-    ) || (attribute(page, element, 'style') ?? '').includes('line-through')
-  );
+/** An amount near the product's name, with what stands around it. */
+export interface Sighting extends ShownFigure {
+  page: Page;
+  /** In runs of text from the name. */
+  distance: number;
+  /** Its ancestors, short of the first that also holds the name. */
+  branch: Element[];
+  /** Those that hold no other amount. */
+  own: Element[];
+  /** The words before and after it, also where they stand in an element of their own. */
+  label: string;
+  following: string;
 }
 
-/** Whether the element is, or sits closely in, one that is struck out or called an old price. */
-export function isFormerPrice(page: Page, element: Element): boolean {
-  const size = runCount(page, element);
-  return ancestry(element, 3, (each) => size > 0 && runCount(page, each) <= size + 1).some((each) =>
-    isStruck(page, each)
-  );
+export interface Clue {
+  name: string;
+  weight: number;
+  reason: string;
+  /** Whether it holds, or how many times over. */
+  holds: (amount: Sighting) => boolean | number;
+  /** What it rules out is what the product used to cost. */
+  marksFormer?: boolean;
 }
+
+const RULES_OUT = -Infinity;
+
+const lastWords = (label: string): string => ` ${spaced(label).split(' ').slice(-6).join(' ')}`;
+
+/** An amount's weight is the sum of the clues that hold for it. The tests have a page that needs each. */
+export const PRICE_CLUES: Clue[] = [
+  {
+    name: 'struck out',
+    weight: RULES_OUT,
+    reason: 'A tag, a style or a class name says that it no longer applies.',
+    holds: ({ page, own }) => own.some((element) => words.isStruck(page, element)),
+    marksFormer: true,
+  },
+  {
+    name: 'labelled as former',
+    weight: RULES_OUT,
+    reason: '"Was", "RRP" and their like stand before a price that nobody pays.',
+    holds: ({ label }) => words.FORMER_LABEL.test(lastWords(label)),
+    marksFormer: true,
+  },
+  {
+    name: 'labelled as another amount',
+    weight: RULES_OUT,
+    reason: 'The words beside it make it a saving, a fee, a threshold or an instalment.',
+    holds: ({ before, after, label, following }) =>
+      /^[-–−]$|[+=]$/.test(before) ||
+      words.OTHER_AMOUNT_WITHIN.test(label) ||
+      words.OTHER_AMOUNT_BEFORE.test(lastWords(label)) ||
+      words.OTHER_AMOUNT_AFTER.test(spaced(after || (following.length < 5 ? following : ''))),
+  },
+  {
+    name: 'named as another amount',
+    weight: RULES_OUT,
+    reason: 'Its class name says the same, in English on pages of any language.',
+    holds: ({ page, own }) => hasHint(page, own, words.OTHER_AMOUNT_HINT),
+  },
+  {
+    name: 'per unit',
+    weight: RULES_OUT,
+    reason: 'It is for a kilogram or a month, and not for the product.',
+    holds: ({ following }) => words.PER_UNIT.test(following),
+  },
+  {
+    name: 'in another part of the page',
+    weight: RULES_OUT,
+    reason: 'Menus, the basket and rows of related products have prices of their own.',
+    holds: ({ page, branch }) => isElsewhere(page, branch),
+  },
+  {
+    name: 'links away',
+    weight: RULES_OUT,
+    reason: "A price that is a link to another page is that page's.",
+    holds: ({ page, branch }) => leadsAway(page, branch),
+  },
+  {
+    name: 'far from the name',
+    weight: -1,
+    reason:
+      'The price follows the name closely. It counts once each time that the distance doubles.',
+    holds: ({ distance }) => Math.log2(1 + distance / 3),
+  },
+  {
+    name: 'named as a price',
+    weight: 2,
+    reason: 'Nearly every theme has "price" in a class name around it.',
+    holds: ({ page, holder }) => hasHint(page, ancestry(holder, 4), words.PRICE_HINT),
+  },
+  {
+    name: 'called current',
+    weight: 1,
+    reason: 'A class name or a label such as "sale" or "now" picks it out among several.',
+    holds: ({ page, own, label }) =>
+      hasHint(page, own, words.CURRENT_HINT) ||
+      words.CURRENT_LABEL.test(spaced(label)) ||
+      words.CURRENT_LABEL_WITHIN.test(label),
+  },
+  {
+    name: 'before the buy button',
+    weight: 1,
+    reason: 'A buy box far from the name still shows what the button charges.',
+    holds: ({ page, lastRun }) =>
+      page.runs
+        .slice(lastRun + 1, lastRun + 13)
+        .some(
+          (run) => run.end - run.start < 200 && words.BUY_BUTTON.test(spaced(runText(page, run)))
+        ),
+  },
+  {
+    name: 'hidden',
+    weight: -2,
+    reason:
+      "Other variants' prices wait hidden, though so does the only price until a script runs.",
+    holds: ({ page, branch }) => isHidden(page, branch),
+  },
+  {
+    name: 'no currency',
+    weight: -2,
+    reason: 'A style sheet may draw the sign, but a bare number is more often a count.',
+    holds: ({ sign }) => sign === '',
+  },
+  {
+    name: 'before tax',
+    weight: -2.5,
+    reason: 'Where both are shown, people pay the one with tax.',
+    holds: ({ before, following }) => words.WITHOUT_TAX.test(spaced(`${before} ${following}`)),
+  },
+  {
+    name: 'in a tile',
+    weight: -3,
+    reason: 'A small block whose picture links away shows another product.',
+    holds: ({ page, branch }) => isInTile(page, branch),
+  },
+  {
+    name: 'in a sentence',
+    weight: -5,
+    reason: 'Descriptions and reviews mention amounts. A price stands nearly alone.',
+    holds: ({ before, after }) => spaced(`${before} ${after}`).split(' ').length > 6,
+  },
+];
+
+/** The tests have a page on either side of each. */
+export const PRICE_THRESHOLDS = {
+  /** How many runs of text before and after the name are looked at. */
+  runsBefore: 80,
+  runsAfter: 200,
+  /** The weight that an amount needs to be taken as the price. */
+  enough: -3.5,
+  /** The weight at which it overrules a price that the page states outside the specification's tags. */
+  sure: 0,
+  /** An amount whose weight is this close to the best one's is its rival. */
+  rivalWithin: 1.5,
+  /** Two amounts at most this many runs apart are shown side by side. */
+  sideBySide: 4,
+  /** A lower amount is a reduced price only if it is at least this part of the higher. */
+  deepestCut: 0.25,
+};

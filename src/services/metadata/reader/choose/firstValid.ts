@@ -1,0 +1,33 @@
+import type { Steps } from '@/domain/steps';
+import type { Source, TextField } from '../findings';
+import type { Page } from '../page/page';
+import { SOURCES_OF } from './order';
+
+export const MOST_TRIES = 12;
+
+export interface Chosen<Value> {
+  value: Value;
+  source: Source;
+  /** Why this is not simply the first valid value in the sources' order. */
+  note?: string;
+}
+
+/** The field's first value that `check` lets through, in the order of its sources. */
+export function* firstValid(
+  page: Page,
+  field: TextField,
+  productName: string,
+  check: (written: string, source: Source) => string | null,
+  sources = SOURCES_OF[field]
+): Steps<Chosen<string> | null> {
+  for (const source of sources) {
+    const findings = yield* source.read(page, productName);
+    for (const written of (findings[field] ?? []).slice(0, MOST_TRIES)) {
+      const value = check(written, source);
+      if (value !== null) return { value, source };
+      yield;
+    }
+    if (findings.closes?.includes(field)) break;
+  }
+  return null;
+}

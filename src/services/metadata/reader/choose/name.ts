@@ -1,0 +1,84 @@
+import { cutAtWord } from '@/domain/cutAtWord';
+import { LIMITS } from '@/domain/limits';
+import type { Steps } from '@/domain/steps';
+import { isProductType, oncePerPage, pathOf, tagOf, type Page } from '../page/page';
+import { jsonLd } from '../sources/jsonLd';
+import { documentTitle, openGraph, twitterCard } from '../sources/metaTags';
+import { microdata } from '../sources/microdata';
+import { heading as headingSource, productHeadings } from '../sources/visible/heading';
+import {
+  bareName,
+  completes,
+  CUT_SHORT,
+  isCoreOf,
+  isRewording,
+  SEPARATOR,
+  trimmedTo,
+} from '../values/name';
+import { isShopName } from '../values/shop';
+import { keyOf, plainText, shareIn } from '../values/words';
+import { firstValid, type Chosen } from './firstValid';
+
+/** These are written for search engines and link previews, and the others for shoppers. */
+const TITLE_SOURCES = [openGraph, twitterCard, documentTitle];
+
+/** Whether the page's Open Graph tags say that they are about the whole shop. */
+export function areTagsOfShop(page: Page): boolean {
+  const url = tagOf(page, 'og:url');
+  const isHome = url !== '' && pathOf(url) === '' && pathOf(page.url) !== '';
+  return !isProductType(page) && (isHome || /^website$/i.test(tagOf(page, 'og:type')));
+}
+
+/** "Pine – furniture for life", on a page whose heading and other titles name a product. */
+function isSlogan(page: Page, title: string, name: string): boolean {
+  return (
+    name !== '' &&
+    shareIn(name, title) < 0.2 &&
+    (areTagsOfShop(page) || isShopName(page, title.split(SEPARATOR)[0] ?? ''))
+  );
+}
+
+/** Whether the heading is the better spelling of the name in this title. */
+function mends(page: Page, heading: string, title: string, bare: string, stated: string): boolean {
+  if (heading === '' || CUT_SHORT.test(heading)) return false;
+  if (isCoreOf(title, heading) && shareIn(heading, bare) > 0.3) return true;
+  if (
+    keyOf(heading).startsWith(keyOf(bare)) &&
+    (CUT_SHORT.test(bare) || completes(heading, bare))
+  ) {
+    return true;
+  }
+  // A title for search engines is often reworded too, unless the product's data has the same words.
+  if ((bare === title && title !== page.title) || keyOf(bare) === keyOf(stated)) return false;
+  return isRewording(heading, bare) || (heading.includes(' ') && shareIn(heading, bare) >= 0.7);
+}
+
+/** The first source's name, with the page's heading or data to show where its padding starts. */
+export const chooseName = oncePerPage(function* (page): Steps<Chosen<string> | null> {
+  const heading = (yield* productHeadings(page))[0]?.text ?? '';
+  const data = yield* jsonLd.read(page, '');
+  const { names: [written = ''] = [] } =
+    data.names?.length || heading ? data : yield* microdata.read(page, '');
+  const stated = plainText(written);
+
+  let note: string | undefined;
+  const chosen = yield* firstValid(page, 'names', '', (text, source) => {
+    const title = plainText(text);
+    const bare = bareName(page, title);
+    const isTitle = TITLE_SOURCES.includes(source);
+    if (bare === null || (isTitle && isSlogan(page, title, heading))) return null;
+    if (source === headingSource) return title;
+    // Product data keeps the brand apart, where the heading has it in front of the name.
+    const addsBrand =
+      !isTitle && keyOf(heading).endsWith(keyOf(title)) && shareIn(heading, title) > 0.5;
+    if (addsBrand || mends(page, heading, title, bare, isTitle ? stated : title)) {
+      if (heading !== bare) note = 'as the heading spells it';
+      return heading;
+    }
+    if (!isTitle || stated === '') return bare;
+    const trimmed = isCoreOf(title, stated) && !heading ? stated : trimmedTo(bare, stated);
+    if (trimmed !== bare) note = "as the product's data spells it";
+    return trimmed;
+  });
+  return chosen && { ...chosen, note, value: cutAtWord(chosen.value, LIMITS.name) };
+});

@@ -1,0 +1,46 @@
+import type { Field, Source } from '../findings';
+import { jsonLd } from '../sources/jsonLd';
+import { documentTitle, openGraph, productTags, twitterCard } from '../sources/metaTags';
+import { microdata } from '../sources/microdata';
+import { scriptBrand } from '../sources/scriptBrand';
+import { scriptData } from '../sources/scriptData';
+import { scriptPrice } from '../sources/scriptPrice';
+import { shopify } from '../sources/shopify';
+import { shops } from '../sources/shops';
+import { brandByHeading, brandLink, brandRow, ownBrand } from '../sources/visible/brand';
+import { breadcrumbs, detailRows } from '../sources/visible/details';
+import { heading } from '../sources/visible/heading';
+import { shownPicture } from '../sources/visible/picture';
+import { shownPrice } from '../sources/visible/price';
+import { wooCommerce } from '../sources/wooCommerce';
+
+/** The sources that state details outright. The specification names the first two, in this order. */
+export const STATING_SOURCES = [
+  openGraph,
+  jsonLd,
+  shops,
+  microdata,
+  wooCommerce,
+  productTags,
+  shopify,
+  twitterCard,
+];
+
+/** Each field's sources, in order of trust. */
+export const SOURCES_OF: Record<Field, Source[]> = {
+  names: [openGraph, jsonLd, shops, microdata, heading, twitterCard, documentTitle],
+  images: [...STATING_SOURCES, shownPicture, scriptData],
+  prices: [...STATING_SOURCES, shownPrice, scriptData, scriptPrice],
+  brands: [
+    ...STATING_SOURCES,
+    brandByHeading,
+    brandRow,
+    scriptData,
+    brandLink,
+    scriptBrand,
+    ownBrand,
+  ],
+  colors: [wooCommerce, shopify, jsonLd, shops, microdata, productTags, detailRows],
+  sizes: [wooCommerce, shopify, jsonLd, shops, microdata, productTags, detailRows],
+  categories: [jsonLd, microdata, breadcrumbs, productTags, shopify],
+};

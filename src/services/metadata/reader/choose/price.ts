@@ -1,0 +1,213 @@
+import type { Steps } from '@/domain/steps';
+import type { PagePrice } from '@/domain/types';
+import type { Quote, Source } from '../findings';
+import type { Page } from '../page/page';
+import { jsonLd } from '../sources/jsonLd';
+import { openGraph } from '../sources/metaTags';
+import { scriptData } from '../sources/scriptData';
+import { shops } from '../sources/shops';
+import {
+  amountsOnShow,
+  areSideBySide,
+  quoteOf,
+  shownPrice,
+  type WeighedAmount,
+} from '../sources/visible/price';
+import { isMisplaced, priceOf } from '../values/price';
+import { choicesIn } from '../values/variant';
+import { MOST_TRIES, type Chosen } from './firstValid';
+import { SOURCES_OF, STATING_SOURCES } from './order';
+
+const MOST_OTHER_PRICES = 3;
+const MOST_VARIANTS = 40;
+
+export interface ChosenPrice extends Chosen<PagePrice> {
+  /** A price that it overruled, and that may still be right. */
+  overruled?: PagePrice;
+}
+
+/** A source's first valid price. */
+interface Statement {
+  source: Source;
+  quote: Quote;
+  value: PagePrice;
+  /** Its prices for other variants, or outside a sale. */
+  alternatives: PagePrice[];
+  former: PagePrice[];
+}
+
+const includes = (prices: PagePrice[], { price }: PagePrice): boolean =>
+  prices.some((each) => each.price === price);
+
+function* statementOf(page: Page, name: string, source: Source): Steps<Statement | null> {
+  const { prices = [], formerPrices = [] } = yield* source.read(page, name);
+  const distinct = prices.filter(
+    ({ amount }, index) => prices.findIndex((each) => each.amount === amount) === index
+  );
+  const valid = [];
+  for (const quote of distinct.slice(0, MOST_VARIANTS)) {
+    const value = priceOf(page, quote);
+    if (value) valid.push({ quote, value });
+    yield;
+  }
+  const [first, ...rest] = valid;
+  if (!first) return null;
+  return {
+    ...first,
+    source,
+    alternatives: rest.map(({ value }) => value),
+    former: formerPrices.slice(0, MOST_TRIES).flatMap((quote) => priceOf(page, quote) ?? []),
+  };
+}
+
+function* firstStatement(page: Page, name: string): Steps<Statement | null> {
+  for (const source of SOURCES_OF.prices) {
+    const statement = yield* statementOf(page, name, source);
+    if (statement || (yield* source.read(page, name)).closes?.includes('prices')) return statement;
+  }
+  return null;
+}
+
+function* linkedStatement(page: Page, name: string): Steps<Statement | null> {
+  for (const source of choicesIn(page).length > 0 ? STATING_SOURCES : []) {
+    const statement = yield* statementOf(page, name, source);
+    if (statement?.quote.linked) return statement;
+  }
+  return null;
+}
+
+/** Prices on show, where a shared sign such as "$" takes the currency that is already `known`. */
+function pricesOf(page: Page, amounts: WeighedAmount[], known: string | null): PagePrice[] {
+  return amounts.flatMap((amount) => priceOf(page, quoteOf(amount), known) ?? []);
+}
+
+/** A stated price, unless the page itself says that another applies. */
+function* heldAgainstPage(page: Page, name: string, stated: Statement): Steps<ChosenPrice | null> {
+  const { source, quote, value, alternatives } = stated;
+  const amounts = yield* amountsOnShow(page, name);
+  const onShow = pricesOf(page, amounts.all, value.currency);
+  yield;
+  const [shown] = pricesOf(page, amounts.current.slice(0, 1), value.currency);
+  const isOnShow = onShow.some(
+    ({ price, currency }) => price === value.price && currency === (value.currency ?? currency)
+  );
+
+  if (!isOnShow && quote.discontinued && !shown) return null;
+  const currency = value.currency ?? shown?.currency ?? null;
+  const kept = { source, value: { ...value, currency } };
+  if (shown?.price === value.price) return kept;
+
+  const meant = isOnShow
+    ? undefined
+    : pricesOf(page, amounts.current, value.currency).find(
+        (each) => each.currency === currency && isMisplaced(value.price, each.price)
+      );
+  if (meant) return { source, value: meant, note: 'with its point where the page shows it' };
+  if (quote.linked) return kept;
+
+  if (shown && includes(pricesOf(page, amounts.former, value.currency), value)) {
+    return { source: shownPrice, value: shown, note: `the page strikes out ${value.price}` };
+  }
+  const data = source === openGraph ? yield* statementOf(page, name, jsonLd) : null;
+  if (data && includes(data.former, value) && data.value.price < value.price) {
+    return { source: jsonLd, value: data.value, note: `the data strikes out ${value.price}` };
+  }
+  if (!shown) return kept;
+  const variant = alternatives.find(({ price }) => price === shown.price);
+  if (variant) {
+    const picked = { ...variant, currency: variant.currency ?? currency };
+    return { source, value: picked, note: 'of its several prices, the one on show' };
+  }
+  if (!quote.binding && amounts.isSure && !isOnShow) {
+    const note = `the page nowhere shows ${value.price}`;
+    return { source: shownPrice, value: shown, note, overruled: kept.value };
+  }
+  return kept;
+}
+
+/** Of amounts that the page presents about equally, the one that its scripts give for the product. */
+function* backedByScript(page: Page, name: string, best: PagePrice): Steps<ChosenPrice> {
+  const rivals = pricesOf(page, (yield* amountsOnShow(page, name)).rivals, best.currency);
+  const script = rivals.length > 0 ? yield* statementOf(page, name, scriptData) : null;
+  const backed = rivals.find(({ price }) => price === script?.value.price && price !== best.price);
+  return backed
+    ? { source: shownPrice, value: backed, note: 'a script has it too', overruled: best }
+    : { source: shownPrice, value: best };
+}
+
+export function* choosePrice(page: Page, name: string): Steps<ChosenPrice | null> {
+  const first = yield* firstStatement(page, name);
+  if (!first) return null;
+  const { source, value } = first;
+  if (source === shops) return { source, value };
+  if (source === shownPrice) return yield* backedByScript(page, name, value);
+
+  const linked = first.quote.linked ? null : yield* linkedStatement(page, name);
+  if (!linked) return yield* heldAgainstPage(page, name, first);
+  if (linked.value.price === value.price) {
+    return yield* heldAgainstPage(page, name, { ...first, quote: linked.quote });
+  }
+  const currency = linked.value.currency ?? value.currency;
+  return {
+    source: linked.source,
+    value: { ...linked.value, currency },
+    note: "the link's variant",
+  };
+}
+
+/** The amounts on show that contradict the chosen price, or give it with tax or in another currency. */
+function* rivalsOnShow(page: Page, name: string, chosen: ChosenPrice): Steps<PagePrice[]> {
+  const { current, rivals } = yield* amountsOnShow(page, name);
+  const [best] = current;
+  if (!best) return [];
+  const { price, currency } = chosen.value;
+  const [shown] = pricesOf(page, [best], currency);
+  const beside = current.filter((other) => areSideBySide(other, best));
+  const withTax = beside.filter(({ isWithTax, value }) => isWithTax && value > price);
+  const converted = pricesOf(
+    page,
+    rivals.filter((other) => beside.includes(other)),
+    currency
+  ).filter((other) => other.currency !== currency);
+  return [
+    ...(shown ? [shown] : []),
+    ...pricesOf(page, withTax, currency),
+    ...converted,
+    ...(chosen.source === shownPrice ? pricesOf(page, rivals, currency) : []),
+  ];
+}
+
+/** Other believable prices, where the page disagrees with itself. */
+export function* otherPricesOf(
+  page: Page,
+  name: string,
+  chosen: ChosenPrice | null
+): Steps<PagePrice[]> {
+  if (!chosen || chosen.source === shops) return [];
+  const { value, source, overruled } = chosen;
+  const stating = source === shownPrice ? [...STATING_SOURCES, scriptData] : STATING_SOURCES;
+  const amounts = yield* amountsOnShow(page, name);
+  // The product's other variants and its former prices are no disagreement.
+  const explained = pricesOf(page, amounts.former, value.currency);
+  const stated = [];
+  for (const each of stating) {
+    const statement = yield* statementOf(page, name, each);
+    if (!statement) continue;
+    const all = [statement.value, ...statement.alternatives];
+    if (includes(all, value)) explained.push(...all, ...statement.former);
+    else if (!isMisplaced(statement.value.price, value.price)) stated.push(statement.value);
+  }
+
+  const others: PagePrice[] = [];
+  const shown = yield* rivalsOnShow(page, name, chosen);
+  for (const other of [...shown, ...(overruled ? [overruled] : []), ...stated]) {
+    const currency = other.currency ?? value.currency;
+    const isKnown = [value, ...others].some(
+      (each) => each.price === other.price && each.currency === currency
+    );
+    if (!isKnown && !(currency === value.currency && includes(explained, other))) {
+      others.push({ price: other.price, currency });
+    }
+  }
+  return others.slice(0, MOST_OTHER_PRICES);
+}

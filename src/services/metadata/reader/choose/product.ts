@@ -1,0 +1,80 @@
+import type { Steps } from '@/domain/steps';
+import type { PagePrice } from '@/domain/types';
+import { tagOf, type Page } from '../page/page';
+import { openGraph, productTags, twitterCard } from '../sources/metaTags';
+import { brandRow } from '../sources/visible/brand';
+import { brandOf } from '../values/brand';
+import { categoryOf, colorOf, sizeOf } from '../values/details';
+import { imageOf, looksSiteWide } from '../values/image';
+import { isShopName } from '../values/shop';
+import { firstValid, type Chosen } from './firstValid';
+import { areTagsOfShop, chooseName } from './name';
+import { choosePrice, otherPricesOf, type ChosenPrice } from './price';
+
+/** The fields that nearly every product page has. */
+export interface Essentials {
+  name: Chosen<string> | null;
+  image: Chosen<string> | null;
+  price: ChosenPrice | null;
+  brand: Chosen<string> | null;
+}
+
+export interface Product extends Essentials {
+  color: Chosen<string> | null;
+  size: Chosen<string> | null;
+  category: Chosen<string> | null;
+  otherPrices: PagePrice[];
+}
+
+const SHARING_SOURCES = [openGraph, productTags, twitterCard];
+
+/** A picture that the shop may share for all of its pages is taken only for want of any other. */
+function* chooseImage(page: Page, name: Chosen<string> | null): Steps<Chosen<string> | null> {
+  const title = name?.value ?? '';
+  const areTagsSiteWide =
+    areTagsOfShop(page) && tagOf(page, 'og:title') !== '' && name?.source !== openGraph;
+  let passedOver: Chosen<string> | null = null;
+  const own = yield* firstValid(page, 'images', title, (written, source) => {
+    const value = imageOf(page, written, title);
+    if (!value || !SHARING_SOURCES.includes(source)) return value;
+    if (!areTagsSiteWide && !looksSiteWide(page, value, title)) return value;
+    passedOver ??= { value, source, note: "it may be the whole shop's, but there is no other" };
+    return null;
+  });
+  return own ?? passedOver;
+}
+
+/** Shops that sell many brands often state their own name for all, and the true one in a row. */
+export function* chooseBrand(page: Page, name: string): Steps<Chosen<string> | null> {
+  const brand = yield* firstValid(page, 'brands', name, brandOf);
+  if (!brand || !isShopName(page, brand.value)) return brand;
+  const row = yield* firstValid(page, 'brands', name, brandOf, [brandRow]);
+  return row && !isShopName(page, row.value)
+    ? { ...row, note: "the stated brand is the shop's name" }
+    : brand;
+}
+
+/** The name comes first, since the rest are found by it. */
+export function* chooseEssentials(page: Page): Steps<Essentials> {
+  const name = yield* chooseName(page);
+  return {
+    name,
+    image: yield* chooseImage(page, name),
+    price: yield* choosePrice(page, name?.value ?? ''),
+    brand: yield* chooseBrand(page, name?.value ?? ''),
+  };
+}
+
+export function* completeProduct(page: Page, essentials: Essentials): Steps<Product> {
+  const name = essentials.name?.value ?? '';
+  const brand = essentials.brand?.value ?? '';
+  return {
+    ...essentials,
+    color: yield* firstValid(page, 'colors', name, colorOf),
+    size: yield* firstValid(page, 'sizes', name, sizeOf),
+    category: yield* firstValid(page, 'categories', name, (written) =>
+      categoryOf(page, written, name, brand)
+    ),
+    otherPrices: yield* otherPricesOf(page, name, essentials.price),
+  };
+}

@@ -1,0 +1,102 @@
+import type { Steps } from '@/domain/steps';
+import type { FetchedMetadata } from '@/domain/types';
+import { runInSlices } from '../../runInSlices';
+import { MOST_TRIES, type Chosen } from './choose/firstValid';
+import { SOURCES_OF } from './choose/order';
+import type { Field, Quote } from './findings';
+import { htmlOf, type LoadedPage } from './index';
+import type { Page } from './page/page';
+import { detailsOf, readProduct } from './readHtml';
+import { spelled } from './sources/visible/figures';
+import { amountsOnShow } from './sources/visible/price';
+import { brandOf } from './values/brand';
+import { categoryOf, colorOf, sizeOf } from './values/details';
+import { imageOf } from './values/image';
+import { bareName } from './values/name';
+import { priceOf } from './values/price';
+import { plainText } from './values/words';
+
+interface Loser {
+  source: string;
+  written: string;
+  why: 'not valid' | 'outranked' | 'passed over';
+}
+
+interface FieldAccount {
+  source: string | null;
+  note?: string;
+  lost: Loser[];
+}
+
+export interface Explanation {
+  fields: Record<string, FieldAccount>;
+  /** The amounts near the name. One that is ruled out has no weight, and its last clue says why. */
+  amountsOnShow: { amount: string; weight: number | null; clues: string[] }[];
+}
+
+function* accountOf<Written extends string | Quote>(
+  page: Page,
+  name: string,
+  field: Field,
+  chosen: Chosen<unknown> | null,
+  valueOf: (written: Written) => unknown
+): Steps<FieldAccount> {
+  const lost: Loser[] = [];
+  const isChosen = (value: unknown): boolean =>
+    JSON.stringify(value) === JSON.stringify(chosen?.value);
+  let isDecided = false;
+  for (const source of SOURCES_OF[field]) {
+    const candidates = ((yield* source.read(page, name))[field] ?? []) as Written[];
+    const values = candidates.slice(0, MOST_TRIES).map(valueOf);
+    // The winner may have been mended since, as a name is by the heading.
+    const winner =
+      source === chosen?.source ? (values.find(isChosen) ?? values.find(Boolean)) : undefined;
+    for (const [index, value] of values.entries()) {
+      const one = candidates[index] as string | Quote;
+      const written = typeof one === 'string' ? one : `${one.amount} ${one.currency ?? ''}`.trim();
+      const why = value === null ? 'not valid' : isDecided ? 'outranked' : 'passed over';
+      const isListed = lost.some((each) => each.source === source.name && each.written === written);
+      if (value === winner) isDecided = true;
+      else if (written !== '' && !isListed && !(isDecided && isChosen(value))) {
+        lost.push({ source: source.name, written, why });
+      }
+    }
+  }
+  return { source: chosen?.source.name ?? null, note: chosen?.note, lost };
+}
+
+function* explain(loaded: LoadedPage): Steps<FetchedMetadata & { explanation: Explanation }> {
+  const { page, product } = yield* readProduct(yield* htmlOf(loaded), loaded);
+  const details = detailsOf(page, product);
+  const name = details.title ?? '';
+  const fields = {
+    title: yield* accountOf(page, name, 'names', product.name, (text: string) =>
+      bareName(page, plainText(text))
+    ),
+    imageUrl: yield* accountOf(page, name, 'images', product.image, (text: string) =>
+      imageOf(page, text, name)
+    ),
+    price: yield* accountOf(page, name, 'prices', product.price, (quote: Quote) =>
+      priceOf(page, quote)
+    ),
+    brand: yield* accountOf(page, name, 'brands', product.brand, brandOf),
+    color: yield* accountOf(page, name, 'colors', product.color, colorOf),
+    size: yield* accountOf(page, name, 'sizes', product.size, sizeOf),
+    category: yield* accountOf(page, name, 'categories', product.category, (text: string) =>
+      categoryOf(page, text, name, details.brand ?? '')
+    ),
+  };
+  const amounts = (yield* amountsOnShow(page, name)).all.map((amount) => ({
+    amount: spelled(amount).trim(),
+    weight: Number.isFinite(amount.weight) ? Math.round(amount.weight * 10) / 10 : null,
+    clues: amount.clues.map((clue) => clue.name),
+  }));
+  return { ...details, explanation: { fields, amountsOnShow: amounts } };
+}
+
+/** `readPage`, with each field's source and the candidates that lost. It is no part of the app. */
+export function explainPage(
+  page: LoadedPage
+): Promise<FetchedMetadata & { explanation: Explanation }> {
+  return runInSlices(explain(page));
+}

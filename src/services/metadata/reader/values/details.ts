@@ -1,0 +1,49 @@
+import type { Page } from '../page/page';
+import { isShopName } from './shop';
+import { keyOf, plainText, shareIn, spaced } from './words';
+
+const LONGEST = 50;
+const NOT_WORDS = /https?:|^#|^[\w-]*_[\w-]*$|[<>{}]/;
+// "Red, Blue" and "S/M/L" are what there is to choose from. "Black/White" and "10,5" are one value.
+const SEVERAL = /\D,|,\D|[|;]|\/.*\//;
+const UNSET =
+  /^(?:|na|none|no(?:colou?r|size)|default(?:title)?|title|(?:please)?(?:select|choose).*|as(?:shown|picture)d?)$/;
+// A shade may have a number before or after its name. Digits anywhere else make it a code.
+const COLOR_NAME = /^(?:\d+ )?\D*\p{L}\D*(?: \d+)?$/u;
+const VIEW_ALL = /^(?:(?:view|shop|see) )?all (?=\S)|^browse /i;
+const PATH_JOINT = /\s*[>»›|]\s*|\s+\/\s+|\/(?=\S)/;
+const NO_CATEGORY =
+  /^(?:\d*|[a-z]|home(?:page)?|start(?:seite)?|accueil|inicio|главная|(?:shop)?all(?:products|items)?|products?|produkte|produits|productos|shop|store|catalog(?:ue)?|каталог|collections?|categor(?:y|ies)|brands?|sale|new(?:in|arrivals)?|bestsellers?|default(?:category)?|uncategori[sz]ed|frontpage|other|search(?:results)?|back(?:to.*)?)$/;
+
+function shortText(written: string): string | null {
+  const text = plainText(written);
+  return text.length <= LONGEST && !NOT_WORDS.test(text) && !UNSET.test(keyOf(text)) ? text : null;
+}
+
+/** One size, or null for a list, a code or a prompt. */
+export function sizeOf(written: string): string | null {
+  const size = shortText(written);
+  return size && !SEVERAL.test(size) ? size : null;
+}
+
+/** One colour by its name, or null. */
+export function colorOf(written: string): string | null {
+  const color = sizeOf(written);
+  return color && COLOR_NAME.test(color) && !/^[\da-f]{6}$/i.test(color) ? color : null;
+}
+
+/** The last step of a path such as "Home > Seating > Stools", unless it names no kind of product. */
+export function categoryOf(
+  page: Page,
+  written: string,
+  name: string,
+  brand: string
+): string | null {
+  const path = plainText(written);
+  const isProduct = shareIn(name, path) > (shareIn(path, name) > 0.8 ? 0.4 : 0.7);
+  if (isProduct || /^https?:/.test(path)) return null;
+  const last = path.split(PATH_JOINT).filter(Boolean).at(-1) ?? '';
+  const category = shortText(last.replace(VIEW_ALL, ''));
+  if (!category || NO_CATEGORY.test(keyOf(category)) || isShopName(page, category)) return null;
+  return brand !== '' && spaced(category).includes(spaced(brand)) ? null : category;
+}
