@@ -5,6 +5,7 @@ import { deviceLocale } from './device/locale';
 import { shareText } from './device/shareText';
 import { beginOutgoingFile } from './files/outgoing';
 import { shareTextFile } from './files/shareTextFile';
+import type { OutgoingFile } from './files/types';
 import { runInSlices } from './runInSlices';
 
 /** Android passes text between apps through a buffer of 1 MB, and fails on what does not fit. */
@@ -19,11 +20,11 @@ export async function sendAsText(wishes: readonly Wish[], title: string | null):
   return false;
 }
 
-export async function sendAsCsv(
+export async function writeCsvFile(
   wishes: readonly Wish[],
   lists: readonly Wishlist[],
   title: string
-): Promise<void> {
+): Promise<OutgoingFile> {
   const file = beginOutgoingFile(`${title}.csv`, 'text/csv');
   const encoder = new TextEncoder();
   try {
@@ -35,5 +36,5 @@ export async function sendAsCsv(
     file.discard();
     throw error;
   }
-  await file.share();
+  return file;
 }

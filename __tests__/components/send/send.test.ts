@@ -88,5 +88,5 @@ test('a CSV that cannot be written or handed over says so, and no part of one go
   hideMessage();
   device.shareSheetFails = true;
   await exportWishes([LAMP], [], 'Desk');
-  expect([message(), device.sharedFiles]).toEqual([expect.stringMatching(/^Couldn't export/), []]);
+  expect([message(), device.sharedFiles]).toEqual(["Couldn't share. Try again.", []]);
 });
