@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -76,7 +76,7 @@ interface NoteProps {
   atEnd?: boolean;
 }
 
-/** Where the wish is from, and what presses. */
+/** A cell's last line: where the wish is from, and what presses. */
 export function Note({ shop, signal, date, atEnd }: NoteProps): ReactElement | null {
   const note = signal ? SIGNAL_NAMES[signal] : date;
   if (!shop && !note) return null;
@@ -84,19 +84,6 @@ export function Note({ shop, signal, date, atEnd }: NoteProps): ReactElement | n
     <View style={cellStyles.line}>
       {shop !== null && <Fact style={cellStyles.yielding}>{shop}</Fact>}
       {!!note && <Fact style={[atEnd && styles.atEnd, signal && styles[signal]]}>{note}</Fact>}
-    </View>
-  );
-}
-
-/**
- * Stands at a cell's foot, so that prices line up whatever the name's length. The note is drawn
- * above the rest and read after it.
- */
-export function Facts({ note, children }: { note: ReactNode; children: ReactNode }): ReactElement {
-  return (
-    <View style={styles.facts}>
-      <View>{children}</View>
-      {note}
     </View>
   );
 }
@@ -116,9 +103,9 @@ export const cellStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  name: { alignSelf: 'flex-start' },
+  /** Takes up what a short name leaves, so that prices line up from cell to cell. */
+  name: { alignSelf: 'flex-start', flexGrow: 1 },
   fact: { flexShrink: 0 },
-  facts: { flex: 1, flexDirection: 'column-reverse' },
   atEnd: { marginStart: 'auto' },
   due: { color: tones.red.text },
   dropped: { color: tones.green.text },

@@ -9,7 +9,7 @@ import { PRIORITY_NAMES } from '@/domain/status';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { cellBehaviour, scoreText, type CellProps } from './cell';
-import { cellStyles, Cost, Fact, Facts, Name, Note, Tick } from './CellParts';
+import { cellStyles, Cost, Fact, Name, Note, Tick } from './CellParts';
 
 /** What the longest status takes of the price's line. */
 const STATUS_ROOM = 100;
@@ -34,16 +34,16 @@ export const WishRow = memo(function WishRow(props: CellProps): ReactElement {
           lines={shop || signal ? 1 : 2}
           style={ticked !== undefined && styles.besideTick}
         />
-        <Facts note={<Note atEnd shop={shop} signal={signal} />}>
-          <View style={[cellStyles.line, styles.price]}>
-            <Cost wish={wish} room={room - STATUS_ROOM} />
-            <StatusBadge status={wish.status} />
-          </View>
-          <View style={cellStyles.line}>
-            <Fact>{score === null ? priority : `${priority} · ${score}`}</Fact>
-            {date !== null && <Fact style={cellStyles.yielding}>{date}</Fact>}
-          </View>
-        </Facts>
+
+        <View style={cellStyles.line}>
+          <Cost wish={wish} room={room - STATUS_ROOM} />
+          <StatusBadge status={wish.status} />
+        </View>
+        <View style={cellStyles.line}>
+          <Fact>{score === null ? priority : `${priority} · ${score}`}</Fact>
+          {date !== null && <Fact style={cellStyles.yielding}>{date}</Fact>}
+        </View>
+        <Note atEnd shop={shop} signal={signal} />
         {ticked !== undefined && (
           <View style={styles.tick}>
             <Tick ticked={ticked} />
@@ -71,8 +71,7 @@ const styles = StyleSheet.create({
     height: sizes.thumbnail,
     borderRadius: radius.md,
   },
-  words: { flex: 1, alignSelf: 'stretch' },
-  price: { marginVertical: spacing.xs / 2 },
+  words: { flex: 1, alignSelf: 'stretch', gap: spacing.xs / 2 },
   besideTick: { marginEnd: spacing.xl },
   tick: { position: 'absolute', top: 0, end: 0 },
 });

@@ -9,7 +9,7 @@ import type { Day, Sort, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, spacing, type } from '@/theme';
 import { cellBehaviour, scoreText, type CellProps } from './cell';
-import { cellStyles, Cost, Fact, Facts, Name, Note, Tick } from './CellParts';
+import { cellStyles, Cost, Fact, Name, Note, Tick } from './CellParts';
 
 /** With less, the longest status has no room for its dot beside the score. */
 const ROOM_FOR_DOT = 144;
@@ -21,6 +21,11 @@ function sortDate(wish: Wish, sort: Sort, today: Day): string | null {
   return sorted ? describeDate(wish, today, deviceLocale()) : null;
 }
 
+/** Fills the last line of a tile that has nothing else to say there. */
+function ownDate(wish: Wish, today: Day): string {
+  return describeDate(wish, today, deviceLocale()) ?? describeAdded(wish, today, deviceLocale());
+}
+
 export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }): ReactElement {
   const { wish, sort, today, priceDropped, ticked, room } = props;
   const shop = wish.url && shopOf(wish.url);
@@ -28,7 +33,7 @@ export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }
   const sorted = sortDate(wish, sort, today);
   const pressing = signalOf(wish, today, priceDropped);
   const signal = sorted === null || pressing === 'due' ? pressing : null;
-  const date = sorted ?? (shop ? null : describeDate(wish, today, deviceLocale()));
+  const date = sorted ?? (shop || signal ? null : ownDate(wish, today));
   return (
     <CaptionedCard
       testID="wish-tile"
@@ -42,30 +47,30 @@ export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }
       ])}
     >
       <Name wish={wish} lines={2} />
-      <Facts note={<Note shop={shop} signal={signal} date={date} />}>
-        <Cost wish={wish} room={room} />
-        <View style={[cellStyles.line, styles.foot]}>
-          <View style={cellStyles.yielding}>
-            <Badge
-              dot={room >= ROOM_FOR_DOT}
-              tone={STATUS_TONES[wish.status]}
-              label={STATUS_NAMES[wish.status]}
-            />
-          </View>
-          {ticked !== undefined && (
-            <View style={styles.tick}>
-              <Tick ticked={ticked} />
-            </View>
-          )}
-          {ticked === undefined && score !== null && <Fact>{score}</Fact>}
+
+      <Cost wish={wish} room={room} />
+      <View style={[cellStyles.line, styles.status]}>
+        <View style={cellStyles.yielding}>
+          <Badge
+            dot={room >= ROOM_FOR_DOT}
+            tone={STATUS_TONES[wish.status]}
+            label={STATUS_NAMES[wish.status]}
+          />
         </View>
-      </Facts>
+        {ticked !== undefined && (
+          <View style={styles.tick}>
+            <Tick ticked={ticked} />
+          </View>
+        )}
+        {ticked === undefined && score !== null && <Fact>{score}</Fact>}
+      </View>
+      <Note shop={shop} signal={signal} date={date} />
     </CaptionedCard>
   );
 });
 
 const styles = StyleSheet.create({
   ticked: { backgroundColor: colors.wash, boxShadow: `0 0 0 2px ${colors.ink}` },
-  foot: { marginTop: spacing.xs },
+  status: { marginVertical: spacing.xs / 2 },
   tick: { height: type.caption.lineHeight, justifyContent: 'center' },
 });
