@@ -122,6 +122,16 @@ test.each<[string, string, string[]]>([
     ['Liner', 'Corner café'],
   ],
   [
+    'decimal commas that nobody quoted',
+    'Item,Price\nLamp,12,50\nRug,30\nPot,4,99',
+    ['Lamp | 12.5', 'Rug | 30', 'Pot | 4.99'],
+  ],
+  [
+    'quantities that the header leaves out',
+    'Item,Price\nLamp,20,1\nPen,30,12\nPot,4,2',
+    ['Lamp | 20', 'Pen | 30', 'Pot | 4'],
+  ],
+  [
     'a named delimiter and a formula’s link',
     'sep=;\nItem;Price\n"=HYPERLINK(""https://a.test/1"";""Lamp"")";20',
     ['Lamp | 20 | a.test/1'],

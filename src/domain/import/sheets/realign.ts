@@ -1,4 +1,5 @@
 // A typed row with a comma in its name or its price has more cells than its table has columns.
+import { memoize } from '../../memoize';
 import type { Field, Row } from '../types';
 import { kindOf, type Kind } from '../values/cells';
 import { meaningOf } from '../values/headings';
@@ -25,9 +26,8 @@ const ANCHOR_OF_FIELD: Partial<Record<Field, Anchor>> = {
 };
 const SPLIT_AMOUNT =
   /^\D{0,5}\d{1,3}(?:(?:,\d{2,3})*,\d{3}(?:\.\d\d?)?|(?:\.?\d{3})*,\d\d)\D{0,5}$/;
+const ONE_LINK = /^\s*http(?!.*,http)\S+[^\s,]$/;
 const MOST_SURPLUS = 8;
-
-const anchorOf = (cell = ''): Anchor => ANCHOR_OF_KIND[kindOf(cell)];
 
 /** "$1" and "299.00" are one amount, wherever they stand. */
 function withSignedAmountJoined(cells: string[], delimiter: string): string[] {
@@ -45,6 +45,9 @@ export function realignerFor(
   delimiter: string
 ): (cells: string[]) => string[] {
   const width = headings.length;
+  const anchorOf = memoize(
+    (cell: string | undefined): Anchor => ANCHOR_OF_KIND[kindOf(cell ?? '')]
+  );
   const regular = sampleOf(rows.filter(({ cells }) => cells.length === width));
   const anchors = headings.map(
     (heading, at) =>
@@ -53,39 +56,46 @@ export function realignerFor(
   );
   const fit = (cells: string[]): number =>
     anchors.filter((anchor, at) => anchor !== undefined && anchor === anchorOf(cells[at])).length;
+  // "30,12" is one amount where most wide rows read so, and otherwise a price and a quantity.
+  const wide = sampleOf(rows.filter(({ cells }) => cells.length > width));
+  const oftenSplit = anchors.map((_, at) => {
+    const split = wide.filter(({ cells }) =>
+      SPLIT_AMOUNT.test(cells.slice(at, at + 2).join(delimiter))
+    );
+    return split.length > wide.length / 2;
+  });
 
-  function joined(cells: string[], surplus: number): string[] {
+  /** What speaks for these parts being one cell, besides the fit. Null where they cannot be. */
+  function leaning(parts: string[], at: number, allSpaced: boolean): number | null {
+    const cell = parts.join(delimiter);
+    if (anchors[at] === 'amount')
+      return SPLIT_AMOUNT.test(cell) ? (oftenSplit[at] ? 0.5 : 0) : null;
+    if (anchors[at] === 'link') return ONE_LINK.test(cell) ? 0 : null;
+    if (parts.some((part) => part.trim() === '' || anchorOf(part) === 'link')) return null;
+    // People put a space after a comma in a sentence, but seldom after one between cells.
+    const readsAsOne = !allSpaced && parts.slice(1).every((part) => part.startsWith(' '));
+    return (readsAsOne ? 0.5 : 0) + (/^ \p{Ll}/u.test(parts[1] ?? '') ? 0.1 : 0);
+  }
+
+  function joined(cells: string[]): string[] {
+    if (cells.length <= width) return cells;
+    const allSpaced = cells.slice(1).every((cell) => cell === '' || cell.startsWith(' '));
     let best = { cells, score: fit(cells) };
     for (let at = 0; at < width; at += 1) {
-      for (let count = 1; count <= surplus; count += 1) {
-        const parts = cells.slice(at, at + count + 1);
-        const cell = parts.join(delimiter);
-        const isAmount = anchors[at] === 'amount' && SPLIT_AMOUNT.test(cell);
-        const isText =
-          anchors[at] !== 'amount' &&
-          anchors[at] !== 'link' &&
-          parts.every((part) => part.trim() && anchorOf(part) !== 'link');
-        const isLink =
-          anchors[at] === 'link' && /^\s*http\S+[^\s,]$/.test(cell) && !cell.includes(',http');
-        if (!isAmount && !isText && !isLink) continue;
-        const candidate = [...cells.slice(0, at), cell, ...cells.slice(at + count + 1)];
-        // People put a space after a comma in a sentence, but seldom after one between cells.
-        const readsAsOne = isAmount || parts.slice(1).every((part) => part.startsWith(' '));
-        const spacedAnyway = cells.slice(1).every((part) => part.startsWith(' ') || part === '');
-        const likely = isAmount || (readsAsOne && !spacedAnyway);
-        const goesOn = /^ \p{Ll}/u.test(parts[1] ?? '');
-        const score = fit(candidate) + (likely ? 0.5 : 0) + (goesOn ? 0.1 : 0);
+      for (let end = at + 2; end <= at + 1 + cells.length - width; end += 1) {
+        const parts = cells.slice(at, end);
+        const lean = leaning(parts, at, allSpaced);
+        if (lean === null) continue;
+        const candidate = [...cells.slice(0, at), parts.join(delimiter), ...cells.slice(end)];
+        const score = fit(candidate) + lean;
         if (score > best.score) best = { cells: candidate, score };
       }
     }
-    return best.cells.length > width && best.cells !== cells
-      ? joined(best.cells, best.cells.length - width)
-      : best.cells;
+    return best.cells === cells ? cells : joined(best.cells);
   }
 
-  return (written) => {
-    if (written.length <= width || written.length > width + MOST_SURPLUS) return written;
-    const cells = withSignedAmountJoined(written, delimiter);
-    return cells.length > width ? joined(cells, cells.length - width) : cells;
-  };
+  return (cells) =>
+    cells.length > width && cells.length <= width + MOST_SURPLUS
+      ? joined(withSignedAmountJoined(cells, delimiter))
+      : cells;
 }
