@@ -14,7 +14,10 @@ function samePrice(a: Priced | undefined, b: Priced): boolean {
  * Each price that the wish has had, oldest first. Until its price first changes nothing is stored,
  * and its one price dates from the day it was added.
  */
-export function priceHistoryOf(wish: Wish, stored: PriceHistory | undefined): PricePoint[] {
+export function priceHistoryOf(
+  wish: Wish,
+  stored: PriceHistory | undefined
+): readonly PricePoint[] {
   const { price, currency, createdAt } = wish;
   if (!stored) return price === null ? [] : [{ day: dayOf(new Date(createdAt)), price, currency }];
   const { points } = stored;

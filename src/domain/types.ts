@@ -73,7 +73,7 @@ export interface PriceHistory {
   /** The wish's id. */
   id: string;
   /** Oldest first. */
-  points: PricePoint[];
+  points: readonly PricePoint[];
 }
 
 export interface PagePrice {

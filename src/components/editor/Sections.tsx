@@ -16,8 +16,8 @@ import { TextField } from './TextField';
 /** Every field, in the order that people think of them. Save moves to the first error in it. */
 export function Sections({ editor }: { editor: Editor }): ReactElement {
   const { name, url } = editor.form.getValues();
-  // The first paint holds what stands at the top, and the rest follows it.
-  const whole = useDeferredValue(true, false);
+  // A tap is answered with the top of the form, and the rest follows. A loaded link shows it all.
+  const whole = useDeferredValue(true, editor.isNew && url !== '');
   return (
     <>
       <Section>

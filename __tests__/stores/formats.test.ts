@@ -1,0 +1,134 @@
+// Each sample is what a release stores. None may ever be edited to make this pass.
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { FORMAT } from '@/schemas/formats';
+import { device } from '../support/device';
+import {
+  expectExactImages,
+  load,
+  restart,
+  start,
+  withHeldClock,
+  type App,
+} from '../support/storedApp';
+
+function sample(format: number) {
+  const text = readFileSync(join(__dirname, `../fixtures/format-${format}.txt`), 'utf8');
+  const sections = [...text.matchAll(/^\[(wishlist:.+)\]\n((?:[^[].*\n)+)/gm)];
+  const stored = new Map(sections.map(([, key = '', value = '']) => [key, value.trimEnd()]));
+  return {
+    stored,
+    recordsOf: (table: string) =>
+      [...stored]
+        .filter(([key]) => key.startsWith(`wishlist:${table}`))
+        .flatMap(([, value]) => value.split('\n').map((line) => JSON.parse(line))),
+    install(): void {
+      device.reset();
+      // So that pictures still to fetch stay as they are.
+      device.offline = true;
+      device.storage = new Map(stored);
+      for (const [, name = ''] of text.matchAll(/"imagePath":"(.+?)"/g)) device.putImage(name);
+    },
+  };
+}
+
+const filledFields = (record: object) =>
+  Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null));
+
+withHeldClock();
+
+describe.each([1, 2])('format %d', (format) => {
+  const { stored, recordsOf, install } = sample(format);
+  beforeEach(install);
+
+  test('every record opens with every field', async () => {
+    const app = await start();
+
+    expect(app.useLoadStore.getState()).toMatchObject({ phase: 'ready', unreadable: 0 });
+    expect(app.allLists()).toMatchObject(recordsOf('lists'));
+    expect(app.allWishes().map(filledFields)).toEqual(recordsOf('wishes'));
+    expect([...app.useLibraryStore.getState().histories.values()]).toEqual(recordsOf('prices'));
+    expect(app.allDrafts()).toMatchObject(recordsOf('drafts').reverse());
+    expect(Object.values(app.useViewStore.getState())).toEqual(recordsOf('views'));
+    expect(app.useSettingsStore.getState()).toMatchObject(
+      Object.fromEntries(recordsOf('settings').map(({ id, value }) => [id, value]))
+    );
+    expectExactImages(app);
+  });
+
+  test('the record of a reminder opens', async () => {
+    load();
+    const { tables } = require('@/services/storage/tables');
+
+    expect([...(await tables.reminders.read()).values()]).toEqual(recordsOf('reminders'));
+  });
+
+  test('a change replaces each wish where it is stored', async () => {
+    const app = await start();
+    for (const { id } of app.allWishes()) await app.changeWish(id, { size: 'XL' });
+
+    expect((await restart(app)).allWishes()).toEqual(app.allWishes());
+    expect([...device.storage.keys()]).toEqual([...stored.keys()]);
+  });
+});
+
+test("today's sample has every field of a wish and every setting", async () => {
+  const { recordsOf, install } = sample(FORMAT);
+  install();
+  const app = await start();
+
+  const fields = new Set(recordsOf('wishes').flatMap(Object.keys));
+  for (const wish of app.allWishes()) expect(new Set(Object.keys(wish))).toEqual(fields);
+  expect(new Set(Object.keys(app.useSettingsStore.getState()))).toEqual(
+    new Set(recordsOf('settings').map(({ id }) => id))
+  );
+});
+
+test('the fields that format 2 adds open as empty', async () => {
+  sample(1).install();
+  const app = await start();
+
+  for (const wish of app.allWishes()) {
+    expect(wish).toMatchObject({ amountPaid: null, pendingImageUrl: null });
+  }
+  expect(app.allLists().map(({ budget }) => budget)).toEqual([null, null, null]);
+  expect(app.useSettingsStore.getState().lastBackupAt).toBeNull();
+});
+
+test.each(['stopAtWrite', 'fillDiskAtWrite'] as const)(
+  'format 1 opens whole after %s at any point of its first use',
+  async (fault) => {
+    const use = async (app: App) => {
+      for (const { id, name } of app.allWishes())
+        await app.tellIfFails(app.changeWish(id, { name }));
+      await app.settle();
+    };
+    const contents = (app: App) => ({
+      wishes: app.allWishes().map((wish) => ({ ...wish, updatedAt: '' })),
+      lists: app.allLists(),
+      drafts: app.allDrafts(),
+      settings: app.useSettingsStore.getState(),
+    });
+    sample(1).install();
+    const undisturbed = await start();
+    const expected = contents(undisturbed);
+    await use(undisturbed);
+    const writes = device.writes.length;
+    expect(device.storage.get('wishlist:format')).toBe('2');
+    expect(device.writes[0]?.target).toBe('wishlist:format');
+
+    for (let at = 1; at <= writes; at += 1) {
+      sample(1).install();
+      const app = load();
+      device[fault](at);
+      await app.openLibrary();
+      expect(contents(app)).toEqual(expected);
+      await use(app);
+
+      device.freeDisk();
+      const reopened = await start();
+      expect(contents(reopened)).toEqual(expected);
+      expectExactImages(reopened);
+    }
+  }
+);
