@@ -3,6 +3,7 @@ import { fold, toAsciiDigits } from '../text';
 const OPENING_MARKS = /^[^\p{L}\p{N}]+(?=[\p{L}\p{N}])/u;
 // A plain space may stand between two numbers, so only these join one.
 const GROUPING_SPACE = /(\d)[\u00a0\u2009\u202f](?=\d{3})/g;
+const NON_DIGIT = /\D/;
 const FIGURE = /\d+(?:[.,']\d+)*/g;
 
 /**
@@ -18,17 +19,16 @@ const NUMBER_FORMS = [
 /** Led by its length and closed by the lowest character, so that text order is number order. */
 function numberKey(whole: string, decimals = ''): string {
   const digits = whole.replace(/^0+|\D/g, '');
-  return `0${String.fromCharCode(digits.length)}${digits}${decimals.replace(/0+$/, '')}\0`;
+  return `0${String.fromCharCode(digits.length)}${digits}${decimals && decimals.replace(/0+$/, '')}\0`;
 }
 
 function figureKey(figure: string): string {
-  if (/\D/.test(figure)) {
-    for (const form of NUMBER_FORMS) {
-      const [, whole, decimals] = form.exec(figure) ?? [];
-      if (whole !== undefined) return numberKey(whole, decimals);
-    }
+  if (!NON_DIGIT.test(figure)) return numberKey(figure);
+  for (const form of NUMBER_FORMS) {
+    const [, whole, decimals] = form.exec(figure) ?? [];
+    if (whole !== undefined) return numberKey(whole, decimals);
   }
-  // One whole number, or several as in "1.2.10".
+  // Several whole numbers, as in "1.2.10".
   return figure.replace(/\d+/g, (whole) => numberKey(whole));
 }
 
