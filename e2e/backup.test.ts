@@ -53,7 +53,7 @@ async function everything(page: Page) {
 async function wipe(page: Page): Promise<void> {
   const origin = new URL(page.url()).origin;
   const browser = await page.context().newCDPSession(page);
-  await page.goto('/favicon.ico');
+  await page.goto('about:blank');
   await browser.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
   await page.goto('/');
   await sees(page, 'No wishlists yet');

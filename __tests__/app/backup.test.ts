@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen } from 'expo-router/testing-library';
+import { tables } from '@/services/storage/tables';
+import { closeBackupFlow } from '@/stores/backupFlow';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import {
@@ -22,6 +24,10 @@ const TODAY = 'Back up now, Last backup: Mar 1, 2027';
 const wishes = (count: number) => Array.from({ length: count }, (_, number) => sampleWish(number));
 
 onFreshPhone();
+beforeEach(() => {
+  closeBackupFlow();
+  tables.wishes.unreadableLines.clear();
+});
 
 test('a backup is called saved only once it is in a folder', async () => {
   storeDesk(wishes(1));

@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactElement {
           />
           <Row
             label="Your data"
-            hint="Your wishes stay on this device, with no account and no cloud. They leave it only when you back up, export or share them, or move to a new Android phone. The app goes online only to read a link, check a price or load a picture, after you tap or share a link to it."
+            hint="Your wishes stay on this device, with no account and no cloud. They leave it only when you back up, export or share them, or move to a new Android phone. The app goes online only for links, price checks and their pictures, and only when you ask: with a tap, or by sharing a link to it."
           />
         </RowGroup>
       </ScrollView>

@@ -78,7 +78,7 @@ const STORED = 0;
 /** Its tables take longer to build than all the rest, and only a zip made again needs it. */
 function loadInflater(): void {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  require('@zip.js/zip.js/lib/zip-core-native.js');
+  require('./inflater');
 }
 
 async function contentOf(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uint8Array> {
