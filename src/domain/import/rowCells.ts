@@ -45,9 +45,11 @@ export class RowCells {
   ) {}
 
   private textAt(at: number, field: Field): string {
-    const cell = this.row.cells[at]?.trim() ?? '';
+    const written = this.row.cells[at];
+    if (!written) return '';
+    const cell = written.trim();
     if (this.kind === 'export') return cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell;
-    if (cell === '' || isBlank(cell)) return '';
+    if (isBlank(cell)) return '';
     // Exports write ="0123" to keep a number's leading zero.
     if (cell.startsWith('="') && cell.endsWith('"')) return cell.slice(2, -1);
     const isPlain =

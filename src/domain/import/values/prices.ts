@@ -18,15 +18,15 @@ export interface Price {
 export type PriceReader = (cell: string, named: readonly string[]) => Price | undefined;
 
 const TWO_WAYS = /^[1-9]\d{0,2}([.,])\d{3}$/;
-const LAST_MARK = /([.,])(\d+)$/;
 const OTHER_MARK: Record<string, string> = { '.': ',', ',': '.' };
 const LOCALE_OF_DECIMAL: Record<string, string> = { '.': 'en-US', ',': 'de-DE' };
 
 /** The decimal mark that these digits prove, if any. */
 function provenDecimal(digits: string): string | undefined {
-  const mark = LAST_MARK.exec(digits)?.[1];
-  if (mark === undefined || TWO_WAYS.test(digits)) return undefined;
-  return digits.indexOf(mark) === digits.lastIndexOf(mark) ? mark : OTHER_MARK[mark];
+  const at = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
+  if (at < 0 || (at === digits.length - 4 && TWO_WAYS.test(digits))) return undefined;
+  const mark = digits.charAt(at);
+  return digits.indexOf(mark) === at ? mark : OTHER_MARK[mark];
 }
 
 /** A spreadsheet's formula leaves more than two decimals, which are rounded as on a shop's page. */
@@ -53,14 +53,15 @@ export function* priceReaderFor(cells: string[], choices: Choices, ask: Ask): St
   const decimalOfSign = new Map<string, string>();
   for (const cell of cells) {
     const price = written(cell);
-    const decimal = price && provenDecimal(price.digits);
-    if (price && decimal && !decimalOfSign.has(price.sign)) decimalOfSign.set(price.sign, decimal);
+    const decimal = price && !decimalOfSign.has(price.sign) && provenDecimal(price.digits);
+    if (decimal) decimalOfSign.set(price.sign, decimal);
     yield;
   }
 
   function currencyOf(price: WrittenPrice, named: readonly string[]): string | null {
-    const agreed = price.currencies.filter((code) => named.includes(code));
-    const possible = [agreed, price.currencies, named].find((codes) => codes.length > 0) ?? [];
+    const signed = price.currencies;
+    const agreed = named.filter((code) => signed.length === 0 || signed.includes(code));
+    const possible = agreed.length > 0 ? agreed : signed;
     if (possible.length < 2) return possible[0] ?? null;
     if (possible.includes(choices.currency)) return choices.currency;
     return ask(possible.join(), () => ({

@@ -136,10 +136,26 @@ export function priceAmongWords(text: string): WrittenPrice | undefined {
 }
 
 const LONGEST_PRICE_CELL = 200;
+const PLAIN_PRICE = /^([$€£]?)(\d+(?:[.,]\d+)?)$/;
 
 /** The price in a cell that is meant to hold one. */
 export function priceInCell(cell: string): WrittenPrice | undefined {
   if (cell.length > LONGEST_PRICE_CELL) return undefined;
+  // Most cells are this plain, and a long list has thousands.
+  const plain = PLAIN_PRICE.exec(cell);
+  if (plain) {
+    const sign = plain[1] as string;
+    const currencies = currenciesNamedBy(sign);
+    return {
+      digits: plain[2] as string,
+      times: 1,
+      sign,
+      currencies,
+      isRange: false,
+      start: 0,
+      end: cell.length,
+    };
+  }
   const text = FREE.test(cell) ? '0' : toAsciiDigits(cell);
   const amounts = amountsIn(text);
   const price = amounts.find(({ sign }) => sign !== '') ?? amounts[0];
