@@ -8,6 +8,10 @@ const LEFT_OUT = [
   { from: 'expo-router', asked: /^expo-symbols$/ },
   // Messages in 50 other languages, and converting schemas to and from JSON.
   { from: 'zod', asked: /\/(locales\/index|from-json-schema|(de)?serialize)\.js$/ },
+  // FadeIn, ZoomOut and the other presets for `entering` and `exiting`.
+  { from: 'react-native-reanimated', asked: /^\.\/defaultAnimations(\/index\.js)?$/ },
+  // The former way of handling gestures in a browser, which is off.
+  { from: 'react-native-gesture-handler', asked: /\/web_hammer\// },
 ];
 
 const config = getDefaultConfig(__dirname);
