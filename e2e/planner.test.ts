@@ -269,7 +269,10 @@ appTest(
     await tap(page, 'Cancel');
     await shop.requests[3].closed;
 
-    await sees(page, 'Stopped after 3 of 5 wishes. Left out: 1 bought or with no link.');
+    await sees(
+      page,
+      'Stopped after 3 of 5 wishes. 2 fell, 1 stayed. Left out: 1 bought or with no link.'
+    );
     await sees(page, 'Stayed · 1');
     assert.equal(await control(page, /^Wish 3, .*more than half/, 'checkbox').isChecked(), false);
     await audit(page, 'prices checked');

@@ -111,6 +111,7 @@ appTest(
     assert.deepEqual(asked(), []);
     await tap(page, 'List options');
     await tap(page, 'Check prices');
+    await sees(page, /^1 fell, 1 rose, 1 changed currency, 1 failed\./);
     await sees(page, /The page is gone/);
     const rug = 'Rug, 199.00 USD, was 180.00 EUR, Clears your price comfort of 150.00 EUR';
     assert.equal(await ticked(page, 'Chair, 289.00 EUR, was 320.00'), true);

@@ -1,10 +1,11 @@
 import {
   canTake,
+  describeDoubt,
   describeMove,
-  doubtAbout,
   lowestSeen,
   priceMove,
   pricesFound,
+  startsTicked,
   takingPrice,
   worthChecking,
 } from '@/domain/priceCheck';
@@ -29,25 +30,36 @@ test.each([
   expect(pricesFound(details, desk())).toEqual(prices);
 });
 
+const LARGE = 'Changed by more than half: is it the same product?';
+const CLEARS = 'Clears your price comfort of 400.00 EUR';
+
 test.each([
+  [{ priceComfort: null }, [usd(449)], 'currency', 'Nothing is converted', null],
   [{}, [eur(379)], 'fell', null, '70.00 EUR (16%) lower'],
   [{}, [eur(449.01)], 'rose', null, '0.01 EUR (<1%) higher'],
   [{}, [eur(224.5)], 'fell', null, '224.50 EUR (50%) lower'],
-  [{}, [eur(224.49)], 'fell', 'large', '224.51 EUR (50%) lower'],
-  [{}, [eur(673.51)], 'rose', 'large', '224.51 EUR (50%) higher'],
-  [{ price: 0 }, [eur(5)], 'rose', 'large', '5.00 EUR higher'],
-  [{}, [eur(374.17), eur(449)], 'fell', 'stillShown', '74.83 EUR (17%) lower'],
-  [{}, [usd(449)], 'currency', 'currency', null],
+  [{}, [eur(224.49)], 'fell', LARGE, '224.51 EUR (50%) lower'],
+  [{}, [eur(673.51)], 'rose', LARGE, '224.51 EUR (50%) higher'],
+  [{ price: 0 }, [eur(5)], 'rose', LARGE, '5.00 EUR higher'],
+  [
+    {},
+    [eur(374.17), eur(449)],
+    'fell',
+    'The page also still shows your saved price',
+    '74.83 EUR (17%) lower',
+  ],
+  [{}, [usd(449)], 'currency', CLEARS, null],
   [{ price: null }, [eur(379)], 'first', null, null],
-  [{ price: null }, [usd(379)], 'first', 'currency', null],
+  [{ price: null }, [usd(379)], 'first', CLEARS, null],
   [{ price: null, priceComfort: null }, [usd(379)], 'first', null, null],
 ])('%j against %j: %s, doubt %s', (fields, prices, move, doubt, words) => {
   const wish = desk(fields);
   expect([
     priceMove(wish, prices[0]),
-    doubtAbout(wish, prices),
+    describeDoubt({ wish, prices }, 'en-US'),
+    startsTicked({ wish, prices }),
     describeMove(wish, prices[0], 'en-US'),
-  ]).toEqual([move, doubt, words]);
+  ]).toEqual([move, doubt, doubt === null, words]);
 });
 
 test('a price in the same currency keeps the comfort, and one in another never does', () => {

@@ -32,22 +32,25 @@ export interface Fit {
 
 const BY_SCORE: Order = { sort: 'score', reversed: false };
 
-/** One pass serves every list's bar. */
-const purchasesByList = memoizeWeakly((wishes: readonly Wish[]): Map<string, Wish[]> => {
-  const byList = new Map<string, Wish[]>();
+type ByList = Map<string, Wish[]>;
+
+/** The wishes that budgets count, by list. One pass over the library serves every list. */
+const counted = memoizeWeakly((wishes: readonly Wish[]): { purchased: ByList; wanted: ByList } => {
+  const purchased: ByList = new Map();
+  const wanted: ByList = new Map();
   for (let at = 0; at < wishes.length; at += 1) {
     const wish = wishes[at] as Wish;
-    if (wish.status !== 'purchased') continue;
-    if (!byList.get(wish.wishlistId)?.push(wish)) byList.set(wish.wishlistId, [wish]);
+    const byList = wish.status === 'wanted' ? wanted : wish.status === 'purchased' && purchased;
+    if (byList && !byList.get(wish.wishlistId)?.push(wish)) byList.set(wish.wishlistId, [wish]);
   }
-  return byList;
+  return { purchased, wanted };
 });
 
 /** `wishes` is the whole library, so no search or filter changes what is left. */
 export function spendingOf(listId: string, budget: Money, wishes: readonly Wish[]): Spending {
   const uncounted = { noPrice: 0, otherCurrency: 0 };
   let cents = 0;
-  for (const wish of purchasesByList(wishes).get(listId) ?? []) {
+  for (const wish of counted(wishes).purchased.get(listId) ?? []) {
     const paid = amountPaidOf(wish);
     if (paid === null) uncounted.noPrice += 1;
     else if (wish.currency !== budget.currency) uncounted.otherCurrency += 1;
@@ -65,15 +68,13 @@ export function fitOf(
 ): Fit {
   const uncounted = { ...spending.uncounted };
   const { currency } = spending.budget;
-  const wanted: Wish[] = [];
-  for (let at = 0; at < wishes.length; at += 1) {
-    const wish = wishes[at] as Wish;
-    if (wish.status !== 'wanted' || wish.wishlistId !== listId) continue;
+  const priced: Wish[] = [];
+  for (const wish of counted(wishes).wanted.get(listId) ?? []) {
     if (wish.price === null) uncounted.noPrice += 1;
     else if (wish.currency !== currency) uncounted.otherCurrency += 1;
-    else wanted.push(wish);
+    else priced.push(wish);
   }
-  const { ranked } = sortEntries(indexOf(wanted), BY_SCORE, dayNumber(today));
+  const { ranked } = sortEntries(indexOf(priced), BY_SCORE, dayNumber(today));
 
   const fitting: Wish[] = [];
   const beyond: Wish[] = [];

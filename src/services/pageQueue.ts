@@ -11,7 +11,7 @@ export type PageOutcome =
   { details: FetchedMetadata; failure?: undefined } | { details: null; failure: PageFailure };
 
 /** One page, with no picture. Never rejects, so check `signal.aborted` first. */
-export function loadPage(url: string, signal: AbortSignal): Promise<PageOutcome> {
+function loadPage(url: string, signal: AbortSignal): Promise<PageOutcome> {
   return metadataSource.load(url, signal).then(
     (details) => ({ details }),
     (error: unknown) => ({

@@ -14,6 +14,16 @@ import { spacing } from '@/theme';
 import { CheckedRow } from './CheckedRow';
 import { SheetList } from './SheetList';
 
+/** Each group, its caption, and its words after a count. */
+const GROUPS = [
+  ['fell', 'Fell', 'fell'],
+  ['rose', 'Rose', 'rose'],
+  ['first', 'First price', 'newly priced'],
+  ['currency', 'Other currency', 'changed currency'],
+  ['stayed', 'Stayed', 'stayed'],
+  ['failed', 'Failed', 'failed'],
+] as const;
+
 interface Props {
   checks: readonly PriceCheck[];
   /** More than there are checks, after Cancel. */
@@ -42,32 +52,31 @@ export function CheckedPrices({ checks, asked, leftOut, onClose }: Props): React
       ([...ticked] as FoundPrices[]).map(({ wish, prices: [price] }) => ({ wish, price }))
     ).then(onClose, (error: unknown) => setProblem(saveFailureText(error, 'changed')));
 
-  const summary =
-    checks.length < asked
-      ? `Stopped after ${checks.length.toLocaleString(locale)} of ${countWishes(asked, locale)}.`
-      : `Checked ${countWishes(asked, locale)}.`;
-  const passedOver =
-    leftOut > 0 ? ` Left out: ${leftOut.toLocaleString(locale)} bought or with no link.` : '';
+  const number = (count: number): string => count.toLocaleString(locale);
+  const tally = GROUPS.flatMap(([group, , words]) =>
+    groups[group].length > 0 ? `${number(groups[group].length)} ${words}` : []
+  );
+  const summary = [
+    checks.length < asked &&
+      `Stopped after ${number(checks.length)} of ${countWishes(asked, locale)}.`,
+    `${tally.join(', ')}.`,
+    leftOut > 0 && `Left out: ${number(leftOut)} bought or with no link.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
   useSpoken(summary);
 
-  const prices = `${ticked.size.toLocaleString(locale)} new ${ticked.size === 1 ? 'price' : 'prices'}`;
+  const prices = `${number(ticked.size)} new ${ticked.size === 1 ? 'price' : 'prices'}`;
   return (
     <SheetList
       title="Prices checked"
       holdsWork
       header={
         <Text variant="small" quiet>
-          {summary + passedOver}
+          {summary}
         </Text>
       }
-      groups={[
-        ['Fell', groups.fell],
-        ['Rose', groups.rose],
-        ['First price', groups.first],
-        ['Other currency', groups.currency],
-        ['Stayed', groups.stayed],
-        ['Failed', groups.failed],
-      ]}
+      groups={GROUPS.map(([group, caption]) => [caption, groups[group]])}
       keyOf={({ wish }) => wish.id}
       renderItem={(check) => (
         <CheckedRow check={check} ticked={ticked.has(check)} onToggle={() => toggle(check)} />
