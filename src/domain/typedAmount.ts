@@ -16,6 +16,8 @@ export type TypedAmount =
   | { ok: false; message: string };
 
 const LONGEST = 60;
+/** Reads the same in every locale, and is most of what an import holds. */
+const BARE_NUMBER = /^\d{1,12}(?:[.,]\d\d?)?$/;
 const PARTS = /^(\D*?)((?:[.,]?\d)(?:[\d.,' ]*\d)?)(?:[.,][-–—]{0,2})?(\D*)$/;
 const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 
@@ -60,6 +62,9 @@ function splitAtDecimal(digits: string, localeGroup: string): [whole: string, fr
 /** Reads a price as people type it. Empty text is no price. */
 export function readTypedAmount(text: string, locale: string): TypedAmount {
   if (text.trim() === '') return { ok: true, amount: null, currency: null, currencies: [] };
+  if (BARE_NUMBER.test(text)) {
+    return { ok: true, amount: Number(text.replace(',', '.')), currency: null, currencies: [] };
+  }
   const { group, decimal } = separatorsOf(locale);
   const notANumber = refuse(`Enter a number, such as 24${decimal === ',' ? ',' : '.'}50`);
   // Normalizing would turn the ² of "10²" into a digit.
