@@ -1,11 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { shopOf } from '@/domain/links';
-import type { FetchedMetadata } from '@/domain/types';
-import { MetadataError, type MetadataFailure } from '@/services/metadata/errors';
-import { metadataSource } from '@/services/metadata/source';
-
-export type LinkOutcome =
-  { details: FetchedMetadata; failure?: undefined } | { details: null; failure: MetadataFailure };
+import { loadPage, type LinkOutcome } from '@/services/metadata/loadPage';
 
 export interface LinkLoader {
   /** The shop being read, while one is. */
@@ -30,13 +25,7 @@ export function useLinkLoader(): LinkLoader {
     current.current?.abort();
     const { signal } = (current.current = new AbortController());
     setShop(shopOf(url));
-    const outcome = await metadataSource.load(url, signal).then(
-      (details): LinkOutcome => ({ details }),
-      (error): LinkOutcome => ({
-        details: null,
-        failure: error instanceof MetadataError ? error.reason : 'failed',
-      })
-    );
+    const outcome = await loadPage(url, signal);
     if (signal.aborted) return null;
     setShop(null);
     return outcome;

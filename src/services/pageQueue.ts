@@ -1,25 +1,13 @@
 import { shopOf } from '@/domain/links';
 import type { PageFailure } from '@/domain/priceCheck';
 import type { FetchedMetadata } from '@/domain/types';
-import { MetadataError } from './metadata/errors';
-import { metadataSource } from './metadata/source';
+import { loadPage } from './metadata/loadPage';
 
 const AT_ONCE = 4;
 const MOST_REFUSALS = 2;
 
 export type PageOutcome =
   { details: FetchedMetadata; failure?: undefined } | { details: null; failure: PageFailure };
-
-/** One page, with no picture. Never rejects, so check `signal.aborted` first. */
-function loadPage(url: string, signal: AbortSignal): Promise<PageOutcome> {
-  return metadataSource.load(url, signal).then(
-    (details) => ({ details }),
-    (error: unknown) => ({
-      details: null,
-      failure: error instanceof MetadataError ? error.reason : 'failed',
-    })
-  );
-}
 
 /** The items of each link of each shop. The shop with most links takes longest, so it is first. */
 function byShop<Item extends { url: string }>(items: readonly Item[]): Map<string, Item[]>[] {

@@ -3,6 +3,11 @@ import { briefs, fieldsOf, read } from './read';
 
 test.each<[string, string, string[]]>([
   [
+    'a price headed by a joined word',
+    'Artikel;Gesamtpreis;Einzelpreis\nSchraube;5,00;0,05',
+    ['Schraube | 0.05'],
+  ],
+  [
     'a title, semicolons, the currency in the header and a sum',
     '\ufeffMeine Liste;;\r\n;;\r\nArtikel;Preis (EUR);Link\r\nBank;1.299,50;https://a.test/b\r\nKanne;18,75;\r\n;;\r\nSumme;1.318,25;',
     ['Bank | 1299.5 EUR | a.test/b', 'Kanne | 18.75 EUR'],

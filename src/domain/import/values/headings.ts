@@ -174,6 +174,10 @@ const WORD_RULES = WORDS_IN_HEADINGS.map(([field, words]) => ({ field, words: ke
 const LONGEST_HEADING = 60;
 const singular = (word: string): string => word.replace(/s$/, '');
 
+/** Some languages join their words: Einzelpreis, verkoopprijs. Postage and totals are no price. */
+const priceWordIn = (word: string): string =>
+  /^(?!versand|verzend|frakt|gesamt|total).+?(preis|prijs|pris)$/.exec(word)?.[1] ?? word;
+
 function wordsOf(heading: string): string[] {
   return fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[\p{L}\p{M}]+|[#%]|\d+/gu) ?? [];
 }
@@ -188,7 +192,7 @@ export function wholeMeaningOf(heading: string): Meaning | undefined {
 export function meaningOf(heading: string): Meaning | undefined {
   const whole = wholeMeaningOf(heading);
   if (whole || heading.length > LONGEST_HEADING) return whole;
-  const words = wordsOf(heading).flatMap((word) => [word, singular(word)]);
+  const words = wordsOf(heading).flatMap((word) => [word, singular(word), priceWordIn(word)]);
   const rule = WORD_RULES.find((each) => each.words.some((word) => words.includes(word)));
   return rule && { field: rule.field, strength: STRENGTH_OF_A_WORD };
 }

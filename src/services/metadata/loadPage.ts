@@ -1,0 +1,17 @@
+import type { FetchedMetadata } from '@/domain/types';
+import { MetadataError, type MetadataFailure } from './errors';
+import { metadataSource } from './source';
+
+export type LinkOutcome =
+  { details: FetchedMetadata; failure?: undefined } | { details: null; failure: MetadataFailure };
+
+/** One page, with no picture. Never rejects, so check `signal.aborted` first. */
+export function loadPage(url: string, signal: AbortSignal): Promise<LinkOutcome> {
+  return metadataSource.load(url, signal).then(
+    (details) => ({ details }),
+    (error: unknown) => ({
+      details: null,
+      failure: error instanceof MetadataError ? error.reason : 'failed',
+    })
+  );
+}
