@@ -24,9 +24,8 @@ export interface Place {
   scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   onHeaderLayout: (event: LayoutChangeEvent) => void;
   onGridLayout: () => void;
-  /** The indexes to draw. No two have the same remainder by `slots`. */
+  /** The indexes near enough to the screen to be drawn. */
   drawn: number[];
-  slots: number;
   /** Leaves room under the last cells for the one that was kept on top. */
   leastHeight: number;
   /** Brings an index to the top, once the cells that are about to be added under it are there. */
@@ -103,7 +102,6 @@ export function usePlace(
   const lowest = Math.max(heightOf(grid), leastHeight - live.header) - live.viewport;
   const y = Math.min(seen.offset - live.header, lowest);
   const spare = seen.spares ? live.viewport : 0;
-  const mostLines = Math.ceil((3 * screen) / (grid.cellHeight + grid.gap)) + 2;
 
   return {
     scrollProps: {
@@ -119,7 +117,6 @@ export function usePlace(
     },
     onHeaderLayout,
     drawn: indexesBetween(grid, y - spare, y + live.viewport + spare),
-    slots: mostLines * grid.columns,
     leastHeight,
     reveal: (index, animated) => {
       onceResized.current = () => ref.current?.scrollTo({ y: offsetOf(index), animated });

@@ -19,6 +19,7 @@ import type { Layout, Wish } from '@/domain/types';
 import type { Browsing } from '@/hooks/useBrowse';
 import { usePriceHistories } from '@/hooks/useLibrary';
 import { usePlace } from '@/hooks/usePlace';
+import { useSlots } from '@/hooks/useSlots';
 import { useSelectionStore } from '@/stores/selectionStore';
 import { sizes } from '@/theme';
 import { useCellSize } from './cellSize';
@@ -88,12 +89,12 @@ export function WishCollection({ view, layout, header, onScrolled, ref }: Props)
     [allowsPress]
   );
 
-  const draw = (index: number): ReactElement => {
+  const draw = ({ index, slot }: { index: number; slot: number }): ReactElement => {
     const row = rows[index] as Row;
     const top = topOf(grid, index);
     if ('divider' in row) {
       return (
-        <View key="divider" style={[styles.cell, { top, width: '100%', height: dividerHeight }]}>
+        <View key={slot} style={[styles.cell, { top, width: '100%', height: dividerHeight }]}>
           <DividerRow row={row} onUnfold={onUnfold} />
         </View>
       );
@@ -109,16 +110,16 @@ export function WishCollection({ view, layout, header, onScrolled, ref }: Props)
       onLongPress,
     };
     return (
-      <View key={index % place.slots} style={[styles.cell, { top, left, width, height }]}>
+      <View key={slot} style={[styles.cell, { top, left, width, height }]}>
         {layout === 'grid' ? <WishTile {...cell} sort={order.sort} /> : <WishRow {...cell} />}
         {swipe.wish === row && <SwipeActions wish={row} swipe={swipe} />}
       </View>
     );
   };
+  const slots = useSlots(place.drawn.map((index) => (rows[index] as Row).id));
+  const cells = place.drawn.map((index, at) => ({ index, slot: slots[at] as number }));
   // A browser reads cells in the order given. A phone goes by position, and moves no view this way.
-  const drawn = IN_BROWSER
-    ? place.drawn
-    : place.drawn.sort((a, b) => (a % place.slots) - (b % place.slots));
+  if (!IN_BROWSER) cells.sort((a, b) => a.slot - b.slot);
 
   return (
     <>
@@ -139,7 +140,7 @@ export function WishCollection({ view, layout, header, onScrolled, ref }: Props)
             onLayout={place.onGridLayout}
             style={{ height: heightOf(grid) }}
           >
-            {drawn.map(draw)}
+            {cells.map(draw)}
           </View>
         </GestureDetector>
       </ScrollView>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
@@ -25,7 +25,12 @@ import { Totals } from './Totals';
 import { ViewHeading } from './ViewHeading';
 import { WishCollection, type CollectionHandle } from './WishCollection';
 
-export function WishlistView({ viewId }: { viewId: string }): ReactElement {
+// The router draws its routes again on every step to another screen.
+export const WishlistView = memo(function WishlistView({
+  viewId,
+}: {
+  viewId: string;
+}): ReactElement {
   const ready = useWishesReady();
   const list = useList(viewId);
   if (!ready || (!list && viewId !== ALL_WISHES)) return <NotFound what="List" />;
@@ -34,7 +39,7 @@ export function WishlistView({ viewId }: { viewId: string }): ReactElement {
       <LoadedView key={viewId} list={list} />
     </KeyboardAvoidingView>
   );
-}
+});
 
 /** With no list, it is All wishes. */
 function LoadedView({ list }: { list?: Wishlist }): ReactElement {
