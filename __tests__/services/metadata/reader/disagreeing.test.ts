@@ -18,6 +18,10 @@ describe('a stated price that the page itself corrects', () => {
       tags({ 'product:sale_price:amount': '19' }) + priceTags('29', 'EUR') + shown('€29'),
     ],
     ['by striking it out', marked('40', '<s>40 €</s> <b class="price">29 €</b>')],
+    [
+      'by calling it the regular one',
+      `${data(40)}<p class="regular-price">€40</p><p class="current-price">€29</p>`,
+    ],
     ['by calling it the old one', data(40) + shown('Was €40, now €29')],
     [
       'by striking it out in its data',
@@ -46,6 +50,16 @@ describe('a stated price that the page itself corrects', () => {
     expect((await read(HEADING + html + body)).price).toBe(price);
   });
 });
+
+it.each(['<b>2995</b> €', '29 € <i>and 95 cents</i>'])(
+  'a price in markup is not overruled by its own pieces in %s',
+  async (pieces) => {
+    expect(await read(HEADING + marked('29.95', shown(pieces)))).toMatchObject({
+      price: 29.95,
+      otherPrices: [],
+    });
+  }
+);
 
 describe('other prices', () => {
   it.each([

@@ -60,6 +60,7 @@ describe('the main picture', () => {
 
   it.each([
     '<img src="/a.jpg" alt="Oak stool">',
+    '<picture><source srcset="/a.jpg 800w"><img alt="Oak stool"></picture>',
     '<div class="gallery"><img src="/a.jpg"><img src="/b.jpg"></div>',
     '<img class="product-image" src="data:image/gif;base64,R0" data-src="/a.jpg">',
     '<img alt="Oak stool" srcset="/w_1,h_1/s.jpg 200w,/a.jpg 900w, /m.jpg 400w">',

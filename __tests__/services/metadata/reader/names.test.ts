@@ -15,6 +15,9 @@ describe('the name', () => {
     'Купить Oak stool по низкой цене с доставкой',
     '[$29.00] Oak stool',
     'Save 20% on Oak stool',
+    'Oak stool - $ 12.499',
+    'US $2.50 30% OFF|Oak stool|Seating',
+    '【楽天市場】Oak stool',
     'Oak stool-Pine.test',
   ])('in "%s" loses its padding', async (title) => {
     expect((await read(titled(title))).title).toBe('Oak stool');
@@ -77,6 +80,16 @@ describe('the name', () => {
     expect((await read(html, { url: 'https://pine.test/low-oak-stool' })).title).toBe(
       'Low oak stool'
     );
+  });
+
+  it('is the part of the title that the address spells', async () => {
+    const html = titled('Woodwork for the home | Oak stool');
+    expect((await read(html, { url: 'https://pine.test/oak-stool' })).title).toBe('Oak stool');
+  });
+
+  it('is not cut down to a heading that holds only the category', async () => {
+    const html = `${titled('Oak stool | Low seats')}<h1>Low seats</h1>`;
+    expect((await read(html, { url: 'https://pine.test/oak-stool' })).title).toBe('Oak stool');
   });
 
   it('is not cut down to a heading that holds only the brand', async () => {

@@ -186,6 +186,8 @@ describe('the brand', () => {
     [script('a = { brand: "Birch" }; b = { brand: "Alder" }'), null],
     [`${tags({ 'product:brand': 'Pine' })}${HEADING}<dl><dt>Hersteller<dd>Alder</dl>`, 'Alder'],
     [`${tags({ 'product:brand': 'Pine' })}${HEADING}`, 'Pine'],
+    ['<title>Alder Oak stool</title><h3>Alder</h3><h1>Oak stool</h1>', 'Alder'],
+    [`${TITLE}<meta itemprop="brand" content="Alder">`, 'Alder'],
     [HEADING, null],
     [`<a class="navbar-brand">Pine</a>${HEADING}`, null],
   ])('in %s is %s', async (html, brand) => {

@@ -11,6 +11,7 @@ const BUY_BOX = '<p class="sale-price">€29</p><button>Add to cart</button>';
 const PAGE_OF_CLUE: Record<string, [string, number | null]> = {
   'struck out': ['<del>€40</del>', null],
   'labelled as former': ['<p>RRP €40</p>', null],
+  'undercut list price': [`<p>List price €40</p>${lines(6)}<p>€29</p>`, 29],
   'labelled as another amount': ['<p>Shipping: €4.90</p>', null],
   'named as another amount': ['<p class="delivery">€4.90</p>', null],
   'per unit': ['<p>€5.80 / kg</p>', null],

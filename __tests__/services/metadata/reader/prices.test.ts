@@ -17,6 +17,7 @@ describe('a stated price', () => {
     ['Rs. 1,499', '', 1499, 'INR'],
     ['R$ 59,90', '', 59.9, 'BRL'],
     ['$20 CAD', '', 20, 'CAD'],
+    ['1 299 рублей', '', 1299, 'RUB'],
     ['29€99', '', 29.99, 'EUR'],
     ['١٢٠ د.إ', '', 120, 'AED'],
     ['10', 'RUR', 10, 'RUB'],
@@ -100,6 +101,18 @@ describe('the price on show', () => {
     '<p>Free delivery over €50</p><p>€29</p>',
     '<p>€24.17 excl. VAT</p><p>€29 incl. VAT</p>',
     '<p>€29 – €35</p>',
+    '<p><b>Size 42</b><b>€29</b></p>',
+    '<p><b>Size 42</b> <b>29 €</b></p>',
+    '<p>29 € inkl. gesetzl. MwSt. zzgl. Versand</p>',
+    '<p><i>Free delivery and returns</i> <b>€29</b></p>',
+    '<p>Discount price: €29</p>',
+    '<p class="list-price">PVP: €29</p>',
+    '<p class="price--with-savings">€29</p>',
+    '<p>29,00 eur</p>',
+    '<p>€29 <i>/</i> <i>each</i></p>',
+    '<p>€58 <i>/</i> <i>kg</i></p><p>€29</p>',
+    '<p><b class="price-including-tax">€29</b><b class="price-excluding-tax">€24</b></p>',
+    '<p>€2.50 × 12</p><p>€29</p>',
     '<p>Pack of 2, 29 €</p>',
     '<div class="related-products"><p class="price">€9</p></div><p>€29</p>',
     '<a href="/p/bench"><p class="price">€9</p></a><p>€29</p>',
@@ -130,6 +143,16 @@ describe('the price on show', () => {
     '<footer><p class="price">€9</p></footer>',
   ])('is absent from %s', async (body) => {
     expect((await read(HEADING + body)).price).toBeNull();
+  });
+
+  it('takes no word of the name as its label', async () => {
+    expect((await read('<div><h1>Gift card holder</h1><p>€29</p></div>')).price).toBe(29);
+  });
+
+  it('may have its sign drawn by an icon font', async () => {
+    expect(
+      (await read(`${HEADING}<p><b class="price">1 299</b><i class="rub">i</i></p>`)).price
+    ).toBe(1299);
   });
 
   it('is found by a name that is in no heading', async () => {

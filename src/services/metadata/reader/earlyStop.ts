@@ -7,7 +7,7 @@ import { offsetsOf } from './page/search';
 import { jsonLd } from './sources/jsonLd';
 import { openGraph } from './sources/metaTags';
 import { microdata } from './sources/microdata';
-import { shops } from './sources/shops';
+import { largeShops } from './sources/largeShops';
 import { mainHeadings } from './sources/visible/heading';
 import { amountsOnShow } from './sources/visible/price';
 
@@ -33,7 +33,7 @@ function hasLateTag(outline: Outline): boolean {
 
 /** The essentials, if the part that is parsed has them all and the rest is not likely to differ. */
 function* settled(page: Page): Steps<Essentials | null> {
-  if (hasLateTag(page) || (yield* shops.read(page, '')).names) return null;
+  if (hasLateTag(page) || (yield* largeShops.read(page, '')).names) return null;
   const name = (yield* chooseName(page))?.value ?? '';
   // The brand is what pages most often lack, and asking for it first spares the rest of the work.
   if (!(yield* chooseBrand(page, name))) return null;

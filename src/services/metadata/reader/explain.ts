@@ -7,7 +7,7 @@ import type { Field, Quote } from './findings';
 import { htmlOf, type LoadedPage } from './index';
 import type { Page } from './page/page';
 import { detailsOf, readProduct } from './readHtml';
-import { spelled } from './sources/visible/figures';
+import { amountText } from './sources/visible/figures';
 import { amountsOnShow } from './sources/visible/price';
 import { brandOf } from './values/brand';
 import { categoryOf, colorOf, sizeOf } from './values/details';
@@ -87,7 +87,7 @@ function* explain(loaded: LoadedPage): Steps<FetchedMetadata & { explanation: Ex
     ),
   };
   const amounts = (yield* amountsOnShow(page, name)).all.map((amount) => ({
-    amount: spelled(amount).trim(),
+    amount: amountText(amount).trim(),
     weight: Number.isFinite(amount.weight) ? Math.round(amount.weight * 10) / 10 : null,
     clues: amount.clues.map((clue) => clue.name),
   }));

@@ -11,7 +11,7 @@ import { jsonLd } from './sources/jsonLd';
 import { openGraph } from './sources/metaTags';
 import { microdata } from './sources/microdata';
 import { anchorsOf } from './sources/visible/heading';
-import { anyWord, shareIn, spaced } from './values/words';
+import { anyWord, shareIn, paddedWords } from './values/words';
 
 const SOONEST_SECONDS = 5;
 const LITTLE_TEXT = { runs: 60, characters: 2500 };
@@ -73,7 +73,7 @@ function asksForPassword(page: Page, anchors: Element[], isShort: boolean): bool
 function isGone(page: Page, titles: string[]): boolean {
   const body = page.elements.slice(0, MOST_TAGS * 3).filter(({ tag }) => tag === 'body');
   return (
-    titles.some((title) => /^ 404 | 404 $/.test(spaced(title))) ||
+    titles.some((title) => /^ 404 | 404 $/.test(paddedWords(title))) ||
     /^404$/.test(tagOf(page, 'prerender-status-code')) ||
     [page.url, tagOf(page, 'link:canonical')].some((url) => GONE_ADDRESS.test(pathOf(url))) ||
     body.some((element) => GONE_HINT.test(hintsOf(page, element)))

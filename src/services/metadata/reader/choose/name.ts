@@ -1,14 +1,14 @@
 import { cutAtWord } from '@/domain/cutAtWord';
 import { LIMITS } from '@/domain/limits';
 import type { Steps } from '@/domain/steps';
-import { isProductType, oncePerPage, pathOf, tagOf, type Page } from '../page/page';
+import { isProductType, oncePerPage, pathOf, slugOf, tagOf, type Page } from '../page/page';
 import { jsonLd } from '../sources/jsonLd';
 import { documentTitle, openGraph, twitterCard } from '../sources/metaTags';
 import { microdata } from '../sources/microdata';
 import { heading as headingSource, productHeadings } from '../sources/visible/heading';
 import {
   bareName,
-  completes,
+  startsLikeCutTitle,
   CUT_SHORT,
   isCoreOf,
   isRewording,
@@ -39,12 +39,21 @@ function isSlogan(page: Page, title: string, name: string): boolean {
 }
 
 /** Whether the heading is the better spelling of the name in this title. */
-function mends(page: Page, heading: string, title: string, bare: string, stated: string): boolean {
+function isBetterSpelling(
+  page: Page,
+  heading: string,
+  title: string,
+  bare: string,
+  stated: string
+): boolean {
   if (heading === '' || CUT_SHORT.test(heading)) return false;
-  if (isCoreOf(title, heading) && shareIn(heading, bare) > 0.3) return true;
+  // The heading may be only the title's category, where the address or the data backs the rest.
+  const isCategory =
+    shareIn(heading, bare) < 0.3 && shareIn(bare, `${slugOf(page.url)} ${stated}`) > 0.6;
+  if (isCoreOf(title, heading) && !isCategory) return true;
   if (
     keyOf(heading).startsWith(keyOf(bare)) &&
-    (CUT_SHORT.test(bare) || completes(heading, bare))
+    (CUT_SHORT.test(bare) || startsLikeCutTitle(heading, bare))
   ) {
     return true;
   }
@@ -59,7 +68,7 @@ export const chooseName = oncePerPage(function* (page): Steps<Chosen<string> | n
   const data = yield* jsonLd.read(page, '');
   const { names: [written = ''] = [] } =
     data.names?.length || heading ? data : yield* microdata.read(page, '');
-  const stated = plainText(written);
+  const stated = bareName(page, plainText(written)) ?? '';
 
   let note: string | undefined;
   const chosen = yield* firstValid(page, 'names', '', (text, source) => {
@@ -71,7 +80,7 @@ export const chooseName = oncePerPage(function* (page): Steps<Chosen<string> | n
     // Product data keeps the brand apart, where the heading has it in front of the name.
     const addsBrand =
       !isTitle && keyOf(heading).endsWith(keyOf(title)) && shareIn(heading, title) > 0.5;
-    if (addsBrand || mends(page, heading, title, bare, isTitle ? stated : title)) {
+    if (addsBrand || isBetterSpelling(page, heading, title, bare, isTitle ? stated : title)) {
       if (heading !== bare) note = 'as the heading spells it';
       return heading;
     }

@@ -6,7 +6,7 @@ import { scriptBrand } from '../sources/scriptBrand';
 import { scriptData } from '../sources/scriptData';
 import { scriptPrice } from '../sources/scriptPrice';
 import { shopify } from '../sources/shopify';
-import { shops } from '../sources/shops';
+import { largeShops } from '../sources/largeShops';
 import { brandByHeading, brandLink, brandRow, ownBrand } from '../sources/visible/brand';
 import { breadcrumbs, detailRows } from '../sources/visible/details';
 import { heading } from '../sources/visible/heading';
@@ -18,7 +18,7 @@ import { wooCommerce } from '../sources/wooCommerce';
 export const STATING_SOURCES = [
   openGraph,
   jsonLd,
-  shops,
+  largeShops,
   microdata,
   wooCommerce,
   productTags,
@@ -28,7 +28,7 @@ export const STATING_SOURCES = [
 
 /** Each field's sources, in order of trust. */
 export const SOURCES_OF: Record<Field, Source[]> = {
-  names: [openGraph, jsonLd, shops, microdata, heading, twitterCard, documentTitle],
+  names: [openGraph, jsonLd, largeShops, microdata, heading, twitterCard, documentTitle],
   images: [...STATING_SOURCES, shownPicture, scriptData],
   prices: [...STATING_SOURCES, shownPrice, scriptData, scriptPrice],
   brands: [
@@ -40,7 +40,7 @@ export const SOURCES_OF: Record<Field, Source[]> = {
     scriptBrand,
     ownBrand,
   ],
-  colors: [wooCommerce, shopify, jsonLd, shops, microdata, productTags, detailRows],
-  sizes: [wooCommerce, shopify, jsonLd, shops, microdata, productTags, detailRows],
+  colors: [wooCommerce, shopify, jsonLd, largeShops, microdata, productTags, detailRows],
+  sizes: [wooCommerce, shopify, jsonLd, largeShops, microdata, productTags, detailRows],
   categories: [jsonLd, microdata, breadcrumbs, productTags, shopify],
 };

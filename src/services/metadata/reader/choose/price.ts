@@ -5,7 +5,7 @@ import type { Page } from '../page/page';
 import { jsonLd } from '../sources/jsonLd';
 import { openGraph } from '../sources/metaTags';
 import { scriptData } from '../sources/scriptData';
-import { shops } from '../sources/shops';
+import { largeShops } from '../sources/largeShops';
 import {
   amountsOnShow,
   areSideBySide,
@@ -13,7 +13,7 @@ import {
   shownPrice,
   type WeighedAmount,
 } from '../sources/visible/price';
-import { isMisplaced, priceOf } from '../values/price';
+import { isMisplaced, isPieceOf, priceOf } from '../values/price';
 import { choicesIn } from '../values/variant';
 import { MOST_TRIES, type Chosen } from './firstValid';
 import { SOURCES_OF, STATING_SOURCES } from './order';
@@ -97,12 +97,11 @@ function* heldAgainstPage(page: Page, name: string, stated: Statement): Steps<Ch
   const kept = { source, value: { ...value, currency } };
   if (shown?.price === value.price) return kept;
 
-  const meant = isOnShow
-    ? undefined
-    : pricesOf(page, amounts.current, value.currency).find(
-        (each) => each.currency === currency && isMisplaced(value.price, each.price)
-      );
-  if (meant) return { source, value: meant, note: 'with its point where the page shows it' };
+  if (shown && !isOnShow && shown.currency === currency && isMisplaced(value.price, shown.price)) {
+    // "1.500" on show may also be the stated 1500.
+    const isSame = amounts.current[0]?.value === value.price;
+    return isSame ? kept : { source, value: shown, note: 'with its point where the page shows it' };
+  }
   if (quote.linked) return kept;
 
   if (shown && includes(pricesOf(page, amounts.former, value.currency), value)) {
@@ -118,7 +117,7 @@ function* heldAgainstPage(page: Page, name: string, stated: Statement): Steps<Ch
     const picked = { ...variant, currency: variant.currency ?? currency };
     return { source, value: picked, note: 'of its several prices, the one on show' };
   }
-  if (!quote.binding && amounts.isSure && !isOnShow) {
+  if (!quote.binding && amounts.isSure && !isOnShow && !isPieceOf(shown.price, value.price)) {
     const note = `the page nowhere shows ${value.price}`;
     return { source: shownPrice, value: shown, note, overruled: kept.value };
   }
@@ -127,7 +126,13 @@ function* heldAgainstPage(page: Page, name: string, stated: Statement): Steps<Ch
 
 /** Of amounts that the page presents about equally, the one that its scripts give for the product. */
 function* backedByScript(page: Page, name: string, best: PagePrice): Steps<ChosenPrice> {
-  const rivals = pricesOf(page, (yield* amountsOnShow(page, name)).rivals, best.currency);
+  const amounts = yield* amountsOnShow(page, name);
+  const [first] = amounts.current;
+  // Scripts often hold the price before a reduction, which then stands beside the reduced one.
+  const unreduced = amounts.rivals.filter(
+    (rival) => first && !(rival.value > first.value && areSideBySide(rival, first))
+  );
+  const rivals = pricesOf(page, unreduced, best.currency);
   const script = rivals.length > 0 ? yield* statementOf(page, name, scriptData) : null;
   const backed = rivals.find(({ price }) => price === script?.value.price && price !== best.price);
   return backed
@@ -139,7 +144,7 @@ export function* choosePrice(page: Page, name: string): Steps<ChosenPrice | null
   const first = yield* firstStatement(page, name);
   if (!first) return null;
   const { source, value } = first;
-  if (source === shops) return { source, value };
+  if (source === largeShops) return { source, value };
   if (source === shownPrice) return yield* backedByScript(page, name, value);
 
   const linked = first.quote.linked ? null : yield* linkedStatement(page, name);
@@ -170,7 +175,7 @@ function* rivalsOnShow(page: Page, name: string, chosen: ChosenPrice): Steps<Pag
     currency
   ).filter((other) => other.currency !== currency);
   return [
-    ...(shown ? [shown] : []),
+    ...(shown && (shown.price === price || !isPieceOf(shown.price, price)) ? [shown] : []),
     ...pricesOf(page, withTax, currency),
     ...converted,
     ...(chosen.source === shownPrice ? pricesOf(page, rivals, currency) : []),
@@ -183,7 +188,7 @@ export function* otherPricesOf(
   name: string,
   chosen: ChosenPrice | null
 ): Steps<PagePrice[]> {
-  if (!chosen || chosen.source === shops) return [];
+  if (!chosen || chosen.source === largeShops) return [];
   const { value, source, overruled } = chosen;
   const stating = source === shownPrice ? [...STATING_SOURCES, scriptData] : STATING_SOURCES;
   const amounts = yield* amountsOnShow(page, name);

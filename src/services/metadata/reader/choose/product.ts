@@ -37,7 +37,7 @@ function* chooseImage(page: Page, name: Chosen<string> | null): Steps<Chosen<str
   const own = yield* firstValid(page, 'images', title, (written, source) => {
     const value = imageOf(page, written, title);
     if (!value || !SHARING_SOURCES.includes(source)) return value;
-    if (!areTagsSiteWide && !looksSiteWide(page, value, title)) return value;
+    if (!looksSiteWide(page, value, title, areTagsSiteWide)) return value;
     passedOver ??= { value, source, note: "it may be the whole shop's, but there is no other" };
     return null;
   });

@@ -98,7 +98,7 @@ export function* parseLoosely(text: string, mostRoots = Infinity): Steps<Json[]>
 
 /** Valid JSON of a modest size goes to the engine's parser, which is fast but cannot yield. */
 export function* parseJson(text: string): Steps<Json> {
-  if (text.length <= LONGEST_JSON) {
+  if (text.length < LONGEST_JSON) {
     try {
       return JSON.parse(text);
     } catch {

@@ -6,6 +6,8 @@ const CHARACTERS_PER_STEP = 8192;
 const MOST_ATTRIBUTE_OFFSETS = 64 * 4;
 // Browsers also stop nesting at some depth, and it bounds every walk towards the root.
 const DEEPEST = 400;
+// Real pages of 2 MB have a tenth of this.
+const MOST_ELEMENTS = 150_000;
 const ANNOTATIONS = new Set(['itemprop', 'itemtype', 'property', 'typeof']);
 
 interface PageParser {
@@ -180,7 +182,7 @@ export function pageParser(html: string): PageParser {
     step() {
       tokenizer.write(html.slice(position, position + CHARACTERS_PER_STEP));
       position += CHARACTERS_PER_STEP;
-      return position < html.length;
+      return position < html.length && elements.length < MOST_ELEMENTS;
     },
   };
 }

@@ -5,7 +5,7 @@ import type { Json } from '../page/looseJson';
 import type { Element } from '../page/outline';
 import type { Page } from '../page/page';
 import { readSchema } from './schema/product';
-import { figuresWithin, spelled } from './visible/figures';
+import { figuresWithin, amountText } from './visible/figures';
 import { isFormerPrice } from './visible/priceWords';
 
 type Item = Record<string, Json[]>;
@@ -13,10 +13,12 @@ type Item = Record<string, Json[]>;
 /** How much of the costly work is still allowed on this page. */
 interface Budget {
   pricesShown: number;
+  texts: number;
 }
 
 const MOST_ANNOTATIONS = 2000;
-const MOST_PRICES_SHOWN = 40;
+const MOST_PRICES_SHOWN = 80;
+const MOST_TEXTS = 200;
 const LONGEST_TERM = 100;
 const OPEN_GRAPH = /^(?:og|product|twitter|fb):/;
 const LINKS = /^(?:image|url|contenturl|availability|itemcondition)$/;
@@ -32,11 +34,11 @@ function valueOf(page: Page, element: Element, property: string, budget: Budget)
     return firstAttribute(page, element, ['content', 'href', 'data-src', 'src', 'resource']);
   }
   const content = attribute(page, element, 'content');
-  if (TEXTS.test(property)) return content || textOf(page, element);
+  if (TEXTS.test(property)) return content || (budget.texts-- > 0 ? textOf(page, element) : '');
   if (!PRICES.test(property) || isFormerPrice(page, element)) return '';
   if (content || budget.pricesShown-- <= 0) return content ?? '';
   const current = figuresWithin(page, element).find(({ holder }) => !isFormerPrice(page, holder));
-  return current ? spelled(current) : '';
+  return current ? amountText(current) : '';
 }
 
 function itemOf(type: string): Item {
@@ -54,7 +56,7 @@ function propertiesOf(page: Page, element: Element, type: string): string[] {
 function* itemsOf(page: Page, stray: Item): Steps<Item[]> {
   const roots: Item[] = [];
   const scopes: { element: Element; item: Item }[] = [];
-  const budget = { pricesShown: MOST_PRICES_SHOWN };
+  const budget = { pricesShown: MOST_PRICES_SHOWN, texts: MOST_TEXTS };
   for (const element of page.annotated.slice(0, MOST_ANNOTATIONS)) {
     while (!contains(scopes.at(-1)?.element ?? element, element)) scopes.pop();
     const holder = scopes.at(-1)?.item ?? stray;
@@ -70,7 +72,7 @@ function* itemsOf(page: Page, stray: Item): Steps<Item[]> {
     if (item) {
       if (properties.length === 0 || holder === stray || type === 'breadcrumblist')
         roots.push(item);
-      if (properties.includes('brand')) item['@value'] = [textOf(page, element)];
+      if (properties.includes('brand')) item['@value'] = [valueOf(page, element, 'brand', budget)];
       scopes.push({ element, item });
     }
     yield;
@@ -82,9 +84,12 @@ function* itemsOf(page: Page, stray: Item): Steps<Item[]> {
 export const microdata = source('microdata', function* (page) {
   const stray = itemOf('product');
   const findings = yield* readSchema(page, yield* itemsOf(page, stray), 'markup');
-  // Some themes mark the price but not the product. One such price can only be the page's own.
+  // Some themes mark a price or a brand but not the product. One such can only be the page's own.
+  const loose = yield* readSchema(page, [{ ...stray, name: [] }], 'markup');
   const strayPrices = (stray.offers?.length ?? 0) + (stray.price?.length ?? 0);
-  if (findings.prices?.length || strayPrices !== 1) return findings;
-  const { prices } = yield* readSchema(page, [{ ...stray, name: [] }], 'markup');
-  return { ...findings, prices };
+  return {
+    ...findings,
+    prices: findings.prices?.length || strayPrices !== 1 ? findings.prices : loose.prices,
+    brands: findings.brands?.length || stray.brand?.length !== 1 ? findings.brands : loose.brands,
+  };
 });

@@ -2,7 +2,7 @@ import { source } from '../findings';
 import { unescaped } from '../page/looseJson';
 import { offsetsOf } from '../page/search';
 import { isShopName } from '../values/shop';
-import { keyOf, plainText, spaced } from '../values/words';
+import { keyOf, plainText, paddedWords } from '../values/words';
 
 const MOST_MENTIONS = 150;
 // Without their first letters, which may be capitals.
@@ -17,7 +17,7 @@ const STATED =
  * too, or if the page mentions no other.
  */
 export const scriptBrand = source('brand in a script', function* (page, name) {
-  const words = spaced(name);
+  const words = paddedWords(name);
   const brands = new Map<string, string>();
   for (const key of KEYS) {
     for (const at of offsetsOf(page.html, key, MOST_MENTIONS)) {
@@ -26,7 +26,7 @@ export const scriptBrand = source('brand in a script', function* (page, name) {
       const written = STATED.exec(page.html.slice(after, after + 170))?.[2];
       if (written === undefined) continue;
       const brand = plainText(unescaped(written));
-      if (keyOf(brand) && words !== spaced(brand) && words.includes(spaced(brand))) {
+      if (keyOf(brand) && words !== paddedWords(brand) && words.includes(paddedWords(brand))) {
         return { brands: [brand] };
       }
       if (key === 'rand') brands.set(keyOf(brand), brand);

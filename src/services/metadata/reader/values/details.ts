@@ -1,6 +1,6 @@
 import type { Page } from '../page/page';
 import { isShopName } from './shop';
-import { keyOf, plainText, shareIn, spaced } from './words';
+import { keyOf, plainText, shareIn, paddedWords } from './words';
 
 const LONGEST = 50;
 const NOT_WORDS = /https?:|^#|^[\w-]*_[\w-]*$|[<>{}]/;
@@ -45,5 +45,5 @@ export function categoryOf(
   const last = path.split(PATH_JOINT).filter(Boolean).at(-1) ?? '';
   const category = shortText(last.replace(VIEW_ALL, ''));
   if (!category || NO_CATEGORY.test(keyOf(category)) || isShopName(page, category)) return null;
-  return brand !== '' && spaced(category).includes(spaced(brand)) ? null : category;
+  return brand !== '' && paddedWords(category).includes(paddedWords(brand)) ? null : category;
 }

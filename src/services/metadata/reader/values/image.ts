@@ -2,7 +2,7 @@ import { LIMITS } from '@/domain/limits';
 import { isWebLink } from '@/domain/links';
 import { absolute, tagsOf, type Page } from '../page/page';
 import { isShopName, mentionsShop } from './shop';
-import { anyWord, keyOf, spaced, wordsOf } from './words';
+import { anyWord, keyOf, paddedWords, wordsOf } from './words';
 
 const UNDRAWABLE = /\.(?:svgz?|ico|mp4|webm|html?)$/i;
 const NOT_THE_PRODUCT = anyWord(
@@ -15,8 +15,10 @@ const ICON_LINKS = ['link:icon', 'link:shortcut icon', 'link:apple-touch-icon'];
 const STAND_IN = /^ (?:blank|pixel|transparent|clear|empty|undefined|null) $/;
 
 const FOR_SHARING = anyWord(
-  'shar(?:e|ing)|social|facebook|open ?graph|ogp|default|banner|homepage'
+  'shar(?:e|ing)|social|facebook|fb|open ?graph|ogp|default|banner|homepage'
 );
+const STARTS_WITH_ID = /^[a-z]{0,3}\d{2}/i;
+export const PRODUCT_FOLDER = /\/(?:product|goods|item|sku)[\w-]{0,8}\//i;
 const THEME_FOLDER = /\/(?:themes?|skins?|templates?|icons?)\//i;
 
 function fileOf(pathname: string): string {
@@ -46,20 +48,24 @@ export function imageOf(page: Page, written: string, name: string): string | nul
   const file = fileOf(pathname);
   const isStandIn =
     STAND_IN_FOLDER.test(pathname) ||
-    STAND_IN.test(spaced(file)) ||
+    STAND_IN.test(paddedWords(file)) ||
     (isShopName(page, file) && !keyOf(name).includes(keyOf(file))) ||
-    (NOT_THE_PRODUCT.test(spaced(file)) && !isNamedAfter(page, file, name));
+    (NOT_THE_PRODUCT.test(paddedWords(file)) && !isNamedAfter(page, file, name));
   return isStandIn ? null : url;
 }
 
-/** Whether a valid picture is likely the one that the shop shares for all of its pages. */
-export function looksSiteWide(page: Page, url: string, name: string): boolean {
+/**
+ * Whether a valid picture is likely the one that the shop shares for all of its pages, by its own
+ * address or because the tags around it are the whole shop's.
+ */
+export function looksSiteWide(page: Page, url: string, name: string, inShopTags: boolean): boolean {
   const { pathname } = new URL(url);
   const file = fileOf(pathname);
+  if (isNamedAfter(page, file, name) || PRODUCT_FOLDER.test(pathname)) return false;
   return (
-    !isNamedAfter(page, file, name) &&
-    (FOR_SHARING.test(spaced(file)) ||
-      THEME_FOLDER.test(pathname) ||
-      tagsOf(page, ...ICON_LINKS).some((icon) => absolute(icon, page.base) === url))
+    inShopTags ||
+    (FOR_SHARING.test(paddedWords(file)) && !STARTS_WITH_ID.test(file)) ||
+    THEME_FOLDER.test(pathname) ||
+    tagsOf(page, ...ICON_LINKS).some((icon) => absolute(icon, page.base) === url)
   );
 }

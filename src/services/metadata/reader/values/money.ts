@@ -19,7 +19,10 @@ const LONGEST_SIGN = 6;
 // Currency codes that are far more often an English word or a maker's name.
 const WORDS = new Set(['ALL', 'AMD', 'CUP', 'GEL', 'MAD', 'MOP', 'PEN', 'SOS', 'TOP', 'BOB']);
 
+const CODES_IN_ANY_CASE = /^(?:eur|usd|gbp|chf|pln|czk|huf|sek|nok|dkk|uah)$/i;
+
 export function isSign(text: string): boolean {
+  if (CODES_IN_ANY_CASE.test(text)) return true;
   // Feet, where the forint is "Ft".
   if (/^ft\.?$/.test(text)) return false;
   if (text.length === 1 && text !== 'R' && /[a-z]/i.test(text)) return false;
@@ -85,7 +88,7 @@ export function figuresIn(line: string): Figure[] {
  * The value of digits with separators. A lone dot or comma before three digits can be read both
  * ways, so `groups` says whether that mark separates thousands.
  */
-export function valueOf(digits: string, groups: (mark: string) => boolean = () => true): number {
+export function numberOf(digits: string, groups: (mark: string) => boolean = () => true): number {
   const compact = digits.replace(/[ '’]/g, '');
   const marks = compact.match(/[.,]/g) ?? [];
   const last = marks.at(-1);

@@ -1,13 +1,14 @@
 import { singleLine } from '@/domain/text';
-import type { Page } from '../page/page';
+import { slugOf, type Page } from '../page/page';
+import { figuresIn } from './money';
 import { isShopName, isShopSignature, mentionsShop } from './shop';
-import { anyWord, keyOf, plainText, shareIn, spaced } from './words';
+import { anyWord, keyOf, plainText, shareIn, paddedWords } from './words';
 
 const KEY_OF_CUT_TITLE = 40;
-export const SEPARATOR = /(\s*[|｜]\s*|\s+(?:[-–—•·»>]|::|--)\s+|\s*:\s+)/;
+export const SEPARATOR = /(\s*[|｜]\s*|\s+(?:[-–—•·»>]|::|--)\s+|\s*:\s+|：)/;
 const BAR = /\s*[|｜]\s*/;
 const OPENING_PITCH =
-  /^(?:\[[^\]]{0,3}[\d.,]+\]|【[^】]*(?:送料|公式|通販|楽天)[^】]*】|save \d+% on|buy(?: online)?|acheter|achetez|comprar?|acquista|koop|kup|köp|kjøp|køb|osta|купить|купити)\s+/i;
+  /^(?:\[[^\]]{0,3}[\d.,]+\]|save \d+% on|buy(?: online)?|acheter|achetez|comprar?|acquista|koop|kup|köp|kjøp|køb|osta|купить|купити)\s+|^【[^】]*(?:送料|公式|通販|楽天)[^】]*】\s*/i;
 // In a heading it is more likely the name's own first word, as in "Shop light".
 const SHOP_FOR = /^shop(?: for)? /i;
 const GLUED_HOST = /\s*[-–—]\s*((?:www\.)?[\w-]+\.[a-z.]{2,6})$/i;
@@ -26,22 +27,32 @@ const ADDRESS = /^https?:\/\/\S+$/i;
 
 export const CUT_SHORT = /(?:\.\.\.|…)$/;
 
+/** Whether the text is only a price, such as "US $2.50" or "€29 30% off". */
+export function isPriceTag(text: string): boolean {
+  const [figure] = text.length < 24 ? figuresIn(text.replace(/\d+% off$/i, '')) : [];
+  return !!figure?.sign && figure.before + figure.after === '';
+}
+
 function withoutShop(page: Page, title: string): string {
   // Segments and their separators, in turn.
   const parts = title.split(SEPARATOR);
-  while (parts.length > 1 && isShopName(page, parts[0] ?? '')) parts.splice(0, 2);
+  while (parts.length > 1 && (isShopName(page, parts[0] ?? '') || isPriceTag(parts[0] ?? '')))
+    parts.splice(0, 2);
   const end = parts.findIndex((part, index) => {
     if (index === 0 || index % 2 === 1) return false;
-    if (isShopSignature(page, part)) return true;
-    if (parts[index - 1]?.includes(':')) return false;
-    return PITCH.test(spaced(part)) || mentionsShop(page, part);
+    if (isShopSignature(page, part) || isPriceTag(part)) return true;
+    if (parts[index - 1]?.match(/[:：]/)) return false;
+    return PITCH.test(paddedWords(part)) || mentionsShop(page, part);
   });
   return (end < 0 ? parts : parts.slice(0, end - 1)).join('');
 }
 
-/** What follows a bar is a category or a slogan, unless only a brand came before it. */
-function beforeBar(title: string): string {
+/** What follows a bar is a category or a slogan, unless the address spells it or a brand came first. */
+function besideBars(page: Page, title: string): string {
   const [first = '', second = '', ...rest] = title.split(BAR);
+  const slug = slugOf(page.url);
+  const inAddress = [second, ...rest].find((part) => part.includes(' ') && isRewording(part, slug));
+  if (inAddress && shareIn(first, slug) < 0.3) return inAddress;
   const isBrandFirst =
     first.split(' ').length < 3 && second.length > first.length && rest.length > 0;
   return isBrandFirst ? `${first} ${second}` : first;
@@ -62,13 +73,13 @@ export function withoutPitch(page: Page, title: string): string {
 /** A title without the shop's name and well-known sales words, or null if nothing else is in it. */
 export function bareName(page: Page, title: string): string | null {
   const bare = singleLine(
-    withoutPitch(page, beforeBar(withoutShop(page, title))).replace(SHOP_FOR, '')
+    withoutPitch(page, besideBars(page, withoutShop(page, title))).replace(SHOP_FOR, '')
   );
   return NOT_A_NAME.test(keyOf(bare)) || ADDRESS.test(bare) || isShopName(page, bare) ? null : bare;
 }
 
 /** Whether a title starts as the heading does, for so long that the shop may have cut it to fit. */
-export function completes(heading: string, title: string): boolean {
+export function startsLikeCutTitle(heading: string, title: string): boolean {
   const start = keyOf(heading).slice(0, KEY_OF_CUT_TITLE);
   return start.length === KEY_OF_CUT_TITLE && keyOf(title).startsWith(start);
 }

@@ -4,7 +4,7 @@ import type { PagePrice } from '@/domain/types';
 import type { Quote } from '../findings';
 import type { Page } from '../page/page';
 import { certainCurrency, currencyOf, isUnknownCode, taggedCurrency } from './currency';
-import { figuresIn, valueOf, type Figure } from './money';
+import { figuresIn, numberOf, type Figure } from './money';
 import { groupsWithDot } from './region';
 import { plainText } from './words';
 
@@ -14,7 +14,7 @@ const CENTS_UNUSED = ['IDR', 'COP', 'HUF', 'ARS'];
 const PADDED_CENTS = /^\d{2,3}\.\d\d0$/;
 const DOT_IS_DECIMAL = ['USD', 'GBP', 'CAD', 'AUD', 'NZD', 'INR'];
 
-function groups(page: Page, mark: string, figure: Figure, currency: string): boolean {
+function separatesThousands(page: Page, mark: string, figure: Figure, currency: string): boolean {
   if (THREE_DECIMALS.includes(currency)) return false;
   if (mark === ',' || !hasMinorUnits(currency) || CENTS_UNUSED.includes(currency)) return true;
   if (figure.sign !== '') return groupsWithDot(page) || !DOT_IS_DECIMAL.includes(currency);
@@ -48,7 +48,7 @@ export function priceOf(page: Page, quote: Quote, known: string | null = null): 
   const currency = certainCurrency(stated) ?? currencyOf(page, figure?.sign || stated, known);
   const price = rounded(
     figure
-      ? valueOf(figure.digits, (mark) => groups(page, mark, figure, currency ?? ''))
+      ? numberOf(figure.digits, (mark) => separatesThousands(page, mark, figure, currency ?? ''))
       : Number(typeof quote.amount === 'number' && quote.amount)
   );
   return price > 0 && price <= LIMITS.price ? { price, currency } : null;
@@ -57,4 +57,10 @@ export function priceOf(page: Page, quote: Quote, known: string | null = null): 
 /** Whether a price written for machines is the one on show with its point in another place. */
 export function isMisplaced(written: number, shown: number): boolean {
   return [100, 1000, 0.001].some((factor) => rounded(shown * factor) === written);
+}
+
+/** Whether an amount on show is a stated price drawn in pieces: its units, its cents, or both run together. */
+export function isPieceOf(shown: number, stated: number): boolean {
+  const [units = '', cents = ''] = stated.toFixed(2).split('.');
+  return [units, cents, units + cents, `${units.slice(-3)}.${cents}`].map(Number).includes(shown);
 }

@@ -10,7 +10,7 @@ const FILLER = new Set(
   公式 通販`.split(/\s+/)
 );
 
-function essence(text: string): string {
+function keyWithoutFiller(text: string): string {
   return wordsOf(text)
     .filter((word) => !FILLER.has(word))
     .join('');
@@ -24,21 +24,24 @@ const shopNamesOf = valuePerPage((page) => {
   const siteName = isTitle && page.siteName.split(' ').length > 3 ? '' : page.siteName;
   return [host, ...host.split('.').slice(0, -1), siteName, siteName.split(/ [|–-] /)[0] ?? '']
     .filter((name) => name !== '')
-    .map((name) => ({ key: keyOf(name), core: essence(name) }));
+    .map((name) => ({ key: keyOf(name), core: keyWithoutFiller(name) }));
 });
 
 /** Whether the text is only the shop's name: "Pine", "Pine.test" or "The Pine Online Store". */
 export function isShopName(page: Page, text: string): boolean {
-  const [key, core] = [keyOf(text), essence(text)];
+  const [key, core] = [keyOf(text), keyWithoutFiller(text)];
   return shopNamesOf(page).some((name) => name.key === key || (core !== '' && name.core === core));
 }
 
 /** The same for the end of a title, where the name of the shop's account or app counts too. */
 export function isShopSignature(page: Page, text: string): boolean {
   const aliases = tagsOf(page, 'twitter:site', 'al:ios:app_name').map((tag) =>
-    essence(plainText(tag))
+    keyWithoutFiller(plainText(tag))
   );
-  return isShopName(page, text) || (essence(text) !== '' && aliases.includes(essence(text)));
+  return (
+    isShopName(page, text) ||
+    (keyWithoutFiller(text) !== '' && aliases.includes(keyWithoutFiller(text)))
+  );
 }
 
 /** Whether the shop's name is among the words of the text. */

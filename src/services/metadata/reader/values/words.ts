@@ -47,6 +47,6 @@ export function anyWord(...lists: string[]): RegExp {
 }
 
 /** Folded words in the form that `anyWord` patterns expect. */
-export function spaced(text: string): string {
+export function paddedWords(text: string): string {
   return ` ${wordsOf(text).join(' ')} `;
 }

@@ -26,7 +26,7 @@ const ID_KEYS = ['sku', 'productid', 'mpn', 'gtin', 'gtin13', 'gtin12', 'color',
 function* priceHolders(product: Json, { resolve }: Graph): Generator<[Json, Json, Json]> {
   for (const variant of [product, ...valuesAt(product, 'hasvariant')]) {
     const resolved = resolve(variant);
-    for (const offer of valuesAt(resolved, 'offers', 'offer')) {
+    for (const offer of valuesAt(resolved, 'offers', 'offer', 'offerdetails')) {
       const outer = resolve(offer);
       yield [outer, outer, resolved];
       for (const node of valuesAt(outer, 'offers')) yield [resolve(node), outer, resolved];

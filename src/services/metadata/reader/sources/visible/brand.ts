@@ -1,3 +1,4 @@
+import { fold } from '@/domain/text';
 import { source } from '../../findings';
 import {
   ancestry,
@@ -15,7 +16,7 @@ import { elementsMentioning } from '../../page/search';
 import { fieldOfLabel } from '../../values/labels';
 import { SEPARATOR } from '../../values/name';
 import { isShopName, withoutFiller } from '../../values/shop';
-import { anyWord, keyOf, plainText, spaced } from '../../values/words';
+import { anyWord, keyOf, plainText, paddedWords } from '../../values/words';
 import { anchorsOf } from './heading';
 import { branchOf, isElsewhere } from './surroundings';
 
@@ -49,7 +50,7 @@ function isPlausible(brand: string, name: string): boolean {
 }
 
 const isIn = (name: string, brand: string): boolean =>
-  keyOf(brand) !== '' && spaced(name).includes(spaced(brand));
+  keyOf(brand) !== '' && paddedWords(name).includes(paddedWords(brand));
 
 /** The value of a row such as "Brand: Pine", which may be in the same run or the next. */
 function labelledBrand(page: Page, index: number): string {
@@ -101,7 +102,13 @@ function isLinkedByHeading(page: Page, run: Run, anchor: Element, name: string):
   );
 }
 
-/** A name or a logo beside the heading that the markup calls a brand. */
+/** Whether the title starts with this text and then the name. */
+function leadsNameInTitle(page: Page, text: string, name: string): boolean {
+  const title = plainText(tagOf(page, 'og:title')) || page.title;
+  return /^\p{L}/u.test(text) && fold(title).startsWith(fold(`${text} ${name}`));
+}
+
+/** A name or a logo beside the heading that the markup or a title shows to be the brand. */
 export const brandByHeading = source('brand by the heading', function* (page, name) {
   const anchors = yield* anchorsOf(page, name);
   const [anchor] = anchors;
@@ -110,7 +117,10 @@ export const brandByHeading = source('brand by the heading', function* (page, na
   const texts = page.runs
     .slice(from, to + 1)
     .filter(
-      (run) => isMarkedAsBrand(page, run.parent) || isLinkedByHeading(page, run, anchor, name)
+      (run) =>
+        isMarkedAsBrand(page, run.parent) ||
+        isLinkedByHeading(page, run, anchor, name) ||
+        leadsNameInTitle(page, runText(page, run), name)
     )
     .map((run) => ({ element: run.parent, brand: runText(page, run) }));
   yield;
@@ -156,9 +166,11 @@ export const ownBrand = source("the shop's own brand", (page, name) => {
     .map(withoutFiller);
   return {
     brands: [
-      ...starts.filter((start) => spaced(start) !== spaced(name) && isShopName(page, start)),
+      ...starts.filter(
+        (start) => paddedWords(start) !== paddedWords(name) && isShopName(page, start)
+      ),
       ...[...new Set(called)].filter(
-        (shop) => shop !== '' && words[0] !== '' && page.html.includes(`${shop} ${words[0]}`)
+        (shop) => shop !== '' && name !== '' && page.html.includes(`${shop} ${starts[1]}`)
       ),
     ],
   };

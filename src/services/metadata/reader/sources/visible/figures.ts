@@ -14,6 +14,7 @@ const MOST_IN_A_LINE = 4;
 const MOST_RUNS_OF_A_PRICE = 12;
 const DIGIT = /[\d٠-٩۰-۹０-９]/;
 const WHOLE_NUMBER_END = /(?:^|[^\d.,])\d+(?:[., ]\d{3})*([.,]?)$/;
+const ONLY_NUMBER = /^(?:.*: ?)?[\d., ]+$/;
 const CENTS_HINT = / sup | small |cent|decimal|fraction|penn(?:y|ies)/;
 const CENTS = /^([^\d\s.,]{0,3}) ?[.,]? ?(\d\d|[-–]{1,2})(?: ?(\D{1,4}))?$/;
 
@@ -32,7 +33,7 @@ function mayBeCents(outline: Outline, run: Run | undefined): boolean {
 }
 
 /** `line` with the next run joined on, if that goes on with the same number. */
-function continued(line: string, next: string, takesCents: boolean): string | null {
+function joinedWithNext(line: string, next: string, takesCents: boolean): string | null {
   const whole = WHOLE_NUMBER_END.exec(line);
   if (whole && /^[.,]$/.test(next)) return whole[1] ? line : line + next;
   if (whole && /^[.,]?\d{3}(?:[.,]\d\d)?$/.test(next) && /^[.,]/.test(whole[1] + next))
@@ -40,12 +41,10 @@ function continued(line: string, next: string, takesCents: boolean): string | nu
   const isSigned = (): boolean => !!figuresIn(line).at(-1)?.sign;
   const [, lead = '', cents, trail = ''] = CENTS.exec(next) ?? [];
   const sign = lead || trail.replace('*', '');
-  if (
-    whole &&
-    cents &&
-    (takesCents || next !== cents || whole[1]) &&
-    (sign === '' || (isSign(sign) && !isSigned()))
-  ) {
+  // After "Size 42", a "€95" or a "95 €" is a price of its own.
+  const fitsSign = sign === '' || (isSign(sign) && !isSigned() && ONLY_NUMBER.test(line));
+  const isFraction = takesCents || whole?.[1] || (lead === '' && next !== cents);
+  if (whole && cents && isFraction && fitsSign) {
     const units = line.replace(/[.,]$/, '');
     const mark = /\.\d{3}$/.test(units) ? ',' : '.';
     return `${units}${DIGIT.test(cents) ? mark + cents : ''} ${sign}`.trim();
@@ -70,7 +69,7 @@ export function figuresOf(outline: Outline, from: number, to: number): ShownFigu
       if (!DIGIT.test(lead) && signEnding(lead)) line = `${lead} ${line}`;
     }
     while (index < firstRun + 4 && areTogether(outline, firstRun, index + 1)) {
-      const longer = continued(
+      const longer = joinedWithNext(
         line,
         textAt(index + 1),
         mayBeCents(outline, outline.runs[index + 1])
@@ -91,6 +90,6 @@ export function figuresWithin(outline: Outline, { firstRun, endRun }: Element): 
   return figuresOf(outline, firstRun, Math.min(endRun, firstRun + MOST_RUNS_OF_A_PRICE));
 }
 
-export function spelled({ sign, digits }: Figure): string {
+export function amountText({ sign, digits }: Figure): string {
   return `${sign} ${digits}`;
 }

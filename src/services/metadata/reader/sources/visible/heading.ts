@@ -4,8 +4,13 @@ import { ancestry, hasHint, runCount, untrimmedText } from '../../page/elements'
 import type { Element } from '../../page/outline';
 import { oncePerPage, slugOf, tagOf, type Page } from '../../page/page';
 import { plainestPart, runsMentioning } from '../../page/search';
-import { figuresIn } from '../../values/money';
-import { bareName, completes, isRewording, withoutPitch } from '../../values/name';
+import {
+  bareName,
+  startsLikeCutTitle,
+  isPriceTag,
+  isRewording,
+  withoutPitch,
+} from '../../values/name';
 import { isShopName } from '../../values/shop';
 import { anyWord, keyOf, plainText, shareIn, wordsOf } from '../../values/words';
 import { jsonLd } from '../jsonLd';
@@ -56,15 +61,12 @@ function partsOf(page: Page, { firstRun, endRun }: Element): string[] {
   return parts.map(plainText).filter(Boolean);
 }
 
-function isAside(part: string): boolean {
-  const [figure] = part.length < 20 ? figuresIn(part) : [];
-  return ITEM_NUMBER.test(part) || (!!figure?.sign && figure.before + figure.after === '');
-}
-
 /** The heading's parts, from the first to the last that the titles have too. */
 function headingOf(page: Page, element: Element, titles: string): Heading {
   const all = partsOf(page, element);
-  const parts = all.filter((part, index) => index === 0 || !isAside(part));
+  const parts = all.filter(
+    (part, index) => index === 0 || !(ITEM_NUMBER.test(part) || isPriceTag(part))
+  );
   const known = parts.map((part) => parts.length > 1 && shareIn(part, titles) >= 0.5);
   const kept = known.includes(true)
     ? parts.slice(known.indexOf(true), known.lastIndexOf(true) + 1)
@@ -91,13 +93,18 @@ function isFurniture(page: Page, element: Element): boolean {
 }
 
 /** The headings that say the most of the titles and the address. Pages may have one per screen size. */
-function* resembling(page: Page, elements: Element[], { words, names }: Titles): Steps<Heading[]> {
+function* headingsMostLike(
+  page: Page,
+  elements: Element[],
+  { words, names }: Titles
+): Steps<Heading[]> {
   const scored = [];
   for (const heading of yield* headingsAmong(page, elements, words)) {
     const { text } = heading;
     const share = shareIn(text, `${words} ${slugOf(page.url)}`);
     const resembles =
-      share >= RESEMBLES || names.some((name) => completes(text, name) || isRewording(text, name));
+      share >= RESEMBLES ||
+      names.some((name) => startsLikeCutTitle(text, name) || isRewording(text, name));
     // Words that the titles lack count against it, and a word that it repeats counts once.
     const length = [...new Set(wordsOf(text))].join('').length;
     scored.push({ heading, matched: resembles ? share ** 2 * length : 0 });
@@ -139,14 +146,14 @@ function* lesserHeadings(page: Page, titles: Titles): Steps<Heading[]> {
   const holders = (yield* holdersOf(page, name)).filter((each) => isNamedAsHeading(page, each));
   const subheadings = page.byTag.h2.slice(0, MOST_HEADINGS).filter((h2) => !isLinkAway(page, h2));
   const elements = [...new Set([...holders, ...subheadings])];
-  return (yield* resembling(page, elements, titles)).filter(({ text }) =>
+  return (yield* headingsMostLike(page, elements, titles)).filter(({ text }) =>
     titles.names.some((each) => shareIn(each, text) > 0.5 && shareIn(text, each) >= 0.9)
   );
 }
 
 /** The `h1` elements that name the page's subject, going by its titles and data. */
 export const mainHeadings = oncePerPage(function* (page) {
-  return yield* resembling(page, page.byTag.h1, yield* titlesOf(page));
+  return yield* headingsMostLike(page, page.byTag.h1, yield* titlesOf(page));
 });
 
 /** The headings of any rank that do. */
@@ -165,10 +172,10 @@ function* firstHeading(page: Page): Steps<Heading[]> {
 export const anchorsOf = oncePerPage(function* (page, name: string): Steps<Element[]> {
   const titles = { words: name, names: [name] };
   let headings = yield* productHeadings(page);
-  if (headings.length === 0) headings = yield* resembling(page, page.byTag.h1, titles);
+  if (headings.length === 0) headings = yield* headingsMostLike(page, page.byTag.h1, titles);
   if (headings.length === 0) {
-    headings = (yield* resembling(page, yield* holdersOf(page, name), titles)).filter(({ text }) =>
-      isRewording(text, name)
+    headings = (yield* headingsMostLike(page, yield* holdersOf(page, name), titles)).filter(
+      ({ text }) => isRewording(text, name)
     );
   }
   if (headings.length === 0) headings = yield* firstHeading(page);

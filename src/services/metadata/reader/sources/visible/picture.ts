@@ -3,6 +3,7 @@ import { ancestry, attribute, firstAttribute, hintsOf } from '../../page/element
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { elementsMentioning, plainestPart } from '../../page/search';
+import { PRODUCT_FOLDER } from '../../values/image';
 import { anyWord, shareIn } from '../../values/words';
 import { anchorsOf } from './heading';
 import { branchOf, isElsewhere, leadsAway } from './surroundings';
@@ -21,16 +22,16 @@ const LAZY_SOURCES = [
   'data-image',
   'data-zoom',
 ];
+const SOURCE_SETS = ['data-srcset', 'srcset'];
 const GALLERY_HINT =
   /gallery|zoom|fotorama|(?:product|prod|pdp|main|primary|hero|featured|big|large) ?(?:detail )?(?:image|img|photo|media|pic)/;
 const DECORATION_HINT = anyWord(
   'logo|icons?|badges?|flags?|banner|avatar|rating|stars?|swatch(?:es)?|payment|brand|sticker'
 );
-const PRODUCT_FOLDER = /\/(?:product|goods|item|sku)[\w-]{0,8}\//i;
 const THUMBNAIL_HINT = /thumb/;
 
 /** The widest picture of a `srcset`. Its addresses may hold commas, so the sizes part them. */
-function widest(srcset: string): string {
+function widestInSrcset(srcset: string): string {
   const parts = srcset.split(/\s([\d.]{1,6})[wx]\s?(?:,|$)/, 60);
   let best = 0;
   for (let at = 2; at < parts.length - 1; at += 2) {
@@ -40,12 +41,14 @@ function widest(srcset: string): string {
 }
 
 function addressesOf(page: Page, image: Element): string[] {
+  const before = page.elements[image.index - 1];
   return [
     firstAttribute(page, image, LAZY_SOURCES).replace(/\{width\}|%7Bwidth%7D/, '1024'),
     firstAttribute(page, image, ['src']),
-    firstAttribute(page, image, ['data-srcset', 'srcset']),
+    firstAttribute(page, image, SOURCE_SETS),
+    before?.tag === 'source' ? firstAttribute(page, before, SOURCE_SETS) : '',
   ]
-    .map(widest)
+    .map(widestInSrcset)
     .filter((address) => address !== '' && !address.startsWith('data:'));
 }
 
@@ -67,11 +70,12 @@ function weigh(
       .map((element) => firstAttribute(page, element, ['alt', 'title']))
       .find(Boolean)
       ?.slice(0, 300) ?? '';
+  const id = /\d{5,}/.exec(page.url)?.[0];
   const [address = ''] = addressesOf(page, image);
   return (
     3 * Number(label !== '' && shareIn(name, label) > 0.6) +
     3 * Number(ancestry(image, 6).some((element) => GALLERY_HINT.test(hintsOf(page, element)))) +
-    2 * Number(PRODUCT_FOLDER.test(address)) +
+    2 * Number(PRODUCT_FOLDER.test(address) || (!!id && address.includes(id))) +
     (width === 0 ? 0 : width >= 300 ? 1.5 : width < 120 ? -4 : 0) +
     (2.5 - Math.log2(1 + distance / 10)) -
     2 * Number(THUMBNAIL_HINT.test(close)) -

@@ -3,12 +3,17 @@ import { source, type Quote } from '../../findings';
 import { contains, hasHint, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import { oncePerPage, type Page } from '../../page/page';
-import { valueOf } from '../../values/money';
-import { spaced } from '../../values/words';
-import { areTogether, figuresOf, spelled, type ShownFigure } from './figures';
+import { numberOf } from '../../values/money';
+import { areTogether, figuresOf, amountText, type ShownFigure } from './figures';
 import { anchorsOf } from './heading';
-import { PRICE_CLUES, PRICE_THRESHOLDS as LIMIT, type Clue, type Sighting } from './priceClues';
-import { PRICE_HINT, SELF_CONTAINED, WITH_TAX } from './priceWords';
+import {
+  isCalled,
+  PRICE_CLUES,
+  PRICE_THRESHOLDS as LIMIT,
+  type Clue,
+  type Sighting,
+} from './priceClues';
+import { PRICE_HINT, REGULAR, SELF_CONTAINED, WITH_TAX } from './priceWords';
 import { branchOf, distanceTo } from './surroundings';
 
 interface Candidate extends ShownFigure {
@@ -21,6 +26,7 @@ export interface WeighedAmount extends Candidate {
   /** Those that hold for it, up to the first that rules it out. */
   clues: Clue[];
   isWithTax: boolean;
+  isRegular: boolean;
 }
 
 /** The amounts near the product's name, by what they seem to be. */
@@ -54,7 +60,7 @@ function looksLikePrice(page: Page, figure: ShownFigure): boolean {
   return (
     before + after === '' &&
     hasHint(page, [holder], PRICE_HINT) &&
-    !/^\D{1,3}$/.test(labelAt(page, lastRun, lastRun + 1))
+    !/^\p{L}{2,3}\.?$/u.test(labelAt(page, lastRun, lastRun + 1))
   );
 }
 
@@ -68,7 +74,7 @@ function* candidatesNear(page: Page, anchors: Element[]): Steps<Candidate[]> {
       const figures = figuresOf(page, next, Math.min(end, next + RUNS_PER_STEP));
       next = Math.max(next + RUNS_PER_STEP, (figures.at(-1)?.lastRun ?? 0) + 1);
       for (const figure of figures.filter((each) => looksLikePrice(page, each))) {
-        const value = valueOf(figure.digits);
+        const value = numberOf(figure.digits);
         const distance = distanceTo(anchors, figure.firstRun);
         if (value > 0) candidates.push({ ...figure, value, distance });
       }
@@ -92,14 +98,22 @@ function sightingOf(page: Page, anchors: Element[], amount: Candidate, all: Cand
         level === 0 ||
         (runCount(page, element) <= 8 && !others.some((other) => contains(element, other.holder)))
     );
-  const followsOther = others.some((other) => other.lastRun === firstRun - 1);
+  // Neither another amount nor the name, which may be "Gift card holder", is this one's label.
+  const hasNoLabel =
+    others.some((other) => other.lastRun === firstRun - 1) ||
+    anchors.some(({ endRun }) => endRun === firstRun);
+  const following = after || labelAt(page, lastRun, lastRun + 1);
   return {
     ...amount,
     page,
     branch,
     own,
-    label: before || (followsOther ? '' : labelAt(page, firstRun, firstRun - 1)),
-    following: after || labelAt(page, lastRun, lastRun + 1),
+    label: before || (hasNoLabel ? '' : labelAt(page, firstRun, firstRun - 1)),
+    // A unit may stand in an element apart from its slash.
+    following: /^(?:\/|per)$/.test(following)
+      ? `${following} ${runText(page, page.runs[lastRun + (after ? 1 : 2)])}`
+      : following,
+    isUndercut: others.some((other) => other.value < value),
   };
 }
 
@@ -113,8 +127,9 @@ function weighed(amount: Candidate, sighting: Sighting): WeighedAmount {
     weight += clue.weight * times;
     if (weight === -Infinity) break;
   }
-  const isWithTax = WITH_TAX.test(spaced(`${sighting.label} ${sighting.following}`));
-  return { ...amount, weight, clues, isWithTax };
+  const { label, following } = sighting;
+  const isWithTax = isCalled(sighting, WITH_TAX, `${label} ${following}`);
+  return { ...amount, weight, clues, isWithTax, isRegular: isCalled(sighting, REGULAR, label) };
 }
 
 export function areSideBySide(one: ShownFigure, other: ShownFigure): boolean {
@@ -125,7 +140,7 @@ const isCutFrom = (lower: Candidate, higher: Candidate): boolean =>
   lower.value < higher.value && lower.value >= higher.value * LIMIT.deepestCut;
 
 /** Whether `lower` is the reduced price, and `higher` is struck out only by a style sheet. */
-function replaces(
+function isReducedFrom(
   page: Page,
   lower: WeighedAmount,
   higher: WeighedAmount,
@@ -158,14 +173,15 @@ export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<A
   const [heaviest] = likely;
   if (!heaviest) return { all, current: [], former: [], rivals: [], isSure: false };
 
-  const best = likely.find((other) => replaces(page, other, heaviest, all)) ?? heaviest;
+  const best = likely.find((other) => isReducedFrom(page, other, heaviest, all)) ?? heaviest;
   const rest = likely.filter((other) => other !== best);
   return {
     all,
     current: [best, ...rest],
     former: all.filter(
       (other) =>
-        other.clues.some(({ marksFormer }) => marksFormer) &&
+        (other.clues.some(({ marksFormer }) => marksFormer) ||
+          (other.isRegular && !best.isRegular && isCutFrom(best, other))) &&
         other.value > best.value &&
         areSideBySide(other, best)
     ),
@@ -174,7 +190,7 @@ export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<A
   };
 });
 
-export const quoteOf = (amount: WeighedAmount): Quote => ({ amount: spelled(amount) });
+export const quoteOf = (amount: WeighedAmount): Quote => ({ amount: amountText(amount) });
 
 /** The price that the page shows beside the product's name. */
 export const shownPrice = source('price on show', function* (page, name) {

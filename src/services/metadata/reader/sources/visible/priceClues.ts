@@ -1,7 +1,7 @@
 import { ancestry, hasHint, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
-import { spaced } from '../../values/words';
+import { paddedWords, wordsOf } from '../../values/words';
 import type { ShownFigure } from './figures';
 import * as words from './priceWords';
 import { isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
@@ -18,6 +18,8 @@ export interface Sighting extends ShownFigure {
   /** The words before and after it, also where they stand in an element of their own. */
   label: string;
   following: string;
+  /** A lower amount stands close by. */
+  isUndercut: boolean;
 }
 
 export interface Clue {
@@ -32,7 +34,16 @@ export interface Clue {
 
 const RULES_OUT = -Infinity;
 
-const lastWords = (label: string): string => ` ${spaced(label).split(' ').slice(-6).join(' ')}`;
+/** The end of a label, which is what speaks of the amount after it. */
+function lastWords(label: string): string {
+  const last = ` ${paddedWords(label).split(' ').slice(-6).join(' ')}`;
+  return words.CURRENT_ENDING.test(last) ? '' : last;
+}
+
+/** Whether the amount's class names, or these words beside it, match the pattern. */
+export function isCalled({ page, own }: Sighting, pattern: RegExp, beside: string): boolean {
+  return pattern.test(paddedWords(beside)) || hasHint(page, own, pattern);
+}
 
 /** An amount's weight is the sum of the clues that hold for it. The tests have a page that needs each. */
 export const PRICE_CLUES: Clue[] = [
@@ -51,20 +62,30 @@ export const PRICE_CLUES: Clue[] = [
     marksFormer: true,
   },
   {
+    name: 'undercut list price',
+    weight: RULES_OUT,
+    reason: 'A list price is what people pay only where no lower one stands by it.',
+    holds: ({ page, own, label, isUndercut }) =>
+      isUndercut &&
+      (words.LIST_LABEL.test(lastWords(label)) || words.isNamedAs(page, own, words.LIST_HINT)),
+    marksFormer: true,
+  },
+  {
     name: 'labelled as another amount',
     weight: RULES_OUT,
     reason: 'The words beside it make it a saving, a fee, a threshold or an instalment.',
     holds: ({ before, after, label, following }) =>
       /^[-–−]$|[+=]$/.test(before) ||
+      /^[x×]$/.test(after) ||
       words.OTHER_AMOUNT_WITHIN.test(label) ||
       words.OTHER_AMOUNT_BEFORE.test(lastWords(label)) ||
-      words.OTHER_AMOUNT_AFTER.test(spaced(after || (following.length < 5 ? following : ''))),
+      words.OTHER_AMOUNT_AFTER.test(paddedWords(after || (following.length < 5 ? following : ''))),
   },
   {
     name: 'named as another amount',
     weight: RULES_OUT,
     reason: 'Its class name says the same, in English on pages of any language.',
-    holds: ({ page, own }) => hasHint(page, own, words.OTHER_AMOUNT_HINT),
+    holds: ({ page, own }) => words.isNamedAs(page, own, words.OTHER_AMOUNT_HINT),
   },
   {
     name: 'per unit',
@@ -103,7 +124,7 @@ export const PRICE_CLUES: Clue[] = [
     reason: 'A class name or a label such as "sale" or "now" picks it out among several.',
     holds: ({ page, own, label }) =>
       hasHint(page, own, words.CURRENT_HINT) ||
-      words.CURRENT_LABEL.test(spaced(label)) ||
+      words.CURRENT_LABEL.test(paddedWords(label)) ||
       words.CURRENT_LABEL_WITHIN.test(label),
   },
   {
@@ -114,7 +135,8 @@ export const PRICE_CLUES: Clue[] = [
       page.runs
         .slice(lastRun + 1, lastRun + 13)
         .some(
-          (run) => run.end - run.start < 200 && words.BUY_BUTTON.test(spaced(runText(page, run)))
+          (run) =>
+            run.end - run.start < 200 && words.BUY_BUTTON.test(paddedWords(runText(page, run)))
         ),
   },
   {
@@ -134,7 +156,7 @@ export const PRICE_CLUES: Clue[] = [
     name: 'before tax',
     weight: -2.5,
     reason: 'Where both are shown, people pay the one with tax.',
-    holds: ({ before, following }) => words.WITHOUT_TAX.test(spaced(`${before} ${following}`)),
+    holds: (amount) => isCalled(amount, words.WITHOUT_TAX, `${amount.before} ${amount.following}`),
   },
   {
     name: 'in a tile',
@@ -146,7 +168,8 @@ export const PRICE_CLUES: Clue[] = [
     name: 'in a sentence',
     weight: -5,
     reason: 'Descriptions and reviews mention amounts. A price stands nearly alone.',
-    holds: ({ before, after }) => spaced(`${before} ${after}`).split(' ').length > 6,
+    holds: ({ before, after }) =>
+      wordsOf(`${before} ${after.replace(words.TAX_NOTE, '')}`).length > 4,
   },
 ];
 

@@ -10,10 +10,13 @@ export const PRICE_HINT =
 export const CURRENT_HINT = anyWord(
   'sales?|current|final|now|special|our|actual|new|discounted|reduced|offer|ins|main|selling|(?:sale|our|final)price'
 );
+/** What a price is called that is the former one only if a lower stands beside it. Also its label. */
+export const REGULAR = anyWord('reg|regular[a-z]*|normal[a-z]*|standard');
 const FORMER_HINT = anyWord(
-  'del|s|strike[a-z]*|struck|line ?through|crossed(?:out)?|slashed|old|was|compare[a-z]*|original|before|previous',
-  'rrp|msrp|uvp|list price|price list|(?:old|was|list|retail)price|priceold|barre|streich[a-z]*|tachado'
+  'del|s|strike[a-z]*|struck|line ?through|crossed(?:out)?|slashed|old|was|compare[a-z]*|before|previous',
+  'rrp|msrp|uvp|(?:old|was)price|priceold|barred?|streich[a-z]*|tachado'
 );
+export const LIST_HINT = anyWord('list ?price|price list|retailprice|original');
 export const OTHER_AMOUNT_HINT = anyWord(
   'shipping|delivery|freight|versand[a-z]*|sav(?:e|ings?)|discount (?:amount|badge|label)|badge|coupon|voucher',
   'instal+ments?|financ[a-z]*|monthly|klarna|afterpay|affirm|sezzle|credit|parcel[a-z]*|cuotas?',
@@ -21,12 +24,15 @@ export const OTHER_AMOUNT_HINT = anyWord(
   'points|rewards?|bonus|loyalty|cashback|subtotal|deposit|fee|eco ?(?:tax|part)[a-z]*|trade in|gift wrap'
 );
 
-// What the text beside a number says, matched against `spaced`.
+// What the text beside a number says, matched against `paddedWords`.
 
 export const FORMER_LABEL = anyWord(
-  'was|rrp|msrp|srp|uvp|mrp|m r p|list|compare(?: at| to)?|originally|orig|original price|previous(?:ly)?|retail',
-  'statt|vorher|ursprunglich[a-z]*|avant|au lieu de|conseille|antes|pvpr?|listino|anziche|adviesprijs|старая'
+  'was|rrp|msrp|srp|uvp|compare(?: at| to)?|originally|orig|previous(?:ly)?',
+  'statt|vorher|ursprunglich[a-z]*|avant|au lieu de|conseille|antes|pvpr|anziche|adviesprijs|старая'
 );
+export const LIST_LABEL = anyWord('list|retail|original|mrp|m r p|pvp|listino');
+/** A label that ends so is a price's, whatever words came before. */
+export const CURRENT_ENDING = / (?:now|you pay|(?:discount(?:ed)?|sale|special|our|your) price) $/;
 export const OTHER_AMOUNT_BEFORE = anyWord(
   'valued?|worth|lowest|najnizsza|najnizsi|niedrigster|piu basso|mas bajo|plus bas|laagste|lagsta',
   'sav(?:e|ings?)|discount|sparen?|ersparnis|economi[a-z]*|ahorr[a-z]*|risparmi[a-z]*|bespaar|экономия|скидка|выгода',
@@ -43,15 +49,18 @@ export const OTHER_AMOUNT_AFTER = new RegExp(
     '|cash ?back|or more|gift|coupon|reward|bonus|monthly|mtl|monatlich|в месяц|with (?:affirm|klarna|afterpay)) '
 );
 /** "Free shipping" and "Save 25%" say all that they mean, so they label no amount beside them. */
-export const SELF_CONTAINED = /\d[.,]\d|%\W*$|^(?:free|gratis|kostenlose?r?) \S+$/i;
+export const SELF_CONTAINED =
+  /\d[.,]\d|%\W*$|^(?:free|gratis|kostenlose?r?) (?!.*\b(?:over|above|from|orders?|spend|of|ab|vanaf)\b)/i;
 export const PER_UNIT =
-  /^[(\s]*(?:\/|(?:per|pro|par|por|al?|je|за) )\s*(?:mo|mth|mon|mes|mês|мес|week|wk|day|k?g\b|кг|m?l\b|lit|oz|fl|ounce|count|lb|serving|meal|wash|load|$)/i;
+  /^[(\s]*(?:\/|(?:per|pro|par|por|al?|je|за) )\s*(?:mo|mth|mon|mes|mês|мес|week|wk|day|k?g\b|кг|m?l\b|lit|oz|fl|ounce|count|lb|serving|meal|wash|load)/i;
+// These two also match class names.
 export const WITHOUT_TAX = anyWord(
-  'ex(?:cl?|cluding)? (?:vat|tax|gst|btw|moms)|(?:ohne|zzgl|exkl|ekskl|eks) (?:mwst|ust|moms|mva)|netto|ht|sin iva|iva esclusa|bez dph|без ндс|税抜き?|税別'
+  '(?:ex(?:cl?|cluding)?|without) ?(?:vat|tax|gst|btw|moms)|(?:ohne|zzgl|exkl|ekskl|eks) (?:mwst|ust|moms|mva)|netto|ht|sin iva|iva esclusa|bez dph|без ндс|税抜き?|税別'
 );
 export const WITH_TAX = anyWord(
-  'in[ck](?:l|luding)? (?:vat|tax|gst|btw|mwst|moms|mva)|brutto|ttc|con iva|iva inclu[a-z]*|s dph|с ндс|税込み?'
+  '(?:in[ck](?:l|luding)?|with) ?(?:vat|tax|gst|btw|mwst|moms|mva)|brutto|ttc|con iva|iva inclu[a-z]*|s dph|с ндс|税込み?'
 );
+export const TAX_NOTE = /^\W*in[ck]l.*/i;
 export const CURRENT_LABEL = anyWord(
   'price|now|sale|only|you pay|preis|jetzt|prix|precio|prezzo|prijs|preco|pris|cena|hinta|цена|ціна|מחיר'
 );
@@ -61,20 +70,30 @@ export const BUY_BUTTON = anyWord(
   'do koszyka|do kosiku|sepete ekle|в корзину|купить|купити|加入購物車|加入购物车|カートに入れる'
 );
 
+/** What the element is called, without what it only has: "price--with-savings" names no saving. */
+function ownNamesOf(page: Page, element: Element): string {
+  return hintsOf(page, element)
+    .replace(/ (?:has|with|no|show) \w+/g, '')
+    .replace(/(?!^) s(?= )/g, '');
+}
+
+export function isNamedAs(page: Page, elements: Element[], hint: RegExp): boolean {
+  return elements.some(
+    (element) => hint.test(hintsOf(page, element)) && hint.test(ownNamesOf(page, element))
+  );
+}
+
 export function isStruck(page: Page, element: Element): boolean {
   return (
-    FORMER_HINT.test(
-      hintsOf(page, element)
-        .replace(/ (?:has|with|no|show) \w+/g, '')
-        .replace(/(?!^) s(?= )/g, '')
-    ) || (attribute(page, element, 'style') ?? '').includes('line-through')
+    isNamedAs(page, [element], FORMER_HINT) ||
+    (attribute(page, element, 'style') ?? '').includes('line-through')
   );
 }
 
 /** Whether the element is, or sits closely in, one that is struck out or called an old price. */
 export function isFormerPrice(page: Page, element: Element): boolean {
   const size = runCount(page, element);
-  return ancestry(element, 3, (each) => size > 0 && runCount(page, each) <= size + 1).some((each) =>
-    isStruck(page, each)
+  return ancestry(element, 3, (each) => size > 0 && runCount(page, each) <= size + 1).some(
+    (each) => isStruck(page, each) || isNamedAs(page, [each], LIST_HINT)
   );
 }

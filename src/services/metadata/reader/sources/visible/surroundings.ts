@@ -1,7 +1,7 @@
 import { ancestry, attribute, contains, hintsOf, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
-import { anyWord, spaced } from '../../values/words';
+import { anyWord, paddedWords } from '../../values/words';
 
 const MOST_LEVELS = 25;
 const MOST_RUNS_OF_A_TILE = 14;
@@ -33,7 +33,7 @@ function isHeadedAsOtherProducts(page: Page, element: Element): boolean {
   return (
     run !== undefined &&
     ancestry(run.parent, 2).some(({ tag }) => /^h[2-5]$/.test(tag)) &&
-    OTHER_PRODUCTS.test(spaced(runText(page, run)))
+    OTHER_PRODUCTS.test(paddedWords(runText(page, run)))
   );
 }
 

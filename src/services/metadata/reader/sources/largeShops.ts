@@ -5,7 +5,7 @@ import { firstAttribute, textOf } from '../page/elements';
 import type { Element } from '../page/outline';
 import type { Page } from '../page/page';
 import { select } from '../page/search';
-import { figuresWithin, spelled } from './visible/figures';
+import { figuresWithin, amountText } from './visible/figures';
 
 /** Where a shop keeps each detail, as selectors in order of trust. */
 interface ShopRule {
@@ -80,7 +80,7 @@ function* firstValues<Value>(
 }
 
 /** The largest shops, whose pages carry few tags and are too crowded for the general rules. */
-export const shops = source('large shops', function* (page) {
+export const largeShops = source('large shops', function* (page) {
   const rule = SHOPS.find(({ host }) => host.test(shopOf(page.url)));
   if (!rule) return {};
   const text = (element: Element): string[] => [textOf(page, element)];
@@ -95,7 +95,7 @@ export const shops = source('large shops', function* (page) {
     prices: yield* firstValues(page, rule.price, (element) =>
       figuresWithin(page, element)
         .filter(({ sign }) => sign !== '')
-        .map((figure) => ({ amount: spelled(figure) }))
+        .map((figure) => ({ amount: amountText(figure) }))
     ),
     // A book's byline is a long row of authors and links.
     brands: yield* firstValues(page, rule.brand, (element) =>
