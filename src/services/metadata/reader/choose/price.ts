@@ -1,63 +1,20 @@
 import type { Steps } from '@/domain/steps';
 import type { PagePrice } from '@/domain/types';
-import type { Quote, Source } from '../findings';
 import type { Page } from '../page/page';
 import { jsonLd } from '../sources/jsonLd';
+import { largeShops } from '../sources/largeShops';
 import { openGraph } from '../sources/metaTags';
 import { scriptData } from '../sources/scriptData';
-import { largeShops } from '../sources/largeShops';
-import {
-  amountsOnShow,
-  areSideBySide,
-  quoteOf,
-  shownPrice,
-  type WeighedAmount,
-} from '../sources/visible/price';
-import { isMisplaced, isPieceOf, priceOf } from '../values/price';
+import { amountsOnShow, areSideBySide, shownPrice } from '../sources/visible/price';
+import { isMisplaced, isPieceOf } from '../values/price';
 import { choicesIn } from '../values/variant';
-import { MOST_TRIES, type Chosen } from './firstValid';
+import type { Chosen } from './firstValid';
 import { SOURCES_OF, STATING_SOURCES } from './order';
-
-const MOST_OTHER_PRICES = 3;
-const MOST_VARIANTS = 40;
+import { includes, pricesOf, statementOf, type Statement } from './statement';
 
 export interface ChosenPrice extends Chosen<PagePrice> {
   /** A price that it overruled, and that may still be right. */
   overruled?: PagePrice;
-}
-
-/** A source's first valid price. */
-interface Statement {
-  source: Source;
-  quote: Quote;
-  value: PagePrice;
-  /** Its prices for other variants, or outside a sale. */
-  alternatives: PagePrice[];
-  former: PagePrice[];
-}
-
-const includes = (prices: PagePrice[], { price }: PagePrice): boolean =>
-  prices.some((each) => each.price === price);
-
-function* statementOf(page: Page, name: string, source: Source): Steps<Statement | null> {
-  const { prices = [], formerPrices = [] } = yield* source.read(page, name);
-  const distinct = prices.filter(
-    ({ amount }, index) => prices.findIndex((each) => each.amount === amount) === index
-  );
-  const valid = [];
-  for (const quote of distinct.slice(0, MOST_VARIANTS)) {
-    const value = priceOf(page, quote);
-    if (value) valid.push({ quote, value });
-    yield;
-  }
-  const [first, ...rest] = valid;
-  if (!first) return null;
-  return {
-    ...first,
-    source,
-    alternatives: rest.map(({ value }) => value),
-    former: formerPrices.slice(0, MOST_TRIES).flatMap((quote) => priceOf(page, quote) ?? []),
-  };
 }
 
 function* firstStatement(page: Page, name: string): Steps<Statement | null> {
@@ -74,11 +31,6 @@ function* linkedStatement(page: Page, name: string): Steps<Statement | null> {
     if (statement?.quote.linked) return statement;
   }
   return null;
-}
-
-/** Prices on show, where a shared sign such as "$" takes the currency that is already `known`. */
-function pricesOf(page: Page, amounts: WeighedAmount[], known: string | null): PagePrice[] {
-  return amounts.flatMap((amount) => priceOf(page, quoteOf(amount), known) ?? []);
 }
 
 /** A stated price, unless the page itself says that another applies. */
@@ -158,61 +110,4 @@ export function* choosePrice(page: Page, name: string): Steps<ChosenPrice | null
     value: { ...linked.value, currency },
     note: "the link's variant",
   };
-}
-
-/** The amounts on show that contradict the chosen price, or give it with tax or in another currency. */
-function* rivalsOnShow(page: Page, name: string, chosen: ChosenPrice): Steps<PagePrice[]> {
-  const { current, rivals } = yield* amountsOnShow(page, name);
-  const [best] = current;
-  if (!best) return [];
-  const { price, currency } = chosen.value;
-  const [shown] = pricesOf(page, [best], currency);
-  const beside = current.filter((other) => areSideBySide(other, best));
-  const withTax = beside.filter(({ isWithTax, value }) => isWithTax && value > price);
-  const converted = pricesOf(
-    page,
-    rivals.filter((other) => beside.includes(other)),
-    currency
-  ).filter((other) => other.currency !== currency);
-  return [
-    ...(shown && (shown.price === price || !isPieceOf(shown.price, price)) ? [shown] : []),
-    ...pricesOf(page, withTax, currency),
-    ...converted,
-    ...(chosen.source === shownPrice ? pricesOf(page, rivals, currency) : []),
-  ];
-}
-
-/** Other believable prices, where the page disagrees with itself. */
-export function* otherPricesOf(
-  page: Page,
-  name: string,
-  chosen: ChosenPrice | null
-): Steps<PagePrice[]> {
-  if (!chosen || chosen.source === largeShops) return [];
-  const { value, source, overruled } = chosen;
-  const stating = source === shownPrice ? [...STATING_SOURCES, scriptData] : STATING_SOURCES;
-  const amounts = yield* amountsOnShow(page, name);
-  // The product's other variants and its former prices are no disagreement.
-  const explained = pricesOf(page, amounts.former, value.currency);
-  const stated = [];
-  for (const each of stating) {
-    const statement = yield* statementOf(page, name, each);
-    if (!statement) continue;
-    const all = [statement.value, ...statement.alternatives];
-    if (includes(all, value)) explained.push(...all, ...statement.former);
-    else if (!isMisplaced(statement.value.price, value.price)) stated.push(statement.value);
-  }
-
-  const others: PagePrice[] = [];
-  const shown = yield* rivalsOnShow(page, name, chosen);
-  for (const other of [...shown, ...(overruled ? [overruled] : []), ...stated]) {
-    const currency = other.currency ?? value.currency;
-    const isKnown = [value, ...others].some(
-      (each) => each.price === other.price && each.currency === currency
-    );
-    if (!isKnown && !(currency === value.currency && includes(explained, other))) {
-      others.push({ price: other.price, currency });
-    }
-  }
-  return others.slice(0, MOST_OTHER_PRICES);
 }

@@ -9,7 +9,8 @@ import { imageOf, looksSiteWide } from '../values/image';
 import { isShopName } from '../values/shop';
 import { firstValid, type Chosen } from './firstValid';
 import { areTagsOfShop, chooseName } from './name';
-import { choosePrice, otherPricesOf, type ChosenPrice } from './price';
+import { otherPricesOf } from './otherPrices';
+import { choosePrice, type ChosenPrice } from './price';
 
 /** The fields that nearly every product page has. */
 export interface Essentials {

@@ -6,7 +6,8 @@ import type { Json } from '../../page/looseJson';
 import { absolute, pathOf, tagOf, type Page } from '../../page/page';
 import { keyOf, plainText, shareIn } from '../../values/words';
 import { graphOf, type Graph } from './graph';
-import { offersOf, propertiesOf, traitsOf } from './variants';
+import { propertiesOf, traitsOf } from './traits';
+import { offersOf } from './variants';
 
 const MOST_DESCRIPTIONS = 8;
 const MOST_CRUMBS = 12;
