@@ -77,17 +77,17 @@ export function Question({ wish, onDelete }: Props): ReactElement {
                 kind="outlined"
                 label={`Wait ${days} days`}
                 onPress={answer(days)}
-                style={styles.fill}
+                style={styles.half}
               />
             ))}
           </View>
           <View style={styles.pair}>
-            <Button kind="outlined" label="Bought it" onPress={answer('buy')} style={styles.fill} />
+            <Button kind="outlined" label="Bought it" onPress={answer('buy')} style={styles.half} />
             <Button
               kind="outlined"
               label="Let it go"
               onPress={() => setLettingGo(true)}
-              style={styles.fill}
+              style={styles.half}
             />
           </View>
         </View>
@@ -120,7 +120,8 @@ const styles = StyleSheet.create({
   card: { ...cardBox, ...cardShadow, gap: spacing.sm, padding: spacing.md },
   heading: { ...row, gap: spacing.sm },
   answers: { gap: spacing.sm, paddingTop: spacing.xs },
-  pair: { flexDirection: 'row', gap: spacing.sm },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  half: { flexGrow: 1, minWidth: '45%' },
   gone: { opacity: 0, pointerEvents: 'none' },
   after: { ...StyleSheet.absoluteFill, justifyContent: 'center', gap: spacing.md },
   afterWords: { textAlign: 'center' },

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSpoken } from '@/hooks/useSpoken';
+import { useFootBarStore } from '@/stores/footBarStore';
 import { hideMessage, useMessageStore, type MessageAction } from '@/stores/messageStore';
 import { centered, colors, radius, row, sizes, spacing, tones } from '@/theme';
 
 const SHOWN_MS = 5000;
-const ABOVE_FOOT_BAR = sizes.field + spacing.lg;
 
 function drawAction({ label, onPress }: MessageAction): ReactElement {
   return (
@@ -33,6 +33,7 @@ function drawAction({ label, onPress }: MessageAction): ReactElement {
 /** The last action stands beside the text, and any others on a line of their own. */
 export function MessageBar(): ReactElement | null {
   const message = useMessageStore((state) => state.message);
+  const footBar = useFootBarStore((state) => state.height);
   const { bottom } = useSafeAreaInsets();
 
   useSpoken(message?.text);
@@ -49,7 +50,7 @@ export function MessageBar(): ReactElement | null {
     <Portal key={text}>
       <KeyboardStickyView
         offset={{ opened: bottom }}
-        style={[styles.stage, { bottom: bottom + ABOVE_FOOT_BAR }]}
+        style={[styles.stage, { bottom: bottom + footBar + spacing.sm }]}
       >
         <View role="status" style={[styles.message, actions.length === 0 && styles.passive]}>
           <View style={styles.line}>

@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFootBarStore } from '@/stores/footBarStore';
 import { colors, column, row, spacing } from '@/theme';
 
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -20,9 +22,19 @@ export function TopBar({ children }: { children: ReactNode }): ReactElement {
 /** The strip at the foot of a screen, clear of the home bar. */
 export function FootBar({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (focused && height > 0) useFootBarStore.setState({ height });
+  }, [focused, height]);
   return (
     <View style={[styles.foot, { paddingBottom: bottom }]}>
-      <View style={styles.footContent}>{children}</View>
+      <View
+        style={styles.footContent}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        {children}
+      </View>
     </View>
   );
 }
