@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SIGNAL_NAMES, type Signal } from '@/domain/browse/captions';
@@ -11,6 +11,9 @@ import { FACT_SCALE, NAME_SCALE } from './cellSize';
 
 /** The width of a digit of the body font, as a share of its size. */
 const DIGIT_WIDTH = 0.53;
+
+/** For a view that holds two facts. */
+export const pairStyle = (stacked: boolean): StyleProp<ViewStyle> => !stacked && styles.line;
 
 interface NameProps {
   wish: Wish;
@@ -74,16 +77,19 @@ interface NoteProps {
   date?: string | null;
   /** Keeps the signal at the line's end, also with no shop before it. */
   atEnd?: boolean;
+  stacked: boolean;
 }
 
 /** A cell's last line: where the wish is from, and what presses. */
-export function Note({ shop, signal, date, atEnd }: NoteProps): ReactElement | null {
+export function Note({ shop, signal, date, atEnd, stacked }: NoteProps): ReactElement | null {
   const note = signal ? SIGNAL_NAMES[signal] : date;
   if (!shop && !note) return null;
   return (
-    <View style={cellStyles.line}>
+    <View style={pairStyle(stacked)}>
       {shop !== null && <Fact style={cellStyles.yielding}>{shop}</Fact>}
-      {!!note && <Fact style={[atEnd && styles.atEnd, signal && styles[signal]]}>{note}</Fact>}
+      {!!note && (
+        <Fact style={[atEnd && !stacked && styles.atEnd, signal && styles[signal]]}>{note}</Fact>
+      )}
     </View>
   );
 }
@@ -98,13 +104,13 @@ export function Tick({ ticked }: { ticked: boolean }): ReactElement {
 }
 
 export const cellStyles = StyleSheet.create({
-  line: { ...row, justifyContent: 'space-between', gap: spacing.xs },
   yielding: { flexShrink: 1 },
 });
 
 const styles = StyleSheet.create({
-  /** Takes up what a short name leaves, so that prices line up from cell to cell. */
-  name: { alignSelf: 'flex-start', flexGrow: 1 },
+  line: { ...row, justifyContent: 'space-between', gap: spacing.xs },
+  /** What a short name leaves stays under it, so that prices line up from cell to cell. */
+  name: { alignSelf: 'flex-start', marginBottom: 'auto' },
   fact: { flexShrink: 0 },
   atEnd: { marginStart: 'auto' },
   due: { color: tones.red.text },

@@ -55,7 +55,7 @@ export function WishCollection({ view, layout, header, onScrolled, ref }: Props)
   const still = useReducedMotion();
   const [menuFor, setMenuFor] = useState<Wish | null>(null);
 
-  const { columns, width, height, gap, room, dividerHeight } = useCellSize(layout);
+  const { columns, width, height, gap, room, stacked, dividerHeight } = useCellSize(layout);
   const count = rows.length;
   const grid: Grid = { count, columns, cellHeight: height, gap, dividerAt, dividerHeight };
   const arrangement = useMemo(
@@ -106,6 +106,7 @@ export function WishCollection({ view, layout, header, onScrolled, ref }: Props)
       priceDropped: droppedFrom(row, histories.get(row.id)) !== null,
       ticked: ticked?.has(row.id),
       room,
+      stacked,
       onOpen,
       onLongPress,
     };

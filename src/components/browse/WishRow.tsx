@@ -9,18 +9,19 @@ import { PRIORITY_NAMES } from '@/domain/status';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { cellBehaviour, scoreText, type CellProps } from './cell';
-import { cellStyles, Cost, Fact, Name, Note, Tick } from './CellParts';
+import { cellStyles, Cost, Fact, Name, Note, pairStyle, Tick } from './CellParts';
 
 /** What the longest status takes of the price's line. */
 const STATUS_ROOM = 100;
 
 export const WishRow = memo(function WishRow(props: CellProps): ReactElement {
-  const { wish, today, priceDropped, ticked, room } = props;
+  const { wish, today, priceDropped, ticked, room, stacked } = props;
   const shop = wish.url && shopOf(wish.url);
   const signal = signalOf(wish, today, priceDropped);
   const priority = PRIORITY_NAMES[wish.priority];
   const score = scoreText(wish, today);
-  const date = describeDate(wish, today, deviceLocale());
+  const saidBySignal = signal === 'due' && wish.decisionDate === today;
+  const date = saidBySignal ? null : describeDate(wish, today, deviceLocale());
   return (
     <Touchable
       testID="wish-row"
@@ -32,18 +33,18 @@ export const WishRow = memo(function WishRow(props: CellProps): ReactElement {
         <Name
           wish={wish}
           lines={shop || signal ? 1 : 2}
-          style={ticked !== undefined && styles.besideTick}
+          style={[ticked !== undefined && styles.besideTick, stacked && styles.nameInStack]}
         />
 
-        <View style={cellStyles.line}>
-          <Cost wish={wish} room={room - STATUS_ROOM} />
+        <View style={pairStyle(stacked)}>
+          <Cost wish={wish} room={stacked ? room : room - STATUS_ROOM} />
           <StatusBadge status={wish.status} />
         </View>
-        <View style={cellStyles.line}>
+        <View style={pairStyle(stacked)}>
           <Fact>{score === null ? priority : `${priority} · ${score}`}</Fact>
           {date !== null && <Fact style={cellStyles.yielding}>{date}</Fact>}
         </View>
-        <Note atEnd shop={shop} signal={signal} />
+        <Note atEnd shop={shop} signal={signal} stacked={stacked} />
         {ticked !== undefined && (
           <View style={styles.tick}>
             <Tick ticked={ticked} />
@@ -71,7 +72,8 @@ const styles = StyleSheet.create({
     height: sizes.thumbnail,
     borderRadius: radius.md,
   },
-  words: { flex: 1, alignSelf: 'stretch', gap: spacing.xs / 2 },
-  besideTick: { marginEnd: spacing.xl },
+  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: spacing.xs / 2 },
+  nameInStack: { marginBottom: 0 },
+  besideTick: { paddingEnd: spacing.xl },
   tick: { position: 'absolute', top: 0, end: 0 },
 });

@@ -9,7 +9,7 @@ import type { Day, Sort, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, spacing, type } from '@/theme';
 import { cellBehaviour, scoreText, type CellProps } from './cell';
-import { cellStyles, Cost, Fact, Name, Note, Tick } from './CellParts';
+import { cellStyles, Cost, Fact, Name, Note, pairStyle, Tick } from './CellParts';
 
 /** With less, the longest status has no room for its dot beside the score. */
 const ROOM_FOR_DOT = 144;
@@ -27,7 +27,7 @@ function ownDate(wish: Wish, today: Day): string {
 }
 
 export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }): ReactElement {
-  const { wish, sort, today, priceDropped, ticked, room } = props;
+  const { wish, sort, today, priceDropped, ticked, room, stacked } = props;
   const shop = wish.url && shopOf(wish.url);
   const score = scoreText(wish, today);
   const sorted = sortDate(wish, sort, today);
@@ -49,22 +49,22 @@ export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }
       <Name wish={wish} lines={2} />
 
       <Cost wish={wish} room={room} />
-      <View style={[cellStyles.line, styles.status]}>
+      <View style={[pairStyle(stacked), styles.status]}>
         <View style={cellStyles.yielding}>
           <Badge
-            dot={room >= ROOM_FOR_DOT}
+            dot={stacked || room >= ROOM_FOR_DOT}
             tone={STATUS_TONES[wish.status]}
             label={STATUS_NAMES[wish.status]}
           />
         </View>
         {ticked !== undefined && (
-          <View style={styles.tick}>
+          <View style={[styles.tick, stacked && styles.tickBelow]}>
             <Tick ticked={ticked} />
           </View>
         )}
         {ticked === undefined && score !== null && <Fact>{score}</Fact>}
       </View>
-      <Note shop={shop} signal={signal} date={date} />
+      <Note shop={shop} signal={signal} date={date} stacked={stacked} />
     </CaptionedCard>
   );
 });
@@ -72,5 +72,6 @@ export const WishTile = memo(function WishTile(props: CellProps & { sort: Sort }
 const styles = StyleSheet.create({
   ticked: { backgroundColor: colors.wash, boxShadow: `0 0 0 2px ${colors.ink}` },
   status: { marginVertical: spacing.xs / 2 },
+  tickBelow: { alignSelf: 'flex-end' },
   tick: { height: type.caption.lineHeight, justifyContent: 'center' },
 });

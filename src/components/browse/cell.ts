@@ -8,15 +8,14 @@ import type { Day, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { changeStatus } from '@/stores/planActions';
 import { selectOnly, toggleTick } from '@/stores/selectionStore';
+import type { CellSize } from './cellSize';
 
-export interface CellProps {
+export interface CellProps extends Pick<CellSize, 'room' | 'stacked'> {
   wish: Wish;
   today: Day;
   priceDropped: boolean;
   /** None unless the user is selecting. */
   ticked: boolean | undefined;
-  /** See `CellSize`. */
-  room: number;
   onOpen: (wish: Wish) => void;
   onLongPress: (wish: Wish) => void;
 }

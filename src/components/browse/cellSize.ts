@@ -8,6 +8,9 @@ import { sizes, spacing, type } from '@/theme';
 export const NAME_SCALE = 2;
 export const FACT_SCALE = 1.4;
 
+/** The least `room` for two facts on a line. */
+const ROOM_FOR_PAIRS = { grid: 116, list: 198 };
+
 const BORDER = 1;
 const BADGE_PADDING = spacing.xs;
 
@@ -19,6 +22,8 @@ export interface CellSize {
   gap: number;
   /** The width for a line of facts, in points of unscaled text. */
   room: number;
+  /** With large text, facts that share a line get one each. */
+  stacked: boolean;
   dividerHeight: number;
 }
 
@@ -34,16 +39,19 @@ export function useCellSize(layout: Layout): CellSize {
     const dividerHeight = sizes.touch + spacing.lg;
 
     if (layout === 'list') {
-      const words = 2 * name + small + caption + spacing.sm;
-      const height = Math.ceil(Math.max(words, sizes.thumbnail)) + 2 * spacing.sm + BORDER;
       const room = (screen - sizes.thumbnail - 3 * spacing.md) / factScale;
-      return { columns: 1, width: screen, height, gap: 0, room, dividerHeight };
+      const stacked = room < ROOM_FOR_PAIRS.list;
+      const words =
+        2 * name + small + caption + spacing.sm + (stacked ? 3 * caption + spacing.sm : 0);
+      const height = Math.ceil(Math.max(words, sizes.thumbnail)) + 2 * spacing.sm + BORDER;
+      return { columns: 1, width: screen, height, gap: 0, room, stacked, dividerHeight };
     }
     const gap = spacing.md;
     const width = (screen - gap) / columns - gap;
-    const words = 2 * name + small + 2 * caption + BADGE_PADDING + spacing.xs;
-    const height = Math.ceil(width + words) + 2 * spacing.sm + BORDER;
     const room = (width - 2 * (spacing.sm + BORDER)) / factScale;
-    return { columns, width, height, gap, room, dividerHeight };
+    const stacked = room < ROOM_FOR_PAIRS.grid;
+    const words = 2 * name + small + (stacked ? 4 : 2) * caption + BADGE_PADDING + spacing.xs;
+    const height = Math.ceil(width + words) + 2 * spacing.sm + BORDER;
+    return { columns, width, height, gap, room, stacked, dividerHeight };
   }, [layout, screen, fontScale, columns]);
 }

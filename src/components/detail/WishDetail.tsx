@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { goBack } from '@/components/frame/navigation';
 import { NotFound } from '@/components/frame/NotFound';
@@ -70,6 +70,8 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
   const due = isDue(wish, useToday());
   const [asking, setAsking] = useState(due);
   if (due && !asking) setAsking(true);
+  // The question fills a phone's screen, so what stands under it can follow the first paint.
+  const whole = useDeferredValue(true, !due);
   const height = useRef(0);
   const [minHeight, setMinHeight] = useState<number>();
 
@@ -111,13 +113,17 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
         <Badges wish={wish} />
       </View>
       {wish.status === 'purchased' && <Purchase wish={wish} />}
-      {asking && hasPicture(wish) && <DetailPicture wish={wish} />}
-      <Note caption="Why I want it" text={wish.whyIWantIt} />
-      <PriceHistory wish={wish} />
-      {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
-      <Facts wish={wish} />
-      <Note caption="Notes" text={wish.notes} />
-      <Note caption="Link" text={wish.url} lines={3} />
+      {whole && (
+        <>
+          {asking && hasPicture(wish) && <DetailPicture wish={wish} />}
+          <Note caption="Why I want it" text={wish.whyIWantIt} />
+          <PriceHistory wish={wish} />
+          {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
+          <Facts wish={wish} />
+          <Note caption="Notes" text={wish.notes} />
+          <Note caption="Link" text={wish.url} lines={3} />
+        </>
+      )}
     </ScrollView>
   );
 }

@@ -83,7 +83,7 @@ export function NewListCard({ onPress }: { onPress: () => void }): ReactElement 
 const styles = StyleSheet.create({
   title: { ...row, alignItems: 'flex-start', gap: spacing.xs },
   name: { flexShrink: 1 },
-  facts: { marginTop: 'auto', gap: spacing.xs, paddingTop: spacing.xs, paddingEnd: spacing.lg },
+  facts: { gap: spacing.xs, paddingTop: spacing.xs, paddingEnd: spacing.lg },
   options: { ...centered, position: 'absolute', end: spacing.sm, bottom: spacing.xs },
   newCard: {
     ...outline,

@@ -16,13 +16,18 @@ export interface FieldProps {
 /** A control with its label above and its error below. */
 export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
   const { label, fromWebsite, aside, error, children } = props;
+  const name = <Text variant="small">{label}</Text>;
   return (
     <View style={styles.field}>
-      <View style={styles.labelLine}>
-        <Text variant="small">{label}</Text>
-        {fromWebsite && <WebsiteMark />}
-        <View style={styles.aside}>{aside}</View>
-      </View>
+      {fromWebsite || aside ? (
+        <View style={styles.labelLine}>
+          {name}
+          {fromWebsite && <WebsiteMark />}
+          {aside && <View style={styles.aside}>{aside}</View>}
+        </View>
+      ) : (
+        name
+      )}
       {children}
       <ErrorText>{error}</ErrorText>
     </View>

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { colors, sizes } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -12,7 +13,18 @@ interface Props {
   color?: string;
 }
 
-/** Decoration: the control around an icon carries the name. */
+/**
+ * Decoration: the control around an icon carries the name. It is plain text in the icon font, which
+ * is loaded before any screen. The library's component would look that up again for every icon.
+ */
 export function Icon({ name, size = sizes.icon, color = colors.ink }: Props): ReactElement {
-  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color }]}>
+      {String.fromCodePoint(Ionicons.glyphMap[name] as number)}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

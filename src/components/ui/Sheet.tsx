@@ -53,9 +53,10 @@ export function Sheet(props: Props): ReactElement {
   useEffect(holdSheet, []);
   useEffect(() => {
     Keyboard.dismiss();
+    if (still) return;
     const useNativeDriver = Platform.OS !== 'web';
     Animated.timing(shown, { toValue: 1, duration: 160, useNativeDriver }).start();
-  }, [shown]);
+  }, [shown, still]);
 
   return (
     <Portal>

@@ -44,7 +44,7 @@ export function SelectionHeading({ view, children }: Props): ReactElement {
     <View style={styles.line}>
       <IconButton icon="close" label="Stop selecting" onPress={stopSelecting} />
       <View aria-live="polite" style={styles.words}>
-        <Text variant="subheading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text variant="subheading" role="heading" maxFontSizeMultiplier={1.2}>
           {count}
         </Text>
       </View>
