@@ -19,6 +19,8 @@ describe('a page that is not the product', () => {
     '<title>Toegang geweigerd</title><p>Reference #18.2d351ab8</p>',
     '<title>Prístup zamietnutý</title><meta name="robots" content="noindex">',
     `<title>Kirjaudu</title>${PASSWORD}`,
+    '<title>Kirjaudu</title><form action="/ap/signin"><input type="email"></form>',
+    `${tags({ 'og:title': 'Fila virtual' })}<h1>Fila virtual</h1><p id="queue-position">512</p>`,
     `<title>Anmelden | Pine</title><nav>${lines(200)}</nav><h1>Anmelden</h1>${PASSWORD}`,
   ])('is a refusal in case %#', async (html) => {
     await expect(read(html)).rejects.toMatchObject({ reason: 'refused', message: NOT_LOADED });
@@ -29,6 +31,14 @@ describe('a page that is not the product', () => {
       url: 'https://pine.test/account/login?to=1',
     });
     await expect(reading).rejects.toMatchObject({ reason: 'refused' });
+  });
+
+  it('is gone where the shop sent the app to its home page', async () => {
+    const reading = read('<title>Fine woodwork</title><h1>Spring sale</h1><p>€9</p>', {
+      url: 'https://pine.test/',
+      pastedUrl: 'https://www.pine.test/p/stool',
+    });
+    await expect(reading).rejects.toMatchObject({ reason: 'failed' });
   });
 
   it.each([

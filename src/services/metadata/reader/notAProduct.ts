@@ -1,4 +1,4 @@
-import { isWebLink } from '@/domain/links';
+import { isWebLink, shopOf } from '@/domain/links';
 import type { Steps } from '@/domain/steps';
 import { MetadataError, PageMovedError } from '../errors';
 import { STATING_SOURCES } from './choose/order';
@@ -22,8 +22,14 @@ const REFRESH = /^\s*(\d{1,6})[\d.]*\s*(?:[;,]\s*(?:url\s*=\s*)?["']?([^"']+))?/
 
 // What the scripts, forms and frames of walls, queues and consent pages are called. Shops also load
 // them on real pages, which have a product or far more text.
-const GATE_MARKERS =
-  /captcha|challenge(?!-platform\/scripts\/jsd)|turnstile|_Incapsula_|cf[-_]chl|awsWaf|bm-verify|sec-if-cpt|KPSDK|queue-?it|waiting[-_]?room|action=["'][^"']{0,200}consent|location\.reload/i;
+const GATE_MARKERS = new RegExp(
+  [
+    'captcha|altcha|challenge(?!-platform/scripts/jsd)|turnstile|proof[-_]?of[-_]?work|anti-?bot|bot[-_]?check',
+    '_Incapsula_|cf[-_]chl|awsWaf|bm-verify|sec-if-cpt|KPSDK|ddos|location\\.reload|waiting[-_]?room',
+    '(?:id|class|src)=["\'][^"\']{0,200}queue|action=["\'][^"\']{0,200}(?:consent|log-?in|sign-?in)',
+  ].join('|'),
+  'i'
+);
 // What a block page gives its visitor to quote to the shop.
 const INCIDENT =
   /\b(?:ray|incident|request|support|reference) ?(?:id|#)|\bIP\b\D{0,24}\d+\.\d+\.\d+\.\d+/i;
@@ -70,6 +76,12 @@ function asksForPassword(page: Page, anchors: Element[], isShort: boolean): bool
     );
 }
 
+/** Many shops answer for a product that they no longer sell by redirecting to their home page. */
+function isSentHome({ url, pastedUrl = url }: Page): boolean {
+  const isHome = pathOf(url) === '' && !url.includes('?');
+  return isHome && pathOf(pastedUrl) !== '' && shopOf(pastedUrl) === shopOf(url);
+}
+
 function isGone(page: Page, titles: string[]): boolean {
   const body = page.elements.slice(0, MOST_TAGS * 3).filter(({ tag }) => tag === 'body');
   return (
@@ -88,7 +100,8 @@ function* isGate(page: Page, { name, image }: Essentials, refresh: Refresh | nul
   const isShort = text !== null && !(name?.source === openGraph && image);
   if (asksForPassword(page, yield* anchorsOf(page, name?.value ?? ''), isShort)) return true;
   const isInAddress = name !== null && shareIn(name.value, slugOf(page.url)) >= 0.5;
-  if (!isShort || name?.source === openGraph || isInAddress) return false;
+  const isShell = name?.source === openGraph && page.byTag.h1.length === 0;
+  if (!isShort || isShell || isInAddress) return false;
   return (
     refresh !== null ||
     INCIDENT.test(text) ||
@@ -109,6 +122,7 @@ export function* failureOf(page: Page, essentials: Essentials): Steps<MetadataEr
   const { name, image, price, brand } = essentials;
   // A page that states a price is selling something, even if that is a "404 Not Found" T-shirt.
   if (price && STATING_SOURCES.includes(price.source)) return null;
+  if (isSentHome(page)) return new MetadataError('failed');
   const showsProduct = price !== null || (yield* statesProduct(page));
 
   const refresh = showsProduct ? null : refreshOf(page);
