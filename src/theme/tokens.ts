@@ -12,6 +12,8 @@ export const colors = {
   hairline: '#E6DFCB',
   wash: '#F3EBD5',
   scrim: 'rgba(26, 26, 29, 0.5)',
+  /** Under the finger on a filled button. */
+  rippleOnDark: 'rgba(255, 254, 250, 0.2)',
   clear: 'transparent',
 } as const;
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { goBack } from '@/components/frame/navigation';
 import { NotFound } from '@/components/frame/NotFound';
@@ -16,6 +16,7 @@ import { formatMoney } from '@/domain/money';
 import { hasLink } from '@/domain/priceCheck';
 import { isDue, PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
 import { STATUSES, type Status, type Wish } from '@/domain/types';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useWish } from '@/hooks/useLibrary';
 import { useToday } from '@/hooks/useToday';
 import { deviceLocale } from '@/services/device/locale';
@@ -71,7 +72,7 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
   const [asking, setAsking] = useState(due);
   if (due && !asking) setAsking(true);
   // The question fills a phone's screen, so what stands under it can follow the first paint.
-  const whole = useDeferredValue(true, !due);
+  const whole = useAfterPaint(due);
   const height = useRef(0);
   const [minHeight, setMinHeight] = useState<number>();
 

@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { actingOnce } from '@/stores/pressStore';
-import { colors, radius, sizes, spacing, tones, type } from '@/theme';
+import { centered, colors, outline, radius, sizes, spacing, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
-const KINDS = {
-  main: { mode: 'contained', buttonColor: colors.ink, textColor: colors.card },
-  danger: { mode: 'contained', buttonColor: tones.red.text, textColor: colors.card },
-  outlined: { mode: 'outlined', buttonColor: colors.card, textColor: colors.ink },
-  dashed: { mode: 'outlined', textColor: colors.ink },
-  plain: { mode: 'text', textColor: colors.ink },
-} as const;
+const ICON_SIZE = sizes.smallIcon + spacing.xs;
 
 interface Props {
   label: string;
   onPress: () => void;
-  kind?: keyof typeof KINDS;
+  kind?: keyof typeof kinds;
   icon?: IconName;
   busy?: boolean;
   /** Where the label alone would not say what it acts on. */
@@ -24,31 +19,53 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+// Paper's own Button brings an animated surface, which makes every screen slower to open.
 export function Button(props: Props): ReactElement {
   const { label, onPress, kind = 'main', icon, busy, spokenLabel = label, style } = props;
+  const filled = kind === 'main' || kind === 'danger';
+  const color = filled ? colors.card : colors.ink;
   return (
-    <PaperButton
-      {...KINDS[kind]}
-      compact
-      accessibilityLabel={spokenLabel}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={spokenLabel}
+      rippleColor={filled ? colors.rippleOnDark : undefined}
       onPress={actingOnce(onPress)}
-      loading={busy}
-      icon={
-        icon &&
-        (({ color }) => <Icon name={icon} color={color} size={sizes.smallIcon + spacing.xs} />)
-      }
-      maxFontSizeMultiplier={1.4}
-      style={[styles.button, kind === 'dashed' && styles.dashed, style]}
-      contentStyle={styles.content}
-      labelStyle={type.strong}
+      style={[styles.button, kinds[kind], style]}
     >
-      {label}
-    </PaperButton>
+      <View style={styles.content}>
+        {busy && <ActivityIndicator aria-hidden color={color} />}
+        {!busy && icon && <Icon name={icon} color={color} size={ICON_SIZE} />}
+        <Text
+          variant="strong"
+          maxFontSizeMultiplier={1.4}
+          style={[styles.label, filled && styles.onDark]}
+        >
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
+const kinds = StyleSheet.create({
+  main: { backgroundColor: colors.ink },
+  danger: { backgroundColor: tones.red.text },
+  outlined: { ...outline, backgroundColor: colors.card },
+  dashed: { ...outline, borderStyle: 'dashed' },
+  plain: {},
+});
+
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.card },
-  dashed: { borderStyle: 'dashed' },
-  content: { minHeight: sizes.field - 2, paddingHorizontal: spacing.sm },
+  button: {
+    justifyContent: 'center',
+    minWidth: sizes.touch,
+    minHeight: sizes.field,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.card,
+  },
+  content: { ...centered, flexDirection: 'row', gap: spacing.sm },
+  label: { flexShrink: 1, textAlign: 'center', userSelect: 'none' },
+  onDark: { color: colors.card },
 });
