@@ -1,5 +1,6 @@
 import * as lists from '@/domain/lists';
-import { FORMAT, FORMAT_KEY } from '@/services/storage/format';
+import { FORMAT } from '@/schemas/formats';
+import { FORMAT_KEY } from '@/services/storage/format';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import { button, heading, storeDesk, launch, onFreshPhone, tap } from '../support/phoneApp';
