@@ -71,7 +71,7 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
   const due = isDue(wish, useToday());
   const [asking, setAsking] = useState(due);
   if (due && !asking) setAsking(true);
-  // The question fills a phone's screen, so what stands under it can follow the first paint.
+  // A tap on a due wish is answered with the question, and what stands under it follows.
   const whole = useAfterPaint(due);
   const height = useRef(0);
   const [minHeight, setMinHeight] = useState<number>();
@@ -103,19 +103,19 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
         )}
         {hasLink(wish) && <LinkActions wish={wish} />}
       </View>
-      <View style={styles.top}>
-        <Choices
-          label="Status"
-          values={STATUSES}
-          names={STATUS_NAMES}
-          value={wish.status}
-          onChange={choose}
-        />
-        <Badges wish={wish} />
-      </View>
-      {wish.status === 'purchased' && <Purchase wish={wish} />}
       {whole && (
         <>
+          <View style={styles.top}>
+            <Choices
+              label="Status"
+              values={STATUSES}
+              names={STATUS_NAMES}
+              value={wish.status}
+              onChange={choose}
+            />
+            <Badges wish={wish} />
+          </View>
+          {wish.status === 'purchased' && <Purchase wish={wish} />}
           {asking && hasPicture(wish) && <DetailPicture wish={wish} />}
           <Note caption="Why I want it" text={wish.whyIWantIt} />
           <PriceHistory wish={wish} />
