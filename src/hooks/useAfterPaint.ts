@@ -1,13 +1,12 @@
 import { startTransition, useEffect, useState } from 'react';
 
 /**
- * False until the first frame has been drawn, if `waits`. React's own deferred renders start at
+ * False until the first frame has been drawn. React's own deferred renders start at
  * once, and so hold that frame back.
  */
-export function useAfterPaint(waits: boolean): boolean {
-  const [painted, setPainted] = useState(!waits);
+export function useAfterPaint(): boolean {
+  const [painted, setPainted] = useState(false);
   useEffect(() => {
-    if (painted) return;
     let timer: ReturnType<typeof setTimeout>;
     const frame = requestAnimationFrame(() => {
       timer = setTimeout(() => startTransition(() => setPainted(true)));
@@ -16,6 +15,6 @@ export function useAfterPaint(waits: boolean): boolean {
       cancelAnimationFrame(frame);
       clearTimeout(timer);
     };
-  }, [painted]);
+  }, []);
   return painted;
 }

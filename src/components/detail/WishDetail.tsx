@@ -71,8 +71,8 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
   const due = isDue(wish, useToday());
   const [asking, setAsking] = useState(due);
   if (due && !asking) setAsking(true);
-  // A tap on a due wish is answered with the question, and what stands under it follows.
-  const whole = useAfterPaint(due);
+  // A tap is answered with the top of the page, down to the question or the reason. The rest follows.
+  const whole = useAfterPaint();
   const height = useRef(0);
   const [minHeight, setMinHeight] = useState<number>();
 
@@ -103,7 +103,7 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
         )}
         {hasLink(wish) && <LinkActions wish={wish} />}
       </View>
-      {whole && (
+      {(whole || !asking) && (
         <>
           <View style={styles.top}>
             <Choices
@@ -118,6 +118,10 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
           {wish.status === 'purchased' && <Purchase wish={wish} />}
           {asking && hasPicture(wish) && <DetailPicture wish={wish} />}
           <Note caption="Why I want it" text={wish.whyIWantIt} />
+        </>
+      )}
+      {whole && (
+        <>
           <PriceHistory wish={wish} />
           {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
           <Facts wish={wish} />
