@@ -87,6 +87,7 @@ export function downloadPendingPictures(): void {
   if (!isLibraryOpen()) return;
   const wanted = new Set(allWaiting().map(({ pendingImageUrl }) => pendingImageUrl));
   running.forEach((controller, url) => wanted.has(url) || controller.abort());
+  stuck.forEach((url) => wanted.has(url) || stuck.delete(url));
   for (const url of wanted) {
     if (running.size >= MOST_AT_ONCE) return;
     if (url !== null && !running.has(url) && !stuck.has(url)) void run(url);
