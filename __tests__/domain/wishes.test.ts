@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import type { Wish } from '@/domain/types';
 import { newestFirst, withWishes } from '@/domain/wishes';
+import { runInSlices } from '@/services/runInSlices';
 import { idOf, sampleWish } from '../../scripts/samples/records';
 
 const wish = fc
@@ -8,17 +9,17 @@ const wish = fc
   .map(([id, age, name]) => sampleWish(age, { id: idOf(id), name }));
 const wishes = fc.uniqueArray(wish, { selector: ({ id }) => id, maxLength: 120, size: 'max' });
 
-test('putting and removing wishes equals building the array afresh', () => {
-  fc.assert(
-    fc.property(wishes, wishes, fc.array(fc.nat(200)), (held, put, removed) => {
+test('putting and removing wishes equals building the array afresh', async () => {
+  await fc.assert(
+    fc.asyncProperty(wishes, wishes, fc.array(fc.nat(200)), async (held, put, removed) => {
       const changes = new Map<string, Wish | null>(put.map((one) => [one.id, one]));
       for (const number of removed) changes.set(idOf(number), null);
       const wishById = new Map(held.map((one) => [one.id, one]));
       const expected = [...held.filter(({ id }) => !changes.has(id)), ...changes.values()];
 
-      expect(withWishes({ wishes: newestFirst(held), wishById }, changes)).toEqual(
-        newestFirst(expected.filter((one) => one !== null))
-      );
+      expect(
+        await runInSlices(withWishes({ wishes: newestFirst(held), wishById }, changes))
+      ).toEqual(newestFirst(expected.filter((one) => one !== null)));
     }),
     { seed: 20270301 }
   );

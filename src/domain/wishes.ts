@@ -1,4 +1,5 @@
 import { statusStamps } from './status';
+import type { Steps } from './steps';
 import type { Instant, Wish } from './types';
 
 /** What the editor sets; the rest of a wish is identity and stamps. */
@@ -75,10 +76,10 @@ function placeOf(wish: Wish, wishes: readonly Wish[]): number {
 const FEW_CHANGES = 50;
 
 /** Puts and removes wishes in a newest-first array. `changes` is by id, and null removes. */
-export function withWishes(
+export function* withWishes(
   { wishes, wishById }: { wishes: readonly Wish[]; wishById: ReadonlyMap<string, Wish> },
   changes: ReadonlyMap<string, Wish | null>
-): readonly Wish[] {
+): Steps<readonly Wish[]> {
   if (changes.size <= FEW_CHANGES) {
     const next = wishes.slice();
     changes.forEach((wish, id) => {
@@ -93,6 +94,13 @@ export function withWishes(
     const changed = changes.get(wish.id);
     if (changed !== null) next.push(changed ?? wish);
   }
-  changes.forEach((wish, id) => wish && !wishById.has(id) && next.push(wish));
-  return newestFirst(next);
+  const added: Wish[] = [];
+  changes.forEach((wish, id) => wish && !wishById.has(id) && added.push(wish));
+  yield;
+  // Sorted apart, so that the last sort has only to merge two runs.
+  const runs = next.concat(newestFirst(added));
+  yield;
+  const merged = newestFirst(runs);
+  yield;
+  return merged;
 }

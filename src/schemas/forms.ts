@@ -4,6 +4,7 @@ import { isDay } from '@/domain/dates';
 import { AMOUNTS_IN_CURRENCY, type WishForm } from '@/domain/drafts';
 import { LIMITS } from '@/domain/limits';
 import { readLink } from '@/domain/links';
+import { memoize } from '@/domain/memoize';
 import { fitsWithin, longestRaw, tidyName, withoutPiledMarks } from '@/domain/text';
 import { readTypedAmount } from '@/domain/typedAmount';
 import { PRIORITIES, STATUSES } from '@/domain/types';
@@ -72,8 +73,8 @@ export function amountFault(
   return `This is in ${nameCurrencies(currencies)}, but the ${holder} is in ${currency}`;
 }
 
-export function wishFormSchema(locale: string): z.ZodType<WishFields, WishForm> {
-  return z
+export const wishFormSchema = memoize((locale: string): z.ZodType<WishFields, WishForm> =>
+  z
     .object({
       wishlistId: z.string(),
       name: nameSchema,
@@ -108,8 +109,8 @@ export function wishFormSchema(locale: string): z.ZodType<WishFields, WishForm> 
       price: amountOf(form.price, locale),
       priceComfort: amountOf(form.priceComfort, locale),
       amountPaid: amountOf(form.amountPaid, locale),
-    }));
-}
+    }))
+);
 
 export const listFormSchema = z.object({ name: name(LIMITS.listName), tag: z.string().nullable() });
 

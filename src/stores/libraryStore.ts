@@ -3,6 +3,7 @@ import type { Library } from '@/domain/batch';
 import { inListOrder, recoveredLists } from '@/domain/lists';
 import type { PriceHistory, Wish, Wishlist } from '@/domain/types';
 import { newestFirst, withWishes } from '@/domain/wishes';
+import { runInSlices } from '@/services/runInSlices';
 import { tables } from '@/services/storage/tables';
 import { restAfterLongWork } from '@/services/timeSlices';
 
@@ -49,7 +50,7 @@ export async function showStored({ lists, wishes, histories }: StoredChanges): P
     next.lists = inListOrder([...applyTo(byId, lists).values()]);
   }
   if (wishes.size > 0) {
-    next.wishes = await restAfterLongWork(() => withWishes(next, wishes));
+    next.wishes = await runInSlices(withWishes(next, wishes));
     // In place: a copy would cost more than all the rest of a save. `wishes` is what to watch.
     applyTo(next.wishById as Map<string, Wish>, wishes);
   }

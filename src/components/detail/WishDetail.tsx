@@ -71,7 +71,7 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
   const due = isDue(wish, useToday());
   const [asking, setAsking] = useState(due);
   if (due && !asking) setAsking(true);
-  // A tap is answered with the top of the page, down to the question or the reason. The rest follows.
+  // A tap is answered with the top of the page, down to the question or the price. The rest follows.
   const whole = useAfterPaint();
   const height = useRef(0);
   const [minHeight, setMinHeight] = useState<number>();
@@ -103,7 +103,7 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
         )}
         {hasLink(wish) && <LinkActions wish={wish} />}
       </View>
-      {(whole || !asking) && (
+      {whole && (
         <>
           <View style={styles.top}>
             <Choices
@@ -118,10 +118,6 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
           {wish.status === 'purchased' && <Purchase wish={wish} />}
           {asking && hasPicture(wish) && <DetailPicture wish={wish} />}
           <Note caption="Why I want it" text={wish.whyIWantIt} />
-        </>
-      )}
-      {whole && (
-        <>
           <PriceHistory wish={wish} />
           {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
           <Facts wish={wish} />

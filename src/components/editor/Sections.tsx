@@ -1,7 +1,8 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/domain/limits';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { Editor } from '@/hooks/useWishForm';
 import { spacing } from '@/theme';
 import { AmountField } from './AmountField';
@@ -17,7 +18,7 @@ import { TextField } from './TextField';
 export function Sections({ editor }: { editor: Editor }): ReactElement {
   const { name, url } = editor.form.getValues();
   // A tap is answered with the top of the form, and the rest follows. A loaded link shows it all.
-  const whole = useDeferredValue(true, editor.isNew && url !== '');
+  const whole = useAfterPaint() || (editor.isNew && url !== '');
   return (
     <>
       <Section>
