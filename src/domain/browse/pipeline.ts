@@ -65,7 +65,10 @@ export function find(wishes: readonly Wish[], search: string, filters: Filters):
     purchased: [],
     paused: [],
   };
-  for (const { wish } of entries) withStatus[wish.status].push(wish);
+  for (let at = 0; at < entries.length; at += 1) {
+    const { wish } = entries[at] as Keyed;
+    withStatus[wish.status].push(wish);
+  }
   const byStatus = <Value>(read: (some: Wish[]) => Value): Record<Status, Value> =>
     Object.fromEntries(
       Object.entries(withStatus).map(([status, some]) => [status, read(some)])
@@ -89,7 +92,7 @@ export function statusesShown({ tab, filters }: Pick<Query, 'tab' | 'filters'>):
 function divided(before: Wish[], divider: Divider | null, after: Wish[]): Arranged {
   const held = before.concat(after);
   if (divider === null || after.length === 0) return { rows: held, dividerAt: -1, held };
-  const rows = (before as Row[]).concat(divider, divider.divider === 'folded' ? [] : after);
+  const rows = (before as Row[]).concat([divider], divider.divider === 'folded' ? [] : after);
   return { rows, dividerAt: before.length, held };
 }
 
@@ -97,7 +100,10 @@ function divided(before: Wish[], divider: Divider | null, after: Wish[]): Arrang
 function activeFirst(scored: Wish[], purchased: Wish[], divider: Divider['divider']): Arranged {
   const active: Wish[] = [];
   const paused: Wish[] = [];
-  for (const wish of scored) (wish.status === 'paused' ? paused : active).push(wish);
+  for (let at = 0; at < scored.length; at += 1) {
+    const wish = scored[at] as Wish;
+    (wish.status === 'paused' ? paused : active).push(wish);
+  }
   const text = Object.entries({ paused, purchased })
     .flatMap(([status, { length }]) => (length > 0 ? `${length} ${status}` : []))
     .join(', ');

@@ -1,16 +1,16 @@
 import { formatMoney, toCents } from '../money';
-import { amountPaidOf } from '../status';
 import type { Money, Wish } from '../types';
 
 /** The price, or what was paid once the wish is purchased. */
 export function costOf(wish: Wish): number | null {
-  return amountPaidOf(wish) ?? wish.price;
+  return wish.amountPaid ?? wish.price;
 }
 
 /** By currency. The largest sum comes first. */
 export function totalOf(wishes: readonly Wish[]): Money[] {
   const cents: Record<string, number> = {};
-  for (const wish of wishes) {
+  for (let at = 0; at < wishes.length; at += 1) {
+    const wish = wishes[at] as Wish;
     const amount = costOf(wish);
     if (amount !== null) cents[wish.currency] = (cents[wish.currency] ?? 0) + toCents(amount);
   }
