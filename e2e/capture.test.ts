@@ -7,6 +7,7 @@ import {
   choosePhoto,
   control,
   countImageFiles,
+  doubleTap,
   field,
   loadLink,
   onDesk,
@@ -30,14 +31,11 @@ appTest(
     const link = shop.route('/slow', () => undefined);
     await tap(page, 'Add wish');
     await field(page, 'Link').fill(link);
-    const { x, y, width, height } = await control(page, 'Load details').boundingBox();
-    // Cancel appears under this end of the button.
-    const doubleTap = () => page.mouse.dblclick(x + width - 30, y + height / 2, { delay: 60 });
 
-    await doubleTap();
+    // Cancel appears under this end of the button.
+    await doubleTap(page, 'Load details', { x: 300, y: 24 });
     await page.mouse.click(195, 40);
-    await control(page, 'Cancel').hover();
-    await doubleTap();
+    await doubleTap(page, 'Cancel');
     await control(page, 'Load details').waitFor();
     await tap(page, 'Enter manually');
     await field(page, 'Name').fill('Stool');

@@ -29,8 +29,12 @@ export const control = (page: Page, name: Name, role: Role = 'button'): Locator 
 export const tap = (page: Page, name: Name, role?: Role) => control(page, name, role).click();
 
 /** Both taps land on the same spot, whatever stands there by then. */
-export async function doubleTap(page: Page, name: Name): Promise<void> {
-  await control(page, name).hover();
+export async function doubleTap(
+  page: Page,
+  name: Name,
+  position?: { x: number; y: number }
+): Promise<void> {
+  await control(page, name).hover({ position });
   for (let count = 0; count < 2; count += 1) {
     await page.mouse.down();
     await page.mouse.up();

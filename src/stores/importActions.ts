@@ -2,8 +2,9 @@ import { wishesToStore, type Placing } from '@/domain/import/batch';
 import { changesFromPage } from '@/domain/import/loadedDetails';
 import type { ReadWish } from '@/domain/import/types';
 import { memoize } from '@/domain/memoize';
+import type { Linked } from '@/domain/priceCheck';
 import { spellingKey, valuesInUse } from '@/domain/suggestions';
-import type { Wish, Wishlist } from '@/domain/types';
+import type { Wishlist } from '@/domain/types';
 import { loadPages } from '@/services/pageQueue';
 import { runInSlices } from '@/services/runInSlices';
 import { changeLibrary, type Change } from './changeLibrary';
@@ -38,16 +39,12 @@ export async function importWishes(
   return changeLibrary(() => ({ putLists, putWishes }), { broughtIn: true });
 }
 
-type LinkedWish = Wish & { url: string };
-
-export const hasLink = (wish: Wish): wish is LinkedWish => wish.url !== null;
-
 /**
  * Stores each page's details as it arrives, so that a stop keeps what came before. Rejects, and
  * asks for no more pages, once something cannot be stored.
  */
 export async function loadImportedDetails(
-  wishes: readonly LinkedWish[],
+  wishes: readonly Linked[],
   stop: AbortController,
   onPage: (loaded: boolean) => void
 ): Promise<void> {

@@ -9,7 +9,7 @@ import type { Wish } from '@/domain/types';
 import { useWish, useWishesReady } from '@/hooks/useLibrary';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { runInSlices } from '@/services/runInSlices';
-import { hasLink } from '@/stores/importActions';
+import { hasLink } from '@/domain/priceCheck';
 import { useImportStore } from '@/stores/importStore';
 import { DetailsStep } from './DetailsStep';
 import { PreviewStep } from './PreviewStep';
