@@ -1,4 +1,4 @@
-import { dayOf } from './dates';
+import { dayOfInstant } from './dates';
 import { historyAfter } from './priceHistory';
 import type { Steps } from './steps';
 import type { Instant, PriceHistory, Wish, Wishlist } from './types';
@@ -34,7 +34,7 @@ export function* completeBatch(batch: Batch, library: Library, now: Instant): St
   const putHistories = [...(batch.putHistories ?? [])];
   const removeHistories = [...(batch.removeHistories ?? [])];
   const named = new Set([...putHistories.map(({ id }) => id), ...removeHistories]);
-  const today = dayOf(new Date(now));
+  const today = dayOfInstant(now);
   for (const wish of putWishes) {
     const before = library.wishById.get(wish.id);
     const history = before && historyAfter(before, wish, library.histories.get(wish.id), today);

@@ -1,11 +1,15 @@
 import { memoize } from './memoize';
 import { instantAt, MS_PER_DAY, wallTimeAt } from './timeZone';
-import type { Day } from './types';
+import type { Day, Instant } from './types';
 
 const wallClock = (date: Date): string => new Date(wallTimeAt(date.getTime())).toISOString();
 
 export function dayOf(date: Date): Day {
   return wallClock(date).slice(0, 10);
+}
+
+export function dayOfInstant(instant: Instant): Day {
+  return dayOf(new Date(instant));
 }
 
 export function timeOf(date: Date): string {

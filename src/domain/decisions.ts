@@ -1,4 +1,4 @@
-import { addDays, dayNumber, dayOf } from './dates';
+import { addDays, dayNumber, dayOfInstant } from './dates';
 import { isDue } from './status';
 import type { Day, Wish } from './types';
 import type { WishChanges } from './wishes';
@@ -38,7 +38,7 @@ const days = (count: number, locale: string): string =>
 
 /** "You have waited 31 days", counted from the day the wish was added. */
 export function describeWait({ createdAt }: Wish, today: Day, locale: string): string {
-  const waited = dayNumber(today) - dayNumber(dayOf(new Date(createdAt)));
+  const waited = dayNumber(today) - dayNumber(dayOfInstant(createdAt));
   return waited > 0 ? `You have waited ${days(waited, locale)}` : 'You added it today';
 }
 

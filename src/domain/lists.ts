@@ -72,8 +72,13 @@ export function movedTo(lists: readonly Wishlist[], from: number, to: number): r
   return order;
 }
 
+export function listNamed(lists: readonly Wishlist[], name: string): Wishlist | undefined {
+  const key = spellingKey(name);
+  return lists.find((list) => spellingKey(list.name) === key);
+}
+
 /** Whether a list other than `exceptId` has that name, as people would read it. */
 export function isNameInUse(lists: readonly Wishlist[], name: string, exceptId?: string): boolean {
-  const key = spellingKey(tidyName(name));
-  return lists.some((list) => list.id !== exceptId && spellingKey(list.name) === key);
+  const others = lists.filter(({ id }) => id !== exceptId);
+  return listNamed(others, tidyName(name)) !== undefined;
 }

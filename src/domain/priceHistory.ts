@@ -1,4 +1,4 @@
-import { dayOf } from './dates';
+import { dayOfInstant } from './dates';
 import type { Day, PriceHistory, PricePoint, Wish } from './types';
 
 /** Kept beside the first. */
@@ -19,7 +19,7 @@ export function priceHistoryOf(
   stored: PriceHistory | undefined
 ): readonly PricePoint[] {
   const { price, currency, createdAt } = wish;
-  if (!stored) return price === null ? [] : [{ day: dayOf(new Date(createdAt)), price, currency }];
+  if (!stored) return price === null ? [] : [{ day: dayOfInstant(createdAt), price, currency }];
   const { points } = stored;
   // A history is written before its wish, so a stop between the two leaves one point too many.
   const untaken =

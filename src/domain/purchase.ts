@@ -1,4 +1,4 @@
-import { dateOf, dayOf } from './dates';
+import { dateOf, dayOfInstant } from './dates';
 import { amountPaidOf } from './status';
 import type { Day, Wish } from './types';
 import type { WishChanges } from './wishes';
@@ -10,7 +10,7 @@ export interface PurchaseFacts {
 }
 
 export function purchaseDayOf({ purchasedAt, updatedAt }: Wish): Day {
-  return dayOf(new Date(purchasedAt ?? updatedAt));
+  return dayOfInstant(purchasedAt ?? updatedAt);
 }
 
 /** Only what the user changed: an amount left as it was goes on following the price. */

@@ -3,9 +3,9 @@ import { wishesAsText } from '@/domain/export/text';
 import type { Wish, Wishlist } from '@/domain/types';
 import { deviceLocale } from './device/locale';
 import { shareText } from './device/shareText';
-import { beginOutgoingFile } from './files/outgoing';
 import { shareTextFile } from './files/shareTextFile';
 import type { OutgoingFile } from './files/types';
+import { writeOutgoingFile } from './files/writeOutgoingFile';
 import { runInSlices } from './runInSlices';
 
 /** Android passes text between apps through a buffer of 1 MB, and fails on what does not fit. */
@@ -25,16 +25,11 @@ export async function writeCsvFile(
   lists: readonly Wishlist[],
   title: string
 ): Promise<OutgoingFile> {
-  const file = beginOutgoingFile(`${title}.csv`, 'text/csv');
   const encoder = new TextEncoder();
-  try {
-    await runInSlices(
-      writeCsv(wishes, lists, deviceLocale(), (text) => file.append(encoder.encode(text)))
-    );
-    file.close();
-  } catch (error) {
-    file.discard();
-    throw error;
-  }
+  const { file } = await writeOutgoingFile(`${title}.csv`, 'text/csv', (empty) =>
+    runInSlices(
+      writeCsv(wishes, lists, deviceLocale(), (text) => empty.append(encoder.encode(text)))
+    )
+  );
   return file;
 }

@@ -1,9 +1,10 @@
 import { wishesToStore, type Placing } from '@/domain/import/batch';
 import { changesFromPage } from '@/domain/import/loadedDetails';
 import type { ReadWish } from '@/domain/import/types';
+import { listNamed } from '@/domain/lists';
 import { memoize } from '@/domain/memoize';
 import type { Linked } from '@/domain/priceCheck';
-import { spellingKey, valuesInUse } from '@/domain/suggestions';
+import { valuesInUse } from '@/domain/suggestions';
 import type { Wishlist } from '@/domain/types';
 import { loadPages } from '@/services/pageQueue';
 import { runInSlices } from '@/services/runInSlices';
@@ -14,10 +15,6 @@ import { changeWishes } from './wishActions';
 
 /** A list of the user's, or the name for a new one. */
 export type Target = Pick<Wishlist, 'name'> & { id?: string };
-
-export function listNamed(lists: readonly Wishlist[], name: string): Wishlist | undefined {
-  return lists.find((list) => spellingKey(list.name) === spellingKey(name));
-}
 
 /** One batch, with the lists that it needs. Wishes that name no list go to the target. */
 export async function importWishes(

@@ -23,7 +23,7 @@ export function hideMessage(): void {
   useMessageStore.setState({ message: null });
 }
 
-const OUT_OF_SPACE = 'The device may be out of space. Free some and try again.';
+export const OUT_OF_SPACE = 'The device may be out of space. Free some and try again.';
 
 /** `verb` says what became of the wishes that were stored before the failure. */
 export function saveFailureText(error: unknown, verb = 'saved'): string {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { dayOf, formatDay } from '@/domain/dates';
+import { dayOfInstant, formatDay } from '@/domain/dates';
 import { deviceLocale } from '@/services/device/locale';
 import { backUp, chooseBackup } from '@/stores/backupFlow';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 export function BackupGroup(): ReactElement {
   const last = useSettingsStore((settings) => settings.lastBackupAt);
-  const day = last && formatDay(dayOf(new Date(last)), deviceLocale());
+  const day = last && formatDay(dayOfInstant(last), deviceLocale());
   return (
     <RowGroup caption="Backup">
       <Row

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { dayOf, formatDay } from '@/domain/dates';
+import { dayOfInstant, formatDay } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
 import type { Day, Instant, Wish } from '@/domain/types';
 import { useList } from '@/hooks/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
 
 const day = (value: Day | null): string | null => value && formatDay(value, deviceLocale());
-const moment = (value: Instant | null): string | null => value && day(dayOf(new Date(value)));
+const moment = (value: Instant | null): string | null => value && day(dayOfInstant(value));
 
 /** The fields that have a value. */
 export function Facts({ wish }: { wish: Wish }): ReactElement {

@@ -1,10 +1,9 @@
 import type { Wish, Wishlist } from '@/domain/types';
 import { sendAsText, writeCsvFile } from '@/services/send';
-import { showMessage } from '@/stores/messageStore';
+import { OUT_OF_SPACE, showMessage } from '@/stores/messageStore';
 
 const tellNotShared = (): void => showMessage("Couldn't share. Try again.");
-const tellNotWritten = (): void =>
-  showMessage("Couldn't export. The device may be out of space. Free some and try again.");
+const tellNotWritten = (): void => showMessage(`Couldn't export. ${OUT_OF_SPACE}`);
 
 /** Shares exactly these wishes, whatever their status. */
 export async function shareWishes(

@@ -1,6 +1,6 @@
-import { addDays, dayOf, formatShortDay } from '../dates';
+import { addDays, dayOfInstant, formatShortDay } from '../dates';
 import { isDue } from '../status';
-import type { Day, Instant, Wish } from '../types';
+import type { Day, Wish } from '../types';
 
 export type Signal = 'due' | 'dropped' | 'underComfort';
 
@@ -23,8 +23,6 @@ function nearDay(day: Day, today: Day, locale: string): string {
   if (day === today) return 'today';
   return day === addDays(today, 1) ? 'tomorrow' : formatShortDay(day, today, locale);
 }
-
-const dayOfInstant = (instant: Instant): Day => dayOf(new Date(instant));
 
 /** The day that matters now, and what it is: "Bought 6 Feb", "Decide 13 Jan" or "By 1 Mar". */
 export function describeDate(wish: Wish, today: Day, locale: string): string | null {

@@ -1,7 +1,7 @@
 import { dayOf, timeOf } from '@/domain/dates';
 import { BACKUP_APP, type BackupManifest } from '@/schemas/backup';
 import { FORMAT } from '@/schemas/formats';
-import { beginOutgoingFile } from '../files/outgoing';
+import { writeOutgoingFile } from '../files/writeOutgoingFile';
 import type { OutgoingFile } from '../files/types';
 import { imageFiles } from '../images/files';
 import { tables } from '../storage/tables';
@@ -89,13 +89,8 @@ async function fill(file: OutgoingFile, contents: Contents, now: Date, job: Job)
 /** Streams a backup into a file that is ready to hand over. A failure or Cancel leaves none. */
 export async function writeBackup(contents: Contents, now: Date, job: Job): Promise<WrittenBackup> {
   const name = `Wishlist backup ${dayOf(now)} ${timeOf(now).replace(':', '')}.zip`;
-  const file = beginOutgoingFile(name, 'application/zip');
-  try {
-    const pictures = await fill(file, contents, now, job);
-    file.close();
-    return { file, pictures };
-  } catch (error) {
-    file.discard();
-    throw error;
-  }
+  const { file, result } = await writeOutgoingFile(name, 'application/zip', (empty) =>
+    fill(empty, contents, now, job)
+  );
+  return { file, pictures: result };
 }
