@@ -6,25 +6,41 @@ const typescript = require('typescript-eslint');
 // A layer may import only from the layers after it.
 const LAYERS = ['components', 'hooks', 'stores', 'services', 'schemas', 'domain', 'theme'];
 
-const layerRules = LAYERS.map((layer, depth) => ({
-  files: [`src/${layer}/**`],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          {
-            regex: `^(@/|(\\.\\./)+)(${['app', 'scripts', '__tests__', ...LAYERS.slice(0, depth)].join('|')})(/|$)`,
-            message: `Imports point down this list only: app, ${LAYERS.join(', ')}.`,
-          },
-          ...(['schemas', 'domain'].includes(layer)
-            ? [{ regex: '^(react|expo|zustand|axios|@react|@expo)', message: 'No React, no I/O.' }]
-            : []),
-        ],
-      },
-    ],
-  },
-}));
+// The same goes for the folders of components. One that is not listed may import only from ui.
+const FEATURES = [
+  ...['frame', 'home', 'settings', 'browse', 'detail', 'editor', 'capture', 'import'],
+  ...['lists', 'planner', 'backup', 'send', 'ui'],
+];
+
+const refuseImports = (folder, patterns) => ({
+  files: [`src/${folder}/**`],
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const aboveLayer = (depth) => ({
+  regex: `^(@/|(\\.\\./)+)(${['app', 'scripts', '__tests__', ...LAYERS.slice(0, depth)].join('|')})(/|$)`,
+  message: `Imports point down this list only: app, ${LAYERS.join(', ')}.`,
+});
+
+const aboveFeature = (depth) => ({
+  regex: `^(@/components/(?!(${FEATURES.slice(depth).join('|')})/)|(\\.\\./)+(${FEATURES.join('|')})/)`,
+  message: `Import from @/components/…, and down this list only: ${FEATURES.join(', ')}.`,
+});
+
+const IMPURE = { regex: '^(react|expo|zustand|axios|@react|@expo)', message: 'No React, no I/O.' };
+
+const layerRules = [
+  ...LAYERS.map((layer, depth) =>
+    refuseImports(layer, [
+      aboveLayer(depth),
+      ...(['schemas', 'domain'].includes(layer) ? [IMPURE] : []),
+      ...(layer === 'components' ? [aboveFeature(-1)] : []),
+    ])
+  ),
+  ...FEATURES.map((feature, depth) =>
+    refuseImports(`components/${feature}`, [aboveLayer(0), aboveFeature(depth)])
+  ),
+];
 
 const NOT_ON_HERMES = 'Works in Node and browsers, but is missing or very slow on Hermes.';
 

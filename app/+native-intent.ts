@@ -1,4 +1,4 @@
-import { receiveShare } from '@/stores/shareStore';
+import { receiveShare } from '@/stores/screen/shareStore';
 
 const SHARE_ADDRESS = /^[\w+.-]+:\/\/expo-sharing\b/;
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { NotFound } from '@/components/frame/NotFound';
+import { NotFound } from '@/components/ui/NotFound';
 
 export default function NotFoundRoute(): ReactElement {
   return <NotFound what="Page" />;

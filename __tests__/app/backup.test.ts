@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen } from 'expo-router/testing-library';
 import { tables } from '@/services/storage/tables';
-import { closeBackupFlow } from '@/stores/backupFlow';
+import { closeBackupFlow } from '@/stores/backup/backupFlow';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { openImport } from '@/components/import/openImport';
-import { useImportStore } from '@/stores/importStore';
-import { allLists, allWishes } from '@/stores/libraryStore';
+import { usePastedListStore } from '@/stores/screen/pastedListStore';
+import { allLists, allWishes } from '@/stores/library/libraryStore';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import {
@@ -21,7 +21,7 @@ import {
 } from '../support/phoneApp';
 
 onFreshPhone();
-beforeEach(() => useImportStore.setState(useImportStore.getInitialState()));
+beforeEach(() => usePastedListStore.setState(usePastedListStore.getInitialState()));
 
 const BOX = 'Or type one wish on each line';
 const names = (): string[] => allWishes().map(({ name }) => name);

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { changeLibrary } from '@/stores/changeLibrary';
-import { findWish } from '@/stores/libraryStore';
+import { changeLibrary } from '@/stores/library/changeLibrary';
+import { findWish } from '@/stores/library/libraryStore';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import {

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Picture } from '@/components/ui/Picture';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { changeWish } from '@/stores/wishActions';
+import { changeWish } from '@/stores/actions/wishActions';
 import { idOf, sampleWish } from '../../scripts/samples/records';
 import {
   DESK_ROUTE,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { allWishes } from '@/stores/libraryStore';
+import { allWishes } from '@/stores/library/libraryStore';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import {

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { allWishes } from '@/stores/libraryStore';
+import { allWishes } from '@/stores/library/libraryStore';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';

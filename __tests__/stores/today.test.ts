@@ -1,5 +1,5 @@
 import { reminderOf } from '@/domain/reminders';
-import { followClock, refreshToday, useTodayStore } from '@/stores/todayStore';
+import { followClock, refreshToday, useTodayStore } from '@/stores/screen/todayStore';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 

@@ -1,1 +1,1 @@
-export { ListsHome as default } from '@/components/lists/ListsHome';
+export { ListsHome as default } from '@/components/home/ListsHome';

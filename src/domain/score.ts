@@ -2,7 +2,7 @@ import { dayNumber } from './dates';
 import { toCents } from './money';
 import type { Day, Wish } from './types';
 
-export type Plan = Pick<
+export type Scored = Pick<
   Wish,
   'priority' | 'price' | 'priceComfort' | 'decisionDate' | 'targetDate'
 >;
@@ -22,7 +22,7 @@ export interface ScoreBasis {
   dueDay: number | null;
 }
 
-export function scoreBasis(plan: Plan): ScoreBasis {
+export function scoreBasis(plan: Scored): ScoreBasis {
   const { price, priceComfort, decisionDate, targetDate } = plan;
   const due =
     decisionDate !== null && targetDate !== null && targetDate < decisionDate
@@ -58,7 +58,7 @@ export function scoreOn(basis: ScoreBasis, today: number): number {
   return Math.round((thirds * basis.priceDivisor + basis.priceThirds) / (3 * basis.priceDivisor));
 }
 
-export function wishScore(plan: Plan, today: Day): number {
+export function wishScore(plan: Scored, today: Day): number {
   return scoreOn(scoreBasis(plan), dayNumber(today));
 }
 
@@ -66,7 +66,7 @@ export function wishScore(plan: Plan, today: Day): number {
  * Whole parts that add up to the score, each within a point of its exact value. Only time moves
  * with the date, so it takes up the rounding where it can, and priority never does.
  */
-export function scoreParts(plan: Plan, today: Day): ScoreParts {
+export function scoreParts(plan: Scored, today: Day): ScoreParts {
   const basis = scoreBasis(plan);
   const priority = Math.round(basis.priorityThirds / 3);
   const rest = wishScore(plan, today) - priority;

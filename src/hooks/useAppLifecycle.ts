@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { noteOnScreen } from '@/services/timeSlices';
-import { followChanges } from '@/stores/followChanges';
-import { openLibrary } from '@/stores/openLibrary';
-import { syncReminders } from '@/stores/reminderSync';
-import { refreshCopyIfStale } from '@/stores/secondCopySync';
-import { receiveShare } from '@/stores/shareStore';
-import { followClock, refreshToday } from '@/stores/todayStore';
+import { followChanges } from '@/stores/following/followChanges';
+import { openLibrary } from '@/stores/library/openLibrary';
+import { syncReminders } from '@/stores/following/reminderSync';
+import { refreshCopyIfStale } from '@/stores/backup/secondCopySync';
+import { receiveShare } from '@/stores/screen/shareStore';
+import { followClock, refreshToday } from '@/stores/screen/todayStore';
 
 /** Opens the stored data, and keeps the day, the reminders and shares current while the app runs. */
 export function useAppLifecycle(): void {

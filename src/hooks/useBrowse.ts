@@ -3,9 +3,9 @@ import { NO_FILTERS, withoutLostCategories } from '@/domain/browse/filters';
 import { arrange, find, rank, type Browsed, type Query, type Tab } from '@/domain/browse/pipeline';
 import { wishesIn } from '@/domain/lists';
 import type { Filters, Order, Wish } from '@/domain/types';
-import { useSettingsStore } from '@/stores/settingsStore';
-import { tellIfFails } from '@/stores/messageStore';
-import { changeView, useViewStore } from '@/stores/viewStore';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
+import { tellIfFails } from '@/stores/screen/messageStore';
+import { changeView, useViewStore } from '@/stores/preferences/viewStore';
 import { useWishes } from './useLibrary';
 import { useToday } from './useToday';
 

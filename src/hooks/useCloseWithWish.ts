@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { useLibraryStore } from '@/stores/libraryStore';
+import { useLibraryStore } from '@/stores/library/libraryStore';
 
 /** Once a wish that was there has been deleted, its screens leave the stack as this one shows. */
 export function useCloseWithWish(id: string): void {

@@ -5,8 +5,8 @@ import { linkKey } from '@/domain/links';
 import type { Steps } from '@/domain/steps';
 import { deviceLocale } from '@/services/device/locale';
 import { runInSlices } from '@/services/runInSlices';
-import { allWishes } from '@/stores/libraryStore';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { allWishes } from '@/stores/library/libraryStore';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
 interface Outcome extends Reading {
   source: Source;

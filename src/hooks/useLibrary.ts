@@ -1,6 +1,6 @@
 import type { PriceHistory, Wish, Wishlist } from '@/domain/types';
-import { useLibraryStore } from '@/stores/libraryStore';
-import { useLoadStore } from '@/stores/loadStore';
+import { useLibraryStore } from '@/stores/library/libraryStore';
+import { useLoadStore } from '@/stores/library/loadStore';
 
 export function useWishesReady(): boolean {
   return useLoadStore((state) => state.phase === 'ready');

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { spendingOf, type Spending } from '@/domain/budget';
 import type { Wishlist } from '@/domain/types';
-import { useLibraryStore } from '@/stores/libraryStore';
+import { useLibraryStore } from '@/stores/library/libraryStore';
 import { useWishesReady } from './useLibrary';
 
 /** None without a budget, and until the wishes have loaded. Without one, no save redraws the caller. */

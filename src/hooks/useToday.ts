@@ -1,4 +1,4 @@
-import { useTodayStore } from '@/stores/todayStore';
+import { useTodayStore } from '@/stores/screen/todayStore';
 import type { Day } from '@/domain/types';
 
 export function useToday(): Day {

@@ -6,7 +6,7 @@ import type { WishFields } from '@/domain/wishes';
 import { wishFormSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
 import { fieldsOf, findDraft, openEdit, useDraftStore } from '@/stores/edit';
-import { findWish, useLibraryStore } from '@/stores/libraryStore';
+import { findWish, useLibraryStore } from '@/stores/library/libraryStore';
 
 type Form = UseFormReturn<WishForm, unknown, WishFields>;
 

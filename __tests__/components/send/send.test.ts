@@ -1,7 +1,7 @@
 import NativeActionSheet from 'react-native/Libraries/ActionSheetIOS/NativeActionSheetManager';
 import NativeShare from 'react-native/Libraries/Share/NativeShareModule';
 import { exportWishes, shareWishes } from '@/components/send/send';
-import { hideMessage, useMessageStore } from '@/stores/messageStore';
+import { hideMessage, useMessageStore } from '@/stores/screen/messageStore';
 import { sampleList, sampleWish } from '../../../scripts/samples/records';
 import { device } from '../../support/device';
 

@@ -35,8 +35,8 @@ export const unwatched = (): Job => ({ signal: new AbortController().signal, onP
 export const backupModules = () => ({
   ...(require('@/services/backup/readBackup') as typeof import('@/services/backup/readBackup')),
   ...(require('@/services/backup/writeBackup') as typeof import('@/services/backup/writeBackup')),
-  ...(require('@/stores/backupActions') as typeof import('@/stores/backupActions')),
-  ...(require('@/stores/secondCopySync') as typeof import('@/stores/secondCopySync')),
+  ...(require('@/stores/backup/backupActions') as typeof import('@/stores/backup/backupActions')),
+  ...(require('@/stores/backup/secondCopySync') as typeof import('@/stores/backup/secondCopySync')),
 });
 
 // zip.js keeps no state of the app's, and is slow to load afresh.

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { dayOfInstant, formatDay } from '@/domain/dates';
 import { deviceLocale } from '@/services/device/locale';
-import { backUp, chooseBackup } from '@/stores/backupFlow';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { backUp, chooseBackup } from '@/stores/backup/backupFlow';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
 export function BackupGroup(): ReactElement {
   const last = useSettingsStore((settings) => settings.lastBackupAt);

@@ -5,10 +5,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { isBackupDue } from '@/domain/backup';
 import { useWishes, useWishesReady } from '@/hooks/useLibrary';
-import { backUp } from '@/stores/backupFlow';
-import { tellIfFails } from '@/stores/messageStore';
-import { useRecoveryStore } from '@/stores/secondCopySync';
-import { changeSetting, useSettingsStore } from '@/stores/settingsStore';
+import { backUp } from '@/stores/backup/backupFlow';
+import { tellIfFails } from '@/stores/screen/messageStore';
+import { useRecoveryStore } from '@/stores/backup/secondCopySync';
+import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
 import { cardBox, colors, row, spacing } from '@/theme';
 
 /** Says that the wishes came back from the second copy. */

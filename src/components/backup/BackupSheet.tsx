@@ -22,8 +22,8 @@ import {
   useBackupFlow,
   type BackupStep,
   type MadeBackup,
-} from '@/stores/backupFlow';
-import { useLibraryStore } from '@/stores/libraryStore';
+} from '@/stores/backup/backupFlow';
+import { useLibraryStore } from '@/stores/library/libraryStore';
 import { Holdings } from './Holdings';
 
 const TITLES: Record<BackupStep['name'], string> = {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { dayOf, formatDay, formatTime, timeOf } from '@/domain/dates';
 import { deviceLocale } from '@/services/device/locale';
-import type { Holdings as Counts } from '@/stores/backupFlow';
+import type { Holdings as Counts } from '@/stores/backup/backupFlow';
 
 /** What a backup holds. */
 export function Holdings({ createdAt, lists, wishes, pictures }: Counts): ReactElement {

@@ -4,7 +4,7 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { describeOrder, SORT_WORDS } from '@/domain/browse/orders';
 import { SORTS, type Order } from '@/domain/types';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
 interface Props {
   title: string;

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { quickSteps } from '@/domain/status';
 import type { Wish } from '@/domain/types';
-import { changeStatus } from '@/stores/planActions';
+import { changeStatus } from '@/stores/actions/planActions';
 import { centered, spacing, tones } from '@/theme';
 import { STATUS_ICONS } from './statusIcons';
 import { ACTION_WIDTH, type Swipe } from './useSwipe';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { goBack } from '@/components/frame/navigation';
+import { goBack } from '@/services/navigation';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';

@@ -11,7 +11,7 @@ import {
 import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { openWish } from '@/components/frame/navigation';
+import { openWish } from '@/services/navigation';
 import { columnOf, heightOf, indexAt, topOf, type Grid } from '@/domain/browse/grid';
 import type { Row } from '@/domain/browse/pipeline';
 import { droppedFrom } from '@/domain/priceHistory';
@@ -20,7 +20,7 @@ import type { Browsing } from '@/hooks/useBrowse';
 import { usePriceHistories } from '@/hooks/useLibrary';
 import { usePlace } from '@/hooks/usePlace';
 import { useSlots } from '@/hooks/useSlots';
-import { useSelectionStore } from '@/stores/selectionStore';
+import { useSelectionStore } from '@/stores/screen/selectionStore';
 import { sizes } from '@/theme';
 import { useCellSize } from './cellSize';
 import { DividerRow } from './DividerRow';

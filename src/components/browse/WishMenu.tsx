@@ -3,8 +3,8 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { quickSteps } from '@/domain/status';
 import type { Wish } from '@/domain/types';
-import { changeStatus } from '@/stores/planActions';
-import { selectOnly } from '@/stores/selectionStore';
+import { changeStatus } from '@/stores/actions/planActions';
+import { selectOnly } from '@/stores/screen/selectionStore';
 import { STATUS_ICONS } from './statusIcons';
 
 /** What a long press offers. */

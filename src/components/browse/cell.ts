@@ -6,8 +6,8 @@ import { wishScore } from '@/domain/score';
 import { quickSteps, STATUS_NAMES } from '@/domain/status';
 import type { Day, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
-import { changeStatus } from '@/stores/planActions';
-import { selectOnly, toggleTick } from '@/stores/selectionStore';
+import { changeStatus } from '@/stores/actions/planActions';
+import { selectOnly, toggleTick } from '@/stores/screen/selectionStore';
 import type { CellSize } from './cellSize';
 
 export interface CellProps extends Pick<CellSize, 'room' | 'stacked'> {

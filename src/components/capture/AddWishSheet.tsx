@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openWish } from '@/components/frame/navigation';
+import { openWish } from '@/services/navigation';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
@@ -8,10 +8,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
 import { findByLink, readLinks } from '@/domain/links';
-import { allWishes } from '@/stores/libraryStore';
+import { allWishes } from '@/stores/library/libraryStore';
 import { row, spacing } from '@/theme';
 import { AlreadySaved, LINK_KEYBOARD, LinkCompletion } from './LinkHelp';
-import { LoadingLine } from './LoadingLine';
+import { LoadingLine } from '@/components/ui/LoadingLine';
 import { useCapture } from './useCapture';
 
 interface Props {

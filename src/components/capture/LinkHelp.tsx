@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { findByLink, readLink } from '@/domain/links';
 import { quoted } from '@/domain/text';
 import { useWishes } from '@/hooks/useLibrary';
-import { findList } from '@/stores/libraryStore';
+import { findList } from '@/stores/library/libraryStore';
 
 export const LINK_KEYBOARD = {
   inputMode: 'url',

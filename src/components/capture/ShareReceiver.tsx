@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { openEditor } from '@/components/frame/navigation';
+import { openEditor } from '@/services/navigation';
 import { cutAtWord } from '@/domain/cutAtWord';
 import { LIMITS } from '@/domain/limits';
 import { tidyName } from '@/domain/text';
 import { useWishesReady } from '@/hooks/useLibrary';
 import { beginWish, editFields } from '@/stores/edit';
-import { showMessage } from '@/stores/messageStore';
-import { endShare, useShareStore } from '@/stores/shareStore';
+import { showMessage } from '@/stores/screen/messageStore';
+import { endShare, useShareStore } from '@/stores/screen/shareStore';
 import { AddWishSheet } from './AddWishSheet';
 
 const holdsLink = (text: string): boolean => /https?:\/\//i.test(text);

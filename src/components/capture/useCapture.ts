@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { openEditor } from '@/components/frame/navigation';
+import { openEditor } from '@/services/navigation';
 import { openImport } from '@/components/import/openImport';
 import { readLink, readLinks } from '@/domain/links';
 import { useLinkLoader, type LinkLoader } from '@/hooks/useLinkLoader';

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openEditor, wishRoute } from '@/components/frame/navigation';
+import { openEditor, wishRoute } from '@/services/navigation';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { shareWishes } from '@/components/send/send';
 import { BarButton } from '@/components/ui/BarButton';
 import { FootBar } from '@/components/ui/Screen';
 import type { Wish } from '@/domain/types';
 import { useSingleRun } from '@/hooks/useSingleRun';
-import { findList } from '@/stores/libraryStore';
-import { tellIfFails, showMessage } from '@/stores/messageStore';
-import { changeStatus } from '@/stores/planActions';
-import { offerUndo } from '@/stores/undo';
-import { changeWish, duplicateWish } from '@/stores/wishActions';
+import { findList } from '@/stores/library/libraryStore';
+import { tellIfFails, showMessage } from '@/stores/screen/messageStore';
+import { changeStatus } from '@/stores/actions/planActions';
+import { offerUndo } from '@/stores/actions/undo';
+import { changeWish, duplicateWish } from '@/stores/actions/wishActions';
 import { row, tones } from '@/theme';
 import { DeleteWishSheet } from './DeleteWishSheet';
 

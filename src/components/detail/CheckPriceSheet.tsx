@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LoadingLine } from '@/components/capture/LoadingLine';
+import { LoadingLine } from '@/components/ui/LoadingLine';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';

@@ -27,8 +27,8 @@ import { useSpoken } from '@/hooks/useSpoken';
 import { useToday } from '@/hooks/useToday';
 import { comfortFormSchema } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
-import { saveFailureText } from '@/stores/messageStore';
-import { takePrices } from '@/stores/planActions';
+import { saveFailureText } from '@/stores/screen/messageStore';
+import { takePrices } from '@/stores/actions/planActions';
 import { spacing, tones } from '@/theme';
 
 const written = ({ amount, currency }: Money): string =>

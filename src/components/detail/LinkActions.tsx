@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { shopOf } from '@/domain/links';
 import type { Linked } from '@/domain/priceCheck';
 import { openWebLink } from '@/services/device/system';
-import { showMessage } from '@/stores/messageStore';
+import { showMessage } from '@/stores/screen/messageStore';
 import { cardBox, row, sizes, spacing } from '@/theme';
 import { CheckPriceSheet } from './CheckPriceSheet';
 

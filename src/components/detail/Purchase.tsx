@@ -15,7 +15,7 @@ import type { Wish } from '@/domain/types';
 import { useToday } from '@/hooks/useToday';
 import { purchaseFormSchema } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
-import { changeWish } from '@/stores/wishActions';
+import { changeWish } from '@/stores/actions/wishActions';
 
 type Part = keyof PurchaseFacts;
 

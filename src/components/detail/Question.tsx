@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { goHome, openWish, wishRoute } from '@/components/frame/navigation';
+import { goHome, openWish, wishRoute } from '@/services/navigation';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,7 @@ import { useWishes } from '@/hooks/useLibrary';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useToday } from '@/hooks/useToday';
 import { deviceLocale } from '@/services/device/locale';
-import { answerQuestion } from '@/stores/planActions';
+import { answerQuestion } from '@/stores/actions/planActions';
 import { cardBox, cardShadow, row, spacing } from '@/theme';
 import { DeleteWishSheet } from './DeleteWishSheet';
 

@@ -6,7 +6,7 @@ import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { useDraft, usePhotoComing } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
 import { discardEdit } from '@/stores/edit';
-import { tellIfFails } from '@/stores/messageStore';
+import { tellIfFails } from '@/stores/screen/messageStore';
 import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before the button, the back key or a swipe leaves an editor that holds changes. */

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { LoadingLine } from '@/components/capture/LoadingLine';
+import { LoadingLine } from '@/components/ui/LoadingLine';
 import { ErrorText } from '@/components/ui/Field';
 import { Refusal } from '@/components/ui/Refusal';
 import { Row, RowGroup } from '@/components/ui/Rows';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View, type ViewStyle } from 'react-native';
-import { ComfortText } from '@/components/detail/ComfortText';
+import { ComfortText } from '@/components/ui/ComfortText';
 import { Text } from '@/components/ui/Text';
 import { isDay } from '@/domain/dates';
 import { wishScore } from '@/domain/score';

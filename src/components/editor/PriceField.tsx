@@ -10,7 +10,7 @@ import { useDraft } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
 import { amountOf } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
-import { ownCurrencies } from '@/stores/ownCurrencies';
+import { ownCurrencies } from '@/stores/preferences/ownCurrencies';
 import { editFields, takePagePrice } from '@/stores/edit';
 import { Offers } from './Offers';
 import { TextField } from './TextField';

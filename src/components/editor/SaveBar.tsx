@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { wishRoute } from '@/components/frame/navigation';
+import { wishRoute } from '@/services/navigation';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
@@ -12,8 +12,8 @@ import type { WishFields } from '@/domain/wishes';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import type { Editor } from '@/hooks/useWishForm';
 import { beginWish, editFields, saveEdit } from '@/stores/edit';
-import { findList } from '@/stores/libraryStore';
-import { saveFailureText, showMessage } from '@/stores/messageStore';
+import { findList } from '@/stores/library/libraryStore';
+import { saveFailureText, showMessage } from '@/stores/screen/messageStore';
 import { row, sizes, spacing } from '@/theme';
 import { PlanLine } from './PlanLine';
 

@@ -5,7 +5,7 @@ import { LIMITS } from '@/domain/limits';
 import { suggest, valuesInUse } from '@/domain/suggestions';
 import { useDraft } from '@/hooks/useDraft';
 import { editFields } from '@/stores/edit';
-import { allWishes } from '@/stores/libraryStore';
+import { allWishes } from '@/stores/library/libraryStore';
 import { spacing } from '@/theme';
 import { TextField, type TextFieldProps } from './TextField';
 import { useFieldValue } from './useFieldValue';

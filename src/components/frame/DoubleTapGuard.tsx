@@ -9,8 +9,8 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { usePressStore } from '@/stores/pressStore';
-import { useSheetStore } from '@/stores/sheetStore';
+import { usePressStore } from '@/stores/screen/pressStore';
+import { useSheetStore } from '@/stores/screen/sheetStore';
 import { sizes } from '@/theme';
 
 const DOUBLE_TAP_MS = 350;

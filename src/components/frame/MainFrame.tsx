@@ -7,9 +7,9 @@ import { BarButton } from '@/components/ui/BarButton';
 import { Icon } from '@/components/ui/Icon';
 import { FootBar } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
-import { useSelectionStore } from '@/stores/selectionStore';
+import { useSelectionStore } from '@/stores/screen/selectionStore';
 import { centered, colors, radius, row, sizes, spacing } from '@/theme';
-import { goBack, goHome } from './navigation';
+import { goBack, goHome } from '@/services/navigation';
 import { PlainStack } from './PlainStack';
 
 /** Lists home, the wishlist view and Settings, over the bottom bar that they share. */

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSpoken } from '@/hooks/useSpoken';
-import { useFootBarStore } from '@/stores/footBarStore';
-import { hideMessage, useMessageStore, type MessageAction } from '@/stores/messageStore';
+import { useFootBarStore } from '@/stores/screen/footBarStore';
+import { hideMessage, useMessageStore, type MessageAction } from '@/stores/screen/messageStore';
 import { centered, colors, radius, row, sizes, spacing, tones } from '@/theme';
 
 const SHOWN_MS = 5000;

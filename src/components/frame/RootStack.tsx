@@ -5,10 +5,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useWishesReady } from '@/hooks/useLibrary';
 import { notifications } from '@/services/reminders/notifications';
-import { useLoadStore } from '@/stores/loadStore';
-import { useSheetStore } from '@/stores/sheetStore';
-import { openLibrary } from '@/stores/openLibrary';
-import { openWish } from './navigation';
+import { useLoadStore } from '@/stores/library/loadStore';
+import { useSheetStore } from '@/stores/screen/sheetStore';
+import { openLibrary } from '@/stores/library/openLibrary';
+import { openWish } from '@/services/navigation';
 import { PlainStack } from './PlainStack';
 
 const REFUSALS = {

@@ -9,8 +9,8 @@ import type { Wish } from '@/domain/types';
 import { useOffline } from '@/hooks/useOffline';
 import { deviceLocale } from '@/services/device/locale';
 import { hasLink } from '@/domain/priceCheck';
-import { loadImportedDetails } from '@/stores/importActions';
-import { showMessage, tellIfFails } from '@/stores/messageStore';
+import { loadImportedDetails } from '@/stores/actions/importActions';
+import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
 import { column, spacing } from '@/theme';
 import { useShowImported } from './useShowImported';
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { goBack } from '@/components/frame/navigation';
+import { goBack } from '@/services/navigation';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +10,7 @@ import { useWish, useWishesReady } from '@/hooks/useLibrary';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { runInSlices } from '@/services/runInSlices';
 import { hasLink } from '@/domain/priceCheck';
-import { useImportStore } from '@/stores/importStore';
+import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { DetailsStep } from './DetailsStep';
 import { PreviewStep } from './PreviewStep';
 import { TextStep, type GetText } from './TextStep';
@@ -29,7 +29,7 @@ const UNREADABLE = "Couldn't read that. Try again, or copy the list and paste it
 export function ImportScreen(): ReactElement {
   const ready = useWishesReady();
   const showImported = useShowImported();
-  const handed = useImportStore((state) => state.handed);
+  const handed = usePastedListStore((state) => state.handed);
   const [found, setFound] = useState<Found | null>(null);
   const [failure, setFailure] = useState<string>();
   const [reading, run] = useSingleRun();
@@ -46,7 +46,7 @@ export function ImportScreen(): ReactElement {
         setFound({
           source: await runInSlices(findSource(given.text, given.name)),
           fileName: given.name,
-          typed: given.text === useImportStore.getState().typed,
+          typed: given.text === usePastedListStore.getState().typed,
         });
       } catch (error) {
         setFailure(error instanceof ImportRefusal ? error.message : UNREADABLE);
@@ -54,7 +54,7 @@ export function ImportScreen(): ReactElement {
     });
 
   const startWith = useEffectEvent((text: string) => {
-    useImportStore.setState({ handed: null });
+    usePastedListStore.setState({ handed: null });
     setFound(null);
     setImported([]);
     read(async () => ({ text }));
@@ -64,7 +64,7 @@ export function ImportScreen(): ReactElement {
   }, [handed, reading]);
 
   const finish = (wishes: readonly Wish[]): void => {
-    if (found?.typed) useImportStore.setState({ typed: '' });
+    if (found?.typed) usePastedListStore.setState({ typed: '' });
     if (wishes.some(hasLink)) setImported(wishes);
     else showImported(wishes);
   };

@@ -7,8 +7,8 @@ import type { Wishlist } from '@/domain/types';
 import type { ImportPreview } from '@/hooks/useImportPreview';
 import { useLists } from '@/hooks/useLibrary';
 import { listNamed } from '@/domain/lists';
-import type { Target } from '@/stores/importActions';
-import { useImportStore } from '@/stores/importStore';
+import type { Target } from '@/stores/actions/importActions';
+import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { ColumnsSheet, describeColumns } from './ColumnsSheet';
 import { Questions } from './Questions';
 import { SkippedSheet } from './SkippedSheet';
@@ -49,7 +49,7 @@ export function PreviewSettings({
   const skipped = outcome?.skipped ?? [];
 
   const chooseList = (listId: string): void => {
-    useImportStore.setState({ listId });
+    usePastedListStore.setState({ listId });
     if (usesOwnLists) setFields((field) => (field === 'list' ? 'extra' : field));
   };
 

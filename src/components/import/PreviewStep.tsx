@@ -15,10 +15,10 @@ import { useImportPreview } from '@/hooks/useImportPreview';
 import { useLists } from '@/hooks/useLibrary';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { newId } from '@/services/storage/ids';
-import { importWishes, type Target } from '@/stores/importActions';
-import { useImportStore } from '@/stores/importStore';
-import { useSettingsStore } from '@/stores/settingsStore';
-import { offerUndo } from '@/stores/undo';
+import { importWishes, type Target } from '@/stores/actions/importActions';
+import { usePastedListStore } from '@/stores/screen/pastedListStore';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
+import { offerUndo } from '@/stores/actions/undo';
 import { column, row, spacing } from '@/theme';
 import { PreviewRow } from './PreviewRow';
 import { PreviewSettings } from './PreviewSettings';
@@ -37,7 +37,7 @@ const FIXED_OFFSET = { disabled: true };
 /** The chosen list, else the last one used. With no list yet, a new one named after the file. */
 function useTarget(fileName = ''): Target {
   const lists = useLists();
-  const chosen = useImportStore((state) => state.listId);
+  const chosen = usePastedListStore((state) => state.listId);
   const last = useSettingsStore((state) => state.lastListId);
   const [list = lists[0]] = [chosen, last].flatMap(
     (id) => lists.find((each) => each.id === id) ?? []

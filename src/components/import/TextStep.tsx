@@ -10,7 +10,7 @@ import { TextBox } from '@/components/ui/TextBox';
 import { ImportRefusal } from '@/domain/import/types';
 import { readClipboardText } from '@/services/device/clipboard';
 import { pickListFile } from '@/services/pickListFile';
-import { useImportStore } from '@/stores/importStore';
+import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { column, sizes, spacing } from '@/theme';
 
 /** Resolves to null where the user cancels. */
@@ -32,7 +32,7 @@ function unlessEmpty(text: string, advice: string): { text: string } {
 }
 
 export function TextStep({ busy, failure, onRead }: Props): ReactElement {
-  const typed = useImportStore((state) => state.typed);
+  const typed = usePastedListStore((state) => state.typed);
   const { bottom } = useSafeAreaInsets();
 
   const read = (getText: GetText): void => {
@@ -41,7 +41,7 @@ export function TextStep({ busy, failure, onRead }: Props): ReactElement {
   };
   const type = (text: string): void => {
     if (text.length > LONGEST_IN_BOX) read(async () => ({ text }));
-    else useImportStore.setState({ typed: text });
+    else usePastedListStore.setState({ typed: text });
   };
   const paste = (): void =>
     read(async () => {
@@ -50,7 +50,7 @@ export function TextStep({ busy, failure, onRead }: Props): ReactElement {
         'Nothing to paste. Copy your list first.'
       );
       if (typed === '' && pasted.text.length <= LONGEST_IN_BOX)
-        useImportStore.setState({ typed: pasted.text });
+        usePastedListStore.setState({ typed: pasted.text });
       return pasted;
     });
   const preview = (): void =>

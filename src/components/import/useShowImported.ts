@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { goBack, goHome, openView } from '@/components/frame/navigation';
+import { goBack, goHome, openView } from '@/services/navigation';
 import { ALL_WISHES } from '@/domain/lists';
 import type { Wish } from '@/domain/types';
 

@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { goHome } from '@/components/frame/navigation';
+import { goHome } from '@/services/navigation';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -8,9 +8,9 @@ import { countWishes, inSentence, quoted } from '@/domain/text';
 import type { Wishlist } from '@/domain/types';
 import { useLists } from '@/hooks/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
-import { findList } from '@/stores/libraryStore';
-import { deleteList } from '@/stores/listActions';
-import { showMessage, tellIfFails } from '@/stores/messageStore';
+import { findList } from '@/stores/library/libraryStore';
+import { deleteList } from '@/stores/actions/listActions';
+import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
 import { ListPicker } from './ListPicker';
 
 interface Props {

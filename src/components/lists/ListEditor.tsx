@@ -11,8 +11,8 @@ import { LIMITS } from '@/domain/limits';
 import { isNameInUse } from '@/domain/lists';
 import type { Wishlist } from '@/domain/types';
 import { listFormSchema, type ListForm } from '@/schemas/forms';
-import { allLists } from '@/stores/libraryStore';
-import { createList, editList } from '@/stores/listActions';
+import { allLists } from '@/stores/library/libraryStore';
+import { createList, editList } from '@/stores/actions/listActions';
 import { TagPicker } from './TagPicker';
 
 interface Props {

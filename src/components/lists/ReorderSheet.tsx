@@ -9,8 +9,8 @@ import { movedTo } from '@/domain/lists';
 import type { Wishlist } from '@/domain/types';
 import { useLists } from '@/hooks/useLibrary';
 import { useSpoken } from '@/hooks/useSpoken';
-import { reorderLists } from '@/stores/listActions';
-import { tellIfFails } from '@/stores/messageStore';
+import { reorderLists } from '@/stores/actions/listActions';
+import { tellIfFails } from '@/stores/screen/messageStore';
 import { centered, colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { ListTag } from './ListTag';
 

@@ -13,10 +13,10 @@ import { readTypedAmount } from '@/domain/typedAmount';
 import type { Wishlist } from '@/domain/types';
 import { budgetFormSchema } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
-import { allWishes } from '@/stores/libraryStore';
-import { editList } from '@/stores/listActions';
-import { tellIfFails } from '@/stores/messageStore';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { allWishes } from '@/stores/library/libraryStore';
+import { editList } from '@/stores/actions/listActions';
+import { tellIfFails } from '@/stores/screen/messageStore';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { AmountField } from './AmountField';
 
 function likeliestCurrency({ id, budget }: Wishlist): string {

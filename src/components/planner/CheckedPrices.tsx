@@ -8,11 +8,11 @@ import { countWishes } from '@/domain/text';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useSpoken } from '@/hooks/useSpoken';
 import { deviceLocale } from '@/services/device/locale';
-import { saveFailureText } from '@/stores/messageStore';
-import { takePrices } from '@/stores/planActions';
+import { saveFailureText } from '@/stores/screen/messageStore';
+import { takePrices } from '@/stores/actions/planActions';
 import { spacing } from '@/theme';
 import { CheckedRow } from './CheckedRow';
-import { SheetList } from './SheetList';
+import { SheetList } from '@/components/ui/SheetList';
 
 /** Each group, its caption, and its words after a count. */
 const GROUPS = [

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openWish } from '@/components/frame/navigation';
+import { openWish } from '@/services/navigation';
 import { Button } from '@/components/ui/Button';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,7 @@ import { useWishes } from '@/hooks/useLibrary';
 import { useToday } from '@/hooks/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { outline, radius, row, sizes, spacing } from '@/theme';
-import { SheetList } from './SheetList';
+import { SheetList } from '@/components/ui/SheetList';
 
 interface Props {
   listId: string;

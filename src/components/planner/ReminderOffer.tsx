@@ -5,10 +5,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatTime } from '@/domain/dates';
 import { deviceLocale } from '@/services/device/locale';
-import { showMessage, tellIfFails } from '@/stores/messageStore';
-import { watchForFirstDecisionDate } from '@/stores/reminderOffer';
-import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/reminderSync';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { watchForFirstDecisionDate } from '@/stores/following/reminderOffer';
+import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/following/reminderSync';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
 /** Offers reminders once, after the first decision date that is set while they are off. */
 export function ReminderOffer(): ReactElement | null {

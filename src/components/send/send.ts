@@ -1,6 +1,6 @@
 import type { Wish, Wishlist } from '@/domain/types';
 import { sendAsText, writeCsvFile } from '@/services/send';
-import { OUT_OF_SPACE, showMessage } from '@/stores/messageStore';
+import { OUT_OF_SPACE, showMessage } from '@/stores/screen/messageStore';
 
 const tellNotShared = (): void => showMessage("Couldn't share. Try again.");
 const tellNotWritten = (): void => showMessage(`Couldn't export. ${OUT_OF_SPACE}`);

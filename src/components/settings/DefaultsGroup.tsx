@@ -3,8 +3,8 @@ import { SortSheet } from '@/components/browse/SortSheet';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { SORT_WORDS } from '@/domain/browse/orders';
-import { changeSetting, useSettingsStore } from '@/stores/settingsStore';
-import { tellIfFails } from '@/stores/messageStore';
+import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
+import { tellIfFails } from '@/stores/screen/messageStore';
 
 export function DefaultsGroup(): ReactElement {
   const { defaultCurrency, defaultSort } = useSettingsStore();

@@ -3,7 +3,7 @@ import { Refusal } from '@/components/ui/Refusal';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { useCameraAllowed } from '@/hooks/useCameraAllowed';
 import { askPhotoPermissions } from '@/services/images/picker';
-import { showMessage } from '@/stores/messageStore';
+import { showMessage } from '@/stores/screen/messageStore';
 
 export function PermissionsGroup(): ReactElement {
   const [refused, setRefused] = useState(false);

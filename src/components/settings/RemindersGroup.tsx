@@ -7,9 +7,9 @@ import { Field } from '@/components/ui/Field';
 import { Refusal } from '@/components/ui/Refusal';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { notifications } from '@/services/reminders/notifications';
-import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/reminderSync';
-import { changeSetting, useSettingsStore } from '@/stores/settingsStore';
-import { tellIfFails } from '@/stores/messageStore';
+import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/following/reminderSync';
+import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
+import { tellIfFails } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';
 
 const LABEL = 'Decision-date reminders';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { actingOnce } from '@/stores/pressStore';
+import { actingOnce } from '@/stores/screen/pressStore';
 import { centered, colors, outline, radius, sizes, spacing, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { searchCurrencies } from '@/domain/currencies';
-import { ownCurrencies } from '@/stores/ownCurrencies';
+import { ownCurrencies } from '@/stores/preferences/ownCurrencies';
 import { Row } from './Rows';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';

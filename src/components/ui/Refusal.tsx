@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { canOpenSystemSettings, openSystemSettings } from '@/services/device/system';
-import { showMessage } from '@/stores/messageStore';
+import { showMessage } from '@/stores/screen/messageStore';
 import { Button } from './Button';
 import { Notice } from './Notice';
 

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFootBarStore } from '@/stores/footBarStore';
+import { useFootBarStore } from '@/stores/screen/footBarStore';
 import { colors, column, row, spacing } from '@/theme';
 
 export function Screen({ children }: { children: ReactNode }): ReactElement {

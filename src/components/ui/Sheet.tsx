@@ -14,7 +14,7 @@ import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetKeys } from '@/hooks/useSheetKeys';
-import { holdSheet } from '@/stores/sheetStore';
+import { holdSheet } from '@/stores/screen/sheetStore';
 import { colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { actingOnce } from '@/stores/pressStore';
+import { actingOnce } from '@/stores/screen/pressStore';
 import { sizes } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {

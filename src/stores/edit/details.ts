@@ -9,8 +9,8 @@ import {
 import { valuesInUse } from '@/domain/suggestions';
 import type { FetchedMetadata, PagePrice } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
-import { allWishes, findWish } from '../libraryStore';
-import { useSettingsStore } from '../settingsStore';
+import { allWishes, findWish } from '../library/libraryStore';
+import { useSettingsStore } from '../preferences/settingsStore';
 import { putDraft } from './draftStorage';
 import { findDraft } from './draftStore';
 import { draftWith, fieldsOf, savedFieldsOf } from './fields';

@@ -2,10 +2,10 @@ import { differences, emptyDraft, hasUnsavedWork, type Draft } from '@/domain/dr
 import { mergeBursts } from '@/services/mergeBursts';
 import { tables } from '@/services/storage/tables';
 import { isOnlyTab } from '@/services/storage/tabs';
-import { findWish } from '../libraryStore';
-import { writeInTurn } from '../loadStore';
-import { showMessage } from '../messageStore';
-import { releasePictures } from '../pictureCleanup';
+import { findWish } from '../library/libraryStore';
+import { writeInTurn } from '../library/loadStore';
+import { showMessage } from '../screen/messageStore';
+import { releasePictures } from '../library/pictureCleanup';
 import { allDrafts, draftPictures, findDraft, useDraftStore } from './draftStore';
 
 const worthStoring = (draft: Draft): boolean => hasUnsavedWork(draft) || draft.awaitingPhoto;

@@ -3,8 +3,8 @@ import { LIMITS } from '@/domain/limits';
 import { memoizeWeakly } from '@/domain/memoize';
 import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
-import { allLists, findList, findWish } from '../libraryStore';
-import { useSettingsStore } from '../settingsStore';
+import { allLists, findList, findWish } from '../library/libraryStore';
+import { useSettingsStore } from '../preferences/settingsStore';
 import { putDraft } from './draftStorage';
 import { allDrafts, findDraft } from './draftStore';
 

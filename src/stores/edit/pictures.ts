@@ -1,11 +1,11 @@
 import { hasPicture, type Draft } from '@/domain/drafts';
 import { pickPhoto, takePendingPhoto, type PhotoSource } from '@/services/images/picker';
 import { storePicture } from '@/services/images/store';
-import { findWish } from '../libraryStore';
-import { afterOpening } from '../loadStore';
-import { showMessage } from '../messageStore';
-import { releasePictures } from '../pictureCleanup';
-import { tellPhotoFailure } from '../pictureFailure';
+import { findWish } from '../library/libraryStore';
+import { afterOpening } from '../library/loadStore';
+import { showMessage } from '../screen/messageStore';
+import { releasePictures } from '../library/pictureCleanup';
+import { tellPhotoFailure } from '../screen/pictureFailure';
 import { changeDraft } from './draftStorage';
 import { allDrafts, findDraft, noteWork, useDraftStore } from './draftStore';
 

@@ -3,7 +3,7 @@ import type { Wish } from '@/domain/types';
 import { wishFormSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
 import { tables } from '@/services/storage/tables';
-import { findWish } from '../libraryStore';
+import { findWish } from '../library/libraryStore';
 import { dropDrafts } from './draftStorage';
 import { fieldsOf } from './fields';
 

@@ -7,8 +7,8 @@ import type { Browsing } from '@/hooks/useBrowse';
 import { useSheetKeys } from '@/hooks/useSheetKeys';
 import { useSpoken } from '@/hooks/useSpoken';
 import { deviceLocale } from '@/services/device/locale';
-import { selectOnly, stopSelecting } from '@/stores/selectionStore';
-import { useSheetStore } from '@/stores/sheetStore';
+import { selectOnly, stopSelecting } from '@/stores/screen/selectionStore';
+import { useSheetStore } from '@/stores/screen/sheetStore';
 import { centered, row, spacing } from '@/theme';
 import { useSelected } from './useSelected';
 

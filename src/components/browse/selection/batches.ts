@@ -2,12 +2,12 @@ import { STATUS_NAMES } from '@/domain/status';
 import { countWishes, inSentence } from '@/domain/text';
 import type { Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
-import { findList } from '@/stores/libraryStore';
-import { showMessage, tellIfFails } from '@/stores/messageStore';
-import { coolOffActions } from '@/stores/planActions';
-import { stopSelecting } from '@/stores/selectionStore';
-import { offerUndo } from '@/stores/undo';
-import { changeWishes, deleteWishes } from '@/stores/wishActions';
+import { findList } from '@/stores/library/libraryStore';
+import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { coolOffActions } from '@/stores/actions/planActions';
+import { stopSelecting } from '@/stores/screen/selectionStore';
+import { offerUndo } from '@/stores/actions/undo';
+import { changeWishes, deleteWishes } from '@/stores/actions/wishActions';
 
 const idsOf = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
 const counted = (wishes: readonly Wish[]): string => countWishes(wishes.length, deviceLocale());

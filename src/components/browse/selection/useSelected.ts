@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Wish } from '@/domain/types';
-import { useSelectionStore } from '@/stores/selectionStore';
+import { useSelectionStore } from '@/stores/screen/selectionStore';
 
 /** The ticked among `wishes`. A tick stays through a search or a change of tab. */
 export function useSelected(wishes: readonly Wish[]): Wish[] {

@@ -1,0 +1,86 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { openWish } from '@/services/navigation';
+import { Badge } from '@/components/ui/Badge';
+import { CaptionedCard } from '@/components/ui/CaptionedCard';
+import { Text } from '@/components/ui/Text';
+import { describeLateness, dueWishes } from '@/domain/decisions';
+import { countWishes } from '@/domain/text';
+import type { Day, Wish } from '@/domain/types';
+import { useWishes } from '@/hooks/useLibrary';
+import { useToday } from '@/hooks/useToday';
+import { deviceLocale } from '@/services/device/locale';
+import { colors, row, sizes, spacing, tones } from '@/theme';
+
+/** Narrower than a list's card, so that the next one shows at the edge. */
+const CARD_WIDTH = sizes.tile - spacing.xl;
+
+/** The wishes that are due, if any. It runs to the edges of a page that is padded by `spacing.md`. */
+export const DecideStrip = memo(function DecideStrip(): ReactElement | null {
+  const wishes = useWishes();
+  const today = useToday();
+  const due = useMemo(() => dueWishes(wishes, today), [wishes, today]);
+  if (due.length === 0) return null;
+  return (
+    <View style={styles.whole}>
+      <View style={styles.heading}>
+        <Text variant="heading" role="heading">
+          To decide
+        </Text>
+        <View>
+          <Badge label={countWishes(due.length, deviceLocale())} />
+        </View>
+      </View>
+      <FlatList
+        horizontal
+        data={due}
+        extraData={today}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DueCard wish={item} today={today} />}
+        initialNumToRender={3}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.cards}
+      />
+    </View>
+  );
+});
+
+function DueCard({ wish, today }: { wish: Wish; today: Day }): ReactElement {
+  const lateness = describeLateness(wish.decisionDate ?? today, today, deviceLocale());
+  return (
+    <View style={styles.card}>
+      <CaptionedCard
+        name={wish.name}
+        imagePath={wish.imagePath}
+        aria-label={`Decide on ${wish.name}, ${lateness}`}
+        onPress={() => openWish(wish.id)}
+      >
+        <View>
+          <Text variant="strong" numberOfLines={1}>
+            {wish.name}
+          </Text>
+          <Text variant="caption" style={styles.lateness}>
+            {lateness}
+          </Text>
+        </View>
+      </CaptionedCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: {
+    gap: spacing.sm,
+    marginHorizontal: -spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.wash,
+  },
+  heading: { ...row, gap: spacing.sm, paddingHorizontal: spacing.md },
+  strip: { flexGrow: 0 },
+  // The room below is for the cards' shadow.
+  cards: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  card: { flexGrow: 1, width: CARD_WIDTH, marginHorizontal: spacing.sm },
+  lateness: { color: tones.amber.text },
+});

@@ -1,0 +1,68 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { DiscardSheet } from '@/components/editor/DiscardSheet';
+import { openEditor } from '@/services/navigation';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { hasUnsavedWork, type Draft } from '@/domain/drafts';
+import { quoted } from '@/domain/text';
+import { discardEdit, useDraftStore } from '@/stores/edit';
+import { useLoadStore } from '@/stores/library/loadStore';
+import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
+import { tellIfFails } from '@/stores/screen/messageStore';
+import { findWish } from '@/stores/library/libraryStore';
+
+export function UnreadableNotice(): ReactElement | null {
+  const count = useLoadStore((state) => state.unreadable);
+  const seen = useSettingsStore((settings) => settings.unreadableSeen);
+  if (count === 0 || count === seen) return null;
+  const [records, were] =
+    count === 1 ? ['1 saved record', 'It was'] : [`${count} saved records`, 'They were'];
+  return (
+    <Notice
+      text={`${records} couldn't be read. ${were} set aside untouched, and everything else opened.`}
+    >
+      <Button
+        kind="outlined"
+        label="Got it"
+        onPress={() => tellIfFails(changeSetting('unreadableSeen', count))}
+      />
+    </Notice>
+  );
+}
+
+/** Offers again the drafts that the app was closed on. */
+export function DraftNotices(): ReactElement {
+  // Out of sight it must not follow the draft, which changes with each keystroke in the editor.
+  const focused = useIsFocused();
+  const drafts = useDraftStore((state) => (focused ? state.drafts : undefined));
+  return (
+    <>
+      {drafts?.filter(hasUnsavedWork).map((draft) => (
+        <DraftNotice key={draft.id} draft={draft} />
+      ))}
+    </>
+  );
+}
+
+function DraftNotice({ draft: { id, isNew, changes } }: { draft: Draft }): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const name = (changes.name ?? findWish(id)?.name ?? '').trim();
+  const subject = name === '' ? 'a wish' : quoted(name);
+  return (
+    <Notice
+      tone="blue"
+      text={`You were ${isNew ? 'adding' : 'editing'} ${subject} and haven't saved it yet.`}
+    >
+      <Button label="Continue" onPress={() => openEditor(id, isNew)} />
+      <Button kind="plain" label="Discard" onPress={() => setAsking(true)} />
+      {asking && (
+        <DiscardSheet
+          isNew={isNew}
+          onDiscard={() => tellIfFails(discardEdit(id))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,96 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openView } from '@/services/navigation';
+import { BudgetMeter, spokenSpending } from '@/components/planner/BudgetMeter';
+import { CaptionedCard } from '@/components/ui/CaptionedCard';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { countWishes } from '@/domain/text';
+import type { Wishlist } from '@/domain/types';
+import { useSpending } from '@/hooks/useSpending';
+import { deviceLocale } from '@/services/device/locale';
+import { centered, outline, radius, row, sizes, spacing } from '@/theme';
+import type { ListStep } from '@/components/lists/ListMenu';
+import { ListTag } from '@/components/lists/ListTag';
+
+const SPOKEN_ACTIONS = [
+  { name: 'rename', label: 'Rename' },
+  { name: 'delete', label: 'Delete' },
+];
+
+interface Props {
+  list: Wishlist;
+  /** None while the wishes load. */
+  count: number | null;
+  imagePath: string | null;
+  onMenu: (list: Wishlist, firstStep: ListStep) => void;
+}
+
+/** The name is never cut: two lists may differ only in their last word. */
+export const ListCard = memo(function ListCard(props: Props): ReactElement {
+  const { list, count, imagePath, onMenu } = props;
+  const held = count === null ? '…' : countWishes(count, deviceLocale());
+  const spending = useSpending(list);
+  return (
+    <>
+      <CaptionedCard
+        name={list.name}
+        imagePath={imagePath}
+        aria-label={[list.name, held, spending && spokenSpending(spending)]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => openView(list.id)}
+        onLongPress={() => onMenu(list, 'menu')}
+        accessibilityActions={SPOKEN_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onMenu(list, nativeEvent.actionName as ListStep)
+        }
+      >
+        <View style={styles.title}>
+          <ListTag tag={list.tag} />
+          <Text variant="strong" style={styles.name}>
+            {list.name}
+          </Text>
+        </View>
+        <View style={styles.facts}>
+          <Text variant="small" quiet>
+            {held}
+          </Text>
+          {spending && <BudgetMeter spending={spending} />}
+        </View>
+      </CaptionedCard>
+      <Touchable
+        aria-label={`Options for ${list.name}`}
+        onPress={() => onMenu(list, 'menu')}
+        style={styles.options}
+      >
+        <Icon name="ellipsis-horizontal" size={sizes.smallIcon} />
+      </Touchable>
+    </>
+  );
+});
+
+export function NewListCard({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <Touchable shrinks aria-label="New list" onPress={onPress} style={styles.newCard}>
+      <Icon name="add" size={spacing.xxl} />
+      <Text variant="strong">New list</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { ...row, alignItems: 'flex-start', gap: spacing.xs },
+  name: { flexShrink: 1 },
+  facts: { gap: spacing.xs, paddingTop: spacing.xs, paddingEnd: spacing.lg },
+  options: { ...centered, position: 'absolute', end: spacing.sm, bottom: spacing.xs },
+  newCard: {
+    ...outline,
+    ...centered,
+    flexGrow: 1,
+    minHeight: sizes.tile,
+    borderStyle: 'dashed',
+    borderRadius: radius.card,
+  },
+});

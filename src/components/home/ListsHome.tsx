@@ -1,0 +1,146 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { BackupSuggestion, RecoveryNotice } from '@/components/backup/BackupNotices';
+import { RestoreButton } from '@/components/backup/RestoreButton';
+import { AddWishSheet } from '@/components/capture/AddWishSheet';
+import { openView } from '@/services/navigation';
+import { DecideStrip } from './DecideStrip';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { ALL_WISHES, summarizeLists, wishesIn } from '@/domain/lists';
+import { countWishes } from '@/domain/text';
+import type { Wishlist } from '@/domain/types';
+import { useColumns } from '@/hooks/useColumns';
+import { useLists, useWishes, useWishesReady } from '@/hooks/useLibrary';
+import { deviceLocale } from '@/services/device/locale';
+import { useLoadStore } from '@/stores/library/loadStore';
+import { cardBox, cardShadow, row, sizes, spacing } from '@/theme';
+import { BannerSlot } from './BannerSlot';
+import { DraftNotices, UnreadableNotice } from './HomeNotices';
+import { ListCard, NewListCard } from './ListCard';
+import { ListEditor } from '@/components/lists/ListEditor';
+import { ListMenu, type ListStep } from '@/components/lists/ListMenu';
+
+/** Stands after the lists, for the card that makes another. */
+const NEW_LIST = { id: 'new' } as const;
+
+export function ListsHome(): ReactElement {
+  const starting = useLoadStore((state) => state.phase === 'starting');
+  const ready = useWishesReady();
+  const lists = useLists();
+  const wishes = useWishes();
+  const columns = useColumns();
+  const summaries = useMemo(() => (ready ? summarizeLists(wishes) : null), [ready, wishes]);
+  const cards = useMemo(() => (lists.length > 0 ? [...lists, NEW_LIST] : []), [lists]);
+  const [creating, setCreating] = useState(false);
+  const [menu, setMenu] = useState<{ list: Wishlist; firstStep: ListStep } | null>(null);
+  const onMenu = useCallback(
+    (list: Wishlist, firstStep: ListStep) => setMenu({ list, firstStep }),
+    []
+  );
+  const create = (): void => setCreating(true);
+
+  if (starting) {
+    return (
+      <Screen>
+        <Skeleton />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <FlatList
+        key={columns}
+        data={cards}
+        numColumns={columns}
+        initialNumToRender={3}
+        windowSize={3}
+        contentContainerStyle={styles.page}
+        ListHeaderComponent={<Top count={ready ? wishes.length : null} />}
+        ListEmptyComponent={ready ? <FirstList onCreate={create} /> : null}
+        ListFooterComponent={<BackupSuggestion />}
+        ListFooterComponentStyle={styles.cell}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            {'name' in item ? (
+              <ListCard
+                list={item}
+                count={summaries && (summaries.get(item.id)?.count ?? 0)}
+                imagePath={summaries?.get(item.id)?.imagePath ?? null}
+                onMenu={onMenu}
+              />
+            ) : (
+              <NewListCard onPress={create} />
+            )}
+          </View>
+        )}
+      />
+      <BannerSlot />
+      {creating && <ListEditor onClose={() => setCreating(false)} />}
+      {menu && ready && (
+        <ListMenu {...menu} wishes={wishesIn(wishes, menu.list.id)} onClose={() => setMenu(null)} />
+      )}
+    </Screen>
+  );
+}
+
+/** All that stands above the cards. There is no `count` while the wishes load. */
+function Top({ count }: { count: number | null }): ReactElement {
+  const [adding, setAdding] = useState(false);
+  const held = count === null ? '…' : countWishes(count, deviceLocale());
+  return (
+    <View style={styles.top}>
+      <Text variant="display" role="heading">
+        Wishlists
+      </Text>
+      <UnreadableNotice />
+      <RecoveryNotice />
+      {count !== null && <DraftNotices />}
+      <Touchable
+        shrinks
+        aria-label={`All wishes, ${held}`}
+        onPress={() => openView(ALL_WISHES)}
+        style={styles.all}
+      >
+        <Icon name="heart-outline" />
+        <View style={styles.allWords}>
+          <Text variant="subheading">All wishes</Text>
+          <Text variant="small" quiet>
+            {held}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={sizes.smallIcon} />
+      </Touchable>
+      <Button kind="dashed" icon="add" label="Add a wish" onPress={() => setAdding(true)} />
+      <DecideStrip />
+      {adding && <AddWishSheet onClose={() => setAdding(false)} />}
+    </View>
+  );
+}
+
+function FirstList({ onCreate }: { onCreate: () => void }): ReactElement {
+  return (
+    <EmptyState
+      icon="gift-outline"
+      title="No wishlists yet"
+      text="Make one for a birthday, a room or a hobby. It stays on this device."
+      action="Create"
+      onPress={onCreate}
+    >
+      <RestoreButton />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, padding: spacing.sm },
+  top: { gap: spacing.md, padding: spacing.sm },
+  all: { ...cardBox, ...cardShadow, ...row, gap: spacing.sm, padding: spacing.md },
+  allWords: { ...row, flex: 1, flexWrap: 'wrap', justifyContent: 'space-between' },
+  cell: { padding: spacing.sm },
+});

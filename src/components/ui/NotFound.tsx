@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+import { Skeleton } from './Skeleton';
+import { useWishesReady } from '@/hooks/useLibrary';
+import { goHome } from '@/services/navigation';
+
+/** Stands in for a screen whose subject is missing. Until the wishes have loaded, it may not be. */
+export function NotFound({ what }: { what: 'Wish' | 'List' | 'Page' }): ReactElement {
+  const ready = useWishesReady();
+  return (
+    <Screen>
+      {ready ? (
+        <EmptyState
+          icon="help-outline"
+          title={`${what} not found`}
+          text="It may have been deleted."
+          action="Back to lists"
+          onPress={goHome}
+        />
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
+}

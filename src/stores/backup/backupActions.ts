@@ -1,0 +1,133 @@
+import { planRestore } from '@/domain/backup';
+import type { Settings, Wish } from '@/domain/types';
+import type { SettingRecord } from '@/schemas/records';
+import {
+  picturesOf,
+  picturesOfUnreadable,
+  SAVED_TABLES,
+  type Contents,
+} from '@/services/backup/contents';
+import { pausesOf, type Job } from '@/services/backup/job';
+import type { CheckedBackup } from '@/services/backup/readBackup';
+import { imageFiles } from '@/services/images/files';
+import { extensionOf, newFileName } from '@/services/images/names';
+import { notifications } from '@/services/reminders/notifications';
+import { tables } from '@/services/storage/tables';
+import { changeLibrary } from '../library/changeLibrary';
+import { releasePictures } from '../library/pictureCleanup';
+import { allLists, allWishes, useLibraryStore } from '../library/libraryStore';
+import { afterOpening, writeInTurn } from '../library/loadStore';
+import { changeSettings, useSettingsStore } from '../preferences/settingsStore';
+import { changeView, useViewStore } from '../preferences/viewStore';
+
+/** The user's choices. The other settings are about this one device. */
+const PREFERENCES: readonly (keyof Settings)[] = [
+  'defaultCurrency',
+  'defaultSort',
+  'layout',
+  'remindersOn',
+  'reminderTime',
+  'lastListId',
+];
+
+/** Everything that a backup holds, once the changes under way are stored. */
+export function currentContents(): Promise<Contents> {
+  return writeInTurn(async () => {
+    const { lists, wishes, histories } = useLibraryStore.getState();
+    const settings = useSettingsStore.getState();
+    const unreadable = SAVED_TABLES.map((name) => [name, [...tables[name].unreadableLines]]);
+    return {
+      lists,
+      wishes,
+      prices: [...histories.values()],
+      settings: PREFERENCES.map((id) => ({ id, value: settings[id] }) as SettingRecord),
+      views: Object.values(useViewStore.getState()).filter((view) => view !== undefined),
+      unreadable: Object.fromEntries(unreadable),
+    };
+  });
+}
+
+function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at += 1;
+  return at === a.length && at === b.length;
+}
+
+/**
+ * Stores the pictures that the restore needs, each under the name that its record gives it unless
+ * another picture has that name. Resolves to the names that had to change.
+ */
+async function restorePictures(
+  backup: CheckedBackup,
+  written: string[],
+  job: Job
+): Promise<Map<string, string>> {
+  const pause = pausesOf(job);
+  const present = new Set(await imageFiles.list());
+  const coming = picturesOf(planRestore(useLibraryStore.getState(), backup.contents).putWishes);
+  const lost = [...picturesOf(allWishes()), ...picturesOfUnreadable(backup.contents)].filter(
+    (name) => !present.has(name)
+  );
+  const renamed = new Map<string, string>();
+  const needed = new Set([...coming, ...lost]);
+  const pictures = [...backup.pictures].filter(([name]) => needed.has(name));
+  for (const [at, [name, read]] of pictures.entries()) {
+    job.onProgress(at, pictures.length);
+    await pause();
+    const bytes = await read();
+    const held = present.has(name) ? await imageFiles.read(name) : null;
+    if (held && sameBytes(held, bytes)) continue;
+    if (held) renamed.set(name, newFileName(extensionOf(name)));
+    const storedAs = renamed.get(name) ?? name;
+    await imageFiles.write(storedAs, bytes);
+    written.push(storedAs);
+  }
+  job.onProgress(1, 1);
+  await pause();
+  return renamed;
+}
+
+/** Before the lists, or a restore that stops in between would never take the settings. */
+async function restoreChoices({ contents, createdAt }: CheckedBackup): Promise<void> {
+  if (allLists().length > 0) return;
+  const preferences = contents.settings.filter(({ id }) => PREFERENCES.includes(id));
+  const settings: Partial<Settings> = Object.fromEntries(
+    preferences.map(({ id, value }) => [id, value])
+  );
+  // A new phone has not been asked yet. If it refuses, the reminders switch themselves off.
+  if (settings.remindersOn) await notifications.requestPermission().catch(() => false);
+  await changeSettings({ ...settings, lastBackupAt: createdAt });
+  for (const view of contents.views) await changeView(view.id, view);
+}
+
+/**
+ * Adds what the backup holds, pictures first, and resolves to how many wishes were added or
+ * updated. Cancel works until the records are reached. After any stop, restoring again finishes.
+ */
+export async function restoreBackup(backup: CheckedBackup, job: Job): Promise<number> {
+  const { contents } = backup;
+  const written: string[] = [];
+  try {
+    await afterOpening();
+    const renamed = await restorePictures(backup, written, job);
+    await restoreChoices(backup);
+    const withItsPicture = (wish: Wish): Wish => {
+      const imagePath = wish.imagePath && renamed.get(wish.imagePath);
+      return imagePath ? { ...wish, imagePath } : wish;
+    };
+    const { batch } = await changeLibrary(
+      (library) => {
+        const plan = planRestore(library, contents);
+        return { ...plan, putWishes: plan.putWishes.map(withItsPicture) };
+      },
+      { broughtIn: true }
+    );
+    await writeInTurn(async () => {
+      for (const name of SAVED_TABLES) await tables[name].setAside(contents.unreadable[name]);
+    });
+    return batch.putWishes.length;
+  } catch (error) {
+    await releasePictures(written);
+    throw error;
+  }
+}

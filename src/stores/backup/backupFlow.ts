@@ -1,0 +1,161 @@
+// The steps of backing up and of restoring. They outlive the screen that began them.
+import { create } from 'zustand';
+import { countWishes } from '@/domain/text';
+import type { Instant } from '@/domain/types';
+import { SAVED_TABLES } from '@/services/backup/contents';
+import type { Job } from '@/services/backup/job';
+import { readBackup, type CheckedBackup } from '@/services/backup/readBackup';
+import { BackupRefusal } from '@/services/backup/refusals';
+import { writeBackup } from '@/services/backup/writeBackup';
+import { deviceLocale } from '@/services/device/locale';
+import { pickFile } from '@/services/files/pickFile';
+import type { OutgoingFile } from '@/services/files/types';
+import { tables } from '@/services/storage/tables';
+import { currentContents, restoreBackup } from './backupActions';
+import { saveFailureText, showMessage, tellIfFails } from '../screen/messageStore';
+import { changeSetting } from '../preferences/settingsStore';
+
+export interface Holdings {
+  createdAt: Instant;
+  lists: number;
+  wishes: number;
+  pictures: number;
+}
+
+export interface MadeBackup extends Holdings {
+  file: OutgoingFile;
+  /** The device failed to read some of its records at all, so they are not in the file. */
+  partial: boolean;
+}
+
+type Work = 'writing' | 'checking' | 'restoring';
+
+export type BackupStep =
+  | { name: Work; percent: number }
+  | { name: 'made'; made: MadeBackup; failure?: string }
+  | { name: 'shared'; made: MadeBackup }
+  | { name: 'checked'; backup: CheckedBackup; failure?: string }
+  | { name: 'notMade' | 'refused'; failure: string };
+
+export const useBackupFlow = create<{ step: BackupStep | null }>(() => ({ step: null }));
+
+const show = (step: BackupStep | null): void => useBackupFlow.setState({ step });
+
+/** What leaving the present step must undo: work under way, or a file no longer needed. */
+let stopWork = (): void => undefined;
+let dropFile = (): void => undefined;
+
+export function closeBackupFlow(): void {
+  stopWork();
+  dropFile();
+  dropFile = () => undefined;
+  show(null);
+}
+
+function begin(name: Work): Job {
+  const controller = new AbortController();
+  stopWork = () => controller.abort();
+  let shown = 0;
+  show({ name, percent: shown });
+  return {
+    signal: controller.signal,
+    onProgress(done, total) {
+      const percent = Math.floor((100 * done) / total);
+      if (percent !== shown && !controller.signal.aborted)
+        show({ name, percent: (shown = percent) });
+    },
+  };
+}
+
+export const PARTIAL_BACKUP = "Some stored records can't be read just now, and are not in it.";
+
+/** Call it only when the file is known, or said by the user, to have left the app. */
+export async function noteBackupKept(made: MadeBackup, text: string): Promise<void> {
+  closeBackupFlow();
+  showMessage(made.partial ? `${text} ${PARTIAL_BACKUP}` : text);
+  await tellIfFails(changeSetting('lastBackupAt', made.createdAt));
+}
+
+export async function backUp(): Promise<void> {
+  closeBackupFlow();
+  const job = begin('writing');
+  try {
+    const contents = await currentContents();
+    if (job.signal.aborted) return;
+    const now = new Date();
+    const { file, pictures } = await writeBackup(contents, now, job);
+    if (job.signal.aborted) return file.discard();
+    dropFile = file.discard;
+    const made = {
+      file,
+      createdAt: now.toISOString(),
+      lists: contents.lists.length,
+      wishes: contents.wishes.length,
+      pictures,
+      partial: SAVED_TABLES.some((name) => tables[name].unreadableKeys.size > 0),
+    };
+    if (file.saveToFolder) return show({ name: 'made', made });
+    await file.share();
+    await noteBackupKept(made, "The backup went to your browser's downloads.");
+  } catch (error) {
+    if (!job.signal.aborted) show({ name: 'notMade', failure: saveFailureText(error) });
+  }
+}
+
+export async function saveBackup(made: MadeBackup): Promise<void> {
+  try {
+    if (await made.file.saveToFolder?.()) await noteBackupKept(made, 'Backup saved.');
+  } catch {
+    const failure = "Couldn't save it there. The folder may be full, or have this file already.";
+    show({ name: 'made', made, failure });
+  }
+}
+
+export async function shareBackup(made: MadeBackup): Promise<void> {
+  // The app that takes the file may read it long after the sheet has closed.
+  dropFile = () => undefined;
+  try {
+    await made.file.share();
+    show({ name: 'shared', made });
+  } catch {
+    show({ name: 'made', made, failure: "Couldn't open the share sheet." });
+  }
+}
+
+export function offerBackupAgain(made: MadeBackup): void {
+  show({ name: 'made', made });
+}
+
+export async function chooseBackup(): Promise<void> {
+  const file = await pickFile().catch(() => {
+    show({ name: 'refused', failure: new BackupRefusal('unreadable').message });
+  });
+  if (!file) return;
+  closeBackupFlow();
+  dropFile = file.release;
+  const job = begin('checking');
+  try {
+    const backup = await readBackup(file, job);
+    if (!job.signal.aborted) show({ name: 'checked', backup });
+  } catch (error) {
+    const refusal = error instanceof BackupRefusal ? error : new BackupRefusal('altered');
+    if (!job.signal.aborted) show({ name: 'refused', failure: refusal.message });
+  }
+}
+
+export async function restore(backup: CheckedBackup): Promise<void> {
+  const job = begin('restoring');
+  try {
+    const wishes = await restoreBackup(backup, job);
+    if (!job.signal.aborted) closeBackupFlow();
+    showMessage(
+      wishes > 0
+        ? `Restored ${countWishes(wishes, deviceLocale())}.`
+        : 'Restored. This device had every wish in the backup already.'
+    );
+  } catch (error) {
+    if (job.signal.aborted) return;
+    const failure = `${saveFailureText(error, 'restored')} Nothing is lost.`;
+    show({ name: 'checked', backup, failure });
+  }
+}

@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+import { recoverFromSecondCopy, refreshSecondCopy } from '@/services/backup/secondCopy';
+import { useLibraryStore } from '../library/libraryStore';
+import { writeInTurn } from '../library/loadStore';
+import { useSettingsStore } from '../preferences/settingsStore';
+import { useViewStore } from '../preferences/viewStore';
+
+export const useRecoveryStore = create(() => ({ recovered: false }));
+
+/** The first step of a load. Its failure must fail the load, or pictures would look like strays. */
+export async function recoverIfReset(): Promise<void> {
+  if (await recoverFromSecondCopy()) useRecoveryStore.setState({ recovered: true });
+}
+
+// The last run may have been stopped before it could refresh the copy.
+let stale = true;
+
+export function watchCopiedRecords(): () => void {
+  const stops = [useLibraryStore, useSettingsStore, useViewStore].map((store) =>
+    store.subscribe(() => (stale = true))
+  );
+  return () => stops.forEach((stop) => stop());
+}
+
+/** For when the app leaves the foreground. After a failure it tries again the next time. */
+export async function refreshCopyIfStale(): Promise<void> {
+  await writeInTurn(async () => {
+    if (!stale) return;
+    await refreshSecondCopy();
+    stale = false;
+  }).catch(() => undefined);
+}

@@ -1,0 +1,79 @@
+import { create } from 'zustand';
+import type { Library } from '@/domain/batch';
+import { inListOrder, recoveredLists } from '@/domain/lists';
+import type { PriceHistory, Wish, Wishlist } from '@/domain/types';
+import { newestFirst, withWishes } from '@/domain/wishes';
+import { runInSlices } from '@/services/runInSlices';
+import { tables } from '@/services/storage/tables';
+import { restAfterLongWork } from '@/services/timeSlices';
+
+/** Mirrors storage: a record shows here only once it is stored. Change it with `changeLibrary`. */
+export const useLibraryStore = create<Library>(() => ({
+  lists: [],
+  wishes: [],
+  wishById: new Map(),
+  histories: new Map(),
+}));
+
+export const allLists = (): readonly Wishlist[] => useLibraryStore.getState().lists;
+
+export const allWishes = (): readonly Wish[] => useLibraryStore.getState().wishes;
+
+export function findList(id: string | null | undefined): Wishlist | undefined {
+  return allLists().find((list) => list.id === id);
+}
+
+export function findWish(id: string): Wish | undefined {
+  return useLibraryStore.getState().wishById.get(id);
+}
+
+/** By id. Null is a record that has gone. */
+export interface StoredChanges {
+  lists: Map<string, Wishlist | null>;
+  wishes: Map<string, Wish | null>;
+  histories: Map<string, PriceHistory | null>;
+}
+
+function applyTo<Item>(
+  records: Map<string, Item>,
+  changes: Map<string, Item | null>
+): Map<string, Item> {
+  changes.forEach((record, id) => (record === null ? records.delete(id) : records.set(id, record)));
+  return records;
+}
+
+/** Shows what has been stored, in one step. */
+export async function showStored({ lists, wishes, histories }: StoredChanges): Promise<void> {
+  const next = { ...useLibraryStore.getState() };
+  if (lists.size > 0) {
+    const byId = new Map(next.lists.map((list) => [list.id, list]));
+    next.lists = inListOrder([...applyTo(byId, lists).values()]);
+  }
+  if (wishes.size > 0) {
+    next.wishes = await runInSlices(withWishes(next, wishes));
+    // In place: a copy would cost more than all the rest of a save. `wishes` is what to watch.
+    applyTo(next.wishById as Map<string, Wish>, wishes);
+  }
+  if (histories.size > 0) next.histories = applyTo(new Map(next.histories), histories);
+  if (lists.size + wishes.size + histories.size > 0) useLibraryStore.setState(next);
+}
+
+export async function loadLists(): Promise<void> {
+  const lists = await tables.lists.read();
+  useLibraryStore.setState({ lists: inListOrder([...lists.values()]) });
+}
+
+export async function loadWishes(): Promise<void> {
+  const wishById = await tables.wishes.read();
+  const { unreadableKeys, layout } = tables.wishes;
+  if (unreadableKeys.size === layout.keys.length) throw new Error('No wishes can be read');
+  const histories = await tables.prices.read(await tables.prices.keysInUse());
+  const wishes = await restAfterLongWork(() => newestFirst([...wishById.values()]));
+  useLibraryStore.setState({ wishes, wishById, histories });
+}
+
+/** Gives a list to every wish whose own could not be read. */
+export function recoverLists(): void {
+  const recovered = recoveredLists(allLists(), allWishes());
+  if (recovered.length > 0) useLibraryStore.setState({ lists: [...allLists(), ...recovered] });
+}
