@@ -2,7 +2,8 @@ import { isCurrencyCode } from './currencies';
 import { currenciesOfTypedSign } from './currencySigns';
 import { LIMITS } from './limits';
 import { formatMoney, separatorsOf } from './money';
-import { toAsciiDigits } from './text';
+import { singleLine } from './text';
+import { inPlainCharacters, numberFrom, splitAmount } from './writtenAmount';
 
 export type TypedAmount =
   | {
@@ -23,16 +24,6 @@ const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 
 const refuse = (message: string): TypedAmount => ({ ok: false, message });
 
-function inPlainCharacters(text: string): string {
-  return toAsciiDigits(text.normalize('NFKC'))
-    .replace(/[\u200b-\u200f\u061c\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(/[’٬]/g, "'")
-    .replace(/、/g, ',')
-    .replace(/[٫。]/g, '.')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
-
 function meaningsOf(sign: string): string[] {
   const code = sign.toUpperCase();
   return isCurrencyCode(code) ? [code] : currenciesOfTypedSign(sign);
@@ -51,14 +42,6 @@ function signsIn(affix: string): string[] {
   return text.match(/\p{Sc}|[^\s\p{Sc}]+/gu) ?? [];
 }
 
-function splitAtDecimal(digits: string, localeGroup: string): [whole: string, fraction: string] {
-  const at = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
-  const mark = digits.charAt(at);
-  const repeated = digits.indexOf(mark) !== at;
-  const grouping = at < 0 || repeated || (mark === localeGroup && GROUPED.test(digits));
-  return grouping ? [digits, ''] : [digits.slice(0, at), digits.slice(at + 1)];
-}
-
 /** Reads a price as people type it. Empty text is no price. */
 export function readTypedAmount(text: string, locale: string): TypedAmount {
   if (text.trim() === '') return { ok: true, amount: null, currency: null, currencies: [] };
@@ -67,24 +50,23 @@ export function readTypedAmount(text: string, locale: string): TypedAmount {
   }
   const { group, decimal } = separatorsOf(locale);
   const notANumber = refuse(`Enter a number, such as 24${decimal === ',' ? ',' : '.'}50`);
-  // Normalizing would turn the ² of "10²" into a digit.
-  if (text.length > LONGEST || /\p{No}/u.test(text)) return notANumber;
+  if (text.length > LONGEST) return notANumber;
 
   // The dot of "Rs.499" belongs to the sign.
-  const plain = inPlainCharacters(text).replace(/^(\p{L}{1,3})\./u, '$1 ');
+  const plain = singleLine(inPlainCharacters(text)).replace(/^(\p{L}{1,3})\./u, '$1 ');
   const [, before = '', digits, after = ''] = PARTS.exec(plain) ?? [];
   if (digits === undefined) return notANumber;
   if (/[-−–]/.test(before)) return refuse("An amount can't be negative");
 
   const signs = [before, after].flatMap(signsIn);
   const currencies = sharedMeanings(signs);
-  const [whole, fraction] = splitAtDecimal(digits, group);
+  const { whole, fraction } = splitAmount(digits, (mark) => mark === group);
   const wellFormed = (/^\d*$/.test(whole) || GROUPED.test(whole)) && /^\d*$/.test(fraction);
   if (!wellFormed || signs.some((sign) => meaningsOf(sign).length === 0)) return notANumber;
   if (signs.length > 0 && currencies.length === 0) return refuse('Use one currency');
   if (fraction.length > 2) return refuse('Use at most 2 decimals');
 
-  const amount = Number(`0${whole.replace(/\D/g, '')}.${fraction}`);
+  const amount = numberFrom({ whole, fraction });
   if (amount > LIMITS.price)
     return refuse(`The most is ${formatMoney(LIMITS.price, '', locale).trim()}`);
   const [only = null, other] = currencies;

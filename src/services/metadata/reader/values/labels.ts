@@ -1,23 +1,18 @@
+import { DETAIL_WORDS } from '@/domain/detailWords';
 import type { Findings } from '../findings';
 import { keyOf } from './words';
 
 export type LabelledField = 'brands' | 'colors' | 'sizes';
 
 const LONGEST_LABEL = 24;
-const LABELS: Record<LabelledField, string> = {
-  brands: `brand brandname manufacturer vendor designer marke hersteller marque fabricant marca
-    fabricante produttore merk fabrikant marka producent producător gyártó značka výrobce výrobca
-    proizvođač üretici varumärke tillverkare mærke merke produsent tuotemerkki valmistaja kaubamärk
-    tootja merek thươnghiệu бренд производитель виробник марка торговаямарка торговамарка
-    κατασκευαστής מותג יצרן ブランド ブランド名 メーカー メーカー名 品牌 브랜드 제조사`,
-  colors: `color colour farbe couleur coloris colore cor kleur kolor barva farba färg farve farge
-    väri renk цвет колір カラー 色 颜色 顏色`,
-  sizes: `size shoesize größe groesse taille pointure talla taglia tamanho maat rozmiar velikost
-    storlek størrelse koko beden размер розмір サイズ 尺码 尺碼`,
+const LABELS: Record<LabelledField, readonly string[]> = {
+  brands: [...DETAIL_WORDS.brand, 'vendor', 'designer'],
+  colors: DETAIL_WORDS.color,
+  sizes: DETAIL_WORDS.size,
 };
 const FIELD_OF_LABEL = new Map(
   Object.entries(LABELS).flatMap(([field, labels]) =>
-    labels.split(/\s+/).map((label) => [keyOf(label), field as LabelledField])
+    labels.map((label) => [keyOf(label), field as LabelledField])
   )
 );
 

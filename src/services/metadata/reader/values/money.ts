@@ -1,6 +1,6 @@
 import { isCurrencyCode } from '@/domain/currencies';
-import { toAsciiDigits } from '@/domain/text';
 import { currenciesOfSign } from '@/domain/currencySigns';
+import { inPlainCharacters, numberFrom, splitAmount } from '@/domain/writtenAmount';
 
 /** A number in a line of text, with the currency sign or code beside it, if any. */
 export interface Figure {
@@ -10,7 +10,7 @@ export interface Figure {
   after: string;
 }
 
-const NUMBER = /\d{1,3}(?:[ '’]\d{3}(?!\d))+(?:[.,]\d{1,2})?|\d+(?:[.,]\d+)*|[.]\d\d(?!\d)/g;
+const NUMBER = /\d{1,3}(?:[ ']\d{3}(?!\d))+(?:[.,]\d{1,2})?|\d+(?:[.,]\d+)*|[.]\d\d(?!\d)/g;
 const NO_CENTS = /^(?:[.,:] ?[-–—]{1,2}|\/-)/;
 // "118, 99 TL", alone or after its label. In a sentence the same comma would part two numbers.
 const GAP_BEFORE_CENTS = /^((?:\D{0,4}|\D*: ?\D{0,4})\d[\d.,]*?) ?([.,]) ?(\d\d)(?=\D*$)/;
@@ -49,11 +49,8 @@ export function signStarting(text: string): string {
 
 /** The numbers in a short line, such as "Was 40 €, now 29 €". */
 export function figuresIn(line: string): Figure[] {
-  const text = toAsciiDigits(line)
-    .replace(/[٫．]/g, '.')
-    .replace(/[٬，]/g, ',')
-    .replace(/[\u200e\u200f]/g, '')
-    .replace(/\s+/g, ' ')
+  const text = inPlainCharacters(line)
+    .replace(/ {2,}/g, ' ')
     .replace(GAP_BEFORE_CENTS, '$1$2$3')
     .replace(
       /(\d) ?([€$])(\d\d)(?![\d.,])/,
@@ -89,15 +86,5 @@ export function figuresIn(line: string): Figure[] {
  * ways, so `groups` says whether that mark separates thousands.
  */
 export function numberOf(digits: string, groups: (mark: string) => boolean = () => true): number {
-  const compact = digits.replace(/[ '’]/g, '');
-  const marks = compact.match(/[.,]/g) ?? [];
-  const last = marks.at(-1);
-  if (last === undefined) return Number(compact);
-  const cut = compact.lastIndexOf(last);
-  const [whole, tail] = [compact.slice(0, cut), compact.slice(cut + 1)];
-  if (marks.length > 1 && marks[0] === last) {
-    return tail.length === 3 ? Number(compact.replace(/[.,]/g, '')) : NaN;
-  }
-  const grouped = tail.length === 3 && /^[1-9]\d{0,2}$/.test(whole) && groups(last);
-  return Number(`${whole.replace(/[.,]/g, '')}${grouped ? '' : '.'}${tail}`);
+  return numberFrom(splitAmount(digits, groups));
 }
