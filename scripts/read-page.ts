@@ -6,7 +6,8 @@ import { explainPage } from '../src/services/metadata/reader/explain';
 
 async function describe(read: typeof readPage, file: string, url: string): Promise<object> {
   try {
-    return await read({ bytes: await readFile(file), contentType: 'text/html', url });
+    const bytes = await readFile(file);
+    return await read({ bytes, contentType: 'text/html', url, otherImages: true });
   } catch (error) {
     if (error instanceof MetadataError) return { error: error.message };
     throw error;

@@ -23,6 +23,8 @@ export const NO_DETAILS: FetchedMetadata = {
   size: null,
   category: null,
   otherPrices: [],
+  inStock: null,
+  otherImages: [],
 };
 
 function untilCancelled(signal: AbortSignal): Promise<never> {
@@ -46,7 +48,7 @@ export function localMetadataSource(first: LocalReply = 'empty'): LocalMetadataS
       const reply = await next;
       if (reply === 'hang') return untilCancelled(signal);
       if (typeof reply === 'object') return { ...NO_DETAILS, ...reply };
-      throw new MetadataError(reply === 'timeout' ? 'failed' : reply);
+      throw new MetadataError(reply);
     },
   };
 }

@@ -4,11 +4,12 @@ import type { FetchedMetadata, Money, PricePoint, Wish } from './types';
 import type { WishChanges } from './wishes';
 
 /** Why a page gave nothing. `skipped` was never asked for, as its shop had refused twice. */
-export type PageFailure = 'offline' | 'refused' | 'failed' | 'empty' | 'skipped';
+export type PageFailure = 'offline' | 'refused' | 'timeout' | 'failed' | 'empty' | 'skipped';
 
 export const CHECK_FAILURES: Record<PageFailure, string> = {
   offline: "You're offline",
   refused: 'The shop refused to show the page',
+  timeout: 'The page took too long',
   failed: "The page is gone, or didn't load",
   empty: 'The page shows no price',
   skipped: 'Not asked, as the shop had refused twice',

@@ -94,6 +94,12 @@ export interface FetchedMetadata {
   category: string | null;
   /** Up to three more believable prices, where the page disagrees with itself. */
   otherPrices: PagePrice[];
+  /** False only where the page says so of the linked variant, or of every offer. */
+  inStock: boolean | null;
+  /** Up to eight more pictures of the product, best first. Empty unless the load asked for them. */
+  otherImages: string[];
+  /** The address that was read, where a redirect led to another page than the one asked for. */
+  redirectedTo?: string;
 }
 
 export interface Settings {

@@ -13,6 +13,8 @@ const PAGE: FetchedMetadata = {
   size: null,
   category: 'home',
   otherPrices: [],
+  inStock: null,
+  otherImages: [],
 };
 const url = 'https://a.test/p/oak-bench';
 

@@ -16,6 +16,7 @@ const chairPage = (title = 'Oak Chair', image = '/oak.jpg') => `<html><head>
 
 const FAILED = { reason: 'failed', message: "Couldn't load details." };
 const REFUSED = { ...FAILED, reason: 'refused' };
+const TIMEOUT = { ...FAILED, reason: 'timeout' };
 
 let shop: Shop;
 beforeEach(async () => {
@@ -46,6 +47,13 @@ describe('a page that loads', () => {
 
     const { imageUrl } = await load(short).finally(other.close);
     expect(imageUrl).toBe(`${other.origin}/a.jpg`);
+  });
+
+  it('tells of a redirect to another page, and not of one that only tidies the address', async () => {
+    const chair = shop.page('/chair/', chairPage());
+    expect(await load(shop.redirect('/stool', chair))).toHaveProperty('redirectedTo', chair);
+    expect(await load(shop.redirect('/chair', chair))).not.toHaveProperty('redirectedTo');
+    expect(await load(`${chair}#reviews`)).not.toHaveProperty('redirectedTo');
   });
 
   it.each([
@@ -132,6 +140,8 @@ it('gives only the image for a link straight to one', async () => {
     size: null,
     category: null,
     otherPrices: [],
+    inStock: null,
+    otherImages: [],
   });
 });
 
@@ -179,7 +189,7 @@ describe('a load that fails', () => {
     expect(failed).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);
     await loading;
-    expect(failed).toHaveBeenCalledWith(expect.objectContaining(REFUSED));
+    expect(failed).toHaveBeenCalledWith(expect.objectContaining(TIMEOUT));
   });
 
   it('counts the reading in those 10 seconds', async () => {
@@ -194,7 +204,7 @@ describe('a load that fails', () => {
     const signal = await reading;
 
     await jest.advanceTimersByTimeAsync(10_000);
-    expect(await outcome).toMatchObject(REFUSED);
+    expect(await outcome).toMatchObject(TIMEOUT);
     expect(signal?.aborted).toBe(true);
   });
 

@@ -2,8 +2,10 @@ const NOT_LOADED = "Couldn't load details.";
 
 export const METADATA_MESSAGES = {
   offline: "You're offline — enter details manually.",
-  /** The shop turned the app away: a wall, a queue, a sign-in page, such a status, or silence. */
+  /** The shop turned the app away: a wall, a queue, a sign-in page, or such a status. */
   refused: NOT_LOADED,
+  /** Loading and reading the page took longer than the deadline. */
+  timeout: NOT_LOADED,
   /** The page is gone, broken or out of reach, which says nothing about the shop's other pages. */
   failed: NOT_LOADED,
   empty: 'No details found.',

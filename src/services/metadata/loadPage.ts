@@ -1,13 +1,17 @@
 import type { FetchedMetadata } from '@/domain/types';
 import { MetadataError, type MetadataFailure } from './errors';
-import { metadataSource } from './source';
+import { metadataSource, type PageOptions } from './source';
 
 export type LinkOutcome =
   { details: FetchedMetadata; failure?: undefined } | { details: null; failure: MetadataFailure };
 
 /** One page, with no picture. Never rejects, so check `signal.aborted` first. */
-export function loadPage(url: string, signal: AbortSignal): Promise<LinkOutcome> {
-  return metadataSource.load(url, signal).then(
+export function loadPage(
+  url: string,
+  signal: AbortSignal,
+  options?: PageOptions
+): Promise<LinkOutcome> {
+  return metadataSource.load(url, signal, options).then(
     (details) => ({ details }),
     (error: unknown) => ({
       details: null,

@@ -1,4 +1,5 @@
 import { isAxiosError } from 'axios';
+import { linkKey } from '@/domain/links';
 import type { FetchedMetadata } from '@/domain/types';
 import { isOffline } from '@/services/device/network';
 import { loadBytes } from '@/services/http/loadBytes';
@@ -6,9 +7,14 @@ import { withDeadline } from '@/services/http/withDeadline';
 import { MetadataError, PageMovedError } from './errors';
 import { PAGE_BYTE_LIMIT, readPage } from './reader';
 
+export interface PageOptions {
+  /** Also find the product's other pictures. None of them is requested. */
+  otherImages?: boolean;
+}
+
 export interface MetadataSource {
   /** Rejects with a `MetadataError`. After Cancel it rejects too, so check `signal.aborted` first. */
-  load(url: string, signal: AbortSignal): Promise<FetchedMetadata>;
+  load(url: string, signal: AbortSignal, options?: PageOptions): Promise<FetchedMetadata>;
 }
 
 const PAGE_REQUEST = {
@@ -34,17 +40,23 @@ function pictureOnly(imageUrl: string): FetchedMetadata {
     size: null,
     category: null,
     otherPrices: [],
+    inStock: null,
+    otherImages: [],
   };
 }
+
+const pageKeyOf = (link: string): string => linkKey(new URL(link).href.replace(/#.*/, ''));
 
 async function loadOnce(
   address: string,
   pastedUrl: string,
-  signal: AbortSignal
+  signal: AbortSignal,
+  options?: PageOptions
 ): Promise<FetchedMetadata> {
   const { bytes, contentType, url } = await loadBytes(address, { ...PAGE_REQUEST, signal });
   if (contentType === null || PAGE_TYPE.test(contentType)) {
-    return readPage({ bytes, contentType, url, pastedUrl }, signal);
+    const details = await readPage({ ...options, bytes, contentType, url, pastedUrl }, signal);
+    return pageKeyOf(url) === pageKeyOf(pastedUrl) ? details : { ...details, redirectedTo: url };
   }
   if (PICTURE_TYPE.test(contentType)) return pictureOnly(url);
   throw new MetadataError('failed');
@@ -58,11 +70,12 @@ function asMetadataError(cause: unknown): MetadataError {
 
 async function loadFollowingRefreshes(
   pastedUrl: string,
-  signal: AbortSignal
+  signal: AbortSignal,
+  options?: PageOptions
 ): Promise<FetchedMetadata> {
   for (let address = pastedUrl, refreshes = 0; ; refreshes += 1) {
     try {
-      return await loadOnce(address, pastedUrl, signal);
+      return await loadOnce(address, pastedUrl, signal, options);
     } catch (error) {
       if (!(error instanceof PageMovedError) || refreshes === MOST_REFRESHES) {
         throw asMetadataError(error);
@@ -73,15 +86,15 @@ async function loadFollowingRefreshes(
 }
 
 export const metadataSource: MetadataSource = {
-  async load(pastedUrl, signal) {
+  async load(pastedUrl, signal, options) {
     if (await isOffline()) throw new MetadataError('offline');
 
     // One deadline covers every request and the reading.
     return withDeadline(PAGE_REQUEST.timeoutMs, signal, (stop) =>
-      loadFollowingRefreshes(pastedUrl, stop)
+      loadFollowingRefreshes(pastedUrl, stop, options)
     ).catch((cause: unknown) => {
       if (cause instanceof MetadataError) throw cause;
-      throw new MetadataError(signal.aborted ? 'failed' : 'refused', { cause });
+      throw new MetadataError(signal.aborted ? 'failed' : 'timeout', { cause });
     });
   },
 };

@@ -29,6 +29,8 @@ describe('the order of sources', () => {
       size: null,
       category: null,
       otherPrices: [],
+      inStock: null,
+      otherImages: [],
     });
   });
 

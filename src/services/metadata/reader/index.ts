@@ -13,6 +13,8 @@ export interface LoadedPage {
   url: string;
   /** The address as pasted, which may choose a variant. */
   pastedUrl?: string;
+  /** Whether to find the product's other pictures too, which takes longer. */
+  otherImages?: boolean;
 }
 
 export function htmlOf(page: LoadedPage): Steps<string> {

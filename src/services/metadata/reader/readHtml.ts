@@ -43,6 +43,8 @@ export function detailsOf(page: Page, product: Product): FetchedMetadata {
     size: product.size?.value ?? null,
     category: product.category?.value ?? null,
     otherPrices: product.otherPrices,
+    inStock: null,
+    otherImages: [],
   };
 }
 
