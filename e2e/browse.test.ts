@@ -146,7 +146,13 @@ appTest(
 );
 
 const INFORMING = [
-  { name: 'Mat', price: 29, amountPaid: 25, status: 'purchased', decisionDate: '2027-01-13' },
+  {
+    name: 'Mat',
+    price: 29,
+    paid: { amount: 25, currency: 'EUR' },
+    status: 'purchased',
+    decisionDate: '2027-01-13',
+  },
   { name: 'Rug', price: 80, targetDate: '2027-03-01', status: 'considering' },
   { name: 'Desk', price: 300, priceComfort: 400, decisionDate: '2027-01-04' },
   { name: 'Lamp', price: 45, url: 'https://heron.test/l', decisionDate: '2027-01-13' },

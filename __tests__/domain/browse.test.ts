@@ -178,8 +178,8 @@ test('totals are exact, per status and currency, and a purchase counts what was 
     { price: 3, status: 'considering' },
     { status: 'paused' },
     { price: 9, status: 'purchased' },
-    { price: 9, amountPaid: 0, status: 'purchased' },
-    { amountPaid: 4, currency: 'GBP', status: 'purchased' }
+    { price: 9, paid: { amount: 0, currency: 'EUR' }, status: 'purchased' },
+    { paid: { amount: 4, currency: 'GBP' }, status: 'purchased' }
   );
   expect(run(wishes).totals).toEqual({
     wanted: [

@@ -77,13 +77,13 @@ test.each([
 });
 
 test('what was paid goes when a wish leaves Purchased', async () => {
-  await app.changeWish(LAMP.id, { status: 'purchased', amountPaid: 35 });
+  await app.changeWish(LAMP.id, { status: 'purchased', paid: { amount: 35, currency: 'EUR' } });
   await app.changeWish(LAMP.id, { size: 'L' });
-  expect(app.findWish(LAMP.id)?.amountPaid).toBe(35);
+  expect(app.findWish(LAMP.id)?.paid?.amount).toBe(35);
 
   await app.changeWish(LAMP.id, { status: 'wanted' });
 
-  expect(app.findWish(LAMP.id)).toMatchObject({ amountPaid: null, purchasedAt: null });
+  expect(app.findWish(LAMP.id)).toMatchObject({ paid: null, purchasedAt: null });
 });
 
 describe('price history', () => {
@@ -109,7 +109,7 @@ describe('price history', () => {
 
 describe('Undo', () => {
   test('puts back every field, stamp and price history', async () => {
-    await app.changeWish(LAMP.id, { status: 'purchased', amountPaid: 30 });
+    await app.changeWish(LAMP.id, { status: 'purchased', paid: { amount: 30, currency: 'EUR' } });
     const before = app.allWishes().map((wish) => ({ ...wish, updatedAt: expect.any(String) }));
     const change = app.changeWishes([LAMP.id, PEN.id], { status: 'paused', price: 5 });
     await app.offerUndo(change, { text: 'Paused' });

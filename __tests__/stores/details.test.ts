@@ -14,7 +14,12 @@ const STOOL = {
 
 let app: App;
 beforeEach(async () => {
-  const lamp = { ...LAMP, category: 'Lighting', status: 'purchased', amountPaid: 35 } as const;
+  const lamp = {
+    ...LAMP,
+    category: 'Lighting',
+    status: 'purchased',
+    paid: { amount: 35, currency: 'EUR' },
+  } as const;
   app = await startWith({ lists: [DESK], wishes: [lamp], settings: { defaultCurrency: 'EUR' } });
   await app.type(NEW_ID, {});
 });

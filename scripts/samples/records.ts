@@ -1,4 +1,5 @@
 // Wishes and lists for tests, benchmarks and screenshots. None of this is in the app.
+import { fullPriceOf } from '@/domain/cost';
 import type { PriceHistory, Settings, Wish, Wishlist } from '@/domain/types';
 import { FORMAT } from '@/schemas/formats';
 import type { SettingRecord } from '@/schemas/records';
@@ -29,16 +30,17 @@ export function sampleList(number: number, fields: Partial<Wishlist> = {}): Wish
   };
 }
 
-/** In list 0 unless told otherwise. A higher number is newer. */
+/** In list 0, and bought at its full price if bought, unless told otherwise. A higher number is newer. */
 export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
   const createdAt = new Date(START + number * 60_000).toISOString();
-  return {
+  const wish: Wish = {
     id: idOf(number),
     wishlistId: sampleList(0).id,
     name: `Wish ${number}`,
     url: null,
     price: null,
     currency: 'EUR',
+    quantity: 1,
     brand: null,
     size: null,
     color: null,
@@ -50,16 +52,22 @@ export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
     status: 'wanted',
     pausedAt: fields.status === 'paused' ? createdAt : null,
     purchasedAt: fields.status === 'purchased' ? createdAt : null,
-    amountPaid: null,
+    paid: null,
+    soldOutOn: null,
+    place: null,
+    rivalGroup: null,
     whyIWantIt: null,
     notes: null,
     imagePath: null,
     pendingImageUrl: null,
+    pendingImageTries: null,
     source: 'manual',
     createdAt,
     updatedAt: createdAt,
     ...fields,
   };
+  if (wish.status === 'purchased' && fields.paid === undefined) wish.paid = fullPriceOf(wish);
+  return wish;
 }
 
 export interface Library {

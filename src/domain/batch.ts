@@ -1,5 +1,5 @@
 import { dayOfInstant } from './dates';
-import { historyAfter } from './priceHistory';
+import { priceHistoryOf, samePrice, withPrice } from './priceHistory';
 import type { Steps } from './steps';
 import type { Instant, PriceHistory, Wish, Wishlist } from './types';
 
@@ -22,26 +22,35 @@ export interface Batch {
   /** A history that the batch does not name follows its wish's price, and goes with the wish. */
   putHistories?: readonly PriceHistory[];
   removeHistories?: readonly string[];
+  /** The user typed the new prices, so each corrects a point of the same day. */
+  pricesTyped?: boolean;
 }
 
-export type FullBatch = Required<Batch>;
+export type FullBatch = Required<Omit<Batch, 'pricesTyped'>>;
 
 const HISTORIES_PER_STEP = 200;
 
 /** The batch with all its parts, and with the changes of price history that it implies. */
 export function* completeBatch(batch: Batch, library: Library, now: Instant): Steps<FullBatch> {
   const { putLists = [], removeLists = [], putWishes = [], removeWishes = [] } = batch;
-  const putHistories = [...(batch.putHistories ?? [])];
-  const removeHistories = [...(batch.removeHistories ?? [])];
-  const named = new Set([...putHistories.map(({ id }) => id), ...removeHistories]);
+  const histories = new Map(batch.putHistories?.map((history) => [history.id, history]));
+  const removed = new Set(batch.removeHistories);
   const today = dayOfInstant(now);
+  let written = 0;
   for (const wish of putWishes) {
     const before = library.wishById.get(wish.id);
-    const history = before && historyAfter(before, wish, library.histories.get(wish.id), today);
-    if (!history || named.has(wish.id)) continue;
-    if (putHistories.push(history) % HISTORIES_PER_STEP === 0) yield;
+    if (!before || samePrice(before, wish)) continue;
+    const { id, price, currency } = before;
+    const former = { price, currency, points: priceHistoryOf(before, library.histories.get(id)) };
+    const points =
+      histories.has(id) || removed.delete(id)
+        ? priceHistoryOf(wish, histories.get(id))
+        : withPrice(former.points, wish, today, batch.pricesTyped === true);
+    histories.set(id, { id, points, former });
+    if ((written += 1) % HISTORIES_PER_STEP === 0) yield;
   }
-  for (const id of removeWishes) if (library.histories.has(id)) removeHistories.push(id);
+  for (const id of removeWishes) if (library.histories.has(id)) removed.add(id);
+  const [putHistories, removeHistories] = [[...histories.values()], [...removed]];
   return { putLists, removeLists, putWishes, removeWishes, putHistories, removeHistories };
 }
 
@@ -52,33 +61,4 @@ export function leavesWishWithoutList(batch: FullBatch, { lists, wishes }: Libra
   if (batch.removeLists.length === 0) return false;
   const handled = new Set([...batch.removeWishes, ...batch.putWishes.map(({ id }) => id)]);
   return wishes.some(({ id, wishlistId }) => !listIds.has(wishlistId) && !handled.has(id));
-}
-
-function reverse<Item extends { id: string }>(
-  put: readonly Item[],
-  remove: readonly string[],
-  find: (id: string) => Item | undefined
-): [put: Item[], remove: string[]] {
-  const putBack = remove.flatMap((id) => find(id) ?? []);
-  const added: string[] = [];
-  for (const { id } of put) {
-    const before = find(id);
-    if (before) putBack.push(before);
-    else added.push(id);
-  }
-  return [putBack, added];
-}
-
-/** The batch that takes this one back. `library` is as it was before. */
-export function reverseBatch(batch: FullBatch, { lists, wishById, histories }: Library): FullBatch {
-  const [putLists, removeLists] = reverse(batch.putLists, batch.removeLists, (id) =>
-    lists.find((list) => list.id === id)
-  );
-  const [putWishes, removeWishes] = reverse(batch.putWishes, batch.removeWishes, (id) =>
-    wishById.get(id)
-  );
-  const [putHistories, removeHistories] = reverse(batch.putHistories, batch.removeHistories, (id) =>
-    histories.get(id)
-  );
-  return { putLists, removeLists, putWishes, removeWishes, putHistories, removeHistories };
 }

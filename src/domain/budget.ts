@@ -1,10 +1,11 @@
 import { indexOf } from './browse/keys';
 import { sortEntries } from './browse/sort';
+import { costOf } from './cost';
 import { dayNumber } from './dates';
+import { groupBy } from './groupBy';
 import { memoizeWeakly } from './memoize';
 import { formatBriefly, toCents } from './money';
-import { amountPaidOf } from './status';
-import type { Day, Money, Order, Wish } from './types';
+import type { Day, Money, Order, Status, Wish } from './types';
 
 /** Wishes that a budget leaves out, by why. */
 export interface Uncounted {
@@ -36,14 +37,10 @@ type ByList = Map<string, Wish[]>;
 
 /** The wishes that budgets count, by list. One pass over the library serves every list. */
 const counted = memoizeWeakly((wishes: readonly Wish[]): { purchased: ByList; wanted: ByList } => {
-  const purchased: ByList = new Map();
-  const wanted: ByList = new Map();
-  for (let at = 0; at < wishes.length; at += 1) {
-    const wish = wishes[at] as Wish;
-    const byList = wish.status === 'wanted' ? wanted : wish.status === 'purchased' && purchased;
-    if (byList && !byList.get(wish.wishlistId)?.push(wish)) byList.set(wish.wishlistId, [wish]);
-  }
-  return { purchased, wanted };
+  const byStatus = groupBy(wishes, ({ status }) => status);
+  const byList = (status: Status): ByList =>
+    groupBy(byStatus.get(status) ?? [], ({ wishlistId }) => wishlistId);
+  return { purchased: byList('purchased'), wanted: byList('wanted') };
 });
 
 /** `wishes` is the whole library, so no search or filter changes what is left. */
@@ -51,10 +48,10 @@ export function spendingOf(listId: string, budget: Money, wishes: readonly Wish[
   const uncounted = { noPrice: 0, otherCurrency: 0 };
   let cents = 0;
   for (const wish of counted(wishes).purchased.get(listId) ?? []) {
-    const paid = amountPaidOf(wish);
+    const paid = costOf(wish, 'all');
     if (paid === null) uncounted.noPrice += 1;
-    else if (wish.currency !== budget.currency) uncounted.otherCurrency += 1;
-    else cents += toCents(paid);
+    else if (paid.currency !== budget.currency) uncounted.otherCurrency += 1;
+    else cents += toCents(paid.amount);
   }
   return { budget, spent: cents / 100, left: (toCents(budget.amount) - cents) / 100, uncounted };
 }
@@ -81,7 +78,7 @@ export function fitOf(
   let cents = 0;
   let left = spending.left;
   for (const wish of ranked) {
-    const price = wish.price as number;
+    const price = (costOf(wish, 'all') as Money).amount;
     if (price > left) beyond.push(wish);
     else {
       fitting.push(wish);

@@ -1,4 +1,5 @@
 import { addDays, dayNumber, dayOfInstant } from './dates';
+import { groupBy } from './groupBy';
 import { isDue } from './status';
 import type { Day, Wish } from './types';
 import type { WishChanges } from './wishes';
@@ -18,12 +19,7 @@ export function changesOf(answer: Answer, today: Day): WishChanges {
 
 /** Longest overdue first. `wishes` is newest first, and those of one day stay so. */
 export function dueWishes(wishes: readonly Wish[], today: Day): Wish[] {
-  const byDay = new Map<Day | null, Wish[]>();
-  for (let at = 0; at < wishes.length; at += 1) {
-    const wish = wishes[at] as Wish;
-    if (!isDue(wish, today)) continue;
-    if (!byDay.get(wish.decisionDate)?.push(wish)) byDay.set(wish.decisionDate, [wish]);
-  }
+  const byDay = groupBy(wishes, (wish) => (isDue(wish, today) ? wish.decisionDate : null));
   return ([] as Wish[]).concat(...[...byDay.keys()].sort().map((day) => byDay.get(day) ?? []));
 }
 

@@ -9,6 +9,7 @@ export const TEXT_FIELDS = [
   'url',
   'price',
   'currency',
+  'quantity',
   'brand',
   'size',
   'color',
@@ -17,6 +18,7 @@ export const TEXT_FIELDS = [
   'decisionDate',
   'priceComfort',
   'amountPaid',
+  'paidCurrency',
   'whyIWantIt',
   'notes',
 ] as const;
@@ -51,8 +53,14 @@ export interface Draft {
 }
 
 export function formOf(wish: Wish | undefined, locale: string): WishForm {
+  const values: Partial<Record<TextFieldName, string | number | null>> = {
+    quantity: 1,
+    ...wish,
+    amountPaid: wish?.paid?.amount,
+    paidCurrency: wish?.paid?.currency,
+  };
   const text = TEXT_FIELDS.map((field) => {
-    const value = wish?.[field] ?? '';
+    const value = values[field] ?? '';
     return [field, typeof value === 'number' ? amountAsText(value, locale) : value];
   });
   return {
@@ -102,7 +110,7 @@ export function hasUnsavedWork({ isNew, changes, imagePath, pendingImageUrl }: D
 }
 
 /** Amounts that do not come with the currency, as a price does, but are only measured in it. */
-export const AMOUNTS_IN_CURRENCY = ['priceComfort', 'amountPaid'] as const;
+export const AMOUNTS_IN_CURRENCY = ['priceComfort'] as const;
 
 /** Writes the currency beside each amount in it, which is then an error in any other until mended. */
 function pinnedAmounts(form: WishForm, locale: string): Partial<WishForm> {
@@ -128,7 +136,7 @@ export function withFields(
   const newCurrency = fields.currency !== undefined && fields.currency !== before.currency;
   const form = { ...before, ...(newCurrency && pinnedAmounts(before, locale)), ...fields };
   if (form.status !== 'purchased') form.amountPaid = '';
-  else if (before.status !== 'purchased' && form.currency === saved.currency) {
+  else if (before.status !== 'purchased') {
     form.amountPaid = fields.amountPaid ?? saved.amountPaid;
   }
   return {

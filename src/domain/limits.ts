@@ -8,5 +8,6 @@ export const LIMITS = {
   link: 8192,
   /** What a field takes in at all, in UTF-16 units. Far past every limit, and quick to store. */
   typed: 40_000,
+  quantity: 999,
   price: 999_999_999_999.99,
 } as const;

@@ -1,5 +1,4 @@
 import { formatAmount, formatGap, formatMoney, gapBetween, toCents } from './money';
-import { amountPaidOf } from './status';
 import type { FetchedMetadata, Money, PricePoint, Wish } from './types';
 import type { WishChanges } from './wishes';
 
@@ -102,10 +101,8 @@ export function describeMove(wish: Wish, found: Money, locale: string): string |
   return `${formatGap(gap, found.currency, locale)} ${gap.side === 'under' ? 'lower' : 'higher'}`;
 }
 
-/** What was paid is a fact in its own currency, so a purchase never takes a price in another. */
 export function canTake(wish: Wish, found: Money): boolean {
-  if (priceMove(wish, found) === 'stayed') return false;
-  return found.currency === wish.currency || amountPaidOf(wish) === null;
+  return priceMove(wish, found) !== 'stayed';
 }
 
 /** The comfort that taking this price would leave behind in the old currency. */
@@ -115,14 +112,11 @@ export function strandedComfort({ priceComfort, currency }: Wish, found: Money):
     : { amount: priceComfort, currency };
 }
 
-export const PAID_IN_OTHER_CURRENCY = 'You paid in another currency, so the saved price stays';
-
 /** What the user should know before taking the leading price. */
 export function describeDoubt({ wish, prices }: FoundPrices, locale: string): string | null {
   const [found] = prices;
   const move = priceMove(wish, found);
   if (move === 'stayed') return null;
-  if (!canTake(wish, found)) return PAID_IN_OTHER_CURRENCY;
   const comfort = strandedComfort(wish, found);
   if (comfort)
     return `Clears your price comfort of ${formatMoney(comfort.amount, comfort.currency, locale)}`;
@@ -144,13 +138,12 @@ export function startsTicked(check: PriceCheck): boolean {
   );
 }
 
-/** No amount is carried into another currency, and a purchase goes on costing what it did. */
+/** No amount is carried into another currency. */
 export function takingPrice(wish: Wish, found: Money, newComfort: number | null): WishChanges {
   return {
     price: found.amount,
     currency: found.currency,
     priceComfort: found.currency === wish.currency ? wish.priceComfort : newComfort,
-    amountPaid: amountPaidOf(wish),
   };
 }
 

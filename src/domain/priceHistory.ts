@@ -6,7 +6,7 @@ const LATEST_KEPT = 100;
 
 type Priced = Pick<Wish, 'price' | 'currency'>;
 
-function samePrice(a: Priced | undefined, b: Priced): boolean {
+export function samePrice(a: Priced | undefined, b: Priced): boolean {
   return a?.price === b.price && (b.price === null || a.currency === b.currency);
 }
 
@@ -20,8 +20,9 @@ export function priceHistoryOf(
 ): readonly PricePoint[] {
   const { price, currency, createdAt } = wish;
   if (!stored) return price === null ? [] : [{ day: dayOfInstant(createdAt), price, currency }];
-  const { points } = stored;
-  // A history is written before its wish, so a stop between the two leaves one point too many.
+  const { points, former } = stored;
+  if (former) return samePrice(former, wish) ? former.points : points;
+  // Format 2 kept no former state, and a stop there left one point too many.
   const untaken =
     !samePrice(points[points.length - 1], wish) && samePrice(points[points.length - 2], wish);
   return untaken ? points.slice(0, -1) : points;
@@ -35,19 +36,17 @@ export function droppedFrom(wish: Wish, stored: PriceHistory | undefined): Price
   return earlier.currency === latest.currency && earlier.price > latest.price ? earlier : null;
 }
 
-/** The history to store when a wish changes, or null if its price stays. */
-export function historyAfter(
-  before: Wish,
-  after: Wish,
-  stored: PriceHistory | undefined,
-  today: Day
-): PriceHistory | null {
-  if (samePrice(before, after)) return null;
-  const { id, price, currency } = after;
-  const earlier = priceHistoryOf(before, stored);
-  if (price === null || samePrice(earlier[earlier.length - 1], after))
-    return { id, points: earlier };
-  const points = [...earlier, { day: today, price, currency }];
+/** The points once the price is this one. A `typed` price corrects a point of the same day. */
+export function withPrice(
+  earlier: readonly PricePoint[],
+  { price, currency }: Priced,
+  day: Day,
+  typed: boolean
+): PricePoint[] {
+  const corrects = typed && earlier[earlier.length - 1]?.day === day;
+  const points = earlier.slice(0, corrects ? -1 : undefined);
+  if (price === null || samePrice(points[points.length - 1], { price, currency })) return points;
+  points.push({ day, price, currency });
   points.splice(1, points.length - 1 - LATEST_KEPT);
-  return { id, points };
+  return points;
 }

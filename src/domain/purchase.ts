@@ -1,10 +1,9 @@
 import { dateOf, dayOfInstant } from './dates';
-import { amountPaidOf } from './status';
 import type { Day, Wish } from './types';
 import type { WishChanges } from './wishes';
 
 export interface PurchaseFacts {
-  /** None goes back to the price. */
+  /** None is "not given". */
   amount: number | null;
   day: Day;
 }
@@ -13,10 +12,10 @@ export function purchaseDayOf({ purchasedAt, updatedAt }: Wish): Day {
   return dayOfInstant(purchasedAt ?? updatedAt);
 }
 
-/** Only what the user changed: an amount left as it was goes on following the price. */
+/** A day left as it was keeps its time. */
 export function correctedPurchase(wish: Wish, { amount, day }: PurchaseFacts): WishChanges {
   return {
-    ...(amount !== amountPaidOf(wish) && { amountPaid: amount }),
+    paid: amount === null ? null : { amount, currency: (wish.paid ?? wish).currency },
     ...(day !== purchaseDayOf(wish) && { purchasedAt: dateOf(day).toISOString() }),
   };
 }

@@ -18,11 +18,6 @@ export function isDue({ status, decisionDate }: Wish, today: Day): boolean {
   return status !== 'purchased' && decisionDate !== null && decisionDate <= today;
 }
 
-/** In the wish's currency. It is the price until the user corrects it, and none unless Purchased. */
-export function amountPaidOf({ status, amountPaid, price }: Wish): number | null {
-  return status === 'purchased' ? (amountPaid ?? price) : null;
-}
-
 type Stamped = Pick<Wish, 'status' | 'pausedAt' | 'purchasedAt'>;
 
 /** Entering Paused or Purchased stamps it, staying keeps the stamp, and leaving clears it. */

@@ -4,8 +4,12 @@ export type Status = (typeof STATUSES)[number];
 export const PRIORITIES = [1, 2, 3] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
-export const SORTS = ['score', 'newest', 'price', 'decisionDate', 'name'] as const;
+export const SORTS = ['score', 'newest', 'price', 'decisionDate', 'name', 'myOrder'] as const;
 export type Sort = (typeof SORTS)[number];
+
+/** What may be pressing about a wish, most pressing first. */
+export const SIGNALS = ['soldOut', 'due', 'dropped', 'underComfort'] as const;
+export type Signal = (typeof SIGNALS)[number];
 
 export type Layout = 'grid' | 'list';
 
@@ -36,8 +40,11 @@ export interface Wish {
   wishlistId: string;
   name: string;
   url: string | null;
+  /** For one, as is the comfort. Both are in `currency`. */
   price: number | null;
   currency: string;
+  /** A whole number from 1. */
+  quantity: number;
   brand: string | null;
   size: string | null;
   color: string | null;
@@ -49,14 +56,22 @@ export interface Wish {
   status: Status;
   pausedAt: Instant | null;
   purchasedAt: Instant | null;
-  /** In the wish's currency, and only while Purchased. With none, the price is what was paid. */
-  amountPaid: number | null;
+  /** For all of the quantity, and only while Purchased. None is "not given", never the price. */
+  paid: Money | null;
+  /** The day on which its page was seen to say so, until one says otherwise. */
+  soldOutOn: Day | null;
+  /** Where the user has put it in My order, as a key that sorts as text. None until it is moved. */
+  place: string | null;
+  /** Shared by the wishes of one list of which only one is to be bought. */
+  rivalGroup: string | null;
   whyIWantIt: string | null;
   notes: string | null;
   /** A file name in the images folder. Never a full path: iOS moves that folder on update. */
   imagePath: string | null;
   /** The address of a picture still to fetch, which then takes the place of `imagePath`. */
   pendingImageUrl: string | null;
+  /** How many fetches of that picture have been begun and not finished. None is 0. */
+  pendingImageTries: number | null;
   source: 'manual' | 'link';
   createdAt: Instant;
   updatedAt: Instant;
@@ -74,6 +89,11 @@ export interface PriceHistory {
   id: string;
   /** Oldest first. */
   points: readonly PricePoint[];
+  /**
+   * The wish's price and points before its last change of price. A history is written before its
+   * wish, so these are the true points of a wish that a stop has left at that price.
+   */
+  former?: Pick<Wish, 'price' | 'currency'> & { points: readonly PricePoint[] };
 }
 
 export interface PagePrice {
@@ -106,6 +126,8 @@ export interface Settings {
   defaultCurrency: string;
   defaultSort: Sort;
   layout: Layout;
+  /** The grid has more columns, of little but pictures. */
+  smallTiles: boolean;
   remindersOn: boolean;
   /** HH:mm on the device's clock. */
   reminderTime: string;
@@ -135,6 +157,8 @@ export interface Filters {
   categories: string[];
   statuses: Status[];
   priorities: Priority[];
+  priceUpTo: Money | null;
+  signals: Signal[];
 }
 
 export interface Order {

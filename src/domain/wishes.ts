@@ -1,49 +1,95 @@
+import { fullPriceOf } from './cost';
 import { statusStamps } from './status';
 import type { Steps } from './steps';
-import type { Instant, Wish } from './types';
+import type { Day, Instant, Wish } from './types';
 
-/** What the editor sets; the rest of a wish is identity and stamps. */
-export type WishFields = Omit<
-  Wish,
-  | 'id'
-  | 'pausedAt'
-  | 'purchasedAt'
-  | 'imagePath'
-  | 'pendingImageUrl'
-  | 'source'
-  | 'createdAt'
-  | 'updatedAt'
->;
+/** What a wish is without, until something other than the editor's form sets it. */
+const UNSET = {
+  soldOutOn: null,
+  place: null,
+  rivalGroup: null,
+  imagePath: null,
+  pendingImageUrl: null,
+  pendingImageTries: null,
+} satisfies Partial<Wish>;
 
-export type WishChanges = Partial<
-  WishFields & Pick<Wish, 'imagePath' | 'pendingImageUrl' | 'pausedAt' | 'purchasedAt'>
->;
+type Identity = 'id' | 'source' | 'createdAt' | 'updatedAt';
 
+/** What the editor's form sets. */
+export type WishFields = Omit<Wish, Identity | 'pausedAt' | 'purchasedAt' | keyof typeof UNSET>;
+
+export type WishChanges = Partial<Omit<Wish, Identity>>;
+
+/** A purchase starts at its full price unless `paid` is given, even as null. */
 export function newWish(
-  fields: WishFields & Pick<Wish, 'id' | 'source'> & WishChanges,
+  fields: Omit<WishFields, 'paid'> & Pick<Wish, 'id' | 'source'> & WishChanges,
   now: Instant
 ): Wish {
-  const { id, amountPaid, imagePath = null, pendingImageUrl = null, ...rest } = fields;
+  const { id, paid = fullPriceOf(fields), ...rest } = fields;
   return {
     id,
+    ...UNSET,
     ...rest,
     ...statusStamps(undefined, fields.status, now),
-    amountPaid: fields.status === 'purchased' ? amountPaid : null,
-    imagePath,
-    pendingImageUrl,
+    paid: fields.status === 'purchased' ? paid : null,
     createdAt: now,
     updatedAt: now,
   };
 }
 
-/** Stamps follow the status unless they are given, and what was paid goes with Purchased. */
+/**
+ * What hangs on a field follows it, unless it is given too: stamps and the amount paid follow the
+ * status, rivals the list, "sold out" the link, and the count of tries the picture to fetch.
+ */
 export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
-  const { status = wish.status } = changes;
-  const stamps = status === wish.status ? undefined : statusStamps(wish, status, now);
-  const changed = Object.assign({ ...wish }, stamps, changes);
-  changed.updatedAt = now;
-  if (status !== 'purchased') changed.amountPaid = null;
+  const changed = Object.assign({ ...wish }, changes);
+  if (changed.status !== wish.status) {
+    Object.assign(changed, statusStamps(wish, changed.status, now));
+    changed.paid = fullPriceOf(changed);
+  }
+  if (changed.wishlistId !== wish.wishlistId) changed.rivalGroup = null;
+  if (changed.url !== wish.url) changed.soldOutOn = null;
+  if (changed.pendingImageUrl !== wish.pendingImageUrl) changed.pendingImageTries = null;
+  Object.assign(changed, changes).updatedAt = now;
+  if (changed.status !== 'purchased') changed.paid = null;
   return changed;
+}
+
+/** A fresh, Wanted wish for the same thing. Each field is named, so a new one must be decided. */
+export function copyOf(wish: Wish, id: string, now: Instant, today: Day): Wish {
+  const unlessPast = (day: Day | null): Day | null => (day !== null && day < today ? null : day);
+  return {
+    id,
+    wishlistId: wish.wishlistId,
+    name: wish.name,
+    url: wish.url,
+    price: wish.price,
+    currency: wish.currency,
+    quantity: wish.quantity,
+    brand: wish.brand,
+    size: wish.size,
+    color: wish.color,
+    category: wish.category,
+    targetDate: unlessPast(wish.targetDate),
+    decisionDate: unlessPast(wish.decisionDate),
+    priority: wish.priority,
+    priceComfort: wish.priceComfort,
+    status: 'wanted',
+    pausedAt: null,
+    purchasedAt: null,
+    paid: null,
+    soldOutOn: wish.soldOutOn,
+    place: null,
+    rivalGroup: null,
+    whyIWantIt: wish.whyIWantIt,
+    notes: wish.notes,
+    imagePath: null,
+    pendingImageUrl: wish.pendingImageUrl,
+    pendingImageTries: null,
+    source: wish.source,
+    createdAt: now,
+    updatedAt: now,
+  };
 }
 
 function byNewest(a: Wish, b: Wish): number {

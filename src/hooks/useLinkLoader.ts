@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
 import { shopOf } from '@/domain/links';
 import { loadPage, type LinkOutcome } from '@/services/metadata/loadPage';
+import { useJob } from './useJob';
 
 export interface LinkLoader {
   /** The shop being read, while one is. */
@@ -11,25 +11,11 @@ export interface LinkLoader {
 }
 
 export function useLinkLoader(): LinkLoader {
-  const [shop, setShop] = useState<string | null>(null);
-  const current = useRef<AbortController>(null);
-
-  useEffect(() => () => current.current?.abort(), []);
-
-  const cancel = (): void => {
-    current.current?.abort();
-    setShop(null);
-  };
-
-  const load = async (url: string): Promise<LinkOutcome | null> => {
-    current.current?.abort();
-    const { signal } = (current.current = new AbortController());
-    setShop(shopOf(url));
-    const outcome = await loadPage(url, signal);
-    if (signal.aborted) return null;
-    setShop(null);
-    return outcome;
-  };
-
+  const { progress: shop, start, cancel } = useJob<string>();
+  const load = (url: string): Promise<LinkOutcome | null> =>
+    start(shopOf(url), async (signal) => {
+      const outcome = await loadPage(url, signal);
+      return signal.aborted ? null : outcome;
+    });
   return { shop, load, cancel };
 }

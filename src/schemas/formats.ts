@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { LIMITS } from '@/domain/limits';
 import { longestRaw, withoutPiledMarks } from '@/domain/text';
+import { draftRecord } from './draftRecord';
 import {
-  draftRecord,
   priceHistoryRecord,
   reminderRecord,
   settingRecord,
@@ -12,7 +12,7 @@ import {
 } from './records';
 
 /** The format that this release writes, in storage and in backups. */
-export const FORMAT = 2;
+export const FORMAT = 3;
 
 const SCHEMAS = {
   lists: wishlistRecord,
@@ -27,7 +27,7 @@ const SCHEMAS = {
 export type RecordKind = keyof typeof SCHEMAS;
 export type RecordOf<Kind extends RecordKind> = z.infer<(typeof SCHEMAS)[Kind]>;
 
-type Upgrade = Partial<Record<RecordKind, (record: object) => object>>;
+type Upgrade = Partial<Record<RecordKind, (record: Record<string, unknown>) => object>>;
 
 /** Format 1 took names with any number of accents on one letter, which take seconds to draw. */
 function withDrawableName(wish: { name?: unknown }): object {
@@ -37,12 +37,23 @@ function withDrawableName(wish: { name?: unknown }): object {
 }
 
 /**
+ * Before format 3, a purchase had a bare amount in the wish's currency, or else cost its price.
+ * Every wish written since has a quantity, which tells the two apart.
+ */
+function withOwnPayment(wish: Record<string, unknown>): object {
+  if (wish.status !== 'purchased' || 'quantity' in wish) return wish;
+  const amount = wish.amountPaid ?? wish.price ?? null;
+  return { ...wish, paid: amount === null ? null : { amount, currency: wish.currency } };
+}
+
+/**
  * By the format that they lead to. Storage is never rewritten just to upgrade it, so records of
  * several formats stand side by side, and a step must leave a later record as it is. A new field
  * that may be empty needs no step.
  */
 const UPGRADES: Record<number, Upgrade> = {
   2: { wishes: withDrawableName, drafts: (draft) => ({ pagePrices: [], ...draft }) },
+  3: { wishes: withOwnPayment },
 };
 
 const STEPS = Object.values(UPGRADES);
@@ -54,6 +65,7 @@ export function readRecord<Kind extends RecordKind>(
 ): RecordOf<Kind> | undefined {
   if (typeof raw !== 'object' || raw === null) return undefined;
   let record = raw;
-  for (let at = 0; at < STEPS.length; at += 1) record = STEPS[at]?.[kind]?.(record) ?? record;
+  for (let at = 0; at < STEPS.length; at += 1)
+    record = STEPS[at]?.[kind]?.(record as Record<string, unknown>) ?? record;
   return SCHEMAS[kind].safeParse(record).data as RecordOf<Kind> | undefined;
 }

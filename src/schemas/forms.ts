@@ -5,7 +5,7 @@ import { AMOUNTS_IN_CURRENCY, type WishForm } from '@/domain/drafts';
 import { LIMITS } from '@/domain/limits';
 import { readLink } from '@/domain/links';
 import { memoize } from '@/domain/memoize';
-import { fitsWithin, longestRaw, tidyName, withoutPiledMarks } from '@/domain/text';
+import { fitsWithin, longestRaw, tidyName, toAsciiDigits, withoutPiledMarks } from '@/domain/text';
 import { readTypedAmount } from '@/domain/typedAmount';
 import { PRIORITIES, STATUSES } from '@/domain/types';
 import type { WishFields } from '@/domain/wishes';
@@ -36,6 +36,15 @@ export const daySchema = z
   .refine((value) => value === '' || isDay(value), 'Enter a whole date, with a four-digit year')
   .transform(orNull);
 
+const WHOLE_NUMBER = `Enter a whole number from 1 to ${LIMITS.quantity}`;
+
+export const quantitySchema = z
+  .string()
+  .transform((typed) => toAsciiDigits(typed).trim())
+  .refine((typed) => /^\d+$/.test(typed), WHOLE_NUMBER)
+  .transform(Number)
+  .refine((quantity) => quantity >= 1 && quantity <= LIMITS.quantity, WHOLE_NUMBER);
+
 function refuse(context: z.RefinementCtx, message: string): never {
   context.addIssue({ code: 'custom', message });
   return z.NEVER;
@@ -47,7 +56,7 @@ export const linkSchema = z.string().transform((value, context) => {
   return reading.ok ? reading.url : refuse(context, reading.message);
 });
 
-const AMOUNT_FIELDS = ['price', ...AMOUNTS_IN_CURRENCY] as const;
+const AMOUNT_FIELDS = ['price', ...AMOUNTS_IN_CURRENCY, 'amountPaid'] as const;
 
 /** "GBP", "JPY or CNY", "USD, CAD or the like". */
 function nameCurrencies(codes: string[]): string {
@@ -81,6 +90,7 @@ export const wishFormSchema = memoize((locale: string): z.ZodType<WishFields, Wi
       url: linkSchema,
       price: z.string(),
       currency: z.string().refine(isCurrencyCode, 'Choose a currency'),
+      quantity: quantitySchema,
       brand: detailSchema,
       size: detailSchema,
       color: detailSchema,
@@ -90,6 +100,7 @@ export const wishFormSchema = memoize((locale: string): z.ZodType<WishFields, Wi
       priority: z.literal(PRIORITIES),
       priceComfort: z.string(),
       amountPaid: z.string(),
+      paidCurrency: z.string(),
       status: z.enum(STATUSES),
       whyIWantIt: noteSchema,
       notes: noteSchema,
@@ -97,19 +108,23 @@ export const wishFormSchema = memoize((locale: string): z.ZodType<WishFields, Wi
     .superRefine(
       (form, context) => {
         for (const field of AMOUNT_FIELDS) {
-          const message = amountFault(form[field], form.currency, locale);
+          const currency = (field === 'amountPaid' && form.paidCurrency) || form.currency;
+          const message = amountFault(form[field], currency, locale);
           if (message) context.addIssue({ code: 'custom', message, path: [field] });
         }
       },
       // An amount's error must not wait until every other field is right.
       { when: () => true }
     )
-    .transform((form) => ({
-      ...form,
-      price: amountOf(form.price, locale),
-      priceComfort: amountOf(form.priceComfort, locale),
-      amountPaid: amountOf(form.amountPaid, locale),
-    }))
+    .transform(({ amountPaid, paidCurrency, ...form }) => {
+      const amount = amountOf(amountPaid, locale);
+      return {
+        ...form,
+        price: amountOf(form.price, locale),
+        priceComfort: amountOf(form.priceComfort, locale),
+        paid: amount === null ? null : { amount, currency: paidCurrency || form.currency },
+      };
+    })
 );
 
 export const listFormSchema = z.object({ name: name(LIMITS.listName), tag: z.string().nullable() });

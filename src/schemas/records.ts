@@ -1,11 +1,9 @@
 // Stored records in today's format. They check shape, not form rules: what one release saved must
 // open in the next, even if a limit tightens or a currency leaves ISO 4217.
 import { z } from 'zod';
-import { TEXT_FIELDS, type Draft, type TextFieldName } from '@/domain/drafts';
 import {
-  PRIORITIES,
+  SIGNALS,
   SORTS,
-  STATUSES,
   type PriceHistory,
   type ScheduledReminder,
   type Settings,
@@ -13,31 +11,33 @@ import {
   type Wish,
   type Wishlist,
 } from '@/domain/types';
+import {
+  amount,
+  currency,
+  day,
+  fileName,
+  id,
+  instant,
+  money,
+  optional,
+  priority,
+  source,
+  status,
+  text,
+  type Shape,
+} from './fields';
 
-/** An empty value may be left out of a stored record. */
-const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
-
-const id = z.string().regex(/^[\w-]+$/);
-const text = optional(z.string());
-const instant = z.iso.datetime({ precision: 3 });
-const day = z.iso.date();
-const amount = z.number().nonnegative();
-const currency = z.string().length(3);
-const fileName = z.string().regex(/^\w[\w.-]*$/);
-const priority = z.literal(PRIORITIES);
-const status = z.enum(STATUSES);
 const sort = z.enum(SORTS);
-const source = z.enum(['manual', 'link']);
 
 export const wishlistRecord: z.ZodType<Wishlist> = z.object({
   id,
   name: z.string(),
   tag: text,
-  budget: optional(z.object({ amount, currency })),
+  budget: optional(money),
   createdAt: instant,
   updatedAt: instant,
   sortIndex: z.int(),
-});
+} satisfies Shape<Wishlist>);
 
 const wish = z.object({
   id,
@@ -46,6 +46,7 @@ const wish = z.object({
   url: text,
   price: optional(amount),
   currency,
+  quantity: z.int().positive().default(1),
   brand: text,
   size: text,
   color: text,
@@ -57,44 +58,56 @@ const wish = z.object({
   status,
   pausedAt: optional(instant),
   purchasedAt: optional(instant),
-  amountPaid: optional(amount),
+  paid: optional(money),
+  soldOutOn: optional(day),
+  place: text,
+  rivalGroup: optional(id),
   whyIWantIt: text,
   notes: text,
   imagePath: optional(fileName),
   pendingImageUrl: text,
+  pendingImageTries: optional(z.int()),
   source,
   createdAt: instant,
   updatedAt: instant,
-});
+} satisfies Shape<Wish>);
 
 // Checking wishes is most of start-up. Where code cannot be generated, zod keeps its usual parser.
 export const wishRecord: z.ZodType<Wish> = z.compile(wish);
 
+const points = z.array(z.object({ day, price: amount, currency }));
+
 export const priceHistoryRecord: z.ZodType<PriceHistory> = z.compile(
-  z.object({ id, points: z.array(z.object({ day, price: amount, currency })) })
+  z.object({
+    id,
+    points,
+    former: z.object({ price: optional(amount), currency, points }).optional(),
+  } satisfies Shape<PriceHistory>)
 );
 
 export type SettingRecord = {
   [Name in keyof Settings]: { id: Name; value: Settings[Name] };
 }[keyof Settings];
 
-const setting = <Name extends keyof Settings>(name: Name, value: z.ZodType<Settings[Name]>) =>
-  z.object({ id: z.literal(name), value });
+const SETTINGS: Shape<Settings> = {
+  defaultCurrency: currency,
+  defaultSort: sort,
+  layout: z.enum(['grid', 'list']),
+  smallTiles: z.boolean(),
+  remindersOn: z.boolean(),
+  reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  lastListId: optional(id),
+  unreadableSeen: z.int(),
+  remindersRefused: z.boolean(),
+  remindersOffered: z.boolean(),
+  lastBackupAt: optional(instant),
+  backupDismissedAt: optional(instant),
+  sparedPictures: z.array(z.string()),
+};
 
-export const settingRecord: z.ZodType<SettingRecord> = z.union([
-  setting('defaultCurrency', currency),
-  setting('defaultSort', sort),
-  setting('layout', z.enum(['grid', 'list'])),
-  setting('remindersOn', z.boolean()),
-  setting('reminderTime', z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
-  setting('lastListId', optional(id)),
-  setting('unreadableSeen', z.int()),
-  setting('remindersRefused', z.boolean()),
-  setting('remindersOffered', z.boolean()),
-  setting('lastBackupAt', optional(instant)),
-  setting('backupDismissedAt', optional(instant)),
-  setting('sparedPictures', z.array(z.string())),
-]);
+export const settingRecord = z.union(
+  Object.entries(SETTINGS).map(([name, value]) => z.object({ id: z.literal(name), value }))
+) as z.ZodType<SettingRecord>;
 
 export const viewRecord: z.ZodType<ViewPrefs> = z.object({
   id,
@@ -103,6 +116,8 @@ export const viewRecord: z.ZodType<ViewPrefs> = z.object({
     categories: z.array(z.string()),
     statuses: z.array(status),
     priorities: z.array(priority),
+    priceUpTo: optional(money),
+    signals: z.array(z.enum(SIGNALS)).default([]),
   }),
 });
 
@@ -110,25 +125,4 @@ export const reminderRecord: z.ZodType<ScheduledReminder> = z.object({
   wishId: id,
   notificationId: z.string(),
   fireAt: instant,
-});
-
-const typedText = Object.fromEntries(TEXT_FIELDS.map((field) => [field, z.string()]));
-const typedFields = z
-  .object({ ...(typedText as Record<TextFieldName, z.ZodString>), priority, status })
-  .partial();
-
-export const draftRecord: z.ZodType<Draft> = z.object({
-  id,
-  isNew: z.boolean(),
-  source,
-  changes: typedFields,
-  loaded: typedFields,
-  imagePath: fileName.nullable().optional(),
-  pendingImageUrl: text,
-  imageFromWebsite: z.boolean(),
-  websiteImageUrl: text,
-  pagePrices: z.array(z.object({ price: amount, currency: optional(currency) })),
-  suggestedCategory: text,
-  awaitingPhoto: z.boolean(),
-  updatedAt: instant,
 });

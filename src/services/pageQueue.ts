@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/groupBy';
 import { shopOf } from '@/domain/links';
 import type { PageFailure } from '@/domain/priceCheck';
 import type { FetchedMetadata } from '@/domain/types';
@@ -11,14 +12,8 @@ export type PageOutcome =
 
 /** The items of each link of each shop. The shop with most links takes longest, so it is first. */
 function byShop<Item extends { url: string }>(items: readonly Item[]): Map<string, Item[]>[] {
-  const shops = new Map<string, Map<string, Item[]>>();
-  for (const item of items) {
-    const shop = shopOf(item.url);
-    const links = shops.get(shop) ?? new Map<string, Item[]>();
-    if (!links.get(item.url)?.push(item)) links.set(item.url, [item]);
-    shops.set(shop, links);
-  }
-  return [...shops.values()].sort((a, b) => b.size - a.size);
+  const shops = [...groupBy(items, ({ url }) => shopOf(url)).values()];
+  return shops.map((ofShop) => groupBy(ofShop, ({ url }) => url)).sort((a, b) => b.size - a.size);
 }
 
 /**

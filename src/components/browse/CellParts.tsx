@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { SIGNAL_NAMES, type Signal } from '@/domain/browse/captions';
-import { costOf } from '@/domain/browse/totals';
-import type { Wish } from '@/domain/types';
+import { SIGNAL_NAMES } from '@/domain/browse/captions';
+import { costOf } from '@/domain/cost';
+import type { Signal, Wish } from '@/domain/types';
 import { colors, row, spacing, tones, type } from '@/theme';
 import { costText } from './cell';
 import { FACT_SCALE, NAME_SCALE } from './cellSize';
@@ -41,7 +41,7 @@ export function Cost({ wish, room }: { wish: Wish; room: number }): ReactElement
   return (
     <Text
       variant="small"
-      quiet={costOf(wish) === null}
+      quiet={costOf(wish, 'one') === null}
       numberOfLines={1}
       maxFontSizeMultiplier={FACT_SCALE}
       style={fontSize < type.small.fontSize && { fontSize }}
@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
   name: { alignSelf: 'flex-start', marginBottom: 'auto' },
   fact: { flexShrink: 0 },
   atEnd: { marginStart: 'auto' },
+  soldOut: { color: tones.red.text },
   due: { color: tones.red.text },
   dropped: { color: tones.green.text },
   underComfort: { color: tones.green.text },

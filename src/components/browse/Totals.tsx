@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { statusesShown } from '@/domain/browse/pipeline';
-import { formatTotal } from '@/domain/browse/totals';
+import { formatTotal } from '@/domain/totals';
 import { isActive, STATUS_NAMES } from '@/domain/status';
 import { STATUSES } from '@/domain/types';
 import type { Browsing } from '@/hooks/useBrowse';

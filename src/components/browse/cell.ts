@@ -1,6 +1,6 @@
 import type { AccessibilityActionEvent } from 'react-native';
 import type { TouchableProps } from '@/components/ui/Touchable';
-import { costOf } from '@/domain/browse/totals';
+import { costOf } from '@/domain/cost';
 import { formatMoney } from '@/domain/money';
 import { wishScore } from '@/domain/score';
 import { quickSteps, STATUS_NAMES } from '@/domain/status';
@@ -21,8 +21,8 @@ export interface CellProps extends Pick<CellSize, 'room' | 'stacked'> {
 }
 
 export function costText(wish: Wish): string {
-  const cost = costOf(wish);
-  return cost === null ? 'No price' : formatMoney(cost, wish.currency, deviceLocale());
+  const cost = costOf(wish, 'one');
+  return cost === null ? 'No price' : formatMoney(cost.amount, cost.currency, deviceLocale());
 }
 
 export function scoreText(wish: Wish, today: Day): string | null {

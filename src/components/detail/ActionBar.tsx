@@ -25,7 +25,7 @@ export function ActionBar({ wish, onDelete }: { wish: Wish; onDelete: () => void
   const move = (wishlistId: string): void => {
     if (wishlistId === wish.wishlistId) return;
     const text = `Moved to ${findList(wishlistId)?.name}`;
-    void offerUndo(changeWish(id, { wishlistId }), { text });
+    void offerUndo(changeWish(id, { wishlistId }), { describe: () => text });
   };
   const duplicate = async (): Promise<void> => {
     const copy = await duplicateWish(id);

@@ -14,7 +14,6 @@ import {
   canTake,
   describeFound,
   describeMove,
-  PAID_IN_OTHER_CURRENCY,
   priceMove,
   strandedComfort,
   type FoundPrices,
@@ -94,7 +93,6 @@ export function FoundPrice({
           </ChipRow>
         </Field>
       )}
-      {!takeable && move !== 'stayed' && <Notice text={`${PAID_IN_OTHER_CURRENCY}.`} />}
       {stranded && (
         <>
           <Notice

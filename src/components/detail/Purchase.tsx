@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { formatDay } from '@/domain/dates';
 import { amountAsText, formatMoney } from '@/domain/money';
 import { correctedPurchase, purchaseDayOf, type PurchaseFacts } from '@/domain/purchase';
-import { amountPaidOf } from '@/domain/status';
 import type { Wish } from '@/domain/types';
 import { useToday } from '@/hooks/useToday';
 import { purchaseFormSchema } from '@/schemas/planForms';
@@ -22,13 +21,15 @@ type Part = keyof PurchaseFacts;
 /** What was paid and when, each a tap from being corrected. */
 export function Purchase({ wish }: { wish: Wish }): ReactElement {
   const [editing, setEditing] = useState<Part | null>(null);
-  const paid = amountPaidOf(wish);
+  const { paid } = wish;
   return (
     <>
       <RowGroup caption="Purchase">
         <Row
           label="Amount paid"
-          value={paid === null ? 'Not given' : formatMoney(paid, wish.currency, deviceLocale())}
+          value={
+            paid === null ? 'Not given' : formatMoney(paid.amount, paid.currency, deviceLocale())
+          }
           onPress={() => setEditing('amount')}
         />
         <Row
@@ -52,9 +53,10 @@ function PurchaseSheet({ wish, first, onClose }: SheetProps): ReactElement {
   const locale = deviceLocale();
   const today = useToday();
   const day = purchaseDayOf(wish);
+  const { currency } = wish.paid ?? wish;
   const form = useForm({
-    resolver: zodResolver(purchaseFormSchema(locale, wish.currency, day > today ? day : today)),
-    defaultValues: { amount: amountAsText(amountPaidOf(wish), locale), day },
+    resolver: zodResolver(purchaseFormSchema(locale, currency, day > today ? day : today)),
+    defaultValues: { amount: amountAsText(wish.paid?.amount ?? null, locale), day },
   });
   const store = (facts: PurchaseFacts): Promise<unknown> =>
     changeWish(wish.id, correctedPurchase(wish, facts));
@@ -65,10 +67,10 @@ function PurchaseSheet({ wish, first, onClose }: SheetProps): ReactElement {
           <AmountField
             control={form.control}
             label="Amount paid"
-            placeholder={amountAsText(wish.price, locale)}
+            placeholder="Not given"
             autoFocus={first === 'amount'}
             onSubmitEditing={save}
-            beside={<Text quiet>{wish.currency}</Text>}
+            beside={<Text quiet>{currency}</Text>}
           />
           <Controller
             control={form.control}

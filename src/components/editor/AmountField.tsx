@@ -13,7 +13,7 @@ import { useFieldValue } from './useFieldValue';
 
 /** An amount in the wish's currency. After that changes, the user says what becomes of it. */
 export function AmountField(
-  props: TextFieldProps & { name: (typeof AMOUNTS_IN_CURRENCY)[number] }
+  props: TextFieldProps & { name: (typeof AMOUNTS_IN_CURRENCY)[number] | 'amountPaid' }
 ): ReactElement {
   const { editor, name, label } = props;
   const locale = deviceLocale();

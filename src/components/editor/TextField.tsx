@@ -1,25 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Counter } from '@/components/ui/Counter';
-import { Field } from '@/components/ui/Field';
-import { TextBox, type TextBoxProps } from '@/components/ui/TextBox';
+import type { ReactElement } from 'react';
+import { FormField, type FormFieldProps } from '@/components/ui/FormField';
 import type { TextFieldName } from '@/domain/drafts';
 import { useDraft } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
 import { editFields } from '@/stores/edit';
-import { spacing } from '@/theme';
 
-export interface TextFieldProps extends TextBoxProps {
+export interface TextFieldProps extends FormFieldProps {
   editor: Editor;
   name: TextFieldName;
-  limit?: number;
   /** The field that the keyboard's Next key goes to. */
   next?: TextFieldName;
-  /** A control on the same line. */
-  beside?: ReactNode;
-  /** Stands over that control. */
-  aside?: ReactNode;
 }
 
 function tooLongToTake(limit: number | undefined): string {
@@ -28,46 +18,28 @@ function tooLongToTake(limit: number | undefined): string {
   return `That text is too long to add.${advice}`;
 }
 
-export function TextField(props: TextFieldProps): ReactElement {
-  const { editor, name, limit, next, beside, aside, onChangeText, ...box } = props;
+/** A text field whose value lives in the draft. */
+export function TextField({ editor, next, onChangeText, ...field }: TextFieldProps): ReactElement {
   const { id, form } = editor;
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { name, limit } = field;
   const fromWebsite = useDraft(id, (draft) => name in draft.loaded);
   return (
-    <Field
-      label={box.label}
+    <FormField
+      control={form.control}
       fromWebsite={fromWebsite}
-      error={fieldState.error?.message}
-      aside={limit === undefined ? aside : <Counter text={field.value} limit={limit} />}
-    >
-      <View style={styles.line}>
-        <TextBox
-          ref={field.ref}
-          value={field.value}
-          invalid={fieldState.invalid}
-          autoComplete="off"
-          onChangeText={(text) => {
-            if (editFields(id, { [name]: text })) onChangeText?.(text);
-            else form.setError(name, { message: tooLongToTake(limit) });
-          }}
-          onBlur={() => field.value !== '' && form.trigger(name)}
-          {...(next && {
-            returnKeyType: 'next',
-            submitBehavior: 'submit',
-            // A browser goes by this instead, and submits a field that wraps only when it is set.
-            blurOnSubmit: box.wraps === true,
-            onSubmitEditing: () => form.setFocus(next),
-          })}
-          style={styles.box}
-          {...box}
-        />
-        {beside}
-      </View>
-    </Field>
+      onChangeText={(text) => {
+        if (editFields(id, { [name]: text })) onChangeText?.(text);
+        else form.setError(name, { message: tooLongToTake(limit) });
+      }}
+      onBlur={() => form.getValues(name) !== '' && form.trigger(name)}
+      {...(next && {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        // A browser goes by this instead, and submits a field that wraps only when it is set.
+        blurOnSubmit: field.wraps === true,
+        onSubmitEditing: () => form.setFocus(next),
+      })}
+      {...field}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.sm },
-  box: { flex: 1, minWidth: 0 },
-});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSpoken } from '@/hooks/useSpoken';
@@ -38,13 +39,13 @@ export function MessageBar(): ReactElement | null {
 
   useSpoken(message?.text);
   useEffect(() => {
-    if (!message) return;
-    const timer = setTimeout(hideMessage, message.actions.length > 1 ? 2 * SHOWN_MS : SHOWN_MS);
+    if (!message || message.stays) return;
+    const timer = setTimeout(hideMessage, message.actions.length > 0 ? 2 * SHOWN_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [message]);
 
   if (!message) return null;
-  const { text, actions } = message;
+  const { text, actions, stays } = message;
   return (
     // The newest portal is drawn on top, so each message gets its own.
     <Portal key={text}>
@@ -58,6 +59,11 @@ export function MessageBar(): ReactElement | null {
               {text}
             </Text>
             {actions.slice(-1).map(drawAction)}
+            {stays && (
+              <Touchable aria-label="Dismiss" style={styles.dismiss} onPress={hideMessage}>
+                <Icon name="close" color={colors.card} />
+              </Touchable>
+            )}
           </View>
           {actions.length > 1 && (
             <View style={styles.further}>{actions.slice(0, -1).map(drawAction)}</View>
@@ -93,5 +99,6 @@ const styles = StyleSheet.create({
   passive: { pointerEvents: 'none' },
   text: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, color: colors.card },
   action: { ...centered, paddingHorizontal: spacing.md },
+  dismiss: centered,
   actionText: { color: tones.amber.tint },
 });

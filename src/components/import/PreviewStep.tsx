@@ -73,7 +73,14 @@ export function PreviewStep({ source, fileName, hidden, onImported }: Props): Re
   const count = countWishes(ticked.length, locale);
   const store = async (): Promise<void> => {
     const importing = importWishes(ticked, target, { currency, idOf });
-    if (!(await offerUndo(importing, { text: `Imported ${count}`, verb: 'imported' }))) return;
+    if (
+      !(await offerUndo(importing, {
+        describe: () => `Imported ${count}`,
+        verb: 'imported',
+        job: idOf,
+      }))
+    )
+      return;
     onImported((await importing).batch.putWishes);
   };
   const press = (): void => {

@@ -1,12 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { Counter } from '@/components/ui/Counter';
-import { Field } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { TextBox } from '@/components/ui/TextBox';
 import { LIMITS } from '@/domain/limits';
 import { isNameInUse } from '@/domain/lists';
 import type { Wishlist } from '@/domain/types';
@@ -47,31 +45,20 @@ export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElem
       {(save) => (
         <>
           {reason !== undefined && <Text quiet>{reason}</Text>}
-          <Controller
+          <FormField
             control={control}
             name="name"
-            render={({ field, fieldState: { error } }) => (
-              <Field
-                label="Name"
-                error={error?.message}
-                aside={<Counter text={field.value} limit={LIMITS.listName} />}
-              >
-                <TextBox
-                  ref={field.ref}
-                  label="Name"
-                  placeholder="Birthday, Home office…"
-                  autoFocus
-                  returnKeyType="done"
-                  invalid={error !== undefined}
-                  value={field.value}
-                  onChangeText={field.onChange}
-                  onSubmitEditing={save}
-                />
-                {isNameInUse(lists, field.value, list?.id) && (
-                  <Notice text="Another list already has this name." />
-                )}
-              </Field>
-            )}
+            label="Name"
+            limit={LIMITS.listName}
+            placeholder="Birthday, Home office…"
+            autoFocus
+            returnKeyType="done"
+            onSubmitEditing={save}
+            below={(name) =>
+              isNameInUse(lists, name, list?.id) && (
+                <Notice text="Another list already has this name." />
+              )
+            }
           />
           <Controller
             control={control}

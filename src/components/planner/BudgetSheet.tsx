@@ -50,6 +50,10 @@ export function BudgetSheet({
     form.clearErrors();
   };
   const followTypedCurrency = (text: string): void => {
+    form.setValue('amount', text, {
+      shouldDirty: true,
+      shouldValidate: form.formState.isSubmitted,
+    });
     const typed = readTypedAmount(text, locale);
     if (typed.ok && typed.currency !== null) choose(typed.currency);
   };

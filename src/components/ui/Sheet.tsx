@@ -30,11 +30,13 @@ interface Props {
   tall?: boolean;
   /** Holds typed text, which a stray tap outside must not throw away. */
   holdsWork?: boolean;
+  /** Belongs to no screen, so a change of route leaves it open. */
+  staysOpen?: boolean;
 }
 
 /** A bottom sheet, open for as long as it is rendered. Every menu and question is one. */
 export function Sheet(props: Props): ReactElement {
-  const { title, onClose, children, footer, tall, holdsWork } = props;
+  const { title, onClose, children, footer, tall, holdsWork, staysOpen } = props;
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
   const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
@@ -46,8 +48,8 @@ export function Sheet(props: Props): ReactElement {
   const path = usePathname();
   const [openedOn] = useState(path);
   useEffect(() => {
-    if (path !== openedOn) onClose();
-  }, [path, openedOn, onClose]);
+    if (path !== openedOn && !staysOpen) onClose();
+  }, [path, openedOn, staysOpen, onClose]);
 
   useSheetKeys(onClose);
   useEffect(holdSheet, []);

@@ -1,10 +1,9 @@
 import { addDays, dayOfInstant, formatShortDay } from '../dates';
 import { isDue } from '../status';
-import type { Day, Wish } from '../types';
-
-export type Signal = 'due' | 'dropped' | 'underComfort';
+import type { Day, Signal, Wish } from '../types';
 
 export const SIGNAL_NAMES: Record<Signal, string> = {
+  soldOut: 'Sold out',
   due: 'Due to decide',
   dropped: 'Price dropped',
   underComfort: 'Under comfort',

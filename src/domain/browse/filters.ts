@@ -3,7 +3,13 @@ import { fold } from '../text';
 import type { Filters, Wish } from '../types';
 import { readingOrderKey } from './readingOrder';
 
-export const NO_FILTERS: Filters = { categories: [], statuses: [], priorities: [] };
+export const NO_FILTERS: Filters = {
+  categories: [],
+  statuses: [],
+  priorities: [],
+  priceUpTo: null,
+  signals: [],
+};
 
 export function countFilters({ categories, statuses, priorities }: Filters): number {
   return categories.length + statuses.length + priorities.length;

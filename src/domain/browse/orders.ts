@@ -16,6 +16,7 @@ export const SORT_WORDS: Record<Sort, SortWords> = {
   price: { name: 'Price', forward: 'Lowest price first', reversed: 'Highest price first' },
   decisionDate: { name: 'Decision date', forward: 'Soonest first', reversed: 'Latest first' },
   name: { name: 'Name', forward: 'A to Z', reversed: 'Z to A' },
+  myOrder: { name: 'My order', forward: 'As you ranked them', reversed: 'Last ranked first' },
 };
 
 export function describeOrder({ sort, reversed }: Order): string {
@@ -28,6 +29,7 @@ const DIRECTIONS: Record<Sort, [forward: string, reversed: string]> = {
   price: ['low to high', 'high to low'],
   decisionDate: ['soonest first', 'latest first'],
   name: ['A to Z', 'Z to A'],
+  myOrder: ['top first', 'last first'],
 };
 
 /** Short enough for a button. An arrow would mean the highest score, but the lowest price. */

@@ -3,7 +3,7 @@ import { fold } from '../text';
 import type { Day, Filters, Money, Order, Sort, Status, Wish } from '../types';
 import { indexOf, matchesWord, type Keyed } from './keys';
 import { sortEntries, type Sorted } from './sort';
-import { totalOf } from './totals';
+import { totalOf } from '../totals';
 
 export type Tab = 'all' | Status;
 

@@ -1,3 +1,4 @@
+import { costOf } from '../cost';
 import { scoreOn } from '../score';
 import type { Order, Sort, Wish } from '../types';
 import { nameKey, type Keyed } from './keys';
@@ -7,12 +8,13 @@ type Key = number | string | null;
 const KEY_OF: Record<Sort, (entry: Keyed, today: number) => Key> = {
   score: (entry, today) => (entry.wish.status === 'purchased' ? null : scoreOn(entry.basis, today)),
   newest: (entry) => entry.wish.createdAt,
-  price: (entry) => entry.wish.price,
+  price: (entry) => costOf(entry.wish, 'one')?.amount ?? null,
   decisionDate: (entry) => entry.decisionDay,
   name: nameKey,
+  myOrder: ({ wish }) => wish.place ?? wish.createdAt,
 };
 
-const HIGHEST_FIRST: readonly Sort[] = ['score', 'newest'];
+const HIGHEST_FIRST: readonly Sort[] = ['score', 'newest', 'myOrder'];
 
 export interface Sorted {
   ranked: Wish[];

@@ -26,7 +26,7 @@ export function* writeCsv(
       if (column === 'list') return listNames.get(wish.wishlistId);
       if (column === 'status') return STATUS_NAMES[wish.status];
       if (column === 'priority') return PRIORITY_NAMES[wish.priority];
-      const value = wish[column];
+      const value = column === 'amountPaid' ? wish.paid?.amount : wish[column];
       return typeof value === 'number' ? amountAsText(value, locale) : value;
     });
 

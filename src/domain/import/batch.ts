@@ -18,13 +18,27 @@ export function* wishesToStore(read: readonly ReadWish[], placing: Placing): Ste
   const wishes: Wish[] = [];
   // A day is taken at noon, which may be still to come.
   const past = (moment: Instant | null): Instant | null => (moment && moment > now ? now : moment);
-  for (const [at, { key, list, fields }] of read.entries()) {
+  for (const [
+    at,
+    {
+      key,
+      list,
+      fields: { amountPaid, ...fields },
+    },
+  ] of read.entries()) {
     const stamps = statusStamps(undefined, fields.status, now);
+    const currency = fields.currency ?? placing.currency;
+    const amount = fields.status === 'purchased' ? (amountPaid ?? fields.price) : null;
     wishes.push({
       ...fields,
       id: idOf(key),
       wishlistId: listIdFor(list),
-      currency: fields.currency ?? placing.currency,
+      currency,
+      paid: amount === null ? null : { amount, currency },
+      soldOutOn: null,
+      place: null,
+      rivalGroup: null,
+      pendingImageTries: null,
       pausedAt: past(fields.pausedAt) ?? stamps.pausedAt,
       purchasedAt: past(fields.purchasedAt) ?? stamps.purchasedAt,
       imagePath: null,

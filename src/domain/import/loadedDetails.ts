@@ -8,7 +8,7 @@ const LOCALE = 'en-US';
 
 /**
  * What its page adds to an imported wish: only what is empty, or was named from the link. A price
- * in another currency is left out where it would re-label a comfort or an amount paid.
+ * in another currency is left out where it would re-label a comfort.
  */
 export function changesFromPage(
   wish: Wish,
@@ -26,7 +26,7 @@ export function changesFromPage(
     price,
     currency = wish.currency,
   } = fillFromWebsite(form, details, LOCALE, categories);
-  const relabels = currency !== wish.currency && (wish.priceComfort ?? wish.amountPaid) !== null;
+  const relabels = currency !== wish.currency && wish.priceComfort !== null;
   const changes = Object.entries({
     name,
     brand,

@@ -132,6 +132,7 @@ export function* rowReaderFor(
       name,
       url,
       price,
+      quantity: 1,
       currency: currency ?? named[0] ?? null,
       brand: cells.take('brand', detailIn),
       size: cells.take('size', detailIn),

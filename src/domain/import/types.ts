@@ -62,11 +62,23 @@ export interface Choices {
 }
 
 type SetOnImport =
-  'id' | 'wishlistId' | 'imagePath' | 'pendingImageUrl' | 'currency' | 'createdAt' | 'updatedAt';
+  | 'id'
+  | 'wishlistId'
+  | 'imagePath'
+  | 'pendingImageUrl'
+  | 'pendingImageTries'
+  | 'paid'
+  | 'soldOutOn'
+  | 'place'
+  | 'rivalGroup'
+  | 'currency'
+  | 'createdAt'
+  | 'updatedAt';
 
 export interface ReadFields extends Omit<Wish, SetOnImport> {
   /** None where the text names none. */
   currency: string | null;
+  amountPaid: number | null;
   createdAt: Instant | null;
 }
 

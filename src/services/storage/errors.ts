@@ -1,3 +1,5 @@
+import type { Change } from '@/domain/changes';
+
 /** A refusal to store whose message is meant for the user. */
 export class StorageRefusal extends Error {}
 
@@ -12,6 +14,8 @@ export class PartlyStoredError extends Error {
   constructor(
     readonly stored: number,
     readonly total: number,
+    /** The part that was stored. */
+    readonly change: Change,
     options: ErrorOptions
   ) {
     super(`Stored ${stored} of ${total} wishes`, options);

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeSlices } from '../timeSlices';
+import { StorageRefusal } from './errors';
 import { rewriteKeys } from './keys';
 import { idReader, linesOf, parseLine } from './lines';
 
@@ -114,6 +115,12 @@ export class Table<Item> {
     );
   }
 
+  /** Nothing is stored that the next start would set aside as unreadable. */
+  private lineOf(record: Item): string {
+    if (this.layout.toRecord(record) !== undefined) return this.layout.toLine(record);
+    throw new StorageRefusal("Couldn't save, because a value is not one that the app can keep.");
+  }
+
   private async apply(edits: Edits<Item>, onStored?: (key: string) => void): Promise<void> {
     if (edits.size === 0) return;
     const idOf = idReader(this.layout.idField);
@@ -122,7 +129,7 @@ export class Table<Item> {
       const lines = linesOf(value).filter(
         (line) => !records.has(idOf(line)) || this.unreadableLines.has(line)
       );
-      records.forEach((record) => record !== null && lines.push(this.layout.toLine(record)));
+      records.forEach((record) => record !== null && lines.push(this.lineOf(record)));
       return lines.join('\n');
     };
     await rewriteKeys([...edits.keys()], edit, onStored);

@@ -7,6 +7,10 @@ export function withoutOtherTabs<Result>(
   return task();
 }
 
+export function takeStorageTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+  return task();
+}
+
 export function watchOtherTabs(_listener: (key: string) => void): () => void {
   return () => undefined;
 }

@@ -15,18 +15,69 @@ export function watchOtherTabs(listener: (key: string) => void): () => void {
   return () => window.removeEventListener('storage', onStorage);
 }
 
-const PRESENCE = 'wishlist:tab';
+async function locksHeld(prefix: string): Promise<string[]> {
+  const { held = [] } = await navigator.locks.query();
+  return held.flatMap(({ name }) => (name?.startsWith(prefix) ? name : []));
+}
 
-// Each tab holds a share of this lock until it closes.
-const present = new Promise<void>((granted) => {
-  void navigator.locks.request(PRESENCE, { mode: 'shared' }, () => {
-    granted();
-    return new Promise(() => undefined);
+/** Resolves, once the lock is held, to the way to let it go. A tab that closes lets go of all. */
+function hold(name: string): Promise<() => void> {
+  return new Promise((granted) => {
+    const holding = (): Promise<void> => new Promise((release) => granted(release));
+    void navigator.locks.request(name, { mode: 'shared' }, holding);
   });
-});
+}
+
+const PRESENCE = 'wishlist:tab';
+const present = hold(PRESENCE);
 
 export async function isOnlyTab(): Promise<boolean> {
   await present;
-  const { held = [] } = await navigator.locks.query();
-  return held.filter(({ name }) => name === PRESENCE).length === 1;
+  return (await locksHeld(PRESENCE)).length === 1;
+}
+
+// A lock can reach the next tab before the writes that were made under it do. So a tab ends its
+// turn with a mark, which it holds as a lock and sends after those writes, as a key set and removed.
+const MARK = 'wishlist:turn:';
+const LONGEST_WAIT_MS = 1000;
+
+const marksSeen = new Set<string>();
+const opened = locksHeld(MARK).then((marks) => marks.forEach((mark) => marksSeen.add(mark)));
+let dropOwnMark: (() => void) | undefined;
+let onMark: (() => void) | undefined;
+
+watchOtherTabs((key) => {
+  if (key.startsWith(MARK)) marksSeen.add(key);
+  onMark?.();
+});
+
+async function seeEarlierTurns(): Promise<void> {
+  await opened;
+  const marks = await locksHeld(MARK);
+  const allSeen = (): boolean => marks.every((mark) => marksSeen.has(mark));
+  if (allSeen()) return;
+  await new Promise<void>((resolve) => {
+    onMark = () => allSeen() && resolve();
+    // A full storage takes no mark.
+    setTimeout(resolve, LONGEST_WAIT_MS);
+  });
+  marks.forEach((mark) => marksSeen.add(mark));
+}
+
+async function markTurn(): Promise<void> {
+  if (await isOnlyTab()) return;
+  const mark = MARK + crypto.randomUUID();
+  marksSeen.add(mark);
+  dropOwnMark?.();
+  dropOwnMark = await hold(mark);
+  localStorage.setItem(mark, '');
+  localStorage.removeItem(mark);
+}
+
+/** Runs the task alone, and only once all that other tabs have stored has reached this one. */
+export function takeStorageTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+  return withoutOtherTabs('storage', async () => {
+    await seeEarlierTurns();
+    return task().finally(() => markTurn().catch(() => undefined));
+  });
 }

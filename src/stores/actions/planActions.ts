@@ -3,10 +3,8 @@ import { changesOf, WAITS, type Answer } from '@/domain/decisions';
 import { formatMoney } from '@/domain/money';
 import { canTake, takingPrice } from '@/domain/priceCheck';
 import { STATUS_NAMES } from '@/domain/status';
-import { countWishes, quoted } from '@/domain/text';
 import type { Day, Money, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
-import { findWish } from '../library/libraryStore';
 import type { MessageAction } from '../screen/messageStore';
 import { offerUndo } from './undo';
 import { changeWish, changeWishes } from './wishActions';
@@ -14,17 +12,15 @@ import { changeWish, changeWishes } from './wishActions';
 const today = (): Day => dayOf(new Date());
 
 function askAgain(ids: readonly string[], days: (typeof WAITS)[number]): Promise<boolean> {
-  const locale = deviceLocale();
-  const only = ids.length === 1 ? findWish(ids[0] as string) : undefined;
-  const what = only ? quoted(only.name) : countWishes(ids.length, locale);
-  const day = formatShortDay(addDays(today(), days), today(), locale);
+  const day = formatShortDay(addDays(today(), days), today(), deviceLocale());
   return offerUndo(changeWishes(ids, changesOf(days, today())), {
-    text: `You'll be asked about ${what} on ${day}`,
+    describe: (what) => `You'll be asked about ${what} on ${day}`,
   });
 }
 
 /** What a message offers once these wishes have been paused. */
-export function coolOffActions(ids: readonly string[]): MessageAction[] {
+export function coolOffActions(paused: readonly Wish[]): MessageAction[] {
+  const ids = paused.map(({ id }) => id);
   return WAITS.map((days) => ({
     label: `Ask in ${days} days`,
     onPress: () => askAgain(ids, days),
@@ -34,8 +30,8 @@ export function coolOffActions(ids: readonly string[]): MessageAction[] {
 /** The wish may leave the screen, so a message says where it went and offers the way back. */
 export function changeStatus(wish: Wish, status: Status): Promise<boolean> {
   return offerUndo(changeWish(wish.id, { status }), {
-    text: `${quoted(wish.name)} moved to ${STATUS_NAMES[status]}`,
-    actions: status === 'paused' ? coolOffActions([wish.id]) : [],
+    describe: (what) => `${what} moved to ${STATUS_NAMES[status]}`,
+    actions: status === 'paused' ? coolOffActions : undefined,
   });
 }
 
@@ -49,8 +45,8 @@ export function answerQuestion(
 ): Promise<boolean> {
   if (typeof answer === 'number') return askAgain([wish.id], answer);
   return offerUndo(changeWish(wish.id, changesOf(answer, today())), {
-    text: `${quoted(wish.name)} ${OUTCOMES[answer]}`,
-    actions,
+    describe: (what) => `${what} ${OUTCOMES[answer]}`,
+    actions: () => actions,
   });
 }
 
@@ -62,12 +58,9 @@ export interface TakenPrice {
   comfort?: number | null;
 }
 
-function describeTaken(wishes: readonly Wish[]): string {
-  const [first, second] = wishes;
-  const locale = deviceLocale();
-  if (!first) return 'No price was taken: what was checked has changed since.';
-  if (second) return `New prices for ${countWishes(wishes.length, locale)}`;
-  return `${quoted(first.name)} is now ${formatMoney(first.price ?? 0, first.currency, locale)}`;
+function describeTaken(what: string, [first, second]: readonly Wish[]): string {
+  if (!first || second) return `New prices for ${what}`;
+  return `${what} is now ${formatMoney(first.price ?? 0, first.currency, deviceLocale())}`;
 }
 
 /** One batch, with Undo. It rejects if it fails, so that the prices found can stay on show. */
@@ -79,5 +72,9 @@ export async function takePrices(taken: readonly TakenPrice[]): Promise<void> {
     const same = checked.url === wish.url && checked.currency === wish.currency;
     return same && canTake(wish, price) ? takingPrice(wish, price, comfort) : null;
   });
-  await offerUndo(changing, { text: describeTaken((await changing).batch.putWishes) });
+  await changing;
+  await offerUndo(changing, {
+    describe: describeTaken,
+    unchanged: 'No price was taken: what was checked has changed since.',
+  });
 }

@@ -1,9 +1,11 @@
-import type { Wish } from '@/domain/types';
-import { changedWish, newWish, type WishChanges } from '@/domain/wishes';
+import { dayOfInstant } from '@/domain/dates';
+import type { Instant, Wish } from '@/domain/types';
+import { changedWish, copyOf, type WishChanges } from '@/domain/wishes';
 import { imageFiles } from '@/services/images/files';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
-import { changeLibrary, type Change } from '../library/changeLibrary';
+import type { Change } from '@/domain/changes';
+import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
 import { afterOpening } from '../library/loadStore';
 
@@ -40,13 +42,14 @@ export function deleteWishes(ids: readonly string[]): Promise<Change> {
 }
 
 /** A Wanted copy with a picture file of its own. */
-export async function duplicateWish(id: string): Promise<Wish> {
+export async function duplicateWish(originalId: string): Promise<Wish> {
   await afterOpening();
-  const wish = requireWish(id);
+  const wish = requireWish(originalId);
   const imagePath = wish.imagePath && (await imageFiles.copy(wish.imagePath));
-  const fields = { ...wish, id: newId(), status: 'wanted', imagePath } as const;
-  await changeLibrary((_library, now) => ({ putWishes: [newWish(fields, now)] }), {
+  const id = newId();
+  const copy = (now: Instant): Wish => ({ ...copyOf(wish, id, now, dayOfInstant(now)), imagePath });
+  await changeLibrary((_library, now) => ({ putWishes: [copy(now)] }), {
     newPictures: [imagePath],
   });
-  return requireWish(fields.id);
+  return requireWish(id);
 }

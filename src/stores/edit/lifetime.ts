@@ -59,9 +59,11 @@ function wishFrom(draft: Draft, fields: WishFields, now: Instant): Wish {
   const { id, source, changes } = draft;
   const before = findWish(id);
   const picture = pictureAfter(draft, before);
-  if (!before) return newWish({ ...fields, ...picture, id, source }, now);
-  const touched = Object.entries(fields).filter(([field]) => field in changes);
-  return changedWish(before, { ...Object.fromEntries(touched), ...picture }, now);
+  const { paid, ...others } = fields;
+  const given = { ...picture, ...('amountPaid' in changes && { paid }) };
+  if (!before) return newWish({ ...others, ...given, id, source }, now);
+  const touched = Object.entries(others).filter(([field]) => field in changes);
+  return changedWish(before, { ...Object.fromEntries(touched), ...given }, now);
 }
 
 async function save(id: string, fields: WishFields): Promise<Wish> {
@@ -69,7 +71,7 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
   const { batch, reverse } = await changeLibrary((_library, now) => {
     const draft = findDraft(id);
     if (!draft) throw new StorageRefusal('This wish is no longer open for editing.');
-    return { putWishes: [wishFrom(draft, fields, now)] };
+    return { putWishes: [wishFrom(draft, fields, now)], pricesTyped: true };
   });
   // The wish is stored. A draft that cannot be removed now is seen to be spent at the next start.
   void dropDrafts((draft) => draft.id === id);

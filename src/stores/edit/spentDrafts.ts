@@ -1,20 +1,22 @@
-import { pictureAfter, type Draft, type WishForm } from '@/domain/drafts';
+import { formOf, pictureAfter, type Draft, type WishForm } from '@/domain/drafts';
 import type { Wish } from '@/domain/types';
 import { wishFormSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
 import { tables } from '@/services/storage/tables';
 import { findWish } from '../library/libraryStore';
 import { dropDrafts } from './draftStorage';
-import { fieldsOf } from './fields';
+import { fieldsOf, savedFieldsOf } from './fields';
 
 function changesNothing(draft: Draft, wish: Wish): boolean {
   const { data } = wishFormSchema(deviceLocale()).safeParse(fieldsOf(draft.id));
   if (draft.awaitingPhoto || data === undefined) return false;
+  const typed = formOf({ ...wish, ...data }, deviceLocale());
+  const saved = savedFieldsOf(wish.id);
   const picture = pictureAfter(draft, wish);
   return (
     picture.imagePath === wish.imagePath &&
     picture.pendingImageUrl === wish.pendingImageUrl &&
-    (Object.keys(draft.changes) as (keyof WishForm)[]).every((field) => data[field] === wish[field])
+    (Object.keys(draft.changes) as (keyof WishForm)[]).every((key) => typed[key] === saved[key])
   );
 }
 

@@ -4,7 +4,7 @@ import { tables } from '@/services/storage/tables';
 import { watchOtherTabs } from '@/services/storage/tabs';
 import { readDrafts } from '../edit';
 import { loadLists, recoverLists, showStored, useLibraryStore } from '../library/libraryStore';
-import { writeInTurn } from '../library/loadStore';
+import { afterOpening, catchUpBeforeWrites } from '../library/loadStore';
 import { readSettings } from '../preferences/settingsStore';
 import { readViews } from '../preferences/viewStore';
 
@@ -49,12 +49,18 @@ async function readChangedKeys(): Promise<void> {
   if (touches(tables.drafts)) await readDrafts();
 }
 
-const catchUp = mergeBursts(() => writeInTurn(readChangedKeys).catch(() => undefined));
+/** Every turn begins by catching up, so an empty one does just that. */
+const catchUpSoon = mergeBursts(() => afterOpening().catch(() => undefined));
 
-/** Keeps this browser tab in step with the others, until the returned function is called. */
+/**
+ * Keeps this browser tab in step with the others, until the returned function is called. No change
+ * is planned on records that another tab has changed since.
+ */
 export function followOtherTabs(): () => void {
+  catchUpBeforeWrites(() => (changedKeys.size > 0 ? readChangedKeys() : undefined));
   return watchOtherTabs((key) => {
+    if (!Object.values(tables).some(({ layout }) => layout.keys.includes(key))) return;
     changedKeys.add(key);
-    void catchUp();
+    void catchUpSoon();
   });
 }

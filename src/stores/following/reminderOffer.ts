@@ -1,6 +1,7 @@
 import { reminderOf } from '@/domain/reminders';
 import { notifications } from '@/services/reminders/notifications';
-import { onStored, type Change } from '../library/changeLibrary';
+import type { Change } from '@/domain/changes';
+import { onStored } from '../library/changeLibrary';
 import { changeSetting, useSettingsStore } from '../preferences/settingsStore';
 
 /** Whether the change gives a wish a new decision date that a reminder could still come for. */

@@ -1,11 +1,11 @@
 import {
   completeBatch,
   leavesWishWithoutList,
-  reverseBatch,
   type Batch,
   type FullBatch,
   type Library,
 } from '@/domain/batch';
+import { partOf, reverseBatch, type Change } from '@/domain/changes';
 import type { Instant } from '@/domain/types';
 import { runInSlices } from '@/services/runInSlices';
 import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
@@ -18,13 +18,6 @@ import { releasePictures } from './pictureCleanup';
 
 /** Works out a change from the library as it is at its turn. It cannot wait, so it cannot nest. */
 export type Plan = (library: Library, now: Instant) => Batch;
-
-export interface Change {
-  /** What was stored. */
-  batch: FullBatch;
-  /** What would put the records back as they were. */
-  reverse: FullBatch;
-}
 
 interface Options {
   /** Files made for this change. Those that no record holds afterwards are deleted. */
@@ -86,7 +79,10 @@ async function makeChange(plan: Plan): Promise<Change> {
   } catch (cause) {
     const total = batch.putWishes.length + batch.removeWishes.length;
     const { size } = stored.wishes;
-    throw size > 0 && size < total ? new PartlyStoredError(size, total, { cause }) : cause;
+    if (size === total || size + stored.lists.size === 0) throw cause;
+    const part = (whole: FullBatch): FullBatch => partOf(whole, (kind, id) => stored[kind].has(id));
+    const partly = { batch: part(batch), reverse: part(change.reverse) };
+    throw new PartlyStoredError(size, total, partly, { cause });
   } finally {
     await showStored(stored);
     await releasePictures(picturesDropped(change));

@@ -20,11 +20,21 @@ export function isLibraryOpen(): boolean {
   return useLoadStore.getState().phase === 'ready';
 }
 
+let catchUp: (() => Promise<void> | undefined) | undefined;
+
+/** Sets what brings memory up to date with storage that others have changed. */
+export function catchUpBeforeWrites(read: typeof catchUp): void {
+  catchUp = read;
+}
+
 /** For the one writer of each table: writes run in turn, and only after a good load. */
 export function writeInTurn<Result>(write: () => Promise<Result>): Promise<Result> {
-  return inTurn(() => {
-    if (isLibraryOpen()) return write();
-    throw new StorageRefusal("Your wishes haven't opened, so nothing can be saved yet.");
+  return inTurn(async () => {
+    if (!isLibraryOpen()) {
+      throw new StorageRefusal("Your wishes haven't opened, so nothing can be saved yet.");
+    }
+    await catchUp?.();
+    return write();
   });
 }
 

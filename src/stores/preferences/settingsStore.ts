@@ -9,6 +9,7 @@ const firstSettings = (): Settings => ({
   defaultCurrency: regionCurrency(),
   defaultSort: 'score',
   layout: 'grid',
+  smallTiles: false,
   remindersOn: false,
   reminderTime: '09:00',
   lastListId: null,

@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { Counter } from '@/components/ui/Counter';
-import { Field } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { TextBox } from '@/components/ui/TextBox';
 import { LIMITS } from '@/domain/limits';
 import { suggest, valuesInUse } from '@/domain/suggestions';
 import { countWishes } from '@/domain/text';
@@ -31,6 +29,7 @@ interface Props {
 export function CategorySheet({ wishes, onClose }: Props): ReactElement {
   const known = valuesInUse(useWishes(), 'category');
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { category: '' } });
+  const typed = useWatch({ control: form.control, name: 'category' });
   const choose = (category: string | null): void => {
     onClose();
     void setCategories(wishes, category);
@@ -43,43 +42,32 @@ export function CategorySheet({ wishes, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       {(save) => (
-        <Controller
-          control={form.control}
-          name="category"
-          render={({ field, fieldState: { error } }) => (
-            <>
-              <Field
-                label="Category"
-                error={error?.message}
-                aside={<Counter text={field.value} limit={LIMITS.detail} />}
-              >
-                <TextBox
-                  ref={field.ref}
-                  label="Category"
-                  autoCapitalize="words"
-                  returnKeyType="done"
-                  invalid={error !== undefined}
-                  value={field.value}
-                  onChangeText={field.onChange}
-                  onSubmitEditing={save}
-                />
-              </Field>
-              <ChipRow>
-                {suggest(known, field.value, MOST_SUGGESTIONS).map((category) => (
-                  <Chip
-                    key={category}
-                    label={category}
-                    spokenLabel={`Use ${category}`}
-                    onPress={() => field.onChange(category)}
-                  />
-                ))}
-              </ChipRow>
-              {wishes.some(({ category }) => category !== null) && (
-                <Button kind="plain" label="Remove category" onPress={() => choose(null)} />
-              )}
-            </>
+        <>
+          <FormField
+            control={form.control}
+            name="category"
+            label="Category"
+            limit={LIMITS.detail}
+            autoCapitalize="words"
+            returnKeyType="done"
+            onSubmitEditing={save}
+          />
+          <ChipRow>
+            {suggest(known, typed, MOST_SUGGESTIONS).map((category) => (
+              <Chip
+                key={category}
+                label={category}
+                spokenLabel={`Use ${category}`}
+                onPress={() =>
+                  form.setValue('category', category, { shouldDirty: true, shouldValidate: true })
+                }
+              />
+            ))}
+          </ChipRow>
+          {wishes.some(({ category }) => category !== null) && (
+            <Button kind="plain" label="Remove category" onPress={() => choose(null)} />
           )}
-        />
+        </>
       )}
     </FormSheet>
   );

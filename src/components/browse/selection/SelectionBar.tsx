@@ -9,7 +9,7 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { FootBar } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { formatTotal, totalOf } from '@/domain/browse/totals';
+import { formatTotal, totalOf } from '@/domain/totals';
 import { STATUS_NAMES } from '@/domain/status';
 import { countWishes } from '@/domain/text';
 import { STATUSES } from '@/domain/types';

@@ -5,8 +5,8 @@ import { deviceLocale } from '@/services/device/locale';
 import { findList } from '@/stores/library/libraryStore';
 import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
 import { coolOffActions } from '@/stores/actions/planActions';
-import { stopSelecting } from '@/stores/screen/selectionStore';
-import { offerUndo } from '@/stores/actions/undo';
+import { stopSelecting, useSelectionStore } from '@/stores/screen/selectionStore';
+import { offerUndo, type Offer } from '@/stores/actions/undo';
 import { changeWishes, deleteWishes } from '@/stores/actions/wishActions';
 
 const idsOf = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
@@ -17,31 +17,33 @@ async function setField<Field extends 'status' | 'wishlistId' | 'category'>(
   wishes: readonly Wish[],
   field: Field,
   value: Wish[Field],
-  offer: Parameters<typeof offerUndo>[1]
+  offer: Offer
 ): Promise<void> {
   const changing = changeWishes(idsOf(wishes), (wish) =>
     wish[field] === value ? null : { [field]: value }
   );
-  if (await offerUndo(changing, offer)) stopSelecting();
+  if (
+    await offerUndo(changing, { ...offer, job: useSelectionStore.getState().ticked ?? undefined })
+  )
+    stopSelecting();
 }
 
 export function setStatuses(wishes: readonly Wish[], status: Status): Promise<void> {
-  const text = `${counted(wishes)} moved to ${STATUS_NAMES[status]}`;
-  const actions = status === 'paused' ? coolOffActions(idsOf(wishes)) : [];
-  return setField(wishes, 'status', status, { text, verb: 'moved', actions });
+  const describe = (what: string): string => `${what} moved to ${STATUS_NAMES[status]}`;
+  const actions = status === 'paused' ? coolOffActions : undefined;
+  return setField(wishes, 'status', status, { describe, verb: 'moved', actions });
 }
 
 export function moveWishes(wishes: readonly Wish[], listId: string): Promise<void> {
-  const text = `${counted(wishes)} moved to ${inSentence(findList(listId)?.name ?? '')}`;
-  return setField(wishes, 'wishlistId', listId, { text, verb: 'moved' });
+  const describe = (what: string): string =>
+    `${what} moved to ${inSentence(findList(listId)?.name ?? '')}`;
+  return setField(wishes, 'wishlistId', listId, { describe, verb: 'moved' });
 }
 
 export function setCategories(wishes: readonly Wish[], category: string | null): Promise<void> {
-  const text =
-    category === null
-      ? `Category removed from ${counted(wishes)}`
-      : `${counted(wishes)} put in ${inSentence(category)}`;
-  return setField(wishes, 'category', category, { text, verb: 'changed' });
+  const describe = (what: string): string =>
+    category === null ? `Category removed from ${what}` : `${what} put in ${inSentence(category)}`;
+  return setField(wishes, 'category', category, { describe, verb: 'changed' });
 }
 
 export async function removeWishes(wishes: readonly Wish[]): Promise<void> {

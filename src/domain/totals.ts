@@ -1,18 +1,13 @@
-import { formatMoney, toCents } from '../money';
-import type { Money, Wish } from '../types';
-
-/** The price, or what was paid once the wish is purchased. */
-export function costOf(wish: Wish): number | null {
-  return wish.amountPaid ?? wish.price;
-}
+import { costOf } from './cost';
+import { formatMoney, toCents } from './money';
+import type { Money, Wish } from './types';
 
 /** By currency. The largest sum comes first. */
 export function totalOf(wishes: readonly Wish[]): Money[] {
   const cents: Record<string, number> = {};
   for (let at = 0; at < wishes.length; at += 1) {
-    const wish = wishes[at] as Wish;
-    const amount = costOf(wish);
-    if (amount !== null) cents[wish.currency] = (cents[wish.currency] ?? 0) + toCents(amount);
+    const cost = costOf(wishes[at] as Wish, 'all');
+    if (cost) cents[cost.currency] = (cents[cost.currency] ?? 0) + toCents(cost.amount);
   }
   return Object.entries(cents)
     .map(([currency, sum]) => ({ currency, amount: sum / 100 }))

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme';
+import { Counter } from './Counter';
+import { Field, type FieldProps } from './Field';
+import { TextBox, type TextBoxProps } from './TextBox';
+
+export interface FormFieldProps extends TextBoxProps, Omit<FieldProps, 'error'> {
+  /** In characters. A counter shows near it. */
+  limit?: number;
+  /** A control on the same line. */
+  beside?: ReactNode;
+  /** Stands under the box, for the text that it holds. */
+  below?: (text: string) => ReactNode;
+}
+
+interface Props<Form extends FieldValues, Read> extends FormFieldProps {
+  control: Control<Form, unknown, Read>;
+  name: Path<Form>;
+}
+
+/** A form's text field, with its label and error. A given `onChangeText` must set the value. */
+export function FormField<Form extends FieldValues, Read>(props: Props<Form, Read>): ReactElement {
+  const { control, name, limit, beside, below, aside, fromWebsite, ...box } = props;
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Field
+      label={box.label}
+      fromWebsite={fromWebsite}
+      error={error?.message}
+      aside={limit === undefined ? aside : <Counter text={value} limit={limit} />}
+    >
+      <View style={styles.line}>
+        <TextBox
+          ref={ref}
+          value={value}
+          invalid={error !== undefined}
+          autoComplete="off"
+          onChangeText={onChange}
+          style={styles.box}
+          {...box}
+        />
+        {beside}
+      </View>
+      {below?.(value)}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  box: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,46 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+export interface Job<Progress> {
+  /** What the work last reported, or null while none runs. */
+  progress: Progress | null;
+  /**
+   * Ends any work before it. `work` is to resolve soon after its signal is aborted. Resolves to
+   * its result, or to null if the screen has gone or other work has begun.
+   */
+  start: <Result>(
+    progress: Progress,
+    work: (signal: AbortSignal, report: (progress: Progress) => void) => Promise<Result>
+  ) => Promise<Result | null>;
+  cancel: () => void;
+}
+
+/** Long work that shows how far it is, can be cancelled, and ends with its screen. */
+export function useJob<Progress>(): Job<Progress> {
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const current = useRef<AbortController>(null);
+  const cancel = useCallback(() => current.current?.abort(), []);
+
+  useEffect(
+    () => () => {
+      cancel();
+      current.current = null;
+    },
+    [cancel]
+  );
+
+  const start: Job<Progress>['start'] = useCallback(
+    async (first, work) => {
+      cancel();
+      const own = (current.current = new AbortController());
+      const report = (now: Progress | null): void => {
+        if (current.current === own) setProgress(now);
+      };
+      report(first);
+      const result = await work(own.signal, report).finally(() => report(null));
+      return current.current === own ? result : null;
+    },
+    [cancel]
+  );
+
+  return { progress, start, cancel };
+}

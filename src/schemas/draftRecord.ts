@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { TEXT_FIELDS, type Draft, type TextFieldName } from '@/domain/drafts';
+import {
+  amount,
+  currency,
+  fileName,
+  id,
+  instant,
+  optional,
+  priority,
+  source,
+  status,
+  text,
+  type Shape,
+} from './fields';
+
+const typedText = Object.fromEntries(TEXT_FIELDS.map((field) => [field, z.string()]));
+const typedFields = z
+  .object({ ...(typedText as Record<TextFieldName, z.ZodString>), priority, status })
+  .partial();
+
+export const draftRecord: z.ZodType<Draft> = z.object({
+  id,
+  isNew: z.boolean(),
+  source,
+  changes: typedFields,
+  loaded: typedFields,
+  imagePath: fileName.nullable().optional(),
+  pendingImageUrl: text,
+  imageFromWebsite: z.boolean(),
+  websiteImageUrl: text,
+  pagePrices: z.array(z.object({ price: amount, currency: optional(currency) })),
+  suggestedCategory: text,
+  awaitingPhoto: z.boolean(),
+  updatedAt: instant,
+} satisfies Shape<Draft>);
