@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '@/theme';
-import { Chip, ChipRow } from './Chip';
+import { StyleSheet, View } from 'react-native';
+import { centered, colors, outline, sizes, spacing } from '@/theme';
 import { Field } from './Field';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props<Value> {
   label: string;
@@ -12,28 +13,47 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
-/** One of a few values. Four stand two by two on a phone, so that none is left alone on a line. */
+/** One of a few values, in one row. Only text too large for that row wraps, so none is cut. */
 export function Choices<Value extends string | number>(props: Props<Value>): ReactElement {
   const { label, values, names, value, onChange } = props;
   return (
     <Field label={label}>
-      <ChipRow role="radiogroup" label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.track}>
         {values.map((one) => (
-          <Chip
+          <Touchable
             key={one}
+            repeats
             role="radio"
-            label={names[one]}
-            chosen={one === value}
+            aria-label={names[one]}
+            aria-checked={one === value}
             onPress={() => onChange(one)}
-            style={values.length > 3 ? styles.half : styles.share}
-          />
+            style={[styles.choice, one === value && styles.chosen]}
+          >
+            <Text variant="small" style={one === value && styles.chosenText}>
+              {names[one]}
+            </Text>
+          </Touchable>
         ))}
-      </ChipRow>
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  share: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.xs },
-  half: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.xs },
+  track: {
+    ...outline,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: sizes.touch / 2 + outline.borderWidth,
+    backgroundColor: colors.card,
+  },
+  choice: {
+    ...centered,
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xs,
+    borderRadius: sizes.touch / 2,
+  },
+  chosen: { backgroundColor: colors.ink },
+  chosenText: { color: colors.card },
 });

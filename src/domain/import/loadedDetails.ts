@@ -1,7 +1,7 @@
 import { fillFromWebsite, formOf, hasPicture } from '../drafts';
 import type { FetchedMetadata, Wish } from '../types';
 import type { WishChanges } from '../wishes';
-import { nameFromLink } from './values/nameFromLink';
+import { nameFromLink } from '../nameFromLink';
 
 /** The form is only a go-between here, so any locale would do. */
 const LOCALE = 'en-US';

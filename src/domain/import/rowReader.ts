@@ -12,7 +12,7 @@ import type { Ask, Choices, Field, ReadFields, ReadWish, Row, Table } from './ty
 import { fitted, isPicture, linkInCell, tidied } from './values/cells';
 import { dateReaderFor } from './values/dates';
 import { priorityNamed, priorityReaderFor, statusInCell, statusNamed } from './values/marks';
-import { nameFromLink } from './values/nameFromLink';
+import { nameFromLink } from '../nameFromLink';
 import { priceReaderFor } from './values/prices';
 import { currenciesNamedBy } from './values/writtenPrice';
 

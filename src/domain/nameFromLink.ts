@@ -1,6 +1,7 @@
-import { LIMITS } from '../../limits';
-import { shopOf } from '../../links';
-import { fitted } from './cells';
+import { cutAtWord } from './cutAtWord';
+import { LIMITS } from './limits';
+import { shopOf } from './links';
+import { tidyName, withoutPiledMarks } from './text';
 
 const NO_NAME =
   /^(p|d|dp|gp|ip|pd|itm|item|items|product|products|produkt|listing|index|detail|details|shop|store|app|catalog|view|watch|[a-z]{2}([ ][a-z]{2})?)$/i;
@@ -15,8 +16,12 @@ function decoded(segment: string): string {
   }
 }
 
-/** "Alder stool" for pine.test/p/alder-stool, and the shop's address where the path has no words. */
-export function nameFromLink(url: string): string {
+/** Text as the editor would store it for a name, and null where it shows nothing. */
+export const asName = (text: string): string | null =>
+  cutAtWord(withoutPiledMarks(tidyName(text)), LIMITS.name) || null;
+
+/** "Alder stool" for pine.test/p/alder-stool, and null where the path has no words. */
+export function nameInPath(url: string): string | null {
   const segments = url
     .replace(/[?#].*/, '')
     .split('/')
@@ -32,6 +37,10 @@ export function nameFromLink(url: string): string {
     if (/\p{L}{2}/u.test(text) && !NO_NAME.test(text) && words.length >= Math.min(best.length, 2))
       best = words;
   }
-  const name = best.join(' ').replace(/^\p{Ll}/u, (first) => first.toUpperCase());
-  return fitted(name, LIMITS.name) ?? fitted(shopOf(url), LIMITS.name) ?? 'Link';
+  return asName(best.join(' ').replace(/^\p{Ll}/u, (first) => first.toUpperCase()));
+}
+
+/** For a wish that must have a name: the path's words, or else the shop's address. */
+export function nameFromLink(url: string): string {
+  return nameInPath(url) ?? asName(shopOf(url)) ?? 'Link';
 }
