@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { RELAY_PATH } from '@/services/http/relayProtocol';
 import { runExpo } from './runExpo';
+import { checkStart } from './start';
 
 const PLATFORMS = ['ios', 'android'];
 const NOT_FOR_PHONES = /^\/?(scripts|e2e|__tests__)\/|^\/?(app|src)\/.*\.web\.tsx?$/;
@@ -51,6 +52,7 @@ export async function checkBundles(folder: string): Promise<void> {
     const strays = sources.filter((source) => NOT_FOR_PHONES.test(source) || UNUSED.test(source));
     assert.ok(strays.length === 0, `The ${platform} bundle holds ${strays.join(', ')}`);
     assert.ok(!read(bundle).includes(RELAY_PATH), `The ${platform} bundle names the relay`);
+    await checkStart(platform, join(folder, bundle));
   }
   await compile(PLATFORMS.map((platform) => join(folder, fileMetadata[platform].bundle)));
 }
