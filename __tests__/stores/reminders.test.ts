@@ -112,6 +112,31 @@ test('one that the system is late to deliver is not cancelled', async () => {
   expect(await pending()).toEqual([LAMP_REMINDER]);
 });
 
+test('those that a forced stop has cleared are set again at the next start, once', async () => {
+  await open();
+  await pending();
+  device.forceStop();
+  app = await restart(app);
+
+  expect(await pending()).toEqual([LAMP_REMINDER]);
+  expect(device.lostAlarms.size).toBe(0);
+
+  const notifee = require('@notifee/react-native').default;
+  const scheduling = jest.spyOn(notifee, 'createTriggerNotification');
+  await app.syncReminders();
+  expect(scheduling).not.toHaveBeenCalled();
+});
+
+test('one that a forced stop has lost for good gives up its place', async () => {
+  await open();
+  await pending();
+  device.forceStop();
+  jest.setSystemTime(inMarch(12));
+  app = await restart(app);
+
+  expect(await pending()).toEqual([]);
+});
+
 test('one whose time passes while it is scheduled does not hold up the rest', async () => {
   await open([LAMP, sampleWish(2, { decisionDate: '2027-03-02' })], { remindersOn: false });
   const notifee = require('@notifee/react-native').default;

@@ -88,6 +88,7 @@ describe('a tap', () => {
     const stop = notifications.onOpen(listener);
     await settle();
     device.tapNotification('a', where);
+    await settle();
     expect(listener).toHaveBeenCalled();
 
     stop();
@@ -107,6 +108,32 @@ describe('a tap', () => {
     expect(listener.mock.calls).toEqual([['wish-a']]);
   });
 
+  test.each(['closed', 'background'] as const)(
+    'with the app %s is not reported again when Android restarts the app with it',
+    async (where) => {
+      device.tapNotification('a', where);
+      const { launchTap } = device;
+      notifications.onOpen(listener);
+      await settle();
+
+      startApp();
+      device.launchTap = launchTap;
+      notifications.onOpen(listener);
+      await settle();
+
+      expect(listener.mock.calls).toEqual([['wish-a']]);
+    }
+  );
+
+  test('is reported on a full disk too', async () => {
+    device.diskFull = true;
+    notifications.onOpen(listener);
+    device.tapNotification('a');
+    await settle();
+
+    expect(listener.mock.calls).toEqual([['wish-a']]);
+  });
+
   test('before anything listens is kept', async () => {
     device.tapNotification('a', 'background');
     notifications.onOpen(listener);
@@ -120,6 +147,7 @@ describe('a tap', () => {
     device.tapNotification('a');
     await schedule('a', { fireAt: inDays(7) });
     device.tapNotification('a');
+    await settle();
 
     expect(listener).toHaveBeenCalledTimes(2);
   });

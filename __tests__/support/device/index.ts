@@ -61,6 +61,10 @@ const controls = {
     app.onConnectionChange();
   },
 
+  forceStop(): void {
+    state.lostAlarms = new Set(state.notifications.keys());
+  },
+
   /** Fires a pending notification and taps it. With 'closed', start the app afterwards. */
   tapNotification(id: string, where: 'foreground' | 'background' | 'closed' = 'foreground'): void {
     const notification = state.notifications.get(id);

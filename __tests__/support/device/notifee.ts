@@ -45,6 +45,7 @@ export default {
       throw new Error('Too many pending notifications');
     }
     state.notifications.set(id, { ...notification, fireAt: trigger.timestamp, whileIdle });
+    state.lostAlarms.delete(id);
     return id;
   },
 

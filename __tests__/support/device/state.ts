@@ -60,6 +60,8 @@ export function freshState() {
 
     /** The pending ones, by id. */
     notifications: new Map<string, Notification & { fireAt: number; whileIdle: boolean }>(),
+    /** Pending ones that will never fire, as a forced stop has cleared their alarms. */
+    lostAlarms: new Set<string>(),
     channels: new Set<string>(),
     channelBlocked: false,
     launchTap: null as Notification | null,

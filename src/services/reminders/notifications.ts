@@ -9,6 +9,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { escapeText } from 'entities/escape';
 import { Platform } from 'react-native';
+import { rememberTap } from './taps';
 import type { Notifications } from './types';
 
 const CHANNEL = { id: 'decisions', name: 'Decision reminders', sound: 'default' };
@@ -25,17 +26,18 @@ function deliverTap(): void {
 }
 
 /** One tap can arrive both as an event and as the notification that opened the app. */
-function noteTap(notification: Notification | undefined): void {
+async function noteTap(notification: Notification | undefined): Promise<void> {
   const { wishId, fireAt } = notification?.data ?? {};
-  const tap = `${notification?.id} ${fireAt}`;
+  const tap = `${wishId} ${fireAt}`;
   if (typeof wishId !== 'string' || seenTaps.has(tap)) return;
   seenTaps.add(tap);
+  if (!(await rememberTap(tap))) return;
   unheardWishId = wishId;
   deliverTap();
 }
 
 async function onEvent({ type, detail }: Event): Promise<void> {
-  if (type === EventType.PRESS) noteTap(detail.notification);
+  if (type === EventType.PRESS) await noteTap(detail.notification);
 }
 
 // notifee drops events that have no handler, and a tap can come before the first screen.

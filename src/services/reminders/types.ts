@@ -11,10 +11,11 @@ export interface Notifications {
   supported: boolean;
   requestPermission(): Promise<boolean>;
   isPermitted(): Promise<boolean>;
+  /** On Android this is the library's own list, which a forced stop leaves without its alarms. */
   pendingIds(): Promise<string[]>;
   /** Replaces a pending notification of the same id. Rejects a time that has passed. */
   schedule(reminder: ReminderNotification): Promise<void>;
   cancel(ids: string[]): Promise<void>;
-  /** Reports each tap once, also one that came before anything listened. Returns a way to stop. */
+  /** Reports each tap once ever, also one from before anything listened. Returns a way to stop. */
   onOpen(listener: (wishId: string) => void): () => void;
 }

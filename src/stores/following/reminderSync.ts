@@ -11,10 +11,13 @@ import { allWishes, findWish } from '../library/libraryStore';
 export const NOTIFICATIONS_REFUSED =
   'Reminders are off because notifications are not allowed for this app.';
 
+const LATEST_DELIVERY_MS = 86_400_000;
+
 /** Android delivers inexactly, so a reminder that is just past its time may be still to come. */
 function isRunningLate({ wishId, notificationId, fireAt }: ScheduledReminder): boolean {
   const { remindersOn, reminderTime } = useSettingsStore.getState();
-  if (!remindersOn || new Date(fireAt) > new Date()) return false;
+  const overdue = Date.now() - Date.parse(fireAt);
+  if (!remindersOn || overdue < 0 || overdue > LATEST_DELIVERY_MS) return false;
   const wish = findWish(wishId);
   return wish !== undefined && reminderOf(wish, reminderTime)?.notificationId === notificationId;
 }
@@ -28,6 +31,9 @@ async function followPermission(): Promise<void> {
   if (!permitted) showMessage(NOTIFICATIONS_REFUSED);
 }
 
+/** A forced stop clears Android's alarms and leaves them listed, so each process sets its own. */
+let setByThisProcess: string[] = [];
+
 async function scheduleWanted(): Promise<void> {
   const recorded = [...(await tables.reminders.read()).values()];
   const pending = await notifications.pendingIds();
@@ -37,9 +43,12 @@ async function scheduleWanted(): Promise<void> {
   const wanted = [...late, ...planned];
   const wantedIds = wanted.map(({ notificationId }) => notificationId);
   await notifications.cancel(pending.filter((id) => !wantedIds.includes(id)));
+  const missing = planned.filter(
+    ({ notificationId: id }) => !pending.includes(id) || !setByThisProcess.includes(id)
+  );
   // Together, so that one whose time passes this very moment does not hold up the rest.
-  const missing = planned.filter(({ notificationId }) => !pending.includes(notificationId));
   await Promise.all(missing.map(notifications.schedule));
+  setByThisProcess = wantedIds;
 
   const records = wanted.map(({ wishId, notificationId, fireAt }) => ({
     wishId,
