@@ -1,7 +1,7 @@
 import { addDays, dayNumber, dayOfInstant } from './dates';
 import { groupBy } from './groupBy';
 import { isDue } from './status';
-import type { Day, Wish } from './types';
+import type { Day, Status, Wish } from './types';
 import type { WishChanges } from './wishes';
 
 /** The waits that a pause and a due wish offer, in days. */
@@ -15,6 +15,12 @@ export function changesOf(answer: Answer, today: Day): WishChanges {
   if (answer === 'buy') return { status: 'purchased' };
   if (typeof answer === 'number') return { decisionDate: addDays(today, answer) };
   return { status: answer === 'keep' ? 'wanted' : 'paused', decisionDate: null };
+}
+
+/** None if nothing would change. A pause answers a date that has come, so it drops that date. */
+export function statusChanges(wish: Wish, status: Status, today: Day): WishChanges | null {
+  if (status === 'paused' && isDue({ ...wish, status }, today)) return changesOf('shelve', today);
+  return wish.status === status ? null : { status };
 }
 
 /** Longest overdue first. `wishes` is newest first, and those of one day stay so. */

@@ -1,5 +1,7 @@
 import { nextSortIndex } from '@/domain/lists';
-import type { Instant, Wishlist } from '@/domain/types';
+import { rivalGroups } from '@/domain/rivals';
+import { inSentence } from '@/domain/text';
+import type { Instant, Wish, Wishlist } from '@/domain/types';
 import { changedWish } from '@/domain/wishes';
 import type { ListForm } from '@/schemas/forms';
 import { StorageRefusal } from '@/services/storage/errors';
@@ -9,6 +11,7 @@ import { changeLibrary } from '../library/changeLibrary';
 import { moveNewDrafts } from '../edit';
 import { findList } from '../library/libraryStore';
 import { forgetView } from '../preferences/viewStore';
+import { offerUndo } from './undo';
 
 function requireList(id: string): Wishlist {
   const list = findList(id);
@@ -51,6 +54,31 @@ export function reorderLists(ids: readonly string[]): Promise<Change> {
   });
 }
 
+/** Rivals that move together stay rivals, in a group of their own. */
+function movedTogether(wishes: readonly Wish[], wishlistId: string, now: Instant): Wish[] {
+  const renamed = new Map<string | null, string>();
+  rivalGroups(wishes).forEach(({ length }, group) => length > 1 && renamed.set(group, newId()));
+  return wishes.map((wish) =>
+    changedWish(wish, { wishlistId, rivalGroup: renamed.get(wish.rivalGroup) ?? null }, now)
+  );
+}
+
+/** With a message and Undo. Resolves to whether it was stored. */
+export function moveToList(
+  chosen: readonly Wish[],
+  listId: string,
+  job?: object
+): Promise<boolean> {
+  const changing = changeLibrary(({ wishById }, now) => {
+    const current = chosen.flatMap(({ id }) => wishById.get(id) ?? []);
+    const moving = current.filter(({ wishlistId }) => wishlistId !== listId);
+    return { putWishes: movedTogether(moving, listId, now) };
+  });
+  const describe = (what: string): string =>
+    `${what} moved to ${inSentence(findList(listId)?.name ?? '')}`;
+  return offerUndo(changing, { describe, verb: 'moved', job });
+}
+
 /** Moves the list's wishes, unsaved new ones too, to `moveTo`. With none it deletes them. */
 export async function deleteList(id: string, moveTo: string | null): Promise<Change> {
   if (moveTo !== null) await moveNewDrafts(id, moveTo);
@@ -58,8 +86,7 @@ export async function deleteList(id: string, moveTo: string | null): Promise<Cha
     const held = wishes.filter(({ wishlistId }) => wishlistId === id);
     const removeLists = [id];
     if (moveTo === null) return { removeLists, removeWishes: held.map((wish) => wish.id) };
-    const moved = { wishlistId: moveTo };
-    return { removeLists, putWishes: held.map((wish) => changedWish(wish, moved, now)) };
+    return { removeLists, putWishes: movedTogether(held, moveTo, now) };
   });
   // A sort and filters left behind by a failure here belong to no view, and do no harm.
   await forgetView(id).catch(() => undefined);

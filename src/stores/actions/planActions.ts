@@ -1,15 +1,18 @@
 import { addDays, dayOf, formatShortDay } from '@/domain/dates';
-import { changesOf, WAITS, type Answer } from '@/domain/decisions';
+import { changesOf, statusChanges, WAITS, type Answer } from '@/domain/decisions';
 import { formatMoney } from '@/domain/money';
 import { canTake, takingPrice } from '@/domain/priceCheck';
-import { STATUS_NAMES } from '@/domain/status';
+import { beatenBy } from '@/domain/rivals';
+import { isActive, STATUS_NAMES } from '@/domain/status';
 import type { Day, Money, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
+import { allWishes } from '../library/libraryStore';
 import type { MessageAction } from '../screen/messageStore';
-import { offerUndo } from './undo';
+import { offerUndo, type Offer } from './undo';
 import { changeWish, changeWishes } from './wishActions';
 
 const today = (): Day => dayOf(new Date());
+const idsOf = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
 
 function askAgain(ids: readonly string[], days: (typeof WAITS)[number]): Promise<boolean> {
   const day = formatShortDay(addDays(today(), days), today(), deviceLocale());
@@ -20,19 +23,53 @@ function askAgain(ids: readonly string[], days: (typeof WAITS)[number]): Promise
 
 /** What a message offers once these wishes have been paused. */
 export function coolOffActions(paused: readonly Wish[]): MessageAction[] {
-  const ids = paused.map(({ id }) => id);
+  const ids = idsOf(paused);
   return WAITS.map((days) => ({
     label: `Ask in ${days} days`,
     onPress: () => askAgain(ids, days),
   }));
 }
 
-/** The wish may leave the screen, so a message says where it went and offers the way back. */
-export function changeStatus(wish: Wish, status: Status): Promise<boolean> {
-  return offerUndo(changeWish(wish.id, { status }), {
+/** Pauses them with no date. */
+export function letGo(wishes: readonly Wish[]): Promise<boolean> {
+  const changing = changeWishes(idsOf(wishes), ({ status }) =>
+    isActive(status) ? changesOf('shelve', today()) : null
+  );
+  return offerUndo(changing, { describe: (what) => `${what} let go, and kept under Paused` });
+}
+
+/** What a message offers once these wishes have been bought. */
+function letRivalsGo(bought: readonly Wish[]): MessageAction[] {
+  const beaten = (): Wish[] => beatenBy(bought, allWishes());
+  const { length } = beaten();
+  const label =
+    length > 1 ? `Let ${length.toLocaleString(deviceLocale())} rivals go` : 'Let its rival go';
+  return length > 0 ? [{ label, onPress: () => letGo(beaten()) }] : [];
+}
+
+const NEXT_STEPS: Partial<Record<Status, Offer['actions']>> = {
+  paused: coolOffActions,
+  purchased: letRivalsGo,
+};
+
+/** They may leave the screen, so a message says where they went and offers the way back. */
+export function changeStatuses(
+  wishes: readonly Wish[],
+  status: Status,
+  job?: object
+): Promise<boolean> {
+  const day = today();
+  const changing = changeWishes(idsOf(wishes), (wish) => statusChanges(wish, status, day));
+  return offerUndo(changing, {
     describe: (what) => `${what} moved to ${STATUS_NAMES[status]}`,
-    actions: status === 'paused' ? coolOffActions : undefined,
+    verb: 'moved',
+    actions: NEXT_STEPS[status],
+    job,
   });
+}
+
+export function changeStatus(wish: Wish, status: Status): Promise<boolean> {
+  return changeStatuses([wish], status);
 }
 
 const OUTCOMES = { keep: 'is still wanted', shelve: 'is paused', buy: 'moved to Purchased' };

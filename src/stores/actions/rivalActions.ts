@@ -1,0 +1,32 @@
+import { whyNotRivals, withTheirRivals } from '@/domain/rivals';
+import type { Wish } from '@/domain/types';
+import { changedWish } from '@/domain/wishes';
+import { StorageRefusal } from '@/services/storage/errors';
+import { newId } from '@/services/storage/ids';
+import { changeLibrary } from '../library/changeLibrary';
+import { offerUndo } from './undo';
+import { changeWish } from './wishActions';
+
+/** "Only one of these". Resolves to whether it was stored; if not, a message says why. */
+export function makeRivals(chosen: readonly Wish[], job?: object): Promise<boolean> {
+  const changing = changeLibrary(({ wishes, wishById }, now) => {
+    const current = chosen.flatMap(({ id }) => wishById.get(id) ?? []);
+    const refusal = whyNotRivals(current);
+    if (refusal !== null) throw new StorageRefusal(`${refusal}.`);
+    const joined = { rivalGroup: newId() };
+    return {
+      putWishes: withTheirRivals(current, wishes).map((wish) => changedWish(wish, joined, now)),
+    };
+  });
+  return offerUndo(changing, {
+    describe: (what) => `${what} are rivals, and count as one`,
+    verb: 'changed',
+    job,
+  });
+}
+
+export function leaveRivals(wish: Wish): Promise<boolean> {
+  return offerUndo(changeWish(wish.id, { rivalGroup: null }), {
+    describe: (what) => `${what} counts on its own`,
+  });
+}
