@@ -13,7 +13,7 @@ import type { Wish } from '@/domain/types';
 import { useWishes } from '@/hooks/useLibrary';
 import { detailSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
-import { setCategories } from './batches';
+import { setCategories } from '@/stores/actions/batchActions';
 
 const MOST_SUGGESTIONS = 8;
 

@@ -7,7 +7,7 @@ import { isActive } from '@/domain/status';
 import { countWishes, quoted } from '@/domain/text';
 import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
-import { removeWishes, setStatuses } from './batches';
+import { removeWishes, setStatuses } from '@/stores/actions/batchActions';
 
 const NAMED = 3;
 

@@ -17,7 +17,7 @@ import type { Browsing } from '@/hooks/useBrowse';
 import { deviceLocale } from '@/services/device/locale';
 import { row, sizes, spacing, tones } from '@/theme';
 import { STATUS_ICONS } from '../statusIcons';
-import { moveWishes, setStatuses } from './batches';
+import { moveWishes, setStatuses } from '@/stores/actions/batchActions';
 import { CategorySheet } from './CategorySheet';
 import { DeleteSheet } from './DeleteSheet';
 import { useSelected } from './useSelected';
