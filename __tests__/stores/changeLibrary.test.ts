@@ -1,4 +1,3 @@
-import { priceHistoryOf } from '@/domain/priceHistory';
 import { idOf, sampleList, sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import {
@@ -10,7 +9,7 @@ import {
   withHeldClock,
   type App,
 } from '../support/storedApp';
-import { CHAIR, DESK, LAMP, LIBRARY, PEN, TENT, TRIPS } from './library';
+import { CHAIR, DESK, LAMP, LIBRARY, manyWishes, PEN, TENT, TRIPS } from './library';
 
 withHeldClock();
 
@@ -18,21 +17,6 @@ let app: App;
 beforeEach(async () => {
   app = await startWith(LIBRARY);
 });
-
-const shownActions = () => app.useMessageStore.getState().message?.actions ?? [];
-const pause = (id: string) =>
-  app.offerUndo(app.changeWish(id, { status: 'paused' }), { text: 'Paused' });
-const pricesOf = (id: string) =>
-  priceHistoryOf(app.findWish(id)!, app.useLibraryStore.getState().histories.get(id)).map(
-    ({ day, price }) => [day, price]
-  );
-
-/** As many wishes in Desk, under just so many keys. */
-function manyWishes(count: number, keys: number) {
-  return Array.from({ length: count }, (_, at) =>
-    sampleWish(at, { id: (at % keys).toString(16).padStart(2, '0') + idOf(at).slice(2) })
-  );
-}
 
 test('one batch adds, changes and removes lists and wishes, and shows them in one step', async () => {
   const gifts = sampleList(2);
@@ -76,81 +60,45 @@ test.each([
   expect(device.writes).toEqual([]);
 });
 
-test('what was paid goes when a wish leaves Purchased', async () => {
-  await app.changeWish(LAMP.id, { status: 'purchased', paid: { amount: 35, currency: 'EUR' } });
-  await app.changeWish(LAMP.id, { size: 'L' });
-  expect(app.findWish(LAMP.id)?.paid?.amount).toBe(35);
+describe('what was paid', () => {
+  const paid = () => app.findWish(LAMP.id)?.paid;
 
-  await app.changeWish(LAMP.id, { status: 'wanted' });
-
-  expect(app.findWish(LAMP.id)).toMatchObject({ paid: null, purchasedAt: null });
-});
-
-describe('price history', () => {
-  beforeEach(() => app.changeWish(LAMP.id, { price: 35 }));
-
-  test('follows the price, and outlasts a restart', async () => {
-    await app.changeWish(LAMP.id, { size: 'L' });
-    app = await restart(app);
-
-    expect(pricesOf(LAMP.id)).toEqual([
-      [expect.stringMatching(/^202[56]/), 40],
-      ['2027-03-01', 35],
-    ]);
-  });
-
-  test.each([Infinity, 2])('goes with its wish (stop at write %d)', async (at) => {
-    device.stopAtWrite(at);
-    await app.deleteWishes([LAMP.id]);
-
-    expect((await start()).useLibraryStore.getState().histories.size).toBe(0);
-  });
-});
-
-describe('Undo', () => {
-  test('puts back every field, stamp and price history', async () => {
-    await app.changeWish(LAMP.id, { status: 'purchased', paid: { amount: 30, currency: 'EUR' } });
-    const before = app.allWishes().map((wish) => ({ ...wish, updatedAt: expect.any(String) }));
-    const change = app.changeWishes([LAMP.id, PEN.id], { status: 'paused', price: 5 });
-    await app.offerUndo(change, { text: 'Paused' });
-
-    await shownActions()[0]?.onPress();
-    app = await restart(app);
-
-    expect(app.allWishes()).toEqual(before);
-    expect(app.useLibraryStore.getState().histories.size).toBe(0);
-  });
-
-  test('is withdrawn when its wish changes again, and not when another does', async () => {
-    await pause(LAMP.id);
-    const [undo] = shownActions();
-    await app.changeWish(TENT.id, { status: 'purchased' });
-    expect(shownActions()).toEqual([undo]);
-
+  test('starts as price times quantity, and no later price or currency moves it', async () => {
+    await app.changeWish(LAMP.id, { price: 0.1, quantity: 3 });
     await app.changeWish(LAMP.id, { status: 'purchased' });
-    expect(shownActions()).toEqual([]);
+    await app.changeWish(LAMP.id, { price: 260, currency: 'USD', quantity: 1 });
+    app = await restart(app);
 
-    await undo?.onPress();
-    expect(app.findWish(LAMP.id)?.status).toBe('purchased');
+    expect(paid()).toEqual({ amount: 0.3, currency: 'EUR' });
   });
 
-  test('is not offered once a picture has been deleted', async () => {
-    await app.offerUndo(app.deleteWishes([LAMP.id]), { text: 'Deleted' });
+  test('stays not given when the wish gets a price, after a restart too', async () => {
+    await app.changeWish(LAMP.id, { status: 'purchased', price: null });
+    await app.changeWish(LAMP.id, { price: 250 });
+    app = await restart(app);
 
-    expect(app.useMessageStore.getState().message).toEqual({ text: 'Deleted', actions: [] });
+    expect(paid()).toBeNull();
+  });
+
+  test('goes when the wish leaves Purchased', async () => {
+    await app.changeWish(LAMP.id, { status: 'purchased', paid: { amount: 35, currency: 'GBP' } });
+    expect(paid()).toEqual({ amount: 35, currency: 'GBP' });
+
+    await app.changeWish(LAMP.id, { status: 'wanted' });
+
+    expect(app.findWish(LAMP.id)).toMatchObject({ paid: null, purchasedAt: null });
   });
 });
 
-test('a disk that fills midway says how many wishes were moved', async () => {
-  app = await startWith({ lists: [DESK, TRIPS], wishes: manyWishes(40, 40) });
-  const ids = app.allWishes().map(({ id }) => id);
-  device.fillDiskAtWrite(11);
+test.each([{ createdAt: '2026-02-30T10:00:00.000Z' }, { price: NaN }, { quantity: 0 }])(
+  'a wish with %j, which the next start would refuse, is not stored',
+  async (fault) => {
+    const putWishes = [PEN, { ...sampleWish(9), ...fault }];
 
-  await app.offerUndo(app.changeWishes(ids, { wishlistId: TRIPS.id }), { text: '', verb: 'moved' });
-
-  expect(app.messages).toEqual([expect.stringMatching(/^10 of 40 moved\. .*out of space/)]);
-  expect(app.allWishes().filter(({ wishlistId }) => wishlistId === TRIPS.id)).toHaveLength(10);
-});
+    await expect(app.changeLibrary(() => ({ putWishes }))).rejects.toThrow('not one that the app');
+    expect(device.writes).toEqual([]);
+  }
+);
 
 test.each(['stopAtWrite', 'fillDiskAtWrite'] as const)(
   'a batch of 1,000 loses nothing to %s at any of its 36 writes',

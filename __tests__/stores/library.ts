@@ -26,3 +26,10 @@ export const LIBRARY: Library = { lists: [DESK, TRIPS], wishes: WISHES };
 /** For a wish that is still to be added. */
 export const NEW_ID = idOf(5);
 export const LAMP_KEY = tables.wishes.layout.keyOf(LAMP.id);
+
+/** As many wishes in Desk, under just so many keys. */
+export function manyWishes(count: number, keys: number) {
+  return Array.from({ length: count }, (_, at) =>
+    sampleWish(at, { id: (at % keys).toString(16).padStart(2, '0') + idOf(at).slice(2) })
+  );
+}

@@ -42,6 +42,19 @@ test("two tabs that write the same key keep each other's wishes", async () => {
   expect(second.findWish(LAMP.id)?.status).toBe('paused');
 });
 
+test('a change that waits its turn does not bring back what another tab has deleted', async () => {
+  const second = await start();
+  const hearsAtOnce = () => device.writes.splice(0).forEach(({ target }) => mockTabs[0]?.(target));
+
+  await second.deleteWishes([LAMP.id]);
+  const waiting = first.changeWishes([LAMP.id, TENT.id], { size: 'L' });
+  hearsAtOnce();
+  await waiting;
+
+  const reopened = await start();
+  expect([reopened.findWish(LAMP.id), reopened.findWish(TENT.id)?.size]).toEqual([undefined, 'L']);
+});
+
 test('a draft that one tab saves is no longer offered by the other, whose own stays', async () => {
   await first.type(NEW_ID, { name: 'Mug' });
   await first.choosePhoto(NEW_ID, 'blurred');

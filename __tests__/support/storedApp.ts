@@ -1,5 +1,6 @@
 // The real stores and services on the fake phone, without screens. Each start loads them afresh.
 import type { WishForm } from '@/domain/drafts';
+import { priceHistoryOf } from '@/domain/priceHistory';
 import type { Wish } from '@/domain/types';
 import { asStored, type Library } from '../../scripts/samples/records';
 import { device } from './device';
@@ -66,7 +67,12 @@ export function load() {
     return stores.saveEdit(id, stores.wishFormSchema('en-US').parse(stores.fieldsOf(id)));
   }
 
-  return { ...stores, messages, settle, type, choosePhoto, save };
+  function pointsOf(id: string) {
+    const { wishById, histories } = stores.useLibraryStore.getState();
+    return priceHistoryOf(wishById.get(id) as Wish, histories.get(id));
+  }
+
+  return { ...stores, pointsOf, messages, settle, type, choosePhoto, save };
 }
 
 export async function start(): Promise<App> {

@@ -26,15 +26,17 @@ export async function rewriteKeys(
     throw new StorageRefusal("Couldn't save, because some stored data can't be read.");
   });
   const writes: [string, string][] = [];
+  const unchanged: string[] = [];
   const slices = timeSlices();
   for (const [at, key] of keys.entries()) {
     const before = values[at] ?? '';
     const after = edit(key, before);
     refuseOversized(after);
-    if (after === before) onStored?.(key);
+    if (after === before) unchanged.push(key);
     else writes.push([key, after]);
     if (slices.due()) await slices.rest();
   }
+  for (const key of unchanged) onStored?.(key);
   if (writes.length > 0) await claimFormat();
   for (let at = 0; at < writes.length; at += KEYS_PER_CALL) {
     const some = writes.slice(at, at + KEYS_PER_CALL);

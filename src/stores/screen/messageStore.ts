@@ -30,8 +30,8 @@ export const OUT_OF_SPACE = 'The device may be out of space. Free some and try a
 /** `verb` says what became of the wishes that were stored before the failure. */
 export function saveFailureText(error: unknown, verb = 'saved'): string {
   if (error instanceof StorageRefusal) return error.message;
-  if (!(error instanceof PartlyStoredError) || error.stored === 0)
-    return `Couldn't save. ${OUT_OF_SPACE}`;
+  if (!(error instanceof PartlyStoredError)) return `Couldn't save. ${OUT_OF_SPACE}`;
+  if (error.stored === 0) return saveFailureText(error.cause);
   const [stored, total] = [error.stored, error.total].map((n) => n.toLocaleString(deviceLocale()));
   return `${stored} of ${total} ${verb}. ${OUT_OF_SPACE}`;
 }

@@ -1,0 +1,69 @@
+import { device } from '../support/device';
+import { restart, start, startWith, withHeldClock, type App } from '../support/storedApp';
+import { LAMP, LIBRARY, PEN } from './library';
+
+withHeldClock();
+
+let app: App;
+beforeEach(async () => {
+  app = await startWith(LIBRARY);
+});
+
+const pricesOf = (id: string) => app.pointsOf(id).map(({ price }) => price);
+
+async function typePrice(id: string, price: string): Promise<void> {
+  await app.type(id, { price });
+  await app.save(id);
+}
+
+test('it follows the price, and outlasts a restart', async () => {
+  await app.changeWish(LAMP.id, { price: 35 });
+  await app.changeWish(LAMP.id, { size: 'L' });
+  app = await restart(app);
+
+  expect(app.pointsOf(LAMP.id)).toEqual([
+    { day: expect.stringMatching(/^202[56]/), price: 40, currency: 'EUR' },
+    { day: '2027-03-01', price: 35, currency: 'EUR' },
+  ]);
+});
+
+test('a slip that is corrected on the same day leaves no trace', async () => {
+  await typePrice(LAMP.id, '4');
+  expect(pricesOf(LAMP.id)).toEqual([40, 4]);
+
+  await typePrice(LAMP.id, '40');
+
+  expect(pricesOf(LAMP.id)).toEqual([40]);
+});
+
+test.each([Infinity, 2])('it goes with its wish (stop at write %d)', async (at) => {
+  await app.changeWish(LAMP.id, { price: 35 });
+  device.stopAtWrite(at);
+  await app.deleteWishes([LAMP.id]);
+
+  expect((await start()).useLibraryStore.getState().histories.size).toBe(0);
+});
+
+describe.each(['stopAtWrite', 'fillDiskAtWrite'] as const)('%s before the wish is', (fault) => {
+  async function failing(change: () => Promise<unknown>): Promise<void> {
+    device[fault](2);
+    await expect(change()).rejects.toThrow();
+    device.freeDisk();
+    app = await start();
+  }
+
+  test('given its first price leaves no price that was never saved', async () => {
+    await failing(() => app.changeWish(PEN.id, { price: 5 }));
+
+    expect([app.findWish(PEN.id)?.price, pricesOf(PEN.id)]).toEqual([null, []]);
+  });
+
+  test('put back by Undo leaves its current price', async () => {
+    await app.changeWish(LAMP.id, { price: 35 });
+    const change = await app.changeWish(LAMP.id, { price: 30 });
+
+    await failing(() => app.undo(change));
+
+    expect([app.findWish(LAMP.id)?.price, pricesOf(LAMP.id)]).toEqual([30, [40, 35, 30]]);
+  });
+});
