@@ -9,6 +9,7 @@ import {
   viewRecord,
   wishlistRecord,
   wishRecord,
+  withEveryWishField,
 } from './records';
 
 /** The format that this release writes, in storage and in backups. */
@@ -53,7 +54,7 @@ function withOwnPayment(wish: Record<string, unknown>): object {
  */
 const UPGRADES: Record<number, Upgrade> = {
   2: { wishes: withDrawableName, drafts: (draft) => ({ pagePrices: [], ...draft }) },
-  3: { wishes: withOwnPayment },
+  3: { wishes: (wish) => withEveryWishField(withOwnPayment(wish)) },
 };
 
 const STEPS = Object.values(UPGRADES);

@@ -75,6 +75,13 @@ const wish = z.object({
 // Checking wishes is most of start-up. Where code cannot be generated, zod keeps its usual parser.
 export const wishRecord: z.ZodType<Wish> = z.compile(wish);
 
+const NO_FIELDS = Object.fromEntries(Object.keys(wish.shape).map((field) => [field, undefined]));
+
+/** Wishes leave out their empty fields, and checking objects of so many shapes takes twice as long. */
+export function withEveryWishField(record: object): object {
+  return Object.assign({ ...NO_FIELDS }, record);
+}
+
 const points = z.array(z.object({ day, price: amount, currency }));
 
 export const priceHistoryRecord: z.ZodType<PriceHistory> = z.compile(
