@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   describeFit,
+  describeLeftOut,
   describeSpending,
   describeUncounted,
   fitOf,
@@ -26,6 +27,8 @@ function plan(amount: number, fields: Partial<Wish>[], locale = 'en-US') {
   return { wishes, spending, fit, words };
 }
 
+const eur = (amount: number) => ({ amount, currency: 'EUR' });
+
 const bought = (price: number | null, more: Partial<Wish> = {}): Partial<Wish> => ({
   status: 'purchased',
   price,
@@ -45,7 +48,7 @@ test('a wish that is too dear is passed over, and cheaper ones below it still fi
 test.each<[number, Partial<Wish>[], (string | null)[]]>([
   [
     1200,
-    [bought(449, { amountPaid: 379.5 }), { price: 820.5 }, { price: null }, bought(null)],
+    [bought(449, { paid: eur(379.5) }), { price: 820.5 }, { price: null }, bought(null)],
     [
       '379.50 EUR spent',
       '820.50 EUR left',
@@ -84,6 +87,34 @@ test('sums are written as the device writes them', () => {
   );
 });
 
+test('a wish fits only with all of its quantity', () => {
+  const chairs = [{ price: 59, quantity: 6 }];
+  expect(plan(354, chairs).words[2]).toBe('This one fits: 354 of 354 EUR');
+  expect(plan(353.99, chairs).fit.fitting).toEqual([]);
+});
+
+test('of rivals, the best that fits is in budget, and none once one is bought', () => {
+  const sofas: Partial<Wish>[] = [
+    { name: 'Velvet', price: 1400, priority: 3, rivalGroup: 'sofa' },
+    { name: 'Linen', price: 500, priority: 2, rivalGroup: 'sofa' },
+    { name: 'Cord', price: 400, priority: 1, rivalGroup: 'sofa' },
+  ];
+  const names = ({ fit }) =>
+    [fit.fitting, fit.outranked, fit.beyond].map((some) => some.map(({ name }) => name).join());
+  expect(names(plan(1000, sofas))).toEqual(['Linen', 'Velvet,Cord', '']);
+  expect(names(plan(300, sofas))).toEqual(['', '', 'Velvet,Linen,Cord']);
+  const inDollars = bought(5, { currency: 'USD', rivalGroup: 'sofa' });
+  expect(names(plan(1000, [...sofas, inDollars]))).toEqual(['', 'Velvet,Linen,Cord', '']);
+});
+
+test('the bar says which purchases it leaves out', () => {
+  const leftOut = (...fields) => describeLeftOut(plan(1200, fields).spending, 'en-US');
+  const inDollars = bought(450, { paid: { amount: 500, currency: 'USD' } });
+  expect(leftOut(bought(450), { price: null })).toBeNull();
+  expect(leftOut(bought(450), inDollars)).toBe('1 purchase not counted');
+  expect(leftOut(bought(450, { paid: null }), inDollars)).toBe('2 purchases not counted');
+});
+
 describe('for any wishes', () => {
   const amount = (max: number) => fc.integer({ min: 0, max }).map((cents) => cents / 100);
   const anyWishes = fc.array(
@@ -92,7 +123,11 @@ describe('for any wishes', () => {
       status: fc.constantFrom('wanted', 'wanted', ...STATUSES),
       currency: fc.constantFrom('EUR', 'EUR', 'EUR', 'USD'),
       price: fc.option(amount(30_000)),
-      amountPaid: fc.option(amount(30_000), { freq: 2 }),
+      quantity: fc.constantFrom(1, 1, 2, 6),
+      rivalGroup: fc.constantFrom(null, null, 'a', 'b', 'c'),
+      paid: fc.option(
+        fc.record({ amount: amount(30_000), currency: fc.constantFrom('EUR', 'EUR', 'USD') })
+      ),
       priceComfort: fc.option(amount(30_000)),
       priority: fc.constantFrom(1, 2, 3),
       decisionDate: fc.option(fc.integer({ min: -5, max: 99 }).map((n) => addDays(TODAY, n))),
@@ -107,39 +142,60 @@ describe('for any wishes', () => {
       { seed: 13, numRuns: 400 }
     );
   const cents = (value: number): number => Math.round(value * 100);
+  const fullCents = ({ price, quantity }: Wish): number => cents(price) * quantity;
   const inRoom = (wishes: Wish[], status: string): Wish[] =>
     wishes.filter((wish) => wish.wishlistId === ROOM && wish.status === status);
 
   test('spent is what was paid in the list and its currency, and left is the rest', () =>
     holds(({ wishes, spending }, budget) => {
       const paid = inRoom(wishes, 'purchased')
-        .filter(({ currency }) => currency === 'EUR')
-        .reduce((sum, wish) => sum + cents(wish.amountPaid ?? wish.price ?? 0), 0);
+        .filter(({ paid }) => paid?.currency === 'EUR')
+        .reduce((sum, { paid }) => sum + cents(paid.amount), 0);
       expect([spending.spent, spending.left]).toEqual([paid / 100, (cents(budget) - paid) / 100]);
     }));
 
   test('going down by score, a Wanted wish is in budget exactly when it still fits', () =>
     holds(({ wishes, spending, fit }) => {
       let left = cents(spending.left);
+      const taken = inRoom(wishes, 'purchased');
       const expected = inRoom(wishes, 'wanted')
         .filter(({ price, currency }) => price !== null && currency === 'EUR')
         .reverse()
         .sort((a, b) => wishScore(b, TODAY) - wishScore(a, TODAY))
-        .filter(({ price }) => cents(price) <= left && ((left -= cents(price)), true));
+        .filter((wish) => {
+          const beaten = taken.some(
+            ({ rivalGroup }) => rivalGroup && rivalGroup === wish.rivalGroup
+          );
+          if (beaten || fullCents(wish) > left) return false;
+          left -= fullCents(wish);
+          return taken.push(wish);
+        });
       expect(fit.fitting).toEqual(expected);
       expect(cents(fit.total)).toBe(cents(spending.left) - left);
-      expect(fit.beyond.filter(({ price }) => cents(price) <= left)).toEqual([]);
+      expect(fit.beyond.filter((wish) => fullCents(wish) <= left)).toEqual([]);
+    }));
+
+  test('what fits never passes what is left', () =>
+    holds(({ spending, fit }) => {
+      const sum = fit.fitting.reduce((sum, wish) => sum + fullCents(wish), 0);
+      expect(sum).toBeLessThanOrEqual(Math.max(0, cents(spending.left)));
+    }));
+
+  test('what fits never holds two rivals, nor the rival of a purchase', () =>
+    holds(({ wishes, fit }) => {
+      const groupsOf = (some: Wish[]) => some.flatMap(({ rivalGroup }) => rivalGroup ?? []);
+      const groups = [...groupsOf(fit.fitting), ...new Set(groupsOf(inRoom(wishes, 'purchased')))];
+      expect([...new Set(groups)]).toEqual(groups);
     }));
 
   test('every Wanted wish and purchase is counted, or is said not to be', () =>
-    holds(({ wishes, fit: { fitting, beyond, uncounted } }) => {
+    holds(({ wishes, fit: { fitting, outranked, beyond, uncounted } }) => {
       const purchases = inRoom(wishes, 'purchased');
-      const counted = purchases.filter(
-        (wish) => wish.currency === 'EUR' && (wish.amountPaid ?? wish.price) !== null
-      );
+      const counted = purchases.filter(({ paid }) => paid?.currency === 'EUR');
       expect(
         counted.length +
           fitting.length +
+          outranked.length +
           beyond.length +
           uncounted.noPrice +
           uncounted.otherCurrency
@@ -150,7 +206,9 @@ describe('for any wishes', () => {
     holds(({ wishes, fit }, budget) => {
       const [chosen, ...others] = [...fit.fitting].reverse();
       const after = wishes.map((wish) =>
-        wish === chosen ? { ...wish, ...bought(wish.price, { amountPaid: null }) } : wish
+        wish === chosen
+          ? { ...wish, ...bought(wish.price, { paid: eur(fullCents(wish) / 100) }) }
+          : wish
       );
       expect(plan(budget, after).fit.fitting).toEqual(others.reverse());
     }));

@@ -1,4 +1,11 @@
-import { describeLateness, describeWait, dueWishes, nextDue } from '@/domain/decisions';
+import {
+  briefReason,
+  describeLateness,
+  describeWait,
+  dueWishes,
+  nextDue,
+  statusChanges,
+} from '@/domain/decisions';
 import { newestFirst } from '@/domain/wishes';
 import { sampleWish } from '../../scripts/samples/records';
 
@@ -28,8 +35,8 @@ test('each leads on to the next and the last to the first, but none to itself', 
 
 test.each([
   [new Date(2027, 2, 10, 0, 5), 'You added it today'],
-  [new Date(2027, 2, 9, 23, 55), 'You have waited 1 day'],
-  [new Date(2027, 1, 7, 12), 'You have waited 31 days'],
+  [new Date(2027, 2, 9, 23, 55), 'You added it 1 day ago'],
+  [new Date(2027, 1, 7, 12), 'You added it 31 days ago'],
 ])('added at %s: %s', (added, words) => {
   expect(describeWait(sampleWish(0, { createdAt: added.toISOString() }), TODAY, 'en')).toBe(words);
 });
@@ -38,4 +45,32 @@ test('lateness is counted in days', () => {
   expect(
     [TODAY, '2027-03-09', '2027-02-28'].map((day) => describeLateness(day, TODAY, 'en'))
   ).toEqual(['Due today', '1 day overdue', '10 days overdue']);
+});
+
+test('a wish that was paused long after it was added counts from the pause', () => {
+  const pausedAt = new Date(2027, 1, 8, 12).toISOString();
+  expect(describeWait(sampleWish(0, { status: 'paused', pausedAt }), TODAY, 'en')).toBe(
+    'You paused it 30 days ago'
+  );
+});
+
+test.each([
+  [{ decisionDate: TODAY }, 'paused', { status: 'paused', decisionDate: null }],
+  [{ decisionDate: TODAY, status: 'paused' }, 'paused', { status: 'paused', decisionDate: null }],
+  [
+    { decisionDate: TODAY, status: 'purchased' },
+    'paused',
+    { status: 'paused', decisionDate: null },
+  ],
+  [{ decisionDate: '2027-03-11' }, 'paused', { status: 'paused' }],
+  [{ decisionDate: TODAY }, 'considering', { status: 'considering' }],
+  [{ status: 'paused' }, 'paused', null],
+])('%j moved to %s: %j', (fields, status, changes) => {
+  expect(statusChanges(sampleWish(0, fields), status, TODAY)).toEqual(changes);
+});
+
+test('a long reason is cut at a word for the question', () => {
+  const brief = (whyIWantIt) => briefReason(sampleWish(0, { whyIWantIt }));
+  expect([brief(null), brief('To read by')]).toEqual([null, 'To read by']);
+  expect(brief('reading '.repeat(30))).toBe(`${'reading '.repeat(12).trim()}…`);
 });

@@ -1,65 +1,121 @@
-import {
-  canTake,
-  describeDoubt,
-  describeMove,
-  lowestSeen,
-  priceMove,
-  pricesFound,
-  startsTicked,
-  takingPrice,
-  worthChecking,
-} from '@/domain/priceCheck';
+import { checkOf, notingStock, surePrice, takingPrice, worthChecking } from '@/domain/priceCheck';
+import { describeMove, describeNothingToCheck, describeSaved } from '@/domain/priceCheckWords';
 import { sampleWish } from '../../scripts/samples/records';
+import { NO_DETAILS } from '../support/localMetadataSource';
 
-const desk = (fields = {}) => sampleWish(0, { price: 449, priceComfort: 400, ...fields });
+const url = 'https://pine.test/desk';
+const desk = (fields = {}) =>
+  sampleWish(0, { name: 'Oak Desk 2', url, price: 449, priceComfort: 400, ...fields });
 const eur = (amount: number) => ({ amount, currency: 'EUR' });
 const usd = (amount: number) => ({ amount, currency: 'USD' });
-const page = (price, currency, ...others) => ({
-  price,
-  currency,
+const page = (first, ...others) => ({
+  ...NO_DETAILS,
+  title: 'Oak Desk 2',
+  price: first?.amount ?? null,
+  currency: first?.currency ?? null,
   otherPrices: others.map(({ amount, currency }) => ({ price: amount, currency })),
 });
+const moved = (title, price) => ({ ...page(price), title, redirectedTo: 'https://pine.test/b' });
+const stocked = (inStock, price) => ({ ...page(price), inStock });
+const SOLD_OUT = { soldOutOn: '2027-02-01' };
 
 test.each([
-  [page(379, null), [eur(379)]],
-  [page(379, null, eur(379), eur(455)), [eur(379), eur(455)]],
-  [page(410, 'USD', eur(379)), [eur(379), usd(410)]],
-  [page(410, 'USD'), [usd(410)]],
-  [page(null, null), []],
-])('the page %j offers %j', (details, prices) => {
-  expect(pricesFound(details, desk())).toEqual(prices);
+  [page({ amount: 379 }), [eur(379)]],
+  [page({ amount: 379 }, eur(379), eur(455)), [eur(379), eur(455)]],
+  [page(usd(410), eur(379)), [eur(379), usd(410)]],
+  [page(eur(374), eur(449)), [eur(374)]],
+  [page(usd(449)), [usd(449)]],
+  [page(null), []],
+])('page %# offers each new price once', (details, prices) => {
+  expect(checkOf(desk(), details).newPrices).toEqual(prices);
 });
 
-const LARGE = 'Changed by more than half: is it the same product?';
-const CLEARS = 'Clears your price comfort of 400.00 EUR';
+test.each([
+  ['a fall', {}, page(eur(379)), 'fell', '70.00 EUR (16%) lower'],
+  ['a cent more', {}, page(eur(449.01)), 'rose', '0.01 EUR (<1%) higher'],
+  ['a fall by half', {}, page(eur(224.5)), 'fell', '224.50 EUR (50%) lower'],
+  ['a first price', { price: null }, page(eur(379)), 'first', null],
+  [
+    'a new address for the same name',
+    {},
+    moved('oak desk – 2', eur(379)),
+    'fell',
+    '70.00 EUR (16%) lower',
+  ],
+  [
+    'a wish that the user renamed',
+    { name: 'Desk' },
+    page(eur(379)),
+    'fell',
+    '70.00 EUR (16%) lower',
+  ],
+  ['a fall, back in stock', SOLD_OUT, stocked(true, eur(379)), 'fell', '70.00 EUR (16%) lower'],
+])('%s is sure, and ticked', (_name, fields, details, verdict, move) => {
+  const check = checkOf(desk(fields), details);
+  expect([check.verdict, describeMove(check, 'en-US'), surePrice(check)]).toEqual([
+    verdict,
+    move,
+    eur(details.price),
+  ]);
+});
 
 test.each([
-  [{ priceComfort: null }, [usd(449)], 'currency', 'Nothing is converted', null],
-  [{}, [eur(379)], 'fell', null, '70.00 EUR (16%) lower'],
-  [{}, [eur(449.01)], 'rose', null, '0.01 EUR (<1%) higher'],
-  [{}, [eur(224.5)], 'fell', null, '224.50 EUR (50%) lower'],
-  [{}, [eur(224.49)], 'fell', LARGE, '224.51 EUR (50%) lower'],
-  [{}, [eur(673.51)], 'rose', LARGE, '224.51 EUR (50%) higher'],
-  [{ price: 0 }, [eur(5)], 'rose', LARGE, '5.00 EUR higher'],
   [
-    {},
-    [eur(374.17), eur(449)],
-    'fell',
-    'The page also still shows your saved price',
-    '74.83 EUR (17%) lower',
+    'prices without and with VAT',
+    { price: 119 },
+    page(eur(110), eur(130.9)),
+    'inDoubt',
+    ['severalPrices'],
   ],
-  [{}, [usd(449)], 'currency', CLEARS, null],
-  [{ price: null }, [eur(379)], 'first', null, null],
-  [{ price: null }, [usd(379)], 'first', CLEARS, null],
-  [{ price: null, priceComfort: null }, [usd(379)], 'first', null, null],
-])('%j against %j: %s, doubt %s', (fields, prices, move, doubt, words) => {
+  ['the saved price among others', { price: 119 }, page(eur(100), eur(119)), 'stayed', []],
+  ['another product', {}, moved('Pine Stool', eur(389)), 'inDoubt', ['otherProduct']],
+  ['a larger model', {}, moved('Oak Desk 2 Pro', eur(499)), 'inDoubt', ['otherProduct']],
+  [
+    'another product at the saved price',
+    {},
+    moved('Pine Stool', eur(449)),
+    'inDoubt',
+    ['otherProduct'],
+  ],
+  ['a redirect to no name', {}, moved(null, eur(389)), 'inDoubt', ['otherProduct']],
+  ['another currency', {}, page(usd(449)), 'inDoubt', ['otherCurrency']],
+  [
+    'a first price in another currency',
+    { price: null, priceComfort: null },
+    page(usd(9)),
+    'inDoubt',
+    ['otherCurrency'],
+  ],
+  ['a fall by over half', {}, page(eur(224.49)), 'inDoubt', ['largeChange']],
+  ['a rise by over half', {}, page(eur(673.51)), 'inDoubt', ['largeChange']],
+  ['a price for what was free', { price: 0 }, page(eur(5)), 'inDoubt', ['largeChange']],
+  ['sold out and cheaper', {}, stocked(false, eur(379)), 'soldOut', ['soldOut']],
+  ['sold out with no price', {}, stocked(false, null), 'soldOut', ['soldOut']],
+  ['back in stock', SOLD_OUT, stocked(true, eur(449)), 'backInStock', []],
+  ['no price', {}, page(null), 'failed', []],
+])('%s is no fall or rise, and is unticked', (_name, fields, details, verdict, doubts) => {
+  const check = checkOf(desk(fields), details);
+  expect(check).toMatchObject({ verdict, doubts, title: details.title });
+  expect([describeMove(check, 'en-US'), surePrice(check)]).toEqual([null, null]);
+});
+
+test('a sold-out shelf is not called the same', () => {
+  const said = (details) => describeSaved(checkOf(desk(), details), 'Jan 6', 'en-US');
+  expect(said(page(eur(449)))).toBe('449.00 EUR, the same as on Jan 6');
+  expect(said(stocked(false, eur(449)))).toBe('The page shows 449.00 EUR');
+});
+
+test.each([
+  ['sold out', {}, stocked(false, eur(449)), { soldOutOn: '2027-03-01' }],
+  ['sold out again today', { soldOutOn: '2027-03-01' }, stocked(false, null), null],
+  ['in stock, as before', {}, stocked(true, eur(379)), null],
+  ['back in stock', SOLD_OUT, stocked(true, null), { soldOutOn: null }],
+  ['on sale with no word of stock', SOLD_OUT, page(eur(449)), { soldOutOn: null }],
+  ['a page that says nothing', SOLD_OUT, page(null), null],
+  ['another product, sold out', {}, { ...moved('Stool', eur(9)), inStock: false }, null],
+])('a check notes %s', (_name, fields, details, changes) => {
   const wish = desk(fields);
-  expect([
-    priceMove(wish, prices[0]),
-    describeDoubt({ wish, prices }, 'en-US'),
-    startsTicked({ wish, prices }),
-    describeMove(wish, prices[0], 'en-US'),
-  ]).toEqual([move, doubt, doubt === null, words]);
+  expect(notingStock(checkOf(wish, details), wish, '2027-03-01')).toEqual(changes);
 });
 
 test('a price in the same currency keeps the comfort, and one in another never does', () => {
@@ -71,32 +127,21 @@ test('a price in the same currency keeps the comfort, and one in another never d
   expect(takingPrice(desk(), usd(410), 430)).toMatchObject({ priceComfort: 430 });
 });
 
-test('a purchase goes on costing what it did', () => {
-  const bought = desk({ status: 'purchased' });
-  expect(takingPrice(bought, eur(379), null)).toMatchObject({ price: 379, amountPaid: 449 });
-  expect([eur(379), eur(449), usd(410)].map((found) => canTake(bought, found))).toEqual([
-    true,
-    false,
-    false,
-  ]);
-});
-
 test('purchases are checked only where nothing else has a link', () => {
-  const url = 'https://pine.test/desk';
-  const [plain, paused, bought] = [{}, { url, status: 'paused' }, { url, status: 'purchased' }].map(
-    desk
-  );
+  const [plain, paused, bought] = [
+    { url: null },
+    { status: 'paused' },
+    { status: 'purchased' },
+  ].map(desk);
   expect(worthChecking([plain, paused, bought])).toEqual([paused]);
   expect(worthChecking([plain, bought])).toEqual([bought]);
 });
 
-test('the lowest price seen is never one in another currency', () => {
-  const points = [
-    { day: '2027-01-06', price: 379, currency: 'EUR' },
-    { day: '2027-01-20', price: 300, currency: 'GBP' },
-    { day: '2027-02-06', price: 379, currency: 'EUR' },
-    { day: '2027-03-06', price: 449, currency: 'EUR' },
-  ];
-  expect(lowestSeen(points, 'EUR')).toBe(points[2]);
-  expect(lowestSeen(points, 'USD')).toBeNull();
+test('with nothing to check, the message gives the true reason', () => {
+  const plain = desk({ url: null });
+  expect([[], [plain], [plain, plain]].map((some) => describeNothingToCheck(some, 'en'))).toEqual([
+    expect.stringMatching(/^No wish is shown/),
+    expect.stringMatching(/^“Oak Desk 2” has no link/),
+    expect.stringMatching(/^None of these 2 wishes has a link/),
+  ]);
 });

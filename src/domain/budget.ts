@@ -18,12 +18,15 @@ export interface Spending {
   spent: number;
   /** Below 0 once the budget is overspent. */
   left: number;
+  /** Of the purchases. */
   uncounted: Uncounted;
 }
 
 export interface Fit {
-  /** Highest score first, as are those that do not fit. */
+  /** Highest score first, as are the others. */
   fitting: Wish[];
+  /** Left out because a rival is in budget, or was bought. */
+  outranked: Wish[];
   beyond: Wish[];
   /** What the fitting wishes cost together. */
   total: number;
@@ -56,7 +59,10 @@ export function spendingOf(listId: string, budget: Money, wishes: readonly Wish[
   return { budget, spent: cents / 100, left: (toCents(budget.amount) - cents) / 100, uncounted };
 }
 
-/** Going down by score, newest first among equals, takes each Wanted wish that still fits. */
+/**
+ * Going down by score, newest first among equals, takes each Wanted wish that still fits, unless a
+ * rival of it is taken or was bought.
+ */
 export function fitOf(
   listId: string,
   spending: Spending,
@@ -73,20 +79,32 @@ export function fitOf(
   }
   const { ranked } = sortEntries(indexOf(priced), BY_SCORE, dayNumber(today));
 
+  const settled = new Set<string>();
+  for (const { rivalGroup } of counted(wishes).purchased.get(listId) ?? []) {
+    if (rivalGroup !== null) settled.add(rivalGroup);
+  }
   const fitting: Wish[] = [];
-  const beyond: Wish[] = [];
+  const others: Wish[] = [];
+  const room = toCents(spending.left);
   let cents = 0;
-  let left = spending.left;
-  for (const wish of ranked) {
-    const price = (costOf(wish, 'all') as Money).amount;
-    if (price > left) beyond.push(wish);
+  for (let at = 0; at < ranked.length; at += 1) {
+    const wish = ranked[at] as Wish;
+    const { rivalGroup } = wish;
+    const cost = toCents((costOf(wish, 'all') as Money).amount);
+    if (cents + cost > room || (rivalGroup !== null && settled.has(rivalGroup))) others.push(wish);
     else {
       fitting.push(wish);
-      cents += toCents(price);
-      left = (toCents(spending.left) - cents) / 100;
+      cents += cost;
+      if (rivalGroup !== null) settled.add(rivalGroup);
     }
   }
-  return { fitting, beyond, total: cents / 100, uncounted };
+  const outranked: Wish[] = [];
+  const beyond: Wish[] = [];
+  for (let at = 0; at < others.length; at += 1) {
+    const wish = others[at] as Wish;
+    (wish.rivalGroup !== null && settled.has(wish.rivalGroup) ? outranked : beyond).push(wish);
+  }
+  return { fitting, outranked, beyond, total: cents / 100, uncounted };
 }
 
 /** "379 EUR spent" and "821 EUR left", or "40 EUR over". */
@@ -96,6 +114,13 @@ export function describeSpending(
 ): [spent: string, left: string] {
   const sum = (amount: number): string => `${formatBriefly(amount, locale)} ${budget.currency}`;
   return [`${sum(spent)} spent`, left < 0 ? `${sum(-left)} over` : `${sum(left)} left`];
+}
+
+/** "1 purchase not counted". What is left may then be less than the bar says. */
+export function describeLeftOut({ uncounted }: Spending, locale: string): string | null {
+  const count = uncounted.noPrice + uncounted.otherCurrency;
+  if (count === 0) return null;
+  return `${count.toLocaleString(locale)} ${count === 1 ? 'purchase' : 'purchases'} not counted`;
 }
 
 /** "These 5 fit: 1,140 of 1,200 EUR". */

@@ -1,6 +1,8 @@
+import { cutAtWord } from './cutAtWord';
 import { addDays, dayNumber, dayOfInstant } from './dates';
 import { groupBy } from './groupBy';
 import { isDue } from './status';
+import { singleLine } from './text';
 import type { Day, Status, Wish } from './types';
 import type { WishChanges } from './wishes';
 
@@ -38,10 +40,22 @@ export function nextDue(due: readonly Wish[], id: string): Wish | undefined {
 const days = (count: number, locale: string): string =>
   `${count.toLocaleString(locale)} ${count === 1 ? 'day' : 'days'}`;
 
-/** "You have waited 31 days", counted from the day the wish was added. */
-export function describeWait({ createdAt }: Wish, today: Day, locale: string): string {
-  const waited = dayNumber(today) - dayNumber(dayOfInstant(createdAt));
-  return waited > 0 ? `You have waited ${days(waited, locale)}` : 'You added it today';
+/** "You added it 31 days ago", or "You paused it 7 days ago". */
+export function describeWait({ createdAt, pausedAt }: Wish, today: Day, locale: string): string {
+  const waited = dayNumber(today) - dayNumber(dayOfInstant(pausedAt ?? createdAt));
+  const when = waited > 0 ? `${days(waited, locale)} ago` : 'today';
+  return `You ${pausedAt === null ? 'added' : 'paused'} it ${when}`;
+}
+
+/** About three lines on a phone. */
+const BRIEF_REASON = 100;
+
+/** As much of the reason as leaves the answers in view. */
+export function briefReason({ whyIWantIt }: Wish): string | null {
+  if (whyIWantIt === null) return null;
+  const line = singleLine(whyIWantIt);
+  const brief = cutAtWord(line, BRIEF_REASON);
+  return brief === line ? line : `${brief}…`;
 }
 
 /** "Due today", "3 days overdue". */

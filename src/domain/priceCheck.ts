@@ -1,28 +1,34 @@
-import { formatAmount, formatGap, formatMoney, gapBetween, toCents } from './money';
-import type { FetchedMetadata, Money, PricePoint, Wish } from './types';
+// What a loaded page says of a wish. One rule serves a single check and a list of them.
+import { toCents } from './money';
+import { fold } from './text';
+import type { Day, FetchedMetadata, Money, Wish } from './types';
 import type { WishChanges } from './wishes';
 
 /** Why a page gave nothing. `skipped` was never asked for, as its shop had refused twice. */
 export type PageFailure = 'offline' | 'refused' | 'timeout' | 'failed' | 'empty' | 'skipped';
 
-export const CHECK_FAILURES: Record<PageFailure, string> = {
-  offline: "You're offline",
-  refused: 'The shop refused to show the page',
-  timeout: 'The page took too long',
-  failed: "The page is gone, or didn't load",
-  empty: 'The page shows no price',
-  skipped: 'Not asked, as the shop had refused twice',
-};
-
 export type Linked = Wish & { url: string };
 
-/** A wish as it was when its page was loaded, and what came of that. */
-export type PriceCheck = FoundPrices | { wish: Linked; prices?: undefined; failure: PageFailure };
+/** Why a page's price may not be this wish's new price. */
+export type Doubt = 'otherProduct' | 'soldOut' | 'severalPrices' | 'otherCurrency' | 'largeChange';
 
-export interface FoundPrices {
+export type Verdict =
+  'fell' | 'rose' | 'first' | 'backInStock' | 'soldOut' | 'inDoubt' | 'stayed' | 'failed';
+
+export interface PriceCheck {
+  /** As it was when its page was loaded. */
   wish: Linked;
-  prices: [Money, ...Money[]];
-  failure?: undefined;
+  verdict: Verdict;
+  /** The product's name, as read. */
+  title: string | null;
+  /** The page's prices, each once, but for the saved one. */
+  newPrices: Money[];
+  holdsSaved: boolean;
+  doubts: Doubt[];
+  /** Of a wish that was sold out: `back` where the page says so, `unmarked` where it is silent. */
+  stock: 'soldOut' | 'back' | 'unmarked' | null;
+  /** Why there is no price at all. */
+  failure: PageFailure | null;
 }
 
 export function hasLink(wish: Wish): wish is Linked {
@@ -36,73 +42,83 @@ export function worthChecking(wishes: readonly Wish[]): Linked[] {
   return open.length > 0 ? open : linked;
 }
 
-/**
- * The page's price and its others, each once, led by the first in the wish's currency. A price
- * that names no currency is taken to be in that one.
- */
-export function pricesFound(details: FetchedMetadata, { currency }: Wish): Money[] {
+/** Those in the wish's currency come first. A price that names none is taken to be in that one. */
+function pricesOn(details: FetchedMetadata, { currency }: Wish): Money[] {
   if (details.price === null) return [];
   const distinct = new Map<string, Money>();
   for (const one of [{ ...details, price: details.price }, ...details.otherPrices]) {
     const money = { amount: one.price, currency: one.currency ?? currency };
     distinct.set(`${money.amount} ${money.currency}`, money);
   }
-  const prices = [...distinct.values()];
-  const lead = prices.find((money) => money.currency === currency);
-  return lead ? [lead, ...prices.filter((money) => money !== lead)] : prices;
+  const isForeign = (money: Money): number => Number(money.currency !== currency);
+  return [...distinct.values()].sort((a, b) => isForeign(a) - isForeign(b));
 }
 
-/** `first` has no saved price to stand against, and `currency` none that it can be compared with. */
-export type PriceMove = 'fell' | 'rose' | 'stayed' | 'first' | 'currency';
+const wordsOf = (name: string): string => fold(name).replace(/[^\p{L}\p{M}\p{N}+]/gu, '');
 
-export function priceMove({ price, currency }: Wish, found: Money): PriceMove {
-  if (price === null) return 'first';
-  if (found.currency !== currency) return 'currency';
-  return found.amount === price ? 'stayed' : found.amount < price ? 'fell' : 'rose';
+/** One word more makes another product, as in "Aero 2" and "Aero 2 Pro". */
+function isOtherProduct({ redirectedTo, title }: FetchedMetadata, { name }: Wish): boolean {
+  return redirectedTo !== undefined && (title === null || wordsOf(title) !== wordsOf(name));
 }
 
-export function groupChecks(
-  checks: readonly PriceCheck[]
-): Record<PriceMove | 'failed', PriceCheck[]> {
-  const groups: ReturnType<typeof groupChecks> = {
-    fell: [],
-    rose: [],
-    stayed: [],
-    first: [],
-    currency: [],
-    failed: [],
-  };
-  for (const check of checks) {
-    groups[check.prices ? priceMove(check.wish, check.prices[0]) : 'failed'].push(check);
-  }
-  return groups;
+function stockOn({ inStock, price }: FetchedMetadata, { soldOutOn }: Wish): PriceCheck['stock'] {
+  if (inStock === false) return 'soldOut';
+  if (soldOutOn === null) return null;
+  return inStock ? 'back' : price === null ? null : 'unmarked';
 }
 
-/** "379.00 EUR, was 449.00 on 6 Jan". `since` is the day of the saved price, as it is written. */
-export function describeFound(
-  { price, currency }: Wish,
-  found: Money,
-  since: string | null,
-  locale: string
-): string {
-  const now = formatMoney(found.amount, found.currency, locale);
-  if (price === null) return now;
-  const same = found.currency === currency;
-  if (same && found.amount === price) return since ? `${now}, the same as on ${since}` : now;
-  const was = (same ? formatAmount : formatMoney)(price, currency, locale);
-  return `${now}, was ${was}${since ? ` on ${since}` : ''}`;
+function doubtsAbout([found, another]: Money[], { price, currency }: Wish): Doubt[] {
+  if (!found) return [];
+  if (another) return ['severalPrices'];
+  if (found.currency !== currency) return ['otherCurrency'];
+  if (price === null) return [];
+  return 2 * Math.abs(toCents(found.amount) - toCents(price)) > toCents(price)
+    ? ['largeChange']
+    : [];
 }
 
-/** "70.00 EUR (16%) lower", for a price that fell or rose. */
-export function describeMove(wish: Wish, found: Money, locale: string): string | null {
-  if (wish.price === null || found.currency !== wish.currency) return null;
-  const gap = gapBetween(found.amount, wish.price);
-  if (gap.side === 'at') return null;
-  return `${formatGap(gap, found.currency, locale)} ${gap.side === 'under' ? 'lower' : 'higher'}`;
+function verdictOf(check: Omit<PriceCheck, 'verdict'>): Verdict {
+  const { wish, newPrices, holdsSaved, doubts, stock } = check;
+  const [found] = newPrices;
+  if (stock === 'soldOut') return 'soldOut';
+  if (doubts.length > 0) return 'inDoubt';
+  if (holdsSaved || !found)
+    return stock !== null ? 'backInStock' : holdsSaved ? 'stayed' : 'failed';
+  return wish.price === null ? 'first' : found.amount < wish.price ? 'fell' : 'rose';
 }
 
-export function canTake(wish: Wish, found: Money): boolean {
-  return priceMove(wish, found) !== 'stayed';
+export function failedCheck(wish: Linked, failure: PageFailure): PriceCheck {
+  const nothing = { title: null, newPrices: [], holdsSaved: false, doubts: [], stock: null };
+  return { ...nothing, wish, verdict: 'failed', failure };
+}
+
+export function checkOf(wish: Linked, details: FetchedMetadata): PriceCheck {
+  const prices = pricesOn(details, wish);
+  const newPrices = prices.filter(
+    ({ amount, currency }) => amount !== wish.price || currency !== wish.currency
+  );
+  const holdsSaved = newPrices.length < prices.length;
+  const otherProduct = isOtherProduct(details, wish);
+  // Another product's shelf says nothing of this one.
+  const stock = otherProduct ? null : stockOn(details, wish);
+  const doubts: Doubt[] = holdsSaved ? [] : doubtsAbout(newPrices, wish);
+  if (stock === 'soldOut') doubts.unshift('soldOut');
+  if (otherProduct) doubts.unshift('otherProduct');
+  const failure = prices.length === 0 ? ('empty' as const) : null;
+  const check = { wish, title: details.title, newPrices, holdsSaved, doubts, stock, failure };
+  return { ...check, verdict: verdictOf(check) };
+}
+
+/** The price that starts ticked. Any other waits for the user's own tick. */
+export function surePrice({ newPrices, holdsSaved, doubts }: PriceCheck): Money | null {
+  return holdsSaved || doubts.length > 0 ? null : (newPrices[0] ?? null);
+}
+
+/** All that a check changes by itself. `wish` is as it is now. */
+export function notingStock(check: PriceCheck, wish: Wish, today: Day): WishChanges | null {
+  if (check.stock === null || check.wish.url !== wish.url) return null;
+  const soldOutOn = check.stock === 'soldOut' ? today : null;
+  return soldOutOn === wish.soldOutOn ? null : { soldOutOn };
 }
 
 /** The comfort that taking this price would leave behind in the old currency. */
@@ -112,32 +128,6 @@ export function strandedComfort({ priceComfort, currency }: Wish, found: Money):
     : { amount: priceComfort, currency };
 }
 
-/** What the user should know before taking the leading price. */
-export function describeDoubt({ wish, prices }: FoundPrices, locale: string): string | null {
-  const [found] = prices;
-  const move = priceMove(wish, found);
-  if (move === 'stayed') return null;
-  const comfort = strandedComfort(wish, found);
-  if (comfort)
-    return `Clears your price comfort of ${formatMoney(comfort.amount, comfort.currency, locale)}`;
-  if (move === 'currency') return 'Nothing is converted';
-  if (wish.price === null) return null;
-  const saved = toCents(wish.price);
-  if (2 * Math.abs(toCents(found.amount) - saved) > saved)
-    return 'Changed by more than half: is it the same product?';
-  const stillShown = prices.some((other) => priceMove(wish, other) === 'stayed');
-  return stillShown ? 'The page also still shows your saved price' : null;
-}
-
-/** A change that may be a misreading, or that costs the user something, waits for their own tick. */
-export function startsTicked(check: PriceCheck): boolean {
-  return (
-    check.prices !== undefined &&
-    canTake(check.wish, check.prices[0]) &&
-    describeDoubt(check, 'en') === null
-  );
-}
-
 /** No amount is carried into another currency. */
 export function takingPrice(wish: Wish, found: Money, newComfort: number | null): WishChanges {
   return {
@@ -145,13 +135,4 @@ export function takingPrice(wish: Wish, found: Money, newComfort: number | null)
     currency: found.currency,
     priceComfort: found.currency === wish.currency ? wish.priceComfort : newComfort,
   };
-}
-
-/** The lowest price in that currency, on the last day that it was seen. */
-export function lowestSeen(points: readonly PricePoint[], currency: string): PricePoint | null {
-  return points.reduce<PricePoint | null>(
-    (lowest, point) =>
-      point.currency === currency && point.price <= (lowest?.price ?? Infinity) ? point : lowest,
-    null
-  );
 }

@@ -1,10 +1,10 @@
 import { dateOf, dayOfInstant } from './dates';
-import type { Day, Wish } from './types';
+import type { Day, Money, Wish } from './types';
 import type { WishChanges } from './wishes';
 
 export interface PurchaseFacts {
   /** None is "not given". */
-  amount: number | null;
+  paid: Money | null;
   day: Day;
 }
 
@@ -13,9 +13,9 @@ export function purchaseDayOf({ purchasedAt, updatedAt }: Wish): Day {
 }
 
 /** A day left as it was keeps its time. */
-export function correctedPurchase(wish: Wish, { amount, day }: PurchaseFacts): WishChanges {
+export function correctedPurchase(wish: Wish, { paid, day }: PurchaseFacts): WishChanges {
   return {
-    paid: amount === null ? null : { amount, currency: (wish.paid ?? wish).currency },
+    paid,
     ...(day !== purchaseDayOf(wish) && { purchasedAt: dateOf(day).toISOString() }),
   };
 }

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
-import { pricesFound, type Linked, type PriceCheck } from '@/domain/priceCheck';
+import { checkOf, failedCheck, type Linked, type PriceCheck } from '@/domain/priceCheck';
 import { loadPages } from '@/services/pageQueue';
+import { noteStock } from '@/stores/actions/priceActions';
+import { useJob } from './useJob';
 
 export interface PriceChecks {
   /** How many wishes have an outcome so far. */
@@ -13,21 +15,21 @@ export interface PriceChecks {
 /** Checks the wishes it is first given. Use it only in what a tap has just opened. */
 export function usePriceChecks(given: readonly Linked[]): PriceChecks {
   const [wishes] = useState(given);
-  const [done, setDone] = useState(0);
-  const [checks, setChecks] = useState<PriceCheck[] | null>(wishes.length === 0 ? [] : null);
-  const [cancelled, setCancelled] = useState(false);
+  const [checks, setChecks] = useState<PriceCheck[] | null>(null);
+  const { progress, start, cancel } = useJob<number>();
 
   useEffect(() => {
-    if (cancelled) return;
-    const stop = new AbortController();
-    const found = new Map<Linked, PriceCheck>();
-    void loadPages(wishes, stop.signal, (wish, { details, failure = 'empty' }) => {
-      const [price, ...others] = details ? pricesFound(details, wish) : [];
-      found.set(wish, price ? { wish, prices: [price, ...others] } : { wish, failure });
-      setDone(found.size);
-    }).then(() => setChecks(wishes.flatMap((wish) => found.get(wish) ?? [])));
-    return () => stop.abort();
-  }, [wishes, cancelled]);
+    void start(0, async (signal, report) => {
+      const found = new Map<Linked, PriceCheck>();
+      await loadPages(wishes, signal, (wish, { details, failure }) => {
+        found.set(wish, details ? checkOf(wish, details) : failedCheck(wish, failure));
+        report(found.size);
+      });
+      const inOrder = wishes.flatMap((wish) => found.get(wish) ?? []);
+      await noteStock(inOrder);
+      return inOrder;
+    }).then(setChecks);
+  }, [wishes, start]);
 
-  return { done, checks, cancel: () => setCancelled(true) };
+  return { done: progress ?? 0, checks, cancel };
 }

@@ -1,51 +1,73 @@
 import { z } from 'zod';
 import type { PurchaseFacts } from '@/domain/purchase';
-import type { Day, Money } from '@/domain/types';
-import { amountFault, amountOf, daySchema } from './forms';
+import { readTypedAmount } from '@/domain/typedAmount';
+import type { Day, Money, Wishlist } from '@/domain/types';
+import { amountFault, amountOf, daySchema, listFormSchema, type ListForm } from './forms';
 
-const amountIn = (currency: string, locale: string) =>
-  z
-    .string()
-    .superRefine((typed, context) => {
-      const message = amountFault(typed, currency, locale);
-      if (message) context.addIssue({ code: 'custom', message });
-    })
-    .transform((typed) => amountOf(typed, locale));
+export interface MoneyFields {
+  /** As typed. Empty is no amount. */
+  amount: string;
+  /** As chosen from the list. */
+  currency: string;
+}
 
-/** An empty amount is no budget. */
-export function budgetFormSchema(
-  locale: string
-): z.ZodType<{ budget: Money | null }, { amount: string; currency: string }> {
-  return z
-    .object({ amount: z.string(), currency: z.string() })
-    .superRefine(({ amount, currency }, context) => {
-      const message = amountFault(amount, currency, locale, 'budget');
-      if (message) context.addIssue({ code: 'custom', message, path: ['amount'] });
-    })
-    .transform(({ amount: typed, currency }) => {
-      const amount = amountOf(typed, locale);
-      return { budget: amount === null ? null : { amount, currency } };
-    });
+export type ListFields = Pick<Wishlist, 'name' | 'tag' | 'budget'>;
+
+/** A typed sign that names one currency overrules the chosen one, for as long as it stands there. */
+export function currencyMeant({ amount, currency }: MoneyFields, locale: string): string {
+  const typed = readTypedAmount(amount, locale);
+  return (typed.ok && typed.currency) || currency;
+}
+
+function moneyOf(fields: MoneyFields, locale: string): Money | null {
+  const amount = amountOf(fields.amount, locale);
+  return amount === null ? null : { amount, currency: currencyMeant(fields, locale) };
+}
+
+const MONEY_FIELDS = { amount: z.string(), currency: z.string() };
+
+/** An amount's error must not wait until every other field is right. */
+const AT_ONCE = { when: () => true };
+
+const checkingMoney =
+  (locale: string, holder: string) =>
+  (fields: MoneyFields, context: z.RefinementCtx): void => {
+    const message = amountFault(fields.amount, currencyMeant(fields, locale), locale, holder);
+    if (message) context.addIssue({ code: 'custom', message, path: ['amount'] });
+  };
+
+export function listEditorSchema(locale: string): z.ZodType<ListFields, ListForm & MoneyFields> {
+  return listFormSchema
+    .extend(MONEY_FIELDS)
+    .superRefine(checkingMoney(locale, 'budget'), AT_ONCE)
+    .transform(({ name, tag, ...money }) => ({ name, tag, budget: moneyOf(money, locale) }));
 }
 
 export function purchaseFormSchema(
   locale: string,
-  currency: string,
   latest: Day
-): z.ZodType<PurchaseFacts, { amount: string; day: string }> {
-  return z.object({
-    amount: amountIn(currency, locale),
-    day: daySchema.pipe(
-      z
-        .string('Enter the day you bought it')
-        .refine((day) => day <= latest, "That day hasn't come yet")
-    ),
-  });
+): z.ZodType<PurchaseFacts, MoneyFields & { day: string }> {
+  const day = daySchema.pipe(
+    z
+      .string('Enter the day you bought it')
+      .refine((day) => day <= latest, "That day hasn't come yet")
+  );
+  return z
+    .object({ ...MONEY_FIELDS, day })
+    .superRefine(checkingMoney(locale, 'payment'), AT_ONCE)
+    .transform(({ day, ...money }) => ({ day, paid: moneyOf(money, locale) }));
 }
 
 export function comfortFormSchema(
   locale: string,
   currency: string
 ): z.ZodType<{ amount: number | null }, { amount: string }> {
-  return z.object({ amount: amountIn(currency, locale) });
+  const amount = z
+    .string()
+    .superRefine((typed, context) => {
+      const message = amountFault(typed, currency, locale);
+      if (message) context.addIssue({ code: 'custom', message });
+    })
+    .transform((typed) => amountOf(typed, locale));
+  return z.object({ amount });
 }

@@ -13,8 +13,12 @@ const LONGEST_MESSAGE = 100_000;
 const UNTITLED = 'Wishes';
 
 /** Text too long for a message goes as a file. Resolves to whether it was copied instead. */
-export async function sendAsText(wishes: readonly Wish[], title: string | null): Promise<boolean> {
-  const text = await runInSlices(wishesAsText(wishes, title, deviceLocale()));
+export async function sendAsText(
+  wishes: readonly Wish[],
+  title: string | null,
+  withNotes: boolean
+): Promise<boolean> {
+  const text = await runInSlices(wishesAsText(wishes, title, deviceLocale(), withNotes));
   if (text.length <= LONGEST_MESSAGE) return shareText(title ?? UNTITLED, text);
   await shareTextFile(`${title ?? UNTITLED}.txt`, 'text/plain', text);
   return false;

@@ -34,3 +34,13 @@ test.each(['en-US', 'de-DE', 'fr-FR', 'de-CH'])(
     expect(fieldsOf(text)).toMatchObject([STOOL, { name: 'Socks' }]);
   }
 );
+
+test('a quantity is told with the price of one, and notes only when asked for', () => {
+  const notes = 'Ask for\nfelt pads';
+  const chairs = [sampleWish(5, { ...STOOL, price: 59, quantity: 6, notes, whyIWantIt: 'secret' })];
+  const plain = 'Stool (size: M, colour: oak, quantity: 6) – 59.00 EUR each\nhttps://a.test/s';
+  expect(finish(wishesAsText(chairs, null, 'en-US'))).toBe(plain);
+  expect(finish(wishesAsText(chairs, null, 'en-US', true))).toBe(
+    `${plain}\nNote: Ask for felt pads`
+  );
+});

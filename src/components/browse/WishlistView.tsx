@@ -4,7 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
 import { NotFound } from '@/components/ui/NotFound';
-import { BudgetBar } from '@/components/planner/BudgetBar';
+import { BudgetBar } from '@/components/lists/BudgetBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';

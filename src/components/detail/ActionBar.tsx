@@ -6,13 +6,14 @@ import { ListPicker } from '@/components/lists/ListPicker';
 import { shareWishes } from '@/components/send/send';
 import { BarButton } from '@/components/ui/BarButton';
 import { FootBar } from '@/components/ui/Screen';
+import { statusChanges } from '@/domain/decisions';
 import type { Wish } from '@/domain/types';
 import { useSingleRun } from '@/hooks/useSingleRun';
-import { findList } from '@/stores/library/libraryStore';
+import { useToday } from '@/hooks/useToday';
 import { tellIfFails, showMessage } from '@/stores/screen/messageStore';
 import { changeStatus } from '@/stores/actions/planActions';
-import { offerUndo } from '@/stores/actions/undo';
-import { changeWish, duplicateWish } from '@/stores/actions/wishActions';
+import { moveToList } from '@/stores/actions/listActions';
+import { duplicateWish } from '@/stores/actions/wishActions';
 import { row, tones } from '@/theme';
 import { DeleteWishSheet } from './DeleteWishSheet';
 
@@ -20,12 +21,11 @@ export function ActionBar({ wish, onDelete }: { wish: Wish; onDelete: () => void
   const { id } = wish;
   const [sheet, setSheet] = useState<'move' | 'delete' | null>(null);
   const [, runOnce] = useSingleRun();
+  const canPause = statusChanges(wish, 'paused', useToday()) !== null;
   const close = (): void => setSheet(null);
 
   const move = (wishlistId: string): void => {
-    if (wishlistId === wish.wishlistId) return;
-    const text = `Moved to ${findList(wishlistId)?.name}`;
-    void offerUndo(changeWish(id, { wishlistId }), { describe: () => text });
+    if (wishlistId !== wish.wishlistId) void moveToList([wish], wishlistId);
   };
   const duplicate = async (): Promise<void> => {
     const copy = await duplicateWish(id);
@@ -62,7 +62,7 @@ export function ActionBar({ wish, onDelete }: { wish: Wish; onDelete: () => void
       {sheet === 'delete' && (
         <DeleteWishSheet
           wish={wish}
-          onPause={wish.status === 'paused' ? undefined : () => changeStatus(wish, 'paused')}
+          onPause={canPause ? () => changeStatus(wish, 'paused') : undefined}
           onDelete={onDelete}
           onClose={close}
         />

@@ -1,26 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CheckPricesSheet } from '@/components/planner/CheckPricesSheet';
+import { openLinkOf } from '@/components/planner/openLinkOf';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { shopOf } from '@/domain/links';
 import type { Linked } from '@/domain/priceCheck';
-import { openWebLink } from '@/services/device/system';
-import { showMessage } from '@/stores/screen/messageStore';
 import { cardBox, row, sizes, spacing } from '@/theme';
-import { CheckPriceSheet } from './CheckPriceSheet';
 
 export function LinkActions({ wish }: { wish: Linked }): ReactElement {
   const [checking, setChecking] = useState(false);
-  const open = (): void =>
-    void openWebLink(wish.url).catch(() => showMessage("Couldn't open the link."));
+  const open = (): void => openLinkOf(wish);
   return (
     <View style={styles.pair}>
       <LinkButton icon="open-outline" label="Open link" shop={shopOf(wish.url)} onPress={open} />
       <LinkButton icon="refresh-outline" label="Check price" onPress={() => setChecking(true)} />
-      {checking && (
-        <CheckPriceSheet wish={wish} onOpenLink={open} onClose={() => setChecking(false)} />
-      )}
+      {checking && <CheckPricesSheet wishes={[wish]} onClose={() => setChecking(false)} />}
     </View>
   );
 }

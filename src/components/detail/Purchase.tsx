@@ -1,12 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { AmountField } from '@/components/planner/AmountField';
+import { MoneyFormSheet } from '@/components/planner/MoneyFormSheet';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Field } from '@/components/ui/Field';
-import { FormSheet } from '@/components/ui/FormSheet';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { Text } from '@/components/ui/Text';
 import { formatDay } from '@/domain/dates';
 import { amountAsText, formatMoney } from '@/domain/money';
 import { correctedPurchase, purchaseDayOf, type PurchaseFacts } from '@/domain/purchase';
@@ -16,7 +14,7 @@ import { purchaseFormSchema } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
 import { changeWish } from '@/stores/actions/wishActions';
 
-type Part = keyof PurchaseFacts;
+type Part = 'amount' | 'day';
 
 /** What was paid and when, each a tap from being corrected. */
 export function Purchase({ wish }: { wish: Wish }): ReactElement {
@@ -55,23 +53,24 @@ function PurchaseSheet({ wish, first, onClose }: SheetProps): ReactElement {
   const day = purchaseDayOf(wish);
   const { currency } = wish.paid ?? wish;
   const form = useForm({
-    resolver: zodResolver(purchaseFormSchema(locale, currency, day > today ? day : today)),
-    defaultValues: { amount: amountAsText(wish.paid?.amount ?? null, locale), day },
+    resolver: zodResolver(purchaseFormSchema(locale, day > today ? day : today)),
+    defaultValues: { amount: amountAsText(wish.paid?.amount ?? null, locale), currency, day },
   });
   const store = (facts: PurchaseFacts): Promise<unknown> =>
     changeWish(wish.id, correctedPurchase(wish, facts));
   return (
-    <FormSheet title="What you paid" form={form} store={store} onClose={onClose}>
-      {(save) => (
+    <MoneyFormSheet
+      title={wish.quantity > 1 ? `What you paid for all ${wish.quantity}` : 'What you paid'}
+      label="Amount paid"
+      placeholder="Not given"
+      firstFocus={first}
+      form={form}
+      store={store}
+      onClose={onClose}
+    >
+      {({ moneyField }) => (
         <>
-          <AmountField
-            control={form.control}
-            label="Amount paid"
-            placeholder="Not given"
-            autoFocus={first === 'amount'}
-            onSubmitEditing={save}
-            beside={<Text quiet>{currency}</Text>}
-          />
+          {moneyField}
           <Controller
             control={form.control}
             name="day"
@@ -90,6 +89,6 @@ function PurchaseSheet({ wish, first, onClose }: SheetProps): ReactElement {
           />
         </>
       )}
-    </FormSheet>
+    </MoneyFormSheet>
   );
 }

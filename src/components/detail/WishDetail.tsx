@@ -1,37 +1,32 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { goBack } from '@/services/navigation';
-import { NotFound } from '@/components/ui/NotFound';
-import { Badge } from '@/components/ui/Badge';
-import { ChipRow } from '@/components/ui/Chip';
 import { Choices } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
-import { Picture } from '@/components/ui/Picture';
+import { NotFound } from '@/components/ui/NotFound';
 import { Caption } from '@/components/ui/Rows';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { describeDue } from '@/domain/dates';
-import { hasPicture } from '@/domain/drafts';
-import { formatMoney } from '@/domain/money';
+import { briefReason } from '@/domain/decisions';
 import { hasLink } from '@/domain/priceCheck';
-import { isDue, PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
+import { isDue, STATUS_NAMES } from '@/domain/status';
 import { STATUSES, type Status, type Wish } from '@/domain/types';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useWish } from '@/hooks/useLibrary';
 import { useToday } from '@/hooks/useToday';
-import { deviceLocale } from '@/services/device/locale';
-import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { goBack } from '@/services/navigation';
 import { changeStatus } from '@/stores/actions/planActions';
 import { deleteWishes } from '@/stores/actions/wishActions';
-import { column, outline, radius, row, sizes, spacing } from '@/theme';
+import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { column, spacing } from '@/theme';
 import { ActionBar } from './ActionBar';
-import { ComfortText } from '@/components/ui/ComfortText';
+import { DecisionCard } from './DecisionCard';
 import { DetailPicture } from './DetailPicture';
 import { Facts } from './Facts';
+import { Headline } from './Headline';
 import { LinkActions } from './LinkActions';
-import { PriceHistory } from './PriceHistory';
+import { PriceHistoryCard } from './PriceHistoryCard';
 import { Purchase } from './Purchase';
-import { Question } from './Question';
+import { Rivals } from './Rivals';
 import { ScoreCard } from './ScoreCard';
 
 export function WishDetail({ id }: { id: string }): ReactElement {
@@ -41,10 +36,10 @@ export function WishDetail({ id }: { id: string }): ReactElement {
   const wish = stored ?? leaving;
   if (!wish) return <NotFound what="Wish" />;
 
-  const remove = async (leave = goBack): Promise<void> => {
+  const remove = async (): Promise<void> => {
     setLeaving(wish);
     if (!(await tellIfFails(deleteWishes([id])))) return setLeaving(undefined);
-    leave();
+    goBack();
     showMessage('Wish deleted');
   };
   return (
@@ -52,60 +47,42 @@ export function WishDetail({ id }: { id: string }): ReactElement {
       <TopBar>
         <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       </TopBar>
-      <Page key={id} wish={wish} onDelete={remove} />
-      <ActionBar wish={wish} onDelete={() => remove()} />
+      <Page key={id} wish={wish} />
+      <ActionBar wish={wish} onDelete={remove} />
     </Screen>
   );
 }
 
-interface PageProps {
-  wish: Wish;
-  onDelete: (leave?: () => void) => void;
-}
-
 /**
- * A due wish gives the picture's place to the question. Nothing above the status buttons changes
- * size with the status, so a tap on one never moves them.
+ * A due wish gives the place of its picture and status to the question. Nothing above the status
+ * changes size with it, so a tap on one never moves the row.
  */
-function Page({ wish, onDelete }: PageProps): ReactElement {
+function Page({ wish }: { wish: Wish }): ReactElement {
   const due = isDue(wish, useToday());
-  const [asking, setAsking] = useState(due);
-  if (due && !asking) setAsking(true);
+  const height = useRef(0);
+  // Set once a status is chosen: a page that got shorter would scroll back by itself.
+  const [minHeight, setMinHeight] = useState<number>();
+  const [asked, setAsked] = useState(due);
+  if (due && !asked && minHeight === undefined) setAsked(true);
   // A tap is answered with the top of the page, down to the question or the price. The rest follows.
   const whole = useAfterPaint();
-  const height = useRef(0);
-  const [minHeight, setMinHeight] = useState<number>();
 
   const choose = (status: Status): void => {
-    // A page that got shorter would scroll back by itself.
     setMinHeight(height.current);
     if (status !== wish.status) void changeStatus(wish, status);
   };
+  const reasonShown = asked && briefReason(wish) === wish.whyIWantIt;
   return (
     <ScrollView
       contentContainerStyle={[styles.page, { minHeight }]}
       onContentSizeChange={(_width, content) => (height.current = content)}
     >
-      <View style={styles.top}>
-        {asking ? (
-          <>
-            <View style={styles.beside}>
-              <Picture small imagePath={wish.imagePath} name={wish.name} style={styles.thumbnail} />
-              <Headline wish={wish} compact />
-            </View>
-            <Question wish={wish} onDelete={onDelete} />
-          </>
-        ) : (
-          <>
-            <DetailPicture wish={wish} />
-            <Headline wish={wish} />
-          </>
-        )}
-        {hasLink(wish) && <LinkActions wish={wish} />}
-      </View>
+      {!asked && <DetailPicture wish={wish} />}
+      <Headline wish={wish} compact={asked} />
+      {asked && <DecisionCard wish={wish} />}
       {whole && (
         <>
-          <View style={styles.top}>
+          {!(asked && due) && (
             <Choices
               label="Status"
               values={STATUSES}
@@ -113,78 +90,35 @@ function Page({ wish, onDelete }: PageProps): ReactElement {
               value={wish.status}
               onChange={choose}
             />
-            <Badges wish={wish} />
+          )}
+          {hasLink(wish) && <LinkActions wish={wish} />}
+          <View style={styles.sections}>
+            {wish.status === 'purchased' && <Purchase wish={wish} />}
+            <Note caption="Why I want it" text={reasonShown ? null : wish.whyIWantIt} />
+            {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
+            {wish.rivalGroup !== null && <Rivals wish={wish} />}
+            <PriceHistoryCard wish={wish} />
+            <Facts wish={wish} />
+            <Note caption="Notes" text={wish.notes} />
           </View>
-          {wish.status === 'purchased' && <Purchase wish={wish} />}
-          {asking && hasPicture(wish) && <DetailPicture wish={wish} />}
-          <Note caption="Why I want it" text={wish.whyIWantIt} />
-          <PriceHistory wish={wish} />
-          {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
-          <Facts wish={wish} />
-          <Note caption="Notes" text={wish.notes} />
-          <Note caption="Link" text={wish.url} lines={3} />
         </>
       )}
     </ScrollView>
   );
 }
 
-function Headline({ wish, compact }: { wish: Wish; compact?: boolean }): ReactElement {
-  const { name, price, priceComfort, currency } = wish;
-  return (
-    <View style={styles.headline}>
-      <Text variant={compact ? 'heading' : 'title'} role="heading" selectable style={styles.name}>
-        {name}
-      </Text>
-      <Text variant={compact ? 'subheading' : 'heading'} quiet={price === null}>
-        {price === null ? 'No price' : formatMoney(price, currency, deviceLocale())}
-      </Text>
-      <ComfortText variant="small" price={price} priceComfort={priceComfort} currency={currency} />
-    </View>
-  );
-}
-
-function Badges({ wish: { priority, decisionDate, status } }: { wish: Wish }): ReactElement {
-  const today = useToday();
-  return (
-    <ChipRow>
-      <Badge label={`${PRIORITY_NAMES[priority]} priority`} />
-      {decisionDate !== null && status !== 'purchased' && (
-        <Badge label={`Decide: ${describeDue(decisionDate, today, deviceLocale())}`} />
-      )}
-    </ChipRow>
-  );
-}
-
-interface NoteProps {
-  caption: string;
-  text: string | null;
-  lines?: number;
-}
-
-function Note({ caption, text, lines }: NoteProps): ReactElement | null {
+function Note({ caption, text }: { caption: string; text: string | null }): ReactElement | null {
   if (text === null) return null;
   return (
     <View style={styles.note}>
       <Caption>{caption}</Caption>
-      <Text selectable numberOfLines={lines}>
-        {text}
-      </Text>
+      <Text selectable>{text}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { ...column, gap: spacing.lg, padding: spacing.md, paddingTop: 0 },
-  top: { gap: spacing.md },
-  beside: { ...row, gap: spacing.md },
-  thumbnail: {
-    ...outline,
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
-    borderRadius: radius.md,
-  },
-  headline: { flexShrink: 1 },
-  name: { marginBottom: spacing.xs },
+  page: { ...column, gap: spacing.md, padding: spacing.md, paddingTop: 0 },
+  sections: { gap: spacing.lg, paddingTop: spacing.sm },
   note: { gap: spacing.sm },
 });

@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { ReminderOffer } from '@/components/planner/ReminderOffer';
 import { BackupSheet } from '@/components/backup/BackupSheet';
+import { NotesQuestion } from '@/components/send/NotesQuestion';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import '@/hooks/useBrowserBack';
@@ -43,6 +44,7 @@ export function AppFrame(): ReactElement | null {
             <RootStack />
             <ReminderOffer />
             <BackupSheet />
+            <NotesQuestion />
             <MessageBar />
           </PaperProvider>
         </DoubleTapGuard>

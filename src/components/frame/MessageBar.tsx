@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSpoken } from '@/hooks/useSpoken';
 import { useFootBarStore } from '@/stores/screen/footBarStore';
-import { hideMessage, useMessageStore, type MessageAction } from '@/stores/screen/messageStore';
+import {
+  hideMessage,
+  useMessageStore,
+  type Message,
+  type MessageAction,
+} from '@/stores/screen/messageStore';
+import { useSheetStore } from '@/stores/screen/sheetStore';
 import { centered, colors, radius, row, sizes, spacing, tones } from '@/theme';
 
 const SHOWN_MS = 5000;
@@ -31,11 +37,8 @@ function drawAction({ label, onPress }: MessageAction): ReactElement {
   );
 }
 
-/** The last action stands beside the text, and any others on a line of their own. */
 export function MessageBar(): ReactElement | null {
   const message = useMessageStore((state) => state.message);
-  const footBar = useFootBarStore((state) => state.height);
-  const { bottom } = useSafeAreaInsets();
 
   useSpoken(message?.text);
   useEffect(() => {
@@ -44,16 +47,42 @@ export function MessageBar(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [message]);
 
-  if (!message) return null;
-  const { text, actions, stays } = message;
+  useEffect(() => {
+    if (!message) useFootBarStore.setState({ messageRoom: 0 });
+  }, [message]);
+
+  // The newest portal is drawn on top, so each message gets its own.
+  return message && <Placed key={message.text} message={message} />;
+}
+
+function takeRoom({ nativeEvent }: LayoutChangeEvent): void {
+  useFootBarStore.setState({ messageRoom: nativeEvent.layout.height + 2 * spacing.sm });
+}
+
+/**
+ * A message lies over no control. It stands in room of its own between the page and the foot bar,
+ * or, if it comes while a sheet fills the foot, at the top until that sheet closes.
+ */
+function Placed({ message: { text, actions, stays } }: { message: Message }): ReactElement {
+  const footBar = useFootBarStore((state) => state.height);
+  const { top, bottom } = useSafeAreaInsets();
+  const sheetOpen = useSheetStore(({ open }) => open > 0);
+  const [overSheet, setOverSheet] = useState(sheetOpen);
+  if (overSheet && !sheetOpen) setOverSheet(false);
+  const place = overSheet ? { top: top + spacing.sm } : { bottom: bottom + footBar + spacing.sm };
+  // The last action stands beside the text, and any others on a line of their own.
   return (
-    // The newest portal is drawn on top, so each message gets its own.
-    <Portal key={text}>
+    <Portal>
       <KeyboardStickyView
+        enabled={!overSheet}
         offset={{ opened: bottom }}
-        style={[styles.stage, { bottom: bottom + footBar + spacing.sm }]}
+        style={[styles.stage, place]}
       >
-        <View role="status" style={[styles.message, actions.length === 0 && styles.passive]}>
+        <View
+          role="status"
+          onLayout={takeRoom}
+          style={[styles.message, actions.length === 0 && styles.passive]}
+        >
           <View style={styles.line}>
             <Text variant="small" numberOfLines={4} style={styles.text}>
               {text}

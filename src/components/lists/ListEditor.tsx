@@ -1,16 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { MoneyFormSheet } from '@/components/planner/MoneyFormSheet';
 import { FormField } from '@/components/ui/FormField';
-import { FormSheet } from '@/components/ui/FormSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/domain/limits';
 import { isNameInUse } from '@/domain/lists';
+import { amountAsText } from '@/domain/money';
+import { valuesInUse } from '@/domain/suggestions';
 import type { Wishlist } from '@/domain/types';
-import { listFormSchema, type ListForm } from '@/schemas/forms';
-import { allLists } from '@/stores/library/libraryStore';
+import { listEditorSchema, type ListFields } from '@/schemas/planForms';
+import { deviceLocale } from '@/services/device/locale';
 import { createList, editList } from '@/stores/actions/listActions';
+import { allLists, allWishes } from '@/stores/library/libraryStore';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { TagPicker } from './TagPicker';
 
 interface Props {
@@ -18,22 +22,34 @@ interface Props {
   list?: Wishlist;
   /** Why a list is asked for. */
   reason?: string;
+  /** Puts the keyboard on the budget, and not on the name. */
+  forBudget?: boolean;
   onSaved?: (list: Wishlist) => void;
   onClose: () => void;
 }
 
-export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElement {
-  const form = useForm<ListForm>({
-    resolver: zodResolver(listFormSchema),
-    defaultValues: { name: list?.name ?? '', tag: list?.tag ?? null },
-  });
+function likeliestCurrency(list: Wishlist | undefined): string {
+  if (list?.budget) return list.budget.currency;
+  const priced = allWishes().filter((wish) => wish.wishlistId === list?.id && wish.price !== null);
+  return valuesInUse(priced, 'currency')[0] ?? useSettingsStore.getState().defaultCurrency;
+}
+
+export function ListEditor({ list, reason, forBudget, onSaved, onClose }: Props): ReactElement {
+  const locale = deviceLocale();
+  const [defaultValues] = useState(() => ({
+    name: list?.name ?? '',
+    tag: list?.tag ?? null,
+    amount: amountAsText(list?.budget?.amount ?? null, locale),
+    currency: likeliestCurrency(list),
+  }));
+  const form = useForm({ resolver: zodResolver(listEditorSchema(locale)), defaultValues });
   const { control } = form;
   // As they were before Save, which would have the new list take its own name.
   const [lists] = useState(allLists);
   const saved = useRef<Wishlist>(null);
 
-  const store = async (values: ListForm): Promise<void> => {
-    saved.current = await (list ? editList(list.id, values) : createList(values));
+  const store = async (fields: ListFields): Promise<void> => {
+    saved.current = await (list ? editList(list.id, fields) : createList(fields));
   };
   const close = (): void => {
     onClose();
@@ -41,8 +57,16 @@ export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElem
   };
 
   return (
-    <FormSheet title={list ? 'Rename list' : 'New list'} form={form} store={store} onClose={close}>
-      {(save) => (
+    <MoneyFormSheet
+      title={list ? 'Edit list' : 'New list'}
+      label="Budget (optional)"
+      placeholder="No budget"
+      firstFocus={forBudget ? 'amount' : 'name'}
+      form={form}
+      store={store}
+      onClose={close}
+    >
+      {({ save, moneyField, focus }) => (
         <>
           {reason !== undefined && <Text quiet>{reason}</Text>}
           <FormField
@@ -51,7 +75,7 @@ export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElem
             label="Name"
             limit={LIMITS.listName}
             placeholder="Birthday, Home office…"
-            autoFocus
+            autoFocus={focus === 'name'}
             returnKeyType="done"
             onSubmitEditing={save}
             below={(name) =>
@@ -60,6 +84,7 @@ export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElem
               )
             }
           />
+          {moneyField}
           <Controller
             control={control}
             name="tag"
@@ -67,6 +92,6 @@ export function ListEditor({ list, reason, onSaved, onClose }: Props): ReactElem
           />
         </>
       )}
-    </FormSheet>
+    </MoneyFormSheet>
   );
 }

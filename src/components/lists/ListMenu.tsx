@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { BudgetSheet } from '@/components/planner/BudgetSheet';
 import { CheckPricesSheet } from '@/components/planner/CheckPricesSheet';
 import { ExportRow, ShareListRow } from '@/components/send/SendRows';
 import { Row, RowGroup } from '@/components/ui/Rows';
@@ -10,7 +9,7 @@ import { DeleteListSheet } from './DeleteListSheet';
 import { ListEditor } from './ListEditor';
 import { ReorderSheet } from './ReorderSheet';
 
-export type ListStep = 'menu' | 'rename' | 'delete' | 'reorder' | 'budget' | 'prices';
+export type ListStep = 'menu' | 'rename' | 'delete' | 'reorder' | 'prices';
 
 interface Props {
   /** None for All wishes. */
@@ -34,7 +33,6 @@ export function ListMenu(props: Props): ReactElement {
   if (step === 'prices') return <CheckPricesSheet wishes={shown} onClose={onClose} />;
   if (list) {
     if (step === 'rename') return <ListEditor list={list} onClose={onClose} />;
-    if (step === 'budget') return <BudgetSheet list={list} onClose={onClose} />;
     if (step === 'reorder') return <ReorderSheet listId={list.id} onClose={onClose} />;
     if (step === 'delete')
       return <DeleteListSheet list={list} count={wishes.length} onClose={onClose} />;
@@ -51,8 +49,12 @@ export function ListMenu(props: Props): ReactElement {
       )}
       {list && (
         <RowGroup>
-          <Row icon="create-outline" label="Rename" onPress={() => setStep('rename')} />
-          <Row icon="wallet-outline" label="Budget" onPress={() => setStep('budget')} />
+          <Row
+            icon="create-outline"
+            label="Rename"
+            note="also tag and budget"
+            onPress={() => setStep('rename')}
+          />
           {several && (
             <Row icon="swap-vertical" label="Reorder lists" onPress={() => setStep('reorder')} />
           )}

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
-import { describeSpending, type Spending } from '@/domain/budget';
+import { describeLeftOut, describeSpending, type Spending } from '@/domain/budget';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, row, spacing, tones } from '@/theme';
 
 /** What the meter shows, for the spoken name of the control that holds it. */
 export function spokenSpending(spending: Spending): string {
-  return describeSpending(spending, deviceLocale()).join(', ');
+  const locale = deviceLocale();
+  return describeSpending(spending, locale)
+    .concat(describeLeftOut(spending, locale) ?? [])
+    .join(', ');
 }
 
 interface Props {
@@ -19,6 +22,7 @@ interface Props {
 /** Spent and left, on a plain bar. */
 export function BudgetMeter({ spending, variant = 'caption' }: Props): ReactElement {
   const [spent, left] = describeSpending(spending, deviceLocale());
+  const leftOut = describeLeftOut(spending, deviceLocale());
   const color = spending.left < 0 ? tones.red.text : colors.ink;
   return (
     <View style={styles.meter}>
@@ -31,11 +35,17 @@ export function BudgetMeter({ spending, variant = 'caption' }: Props): ReactElem
           {left}
         </Text>
       </View>
+      {leftOut !== null && (
+        <Text variant="caption" style={styles.leftOut}>
+          {leftOut}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   meter: { gap: spacing.xs },
+  leftOut: { color: tones.amber.text },
   words: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
 });

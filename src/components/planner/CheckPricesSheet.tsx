@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { LoadingLine } from '@/components/ui/LoadingLine';
 import { Progress } from '@/components/ui/Progress';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { shopOf } from '@/domain/links';
 import { worthChecking } from '@/domain/priceCheck';
+import { describeNothingToCheck } from '@/domain/priceCheckWords';
 import type { Wish } from '@/domain/types';
 import { usePriceChecks } from '@/hooks/usePriceChecks';
 import { deviceLocale } from '@/services/device/locale';
@@ -13,25 +16,30 @@ interface Props {
   onClose: () => void;
 }
 
-/** Checks the prices of these wishes as it opens, so only a tap may open it. */
+/** Checks the price of one wish or of many as it opens, so only a tap may open it. */
 export function CheckPricesSheet({ wishes, onClose }: Props): ReactElement {
+  const locale = deviceLocale();
   const [linked] = useState(() => worthChecking(wishes));
   const [leftOut] = useState(wishes.length - linked.length);
   const { done, checks, cancel } = usePriceChecks(linked);
-  const [sofar, all] = [done, linked.length].map((n) => n.toLocaleString(deviceLocale()));
+  const [first, second] = linked;
 
-  if (linked.length > 0 && checks) {
+  if (first && checks) {
     return (
       <CheckedPrices checks={checks} asked={linked.length} leftOut={leftOut} onClose={onClose} />
     );
   }
   return (
-    <Sheet title="Check prices" holdsWork={linked.length > 0} onClose={onClose}>
-      {linked.length === 0 ? (
-        <Text>No wish here has a link. Add the shop’s link to a wish to check its price.</Text>
-      ) : (
+    <Sheet
+      title={wishes.length === 1 ? 'Check price' : 'Check prices'}
+      holdsWork={second !== undefined}
+      onClose={onClose}
+    >
+      {!first && <Text>{describeNothingToCheck(wishes, locale)}</Text>}
+      {first && !second && <LoadingLine shop={shopOf(first.url)} onCancel={onClose} />}
+      {second && (
         <Progress
-          label={`Checked ${sofar} of ${all}`}
+          label={`Checked ${done.toLocaleString(locale)} of ${linked.length.toLocaleString(locale)}`}
           done={done}
           total={linked.length}
           onCancel={done === 0 ? onClose : cancel}

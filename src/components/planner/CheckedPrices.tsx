@@ -1,28 +1,25 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetList } from '@/components/ui/SheetList';
 import { Text } from '@/components/ui/Text';
-import { groupChecks, startsTicked, type FoundPrices, type PriceCheck } from '@/domain/priceCheck';
+import { groupBy } from '@/domain/groupBy';
+import { strandedComfort, surePrice, type PriceCheck, type Verdict } from '@/domain/priceCheck';
+import { VERDICT_NAMES } from '@/domain/priceCheckWords';
 import { countWishes } from '@/domain/text';
+import type { Money } from '@/domain/types';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useSpoken } from '@/hooks/useSpoken';
+import { comfortFormSchema } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
-import { saveFailureText } from '@/stores/screen/messageStore';
-import { takePrices } from '@/stores/actions/planActions';
+import { takePrices } from '@/stores/actions/priceActions';
 import { spacing } from '@/theme';
 import { CheckedRow } from './CheckedRow';
-import { SheetList } from '@/components/ui/SheetList';
-
-/** Each group, its caption, and its words after a count. */
-const GROUPS = [
-  ['fell', 'Fell', 'fell'],
-  ['rose', 'Rose', 'rose'],
-  ['first', 'First price', 'newly priced'],
-  ['currency', 'Other currency', 'changed currency'],
-  ['stayed', 'Stayed', 'stayed'],
-  ['failed', 'Failed', 'failed'],
-] as const;
+import { openLinkOf } from './openLinkOf';
 
 interface Props {
   checks: readonly PriceCheck[];
@@ -33,30 +30,19 @@ interface Props {
   onClose: () => void;
 }
 
-/** What fell, rose, stayed and failed. The ticked changes are taken in one batch. */
-export function CheckedPrices({ checks, asked, leftOut, onClose }: Props): ReactElement {
-  const locale = deviceLocale();
-  const groups = useMemo(() => groupChecks(checks), [checks]);
-  const [ticked, setTicked] = useState(() => new Set<PriceCheck>(checks.filter(startsTicked)));
-  const [problem, setProblem] = useState<string>();
-  const [saving, run] = useSingleRun();
+type Group = [name: string, checks: PriceCheck[]];
 
-  const toggle = (check: PriceCheck): void =>
-    setTicked((before) => {
-      const after = new Set(before);
-      if (!after.delete(check)) after.add(check);
-      return after;
-    });
-  const take = (): Promise<void> =>
-    takePrices(
-      ([...ticked] as FoundPrices[]).map(({ wish, prices: [price] }) => ({ wish, price }))
-    ).then(onClose, (error: unknown) => setProblem(saveFailureText(error, 'changed')));
+function grouped(checks: readonly PriceCheck[]): Group[] {
+  const byVerdict = groupBy(checks, ({ verdict }) => verdict);
+  return (Object.keys(VERDICT_NAMES) as Verdict[])
+    .map((verdict): Group => [VERDICT_NAMES[verdict], byVerdict.get(verdict) ?? []])
+    .filter(([, some]) => some.length > 0);
+}
 
+function summaryOf(groups: Group[], { checks, asked, leftOut }: Props, locale: string): string {
   const number = (count: number): string => count.toLocaleString(locale);
-  const tally = GROUPS.flatMap(([group, , words]) =>
-    groups[group].length > 0 ? `${number(groups[group].length)} ${words}` : []
-  );
-  const summary = [
+  const tally = groups.map(([name, { length }]) => `${number(length)} ${name.toLowerCase()}`);
+  return [
     checks.length < asked &&
       `Stopped after ${number(checks.length)} of ${countWishes(asked, locale)}.`,
     `${tally.join(', ')}.`,
@@ -64,9 +50,90 @@ export function CheckedPrices({ checks, asked, leftOut, onClose }: Props): React
   ]
     .filter(Boolean)
     .join(' ');
-  useSpoken(summary);
+}
 
-  const prices = `${number(ticked.size)} new ${ticked.size === 1 ? 'price' : 'prices'}`;
+function sureTicks(checks: readonly PriceCheck[]): Map<PriceCheck, Money> {
+  return new Map(
+    checks.flatMap((check) => {
+      const price = surePrice(check);
+      return price ? [[check, price]] : [];
+    })
+  );
+}
+
+/** What the pages said. The ticked prices are taken in one batch. */
+export function CheckedPrices(props: Props): ReactElement {
+  const { checks, asked, leftOut, onClose } = props;
+  const locale = deviceLocale();
+  const groups = useMemo(() => grouped(checks), [checks]);
+  const [ticked, setTicked] = useState(() => sureTicks(checks));
+  const [saving, run] = useSingleRun();
+
+  // Only a wish checked alone has room to be asked for its comfort in the new currency.
+  const alone = asked + leftOut === 1 ? checks[0] : undefined;
+  const chosen = alone && ticked.get(alone);
+  const newCurrency = chosen && strandedComfort(alone.wish, chosen) ? chosen.currency : null;
+  const form = useForm({
+    resolver: zodResolver(comfortFormSchema(locale, newCurrency ?? '')),
+    defaultValues: { amount: '' },
+  });
+
+  const toggle = (check: PriceCheck, price: Money): void => {
+    const after = new Map(ticked);
+    if (after.get(check) === price) after.delete(check);
+    else after.set(check, price);
+    setTicked(after);
+    if (after.get(check)?.currency !== newCurrency) form.reset();
+  };
+  const take = form.handleSubmit(async ({ amount: comfort }) => {
+    const taken = [...ticked].map(([{ wish }, price]) => ({ wish, price, comfort }));
+    if (await takePrices(taken, checks)) onClose();
+  });
+
+  const summary = summaryOf(groups, props, locale);
+  useSpoken(alone ? undefined : summary);
+  const draw = (check: PriceCheck): ReactElement => (
+    <CheckedRow check={check} alone={!!alone} ticked={ticked.get(check)} onToggle={toggle} />
+  );
+  const { size } = ticked;
+  const prices = alone
+    ? 'new price'
+    : `${size.toLocaleString(locale)} new price${size > 1 ? 's' : ''}`;
+  const footer = (
+    <View style={styles.footer}>
+      {size > 0 && <Button label={`Use ${prices}`} busy={saving} onPress={() => run(take)} />}
+      {(size === 0 || alone) && (
+        <Button kind="outlined" label={size > 0 ? 'Keep as it is' : 'Done'} onPress={onClose} />
+      )}
+    </View>
+  );
+
+  if (alone) {
+    return (
+      <Sheet title="Check price" footer={footer} onClose={onClose}>
+        {draw(alone)}
+        {newCurrency !== null && (
+          <FormField
+            control={form.control}
+            name="amount"
+            label="Price comfort"
+            placeholder="None"
+            inputMode="decimal"
+            returnKeyType="done"
+            beside={<Text quiet>{newCurrency}</Text>}
+          />
+        )}
+        {alone.verdict !== 'stayed' && size === 0 && alone.failure !== 'offline' && (
+          <Button
+            kind="plain"
+            icon="open-outline"
+            label="Open link"
+            onPress={() => openLinkOf(alone.wish)}
+          />
+        )}
+      </Sheet>
+    );
+  }
   return (
     <SheetList
       title="Prices checked"
@@ -76,21 +143,10 @@ export function CheckedPrices({ checks, asked, leftOut, onClose }: Props): React
           {summary}
         </Text>
       }
-      groups={GROUPS.map(([group, caption]) => [caption, groups[group]])}
+      groups={groups}
       keyOf={({ wish }) => wish.id}
-      renderItem={(check) => (
-        <CheckedRow check={check} ticked={ticked.has(check)} onToggle={() => toggle(check)} />
-      )}
-      footer={
-        <View style={styles.footer}>
-          <ErrorText>{problem}</ErrorText>
-          {ticked.size > 0 ? (
-            <Button label={`Use ${prices}`} busy={saving} onPress={() => run(take)} />
-          ) : (
-            <Button kind="outlined" label="Done" onPress={onClose} />
-          )}
-        </View>
-      }
+      renderItem={draw}
+      footer={footer}
       onClose={onClose}
     />
   );

@@ -1,64 +1,102 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
+import { formatShortDay } from '@/domain/dates';
 import { shopOf } from '@/domain/links';
+import { formatMoney } from '@/domain/money';
+import { strandedComfort, type PriceCheck } from '@/domain/priceCheck';
 import {
-  canTake,
   CHECK_FAILURES,
-  describeDoubt,
+  describeDoubts,
   describeFound,
-  type PriceCheck,
-} from '@/domain/priceCheck';
+  describeMove,
+  describeSaved,
+  STOCK_NAMES,
+} from '@/domain/priceCheckWords';
+import { priceHistoryOf } from '@/domain/priceHistory';
+import { inSentence } from '@/domain/text';
+import type { Money } from '@/domain/types';
+import { usePriceHistories } from '@/hooks/useLibrary';
+import { useSpoken } from '@/hooks/useSpoken';
+import { useToday } from '@/hooks/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { spacing, tones } from '@/theme';
 
 interface Props {
   check: PriceCheck;
-  ticked: boolean;
-  onToggle: () => void;
+  /** The only wish that was checked, which needs no naming. */
+  alone: boolean;
+  ticked: Money | undefined;
+  onToggle: (check: PriceCheck, price: Money) => void;
 }
 
-/** One wish's outcome. It has a tick if there is a new price to take. */
-export function CheckedRow({ check, ticked, onToggle }: Props): ReactElement {
+/** What one wish's page said, with a tick for each price that could be taken. */
+export function CheckedRow({ check, alone, ticked, onToggle }: Props): ReactElement {
+  const { wish, title, verdict, newPrices, holdsSaved, stock, failure } = check;
   const locale = deviceLocale();
-  const { wish, prices, failure } = check;
-  const outcome = prices
-    ? describeFound(wish, prices[0], null, locale)
-    : `${shopOf(wish.url)}: ${CHECK_FAILURES[failure]}`;
-  const doubt = prices ? describeDoubt(check, locale) : null;
-  const takeable = prices !== undefined && canTake(wish, prices[0]);
-  const words = (
-    <>
-      <Text variant="strong" numberOfLines={2}>
-        {wish.name}
-      </Text>
-      <Text variant="small" quiet={!takeable}>
-        {outcome}
-      </Text>
-      {doubt !== null && (
-        <Text variant="caption" style={styles.doubt}>
-          {doubt}
-        </Text>
-      )}
-    </>
-  );
-  if (!takeable) {
+  const today = useToday();
+  const [[saved]] = useState(priceHistoryOf(wish, usePriceHistories().get(wish.id)).slice(-1));
+  const since = saved ? formatShortDay(saved.day, today, locale) : null;
+  const doubts = describeDoubts(check);
+  const move = describeMove(check, locale);
+  const finding = failure
+    ? `${CHECK_FAILURES[failure]}.`
+    : holdsSaved && describeSaved(check, since, locale);
+  const found = newPrices.map((price) => describeFound(check, price, since, locale));
+  const spoken = [stock && STOCK_NAMES[stock], ...doubts, finding, ...found].filter(Boolean);
+  useSpoken(alone ? spoken.join(' ') : undefined);
+
+  const drawPrice = (price: Money, at: number): ReactElement => {
+    const comfort = strandedComfort(wish, price);
+    const warning =
+      comfort &&
+      `Clears your price comfort of ${formatMoney(comfort.amount, comfort.currency, locale)}`;
     return (
-      <View accessible style={styles.plain}>
-        {words}
-      </View>
+      <TickRow
+        key={at}
+        label={[!alone && wish.name, found[at], move, warning].filter(Boolean).join(', ')}
+        ticked={price === ticked}
+        onToggle={() => onToggle(check, price)}
+      >
+        <Text variant={alone ? 'strong' : 'small'}>{found[at]}</Text>
+        {(move ?? warning) !== null && (
+          <Text variant="small" style={verdict === 'fell' ? styles.good : styles.warning}>
+            {move ?? warning}
+          </Text>
+        )}
+      </TickRow>
     );
-  }
-  const label = [wish.name, outcome, doubt].filter(Boolean).join(', ');
+  };
+
   return (
-    <TickRow label={label} ticked={ticked} onToggle={onToggle}>
-      {words}
-    </TickRow>
+    <View style={!alone && styles.listed}>
+      <View accessible role={alone ? 'status' : undefined} style={styles.words}>
+        {!alone && (
+          <Text variant="strong" numberOfLines={2}>
+            {wish.name}
+          </Text>
+        )}
+        <Text variant={alone ? 'body' : 'small'} quiet numberOfLines={3}>
+          {title === null ? shopOf(wish.url) : `${shopOf(wish.url)}: ${inSentence(title)}`}
+        </Text>
+        {stock && <Badge tone={stock === 'soldOut' ? 'red' : 'green'} label={STOCK_NAMES[stock]} />}
+        {doubts.map((doubt) => (
+          <Text key={doubt} variant="small" style={styles.warning}>
+            {doubt}
+          </Text>
+        ))}
+        {finding && <Text variant={alone ? 'strong' : 'small'}>{finding}</Text>}
+      </View>
+      {newPrices.map(drawPrice)}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plain: { paddingVertical: spacing.sm },
-  doubt: { color: tones.amber.text },
+  listed: { paddingVertical: spacing.sm },
+  words: { gap: spacing.xs },
+  good: { color: tones.green.text },
+  warning: { color: tones.amber.text },
 });

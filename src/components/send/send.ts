@@ -1,19 +1,24 @@
 import type { Wish, Wishlist } from '@/domain/types';
 import { sendAsText, writeCsvFile } from '@/services/send';
 import { OUT_OF_SPACE, showMessage } from '@/stores/screen/messageStore';
+import { useNotesQuestionStore } from '@/stores/screen/notesQuestionStore';
 
 const tellNotShared = (): void => showMessage("Couldn't share. Try again.");
 const tellNotWritten = (): void => showMessage(`Couldn't export. ${OUT_OF_SPACE}`);
 
-/** Shares exactly these wishes, whatever their status. */
+/** Shares exactly these wishes, whatever their status. If any has notes, it asks about them first. */
 export async function shareWishes(
   wishes: readonly Wish[],
   title: string | null = null
 ): Promise<void> {
   if (wishes.length === 0)
     return showMessage('Nothing to share: no wish here is Wanted or Considering.');
-  const copied = await sendAsText(wishes, title).catch(tellNotShared);
-  if (copied) showMessage('Copied. Paste it into a message.');
+  const share = async (withNotes: boolean): Promise<void> => {
+    const copied = await sendAsText(wishes, title, withNotes).catch(tellNotShared);
+    if (copied) showMessage('Copied. Paste it into a message.');
+  };
+  if (wishes.some(({ notes }) => notes !== null)) useNotesQuestionStore.setState({ share });
+  else await share(false);
 }
 
 let writing = false;

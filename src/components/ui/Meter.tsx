@@ -2,23 +2,35 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes } from '@/theme';
 
-/** A plain bar, filled by a share from 0 to 1. Decoration: the words beside it carry the figures. */
-export function Meter({
-  share,
-  color = colors.ink,
-}: {
+interface Props {
+  /** From 0 to 1, as is the mark. */
   share: number;
+  /** A line across the bar, at what it is measured against. */
+  mark?: number;
   color?: string;
-}): ReactElement {
-  const width = `${100 * Math.min(1, Math.max(0, share || 0))}%` as const;
+}
+
+const percent = (share: number) => `${100 * Math.min(1, Math.max(0, share || 0))}%` as const;
+
+/** A plain bar. Decoration: the words beside it carry the figures. */
+export function Meter({ share, mark, color = colors.ink }: Props): ReactElement {
   return (
     <View style={styles.track}>
-      <View style={[styles.fill, { width, backgroundColor: color }]} />
+      <View style={[styles.fill, { width: percent(share), backgroundColor: color }]} />
+      {mark !== undefined && <View style={[styles.mark, { left: percent(mark) }]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.hairline },
+  track: { borderRadius: radius.pill, backgroundColor: colors.hairline },
   fill: { height: sizes.dot, borderRadius: radius.pill },
+  mark: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: colors.ink,
+  },
 });

@@ -19,16 +19,17 @@ export function TopBar({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.top}>{children}</View>;
 }
 
-/** The strip at the foot of a screen, clear of the home bar. */
+/** The strip at the foot of a screen, clear of the home bar. It makes room for a message above it. */
 export function FootBar({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
   const [height, setHeight] = useState(0);
+  const room = useFootBarStore(({ messageRoom }) => (focused ? messageRoom : 0));
   useEffect(() => {
     if (focused && height > 0) useFootBarStore.setState({ height });
   }, [focused, height]);
   return (
-    <View style={[styles.foot, { paddingBottom: bottom }]}>
+    <View style={[styles.foot, { marginTop: room, paddingBottom: bottom }]}>
       <View
         style={styles.footContent}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}

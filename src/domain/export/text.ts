@@ -1,6 +1,7 @@
 import { formatMoney } from '../money';
 import { isActive } from '../status';
 import type { Steps } from '../steps';
+import { singleLine } from '../text';
 import { PRIORITIES, type Wish } from '../types';
 
 /** What a list tells others: the wishes still open, those wanted most first. */
@@ -10,25 +11,69 @@ export function wishesToTell(wishes: readonly Wish[]): Wish[] {
     .flatMap((level) => wishes.filter((wish) => wish.priority === level && isActive(wish.status)));
 }
 
-/** Only what someone needs to buy it. Notes, reasons, comfort and scores are the user's own. */
-function describe({ name, size, color, price, currency }: Wish, locale: string): string {
-  const variant = [size && `size: ${size}`, color && `colour: ${color}`].filter(Boolean).join(', ');
-  const cost = price === null ? '' : ` – ${formatMoney(price, currency, locale)}`;
-  return `${name}${variant && ` (${variant})`}${cost}`;
+/** The user's own thoughts and plans. */
+type Private =
+  | 'whyIWantIt'
+  | 'priceComfort'
+  | 'priority'
+  | 'status'
+  | 'paid'
+  | 'decisionDate'
+  | 'targetDate'
+  | 'pausedAt'
+  | 'purchasedAt'
+  | 'place'
+  | 'rivalGroup';
+
+/** What nobody needs in order to buy it. The currency goes with the price. */
+type Needless =
+  | 'id'
+  | 'wishlistId'
+  | 'currency'
+  | 'brand'
+  | 'category'
+  | 'soldOutOn'
+  | 'imagePath'
+  | 'pendingImageUrl'
+  | 'pendingImageTries'
+  | 'source'
+  | 'createdAt'
+  | 'updatedAt';
+
+/** A new field of a wish fails to compile until it is told, or named above. */
+type Told = Record<Exclude<keyof Wish, Private | Needless>, string | null>;
+
+function describe(wish: Wish, locale: string, withNotes: boolean): string {
+  const several = wish.quantity > 1;
+  const price = wish.price === null ? null : formatMoney(wish.price, wish.currency, locale);
+  const told: Told = {
+    name: wish.name,
+    size: wish.size && `size: ${wish.size}`,
+    color: wish.color && `colour: ${wish.color}`,
+    quantity: several ? `quantity: ${wish.quantity}` : null,
+    price: price && `– ${price}${several ? ' each' : ''}`,
+    url: wish.url,
+    notes: withNotes && wish.notes !== null ? `Note: ${singleLine(wish.notes)}` : null,
+  };
+  const variant = joined(', ', told.size, told.color, told.quantity);
+  const line = joined(' ', told.name, variant && `(${variant})`, told.price);
+  return joined('\n', line, told.url, told.notes);
 }
+
+const joined = (gap: string, ...parts: (string | null)[]): string =>
+  parts.filter(Boolean).join(gap);
 
 /** A message for a chat or a mail. One wish with no title gets no bullet. */
 export function* wishesAsText(
   wishes: readonly Wish[],
   title: string | null,
-  locale: string
+  locale: string,
+  withNotes = false
 ): Steps<string> {
   const bullet = title === null && wishes.length === 1 ? '' : '• ';
   const paragraphs = title === null ? [] : [title];
   for (const wish of wishes) {
-    paragraphs.push(
-      `${bullet}${describe(wish, locale)}${wish.url === null ? '' : `\n${wish.url}`}`
-    );
+    paragraphs.push(bullet + describe(wish, locale, withNotes));
     yield;
   }
   return paragraphs.join('\n\n');

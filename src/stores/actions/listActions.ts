@@ -3,7 +3,7 @@ import { rivalGroups } from '@/domain/rivals';
 import { inSentence } from '@/domain/text';
 import type { Instant, Wish, Wishlist } from '@/domain/types';
 import { changedWish } from '@/domain/wishes';
-import type { ListForm } from '@/schemas/forms';
+import type { ListFields } from '@/schemas/planForms';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
 import type { Change } from '@/domain/changes';
@@ -19,24 +19,23 @@ function requireList(id: string): Wishlist {
   return list;
 }
 
+type NewList = Omit<ListFields, 'budget'> & Partial<ListFields>;
+
 /** A list to put in a batch. It comes after `lists`. */
-export function newList(form: ListForm, lists: readonly Wishlist[], now: Instant): Wishlist {
+export function newList(form: NewList, lists: readonly Wishlist[], now: Instant): Wishlist {
   const sortIndex = nextSortIndex(lists);
-  return { id: newId(), ...form, budget: null, createdAt: now, updatedAt: now, sortIndex };
+  return { id: newId(), budget: null, ...form, createdAt: now, updatedAt: now, sortIndex };
 }
 
 const listPutBy = ({ batch }: Change): Wishlist => batch.putLists[0] as Wishlist;
 
-export function createList(form: ListForm): Promise<Wishlist> {
+export function createList(form: NewList): Promise<Wishlist> {
   return changeLibrary(({ lists }, now) => ({ putLists: [newList(form, lists, now)] })).then(
     listPutBy
   );
 }
 
-export function editList(
-  id: string,
-  changes: Partial<Pick<Wishlist, 'name' | 'tag' | 'budget'>>
-): Promise<Wishlist> {
+export function editList(id: string, changes: Partial<ListFields>): Promise<Wishlist> {
   return changeLibrary((_library, updatedAt) => ({
     putLists: [{ ...requireList(id), ...changes, updatedAt }],
   })).then(listPutBy);

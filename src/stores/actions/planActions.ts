@@ -1,10 +1,8 @@
 import { addDays, dayOf, formatShortDay } from '@/domain/dates';
 import { changesOf, statusChanges, WAITS, type Answer } from '@/domain/decisions';
-import { formatMoney } from '@/domain/money';
-import { canTake, takingPrice } from '@/domain/priceCheck';
 import { beatenBy } from '@/domain/rivals';
 import { isActive, STATUS_NAMES } from '@/domain/status';
-import type { Day, Money, Status, Wish } from '@/domain/types';
+import type { Day, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { allWishes } from '../library/libraryStore';
 import type { MessageAction } from '../screen/messageStore';
@@ -14,12 +12,23 @@ import { changeWish, changeWishes } from './wishActions';
 const today = (): Day => dayOf(new Date());
 const idsOf = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
 
-function askAgain(ids: readonly string[], days: (typeof WAITS)[number]): Promise<boolean> {
+function askAgain(
+  ids: readonly string[],
+  days: (typeof WAITS)[number],
+  onUndone?: () => void
+): Promise<boolean> {
   const day = formatShortDay(addDays(today(), days), today(), deviceLocale());
   return offerUndo(changeWishes(ids, changesOf(days, today())), {
     describe: (what) => `You'll be asked about ${what} on ${day}`,
+    onUndone,
   });
 }
+
+const OUTCOMES = {
+  keep: 'is still wanted',
+  shelve: 'let go, and kept under Paused',
+  buy: 'moved to Purchased',
+};
 
 /** What a message offers once these wishes have been paused. */
 export function coolOffActions(paused: readonly Wish[]): MessageAction[] {
@@ -35,7 +44,7 @@ export function letGo(wishes: readonly Wish[]): Promise<boolean> {
   const changing = changeWishes(idsOf(wishes), ({ status }) =>
     isActive(status) ? changesOf('shelve', today()) : null
   );
-  return offerUndo(changing, { describe: (what) => `${what} let go, and kept under Paused` });
+  return offerUndo(changing, { describe: (what) => `${what} ${OUTCOMES.shelve}` });
 }
 
 /** What a message offers once these wishes have been bought. */
@@ -72,46 +81,17 @@ export function changeStatus(wish: Wish, status: Status): Promise<boolean> {
   return changeStatuses([wish], status);
 }
 
-const OUTCOMES = { keep: 'is still wanted', shelve: 'is paused', buy: 'moved to Purchased' };
-
 /** Resolves to whether the answer was stored. */
 export function answerQuestion(
   wish: Wish,
   answer: Answer,
-  actions: MessageAction[] = []
+  actions: readonly MessageAction[],
+  onUndone: () => void
 ): Promise<boolean> {
-  if (typeof answer === 'number') return askAgain([wish.id], answer);
+  if (typeof answer === 'number') return askAgain([wish.id], answer, onUndone);
   return offerUndo(changeWish(wish.id, changesOf(answer, today())), {
     describe: (what) => `${what} ${OUTCOMES[answer]}`,
-    actions: () => actions,
-  });
-}
-
-export interface TakenPrice {
-  /** As it was when its price was checked. */
-  wish: Wish;
-  price: Money;
-  /** In the new currency, if there is one. */
-  comfort?: number | null;
-}
-
-function describeTaken(what: string, [first, second]: readonly Wish[]): string {
-  if (!first || second) return `New prices for ${what}`;
-  return `${what} is now ${formatMoney(first.price ?? 0, first.currency, deviceLocale())}`;
-}
-
-/** One batch, with Undo. It rejects if it fails, so that the prices found can stay on show. */
-export async function takePrices(taken: readonly TakenPrice[]): Promise<void> {
-  const byId = new Map(taken.map((one) => [one.wish.id, one]));
-  const changing = changeWishes([...byId.keys()], (wish) => {
-    const { wish: checked, price, comfort = null } = byId.get(wish.id) as TakenPrice;
-    // Another browser tab may have changed the wish since, and the user has not seen that.
-    const same = checked.url === wish.url && checked.currency === wish.currency;
-    return same && canTake(wish, price) ? takingPrice(wish, price, comfort) : null;
-  });
-  await changing;
-  await offerUndo(changing, {
-    describe: describeTaken,
-    unchanged: 'No price was taken: what was checked has changed since.',
+    actions: (changed) => (answer === 'buy' ? letRivalsGo(changed) : []).concat(actions),
+    onUndone,
   });
 }

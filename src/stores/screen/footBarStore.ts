@@ -1,4 +1,10 @@
 import { create } from 'zustand';
 
-/** The height of the bar at the foot of the screen on show, which messages must not cover. */
-export const useFootBarStore = create<{ height: number }>(() => ({ height: 0 }));
+interface FootBarState {
+  /** Of the bar at the foot of the screen on show. A message stands on it. */
+  height: number;
+  /** What that bar keeps free above itself for the message, which so covers nothing. */
+  messageRoom: number;
+}
+
+export const useFootBarStore = create<FootBarState>(() => ({ height: 0, messageRoom: 0 }));

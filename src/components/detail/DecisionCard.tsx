@@ -1,48 +1,75 @@
-import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { goHome, openWish, wishRoute } from '@/services/navigation';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { describeWait, dueWishes, nextDue, WAITS, type Answer } from '@/domain/decisions';
+import {
+  briefReason,
+  describeWait,
+  dueWishes,
+  nextDue,
+  WAITS,
+  type Answer,
+} from '@/domain/decisions';
 import { isDue } from '@/domain/status';
 import type { Wish } from '@/domain/types';
 import { useWishes } from '@/hooks/useLibrary';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { useToday } from '@/hooks/useToday';
 import { deviceLocale } from '@/services/device/locale';
+import { goHome, openWish, wishRoute } from '@/services/navigation';
 import { answerQuestion } from '@/stores/actions/planActions';
 import { cardBox, cardShadow, row, spacing } from '@/theme';
-import { DeleteWishSheet } from './DeleteWishSheet';
 
-interface Props {
-  wish: Wish;
-  /** Deletes the wish, then leaves the screen by `leave`, or else by going back. */
-  onDelete: (leave?: () => void) => void;
+const ANSWERS: (readonly [Answer, string])[][] = [
+  [
+    ['keep', 'Still want it'],
+    ['buy', 'Bought it'],
+    ['shelve', 'Let it go'],
+  ],
+  WAITS.map((days) => [days, `Wait ${days} days`]),
+];
+
+/** The wishes whose card is on the screen in front: one, but for the moment of leading on. */
+const inFront = new Set<string>();
+
+/** Takes the place of the question that followed, so that Back still leaves them all. */
+function returnTo(id: string): void {
+  if (inFront.size === 0) openWish(id);
+  else if (!inFront.has(id)) router.replace(wishRoute(id));
 }
 
 /**
  * Asks about a wish that is due, and leads on to the next. Once the wish is decided the card keeps
  * its size, so that nothing under it moves.
  */
-export function Question({ wish, onDelete }: Props): ReactElement {
+export function DecisionCard({ wish }: { wish: Wish }): ReactElement {
+  const { id } = wish;
   const locale = deviceLocale();
   const today = useToday();
   const wishes = useWishes();
   const due = useMemo(() => dueWishes(wishes, today), [wishes, today]);
-  const [lettingGo, setLettingGo] = useState(false);
   const [, runOnce] = useSingleRun();
+  useFocusEffect(
+    useCallback(() => {
+      inFront.add(id);
+      return () => void inFront.delete(id);
+    }, [id])
+  );
 
   const open = isDue(wish, today);
   const others = due.length - (open ? 1 : 0);
-  const next = nextDue(due, wish.id);
+  const reason = briefReason(wish);
+  const next = nextDue(due, id);
   const leadOn = next && ((): void => router.replace(wishRoute(next.id)));
-  const answer = (given: Answer) => (): void => {
+  const answer = (given: Answer): void => {
     // What was paid shows on this screen, which the next question is about to replace.
-    const correct = { label: 'Correct the amount paid', onPress: () => openWish(wish.id) };
+    const correct = { label: 'Correct the amount', onPress: () => openWish(id) };
     const actions = given === 'buy' && next ? [correct] : [];
-    runOnce(async () => (await answerQuestion(wish, given, actions)) && leadOn?.());
+    runOnce(async () => {
+      if (await answerQuestion(wish, given, actions, () => returnTo(id))) leadOn?.();
+    });
   };
 
   return (
@@ -59,9 +86,9 @@ export function Question({ wish, onDelete }: Props): ReactElement {
       </View>
       <View>
         <Text variant="small" quiet>
-          {describeWait(wish, today, locale) + (wish.whyIWantIt ? '. Your reason:' : '.')}
+          {describeWait(wish, today, locale) + (reason === null ? '.' : '. Your reason:')}
         </Text>
-        {wish.whyIWantIt !== null && <Text numberOfLines={4}>{wish.whyIWantIt}</Text>}
+        {reason !== null && <Text>{reason}</Text>}
       </View>
       <View>
         <View
@@ -69,31 +96,23 @@ export function Question({ wish, onDelete }: Props): ReactElement {
           {...{ inert: !open }}
           style={[styles.answers, !open && styles.gone]}
         >
-          <Button label="Still want it" onPress={answer('keep')} />
-          <View style={styles.pair}>
-            {WAITS.map((days) => (
-              <Button
-                key={days}
-                kind="outlined"
-                label={`Wait ${days} days`}
-                onPress={answer(days)}
-                style={styles.half}
-              />
-            ))}
-          </View>
-          <View style={styles.pair}>
-            <Button kind="outlined" label="Bought it" onPress={answer('buy')} style={styles.half} />
-            <Button
-              kind="outlined"
-              label="Let it go"
-              onPress={() => setLettingGo(true)}
-              style={styles.half}
-            />
-          </View>
+          {ANSWERS.map((line, at) => (
+            <View key={at} style={styles.line}>
+              {line.map(([given, label]) => (
+                <Button
+                  key={given}
+                  kind="outlined"
+                  label={label}
+                  onPress={() => answer(given)}
+                  style={styles.answer}
+                />
+              ))}
+            </View>
+          ))}
         </View>
         {!open && (
           <View style={styles.after}>
-            <Text style={styles.afterWords}>
+            <Text variant="small" style={styles.afterWords}>
               {leadOn ? 'That one is settled.' : 'Nothing else is waiting for a decision.'}
             </Text>
             <Button
@@ -104,14 +123,6 @@ export function Question({ wish, onDelete }: Props): ReactElement {
           </View>
         )}
       </View>
-      {lettingGo && (
-        <DeleteWishSheet
-          wish={wish}
-          onPause={answer('shelve')}
-          onDelete={() => onDelete(leadOn)}
-          onClose={() => setLettingGo(false)}
-        />
-      )}
     </View>
   );
 }
@@ -120,10 +131,10 @@ const styles = StyleSheet.create({
   card: { ...cardBox, ...cardShadow, gap: spacing.sm, padding: spacing.md },
   heading: { ...row, gap: spacing.sm },
   answers: { gap: spacing.sm, paddingTop: spacing.xs },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  half: { flexGrow: 1, minWidth: '45%' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  answer: { flexGrow: 1, paddingHorizontal: spacing.xs },
   gone: { opacity: 0, pointerEvents: 'none' },
-  after: { ...StyleSheet.absoluteFill, justifyContent: 'center', gap: spacing.md },
+  after: { ...StyleSheet.absoluteFill, justifyContent: 'center', gap: spacing.sm },
   afterWords: { textAlign: 'center' },
   fill: { flex: 1 },
 });

@@ -1,13 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BudgetMeter, spokenSpending } from '@/components/planner/BudgetMeter';
+import { InBudgetSheet } from '@/components/planner/InBudgetSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useList } from '@/hooks/useLibrary';
 import { useSpending } from '@/hooks/useSpending';
 import { row, sizes, spacing } from '@/theme';
-import { BudgetMeter, spokenSpending } from './BudgetMeter';
-import { BudgetSheet } from './BudgetSheet';
-import { InBudgetSheet } from './InBudgetSheet';
+import { ListEditor } from './ListEditor';
 
 /** A view's budget, if it is a list that has one. A tap shows what is in budget. */
 export const BudgetBar = memo(function BudgetBar({
@@ -41,7 +41,7 @@ export const BudgetBar = memo(function BudgetBar({
           onClose={close}
         />
       )}
-      {list && sheet === 'edit' && <BudgetSheet list={list} onClose={close} />}
+      {list && sheet === 'edit' && <ListEditor forBudget list={list} onClose={close} />}
     </>
   );
 });

@@ -1,0 +1,173 @@
+import { checkOf } from '@/domain/priceCheck';
+import { priceHistoryOf } from '@/domain/priceHistory';
+import { rivalsOf } from '@/domain/rivals';
+import { sampleWish } from '../../scripts/samples/records';
+import { device } from '../support/device';
+import { NO_DETAILS } from '../support/localMetadataSource';
+import { restart, startWith, withHeldClock } from '../support/storedApp';
+import { DESK, TRIPS } from './library';
+
+withHeldClock();
+
+const eur = (amount: number) => ({ amount, currency: 'EUR' });
+
+/** Each wish is named by a letter, from A. */
+async function open(fields, histories = []) {
+  const wishes = fields.map((one, at) =>
+    sampleWish(at, { name: 'ABCDEFGH'[at] ?? `${at}`, ...one })
+  );
+  const app = await startWith({ lists: [DESK, TRIPS], wishes, histories });
+  const message = () => app.useMessageStore.getState().message;
+  return {
+    ...app,
+    ...require('@/stores/actions/planActions'),
+    ...require('@/stores/actions/priceActions'),
+    ...require('@/stores/actions/rivalActions'),
+    app,
+    wishes,
+    message,
+    now: (field) => wishes.map(({ id }) => app.findWish(id)?.[field]),
+    async press(label) {
+      await message()
+        .actions.find((action) => action.label === label)
+        .onPress();
+    },
+  };
+}
+
+/** "AB CD": who are rivals. */
+function groups({ allWishes }): string {
+  const each = allWishes().map((wish) =>
+    [wish, ...rivalsOf(wish, allWishes())]
+      .map(({ name }) => name)
+      .sort()
+      .join('')
+  );
+  return [...new Set(each)]
+    .filter(({ length }) => length > 1)
+    .sort()
+    .join(' ');
+}
+
+describe('rivals', () => {
+  const [one, two] = [{ rivalGroup: 'one' }, { rivalGroup: 'two' }];
+
+  test('groups merge, outlast a restart, and part again with Undo', async () => {
+    const desk = await open([one, one, two, two, {}, {}]);
+    const [a, , c, , e] = desk.wishes;
+    expect(await desk.makeRivals([a, c, e])).toBe(true);
+    expect([groups(desk), desk.message().text]).toEqual([
+      'ABCDE',
+      '5 wishes are rivals, and count as one',
+    ]);
+    await desk.press('Undo');
+    expect(groups(desk)).toBe('AB CD');
+    await desk.makeRivals([a, e]);
+    expect(groups(await restart(desk.app))).toBe('ABE CD');
+  });
+
+  test('wishes of two lists, or of one group, are refused with the reason', async () => {
+    const desk = await open([one, one, { wishlistId: TRIPS.id }]);
+    expect(await desk.makeRivals(desk.wishes)).toBe(false);
+    expect(await desk.makeRivals(desk.wishes.slice(0, 2))).toBe(false);
+    expect(desk.messages).toEqual(['Rivals must be in one list.', 'These are rivals already.']);
+    expect(groups(desk)).toBe('AB');
+  });
+
+  test('a wish leaves by choice or deletion, the last is ordinary, and a copy is no rival', async () => {
+    const desk = await open([one, one, one]);
+    const [a, b] = desk.wishes;
+    await desk.duplicateWish(a.id);
+    await desk.deleteWishes([a.id]);
+    expect(groups(desk)).toBe('BC');
+    await desk.leaveRivals(b);
+    expect(groups(desk)).toBe('');
+    await desk.press('Undo');
+    expect(groups(desk)).toBe('BC');
+  });
+
+  test('those that move together stay rivals of each other only', async () => {
+    const desk = await open([one, one, one, one, two, two]);
+    const [a, b, , , e] = desk.wishes;
+    await desk.moveToList([a, b, e], TRIPS.id);
+    expect(groups(desk)).toBe('AB CD');
+    await desk.press('Undo');
+    expect(groups(desk)).toBe('ABCD EF');
+    await desk.deleteList(DESK.id, TRIPS.id);
+    expect(groups(desk)).toBe('ABCD EF');
+  });
+
+  test('buying one offers to let the open ones go, with one Undo', async () => {
+    const later = { ...one, decisionDate: '2027-04-01' };
+    const desk = await open([
+      one,
+      later,
+      { ...one, status: 'considering' },
+      { ...later, status: 'paused' },
+      two,
+    ]);
+    await desk.changeStatus(desk.wishes[0], 'purchased');
+    await desk.press('Let 2 rivals go');
+    expect(desk.now('status')).toEqual(['purchased', 'paused', 'paused', 'paused', 'wanted']);
+    expect(desk.now('decisionDate')).toEqual([null, null, null, '2027-04-01', null]);
+    await desk.press('Undo');
+    expect(desk.now('status')).toEqual(['purchased', 'wanted', 'considering', 'paused', 'wanted']);
+    expect(desk.now('decisionDate')[1]).toBe('2027-04-01');
+  });
+});
+
+describe('checked prices', () => {
+  const linked = { url: 'https://pine.test/a', price: 100 };
+  const at90 = (wishes) => wishes.map((wish) => ({ wish, price: eur(90), comfort: null }));
+
+  test('nothing is taken or noted for a wish that has changed since its check', async () => {
+    const desk = await open([linked, linked, linked, linked]);
+    const [a, b, c] = desk.wishes;
+    await desk.changeWish(a.id, { url: 'https://pine.test/other' });
+    await desk.changeWish(b.id, { currency: 'USD' });
+    await desk.changeWish(c.id, { price: 70 });
+    await desk.noteStock(
+      desk.wishes.map((wish) => checkOf(wish, { ...NO_DETAILS, inStock: false }))
+    );
+    await desk.takePrices(at90(desk.wishes));
+    expect(desk.now('price')).toEqual([100, 100, 70, 90]);
+    expect(desk.now('soldOutOn')).toEqual([null, '2027-03-01', '2027-03-01', '2027-03-01']);
+  });
+
+  test('an earlier price can be removed and brought back, but not the current one', async () => {
+    const desk = await open([linked]);
+    const [{ id }] = desk.wishes;
+    await desk.takePrices(at90(desk.wishes));
+    const points = (app) =>
+      priceHistoryOf(app.findWish(id), app.useLibraryStore.getState().histories.get(id));
+    const [first, latest] = points(desk);
+    await desk.removePricePoint(id, 1, latest);
+    await desk.removePricePoint(id, 0, latest);
+    expect(points(desk)).toEqual([first, latest]);
+    await desk.removePricePoint(id, 0, first);
+    await desk.press('Undo');
+    expect(points(desk)).toEqual([first, latest]);
+    await desk.removePricePoint(id, 0, first);
+    expect(points(await restart(desk.app))).toEqual([latest]);
+  });
+
+  test('a retry after a full disk is undone whole, wherever the disk filled', async () => {
+    let partly = 0;
+    for (let write = 1; write <= 16; write += 1) {
+      const desk = await open(Array(6).fill(linked));
+      const job = {};
+      device.fillDiskAtWrite(write);
+      if (await desk.takePrices(at90(desk.wishes), job)) break;
+      if (desk.now('price').includes(90)) partly += 1;
+      device.freeDisk();
+      await desk.takePrices(at90(desk.wishes), job);
+      expect([desk.now('price'), desk.message().text]).toEqual([
+        Array(6).fill(90),
+        'New prices for 6 wishes',
+      ]);
+      await desk.press('Undo');
+      expect(desk.now('price')).toEqual(Array(6).fill(100));
+    }
+    expect(partly).toBeGreaterThan(0);
+  });
+});

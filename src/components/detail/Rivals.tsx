@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WishLine } from '@/components/planner/WishLine';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { beatenBy, rivalsOf } from '@/domain/rivals';
+import type { Wish } from '@/domain/types';
+import { useWishes } from '@/hooks/useLibrary';
+import { letGo } from '@/stores/actions/planActions';
+import { leaveRivals } from '@/stores/actions/rivalActions';
+import { spacing } from '@/theme';
+
+const AT_A_TIME = 10;
+
+/** The wishes that this one stands against, if any are left. */
+export function Rivals({ wish }: { wish: Wish }): ReactElement | null {
+  const wishes = useWishes();
+  const [shown, setShown] = useState(AT_A_TIME);
+  const rivals = rivalsOf(wish, wishes);
+  if (rivals.length === 0) return null;
+
+  const beaten = wish.status === 'purchased' ? beatenBy([wish], wishes) : [];
+  return (
+    <RowGroup caption="Only one of these">
+      {rivals.slice(0, shown).map((rival) => (
+        <View key={rival.id} style={styles.rival}>
+          <WishLine wish={rival} />
+        </View>
+      ))}
+      {shown < rivals.length && (
+        <Row icon="chevron-down" label="Show more" onPress={() => setShown(shown + AT_A_TIME)} />
+      )}
+      {beaten.length > 0 && (
+        <Row icon="pause-outline" label="Let the others go" onPress={() => letGo(beaten)} />
+      )}
+      <Row icon="exit-outline" label="Leave this group" onPress={() => leaveRivals(wish)} />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ rival: { paddingHorizontal: spacing.md } });

@@ -1,0 +1,78 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { CurrencySheet } from '@/components/ui/CurrencySheet';
+import { FormField } from '@/components/ui/FormField';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { SelectBox } from '@/components/ui/SelectBox';
+import { amountAsText } from '@/domain/money';
+import { readTypedAmount } from '@/domain/typedAmount';
+import { currencyMeant, type MoneyFields } from '@/schemas/planForms';
+import { deviceLocale } from '@/services/device/locale';
+
+interface Parts<Form> {
+  save: () => void;
+  /** The amount with its currency beside it. */
+  moneyField: ReactElement;
+  /** The field that takes the keyboard. */
+  focus: keyof Form | undefined;
+}
+
+interface Props<Form extends MoneyFields, Read> {
+  title: string;
+  /** Of the amount, as is the placeholder. */
+  label: string;
+  placeholder: string;
+  firstFocus: keyof Form | undefined;
+  form: UseFormReturn<Form, unknown, Read>;
+  store: (values: Read) => Promise<unknown>;
+  onClose: () => void;
+  children: (parts: Parts<Form>) => ReactNode;
+}
+
+/** A short form that holds an amount in any currency. It gives way to the list of currencies. */
+export function MoneyFormSheet<Form extends MoneyFields, Read>(
+  props: Props<Form, Read>
+): ReactElement {
+  const { label, placeholder, firstFocus, children, ...sheet } = props;
+  const { control, setValue, clearErrors } = sheet.form as unknown as UseFormReturn<MoneyFields>;
+  const locale = deviceLocale();
+  const [amount, chosen] = useWatch({ control, name: ['amount', 'currency'] });
+  const currency = currencyMeant({ amount, currency: chosen }, locale);
+  const [choosing, setChoosing] = useState(false);
+  const [focus, setFocus] = useState(firstFocus);
+
+  const choose = (code: string): void => {
+    // A sign left in the text would overrule the choice.
+    const typed = readTypedAmount(amount, locale);
+    if (typed.ok) setValue('amount', amountAsText(typed.amount, locale));
+    setValue('currency', code, { shouldDirty: true });
+    clearErrors('amount');
+  };
+  const comeBack = (): void => {
+    setFocus('amount');
+    setChoosing(false);
+  };
+
+  if (choosing) {
+    return <CurrencySheet title="Currency" value={currency} onChoose={choose} onClose={comeBack} />;
+  }
+  const drawMoney = (save: () => void): ReactElement => (
+    <FormField
+      control={control}
+      name="amount"
+      label={label}
+      placeholder={placeholder}
+      inputMode="decimal"
+      returnKeyType="done"
+      selectTextOnFocus
+      autoFocus={focus === 'amount'}
+      onSubmitEditing={save}
+      beside={<SelectBox label="Currency" value={currency} onPress={() => setChoosing(true)} />}
+    />
+  );
+  return (
+    <FormSheet {...sheet}>
+      {(save) => children({ save, moneyField: drawMoney(save), focus })}
+    </FormSheet>
+  );
+}

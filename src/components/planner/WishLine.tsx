@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Picture } from '@/components/ui/Picture';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { costOf } from '@/domain/cost';
+import { shopOf } from '@/domain/links';
+import { formatMoney } from '@/domain/money';
+import { STATUS_NAMES } from '@/domain/status';
+import type { Wish } from '@/domain/types';
+import { deviceLocale } from '@/services/device/locale';
+import { openWish } from '@/services/navigation';
+import { outline, radius, row, sizes, spacing } from '@/theme';
+
+/** A wish among others, with what all of it costs and where. A tap opens it. */
+export function WishLine({ wish }: { wish: Wish }): ReactElement {
+  const { name, url, quantity, status, soldOutOn } = wish;
+  const cost = costOf(wish, 'all');
+  const price = cost ? formatMoney(cost.amount, cost.currency, deviceLocale()) : 'No price';
+  const facts = [
+    quantity > 1 && `${quantity} of them`,
+    status !== 'wanted' && STATUS_NAMES[status],
+    soldOutOn !== null && status !== 'purchased' && 'Sold out',
+    url !== null && shopOf(url),
+  ].filter(Boolean);
+  return (
+    <Touchable
+      aria-label={[name, ...facts, price].join(', ')}
+      onPress={() => openWish(wish.id)}
+      style={styles.line}
+    >
+      <Picture small imagePath={wish.imagePath} name={name} style={styles.picture} />
+      <View style={styles.words}>
+        <Text numberOfLines={2}>{name}</Text>
+        {facts.length > 0 && (
+          <Text variant="caption" quiet numberOfLines={2}>
+            {facts.join(' · ')}
+          </Text>
+        )}
+      </View>
+      <Text variant="small" quiet={!cost} style={styles.price}>
+        {price}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...row, gap: spacing.sm, paddingVertical: spacing.sm },
+  picture: { ...outline, width: sizes.field, aspectRatio: 1, borderRadius: radius.sm },
+  words: { flex: 1 },
+  price: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,7 @@
+import type { Linked } from '@/domain/priceCheck';
+import { openWebLink } from '@/services/device/system';
+import { showMessage } from '@/stores/screen/messageStore';
+
+export function openLinkOf({ url }: Linked): void {
+  openWebLink(url).catch(() => showMessage("Couldn't open the link."));
+}

@@ -1,0 +1,68 @@
+import { dayOf } from '@/domain/dates';
+import { formatMoney } from '@/domain/money';
+import { notingStock, takingPrice, type PriceCheck } from '@/domain/priceCheck';
+import { priceHistoryOf, samePrice } from '@/domain/priceHistory';
+import type { Money, PricePoint, Wish } from '@/domain/types';
+import { deviceLocale } from '@/services/device/locale';
+import { changeLibrary } from '../library/changeLibrary';
+import { tellIfFails } from '../screen/messageStore';
+import { offerUndo } from './undo';
+import { changeWishes } from './wishActions';
+
+/** Stores which wishes were seen sold out, and which no longer are. */
+export async function noteStock(checks: readonly PriceCheck[]): Promise<void> {
+  const byId = new Map(checks.flatMap((check) => (check.stock ? [[check.wish.id, check]] : [])));
+  if (byId.size === 0) return;
+  const today = dayOf(new Date());
+  await tellIfFails(
+    changeWishes([...byId.keys()], (wish) =>
+      notingStock(byId.get(wish.id) as PriceCheck, wish, today)
+    )
+  );
+}
+
+export interface TakenPrice {
+  /** As it was when its price was checked. */
+  wish: Wish;
+  price: Money;
+  /** In the new currency, if there is one. */
+  comfort: number | null;
+}
+
+function describeTaken(what: string, [first, second]: readonly Wish[]): string {
+  if (!first || second) return `New prices for ${what}`;
+  return `${what} is now ${formatMoney(first.price ?? 0, first.currency, deviceLocale())}`;
+}
+
+/** One batch, with one Undo for all tries at the `job`. Resolves to whether it was stored. */
+export function takePrices(taken: readonly TakenPrice[], job?: object): Promise<boolean> {
+  const byId = new Map(taken.map((one) => [one.wish.id, one]));
+  const changing = changeWishes([...byId.keys()], (wish) => {
+    const { wish: checked, price, comfort } = byId.get(wish.id) as TakenPrice;
+    // Another browser tab may have changed the wish since, and the user has not seen that.
+    const asChecked =
+      checked.url === wish.url &&
+      checked.price === wish.price &&
+      checked.currency === wish.currency;
+    return asChecked ? takingPrice(wish, price, comfort) : null;
+  });
+  return offerUndo(changing, {
+    describe: describeTaken,
+    unchanged: 'No price was taken: what was checked has changed since.',
+    verb: 'changed',
+    job,
+  });
+}
+
+/** `at` is the point's place in the history, oldest first. The wish's own price stays. */
+export function removePricePoint(id: string, at: number, point: PricePoint): Promise<boolean> {
+  const changing = changeLibrary(({ wishById, histories }) => {
+    const wish = wishById.get(id);
+    const points = wish ? priceHistoryOf(wish, histories.get(id)) : [];
+    const isCurrent = at === points.length - 1 && wish?.price !== null;
+    if (isCurrent || points[at]?.day !== point.day || !samePrice(points[at], point)) return {};
+    return { putHistories: [{ id, points: points.filter((_point, other) => other !== at) }] };
+  });
+  const price = formatMoney(point.price, point.currency, deviceLocale());
+  return offerUndo(changing, { describe: () => `${price} removed from the history` });
+}
