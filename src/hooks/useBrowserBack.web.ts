@@ -7,11 +7,12 @@ let returning = false;
 // Listeners on the window run in the order added, so this module must load before the router starts.
 window.addEventListener('popstate', (event) => {
   const leaving = holder !== null && location.pathname !== holder.path;
-  if (leaving || returning) event.stopImmediatePropagation();
+  if (!leaving && !returning) return;
+  event.stopImmediatePropagation();
   returning = leaving;
-  if (!leaving) return;
-  history.forward();
-  holder?.onBack();
+  // Only once the browser is back, or a quick answer would move it while it is still on its way.
+  if (leaving) history.forward();
+  else holder?.onBack();
 });
 
 /** While `held`, the browser's Back button, which the router does not guard, calls `onBack`. */
