@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
 import { unzip, zipUp } from '../__tests__/support/zips';
 import { generateWishes } from '../scripts/samples/generated';
-import { asStored, sampleList } from '../scripts/samples/records';
+import { asStored, sampleList, sampleWish } from '../scripts/samples/records';
 import { appTest } from './support/appTest';
 import { audit } from './support/audit';
 import { control, pictureSize, sees, settles, storedRecords, tap } from './support/steps';
@@ -64,7 +64,7 @@ appTest(
   async ({ page, context, relayed }) => {
     const sample = await readFile(SAMPLE);
     await choose(page, sample);
-    await sees(page, 'Restoring adds 4 wishes. Nothing on this device is deleted.');
+    await sees(page, 'Restoring adds 4 wishes and 2 lists. Nothing on this device is deleted.');
     await audit(page, 'what a backup holds');
     await tap(page, 'Restore');
     await sees(page, 'Restored 4 wishes.');
@@ -93,6 +93,38 @@ appTest(
     assert.deepEqual(relayed, []);
   },
   SMALL_PHONE
+);
+
+appTest(
+  'a later version replaces what is here only when ticked, and full storage spoils no backup',
+  async ({ page }) => {
+    const chair = async () =>
+      (await storedRecords(page)).find(({ id }) => id === sampleWish(1).id).name;
+    await choose(page, await readFile(SAMPLE));
+    await audit(page, 'the offer to replace');
+    await tap(page, 'Restore');
+    await sees(page, 'Restored 3 wishes.');
+    assert.equal(await chair(), 'My chair');
+
+    await choose(page, await readFile(SAMPLE));
+    await tap(page, /^Replace 1 wish/, 'checkbox');
+    await tap(page, 'Restore and replace');
+    await sees(page, 'Restored 1 wish.');
+    assert.equal(await chair(), 'Oak chair');
+
+    await page.evaluate(`for (let size = 2 ** 23; size >= 1; size >>= 1)
+      try { localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size); } catch {}`);
+    assert.ok(unzip(await download(page)).has('pictures/oak-chair.png'));
+    await sees(page, /^The backup went to your browser's downloads\. .*couldn't note the day/);
+  },
+  {
+    ...SMALL_PHONE,
+    path: '/settings',
+    localStorage: asStored({
+      lists: [sampleList(0)],
+      wishes: [sampleWish(1, { name: 'My chair' })],
+    }),
+  }
 );
 
 appTest(

@@ -60,6 +60,23 @@ appTest(
 );
 
 appTest(
+  "an answer to the browser's Back button does not race the way back to the editor",
+  async ({ page }) => {
+    await addByHand(page);
+    await field(page, 'Name').fill('Lamp');
+    const editor = page.url();
+    await page.evaluate('history.forward = () => setTimeout(() => history.go(1), 1000)');
+    await page.goBack();
+    await control(page, 'Discard').waitFor();
+    assert.equal(page.url(), editor);
+
+    await tap(page, 'Discard');
+    await sees(page, 'Add your first wish');
+  },
+  onDesk()
+);
+
+appTest(
   'a draft outlives the app, with its picture and its mistakes',
   async ({ page, newTab }) => {
     await addByHand(page);

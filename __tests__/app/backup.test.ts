@@ -1,19 +1,25 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { tables } from '@/services/storage/tables';
 import { closeBackupFlow } from '@/stores/backup/backupFlow';
+import { findWish } from '@/stores/library/libraryStore';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import {
   button,
+  currentPath,
+  fire,
   heading,
   launch,
   leaveApp,
   onFreshPhone,
   relaunch,
+  returnToApp,
+  settle,
   storeDesk,
   tap,
+  testOn,
 } from '../support/phoneApp';
 
 const SAMPLE = readFileSync(join(__dirname, '../fixtures/backup-format-2.zip'));
@@ -93,7 +99,7 @@ test('a new phone restores from its first screen, past a wrong file and a full d
 
   device.nextFile = { name: 'backup.zip', bytes: SAMPLE };
   await tap('Choose another file');
-  expect(screen.getByText(/^Restoring adds 4 wishes\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^Restoring adds 4 wishes and 2 lists\./)).toBeOnTheScreen();
 
   device.fillDiskAtWrite(7);
   await tap('Restore');
@@ -103,6 +109,81 @@ test('a new phone restores from its first screen, past a wrong file and a full d
   await tap('Restore');
   expect(button('All wishes, 4 wishes')).toBeOnTheScreen();
   expect(device.temporaryFiles()).toEqual([]);
+});
+
+test('a later version replaces the wish on this device only when that is ticked', async () => {
+  const own = sampleWish(1, { name: 'My chair', price: 80 });
+  storeDesk([own]);
+  await launch('/settings');
+  const choose = () => {
+    device.nextFile = { name: 'backup.zip', bytes: SAMPLE };
+    return tap('Restore from a backup');
+  };
+  await choose();
+  expect(screen.queryByText(/Nothing on this device is deleted/)).toBeNull();
+  await tap('Restore');
+  expect(screen.getByText('Restored 3 wishes.')).toBeOnTheScreen();
+  expect(findWish(own.id)).toEqual(own);
+
+  await choose();
+  await fire(
+    screen.getByRole('checkbox', { name: /^Replace 1 wish that/, checked: false }),
+    'press'
+  );
+  await tap('Restore and replace');
+  expect(findWish(own.id)).toMatchObject({ name: 'Oak chair', price: 119.9 });
+});
+
+testOn('android', 'a backup on a slow drive shows its progress, and can be cancelled', async () => {
+  await launch();
+  let finish: () => void;
+  device.slowCopy = new Promise((resolve) => (finish = resolve));
+  device.nextFile = { name: 'backup.zip', bytes: SAMPLE };
+  await tap('Restore from a backup');
+  expect(
+    screen.getByRole('progressbar', { name: /^Fetching the file… (49|50)%/ })
+  ).toBeOnTheScreen();
+
+  await tap('Cancel');
+  finish();
+  await settle();
+  expect(heading('Restore from a backup')).toBeNull();
+  expect(device.temporaryFiles()).toEqual([]);
+});
+
+test('a backup says that a picture still loading is not in it', async () => {
+  storeDesk([sampleWish(1, { pendingImageUrl: 'http://127.0.0.1:9/a.png' })]);
+  device.offline = true;
+  await launch('/settings');
+  await tap(NEVER);
+  expect(screen.getByRole('alert')).toHaveTextContent(/^1 picture was still loading.*not in it\.$/);
+});
+
+test('a backup that was kept is called so, even if its day cannot be stored', async () => {
+  storeDesk(wishes(1));
+  await launch('/settings');
+  await tap(NEVER);
+  await tap('Share');
+  device.diskFull = true;
+  await tap('Yes, I kept it');
+
+  expect(screen.getByText(/^Backup done\. .*couldn't note the day\.$/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a tap on a reminder', () => device.tapNotification([...device.notifications.keys()][0])],
+  ['a share', () => device.shareIn('Walking boots')],
+])('a finished backup waits through %s', async (_name, interrupt) => {
+  storeDesk([sampleWish(1, { decisionDate: '2027-03-09' })], { remindersOn: true });
+  await launch('/settings');
+  await tap(NEVER);
+  await act(async () => interrupt());
+  await returnToApp();
+  expect(currentPath()).toMatch(/^\/wish\//);
+
+  device.nextFolder = FOLDER;
+  await tap('Save to a folder');
+  expect([...device.files.keys()]).toEqual([`${FOLDER}/Wishlist backup 2027-03-01 1200.zip`]);
 });
 
 test('Lists home suggests a backup until it is dismissed', async () => {

@@ -54,16 +54,30 @@ describe('a restore', () => {
     ],
     prices: [0, 1, 2, 4, 9].map((number) => history(number, 7)),
   };
-  const plan = planRestore(device, backup);
+  const plan = planRestore(device, backup, true);
 
-  test('takes what is new or later, and removes nothing', () => {
+  test('takes only what the device lacks, unless told to replace', () => {
+    const adding = planRestore(device, backup, false);
+    expect(adding).toEqual({
+      putLists: [sampleList(1)],
+      putWishes: [wish(4, 'new', '2027-01-01')],
+      putHistories: [history(4, 7)],
+      removeHistories: [],
+    });
+  });
+
+  test('replaces only with what is later, and removes no wish or list', () => {
     expect(plan.putLists).toEqual([sampleList(1)]);
-    expect(plan.putWishes.map(({ name }) => name)).toEqual(['later', 'new']);
-    expect(Object.keys(plan)).toEqual(['putLists', 'putWishes', 'putHistories']);
+    expect(plan.putWishes.map(({ name }) => name)).toEqual(['new', 'later']);
+    expect(plan).not.toHaveProperty('removeWishes');
+    expect(plan).not.toHaveProperty('removeLists');
   });
 
   test('takes a price history with its wish, and no other', () => {
     expect(plan.putHistories).toEqual([history(1, 7), history(4, 7)]);
+    expect(planRestore(device, { ...backup, prices: [] }, true).removeHistories).toEqual([
+      sampleWish(1).id,
+    ]);
   });
 
   test('brings in no picture to fetch', () => {
@@ -72,6 +86,6 @@ describe('a restore', () => {
 
   test('takes one record for an id that the backup has twice', () => {
     const twice = [wish(7, 'b', '2027-01-02'), wish(7, 'a', '2027-01-01')];
-    expect(planRestore(device, { ...backup, wishes: twice }).putWishes).toEqual([twice[0]]);
+    expect(planRestore(device, { ...backup, wishes: twice }, false).putWishes).toEqual([twice[0]]);
   });
 });

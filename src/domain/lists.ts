@@ -37,6 +37,11 @@ export function summarizeLists(wishes: readonly Wish[]): Map<string, ListSummary
   return summaries;
 }
 
+/** Older than any real list, so that the real one wins in a restore. */
+const NEVER_SAVED = new Date(0).toISOString();
+
+export const isStandIn = ({ updatedAt }: Wishlist): boolean => updatedAt === NEVER_SAVED;
+
 /** Stand-ins for lists whose record is gone or unreadable, so that their wishes stay in reach. */
 export function recoveredLists(lists: readonly Wishlist[], wishes: readonly Wish[]): Wishlist[] {
   const known = new Set(lists.map((list) => list.id));
@@ -51,8 +56,7 @@ export function recoveredLists(lists: readonly Wishlist[], wishes: readonly Wish
       tag: null,
       budget: null,
       createdAt,
-      // Older than any real list, so that the real one wins in a restore.
-      updatedAt: new Date(0).toISOString(),
+      updatedAt: NEVER_SAVED,
       sortIndex,
     });
   }

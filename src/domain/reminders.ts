@@ -1,4 +1,5 @@
 import { dateOf, dayOf } from './dates';
+import { groupBy } from './groupBy';
 import { inSentence } from './text';
 import type { ScheduledReminder, Settings, Wish } from './types';
 
@@ -33,12 +34,9 @@ export function planReminders(
   if (!remindersOn) return [];
   const today = dayOf(now);
   const stillToday = dateOf(today, reminderTime) > now;
-  const byDay = new Map<string, Wish[]>();
-  for (const wish of wishes) {
-    const day = wish.decisionDate;
-    if (day === null || day < today || (day === today && !stillToday)) continue;
-    if (!byDay.get(day)?.push(wish)) byDay.set(day, [wish]);
-  }
+  const byDay = groupBy(wishes, ({ decisionDate: day }) =>
+    day !== null && (day > today || (day === today && stillToday)) ? day : null
+  );
   const planned: PlannedReminder[] = [];
   for (const day of [...byDay.keys()].sort()) {
     for (const wish of byDay.get(day) ?? []) {

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { clearWorkingFiles } from '@/services/files/outgoing';
 import { pickFile } from '@/services/files/pickFile';
 import type { PickedFile } from '@/services/files/types';
@@ -38,4 +39,14 @@ test('the working copy goes when it is released, or else at the next start', asy
   await pick(1);
   await clearWorkingFiles();
   expect(device.temporaryFiles()).toEqual([]);
+});
+
+test("the system's own copy does not stay behind, and the user's file does", async () => {
+  (await pick(1)).release();
+  expect(device.files.size).toBe(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('a file from a drive that only streams is read whole', async () => {
+  device.driveStreams = true;
+  expect([...(await (await pick(1, 2, 3)).read(0, 10))]).toEqual([1, 2, 3]);
 });

@@ -1,3 +1,4 @@
+import { priceHistoryOf } from '@/domain/priceHistory';
 import type { Library } from '../../../scripts/samples/records';
 import { device } from '../../support/device';
 import {
@@ -9,7 +10,7 @@ import {
   withHeldClock,
 } from '../../support/storedApp';
 import { DESK, LAMP, LAMP_KEY } from '../library';
-import { backUp, everything, onNewPhone, OWN, restore, SAVED } from './support';
+import { backUp, everything, onNewPhone, OWN, restoreAndReplace, SAVED } from './support';
 
 const OLD_LAMP = {
   ...LAMP,
@@ -44,7 +45,7 @@ describe.each([
     const undisturbed = await begin();
     const before = everything(undisturbed);
     device.writes.length = 0;
-    await restore(zip);
+    await restoreAndReplace(zip);
     const after = everything(undisturbed);
     const needRoom = device.writes.filter(({ kind }) => kind === 'setKey' || kind === 'writeFile');
     expect(fault === 'a stop' ? device.writes : needRoom).toHaveLength(points);
@@ -52,7 +53,7 @@ describe.each([
     for (let at = 1; at <= points; at += 1) {
       let app = await begin();
       FAULTS[fault](at);
-      const done = await app.tellIfFails(restore(zip));
+      const done = await app.tellIfFails(restoreAndReplace(zip));
       // Only a failure to delete the replaced picture goes unreported.
       if (done) expect(everything(app).wishes).toEqual(after.wishes);
       device.freeDisk();
@@ -67,9 +68,14 @@ describe.each([
           { ...before.pictures, ...after.pictures }[imagePath]
         );
       }
+      const lamp = between.wishes[LAMP.id];
+      if (lamp) {
+        const prices = priceHistoryOf(lamp, between.histories[LAMP.id]).map(({ price }) => price);
+        expect(prices).toEqual(lamp.price === 50 ? [50] : [50, 40]);
+      }
       expectEveryWishListed(app);
 
-      await restore(zip);
+      await restoreAndReplace(zip);
       expect(everything(await restart(app))).toEqual(after);
       expect([...device.storage.values()].join('\n').split(DAMAGED)).toHaveLength(2);
     }

@@ -1,5 +1,13 @@
+import { priceHistoryOf } from '@/domain/priceHistory';
 import { device } from '../../support/device';
-import { expectExactImages, install, start, startWith, subjectOf } from '../../support/storedApp';
+import {
+  expectExactImages,
+  install,
+  restart,
+  start,
+  startWith,
+  subjectOf,
+} from '../../support/storedApp';
 import { CHAIR, DESK, LAMP, PEN, TENT, TRIPS } from '../library';
 import {
   backUp,
@@ -9,6 +17,7 @@ import {
   onNewPhone,
   OWN,
   restore,
+  restoreAndReplace,
   SAVED,
 } from './support';
 
@@ -21,20 +30,59 @@ beforeAll(async () => {
   zip = await backUp();
 });
 
-test('the later wish wins, nothing is deleted, and the settings stay', async () => {
+describe('on a phone that has the same wishes in other versions', () => {
+  const desk = { ...DESK, budget: { amount: 90, currency: 'EUR' }, updatedAt: EARLIER };
   const chair = { ...CHAIR, name: 'My chair', imagePath: 'mine.webp', updatedAt: LATER };
-  const lamp = { ...LAMP, price: 50, imagePath: 'old.webp', updatedAt: EARLIER };
-  const app = await startWith({
-    lists: [DESK, ...OWN.lists],
-    wishes: [chair, lamp, ...OWN.wishes],
+  const lamp = { ...LAMP, price: 55, imagePath: 'old.webp', updatedAt: EARLIER };
+  const pen = { ...PEN, price: 3, updatedAt: EARLIER };
+  const historyOf = ({ id, price }) => ({
+    id,
+    points: [99, price].map((one) => ({ day: '2025-11-01', price: one, currency: 'EUR' })),
+  });
+  const open = () =>
+    startWith({
+      lists: [desk, ...OWN.lists],
+      wishes: [chair, lamp, pen, ...OWN.wishes],
+      histories: [lamp, pen].map(historyOf),
+    });
+
+  test('a restore adds what it lacks, and changes nothing that it has', async () => {
+    const app = await open();
+    const before = everything(app);
+
+    expect(await restore(zip)).toBe(1);
+    expect(everything(await restart(app))).toEqual({
+      ...before,
+      lists: { ...before.lists, [TRIPS.id]: TRIPS },
+      wishes: { ...before.wishes, [TENT.id]: TENT },
+      pictures: { ...before.pictures, 'tent.webp': expect.any(String) },
+    });
   });
 
-  expect(await restore(zip)).toBe(3);
-  expect(app.allWishes()).toEqual([...OWN.wishes, TENT, PEN, chair, LAMP]);
-  expect(app.allLists()).toEqual([DESK, TRIPS, ...OWN.lists]);
-  expect(everything(app).histories).toEqual({ [LAMP.id]: LAMP_HISTORY });
-  expect(app.useSettingsStore.getState()).toMatchObject({ layout: 'grid', lastBackupAt: null });
-  expectExactImages(app);
+  test('when asked, it takes the later versions whole, and invents no price change', async () => {
+    let app = await open();
+
+    expect(await restoreAndReplace(zip)).toBe(3);
+    app = await restart(app);
+    expect(app.allWishes()).toEqual([...OWN.wishes, TENT, PEN, chair, LAMP]);
+    expect(app.allLists()).toEqual([BUDGETED, TRIPS, ...OWN.lists]);
+    const { histories } = everything(app);
+    expect(priceHistoryOf(LAMP, histories[LAMP.id])).toEqual(LAMP_HISTORY.points);
+    expect(priceHistoryOf(PEN, histories[PEN.id])).toEqual([]);
+    expect(app.useSettingsStore.getState()).toMatchObject({ layout: 'grid', lastBackupAt: null });
+    expectExactImages(app);
+
+    device.writes.length = 0;
+    expect(await restoreAndReplace(zip)).toBe(0);
+    expect(device.writes).toEqual([]);
+  });
+});
+
+test('an install with a list but no wishes takes the settings', async () => {
+  const app = await startWith({ lists: OWN.lists });
+  await restore(zip);
+
+  expect(app.useSettingsStore.getState().layout).toBe('list');
 });
 
 test('a picture never overwrites another of the same name', async () => {

@@ -1,6 +1,7 @@
 import { crc32 } from 'node:zlib';
-import type { Job } from '@/services/backup/job';
-import { sampleList, sampleWish, type Library } from '../../../scripts/samples/records';
+import type { ViewPrefs } from '@/domain/types';
+import type { WatchedJob } from '@/services/files/types';
+import { idOf, sampleList, sampleWish, type Library } from '../../../scripts/samples/records';
 import { device } from '../../support/device';
 import { start, type App } from '../../support/storedApp';
 import { asReadable, unzip, type Files } from '../../support/zips';
@@ -23,13 +24,48 @@ export const SAVED: Library = {
   histories: [LAMP_HISTORY],
   settings: { defaultCurrency: 'EUR', layout: 'list' },
 };
+const GROUP = idOf(500);
+const bought = { status: 'purchased', price: 20, quantity: 3 } as const;
+/** Each thing that format 3 added. */
+export const PLANNED: Library = {
+  lists: [BUDGETED, TRIPS],
+  wishes: [
+    sampleWish(16, { name: 'Kettle', ...bought, paid: { amount: 8400, currency: 'JPY' } }),
+    sampleWish(15, { name: 'Gift', ...bought, paid: null }),
+    sampleWish(14, { name: 'Mugs', ...bought, paid: { amount: 55.5, currency: 'EUR' } }),
+    sampleWish(13, { name: 'Stool', price: 45, rivalGroup: GROUP, soldOutOn: '2026-12-24' }),
+    { ...CHAIR, price: 120, rivalGroup: GROUP, place: `2xpq8tp76o${LAMP.id} i000i000` },
+    { ...LAMP, quantity: 2 },
+  ],
+  histories: [
+    {
+      ...LAMP_HISTORY,
+      former: { price: 50, currency: 'EUR', points: LAMP_HISTORY.points.slice(0, 1) },
+    },
+  ],
+  settings: { defaultCurrency: 'EUR', defaultSort: 'myOrder', smallTiles: true },
+};
+export const PLANNED_VIEW: ViewPrefs = {
+  id: DESK.id,
+  order: { sort: 'myOrder', reversed: false },
+  filters: {
+    categories: [],
+    statuses: [],
+    priorities: [],
+    priceUpTo: { amount: 99.5, currency: 'EUR' },
+    signals: ['soldOut', 'dropped'],
+  },
+};
 /** What another device has. */
 export const OWN: Library = {
   lists: [sampleList(7)],
   wishes: [sampleWish(70, { wishlistId: sampleList(7).id, imagePath: 'own.webp' })],
 };
 
-export const unwatched = (): Job => ({ signal: new AbortController().signal, onProgress() {} });
+export const unwatched = (): WatchedJob => ({
+  signal: new AbortController().signal,
+  onProgress() {},
+});
 
 /** These belong to the app that was started last. */
 export const backupModules = () => ({
@@ -59,6 +95,10 @@ export async function restore(zip: Uint8Array, job = unwatched()): Promise<numbe
   return backupModules().restoreBackup(await check(zip), job);
 }
 
+export async function restoreAndReplace(zip: Uint8Array): Promise<number> {
+  return backupModules().restoreBackup(await check(zip), unwatched(), true);
+}
+
 export function onNewPhone(): Promise<App> {
   device.reset();
   return start();
@@ -70,14 +110,29 @@ const byId = <Item extends { id: string }>(items: Iterable<Item>) =>
 /** All that a backup is meant to keep. */
 export function everything(app: App) {
   const { lists, wishes, histories } = app.useLibraryStore.getState();
-  const { defaultCurrency, defaultSort, layout, remindersOn, reminderTime, lastListId } =
-    app.useSettingsStore.getState();
+  const {
+    defaultCurrency,
+    defaultSort,
+    layout,
+    smallTiles,
+    remindersOn,
+    reminderTime,
+    lastListId,
+  } = app.useSettingsStore.getState();
   const bytesOf = (name: string) => Buffer.from(device.files.get(IMAGES + name)).toString('base64');
   return {
     lists: byId(lists),
     wishes: byId(wishes),
     histories: byId(histories.values()),
-    settings: { defaultCurrency, defaultSort, layout, remindersOn, reminderTime, lastListId },
+    settings: {
+      defaultCurrency,
+      defaultSort,
+      layout,
+      smallTiles,
+      remindersOn,
+      reminderTime,
+      lastListId,
+    },
     views: app.useViewStore.getState(),
     pictures: Object.fromEntries(device.imageNames().map((name) => [name, bytesOf(name)])),
   };

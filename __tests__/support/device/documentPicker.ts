@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { Paths } from './fileSystem';
+import { Platform } from 'react-native';
 import { state } from './state';
 
-/** The picker hands over a copy in the cache, under a name of its own. */
-export async function getDocumentAsync() {
+/** Android hands over the provider's own file, and iOS a copy in `tmp`. */
+export async function getDocumentAsync({ copyToCacheDirectory = true } = {}) {
+  if (copyToCacheDirectory) throw new Error("This copies on Android's UI thread");
   const file = state.nextFile;
   state.nextFile = null;
   if (file instanceof Error) throw file;
   if (!file) return { canceled: true, assets: null };
-  const uri = Paths.join(Paths.cache, 'DocumentPicker', randomUUID());
+  const folder = Platform.OS === 'android' ? 'content://drive/document' : 'file:///app/tmp';
+  const uri = `${folder}/${randomUUID()}`;
   state.files.set(uri, file.bytes);
-  return { canceled: false, assets: [{ uri, name: file.name }] };
+  return { canceled: false, assets: [{ uri, name: file.name, size: file.bytes.length }] };
 }

@@ -161,7 +161,19 @@ export class File {
   async copy(to: File | Directory): Promise<void> {
     const destination = to instanceof Directory ? new File(to, this.name) : to;
     if (destination.exists) throw new Error(`${destination.uri} already exists`);
+    if (state.driveStreams && this.uri.startsWith('content:')) return destination.write('');
+    if (state.slowCopy && this.uri.startsWith('content:')) {
+      destination.write(this.bytesSync().subarray(0, this.size / 2));
+      await state.slowCopy;
+    }
     destination.write(this.bytesSync());
+  }
+
+  async move(to: File): Promise<void> {
+    if (to.exists) throw new Error(`${to.uri} already exists`);
+    state.files.set(to.uri, this.bytesSync());
+    state.files.delete(this.uri);
+    this.uri = to.uri;
   }
 
   delete(): void {
@@ -169,6 +181,10 @@ export class File {
     beginWrite('deleteFile', this.uri);
     state.files.delete(this.uri);
   }
+}
+
+export async function copyAsync({ from, to }: { from: string; to: string }): Promise<void> {
+  new File(to).write(new File(from).bytesSync());
 }
 
 export const Paths = { document: new Directory(DOCUMENTS), cache: new Directory(CACHE), join };

@@ -5,6 +5,7 @@ jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
 jest.mock('@notifee/react-native', () => require('./notifee'));
 jest.mock('expo-document-picker', () => require('./documentPicker'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
+jest.mock('expo-file-system/legacy', () => require('./fileSystem'));
 jest.mock('expo-image-manipulator', () => require('./imageManipulator'));
 jest.mock('expo-image-picker', () => require('./imagePicker'));
 jest.mock('expo-clipboard', () => require('./clipboard'));

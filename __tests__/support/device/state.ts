@@ -55,6 +55,10 @@ export function freshState() {
 
     /** What the next file picker returns. Null is Cancel. */
     nextFile: null as { name: string; bytes: Uint8Array } | Error | null,
+    /** The drive hands over a pipe, not a file. */
+    driveStreams: false,
+    /** A copy from a drive halts halfway until this settles. */
+    slowCopy: null as Promise<void> | null,
     /** The address that the next folder picker returns. Null is Cancel. */
     nextFolder: null as string | Error | null,
 

@@ -2,7 +2,7 @@ import { recoveredLists } from '@/domain/lists';
 import type { Instant } from '@/domain/types';
 import { backupManifest, backupMark, recordsFile, unreadableFile } from '@/schemas/backup';
 import { FORMAT, readRecord } from '@/schemas/formats';
-import type { ReadableFile } from '../files/types';
+import type { ReadableFile, WatchedJob } from '../files/types';
 import { parseLine } from '../storage/lines';
 import {
   MANIFEST,
@@ -12,7 +12,7 @@ import {
   type Folder,
   type SavedTable,
 } from './contents';
-import { pausesOf, type Job, type Pause } from './job';
+import { pausesOf, type Pause } from './pauses';
 import { BackupRefusal, sizeGuard } from './refusals';
 import { forEachZipped, type ReadLater, type ZippedFile } from './zip';
 
@@ -100,7 +100,7 @@ function gather(into: Gathered, name: string, json: unknown): void {
 }
 
 /** Checks the whole file and changes nothing. Rejects with a `BackupRefusal` that names the cause. */
-export async function readBackup(picked: ReadableFile, job: Job): Promise<CheckedBackup> {
+export async function readBackup(picked: ReadableFile, job: WatchedJob): Promise<CheckedBackup> {
   const file: ReadableFile = {
     size: picked.size,
     read: (start, length) =>

@@ -2,7 +2,7 @@ import { dayOf, timeOf } from '@/domain/dates';
 import { BACKUP_APP, type BackupManifest } from '@/schemas/backup';
 import { FORMAT } from '@/schemas/formats';
 import { writeOutgoingFile } from '../files/writeOutgoingFile';
-import type { OutgoingFile } from '../files/types';
+import type { OutgoingFile, WatchedJob } from '../files/types';
 import { imageFiles } from '../images/files';
 import { tables } from '../storage/tables';
 import {
@@ -14,7 +14,7 @@ import {
   SAVED_TABLES,
   type Contents,
 } from './contents';
-import { pausesOf, type Job } from './job';
+import { pausesOf } from './pauses';
 import { BACKUP_LIMITS, BackupRefusal, sizeGuard } from './refusals';
 import { beginZip } from './zip';
 
@@ -55,9 +55,18 @@ function* partsOf(contents: Contents): Generator<[name: string, text: string]> {
 export interface WrittenBackup {
   file: OutgoingFile;
   pictures: number;
+  /** Those that were still loading, or whose file had gone: replaced meanwhile, or lost. */
+  picturesLeftOut: number;
 }
 
-async function fill(file: OutgoingFile, contents: Contents, now: Date, job: Job): Promise<number> {
+type PictureCounts = Omit<WrittenBackup, 'file'>;
+
+async function fill(
+  file: OutgoingFile,
+  contents: Contents,
+  now: Date,
+  job: WatchedJob
+): Promise<PictureCounts> {
   const pause = pausesOf(job);
   const zip = beginZip(file.append, pause);
   const files: BackupManifest['files'] = {};
@@ -71,26 +80,32 @@ async function fill(file: OutgoingFile, contents: Contents, now: Date, job: Job)
 
   for (const [name, text] of partsOf(contents)) await add(name, encode(text));
   const names = [...new Set([...picturesOf(contents.wishes), ...picturesOfUnreadable(contents)])];
-  let pictures = 0;
+  const gone = new Set<string | null>();
   for (const [at, name] of names.entries()) {
     job.onProgress(at, names.length);
     await pause();
     const bytes = await imageFiles.read(name);
-    if (bytes === null) continue;
-    await add(PICTURES + name, bytes);
-    pictures += 1;
+    if (bytes === null) gone.add(name);
+    else await add(PICTURES + name, bytes);
   }
   const manifest = { app: BACKUP_APP, format: FORMAT, createdAt: now.toISOString(), files };
   await zip.add(MANIFEST, encode(JSON.stringify(manifest, null, 2)));
   await zip.finish();
-  return pictures;
+  const leftOut = contents.wishes.filter(
+    (wish) => wish.pendingImageUrl || gone.has(wish.imagePath)
+  );
+  return { pictures: names.length - gone.size, picturesLeftOut: leftOut.length };
 }
 
 /** Streams a backup into a file that is ready to hand over. A failure or Cancel leaves none. */
-export async function writeBackup(contents: Contents, now: Date, job: Job): Promise<WrittenBackup> {
+export async function writeBackup(
+  contents: Contents,
+  now: Date,
+  job: WatchedJob
+): Promise<WrittenBackup> {
   const name = `Wishlist backup ${dayOf(now)} ${timeOf(now).replace(':', '')}.zip`;
   const { file, result } = await writeOutgoingFile(name, 'application/zip', (empty) =>
     fill(empty, contents, now, job)
   );
-  return { file, pictures: result };
+  return { file, ...result };
 }

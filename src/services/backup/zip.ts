@@ -1,7 +1,7 @@
 // All that the app asks of zip.js.
 import * as zip from '@zip.js/zip.js/lib/zip-core-custom.js';
 import type { ReadableFile } from '../files/types';
-import type { Pause } from './job';
+import type { Pause } from './pauses';
 import { BACKUP_LIMITS, BackupRefusal } from './refusals';
 
 // Hermes has no workers and no CompressionStream. A browser goes the same way, and so tests it.

@@ -1,12 +1,9 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { discardTemporary } from '../images/temporary';
+import { inbox, outbox } from './folders';
 import { safeFileName } from './names';
 import type { OutgoingFile } from './types';
-
-const outbox = new Directory(Paths.cache, 'Outgoing');
-/** Where expo-document-picker puts its copies, on both phones. */
-const inbox = new Directory(Paths.cache, 'DocumentPicker');
 
 /** iOS's code and Android's. */
 const NO_FOLDER_CHOSEN = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];

@@ -1,16 +1,56 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+import { newFileName } from '../images/names';
 import { discardTemporary } from '../images/temporary';
-import type { PickedFile } from './types';
+import { inbox } from './folders';
+import type { PickedFile, WatchedJob } from './types';
+
+const PROGRESS_EVERY_MS = 200;
+
+/** `copy` takes a provider that only streams for an empty file. `copyAsync` holds up Expo's other calls. */
+async function copyWhole(uri: string, copy: File): Promise<void> {
+  await new File(uri).copy(copy);
+  if (copy.size === 0) await copyAsync({ from: uri, to: copy.uri });
+}
+
+/** A drive may still have to download the file, and the copy cannot be stopped, only given up. */
+async function copyFromProvider(
+  { uri, size }: DocumentPickerAsset,
+  copy: File,
+  job: WatchedJob | undefined
+): Promise<void> {
+  const copying = copyWhole(uri, copy);
+  const givenUp = new Promise((resolve) => job?.signal.addEventListener('abort', resolve));
+  const watch = setInterval(() => size && job?.onProgress(copy.size, size), PROGRESS_EVERY_MS);
+  await Promise.race([copying, givenUp]).finally(() => clearInterval(watch));
+  const discard = (): void => discardTemporary(copy.uri);
+  if (job?.signal.aborted) void copying.then(discard, discard);
+}
 
 /**
  * Null when the user cancels. Any file can be chosen, because drives and mail apps label the same
- * file with different types: judge it by its content.
+ * file with different types: judge it by its content. `beginCopying` is called where the chosen
+ * file has yet to be fetched.
  */
-export async function pickFile(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+export async function pickFile(beginCopying?: () => WatchedJob): Promise<PickedFile | null> {
+  // The picker's own copy would hold Android's screen still, and be a second one on iOS.
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
   if (!asset) return null;
-  const copy = new File(asset.uri);
+  inbox.create({ idempotent: true });
+  const copy = new File(inbox, newFileName('tmp'));
+  const release = (): void => discardTemporary(copy.uri);
+  const job = Platform.OS === 'android' ? beginCopying?.() : undefined;
+  try {
+    if (Platform.OS === 'android') await copyFromProvider(asset, copy, job);
+    // iOS has made a copy for the app already.
+    else await new File(asset.uri).move(copy);
+  } catch (error) {
+    release();
+    throw error;
+  }
+  if (job?.signal.aborted) return null;
   return {
     name: asset.name,
     size: copy.size,
@@ -23,6 +63,6 @@ export async function pickFile(): Promise<PickedFile | null> {
         handle.close();
       }
     },
-    release: () => discardTemporary(asset.uri),
+    release,
   };
 }

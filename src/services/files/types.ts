@@ -1,3 +1,9 @@
+/** Long work that the user watches and may cancel. */
+export interface WatchedJob {
+  signal: AbortSignal;
+  onProgress(done: number, total: number): void;
+}
+
 export interface ReadableFile {
   /** In bytes. */
   size: number;

@@ -7,28 +7,38 @@ import {
   SAVED_TABLES,
   type Contents,
 } from '@/services/backup/contents';
-import { pausesOf, type Job } from '@/services/backup/job';
+import { pausesOf } from '@/services/backup/pauses';
 import type { CheckedBackup } from '@/services/backup/readBackup';
+import type { WatchedJob } from '@/services/files/types';
 import { imageFiles } from '@/services/images/files';
 import { extensionOf, newFileName } from '@/services/images/names';
 import { notifications } from '@/services/reminders/notifications';
 import { tables } from '@/services/storage/tables';
 import { changeLibrary } from '../library/changeLibrary';
 import { releasePictures } from '../library/pictureCleanup';
-import { allLists, allWishes, useLibraryStore } from '../library/libraryStore';
+import { allWishes, useLibraryStore } from '../library/libraryStore';
 import { afterOpening, writeInTurn } from '../library/loadStore';
 import { changeSettings, useSettingsStore } from '../preferences/settingsStore';
 import { changeView, useViewStore } from '../preferences/viewStore';
 
-/** The user's choices. The other settings are about this one device. */
-const PREFERENCES: readonly (keyof Settings)[] = [
-  'defaultCurrency',
-  'defaultSort',
-  'layout',
-  'remindersOn',
-  'reminderTime',
-  'lastListId',
-];
+/** The user's choices travel. The other settings are about this one device. */
+const TRAVELS: Record<keyof Settings, boolean> = {
+  defaultCurrency: true,
+  defaultSort: true,
+  layout: true,
+  smallTiles: true,
+  remindersOn: true,
+  reminderTime: true,
+  lastListId: true,
+  unreadableSeen: false,
+  remindersRefused: false,
+  remindersOffered: false,
+  lastBackupAt: false,
+  backupDismissedAt: false,
+  sparedPictures: false,
+};
+
+const PREFERENCES = (Object.keys(TRAVELS) as (keyof Settings)[]).filter((name) => TRAVELS[name]);
 
 /** Everything that a backup holds, once the changes under way are stored. */
 export function currentContents(): Promise<Contents> {
@@ -59,17 +69,17 @@ function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
  */
 async function restorePictures(
   backup: CheckedBackup,
+  coming: readonly Wish[],
   written: string[],
-  job: Job
+  job: WatchedJob
 ): Promise<Map<string, string>> {
   const pause = pausesOf(job);
   const present = new Set(await imageFiles.list());
-  const coming = picturesOf(planRestore(useLibraryStore.getState(), backup.contents).putWishes);
   const lost = [...picturesOf(allWishes()), ...picturesOfUnreadable(backup.contents)].filter(
     (name) => !present.has(name)
   );
   const renamed = new Map<string, string>();
-  const needed = new Set([...coming, ...lost]);
+  const needed = new Set([...picturesOf(coming), ...lost]);
   const pictures = [...backup.pictures].filter(([name]) => needed.has(name));
   for (const [at, [name, read]] of pictures.entries()) {
     job.onProgress(at, pictures.length);
@@ -87,9 +97,9 @@ async function restorePictures(
   return renamed;
 }
 
-/** Before the lists, or a restore that stops in between would never take the settings. */
+/** Before the wishes, or a restore that stops in between would never take the settings. */
 async function restoreChoices({ contents, createdAt }: CheckedBackup): Promise<void> {
-  if (allLists().length > 0) return;
+  if (allWishes().length > 0) return;
   const preferences = contents.settings.filter(({ id }) => PREFERENCES.includes(id));
   const settings: Partial<Settings> = Object.fromEntries(
     preferences.map(({ id, value }) => [id, value])
@@ -101,15 +111,20 @@ async function restoreChoices({ contents, createdAt }: CheckedBackup): Promise<v
 }
 
 /**
- * Adds what the backup holds, pictures first, and resolves to how many wishes were added or
- * updated. Cancel works until the records are reached. After any stop, restoring again finishes.
+ * Carries out `planRestore`, pictures first, and resolves to how many wishes were added or
+ * replaced. Cancel works until the records are reached. After any stop, restoring again finishes.
  */
-export async function restoreBackup(backup: CheckedBackup, job: Job): Promise<number> {
+export async function restoreBackup(
+  backup: CheckedBackup,
+  job: WatchedJob,
+  replace = false
+): Promise<number> {
   const { contents } = backup;
   const written: string[] = [];
   try {
     await afterOpening();
-    const renamed = await restorePictures(backup, written, job);
+    const { putWishes } = planRestore(useLibraryStore.getState(), contents, replace);
+    const renamed = await restorePictures(backup, putWishes, written, job);
     await restoreChoices(backup);
     const withItsPicture = (wish: Wish): Wish => {
       const imagePath = wish.imagePath && renamed.get(wish.imagePath);
@@ -117,7 +132,7 @@ export async function restoreBackup(backup: CheckedBackup, job: Job): Promise<nu
     };
     const { batch } = await changeLibrary(
       (library) => {
-        const plan = planRestore(library, contents);
+        const plan = planRestore(library, contents, replace);
         return { ...plan, putWishes: plan.putWishes.map(withItsPicture) };
       },
       { broughtIn: true }

@@ -3,38 +3,37 @@ import { create } from 'zustand';
 import { countWishes } from '@/domain/text';
 import type { Instant } from '@/domain/types';
 import { SAVED_TABLES } from '@/services/backup/contents';
-import type { Job } from '@/services/backup/job';
 import { readBackup, type CheckedBackup } from '@/services/backup/readBackup';
 import { BackupRefusal } from '@/services/backup/refusals';
 import { writeBackup } from '@/services/backup/writeBackup';
 import { deviceLocale } from '@/services/device/locale';
 import { pickFile } from '@/services/files/pickFile';
-import type { OutgoingFile } from '@/services/files/types';
+import type { OutgoingFile, WatchedJob } from '@/services/files/types';
 import { tables } from '@/services/storage/tables';
 import { currentContents, restoreBackup } from './backupActions';
-import { saveFailureText, showMessage, tellIfFails } from '../screen/messageStore';
+import { saveFailureText, showMessage } from '../screen/messageStore';
 import { changeSetting } from '../preferences/settingsStore';
 
-export interface Holdings {
+export interface BackupCounts {
   createdAt: Instant;
   lists: number;
   wishes: number;
   pictures: number;
 }
 
-export interface MadeBackup extends Holdings {
+export interface MadeBackup extends BackupCounts {
   file: OutgoingFile;
-  /** The device failed to read some of its records at all, so they are not in the file. */
-  partial: boolean;
+  /** Says what is not in the file. Empty if all is. */
+  gaps: string;
 }
 
-type Work = 'writing' | 'checking' | 'restoring';
+type Work = 'writing' | 'fetching' | 'checking' | 'restoring';
 
 export type BackupStep =
   | { name: Work; percent: number }
   | { name: 'made'; made: MadeBackup; failure?: string }
   | { name: 'shared'; made: MadeBackup }
-  | { name: 'checked'; backup: CheckedBackup; failure?: string }
+  | { name: 'checked'; backup: CheckedBackup; replace?: boolean; failure?: string }
   | { name: 'notMade' | 'refused'; failure: string };
 
 export const useBackupFlow = create<{ step: BackupStep | null }>(() => ({ step: null }));
@@ -52,7 +51,7 @@ export function closeBackupFlow(): void {
   show(null);
 }
 
-function begin(name: Work): Job {
+function begin(name: Work): WatchedJob {
   const controller = new AbortController();
   stopWork = () => controller.abort();
   let shown = 0;
@@ -60,20 +59,36 @@ function begin(name: Work): Job {
   return {
     signal: controller.signal,
     onProgress(done, total) {
-      const percent = Math.floor((100 * done) / total);
+      const percent = Math.min(Math.floor((100 * done) / total), 100);
       if (percent !== shown && !controller.signal.aborted)
         show({ name, percent: (shown = percent) });
     },
   };
 }
 
-export const PARTIAL_BACKUP = "Some stored records can't be read just now, and are not in it.";
+function describeGaps(pictures: number): string {
+  const count = pictures.toLocaleString(deviceLocale());
+  return [
+    SAVED_TABLES.some((name) => tables[name].unreadableKeys.size > 0) &&
+      "Some stored records can't be read just now, and are not in it.",
+    pictures === 1 && '1 picture was still loading or could not be found, and is not in it.',
+    pictures > 1 &&
+      `${count} pictures were still loading or could not be found, and are not in it.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const DAY_NOT_NOTED = "The app's storage may be full: it couldn't note the day.";
 
 /** Call it only when the file is known, or said by the user, to have left the app. */
 export async function noteBackupKept(made: MadeBackup, text: string): Promise<void> {
   closeBackupFlow();
-  showMessage(made.partial ? `${text} ${PARTIAL_BACKUP}` : text);
-  await tellIfFails(changeSetting('lastBackupAt', made.createdAt));
+  const told = `${text} ${made.gaps}`.trim();
+  showMessage(told);
+  await changeSetting('lastBackupAt', made.createdAt).catch(() =>
+    showMessage(`${told} ${DAY_NOT_NOTED}`)
+  );
 }
 
 export async function backUp(): Promise<void> {
@@ -83,7 +98,7 @@ export async function backUp(): Promise<void> {
     const contents = await currentContents();
     if (job.signal.aborted) return;
     const now = new Date();
-    const { file, pictures } = await writeBackup(contents, now, job);
+    const { file, pictures, picturesLeftOut } = await writeBackup(contents, now, job);
     if (job.signal.aborted) return file.discard();
     dropFile = file.discard;
     const made = {
@@ -92,7 +107,7 @@ export async function backUp(): Promise<void> {
       lists: contents.lists.length,
       wishes: contents.wishes.length,
       pictures,
-      partial: SAVED_TABLES.some((name) => tables[name].unreadableKeys.size > 0),
+      gaps: describeGaps(picturesLeftOut),
     };
     if (file.saveToFolder) return show({ name: 'made', made });
     await file.share();
@@ -127,9 +142,10 @@ export function offerBackupAgain(made: MadeBackup): void {
 }
 
 export async function chooseBackup(): Promise<void> {
-  const file = await pickFile().catch(() => {
-    show({ name: 'refused', failure: new BackupRefusal('unreadable').message });
-  });
+  const file = await pickFile(() => {
+    closeBackupFlow();
+    return begin('fetching');
+  }).catch(() => show({ name: 'refused', failure: new BackupRefusal('unreadable').message }));
   if (!file) return;
   closeBackupFlow();
   dropFile = file.release;
@@ -143,10 +159,10 @@ export async function chooseBackup(): Promise<void> {
   }
 }
 
-export async function restore(backup: CheckedBackup): Promise<void> {
+export async function restore(backup: CheckedBackup, replace: boolean): Promise<void> {
   const job = begin('restoring');
   try {
-    const wishes = await restoreBackup(backup, job);
+    const wishes = await restoreBackup(backup, job, replace);
     if (!job.signal.aborted) closeBackupFlow();
     showMessage(
       wishes > 0
@@ -156,6 +172,6 @@ export async function restore(backup: CheckedBackup): Promise<void> {
   } catch (error) {
     if (job.signal.aborted) return;
     const failure = `${saveFailureText(error, 'restored')} Nothing is lost.`;
-    show({ name: 'checked', backup, failure });
+    show({ name: 'checked', backup, replace, failure });
   }
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { dayOf, formatDay, formatTime, timeOf } from '@/domain/dates';
 import { deviceLocale } from '@/services/device/locale';
-import type { Holdings as Counts } from '@/stores/backup/backupFlow';
+import type { BackupCounts } from '@/stores/backup/backupFlow';
 
 /** What a backup holds. */
-export function Holdings({ createdAt, lists, wishes, pictures }: Counts): ReactElement {
+export function BackupSummary({ createdAt, lists, wishes, pictures }: BackupCounts): ReactElement {
   const locale = deviceLocale();
   const made = new Date(createdAt);
   return (
