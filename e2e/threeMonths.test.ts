@@ -47,8 +47,8 @@ appTest(
 
     // 6 January: collect, set a budget, and put two decisions off.
     await tap(page, 'Options for Room');
-    await tap(page, 'Budget');
-    await field(page, 'Budget').fill('1,200');
+    await tap(page, 'Rename');
+    await field(page, 'Budget (optional)').fill('1,200');
     await tap(page, 'Save');
     await tap(page, 'Room, 0 wishes, 0 EUR spent, 1,200 EUR left');
     for (const [name, price] of Object.entries(FIRST_PRICES)) {
@@ -80,7 +80,7 @@ appTest(
     await comeBack(page, '2027-02-06');
     await control(page, 'Decide on Rug, 1 day overdue').waitFor();
     await tap(page, 'Decide on Desk, 1 day overdue');
-    await sees(page, /^You have waited 31 days/);
+    await sees(page, /^You added it 31 days ago/);
     await sees(page, 'My back hurts at the kitchen table');
     await sees(page, '49.00 EUR (12%) over comfort');
     await control(page, 'Wish score 83 of 100', 'heading').waitFor();
@@ -111,11 +111,17 @@ appTest(
     assert.deepEqual(asked(), []);
     await tap(page, 'List options');
     await tap(page, 'Check prices');
-    await sees(page, /^1 fell, 1 rose, 1 changed currency, 1 failed\./);
+    await sees(page, /^1 fell, 1 rose, 1 in doubt, 1 failed\./);
     await sees(page, /The page is gone/);
-    const rug = 'Rug, 199.00 USD, was 180.00 EUR, Clears your price comfort of 150.00 EUR';
-    assert.equal(await ticked(page, 'Chair, 289.00 EUR, was 320.00'), true);
-    assert.equal(await ticked(page, 'Lamp, 139.50 EUR, was 129.00'), true);
+    const rug = 'Rug, 199.00 USD, was 180.00 EUR on 6 Jan, Clears your price comfort of 150.00 EUR';
+    assert.equal(
+      await ticked(page, 'Chair, 289.00 EUR, was 320.00 on 6 Jan, 31.00 EUR (10%) lower'),
+      true
+    );
+    assert.equal(
+      await ticked(page, 'Lamp, 139.50 EUR, was 129.00 on 6 Jan, 10.50 EUR (8%) higher'),
+      true
+    );
     assert.equal(await ticked(page, rug), false);
     await tap(page, rug, 'checkbox');
     await tap(page, 'Use 3 new prices');
@@ -148,11 +154,11 @@ appTest(
       'These 2 fit: 201.50 of 516.10 EUR left'
     );
     const stored = (await storedRecords(page)).map((wish) =>
-      [wish.name, wish.price, wish.currency, wish.priceComfort, wish.amountPaid].join(' ').trim()
+      [wish.name, wish.price, wish.currency, wish.priceComfort, wish.paid?.amount].join(' ').trim()
     );
     assert.deepEqual(stored.sort(), [
       'Chair 289 EUR  304.9',
-      'Desk 379 EUR 400',
+      'Desk 379 EUR 400 379',
       'Lamp 139.5 EUR',
       'Rug 199 USD',
       'Shelf 62 EUR',

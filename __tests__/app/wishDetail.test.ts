@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { findWish } from '@/stores/library/libraryStore';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
@@ -148,4 +149,31 @@ test('the priority changes without the editor', async () => {
   await tap('Priority, Medium');
   await choose('High');
   sees('40 of 40');
+});
+
+test('notes are shared only when asked for', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openLamp({ url: null, notes: 'The brass one' });
+  for (const answer of ['Close', 'Share without notes', 'Share with notes']) {
+    await tap('Share');
+    await tap(answer);
+  }
+  expect(share.mock.calls.map(([{ message }]) => message)).toEqual([
+    'Lamp – 200.00 EUR',
+    'Lamp – 200.00 EUR\nNote: The brass one',
+  ]);
+});
+
+test('a new list takes its budget along, in the currency typed', async () => {
+  storeDesk();
+  await launch();
+  await tap('Add list');
+  await write('Budget (optional)', '-5');
+  await tap('Save');
+  sees('Enter a name');
+  sees("An amount can't be negative");
+  await write('Name', 'Trip');
+  await write('Budget (optional)', '£800');
+  await tap('Save');
+  expect(button('Trip, 0 wishes, 0 GBP spent, 800 GBP left')).toBeOnTheScreen();
 });

@@ -12,6 +12,9 @@ import { useToday } from '@/hooks/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { outline, radius, row, sizes, spacing } from '@/theme';
 
+/** Over the question, a longer name is set smaller, to leave the answers in view. */
+const LONG_NAME = 40;
+
 /** What it is and what it costs, whatever its status. `compact` brings a small picture of its own. */
 export function Headline({ wish, compact }: { wish: Wish; compact: boolean }): ReactElement {
   const { name, size, color, quantity, soldOutOn, price, priceComfort, currency } = wish;
@@ -25,10 +28,9 @@ export function Headline({ wish, compact }: { wish: Wish; compact: boolean }): R
       {compact && <Picture small imagePath={wish.imagePath} name={name} style={styles.thumbnail} />}
       <View style={styles.words}>
         <Text
-          variant={compact ? 'heading' : 'title'}
+          variant={!compact ? 'title' : name.length > LONG_NAME ? 'strong' : 'heading'}
           role="heading"
           selectable
-          numberOfLines={compact ? 2 : undefined}
         >
           {name}
         </Text>

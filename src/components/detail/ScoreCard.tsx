@@ -42,7 +42,7 @@ export function ScoreCard({ wish }: { wish: Wish }): ReactElement {
             {PARTS.map(([part, name]) => (
               <View key={part} accessible style={styles.part}>
                 <Meter share={parts[part] / SCORE_MAXIMUMS[part]} />
-                <View style={styles.words}>
+                <View>
                   <Text variant="caption">{name}</Text>
                   <Text variant="caption" quiet>{`${parts[part]} of ${SCORE_MAXIMUMS[part]}`}</Text>
                 </View>
@@ -66,5 +66,4 @@ const styles = StyleSheet.create({
   top: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
   parts: { flexDirection: 'row', gap: spacing.sm },
   part: { flex: 1, gap: spacing.xs },
-  words: { ...row, flexWrap: 'wrap', columnGap: spacing.xs },
 });
