@@ -99,7 +99,7 @@ appTest(
   'a later version replaces what is here only when ticked, and full storage spoils no backup',
   async ({ page }) => {
     const chair = async () =>
-      (await storedRecords(page)).find(({ id }) => id === sampleWish(1).id).name;
+      JSON.parse((await everything(page)).lines.find((line) => line.includes('chair"'))).name;
     await choose(page, await readFile(SAMPLE));
     await audit(page, 'the offer to replace');
     await tap(page, 'Restore');

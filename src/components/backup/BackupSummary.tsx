@@ -8,12 +8,10 @@ import type { BackupCounts } from '@/stores/backup/backupFlow';
 export function BackupSummary({ createdAt, lists, wishes, pictures }: BackupCounts): ReactElement {
   const locale = deviceLocale();
   const made = new Date(createdAt);
+  const time = formatTime(timeOf(made), locale).replaceAll(' ', '\u00a0');
   return (
     <RowGroup>
-      <Row
-        label="Made"
-        value={`${formatDay(dayOf(made), locale)}, ${formatTime(timeOf(made), locale)}`}
-      />
+      <Row label="Made" value={`${formatDay(dayOf(made), locale)}, ${time}`} />
       <Row label="Lists" value={lists.toLocaleString(locale)} />
       <Row label="Wishes" value={wishes.toLocaleString(locale)} />
       <Row label="Pictures" value={pictures.toLocaleString(locale)} />
