@@ -9,6 +9,16 @@ const withoutImportCalls = ({ template }) => ({
   },
 });
 
+// Jest runs CommonJS, which has no `import()`.
+const importByRequire = ({ template }) => ({
+  visitor: {
+    Import: ({ parentPath: call }) =>
+      void call.replaceWith(
+        template.expression.ast`Promise.resolve().then(() => require(${call.node.arguments[0]}))`
+      ),
+  },
+});
+
 module.exports = (api) => {
   const web = api.caller((caller) => caller?.platform === 'web');
   return {
@@ -17,6 +27,7 @@ module.exports = (api) => {
     plugins: web ? [['react-native-worklets/plugin', { omitNativeOnlyData: true }]] : [],
     // Takes only the Paper components that are imported.
     env: {
+      test: { plugins: [importByRequire] },
       production: {
         plugins: [
           ['react-native-paper/babel', { mappings: require.resolve('./scripts/paperImports') }],

@@ -5,7 +5,6 @@ const UNBUILT = [
   '@?expo',
   'standard-navigation',
   '@notifee',
-  '@shopify/flash-list',
   '@exodus',
   '@zip.js',
   'htmlparser2',

@@ -6,6 +6,7 @@ import { audit } from './support/audit';
 import {
   control,
   countImageFiles,
+  DESK,
   field,
   onDesk,
   productPage,
@@ -24,26 +25,77 @@ async function chooseFile(page: Page, name: string, content: string | Buffer): P
 
 const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
+async function paste(page: Page, note: string): Promise<void> {
+  await page.evaluate((text) => navigator.clipboard.writeText(text), note);
+  await tap(page, 'Add wish');
+  await tap(page, 'Import a list');
+  await tap(page, 'Paste');
+}
+
 appTest(
-  'a note with links goes from Add wish into the list, and its pages load only when asked',
+  'a note is corrected, loads its pages only when asked, and is undone after that',
   async ({ page, shop, relayed }) => {
     shop.picture('/oak.png');
     const chair = shop.page('/p/chair-1', productPage({ currency: 'EUR' }));
-    const note = `Birthday list\n- Socks, 8 €\n- ${chair}\n- Lamp ${shop.origin}/gone`;
-    await page.evaluate((text) => navigator.clipboard.writeText(text), note);
-    await tap(page, 'Add wish');
-    await tap(page, 'Import a list');
-    await tap(page, 'Paste');
-    await tap(page, 'Import 3 wishes');
+    await paste(page, `Birthday list\n- Socks, 8 €\n- ${chair}\n- Lamp ${shop.origin}/gone`);
+    await tap(page, /^Correct Socks/);
+    await field(page, 'Name').fill('Wool socks');
+    await field(page, 'Price for one (EUR)').fill('9.50');
+    await audit(page, 'the correction');
+    await tap(page, 'Save');
+    await tap(page, 'Birthday list, The title', 'checkbox');
+    await tap(page, 'Import 4 wishes');
     await sees(page, 'Add pictures and prices?');
     assert.deepEqual(relayed, []);
 
     await tap(page, 'Load details');
     await sees(page, 'Loaded details for 1 of 2 wishes');
-    await shows(page, ['Socks', 'Oak Chair', 'Lamp']);
+    await sees(page, 'Lamp');
+    await sees(page, /The page is gone/);
+    await audit(page, 'the links that failed');
     await settles(() => countImageFiles(page), 1);
-    await tap(page, 'Back');
-    await control(page, /^Desk, 3 wishes/).waitFor();
+    await tap(page, 'Undo import');
+    await settles(() => storedRecords(page), []);
+    await settles(() => countImageFiles(page), 0);
+
+    await tap(page, 'Import 4 wishes');
+    await tap(page, 'Load details');
+    await tap(page, 'Done');
+    await shows(page, ['Birthday list', 'Wool socks', 'Oak Chair', 'Lamp']);
+    await control(page, /^Wool socks, 9.50 EUR/).waitFor();
+  },
+  onDesk()
+);
+
+appTest(
+  'wishes that one tab deletes while another loads their details do not come back',
+  async ({ page, shop, newTab }) => {
+    const other = await newTab(`/list/${DESK.id}`);
+    const links = Array.from({ length: 300 }, (_, at) =>
+      shop.route(`/p/${at}`, (_request, response) => {
+        // The last page waits, so that the load is under way for as long as the deletion takes.
+        const answer = () =>
+          response.writeHead(200, { 'content-type': 'text/html' }).end(productPage());
+        if (at < 299) answer();
+        else void deleted.then(answer);
+      })
+    );
+    let onDeleted = (): void => undefined;
+    const deleted = new Promise<void>((resolve) => (onDeleted = resolve));
+    await page.bringToFront();
+    await paste(page, links.join('\n'));
+    await tap(page, 'Import 300 wishes');
+    await tap(other, 'List options');
+    await tap(other, 'Select wishes');
+    await tap(other, 'Select all');
+    await tap(other, 'Delete');
+    await tap(page, 'Load details');
+    await sees(page, /^Loading details: [1-9]/);
+    await tap(other, /^Delete 300/);
+    await sees(other, /^Deleted 300|300 wishes deleted/);
+    onDeleted();
+    await control(page, 'Done').waitFor();
+    assert.deepEqual(await storedRecords(page), []);
   },
   onDesk()
 );
@@ -75,7 +127,14 @@ appTest(
   {
     ...onDesk([
       { name: '=Knots; "rope"', price: 1299.5, notes: 'two\nlines', decisionDate: '2030-03-01' },
-      { name: 'Théière', price: 8400, currency: 'JPY', status: 'purchased', amountPaid: 8000 },
+      {
+        name: 'Théière',
+        price: 8400,
+        currency: 'JPY',
+        status: 'purchased',
+        paid: { amount: 50, currency: 'EUR' },
+        quantity: 2,
+      },
     ]),
     locale: 'de-DE',
   }
@@ -121,7 +180,7 @@ appTest(
     await control(page, 'Import 10,000 wishes').waitFor();
     assert.ok((await page.getByRole('checkbox').count()) < 50);
     await audit(page, 'its preview');
-    for (const opener of [/^Columns/, /^Left out/]) {
+    for (const opener of [/^Columns/, /^Correct Wish 0,/]) {
       await tap(page, opener);
       await page.getByRole('dialog').waitFor();
       await audit(page, `the sheet of ${opener}`);

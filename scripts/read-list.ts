@@ -1,21 +1,48 @@
 // Reads lists with the app's own importer and its first guesses, and prints one JSON line for each.
-import { readFile, stat } from 'node:fs/promises';
-import { checkSize, textOfFile } from '../src/domain/import/intake';
-import { readWishes } from '../src/domain/import/reading';
-import { findSource } from '../src/domain/import/source';
-import { ImportRefusal, type Choices } from '../src/domain/import/types';
+import { open } from 'node:fs/promises';
+import { dayOf } from '../src/domain/dates';
+import { readRows } from '../src/domain/import/reading';
+import { ImportRefusal, type ImportChoices, type ParsedList } from '../src/domain/import/types';
+import { readListFile } from '../src/services/readListFile';
 import { runInSlices } from '../src/services/runInSlices';
 
 /** As on a phone set to the United States. */
-const CHOICES: Choices = { locale: 'en-US', currency: 'USD', keepExtras: true, answers: {} };
+const CHOICES: ImportChoices = {
+  locale: 'en-US',
+  today: dayOf(new Date()),
+  currency: 'USD',
+  keepExtras: true,
+  answers: {},
+};
 
-async function describe(file: string): Promise<object> {
+async function parse(path: string): Promise<ParsedList> {
+  const handle = await open(path);
+  const read = async (start: number, length: number): Promise<Uint8Array> => {
+    const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, start);
+    return buffer.subarray(0, bytesRead);
+  };
+  return readListFile({ size: (await handle.stat()).size, read }, path).finally(() =>
+    handle.close()
+  );
+}
+
+async function describe(path: string): Promise<object> {
   try {
-    checkSize((await stat(file)).size);
-    const source = await runInSlices(findSource(textOfFile(await readFile(file)), file));
-    const { wishes, skipped, questions } = await runInSlices(readWishes(source, CHOICES));
-    const flat = wishes.map(({ fields, ...rest }) => ({ ...fields, ...rest }));
-    return { wishes: flat, skipped, questions };
+    const { rows, questions } = await runInSlices(readRows((await parse(path)).tables, CHOICES));
+    const wishes = rows
+      .filter(({ reason }) => !reason)
+      .map(({ fields: { paid, ...fields }, line, list, remarks }) => ({
+        ...fields,
+        amountPaid: paid?.amount ?? null,
+        paidCurrency: paid?.currency ?? null,
+        line,
+        list,
+        remarks,
+      }));
+    const skipped = rows.flatMap(({ line, written: text, reason }) =>
+      reason ? { line, text, reason } : []
+    );
+    return { wishes, skipped, questions };
   } catch (error) {
     const isFileError = error instanceof Error && 'syscall' in error;
     if (error instanceof ImportRefusal || isFileError) return { error: error.message };

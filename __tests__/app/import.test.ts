@@ -2,8 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { openImport } from '@/components/import/openImport';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { allLists, allWishes } from '@/stores/library/libraryStore';
+import { changeWish } from '@/stores/actions/wishActions';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
+import { workbookOf } from '../support/workbooks';
 import {
   currentPath,
   DESK,
@@ -14,6 +16,7 @@ import {
   launchIntoNewWish,
   onFreshPhone,
   readLinksLocally,
+  relaunch,
   settle,
   storeDesk,
   tap,
@@ -40,7 +43,7 @@ async function chooseFile(name: string, bytes: Uint8Array): Promise<void> {
   await tap('Choose a file');
 }
 
-test('a pasted note is previewed, stored in its order as one batch, and undone as one', async () => {
+test('a pasted note is previewed, stored in its order in a new list, and undone to Lists home', async () => {
   storeDesk();
   await launch('/import?text=Drone');
   expect(field(BOX)).toHaveDisplayValue('');
@@ -54,9 +57,10 @@ test('a pasted note is previewed, stored in its order as one batch, and undone a
     { name: 'Lamp', price: 40, currency: 'EUR' },
     { name: 'Rug' },
   ]);
-  expect(currentPath()).toBe(DESK_ROUTE);
+  expect(allLists().map(({ name }) => name)).toEqual(['Desk', 'Imported wishes']);
+  expect(currentPath()).toBe(`/list/${allLists()[1].id}`);
   await tap('Undo');
-  expect(names()).toEqual([]);
+  expect([names(), allLists().length, currentPath()]).toEqual([[], 1, '/']);
 });
 
 test('a file on a fresh install gets a list of its name, and its working copy goes', async () => {
@@ -78,7 +82,7 @@ test('a cancelled, failing, empty or foreign file changes nothing, and typed tex
   await chooseFile('a.csv', new Uint8Array());
   expect(screen.getByText(/^No wishes were found/)).toBeOnTheScreen();
   await chooseFile('a.xlsx', Buffer.from('PK\x03\x04'));
-  expect(screen.getByText(/Save it as CSV first/)).toBeOnTheScreen();
+  expect(screen.getByText(/isn't an .xlsx/)).toBeOnTheScreen();
   expect(field(BOX)).toHaveDisplayValue('Lamp');
   expect(device.temporaryFiles()).toEqual([]);
 });
@@ -117,10 +121,12 @@ test('a saved link starts unticked, and pages load only when asked for', async (
   storeDesk([sampleWish(1, { name: 'Rug', url: 'https://www.a.test/rug/' })]);
   const source = readLinksLocally();
   source.replyWith({ title: 'Oak Bench 120', price: 80, currency: 'GBP' });
-  await openOn('https://a.test/rug\nhttps://a.test/bench\n\nPorch seat, $5 https://a.test/seat');
-  expect(tickBox(/already saved$/)).not.toBeChecked();
+  await openOn(
+    'https://a.test/rug\nhttps://a.test/bench\n\nPorch seat, $5 https://a.test/porch-seat'
+  );
+  expect(tickBox(/Already saved/)).not.toBeChecked();
   await tap('Import 2 wishes');
-  await tap('Undo');
+  await tap('Undo import');
   await tap('Import 2 wishes');
   expect(source.requests).toEqual([]);
 
@@ -141,6 +147,7 @@ test('Cancel stops loading and keeps the wishes', async () => {
   await tap('Import 2 wishes');
   await tap('Load details');
   await tap('Cancel');
+  await tap('Done');
   expect([source.requests.length, names(), currentPath()]).toEqual([
     1,
     ['Lamp', 'Bench'],
@@ -160,14 +167,84 @@ test('an import that opens over an editor returns to it', async () => {
   expect(screen.queryByRole('dialog')).toBeNull();
 });
 
-test('a full disk says how far it got, and a second try adds no wish twice', async () => {
+async function fillDiskDuringImport(): Promise<void> {
   storeDesk();
-  await openOn(Array.from({ length: 60 }, (_, at) => `- Wish ${at}`).join('\n'));
-  device.fillDiskAtWrite(40);
-  await tap('Import 60 wishes');
-  expect(screen.getByText(/^\d+ of 60 imported/)).toBeOnTheScreen();
+  await openOn(Array.from({ length: 200 }, (_, at) => `- Wish ${at}`).join('\n'));
+  device.fillDiskAtWrite(50);
+  await tap('Import 200 wishes');
+  expect(screen.getByText(/^[1-9]\d of 200 imported/)).toBeOnTheScreen();
   device.freeDisk();
-  await tap('Import 60 wishes');
-  expect(new Set(names()).size).toBe(60);
-  expect(names()).toHaveLength(60);
+}
+
+test('after a full disk a second try adds no wish twice, and Undo takes back both', async () => {
+  await fillDiskDuringImport();
+  await tap('Import 200 wishes');
+  expect([names().length, new Set(names()).size]).toEqual([200, 200]);
+  await tap('Undo');
+  expect(names()).toEqual([]);
+});
+
+test('the part that a full disk let in can be undone', async () => {
+  await fillDiskDuringImport();
+  await tap('Undo');
+  expect(names()).toEqual([]);
+});
+
+test('a row is corrected by a tap, and one that seemed no wish can be ticked', async () => {
+  await launch('/import');
+  await chooseFile('a.md', Buffer.from('# Winter\n- Jeans 501 120€\n  - blue'));
+  await tap(/^Correct Jeans 501, 120.00 EUR, blue, Its price may be/);
+  await write('Name', '');
+  await write('Price for one (EUR)', '$40');
+  await tap('Save');
+  expect(screen.getByText('Enter a name')).toBeOnTheScreen();
+  expect(screen.getByText(/but the wish is in EUR$/)).toBeOnTheScreen();
+  await write('Name', 'Jeans');
+  await write('Price for one (EUR)', '£40');
+  await write('Quantity', '2');
+  await tap('Save');
+  await choose('Wishes');
+  await fire(tickBox(/^Winter, The title/), 'press');
+  await tap('Import 3 wishes');
+  expect(allWishes()).toMatchObject([
+    { name: 'Winter' },
+    { name: 'Jeans', price: 40, currency: 'GBP', quantity: 2, notes: null },
+    { name: 'blue', category: 'Jeans 501' },
+  ]);
+  expect(allLists()).toMatchObject([{ name: 'Winter' }]);
+});
+
+test('a workbook’s sheets become lists, and a wish with a saved name starts unticked', async () => {
+  storeDesk([sampleWish(1, { name: 'Lamp' })]);
+  await launch('/import');
+  await chooseFile(
+    'a.xlsx',
+    workbookOf({ Desk: [['Item'], ['lamp'], ['Pen']], Shed: [['Item'], ['Saw']] })
+  );
+  expect(tickBox(/^lamp, Already saved/)).not.toBeChecked();
+  await tap('Import 2 wishes');
+  expect(allLists().map(({ name }) => name)).toEqual(['Desk', 'Shed']);
+  expect(names()).toEqual(['Pen', 'Saw', 'Lamp']);
+});
+
+test('a row added on a day that no calendar has is there after a restart', async () => {
+  storeDesk();
+  await openOn('Item,Added\nLamp,2026-02-30T10:00:00.000Z');
+  await tap('Import 1 wish');
+  await relaunch();
+  expect(names()).toEqual(['Lamp']);
+});
+
+test('a page that arrives after its wish got another link fills nothing', async () => {
+  storeDesk();
+  let arrive: (details: object) => void;
+  readLinksLocally().replyWith(new Promise((resolve) => (arrive = resolve)));
+  await openOn('https://a.test/lamp');
+  await tap('Import 1 wish');
+  await tap('Load details');
+  act(() => void changeWish(allWishes()[0].id, { url: 'https://a.test/rug' }));
+  await settle();
+  arrive({ title: 'Brass Lamp', price: 80 });
+  await settle();
+  expect(allWishes()).toMatchObject([{ name: 'Lamp', price: null, url: 'https://a.test/rug' }]);
 });

@@ -1,64 +1,81 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { readWishes } from '@/domain/import/reading';
-import type { Choices, Field, Reading, ReadWish, Source } from '@/domain/import/types';
+import { dayOf } from '@/domain/dates';
+import { readRows } from '@/domain/import/reading';
+import type {
+  ImportChoices,
+  ListReading,
+  ListTable,
+  ParsedList,
+  ReadRow,
+} from '@/domain/import/types';
 import { linkKey } from '@/domain/links';
 import type { Steps } from '@/domain/steps';
+import { fold } from '@/domain/text';
+import type { Correction } from '@/schemas/importForm';
 import { deviceLocale } from '@/services/device/locale';
 import { runInSlices } from '@/services/runInSlices';
 import { allWishes } from '@/stores/library/libraryStore';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
-interface Outcome extends Reading {
-  source: Source;
-  choices: Choices;
-  /** The keys of wishes whose link is already saved. */
-  saved: ReadonlySet<number>;
+export const ALREADY_SAVED = 'Already saved';
+
+interface Outcome extends ListReading {
+  tables: ListTable[];
+  choices: ImportChoices;
 }
 
-export interface ImportPreview {
-  source: Source;
-  choices: Choices;
-  /** Null at first. After a change it stays the old one until `fresh`. */
-  outcome: Outcome | null;
+export interface ImportPreview extends Outcome {
+  /** After a change the rows stay the old ones until this is true. */
   fresh: boolean;
-  ticked: ReadWish[];
-  isTicked: (key: number) => boolean;
-  setTicked: (keys: number[], ticked: boolean) => void;
-  choose: (changes: Partial<Choices>) => void;
-  /** Gives each column the field that `fieldOf` returns for it. */
-  setFields: (fieldOf: (field: Field, table: number, column: number) => Field) => void;
+  ticked: ReadRow[];
+  isTicked: (row: ReadRow) => boolean;
+  setTicked: (rows: ReadRow[], ticked: boolean) => void;
+  correct: (row: ReadRow, correction: Correction) => void;
+  choose: (changes: Partial<ImportChoices>) => void;
+  setTables: (tables: ListTable[]) => void;
 }
 
-function* outcomeOf(source: Source, choices: Choices): Steps<Outcome> {
-  const reading = yield* readWishes(source, choices);
-  const links = new Set<string>();
-  for (const { url } of allWishes()) {
+/** A row is saved already if its link is, or, where it has none, its name. */
+function* outcomeOf(tables: ListTable[], choices: ImportChoices): Steps<Outcome> {
+  const reading = yield* readRows(tables, choices);
+  const [links, names] = [new Set<string>(), new Set<string>()];
+  for (const { url, name } of allWishes()) {
     if (url !== null) links.add(linkKey(url));
+    names.add(fold(name));
     yield;
   }
-  const saved = new Set<number>();
-  for (const { key, fields } of links.size > 0 ? reading.wishes : []) {
-    if (fields.url !== null && links.has(linkKey(fields.url))) saved.add(key);
+  for (const row of names.size > 0 ? reading.rows : []) {
+    const { url, name } = row.fields;
+    if (url === null ? names.has(fold(name)) : links.has(linkKey(url)))
+      row.reason ??= ALREADY_SAVED;
     yield;
   }
-  return { ...reading, source, choices, saved };
+  return { ...reading, tables, choices };
 }
 
-/** Reads the source again, in slices, whenever the user changes a column or answers a question. */
-export function useImportPreview(found: Source): ImportPreview {
-  const [source, setSource] = useState(found);
-  const [choices, setChoices] = useState<Choices>(() => ({
+function corrected(row: ReadRow, correction?: Correction): ReadRow {
+  if (!correction) return row;
+  const namedFromLink = row.namedFromLink && correction.name === row.fields.name;
+  return { ...row, fields: { ...row.fields, ...correction }, namedFromLink, remarks: [] };
+}
+
+/** Reads the list again, in slices, whenever the user changes a column or answers a question. */
+export function useImportPreview(list: ParsedList): ImportPreview {
+  const [tables, setTables] = useState(list.tables);
+  const [choices, setChoices] = useState<ImportChoices>(() => ({
     locale: deviceLocale(),
+    today: dayOf(new Date()),
     currency: useSettingsStore.getState().defaultCurrency,
     keepExtras: true,
     answers: {},
   }));
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
-  const [ticks, setTicks] = useState<ReadonlyMap<number, boolean>>(new Map());
+  const [outcome, setOutcome] = useState<Outcome>({ rows: [], questions: [], tables: [], choices });
+  const [ticks, setTicks] = useState<ReadonlyMap<string, boolean>>(new Map());
+  const [corrections, setCorrections] = useState<Record<string, Correction>>({});
 
   useEffect(() => {
     const stop = new AbortController();
-    runInSlices(outcomeOf(source, choices), stop.signal).then(setOutcome, (error: unknown) => {
+    runInSlices(outcomeOf(tables, choices), stop.signal).then(setOutcome, (error: unknown) => {
       // Thrown while rendering, a fault reaches the error boundary.
       if (!stop.signal.aborted)
         setOutcome(() => {
@@ -66,38 +83,31 @@ export function useImportPreview(found: Source): ImportPreview {
         });
     });
     return () => stop.abort();
-  }, [source, choices]);
+  }, [tables, choices]);
 
-  const isTicked = useCallback(
-    (key: number) => ticks.get(key) ?? !outcome?.saved.has(key),
-    [ticks, outcome]
+  const rows = useMemo(
+    () => outcome.rows.map((row) => corrected(row, corrections[row.key])),
+    [outcome, corrections]
   );
-  const setTicked = useCallback((keys: number[], ticked: boolean) => {
-    setTicks((before) => keys.reduce((next, key) => next.set(key, ticked), new Map(before)));
+  const isTicked = useCallback(({ key, reason }: ReadRow) => ticks.get(key) ?? !reason, [ticks]);
+  const setTicked = useCallback((some: ReadRow[], ticked: boolean) => {
+    setTicks((before) => some.reduce((next, { key }) => next.set(key, ticked), new Map(before)));
   }, []);
 
   return {
-    source,
+    tables,
     choices,
-    outcome,
-    fresh: outcome?.source === source && outcome.choices === choices,
-    ticked: useMemo(
-      () => outcome?.wishes.filter(({ key }) => isTicked(key)) ?? [],
-      [outcome, isTicked]
-    ),
+    rows,
+    questions: outcome.questions,
+    fresh: outcome.tables === tables && outcome.choices === choices,
+    ticked: useMemo(() => rows.filter(isTicked), [rows, isTicked]),
     isTicked,
     setTicked,
+    correct: (row, correction) => {
+      setCorrections((before) => ({ ...before, [row.key]: { ...before[row.key], ...correction } }));
+      setTicked([row], true);
+    },
     choose: (changes) => setChoices((before) => ({ ...before, ...changes })),
-    setFields: (fieldOf) =>
-      setSource((before) => ({
-        ...before,
-        tables: before.tables.map((table, at) => ({
-          ...table,
-          columns: table.columns.map(({ heading, field }, column) => ({
-            heading,
-            field: fieldOf(field, at, column),
-          })),
-        })),
-      })),
+    setTables,
   };
 }

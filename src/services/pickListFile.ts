@@ -1,14 +1,9 @@
-import { checkSize, textOfFile } from '@/domain/import/intake';
+import type { ParsedList } from '@/domain/import/types';
 import { pickFile } from './files/pickFile';
+import { readListFile } from './readListFile';
 
-/** Null when the user cancels. Rejects with an `ImportRefusal` for a file that is no text list. */
-export async function pickListFile(): Promise<{ name: string; text: string } | null> {
+/** Null when the user cancels. */
+export async function pickListFile(): Promise<ParsedList | null> {
   const file = await pickFile();
-  if (!file) return null;
-  try {
-    checkSize(file.size);
-    return { name: file.name, text: textOfFile(await file.read(0, file.size)) };
-  } finally {
-    file.release();
-  }
+  return file && readListFile(file, file.name).finally(() => file.release());
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { CURRENCIES } from '@/domain/currencies';
 import { addDays } from '@/domain/dates';
@@ -23,9 +24,65 @@ test('a CSV is written as the locale’s spreadsheet reads it, and no cell is a 
   expect(lines('de-DE')[1]).toMatch(/^"'=Knots";1299,50;EUR;.*;"'@home; ""blue""";/);
 });
 
+test.each(['en-US', 'de-DE'])('in %s no separator of any locale opens a formula', (locale) => {
+  const names = ['Lamp;=1+1;', 'Lamp,=1+1,', '＝1+1', 'Lamp;"=1+1'];
+  const wishes = names.map((name, at) => sampleWish(at, { name, notes: `${name}\n-2+3` }));
+  const cells = csvOf(wishes, [sampleList(0)], locale).split(/[,;\t\n]/);
+  expect(cells.filter((cell) => /^"*[=＝+@-]/.test(cell))).toEqual([]);
+});
+
+const PLACING = {
+  now: '2027-01-06T12:00:00.000Z',
+  currency: 'USD',
+  idOf: String,
+  listIdFor: String,
+};
+const importOf = (text: string) => finish(wishesToStore(read(text, 'a.csv').wishes, PLACING));
+
+test('an export of release 1.1 imports whole, and its purchase with no amount takes its price', () => {
+  const purchasedAt = '2026-11-05T09:30:00.000Z';
+  expect(importOf(textOfFile(readFileSync('__tests__/fixtures/export-1.1.csv')))).toMatchObject([
+    {
+      name: '+1 sword',
+      wishlistId: 'Desk',
+      price: 1299.5,
+      currency: 'EUR',
+      quantity: 1,
+      url: 'https://a.test/p?x=1',
+      priority: 3,
+      brand: 'Pine',
+      size: 'M',
+      color: 'red',
+      category: 'Toys',
+      priceComfort: 1000,
+      targetDate: '2027-03-01',
+      decisionDate: '2027-02-01',
+      whyIWantIt: 'It glows',
+      notes: 'two\n- lines; "quoted"',
+      source: 'link',
+      createdAt: '2026-01-01T00:01:00.000Z',
+    },
+    { name: 'Théière', price: 8400, paid: { amount: 8000, currency: 'JPY' }, purchasedAt },
+    { name: 'Total', status: 'purchased', paid: { amount: 35, currency: 'EUR' }, notes: null },
+    { name: 'Books:', status: 'paused', pausedAt: purchasedAt },
+  ]);
+});
+
+test('an export is known with its columns moved and one added', () => {
+  const wishes = ['+1 sword', 'Total', '# 1'].map((name, at) => sampleWish(at, { name }));
+  const lines = csvOf(wishes, [sampleList(0)], 'en-US')
+    .slice(1)
+    .trim()
+    .split('\r\n');
+  const moved = lines.map((line, at) => [at ? 'Ann' : 'For', ...line.split(',').reverse()].join());
+  expect(importOf(moved.join('\n'))).toMatchObject(
+    wishes.map(({ name, createdAt }) => ({ name, createdAt, notes: 'For: Ann' }))
+  );
+});
+
 const piece = fc.oneof(
   fc.constantFrom(
-    ...'"\',;|=+-@#* \n\t',
+    ...'"\',;|=+-@＝#* \n\t',
     'Total',
     'n/a',
     'Name',
@@ -75,7 +132,15 @@ const wishFields = fc
     status: fc.constantFrom(...STATUSES),
     pausedAt: moment,
     purchasedAt: moment,
-    amountPaid: amount,
+    paid: fc.option(
+      fc.record({
+        amount: fc.nat(500_000).map((cents) => cents / 100),
+        currency: fc.constantFrom('EUR', 'JPY', 'USD'),
+      })
+    ),
+    quantity: fc.integer({ min: 1, max: 999 }),
+    soldOutOn: day,
+    rivalGroup: fc.constantFrom(null, 'rivals'),
     whyIWantIt: note,
     notes: note,
     source: fc.constantFrom('manual', 'link' as const),
@@ -84,7 +149,7 @@ const wishFields = fc
   .map((wish) => ({
     ...wish,
     ...(wish.status !== 'paused' && { pausedAt: null }),
-    ...(wish.status !== 'purchased' && { purchasedAt: null, amountPaid: null }),
+    ...(wish.status !== 'purchased' && { purchasedAt: null, paid: null }),
   }));
 
 test('an export imports back the same, in any locale', () => {
@@ -106,7 +171,7 @@ test('an export imports back the same, in any locale', () => {
         const placing = {
           now,
           currency: 'USD',
-          idOf: (key: number) => wishes[key - 1].id,
+          idOf: (key: string) => wishes[back.findIndex((row) => row.key === key)]?.id ?? 'rivals',
           listIdFor: (named: string | null) => (named === list.name ? list.id : 'another'),
         };
         expect(finish(wishesToStore(back, placing))).toEqual(wishes);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { formOf } from '@/domain/drafts';
 import { wishesToStore } from '@/domain/import/batch';
-import { MOST_BYTES, MOST_ROWS, textOfFile } from '@/domain/import/intake';
+import { LIST_LIMITS, textOfFile } from '@/domain/import/intake';
 import { ImportRefusal } from '@/domain/import/types';
 import { wishFormSchema } from '@/schemas/forms';
 import { wishRecord } from '@/schemas/records';
@@ -13,19 +13,31 @@ test('UTF-8 is read with or without its mark', () => {
 });
 
 test.each<[string, Uint8Array, string]>([
-  ['windows-1252', Buffer.from('Théière,4', 'latin1'), 'CSV UTF-8'],
+  ['windows-1252', Buffer.from('Théière,4', 'latin1'), 'workbook itself'],
   ['UTF-16', Buffer.from('\ufeffLamp,4', 'utf16le'), 'CSV UTF-8'],
   ['UTF-16 with no mark', Buffer.from('Lamp,4', 'utf16le'), 'CSV UTF-8'],
-  ['a workbook', Buffer.from('PK\x03\x04\x14\0'), 'Save it as CSV first'],
-  ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'Save it as CSV first'],
-  ['JSON', Buffer.from('[\n {"name": "Lamp"}]'), "isn't a CSV"],
-  ['too large a file', new Uint8Array(MOST_BYTES + 1), 'larger than 10 MB'],
+  ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), "isn't an .xlsx"],
+  ['JSON', Buffer.from('[\n {"name": "Lamp"}]'), "isn't an .xlsx"],
 ])('%s is refused with advice', (_, bytes, advice) => {
   expect(() => textOfFile(bytes)).toThrow(advice);
 });
 
-test('a list with too many rows, or none, is refused', () => {
-  expect(() => read(`Item,Price\n${'Lamp,4\n'.repeat(MOST_ROWS + 1)}`)).toThrow('20,000 rows');
+test.each([
+  ['10 MB', 'x'.repeat(LIST_LIMITS.bytes + 1)],
+  ['20,000 wishes', `Item,Price\n${'Lamp,4\n'.repeat(LIST_LIMITS.wishes + 1)}`],
+  ['100 columns', `Item,Price\nLamp,4${','.repeat(99)}https://a.test/l`],
+  ['100,000 characters', '"a,'.repeat(3_300_000)],
+  ['10 MB', `${'[a][k]\n'.repeat(28_000)}[k]: https://a.test/${'x'.repeat(8000)}`],
+])('a list past the limit of %s is refused by its name', (limit, text) => {
+  expect(() => read(text, 'a.csv')).toThrow(limit);
+});
+
+test('the most wishes fit under a title', () => {
+  const text = `Gifts\n\nItem,Price\n${'Lamp,4\n'.repeat(LIST_LIMITS.wishes)}`;
+  expect(read(text).wishes).toHaveLength(LIST_LIMITS.wishes);
+});
+
+test('a list with no rows is refused', () => {
   for (const text of ['', ' \n', 'Item,Price'])
     expect(() => read(text, 'a.csv')).toThrow('No wishes');
 });
@@ -53,7 +65,7 @@ test('any text gives a refusal, or wishes that the editor and the store accept',
       ':',
     ],
     ...[
-      'Name,Price,Link,Added,Budget,Size\n',
+      'Name,Price,Link,Added,Budget,Size,Qty,Paid\n',
       '|---|---|',
       'Price',
       'Lamp',
@@ -79,7 +91,7 @@ test('any text gives a refusal, or wishes that the editor and the store accept',
   const placing = {
     now: '2027-01-06T12:00:00.000Z',
     currency: 'EUR',
-    idOf: String,
+    idOf: (key: string) => key.replace(/ /g, '-'),
     listIdFor: () => 'list',
   };
   fc.assert(
@@ -89,7 +101,7 @@ test('any text gives a refusal, or wishes that the editor and the store accept',
       (pieces, fileName) => {
         let wishes;
         try {
-          wishes = read(pieces.join(''), fileName).wishes;
+          wishes = read(pieces.join(''), fileName).rows;
         } catch (error) {
           return expect(error).toBeInstanceOf(ImportRefusal);
         }

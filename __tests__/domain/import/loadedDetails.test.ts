@@ -16,10 +16,17 @@ const PAGE: FetchedMetadata = {
   inStock: null,
   otherImages: [],
 };
+const KNOWN = { categories: [], today: '2027-03-01' };
 const url = 'https://a.test/p/oak-bench';
 
 test('a page fills what is empty or was named from the link', () => {
-  expect(changesFromPage(sampleWish(1, { name: 'Oak bench', url }), PAGE, ['Home'])).toEqual({
+  expect(
+    changesFromPage(sampleWish(1, { name: 'Oak bench', url }), PAGE, {
+      ...KNOWN,
+      categories: ['Home'],
+      madeUpName: 'Oak bench',
+    })
+  ).toEqual({
     name: 'Oak Bench 120',
     price: 80,
     currency: 'GBP',
@@ -31,17 +38,23 @@ test('a page fills what is empty or was named from the link', () => {
 
 test('what the user wrote stays', () => {
   const wish = sampleWish(1, {
-    name: 'For the porch',
+    name: 'Oak bench',
     url,
     price: 0,
     brand: 'Elm',
     imagePath: 'a.webp',
   });
-  expect(changesFromPage(wish, PAGE, [])).toBeNull();
+  expect(changesFromPage(wish, PAGE, KNOWN)).toBeNull();
 });
 
 test('a price in another currency does not re-label a comfort', () => {
   const wish = sampleWish(1, { url, priceComfort: 50 });
-  expect(Object.keys(changesFromPage(wish, PAGE, []))).toEqual(['brand', 'pendingImageUrl']);
-  expect(changesFromPage(wish, { ...PAGE, currency: 'EUR' }, [])).toMatchObject({ price: 80 });
+  expect(Object.keys(changesFromPage(wish, PAGE, KNOWN))).toEqual(['brand', 'pendingImageUrl']);
+  expect(changesFromPage(wish, { ...PAGE, currency: 'EUR' }, KNOWN)).toMatchObject({ price: 80 });
+});
+
+test('a page says whether its product is sold out', () => {
+  const wish = sampleWish(1, { url });
+  expect(changesFromPage(wish, { ...PAGE, inStock: false }, KNOWN).soldOutOn).toBe('2027-03-01');
+  expect(changesFromPage(wish, { ...PAGE, inStock: true }, KNOWN)).not.toHaveProperty('soldOutOn');
 });

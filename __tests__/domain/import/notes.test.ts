@@ -128,7 +128,7 @@ MIT
 
 [k]: https://a.test/k`;
 
-test('headings give categories, ticks and strokes give Purchased, and talk is left out by name', () => {
+test('headings give categories, ticks and strokes give Purchased, and every other line is unticked', () => {
   expect(fieldsOf(PAGE)).toMatchObject([
     {
       name: 'Keyboard',
@@ -141,5 +141,113 @@ test('headings give categories, ticks and strokes give Purchased, and talk is le
     { name: 'Webcam', status: 'purchased' },
     { name: 'Rug', category: null, status: 'purchased' },
   ]);
-  expect(read(PAGE).skipped.map(({ line }) => line)).toEqual([6, 17]);
+  expect(read(PAGE).skipped.map(({ line }) => line)).toEqual([2, 4, 6, 8, 10, 14, 15, 17, 18, 20]);
+});
+
+test.each<[string, string, string[]]>([
+  [
+    'commas in prices',
+    'Lampe, 18,75 €\nSocken, 9,99 €\nBuch, 12,50 €',
+    ['Lampe | 18.75 EUR', 'Socken | 9.99 EUR', 'Buch | 12.5 EUR'],
+  ],
+  [
+    'model numbers',
+    'Phone S24 799 €\nCamera A7 999€\nXR5 499€',
+    ['Phone S24 | 799 EUR', 'Camera A7 | 999 EUR', 'XR5 | 499 EUR'],
+  ],
+  [
+    'priced lines under a wish',
+    '- Jacket 200€\n  - Scarf 20€\n- Farbe: Wandfarbe weiß 30 €',
+    ['Jacket | 200 EUR', 'Scarf | 20 EUR', 'Farbe: Wandfarbe weiß | 30 EUR'],
+  ],
+  [
+    'remarks under a wish',
+    '- Loft ladder\n  - The hatch is too high for our steps\n  - The one in the shed is broken\n- Kettle',
+    ['Loft ladder', 'Kettle'],
+  ],
+  [
+    'a link’s label under a wish',
+    '1. Чайник\n2. Свет <br>\n   [пример](https://a.test/l)\n3. Табурет',
+    ['Чайник', 'Свет | a.test/l', 'Табурет'],
+  ],
+  [
+    'variants under a wish',
+    '* [ ] Ring\n  * [ ] [Thin](https://a.test/a)\n  * [ ] [Wide](https://a.test/b)',
+    ['Ring – Thin | a.test/a', 'Ring – Wide | a.test/b'],
+  ],
+  [
+    'amounts under a wish',
+    '- Tokens\n\t- 500 - £4.49\n\t- 1,000 - £8.39',
+    ['Tokens – 500 | 4.49 GBP', 'Tokens – 1,000 | 8.39 GBP'],
+  ],
+  [
+    'bold lines',
+    '# Kitchen\n**Tin**\n**Whisk**\n# Garden\n- Trowel\n- Twine',
+    ['Tin', 'Whisk', 'Trowel', 'Twine'],
+  ],
+  [
+    'bare lines beside bullets',
+    '# Garden\n- Trowel\n- Twine\nSieve\n# Kitchen\nWhisk\nApron',
+    ['Trowel', 'Twine', 'Sieve', 'Whisk', 'Apron'],
+  ],
+  [
+    'a heading called Notes',
+    '## Tools\n- Trowel\n\n## Notes\n- Index cards\n- Prices are from last year, so do check them.',
+    ['Trowel', 'Index cards'],
+  ],
+  [
+    'a gap in its front matter',
+    '---\nlayout: page\n\nsummary: Some things\n---\n\n * Kettle',
+    ['Kettle'],
+  ],
+  [
+    'indented lines with no bullets',
+    'Games\n  Hades\n  Tetris\nBooks\n  Dune\n  Emma',
+    ['Hades', 'Tetris', 'Dune', 'Emma'],
+  ],
+  [
+    'details under plain lines',
+    'Lamp\n- https://a.test/l\n- the blue one\n\nRug\n- https://a.test/r',
+    ['Lamp | a.test/l', 'Rug | a.test/r'],
+  ],
+  ['full-width digits', '急須 １，２９９円\n茶碗', ['急須 | 1299 JPY', '茶碗']],
+])('reads a note with %s', (_, text, expected) => {
+  expect(briefs(text)).toEqual(expected);
+});
+
+test('a price that can be read two ways has a remark', () => {
+  expect(read('Jeans 501 120€\nSofa 1 299 €\nRug 40 €').wishes).toMatchObject([
+    { fields: { name: 'Jeans 501', price: 120 }, remarks: ['Its price may be 501 120 €'] },
+    { fields: { name: 'Sofa', price: 1299 }, remarks: ['Its price may be 299 €'] },
+    { remarks: [] },
+  ]);
+});
+
+test('one answer makes indented lines details, or wishes with a category', () => {
+  const text = '- Bike\n  - blue\n- Books\n  - Dune, 9 €\n  - Emma';
+  const answered = (indented: string) =>
+    fieldsOf(text, '', { answers: { indented } }).map(({ name, category, notes }) => [
+      name,
+      category,
+      notes,
+    ]);
+  expect(read(text).questions).toMatchObject([{ id: 'indented', answer: 'mixed' }]);
+  expect(answered('details')).toEqual([
+    ['Bike', null, 'blue'],
+    ['Books', null, 'Dune\nEmma'],
+  ]);
+  expect(answered('wishes')).toEqual([
+    ['blue', 'Bike', null],
+    ['Dune', 'Books', null],
+    ['Emma', 'Books', null],
+  ]);
+  expect(read('- Bike\n  https://a.test/b').questions).toEqual([]);
+});
+
+test('a count is the quantity, but a model’s x is not', () => {
+  expect(fieldsOf('- 2x Mug\n- Chair × 6, 59 €\n- ThinkPad x1')).toMatchObject([
+    { name: 'Mug', quantity: 2 },
+    { name: 'Chair', quantity: 6, price: 59 },
+    { name: 'ThinkPad x1', quantity: 1 },
+  ]);
 });

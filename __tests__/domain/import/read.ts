@@ -1,6 +1,6 @@
-import { readWishes } from '@/domain/import/reading';
-import { findSource } from '@/domain/import/source';
-import type { Choices, Reading } from '@/domain/import/types';
+import { readRows } from '@/domain/import/reading';
+import { parseText } from '@/domain/import/source';
+import type { ImportChoices, ParsedList } from '@/domain/import/types';
 import type { Steps } from '@/domain/steps';
 
 export function finish<Result>(steps: Steps<Result>): Result {
@@ -10,10 +10,23 @@ export function finish<Result>(steps: Steps<Result>): Result {
   }
 }
 
-export function read(text: string, fileName = '', choices: Partial<Choices> = {}): Reading {
-  const all = { locale: 'en-US', currency: 'USD', keepExtras: true, answers: {}, ...choices };
-  return finish(readWishes(finish(findSource(text, fileName)), all));
+export function readingOf({ tables }: ParsedList, choices: Partial<ImportChoices> = {}) {
+  const usual = {
+    locale: 'en-US',
+    today: '2027-01-06',
+    currency: 'USD',
+    keepExtras: true,
+    answers: {},
+  };
+  const { rows, questions } = finish(readRows(tables, { ...usual, ...choices }));
+  const skipped = rows.flatMap(({ line, written: text, reason }) =>
+    reason ? { line, text, reason } : []
+  );
+  return { rows, wishes: rows.filter(({ reason }) => !reason), skipped, questions };
 }
+
+export const read = (text: string, fileName = '', choices: Partial<ImportChoices> = {}) =>
+  readingOf(finish(parseText(text, fileName)), choices);
 
 export const fieldsOf = (...given: Parameters<typeof read>) =>
   read(...given).wishes.map(({ fields }) => fields);

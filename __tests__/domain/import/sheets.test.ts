@@ -181,12 +181,12 @@ test('a shop’s export fills every field that it has, and the rest goes to the 
   expect(fieldsOf(SHELF, '', { keepExtras: false })[0].notes).toBeNull();
 });
 
-test('each row that is left out is named, with the reason', () => {
+test('each row that seems no wish says why', () => {
   const text = 'Gifts 2027\n\nItem,Price\nLamp,20\n,5\n# Rug,9\nTotal,25';
   expect(read(text, 'a.csv').skipped).toEqual([
-    { line: 1, text: 'Gifts 2027', reason: 'Stands above the list' },
+    { line: 1, text: 'Gifts 2027', reason: 'The title' },
     { line: 5, text: '5', reason: 'No name or link' },
-    { line: 6, text: '# Rug, 9', reason: 'A comment' },
+    { line: 6, text: '# Rug, 9', reason: 'Reads as a remark' },
     { line: 7, text: 'Total, 25', reason: 'A sum' },
   ]);
 });
@@ -205,4 +205,79 @@ test('cells that span lines keep their rows apart, however long the file', () =>
   expect(wishes.map(({ line, fields }) => [line, fields.name, fields.notes])).toEqual(
     rows.map((_, at) => [at + 2, `Wish ${at}`, 'one\n"two", three'])
   );
+});
+
+test.each<[string, string, object[]]>([
+  [
+    'comments on top',
+    '# Exported: 2026-05-08\n# Source: Pine\nhttps://a.test/s, Stool, $45.00\nhttps://a.test/l, Lamp,',
+    [
+      { name: 'Stool', category: null },
+      { name: 'Lamp', category: null },
+    ],
+  ],
+  [
+    'ids',
+    'Moss Valley,412870,03/04/2026,y\nTin Harbour,298150,03/04/2026,y',
+    [{ price: null }, { price: null }],
+  ],
+  [
+    'short names',
+    'XR7;Consoles;Pine;370.00\nSlate M2;Notebook;Alder;800.00\nmug;a;b;10.00',
+    [{ name: 'XR7' }, { name: 'Slate M2' }, { name: 'mug' }],
+  ],
+  [
+    'labelled sections',
+    'Nr,Item,Price,Sum\n,Area: Kitchen,,30.00\n,Kettle,20.00,\n,Area: Garden,,5.00\n,Trowel,5.00,',
+    [
+      { name: 'Kettle', category: 'Kitchen' },
+      { name: 'Trowel', category: 'Garden' },
+    ],
+  ],
+  [
+    'sums, and a date to come',
+    'Artikel;Preis;Gekauft?;Datum\nLampe;40,00;FALSCH;24.12.2031\nStuhl;12,00;WAHR;\nZwischensumme;52,00;;\nInsgesamt;52,00;;',
+    [{ status: 'wanted', notes: 'Datum: 24.12.2031' }, { status: 'purchased' }],
+  ],
+  [
+    'quantities',
+    'Item,Qty,Price,Total\nGlass,7,2.50,17.50\nChair,many,59,',
+    [
+      { quantity: 7, price: 2.5 },
+      { quantity: 1, notes: 'Qty: many' },
+    ],
+  ],
+  [
+    'a total as its only price',
+    'Item,Qty,Total\nGlass,7,17.50',
+    [{ quantity: 1, price: 17.5, notes: 'Qty: 7' }],
+  ],
+  [
+    'wide digits',
+    'Name,Price\n急須,"１，２９９円"\n茶碗,"¥1，299"\nÇaydanlık,"118, 99 TL"',
+    [{ price: 1299 }, { price: 1299 }, { price: 118.99 }],
+  ],
+  [
+    'an amount paid',
+    'Item,Amount paid,Status\nLamp,35,\nRug,20,Paused',
+    [
+      { status: 'purchased', paid: { amount: 35 } },
+      { status: 'paused', notes: 'Amount paid: 20' },
+    ],
+  ],
+  ['a photo as its only address', 'Item,Link\nRing,https://a.test/ring.HEIC', [{ url: null }]],
+  [
+    'a day that no calendar has',
+    'Item,Added\nLamp,2026-02-30T10:00:00.000Z',
+    [{ createdAt: null, notes: 'Added: 2026-02-30T10:00:00.000Z' }],
+  ],
+])('reads the fields of a sheet with %s', (_, text, expected) => {
+  expect(fieldsOf(text, 'list.csv')).toMatchObject(expected);
+});
+
+test('a header of unknown words can be ticked as a wish', () => {
+  expect(read('Lamp,ask Ann\nRug,30\nPot,40', 'a.csv').rows[0]).toMatchObject({
+    reason: "The columns' headings",
+    fields: { name: 'Lamp' },
+  });
 });

@@ -46,13 +46,3 @@ jest.mock('react-native-reanimated/mock', () => ({
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
 );
-
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (width: number, height: number) => () => ({ x: 0, y: 0, width, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(390, 844),
-    measureFirstChildLayout: box(390, 844),
-    measureItemLayout: box(390, 100),
-  };
-});

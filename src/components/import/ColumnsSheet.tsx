@@ -6,38 +6,20 @@ import { TickRow } from '@/components/ui/TickRow';
 import { cutAtWord } from '@/domain/cutAtWord';
 import { EXPORT_HEADINGS } from '@/domain/export/columns';
 import { isShared } from '@/domain/import/sheets/columns';
-import type { Field, Source } from '@/domain/import/types';
+import type { ColumnField, ListColumn, ListTable } from '@/domain/import/types';
 import { tidyName } from '@/domain/text';
 import type { ImportPreview } from '@/hooks/useImportPreview';
 
-const FIELD_NAMES: Record<Field, string> = {
+const FIELD_NAMES: Record<ColumnField, string> = {
   ...EXPORT_HEADINGS,
   extra: 'No field',
   skip: 'Left out',
 };
-const CHOICES: Field[] = [
-  'name',
-  'price',
-  'url',
-  'notes',
-  'extra',
-  'skip',
-  'brand',
-  'size',
-  'color',
-  'category',
-  'list',
-  'status',
-  'priority',
-  'currency',
-  'priceComfort',
-  'whyIWantIt',
-  'targetDate',
-  'decisionDate',
-  'createdAt',
-  'amountPaid',
-  'purchasedAt',
-];
+/** Every field that a list of someone's own making may have, the usual ones first. */
+const USUAL: ColumnField[] = ['name', 'price', 'url', 'quantity', 'notes', 'extra', 'skip'];
+const CHOICES = [...new Set([...USUAL, ...(Object.keys(FIELD_NAMES) as ColumnField[])])].filter(
+  (field) => !['updatedAt', 'source', 'pausedAt', 'soldOutOn'].includes(field)
+);
 const KEEP_EXTRAS = 'Put columns with no field in the notes';
 const ROWS_FOR_EXAMPLE = 200;
 const SHORT = 32;
@@ -49,9 +31,9 @@ function shortened(text: string): string {
   return short === whole ? whole : `${short}…`;
 }
 
-function columnsOf({ tables }: Source) {
+function columnsOf(tables: ListTable[]) {
   return tables.flatMap(({ kind, columns, rows }, table) =>
-    (kind === 'lines' ? [] : columns).flatMap(({ heading, field }, column) => {
+    (kind === 'note' ? [] : columns).flatMap(({ heading, field }, column) => {
       const example = rows.slice(0, ROWS_FOR_EXAMPLE).find(({ cells }) => cells[column]?.trim())
         ?.cells[column];
       const title = shortened(heading) || `Column ${column + 1}`;
@@ -63,8 +45,8 @@ function columnsOf({ tables }: Source) {
 }
 
 /** "Artikel as Name, Preis as Price, Link". */
-export function describeColumns(source: Source): string {
-  const used = columnsOf(source)
+export function describeColumns(tables: ListTable[]): string {
+  const used = columnsOf(tables)
     .filter(({ field }) => CHOICES.includes(field) && field !== 'extra' && field !== 'skip')
     .sort((a, b) => CHOICES.indexOf(a.field) - CHOICES.indexOf(b.field))
     .map(({ title, field }) =>
@@ -77,25 +59,29 @@ export function describeColumns(source: Source): string {
   return named.slice(0, COLUMNS_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
-export function ColumnsSheet({
-  preview,
-  onClose,
-}: {
-  preview: ImportPreview;
-  onClose: () => void;
-}): ReactElement {
-  const { source, choices, choose, setFields } = preview;
-  const columns = columnsOf(source);
+/** Gives the field to the column at `to`, or to none. The one that had it is left with no field. */
+export function withField(table: ListTable, chosen: ColumnField, to?: number): ListTable {
+  const columns = table.columns.map(({ heading, field }, at): ListColumn => {
+    const loses = field === chosen && !isShared(field);
+    return { heading, field: at === to ? chosen : loses ? 'extra' : field };
+  });
+  return { ...table, columns };
+}
+
+export function ColumnsSheet(props: { preview: ImportPreview; onClose: () => void }): ReactElement {
+  const { preview, onClose } = props;
+  const { tables, choices, choose, setTables } = preview;
+  const columns = columnsOf(tables);
   const [open, setOpen] = useState<(typeof columns)[number] | null>(null);
 
   if (open) {
-    const pick = (chosen: Field): void => {
+    const pick = (chosen: ColumnField): void => {
       setOpen(null);
-      setFields((field, table, column) => {
-        if (table !== open.table) return field;
-        if (column === open.column) return chosen;
-        return field === chosen && !isShared(field) ? 'extra' : field;
-      });
+      setTables(
+        tables.map((table, at) =>
+          at === open.table ? withField(table, chosen, open.column) : table
+        )
+      );
     };
     return (
       <Sheet key="field" title={`Read “${open.title}” as`} onClose={() => setOpen(null)}>

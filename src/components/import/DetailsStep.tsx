@@ -1,82 +1,118 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Progress } from '@/components/ui/Progress';
+import { Row } from '@/components/ui/Rows';
 import { FootBar } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { shopOf } from '@/domain/links';
+import { CHECK_FAILURES, hasLink } from '@/domain/priceCheck';
 import { countWishes } from '@/domain/text';
 import type { Wish } from '@/domain/types';
+import { useJob } from '@/hooks/useJob';
 import { useOffline } from '@/hooks/useOffline';
 import { deviceLocale } from '@/services/device/locale';
-import { hasLink } from '@/domain/priceCheck';
-import { loadImportedDetails } from '@/stores/actions/importActions';
-import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import {
+  loadImportedDetails,
+  takeImportBack,
+  type ImportRun,
+  type LoadedDetails,
+} from '@/stores/actions/importActions';
+import { hideMessage, showMessage, tellIfFails } from '@/stores/screen/messageStore';
 import { column, spacing } from '@/theme';
-import { useShowImported } from './useShowImported';
+import { useLeaveImport } from './useLeaveImport';
 
-/** Offers to load the imported links, which is the import's only request. */
-export function DetailsStep({ wishes }: { wishes: readonly Wish[] }): ReactElement {
-  const linked = useMemo(() => wishes.filter(hasLink), [wishes]);
-  const showImported = useShowImported();
+const FAILURES = { ...CHECK_FAILURES, empty: 'The page shows no product' };
+
+interface Props {
+  wishes: readonly Wish[];
+  run: ImportRun;
+  onUndone: () => void;
+}
+
+/** The last step: it offers to load the links, which is the import's only request, and to undo. */
+export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
+  const { show } = useLeaveImport();
   const offline = useOffline();
-  const [asked, setAsked] = useState<number | null>(null);
-  const stop = useRef<AbortController>(null);
-  const left = useRef(false);
-  useEffect(() => {
-    left.current = false;
-    return () => {
-      left.current = true;
-      stop.current?.abort();
-    };
-  }, []);
+  const { progress, start, cancel } = useJob<number>();
+  const [result, setResult] = useState<LoadedDetails | null>(null);
+  // The message's Undo would not outlast the first page that loads.
+  useEffect(hideMessage, []);
 
   const locale = deviceLocale();
+  const linked = wishes.filter(hasLink);
   const total = countWishes(linked.length, locale);
-  const load = async (): Promise<void> => {
-    if (offline) return showMessage("You're offline. Try again once you are connected.");
-    let [done, loaded] = [0, 0];
-    setAsked(0);
-    stop.current = new AbortController();
-    const loading = loadImportedDetails(linked, stop.current, (hasDetails) => {
-      loaded += hasDetails ? 1 : 0;
-      setAsked((done += 1));
-    });
-    if (await tellIfFails(loading)) {
-      showMessage(
-        `Loaded details for ${loaded === linked.length ? total : `${loaded.toLocaleString(locale)} of ${total}`}`
-      );
-    }
-    if (!left.current) showImported(wishes);
-  };
+  const outOfAll = (count: number): string => `${count.toLocaleString(locale)} of ${total}`;
+  const load = (): unknown =>
+    offline
+      ? showMessage("You're offline. Try again once you are connected.")
+      : tellIfFails(
+          start(0, (signal, report) => loadImportedDetails(linked, run, signal, report)).then(
+            setResult
+          )
+        );
+  const undo = (): unknown => tellIfFails(takeImportBack(run).then(onUndone), 'undone');
 
-  if (asked !== null) {
+  if (progress !== null) {
     return (
-      <View style={styles.loading}>
+      <View style={styles.middle}>
         <Progress
-          label={`Loading details: ${asked.toLocaleString(locale)} of ${total}`}
-          done={asked}
+          label={`Loading details: ${outOfAll(progress)}`}
+          done={progress}
           total={linked.length}
-          onCancel={() => stop.current?.abort()}
+          onCancel={cancel}
         />
       </View>
     );
   }
   return (
     <>
-      <EmptyState
-        icon="images-outline"
-        title="Add pictures and prices?"
-        text={`${total} came with a link. The app can ask ${linked.length === 1 ? 'its shop' : 'their shops'} and fill in what is missing. What you wrote stays.`}
-        action="Load details"
-        onPress={load}
-      />
+      {result ? (
+        <FlatList
+          tabIndex={0}
+          data={result.failed}
+          contentContainerStyle={styles.middle}
+          ListHeaderComponent={
+            <Text variant="title" role="heading" style={styles.heading}>
+              Loaded details for {result.loaded === linked.length ? total : outOfAll(result.loaded)}
+            </Text>
+          }
+          renderItem={({ item: { wish, failure } }) => (
+            <Row
+              icon="alert-circle-outline"
+              label={wish.name}
+              hint={`${shopOf(wish.url)} · ${FAILURES[failure]}`}
+            />
+          )}
+        />
+      ) : (
+        <EmptyState
+          icon="images-outline"
+          title="Add pictures and prices?"
+          text={`Imported ${countWishes(wishes.length, locale)}, ${linked.length.toLocaleString(locale)} with a link. The app can ask the shops and fill in what is missing. What you wrote stays.`}
+          action="Load details"
+          onPress={load}
+        />
+      )}
       <FootBar>
-        <Button kind="outlined" label="Not now" onPress={() => showImported(wishes)} />
+        <View style={styles.ways}>
+          <Button kind="plain" label="Undo import" onPress={undo} style={styles.way} />
+          <Button
+            kind={result ? undefined : 'outlined'}
+            label={result ? 'Done' : 'Not now'}
+            onPress={() => show(wishes)}
+            style={styles.way}
+          />
+        </View>
       </FootBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  loading: { ...column, flex: 1, justifyContent: 'center', padding: spacing.md },
+  middle: { ...column, flexGrow: 1, justifyContent: 'center', padding: spacing.md },
+  heading: { textAlign: 'center', paddingBottom: spacing.md },
+  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  way: { flexGrow: 1 },
 });

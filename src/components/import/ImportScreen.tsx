@@ -1,53 +1,39 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { goBack } from '@/services/navigation';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { findSource } from '@/domain/import/source';
-import { ImportRefusal, type Source } from '@/domain/import/types';
+import { parseText } from '@/domain/import/source';
+import { ImportRefusal, type ParsedList } from '@/domain/import/types';
 import type { Wish } from '@/domain/types';
-import { useWish, useWishesReady } from '@/hooks/useLibrary';
+import { useWishesReady } from '@/hooks/useLibrary';
 import { useSingleRun } from '@/hooks/useSingleRun';
+import { goBack } from '@/services/navigation';
 import { runInSlices } from '@/services/runInSlices';
-import { hasLink } from '@/domain/priceCheck';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
-import { DetailsStep } from './DetailsStep';
 import { PreviewStep } from './PreviewStep';
-import { TextStep, type GetText } from './TextStep';
-import { useShowImported } from './useShowImported';
-
-interface Found {
-  source: Source;
-  fileName?: string;
-  /** It was read from the text box. */
-  typed: boolean;
-}
+import { TextStep, type GetList } from './TextStep';
 
 const UNREADABLE = "Couldn't read that. Try again, or copy the list and paste it.";
 
 /** From a text or a file, through its preview, to the offer to load details. */
 export function ImportScreen(): ReactElement {
   const ready = useWishesReady();
-  const showImported = useShowImported();
   const handed = usePastedListStore((state) => state.handed);
-  const [found, setFound] = useState<Found | null>(null);
+  const [list, setList] = useState<ParsedList | null>(null);
+  const [imported, setImported] = useState<readonly Wish[] | null>(null);
   const [failure, setFailure] = useState<string>();
   const [reading, run] = useSingleRun();
-  const [imported, setImported] = useState<readonly Wish[]>([]);
-  // Undo takes the wishes away, and so leads back to their preview.
-  const stored = useWish(imported[0]?.id ?? '') !== undefined;
 
-  const read = (getText: GetText): void =>
+  const read = (getList: GetList): void =>
     run(async () => {
       setFailure(undefined);
+      setList(null);
+      setImported(null);
       try {
-        const given = await getText();
-        if (!given) return;
-        setFound({
-          source: await runInSlices(findSource(given.text, given.name)),
-          fileName: given.name,
-          typed: given.text === usePastedListStore.getState().typed,
-        });
+        const given = await getList();
+        const isText = typeof given === 'string';
+        usePastedListStore.setState({ read: isText ? given : null });
+        setList(isText ? await runInSlices(parseText(given)) : given);
       } catch (error) {
         setFailure(error instanceof ImportRefusal ? error.message : UNREADABLE);
       }
@@ -55,26 +41,17 @@ export function ImportScreen(): ReactElement {
 
   const startWith = useEffectEvent((text: string) => {
     usePastedListStore.setState({ handed: null });
-    setFound(null);
-    setImported([]);
-    read(async () => ({ text }));
+    read(async () => text);
   });
   useEffect(() => {
     if (handed !== null && !reading) startWith(handed);
   }, [handed, reading]);
 
-  const finish = (wishes: readonly Wish[]): void => {
-    if (found?.typed) usePastedListStore.setState({ typed: '' });
-    if (wishes.some(hasLink)) setImported(wishes);
-    else showImported(wishes);
-  };
-
-  const previewing = found !== null && ready && !stored;
   return (
     <Screen>
       <TopBar>
-        {previewing ? (
-          <IconButton icon="chevron-back" label="Back" onPress={() => setFound(null)} />
+        {list && ready && !imported ? (
+          <IconButton icon="chevron-back" label="Back" onPress={() => setList(null)} />
         ) : (
           <IconButton icon="close" label="Close" onPress={goBack} />
         )}
@@ -82,17 +59,11 @@ export function ImportScreen(): ReactElement {
           Import a list
         </Text>
       </TopBar>
-      {found && ready ? (
-        <PreviewStep
-          source={found.source}
-          fileName={found.fileName}
-          hidden={stored}
-          onImported={finish}
-        />
+      {list && ready ? (
+        <PreviewStep list={list} imported={imported} onImported={setImported} />
       ) : (
         <TextStep busy={reading} failure={failure} onRead={read} />
       )}
-      {stored && <DetailsStep wishes={imported} />}
     </Screen>
   );
 }

@@ -1,62 +1,69 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
-import type { ReadWish } from '@/domain/import/types';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ReadRow } from '@/domain/import/types';
 import { shopOf } from '@/domain/links';
 import { formatMoney } from '@/domain/money';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
+import { singleLine } from '@/domain/text';
 import { deviceLocale } from '@/services/device/locale';
-import { colors, tones } from '@/theme';
+import { colors, row as inRow, sizes, spacing, tones } from '@/theme';
 
 interface Props {
-  wish: ReadWish;
+  row: ReadRow;
   /** For a price that names none. */
   currency: string;
-  /** Its link is already saved. */
-  saved: boolean;
   ticked: boolean;
-  onTick: (keys: number[], ticked: boolean) => void;
+  onTick: (rows: ReadRow[], ticked: boolean) => void;
+  onCorrect: (row: ReadRow) => void;
 }
 
 export const PreviewRow = memo(function PreviewRow(props: Props): ReactElement {
-  const { wish, currency, saved, ticked, onTick } = props;
-  const { name, price, url, status, priority, brand, size, color, category } = wish.fields;
+  const { row, currency, ticked, onTick, onCorrect } = props;
+  const { name, price, quantity, url, status, priority, brand, size, color, category, notes } =
+    row.fields;
   const facts = [
-    price !== null && formatMoney(price, wish.fields.currency ?? currency, deviceLocale()),
+    !ticked && row.reason,
+    price !== null && formatMoney(price, row.fields.currency ?? currency, deviceLocale()),
+    quantity > 1 && `× ${quantity}`,
     url !== null && shopOf(url),
     status !== 'wanted' && STATUS_NAMES[status],
     priority !== 2 && `${PRIORITY_NAMES[priority]} priority`,
-    brand,
-    size,
-    color,
-    category,
+    ...[brand, size, color, category, notes && singleLine(notes.slice(0, 120))],
   ].filter(Boolean);
-  const warnings = [...(saved ? ['This link is already saved'] : []), ...new Set(wish.remarks)];
+  const remarks = ticked ? [...new Set(row.remarks)] : [];
+  const label = [name, ...facts, ...remarks].join(', ');
   return (
-    <View style={styles.divided}>
-      <TickRow
-        label={[name, ...facts, ...warnings].join(', ')}
-        ticked={ticked}
-        onToggle={() => onTick([wish.key], !ticked)}
-      >
-        <Text numberOfLines={2}>{name}</Text>
-        {facts.length > 0 && (
-          <Text variant="small" quiet numberOfLines={2}>
-            {facts.join(' · ')}
+    <View style={styles.row}>
+      <TickRow label={label} ticked={ticked} onToggle={() => onTick([row], !ticked)} />
+      <Touchable aria-label={`Correct ${label}`} onPress={() => onCorrect(row)} style={styles.rest}>
+        <View style={styles.words}>
+          <Text quiet={!ticked} numberOfLines={2}>
+            {name}
           </Text>
-        )}
-        {warnings.map((warning) => (
-          <Text key={warning} variant="small" style={styles.warning}>
-            {warning}
-          </Text>
-        ))}
-      </TickRow>
+          {facts.length > 0 && (
+            <Text variant="small" quiet numberOfLines={2}>
+              {facts.join(' · ')}
+            </Text>
+          )}
+          {remarks.map((remark) => (
+            <Text key={remark} variant="small" style={styles.remark}>
+              {remark}
+            </Text>
+          ))}
+        </View>
+        <Icon name="pencil-outline" size={sizes.smallIcon} color={colors.quiet} />
+      </Touchable>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  divided: { borderTopWidth: 1, borderColor: colors.hairline },
-  warning: { color: tones.amber.text },
+  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.hairline },
+  rest: { ...inRow, flex: 1, gap: spacing.sm, paddingVertical: spacing.sm },
+  words: { flex: 1 },
+  remark: { color: tones.amber.text },
 });

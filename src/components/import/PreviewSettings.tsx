@@ -2,23 +2,22 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import type { ReadWish } from '@/domain/import/types';
+import type { ReadRow } from '@/domain/import/types';
 import type { Wishlist } from '@/domain/types';
 import type { ImportPreview } from '@/hooks/useImportPreview';
 import { useLists } from '@/hooks/useLibrary';
 import { listNamed } from '@/domain/lists';
-import type { Target } from '@/stores/actions/importActions';
+import type { ImportTarget } from '@/stores/actions/importActions';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
-import { ColumnsSheet, describeColumns } from './ColumnsSheet';
-import { Questions } from './Questions';
-import { SkippedSheet } from './SkippedSheet';
+import { ColumnsSheet, describeColumns, withField } from './ColumnsSheet';
+import { QuestionField } from './QuestionField';
 
 const LISTS_NAMED = 3;
 
 /** "Birthday", or "Books (new), Games". */
 function describeLists(
   names: (string | null)[],
-  target: Target,
+  target: ImportTarget,
   lists: readonly Wishlist[]
 ): string {
   const all = [
@@ -28,29 +27,30 @@ function describeLists(
   return all.map((name) => listNamed(lists, name)?.name ?? `${name} (new)`).join(', ');
 }
 
-const hasBarePrice = ({ fields }: ReadWish): boolean =>
+const hasBarePrice = ({ fields }: ReadRow): boolean =>
   fields.price !== null && fields.currency === null;
 
 /** Where the wishes go and how the text was read, each a tap from being changed. */
-export function PreviewSettings({
-  preview,
-  target,
-}: {
+export function PreviewSettings(props: {
   preview: ImportPreview;
-  target: Target;
+  target: ImportTarget;
 }): ReactElement {
-  const { source, choices, outcome, choose, setFields } = preview;
+  const { preview, target } = props;
+  const { tables, choices, rows, choose, setTables } = preview;
   const lists = useLists();
-  const [sheet, setSheet] = useState<'list' | 'columns' | 'currency' | 'skipped' | null>(null);
+  const [sheet, setSheet] = useState<'list' | 'columns' | 'currency' | null>(null);
   const close = (): void => setSheet(null);
-  const listNames = useMemo(() => [...new Set(outcome?.wishes.map(({ list }) => list))], [outcome]);
-  const needsCurrency = useMemo(() => outcome?.wishes.some(hasBarePrice), [outcome]);
+  const listNames = useMemo(
+    () => [...new Set(rows.filter((row) => row.list || !row.reason).map(({ list }) => list))],
+    [rows]
+  );
+  const needsCurrency = useMemo(() => rows.some(hasBarePrice), [rows]);
   const usesOwnLists = listNames.some((name) => name !== null);
-  const skipped = outcome?.skipped ?? [];
 
   const chooseList = (listId: string): void => {
     usePastedListStore.setState({ listId });
-    if (usesOwnLists) setFields((field) => (field === 'list' ? 'extra' : field));
+    if (usesOwnLists)
+      setTables(tables.map((table) => ({ ...withField(table, 'list'), list: undefined })));
   };
 
   return (
@@ -61,10 +61,10 @@ export function PreviewSettings({
           value={describeLists(listNames, target, lists)}
           onPress={() => setSheet('list')}
         />
-        {source.tables.some(({ kind }) => kind !== 'lines') && (
+        {tables.some(({ kind }) => kind !== 'note') && (
           <Row
             label="Columns"
-            hint={describeColumns(source)}
+            hint={describeColumns(tables)}
             value=""
             onPress={() => setSheet('columns')}
           />
@@ -77,15 +77,15 @@ export function PreviewSettings({
             onPress={() => setSheet('currency')}
           />
         )}
-        {skipped.length > 0 && (
-          <Row
-            label="Left out"
-            value={`${skipped.length.toLocaleString(choices.locale)} ${skipped.length === 1 ? 'row' : 'rows'}`}
-            onPress={() => setSheet('skipped')}
-          />
-        )}
       </RowGroup>
-      <Questions preview={preview} />
+      {preview.questions.map(({ id, ...question }) => (
+        <QuestionField
+          key={id}
+          {...question}
+          answer={choices.answers[id] ?? question.answer}
+          onAnswer={(value) => choose({ answers: { ...choices.answers, [id]: value } })}
+        />
+      ))}
       {sheet === 'list' && (
         <ListPicker
           title="Import to"
@@ -103,7 +103,6 @@ export function PreviewSettings({
           onClose={close}
         />
       )}
-      {sheet === 'skipped' && <SkippedSheet skipped={skipped} onClose={close} />}
     </>
   );
 }

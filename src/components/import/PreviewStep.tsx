@@ -1,99 +1,68 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import type { ReadWish, Source } from '@/domain/import/types';
-import { fitted } from '@/domain/import/values/cells';
-import { LIMITS } from '@/domain/limits';
-import { memoize } from '@/domain/memoize';
+import type { ParsedList, ReadRow } from '@/domain/import/types';
 import { countWishes } from '@/domain/text';
 import type { Wish } from '@/domain/types';
-import { useImportPreview } from '@/hooks/useImportPreview';
+import { ALREADY_SAVED, useImportPreview } from '@/hooks/useImportPreview';
 import { useLists } from '@/hooks/useLibrary';
 import { useSingleRun } from '@/hooks/useSingleRun';
-import { newId } from '@/services/storage/ids';
-import { importWishes, type Target } from '@/stores/actions/importActions';
-import { usePastedListStore } from '@/stores/screen/pastedListStore';
-import { useSettingsStore } from '@/stores/preferences/settingsStore';
+import { importWishes, newImportRun } from '@/stores/actions/importActions';
 import { offerUndo } from '@/stores/actions/undo';
-import { column, row, spacing } from '@/theme';
+import { usePastedListStore } from '@/stores/screen/pastedListStore';
+import { column, row as inRow, spacing } from '@/theme';
+import { CorrectionSheet } from './CorrectionSheet';
+import { DetailsStep } from './DetailsStep';
 import { PreviewRow } from './PreviewRow';
 import { PreviewSettings } from './PreviewSettings';
+import { useLeaveImport } from './useLeaveImport';
 
 interface Props {
-  source: Source;
-  fileName?: string;
-  /** Keeps the user's ticks and columns while the import can still be undone. */
-  hidden: boolean;
-  onImported: (wishes: readonly Wish[]) => void;
+  list: ParsedList;
+  /** While there are any, the last step shows. The ticks and corrections are kept for an Undo. */
+  imported: readonly Wish[] | null;
+  onImported: (wishes: readonly Wish[] | null) => void;
 }
 
-const keyOf = ({ key }: ReadWish): string => String(key);
-const FIXED_OFFSET = { disabled: true };
-
-/** The chosen list, else the last one used. With no list yet, a new one named after the file. */
-function useTarget(fileName = ''): Target {
-  const lists = useLists();
-  const chosen = usePastedListStore((state) => state.listId);
-  const last = useSettingsStore((state) => state.lastListId);
-  const [list = lists[0]] = [chosen, last].flatMap(
-    (id) => lists.find((each) => each.id === id) ?? []
-  );
-  const stem = fitted(fileName.replace(/\.\w+$/, '').replace(/_/g, ' '), LIMITS.listName);
-  return list ?? { name: stem ?? 'My wishes' };
-}
-
-export function PreviewStep({ source, fileName, hidden, onImported }: Props): ReactElement | null {
-  const preview = useImportPreview(source);
-  const { outcome, fresh, ticked, isTicked, setTicked, choices } = preview;
-  const { currency, locale } = choices;
-  const target = useTarget(fileName);
-  const [storing, run] = useSingleRun();
-  // A second try after a full disk replaces the wishes that the first one stored.
-  const [idOf] = useState(() => memoize<number, string>(newId));
+export function PreviewStep({ list, imported, onImported }: Props): ReactElement {
+  const preview = useImportPreview(list);
+  const { rows, fresh, ticked, isTicked, setTicked } = preview;
+  const { currency, locale } = preview.choices;
+  const listId = usePastedListStore((state) => state.listId);
+  const target = useLists().find(({ id }) => id === listId) ?? { name: list.name };
+  const { show, leaveMadeList } = useLeaveImport();
+  const [storing, once] = useSingleRun();
+  const [run] = useState(newImportRun);
   const [refused, setRefused] = useState(false);
-
-  const renderItem: ListRenderItem<ReadWish> = useCallback(
-    ({ item }) => (
-      <PreviewRow
-        wish={item}
-        currency={currency}
-        saved={outcome?.saved.has(item.key) ?? false}
-        ticked={isTicked(item.key)}
-        onTick={setTicked}
-      />
-    ),
-    [currency, outcome, isTicked, setTicked]
-  );
-  if (hidden) return null;
+  const [correcting, setCorrecting] = useState<ReadRow | null>(null);
+  if (imported)
+    return <DetailsStep wishes={imported} run={run} onUndone={() => onImported(null)} />;
 
   const count = countWishes(ticked.length, locale);
   const store = async (): Promise<void> => {
-    const importing = importWishes(ticked, target, { currency, idOf });
-    if (
-      !(await offerUndo(importing, {
-        describe: () => `Imported ${count}`,
-        verb: 'imported',
-        job: idOf,
-      }))
-    )
-      return;
-    onImported((await importing).batch.putWishes);
+    const importing = importWishes(ticked, target, currency, run);
+    const onUndone = (): unknown => run.listIds.size > 0 && leaveMadeList();
+    const offer = { describe: () => `Imported ${count}`, verb: 'imported', job: run, onUndone };
+    if (!(await offerUndo(importing, offer))) return;
+    const wishes = (await importing).batch.putWishes;
+    usePastedListStore.setState(({ typed, read }) => ({ typed: typed === read ? '' : typed }));
+    if (wishes.some(({ url }) => url)) onImported(wishes);
+    else show(wishes);
   };
   const press = (): void => {
     setRefused(fresh && ticked.length === 0);
-    if (fresh && ticked.length > 0) run(store);
+    if (fresh && ticked.length > 0) once(store);
   };
 
-  const wishes = outcome?.wishes ?? [];
-  const all = ticked.length === wishes.length;
+  const wishes = rows.filter(({ reason = ALREADY_SAVED }) => reason === ALREADY_SAVED);
+  const all = wishes.every(isTicked);
   const header = (
     <View style={styles.header}>
       <PreviewSettings preview={preview} target={target} />
-      {outcome && (
+      {rows.length > 0 && (
         <View style={styles.countLine}>
           <Text variant="subheading" role="heading" style={styles.fill}>
             {countWishes(wishes.length, locale)} found
@@ -102,35 +71,31 @@ export function PreviewStep({ source, fileName, hidden, onImported }: Props): Re
             <Button
               kind="plain"
               label={all ? 'Untick all' : 'Tick all'}
-              onPress={() =>
-                setTicked(
-                  wishes.map(({ key }) => key),
-                  !all
-                )
-              }
+              onPress={() => setTicked(all ? rows : wishes, !all)}
             />
           )}
         </View>
-      )}
-      {outcome?.wishes.length === 0 && (
-        <Text quiet>
-          No row has a name or a link. Under Columns, choose the one with the names.
-        </Text>
       )}
     </View>
   );
   return (
     <>
-      <View style={styles.page}>
-        <FlashList
-          data={wishes}
-          renderItem={renderItem}
-          keyExtractor={keyOf}
-          ListHeaderComponent={header}
-          maintainVisibleContentPosition={FIXED_OFFSET}
-          contentContainerStyle={styles.content}
-        />
-      </View>
+      <FlatList
+        data={rows}
+        renderItem={({ item }) => (
+          <PreviewRow
+            row={item}
+            currency={currency}
+            ticked={isTicked(item)}
+            onTick={setTicked}
+            onCorrect={setCorrecting}
+          />
+        )}
+        ListHeaderComponent={header}
+        initialNumToRender={14}
+        windowSize={5}
+        contentContainerStyle={styles.content}
+      />
       <FootBar>
         <ErrorText>{refused && ticked.length === 0 ? 'Tick at least one wish.' : null}</ErrorText>
         <Button
@@ -139,14 +104,16 @@ export function PreviewStep({ source, fileName, hidden, onImported }: Props): Re
           onPress={press}
         />
       </FootBar>
+      {correcting && (
+        <CorrectionSheet row={correcting} preview={preview} onClose={() => setCorrecting(null)} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { ...column, flex: 1 },
-  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  content: { ...column, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  countLine: { ...row, gap: spacing.sm },
+  countLine: { ...inRow, gap: spacing.sm },
   fill: { flex: 1 },
 });

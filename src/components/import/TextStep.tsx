@@ -7,40 +7,40 @@ import { ErrorText, Field } from '@/components/ui/Field';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
-import { ImportRefusal } from '@/domain/import/types';
+import { ImportRefusal, type ParsedList } from '@/domain/import/types';
 import { readClipboardText } from '@/services/device/clipboard';
 import { pickListFile } from '@/services/pickListFile';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { column, sizes, spacing } from '@/theme';
 
 /** Resolves to null where the user cancels. */
-export type GetText = () => Promise<{ text: string; name?: string } | null>;
+export type GetList = () => Promise<string | ParsedList | null>;
 
 interface Props {
   busy: boolean;
   failure?: string;
-  onRead: (getText: GetText) => void;
+  onRead: (getList: GetList) => void;
 }
 
 /** A text box is slow with more, so a longer paste goes straight to its preview. */
 const LONGEST_IN_BOX = 20_000;
 const EXAMPLE = 'Desk lamp, 40 €\nWool socks\nhttps://shop.example/stool';
 
-function unlessEmpty(text: string, advice: string): { text: string } {
+function unlessEmpty(text: string, advice: string): string {
   if (text.trim() === '') throw new ImportRefusal(advice);
-  return { text };
+  return text;
 }
 
 export function TextStep({ busy, failure, onRead }: Props): ReactElement {
   const typed = usePastedListStore((state) => state.typed);
   const { bottom } = useSafeAreaInsets();
 
-  const read = (getText: GetText): void => {
+  const read = (getList: GetList): void => {
     Keyboard.dismiss();
-    onRead(getText);
+    onRead(getList);
   };
   const type = (text: string): void => {
-    if (text.length > LONGEST_IN_BOX) read(async () => ({ text }));
+    if (text.length > LONGEST_IN_BOX) read(async () => text);
     else usePastedListStore.setState({ typed: text });
   };
   const paste = (): void =>
@@ -49,8 +49,8 @@ export function TextStep({ busy, failure, onRead }: Props): ReactElement {
         await readClipboardText(),
         'Nothing to paste. Copy your list first.'
       );
-      if (typed === '' && pasted.text.length <= LONGEST_IN_BOX)
-        usePastedListStore.setState({ typed: pasted.text });
+      if (typed === '' && pasted.length <= LONGEST_IN_BOX)
+        usePastedListStore.setState({ typed: pasted });
       return pasted;
     });
   const preview = (): void =>
@@ -64,8 +64,8 @@ export function TextStep({ busy, failure, onRead }: Props): ReactElement {
         contentContainerStyle={styles.page}
       >
         <Text quiet>
-          Bring in a note, cells from a spreadsheet, or a CSV, TSV, text or Markdown file. You see
-          every wish before it is saved.
+          Bring in a note, cells from a spreadsheet, a workbook, or a CSV, text or Markdown file.
+          You can correct every wish before it is saved.
         </Text>
         <View style={styles.ways}>
           <Button

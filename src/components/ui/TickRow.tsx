@@ -9,7 +9,7 @@ interface Props {
   label: string;
   ticked: boolean;
   onToggle: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A row that a tap ticks and unticks. */
@@ -24,7 +24,7 @@ export function TickRow({ label, ticked, onToggle, children }: Props): ReactElem
       style={styles.row}
     >
       <Icon name={ticked ? 'checkbox' : 'square-outline'} />
-      <View style={styles.words}>{children}</View>
+      {children !== undefined && <View style={styles.words}>{children}</View>}
     </Touchable>
   );
 }

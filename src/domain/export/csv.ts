@@ -1,13 +1,16 @@
 import Papa from 'papaparse';
+import { memoize } from '../memoize';
 import { amountAsText, separatorsOf } from '../money';
 import { PRIORITY_NAMES, STATUS_NAMES } from '../status';
 import type { Steps } from '../steps';
 import type { Wish, Wishlist } from '../types';
-import { EXPORT_COLUMNS, EXPORT_HEADINGS, FORMULA } from './columns';
+import { EXPORT_COLUMNS, EXPORT_HEADINGS, withGuards, type ExportColumn } from './columns';
 
 const ROWS_PER_STEP = 50;
 /** Without it Excel takes the file for the system's old code page. */
 const BYTE_ORDER_MARK = '\ufeff';
+/** Any locale's separator, but for a decimal comma. */
+const NEEDS_QUOTES = /[;\t]|,\D|^'/;
 
 /** Writes the wishes as a spreadsheet in that locale expects them, a few rows at a time. */
 export function* writeCsv(
@@ -19,15 +22,24 @@ export function* writeCsv(
   const listNames = new Map(lists.map(({ id, name }) => [id, name]));
   const delimiter = separatorsOf(locale).decimal === ',' ? ';' : ',';
   const lines = (rows: (string | null | undefined)[][]): string =>
-    `${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA })}\r\n`;
+    `${Papa.unparse(rows, { delimiter, quotes: (cell) => NEEDS_QUOTES.test(cell) })}\r\n`;
 
+  let groups = 0;
+  const nameOfGroup = memoize<string, string>(() => `Group ${(groups += 1)}`);
+
+  function valueOf(wish: Wish, column: ExportColumn): string | number | null | undefined {
+    if (column === 'list') return listNames.get(wish.wishlistId);
+    if (column === 'status') return STATUS_NAMES[wish.status];
+    if (column === 'priority') return PRIORITY_NAMES[wish.priority];
+    if (column === 'quantity') return String(wish.quantity);
+    if (column === 'rivalGroup') return wish.rivalGroup && nameOfGroup(wish.rivalGroup);
+    if (column === 'amountPaid') return wish.paid?.amount;
+    return column === 'paidCurrency' ? wish.paid?.currency : wish[column];
+  }
   const cellsOf = (wish: Wish) =>
     EXPORT_COLUMNS.map((column) => {
-      if (column === 'list') return listNames.get(wish.wishlistId);
-      if (column === 'status') return STATUS_NAMES[wish.status];
-      if (column === 'priority') return PRIORITY_NAMES[wish.priority];
-      const value = column === 'amountPaid' ? wish.paid?.amount : wish[column];
-      return typeof value === 'number' ? amountAsText(value, locale) : value;
+      const value = valueOf(wish, column);
+      return typeof value === 'number' ? amountAsText(value, locale) : value && withGuards(value);
     });
 
   write(BYTE_ORDER_MARK + lines([Object.values(EXPORT_HEADINGS)]));

@@ -1,52 +1,40 @@
-import { statusStamps } from '../status';
+import { fullPriceOf } from '../cost';
 import type { Steps } from '../steps';
 import type { Instant, Wish } from '../types';
-import type { ReadWish } from './types';
+import { newWish } from '../wishes';
+import type { ReadRow } from './types';
 
 export interface Placing {
   now: Instant;
-  /** For wishes whose price names none. */
+  /** For amounts that name none. */
   currency: string;
-  /** The id for the wish with that key. */
-  idOf: (key: number) => string;
+  /** The same id for the same key. */
+  idOf: (key: string) => string;
   /** The id of the list of that name, or of the chosen list for none. */
   listIdFor: (name: string | null) => string;
 }
 
-export function* wishesToStore(read: readonly ReadWish[], placing: Placing): Steps<Wish[]> {
+export function* wishesToStore(rows: readonly ReadRow[], placing: Placing): Steps<Wish[]> {
   const { now, idOf, listIdFor } = placing;
   const wishes: Wish[] = [];
   // A day is taken at noon, which may be still to come.
   const past = (moment: Instant | null): Instant | null => (moment && moment > now ? now : moment);
-  for (const [
-    at,
-    {
-      key,
-      list,
-      fields: { amountPaid, ...fields },
-    },
-  ] of read.entries()) {
-    const stamps = statusStamps(undefined, fields.status, now);
-    const currency = fields.currency ?? placing.currency;
-    const amount = fields.status === 'purchased' ? (amountPaid ?? fields.price) : null;
-    wishes.push({
-      ...fields,
-      id: idOf(key),
-      wishlistId: listIdFor(list),
-      currency,
-      paid: amount === null ? null : { amount, currency },
-      soldOutOn: null,
-      place: null,
-      rivalGroup: null,
-      pendingImageTries: null,
-      pausedAt: past(fields.pausedAt) ?? stamps.pausedAt,
-      purchasedAt: past(fields.purchasedAt) ?? stamps.purchasedAt,
-      imagePath: null,
-      pendingImageUrl: null,
-      // A millisecond apart, so that "newest first" keeps the order of the file.
-      createdAt: past(fields.createdAt) ?? new Date(Date.parse(now) - at).toISOString(),
-      updatedAt: now,
-    });
+  for (const { key, list, fields } of rows) {
+    const { paid, rivalGroup } = fields;
+    const [wishlistId, currency] = [listIdFor(list), fields.currency ?? placing.currency];
+    const priced = { ...fields, currency, id: idOf(key), wishlistId };
+    const given = paid && { amount: paid.amount, currency: paid.currency ?? currency };
+    const wish = newWish(
+      { ...priced, paid: given === undefined ? fullPriceOf(priced) : given },
+      now
+    );
+    wish.rivalGroup = rivalGroup && idOf(`${wishlistId} ${rivalGroup}`);
+    wish.pausedAt &&= past(fields.pausedAt) ?? now;
+    wish.purchasedAt &&= past(fields.purchasedAt) ?? now;
+    // A millisecond apart, so that "newest first" keeps the order of the file.
+    wish.createdAt =
+      past(fields.createdAt) ?? new Date(Date.parse(now) - wishes.length).toISOString();
+    wishes.push(wish);
     yield;
   }
   return wishes;

@@ -1,41 +1,45 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { ImportRefusal } from './types';
 
-export const MOST_BYTES = 10_000_000;
-export const MOST_ROWS = 20_000;
+export const LIST_LIMITS = {
+  bytes: 10_000_000,
+  unpackedBytes: 20_000_000,
+  wishes: 20_000,
+  lines: 100_000,
+  columns: 100,
+  rowLength: 100_000,
+} as const;
 
-export const TOO_MANY_ROWS =
-  'This list has more than 20,000 rows. Split it, and import one part at a time.';
-const NOT_TEXT =
-  "This file isn't UTF-8 text. Save it again as “CSV UTF-8”, or as text with the UTF-8 encoding.";
+const EXCESSES: Record<keyof typeof LIST_LIMITS, string> = {
+  bytes: 'is larger than 10 MB',
+  unpackedBytes: 'unpacks to more than 20 MB',
+  wishes: 'has more than 20,000 wishes',
+  lines: 'has more than 100,000 lines',
+  columns: 'has more than 100 columns',
+  rowLength: 'has a row of more than 100,000 characters',
+};
 
-/** Files that people take for a list, by how they begin. */
-const OTHER_FORMATS: [start: RegExp, message: string][] = [
-  [/^(PK\p{Cc}{2}|\xd0\xcf\p{Cc}\xe0)/u, 'This is a workbook or a document. Save it as CSV first.'],
-  [
-    /^\s*(%PDF|\{\\rtf|<\?xml|<!doctype|<html|(\[\s*)?\{\s*")/i,
-    "This isn't a CSV, TSV, text or Markdown file. Save it as one, or copy the list and paste it.",
-  ],
-];
-
-export function checkSize(size: number): void {
-  if (size > MOST_BYTES) {
-    throw new ImportRefusal(
-      'This list is larger than 10 MB. Split it, and import one part at a time.'
-    );
-  }
+export function checkLimit(limit: keyof typeof LIST_LIMITS, amount: number): void {
+  if (amount <= LIST_LIMITS[limit]) return;
+  throw new ImportRefusal(`This list ${EXCESSES[limit]}. Import a smaller part at a time.`);
 }
 
+export const OTHER_FORMAT =
+  "This isn't an .xlsx workbook, or a CSV, TSV, text or Markdown file. Save it as one, with no password, or copy the list and paste it.";
+const NOT_UTF8 =
+  "This file isn't UTF-8 text. Choose the .xlsx workbook itself, or save it again as “CSV UTF-8” or UTF-8 text.";
+
+/** How the files begin that people take for a list. The first is an old or a locked workbook. */
+const OTHER_START = /^\xd0\xcf|^\s*(%PDF|\{\\rtf|<\?xml|<!doctype|<html|(\[\s*)?\{\s*")/i;
+
 export function textOfFile(bytes: Uint8Array): string {
-  checkSize(bytes.length);
   const start = String.fromCharCode(...bytes.subarray(0, 40));
-  const [, otherFormat] = OTHER_FORMATS.find(([pattern]) => pattern.test(start)) ?? [];
-  if (otherFormat) throw new ImportRefusal(otherFormat);
+  if (OTHER_START.test(start)) throw new ImportRefusal(OTHER_FORMAT);
   // No text has a zero near its start, though UTF-8 allows one.
-  if (start.includes('\0')) throw new ImportRefusal(NOT_TEXT);
+  if (start.includes('\0')) throw new ImportRefusal(NOT_UTF8);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new ImportRefusal(NOT_TEXT);
+    throw new ImportRefusal(NOT_UTF8);
   }
 }

@@ -1,12 +1,10 @@
 import type { Steps } from '../steps';
 import { rowReaderFor } from './rowReader';
-import { skippedRow } from './sheets/rows';
-import type { Ask, Choices, Question, Reading, Source } from './types';
-import { kindOf } from './values/cells';
+import type { Ask, ImportChoices, ImportQuestion, ListReading, ListTable } from './types';
 
-/** The wishes of a source, with its columns as they are now set. */
-export function* readWishes(source: Source, choices: Choices): Steps<Reading> {
-  const questions = new Map<string, Question>();
+/** Every row of a list, with its columns as they are set and its questions as they are answered. */
+export function* readRows(tables: ListTable[], choices: ImportChoices): Steps<ListReading> {
+  const questions = new Map<string, ImportQuestion>();
   const ask: Ask = (id, word) => {
     let question = questions.get(id);
     if (!question) {
@@ -17,22 +15,21 @@ export function* readWishes(source: Source, choices: Choices): Steps<Reading> {
     return question.answer;
   };
 
-  const reading: Reading = { wishes: [], skipped: [...source.skipped], questions: [] };
-  let key = 0;
-  for (const table of source.tables) {
-    const wishOf = yield* rowReaderFor(table, choices, ask);
+  const rows: ListReading['rows'] = [];
+  for (const [at, found] of tables.entries()) {
+    const table = found.rowsAsAnswered
+      ? { ...found, rows: yield* found.rowsAsAnswered(ask) }
+      : found;
+    const read = yield* rowReaderFor(table, choices, ask);
+    let part = 0;
     for (const row of table.rows) {
-      const wish = wishOf(row);
-      key += 1;
-      if (wish) reading.wishes.push({ key, line: row.line, ...wish });
-      // A sheet's unused rows often hold an unticked box.
-      else if (row.cells.some((cell) => !['empty', 'mark'].includes(kindOf(cell)))) {
-        reading.skipped.push(skippedRow(row, 'No name or link'));
-      }
+      // A line of links holds several wishes.
+      part = row.line === rows.at(-1)?.line ? part + 1 : 0;
+      rows.push(read(row, `${at} ${row.line} ${part}`));
       yield;
     }
   }
-  if (source.tables.length > 1) reading.wishes.sort((a, b) => a.line - b.line);
-  reading.skipped.sort((a, b) => a.line - b.line);
-  return { ...reading, questions: [...questions.values()] };
+  // Each sheet of a workbook counts its rows afresh.
+  if (!tables[0]?.list) rows.sort((a, b) => a.line - b.line);
+  return { rows, questions: [...questions.values()] };
 }

@@ -1,25 +1,28 @@
-import { FORMULA } from '../export/columns';
+import { EXPORT_HEADINGS, withoutGuards, type ExportColumn } from '../export/columns';
 import { LIMITS } from '../limits';
-import { strengthOf } from './sheets/columns';
-import type { Field, Row, Table } from './types';
+import type { ColumnField, ListRow, ListTable } from './types';
 import { isBlank, isLinkCell } from './values/cells';
+import { strengthOf } from './values/headings';
 import { CUT, piecesOf, plainOf } from './values/markup';
 import { currenciesInHeading } from './values/prices';
 
 const MARKUP = /[[<*~`]|&#?\w+;|:\/\/|^=HYPERLINK/i;
+const UNREMARKED: ColumnField[] = ['extra', 'status', 'priority'];
 
-export interface Place {
+interface ColumnPlace {
   at: number;
   heading: string;
   /** What the heading's sign or code can mean. */
   currencies: readonly string[];
 }
 
-/** The columns that feed each field, in the order in which they are tried. */
-export type Places = Partial<Record<Field, Place[]>>;
+type ReadCell<Value> = (text: string, place: ColumnPlace) => Value | undefined | null;
 
-export function placesIn({ columns }: Table): Places {
-  const places: Places = {};
+/** The columns that feed each field, in the order in which they are tried. */
+type ColumnPlaces = Partial<Record<ColumnField, ColumnPlace[]>>;
+
+export function placesIn({ columns }: ListTable): ColumnPlaces {
+  const places: ColumnPlaces = {};
   for (const [at, { heading, field }] of columns.entries()) {
     (places[field] ??= []).push({ at, heading, currencies: currenciesInHeading(heading) });
   }
@@ -39,21 +42,21 @@ export class RowCells {
   struck = false;
 
   constructor(
-    private readonly row: Row,
-    private readonly kind: Table['kind'],
-    private readonly places: Places
+    private readonly row: ListRow,
+    private readonly kind: ListTable['kind'],
+    private readonly places: ColumnPlaces
   ) {}
 
-  private textAt(at: number, field: Field): string {
+  private textAt(at: number, field: ColumnField): string {
     const written = this.row.cells[at];
     if (!written) return '';
     const cell = written.trim();
-    if (this.kind === 'export') return cell[0] === "'" && FORMULA.test(cell) ? cell.slice(1) : cell;
+    if (this.kind === 'export') return withoutGuards(cell);
     if (isBlank(cell)) return '';
     // Exports write ="0123" to keep a number's leading zero.
     if (cell.startsWith('="') && cell.endsWith('"')) return cell.slice(2, -1);
     const isPlain =
-      this.kind === 'lines' ||
+      this.kind === 'note' ||
       cell.length > LIMITS.link ||
       (field === 'url' && isLinkCell(cell) && !cell.includes(' ')) ||
       !MARKUP.test(cell);
@@ -71,41 +74,29 @@ export class RowCells {
     return first;
   }
 
-  /** The first value that the field's columns give. `fault` is the remark on text that gives none. */
-  take<Value>(
-    field: Field,
-    read: (text: string, place: Place) => Value | undefined | null,
-    fault?: string
-  ): Value | null {
-    const places = this.places[field];
-    if (!places) return null;
-    let value: Value | null = null;
-    for (const place of places) {
-      const text = this.textAt(place.at, field);
-      if (text === '') continue;
-      if (value !== null) this.keep(this.extras, text, place);
-      else if ((value = read(text, place) ?? null) === null) {
-        this.keep(fault ? this.unfit : this.extras, text, place);
-        if (fault) this.remarks.push(fault);
-      }
-    }
-    return value;
-  }
-
-  /** The values of all the field's columns. */
-  every<Value>(field: Field, read: (text: string, place: Place) => Value | undefined): Value[] {
+  /** The values of all the field's columns. Text that gives none is kept for the notes. */
+  every<Value>(field: ColumnField, read: ReadCell<Value>, most = Infinity): Value[] {
     const values: Value[] = [];
     for (const place of this.places[field] ?? []) {
       const text = this.textAt(place.at, field);
       if (text === '') continue;
-      const value = read(text, place);
-      if (value === undefined) this.keep(this.extras, text, place);
-      else values.push(value);
+      const value = values.length < most ? read(text, place) : undefined;
+      if (value !== undefined && value !== null) values.push(value);
+      else if (values.length > 0 || UNREMARKED.includes(field)) this.keep(this.extras, text, place);
+      else {
+        this.keep(this.unfit, text, place);
+        const label = place.heading || EXPORT_HEADINGS[field as ExportColumn];
+        this.remarks.push(`“${label}” doesn't fit its field, and goes to the notes`);
+      }
     }
     return values;
   }
 
-  keep(among: string[], text: string, { heading }: Place): void {
+  take<Value>(field: ColumnField, read: ReadCell<Value>): Value | null {
+    return this.places[field] ? (this.every(field, read, 1)[0] ?? null) : null;
+  }
+
+  keep(among: string[], text: string, { heading }: ColumnPlace): void {
     among.push(heading ? `${heading}: ${text}` : text);
   }
 }

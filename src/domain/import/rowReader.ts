@@ -1,61 +1,60 @@
 import { cutAtWord } from '../cutAtWord';
-import { dateOf } from '../dates';
+import { dateOf, isDay } from '../dates';
 import { LIMITS } from '../limits';
 import { memoize } from '../memoize';
+import { nameFromLink } from '../nameFromLink';
 import type { Steps } from '../steps';
-import { withoutPiledMarks } from '../text';
+import { toAsciiDigits, withoutPiledMarks } from '../text';
 import type { Instant } from '../types';
 import { placesIn, RowCells } from './rowCells';
-import { strengthOf } from './sheets/columns';
+import { REASONS, writtenOf } from './sheets/rows';
 import { isTitle } from './text/wording';
-import type { Ask, Choices, Field, ReadFields, ReadWish, Row, Table } from './types';
+import type {
+  Ask,
+  ColumnField,
+  ImportChoices,
+  ListRow,
+  ListTable,
+  ReadFields,
+  ReadRow,
+} from './types';
 import { fitted, isPicture, linkInCell, tidied } from './values/cells';
 import { dateReaderFor } from './values/dates';
 import { priorityNamed, priorityReaderFor, statusInCell, statusNamed } from './values/marks';
-import { nameFromLink } from '../nameFromLink';
 import { priceReaderFor } from './values/prices';
 import { currenciesNamedBy } from './values/writtenPrice';
 
-const AMOUNTS: Field[] = ['price', 'priceComfort', 'amountPaid'];
-const DATES: Field[] = ['targetDate', 'decisionDate', 'createdAt', 'purchasedAt', 'pausedAt'];
+const AMOUNTS: ColumnField[] = ['price', 'priceComfort', 'amountPaid'];
+const DATES: ColumnField[] = ['targetDate', 'decisionDate', 'createdAt', 'purchasedAt', 'pausedAt'];
 const INSTANT = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const NO_CURRENCIES: readonly string[] = [];
+const QUANTITY = /^[x×]? ?([1-9]\d{0,2})(?:[.,]00?)? ?(?:[x×]|pcs?|st(?:ü?c?k)?)?\.?$/i;
 
-const REMARKS = {
-  price: "Couldn't read its price, which goes to the notes",
-  amount: "An amount that isn't in its price's currency goes to the notes",
-  currency: "Couldn't read its currency, which goes to the notes",
-  link: "Its link isn't a web link, and goes to the notes",
-  date: "Couldn't read a date, which goes to the notes",
-  name: 'Its name is shortened, and whole in the notes',
-  notes: 'Its notes are cut at 2,000 characters',
-};
+const quantityIn = (cell: string): number | null =>
+  Number(QUANTITY.exec(toAsciiDigits(cell))?.[1]) || null;
 
 function noteOf(parts: string[], remarks: string[]): string | null {
   if (parts.length === 0) return null;
   const whole = withoutPiledMarks(parts.join('\n'));
   const note = cutAtWord(whole, LIMITS.note);
-  if (note !== whole) remarks.push(REMARKS.notes);
+  if (note !== whole) remarks.push('Its notes are cut at 2,000 characters');
   return note.trim() || null;
 }
 
 /** What a heading above some rows says of them: "Bought", "Must have", or else their category. */
-function meaningOfSection(
-  section: string
-): Partial<Pick<ReadFields, 'status' | 'priority' | 'category'>> {
+function meaningOfSection(section: string): Partial<ReadFields> {
   const [status, priority] = [statusNamed(section), priorityNamed(section)];
   if (status || priority || isTitle(section)) return { status, priority };
   return { category: fitted(section, LIMITS.detail) };
 }
 
-/** Looks through the table, then makes a wish of any row that has a name or a link. */
+/** Looks through the table, then makes a wish of any row. */
 export function* rowReaderFor(
-  table: Table,
-  choices: Choices,
+  table: ListTable,
+  choices: ImportChoices,
   ask: Ask
-): Steps<(row: Row) => Omit<ReadWish, 'key' | 'line'> | null> {
+): Steps<(row: ListRow, key: string) => ReadRow> {
   const places = placesIn(table);
-  function* cellsOf(fields: Field[]): Steps<string[]> {
+  function* cellsOf(fields: ColumnField[]): Steps<string[]> {
     const distinct = new Set<string>();
     for (const { at } of fields.flatMap((field) => places[field] ?? [])) {
       for (const { cells } of table.rows) distinct.add(cells[at]?.trim() ?? '');
@@ -67,97 +66,103 @@ export function* rowReaderFor(
   const dayIn = dateReaderFor(yield* cellsOf(DATES), choices.locale, ask);
   const priorityIn = priorityReaderFor(yield* cellsOf(['priority']), ask);
   const statusUnder = memoize((heading: string) =>
-    memoize((cell: string) => statusInCell(cell, strengthOf(heading) < 9))
+    memoize((cell: string) => statusInCell(cell, heading))
   );
   const detailIn = memoize((cell: string) => fitted(cell, LIMITS.detail));
   const listIn = memoize((cell: string) => fitted(cell, LIMITS.listName));
   const sectionMeans = memoize(meaningOfSection);
   const noonOf = memoize((day: string) => dateOf(day).toISOString());
+  const isRealDay = memoize(isDay);
   const momentIn = (cell: string): Instant | undefined => {
-    if (INSTANT.test(cell) && !Number.isNaN(Date.parse(cell))) return cell;
+    if (INSTANT.test(cell) && isRealDay(cell.slice(0, 10))) return cell;
     const day = dayIn(cell);
-    return day && noonOf(day);
+    return day && day <= choices.today ? noonOf(day) : undefined;
   };
   const currenciesIn = (cell: string) =>
     currenciesNamedBy(cell).length > 0 ? currenciesNamedBy(cell) : null;
 
-  return (row) => {
+  return (row, key) => {
     const cells = new RowCells(row, table.kind, places);
     const { unfit, extras, remarks, links } = cells;
-    const written = cells.take('name', tidied) || null;
-    const linked = cells.take('url', linkInCell, REMARKS.link);
+    if (row.remark) remarks.push(row.remark);
+    const ownName = cells.take('name', tidied) || null;
+    const linked = cells.take('url', linkInCell);
 
-    const named = cells.take('currency', currenciesIn, REMARKS.currency) ?? NO_CURRENCIES;
+    const named = cells.take('currency', currenciesIn);
     let currency: string | null = null;
-    const amountOf = (field: Field): number | null =>
-      cells.take(
-        field,
-        (text, place) => {
-          const price = priceIn(
-            text,
-            currency ? [currency] : named.length > 0 ? named : place.currencies
-          );
-          if (!price || (currency && price.currency !== currency)) return null;
-          currency = price.currency;
-          if (price.saysMore) cells.keep(unfit, text, place);
-          return price.amount;
-        },
-        field === 'price' ? REMARKS.price : REMARKS.amount
-      );
-    const price = amountOf('price');
-    const priceComfort = amountOf('priceComfort');
-    const amountPaid = amountOf('amountPaid');
+    const amountOf = (field: 'price' | 'priceComfort'): number | null =>
+      cells.take(field, (text, place) => {
+        const price = priceIn(text, currency ? [currency] : (named ?? place.currencies));
+        if (!price || (currency && price.currency !== currency)) return null;
+        currency = price.currency;
+        if (price.saysMore) cells.keep(unfit, text, place);
+        return price.amount;
+      });
+    const [price, priceComfort] = [amountOf('price'), amountOf('priceComfort')];
+    const paidIn = cells.take('paidCurrency', currenciesIn) ?? named;
 
     const section = row.section ? sectionMeans(row.section) : {};
-    const purchasedAt = cells.take('purchasedAt', momentIn, REMARKS.date);
-    const pausedAt = cells.take('pausedAt', momentIn, REMARKS.date);
     // "To read" beside "Owned: yes" is Purchased.
     const statuses = cells.every('status', (text, { heading }) => statusUnder(heading)(text));
-    const said = statuses.find((each) => each !== 'wanted') ?? statuses[0];
-    const status = cells.struck
+    const said = cells.struck
       ? 'purchased'
-      : (said ?? (purchasedAt ? 'purchased' : (section.status ?? 'wanted')));
+      : (statuses.find((each) => each !== 'wanted') ?? statuses[0]);
+    // Beside any other status, what tells of a purchase goes to the notes.
+    const mayBeBought = (said ?? 'purchased') === 'purchased';
+    const purchasedAt = cells.take('purchasedAt', (text) => (mayBeBought ? momentIn(text) : null));
+    const paid = cells.take('amountPaid', (text, place) =>
+      mayBeBought ? priceIn(text, paidIn ?? place.currencies) : null
+    );
+    const status =
+      said ?? (purchasedAt || paid?.amount ? 'purchased' : (section.status ?? 'wanted'));
     const notes = cells.every('notes', String);
-    const why = cells.every('whyIWantIt', String);
     cells.take('extra', () => null);
 
     const url = linked ?? links.find((link) => !isPicture(link)) ?? null;
-    if (written === null && url === null) return null;
-    const name = written === null ? nameFromLink(url as string) : cutAtWord(written, LIMITS.name);
-    if (written !== null && name !== written) {
-      unfit.unshift(written);
-      remarks.push(REMARKS.name);
+    const written = writtenOf(row);
+    const wholeName =
+      ownName ?? (url ? nameFromLink(url) : tidied(written.slice(0, LIMITS.typed)) || '?');
+    const name = cutAtWord(wholeName, LIMITS.name);
+    if (name !== wholeName) {
+      unfit.unshift(wholeName);
+      remarks.push('Its name is shortened, and whole in the notes');
     }
     const fields: ReadFields = {
       name,
       url,
       price,
-      quantity: 1,
-      currency: currency ?? named[0] ?? null,
+      quantity: cells.take('quantity', quantityIn) ?? 1,
+      currency: currency ?? named?.[0] ?? null,
       brand: cells.take('brand', detailIn),
       size: cells.take('size', detailIn),
       color: cells.take('color', detailIn),
       category: cells.take('category', detailIn) ?? section.category ?? null,
-      targetDate: cells.take('targetDate', dayIn, REMARKS.date),
-      decisionDate: cells.take('decisionDate', dayIn, REMARKS.date),
+      targetDate: cells.take('targetDate', dayIn),
+      decisionDate: cells.take('decisionDate', dayIn),
+      soldOutOn: cells.take('soldOutOn', dayIn),
       priority: cells.take('priority', priorityIn) ?? section.priority ?? 2,
       priceComfort,
       status,
-      pausedAt: status === 'paused' ? pausedAt : null,
-      purchasedAt: status === 'purchased' ? purchasedAt : null,
-      amountPaid: status === 'purchased' ? amountPaid : null,
-      whyIWantIt: noteOf(why, remarks),
+      pausedAt: cells.take('pausedAt', momentIn),
+      purchasedAt,
+      // Only a file with a column for its currency knows of an amount that is not given.
+      paid: paid ?? (places.paidCurrency ? null : undefined),
+      rivalGroup: cells.take('rivalGroup', String),
+      whyIWantIt: noteOf(cells.every('whyIWantIt', String), remarks),
       notes: null,
       source:
         cells.take('source', (text) => (text === 'link' ? 'link' : 'manual')) ??
         (url ? 'link' : 'manual'),
-      createdAt: cells.take('createdAt', momentIn, REMARKS.date),
+      createdAt: cells.take('createdAt', momentIn),
     };
     for (const link of links) {
       if (link !== url && ![...notes, ...extras].some((text) => text.includes(link)))
         unfit.push(link);
     }
     fields.notes = noteOf(notes.concat(unfit, choices.keepExtras ? extras : []), remarks);
-    return { list: cells.take('list', listIn), fields, remarks };
+    const list = cells.take('list', listIn) ?? table.list ?? null;
+    const reason = row.reason ?? (ownName || url ? undefined : REASONS.nameless);
+    const namedFromLink = ownName === null && url !== null;
+    return { key, line: row.line, written, reason, list, fields, namedFromLink, remarks };
   };
 }

@@ -1,58 +1,65 @@
+import { groupBy } from '../groupBy';
+import { LIMITS } from '../limits';
 import type { Steps } from '../steps';
-import { checkSize, MOST_ROWS, TOO_MANY_ROWS } from './intake';
+import { checkLimit } from './intake';
 import { findDelimiter } from './sheets/delimiter';
 import { readRecords } from './sheets/records';
+import { REASONS } from './sheets/rows';
 import { tablesOfGrid } from './sheets/sheet';
-import { tableOfLines } from './text/notes';
+import { sheetsOfWorkbook, type WorkbookParts } from './sheets/workbook';
+import { tableOfNote } from './text/notes';
 import { outlineOf } from './text/outline';
-import { ImportRefusal, type Skipped, type Source, type Table } from './types';
+import { ImportRefusal, type ListTable, type ParsedList } from './types';
+import { fitted } from './values/cells';
 
 /** Excel's way to name the delimiter, on a line before the table. */
 const NAMED_DELIMITER = /^"?sep=([,;|\t])"?[,;\t]*(?=\n)/i;
 const QUOTED_LINE = /^"(.*)"$/gm;
 
-/** Tables with the same columns, as under each heading of a Markdown page, are one. */
-function merged(tables: Table[]): Table[] {
-  const byColumns = new Map<string, Table>();
-  for (const table of tables.filter(({ rows }) => rows.length > 0)) {
-    const key = JSON.stringify(table.columns);
-    const same = byColumns.get(key);
-    if (same) for (const row of table.rows) same.rows.push(row);
-    else byColumns.set(key, table);
+function listOf(found: ListTable[], fileName: string): ParsedList {
+  // Tables with the same columns, as under each heading of a Markdown page, are one.
+  const alike = groupBy(found, ({ columns, list }) => JSON.stringify([columns, list]));
+  const tables = [...alike.values()]
+    .map((same) => ({ ...(same[0] as ListTable), rows: same.flatMap(({ rows }) => rows) }))
+    .filter(({ rows }) => rows.length > 0);
+  const rows = tables.flatMap((table) => table.rows);
+  checkLimit('wishes', rows.filter(({ reason }) => !reason).length);
+  if (rows.every(({ reason }) => reason === REASONS.header)) {
+    throw new ImportRefusal('No wishes were found. Put each on a line or in a row of its own.');
   }
-  return [...byColumns.values()];
+  const title = rows.find(({ reason }) => reason === REASONS.title);
+  const name =
+    (title && (title.cells[0] ?? title.written)) ??
+    fileName.replace(/^.*\/|\.\w+$/g, '').replace(/_/g, ' ');
+  return { tables, name: fitted(name, LIMITS.listName) ?? 'Imported wishes' };
 }
 
-function* tablesOfText(text: string, skipped: Skipped[]): Steps<Table[]> {
-  const outline = yield* outlineOf(text, skipped);
-  const tables: Table[] = [];
-  for (const grid of outline.grids) tables.push(...(yield* tablesOfGrid(grid, '|', skipped, true)));
-  return [...tables, yield* tableOfLines(outline, skipped)];
-}
-
-/** Finds the wishes' rows in a CSV, TSV, Markdown or plain text. The file's name is only a hint. */
-export function* findSource(written: string, fileName = ''): Steps<Source> {
-  checkSize(written.length);
+/** Finds the rows of a CSV, TSV, Markdown or plain text. The file's name is only a hint. */
+export function* parseText(written: string, fileName = ''): Steps<ParsedList> {
+  checkLimit('bytes', written.length);
   const unified = written.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
   const [declaration = '', declared] = NAMED_DELIMITER.exec(unified) ?? [];
   const text = unified.slice(declaration.length);
   yield;
   const namedTable = /\.[ct]sv$/i.test(fileName);
   const delimiter = declared ?? (yield* findDelimiter(text, namedTable));
-
-  const skipped: Skipped[] = [];
-  const unquoted = (): string =>
-    text.replace(QUOTED_LINE, (_, cell: string) => cell.replace(/""/g, '"'));
-  const tables = merged(
-    delimiter === undefined
-      ? yield* tablesOfText(namedTable ? unquoted() : text, skipped)
-      : yield* tablesOfGrid(yield* readRecords(text, delimiter), delimiter, skipped)
+  if (delimiter !== undefined) {
+    return listOf(yield* tablesOfGrid(yield* readRecords(text, delimiter), delimiter), fileName);
+  }
+  const outline = yield* outlineOf(
+    namedTable ? text.replace(QUOTED_LINE, (_, cell: string) => cell.replace(/""/g, '"')) : text
   );
-  if (tables.reduce((count, { rows }) => count + rows.length, 0) > MOST_ROWS) {
-    throw new ImportRefusal(TOO_MANY_ROWS);
+  const tables: ListTable[] = [];
+  for (const grid of outline.grids) tables.push(...(yield* tablesOfGrid(grid, 'markdown')));
+  return listOf([...tables, yield* tableOfNote(outline)], fileName);
+}
+
+export function* parseWorkbook(parts: WorkbookParts, fileName: string): Steps<ParsedList> {
+  const sheets = yield* sheetsOfWorkbook(parts);
+  const tables: ListTable[] = [];
+  for (const [name, grid] of sheets) {
+    const list = (sheets.size > 1 && fitted(name, LIMITS.listName)) || undefined;
+    for (const table of yield* tablesOfGrid(grid, 'workbook')) tables.push({ ...table, list });
   }
-  if (tables.length === 0) {
-    throw new ImportRefusal('No wishes were found. Put each on a line or in a row of its own.');
-  }
-  return { tables, skipped };
+  return listOf(tables, fileName);
 }

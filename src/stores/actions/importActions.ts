@@ -1,27 +1,42 @@
-import { wishesToStore, type Placing } from '@/domain/import/batch';
+import type { Change } from '@/domain/changes';
+import { dayOf } from '@/domain/dates';
+import { wishesToStore } from '@/domain/import/batch';
 import { changesFromPage } from '@/domain/import/loadedDetails';
-import type { ReadWish } from '@/domain/import/types';
+import type { ReadRow } from '@/domain/import/types';
 import { listNamed } from '@/domain/lists';
 import { memoize } from '@/domain/memoize';
-import type { Linked } from '@/domain/priceCheck';
+import type { Linked, PageFailure } from '@/domain/priceCheck';
 import { valuesInUse } from '@/domain/suggestions';
 import type { Wishlist } from '@/domain/types';
 import { loadPages } from '@/services/pageQueue';
 import { runInSlices } from '@/services/runInSlices';
-import type { Change } from '@/domain/changes';
+import { newId } from '@/services/storage/ids';
 import { changeLibrary } from '../library/changeLibrary';
 import { allLists, allWishes } from '../library/libraryStore';
 import { newList } from './listActions';
 import { changeWishes } from './wishActions';
 
 /** A list of the user's, or the name for a new one. */
-export type Target = Pick<Wishlist, 'name'> & { id?: string };
+export type ImportTarget = Pick<Wishlist, 'name'> & { id?: string };
 
-/** One batch, with the lists that it needs. Wishes that name no list go to the target. */
+/** What all the tries at one import have made. A second try replaces the wishes of the first. */
+export interface ImportRun {
+  idsByKey: Map<string, string>;
+  listIds: Set<string>;
+  /** By id, the names that were taken from links. */
+  madeUpNames: Map<string, string>;
+}
+
+export function newImportRun(): ImportRun {
+  return { idsByKey: new Map(), listIds: new Set(), madeUpNames: new Map() };
+}
+
+/** One batch, with the lists that it needs. Rows that name no list go to the target. */
 export async function importWishes(
-  read: readonly ReadWish[],
-  target: Target,
-  placing: Pick<Placing, 'currency' | 'idOf'>
+  rows: readonly ReadRow[],
+  target: ImportTarget,
+  currency: string,
+  { idsByKey, listIds, madeUpNames }: ImportRun
 ): Promise<Change> {
   const now = new Date().toISOString();
   const putLists: Wishlist[] = [];
@@ -33,8 +48,31 @@ export async function importWishes(
   });
   const listIdFor = (name: string | null): string =>
     (name === null && target.id) || idOfListNamed(name ?? target.name);
-  const putWishes = await runInSlices(wishesToStore(read, { ...placing, now, listIdFor }));
+  const idOf = (key: string): string =>
+    idsByKey.get(key) ?? (idsByKey.set(key, newId()).get(key) as string);
+
+  const putWishes = await runInSlices(wishesToStore(rows, { now, currency, idOf, listIdFor }));
+  for (const { id } of putLists) listIds.add(id);
+  madeUpNames.clear();
+  for (const row of rows) if (row.namedFromLink) madeUpNames.set(idOf(row.key), row.fields.name);
   return changeLibrary(() => ({ putLists, putWishes }), { broughtIn: true });
+}
+
+/** Removes the import's wishes, whatever their pages have added, and the lists made only for them. */
+export function takeImportBack({ idsByKey, listIds }: ImportRun): Promise<Change> {
+  return changeLibrary(({ lists, wishes, wishById }) => {
+    const own = new Set(idsByKey.values());
+    const inUse = new Set(wishes.map(({ id, wishlistId }) => !own.has(id) && wishlistId));
+    return {
+      removeWishes: [...own].filter((id) => wishById.has(id)),
+      removeLists: lists.map(({ id }) => id).filter((id) => listIds.has(id) && !inUse.has(id)),
+    };
+  });
+}
+
+export interface LoadedDetails {
+  loaded: number;
+  failed: { wish: Linked; failure: PageFailure }[];
 }
 
 /**
@@ -43,19 +81,28 @@ export async function importWishes(
  */
 export async function loadImportedDetails(
   wishes: readonly Linked[],
-  stop: AbortController,
-  onPage: (loaded: boolean) => void
-): Promise<void> {
-  const categories = valuesInUse(allWishes(), 'category');
+  { madeUpNames }: ImportRun,
+  signal: AbortSignal,
+  onProgress: (asked: number) => void
+): Promise<LoadedDetails> {
+  const known = { categories: valuesInUse(allWishes(), 'category'), today: dayOf(new Date()) };
+  const stop = new AbortController();
+  signal.addEventListener('abort', () => stop.abort());
   const saves: Promise<unknown>[] = [];
-  await loadPages(wishes, stop.signal, ({ id, url }, { details }) => {
-    onPage(details !== null);
-    if (details === null) return;
-    const save = changeWishes([id], (wish) =>
-      wish.url === url ? changesFromPage(wish, details, categories) : null
-    );
-    save.catch(() => stop.abort());
-    saves.push(save);
+  const failed: LoadedDetails['failed'] = [];
+  await loadPages(wishes, stop.signal, (wish, outcome) => {
+    const { details } = outcome;
+    if (details === null) failed.push({ wish, failure: outcome.failure });
+    else {
+      const own = { ...known, madeUpName: madeUpNames.get(wish.id) };
+      const save = changeWishes([wish.id], (now) =>
+        now.url === wish.url ? changesFromPage(now, details, own) : null
+      );
+      save.catch(() => stop.abort());
+      saves.push(save);
+    }
+    onProgress(saves.length + failed.length);
   });
   await Promise.all(saves);
+  return { loaded: saves.length, failed };
 }

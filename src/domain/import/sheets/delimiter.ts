@@ -8,6 +8,8 @@ import { commonest } from './rows';
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_LINES = 40;
 const SAMPLE_CHARACTERS = 30_000;
+/** As in "Lampe, 18,75 €": where one comma is part of a price, the line is a note's. */
+const COMMA_IN_PRICE = /, [^\d,]{0,4}[\d.]+,\d{2,3}\b|\d,\d{2,3} ?\p{Sc}(?!\d)/u;
 
 /** The one comma of "Lamp - $1,299" or of a link separates nothing. */
 function holdsValue(cells: string[], delimiter: string): boolean {
@@ -35,7 +37,12 @@ function* tableScore(sample: string, delimiter: string, namedTable: boolean): St
   // Prose has commas too, so those need a price or a link between them, or three even columns.
   const isRegular =
     delimiter !== ',' || valued >= 0.6 || (even === 1 && width > 2 && rows.length > 2);
-  const isTable = isHeaded || isNamed || (rows.length > 1 && share >= 0.75 && isRegular);
+  const withCents = split.filter(
+    ({ cells }) => cells.length < 5 && COMMA_IN_PRICE.test(cells.join())
+  );
+  const isNote = delimiter === ',' && !sample.includes('"') && 2 * withCents.length > rows.length;
+  const isTable =
+    isHeaded || (!isNote && (isNamed || (rows.length > 1 && share >= 0.75 && isRegular)));
   return isTable
     ? Math.min(headings, 4) + even + share + valued / 2 + (delimiter === ',' ? 0 : 0.6)
     : 0;
@@ -47,7 +54,8 @@ export function* findDelimiter(text: string, namedTable: boolean): Steps<string 
     .slice(0, SAMPLE_CHARACTERS)
     .split('\n')
     .filter((line) => line.trim() !== '')
-    .slice(0, SAMPLE_LINES);
+    .slice(0, SAMPLE_LINES)
+    .map((line) => line.slice(0, SAMPLE_CHARACTERS / 10));
   if (lines.some((line) => TABLE_RULE.test(line))) return undefined;
   const marked = lines.filter((line) => BULLET.test(line.trim()) || /^#+ /.test(line)).length;
   const [first] = yield* readRecords(lines[0] ?? '', ',');

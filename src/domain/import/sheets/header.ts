@@ -1,5 +1,5 @@
-import type { Row } from '../types';
-import { isBlank, kindOf } from '../values/cells';
+import type { ListRow } from '../types';
+import { isBlank, cellKindOf } from '../values/cells';
 import { meaningOf, wholeMeaningOf } from '../values/headings';
 import { commonest, filledCells } from './rows';
 
@@ -9,10 +9,10 @@ const MOST_CELLS = 100;
 const VALUES = ['link', 'picture', 'money', 'number', 'date'];
 const STANDS_FOR_PRICE = /^\s*(tb[acd]|free|unknown|varies)\s*$/i;
 
-export const isValue = (cell = ''): boolean => VALUES.includes(kindOf(cell));
+export const isValue = (cell = ''): boolean => VALUES.includes(cellKindOf(cell));
 
 /** How many of a row's cells are known headings. None, if it holds what only a wish's row does. */
-export function headingsIn(row: Row): number {
+export function headingsIn(row: ListRow): number {
   const cells = filledCells(row).slice(0, MOST_CELLS);
   const whole = cells.filter(wholeMeaningOf).length;
   if (whole === 0 || whole < 3 * cells.filter(isValue).length) return 0;
@@ -21,10 +21,10 @@ export function headingsIn(row: Row): number {
 }
 
 /** Words above a column of links or numbers are a header in any language. */
-function standsOut(row: Row, below: Row[]): boolean {
+function standsOut(row: ListRow, below: ListRow[]): boolean {
   if (row.cells.some(isValue)) return false;
   return row.cells.some((cell, at) => {
-    if (kindOf(cell) !== 'text' || STANDS_FOR_PRICE.test(cell)) return false;
+    if (cellKindOf(cell) !== 'text' || STANDS_FOR_PRICE.test(cell)) return false;
     const column = below
       .map(({ cells }) => cells[at]?.trim() ?? '')
       .filter((each) => !isBlank(each));
@@ -33,7 +33,7 @@ function standsOut(row: Row, below: Row[]): boolean {
 }
 
 /** The first row of several known headings, unless wishes stand above it. */
-function findKnownHeader(top: Row[]): number {
+function findKnownHeader(top: ListRow[]): number {
   const known = top.map(headingsIn);
   const most = Math.max(...known);
   const at = known.findIndex((count) => count >= Math.max(2, most / 2));
@@ -44,7 +44,7 @@ function findKnownHeader(top: Row[]): number {
 }
 
 /** The index of the header, or -1. */
-export function findHeader(rows: Row[]): number {
+export function findHeader(rows: ListRow[]): number {
   const top = rows.slice(0, ROWS_ABOVE_HEADER);
   const known = findKnownHeader(top);
   if (known >= 0) return known;
@@ -65,7 +65,7 @@ export function findHeader(rows: Row[]): number {
 }
 
 /** A further table's header: after a gap or a title, and mostly of known headings. */
-export function isLaterHeader(row: Row, above: Row): boolean {
+export function isLaterHeader(row: ListRow, above: ListRow): boolean {
   const followsGap = row.line > above.line + 1 || !above.cells[1];
   if (!followsGap || /\d/.test(row.cells.join())) return false;
   const cells = filledCells(row);

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { memoize } from '../../memoize';
 import type { Steps } from '../../steps';
-import { MOST_ROWS, TOO_MANY_ROWS } from '../intake';
-import { ImportRefusal, type Row } from '../types';
+import { checkLimit } from '../intake';
+import type { ListRow } from '../types';
 
 const CHARACTERS_PER_STEP = 16_000;
 
@@ -27,7 +27,11 @@ const quotedCell = memoize((delimiter: string) => {
  */
 function* wellQuotedRuns(text: string, delimiter: string): Generator<string> {
   const pattern = quotedCell(delimiter);
-  const lineEndAfter = (at: number): number => text.indexOf('\n', at) + 1 || text.length;
+  const lineEndAfter = (at: number): number => {
+    const end = text.indexOf('\n', at) + 1 || text.length;
+    checkLimit('rowLength', end - at);
+    return end;
+  };
   let copied = 0;
   let quote = text.indexOf('"');
   while (copied < text.length) {
@@ -49,16 +53,15 @@ function* wellQuotedRuns(text: string, delimiter: string): Generator<string> {
 }
 
 /** The records of delimited text whose lines end in \n, without the empty ones. */
-export function* readRecords(text: string, delimiter: string): Steps<Row[]> {
-  const rows: Row[] = [];
+export function* readRecords(text: string, delimiter: string): Steps<ListRow[]> {
+  const rows: ListRow[] = [];
   let line = 0;
   for (const run of wellQuotedRuns(text, delimiter)) {
     for (const cells of Papa.parse<string[]>(run, { delimiter, newline: '\n' }).data) {
       line += 1;
       if (cells.some((cell) => cell.trim() !== '')) rows.push({ line, cells });
     }
-    // The header is no row of the list.
-    if (rows.length > MOST_ROWS + 1) throw new ImportRefusal(TOO_MANY_ROWS);
+    checkLimit('lines', rows.length);
     yield;
   }
   return rows;

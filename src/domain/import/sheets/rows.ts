@@ -1,22 +1,30 @@
-import type { Row, Skipped } from '../types';
+import { groupBy } from '../../groupBy';
+import type { ListRow } from '../types';
 
 const SAMPLE_ROWS = 60;
 
-export const filledCells = ({ cells }: Row): string[] =>
+/** Why a row starts unticked. */
+export const REASONS = {
+  title: 'The title',
+  header: "The columns' headings",
+  heading: 'A heading',
+  remark: 'Reads as a remark',
+  sum: 'A sum',
+  nameless: 'No name or link',
+  hidden: 'Markup, or hidden on the page',
+  long: 'Longer than 12,000 characters',
+};
+
+export const filledCells = ({ cells }: ListRow): string[] =>
   cells.map((cell) => cell.trim()).filter(Boolean);
 
-export function skippedRow(row: Row, reason: string): Skipped {
-  return { line: row.line, text: filledCells(row).join(', '), reason };
-}
+export const writtenOf = (row: ListRow): string => row.written ?? filledCells(row).join(', ');
 
 /** Rows from all over the table. */
-export function sampleOf(rows: Row[]): Row[] {
+export function sampleOf(rows: ListRow[]): ListRow[] {
   const gap = Math.ceil(rows.length / SAMPLE_ROWS);
   return rows.filter((_, at) => at % gap === 0);
 }
 
-export function commonest<Value>(values: Value[]): Value | undefined {
-  const counts = new Map<Value, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0];
-}
+export const commonest = <Value>(values: Value[]): Value | undefined =>
+  [...groupBy(values, (value) => value)].sort((a, b) => b[1].length - a[1].length)[0]?.[0];

@@ -1,46 +1,51 @@
-// Cuts a grid of cells into tables, and leaves out the rows that are no wishes.
+// Cuts a grid of cells into tables, and marks the rows that seem to be no wishes.
 import { EXPORT_COLUMNS, EXPORT_HEADINGS } from '../../export/columns';
 import type { Steps } from '../../steps';
 import { fold } from '../../text';
-import { isTitle } from '../text/wording';
-import type { Column, Row, Skipped, Table } from '../types';
-import { kindOf } from '../values/cells';
-import { meaningOf } from '../values/headings';
+import { checkLimit, LIST_LIMITS } from '../intake';
+import { isSumLabel, isTitle } from '../text/wording';
+import type { ColumnField, ListRow, ListTable } from '../types';
+import { cellKindOf } from '../values/cells';
+import { meaningOf, wholeMeaningOf } from '../values/headings';
 import { piecesOf, plainOf } from '../values/markup';
 import { guessColumns } from './columns';
-import { findHeader, isLaterHeader, isValue } from './header';
+import { findHeader, headingsIn, isLaterHeader, isValue } from './header';
 import { realignerFor } from './realign';
-import { commonest, filledCells, sampleOf, skippedRow } from './rows';
+import { commonest, filledCells, REASONS, sampleOf, writtenOf } from './rows';
 
-const MOST_COLUMNS = 100;
 const LONGEST_HEADING = 200;
-const LONGEST_SUM = 30;
-const SUM =
-  /^\W*(?:(?:grand|sub|running|estimated) ?-?)?(?:totals?|totale|totaal|totalt|sum|summe|summa|suma|somme|gesamt(?:summe|preis)?|razem|итого|всего|合計|合计|总计)(?: (?:cost|price|amount|value|items|spent|general))?\W*(?:\(.*\))?$/;
-
-const EXPORTED: Column[] = EXPORT_COLUMNS.map((column) => ({
-  heading: EXPORT_HEADINGS[column],
-  field: column === 'updatedAt' ? 'skip' : column,
-}));
+/** No other file has this many of the app's own headings. */
+const HEADINGS_OF_AN_EXPORT = 12;
+const EXPORTED = new Map<string, ColumnField>(
+  EXPORT_COLUMNS.map((key) => [fold(EXPORT_HEADINGS[key]), key === 'updatedAt' ? 'skip' : key])
+);
 
 interface Part {
-  header?: Row;
-  body: Row[];
+  header?: ListRow;
+  body: ListRow[];
 }
 
-function isSum({ cells }: Row): boolean {
-  const label = cells.find((cell) => cell.trim() !== '' && !/^\W*\d/.test(cell)) ?? '';
-  return label.length <= LONGEST_SUM && SUM.test(fold(label)) && !cells.join().includes('://');
+/** A row whose text is for no column. */
+function aside(row: ListRow, reason: string): ListRow {
+  return { line: row.line, cells: [], written: writtenOf(row), reason };
 }
 
-/** The name in a row such as "## Books", "BOOKS" or "Books:" that heads the rows below it. */
-function sectionIn(row: Row, isStyled: boolean): string | undefined {
+/** The name in a row such as "## Books", "BOOKS", "Books:" or "Room: Hall" that heads those below. */
+function sectionIn(row: ListRow, isStyled: boolean): string | undefined {
   if (row.cells[0] && row.cells[1]) return undefined;
-  const [only = '', other] = filledCells(row);
+  const [first = '', ...others] = filledCells(row);
+  if (first.length > LONGEST_HEADING) return undefined;
+  const [, label = '', named] = /^(\p{L}+): (.+)/u.exec(first) ?? [];
+  if (named && wholeMeaningOf(label)?.field === 'category' && others.length < 2) return named;
   const isMarked =
-    /^(#+ |\/\/|[-=]{2})|:$/.test(only) ||
-    (isStyled && /^([\p{Lu} &]{4,}|\*\*.*\*\*)$/u.test(only));
-  return isMarked && other === undefined ? only.replace(/^[#/\-=*\s]+|[-=*:\s]+$/g, '') : undefined;
+    /^(#+ (?!.*:.)|\/\/|[-=]{2})|:$/.test(first) ||
+    (isStyled && /^([\p{Lu} &]{4,}|\*\*.*\*\*)$/u.test(first));
+  return isMarked && !others[0] ? first.replace(/^[#/\-=*\s]+|[-=*:\s]+$/g, '') : undefined;
+}
+
+function isSum({ cells }: ListRow): boolean {
+  const label = cells.find((cell) => cell.trim() !== '' && !/^\W*\d/.test(cell)) ?? '';
+  return isSumLabel(label) && !cells.join().includes('://');
 }
 
 /** With no header, an empty heading for each column. */
@@ -53,89 +58,90 @@ function headingsOf({ header, body }: Part): string[] {
     .map((cell) => cell.trim().slice(0, LONGEST_HEADING))
     .map((cell) => (/[*[<`]|^_/.test(cell) ? piecesOf(plainOf(cell).text).join(' ') : cell));
   // Data tools leave the column of row numbers out of the header.
-  const isNumbered = ({ cells }: Row): boolean =>
+  const isNumbered = ({ cells }: ListRow): boolean =>
     cells.length === headings.length + 1 && /^\d+$/.test(cells[0] ?? '');
   const lacksFirst =
     body.length > 1 && body.every(isNumbered) && meaningOf(headings[0] ?? '')?.field !== 'skip';
   return lacksFirst ? ['', ...headings] : headings;
 }
 
-function* tableOf(part: Part, delimiter: string, skipped: Skipped[]): Steps<Table> {
-  const { body } = part;
-  const headings = headingsOf(part).slice(0, MOST_COLUMNS);
-  const isRagged = delimiter === ',' && body.some(({ cells }) => cells.length > headings.length);
-  const realign = isRagged ? realignerFor(headings, body, delimiter) : undefined;
+function* tableOf(part: Part, mayBeRagged: boolean): Steps<ListTable> {
+  const { header, body } = part;
+  const headings = headingsOf(part).slice(0, LIST_LIMITS.columns);
+  const exported = headings.map((heading) => EXPORTED.get(fold(heading)));
+  const isExport = new Set(exported).size > HEADINGS_OF_AN_EXPORT;
+  const isRagged = mayBeRagged && body.some(({ cells }) => cells.length > headings.length);
+  const realign = isRagged && !isExport ? realignerFor(headings, body) : undefined;
   const rowsAreFull = (commonest(sampleOf(body).map((row) => filledCells(row).length)) ?? 0) > 2;
-
   // Capitals or bold type mark sections only where the table opens with one.
   const isStyled = rowsAreFull && body[0] !== undefined && sectionIn(body[0], true) !== undefined;
 
-  const rows: Row[] = [];
+  // A header of unknown words may be the first wish.
+  const inDoubt = header && (body.length === 0 || headingsIn(header) === 0);
+  const rows: ListRow[] = inDoubt ? [{ ...header, reason: REASONS.header }] : [];
   let section: string | undefined;
   let widest = headings.length;
   for (const row of body) {
     yield;
-    const heads = sectionIn(row, isStyled);
-    if (heads !== undefined) {
-      section = heads;
-      if (heads) skipped.push(skippedRow(row, 'Heads the rows below it'));
-    } else if (row.cells[0]?.startsWith('# ')) skipped.push(skippedRow(row, 'A comment'));
-    else if (isSum(row)) skipped.push(skippedRow(row, 'A sum'));
+    const cells = realign?.(row.cells) ?? row.cells;
+    widest = Math.max(widest, Math.min(cells.length, LIST_LIMITS.columns));
+    const heads = isExport ? undefined : sectionIn(row, isStyled);
+    section = heads ?? section;
+    if (row.reason || (isExport && cells[exported.indexOf('name')])) rows.push(row);
+    else if (heads !== undefined) rows.push(aside(row, REASONS.heading));
     else {
-      const cells = realign?.(row.cells) ?? row.cells;
-      widest = Math.max(widest, cells.length);
-      rows.push({ line: row.line, cells, section: section ?? row.section });
+      const reason = cells[0]?.startsWith('# ')
+        ? REASONS.remark
+        : isSum(row)
+          ? REASONS.sum
+          : undefined;
+      rows.push({ line: row.line, cells, section: section ?? row.section, reason });
     }
   }
-  const all = Array.from({ length: Math.min(widest, MOST_COLUMNS) }, (_, at) => headings[at] ?? '');
-  return { kind: 'sheet', columns: yield* guessColumns(all, rows), rows };
+  const all = Array.from({ length: widest }, (_, at) => headings[at] ?? '');
+  const wishes = rows.filter(({ reason }) => !reason);
+  const columns = isExport
+    ? all.map((heading, at) => ({ heading, field: exported[at] ?? 'extra' }))
+    : yield* guessColumns(all, wishes);
+  return { kind: isExport ? 'export' : 'sheet', columns, rows };
 }
 
-function* partsOf(header: Row | undefined, rows: Row[]): Steps<Part[]> {
-  let part: Part = { header, body: [] };
-  const parts = [part];
-  for (const row of rows) {
-    const above = part.body.at(-1);
-    const repeats =
-      row.cells[0] === part.header?.cells[0] && row.cells.join() === part.header?.cells.join();
-    if (repeats || (above && isLaterHeader(row, above))) {
-      // A lone cell above a header is its table's title.
-      const [title, more] = above ? filledCells(above) : [];
-      const isTitled = above && more === undefined;
-      if (isTitled) part.body.pop();
-      if (!repeats) parts.push((part = { header: row, body: [] }));
-      if (isTitled) part.body.push({ line: above.line, cells: [`${title}:`] });
-    } else part.body.push(row);
-    yield;
-  }
-  return parts;
-}
-
-function opensWithTitle([first, second]: Row[]): boolean {
+function opensWithTitle([first, second]: ListRow[]): boolean {
   const [title = '', more] = first ? filledCells(first) : [];
   const standsApart = first !== undefined && second !== undefined && second.line > first.line + 1;
   return more === undefined && !isValue(title) && (standsApart || isTitle(title));
 }
 
-/** One table for each header in the grid. With `headed`, as in Markdown, its first row is one. */
-export function* tablesOfGrid(
-  grid: Row[],
-  delimiter: string,
-  skipped: Skipped[],
-  headed = false
-): Steps<Table[]> {
-  const first = grid[0]?.cells ?? [];
-  if (first.join() === EXPORTED.map(({ heading }) => heading).join()) {
-    return [{ kind: 'export', columns: EXPORTED, rows: grid.slice(1) }];
-  }
-  const opensWithWish = first.some((cell) => cell.includes('://') || kindOf(cell) === 'money');
-  const at = headed && !opensWithWish ? 0 : findHeader(grid);
-  const above = at >= 0 ? at : Number(opensWithTitle(grid));
-  for (const row of grid.slice(0, above)) skipped.push(skippedRow(row, 'Stands above the list'));
+/** One table for each header in the grid. `origin` is its delimiter, or the kind of file. */
+export function* tablesOfGrid(grid: ListRow[], origin: string): Steps<ListTable[]> {
+  const opensWithWish = grid[0]?.cells.some(
+    (cell) => cell.includes('://') || cellKindOf(cell) === 'money'
+  );
+  const at = origin === 'markdown' && !opensWithWish ? 0 : findHeader(grid);
+  const above = grid.slice(0, at >= 0 ? at : Number(opensWithTitle(grid))).map((row, index) => {
+    const isAlone = index === 0 && !filledCells(row)[1] && !row.cells[0]?.startsWith('#');
+    return aside(row, isAlone ? REASONS.title : REASONS.remark);
+  });
 
-  const tables = [];
-  for (const part of yield* partsOf(grid[at], grid.slice(Math.max(above, at + 1)))) {
-    tables.push(yield* tableOf(part, delimiter, skipped));
+  let part: Part = { header: grid[at], body: [] };
+  const parts = [part];
+  for (const [index, row] of grid.entries()) {
+    yield;
+    const { cells } = row;
+    if (cells.slice(LIST_LIMITS.columns).join('').trim()) checkLimit('columns', cells.length);
+    if (index <= at || index < above.length) continue;
+    const last = part.body.at(-1);
+    const repeats =
+      cells[0] === part.header?.cells[0] && cells.join() === part.header?.cells.join();
+    if (repeats || (last && isLaterHeader(row, last))) {
+      // A lone cell above a header is its table's title.
+      const title = last && !filledCells(last)[1] && part.body.pop();
+      if (!repeats) parts.push((part = { header: row, body: [] }));
+      if (title) part.body.push({ line: title.line, cells: [`${writtenOf(title)}:`] });
+    } else part.body.push(row);
   }
+  const tables = [];
+  for (const each of parts) tables.push(yield* tableOf(each, origin === ','));
+  tables[0]?.rows.unshift(...above);
   return tables;
 }

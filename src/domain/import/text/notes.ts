@@ -1,184 +1,175 @@
-// Turns the outline of a text into a table with one row for each wish.
+// Turns the outline of a text into a table, in which every line is a row or part of one.
 import type { Steps } from '../../steps';
-import type { Field, Skipped, Table } from '../types';
-import { hasGoods, nest } from './nesting';
-import type { Entry, Outline } from './outline';
-import { rolesOf, settingOf } from './roles';
-import { isAside, isTitle } from './wording';
+import { REASONS } from '../sheets/rows';
+import type { Ask, ColumnField, ListRow, ListTable } from '../types';
+import { hasLinkOrPrice, hasOwnLink, hasPrice, nest } from './nesting';
+import type { NoteLine, NoteOutline } from './outline';
+import { rolesOf, standsAlone } from './roles';
+import { isAside, isRemark, isTitle } from './wording';
 
-const FIELDS: Field[] = [
-  'name',
-  'url',
-  'price',
-  'priceComfort',
-  'status',
-  'priority',
-  'brand',
-  'size',
-  'color',
-  'category',
-  'targetDate',
-  'createdAt',
-  'whyIWantIt',
-  'notes',
-];
-/** Labels that never open a wish of their own. */
-const TELLING_LABELS: Field[] = [
-  'url',
-  'price',
-  'notes',
-  'whyIWantIt',
-  'size',
-  'color',
-  'priority',
-  'priceComfort',
-  'status',
-  'skip',
-  'createdAt',
-];
+const FIELDS = `name url price priceComfort amountPaid quantity status priority brand size color
+  category targetDate createdAt whyIWantIt notes`.split(/\s+/) as ColumnField[];
+/** Among bullets that are wishes, "Console: PS5" is one too. */
+const LABELS_IN_NAMES = ['extra', 'brand', 'category'];
+const INDENTED_ARE = { details: 'Details', wishes: 'Wishes', mixed: 'Some of each' };
 const WORDS_IN_CATEGORY = 3;
 const YEAR = /^(19|20)\d\d$/;
 const WITH_CENTS = /[.,]\d\d$/;
 
-interface Found {
-  entry: Entry;
-  section?: string;
-}
+type Indented = keyof typeof INDENTED_ARE;
 
-/** Moves what a line below a wish says into that wish. */
-function absorb(wish: Entry, detail: Entry): void {
-  wish.links.push(...detail.links);
-  wish.notes.push(...(detail.name ? [detail.name] : []), ...detail.notes);
-  wish.values = { ...detail.values, ...wish.values };
-}
+/** What a line takes from those above it. `parent` opens the name of a variant, such as "Thin". */
+type Heritage = Pick<ListRow, 'section' | 'reason'> & { parent?: string };
+type Found = Heritage & { head: NoteLine; details: NoteLine[] };
 
-/** Whether a line under a wish is a wish of its own, such as an accessory with its own link. */
-function standsAlone(child: Entry, parent: Entry): boolean {
-  if (child.name === '') {
-    return (
-      parent.form === 'plain' &&
-      child.form === 'plain' &&
-      !child.label &&
-      child.links.length > 0 &&
-      parent.links.length > 0
-    );
-  }
-  if (child.form !== 'bullet' || child.label || parent.form === 'heading') return false;
-  return (
-    child.hasCheckbox ||
-    (child.links.length > 0 && child.written.includes('](') && parent.links.length > 0)
-  );
-}
-
-/** Among bullets that are wishes, "Console: PS5" is one too. */
-function restoreLabel(entry: Entry): void {
-  const { form, name, label, labelled } = entry;
-  if (form !== 'bullet' || name !== '' || !label || TELLING_LABELS.includes(label)) return;
-  Object.assign(entry, { name: labelled, notes: [], values: {} });
-}
-
-/** A price or a labelled value that follows a wish, or the link that it still lacks. */
-function tellsOf({ name, label, links }: Entry, wish: Entry): boolean {
-  return name === '' && (links.length === 0 || (label !== undefined && wish.links.length === 0));
-}
-
-function isAboutTheList({ form, name, children }: Entry): boolean {
-  const holdsWishes = (child: Entry): boolean =>
-    child.form === 'heading' || child.hasCheckbox || child.values.price !== undefined;
-  return form === 'heading' && isAside(name) && !children.some(holdsWishes);
-}
-
-const namesCategory = (heading: string): boolean =>
-  heading.split(' ').length <= WORDS_IN_CATEGORY && !isTitle(heading);
+const isIndented = (child: NoteLine, parent: NoteLine): boolean =>
+  child.name !== '' && parent.form !== 'heading' && child.depth > parent.depth + 1;
 
 /** "Lamp - 45" has a price where most lines end so, but "Dune - 1965" has a year. */
-function takeUnsignedPrices(wishes: Entry[]): void {
-  const closing = wishes.flatMap(({ unsigned }) => (unsigned ? [unsigned.price] : []));
-  const priced = wishes.filter(({ values }) => values.price).length;
-  const areUsual =
-    closing.length > 1 &&
-    closing.length + priced > wishes.length / 2 &&
-    !closing.every((number) => YEAR.test(number));
-  for (const wish of wishes) {
-    const { unsigned } = wish;
-    if (!unsigned || wish.values.price || !(areUsual || WITH_CENTS.test(unsigned.price))) continue;
-    const rest = wish.name === unsigned.name ? [] : unsigned.notes;
-    wish.name = unsigned.name;
-    wish.values.price = unsigned.price;
-    wish.notes = [...new Set([...rest, ...wish.notes])].filter((note) => note !== unsigned.price);
-  }
+function numbersArePrices(heads: NoteLine[]): boolean {
+  const numbers = heads.flatMap(({ unsigned }) => unsigned?.price ?? []);
+  const areUsual = 2 * (numbers.length + heads.filter(hasPrice).length) > heads.length;
+  return numbers.length > 1 && areUsual && !numbers.every((number) => YEAR.test(number));
 }
 
-function cellsOf({ name, links, values, notes, done }: Entry): string[] {
-  const [url, ...otherLinks] = new Set(links);
-  const own: typeof values = {
-    ...values,
-    name,
-    url,
-    status: done ? 'purchased' : values.status,
-    notes: [...notes, ...otherLinks].join('\n'),
-  };
-  return FIELDS.map((field) => own[field] ?? '');
-}
-
-export function* tableOfLines({ entries, grids }: Outline, skipped: Skipped[]): Steps<Table> {
-  const setting = settingOf(entries, grids.flat().length);
-  const found: Found[] = [];
-  const skip = ({ line, written }: Entry, reason: string): void =>
-    void skipped.push({ line, text: written, reason });
-
-  function* gather(wish: Entry, children: Entry[], section?: string): Steps {
-    for (const child of children) {
-      if (standsAlone(child, wish)) yield* take(child, section);
-      else {
-        absorb(wish, child);
-        yield* gather(wish, child.children, section);
-      }
+function rowOf({ head, details, section, parent, reason }: Found, unsignedToo: boolean): ListRow {
+  const all = [head, ...details];
+  const { unsigned } = head;
+  const isPriced =
+    unsigned && !all.some(hasPrice) && (unsignedToo || WITH_CENTS.test(unsigned.price));
+  const own = isPriced ? unsigned : head;
+  const [url, ...otherLinks] = new Set(all.flatMap(({ links }) => links));
+  const name = own.name || (url ? '' : head.labelled);
+  const values: NoteLine['values'] = { name: parent && name ? `${parent} – ${name}` : name, url };
+  if (isPriced) values.price = unsigned.price;
+  if (head.done) values.status = 'purchased';
+  const notes = [...own.notes];
+  for (const line of all) {
+    if (line !== head) notes.push(line.name, ...line.notes);
+    else if (name && !own.name) continue;
+    for (const [field, value] of Object.entries(line.values) as [ColumnField, string][]) {
+      if (values[field] || !FIELDS.includes(field)) notes.push(line.labelled ?? value);
+      else values[field] = value;
     }
   }
+  values.notes = [...notes, ...otherLinks].filter(Boolean).join('\n');
+  const written = all.map((line) => line.written).join('\n');
+  const cells = FIELDS.map((field) => values[field] ?? '');
+  return { line: head.line, cells, written, section, reason, remark: head.doubt };
+}
 
-  function* take(entry: Entry, section?: string): Steps {
-    found.push({ entry, section });
-    yield* gather(entry, entry.children, section);
-  }
+export function* tableOfNote(outline: NoteOutline): Steps<ListTable> {
+  const top = nest(outline.lines);
+  yield;
+  /** What became of the indented lines. */
+  const taken = new Set<Indented>();
 
-  function* visit(siblings: Entry[], section?: string): Steps {
-    const roles = yield* rolesOf(siblings, setting);
-    let heading = section;
-    let previous: Entry | undefined;
-    for (const [at, entry] of siblings.entries()) {
+  function* rowsWith(indented: Indented): Steps<ListRow[]> {
+    const found: Found[] = [];
+
+    function* gather(wish: Found, children: NoteLine[], parent: NoteLine): Steps {
+      for (const child of children) {
+        yield;
+        const isAsked = isIndented(child, parent);
+        const isWish =
+          isAsked && indented !== 'mixed' ? indented === 'wishes' : standsAlone(child, wish.head);
+        if (isAsked) taken.add(isWish ? 'wishes' : 'details');
+        const section = indented === 'wishes' ? wish.head.name : wish.section;
+        if (isWish) yield* take(child, { section, reason: wish.reason });
+        else {
+          wish.details.push(child);
+          yield* gather(wish, child.children, child);
+        }
+      }
+    }
+
+    function* take(head: NoteLine, heritage: Heritage): Steps<Found> {
+      const wish = { ...heritage, head, details: [] };
+      found.push(wish);
+      yield* gather(wish, head.children, head);
+      return wish;
+    }
+
+    function* visit(siblings: NoteLine[], heritage: Heritage): Steps {
+      const roles = yield* rolesOf(siblings, outline);
+      let own = heritage;
+      let previous: Found | undefined;
+      for (const [at, line] of siblings.entries()) {
+        yield;
+        const { name, label = '', form, children } = line;
+        const isLabelledName =
+          form === 'bullet' && LABELS_IN_NAMES.includes(label) && previous?.head.label !== 'name';
+        const hasIndented = children.some((child) => isIndented(child, line));
+        let role = name || hasOwnLink(line) || isLabelledName ? roles[at] : undefined;
+        if (hasIndented && name && indented !== 'mixed')
+          role = indented === 'details' || hasLinkOrPrice(line) ? 'wish' : 'heading';
+        const isTop =
+          line === outline.lines[0] &&
+          role !== 'wish' &&
+          !isRemark(name) &&
+          (isTitle(name) || (form === 'heading' && siblings.length === 1));
+        const isAbout = form === 'heading' && !isTop && isAside(name) && !children.some(hasPrice);
+
+        if (
+          previous &&
+          !name &&
+          !isLabelledName &&
+          (!hasOwnLink(line) || (label && !hasOwnLink(previous.head)))
+        ) {
+          yield* gather(previous, [line], line);
+        } else if (role === 'wish' && !isAbout) {
+          const isNote =
+            /^notes?$/i.test(own.section ?? '') && isRemark(name) && !hasLinkOrPrice(line);
+          const parent = /\p{L}/u.test(name) ? own.parent : (own.parent ?? own.section);
+          previous = yield* take(line, {
+            ...own,
+            parent,
+            reason: isNote ? REASONS.remark : own.reason,
+          });
+        } else {
+          previous = undefined;
+          const reason =
+            REASONS[
+              isTop ? 'title' : isAbout ? 'heading' : ((role as 'heading' | 'remark') ?? 'nameless')
+            ];
+          found.push({ head: line, details: [], reason });
+          if (hasIndented) taken.add('wishes');
+          // What has a box to tick is a thing, and no category.
+          const isThing = line.hasCheckbox && indented === 'mixed';
+          const isShort = hasIndented ? !isThing : name.split(' ').length <= WORDS_IN_CATEGORY;
+          const below: Heritage = {
+            section:
+              role === 'heading' && !isTop && isShort && !isTitle(name) ? name : heritage.section,
+            parent: isThing ? name : undefined,
+            reason: isAbout ? REASONS.remark : heritage.reason,
+          };
+          // A plain "Books:" heads the plain lines after it.
+          if (role === 'heading' && form === 'plain' && children.length === 0) own = below;
+          yield* visit(children, below);
+        }
+      }
+    }
+
+    yield* visit(top, {});
+    const unsignedToo = numbersArePrices(found.flatMap(({ head, reason }) => (reason ? [] : head)));
+    const rows = [...outline.unread];
+    for (const each of found) {
+      rows.push(rowOf(each, unsignedToo));
       yield;
-      const role = roles[at];
-      if (previous?.label !== 'name') restoreLabel(entry);
-      const isSoleTitle = entry.line === setting.firstLine && siblings.length === 1;
-      if (!isSoleTitle && isAboutTheList(entry)) skip(entry, 'A section about the list');
-      else if (previous && tellsOf(entry, previous)) {
-        yield* gather(previous, [entry], heading);
-      } else if (entry.name === '' && entry.links.length === 0) {
-        if (entry.children.length === 0) skip(entry, 'No name or link');
-        yield* visit(entry.children, heading);
-      } else if (role === 'wish') {
-        previous = entry;
-        yield* take(entry, heading);
-      } else {
-        previous = undefined;
-        if (role === 'prose' || hasGoods(entry)) skip(entry, 'Reads as a title or a remark');
-        const isCategory = role === 'group' && !isSoleTitle && namesCategory(entry.name);
-        const own = isCategory ? entry.name : section;
-        // A plain "Books:" heads the plain lines after it.
-        if (role === 'group' && entry.form === 'plain' && entry.children.length === 0)
-          heading = own;
-        yield* visit(entry.children, own);
-      }
     }
+    return rows;
   }
 
-  yield* visit(nest(entries));
-  takeUnsignedPrices(found.map(({ entry }) => entry));
-  const rows = [];
-  for (const { entry, section } of found) {
-    rows.push({ line: entry.line, cells: cellsOf(entry), section });
-    yield;
+  const rows = yield* rowsWith('mixed');
+  const [guess] = taken.size > 1 ? ['mixed' as const] : taken;
+  function* rowsAsAnswered(ask: Ask): Steps<ListRow[]> {
+    const values = [...new Set([guess as Indented, 'details', 'wishes'] as const)];
+    const answer = ask('indented', () => ({
+      text: 'Are indented lines details of the line above, or wishes?',
+      options: values.map((value) => ({ value, label: INDENTED_ARE[value] })),
+    }));
+    return answer === guess ? rows : yield* rowsWith(answer as Indented);
   }
-  return { kind: 'lines', columns: FIELDS.map((field) => ({ heading: '', field })), rows };
+  const columns = FIELDS.map((field) => ({ heading: '', field }));
+  return { kind: 'note', columns, rows, rowsAsAnswered: guess && rowsAsAnswered };
 }

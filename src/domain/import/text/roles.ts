@@ -1,175 +1,154 @@
-// Which lines of a text are wishes, which head a group of them, and which only talk.
+// The first guess at which lines are wishes, which head a group of them, and which only talk.
 import { shopOf } from '../../links';
 import type { Steps } from '../../steps';
 import { wholeMeaningOf } from '../values/headings';
-import { hasGoods } from './nesting';
-import type { Entry } from './outline';
-import { isAside, isSentence, isTalk, isTitle } from './wording';
+import { hasLinkOrPrice, hasOwnLink, hasPrice } from './nesting';
+import type { NoteLine, NoteOutline } from './outline';
+import { isAside, isRemark, isSentence, isSumLabel, isTalk, isTitle } from './wording';
 
-/** `unsure` is a heading that says too little by itself, and follows the others of its level. */
-export type Role = 'wish' | 'group' | 'prose' | 'unsure';
-
-/** What the text as a whole is like. */
-export interface Setting {
-  /** Most wishes are bullets or table rows, so a plain line is likely to be talk. */
-  structured: boolean;
-  /** Most plain lines are sentences, and so cannot all be talk. */
-  wordy: boolean;
-  /** The line of its title, or of whatever opens it. */
-  firstLine: number;
-}
-
-interface Facts extends Entry, Setting {
-  isFirst: boolean;
-  /** Children such as a bare link or "Price: 40". */
-  details: Entry[];
-  /** Children that could be wishes. */
-  named: Entry[];
-  bareLinks: string[];
-}
-
-/** The first rule that holds gives the role. */
-type Rules = [Role, holds: (facts: Facts) => boolean][];
+export type LineRole = 'wish' | 'heading' | 'remark';
 
 const MOST_SHOPS_FOR_ONE_WISH = 4;
 /** Titles of books are sentences too, but shorter ones. */
 const WORDS_IN_LONG_SENTENCE = 10;
-const LIKE_A_HEADING = /:\W*$|^(\*\*|__|\[).*(\*\*|__|\])$/;
+const BOLD = /^(\*\*|__|\[).*(\*\*|__|\])$/;
 
-const isBullet = ({ form }: Entry): boolean => form === 'bullet';
-const hasPrice = ({ values }: Entry): boolean => values.price !== undefined;
-const goodsBelow = ({ children }: Entry): Entry[] =>
-  children.flatMap((child) => [child, ...child.children]).filter(hasGoods);
+const isBullet = ({ form }: NoteLine): boolean => form === 'bullet';
+const namedUnder = ({ children }: NoteLine): NoteLine[] => children.filter(({ name }) => name);
+const leadsToWish = (line: NoteLine): boolean =>
+  line.hasCheckbox || hasLinkOrPrice(line) || line.children.some(hasLinkOrPrice);
 
-/** Details alone, each field once and the links one wish's offers in a few shops. */
-function describesOneWish({ details, named, bareLinks, form }: Facts): boolean {
+const bareLinksUnder = ({ children }: NoteLine): string[] =>
+  children.flatMap(({ name, written, links }) =>
+    !name && /^[\W\d]*http/.test(written) ? links : []
+  );
+
+/** A price or a link stands under it, each label once, and the links are one wish's offers. */
+function hasOwnDetails(line: NoteLine): boolean {
+  const details = line.children.filter(({ name }) => !name);
   const labels = details.flatMap(({ label }) =>
-    label && label !== 'url' && label !== 'extra' ? [label] : []
+    label && label !== 'url' && label !== 'extra' ? label : []
   );
-  const areOffers =
-    form === 'bullet' &&
-    bareLinks.length <= Math.min(MOST_SHOPS_FOR_ONE_WISH, new Set(bareLinks.map(shopOf)).size);
+  const links = bareLinksUnder(line);
+  const shops = isBullet(line)
+    ? Math.min(MOST_SHOPS_FOR_ONE_WISH, new Set(links.map(shopOf)).size)
+    : 1;
   return (
-    details.some(hasGoods) &&
+    details.some(hasLinkOrPrice) &&
     labels.length === new Set(labels).size &&
-    (bareLinks.length <= 1 || areOffers) &&
-    !named.some((child) => hasGoods(child) || child.hasCheckbox || child.children.length > 0)
+    links.length <= shops &&
+    !namedUnder(line).some((child) => !isSentence(child.name) && leadsToWish(child))
   );
 }
 
-const isLabelled = ({ details }: Facts): boolean =>
-  details.some((child) => hasPrice(child) || child.label !== undefined);
+const hasLabelledDetails = (line: NoteLine): boolean =>
+  hasOwnDetails(line) &&
+  line.children.some((child) => !child.name && (child.label || hasPrice(child)));
 
-const HEADING_RULES: Rules = [
-  ['group', ({ name, headsTable }) => headsTable || isTitle(name)],
-  ['group', ({ children }) => children.some(({ form }) => form === 'heading')],
-  [
-    'wish',
-    (facts) => hasGoods(facts) && !facts.named.some((child) => isBullet(child) && hasGoods(child)),
-  ],
-  ['wish', (facts) => describesOneWish(facts) && isLabelled(facts)],
-  ['unsure', (facts) => describesOneWish(facts) && facts.named.length <= 1],
-  // Nothing under it but sentences, and the links in them.
-  [
-    'unsure',
-    ({ named, details, children }) =>
-      named.length + details.length === 0 && !children.some(isBullet),
-  ],
-  ['group', () => true],
-];
+/** "blue" or "Size M" under "Bike", a sentence, or the second line of a bullet. */
+const describes = ({ name, form }: NoteLine, parent: NoteLine): boolean =>
+  (form === 'plain' && isBullet(parent)) ||
+  (/^\p{Ll}/u.test(name) && /^\p{Lu}/u.test(parent.name)) ||
+  /^(size|colou?r) /i.test(name) ||
+  isRemark(name);
 
-const BULLET_RULES: Rules = [
-  ['wish', hasGoods],
-  ['wish', describesOneWish],
-  [
-    'group',
-    ({ named, bareLinks }) =>
-      bareLinks.length > 1 || named.some((child) => hasGoods(child) || child.hasCheckbox),
-  ],
-  ['group', ({ written, details }) => written.endsWith(':') && details.length === 0],
-  ['wish', ({ named, hasCheckbox }) => hasCheckbox || !named.some(isBullet)],
-  // "Bike", and under it "blue" and "large frame".
-  [
-    'wish',
-    ({ name, named }) =>
-      /^\p{Lu}/u.test(name) && named.every((child) => /^\p{Ll}/u.test(child.name)),
-  ],
-  ['group', () => true],
-];
-
-const PLAIN_RULES: Rules = [
-  ['prose', ({ name }) => isTalk(name)],
-  ['wish', hasPrice],
-  [
-    'prose',
-    ({ name, links, written, wordy }) =>
-      links.length > 0 && isSentence(name) && !written.startsWith('[') && !wordy,
-  ],
-  ['wish', hasGoods],
-  ['prose', ({ isFirst, name }) => isFirst && isTitle(name)],
-  // The header of columns that are lined up with spaces.
-  ['prose', ({ isFirst, name, notes }) => isFirst && [name, ...notes].every(wholeMeaningOf)],
-  [
-    'wish',
-    (facts) => describesOneWish(facts) && (isLabelled(facts) || !facts.named.some(isBullet)),
-  ],
-  [
-    'prose',
-    ({ name, wordy, structured, isFirst }) =>
-      !wordy && isSentence(name, structured || isFirst ? undefined : WORDS_IN_LONG_SENTENCE),
-  ],
-  ['group', ({ children, written }) => children.some(isBullet) || LIKE_A_HEADING.test(written)],
-  ['group', ({ isFirst, bareLinks }) => isFirst && bareLinks.length > 1],
-  ['prose', ({ structured, children }) => structured && children.length === 0],
-  ['wish', () => true],
-];
-
-const RULES = { heading: HEADING_RULES, bullet: BULLET_RULES, plain: PLAIN_RULES };
-
-function ownRole(entry: Entry, setting: Setting): Role {
-  const details = entry.children.filter(({ name }) => name === '');
-  const facts: Facts = {
-    ...entry,
-    ...setting,
-    isFirst: entry.line === setting.firstLine,
-    details,
-    named: entry.children.filter(({ name }) => name !== '' && !isSentence(name)),
-    bareLinks: details.flatMap(({ label, links, written }) =>
-      !label && /^\W*http/.test(written) ? links : []
-    ),
-  };
-  return RULES[entry.form].find(([, holds]) => holds(facts))?.[0] ?? 'wish';
+/** Whether the lines under a bullet or a plain line are wishes, with it as their heading. */
+function headsWishes(line: NoteLine, amongWishes: boolean): boolean {
+  const named = namedUnder(line);
+  const own = named.filter((child) => !describes(child, line));
+  if (hasLinkOrPrice(line) || hasLabelledDetails(line)) return false;
+  if (hasOwnDetails(line) && (isBullet(line) || !own.some(isBullet))) return false;
+  if (/:\W*$/.test(line.written) && !line.children.some(({ name }) => !name)) return true;
+  if (bareLinksUnder(line).length > 1 && (isBullet(line) || line.line === 1)) return true;
+  if (named.filter(leadsToWish).length > 1 || own.some(leadsToWish)) return true;
+  if (
+    named.some(
+      (child) => child.hasCheckbox || (hasPrice(child) && !isRemark(child.name) && isBullet(child))
+    )
+  )
+    return true;
+  // Bullets that are not indented are a list, whatever they say.
+  if (named.some(({ depth }) => depth === line.depth + 1)) return true;
+  return !line.hasCheckbox && 2 * own.length > named.length && (own.length > 1 || !amongWishes);
 }
 
-export function settingOf(entries: Entry[], tableRows: number): Setting {
-  const plain = entries.filter(({ form, name }) => form === 'plain' && name !== '');
-  const sentences = plain.filter(({ name }) => isSentence(name)).length;
-  const listed =
-    tableRows + entries.filter((entry) => isBullet(entry) && (entry.name || entry.links[0])).length;
-  const structured = listed > 0 && 2 * listed >= plain.length - sentences;
-  const hasHeadings = entries.some(({ form }) => form === 'heading');
-  return {
-    structured,
-    wordy: !structured && !hasHeadings && plain.length > 2 && sentences > plain.length / 2,
-    firstLine: entries[0]?.line ?? 0,
-  };
+/** Undefined for a heading that says too little by itself, and follows the others of its level. */
+function roleOfHeading(line: NoteLine): LineRole | undefined {
+  const { name, headsTable, children } = line;
+  if (headsTable || isTitle(name) || children.some(({ form }) => form === 'heading'))
+    return 'heading';
+  const named = namedUnder(line).filter((child) => !isSentence(child.name));
+  const overWishes = named.some((child) => isBullet(child) && hasLinkOrPrice(child));
+  if ((hasLinkOrPrice(line) && !overWishes) || hasLabelledDetails(line)) return 'wish';
+  const onlyTalks = children.every((child) => !isBullet(child) && isSentence(child.name));
+  return onlyTalks || (hasOwnDetails(line) && named.length <= 1) ? undefined : 'heading';
 }
 
-/** The roles of entries that stand side by side. Headings of one level are mostly of one role. */
-export function* rolesOf(siblings: Entry[], setting: Setting): Steps<Role[]> {
-  const roles: Role[] = [];
-  const headings = { all: 0, groups: 0, withGoods: 0 };
-  for (const entry of siblings) {
-    const role = ownRole(entry, setting);
-    roles.push(role);
-    if (entry.form === 'heading' && !isAside(entry.name)) {
-      headings.all += 1;
-      if (role === 'group') headings.groups += 1;
-      else if (role === 'wish' || goodsBelow(entry).length > 0) headings.withGoods += 1;
-    }
-    yield;
+/** The roles of lines that stand side by side. */
+export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<LineRole[]> {
+  const [first] = outline.lines;
+  const plain = siblings.filter((line) => line.form === 'plain' && !line.children.some(isBullet));
+  // Beside headings or tables, plain lines are talk. Elsewhere they may be the list.
+  const plainIsTalk = outline.grids.length > 0 || siblings.some(({ form }) => form === 'heading');
+  // A text that is mostly sentences cannot be all talk.
+  const sentences = plain.filter(({ name }) => siblings[0] === first && isSentence(name));
+  const isWordy = !outline.hasBullets && 2 * sentences.length > Math.max(2, plain.length);
+  const amongWishes = siblings.some((line) => line.name && namedUnder(line).length === 0);
+
+  function roleOfPlain(line: NoteLine, next?: NoteLine): LineRole {
+    const { name, notes, written } = line;
+    if (isTalk(name) || isSumLabel(name)) return 'remark';
+    if (hasPrice(line)) return 'wish';
+    if (hasOwnLink(line))
+      return isSentence(name) && written[0] !== '[' && !isWordy ? 'remark' : 'wish';
+    // The second is the header of columns that are lined up with spaces.
+    if (line === first && (isTitle(name) || (notes[0] && [name, ...notes].every(wholeMeaningOf))))
+      return 'remark';
+    if (hasOwnDetails(line) && !headsWishes(line, amongWishes)) return 'wish';
+    const leastWords = outline.hasBullets || line === first ? undefined : WORDS_IN_LONG_SENTENCE;
+    if (!isWordy && isSentence(name, leastWords)) return 'remark';
+    const headsPlain =
+      BOLD.test(written) &&
+      next?.form === 'plain' &&
+      !BOLD.test(next.written) &&
+      !isRemark(next.name);
+    if (headsPlain || headsWishes(line, amongWishes)) return 'heading';
+    if (line === first && wholeMeaningOf(name)) return 'remark';
+    const talksOfBullets =
+      outline.hasBullets && (line === first || /[.!?]$|( \p{Ll}\S*){3}/u.test(name));
+    return (plainIsTalk || talksOfBullets) && line.children.length === 0 ? 'remark' : 'wish';
   }
-  const { all, groups, withGoods } = headings;
-  const areWishes = withGoods > groups || (all > 1 && groups === 0 && !setting.structured);
-  return roles.map((role) => (role !== 'unsure' ? role : areWishes ? 'wish' : 'group'));
+
+  const roles: (LineRole | undefined)[] = [];
+  const headings = { all: 0, overGroups: 0, overOneWish: 0 };
+  for (const [at, line] of siblings.entries()) {
+    yield;
+    if (line.form === 'plain') roles.push(roleOfPlain(line, siblings[at + 1]));
+    else if (isBullet(line)) roles.push(headsWishes(line, amongWishes) ? 'heading' : 'wish');
+    else {
+      const role = roleOfHeading(line);
+      roles.push(role);
+      if (isAside(line.name)) continue;
+      headings.all += 1;
+      if (role === 'heading') headings.overGroups += 1;
+      else if (role === 'wish' || line.children.some(leadsToWish)) headings.overOneWish += 1;
+    }
+  }
+  const { all, overGroups, overOneWish } = headings;
+  const areWishes = overOneWish > overGroups || (all > 1 && overGroups === 0);
+  return roles.map((role) => role ?? (areWishes ? 'wish' : 'heading'));
+}
+
+/** Whether a line under a wish is a wish of its own, such as an accessory with its own price. */
+export function standsAlone(child: NoteLine, wish: NoteLine): boolean {
+  if (child.label) return false;
+  const bothLink = hasOwnLink(child) && hasOwnLink(wish);
+  if (child.name === '') return bothLink && wish.form === 'plain' && child.form === 'plain';
+  if (hasPrice(child)) {
+    const isOnlyPrice =
+      !hasPrice(wish) && !wish.children.some((other) => other !== child && hasPrice(other));
+    return !isOnlyPrice || (isBullet(child) && !isRemark(child.name));
+  }
+  const isLinkedName = bothLink && child.written.includes('](');
+  return isBullet(child) && wish.form !== 'heading' && (child.hasCheckbox || isLinkedName);
 }

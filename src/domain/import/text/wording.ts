@@ -1,42 +1,48 @@
 // Words by which a line is about the list, and no wish on it. All are matched against folded text.
 import { fold } from '../../text';
 
-const anyOf = (...patterns: string[]): string => `(?:${patterns.join('|')})`;
+function matcher(before: string, patterns: string[], after = ''): (text: string) => boolean {
+  const pattern = new RegExp(`${before}(?:${patterns.join('|')})${after}`);
+  return (text) => pattern.test(fold(text.slice(0, 200)));
+}
 
-const TITLE = new RegExp(
-  anyOf(
-    'wish ?-?list|wishes|want ?list|wants$|^to buy$|(things|stuff) (i|to|we)\\b',
-    '(shopping|gift|birthday|christmas|xmas) (list|ideas)',
-    'wunsch(liste|zettel)|wunsche|verlanglijst|onske(lista|liste|seddel)',
-    "list[ae] (de (souhaits|cadeaux|noel|desej?os)|d'envies|dei desideri)",
-    'вишлист|список (желании|покупок)|[ほ欲]しい(もの|物)|愿望|心愿'
-  )
+export const isTitle = matcher('', [
+  'wish ?-?list|wishes|want ?list|wants$|^to buy$|(things|stuff) (i|to|we)\\b',
+  '(shopping|gift|birthday|christmas|xmas) (list|ideas)',
+  'wunsch(liste|zettel)|wunsche|verlanglijst|onske(lista|liste|seddel)',
+  "list[ae] (de (souhaits|cadeaux|noel|desej?os)|d'envies|dei desideri)",
+  'вишлист|список (желании|покупок)|[ほ欲]しい(もの|物)|愿望|心愿',
+]);
+
+export const isTalk = matcher('^', [
+  "(this is|these are|here is|here are|here's|below|please|feel free|if you|inspired by)( \\S+){3}",
+  '(last (updated?|edited|modified)|updated|see also|in no particular|p\\.?s)\\b',
+  '(hi|hello|hey|thanks|thank you)($|[,!.])|(tb[ad]|none|n/a|nothing( \\w+){0,3})\\W*$',
+]);
+
+export const isSumLabel = matcher(
+  '^[^\\w\\u0400-\\u9fff]*(?:(?:grand|sub|sous|running|estimated|zwischen|end|ins) ?-?)?',
+  [
+    'totals?|totale|totaal|totalt|sum|summe|summa|suma|somme|gesamt(summe|preis|betrag|kosten)?',
+    'razem|celkem|toplam|yhteensa|итого|всего|[合小][計计]|总计',
+  ],
+  '(?: (?:cost|price|amount|value|items|spent|general))?[^\\w\\u0400-\\u9fff]*(?:\\(.*\\))?$'
 );
-
-const TALK = new RegExp(
-  `^${anyOf(
-    "(this is|these are|here is|here are|here's|below|please|feel free|if you|inspired by)( \\S+){3}",
-    '(last (updated?|edited|modified)|updated|see also|in no particular|p\\.?s)\\b',
-    '(hi|hello|hey|thanks|thank you)($|[,!.])',
-    '(grand |sub)?(total|sum|summe|gesamt|итого)$'
-  )}`
-);
-
-const ASIDE = new RegExp(
-  `^\\W*${anyOf(
-    '(table of )?contents|toc|licen[cs]e|contributing|credits|references|disclaimer',
-    'about( me)?|intro(duction)?|legend|key|notes?|faq|how (it works|to (use|buy|contribute).*)',
-    '(my )?sizes|(shipping )?address'
-  )}\\W*$`
-);
-
-export const isTitle = (text: string): boolean => TITLE.test(fold(text));
-
-export const isTalk = (text: string): boolean => TALK.test(fold(text));
 
 /** The heading of a section about the list, such as its licence. */
-export const isAside = (heading: string): boolean => ASIDE.test(fold(heading));
+export const isAside = matcher(
+  '^\\W*',
+  [
+    '(table of )?contents|toc|licen[cs]e|contributing|credits|references|disclaimer|about( me)?',
+    'intro(duction)?|legend|faq|how (it works|to (use|buy|contribute).*)|(my )?sizes|(shipping )?address',
+  ],
+  '\\W*$'
+);
 
 export function isSentence(text: string, leastWords = 6): boolean {
   return text.split(' ').length >= leastWords && /[.!?…]$|[a-z]{3}[.!?] [A-Z]/.test(text);
 }
+
+/** A sentence, or five small words in a row, which few names have. */
+export const isRemark = (text: string): boolean =>
+  isSentence(text) || /(?: \p{Ll}\S*){5}/u.test(text);

@@ -6,7 +6,7 @@ import { priorityNamed, statusNamed, yesOrNo } from './marks';
 import { priceInCell } from './writtenPrice';
 
 /** What a cell looks like, whatever its heading says. `mark` is a yes, a status or the like. */
-export type Kind = 'empty' | 'link' | 'picture' | 'money' | 'number' | 'date' | 'mark' | 'text';
+export type CellKind = 'empty' | 'link' | 'picture' | 'money' | 'number' | 'date' | 'mark' | 'text';
 
 const BLANK = /^(?:[-–—?.]{0,3}|n\/?a|null|none|nan|undefined|-?infinity|#(?:n\/a|ref!|value!))$/i;
 const WEB_LINK = /^<?https?:\/\//i;
@@ -14,7 +14,7 @@ const WEB_LINK = /^<?https?:\/\//i;
 export const LINK_WITHOUT_SCHEME =
   'www\\.[\\w-]+\\.[a-z]\\S+|(?:[a-z\\d-]{1,63}\\.){1,4}[a-z]{2,6}/[^\\s/]\\S*';
 const SCHEMELESS = new RegExp(`^(?:${LINK_WITHOUT_SCHEME})$`);
-const PICTURE = /\.(?:jpe?g|png|gif|webp|avif|svg)(?:$|[?#])|^data:image/i;
+const PICTURE = /\.(?:jpe?g|png|gif|webp|avif|svg|hei[cf]|bmp|tiff?)(?:$|[?#])|^data:image/i;
 /** The one word that may stand beside the amount in a cell that is one. */
 const HEDGE = /^(about|around|approx|circa|from|under)/i;
 const LONGEST_MARK = 16;
@@ -26,7 +26,7 @@ export const isPicture = (link: string): boolean => PICTURE.test(link);
 
 export const isLinkCell = (cell: string): boolean => WEB_LINK.test(cell) || SCHEMELESS.test(cell);
 
-export function kindOf(written: string): Kind {
+export function cellKindOf(written: string): CellKind {
   const cell = written.trim();
   if (isBlank(cell)) return 'empty';
   if (isPicture(cell)) return 'picture';

@@ -11,7 +11,7 @@ const DAY_THEN_MONTH =
 const MONTH_THEN_DAY = /\b([a-z]{3,})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})\b/;
 /** A spreadsheet's count of days, which shows where a cell has lost its format. */
 const SERIAL = /^[345]\d{4}(\.\d+)?$/;
-const SERIAL_ZERO = '1899-12-30';
+export const SERIAL_ZERO = '1899-12-30';
 /** How months begin in English, German, French, Spanish, Italian and Portuguese. */
 const MONTHS =
   'jan|ene|gen feb|fev mar apr|avr|abr may|mai|mag jun|juin|giu jul|juil|lug aug|aou|ago sep|set oct|okt|ott|out nov dec|dez|dic'

@@ -1,172 +1,104 @@
+import { DETAIL_WORDS } from '../../detailWords';
 import { fold } from '../../text';
-import type { Field } from '../types';
+import type { ColumnField } from '../types';
 
-/**
- * What column headings mean, as [field, strength, headings]. Where several columns could be one
- * field, the strongest is taken. Headings are folded, with _ for a space.
- */
-const WHOLE_HEADINGS: [Field, number, string][] = [
-  [
-    'name',
-    10,
-    'title titel titre titolo titulo titol tytul nazev otsikko tittel baslik judul название заглавие назва タイトル 제목 标题 標題 書名 书名 商品名 商品名称 品名 상품명 item_name product_name product_title item_title book_title book_name game_name game_title card_name album_name album_title gift_name objectname',
-  ],
-  [
-    'name',
-    9,
-    'item product gift present wish album book game movie film gift_idea artikel produkt geschenk wunsch buch spiel produit cadeau livre jeu souhait envie producto articulo regalo deseo libro juego prodotto articolo oggetto gioco desiderio produto presente desejo livro jogo wens prezent przedmiot darek onske onskan gave lahja tuote termek urun hediye produk barang san_pham товар подарок желание книга игра 商品 物品 产品 상품',
-  ],
-  [
-    'name',
-    8,
-    'name naam nom nombre nome nazwa namn navn nimi nev nume isim ad nama ten bezeichnung designation наименование имя 名前 名称 名稱 이름 שם الاسم model modell modele modelo modello модель',
-  ],
-  [
-    'name',
-    6,
-    'set set_name series what thing object idea article toy card record release song track part gear equipment tool plant fragrance perfume wishlist wish_list want gegenstand was objet quoi cosa objeto vad hva hvad что',
-  ],
-  [
-    'url',
-    9,
-    'link url uri href hyperlink website web webpage lien enlace liga collegamento lank lenke linkki odkaz ссылка посилання リンク 链接 連結 링크',
-  ],
-  [
-    'price',
-    10,
-    'current current_price sale_price price_now final_price discount_price discounted_price offer_price our_price new_price actual_price special_price latest_price aktueller_preis prix_actuel precio_actual prezzo_attuale preco_atual текущая_цена',
-  ],
-  [
-    'price',
-    9,
-    'price cost unit_price preis kosten prix cout precio costo coste prezzo preco custo prijs pris hinta cena ar pret fiyat harga gia preu τιμη цена ціна стоимость 価格 値段 价格 價格 单价 가격 מחיר السعر ราคา',
-  ],
-  [
-    'price',
-    6,
-    'original_price list_price regular_price retail_price full_price old_price msrp rrp mrp uvp pvp retail value valor wert estimate',
-  ],
-  ['price', 3, 'amount total subtotal betrag montant importe importo сумма 金額 金额'],
-  [
-    'priceComfort',
-    9,
-    'price_comfort comfort budget target_price max_price maximum_price desired_price price_limit willing_to_pay wunschpreis presupuesto бюджет 予算',
-  ],
-  ['amountPaid', 9, 'amount_paid price_paid paid_price purchase_price'],
-  [
-    'currency',
-    9,
-    'currency currency_code price_currency curr wahrung devise moneda valuta moeda waluta валюта 通貨 货币',
-  ],
-  [
-    'brand',
-    9,
-    'brand make maker manufacturer marke hersteller marque marca merk marka бренд производитель ブランド メーカー 品牌',
-  ],
-  [
-    'brand',
-    8,
-    'author artist band writer creator designer autor autore auteur autorin artiste artista kunstler interpret forfattare автор исполнитель 著者 作者 저자',
-  ],
-  [
-    'size',
-    9,
-    'size grosse groesse taille talla taglia tamanho maat storlek rozmiar размер サイズ 尺码',
-  ],
-  ['color', 9, 'color colour colorway farbe couleur colore cor kleur farg kolor цвет 色 颜色'],
-  [
-    'category',
-    9,
-    'category kategorie categorie categoria kategori kategoria категория カテゴリ カテゴリー 分类 类别 分類',
-  ],
-  [
-    'category',
-    6,
-    'type kind genre section department room group component typ tipo genero genere тип жанр',
-  ],
-  ['list', 9, 'list list_name wishlist_name liste lista lijst список'],
-  [
-    'priority',
-    9,
-    'priority prio importance want_level desire wishlistpriority prioritat prioritaet priorite prioridad priorita prioridade prioriteit prioritet priorytet приоритет 優先度 优先级',
-  ],
-  ['status', 9, 'status state statut estado stato статус 状态'],
-  [
-    'status',
-    8,
-    'owned own have has have_it got got_it bought purchased acquired obtained received done gekauft erledigt achete comprado comprato acquistato gekocht kopt куплено 購入済',
-  ],
-  [
-    'createdAt',
-    9,
-    'date_added added added_on added_at added_date created created_at created_on date_created hinzugefugt добавлено',
-  ],
-  ['createdAt', 5, 'date datum fecha data timestamp дата 日付 日期'],
-  ['targetDate', 9, 'target_date due due_date deadline needed_by need_by buy_by'],
-  ['decisionDate', 9, 'decision_date decide_by'],
-  [
-    'purchasedAt',
-    9,
-    'purchased_on purchased_at purchase_date date_purchased bought_on date_bought kaufdatum',
-  ],
-  ['whyIWantIt', 9, 'why why_i_want_it reason purpose warum grund pourquoi motivo зачем 理由'],
-  [
-    'notes',
-    9,
-    'note comment remark memo notiz notizen bemerkung anmerkung kommentar commentaire remarque nota comentario observaciones observacao observacoes commento opmerking uwagi заметки примечание комментарий 備考 メモ 备注',
-  ],
-  [
-    'notes',
-    7,
-    'description desc detail info beschreibung descripcion descrizione descricao omschrijving beskrivning beskrivelse opis popis описание 説明 描述',
-  ],
-  [
-    'skip',
-    9,
-    'id # no nr num number n index idx row sno s_no sr_no sl_no position pos key uuid image img picture photo thumbnail cover icon bild imagen immagine imagem foto фото',
-  ],
-  [
-    'extra',
-    9,
-    'quantity qty count anzahl menge quantite cantidad quantita quantidade количество 数量 store shop seller vendor retailer source where site laden magasin tienda negozio loja магазин year jahr annee ano anno год isbn asin sku ean upc publisher developer label platform console system format edition condition rating rank review tag for who person recipient user username owner email occasion shipping tax discount stock availability weight',
-  ],
-];
+/** Where several columns could be one field, the one with the strongest heading is taken. */
+export const STRENGTHS = { sure: 9, wordInHeading: 7, vague: 3 };
+
+/** Each field's headings by their strength. They are compared folded, with _ for a space. */
+const WHOLE_HEADINGS: Partial<Record<ColumnField, Record<number, string>>> = {
+  name: {
+    10: 'title titel titre titolo titulo titol tytul nazev otsikko tittel baslik judul название заглавие назва タイトル 제목 标题 標題 書名 书名 商品名 商品名称 品名 상품명 item_name product_name product_title item_title book_title book_name game_name game_title card_name album_name album_title gift_name objectname',
+    9: 'item product gift present wish album book game movie film gift_idea artikel produkt geschenk wunsch buch spiel produit cadeau livre jeu souhait envie producto articulo regalo deseo libro juego prodotto articolo oggetto gioco desiderio produto presente desejo livro jogo wens prezent przedmiot darek onske onskan gave lahja tuote termek urun hediye produk barang san_pham товар подарок желание книга игра 商品 物品 产品 상품',
+    8: 'name naam nom nombre nome nazwa namn navn nimi nev nume isim ad nama ten bezeichnung designation наименование имя 名前 名称 名稱 이름 שם الاسم model modell modele modelo modello модель',
+    6: 'set set_name series what thing object idea article toy card record release song track part gear equipment tool plant fragrance perfume wishlist wish_list want gegenstand was objet quoi cosa objeto vad hva hvad что',
+  },
+  url: {
+    9: 'link url uri href hyperlink website web webpage lien enlace liga collegamento lank lenke linkki odkaz ссылка посилання リンク 链接 連結 링크',
+  },
+  price: {
+    10: 'current current_price sale_price price_now final_price discount_price discounted_price offer_price our_price new_price actual_price special_price latest_price aktueller_preis prix_actuel precio_actual prezzo_attuale preco_atual текущая_цена',
+    9: 'price cost unit_price preis kosten prix cout precio costo coste prezzo preco custo prijs pris hinta cena ar pret fiyat harga gia preu τιμη цена ціна стоимость 価格 値段 价格 價格 单价 가격 מחיר السعر ราคา',
+    6: 'original_price list_price regular_price retail_price full_price old_price msrp rrp mrp uvp pvp retail value valor wert estimate',
+    3: 'amount total subtotal betrag montant importe importo сумма 金額 金额',
+  },
+  priceComfort: {
+    9: 'price_comfort comfort budget target_price max_price maximum_price desired_price price_limit willing_to_pay wunschpreis presupuesto бюджет 予算',
+  },
+  amountPaid: { 9: 'amount_paid price_paid paid_price purchase_price paid bezahlt kaufpreis' },
+  currency: {
+    9: 'currency currency_code price_currency curr wahrung devise moneda valuta moeda waluta валюта 通貨 货币',
+  },
+  brand: {
+    9: DETAIL_WORDS.brand.join(' '),
+    8: 'author artist band writer creator designer autor autore auteur autorin artiste artista kunstler interpret forfattare автор исполнитель 著者 作者 저자',
+  },
+  size: { 9: DETAIL_WORDS.size.join(' ') },
+  color: { 9: DETAIL_WORDS.color.join(' ') },
+  category: {
+    9: 'category kategorie categorie categoria kategori kategoria категория カテゴリ カテゴリー 分类 类别 分類',
+    6: 'type kind genre section department room group component typ tipo genero genere тип жанр area bereich raum zimmer',
+  },
+  list: { 9: 'list list_name wishlist_name liste lista lijst список' },
+  priority: {
+    9: 'priority prio importance want_level desire wishlistpriority prioritat prioritaet priorite prioridad priorita prioridade prioriteit prioritet priorytet приоритет 優先度 优先级',
+  },
+  status: {
+    9: 'status state statut estado stato статус 状态',
+    8: 'owned own have has have_it got got_it bought purchased acquired obtained received done gekauft erledigt achete comprado comprato acquistato gekocht kopt куплено 購入済',
+  },
+  createdAt: {
+    9: 'date_added added added_on added_at added_date created created_at created_on date_created hinzugefugt добавлено',
+    3: 'date datum fecha data timestamp дата 日付 日期',
+  },
+  targetDate: { 9: 'target_date due due_date deadline needed_by need_by buy_by' },
+  decisionDate: { 9: 'decision_date decide_by' },
+  purchasedAt: {
+    9: 'purchased_on purchased_at purchase_date date_purchased bought_on date_bought kaufdatum',
+  },
+  whyIWantIt: { 9: 'why why_i_want_it reason purpose warum grund pourquoi motivo зачем 理由' },
+  notes: {
+    9: 'note comment remark memo notiz notizen bemerkung anmerkung kommentar commentaire remarque nota comentario observaciones observacao observacoes commento opmerking uwagi заметки примечание комментарий 備考 メモ 备注',
+    7: 'description desc detail info beschreibung descripcion descrizione descricao omschrijving beskrivning beskrivelse opis popis описание 説明 描述',
+  },
+  skip: {
+    9: 'id # no nr num number n index idx row sno s_no sr_no sl_no position pos key uuid image img picture photo thumbnail cover icon bild imagen immagine imagem foto фото',
+  },
+  quantity: {
+    9: 'quantity qty anzahl menge quantite cantidad quantita quantidade количество 数量 stuck aantal antal ilosc pcs',
+  },
+  extra: {
+    9: 'count store shop seller vendor retailer source where site laden magasin tienda negozio loja магазин year jahr annee ano anno год isbn asin sku ean upc publisher developer label platform console system format edition condition rating rank review tag for who person recipient user username owner email occasion shipping tax discount stock availability weight',
+  },
+};
 
 /** For longer headings, such as "Amazon link": the first of these rules with a word in it decides. */
-const WORDS_IN_HEADINGS: [Field, string][] = [
-  ['skip', 'id image img picture photo thumbnail cover'],
-  ['url', 'link url lien enlace ссылка'],
-  [
-    'extra',
-    'shipping delivery tax fee drop change difference diff saving saved percent % # history date updated checked code number no count qty quantity rating year versand',
-  ],
-  [
-    'price',
-    'price cost msrp value preis prix precio prezzo preco prijs pris cena harga valor цена стоимость',
-  ],
-  ['brand', 'brand author artist manufacturer'],
-  ['category', 'category type categoria'],
-  ['priority', 'priority'],
-  ['status', 'status owned bought purchased'],
-  ['notes', 'note comment description detail'],
-  ['extra', 'store shop seller vendor user customer first last console platform file list'],
-  [
-    'name',
-    'name title item product gift wish model album book game nombre nome nom titulo titolo titel название',
-  ],
-];
-const STRENGTH_OF_A_WORD = 7;
+const WORDS_IN_HEADINGS = [
+  'skip: id image img picture photo thumbnail cover',
+  'url: link url lien enlace ссылка',
+  'extra: shipping delivery tax fee drop change difference diff saving saved percent % # history date updated checked code number no count qty quantity rating year versand',
+  'price: price cost msrp value preis prix precio prezzo preco prijs pris cena harga valor цена стоимость',
+  'brand: brand author artist manufacturer',
+  'category: category type categoria',
+  'priority: priority',
+  'status: status owned bought purchased',
+  'notes: note comment description detail',
+  'extra: store shop seller vendor user customer first last console platform file list',
+  'name: name title item product gift wish model album book game nombre nome nom titulo titolo titel название',
+].map((rule) => rule.split(': ') as [ColumnField, string]);
 
-export interface Meaning {
-  field: Field;
+interface Meaning {
+  field: ColumnField;
   strength: number;
 }
 
 const keysOf = (words: string): string[] => fold(words).replace(/_/g, '').split(' ');
 
 const MEANINGS = new Map(
-  WHOLE_HEADINGS.flatMap(([field, strength, headings]) =>
-    keysOf(headings).map((key): [string, Meaning] => [key, { field, strength }])
+  Object.entries(WHOLE_HEADINGS).flatMap(([field, byStrength]) =>
+    Object.entries(byStrength).flatMap(([strength, headings]) =>
+      keysOf(headings).map((key) => [key, { field, strength: +strength } as Meaning] as const)
+    )
   )
 );
 const WORD_RULES = WORDS_IN_HEADINGS.map(([field, words]) => ({ field, words: keysOf(words) }));
@@ -194,5 +126,7 @@ export function meaningOf(heading: string): Meaning | undefined {
   if (whole || heading.length > LONGEST_HEADING) return whole;
   const words = wordsOf(heading).flatMap((word) => [word, singular(word), priceWordIn(word)]);
   const rule = WORD_RULES.find((each) => each.words.some((word) => words.includes(word)));
-  return rule && { field: rule.field, strength: STRENGTH_OF_A_WORD };
+  return rule && { field: rule.field, strength: STRENGTHS.wordInHeading };
 }
+
+export const strengthOf = (heading: string): number => meaningOf(heading)?.strength ?? 0;

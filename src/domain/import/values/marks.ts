@@ -3,6 +3,7 @@ import { memoize } from '../../memoize';
 import { fold } from '../../text';
 import type { Priority, Status } from '../../types';
 import type { Ask } from '../types';
+import { STRENGTHS, strengthOf } from './headings';
 
 /** Folded words, with _ for a space, by what they mean. */
 function vocabulary<Value>(entries: [Value, string][]): (text: string) => Value | undefined {
@@ -39,8 +40,11 @@ export const statusNamed = vocabulary<Status>([
 ]);
 
 export const yesOrNo = vocabulary([
-  [true, 'yes y x true ja oui si sim tak да はい 是 ✓ ✔ ✅ ☑'],
-  [false, 'no n false nein nee nej non nao nie нет いいえ 否 0 ✗ ✘ ❌ ☐ ⬜'],
+  [true, 'yes y x true wahr vrai verdadero vero waar истина ja oui si sim tak да はい 是 ✓ ✔ ✅ ☑'],
+  [
+    false,
+    'no n false falsch faux falso onwaar ложь nein nee nej non nao nie нет いいえ 否 0 ✗ ✘ ❌ ☐ ⬜',
+  ],
 ]);
 
 export const priorityNamed = vocabulary<Priority>([
@@ -58,11 +62,11 @@ export const priorityNamed = vocabulary<Priority>([
   ],
 ]);
 
-/** A cell of a status column, or of one such as "Owned", where a yes or a count means Purchased. */
-export function statusInCell(cell: string, columnIsYesOrNo: boolean): Status | undefined {
-  const owned = yesOrNo(cell) ?? (columnIsYesOrNo && /^\d/.test(cell) ? true : undefined);
-  if (owned === undefined) return statusNamed(cell);
-  return owned ? 'purchased' : 'wanted';
+/** A yes means Purchased, and so does a count under a heading such as "Owned". */
+export function statusInCell(cell: string, heading: string): Status | undefined {
+  const countsOwned = /^\d/.test(cell) && strengthOf(heading) < STRENGTHS.sure;
+  const owned = yesOrNo(cell) ?? (countsOwned || undefined);
+  return owned === undefined ? statusNamed(cell) : owned ? 'purchased' : 'wanted';
 }
 
 const STARS = /^(?:[★⭐❤♥🔥*!☆♡\s]|\ufe0f)+$/u;

@@ -7,7 +7,7 @@ import { isPicture, LINK_WITHOUT_SCHEME } from './cells';
 /** Stands where a link or a price was taken out, or a title ends: a name does not run past it. */
 export const CUT = '\ue000';
 
-export interface Plain {
+interface Plain {
   /** With no markup, and with cuts. */
   text: string;
   links: string[];
@@ -48,7 +48,7 @@ const POINTING_WORDS = new Set(
 function onlyPoints(label: string, url: string, opensLine: boolean): boolean {
   const words = fold(label).match(/\p{L}+/gu) ?? [];
   if (/^(https?:|www\.)/i.test(label)) return true;
-  if (words.length === 0) return !/\d{3}|\p{Sc}/u.test(label);
+  if (words.length === 0) return !/\d\d|\p{Sc}/u.test(label);
   if (words.every((word) => POINTING_WORDS.has(word))) return !/\p{Sc}|^It$/u.test(label);
   const shop = shopOf(url);
   const namesShop = [shop, ...shop.split('.')].includes(fold(label).replace(/\s/g, ''));

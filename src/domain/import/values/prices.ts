@@ -1,12 +1,13 @@
 import { hasMinorUnits } from '../../currencies';
+import { LIMITS } from '../../limits';
 import { memoize } from '../../memoize';
-import { formatMoney, separatorsOf } from '../../money';
+import { formatMoney, separatorsOf, toCents } from '../../money';
 import type { Steps } from '../../steps';
-import { readTypedAmount } from '../../typedAmount';
-import type { Ask, Choices } from '../types';
+import { ambiguousMarkIn, numberFrom, splitAmount } from '../../writtenAmount';
+import type { Ask, ImportChoices } from '../types';
 import { currenciesNamedBy, priceInCell, type WrittenPrice } from './writtenPrice';
 
-export interface Price {
+interface ReadPrice {
   amount: number;
   /** None where neither the cell, its row nor its heading names one. */
   currency: string | null;
@@ -15,28 +16,20 @@ export interface Price {
 }
 
 /** `named` is what the row's currency cell or the column's heading can mean. */
-export type PriceReader = (cell: string, named: readonly string[]) => Price | undefined;
+type PriceReader = (cell: string, named: readonly string[]) => ReadPrice | undefined;
 
-const TWO_WAYS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const OTHER_MARK: Record<string, string> = { '.': ',', ',': '.' };
-const LOCALE_OF_DECIMAL: Record<string, string> = { '.': 'en-US', ',': 'de-DE' };
 
 /** The decimal mark that these digits prove, if any. */
 function provenDecimal(digits: string): string | undefined {
-  const at = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
-  if (at < 0 || (at === digits.length - 4 && TWO_WAYS.test(digits))) return undefined;
-  const mark = digits.charAt(at);
-  return digits.indexOf(mark) === at ? mark : OTHER_MARK[mark];
+  if (ambiguousMarkIn(digits)) return undefined;
+  const { whole, fraction } = splitAmount(digits, () => true);
+  return fraction ? digits[whole.length] : OTHER_MARK[/[.,]/.exec(whole)?.[0] ?? ''];
 }
 
 /** A spreadsheet's formula leaves more than two decimals, which are rounded as on a shop's page. */
-function amountOf({ digits, times }: WrittenPrice, decimal: string): number | undefined {
-  const cut = digits.includes(decimal) ? digits.lastIndexOf(decimal) + 3 : digits.length;
-  const reading = readTypedAmount(digits.slice(0, cut), LOCALE_OF_DECIMAL[decimal] as string);
-  if (!reading.ok || reading.amount === null) return undefined;
-  const cents = Math.round(reading.amount * 100) + (digits.charAt(cut) >= '5' ? 1 : 0);
-  const amount = (cents * times) / 100;
-  return times === 1 || readTypedAmount(String(amount), 'en-US').ok ? amount : undefined;
+function amountOf({ digits, times }: WrittenPrice, groups: (mark: string) => boolean): number {
+  return toCents(numberFrom(splitAmount(digits, groups)) * times) / 100;
 }
 
 /** The currency in a heading such as "Preis (EUR)", "price_usd" or "Cost in £". */
@@ -47,7 +40,11 @@ export function currenciesInHeading(heading: string): readonly string[] {
 }
 
 /** Looks through the amounts of a table, so that each can be read by the rest. */
-export function* priceReaderFor(cells: string[], choices: Choices, ask: Ask): Steps<PriceReader> {
+export function* priceReaderFor(
+  cells: string[],
+  choices: ImportChoices,
+  ask: Ask
+): Steps<PriceReader> {
   const written = memoize(priceInCell);
   // By sign, since a list may hold both $1,299 and 18,75 €.
   const decimalOfSign = new Map<string, string>();
@@ -70,38 +67,38 @@ export function* priceReaderFor(cells: string[], choices: Choices, ask: Ask): St
     }));
   }
 
-  function decimalOf(price: WrittenPrice, currency: string): string {
-    const mark = TWO_WAYS.exec(price.digits)?.[1];
-    if (mark === undefined) return provenDecimal(price.digits) ?? '.';
-    const asGrouping = OTHER_MARK[mark] as string;
+  function groupsThousands(mark: string, price: WrittenPrice, currency: string): boolean {
     const proven = [...decimalOfSign.values()];
-    if (!hasMinorUnits(currency) || decimalOfSign.get(price.sign) === asGrouping) return asGrouping;
-    if (
-      !proven.includes(mark) &&
-      (proven.length > 0 || separatorsOf(choices.locale).group === mark)
-    ) {
-      return asGrouping;
-    }
+    const ownDecimal = decimalOfSign.get(price.sign);
+    if (!hasMinorUnits(currency) || ownDecimal === OTHER_MARK[mark]) return true;
+    const isUsual = proven.length > 0 || separatorsOf(choices.locale).group === mark;
+    if (isUsual && !proven.includes(mark)) return true;
     // Few prices have three decimals, so even a column that allows them does not settle it.
-    const likeliestFirst =
-      mark === '.' && decimalOfSign.get(price.sign) === mark
-        ? [mark, asGrouping]
-        : [asGrouping, mark];
-    return ask(`mark ${mark}`, () => ({
+    const answer = ask(`mark ${mark}`, () => ({
       text: `How much is ${price.digits}?`,
-      options: likeliestFirst.map((value) => ({
-        value,
-        label: formatMoney(amountOf(price, value) ?? 0, currency, choices.locale),
-      })),
+      options: (mark === '.' && ownDecimal === mark ? [false, true] : [true, false]).map(
+        (groups) => ({
+          value: String(groups),
+          label: formatMoney(
+            amountOf(price, () => groups),
+            currency,
+            choices.locale
+          ),
+        })
+      ),
     }));
+    return answer === 'true';
   }
 
   return (cell, named) => {
     const price = written(cell);
     if (!price) return undefined;
     const currency = currencyOf(price, named);
-    const amount = amountOf(price, decimalOf(price, currency ?? choices.currency));
-    const saysMore = price.isRange || (price.end - price.start < cell.length && /\d/.test(cell));
-    return amount === undefined ? undefined : { amount, currency, saysMore };
+    const amount = amountOf(price, (mark) =>
+      groupsThousands(mark, price, currency ?? choices.currency)
+    );
+    const saysMore =
+      price.isRange || (price.end - price.start < cell.length - 1 && /\d/.test(cell));
+    return amount <= LIMITS.price ? { amount, currency, saysMore } : undefined;
   };
 }

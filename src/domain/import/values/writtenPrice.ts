@@ -1,5 +1,6 @@
-import { toAsciiDigits } from '../../text';
+import { memoize } from '../../memoize';
 import { readTypedAmount } from '../../typedAmount';
+import { inPlainCharacters } from '../../writtenAmount';
 
 /** A price as it stands in a text, before its column says what its marks mean. */
 export interface WrittenPrice {
@@ -13,11 +14,13 @@ export interface WrittenPrice {
   isRange: boolean;
   start: number;
   end: number;
+  /** Set where the number before it may be part of it, or its first digits part of a name. */
+  doubt?: string;
 }
 
 const NUMBER =
-  "(?:\\d{1,3}(?:[ \\u00a0\\u202f]\\d{3}(?!\\d))+(?:[.,]\\d+)?|\\d(?:[\\d.,'’]*\\d)?|(?<![A-Za-z])\\.\\d+)";
-const SYMBOLS = '$£¥֏؋৳฿៛\\u20a0-\\u20c0＄￡￥￦';
+  "(?:(?<![A-Za-z])\\d{1,3}(?: \\d{3}(?!\\d))+(?:[.,]\\d+)?|\\d(?:[\\d.,']*\\d)?|(?<![A-Za-z])\\.\\d+)";
+const SYMBOLS = '$£¥֏؋৳฿៛\\u20a0-\\u20c0';
 const LETTERS = 'A-Za-zÀ-žА-я\\u0590-\\u06ff\\u0e00-\\u0e7f';
 const SIGN = `(?:[A-Z]{2,3} ?|[A-Za-z]{1,3})?[${SYMBOLS}](?: ?[A-Z]{2,3}\\b|[Ss])?|[円元원]|S/\\.?|[${LETTERS}]{1,8}\\.?`;
 const AMOUNT = new RegExp(`(${NUMBER})([kK]\\b)?(?:[.,][-–]{1,2}|\\+)?`, 'g');
@@ -42,20 +45,11 @@ const HEDGE =
 const ADDITION = /^\s*(?:[+/(]|(?:or|plus|new|used|per)\b)/i;
 const FREE = /^(free|gratis|kostenlos|gratuit|grátis|бесплатно)!?$/i;
 
-const MOST_KNOWN_SIGNS = 2000;
-const knownSigns = new Map<string, readonly string[]>();
-
 /** What a sign, a code or a word such as "dollars" can mean. Empty for any other text. */
-export function currenciesNamedBy(sign: string): readonly string[] {
-  let currencies = knownSigns.get(sign);
-  if (!currencies) {
-    const reading = readTypedAmount(`1 ${sign}`, 'en');
-    currencies = reading.ok && reading.amount === 1 ? reading.currencies : [];
-    if (knownSigns.size === MOST_KNOWN_SIGNS) knownSigns.clear();
-    knownSigns.set(sign, currencies);
-  }
-  return currencies;
-}
+export const currenciesNamedBy = memoize((sign: string): readonly string[] => {
+  const reading = readTypedAmount(`1 ${sign}`, 'en');
+  return reading.ok && reading.amount === 1 ? reading.currencies : [];
+});
 
 /** The part of what stands beside a number that is a sign: all of "CA$", and the $ of "PS5 $". */
 function signIn(beside = ''): string {
@@ -121,18 +115,22 @@ function amountsIn(text: string): WrittenPrice[] {
 const isSure = ({ sign }: WrittenPrice): boolean => SYMBOL.test(sign) || SURE_WORD.test(sign);
 
 /** The first price with a sign among other words. */
-export function priceAmongWords(text: string): WrittenPrice | undefined {
+export function priceAmongWords(written: string): WrittenPrice | undefined {
+  // Direction marks would be dropped, and the price's place shifted.
+  const text = inPlainCharacters(written.replace(/[\u061c\u200b-\u200f\u202a-\u206f\ufeff]/g, ' '));
   const price = amountsIn(text).find((each) => {
     const standsApart =
       /(^|[-–—:(,|])\s*$/.test(text.slice(Math.max(0, each.start - 3), each.start)) &&
       /^\s*($|[-–—),|])/.test(text.slice(each.end, each.end + 3));
     return isSure(each) || (each.sign !== '' && standsApart && !UNLIKELY.test(each.sign));
   });
-  // "Phone 15 999 €": a space groups thousands only where prices often have them.
-  const [, model] = /^(\d{1,2} )\d{3}/.exec(price ? text.slice(price.start) : '') ?? [];
-  if (!price || !model || !/[$€£]/.test(price.sign)) return price;
-  if (!/\p{L} $/u.test(text.slice(0, price.start))) return price;
-  return { ...price, digits: price.digits.slice(model.length), start: price.start + model.length };
+  const [, first] = /^(\d{1,3} )\d{3}/.exec(price ? text.slice(price.start) : '') ?? [];
+  if (!price || !first || !/\p{L} $/u.test(text.slice(0, price.start))) return price;
+  // "Phone 15 999 €": a space groups thousands only after a 1, or where prices often have them.
+  const [digits, whole] = [price.digits.slice(first.length), `${price.digits} ${price.sign}`];
+  return first === '1 ' || !/[$€£]/.test(price.sign)
+    ? { ...price, doubt: `Its price may be ${digits} ${price.sign}` }
+    : { ...price, digits, start: price.start + first.length, doubt: `Its price may be ${whole}` };
 }
 
 const LONGEST_PRICE_CELL = 200;
@@ -142,21 +140,14 @@ const PLAIN_PRICE = /^([$€£]?)(\d+(?:[.,]\d+)?)$/;
 export function priceInCell(cell: string): WrittenPrice | undefined {
   if (cell.length > LONGEST_PRICE_CELL) return undefined;
   // Most cells are this plain, and a long list has thousands.
-  const plain = PLAIN_PRICE.exec(cell);
-  if (plain) {
-    const sign = plain[1] as string;
+  const [, sign = '', digits] = PLAIN_PRICE.exec(cell) ?? [];
+  if (digits) {
     const currencies = currenciesNamedBy(sign);
-    return {
-      digits: plain[2] as string,
-      times: 1,
-      sign,
-      currencies,
-      isRange: false,
-      start: 0,
-      end: cell.length,
-    };
+    return { digits, times: 1, sign, currencies, isRange: false, start: 0, end: cell.length };
   }
-  const text = FREE.test(cell) ? '0' : toAsciiDigits(cell);
+  const text = FREE.test(cell)
+    ? '0'
+    : inPlainCharacters(cell).replace(/^(\D*\d+), (?=\d\d\D*$)/, '$1,');
   const amounts = amountsIn(text);
   const price = amounts.find(({ sign }) => sign !== '') ?? amounts[0];
   if (!price || (price.start === 0 && price.end === text.length)) return price;
