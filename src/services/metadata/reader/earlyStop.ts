@@ -1,7 +1,7 @@
 import type { Steps } from '@/domain/steps';
 import { chooseName } from './choose/name';
 import { chooseBrand, chooseEssentials, type Essentials } from './choose/product';
-import type { Outline } from './page/outline';
+import type { PageOutline } from './page/outline';
 import { describePage, type Address, type Page } from './page/page';
 import { offsetsOf } from './page/search';
 import { jsonLd } from './sources/jsonLd';
@@ -17,14 +17,15 @@ const MOST_LATE_TAGS = 500;
 const SHARING_TAG = /^[^>]*["'\s=](?:og:(?:title|image)|product:)/;
 const FIRST_SOURCES = [openGraph, jsonLd, microdata];
 
-export interface Reading {
+export interface PageWithEssentials {
   page: Page;
   essentials: Essentials;
 }
 
-const unparsedPart = ({ html, elements }: Outline): string => html.slice(elements.at(-1)?.offset);
+const unparsedPart = ({ html, elements }: PageOutline): string =>
+  html.slice(elements.at(-1)?.offset);
 
-function hasLateTag(outline: Outline): boolean {
+function hasLateTag(outline: PageOutline): boolean {
   const rest = unparsedPart(outline);
   return offsetsOf(rest, '<meta', MOST_LATE_TAGS).some((at) =>
     SHARING_TAG.test(rest.slice(at, at + 300))
@@ -51,7 +52,10 @@ function* settled(page: Page): Steps<Essentials | null> {
  * Returns a check to run between the parser's steps. It may give the reading once the product's
  * heading and the text after it are parsed, as reviews, other products and the footer follow.
  */
-export function earlyStop(outline: Outline, address: Address): () => Steps<Reading | null> {
+export function earlyStop(
+  outline: PageOutline,
+  address: Address
+): () => Steps<PageWithEssentials | null> {
   const { runs, byTag } = outline;
   const isPassed = (firstRun = Infinity): boolean => runs.length - firstRun >= RUNS_OF_A_BUY_BOX;
   let awaited = 0;

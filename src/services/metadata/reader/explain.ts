@@ -3,7 +3,7 @@ import type { FetchedMetadata } from '@/domain/types';
 import { runInSlices } from '../../runInSlices';
 import { MOST_TRIES, type Chosen } from './choose/firstValid';
 import { SOURCES_OF } from './choose/order';
-import type { Field, Quote } from './findings';
+import type { PageField, Quote } from './findings';
 import { htmlOf, type LoadedPage } from './index';
 import type { Page } from './page/page';
 import { detailsOf, readProduct } from './readHtml';
@@ -37,7 +37,7 @@ export interface Explanation {
 function* accountOf<Written extends string | Quote>(
   page: Page,
   name: string,
-  field: Field,
+  field: PageField,
   chosen: Chosen<unknown> | null,
   valueOf: (written: Written) => unknown
 ): Steps<FieldAccount> {

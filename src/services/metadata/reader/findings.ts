@@ -25,13 +25,13 @@ export interface Findings {
   sizes?: string[];
   categories?: string[];
   /** Fields that have no right value if this source found none, so that no later one is asked. */
-  closes?: Field[];
+  closes?: PageField[];
 }
 
-export type TextField = 'names' | 'images' | 'brands' | 'colors' | 'sizes' | 'categories';
-export type Field = TextField | 'prices';
+export type PageTextField = 'names' | 'images' | 'brands' | 'colors' | 'sizes' | 'categories';
+export type PageField = PageTextField | 'prices';
 
-export interface Source {
+export interface PageSource {
   name: string;
   /** `productName` is empty for the sources of the name itself. */
   read: (page: Page, productName: string) => Steps<Findings>;
@@ -41,7 +41,7 @@ export interface Source {
 export function source(
   name: string,
   read: (page: Page, productName: string) => Findings | Steps<Findings>
-): Source {
+): PageSource {
   return {
     name,
     read: oncePerPage(function* (page, productName: string) {

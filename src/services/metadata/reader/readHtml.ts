@@ -3,12 +3,12 @@ import { LIMITS } from '@/domain/limits';
 import type { Steps } from '@/domain/steps';
 import type { FetchedMetadata } from '@/domain/types';
 import { chooseEssentials, completeProduct, type Product } from './choose/product';
-import { earlyStop, type Reading } from './earlyStop';
+import { earlyStop, type PageWithEssentials } from './earlyStop';
 import { failureOf } from './notAProduct';
 import { describePage, type Address, type Page } from './page/page';
 import { pageParser } from './page/parse';
 
-function* parseAndChoose(html: string, address: Address): Steps<Reading> {
+function* parseAndChoose(html: string, address: Address): Steps<PageWithEssentials> {
   const parser = pageParser(html);
   const settle = earlyStop(parser.outline, address);
   while (parser.step()) {

@@ -1,5 +1,5 @@
 import type { Steps } from '@/domain/steps';
-import type { Source, TextField } from '../findings';
+import type { PageSource, PageTextField } from '../findings';
 import type { Page } from '../page/page';
 import { SOURCES_OF } from './order';
 
@@ -7,7 +7,7 @@ export const MOST_TRIES = 12;
 
 export interface Chosen<Value> {
   value: Value;
-  source: Source;
+  source: PageSource;
   /** Why this is not simply the first valid value in the sources' order. */
   note?: string;
 }
@@ -15,9 +15,9 @@ export interface Chosen<Value> {
 /** The field's first value that `check` lets through, in the order of its sources. */
 export function* firstValid(
   page: Page,
-  field: TextField,
+  field: PageTextField,
   productName: string,
-  check: (written: string, source: Source) => string | null,
+  check: (written: string, source: PageSource) => string | null,
   sources = SOURCES_OF[field]
 ): Steps<Chosen<string> | null> {
   for (const source of sources) {

@@ -1,4 +1,4 @@
-import type { Field, Source } from '../findings';
+import type { PageField, PageSource } from '../findings';
 import { jsonLd } from '../sources/jsonLd';
 import { documentTitle, openGraph, productTags, twitterCard } from '../sources/metaTags';
 import { microdata } from '../sources/microdata';
@@ -27,7 +27,7 @@ export const STATING_SOURCES = [
 ];
 
 /** Each field's sources, in order of trust. */
-export const SOURCES_OF: Record<Field, Source[]> = {
+export const SOURCES_OF: Record<PageField, PageSource[]> = {
   names: [openGraph, jsonLd, largeShops, microdata, heading, twitterCard, documentTitle],
   images: [...STATING_SOURCES, shownPicture, scriptData],
   prices: [...STATING_SOURCES, shownPrice, scriptData, scriptPrice],

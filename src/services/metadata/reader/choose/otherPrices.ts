@@ -4,15 +4,15 @@ import type { Page } from '../page/page';
 import { largeShops } from '../sources/largeShops';
 import { scriptData } from '../sources/scriptData';
 import { amountsOnShow, areSideBySide, shownPrice } from '../sources/visible/price';
-import { isMisplaced, isPieceOf } from '../values/price';
+import { hasMisplacedPoint, isPieceOf } from '../values/price';
 import { STATING_SOURCES } from './order';
 import type { ChosenPrice } from './price';
-import { includes, pricesOf, statementOf } from './statement';
+import { hasPrice, pricesOf, statementOf } from './statement';
 
 const MOST_OTHER_PRICES = 3;
 
 /** The amounts on show that contradict the chosen price, or give it with tax or in another currency. */
-function* rivalsOnShow(page: Page, name: string, chosen: ChosenPrice): Steps<PagePrice[]> {
+function* otherPricesOnShow(page: Page, name: string, chosen: ChosenPrice): Steps<PagePrice[]> {
   const { current, rivals } = yield* amountsOnShow(page, name);
   const [best] = current;
   if (!best) return [];
@@ -50,18 +50,18 @@ export function* otherPricesOf(
     const statement = yield* statementOf(page, name, each);
     if (!statement) continue;
     const all = [statement.value, ...statement.alternatives];
-    if (includes(all, value)) explained.push(...all, ...statement.former);
-    else if (!isMisplaced(statement.value.price, value.price)) stated.push(statement.value);
+    if (hasPrice(all, value)) explained.push(...all, ...statement.former);
+    else if (!hasMisplacedPoint(statement.value.price, value.price)) stated.push(statement.value);
   }
 
   const others: PagePrice[] = [];
-  const shown = yield* rivalsOnShow(page, name, chosen);
+  const shown = yield* otherPricesOnShow(page, name, chosen);
   for (const other of [...shown, ...(overruled ? [overruled] : []), ...stated]) {
     const currency = other.currency ?? value.currency;
     const isKnown = [value, ...others].some(
       (each) => each.price === other.price && each.currency === currency
     );
-    if (!isKnown && !(currency === value.currency && includes(explained, other))) {
+    if (!isKnown && !(currency === value.currency && hasPrice(explained, other))) {
       others.push({ price: other.price, currency });
     }
   }

@@ -6,11 +6,11 @@ import { largeShops } from '../sources/largeShops';
 import { openGraph } from '../sources/metaTags';
 import { scriptData } from '../sources/scriptData';
 import { amountsOnShow, areSideBySide, shownPrice } from '../sources/visible/price';
-import { isMisplaced, isPieceOf } from '../values/price';
+import { hasMisplacedPoint, isPieceOf } from '../values/price';
 import { choicesIn } from '../values/variant';
 import type { Chosen } from './firstValid';
 import { SOURCES_OF, STATING_SOURCES } from './order';
-import { includes, pricesOf, statementOf, type Statement } from './statement';
+import { hasPrice, pricesOf, statementOf, type Statement } from './statement';
 
 export interface ChosenPrice extends Chosen<PagePrice> {
   /** A price that it overruled, and that may still be right. */
@@ -34,7 +34,11 @@ function* linkedStatement(page: Page, name: string): Steps<Statement | null> {
 }
 
 /** A stated price, unless the page itself says that another applies. */
-function* heldAgainstPage(page: Page, name: string, stated: Statement): Steps<ChosenPrice | null> {
+function* checkedAgainstPage(
+  page: Page,
+  name: string,
+  stated: Statement
+): Steps<ChosenPrice | null> {
   const { source, quote, value, alternatives } = stated;
   const amounts = yield* amountsOnShow(page, name);
   const onShow = pricesOf(page, amounts.all, value.currency);
@@ -49,18 +53,23 @@ function* heldAgainstPage(page: Page, name: string, stated: Statement): Steps<Ch
   const kept = { source, value: { ...value, currency } };
   if (shown?.price === value.price) return kept;
 
-  if (shown && !isOnShow && shown.currency === currency && isMisplaced(value.price, shown.price)) {
+  if (
+    shown &&
+    !isOnShow &&
+    shown.currency === currency &&
+    hasMisplacedPoint(value.price, shown.price)
+  ) {
     // "1.500" on show may also be the stated 1500.
     const isSame = amounts.current[0]?.value === value.price;
     return isSame ? kept : { source, value: shown, note: 'with its point where the page shows it' };
   }
   if (quote.linked) return kept;
 
-  if (shown && includes(pricesOf(page, amounts.former, value.currency), value)) {
+  if (shown && hasPrice(pricesOf(page, amounts.former, value.currency), value)) {
     return { source: shownPrice, value: shown, note: `the page strikes out ${value.price}` };
   }
   const data = source === openGraph ? yield* statementOf(page, name, jsonLd) : null;
-  if (data && includes(data.former, value) && data.value.price < value.price) {
+  if (data && hasPrice(data.former, value) && data.value.price < value.price) {
     return { source: jsonLd, value: data.value, note: `the data strikes out ${value.price}` };
   }
   if (!shown) return kept;
@@ -100,9 +109,9 @@ export function* choosePrice(page: Page, name: string): Steps<ChosenPrice | null
   if (source === shownPrice) return yield* backedByScript(page, name, value);
 
   const linked = first.quote.linked ? null : yield* linkedStatement(page, name);
-  if (!linked) return yield* heldAgainstPage(page, name, first);
+  if (!linked) return yield* checkedAgainstPage(page, name, first);
   if (linked.value.price === value.price) {
-    return yield* heldAgainstPage(page, name, { ...first, quote: linked.quote });
+    return yield* checkedAgainstPage(page, name, { ...first, quote: linked.quote });
   }
   const currency = linked.value.currency ?? value.currency;
   return {

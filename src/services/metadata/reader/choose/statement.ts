@@ -1,6 +1,6 @@
 import type { Steps } from '@/domain/steps';
 import type { PagePrice } from '@/domain/types';
-import type { Quote, Source } from '../findings';
+import type { Quote, PageSource } from '../findings';
 import type { Page } from '../page/page';
 import { quoteOf, type WeighedAmount } from '../sources/visible/price';
 import { priceOf } from '../values/price';
@@ -10,7 +10,7 @@ const MOST_VARIANTS = 40;
 
 /** A source's first valid price. */
 export interface Statement {
-  source: Source;
+  source: PageSource;
   quote: Quote;
   value: PagePrice;
   /** Its prices for other variants, or outside a sale. */
@@ -18,10 +18,14 @@ export interface Statement {
   former: PagePrice[];
 }
 
-export const includes = (prices: PagePrice[], { price }: PagePrice): boolean =>
+export const hasPrice = (prices: PagePrice[], { price }: PagePrice): boolean =>
   prices.some((each) => each.price === price);
 
-export function* statementOf(page: Page, name: string, source: Source): Steps<Statement | null> {
+export function* statementOf(
+  page: Page,
+  name: string,
+  source: PageSource
+): Steps<Statement | null> {
   const { prices = [], formerPrices = [] } = yield* source.read(page, name);
   const distinct = prices.filter(
     ({ amount }, index) => prices.findIndex((each) => each.amount === amount) === index

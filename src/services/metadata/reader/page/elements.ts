@@ -1,7 +1,7 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { LIMITS } from '@/domain/limits';
 import { singleLine } from '@/domain/text';
-import { TEXT_JOINT, type Element, type Outline, type RawText, type Run } from './outline';
+import { TEXT_JOINT, type Element, type PageOutline, type RawText, type Run } from './outline';
 
 // One more than a link may have, so that a longer one is refused and not cut short.
 const LONGEST_VALUE = LIMITS.link + 1;
@@ -11,7 +11,7 @@ const MOST_RUNS = 40;
 const LONGEST_HINT = 300;
 
 function rawAttribute(
-  { html, attributes }: Outline,
+  { html, attributes }: PageOutline,
   element: Element,
   name: string
 ): string | null {
@@ -26,13 +26,13 @@ function rawAttribute(
 }
 
 /** The attribute's value, or null where the element has none. `name` is in lower case. */
-export function attribute(outline: Outline, element: Element, name: string): string | null {
+export function attribute(outline: PageOutline, element: Element, name: string): string | null {
   const value = rawAttribute(outline, element, name);
   return value?.includes('&') ? decodeHTMLAttribute(value) : value;
 }
 
 /** The first of these attributes that is not empty. */
-export function firstAttribute(outline: Outline, element: Element, names: string[]): string {
+export function firstAttribute(outline: PageOutline, element: Element, names: string[]): string {
   for (const name of names) {
     const value = attribute(outline, element, name);
     if (value) return value;
@@ -47,12 +47,12 @@ export function untrimmedText(html: string, { start, end }: RawText): string {
   return text.includes('&') ? decodeHTML(text) : text;
 }
 
-export function runText({ html }: Outline, run: Run | undefined): string {
+export function runText({ html }: PageOutline, run: Run | undefined): string {
   return run ? (run.text ??= singleLine(untrimmedText(html, run))) : '';
 }
 
 /** The start of the element's visible text, on one line. */
-export function textOf({ html, runs }: Outline, element: Element): string {
+export function textOf({ html, runs }: PageOutline, element: Element): string {
   let text = '';
   const end = Math.min(element.endRun, element.firstRun + MOST_RUNS);
   for (const run of runs.slice(element.firstRun, end)) {
@@ -78,7 +78,7 @@ const NAMING_ATTRIBUTES = [
  * What the page's author called the element, as lower-case words with a space on either side:
  * `<s class="oldPrice__2">` gives " s old price 2 ".
  */
-export function hintsOf(outline: Outline, element: Element): string {
+export function hintsOf(outline: PageOutline, element: Element): string {
   if (element.hints === null) {
     let written = element.tag.slice(0, LONGEST_HINT);
     for (const name of NAMING_ATTRIBUTES) {
@@ -93,7 +93,7 @@ export function hintsOf(outline: Outline, element: Element): string {
   return element.hints;
 }
 
-export function hasHint(outline: Outline, elements: Element[], hint: RegExp): boolean {
+export function hasHint(outline: PageOutline, elements: Element[], hint: RegExp): boolean {
   return elements.some((element) => hint.test(hintsOf(outline, element)));
 }
 
@@ -101,7 +101,7 @@ export function contains(outer: Element, inner: Element): boolean {
   return outer.parent === null || (outer.index <= inner.index && inner.index < outer.endElement);
 }
 
-export function runCount({ runs }: Outline, element: Element): number {
+export function runCount({ runs }: PageOutline, element: Element): number {
   return Math.min(element.endRun, runs.length) - element.firstRun;
 }
 

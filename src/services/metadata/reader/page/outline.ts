@@ -2,14 +2,14 @@
 export interface Element {
   tag: string;
   parent: Element | null;
-  /** Its place in `Outline.elements`. Its descendants follow it, up to `endElement`. */
+  /** Its place in `PageOutline.elements`. Its descendants follow it, up to `endElement`. */
   index: number;
   endElement: number;
   /** Where its tag's name starts in the page. */
   offset: number;
   firstAttribute: number;
   endAttribute: number;
-  /** Its text is `Outline.runs` from `firstRun` up to `endRun`. */
+  /** Its text is `PageOutline.runs` from `firstRun` up to `endRun`. */
   firstRun: number;
   endRun: number;
   /** Kept by `hintsOf`. */
@@ -39,7 +39,7 @@ export const OPEN = 0x3fffffff;
 /** The one comment that a run may hold. */
 export const TEXT_JOINT = '<!-- -->';
 
-export interface Outline {
+export interface PageOutline {
   html: string;
   elements: Element[];
   runs: Run[];

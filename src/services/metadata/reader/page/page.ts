@@ -1,7 +1,7 @@
 import type { Steps } from '@/domain/steps';
 import { plainText } from '../values/words';
 import { attribute, firstAttribute, untrimmedText } from './elements';
-import type { Outline } from './outline';
+import type { PageOutline } from './outline';
 
 const MOST_METAS = 1000;
 const MOST_LINKS = 300;
@@ -14,7 +14,7 @@ export interface Address {
 }
 
 /** The outline, with what every source needs to know about the page as a whole. */
-export interface Page extends Outline, Address {
+export interface Page extends PageOutline, Address {
   /** What relative addresses start from. */
   base: string;
   /** In lower case, such as "de-ch", or empty. */
@@ -61,7 +61,7 @@ export function isProductType(page: Page): boolean {
   return /product|book/i.test(tagOf(page, 'og:type'));
 }
 
-function* collectTags(outline: Outline): Steps<Page['tags']> {
+function* collectTags(outline: PageOutline): Steps<Page['tags']> {
   const tags: Page['tags'] = new Map();
   function add(key: string | null, content: string): void {
     if (!key || !content.trim()) return;
@@ -82,7 +82,7 @@ function* collectTags(outline: Outline): Steps<Page['tags']> {
   return tags;
 }
 
-export function* describePage(outline: Outline, address: Address): Steps<Page> {
+export function* describePage(outline: PageOutline, address: Address): Steps<Page> {
   const tags = yield* collectTags(outline);
   const [root] = outline.byTag.html;
   const [base] = outline.byTag.base;

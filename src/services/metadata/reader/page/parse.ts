@@ -1,6 +1,13 @@
 import { Tokenizer } from 'htmlparser2';
-import { OPEN, TEXT_JOINT, type Element, type Outline, type RawText, type Run } from './outline';
-import { kindOf, type TagKind } from './tags';
+import {
+  OPEN,
+  TEXT_JOINT,
+  type Element,
+  type PageOutline,
+  type RawText,
+  type Run,
+} from './outline';
+import { tagKindOf, type TagKind } from './tags';
 
 const CHARACTERS_PER_STEP = 8192;
 const MOST_ATTRIBUTE_OFFSETS = 64 * 4;
@@ -12,7 +19,7 @@ const ANNOTATIONS = new Set(['itemprop', 'itemtype', 'property', 'typeof']);
 
 interface PageParser {
   /** Grows with each step. */
-  outline: Outline;
+  outline: PageOutline;
   /** Reads a little more, and says whether any of the page is left. */
   step: () => boolean;
 }
@@ -28,7 +35,7 @@ export function pageParser(html: string): PageParser {
   const runs: Run[] = [];
   const attributes: number[] = [];
   const byTag = { html: [], base: [], meta: [], link: [], img: [], input: [], h1: [], h2: [] };
-  const outline: Outline = {
+  const outline: PageOutline = {
     html,
     elements,
     runs,
@@ -38,7 +45,7 @@ export function pageParser(html: string): PageParser {
     byTag,
   };
 
-  const kinds = new Map(Object.entries(byTag).map(([tag, list]) => [tag, kindOf(tag, list)]));
+  const kinds = new Map(Object.entries(byTag).map(([tag, list]) => [tag, tagKindOf(tag, list)]));
   const svg = kindAt('svg');
   const openKinds: TagKind[] = [];
   let current = create('', null, 0);
@@ -55,7 +62,7 @@ export function pageParser(html: string): PageParser {
     let kind = kinds.get(written);
     if (kind === undefined) {
       const name = written.toLowerCase();
-      kind = kinds.get(name) ?? kindOf(name, undefined);
+      kind = kinds.get(name) ?? tagKindOf(name, undefined);
       kinds.set(name, kind).set(written, kind);
     }
     return kind;

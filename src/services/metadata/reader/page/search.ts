@@ -1,5 +1,5 @@
 import { attribute, contains } from './elements';
-import type { Element, Outline, Run } from './outline';
+import type { Element, PageOutline, Run } from './outline';
 
 const MOST_MENTIONS = 200;
 
@@ -34,7 +34,7 @@ function lastStartingBy<Item>(
 
 /** The elements whose tag or first text holds `needle`. Far cheaper than visiting every element. */
 export function elementsMentioning(
-  { html, elements }: Outline,
+  { html, elements }: PageOutline,
   needle: string,
   from = 0,
   to = html.length
@@ -46,7 +46,7 @@ export function elementsMentioning(
 }
 
 /** The runs of visible text that hold `needle`. */
-export function runsMentioning({ html, runs }: Outline, needle: string): Run[] {
+export function runsMentioning({ html, runs }: PageOutline, needle: string): Run[] {
   const mentioning = offsetsOf(html, needle, MOST_MENTIONS).flatMap((at) => {
     const run = runs[lastStartingBy(runs, at, ({ start }) => start)];
     return run && at < run.end ? run : [];
@@ -54,7 +54,7 @@ export function runsMentioning({ html, runs }: Outline, needle: string): Run[] {
   return [...new Set(mentioning)];
 }
 
-function matching(outline: Outline, selector: string, from: number, to: number): Element[] {
+function matching(outline: PageOutline, selector: string, from: number, to: number): Element[] {
   const name = selector.slice(1);
   const key = selector.startsWith('#') ? 'id' : 'class';
   const needle = key === 'id' ? `"${name}"` : name;
@@ -64,7 +64,7 @@ function matching(outline: Outline, selector: string, from: number, to: number):
 }
 
 /** Finds the first element for a selector made of `#id` and `.class` steps, each inside the last. */
-export function select(outline: Outline, selector: string): Element | undefined {
+export function select(outline: PageOutline, selector: string): Element | undefined {
   let found: Element | undefined;
   for (const step of selector.split(' ')) {
     const outer = found;

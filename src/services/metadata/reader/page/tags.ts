@@ -32,7 +32,7 @@ const ENDS = new Map<string, readonly string[]>([
   ['body', ['head']],
 ]);
 
-export function kindOf(name: string, list: Element[] | undefined): TagKind {
+export function tagKindOf(name: string, list: Element[] | undefined): TagKind {
   return {
     name,
     isVoid: VOID.has(name),

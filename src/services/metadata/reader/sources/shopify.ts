@@ -4,7 +4,7 @@ import { textAt, textsAt, textsOf, valuesAt } from '../page/json';
 import { parseLoosely, type Json } from '../page/looseJson';
 import { offsetsOf } from '../page/search';
 import { fieldOfLabel, findingsOfRows } from '../values/labels';
-import { choicesIn, choicesMet, sharedBy } from '../values/variant';
+import { choicesIn, choicesMatched, sharedBy } from '../values/variant';
 
 const ANALYTICS = 'var meta = {"product":';
 const LONGEST = 60_000;
@@ -36,7 +36,7 @@ export const shopify = source('Shopify', function* (page) {
   const choices = choicesIn(page);
   const variants = valuesAt(product, 'variants');
   const linked = variants.filter(
-    (variant) => choicesMet(choices, [], textsAt(variant, ['id'])).length > 0
+    (variant) => choicesMatched(choices, [], textsAt(variant, ['id'])).length > 0
   );
   const meant = linked.length > 0 ? linked : variants;
   const values = optionsOf(meant[0]).map((_, index) =>

@@ -48,7 +48,7 @@ function withoutShop(page: Page, title: string): string {
 }
 
 /** What follows a bar is a category or a slogan, unless the address spells it or a brand came first. */
-function besideBars(page: Page, title: string): string {
+function nameAmongBars(page: Page, title: string): string {
   const [first = '', second = '', ...rest] = title.split(BAR);
   const slug = slugOf(page.url);
   const inAddress = [second, ...rest].find((part) => part.includes(' ') && isRewording(part, slug));
@@ -73,7 +73,7 @@ export function withoutPitch(page: Page, title: string): string {
 /** A title without the shop's name and well-known sales words, or null if nothing else is in it. */
 export function bareName(page: Page, title: string): string | null {
   const bare = singleLine(
-    withoutPitch(page, besideBars(page, withoutShop(page, title))).replace(SHOP_FOR, '')
+    withoutPitch(page, nameAmongBars(page, withoutShop(page, title))).replace(SHOP_FOR, '')
   );
   return NOT_A_NAME.test(keyOf(bare)) || ADDRESS.test(bare) || isShopName(page, bare) ? null : bare;
 }

@@ -55,7 +55,7 @@ export function priceOf(page: Page, quote: Quote, known: string | null = null): 
 }
 
 /** Whether a price written for machines is the one on show with its point in another place. */
-export function isMisplaced(written: number, shown: number): boolean {
+export function hasMisplacedPoint(written: number, shown: number): boolean {
   return [100, 1000, 0.001].some((factor) => rounded(shown * factor) === written);
 }
 

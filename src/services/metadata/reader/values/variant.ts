@@ -22,7 +22,7 @@ export function choicesIn({ url, pastedUrl = '' }: Address): string[] {
 }
 
 /** Those of the link's choices that a variant with these addresses and ids answers to. */
-export function choicesMet(choices: string[], links: string[], ids: string[]): string[] {
+export function choicesMatched(choices: string[], links: string[], ids: string[]): string[] {
   const pairs = links.flatMap(pairsOf);
   const values = ids.map((id) => id.toLowerCase());
   return choices.filter(

@@ -23,7 +23,7 @@ export function propertiesOf(node: Json): Pick<Findings, LabelledField> {
 
 /** The variants that the link may mean, each as the nodes that describe it, the most exact first. */
 function variantsMeant(products: Json[], offers: RankedOffer[], graph: Graph): Json[][] {
-  const linked = offers.filter(({ linked, met }) => linked && met === offers[0]?.met);
+  const linked = offers.filter(({ linked, matches }) => linked && matches === offers[0]?.matches);
   if (linked.length > 0) return linked.map(({ subjects }) => subjects);
   const variants = products.flatMap((product) => valuesAt(product, 'hasvariant'));
   return variants.length > 0

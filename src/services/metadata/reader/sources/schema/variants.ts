@@ -2,7 +2,7 @@ import type { Steps } from '@/domain/steps';
 import { textAt, textsAt, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
 import type { Page } from '../../page/page';
-import { choicesIn, choicesMet } from '../../values/variant';
+import { choicesIn, choicesMatched } from '../../values/variant';
 import type { Graph } from './graph';
 import { offerOf, type Offer } from './offers';
 
@@ -12,7 +12,7 @@ export interface RankedOffer extends Offer {
   /** The place of its product among the page's own. */
   order: number;
   /** How many of the link's choices it answers to. */
-  met: number;
+  matches: number;
   linked: boolean;
 }
 
@@ -36,17 +36,17 @@ function* priceHolders(product: Json, { resolve }: Graph): Generator<[Json, Json
 export function* offersOf(page: Page, products: Json[], graph: Graph): Steps<RankedOffer[]> {
   const choices = choicesIn(page);
   // Many offers share one product, which is asked about once.
-  const metBy = new Map<Json, string[]>();
-  function metOf(node: Json): string[] {
-    const met =
-      metBy.get(node) ??
-      choicesMet(
+  const matchesOfNode = new Map<Json, string[]>();
+  function matchesOf(node: Json): string[] {
+    const matches =
+      matchesOfNode.get(node) ??
+      choicesMatched(
         choices,
         textsAt(node, ['url', '@id']),
         ID_KEYS.map((key) => textAt(node, key))
       );
-    metBy.set(node, met);
-    return met;
+    matchesOfNode.set(node, matches);
+    return matches;
   }
 
   const offers = [];
@@ -56,13 +56,13 @@ export function* offersOf(page: Page, products: Json[], graph: Graph): Steps<Ran
       if (left-- <= 0) break;
       const offer = offerOf(node, [outer, variant]);
       const subjects = [...new Set([valuesAt(node, 'itemoffered')[0], node, outer, variant])];
-      const met = offer && choices.length > 0 ? new Set(subjects.flatMap(metOf)).size : 0;
-      if (offer) offers.push({ ...offer, subjects, order, met });
+      const matches = offer && choices.length > 0 ? new Set(subjects.flatMap(matchesOf)).size : 0;
+      if (offer) offers.push({ ...offer, subjects, order, matches });
       yield;
     }
   }
-  const leastMet = Math.min(...offers.map(({ met }) => met));
+  const fewestMatches = Math.min(...offers.map(({ matches }) => matches));
   return offers
-    .map((offer) => ({ ...offer, linked: offer.met > leastMet }))
-    .sort((a, b) => b.met - a.met || a.order - b.order || a.drawbacks - b.drawbacks);
+    .map((offer) => ({ ...offer, linked: offer.matches > fewestMatches }))
+    .sort((a, b) => b.matches - a.matches || a.order - b.order || a.drawbacks - b.drawbacks);
 }

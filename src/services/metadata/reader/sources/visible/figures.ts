@@ -1,5 +1,5 @@
 import { ancestry, hintsOf, runCount, runText } from '../../page/elements';
-import type { Element, Outline, Run } from '../../page/outline';
+import type { Element, PageOutline, Run } from '../../page/outline';
 import { figuresIn, isSign, signEnding, signStarting, type Figure } from '../../values/money';
 
 /** A number as people see it on the page, however many elements it is drawn with. */
@@ -19,7 +19,7 @@ const CENTS_HINT = / sup | small |cent|decimal|fraction|penn(?:y|ies)/;
 const CENTS = /^([^\d\s.,]{0,3}) ?[.,]? ?(\d\d|[-–]{1,2})(?: ?(\D{1,4}))?$/;
 
 /** Whether two runs sit in one small element, as the parts of a price and its label do. */
-export function areTogether(outline: Outline, first: number, second: number): boolean {
+export function shareSmallElement(outline: PageOutline, first: number, second: number): boolean {
   const parent = outline.runs[first]?.parent;
   if (!parent || !outline.runs[second]) return false;
   const common = ancestry(parent, 4).find(
@@ -28,7 +28,7 @@ export function areTogether(outline: Outline, first: number, second: number): bo
   return common !== undefined && (common === parent || runCount(outline, common) <= 8);
 }
 
-function mayBeCents(outline: Outline, run: Run | undefined): boolean {
+function mayBeCents(outline: PageOutline, run: Run | undefined): boolean {
   return run !== undefined && (!run.spaced || CENTS_HINT.test(hintsOf(outline, run.parent)));
 }
 
@@ -54,7 +54,7 @@ function joinedWithNext(line: string, next: string, takesCents: boolean): string
 }
 
 /** The numbers in the runs from `from` up to `to`. */
-export function figuresOf(outline: Outline, from: number, to: number): ShownFigure[] {
+export function figuresOf(outline: PageOutline, from: number, to: number): ShownFigure[] {
   const figures: ShownFigure[] = [];
   const textAt = (index: number): string => runText(outline, outline.runs[index]);
   let free = Math.max(0, from - 1);
@@ -64,11 +64,15 @@ export function figuresOf(outline: Outline, from: number, to: number): ShownFigu
     if (!holder || line.length > LONGEST_LINE || !DIGIT.test(line)) continue;
 
     const firstRun = index;
-    if (index > free && DIGIT.test(line.charAt(0)) && areTogether(outline, index, index - 1)) {
+    if (
+      index > free &&
+      DIGIT.test(line.charAt(0)) &&
+      shareSmallElement(outline, index, index - 1)
+    ) {
       const lead = textAt(index - 1).slice(-LONGEST_LINE);
       if (!DIGIT.test(lead) && signEnding(lead)) line = `${lead} ${line}`;
     }
-    while (index < firstRun + 4 && areTogether(outline, firstRun, index + 1)) {
+    while (index < firstRun + 4 && shareSmallElement(outline, firstRun, index + 1)) {
       const longer = joinedWithNext(
         line,
         textAt(index + 1),
@@ -86,7 +90,7 @@ export function figuresOf(outline: Outline, from: number, to: number): ShownFigu
 }
 
 /** The numbers at the start of an element. */
-export function figuresWithin(outline: Outline, { firstRun, endRun }: Element): ShownFigure[] {
+export function figuresWithin(outline: PageOutline, { firstRun, endRun }: Element): ShownFigure[] {
   return figuresOf(outline, firstRun, Math.min(endRun, firstRun + MOST_RUNS_OF_A_PRICE));
 }
 

@@ -4,10 +4,10 @@ import { contains, hasHint, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import { oncePerPage, type Page } from '../../page/page';
 import { numberOf } from '../../values/money';
-import { areTogether, figuresOf, amountText, type ShownFigure } from './figures';
+import { shareSmallElement, figuresOf, amountText, type ShownFigure } from './figures';
 import { anchorsOf } from './heading';
 import {
-  isCalled,
+  isNamedOrLabelled,
   PRICE_CLUES,
   PRICE_THRESHOLDS as LIMIT,
   type Clue,
@@ -49,7 +49,7 @@ const RUNS_OF_A_BLOCK = 12;
 
 /** The words of the run beside a price, where they are its label and not another number's. */
 function labelAt(page: Page, run: number, beside: number): string {
-  const text = areTogether(page, run, beside) ? runText(page, page.runs[beside]) : '';
+  const text = shareSmallElement(page, run, beside) ? runText(page, page.runs[beside]) : '';
   return text.length <= 60 && !SELF_CONTAINED.test(text) ? text : '';
 }
 
@@ -128,15 +128,21 @@ function weighed(amount: Candidate, sighting: Sighting): WeighedAmount {
     if (weight === -Infinity) break;
   }
   const { label, following } = sighting;
-  const isWithTax = isCalled(sighting, WITH_TAX, `${label} ${following}`);
-  return { ...amount, weight, clues, isWithTax, isRegular: isCalled(sighting, REGULAR, label) };
+  const isWithTax = isNamedOrLabelled(sighting, WITH_TAX, `${label} ${following}`);
+  return {
+    ...amount,
+    weight,
+    clues,
+    isWithTax,
+    isRegular: isNamedOrLabelled(sighting, REGULAR, label),
+  };
 }
 
 export function areSideBySide(one: ShownFigure, other: ShownFigure): boolean {
   return Math.max(one.firstRun - other.lastRun, other.firstRun - one.lastRun) <= LIMIT.sideBySide;
 }
 
-const isCutFrom = (lower: Candidate, higher: Candidate): boolean =>
+const mayBeReducedFrom = (lower: Candidate, higher: Candidate): boolean =>
   lower.value < higher.value && lower.value >= higher.value * LIMIT.deepestCut;
 
 /** Whether `lower` is the reduced price, and `higher` is struck out only by a style sheet. */
@@ -146,8 +152,9 @@ function isReducedFrom(
   higher: WeighedAmount,
   all: Candidate[]
 ): boolean {
-  if (!isCutFrom(lower, higher) || lower.sign !== higher.sign) return false;
-  const isPair = areSideBySide(lower, higher) && areTogether(page, lower.firstRun, higher.firstRun);
+  if (!mayBeReducedFrom(lower, higher) || lower.sign !== higher.sign) return false;
+  const isPair =
+    areSideBySide(lower, higher) && shareSmallElement(page, lower.firstRun, higher.firstRun);
   if (isPair && !higher.isWithTax && lower.weight > higher.weight - LIMIT.rivalWithin) return true;
   // "Price 40, you save 11, you pay 29".
   const saving = higher.value - lower.value;
@@ -181,7 +188,7 @@ export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<A
     former: all.filter(
       (other) =>
         (other.clues.some(({ marksFormer }) => marksFormer) ||
-          (other.isRegular && !best.isRegular && isCutFrom(best, other))) &&
+          (other.isRegular && !best.isRegular && mayBeReducedFrom(best, other))) &&
         other.value > best.value &&
         areSideBySide(other, best)
     ),

@@ -41,7 +41,11 @@ function lastWords(label: string): string {
 }
 
 /** Whether the amount's class names, or these words beside it, match the pattern. */
-export function isCalled({ page, own }: Sighting, pattern: RegExp, beside: string): boolean {
+export function isNamedOrLabelled(
+  { page, own }: Sighting,
+  pattern: RegExp,
+  beside: string
+): boolean {
   return pattern.test(paddedWords(beside)) || hasHint(page, own, pattern);
 }
 
@@ -156,7 +160,8 @@ export const PRICE_CLUES: Clue[] = [
     name: 'before tax',
     weight: -2.5,
     reason: 'Where both are shown, people pay the one with tax.',
-    holds: (amount) => isCalled(amount, words.WITHOUT_TAX, `${amount.before} ${amount.following}`),
+    holds: (amount) =>
+      isNamedOrLabelled(amount, words.WITHOUT_TAX, `${amount.before} ${amount.following}`),
   },
   {
     name: 'in a tile',
