@@ -61,9 +61,100 @@ it.each(['<b>2995</b> €', '29 € <i>and 95 cents</i>'])(
   }
 );
 
+describe('a stated price that the page shows nowhere', () => {
+  const FAR = `${lines(14)}<p class="price">€29</p>`;
+  const REST = lines(300) + ' '.repeat(20_000);
+  const SETTLED = jsonLd(product({ image: '/a.jpg', brand: 'Alder', offers: offer(64) }));
+
+  it.each([
+    ['a tag', priceTags('64', 'EUR') + shown('29,00 €')],
+    ['data', data(64) + shown('29,00 €')],
+    [
+      'a tag, where the data backs a price that is less clear',
+      priceTags('64', 'EUR') + data(29) + FAR,
+    ],
+    ['data, on a long page', SETTLED + shown('€29') + REST],
+  ])('gives way and is offered, in %s', async (_, html) => {
+    expect(await read(HEADING + html)).toMatchObject({ price: 29, otherPrices: euros(64) });
+  });
+
+  it.each([
+    ['shows no price', data(64)],
+    ['shows another, but not clearly', data(64) + FAR],
+    ['shows it too, far below', `${SETTLED}${shown('€29')}${REST}<p>64,00 €</p>`],
+  ])('holds where the page %s', async (_, html) => {
+    expect((await read(HEADING + html)).price).toBe(64);
+  });
+
+  it("gives way to the one in the shopper's currency", async () => {
+    const html = `${priceTags('31.00', 'USD')}<p class="price">€22.40+ <s>€28.00+</s></p>${HEADING}`;
+    expect(await read(html)).toMatchObject({ price: 22.4, currency: 'EUR' });
+  });
+});
+
+describe("an amount that is not the product's is neither filled nor offered", () => {
+  const range = { '@type': 'AggregateOffer', lowPrice: 12, highPrice: 40, priceCurrency: 'EUR' };
+  const size = (name: string, price: string, state = ''): string =>
+    `<li ${state}><span>${name}</span> <span class="price">${price}</span></li>`;
+
+  it.each([
+    ['an instalment', `<p><span>10x de</span> <b class="price">€2,90</b></p>${shown('€29')}`],
+    ['a used copy', `${jsonLd(product({ offers: range }))}${shown('€29')}<p>Used from €12</p>`],
+    ['another size', `<ul>${size('Low', '€19')}${size('Tall', '€29', 'aria-checked="true"')}</ul>`],
+    [
+      'another size, by its radio button',
+      `<input type="radio"><label>Low <b>€19</b></label><input type="radio" checked><label>Tall <b>€29</b></label>`,
+    ],
+    [
+      'an extra to tick',
+      `<label><input type="checkbox"> Care plan <b class="price">€9</b></label>${shown('€29')}`,
+    ],
+    [
+      'a plan, on a page that shows no price',
+      `${data(29)}<label>2 years <b class="price">€9</b></label>`,
+    ],
+    [
+      "a tile's",
+      `${data(29)}<div><a href="/b"><img src="/b.jpg"></a><a href="/b">Ash bench</a>${shown('€90')}</div>`,
+    ],
+  ])('%s', async (_, html) => {
+    expect(await read(HEADING + html)).toMatchObject({ price: 29, otherPrices: [] });
+  });
+
+  it.each([
+    '<div><a href="/brands/alder"><img src="/l.png"></a><a href="/brands/alder">Alder</a><b>€29</b></div>',
+    '<div><a href="/reviews">12 reviews</a><b>€29</b></div>',
+    '<label>Price: <b>€29</b></label>',
+  ])('but the price is read in %s', async (html) => {
+    expect((await read(HEADING + html)).price).toBe(29);
+  });
+});
+
+describe('a price without and with tax', () => {
+  const LINES = [
+    shown('110.00 excl. VAT, 130.90 incl. VAT'),
+    shown('€110.00 excl. VAT, €130.90 incl. VAT'),
+    shown('Excl. VAT: €110.00 Incl. VAT: €130.90'),
+    shown('<b>€110.00</b> <i>excl. VAT</i> <b>€130.90</b> <i>incl. VAT</i>'),
+    shown('€130.90') + shown('(€110.00 netto)'),
+  ];
+
+  it.each(LINES)('are two prices in %s', async (line) => {
+    expect(await read(HEADING + data(110) + line)).toMatchObject({
+      price: 110,
+      otherPrices: euros(130.9),
+    });
+    expect(await read(HEADING + data(130.9) + line)).toMatchObject({
+      price: 130.9,
+      otherPrices: euros(110),
+    });
+    expect((await read(HEADING + line)).price).toBe(130.9);
+  });
+});
+
 describe('other prices', () => {
   it.each([
-    ['with tax', priceTags('50', 'EUR') + shown('€60.00 inc. VAT'), 50, euros(60)],
+    ['with tax', priceTags('50', 'EUR') + shown('€60.00 inc. VAT'), 60, euros(50)],
     [
       'with tax, beside the one without',
       data(50) + shown('€50') + '<p>€60 incl. VAT</p>',
@@ -74,10 +165,10 @@ describe('other prices', () => {
     [
       'as shown and in the data',
       priceTags('29', 'EUR') + data(31) + shown('€35'),
-      29,
-      euros(35, 31),
+      35,
+      euros(29, 31),
     ],
-    ['in another currency', data(29) + shown('£25'), 29, [{ price: 25, currency: 'GBP' }]],
+    ['in another currency', data(29) + shown('£25'), 25, euros(29)],
     ['in two currencies', data(29) + shown('29 € / 125 zł'), 29, [{ price: 125, currency: 'PLN' }]],
     ['in markup that the page overrules', marked('24', shown('29 €')), 29, euros(24)],
     [

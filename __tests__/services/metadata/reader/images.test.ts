@@ -23,6 +23,13 @@ describe('the address of the image', () => {
     expect((await read(html)).imageUrl).toBe('https://safe.test/a.jpg');
   });
 
+  it.each([
+    '[&quot;https://img.test/a&quot;,&quot;https://img.test/b&quot;]',
+    'https://img.test/a,https://img.test/b',
+  ])('is the first of the list %s', async (list) => {
+    expect((await read(withImage(list))).imageUrl).toBe('https://img.test/a');
+  });
+
   it('follows a base tag', async () => {
     const { imageUrl } = await read(`<base href="/media/">${withImage('a.jpg')}`);
     expect(imageUrl).toBe('https://pine.test/media/a.jpg');
@@ -39,6 +46,7 @@ describe('the address of the image', () => {
     '/android-chrome-512x512.png',
     '/placeholder/default.jpg',
     '/{{ image }}',
+    'Shop.Views.Picture',
     `/${'a'.repeat(9000)}.jpg`,
   ])('is refused in case %#, which costs no other field', async (address) => {
     expect(await read(withImage(address))).toMatchObject({
@@ -80,6 +88,7 @@ describe("a picture that may be the whole shop's", () => {
     tags({ 'og:type': 'website', 'og:title': 'Online store Pine.test', 'og:image': '/b.jpg' }),
     tags({ 'og:url': 'https://pine.test/', 'og:title': 'Made to last', 'og:image': '/b.jpg' }),
     tags({ 'og:image': '/share-b.jpg' }),
+    tags({ 'og:image': '/assets/og-image.1a2b.jpg' }),
     tags({ 'og:image': '/themes/wood/b.jpg' }),
     `${tags({ 'og:image': '/b.png' })}<link rel="apple-touch-icon" href="/b.png">`,
   ])("gives way to the product's own in case %#, and is taken for want of one", async (head) => {

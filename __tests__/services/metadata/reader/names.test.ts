@@ -119,3 +119,20 @@ describe('the name', () => {
     expect((await read(titled(`椅${'🇯🇵'.repeat(124)}`))).title).toBe(`椅${'🇯🇵'.repeat(119)}`);
   });
 });
+
+it('a title that is a list of keywords gives way to the heading', async () => {
+  const html = '<meta property="og:title" content="seat, wood seat ,joiner ,"><h1>STOOL</h1>';
+  expect((await read(html)).title).toBe('STOOL');
+});
+
+it.each([
+  ['', { title: 'El faro', price: 12.5 }],
+  ['<h2 class="product-title">La sal</h2>', { title: null }],
+])(
+  "an h2 that is called the product's name counts if it is the only one: %s",
+  async (more, details) => {
+    const html = `<title>Pine</title><meta property="og:image" content="/a.jpg">
+    <h2 class="product-title">El faro</h2><p>12,50 €</p>${more}`;
+    expect(await read(html)).toMatchObject(details);
+  }
+);

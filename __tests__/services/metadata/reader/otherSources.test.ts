@@ -166,6 +166,8 @@ describe('the largest shops', () => {
 });
 
 describe('the brand', () => {
+  const SHOP_AS_BRAND = tags({ 'product:brand': 'Pine' });
+
   it.each([
     [`<p class="product__vendor">Alder</p>${HEADING}`, 'Alder'],
     [`${HEADING}<a href="/brands/alder">Alder</a>`, 'Alder'],
@@ -182,10 +184,20 @@ describe('the brand', () => {
       '<title>Alder stool</title><nav><a href="/brands/birch">Birch</a><a href="/brands/alder">Alder</a></nav>',
       'Alder',
     ],
-    [script('page = { product_brand: ["Alder"] }'), 'Alder'],
+    [`${script('page = { product_brand: ["Alder"] }')}<p>Made by Alder</p>`, 'Alder'],
+    [script('settings = { brand: "Storefront" }'), null],
+    [`${script('texts = { "Brand": "Varumärke" }')}<p>Varumärke</p>`, null],
+    [`${HEADING}<meta itemprop="brand" content="$metabrand">`, null],
+    [`${HEADING}<p>Designer</p><p>Ansa Verlo</p>`, null],
+    ['<title>Oak stool</title><nav><a href="/brands/alder/oak">Oak</a></nav>', null],
     [script('a = { brand: "Birch" }; b = { brand: "Alder" }'), null],
-    [`${tags({ 'product:brand': 'Pine' })}${HEADING}<dl><dt>Hersteller<dd>Alder</dl>`, 'Alder'],
-    [`${tags({ 'product:brand': 'Pine' })}${HEADING}`, 'Pine'],
+    [
+      `${SHOP_AS_BRAND}<title>Alder stool</title><h1>Stool</h1><dl><dt>Hersteller<dd>Alder</dl>`,
+      'Alder',
+    ],
+    [`${SHOP_AS_BRAND}${HEADING}<dl><dt>Hersteller<dd>Holzwerk Nord GmbH</dl>`, 'Pine'],
+    [`${SHOP_AS_BRAND}${HEADING}<div><span>Designer</span><p>Ansa Verlo</p></div>`, 'Pine'],
+    [`${SHOP_AS_BRAND}${HEADING}`, 'Pine'],
     ['<title>Alder Oak stool</title><h3>Alder</h3><h1>Oak stool</h1>', 'Alder'],
     [`${TITLE}<meta itemprop="brand" content="Alder">`, 'Alder'],
     [HEADING, null],

@@ -17,6 +17,13 @@ const PAGE_OF_CLUE: Record<string, [string, number | null]> = {
   'per unit': ['<p>€5.80 / kg</p>', null],
   'in another part of the page': ['<footer><p>€9</p></footer>', null],
   'links away': ['<a href="/p/bench">€90</a>', null],
+  'under a linked name': ['<div><h2>Try this</h2><a href="/p/bench">Ash bench</a> €90</div>', null],
+  'in a choice that is not selected': [
+    '<label><input type="checkbox"> Oil <b>€9</b></label>',
+    null,
+  ],
+  'an instalment of another amount': ['<p>12 taksit €9</p><p>€108</p>', 108],
+  'for a used copy': [`<p>Used from €12</p>${lines(2)}<p>€29</p>`, 29],
   'far from the name': [`<p>€29</p>${lines(30)}<p class="price">€9</p>`, 29],
   'named as a price': [`<p>€5</p>${lines(5)}<p class="price">€29</p>`, 29],
   'called current': [`<p>€5</p>${lines(1)}<p>Now €29</p>`, 29],

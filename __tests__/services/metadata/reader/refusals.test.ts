@@ -12,6 +12,7 @@ describe('a page that is not the product', () => {
     '<title>403 Forbidden</title>',
     '<title>pine.test</title><script src="https://ct.captcha-delivery.test/c.js"></script>',
     '<title>Hetkinen</title><script id="pow_challenge">{}</script><h1>Hetkinen</h1><img src="/w.webp" width="400">',
+    '<title>Hetki</title><h1>Hetki</h1><script src="/.within.website/x/cmd/anubis/static/js/main.mjs"></script>',
     '<title>Chwileczkę</title><script>document.cookie = "a=1"; location.reload()</script>',
     '<title>Du står i kø</title><meta http-equiv="refresh" content="30"><p>Nummer 512</p>',
     '<title>Sıradasınız</title><script src="https://static.queue-it.test/q.js"></script>',

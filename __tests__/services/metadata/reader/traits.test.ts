@@ -97,3 +97,9 @@ describe('the category', () => {
     expect((await read(html + HEADING)).category).toBe(category);
   });
 });
+
+it('a link back or home is no category, in any language', async () => {
+  const trail =
+    '<div class="breadcrumb"><a href="javascript:history.back()">Terug</a><a href="/">Thuis</a></div>';
+  expect((await read(trail + HEADING)).category).toBeNull();
+});

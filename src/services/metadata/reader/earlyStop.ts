@@ -1,4 +1,5 @@
 import type { Steps } from '@/domain/steps';
+import type { PagePrice } from '@/domain/types';
 import { chooseName } from './choose/name';
 import { chooseBrand, chooseEssentials, type Essentials } from './choose/product';
 import type { PageOutline } from './page/outline';
@@ -15,6 +16,7 @@ const RUNS_OF_A_BUY_BOX = 100;
 const MOST_ATTEMPTS = 3;
 const MOST_LATE_TAGS = 500;
 const SHARING_TAG = /^[^>]*["'\s=](?:og:(?:title|image)|product:)/;
+const IN_TEXT = />(?:[^<>"{]*[^<>"{\d])?$/;
 const FIRST_SOURCES = [openGraph, jsonLd, microdata];
 
 export interface PageWithEssentials {
@@ -32,6 +34,17 @@ function hasLateTag(outline: PageOutline): boolean {
   );
 }
 
+/** Whether the rest seems to show this price, which must then not give way to another. */
+function mayShowLater(outline: PageOutline, { price }: PagePrice): boolean {
+  const rest = unparsedPart(outline);
+  const [units = '', cents] = price.toFixed(2).slice(-6).split('.');
+  return offsetsOf(rest, units, MOST_LATE_TAGS).some(
+    (at) =>
+      IN_TEXT.test(rest.slice(Math.max(0, at - 30), at)) &&
+      (cents === '00' || rest.slice(at + units.length).startsWith(`${cents}`, 1))
+  );
+}
+
 /** The essentials, if the part that is parsed has them all and the rest is not likely to differ. */
 function* settled(page: Page): Steps<Essentials | null> {
   if (hasLateTag(page) || (yield* largeShops.read(page, '')).names) return null;
@@ -41,6 +54,7 @@ function* settled(page: Page): Steps<Essentials | null> {
   const essentials = yield* chooseEssentials(page);
   const { image, price, brand } = essentials;
   if (!image || !price || !brand) return null;
+  if (price.overruled && mayShowLater(page, price.overruled)) return null;
   const isStated = [image, price, brand].every(({ source }) => FIRST_SOURCES.includes(source));
   const mayBeOutranked = !isStated && /itemprop="(?:image|price|brand)/.test(unparsedPart(page));
   const isPriceFirm =

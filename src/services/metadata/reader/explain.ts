@@ -6,7 +6,7 @@ import { SOURCES_OF } from './choose/order';
 import type { PageField, Quote } from './findings';
 import { htmlOf, type LoadedPage } from './index';
 import type { Page } from './page/page';
-import { detailsOf, readProduct } from './readHtml';
+import { readProduct } from './readHtml';
 import { amountText } from './sources/visible/figures';
 import { amountsOnShow } from './sources/visible/price';
 import { brandOf } from './values/brand';
@@ -66,8 +66,7 @@ function* accountOf<Written extends string | Quote>(
 }
 
 function* explain(loaded: LoadedPage): Steps<FetchedMetadata & { explanation: Explanation }> {
-  const { page, product } = yield* readProduct(yield* htmlOf(loaded), loaded);
-  const details = detailsOf(page, product);
+  const { page, product, details } = yield* readProduct(yield* htmlOf(loaded), loaded);
   const name = details.title ?? '';
   const fields = {
     title: yield* accountOf(page, name, 'names', product.name, (text: string) =>
@@ -85,6 +84,7 @@ function* explain(loaded: LoadedPage): Steps<FetchedMetadata & { explanation: Ex
     category: yield* accountOf(page, name, 'categories', product.category, (text: string) =>
       categoryOf(page, text, name, details.brand ?? '')
     ),
+    inStock: { source: product.inStock?.source.name ?? null, lost: [] },
   };
   const amounts = (yield* amountsOnShow(page, name)).all.map((amount) => ({
     amount: amountText(amount).trim(),

@@ -8,9 +8,16 @@ export interface Quote {
   currency?: string;
   /** It belongs to the variant that the link names. */
   linked?: boolean;
-  /** It stands where the specification looks, so it holds even where the page shows another. */
-  binding?: boolean;
+  /** The highest price of a range, where `amount` is its lowest. */
+  upTo?: string | number;
   discontinued?: boolean;
+}
+
+export interface Stock {
+  /** Whether it can be ordered. */
+  inStock: boolean;
+  /** It is said of the variant that the link names. */
+  linked?: boolean;
 }
 
 /** What one source says about the product, as written and best first. Choosing checks each value. */
@@ -24,6 +31,7 @@ export interface Findings {
   colors?: string[];
   sizes?: string[];
   categories?: string[];
+  stock?: Stock;
   /** Fields that have no right value if this source found none, so that no later one is asked. */
   closes?: PageField[];
 }

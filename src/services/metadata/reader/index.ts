@@ -2,19 +2,13 @@ import type { Steps } from '@/domain/steps';
 import type { FetchedMetadata } from '@/domain/types';
 import { runInSlices } from '../../runInSlices';
 import { decode } from './decode';
-import { readHtml } from './readHtml';
+import { readHtml, type PageRequest } from './readHtml';
 
 export const PAGE_BYTE_LIMIT = 2_097_152;
 
-export interface LoadedPage {
+export interface LoadedPage extends PageRequest {
   bytes: Uint8Array;
   contentType: string | null;
-  /** The address after redirects. */
-  url: string;
-  /** The address as pasted, which may choose a variant. */
-  pastedUrl?: string;
-  /** Whether to find the product's other pictures too, which takes longer. */
-  otherImages?: boolean;
 }
 
 export function htmlOf(page: LoadedPage): Steps<string> {

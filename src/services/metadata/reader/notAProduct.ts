@@ -24,7 +24,7 @@ const REFRESH = /^\s*(\d{1,6})[\d.]*\s*(?:[;,]\s*(?:url\s*=\s*)?["']?([^"']+))?/
 // them on real pages, which have a product or far more text.
 const GATE_MARKERS = new RegExp(
   [
-    'captcha|altcha|challenge(?!-platform/scripts/jsd)|turnstile|proof[-_]?of[-_]?work|anti-?bot|bot[-_]?check',
+    'captcha|altcha|/anubis/|perimeterx|datadome|sucuri|challenge(?!-platform/scripts/jsd)|turnstile|proof[-_]?of[-_]?work|anti-?bot|bot[-_]?check',
     '_Incapsula_|cf[-_]chl|awsWaf|bm-verify|sec-if-cpt|KPSDK|ddos|location\\.reload|waiting[-_]?room',
     '(?:id|class|src)=["\'][^"\']{0,200}queue|action=["\'][^"\']{0,200}(?:consent|log-?in|sign-?in)',
   ].join('|'),
@@ -57,7 +57,7 @@ function refreshOf(page: Page): Refresh | null {
 
 /** The whole of the page's text, or null where there is more than a wall has. */
 function littleTextOf(page: Page): string | null {
-  if (page.runs.length > LITTLE_TEXT.runs) return null;
+  if (page.hasLargeMenu || page.runs.length > LITTLE_TEXT.runs) return null;
   const text = page.runs.map((run) => runText(page, run)).join(' ');
   return text.length <= LITTLE_TEXT.characters ? text : null;
 }

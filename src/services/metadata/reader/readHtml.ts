@@ -2,14 +2,19 @@ import { cutAtWord } from '@/domain/cutAtWord';
 import { LIMITS } from '@/domain/limits';
 import type { Steps } from '@/domain/steps';
 import type { FetchedMetadata } from '@/domain/types';
+import { otherImagesOf } from './choose/otherImages';
 import { chooseEssentials, completeProduct, type Product } from './choose/product';
 import { earlyStop, type PageWithEssentials } from './earlyStop';
 import { failureOf } from './notAProduct';
 import { describePage, type Address, type Page } from './page/page';
-import { pageParser } from './page/parse';
+import { pageParser, type PageParser } from './page/parse';
 
-function* parseAndChoose(html: string, address: Address): Steps<PageWithEssentials> {
-  const parser = pageParser(html);
+export interface PageRequest extends Address {
+  /** Whether to find the product's other pictures too, which takes longer. */
+  otherImages?: boolean;
+}
+
+function* parseAndChoose(parser: PageParser, address: Address): Steps<PageWithEssentials> {
   const settle = earlyStop(parser.outline, address);
   while (parser.step()) {
     const reading = yield* settle();
@@ -23,15 +28,23 @@ function* parseAndChoose(html: string, address: Address): Steps<PageWithEssentia
 /** The page's product, with the source of each field. Throws a `MetadataError` if it has none. */
 export function* readProduct(
   html: string,
-  address: Address
-): Steps<{ page: Page; product: Product }> {
-  const { page, essentials } = yield* parseAndChoose(html, address);
+  request: PageRequest
+): Steps<{ page: Page; product: Product; details: FetchedMetadata }> {
+  const parser = pageParser(html);
+  const { page, essentials } = yield* parseAndChoose(parser, request);
   const failure = yield* failureOf(page, essentials);
   if (failure) throw failure;
-  return { page, product: yield* completeProduct(page, essentials) };
+  const product = yield* completeProduct(page, essentials);
+  const details = detailsOf(page, product);
+  if (request.otherImages) {
+    // Only after the rest is chosen, so that asking for pictures changes no other field.
+    while (parser.step()) yield;
+    details.otherImages = yield* otherImagesOf(page, details.title ?? '', details.imageUrl);
+  }
+  return { page, product, details };
 }
 
-export function detailsOf(page: Page, product: Product): FetchedMetadata {
+function detailsOf(page: Page, product: Product): FetchedMetadata {
   return {
     title: product.name?.value ?? null,
     imageUrl: product.image?.value ?? null,
@@ -43,13 +56,12 @@ export function detailsOf(page: Page, product: Product): FetchedMetadata {
     size: product.size?.value ?? null,
     category: product.category?.value ?? null,
     otherPrices: product.otherPrices,
-    inStock: null,
+    inStock: product.inStock?.value ?? null,
     otherImages: [],
   };
 }
 
 /** From a page's text to the product's details. */
-export function* readHtml(html: string, address: Address): Steps<FetchedMetadata> {
-  const { page, product } = yield* readProduct(html, address);
-  return detailsOf(page, product);
+export function* readHtml(html: string, request: PageRequest): Steps<FetchedMetadata> {
+  return (yield* readProduct(html, request)).details;
 }

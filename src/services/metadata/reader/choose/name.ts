@@ -21,6 +21,7 @@ import { firstValid, type Chosen } from './firstValid';
 
 /** These are written for search engines and link previews, and the others for shoppers. */
 const TITLE_SOURCES = [openGraph, twitterCard, documentTitle];
+const KEYWORDS = /^(?:[^,]{2,40},){2}/;
 
 /** Whether the page's Open Graph tags say that they are about the whole shop. */
 export function areTagsOfShop(page: Page): boolean {
@@ -29,12 +30,14 @@ export function areTagsOfShop(page: Page): boolean {
   return !isProductType(page) && (isHome || /^website$/i.test(tagOf(page, 'og:type')));
 }
 
-/** "Pine – furniture for life", on a page whose heading and other titles name a product. */
+/** "Pine – furniture for life" or "stool, seat, oak", on a page whose heading and other titles name a product. */
 function isSlogan(page: Page, title: string, name: string): boolean {
   return (
     name !== '' &&
     shareIn(name, title) < 0.2 &&
-    (areTagsOfShop(page) || isShopName(page, title.split(SEPARATOR)[0] ?? ''))
+    (areTagsOfShop(page) ||
+      KEYWORDS.test(title) ||
+      isShopName(page, title.split(SEPARATOR)[0] ?? ''))
   );
 }
 

@@ -5,7 +5,7 @@ import { microdata } from '../sources/microdata';
 import { scriptBrand } from '../sources/scriptBrand';
 import { scriptData } from '../sources/scriptData';
 import { scriptPrice } from '../sources/scriptPrice';
-import { shopify } from '../sources/shopify';
+import { shopify, shopifyStock } from '../sources/shopify';
 import { largeShops } from '../sources/largeShops';
 import { brandByHeading, brandLink, brandRow, ownBrand } from '../sources/visible/brand';
 import { breadcrumbs, detailRows } from '../sources/visible/details';
@@ -24,6 +24,16 @@ export const STATING_SOURCES = [
   productTags,
   shopify,
   twitterCard,
+];
+
+/** The sources that state whether the product can be ordered. */
+export const STOCK_SOURCES = [
+  wooCommerce,
+  jsonLd,
+  largeShops,
+  microdata,
+  productTags,
+  shopifyStock,
 ];
 
 /** Each field's sources, in order of trust. */

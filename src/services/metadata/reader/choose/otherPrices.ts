@@ -3,33 +3,53 @@ import type { PagePrice } from '@/domain/types';
 import type { Page } from '../page/page';
 import { largeShops } from '../sources/largeShops';
 import { scriptData } from '../sources/scriptData';
-import { amountsOnShow, areSideBySide, shownPrice } from '../sources/visible/price';
+import {
+  amountsOnShow,
+  areSideBySide,
+  shownPrice,
+  type WeighedAmount,
+} from '../sources/visible/price';
 import { hasMisplacedPoint, isPieceOf } from '../values/price';
 import { STATING_SOURCES } from './order';
 import type { ChosenPrice } from './price';
-import { hasPrice, pricesOf, statementOf } from './statement';
+import { hasPrice, isInRange, pricesOf, statementOf } from './statement';
 
 const MOST_OTHER_PRICES = 3;
+// No country's sales tax is above 27%.
+const MOST_WITH_TAX = 1.28;
+
+/** The same price with tax or without it, where one of two amounts side by side says which it is. */
+function isTaxTwin(one: WeighedAmount, other: WeighedAmount): boolean {
+  const [net, gross] = one.value < other.value ? [one, other] : [other, one];
+  return (
+    Number.isFinite(other.weight) &&
+    areSideBySide(one, other) &&
+    gross.value <= net.value * MOST_WITH_TAX &&
+    net.withTax !== gross.withTax &&
+    (gross.withTax === true || net.withTax === false)
+  );
+}
 
 /** The amounts on show that contradict the chosen price, or give it with tax or in another currency. */
 function* otherPricesOnShow(page: Page, name: string, chosen: ChosenPrice): Steps<PagePrice[]> {
-  const { current, rivals } = yield* amountsOnShow(page, name);
-  const [best] = current;
-  if (!best) return [];
+  const { all, current, rivals } = yield* amountsOnShow(page, name);
   const { price, currency } = chosen.value;
-  const [shown] = pricesOf(page, [best], currency);
-  const beside = current.filter((other) => areSideBySide(other, best));
-  const withTax = beside.filter(({ isWithTax, value }) => isWithTax && value > price);
-  const converted = pricesOf(
-    page,
-    rivals.filter((other) => beside.includes(other)),
-    currency
-  ).filter((other) => other.currency !== currency);
+  const own = all.find(({ value, weight }) => value === price && Number.isFinite(weight));
+  const [best = own] = current;
+  if (!best) return [];
+  // Where the page shows the chosen price, one that stands apart from it is for something else.
+  const isContradicted = !own || areSideBySide(own, best);
+  const shown = pricesOf(page, isContradicted ? [best] : [], currency);
+  const beside = rivals.filter((other) => areSideBySide(other, best));
   return [
-    ...(shown && (shown.price === price || !isPieceOf(shown.price, price)) ? [shown] : []),
-    ...pricesOf(page, withTax, currency),
-    ...converted,
-    ...(chosen.source === shownPrice ? pricesOf(page, rivals, currency) : []),
+    ...shown.filter((other) => other.price === price || !isPieceOf(other.price, price)),
+    ...pricesOf(
+      page,
+      all.filter((other) => isTaxTwin(own ?? best, other)),
+      currency
+    ),
+    ...pricesOf(page, beside, currency).filter((other) => other.currency !== currency),
+    ...(chosen.source === shownPrice && !chosen.note ? pricesOf(page, rivals, currency) : []),
   ];
 }
 
@@ -39,8 +59,9 @@ export function* otherPricesOf(
   name: string,
   chosen: ChosenPrice | null
 ): Steps<PagePrice[]> {
-  if (!chosen || chosen.source === largeShops) return [];
+  if (!chosen) return [];
   const { value, source, overruled } = chosen;
+  if (source === largeShops) return overruled ? [overruled] : [];
   const stating = source === shownPrice ? [...STATING_SOURCES, scriptData] : STATING_SOURCES;
   const amounts = yield* amountsOnShow(page, name);
   // The product's other variants and its former prices are no disagreement.
@@ -50,7 +71,8 @@ export function* otherPricesOf(
     const statement = yield* statementOf(page, name, each);
     if (!statement) continue;
     const all = [statement.value, ...statement.alternatives];
-    if (hasPrice(all, value)) explained.push(...all, ...statement.former);
+    if (hasPrice(all, value) || isInRange(statement, value))
+      explained.push(...all, ...statement.former);
     else if (!hasMisplacedPoint(statement.value.price, value.price)) stated.push(statement.value);
   }
 

@@ -4,13 +4,19 @@ import type { Page } from '../page/page';
 import { jsonLd } from '../sources/jsonLd';
 import { largeShops } from '../sources/largeShops';
 import { openGraph } from '../sources/metaTags';
+import { microdata } from '../sources/microdata';
 import { scriptData } from '../sources/scriptData';
-import { amountsOnShow, areSideBySide, shownPrice } from '../sources/visible/price';
-import { hasMisplacedPoint, isPieceOf } from '../values/price';
+import {
+  amountsOnShow,
+  areSideBySide,
+  isShownAnywhere,
+  shownPrice,
+} from '../sources/visible/price';
+import { hasMisplacedPoint, isPieceOf, isSamePrice } from '../values/price';
 import { choicesIn } from '../values/variant';
 import type { Chosen } from './firstValid';
 import { SOURCES_OF, STATING_SOURCES } from './order';
-import { hasPrice, pricesOf, statementOf, type Statement } from './statement';
+import { hasPrice, isInRange, pricesOf, statementOf, type Statement } from './statement';
 
 export interface ChosenPrice extends Chosen<PagePrice> {
   /** A price that it overruled, and that may still be right. */
@@ -33,6 +39,15 @@ function* linkedStatement(page: Page, name: string): Steps<Statement | null> {
   return null;
 }
 
+/** Whether the page's data or scripts give this price too. */
+function* isStated(page: Page, name: string, shown: PagePrice): Steps<boolean> {
+  for (const source of [jsonLd, microdata, scriptData]) {
+    const stated = yield* statementOf(page, name, source);
+    if (stated && hasPrice([stated.value, ...stated.alternatives], shown)) return true;
+  }
+  return false;
+}
+
 /** A stated price, unless the page itself says that another applies. */
 function* checkedAgainstPage(
   page: Page,
@@ -43,10 +58,9 @@ function* checkedAgainstPage(
   const amounts = yield* amountsOnShow(page, name);
   const onShow = pricesOf(page, amounts.all, value.currency);
   yield;
-  const [shown] = pricesOf(page, amounts.current.slice(0, 1), value.currency);
-  const isOnShow = onShow.some(
-    ({ price, currency }) => price === value.price && currency === (value.currency ?? currency)
-  );
+  const shops = yield* statementOf(page, name, largeShops);
+  const shown = shops?.value ?? pricesOf(page, amounts.current.slice(0, 1), value.currency)[0];
+  const isOnShow = onShow.some((each) => isSamePrice(each, value));
 
   if (!isOnShow && quote.discontinued && !shown) return null;
   const currency = value.currency ?? shown?.currency ?? null;
@@ -78,11 +92,16 @@ function* checkedAgainstPage(
     const picked = { ...variant, currency: variant.currency ?? currency };
     return { source, value: picked, note: 'of its several prices, the one on show' };
   }
-  if (!quote.binding && amounts.isSure && !isOnShow && !isPieceOf(shown.price, value.price)) {
-    const note = `the page nowhere shows ${value.price}`;
-    return { source: shownPrice, value: shown, note, overruled: kept.value };
+  // The lowest of a range may be a used copy's or a spare part's.
+  const isLowestOnShow = hasPrice(pricesOf(page, amounts.current, value.currency), value);
+  if (amounts.isSure && !isLowestOnShow && isInRange(stated, shown)) {
+    return { source: shownPrice, value: shown, note: 'of its range, the price on show' };
   }
-  return kept;
+  if (isOnShow || isPieceOf(shown.price, value.price)) return kept;
+  const isSure = shops !== null || amounts.isSure || (yield* isStated(page, name, shown));
+  if (!isSure || (yield* isShownAnywhere(page, value))) return kept;
+  const note = `the page nowhere shows ${value.price}`;
+  return { source: shops?.source ?? shownPrice, value: shown, note, overruled: kept.value };
 }
 
 /** Of amounts that the page presents about equally, the one that its scripts give for the product. */

@@ -1,16 +1,18 @@
 import type { Steps } from '@/domain/steps';
 import type { PagePrice } from '@/domain/types';
-import { tagOf, type Page } from '../page/page';
+import { slugOf, tagOf, type Page } from '../page/page';
 import { openGraph, productTags, twitterCard } from '../sources/metaTags';
 import { brandRow } from '../sources/visible/brand';
 import { brandOf } from '../values/brand';
 import { categoryOf, colorOf, sizeOf } from '../values/details';
 import { imageOf, looksSiteWide } from '../values/image';
-import { isShopName } from '../values/shop';
+import { isShopName, mentionsShop } from '../values/shop';
+import { paddedWords } from '../values/words';
 import { firstValid, type Chosen } from './firstValid';
 import { areTagsOfShop, chooseName } from './name';
 import { otherPricesOf } from './otherPrices';
 import { choosePrice, type ChosenPrice } from './price';
+import { chooseStock } from './stock';
 
 /** The fields that nearly every product page has. */
 export interface Essentials {
@@ -25,6 +27,7 @@ export interface Product extends Essentials {
   size: Chosen<string> | null;
   category: Chosen<string> | null;
   otherPrices: PagePrice[];
+  inStock: Chosen<boolean> | null;
 }
 
 const SHARING_SOURCES = [openGraph, productTags, twitterCard];
@@ -45,12 +48,16 @@ function* chooseImage(page: Page, name: Chosen<string> | null): Steps<Chosen<str
   return own ?? passedOver;
 }
 
-/** Shops that sell many brands often state their own name for all, and the true one in a row. */
+/**
+ * Shops that sell many brands often state their own name for all, and the true one in a row. In a
+ * maker's own shop that row names a factory or a company, which no title of the product has.
+ */
 export function* chooseBrand(page: Page, name: string): Steps<Chosen<string> | null> {
   const brand = yield* firstValid(page, 'brands', name, brandOf);
   if (!brand || !isShopName(page, brand.value)) return brand;
   const row = yield* firstValid(page, 'brands', name, brandOf, [brandRow]);
-  return row && !isShopName(page, row.value)
+  const titles = paddedWords(`${name} ${page.title} ${slugOf(page.url)}`);
+  return row && !mentionsShop(page, row.value) && titles.includes(paddedWords(row.value))
     ? { ...row, note: "the stated brand is the shop's name" }
     : brand;
 }
@@ -77,5 +84,6 @@ export function* completeProduct(page: Page, essentials: Essentials): Steps<Prod
       categoryOf(page, written, name, brand)
     ),
     otherPrices: yield* otherPricesOf(page, name, essentials.price),
+    inStock: yield* chooseStock(page, name),
   };
 }

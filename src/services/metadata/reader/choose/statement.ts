@@ -16,10 +16,17 @@ export interface Statement {
   /** Its prices for other variants, or outside a sale. */
   alternatives: PagePrice[];
   former: PagePrice[];
+  /** The top of its range, where `value` is only the lowest of several prices. */
+  highest: PagePrice | null;
 }
 
 export const hasPrice = (prices: PagePrice[], { price }: PagePrice): boolean =>
   prices.some((each) => each.price === price);
+
+export function isInRange({ value, highest }: Statement, { price, currency }: PagePrice): boolean {
+  const isSameCurrency = currency === (value.currency ?? currency);
+  return highest !== null && isSameCurrency && value.price <= price && price <= highest.price;
+}
 
 export function* statementOf(
   page: Page,
@@ -38,10 +45,12 @@ export function* statementOf(
   }
   const [first, ...rest] = valid;
   if (!first) return null;
+  const { upTo } = first.quote;
   return {
     ...first,
     source,
     alternatives: rest.map(({ value }) => value),
+    highest: upTo === undefined ? null : priceOf(page, { ...first.quote, amount: upTo }),
     former: formerPrices.slice(0, MOST_TRIES).flatMap((quote) => priceOf(page, quote) ?? []),
   };
 }

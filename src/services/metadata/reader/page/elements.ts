@@ -62,17 +62,11 @@ export function textOf({ html, runs }: PageOutline, element: Element): string {
   return singleLine(text.slice(0, LONGEST_TEXT));
 }
 
-const NAMING_ATTRIBUTES = [
-  'class',
-  'id',
-  'itemprop',
-  'data-testid',
-  'data-test',
-  'data-test-id',
-  'data-qa',
-  'data-hook',
-  'data-price-type',
-];
+const NAMING_ATTRIBUTES = new Set(
+  'class id itemprop data-testid data-test data-test-id data-qa data-hook data-price-type'.split(
+    ' '
+  )
+);
 
 /**
  * What the page's author called the element, as lower-case words with a space on either side:
@@ -81,9 +75,12 @@ const NAMING_ATTRIBUTES = [
 export function hintsOf(outline: PageOutline, element: Element): string {
   if (element.hints === null) {
     let written = element.tag.slice(0, LONGEST_HINT);
-    for (const name of NAMING_ATTRIBUTES) {
-      const value = rawAttribute(outline, element, name);
-      if (value) written += ` ${value.slice(0, LONGEST_HINT)}`;
+    const { html, attributes } = outline;
+    for (let at = element.firstAttribute; at < element.endAttribute; at += 4) {
+      if (!NAMING_ATTRIBUTES.has(html.slice(attributes[at], attributes[at + 1]).toLowerCase()))
+        continue;
+      const start = attributes[at + 2] ?? 0;
+      written += ` ${html.slice(start, Math.min(attributes[at + 3] ?? 0, start + LONGEST_HINT))}`;
     }
     // "hover:line-through" applies only some of the time, and "top-[var(--nav)]" is no name.
     written = written.replace(/ [^ :[]*[:[][^ ]*/g, '');

@@ -2,7 +2,7 @@ import { isObject, type Json, type JsonObject } from './looseJson';
 
 const MOST_ITEMS = 500;
 const MOST_KEYS = 200;
-const MOST_TEXTS = 8;
+const MOST_TEXTS = 10;
 
 /** A value that may be one or many, as many. */
 export function listOf(value: Json): Json[] {

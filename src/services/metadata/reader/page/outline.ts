@@ -46,6 +46,8 @@ export interface PageOutline {
   /** Four offsets for each attribute: the start and end of its name, then of its value. */
   attributes: number[];
   titleText: RawText | null;
+  /** Such a menu's own elements and text are left out. */
+  hasLargeMenu: boolean;
   /** Elements with a microdata or RDFa attribute. */
   annotated: Element[];
   byTag: Record<'html' | 'base' | 'meta' | 'link' | 'img' | 'input' | 'h1' | 'h2', Element[]>;

@@ -10,6 +10,7 @@ const LINKS_KEPT = /^(?:canonical|image_src|(?:shortcut |apple-touch-)?icon)$/;
 export interface Address {
   /** After redirects. */
   url: string;
+  /** As pasted, which may choose a variant. */
   pastedUrl?: string;
 }
 

@@ -8,8 +8,11 @@ import {
   type Run,
 } from './outline';
 import { tagKindOf, type TagKind } from './tags';
+import { unreadElements, type Unread } from './unread';
 
-const CHARACTERS_PER_STEP = 8192;
+const CHARACTERS_PER_STEP = 4096;
+// In characters, so that a flood of short scripts is also read in steps.
+const COST_OF_A_SKIP = 40;
 const MOST_ATTRIBUTE_OFFSETS = 64 * 4;
 // Browsers also stop nesting at some depth, and it bounds every walk towards the root.
 const DEEPEST = 400;
@@ -17,7 +20,7 @@ const DEEPEST = 400;
 const MOST_ELEMENTS = 150_000;
 const ANNOTATIONS = new Set(['itemprop', 'itemtype', 'property', 'typeof']);
 
-interface PageParser {
+export interface PageParser {
   /** Grows with each step. */
   outline: PageOutline;
   /** Reads a little more, and says whether any of the page is left. */
@@ -41,6 +44,7 @@ export function pageParser(html: string): PageParser {
     runs,
     attributes,
     titleText: null,
+    hasLargeMenu: false,
     annotated: [],
     byTag,
   };
@@ -57,6 +61,10 @@ export function pageParser(html: string): PageParser {
   let lastRun: Run | null = null;
   let valueSlot = -1;
   let position = 0;
+  // The tokenizer starts afresh after an unread element, and counts from there.
+  let base = 0;
+  let unread: Unread | null = null;
+  const unreadAt = unreadElements(html);
 
   function kindAt(written: string): TagKind {
     let kind = kinds.get(written);
@@ -113,7 +121,7 @@ export function pageParser(html: string): PageParser {
     if (!kind.isSilent) return;
     silenced += 1;
     if (svg.open === 0 && kind.name === 'title' && outline.titleText === null) {
-      raw = outline.titleText = { start: end + 1, end: end + 1 };
+      raw = outline.titleText = { start: base + end + 1, end: base + end + 1 };
     }
   }
 
@@ -121,19 +129,22 @@ export function pageParser(html: string): PageParser {
     { decodeEntities: false },
     {
       onopentagname(start, end) {
-        openingKind = kindAt(html.slice(start, end));
+        const written = html.slice(base + start, base + end);
+        openingKind = kindAt(written);
         while (openingKind.ends?.includes(current.tag)) close();
         if (openKinds.length > DEEPEST) close();
-        opening = create(openingKind.name, current, start);
+        opening = create(openingKind.name, current, base + start);
+        unread = unreadAt(written, base + end);
+        if (unread !== null) tokenizer.pause();
       },
       onattribname(start, end) {
         valueSlot = -1;
         if (attributes.length - opening.firstAttribute >= MOST_ATTRIBUTE_OFFSETS) return;
-        valueSlot = attributes.push(start, end, 0, 0) - 2;
+        valueSlot = attributes.push(base + start, base + end, 0, 0) - 2;
         const length = end - start;
         if (
           (length === 8 || length === 6) &&
-          ANNOTATIONS.has(html.slice(start, end).toLowerCase()) &&
+          ANNOTATIONS.has(html.slice(base + start, base + end).toLowerCase()) &&
           outline.annotated[outline.annotated.length - 1] !== opening
         ) {
           outline.annotated.push(opening);
@@ -142,8 +153,8 @@ export function pageParser(html: string): PageParser {
       onattribdata(start, end) {
         if (valueSlot < 0) return;
         // A value that spans two steps arrives in pieces.
-        if (attributes[valueSlot] === 0) attributes[valueSlot] = start;
-        attributes[valueSlot + 1] = end;
+        if (attributes[valueSlot] === 0) attributes[valueSlot] = base + start;
+        attributes[valueSlot + 1] = base + end;
       },
       onopentagend: open,
       onselfclosingtag(end) {
@@ -151,10 +162,12 @@ export function pageParser(html: string): PageParser {
         if (svg.open > 0 && current === opening) close();
       },
       onclosetag(start, end) {
-        const kind = kindAt(html.slice(start, end));
+        const kind = kindAt(html.slice(base + start, base + end));
         if (kind.open > 0) while (close() !== kind);
       },
-      ontext(start, end) {
+      ontext(from, to) {
+        const start = base + from;
+        const end = base + to;
         if (silenced > 0) {
           if (raw !== null) raw.end = end;
         } else if (lastRun !== null && lastRun.end === start) {
@@ -170,8 +183,9 @@ export function pageParser(html: string): PageParser {
       },
       oncomment(start, end) {
         // React puts an empty comment between the parts of one text.
-        const from = start - '<!--'.length;
-        if (lastRun?.end === from && html.startsWith(TEXT_JOINT, from)) lastRun.end = end + 1;
+        const from = base + start - '<!--'.length;
+        if (lastRun?.end === from && html.startsWith(TEXT_JOINT, from))
+          lastRun.end = base + end + 1;
       },
       isInForeignContext: () => svg.open > 0,
       onattribend: ignore,
@@ -184,11 +198,26 @@ export function pageParser(html: string): PageParser {
     }
   );
 
+  /** Records the element that is opening as empty, and goes on at its end tag. */
+  function skip({ end, isMenu }: Unread): void {
+    // The tokenizer has opened it already where its name is all of its start tag.
+    if (elements.at(-1) !== opening) open(0);
+    if (isMenu) outline.hasLargeMenu = true;
+    tokenizer.reset();
+    base = position = end;
+    unread = null;
+  }
+
   return {
     outline,
     step() {
-      tokenizer.write(html.slice(position, position + CHARACTERS_PER_STEP));
-      position += CHARACTERS_PER_STEP;
+      for (let left = CHARACTERS_PER_STEP; left > 0 && position < html.length;) {
+        const from = position;
+        tokenizer.write(html.slice(from, (position += left)));
+        if (unread === null) break;
+        left -= Math.max(opening.offset - from, 0) + COST_OF_A_SKIP;
+        skip(unread);
+      }
       return position < html.length && elements.length < MOST_ELEMENTS;
     },
   };

@@ -10,14 +10,14 @@ const MOST_CHARACTERS = 2 * LONGEST_JSON;
 // A script this short is still read when long ones have used up the rest.
 const SHORT_SCRIPT = 3000;
 const TAG_REACH = 400;
-// Some templates write the plus as an entity.
-const TYPES = ['ld+json', 'ld&#x2B;json', 'LD+JSON'];
+// The end of "ld+json", whose plus some templates write as an entity. A rare first letter is found fastest.
+const TYPES = ['+json', '&#x2B;json', '+JSON'];
 
 /** The text of the script whose start tag holds this offset, unless it is commented out. */
 function scriptAt(html: string, at: number, longest: number): string | null {
   const before = html.slice(Math.max(0, at - TAG_REACH), at);
   const tag = before.lastIndexOf('<');
-  if (!/^<script\s[^>]*$/i.test(before.slice(tag))) return null;
+  if (!/^<script\s[^>]*ld$/i.test(before.slice(tag))) return null;
   if (before.lastIndexOf('<!--', tag) > before.lastIndexOf('-->', tag)) return null;
   const start = html.indexOf('>', at) + 1;
   const text = html.slice(start, start + longest);

@@ -1,10 +1,13 @@
 import { shopOf } from '@/domain/links';
 import { source } from '../findings';
 import type { Steps } from '@/domain/steps';
-import { firstAttribute, textOf } from '../page/elements';
+import { firstAttribute, runCount, runText, textOf } from '../page/elements';
+import { textsAt, valuesAt } from '../page/json';
+import { parseLoosely } from '../page/looseJson';
 import type { Element } from '../page/outline';
 import type { Page } from '../page/page';
 import { select } from '../page/search';
+import { stockAmong, stockInLine } from '../values/stock';
 import { figuresWithin, amountText } from './visible/figures';
 
 /** Where a shop keeps each detail, as selectors in order of trust. */
@@ -16,6 +19,7 @@ interface ShopRule {
   brand: string[];
   color: string[];
   size: string[];
+  stock: string[];
 }
 
 const SHOPS: ShopRule[] = [
@@ -26,6 +30,7 @@ const SHOPS: ShopRule[] = [
     price: [
       '#corePriceDisplay_desktop_feature_div .priceToPay',
       '#corePriceDisplay_mobile_feature_div .priceToPay',
+      '#corePriceDisplay_desktop_feature_div .apex-pricetopay-value',
       '#corePrice_desktop .apexPriceToPay',
       '#corePrice_feature_div .a-price',
       '#corePrice_mobile_feature_div .a-price',
@@ -53,6 +58,7 @@ const SHOPS: ShopRule[] = [
       '#variation_size_name .selection',
       '.po-size .a-span9',
     ],
+    stock: ['#availability', '#outOfStock'],
   },
   {
     host: /(?:^|\.)ebay\.[a-z.]+$/,
@@ -62,8 +68,13 @@ const SHOPS: ShopRule[] = [
     brand: ['.ux-labels-values--brand .ux-labels-values__values'],
     color: ['.ux-labels-values--color .ux-labels-values__values'],
     size: ['.ux-labels-values--size .ux-labels-values__values'],
+    stock: ['#qtyAvailability'],
   },
 ];
+
+const GALLERY_DATA = /colorImages['"]: ?\{ ?['"]initial/;
+const LONGEST_GALLERY = 30_000;
+const MOST_PICTURES = 12;
 
 function* firstValues<Value>(
   page: Page,
@@ -103,6 +114,21 @@ export const largeShops = source('large shops', function* (page) {
     ),
     colors: yield* firstValues(page, rule.color, text),
     sizes: yield* firstValues(page, rule.size, text),
+    stock: (yield* firstValues(page, rule.stock, (element) => [
+      stockAmong(
+        runCount(page, element) > 0 ? [stockInLine(runText(page, page.runs[element.firstRun]))] : []
+      ),
+    ]))[0],
     closes: names.length > 0 ? ['prices'] : [],
   };
 });
+
+/** Amazon's gallery, which its script lists in full size. Each picture comes as the addresses of its sizes. */
+export function* largeShopGallery(page: Page): Steps<string[][]> {
+  const at = page.html.search(GALLERY_DATA);
+  if (at < 0) return [];
+  const [gallery] = yield* parseLoosely(page.html.slice(at, at + LONGEST_GALLERY), 1);
+  return valuesAt(gallery, 'initial')
+    .slice(0, MOST_PICTURES)
+    .map((picture) => textsAt(picture, ['hires', 'large']));
+}

@@ -3,6 +3,7 @@ import { tagOf, tagsOf, type Page } from '../page/page';
 import { taggedCurrency } from '../values/currency';
 import { findingsOfRows } from '../values/labels';
 import { priceOf } from '../values/price';
+import { stockAmong, stockInTerm } from '../values/stock';
 
 const PRICE_LABEL = /^(?:price|preis|prix|precio|prezzo|prijs|preço|cena|цена)/i;
 
@@ -29,10 +30,7 @@ function secured(page: Page, image: string, index: number): string[] {
 export const openGraph = source('Open Graph', (page) => ({
   names: tagsOf(page, 'og:title'),
   images: tagsOf(page, 'og:image').flatMap((image, index) => secured(page, image, index)),
-  prices: withSale(page, quotes(page, 'product:price')).map((quote) => ({
-    ...quote,
-    binding: true,
-  })),
+  prices: withSale(page, quotes(page, 'product:price')),
 }));
 
 /** A tag that is repeated lists what there is to choose from. */
@@ -48,6 +46,7 @@ export const productTags = source('product tags', (page) => ({
   colors: onlyTag(page, 'product:color'),
   sizes: onlyTag(page, 'product:size'),
   categories: tagsOf(page, 'product:category'),
+  stock: stockAmong(tagsOf(page, 'product:availability', 'og:availability').map(stockInTerm)),
 }));
 
 export const twitterCard = source('Twitter card', (page) => {

@@ -24,7 +24,7 @@ const OPEN_GRAPH = /^(?:og|product|twitter|fb):/;
 const LINKS = /^(?:image|url|contenturl|availability|itemcondition)$/;
 const TEXTS =
   /^(?:name|brand|manufacturer|sku|pricecurrency|currency|pricetype|color|size|category|value)$/;
-const PRICES = /^(?:price|lowprice)$/;
+const PRICES = /^(?:low|high)?price$/;
 
 /** "http://schema.org/Product" and "schema:Product" are both "product". */
 const termOf = (written: string): string => written.replace(/^.*[/:#]/, '').toLowerCase();

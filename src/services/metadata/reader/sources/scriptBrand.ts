@@ -1,6 +1,7 @@
 import { source } from '../findings';
 import { unescaped } from '../page/looseJson';
-import { offsetsOf } from '../page/search';
+import { slugOf, tagOf, type Page } from '../page/page';
+import { offsetsOf, runsMentioning } from '../page/search';
 import { isShopName } from '../values/shop';
 import { keyOf, plainText, paddedWords } from '../values/words';
 
@@ -12,9 +13,14 @@ const KEYS = ['rand', 'anufacturer', 'endor'];
 const STATED =
   /^(?:[_-]?name)?(?:\\?["']|&quot;)?(?:,\\?"\w*values?\\?")?\s?[:=]\s?(?:\[|\{[^{}]{0,60}?(?:"|&quot;)name(?:\\?"|&quot;):)?(\\?["']|&quot;)([^"<>{}]{2,60}?)\1/i;
 
+function isMentioned(page: Page, brand: string): boolean {
+  const titles = paddedWords(`${page.title} ${tagOf(page, 'description')} ${slugOf(page.url)}`);
+  return titles.includes(paddedWords(brand)) || runsMentioning(page, brand).length > 0;
+}
+
 /**
  * A brand that a script or an attribute mentions anywhere. It counts if the product's name has it
- * too, or if the page mentions no other.
+ * too, or if scripts mention no other and the page shows it. Translations and settings also have a "brand".
  */
 export const scriptBrand = source('brand in a script', function* (page, name) {
   const words = paddedWords(name);
@@ -35,5 +41,6 @@ export const scriptBrand = source('brand in a script', function* (page, name) {
   }
   // Code and settings are in lower case, and a shop's scripts also call the shop itself a brand.
   const [only = '', other] = brands.values();
-  return { brands: !other && /^[A-Z].{2}/.test(only) && !isShopName(page, only) ? [only] : [] };
+  const isOnly = !other && /^[A-Z].{2}/.test(only) && !isShopName(page, only);
+  return { brands: isOnly && isMentioned(page, only) ? [only] : [] };
 });

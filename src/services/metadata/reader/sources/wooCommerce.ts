@@ -2,6 +2,7 @@ import { source } from '../findings';
 import { listOf, textAt, valuesAt } from '../page/json';
 import { isObject, LONGEST_JSON, parseJson, type Json } from '../page/looseJson';
 import { findingsOfRows } from '../values/labels';
+import { stockAmong } from '../values/stock';
 import { choicesIn, sharedBy } from '../values/variant';
 
 const VARIATIONS = 'data-product_variations="';
@@ -20,6 +21,9 @@ function spelledOut(html: string, value: string): string {
   const at = html.indexOf(`<option value="${value}"`);
   return at < 0 ? '' : (/^[^>]*>([^<]+)/.exec(html.slice(at, at + 400))?.[1] ?? '');
 }
+
+const stockOf = (variation: Json): boolean | undefined =>
+  valuesAt(variation, 'isinstock').find((value) => typeof value === 'boolean');
 
 /** The variation that a link such as `?attribute_pa_color=red` names in a WooCommerce shop. */
 export const wooCommerce = source('WooCommerce', function* (page) {
@@ -43,5 +47,6 @@ export const wooCommerce = source('WooCommerce', function* (page) {
       ])
     ),
     prices: [{ amount: sharedBy(linked, (each) => textAt(each, 'displayprice')), linked: true }],
+    stock: stockAmong(linked.map(stockOf), true),
   };
 });

@@ -1,6 +1,12 @@
 import { LIMITS } from '@/domain/limits';
 import { fitsWithin } from '@/domain/text';
+import { fieldOfLabel } from './labels';
 import { keyOf, plainText } from './words';
+
+export const BRAND_FOLDERS = 'brand designer manufacturer marke marque marca merken vendor'.split(
+  ' '
+);
+export const BRAND_LINK = new RegExp(`/(?:${BRAND_FOLDERS.join('|')})[sn]?[/?].`, 'i');
 
 // "Visit the Pine Store", "Brand: Pine" and "by Pine", in the languages of the largest shops.
 const WRAPPERS = [
@@ -14,10 +20,12 @@ const WRAPPERS = [
 ];
 const NO_BRAND =
   /^(?:\d*|na|brands?|nobrand|noname|unbranded|unknown|generic|generique|generico|generisch|default|other|notset|notspecified|mystore|true|false|nomarca|sinmarca|sansmarque|markenlos|doesnotapply|нетбренда|безбренда)$/;
+// An address, a title, or a variable that a template left unfilled.
+const NOT_A_NAME = /^(?:https?:)?\/|^#| \| |^[$%[][a-z_.]{4,}[%\]]?$/;
 
 export function brandOf(written: string): string | null {
   const text = plainText(written);
-  if (/^(?:https?:)?\/|^#| \| /.test(text)) return null;
+  if (NOT_A_NAME.test(text) || fieldOfLabel(text)) return null;
   const brand = WRAPPERS.map((wrapper) => wrapper.exec(text)?.[1]).find(Boolean) ?? text;
   return NO_BRAND.test(keyOf(brand)) || !fitsWithin(brand, LIMITS.detail) ? null : brand;
 }

@@ -4,6 +4,7 @@ import { absolute, tagsOf, type Page } from '../page/page';
 import { isShopName, mentionsShop } from './shop';
 import { anyWord, keyOf, paddedWords, wordsOf } from './words';
 
+const MOST_IN_A_LIST = 20;
 const UNDRAWABLE = /\.(?:svgz?|ico|mp4|webm|html?)$/i;
 const NOT_THE_PRODUCT = anyWord(
   '[a-z]*logo(?:s|type|tipo)?\\d*|favicon|apple touch icon|android chrome|mstile|icon \\d+x\\d+|sprites?|spinner|loader|loading|spacer',
@@ -15,7 +16,7 @@ const ICON_LINKS = ['link:icon', 'link:shortcut icon', 'link:apple-touch-icon'];
 const STAND_IN = /^ (?:blank|pixel|transparent|clear|empty|undefined|null) $/;
 
 const FOR_SHARING = anyWord(
-  'shar(?:e|ing)|social|facebook|fb|open ?graph|ogp|default|banner|homepage'
+  'shar(?:e|ing)|social|facebook|fb|open ?graph|ogp|og ?image|default|banner|homepage'
 );
 const STARTS_WITH_ID = /^[a-z]{0,3}\d{2}/i;
 export const PRODUCT_FOLDER = /\/(?:product|goods|item|sku)[\w-]{0,8}\//i;
@@ -36,10 +37,21 @@ function isNamedAfter(page: Page, file: string, name: string): boolean {
   );
 }
 
+/** The addresses in a value that is meant to hold one, and may hold a list. */
+export function addressesIn(written: string): string[] {
+  if (!/^\s*\[|,\s*https?:/.test(written)) return [written];
+  return written
+    .replace(/\\\//g, '/')
+    .split(/^\s*\[\s*["']?|["']?\s*\]\s*$|["']\s*,\s*["']|,\s*(?=https?:)/, MOST_IN_A_LIST)
+    .filter(Boolean);
+}
+
 /** The address of a picture that a phone can draw and that may be of the product, or null. */
 export function imageOf(page: Page, written: string, name: string): string | null {
-  const address = written.trim().replace(/&amp;/g, '&');
-  if (address === '' || address.length > LIMITS.link || /\{\{|\$\{|^#/.test(address)) return null;
+  const address = (addressesIn(written)[0] ?? '').trim().replace(/&amp;/g, '&');
+  // A template may print the name of an object, which would pass for a relative address.
+  if (!/[/?]|\.(?:jpe?g|png|webp|avif|gif)$/i.test(address)) return null;
+  if (address.length > LIMITS.link || /\{\{|\$\{|^#/.test(address)) return null;
   const url = absolute(address.replace(/^https?:(?=https?:)/, ''), page.base);
   if (!url || url.length > LIMITS.link || !isWebLink(url) || url === page.url) return null;
 

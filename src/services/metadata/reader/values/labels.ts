@@ -6,7 +6,7 @@ export type LabelledField = 'brands' | 'colors' | 'sizes';
 
 const LONGEST_LABEL = 24;
 const LABELS: Record<LabelledField, readonly string[]> = {
-  brands: [...DETAIL_WORDS.brand, 'vendor', 'designer'],
+  brands: [...DETAIL_WORDS.brand, 'vendor'],
   colors: DETAIL_WORDS.color,
   sizes: DETAIL_WORDS.size,
 };

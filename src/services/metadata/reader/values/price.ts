@@ -64,3 +64,8 @@ export function isPieceOf(shown: number, stated: number): boolean {
   const [units = '', cents = ''] = stated.toFixed(2).split('.');
   return [units, cents, units + cents, `${units.slice(-3)}.${cents}`].map(Number).includes(shown);
 }
+
+/** A stated price that names no currency is the same in any. */
+export function isSamePrice(shown: PagePrice, stated: PagePrice): boolean {
+  return shown.price === stated.price && shown.currency === (stated.currency ?? shown.currency);
+}

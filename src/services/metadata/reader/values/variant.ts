@@ -35,3 +35,10 @@ export function sharedBy<Variant>(variants: Variant[], valueOf: (one: Variant) =
   const [only = '', other] = new Set(variants.map(valueOf));
   return other === undefined ? only : '';
 }
+
+/** Whether the address makes one of the link's choices differently, as `?variant=1` and `?variant=2` do. */
+export function namesOtherChoice(choices: string[], address: string): boolean {
+  const keyOfPair = (pair: string): string => pair.slice(0, pair.indexOf('='));
+  const keys = choices.map(keyOfPair).filter(Boolean);
+  return pairsOf(address).some((pair) => keys.includes(keyOfPair(pair)) && !choices.includes(pair));
+}

@@ -7,6 +7,8 @@ const INVISIBLE = /[\u00ad\u200b\u200e\u200f\ufeff\ufffd]/g;
 const BROKEN_PAIR = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const PUNCTUATION =
   /[\s!-/:-@[-`{-~\u00a1-\u00bf\u00d7\u2000-\u206f\u2190-\u27bf\u3000-\u3004\u3008-\u301f\u30fb]+/g;
+const BEYOND_ASCII = /[^ -~]/;
+const ASCII_WORD = /[a-z0-9]+/g;
 const UNSPACED = /[\u3041-\u9fff]/;
 const UNSPACED_PAIR = /[\u3041-\u9fff]{1,2}/g;
 const UNFILLED = /\{\{|\$\{|^(?:undefined|null|none|n\/a|\[object object\])$/i;
@@ -24,6 +26,8 @@ export function plainText(written: string): string {
 
 /** Folded words, for comparing two spellings of a name. */
 export function wordsOf(text: string): string[] {
+  // Most text is ASCII, which needs no folding but for its case.
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase().match(ASCII_WORD) ?? [];
   return fold(text.replace(/[®™©]/g, '')).split(PUNCTUATION).filter(Boolean);
 }
 

@@ -1,6 +1,7 @@
 import type { Quote } from '../../findings';
-import { isScalar, textAt, valuesAt } from '../../page/json';
+import { isScalar, textAt, textsAt, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
+import { stockAmong, stockInTerm } from '../../values/stock';
 
 export interface Offer {
   quote: Quote;
@@ -31,8 +32,13 @@ function amountOf(holder: Json, ...keys: string[]): string | number | undefined 
     .find((value) => /[1-9]/.test(String(value).slice(0, 80)));
 }
 
+/** Whether an offer can be ordered, where it says. */
+export function availabilityOf(node: Json): boolean | undefined {
+  return stockAmong(textsAt(node, ['availability'], ['@id', '@value']).map(stockInTerm))?.inStock;
+}
+
 /** The price of an Offer, an AggregateOffer or a product that states its own. */
-export function offerOf(node: Json, owners: Json[]): Offer | undefined {
+export function offerOf(node: Json, owners: Json[], inStock?: boolean): Offer | undefined {
   const specifications = valuesAt(node, 'pricespecification')
     .slice(0, MOST_SPECIFICATIONS)
     .filter(isForEveryone);
@@ -49,8 +55,9 @@ export function offerOf(node: Json, owners: Json[]): Offer | undefined {
     const stating = [holder, node, ...current, ...owners].find((each) =>
       textAt(each, 'pricecurrency', 'currency')
     );
-    const binding = holder === node && amount === amountOf(node, 'price');
-    return [{ amount, currency: textAt(stating, 'pricecurrency', 'currency'), binding }];
+    const upTo =
+      amount === amountOf(holder, 'price') ? undefined : amountOf(holder, 'highprice', 'maxprice');
+    return [{ amount, currency: textAt(stating, 'pricecurrency', 'currency'), upTo }];
   }
 
   const [quote] = [...sale, node, ...current].flatMap(quotesOf);
@@ -60,7 +67,7 @@ export function offerOf(node: Json, owners: Json[]): Offer | undefined {
     quote: { ...quote, discontinued: /discontinued/i.test(availability) },
     formerPrices: former.flatMap(quotesOf),
     drawbacks:
-      Number(/out_?of|soldout|discontinued/i.test(availability)) +
+      Number(inStock === false) +
       2 * Number(/used|refurb|damaged/i.test(textAt(node, 'itemcondition').slice(-40))),
   };
 }

@@ -10,6 +10,7 @@ import { propertiesOf, traitsOf } from './traits';
 import { offersOf } from './variants';
 
 const MOST_DESCRIPTIONS = 8;
+const MOST_VALUES = 10;
 const MOST_CRUMBS = 12;
 const RESEMBLES = 0.5;
 const SAME = 0.9;
@@ -62,22 +63,21 @@ function crumbsOf({ breadcrumbs: [trail] }: Graph): string[] {
 export function* readSchema(page: Page, roots: Json[], syntax: Syntax): Steps<Findings> {
   const graph = yield* graphOf(roots);
   const products = yield* ownProducts(page, graph, syntax);
-  const offers = yield* offersOf(page, products, graph);
+  const { offers, stock } = yield* offersOf(page, products, graph);
   const described = products.slice(0, MOST_DESCRIPTIONS);
   const traits = yield* traitsOf(products, offers, graph);
 
   const nodes = [...described, offers[0]?.subjects.at(-1)];
   const texts = (key: string, inner: string[]): string[] =>
-    nodes.flatMap((node) => textsOf(valuesAt(node, key).slice(0, 8).map(graph.resolve), inner));
+    nodes.flatMap((node) =>
+      textsOf(valuesAt(node, key).slice(0, MOST_VALUES).map(graph.resolve), inner)
+    );
   return {
     ...traits,
     names: texts('name', ['@value']),
     images: texts('image', ['contenturl', 'url', 'image', 'src']),
-    prices: offers.map(({ quote, linked }) => ({
-      ...quote,
-      linked,
-      binding: quote.binding && syntax === 'script',
-    })),
+    prices: offers.map(({ quote, linked }) => ({ ...quote, linked })),
+    stock,
     formerPrices: offers[0]?.formerPrices,
     brands: [
       ...texts('brand', ['name', '@value']),

@@ -1,18 +1,27 @@
 import type { Steps } from '@/domain/steps';
+import type { Stock } from '../../findings';
 import { textAt, textsAt, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
-import type { Page } from '../../page/page';
-import { choicesIn, choicesMatched } from '../../values/variant';
+import { type Page } from '../../page/page';
+import { stockAmong } from '../../values/stock';
+import { choicesIn, choicesMatched, namesOtherChoice } from '../../values/variant';
 import type { Graph } from './graph';
-import { offerOf, type Offer } from './offers';
+import { availabilityOf, offerOf, type Offer } from './offers';
 
-export interface RankedOffer extends Offer {
+/** An offer's place among the others. One that is sold out often has no price. */
+interface Listing {
+  node: Json;
   /** The nodes that describe what it sells, the most exact first. */
   subjects: Json[];
   /** The place of its product among the page's own. */
   order: number;
   /** How many of the link's choices it answers to. */
   matches: number;
+  inStock?: boolean;
+  offer?: Offer;
+}
+
+export interface RankedOffer extends Offer, Pick<Listing, 'subjects' | 'order' | 'matches'> {
   linked: boolean;
 }
 
@@ -32,8 +41,7 @@ function* priceHolders(product: Json, { resolve }: Graph): Generator<[Json, Json
   }
 }
 
-/** The offers, best first: the link's variant, then the first product's, then new goods in stock. */
-export function* offersOf(page: Page, products: Json[], graph: Graph): Steps<RankedOffer[]> {
+function* listingsOf(page: Page, products: Json[], graph: Graph): Steps<Listing[]> {
   const choices = choicesIn(page);
   // Many offers share one product, which is asked about once.
   const matchesOfNode = new Map<Json, string[]>();
@@ -49,20 +57,61 @@ export function* offersOf(page: Page, products: Json[], graph: Graph): Steps<Ran
     return matches;
   }
 
-  const offers = [];
+  const listings: Listing[] = [];
   let left = MOST_OFFERS;
   for (const [order, product] of products.entries()) {
     for (const [node, outer, variant] of priceHolders(product, graph)) {
       if (left-- <= 0) break;
-      const offer = offerOf(node, [outer, variant]);
-      const subjects = [...new Set([valuesAt(node, 'itemoffered')[0], node, outer, variant])];
-      const matches = offer && choices.length > 0 ? new Set(subjects.flatMap(matchesOf)).size : 0;
-      if (offer) offers.push({ ...offer, subjects, order, matches });
       yield;
+      const inStock = availabilityOf(node);
+      const offer = offerOf(node, [outer, variant], inStock);
+      if (!offer && inStock === undefined) continue;
+      const subjects = [...new Set([valuesAt(node, 'itemoffered')[0], node, outer, variant])];
+      const matches = choices.length > 0 ? new Set(subjects.flatMap(matchesOf)).size : 0;
+      listings.push({ node, subjects, order, matches, inStock, offer });
     }
   }
-  const fewestMatches = Math.min(...offers.map(({ matches }) => matches));
-  return offers
+  // Offers past the limit are unread, and may well be in stock.
+  return left < 0 ? [...listings, { node: null, subjects: [], order: 0, matches: 0 }] : listings;
+}
+
+/** A range or a product that holds other offers speaks through them. */
+function isSummary({ node, inStock }: Listing): boolean {
+  return inStock === undefined && valuesAt(node, 'offers', 'hasvariant').length > 0;
+}
+
+function stockOf(page: Page, listings: Listing[]): Stock | undefined {
+  const most = Math.max(...listings.map(({ matches }) => matches));
+  const linked = listings.some(({ matches }) => matches < most);
+  const meant = listings.filter((each) => each.matches === most && !isSummary(each));
+  // A second description of the product, as a review widget adds, mostly leaves the stock out.
+  const telling = new Set(
+    meant.filter((each) => each.inStock !== undefined).map((each) => each.order)
+  );
+  const told = meant.filter(({ order }) => telling.has(order));
+  const isOfOtherVariant =
+    told.length === 1 && namesOtherChoice(choicesIn(page), textAt(told[0]?.node, 'url'));
+  return isOfOtherVariant
+    ? undefined
+    : stockAmong(
+        told.map(({ inStock }) => inStock),
+        linked
+      );
+}
+
+/** The offers, best first: the link's variant, then the first product's, then new goods in stock. */
+export function* offersOf(
+  page: Page,
+  products: Json[],
+  graph: Graph
+): Steps<{ offers: RankedOffer[]; stock?: Stock }> {
+  const listings = yield* listingsOf(page, products, graph);
+  const priced = listings.flatMap(({ offer, ...listing }) =>
+    offer ? { ...offer, ...listing } : []
+  );
+  const fewestMatches = Math.min(...priced.map(({ matches }) => matches));
+  const offers = priced
     .map((offer) => ({ ...offer, linked: offer.matches > fewestMatches }))
     .sort((a, b) => b.matches - a.matches || a.order - b.order || a.drawbacks - b.drawbacks);
+  return { offers, stock: stockOf(page, listings) };
 }

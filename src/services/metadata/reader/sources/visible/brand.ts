@@ -8,11 +8,11 @@ import {
   hasHint,
   runCount,
   runText,
-  textOf,
 } from '../../page/elements';
 import type { Element, Run } from '../../page/outline';
 import { tagOf, type Page } from '../../page/page';
-import { elementsMentioning } from '../../page/search';
+import { offsetsOf } from '../../page/search';
+import { BRAND_FOLDERS, BRAND_LINK } from '../../values/brand';
 import { fieldOfLabel } from '../../values/labels';
 import { SEPARATOR } from '../../values/name';
 import { isShopName, withoutFiller } from '../../values/shop';
@@ -24,20 +24,15 @@ const RUNS_AROUND = 8;
 const RUNS_NEAR = 400;
 const RUNS_AFTER = 1500;
 const LONGEST_ROW = 300;
+const MOST_LINKS = 200;
+const LONGEST_LINK = 500;
+// The rest of a link's address, and its text. It is read from the page's text, as menus are not parsed.
+const LINK_TEXT = /^([^"'\s>]+)[^<>]*>\s*(?:<(?:span|b|div)[^>]*>\s*)?([^<]+)/;
 const LONGEST_BRAND = 40;
 const BRAND_HINT = anyWord('brand(?:name)?|vendor|manufacturer|designer');
 const SHOP_HINT = anyWord('navbar|site|logo|header|btn|button|color|text brand|bg brand');
-const BRAND_FOLDERS = [
-  'brand',
-  'designer',
-  'manufacturer',
-  'marke',
-  'marque',
-  'marca',
-  'merken',
-  'vendor',
-];
-const BRAND_LINK = new RegExp(`/(?:${BRAND_FOLDERS.join('|')})[sn]?[/?].`, 'i');
+// A part of a brand's range, whose link is called "Stools" and not "Alder".
+const BRAND_SECTION = new RegExp(`${BRAND_LINK.source}[^/?]*[a-z]{2}[^/?]*/[a-z-]{3,}/?$`, 'i');
 
 function isPlausible(brand: string, name: string): boolean {
   return (
@@ -144,10 +139,10 @@ export const brandByHeading = source('brand by the heading', function* (page, na
 /** A link to a brand's page, as in the shop's menu, where the product's name starts with that brand. */
 export const brandLink = source('link to a brand', function* (page, name) {
   for (const folder of BRAND_FOLDERS) {
-    for (const link of elementsMentioning(page, `/${folder}`)) {
-      if (link.tag !== 'a' || !BRAND_LINK.test(attribute(page, link, 'href') ?? '')) continue;
-      const brand = runCount(page, link) === 1 ? textOf(page, link) : '';
-      if (isPlausible(brand, name) && isIn(name.split(' ', 4).join(' '), brand)) {
+    for (const at of offsetsOf(page.html, `/${folder}`, MOST_LINKS)) {
+      const [, href = '', text = ''] = LINK_TEXT.exec(page.html.slice(at, at + LONGEST_LINK)) ?? [];
+      const brand = BRAND_LINK.test(href) && !BRAND_SECTION.test(href) ? plainText(text) : '';
+      if (brand && isPlausible(brand, name) && isIn(name.split(' ', 4).join(' '), brand)) {
         return { brands: [brand] };
       }
       yield;

@@ -1,5 +1,5 @@
 import { source } from '../../findings';
-import { ancestry, contains, hintsOf, runCount, runText } from '../../page/elements';
+import { ancestry, attribute, contains, hintsOf, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { elementsMentioning } from '../../page/search';
@@ -45,6 +45,13 @@ export const detailRows = source('table of details', function* (page, name) {
   return { colors, sizes: sizes?.filter((size) => SIZE.test(size)) };
 });
 
+/** Not "Back", "Home" or the product itself, in whatever language. */
+function isLinkToSection(page: Page, element: Element): boolean {
+  return (
+    element.tag === 'a' && !/^(?:javascript:|#|\/$)/.test(attribute(page, element, 'href') ?? '')
+  );
+}
+
 /** The links of the trail that leads to the product, the last first. */
 export const breadcrumbs = source('breadcrumbs', (page) => {
   const trail = elementsMentioning(page, 'readcrumb').find(
@@ -57,7 +64,9 @@ export const breadcrumbs = source('breadcrumbs', (page) => {
     .slice(trail?.firstRun, trail?.endRun ?? 0)
     .slice(0, MOST_RUNS_OF_A_TRAIL)
     .filter(({ parent }) =>
-      ancestry(parent, 3).some((each) => each.tag === 'a' && trail && contains(trail, each))
+      ancestry(parent, 3).some(
+        (each) => trail && contains(trail, each) && isLinkToSection(page, each)
+      )
     );
   return { categories: links.map((run) => runText(page, run)).reverse() };
 });

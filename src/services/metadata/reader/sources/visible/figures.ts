@@ -10,6 +10,7 @@ export interface ShownFigure extends Figure {
 }
 
 const LONGEST_LINE = 90;
+const LONGEST_WRITTEN = 4000;
 const MOST_IN_A_LINE = 4;
 const MOST_RUNS_OF_A_PRICE = 12;
 const DIGIT = /[\d٠-٩۰-۹０-９]/;
@@ -59,9 +60,18 @@ export function figuresOf(outline: PageOutline, from: number, to: number): Shown
   const textAt = (index: number): string => runText(outline, outline.runs[index]);
   let free = Math.max(0, from - 1);
   for (let index = from; index < to; index += 1) {
-    const holder = outline.runs[index]?.parent;
+    const run = outline.runs[index];
+    // Most runs have no digit, and are passed over before their text is tidied.
+    if (
+      !run ||
+      !DIGIT.test(
+        run.text ?? outline.html.slice(run.start, Math.min(run.end, run.start + LONGEST_WRITTEN))
+      )
+    )
+      continue;
+    const holder = run.parent;
     let line = textAt(index);
-    if (!holder || line.length > LONGEST_LINE || !DIGIT.test(line)) continue;
+    if (line.length > LONGEST_LINE || !DIGIT.test(line)) continue;
 
     const firstRun = index;
     if (

@@ -37,6 +37,7 @@ const LONGEST_PART = 300;
 const RESEMBLES = 0.6;
 const FURNITURE = anyWord('nav|footer|logo|modal|dialog|popup|cookies?|newsletter|breadcrumbs?');
 const NAMED_AS_HEADING = /^ h[23] | (?:product|prod|item|page|pdp|goods) ?(?:name|title)| name $/;
+const NAMED_AS_PRODUCT = / (?:product|prod|item|pdp|goods) ?(?:name|title)/;
 const ITEM_NUMBER = /^(?:#|[^\s:#№]+(?: [^\s:#№]+)? ?[:#№] ?)\S*\d\S*$/;
 
 const titlesOf = oncePerPage(function* (page): Steps<Titles> {
@@ -162,10 +163,15 @@ export const productHeadings = oncePerPage(function* (page) {
   return main.length > 0 ? main : yield* lesserHeadings(page, yield* titlesOf(page));
 });
 
-/** For a page whose titles do not help. */
+/** For a page whose titles do not help: its first `h1`, or the one `h2` that is called the product's name. */
 function* firstHeading(page: Page): Steps<Heading[]> {
-  const headings = yield* headingsAmong(page, page.byTag.h1, '');
-  return headings.filter(({ element }) => !isFurniture(page, element)).slice(0, 1);
+  const isOwn = ({ element }: Heading): boolean => !isFurniture(page, element);
+  const [first] = (yield* headingsAmong(page, page.byTag.h1, '')).filter(isOwn);
+  if (first) return [first];
+  const named = page.byTag.h2
+    .slice(0, MOST_HEADINGS)
+    .filter((h2) => hasHint(page, ancestry(h2, 2), NAMED_AS_PRODUCT) && !isLinkAway(page, h2));
+  return named.length === 1 ? (yield* headingsAmong(page, named, '')).filter(isOwn) : [];
 }
 
 /** Where the page shows the product's name: its details are what stands near. */

@@ -23,9 +23,9 @@ const LAZY_SOURCES = [
   'data-zoom',
 ];
 const SOURCE_SETS = ['data-srcset', 'srcset'];
-const GALLERY_HINT =
+export const GALLERY_HINT =
   /gallery|zoom|fotorama|(?:product|prod|pdp|main|primary|hero|featured|big|large) ?(?:detail )?(?:image|img|photo|media|pic)/;
-const DECORATION_HINT = anyWord(
+export const DECORATION_HINT = anyWord(
   'logo|icons?|badges?|flags?|banner|avatar|rating|stars?|swatch(?:es)?|payment|brand|sticker'
 );
 const THUMBNAIL_HINT = /thumb/;
@@ -40,7 +40,7 @@ function widestInSrcset(srcset: string): string {
   return parts[best]?.trim() ?? '';
 }
 
-function addressesOf(page: Page, image: Element): string[] {
+export function addressesOf(page: Page, image: Element): string[] {
   const before = page.elements[image.index - 1];
   return [
     firstAttribute(page, image, LAZY_SOURCES).replace(/\{width\}|%7Bwidth%7D/, '1024'),

@@ -1,10 +1,9 @@
 import type { Steps } from '@/domain/steps';
+import type { PagePrice } from '@/domain/types';
 import { source, type Quote } from '../../findings';
-import { contains, hasHint, runCount, runText } from '../../page/elements';
-import type { Element } from '../../page/outline';
 import { oncePerPage, type Page } from '../../page/page';
-import { numberOf } from '../../values/money';
-import { shareSmallElement, figuresOf, amountText, type ShownFigure } from './figures';
+import { isSamePrice, priceOf } from '../../values/price';
+import { amountText, figuresOf, shareSmallElement, type ShownFigure } from './figures';
 import { anchorsOf } from './heading';
 import {
   isNamedOrLabelled,
@@ -13,19 +12,14 @@ import {
   type Clue,
   type Sighting,
 } from './priceClues';
-import { PRICE_HINT, REGULAR, SELF_CONTAINED, WITH_TAX } from './priceWords';
-import { branchOf, distanceTo } from './surroundings';
-
-interface Candidate extends ShownFigure {
-  value: number;
-  distance: number;
-}
+import { REGULAR } from './priceWords';
+import { candidatesNear, RUNS_OF_A_BLOCK, sightingOf, type Candidate } from './sightings';
 
 export interface WeighedAmount extends Candidate {
   weight: number;
   /** Those that hold for it, up to the first that rules it out. */
   clues: Clue[];
-  isWithTax: boolean;
+  withTax: boolean | undefined;
   isRegular: boolean;
 }
 
@@ -42,80 +36,8 @@ export interface AmountsOnShow {
   isSure: boolean;
 }
 
-const RUNS_PER_STEP = 8;
-const MOST_CANDIDATES = 30;
-const MOST_FIGURES = 300;
-const RUNS_OF_A_BLOCK = 12;
-
-/** The words of the run beside a price, where they are its label and not another number's. */
-function labelAt(page: Page, run: number, beside: number): string {
-  const text = shareSmallElement(page, run, beside) ? runText(page, page.runs[beside]) : '';
-  return text.length <= 60 && !SELF_CONTAINED.test(text) ? text : '';
-}
-
-function looksLikePrice(page: Page, figure: ShownFigure): boolean {
-  const { sign, before, after, holder, lastRun } = figure;
-  if (sign !== '') return !after.startsWith('%');
-  // A style sheet may draw the sign. A short word in its place is a unit or an unknown currency.
-  return (
-    before + after === '' &&
-    hasHint(page, [holder], PRICE_HINT) &&
-    !/^\p{L}{2,3}\.?$/u.test(labelAt(page, lastRun, lastRun + 1))
-  );
-}
-
-function* candidatesNear(page: Page, anchors: Element[]): Steps<Candidate[]> {
-  const candidates: Candidate[] = [];
-  let next = 0;
-  for (const { firstRun } of anchors) {
-    next = Math.max(next, firstRun - LIMIT.runsBefore);
-    const end = Math.min(page.runs.length, firstRun + LIMIT.runsAfter);
-    while (next < end && candidates.length < MOST_FIGURES) {
-      const figures = figuresOf(page, next, Math.min(end, next + RUNS_PER_STEP));
-      next = Math.max(next + RUNS_PER_STEP, (figures.at(-1)?.lastRun ?? 0) + 1);
-      for (const figure of figures.filter((each) => looksLikePrice(page, each))) {
-        const value = numberOf(figure.digits);
-        const distance = distanceTo(anchors, figure.firstRun);
-        if (value > 0) candidates.push({ ...figure, value, distance });
-      }
-      yield;
-    }
-  }
-  return candidates.sort((a, b) => a.distance - b.distance).slice(0, MOST_CANDIDATES);
-}
-
-function sightingOf(page: Page, anchors: Element[], amount: Candidate, all: Candidate[]): Sighting {
-  const { holder, firstRun, lastRun, before, after, value } = amount;
-  const branch = branchOf(holder, anchors);
-  const others = all.filter(
-    (other) => other.value !== value && Math.abs(other.firstRun - firstRun) < RUNS_OF_A_BLOCK
-  );
-  // A name on an element that also holds another amount says nothing about which is which.
-  const own = branch
-    .slice(0, 5)
-    .filter(
-      (element, level) =>
-        level === 0 ||
-        (runCount(page, element) <= 8 && !others.some((other) => contains(element, other.holder)))
-    );
-  // Neither another amount nor the name, which may be "Gift card holder", is this one's label.
-  const hasNoLabel =
-    others.some((other) => other.lastRun === firstRun - 1) ||
-    anchors.some(({ endRun }) => endRun === firstRun);
-  const following = after || labelAt(page, lastRun, lastRun + 1);
-  return {
-    ...amount,
-    page,
-    branch,
-    own,
-    label: before || (hasNoLabel ? '' : labelAt(page, firstRun, firstRun - 1)),
-    // A unit may stand in an element apart from its slash.
-    following: /^(?:\/|per)$/.test(following)
-      ? `${following} ${runText(page, page.runs[lastRun + (after ? 1 : 2)])}`
-      : following,
-    isUndercut: others.some((other) => other.value < value),
-  };
-}
+const MOST_RUNS = 10_000;
+const MOST_MENTIONS = 200;
 
 function weighed(amount: Candidate, sighting: Sighting): WeighedAmount {
   let weight = 0;
@@ -127,15 +49,8 @@ function weighed(amount: Candidate, sighting: Sighting): WeighedAmount {
     weight += clue.weight * times;
     if (weight === -Infinity) break;
   }
-  const { label, following } = sighting;
-  const isWithTax = isNamedOrLabelled(sighting, WITH_TAX, `${label} ${following}`);
-  return {
-    ...amount,
-    weight,
-    clues,
-    isWithTax,
-    isRegular: isNamedOrLabelled(sighting, REGULAR, label),
-  };
+  const isRegular = isNamedOrLabelled(sighting, REGULAR, sighting.label);
+  return { ...amount, weight, clues, withTax: sighting.withTax, isRegular };
 }
 
 export function areSideBySide(one: ShownFigure, other: ShownFigure): boolean {
@@ -155,7 +70,12 @@ function isReducedFrom(
   if (!mayBeReducedFrom(lower, higher) || lower.sign !== higher.sign) return false;
   const isPair =
     areSideBySide(lower, higher) && shareSmallElement(page, lower.firstRun, higher.firstRun);
-  if (isPair && !higher.isWithTax && lower.weight > higher.weight - LIMIT.rivalWithin) return true;
+  if (
+    isPair &&
+    !(higher.withTax && lower.withTax !== true) &&
+    lower.weight > higher.weight - LIMIT.rivalWithin
+  )
+    return true;
   // "Price 40, you save 11, you pay 29".
   const saving = higher.value - lower.value;
   return (
@@ -197,7 +117,25 @@ export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<A
   };
 });
 
-export const quoteOf = (amount: WeighedAmount): Quote => ({ amount: amountText(amount) });
+/** Whether the page shows this price anywhere, also far from the name. */
+export function* isShownAnywhere(page: Page, stated: PagePrice): Steps<boolean> {
+  // However its thousands are grouped, the last three digits of its units stand together.
+  const digits = String(Math.floor(stated.price)).slice(-3);
+  let mentions = 0;
+  for (const [at, { start, end }] of page.runs.slice(0, MOST_RUNS).entries()) {
+    if (at % 100 === 0) yield;
+    if (!page.html.slice(start, end).includes(digits)) continue;
+    if (++mentions > MOST_MENTIONS) break;
+    const shown = figuresOf(page, at, at + 1)
+      .filter(({ sign }) => sign !== '')
+      .map((figure) => priceOf(page, quoteOf(figure), stated.currency));
+    if (shown.some((each) => each && isSamePrice(each, stated))) return true;
+    yield;
+  }
+  return false;
+}
+
+export const quoteOf = (amount: ShownFigure): Quote => ({ amount: amountText(amount) });
 
 /** The price that the page shows beside the product's name. */
 export const shownPrice = source('price on show', function* (page, name) {

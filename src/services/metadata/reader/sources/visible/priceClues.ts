@@ -2,9 +2,10 @@ import { ancestry, hasHint, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { paddedWords, wordsOf } from '../../values/words';
+import { isInUnselectedChoice } from './choices';
 import type { ShownFigure } from './figures';
 import * as words from './priceWords';
-import { isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
+import { followsLinkedName, isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
 
 /** An amount near the product's name, with what stands around it. */
 export interface Sighting extends ShownFigure {
@@ -20,6 +21,11 @@ export interface Sighting extends ShownFigure {
   following: string;
   /** A lower amount stands close by. */
   isUndercut: boolean;
+  /** The values of all the amounts near the name. */
+  allValues: number[];
+  value: number;
+  /** Whether the page says that it includes tax. */
+  withTax: boolean | undefined;
 }
 
 export interface Clue {
@@ -47,6 +53,13 @@ export function isNamedOrLabelled(
   beside: string
 ): boolean {
   return pattern.test(paddedWords(beside)) || hasHint(page, own, pattern);
+}
+
+function isInstalment({ page, firstRun, digits, label, value, allValues }: Sighting): boolean {
+  const line = runText(page, page.runs[firstRun]);
+  const lead = `${label} ${line.slice(0, Math.max(0, line.lastIndexOf(digits)))}`;
+  const count = Number(words.COUNT_BEFORE.exec(lead)?.[1]);
+  return count >= 3 && allValues.some((total) => Math.abs(total - count * value) <= count / 100);
 }
 
 /** An amount's weight is the sum of the clues that hold for it. The tests have a page that needs each. */
@@ -110,6 +123,31 @@ export const PRICE_CLUES: Clue[] = [
     holds: ({ page, branch }) => leadsAway(page, branch),
   },
   {
+    name: 'under a linked name',
+    weight: RULES_OUT,
+    reason: "A price below another page's linked name is that page's too.",
+    holds: ({ page, branch, firstRun }) => followsLinkedName(page, branch, firstRun),
+  },
+  {
+    name: 'in a choice that is not selected',
+    weight: RULES_OUT,
+    reason: 'It is what another size, a plan or an extra would cost.',
+    holds: ({ page, branch }) => isInUnselectedChoice(page, branch),
+  },
+  {
+    name: 'an instalment of another amount',
+    weight: RULES_OUT,
+    reason: 'The count before it, times the amount, makes another. That holds in any language.',
+    holds: isInstalment,
+  },
+  {
+    name: 'for a used copy',
+    weight: RULES_OUT,
+    reason: 'A used or refurbished copy is offered beside the new one, for less.',
+    holds: ({ label, value, allValues }) =>
+      words.USED_LABEL.test(paddedWords(label)) && allValues.some((other) => other > value),
+  },
+  {
     name: 'far from the name',
     weight: -1,
     reason:
@@ -160,8 +198,7 @@ export const PRICE_CLUES: Clue[] = [
     name: 'before tax',
     weight: -2.5,
     reason: 'Where both are shown, people pay the one with tax.',
-    holds: (amount) =>
-      isNamedOrLabelled(amount, words.WITHOUT_TAX, `${amount.before} ${amount.following}`),
+    holds: ({ withTax }) => withTax === false,
   },
   {
     name: 'in a tile',

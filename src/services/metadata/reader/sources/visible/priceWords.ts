@@ -37,7 +37,7 @@ export const OTHER_AMOUNT_BEFORE = anyWord(
   'valued?|worth|lowest|najnizsza|najnizsi|niedrigster|piu basso|mas bajo|plus bas|laagste|lagsta',
   'sav(?:e|ings?)|discount|sparen?|ersparnis|economi[a-z]*|ahorr[a-z]*|risparmi[a-z]*|bespaar|экономия|скидка|выгода',
   'shipping|delivery|postage|versand[a-z]*|lieferung|livraison|envio|spedizione|frete|verzend[a-z]*|frakt|dostawa|доставка',
-  'over|above|orders?|spend|under|up to|as low as \\d|earn|extra|get|payments?(?: of)?|instal+ments?(?: of)?|x(?: de)?',
+  'over|above|orders?|spend|under|up to|as low as \\d|earn|extra|get|payments?(?: of)?|instal+ments?(?: of)?|\\d*x(?: de)?',
   'cuotas?(?: de)?|raten?|кредит|рассрочка|subtotal|deposit|fee|gift card|coupon|members?|or more|subscri[a-z]*'
 );
 // Chinese, Japanese and Korean labels are not set off by spaces.
@@ -59,6 +59,10 @@ export const WITHOUT_TAX = anyWord(
 );
 export const WITH_TAX = anyWord(
   '(?:in[ck](?:l|luding)?|with) ?(?:vat|tax|gst|btw|mwst|moms|mva)|brutto|ttc|con iva|iva inclu[a-z]*|s dph|с ндс|税込み?'
+);
+export const COUNT_BEFORE = /(?:^|[^\d.,])(\d\d?)\D{0,24}$/;
+export const USED_LABEL = anyWord(
+  'used|pre owned|refurbished|renewed|open box|second hand|gebraucht|b ware|occasion|reconditionne|usados?|usato|tweedehands'
 );
 export const TAX_NOTE = /^\W*in[ck]l.*/i;
 export const CURRENT_LABEL = anyWord(

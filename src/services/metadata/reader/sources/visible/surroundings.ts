@@ -1,6 +1,7 @@
 import { ancestry, attribute, contains, hintsOf, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
+import { BRAND_LINK } from '../../values/brand';
 import { anyWord, paddedWords } from '../../values/words';
 
 const MOST_LEVELS = 25;
@@ -64,13 +65,38 @@ export function leadsAway(page: Page, branch: Element[]): boolean {
   );
 }
 
+/** The largest block around the branch's start that is small enough for a tile, with what it holds. */
+function tileAround(page: Page, branch: Element[]): Element[] {
+  const block = branch.filter((element) => runCount(page, element) <= MOST_RUNS_OF_A_TILE).at(-1);
+  return block
+    ? page.elements.slice(block.index, Math.min(block.endElement, block.index + 100))
+    : [];
+}
+
 /** Whether the branch is in a small block with a picture that links away: another product's tile. */
 export function isInTile(page: Page, branch: Element[]): boolean {
-  const block = branch.filter((element) => runCount(page, element) <= MOST_RUNS_OF_A_TILE).at(-1);
-  if (!block) return false;
-  return page.elements
-    .slice(block.index, Math.min(block.endElement, block.index + 100))
-    .some((element) => element.tag === 'img' && leadsAway(page, ancestry(element, 5)));
+  return tileAround(page, branch).some(
+    (element) => element.tag === 'img' && leadsAway(page, ancestry(element, 5))
+  );
+}
+
+/**
+ * Whether a link to another page names what this run is about. A brand or "12 reviews" may be linked
+ * above the product's own price, so the link needs a heading above it or a picture that leads there too.
+ */
+export function followsLinkedName(page: Page, branch: Element[], run: number): boolean {
+  const tile = tileAround(page, branch);
+  const links = tile.filter(
+    (each) => each.tag === 'a' && each.firstRun <= run && leadsAway(page, [each])
+  );
+  const name = links.filter((link) => link.endRun > link.firstRun).at(-1);
+  const target = (name && attribute(page, name, 'href')) ?? '';
+  if (!name || BRAND_LINK.test(target)) return false;
+  return tile.some((element) =>
+    element.tag === 'img'
+      ? links.some((link) => contains(link, element) && attribute(page, link, 'href') === target)
+      : /^h[2-5]$/.test(element.tag) && element.endRun <= name.firstRun
+  );
 }
 
 /** How many runs of text lie between this one and the name. What stands above it counts as farther. */

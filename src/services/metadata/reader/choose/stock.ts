@@ -1,0 +1,23 @@
+import type { Steps } from '@/domain/steps';
+import type { Page } from '../page/page';
+import { microdata } from '../sources/microdata';
+import { canBeBought, shownStock } from '../sources/visible/stock';
+import { choicesIn } from '../values/variant';
+import type { Chosen } from './firstValid';
+import { STOCK_SOURCES } from './order';
+
+/** What is said of the link's variant decides. Otherwise a product is sold out only if no source differs. */
+export function* chooseStock(page: Page, name: string): Steps<Chosen<boolean> | null> {
+  for (const source of choicesIn(page).length > 0 ? STOCK_SOURCES : []) {
+    const { stock } = yield* source.read(page, name);
+    if (stock?.linked) return { value: stock.inStock, source };
+  }
+  let soldOut: Chosen<boolean> | null = null;
+  for (const source of [...STOCK_SOURCES, shownStock]) {
+    const { stock } = yield* source.read(page, name);
+    if (stock?.inStock) return soldOut ? null : { value: true, source };
+    if (stock) soldOut ??= { value: false, source };
+  }
+  // Markup is often left as the theme has it, where a script is written from the shop's data.
+  return soldOut?.source === microdata && (yield* canBeBought(page, name)) ? null : soldOut;
+}

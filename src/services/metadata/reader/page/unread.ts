@@ -1,0 +1,78 @@
+import { offsetsOf } from './search';
+
+/** An element whose markup no source reads. */
+export interface Unread {
+  /** Where its end tag starts, or where it ends if it has none. */
+  end: number;
+  isMenu: boolean;
+}
+
+const WITHOUT_WORDS = new Set(['script', 'style', 'svg', 'select']);
+const MENU_TAGS = new Set(['nav', 'footer']);
+const MENU_TAGS_BEFORE_HEADING = new Set(['header', 'div', 'ul']);
+const NAMED_AS_MENU = /menu|nav/i;
+const LOADING_LINK = /^[^>]*?rel="(?:stylesheet|alternate|[a-z-]*pre[a-z]+)"[^<>]*>/;
+// With fewer it costs little, and may be a strip of pictures or the product's own tabs.
+const LINKS_OF_A_MENU = 25;
+const MOST_NESTED = 3000;
+const TAG_REACH = 300;
+
+/** Where the end tag of an element starts, counting those of its kind inside it, or -1. */
+function endOf(html: string, tag: string, from: number): number {
+  const [start, end] = [`<${tag}`, `</${tag}`];
+  // In code, a start tag is only text. An end tag in capitals is left to the tokenizer.
+  if (tag === 'script' || tag === 'style') {
+    const close = html.indexOf(end, from);
+    return close < 0 || html.slice(from, close).includes(`${tag.toUpperCase()}>`) ? -1 : close;
+  }
+  let [at, open] = [from, 1];
+  for (let nested = 0; nested < MOST_NESTED;) {
+    const close = html.indexOf(end, at);
+    if (close < 0) break;
+    const opened = offsetsOf(html.slice(at, close), start, MOST_NESTED).length;
+    nested += opened;
+    open += opened - 1;
+    if (open === 0) return close;
+    at = close + end.length;
+  }
+  return -1;
+}
+
+/**
+ * Returns a function that tells, from a start tag's name and where that ends, whether the element can be
+ * passed over: code, a drawing, a link to a resource, a list of options or one of the shop's menus. Without a JIT, searching
+ * for its end costs a tenth of tokenizing it, and menus are most of what stands before the product.
+ */
+export function unreadElements(html: string): (tag: string, from: number) => Unread | null {
+  const heading = html.indexOf('<h1');
+  const beforeHeading = html.slice(0, Math.max(0, heading));
+  // Searches that spare nothing get one more pass over the page in all, which keeps the whole linear.
+  let searchLeft = html.length;
+
+  function mayBeMenu(tag: string, from: number): boolean {
+    if (MENU_TAGS.has(tag)) return true;
+    if (from > heading || !MENU_TAGS_BEFORE_HEADING.has(tag)) return false;
+    const end = Math.min(html.indexOf('>', from), from + TAG_REACH);
+    return tag === 'header' || NAMED_AS_MENU.test(html.slice(from, end));
+  }
+
+  return (tag, from) => {
+    if (tag === 'link') {
+      const loading = LOADING_LINK.exec(html.slice(from, from + TAG_REACH));
+      return loading && { end: from + loading[0].length, isMenu: false };
+    }
+    const isMenu = !WITHOUT_WORDS.has(tag);
+    if (searchLeft < 0 || (isMenu && !mayBeMenu(tag, from))) return null;
+    const text = isMenu && from < heading ? beforeHeading : html;
+    const end = endOf(text, tag, from);
+    const inner = isMenu && end >= 0 ? html.slice(from, end) : '';
+    const isRead =
+      isMenu &&
+      (offsetsOf(inner, '<a ', LINKS_OF_A_MENU).length < LINKS_OF_A_MENU ||
+        inner.includes('<h1') ||
+        inner.includes('readcrumb'));
+    if (end >= 0 && !isRead) return { end, isMenu };
+    searchLeft -= (end < 0 ? text.length : end) - from;
+    return null;
+  };
+}

@@ -1,0 +1,105 @@
+import { attribute, firstAttribute, hintsOf, runCount, runText } from '../../page/elements';
+import type { Element } from '../../page/outline';
+import type { Page } from '../../page/page';
+import { anyWord, paddedWords } from '../../values/words';
+import { CURRENT_LABEL, PRICE_HINT } from './priceWords';
+
+const MOST_RUNS_OF_A_CHOICE = 12;
+const MOST_ELEMENTS_OF_A_CHOICE = 30;
+const MOST_SIBLINGS = 20;
+const MOST_LEVELS = 6;
+const SELECTED_STATES = [
+  'aria-checked',
+  'aria-selected',
+  'aria-pressed',
+  'aria-current',
+  'data-selected',
+];
+const SELECTED_HINT = /(?<! not| un| in| non) (?:selected|active|checked|chosen) /;
+const CHOICE_HINT = anyWord('li|button|swatch|options?|variants?|variations?|choice|tile|tab');
+const CHOICE_ROLE = /^(?:radio|checkbox|option)$/;
+
+function isSelected(page: Page, element: Element): boolean {
+  return element.tag === 'input'
+    ? attribute(page, element, 'checked') !== null
+    : firstAttribute(page, element, SELECTED_STATES) === 'true' ||
+        SELECTED_HINT.test(hintsOf(page, element));
+}
+
+function isTickBox(page: Page, element: Element): boolean {
+  return CHOICE_ROLE.test(
+    firstAttribute(page, element, element.tag === 'input' ? ['type'] : ['role'])
+  );
+}
+
+/** The element with what it holds. A label's box may also stand just before or after it. */
+function partsOf({ elements }: Page, { tag, index, endElement }: Element): Element[] {
+  const inside = elements.slice(index, Math.min(endElement, index + MOST_ELEMENTS_OF_A_CHOICE));
+  const box = [elements[index - 1], elements[endElement]].find((each) => each?.tag === 'input');
+  return tag === 'label' && box && !inside.some((each) => each.tag === 'input')
+    ? [...inside, box]
+    : inside;
+}
+
+function siblingsOf({ elements }: Page, element: Element): Element[] {
+  const siblings = [];
+  let next = element.parent ? elements[element.parent.index + 1] : undefined;
+  while (next?.parent === element.parent && siblings.length < MOST_SIBLINGS) {
+    siblings.push(next);
+    next = elements[next.endElement];
+  }
+  return siblings.filter((each) => each !== element && each.tag === element.tag);
+}
+
+/** Some themes put a plain price, or "Price: 29", in a label. */
+function isLabelOfChoice(page: Page, element: Element): boolean {
+  return (
+    element.tag === 'label' &&
+    runCount(page, element) > 1 &&
+    !PRICE_HINT.test(hintsOf(page, element)) &&
+    /\p{L}{3}/u.test(runText(page, page.runs[element.firstRun])) &&
+    !CURRENT_LABEL.test(paddedWords(runText(page, page.runs[element.firstRun])))
+  );
+}
+
+/** The small elements around a branch's start, any of which may be one of several choices. */
+function smallAncestors(page: Page, branch: Element[]): Element[] {
+  return branch
+    .slice(0, MOST_LEVELS)
+    .filter((each) => runCount(page, each) <= MOST_RUNS_OF_A_CHOICE);
+}
+
+/** Whether the branch is in an option or an extra that is not selected, such as another size. */
+export function isInUnselectedChoice(page: Page, branch: Element[]): boolean {
+  const around = smallAncestors(page, branch);
+  const holdsSelection = (element: Element): boolean =>
+    partsOf(page, element).some((part) => isSelected(page, part));
+  const choice = around.find(
+    (element) =>
+      isLabelOfChoice(page, element) ||
+      (element.tag === 'label' ? partsOf(page, element) : [element]).some((part) =>
+        isTickBox(page, part)
+      ) ||
+      (CHOICE_HINT.test(hintsOf(page, element)) &&
+        siblingsOf(page, element).some(
+          (sibling) => runCount(page, sibling) <= MOST_RUNS_OF_A_CHOICE && holdsSelection(sibling)
+        ))
+  );
+  return (
+    choice !== undefined &&
+    !holdsSelection(choice) &&
+    !around.some((each) => isSelected(page, each))
+  );
+}
+
+/** Whether the branch is in any option, as a size's own "Sold out" is. */
+export function isInChoice(page: Page, branch: Element[]): boolean {
+  return smallAncestors(page, branch).some(
+    (element) =>
+      element.tag === 'label' ||
+      isTickBox(page, element) ||
+      / (?:swatch|size|colou?r|option|variant|store|pickup|delivery|shipping)[a-z]* /.test(
+        hintsOf(page, element)
+      )
+  );
+}

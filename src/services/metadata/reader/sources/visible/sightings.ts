@@ -1,0 +1,116 @@
+import type { Steps } from '@/domain/steps';
+import { contains, hasHint, hintsOf, runCount, runText } from '../../page/elements';
+import type { Element } from '../../page/outline';
+import type { Page } from '../../page/page';
+import { numberOf } from '../../values/money';
+import { paddedWords } from '../../values/words';
+import { figuresOf, shareSmallElement, type ShownFigure } from './figures';
+import { PRICE_THRESHOLDS as LIMIT, type Sighting } from './priceClues';
+import { PRICE_HINT, SELF_CONTAINED, WITH_TAX, WITHOUT_TAX } from './priceWords';
+import { branchOf, distanceTo } from './surroundings';
+
+export interface Candidate extends ShownFigure {
+  value: number;
+  distance: number;
+}
+
+const RUNS_PER_STEP = 8;
+const MOST_CANDIDATES = 30;
+const MOST_FIGURES = 300;
+export const RUNS_OF_A_BLOCK = 12;
+
+/** Whether padded words say that an amount includes tax. Of two such notes the first counts. */
+function taxIn(words: string): boolean | undefined {
+  const [included, excluded] = [words.search(WITH_TAX), words.search(WITHOUT_TAX)];
+  if (included < 0 && excluded < 0) return undefined;
+  return excluded < 0 || (included >= 0 && included < excluded);
+}
+
+/** A note between two amounts is the second's if it ends in a colon, and otherwise the first's. */
+function taxOf(page: Page, own: Element[], label: string, following: string): boolean | undefined {
+  const leads = (note: string): boolean => /[:：]$/.test(note);
+  const notes = leads(label) ? [label, following] : leads(following) ? [label] : [following, label];
+  const names = own.map((element) => hintsOf(page, element));
+  return taxIn([...notes.filter(Boolean).map(paddedWords), ...names].join('|'));
+}
+
+/** The words of the run beside a price, where they are its label and not another number's. */
+function labelAt(page: Page, run: number, beside: number): string {
+  const text = shareSmallElement(page, run, beside) ? runText(page, page.runs[beside]) : '';
+  return text.length <= 60 && !SELF_CONTAINED.test(text) ? text : '';
+}
+
+function looksLikePrice(page: Page, figure: ShownFigure): boolean {
+  const { sign, before, after, holder, lastRun } = figure;
+  if (sign !== '') return !after.startsWith('%');
+  if (/[.,]\d\d$/.test(figure.digits) && taxIn(paddedWords(after.slice(0, 20))) !== undefined)
+    return true;
+  // A style sheet may draw the sign. A short word in its place is a unit or an unknown currency.
+  return (
+    before + after === '' &&
+    hasHint(page, [holder], PRICE_HINT) &&
+    !/^\p{L}{2,3}\.?$/u.test(labelAt(page, lastRun, lastRun + 1))
+  );
+}
+
+export function* candidatesNear(page: Page, anchors: Element[]): Steps<Candidate[]> {
+  const candidates: Candidate[] = [];
+  let next = 0;
+  for (const { firstRun } of anchors) {
+    next = Math.max(next, firstRun - LIMIT.runsBefore);
+    const end = Math.min(page.runs.length, firstRun + LIMIT.runsAfter);
+    while (next < end && candidates.length < MOST_FIGURES) {
+      const figures = figuresOf(page, next, Math.min(end, next + RUNS_PER_STEP));
+      next = Math.max(next + RUNS_PER_STEP, (figures.at(-1)?.lastRun ?? 0) + 1);
+      for (const figure of figures.filter((each) => looksLikePrice(page, each))) {
+        const value = numberOf(figure.digits);
+        const distance = distanceTo(anchors, figure.firstRun);
+        if (value > 0) candidates.push({ ...figure, value, distance });
+      }
+      yield;
+    }
+  }
+  return candidates.sort((a, b) => a.distance - b.distance).slice(0, MOST_CANDIDATES);
+}
+
+export function sightingOf(
+  page: Page,
+  anchors: Element[],
+  amount: Candidate,
+  all: Candidate[]
+): Sighting {
+  const { holder, firstRun, lastRun, before, after, value } = amount;
+  const branch = branchOf(holder, anchors);
+  const others = all.filter(
+    (other) => other.value !== value && Math.abs(other.firstRun - firstRun) < RUNS_OF_A_BLOCK
+  );
+  // A name on an element that also holds another amount says nothing about which is which.
+  const own = branch
+    .slice(0, 5)
+    .filter(
+      (element, level) =>
+        level === 0 ||
+        (runCount(page, element) <= 8 && !others.some((other) => contains(element, other.holder)))
+    );
+  // Neither another amount nor the name, which may be "Gift card holder", is this one's label.
+  const hasNoLabel =
+    others.some((other) => other.lastRun === firstRun - 1) ||
+    anchors.some(({ endRun }) => endRun === firstRun);
+  const isBeforeAmount = all.some((other) => other.firstRun === lastRun + 1);
+  const following = after || labelAt(page, lastRun, lastRun + 1);
+  const label = before || (hasNoLabel ? '' : labelAt(page, firstRun, firstRun - 1));
+  return {
+    ...amount,
+    page,
+    branch,
+    own,
+    label,
+    // A unit may stand in an element apart from its slash.
+    following: /^(?:\/|per)$/.test(following)
+      ? `${following} ${runText(page, page.runs[lastRun + (after ? 1 : 2)])}`
+      : following,
+    isUndercut: others.some((other) => other.value < value),
+    allValues: all.map((other) => other.value),
+    withTax: taxOf(page, own, label, after || (isBeforeAmount ? '' : following)),
+  };
+}
