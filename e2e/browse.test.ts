@@ -69,7 +69,6 @@ appTest(
     await tap(page, 'Default sort, Active');
     await tap(page, /^Name,/, 'radio');
     await tap(page, 'Lists');
-    await tap(page, 'Back');
     await tap(page, /^All wishes/);
     await control(page, /^Sort: Name/).waitFor();
     await tap(page, 'All wishes, switch list');
@@ -165,7 +164,7 @@ for (const layout of ['grid', 'list'] as const) {
     async ({ page }) => {
       const reads = async (name, expected) =>
         assert.match(words(await control(page, name).innerText()), expected);
-      await reads(/^Lamp, 40/, /Lamp 40.00 EUR Wanted .*Score 67 pine.test Under comfort$/);
+      await reads(/^Lamp, 40/, /Lamp 40.00 EUR Wanted .*Score 67 Under comfort pine.test$/);
       await reads(/^Lamp, 45/, layout === 'list' ? /Decide 13 Jan heron.test/ : /heron.test/);
       await reads(/^Desk, 3/, /^(?!.*Under comfort).*Due to decide/);
       await reads(/^Rug,/, /By 1 Mar/);
@@ -198,7 +197,7 @@ appTest(
 );
 
 appTest(
-  'the grid has two to four columns',
+  'columns grow with the window, while a row keeps a readable width',
   async ({ page }) => {
     const columns = () =>
       page
@@ -211,11 +210,14 @@ appTest(
       [320, 2],
       [600, 3],
       [768, 4],
-      [1280, 4],
+      [1280, 7],
     ]) {
       await page.setViewportSize({ width, height: 844 });
       await settles(columns, count);
     }
+    await tap(page, 'Show as list');
+    const { x, width } = await page.getByTestId('wish-row').first().boundingBox();
+    assert.deepEqual([x, width], [320, 640]);
   },
   MANY
 );

@@ -114,7 +114,7 @@ appTest(
     await settles(() => topWish(page), 300);
 
     await tap(page, 'Settings');
-    await tap(page, 'Lists');
+    await page.goBack();
     await control(page, 'Desk, switch list').waitFor();
     assert.equal(await topWish(page), 300);
 
@@ -173,7 +173,7 @@ for (const layout of ['grid', 'list'] as const) {
 
       await fold.click();
       await settles(() => isClear(control(page, /^N39 /)), true);
-      await settles(() => isClear(control(page, /^N42 /)), true);
+      await settles(() => isClear(control(page, /^N42 /).getByText(/^N42 /)), true);
     },
     onDesk(
       numbered(47, (at) => ({ status: at < 4 ? 'purchased' : at < 7 ? 'paused' : 'wanted' })),

@@ -72,7 +72,7 @@ appTest(
     const leavings = [
       () => tap(page, /^Wanted/, 'tab'),
       () => sortBy(page, 'Name'),
-      () => tap(page, 'Settings').then(() => tap(page, 'Lists')),
+      () => tap(page, 'Settings').then(() => page.goBack()),
       () => tap(page, /^Cup 1,/).then(() => tap(page, 'Back')),
       () => control(page, /^Cup 0,/).click({ position: { x: 30, y: 30 } }),
     ];

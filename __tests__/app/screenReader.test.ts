@@ -46,13 +46,23 @@ test.each(['grid', 'list'] as const)(
   async (layout) => {
     storeDesk([sampleWish(1, { name: 'Lamp' })], { layout, defaultSort: 'name' });
     await launch(DESK_ROUTE);
-    expect(labelsOf(/^Lamp, .*Wanted/)).toEqual(['Pause', 'Mark purchased', 'Select']);
+    expect(labelsOf(/^Lamp, .*Wanted/)).toEqual([
+      'Pause',
+      'Mark purchased',
+      'Select',
+      'More actions',
+    ]);
 
     await perform('Pause', /^Lamp, /);
-    expect(labelsOf(/^Lamp, .*Paused/)).toEqual(['Resume', 'Mark purchased', 'Select']);
+    expect(labelsOf(/^Lamp, .*Paused/)).toEqual([
+      'Resume',
+      'Mark purchased',
+      'Select',
+      'More actions',
+    ]);
 
     await perform('Mark purchased', /^Lamp, /);
-    expect(labelsOf(/^Lamp, .*Purchased/)).toEqual(['Move to Wanted', 'Select']);
+    expect(labelsOf(/^Lamp, .*Purchased/)).toEqual(['Move to Wanted', 'Select', 'More actions']);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       '“Lamp” moved to Purchased'
     );

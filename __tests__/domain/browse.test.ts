@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { NO_FILTERS, offerCategories, withoutLostCategories } from '@/domain/browse/filters';
+import { countFilters, filtersInUse, NO_FILTERS, offerCategories } from '@/domain/browse/filters';
+import { placeInMyOrder } from '@/domain/browse/myOrder';
 import { browse } from '@/domain/browse/pipeline';
 import { addDays } from '@/domain/dates';
 import { wishScore } from '@/domain/score';
@@ -16,9 +17,11 @@ const run = (wishes, query = {}) =>
     order: order('score'),
     unfolded: false,
     today: TODAY,
+    histories: new Map(),
     ...query,
   });
-const lines = (wishes, query) => run(wishes, query).rows.map((row) => row.name ?? `[${row.text}]`);
+const lines = (wishes, query) =>
+  run(wishes, query).rows.map((row) => row.name ?? `[${row.text ?? row.firstDay}]`);
 const made = (...all) => all.map((fields, at) => sampleWish(at, fields));
 
 describe('the Active sort', () => {
@@ -74,7 +77,7 @@ describe('the Active sort', () => {
 
   test('a category that no wish has leaves the filter', () => {
     const filters = { ...NO_FILTERS, categories: ['home', 'gone'] };
-    expect(withoutLostCategories(filters, wishes).categories).toEqual(['home']);
+    expect(filtersInUse(filters, wishes).categories).toEqual(['home']);
   });
 });
 
@@ -170,6 +173,88 @@ test.each([
   expect([...finding, ...missing].filter(finds)).toEqual(finding);
 });
 
+test.each([
+  ['www.pine.test', ['Stool', 'Lamp']],
+  ['https://www.pine.test/p/Stool?size=M', ['Stool']],
+  ['HTTP://pine.test/p/stool/?size=m&utm_source=x', ['Stool']],
+  ['pine.test/p/la', ['Lamp']],
+  ['https://bücher.test/ä', ['Book']],
+  ['https://heron.test/p/lamp', []],
+])('searching the address %j finds %j', (search, names) => {
+  const wishes = made(
+    { name: 'Book', url: 'https://bücher.test/ä' },
+    { name: 'Lamp', url: 'https://pine.test/p/lamp' },
+    { name: 'Stool', url: 'https://www.pine.test/p/Stool?size=M' }
+  );
+  expect(lines(wishes, { search })).toEqual(names);
+});
+
+const paid = (amount, currency = 'EUR') => ({ status: 'purchased', paid: { amount, currency } });
+
+test('purchases sort by the amount that their cells show', () => {
+  const wishes = made(
+    { name: '5', price: 300, ...paid(5) },
+    { name: '80', ...paid(80) },
+    { name: '12', price: 12, status: 'purchased' },
+    { name: 'Not given', price: 1, status: 'purchased', paid: null }
+  );
+  expect(lines(wishes, { tab: 'purchased', order: order('price') })).toEqual([
+    '5',
+    '12',
+    '80',
+    '[No price]',
+    'Not given',
+  ]);
+});
+
+test("the Purchased tab falls into the device's months, the latest first", () => {
+  const on = (...when) => ({ status: 'purchased', purchasedAt: new Date(...when).toISOString() });
+  const wishes = made(
+    { name: 'New year', ...on(2027, 0, 1, 0, 0) },
+    { name: 'Eve', ...on(2026, 11, 31, 23, 59) },
+    { name: 'A year before', ...on(2025, 11, 31) },
+    { name: 'Advent', ...on(2026, 11, 1, 0, 0) },
+    { name: 'Wanted' }
+  );
+  const months = [
+    ['[2027-01-01]', 'New year'],
+    ['[2026-12-01]', 'Eve', 'Advent'],
+    ['[2025-12-01]', 'A year before'],
+  ];
+  expect(lines(wishes, { tab: 'purchased' })).toEqual(months.flat());
+  expect(lines(wishes, { tab: 'purchased', order: order('score', true) })).toEqual(
+    months.reverse().flatMap(([heading, ...names]) => [heading, ...names.reverse()])
+  );
+  const { rows, dividers } = run(wishes, { tab: 'purchased' });
+  expect(dividers.map((at) => rows[at].purchases.length)).toEqual([1, 2, 1]);
+});
+
+describe('filters by price and signal', () => {
+  const wishes = made(
+    { name: 'Six', price: 30, quantity: 6, soldOutOn: TODAY, priceComfort: 40 },
+    { name: 'Dear', price: 30.01, decisionDate: TODAY },
+    { name: 'Dollars', price: 5, currency: 'USD' },
+    { name: 'Unpriced' },
+    { name: 'Bargain', price: 300, priceComfort: 400, soldOutOn: TODAY, ...paid(5) }
+  );
+  const point = (price) => ({ day: TODAY, price, currency: 'USD' });
+  const histories = new Map([[wishes[2].id, { id: wishes[2].id, points: [point(9), point(5)] }]]);
+  const priceUpTo = { amount: 30, currency: 'EUR' };
+
+  test.each([
+    [{ priceUpTo }, ['Bargain', 'Six']],
+    [{ signals: ['soldOut'] }, ['Six']],
+    [{ signals: ['underComfort'] }, ['Six']],
+    [{ signals: ['dropped'] }, ['Dollars']],
+    [{ signals: ['due', 'dropped'] }, ['Dear', 'Dollars']],
+    [{ priceUpTo, signals: ['due', 'soldOut'] }, ['Six']],
+  ])('%j leaves %j', (chosen, names) => {
+    const filters = { ...NO_FILTERS, ...chosen };
+    expect(lines(wishes, { filters, histories, order: order('name') })).toEqual(names);
+    expect(countFilters(filters)).toBe(Object.values(chosen).flat().length);
+  });
+});
+
 test('totals are exact, per status and currency, and a purchase counts what was paid', () => {
   const wishes = made(
     { price: 0.1 },
@@ -217,9 +302,12 @@ describe('against a plain reference', () => {
     price: (wish) => wish.price,
     decisionDate: (wish) => wish.decisionDate,
     name: (wish) => wish.name,
+    myOrder: (wish) => placeInMyOrder(wish),
+    bought: (wish) => -Date.parse(wish.purchasedAt),
   };
 
-  function reference(wishes, { sort, reversed }, tab) {
+  function reference(wishes, { sort: chosen, reversed }, tab) {
+    const sort = chosen === 'score' && tab === 'purchased' ? 'bought' : chosen;
     const band = (wish) =>
       Number(sort === 'score' && wish.status === 'paused') +
       2 * Number(VALUES[sort](wish) === null);
@@ -264,9 +352,9 @@ describe('against a plain reference', () => {
             const query = { order: order(sort, reversed), tab, unfolded: true };
             const ids = (all) => all.filter((row) => !('divider' in row)).map(({ id }) => id);
             const expected = ids(reference(wishes, query.order, tab));
-            const { rows, counts, held, dividerAt } = run(wishes, query);
+            const { rows, counts, held, dividers } = run(wishes, query);
             expect(ids(held)).toEqual(expected);
-            expect(dividerAt).toBe(rows.findIndex((row) => 'divider' in row));
+            expect(dividers).toEqual(rows.flatMap((row, at) => ('divider' in row ? at : [])));
             expect(ids(rows)).toEqual(expected);
             expect(ids(run([...wishes].reverse(), query).rows)).toEqual(expected);
             expect(counts[tab]).toBe(expected.length);

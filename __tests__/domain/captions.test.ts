@@ -1,10 +1,12 @@
-import { describeDate, signalOf } from '@/domain/browse/captions';
+import { describeCost, describeDate, SORTED_DATES } from '@/domain/browse/captions';
+import { signalOf } from '@/domain/browse/signals';
 import { sampleWish } from '../../scripts/samples/records';
 
 const TODAY = '2027-01-06';
 const CHEAP = { price: 40, priceComfort: 50 };
 
 test.each([
+  [{ ...CHEAP, decisionDate: TODAY, soldOutOn: TODAY }, true, 'soldOut'],
   [{ ...CHEAP, decisionDate: TODAY }, true, 'due'],
   [{ status: 'paused', decisionDate: '2027-01-01' }, false, 'due'],
   [{ ...CHEAP, decisionDate: '2027-01-07' }, true, 'dropped'],
@@ -28,4 +30,18 @@ test.each([
   [{}, null],
 ])('the date of %j reads %j', (fields, text) => {
   expect(describeDate(sampleWish(0, fields), TODAY, 'en-GB')).toBe(text);
+});
+
+test('under the Decision date sort, a purchase shows that date', () => {
+  const wish = sampleWish(0, { status: 'purchased', decisionDate: '2027-01-13' });
+  expect(SORTED_DATES.decisionDate(wish, TODAY, 'en-GB')).toBe('Decision 13 Jan');
+});
+
+test.each([
+  [{ price: 59, quantity: 6 }, '6 × 59.00 EUR'],
+  [{ price: 59, quantity: 6, status: 'purchased' }, '354.00 EUR'],
+  [{ price: 59, status: 'purchased', paid: null }, 'Paid: not given'],
+  [{ quantity: 6 }, 'No price'],
+])('the cost of %j reads %j', (fields, text) => {
+  expect(describeCost(sampleWish(0, fields), 'en-GB')).toBe(text);
 });

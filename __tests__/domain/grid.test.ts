@@ -1,25 +1,32 @@
 import fc from 'fast-check';
-import { columnOf, heightOf, indexAt, indexesBetween, topOf } from '@/domain/browse/grid';
+import { columnOf, indexAt, indexesBetween, layOut, topOf } from '@/domain/browse/grid';
 
 const grids = fc
   .record({
-    count: fc.nat(40),
-    columns: fc.integer({ min: 1, max: 4 }),
+    /** Whether each row is a divider. */
+    rows: fc.array(fc.constantFrom(false, false, false, true), { maxLength: 60, size: 'max' }),
+    columns: fc.integer({ min: 1, max: 7 }),
     cellHeight: fc.integer({ min: 50, max: 300 }),
-    gap: fc.constantFrom(0, 16),
-    dividerAt: fc.integer({ min: -1, max: 40 }),
+    gap: fc.constantFrom(0, 8, 16),
     dividerHeight: fc.constant(68),
   })
-  .map((grid) => (grid.dividerAt < grid.count ? grid : { ...grid, dividerAt: -1 }));
+  .map(({ rows, ...shape }) => ({
+    rows,
+    ...layOut(
+      shape,
+      rows.length,
+      rows.flatMap((divides, at) => (divides ? at : []))
+    ),
+  }));
 
 /** Lays the cells out one after another, as text is set. */
-function flow({ count, columns, cellHeight, gap, dividerAt, dividerHeight }) {
+function flow({ count, columns, cellHeight, gap, rows, dividerHeight }) {
   const boxes = [];
   for (let at = 0; at < count; at += 1) {
     const last = boxes.at(-1);
-    const follows = last && at !== dividerAt && at - 1 !== dividerAt && last.column + 1 < columns;
+    const follows = last && !rows[at] && !rows[at - 1] && last.column + 1 < columns;
     const top = follows ? last.top : (last?.bottom ?? 0);
-    const bottom = top + (at === dividerAt ? dividerHeight : cellHeight + gap);
+    const bottom = top + (rows[at] ? dividerHeight : cellHeight + gap);
     boxes.push({ at, top, bottom, column: follows ? last.column + 1 : 0 });
   }
   return boxes;
@@ -30,10 +37,10 @@ test('every place worked out equals that of a plain layout', () => {
   fc.assert(
     fc.property(grids, heights, fc.integer({ min: 1, max: 900 }), (grid, y, depth) => {
       const boxes = flow(grid);
-      expect(heightOf(grid)).toBe(boxes.at(-1)?.bottom ?? 0);
+      expect(grid.height).toBe(boxes.at(-1)?.bottom ?? 0);
       for (const { at, top, column } of boxes) {
         expect(topOf(grid, at)).toBe(top);
-        if (at !== grid.dividerAt) expect(columnOf(grid, at)).toBe(column);
+        if (!grid.rows[at]) expect(columnOf(grid, at)).toBe(column);
       }
       expect(indexAt(grid, y)).toBe(boxes.find(({ bottom }) => bottom > y)?.at ?? grid.count);
       expect(indexesBetween(grid, y, y + depth)).toEqual(

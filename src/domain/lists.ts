@@ -68,10 +68,10 @@ export function nextSortIndex(lists: readonly Wishlist[]): number {
 }
 
 /** A place past either end is that end. The same array if nothing moves. */
-export function movedTo(lists: readonly Wishlist[], from: number, to: number): readonly Wishlist[] {
-  const place = Math.min(Math.max(to, 0), lists.length - 1);
-  if (place === from || lists[from] === undefined) return lists;
-  const order = [...lists];
+export function movedTo<Item>(items: readonly Item[], from: number, to: number): readonly Item[] {
+  const place = Math.min(Math.max(to, 0), items.length - 1);
+  if (place === from || items[from] === undefined) return items;
+  const order = [...items];
   order.splice(place, 0, ...order.splice(from, 1));
   return order;
 }

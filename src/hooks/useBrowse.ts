@@ -1,14 +1,16 @@
-import { useEffect, useMemo, useState } from 'react';
-import { NO_FILTERS, withoutLostCategories } from '@/domain/browse/filters';
-import { arrange, find, rank, type Browsed, type Query, type Tab } from '@/domain/browse/pipeline';
+import { useMemo, useState } from 'react';
+import { filtersInUse, NO_FILTERS } from '@/domain/browse/filters';
+import { rankingOf, type Tab } from '@/domain/browse/orders';
+import { addUp, arrange, find, rank, type Browsed, type Query } from '@/domain/browse/pipeline';
 import { wishesIn } from '@/domain/lists';
 import type { Filters, Order, Wish } from '@/domain/types';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
-import { tellIfFails } from '@/stores/screen/messageStore';
 import { changeView, useViewStore } from '@/stores/preferences/viewStore';
-import { useWishes } from './useLibrary';
+import { tellIfFails } from '@/stores/screen/messageStore';
+import { usePriceHistories, useWishes } from './useLibrary';
 import { useToday } from './useToday';
 
+/** Its functions stay the same for as long as the view does. */
 export interface Browsing extends Browsed {
   /** All that the view holds, before any search or filter. */
   wishes: readonly Wish[];
@@ -26,6 +28,7 @@ export interface Browsing extends Browsed {
 /** One view's wishes as they are shown. Call it only once the wishes have loaded. */
 export function useBrowse(viewId: string): Browsing {
   const everyWish = useWishes();
+  const histories = usePriceHistories();
   const prefs = useViewStore((views) => views[viewId]);
   const defaultSort = useSettingsStore((settings) => settings.defaultSort);
   const today = useToday();
@@ -34,46 +37,45 @@ export function useBrowse(viewId: string): Browsing {
   const [unfolded, setUnfolded] = useState(false);
 
   const wishes = useMemo(() => wishesIn(everyWish, viewId), [everyWish, viewId]);
-
   const storedFilters = prefs?.filters ?? NO_FILTERS;
-  const filters = useMemo(
-    () => withoutLostCategories(storedFilters, wishes),
-    [storedFilters, wishes]
-  );
-  // Keyed on the wishes alone: a write that fails puts the stored filters back, and must not loop.
-  useEffect(() => {
-    const stored = useViewStore.getState()[viewId]?.filters ?? NO_FILTERS;
-    const kept = withoutLostCategories(stored, wishes);
-    if (kept !== stored) changeView(viewId, { filters: kept }).catch(() => undefined);
-  }, [viewId, wishes]);
+  const filters = useMemo(() => filtersInUse(storedFilters, wishes), [storedFilters, wishes]);
 
   const { sort = defaultSort, reversed = false } = prefs?.order ?? {};
-  const order = useMemo(() => ({ sort, reversed }), [sort, reversed]);
+  const ranking = rankingOf(sort, tab);
   const query = useMemo(
-    (): Query => ({ search, filters, tab, order, unfolded, today }),
-    [search, filters, tab, order, unfolded, today]
+    (): Query => ({ search, filters, tab, order: { sort, reversed }, unfolded, today, histories }),
+    [search, filters, tab, sort, reversed, unfolded, today, histories]
   );
-  const found = useMemo(() => find(wishes, search, filters), [wishes, search, filters]);
-  const sorted = useMemo(() => rank(found, order, today), [found, order, today]);
+  const found = useMemo(
+    () => find(wishes, { search, filters, today, histories }),
+    [wishes, search, filters, today, histories]
+  );
+  const totals = useMemo(
+    () => addUp(found, { tab, filters }, wishes),
+    [found, tab, filters, wishes]
+  );
+  const sorted = useMemo(
+    () => rank(found, ranking, reversed, today),
+    [found, ranking, reversed, today]
+  );
   const arranged = useMemo(() => arrange(sorted, query), [sorted, query]);
 
-  const setFilters = (next: Filters): void =>
-    void tellIfFails(changeView(viewId, { filters: next }));
-  return {
-    ...found,
-    ...arranged,
-    wishes,
-    query,
-    ownOrder: Boolean(prefs?.order),
-    setSearch,
-    setTab,
-    setUnfolded,
-    setFilters,
-    setOrder: (next) => void tellIfFails(changeView(viewId, { order: next })),
-    clear: () => {
-      setSearch('');
-      setTab('all');
-      setFilters(NO_FILTERS);
-    },
-  };
+  const actions = useMemo(() => {
+    const setFilters = (next: Filters): void =>
+      void tellIfFails(changeView(viewId, { filters: next }));
+    return {
+      setSearch,
+      setTab,
+      setUnfolded,
+      setFilters,
+      setOrder: (next: Order | null) => void tellIfFails(changeView(viewId, { order: next })),
+      clear: () => {
+        setSearch('');
+        setTab('all');
+        setFilters(NO_FILTERS);
+      },
+    };
+  }, [viewId]);
+  const ownOrder = Boolean(prefs?.order);
+  return { ...found, ...arranged, ...actions, totals, wishes, query, ownOrder };
 }

@@ -1,4 +1,11 @@
-import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import {
   Platform,
   useWindowDimensions,
@@ -6,24 +13,31 @@ import {
   type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
-import { heightOf, indexAt, indexesBetween, topOf, type Grid } from '@/domain/browse/grid';
+import { indexAt, indexesBetween, topOf, type Grid } from '@/domain/browse/grid';
+import { onceMounted } from '@/services/onceMounted';
 
 /** How long the cells in view have the thread to themselves, before those around them are drawn. */
 const SPARES_AFTER_MS = 150;
 
-/** Where the view is put when its cells change. */
+/** Where the view was put when its cells last changed. */
 interface Start {
   arrangement: string;
   shape: string;
-  /** The index on top, or none to leave the view at `offset`. */
-  index: number | null;
+  /** None leaves the view where it is. */
+  offset: number | null;
+}
+
+interface Seen {
+  /** To within half a cell. */
   offset: number;
+  /** The index on top, or none while the header shows. */
+  top: number | null;
+  spares: boolean;
 }
 
 export interface Place {
-  scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  scrollProps: ScrollViewProps;
   onHeaderLayout: (event: LayoutChangeEvent) => void;
-  onGridLayout: () => void;
   /** The indexes near enough to the screen to be drawn. */
   drawn: number[];
   /** Leaves room under the last cells for the one that was kept on top. */
@@ -37,89 +51,97 @@ export interface Place {
  * top stays there when the grid changes shape. A new `arrangement` starts at the header instead.
  */
 export function usePlace(
+  scroller: RefObject<ScrollView | null>,
   grid: Grid,
   arrangement: string,
   onScrolled: (offset: number) => void
 ): Place {
-  const ref = useRef<ScrollView>(null);
   const screen = useWindowDimensions().height;
-  const live = useRef({ offset: 0, header: 0, viewport: screen, top: 0 }).current;
-  const onceResized = useRef<() => void>(null);
   const shape = `${grid.columns} ${grid.cellHeight}`;
-  const [start, setStart] = useState<Start>({ arrangement, shape, index: null, offset: 0 });
-  const [seen, setSeen] = useState({ offset: 0, spares: false });
+  const [header, setHeader] = useState(0);
+  const [frame, setFrame] = useState(Infinity);
+  const [start, setStart] = useState<Start>({ arrangement, shape, offset: null });
+  const [seen, setSeen] = useState<Seen>({ offset: 0, top: null, spares: false });
+  /** The count for which there is room under the last cells. Any other has none. */
+  const [paddedCount, setPaddedCount] = useState<number | null>(null);
+  const live = useRef({ offset: 0, settling: false });
+  const viewport = Math.min(frame, screen);
 
-  const offsetOf = (index: number): number => live.header + topOf(grid, index) - grid.gap / 2;
+  const offsetOf = (index: number): number => header + topOf(grid, index) - grid.gap / 2;
 
   if (start.arrangement !== arrangement || start.shape !== shape) {
-    const kept = start.arrangement === arrangement;
-    const amongCells = kept && live.offset > live.header && grid.count > 0;
-    const index = amongCells ? Math.min(live.top, grid.count - 1) : null;
-    const offset = index === null ? (kept ? live.offset : 0) : offsetOf(index);
-    setStart({ arrangement, shape, index, offset });
-    setSeen({ offset, spares: false });
-  }
+    const kept = start.arrangement === arrangement && grid.count > 0;
+    const top = kept && seen.top !== null ? Math.min(seen.top, grid.count - 1) : null;
+    const offset = top === null ? (kept ? null : 0) : offsetOf(top);
+    setStart({ arrangement, shape, offset });
+    setSeen({ offset: offset ?? seen.offset, top, spares: false });
+    setPaddedCount(top === null ? null : grid.count);
+  } else if (paddedCount !== null && paddedCount !== grid.count) setPaddedCount(null);
 
-  const goToStart = (): void => {
-    live.top = start.index ?? 0;
-    live.offset = start.offset;
-    ref.current?.scrollTo({ y: start.offset, animated: false });
-    onScrolled(start.offset);
-  };
+  const goTo = useEffectEvent((offset: number): void => {
+    live.current.offset = offset;
+    scroller.current?.scrollTo({ y: offset, animated: false });
+    onScrolled(offset);
+  });
   useLayoutEffect(() => {
-    if (start.index !== null || start.offset !== live.offset) goToStart();
-    // A phone may scroll before the content has its new height, and stop short.
-    onceResized.current = Platform.OS !== 'web' && start.index !== null ? goToStart : null;
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each start
+    const { offset } = start;
+    live.current.settling = false;
+    if (offset === null || (offset === 0 && live.current.offset === 0)) return;
+    goTo(offset);
+    if (Platform.OS === 'web' || offset === 0) return;
+    live.current.settling = true;
+    return onceMounted(() => {
+      live.current.settling = false;
+      goTo(live.current.offset);
+    });
   }, [start]);
 
   useEffect(() => {
-    const timer = setTimeout(() => setSeen({ offset: live.offset, spares: true }), SPARES_AFTER_MS);
+    const timer = setTimeout(() => setSeen((last) => ({ ...last, spares: true })), SPARES_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [start, live]);
+  }, [start]);
 
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
     const offset = contentOffset.y;
-    if (offset === live.offset) return;
-    live.offset = offset;
-    const top = indexAt(grid, offset - live.header + grid.gap + 1);
-    // Staying on the same cell of a line lets a switch and a switch back end where they began.
-    if (topOf(grid, top) !== topOf(grid, live.top)) live.top = top;
-    if (!seen.spares || Math.abs(offset - seen.offset) > grid.cellHeight / 2)
-      setSeen({ offset, spares: true });
+    if (offset === live.current.offset || live.current.settling) return;
+    live.current.offset = offset;
+    const first = offset > header ? indexAt(grid, offset - header + grid.gap + 1) : null;
+    setSeen((last) => {
+      // Staying on the same cell of a line lets a switch and a switch back end where they began.
+      const sameLine =
+        first !== null && last.top !== null && topOf(grid, first) === topOf(grid, last.top);
+      const top = sameLine ? last.top : first;
+      const near = Math.abs(offset - last.offset) < grid.cellHeight / 2;
+      return last.spares && near && top === last.top ? last : { offset, top, spares: true };
+    });
     onScrolled(offset);
   };
 
   const onHeaderLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    const growth = layout.height - live.header;
-    if (growth !== 0 && live.offset > live.header)
-      ref.current?.scrollTo({ y: live.offset + growth, animated: false });
-    live.header = layout.height;
+    const growth = layout.height - header;
+    if (growth === 0) return;
+    setHeader(layout.height);
+    if (seen.top === null) return;
+    const offset = (live.current.offset += growth);
+    setSeen((last) => ({ ...last, offset }));
+    scroller.current?.scrollTo({ y: offset, animated: false });
   };
 
-  const leastHeight =
-    start.index !== null && start.index < grid.count ? offsetOf(start.index) + live.viewport : 0;
-  const lowest = Math.max(heightOf(grid), leastHeight - live.header) - live.viewport;
-  const y = Math.min(seen.offset - live.header, lowest);
-  const spare = seen.spares ? live.viewport : 0;
+  const leastHeight = paddedCount === null ? 0 : (start.offset ?? 0) + viewport;
+  const lowest = Math.max(grid.height, leastHeight - header) - viewport;
+  const y = Math.min(seen.offset - header, lowest);
+  const spare = seen.spares ? viewport : 0;
 
   return {
     scrollProps: {
-      ref,
       onScroll,
       scrollEventThrottle: 16,
-      onLayout: ({ nativeEvent: { layout } }) => (live.viewport = Math.min(layout.height, screen)),
-      onScrollBeginDrag: () => (onceResized.current = null),
-    },
-    onGridLayout: () => {
-      onceResized.current?.();
-      onceResized.current = null;
+      onLayout: ({ nativeEvent: { layout } }) => setFrame(layout.height),
     },
     onHeaderLayout,
-    drawn: indexesBetween(grid, y - spare, y + live.viewport + spare),
+    drawn: indexesBetween(grid, y - spare, y + viewport + spare),
     leastHeight,
-    reveal: (index, animated) => {
-      onceResized.current = () => ref.current?.scrollTo({ y: offsetOf(index), animated });
-    },
+    reveal: (index, animated) =>
+      void onceMounted(() => scroller.current?.scrollTo({ y: offsetOf(index), animated })),
   };
 }

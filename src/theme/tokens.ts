@@ -55,6 +55,8 @@ export const sizes = {
   banner: 50,
   /** The least width of a tile in a grid of more than two columns. */
   tile: 160,
+  /** The same for small tiles, beyond three columns. */
+  smallTile: 104,
   sheet: 480,
   column: 640,
 } as const;
@@ -73,6 +75,7 @@ export const type = {
   heading: face(fonts.heading, 20, 26),
   subheading: face(fonts.heading, 18, 24),
   strong: face(fonts.heading, 16, 20),
+  label: face(fonts.heading, 14, 16),
   body: face(fonts.body, 16, 22),
   small: face(fonts.body, 14, 20),
   caption: face(fonts.body, 12, 16),
@@ -105,3 +108,8 @@ export const column = {
   maxWidth: sizes.column,
   alignSelf: 'center',
 } satisfies ViewStyle;
+
+/** Of cards: two, and more where each gets a tile's width. */
+export function columnsIn(width: number): number {
+  return Math.max(2, Math.floor((width - spacing.md) / (sizes.tile + spacing.md)));
+}

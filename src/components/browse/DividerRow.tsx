@@ -1,42 +1,60 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Caption } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Divider } from '@/domain/browse/pipeline';
+import { describeMonth } from '@/domain/browse/captions';
+import type { Divider } from '@/domain/browse/sections';
+import { formatTotal, totalOf } from '@/domain/totals';
+import { deviceLocale } from '@/services/device/locale';
 import { colors, radius, row, sizes, spacing } from '@/theme';
+import { FACT_SCALE } from './cellSize';
 
 interface Props {
-  row: Divider;
+  divider: Divider;
   onUnfold: (unfolded: boolean) => void;
 }
 
-export function DividerRow({ row: { divider, text }, onUnfold }: Props): ReactElement {
-  const unfolded = divider === 'unfolded';
+export const DividerRow = memo(function DividerRow({ divider, onUnfold }: Props): ReactElement {
+  if (divider.divider === 'heading') return <Caption>{divider.text}</Caption>;
+  if (divider.divider === 'month') {
+    const locale = deviceLocale();
+    return (
+      <View testID="month" style={styles.month}>
+        <Text variant="subheading" role="heading" maxFontSizeMultiplier={1.2}>
+          {describeMonth(divider.firstDay, locale)}
+        </Text>
+        <Text variant="small" numberOfLines={3} maxFontSizeMultiplier={1.1} style={styles.paid}>
+          {formatTotal(totalOf(divider.purchases), locale)}
+        </Text>
+      </View>
+    );
+  }
+  const unfolded = divider.divider === 'unfolded';
   return (
-    <View style={styles.frame}>
-      {divider === 'heading' ? (
-        <Caption>{text}</Caption>
-      ) : (
-        <Touchable
-          aria-label={text}
-          aria-expanded={unfolded}
-          onPress={() => onUnfold(!unfolded)}
-          style={styles.fold}
-        >
-          <Text variant="small" numberOfLines={1} style={styles.words}>
-            {text}
-          </Text>
-          <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={sizes.smallIcon} />
-        </Touchable>
-      )}
-    </View>
+    <Touchable
+      aria-label={divider.text}
+      aria-expanded={unfolded}
+      onPress={() => onUnfold(!unfolded)}
+      style={styles.fold}
+    >
+      <Text
+        variant="small"
+        numberOfLines={1}
+        maxFontSizeMultiplier={FACT_SCALE}
+        style={styles.words}
+      >
+        {divider.text}
+      </Text>
+      <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={sizes.smallIcon} />
+    </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
+  month: { ...row, gap: spacing.md },
+  paid: { flex: 1, textAlign: 'right' },
   fold: {
     ...row,
     paddingHorizontal: spacing.md,

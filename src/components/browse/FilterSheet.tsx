@@ -1,4 +1,6 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -6,10 +8,16 @@ import { Field } from '@/components/ui/Field';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { NO_FILTERS, offerCategories } from '@/domain/browse/filters';
+import { currenciesOf, NO_FILTERS, offerCategories } from '@/domain/browse/filters';
+import { SIGNAL_NAMES } from '@/domain/browse/signals';
+import { amountAsText } from '@/domain/money';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
-import { PRIORITIES, STATUSES, type Filters, type Wish } from '@/domain/types';
+import { PRIORITIES, SIGNALS, STATUSES, type Filters, type Wish } from '@/domain/types';
+import { priceLimitSchema } from '@/schemas/filterForm';
+import { deviceLocale } from '@/services/device/locale';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { spacing } from '@/theme';
+import { PriceLimit } from './PriceLimit';
 
 interface Props {
   wishes: readonly Wish[];
@@ -20,10 +28,22 @@ interface Props {
 
 export function FilterSheet({ wishes, filters, onApply, onClose }: Props): ReactElement {
   const [chosen, setChosen] = useState(filters);
+  const locale = deviceLocale();
+  const defaultCurrency = useSettingsStore((settings) => settings.defaultCurrency);
+  const currencies = [...new Set([filters.priceUpTo?.currency ?? [], currenciesOf(wishes)].flat())];
+  const limit = useForm({
+    resolver: zodResolver(priceLimitSchema(locale)),
+    defaultValues: {
+      amount: amountAsText(filters.priceUpTo?.amount ?? null, locale),
+      currency: currencies[0] ?? defaultCurrency,
+    },
+  });
   const apply = (applied: Filters): void => {
     onClose();
     onApply(applied);
   };
+  const applyChosen = (): void =>
+    void limit.handleSubmit((priceUpTo) => apply({ ...chosen, priceUpTo }))();
   return (
     <Sheet
       title="Filters"
@@ -36,10 +56,17 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
             onPress={() => apply(NO_FILTERS)}
             style={styles.button}
           />
-          <Button label="Apply" onPress={() => apply(chosen)} style={styles.button} />
+          <Button label="Apply" onPress={applyChosen} style={styles.button} />
         </>
       }
     >
+      <PriceLimit control={limit.control} currencies={currencies} onSubmit={applyChosen} />
+      <AnyOf
+        label="Marked as"
+        options={SIGNALS.map((key) => ({ key, name: SIGNAL_NAMES[key] }))}
+        chosen={chosen.signals}
+        onChange={(signals) => setChosen({ ...chosen, signals })}
+      />
       <AnyOf
         label="Priority"
         options={PRIORITIES.map((key) => ({ key, name: PRIORITY_NAMES[key] }))}

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { describeOrder, SORT_WORDS } from '@/domain/browse/orders';
+import { describeOrder, rankingOf, SORT_WORDS, type Tab } from '@/domain/browse/orders';
 import { SORTS, type Order } from '@/domain/types';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
 interface Props {
   title: string;
   order: Order;
+  tab?: Tab;
   reversible?: boolean;
   onChoose: (order: Order) => void;
   /** Offered to a view that has a sort of its own. */
@@ -17,7 +18,7 @@ interface Props {
 }
 
 export function SortSheet(props: Props): ReactElement {
-  const { title, order, reversible, onChoose, onFollowDefault, onClose } = props;
+  const { title, order, tab = 'all', reversible, onChoose, onFollowDefault, onClose } = props;
   const defaultSort = useSettingsStore((settings) => settings.defaultSort);
   const choose = (chosen: Order): void => {
     onClose();
@@ -32,8 +33,8 @@ export function SortSheet(props: Props): ReactElement {
           return (
             <Row
               key={sort}
-              label={SORT_WORDS[sort].name}
-              hint={describeOrder(offered)}
+              label={SORT_WORDS[rankingOf(sort, tab)].name}
+              hint={describeOrder(offered, tab)}
               chosen={sort === order.sort}
               onPress={() => choose(offered)}
             />
@@ -45,7 +46,7 @@ export function SortSheet(props: Props): ReactElement {
           kind="outlined"
           icon="swap-vertical"
           label="Reverse order"
-          spokenLabel={`Reverse order: ${describeOrder(opposite)}`}
+          spokenLabel={`Reverse order: ${describeOrder(opposite, tab)}`}
           onPress={() => choose(opposite)}
         />
       )}

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Tab } from '@/domain/browse/pipeline';
+import type { Tab } from '@/domain/browse/orders';
 import { STATUS_NAMES } from '@/domain/status';
 import { STATUSES } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
@@ -19,7 +19,7 @@ interface Props {
   onChange: (tab: Tab) => void;
 }
 
-export function StatusTabs({ tab, counts, onChange }: Props): ReactElement {
+export const StatusTabs = memo(function StatusTabs({ tab, counts, onChange }: Props): ReactElement {
   return (
     <View style={styles.strip}>
       <ScrollView
@@ -54,7 +54,7 @@ export function StatusTabs({ tab, counts, onChange }: Props): ReactElement {
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: spacing.md, borderBottomWidth: 1, borderColor: colors.hairline },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 import { STATUS_TONES } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -11,13 +11,20 @@ import { centered, spacing, tones } from '@/theme';
 import { STATUS_ICONS } from './statusIcons';
 import { ACTION_WIDTH, type Swipe } from './useSwipe';
 
+interface Props {
+  wish: Wish;
+  swipe: Swipe;
+  /** Where the row stands. */
+  over: ViewStyle;
+}
+
 /** A row's quick status changes. They slide in over its end, so that its name stays in view. */
-export function SwipeActions({ wish, swipe }: { wish: Wish; swipe: Swipe }): ReactElement {
+export function SwipeActions({ wish, swipe, over }: Props): ReactElement {
   const steps = quickSteps(wish.status);
   const width = steps.length * ACTION_WIDTH;
   const translateX = swipe.reach.interpolate({ inputRange: [0, width], outputRange: [width, 0] });
   return (
-    <View style={styles.clip}>
+    <View style={[styles.clip, over]}>
       <Animated.View style={[styles.actions, { width, transform: [{ translateX }] }]}>
         {steps.map(({ label, to }) => {
           const { tint, text } = tones[STATUS_TONES[to]];
@@ -51,7 +58,7 @@ export function SwipeActions({ wish, swipe }: { wish: Wish; swipe: Swipe }): Rea
 
 const styles = StyleSheet.create({
   clip: {
-    ...StyleSheet.absoluteFill,
+    position: 'absolute',
     alignItems: 'flex-end',
     overflow: 'hidden',
     pointerEvents: 'box-none',

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListMenu } from '@/components/lists/ListMenu';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,30 +7,36 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { countFilters } from '@/domain/browse/filters';
 import { nameDirection, nameOrder } from '@/domain/browse/orders';
-import type { Layout, Wishlist } from '@/domain/types';
+import type { Filters, Wishlist } from '@/domain/types';
 import type { Browsing } from '@/hooks/useBrowse';
-import { selectOnly } from '@/stores/screen/selectionStore';
-import { changeSetting } from '@/stores/preferences/settingsStore';
+import {
+  changeSetting,
+  changeSettings,
+  useSettingsStore,
+} from '@/stores/preferences/settingsStore';
 import { tellIfFails } from '@/stores/screen/messageStore';
+import { selectOnly } from '@/stores/screen/selectionStore';
 import { centered, colors, fieldBox, radius, sizes, spacing } from '@/theme';
+import { useLook } from './cellSize';
 import { FilterSheet } from './FilterSheet';
 import { SortSheet } from './SortSheet';
 
 export function SortButton({ view }: { view: Browsing }): ReactElement {
   const [open, setOpen] = useState(false);
-  const { order } = view.query;
+  const { order, tab } = view.query;
+  const [name, direction] = [nameOrder(order, tab), nameDirection(order, tab)];
   return (
     <>
       <Touchable
-        aria-label={`Sort: ${nameOrder(order)}, ${nameDirection(order)}`}
+        aria-label={`Sort: ${name}, ${direction}`}
         onPress={() => setOpen(true)}
         style={styles.sort}
       >
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {nameOrder(order)}
+          {name}
         </Text>
         <Text variant="caption" quiet numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {nameDirection(order)}
+          {direction}
         </Text>
       </Touchable>
       {open && (
@@ -38,6 +44,7 @@ export function SortButton({ view }: { view: Browsing }): ReactElement {
           reversible
           title="Sort by"
           order={order}
+          tab={tab}
           onChoose={view.setOrder}
           onFollowDefault={view.ownOrder ? () => view.setOrder(null) : undefined}
           onClose={() => setOpen(false)}
@@ -47,9 +54,11 @@ export function SortButton({ view }: { view: Browsing }): ReactElement {
   );
 }
 
-export function FilterButton({ view }: { view: Browsing }): ReactElement {
+type FilterProps = Pick<Browsing, 'wishes' | 'setFilters'> & { filters: Filters };
+
+export const FilterButton = memo(function FilterButton(props: FilterProps): ReactElement {
+  const { wishes, filters, setFilters } = props;
   const [open, setOpen] = useState(false);
-  const { filters } = view.query;
   const count = countFilters(filters);
   return (
     <View>
@@ -67,18 +76,18 @@ export function FilterButton({ view }: { view: Browsing }): ReactElement {
       )}
       {open && (
         <FilterSheet
-          wishes={view.wishes}
+          wishes={wishes}
           filters={filters}
-          onApply={view.setFilters}
+          onApply={setFilters}
           onClose={() => setOpen(false)}
         />
       )}
     </View>
   );
-}
+});
 
-export function LayoutButton({ layout }: { layout: Layout }): ReactElement {
-  const other = layout === 'grid' ? 'list' : 'grid';
+export const LayoutButton = memo(function LayoutButton(): ReactElement {
+  const other = useSettingsStore(({ layout }) => (layout === 'grid' ? 'list' : 'grid'));
   return (
     <IconButton
       icon={`${other}-outline`}
@@ -86,19 +95,32 @@ export function LayoutButton({ layout }: { layout: Layout }): ReactElement {
       onPress={() => tellIfFails(changeSetting('layout', other))}
     />
   );
+});
+
+/** From the list, turning it on also shows the grid, or nothing would seem to happen. */
+function SmallTilesRow({ onDone }: { onDone: () => void }): ReactElement {
+  const on = useLook() === 'smallTile';
+  const toggle = (): void => {
+    onDone();
+    void tellIfFails(changeSettings({ layout: 'grid', smallTiles: !on }));
+  };
+  return <Row icon="apps-outline" label="Small tiles" switchedOn={on} onPress={toggle} />;
 }
 
 export function MenuButton({ list, view }: { list?: Wishlist; view: Browsing }): ReactElement {
   const [open, setOpen] = useState(false);
+  const show = useCallback(() => setOpen(true), []);
+  const close = (): void => setOpen(false);
   const select = (): void => {
-    setOpen(false);
+    close();
     selectOnly([]);
   };
   return (
     <>
-      <IconButton icon="ellipsis-vertical" label="List options" onPress={() => setOpen(true)} />
+      <IconButton icon="ellipsis-vertical" label="List options" onPress={show} />
       {open && (
-        <ListMenu list={list} wishes={view.wishes} shown={view.held} onClose={() => setOpen(false)}>
+        <ListMenu list={list} wishes={view.wishes} shown={view.held} onClose={close}>
+          <SmallTilesRow onDone={close} />
           <Row icon="checkmark-circle-outline" label="Select wishes" onPress={select} />
         </ListMenu>
       )}

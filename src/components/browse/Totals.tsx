@@ -1,44 +1,61 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { statusesShown } from '@/domain/browse/pipeline';
-import { formatTotal } from '@/domain/totals';
-import { isActive, STATUS_NAMES } from '@/domain/status';
+import { isActive } from '@/domain/status';
+import { formatTotal, TOTAL_NAMES } from '@/domain/totals';
 import { STATUSES } from '@/domain/types';
 import type { Browsing } from '@/hooks/useBrowse';
 import { deviceLocale } from '@/services/device/locale';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { spacing } from '@/theme';
 
-const TOTAL_NAMES = { ...STATUS_NAMES, purchased: 'Paid' };
+interface Props {
+  totals: Browsing['totals'];
+  /** Whether the tab or the filters name the statuses. If not, only those still to buy count. */
+  narrowed: boolean;
+}
 
-/** What the wishes shown add up to, a status at a time. All counts only those still to buy. */
-export function Totals({ view: { totals, query } }: { view: Browsing }): ReactElement | null {
-  const chosen = statusesShown(query);
-  const shown = STATUSES.filter((status) => chosen.length === 0 || chosen.includes(status));
-  const summed = shown.filter(
-    (status) => totals[status].length > 0 && (chosen.length > 0 || isActive(status))
+/** What the wishes shown add up to, a status at a time. */
+export const Totals = memo(function Totals({ totals, narrowed }: Props): ReactElement | null {
+  // A line for each status leaves small tiles their third line.
+  const brief = useSettingsStore(({ layout, smallTiles }) => layout === 'grid' && smallTiles);
+  const summed = STATUSES.filter(
+    (status) => totals[status].length > 0 && (narrowed || isActive(status))
   );
-  const currencies = new Set(shown.flatMap((one) => totals[one].map(({ currency }) => currency)));
-  const unconverted = query.order.sort === 'price' && currencies.size > 1;
-  if (summed.length === 0 && !unconverted) return null;
+  if (summed.length === 0) return null;
   return (
     <View style={styles.totals}>
       {summed.map((status) => (
-        <View accessible key={status} testID={`total-${status}`} style={styles.total}>
+        <View
+          accessible
+          key={status}
+          testID={`total-${status}`}
+          style={[styles.total, brief && styles.brief]}
+        >
           <Text variant="caption" quiet>
             {TOTAL_NAMES[status]}
           </Text>
-          <Text variant="strong" maxFontSizeMultiplier={1.4}>
-            {formatTotal(totals[status], deviceLocale(), '\n')}
+          <Text variant={brief ? 'label' : 'strong'} maxFontSizeMultiplier={1.4} style={styles.sum}>
+            {formatTotal(totals[status], deviceLocale(), brief ? ' ' : '\n')}
           </Text>
         </View>
       ))}
-      {unconverted && (
-        <Text variant="caption" quiet style={styles.note}>
-          Sorted by amount. Currencies are not converted.
-        </Text>
-      )}
     </View>
+  );
+});
+
+/** For a view that is sorted by price. */
+export function CurrencyNote({ totals }: Pick<Props, 'totals'>): ReactElement | null {
+  const currencies = new Set(
+    Object.values(totals)
+      .flat()
+      .map(({ currency }) => currency)
+  );
+  if (currencies.size < 2) return null;
+  return (
+    <Text variant="caption" quiet style={styles.note}>
+      Sorted by amount. Currencies are not converted.
+    </Text>
   );
 }
 
@@ -49,6 +66,8 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     marginHorizontal: spacing.sm,
   },
-  total: { minWidth: '50%', paddingHorizontal: spacing.sm },
-  note: { width: '100%', paddingHorizontal: spacing.sm },
+  total: { minWidth: '50%', maxWidth: '100%', paddingHorizontal: spacing.sm },
+  brief: { flexDirection: 'row', minWidth: 0, gap: spacing.xs },
+  sum: { flexShrink: 1 },
+  note: { paddingHorizontal: spacing.md },
 });

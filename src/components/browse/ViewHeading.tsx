@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { goBack } from '@/services/navigation';
 import { ListPicker } from '@/components/lists/ListPicker';
@@ -22,13 +22,22 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ViewHeading({ viewId, name, compact, children }: Props): ReactElement {
+export function ViewHeading({ children, ...title }: Props): ReactElement {
+  return (
+    <View style={styles.line}>
+      <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+      <ListSwitcher {...title} />
+      {children}
+    </View>
+  );
+}
+
+const ListSwitcher = memo(function ListSwitcher({ viewId, name, compact }: Props): ReactElement {
   const { width } = useWindowDimensions();
   const small = compact || name.length * LETTER_WIDTH > width - BUTTONS_WIDTH;
   const [switching, setSwitching] = useState(false);
   return (
-    <View style={styles.line}>
-      <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+    <>
       <Touchable
         aria-label={`${name}, switch list`}
         onPress={() => setSwitching(true)}
@@ -45,7 +54,6 @@ export function ViewHeading({ viewId, name, compact, children }: Props): ReactEl
         </Text>
         <Icon name="chevron-down" size={sizes.smallIcon} />
       </Touchable>
-      {children}
       {switching && (
         <ListPicker
           withAllWishes
@@ -55,9 +63,9 @@ export function ViewHeading({ viewId, name, compact, children }: Props): ReactEl
           onClose={() => setSwitching(false)}
         />
       )}
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { ...row, padding: spacing.xs },

@@ -3,7 +3,7 @@ import {
   useEffect,
   useImperativeHandle,
   useMemo,
-  useState,
+  useRef,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -11,25 +11,25 @@ import {
 import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { openWish } from '@/services/navigation';
-import { columnOf, heightOf, indexAt, topOf, type Grid } from '@/domain/browse/grid';
-import type { Row } from '@/domain/browse/pipeline';
-import { droppedFrom } from '@/domain/priceHistory';
-import type { Layout, Wish } from '@/domain/types';
+import { SORTED_DATES } from '@/domain/browse/captions';
+import { hasDropped } from '@/domain/browse/filters';
+import { columnOf, indexAt, layOut, topOf } from '@/domain/browse/grid';
+import type { WishOrDivider } from '@/domain/browse/sections';
+import { signalOf } from '@/domain/browse/signals';
+import { rivalGroups } from '@/domain/rivals';
+import type { Wish } from '@/domain/types';
 import type { Browsing } from '@/hooks/useBrowse';
-import { usePriceHistories } from '@/hooks/useLibrary';
 import { usePlace } from '@/hooks/usePlace';
 import { useSlots } from '@/hooks/useSlots';
+import { openWish } from '@/services/navigation';
 import { useSelectionStore } from '@/stores/screen/selectionStore';
-import { sizes } from '@/theme';
+import { column, spacing } from '@/theme';
 import { useCellSize } from './cellSize';
 import { DividerRow } from './DividerRow';
 import { NothingShown } from './NothingShown';
 import { SwipeActions } from './SwipeActions';
 import { useSwipe } from './useSwipe';
-import { WishMenu } from './WishMenu';
-import { WishRow } from './WishRow';
-import { WishTile } from './WishTile';
+import { WishCell } from './WishCell';
 
 export interface CollectionHandle {
   scrollToTop: () => void;
@@ -37,33 +37,28 @@ export interface CollectionHandle {
 
 interface Props {
   view: Browsing;
-  layout: Layout;
   /** Scrolls away with the wishes. */
   header: ReactNode;
   onScrolled: (offset: number) => void;
+  onMenu: (wish: Wish) => void;
   ref: Ref<CollectionHandle>;
 }
 
 const IN_BROWSER = Platform.OS === 'web';
 
 /** The grid or list. Only the cells near the screen exist, and each is reused for other wishes. */
-export function WishCollection({ view, layout, header, onScrolled, ref }: Props): ReactElement {
-  const { rows, dividerAt, query } = view;
-  const { order, today, tab, search, filters } = query;
+export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props): ReactElement {
+  const { rows, dividers, query, wishes, setUnfolded } = view;
+  const { order, today, tab, search, filters, histories } = query;
   const ticked = useSelectionStore((selection) => selection.ticked);
-  const histories = usePriceHistories();
   const still = useReducedMotion();
-  const [menuFor, setMenuFor] = useState<Wish | null>(null);
+  const scroller = useRef<ScrollView>(null);
 
-  const { columns, width, height, gap, room, stacked, dividerHeight } = useCellSize(layout);
-  const count = rows.length;
-  const grid: Grid = { count, columns, cellHeight: height, gap, dividerAt, dividerHeight };
-  const arrangement = useMemo(
-    () => JSON.stringify([order, tab, search, filters]),
-    [order, tab, search, filters]
-  );
+  const size = useCellSize();
+  const grid = useMemo(() => layOut(size, rows.length, dividers), [size, rows.length, dividers]);
+  const arrangement = JSON.stringify([order, tab, search, filters]);
 
-  const swipes = layout === 'list' && ticked === null;
+  const swipes = size.look === 'row' && ticked === null;
   const swipe = useSwipe(swipes, (y) => {
     const row = rows[indexAt(grid, y)];
     return row && 'divider' in row ? undefined : row;
@@ -71,89 +66,96 @@ export function WishCollection({ view, layout, header, onScrolled, ref }: Props)
   const { close, allowsPress } = swipe;
   useEffect(close, [close, arrangement, swipes]);
 
-  const place = usePlace(grid, arrangement, (offset) => {
+  const place = usePlace(scroller, grid, arrangement, (offset) => {
     close();
     onScrolled(offset);
   });
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => place.scrollProps.ref.current?.scrollTo({ y: 0, animated: false }),
+    scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
   }));
 
-  const onUnfold = (unfolding: boolean): void => {
-    view.setUnfolded(unfolding);
-    if (unfolding) place.reveal(dividerAt, !still);
-  };
   const onOpen = useCallback((wish: Wish) => allowsPress(wish) && openWish(wish.id), [allowsPress]);
-  const onLongPress = useCallback(
-    (wish: Wish) => allowsPress(wish) && setMenuFor(wish),
-    [allowsPress]
+  const onCellMenu = useCallback(
+    (wish: Wish) => allowsPress(wish) && onMenu(wish),
+    [allowsPress, onMenu]
   );
 
-  const draw = ({ index, slot }: { index: number; slot: number }): ReactElement => {
-    const row = rows[index] as Row;
+  const draw = ({ index, slot }: { index: number; slot: number }): ReactElement[] => {
+    const row = rows[index] as WishOrDivider;
     const top = topOf(grid, index);
     if ('divider' in row) {
-      return (
-        <View key={slot} style={[styles.cell, { top, width: '100%', height: dividerHeight }]}>
-          <DividerRow row={row} onUnfold={onUnfold} />
-        </View>
-      );
+      const side = spacing.md + (size.look === 'row' ? size.margin : 0);
+      const onUnfold = (unfolding: boolean): void => {
+        setUnfolded(unfolding);
+        if (unfolding) place.reveal(index, !still);
+      };
+      return [
+        <View
+          key={row.id}
+          style={[styles.divider, { top, left: side, right: side, height: size.dividerHeight }]}
+        >
+          <DividerRow divider={row} onUnfold={onUnfold} />
+        </View>,
+      ];
     }
-    const left = gap + columnOf(grid, index) * (width + gap);
-    const cell = {
-      wish: row,
-      today,
-      priceDropped: droppedFrom(row, histories.get(row.id)) !== null,
-      ticked: ticked?.has(row.id),
-      room,
-      stacked,
-      onOpen,
-      onLongPress,
-    };
-    return (
-      <View key={slot} style={[styles.cell, { top, left, width, height }]}>
-        {layout === 'grid' ? <WishTile {...cell} sort={order.sort} /> : <WishRow {...cell} />}
-        {swipe.wish === row && <SwipeActions wish={row} swipe={swipe} />}
-      </View>
+    const left = size.margin + columnOf(grid, index) * (size.width + size.gap);
+    const dropped = hasDropped(row, histories);
+    const cell = (
+      <WishCell
+        key={slot}
+        wish={row}
+        today={today}
+        // A cell shows the signal that it was filtered by.
+        signal={signalOf(row, today, dropped, filters.signals) ?? signalOf(row, today, dropped)}
+        rivals={
+          row.rivalGroup === null ? 0 : (rivalGroups(wishes).get(row.rivalGroup)?.length ?? 0)
+        }
+        sortedDate={SORTED_DATES[order.sort]}
+        size={size}
+        top={top}
+        left={left}
+        ticked={ticked?.has(row.id)}
+        onOpen={onOpen}
+        onMenu={onCellMenu}
+      />
     );
+    if (swipe.wish !== row) return [cell];
+    const over = { top, left, width: size.width, height: size.cellHeight };
+    return [cell, <SwipeActions key="swipe" wish={row} swipe={swipe} over={over} />];
   };
-  const slots = useSlots(place.drawn.map((index) => (rows[index] as Row).id));
+  const slots = useSlots(place.drawn.map((index) => (rows[index] as WishOrDivider).id));
   const cells = place.drawn.map((index, at) => ({ index, slot: slots[at] as number }));
   // A browser reads cells in the order given. A phone goes by position, and moves no view this way.
   if (!IN_BROWSER) cells.sort((a, b) => a.slot - b.slot);
 
   return (
-    <>
-      <ScrollView
-        {...place.scrollProps}
-        testID="wishes"
-        // A browser would also drop the keyboard when a search scrolls the view to its top.
-        keyboardDismissMode={IN_BROWSER ? 'none' : 'on-drag'}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={[styles.content, { minHeight: place.leastHeight }]}
-      >
-        <View onLayout={place.onHeaderLayout}>{header}</View>
-        {count === 0 && <NothingShown view={view} />}
-        <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-          <View
-            collapsable={false}
-            onLayout={place.onGridLayout}
-            style={{ height: heightOf(grid) }}
-          >
-            {cells.map(draw)}
-          </View>
-        </GestureDetector>
-      </ScrollView>
-      {menuFor && <WishMenu wish={menuFor} onClose={() => setMenuFor(null)} />}
-    </>
+    <ScrollView
+      ref={scroller}
+      {...place.scrollProps}
+      testID="wishes"
+      // A browser would also drop the keyboard when a search scrolls the view to its top.
+      keyboardDismissMode={IN_BROWSER ? 'none' : 'on-drag'}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={[styles.content, { minHeight: place.leastHeight }]}
+    >
+      <View onLayout={place.onHeaderLayout} style={size.look === 'row' && styles.overRows}>
+        {header}
+      </View>
+      {rows.length === 0 && <NothingShown view={view} />}
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <View collapsable={false} style={{ height: grid.height }}>
+          {cells.flatMap(draw)}
+        </View>
+      </GestureDetector>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   // A browser would otherwise follow a cell that is being reused.
   scroller: Platform.select({ web: { overflowAnchor: 'none' } as ViewStyle, default: {} }),
-  // The last line can be scrolled clear of a message.
-  content: { flexGrow: 1, paddingBottom: 3 * sizes.field },
-  cell: { position: 'absolute' },
+  content: { flexGrow: 1, paddingBottom: spacing.md },
+  overRows: column,
+  divider: { position: 'absolute', justifyContent: 'center' },
 });

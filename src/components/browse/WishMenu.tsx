@@ -1,14 +1,60 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { OrderSheet } from '@/components/lists/OrderSheet';
+import { PrioritySheet } from '@/components/planner/PrioritySheet';
+import { Picture } from '@/components/ui/Picture';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { quickSteps } from '@/domain/status';
+import { describeVariant } from '@/domain/browse/captions';
+import { PRIORITY_NAMES, quickSteps } from '@/domain/status';
 import type { Wish } from '@/domain/types';
+import type { Browsing } from '@/hooks/useBrowse';
+import { moveBeside, moveToTop } from '@/stores/actions/orderActions';
 import { changeStatus } from '@/stores/actions/planActions';
 import { selectOnly } from '@/stores/screen/selectionStore';
+import { outline, radius, sizes } from '@/theme';
 import { STATUS_ICONS } from './statusIcons';
 
-/** What a long press offers. */
-export function WishMenu({ wish, onClose }: { wish: Wish; onClose: () => void }): ReactElement {
+interface Props {
+  wish: Wish;
+  view: Browsing;
+  onClose: () => void;
+}
+
+const thumbnailOf = ({ name, imagePath }: Wish): ReactElement => (
+  <Picture small name={name} imagePath={imagePath} style={styles.thumbnail} />
+);
+
+const nameOf = (wish: Wish): string =>
+  [wish.name, describeVariant(wish)].filter(Boolean).join(', ');
+
+/** What a long press offers, one sheet at a time. */
+export function WishMenu({ wish, view, onClose }: Props): ReactElement {
+  const [step, setStep] = useState<'menu' | 'priority' | 'reorder'>('menu');
+  const closing = (act: () => unknown) => () => {
+    onClose();
+    act();
+  };
+  const showMyOrder = (): void => {
+    const { sort, reversed } = view.query.order;
+    if (sort !== 'myOrder' || reversed) view.setOrder({ sort: 'myOrder', reversed: false });
+  };
+
+  if (step === 'priority') return <PrioritySheet wishes={[wish]} onClose={onClose} />;
+  if (step === 'reorder') {
+    return (
+      <OrderSheet
+        title="My order"
+        noun="wish"
+        items={view.held}
+        firstId={wish.id}
+        nameOf={nameOf}
+        leadingOf={thumbnailOf}
+        store={({ moved, side, other }) => moveBeside(moved.id, side, other.id)}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet title={wish.name} onClose={onClose}>
       <RowGroup>
@@ -17,21 +63,45 @@ export function WishMenu({ wish, onClose }: { wish: Wish; onClose: () => void })
             key={to}
             label={label}
             icon={STATUS_ICONS[to]}
-            onPress={() => {
-              onClose();
-              void changeStatus(wish, to);
-            }}
+            onPress={closing(() => changeStatus(wish, to))}
           />
         ))}
         <Row
+          label="Priority"
+          icon="flame-outline"
+          value={PRIORITY_NAMES[wish.priority]}
+          onPress={() => setStep('priority')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <Row
+          label="Move to top"
+          icon="push-outline"
+          onPress={closing(() => {
+            void moveToTop(wish);
+            showMyOrder();
+          })}
+        />
+        {view.held.length > 1 && (
+          <Row
+            label="Reorder"
+            icon="swap-vertical"
+            onPress={() => {
+              showMyOrder();
+              setStep('reorder');
+            }}
+          />
+        )}
+        <Row
           label="Select"
           icon="checkmark-circle-outline"
-          onPress={() => {
-            onClose();
-            selectOnly([wish.id]);
-          }}
+          onPress={closing(() => selectOnly([wish.id]))}
         />
       </RowGroup>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { ...outline, width: sizes.field, height: sizes.field, borderRadius: radius.sm },
+});

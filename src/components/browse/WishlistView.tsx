@@ -9,21 +9,21 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
-import type { Tab } from '@/domain/browse/pipeline';
+import type { Tab } from '@/domain/browse/orders';
 import { ALL_WISHES } from '@/domain/lists';
-import type { Wishlist } from '@/domain/types';
+import type { Wish, Wishlist } from '@/domain/types';
 import { useBrowse } from '@/hooks/useBrowse';
 import { useList, useWishesReady } from '@/hooks/useLibrary';
 import { stopSelecting, useSelectionStore } from '@/stores/screen/selectionStore';
-import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { sizes, spacing } from '@/theme';
 import { SelectionBar } from './selection/SelectionBar';
 import { SelectionHeading } from './selection/SelectionHeading';
 import { StatusTabs } from './StatusTabs';
 import { FilterButton, LayoutButton, MenuButton, SortButton } from './ToolbarButtons';
-import { Totals } from './Totals';
+import { CurrencyNote, Totals } from './Totals';
 import { ViewHeading } from './ViewHeading';
 import { WishCollection, type CollectionHandle } from './WishCollection';
+import { WishMenu } from './WishMenu';
 
 // The router draws its routes again on every step to another screen.
 export const WishlistView = memo(function WishlistView({
@@ -45,12 +45,18 @@ export const WishlistView = memo(function WishlistView({
 function LoadedView({ list }: { list?: Wishlist }): ReactElement {
   const { id: viewId, name } = list ?? { id: ALL_WISHES, name: 'All wishes' };
   const view = useBrowse(viewId);
-  const layout = useSettingsStore((settings) => settings.layout);
+  const { setTab, query } = view;
+  const { tab, filters } = query;
   const selecting = useSelectionStore(({ ticked }) => ticked !== null);
   const [searchHidden, setSearchHidden] = useState(false);
+  const [menuFor, setMenuFor] = useState<Wish | null>(null);
   const collection = useRef<CollectionHandle>(null);
   const searchBox = useRef<TextInput>(null);
   useFocusEffect(useCallback(() => stopSelecting, []));
+  const chooseTab = useCallback(
+    (chosen: Tab) => (chosen === tab ? collection.current?.scrollToTop() : setTab(chosen)),
+    [tab, setTab]
+  );
 
   if (view.wishes.length === 0) {
     return (
@@ -68,28 +74,26 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
     collection.current?.scrollToTop();
     searchBox.current?.focus();
   };
-  const chooseTab = (tab: Tab): void =>
-    tab === view.query.tab ? collection.current?.scrollToTop() : view.setTab(tab);
 
   return (
     <Screen>
       {selecting ? (
         <SelectionHeading view={view}>
-          <LayoutButton layout={layout} />
+          <LayoutButton />
         </SelectionHeading>
       ) : (
         <ViewHeading viewId={viewId} name={name} compact={searchHidden}>
           {searchHidden && <IconButton icon="search" label="Go to search" onPress={showSearch} />}
-          <FilterButton view={view} />
-          <LayoutButton layout={layout} />
+          <FilterButton wishes={view.wishes} filters={filters} setFilters={view.setFilters} />
+          <LayoutButton />
           <MenuButton list={list} view={view} />
         </ViewHeading>
       )}
-      <StatusTabs tab={view.query.tab} counts={view.counts} onChange={chooseTab} />
+      <StatusTabs tab={tab} counts={view.counts} onChange={chooseTab} />
       <WishCollection
         ref={collection}
         view={view}
-        layout={layout}
+        onMenu={setMenuFor}
         onScrolled={(offset) => setSearchHidden(offset > sizes.touch)}
         header={
           <View style={styles.header}>
@@ -97,18 +101,20 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
               <SearchBox
                 ref={searchBox}
                 label="Search"
-                value={view.query.search}
+                value={query.search}
                 onChange={view.setSearch}
                 style={styles.fill}
               />
               <SortButton view={view} />
             </View>
-            <Totals view={view} />
+            <Totals totals={view.totals} narrowed={tab !== 'all' || filters.statuses.length > 0} />
+            {query.order.sort === 'price' && <CurrencyNote totals={view.totals} />}
             <BudgetBar listId={viewId} />
           </View>
         }
       />
       {selecting && <SelectionBar view={view} />}
+      {menuFor && <WishMenu wish={menuFor} view={view} onClose={() => setMenuFor(null)} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { Animated, Platform } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -13,74 +13,98 @@ const SLOP = 10;
 /** A flick counts as this many seconds of further travel. */
 const CARRY = 0.1;
 
-export interface Swipe {
-  /** For the view that holds the rows. */
-  gesture: PanGesture;
-  /** The one wish whose actions are out. */
-  wish: Wish | null;
-  /** How far they are out. */
+type WishAt = (y: number) => Wish | undefined;
+
+interface Swiping {
+  /** How far the actions are out. */
   reach: Animated.Value;
   close: () => void;
   /** A browser ends a drag with a click, which must not count as a press. */
   dragging: () => boolean;
   /** Closes the actions. False if the press only ended a drag, or was on the open row. */
   allowsPress: (wish: Wish) => boolean;
+  /** Tells it where the rows are. */
+  aim: (wishAt: WishAt) => void;
+  pan: (still: boolean) => PanGesture;
 }
 
-/** One gesture serves every row, so only one can be open, and a row costs nothing to swipe. */
-export function useSwipe(enabled: boolean, wishAt: (y: number) => Wish | undefined): Swipe {
-  const [wish, setWish] = useState<Wish | null>(null);
-  const [reach] = useState(() => new Animated.Value(0));
-  const still = useReducedMotion();
-  const live = useRef({ wish, wishAt, y: 0, from: 0, dragging: false }).current;
-  live.wishAt = wishAt;
+export interface Swipe extends Swiping {
+  /** For the view that holds the rows. */
+  gesture: PanGesture;
+  /** The one wish whose actions are out. */
+  wish: Wish | null;
+}
 
-  const close = useCallback(() => {
-    if (live.wish !== null) setWish((live.wish = null));
-  }, [live]);
-  useFocusEffect(useCallback(() => close, [close]));
-
-  const open = wish !== null;
-  const gesture = useMemo(() => {
-    const width = (): number =>
-      live.wish ? quickSteps(live.wish.status).length * ACTION_WIDTH : 0;
-    return Gesture.Pan()
-      .runOnJS(true)
-      .enabled(enabled)
-      .activeOffsetX(open ? [-SLOP, SLOP] : -SLOP)
-      .failOffsetY([-2 * SLOP, 2 * SLOP])
-      .onBegin(({ y }) => (live.y = y))
-      .onStart(() => {
-        const touched = live.wishAt(live.y) ?? null;
-        live.from = touched === live.wish ? width() : 0;
-        live.dragging = true;
-        reach.setValue(live.from);
-        setWish((live.wish = touched));
-      })
-      .onUpdate(({ translationX }) =>
-        reach.setValue(Math.min(Math.max(live.from - translationX, 0), width()))
-      )
-      .onEnd(({ translationX, velocityX }) => {
-        const pulled = -translationX - CARRY * velocityX;
-        const stays = live.from > 0 ? pulled > -sizes.touch : pulled > sizes.touch;
-        Animated.timing(reach, {
-          toValue: stays ? width() : 0,
-          duration: still ? 0 : 140,
-          useNativeDriver: Platform.OS !== 'web',
-        }).start(({ finished }) => finished && !stays && close());
-        setTimeout(() => (live.dragging = false));
-      });
-  }, [enabled, open, still, live, reach, close]);
-
-  const allowsPress = useCallback(
-    (pressed: Wish) => {
+/** What a finger changes between two renders is held here, outside React. */
+function trackSwipes(onOpen: (wish: Wish | null) => void): Swiping {
+  const reach = new Animated.Value(0);
+  // Not variables: Babel makes each gesture callback a worklet, which gets a copy of those.
+  const live = {
+    wishAt: undefined as WishAt | undefined,
+    open: null as Wish | null,
+    touchedAt: 0,
+    from: 0,
+    dragging: false,
+  };
+  const width = (): number => (live.open ? quickSteps(live.open.status).length * ACTION_WIDTH : 0);
+  const close = (): void => {
+    if (live.open !== null) onOpen((live.open = null));
+  };
+  return {
+    reach,
+    close,
+    dragging: () => live.dragging,
+    allowsPress(pressed) {
       if (live.dragging) return false;
-      const allowed = pressed !== live.wish;
+      const allowed = pressed !== live.open;
       close();
       return allowed;
     },
-    [live, close]
-  );
+    aim: (latest) => void (live.wishAt = latest),
+    pan: (still) =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .failOffsetY([-2 * SLOP, 2 * SLOP])
+        .onBegin(({ y }) => (live.touchedAt = y))
+        .onStart(() => {
+          const touched = live.wishAt?.(live.touchedAt) ?? null;
+          live.from = touched === live.open ? width() : 0;
+          live.dragging = true;
+          reach.setValue(live.from);
+          onOpen((live.open = touched));
+        })
+        .onUpdate(({ translationX }) =>
+          reach.setValue(Math.min(Math.max(live.from - translationX, 0), width()))
+        )
+        .onEnd(({ translationX, velocityX }) => {
+          const pulled = -translationX - CARRY * velocityX;
+          const stays = live.from > 0 ? pulled > -sizes.touch : pulled > sizes.touch;
+          Animated.timing(reach, {
+            toValue: stays ? width() : 0,
+            duration: still ? 0 : 140,
+            useNativeDriver: Platform.OS !== 'web',
+          }).start(({ finished }) => finished && !stays && close());
+          setTimeout(() => (live.dragging = false));
+        }),
+  };
+}
 
-  return { gesture, wish, reach, close, dragging: () => live.dragging, allowsPress };
+/** One gesture serves every row, so only one can be open, and a row costs nothing to swipe. */
+export function useSwipe(enabled: boolean, wishAt: WishAt): Swipe {
+  const [wish, setWish] = useState<Wish | null>(null);
+  const [swiping] = useState(() => trackSwipes(setWish));
+  const still = useReducedMotion();
+  useLayoutEffect(() => swiping.aim(wishAt));
+  useFocusEffect(useCallback(() => swiping.close, [swiping]));
+
+  const open = wish !== null;
+  const gesture = useMemo(
+    () =>
+      swiping
+        .pan(still)
+        .enabled(enabled)
+        .activeOffsetX(open ? [-SLOP, SLOP] : -SLOP),
+    [swiping, still, enabled, open]
+  );
+  return { ...swiping, gesture, wish };
 }

@@ -9,7 +9,7 @@ import { FootBar } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSelectionStore } from '@/stores/screen/selectionStore';
 import { centered, colors, radius, row, sizes, spacing } from '@/theme';
-import { goBack, goHome } from '@/services/navigation';
+import { goHome } from '@/services/navigation';
 import { PlainStack } from './PlainStack';
 
 /** Lists home, the wishlist view and Settings, over the bottom bar that they share. */
@@ -38,7 +38,7 @@ function BottomBar(): ReactElement | null {
           label="Lists"
           icon={inSettings ? 'albums-outline' : 'albums'}
           color={inSettings ? colors.quiet : colors.ink}
-          onPress={inSettings ? goBack : () => atHome || goHome()}
+          onPress={() => atHome || goHome()}
         />
         <Touchable
           aria-label={atHome ? 'Add list' : 'Add wish'}

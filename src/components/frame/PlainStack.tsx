@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '@/theme';
 import { presentation, screenLayout } from './stacking';
 
 /** Screens draw their own headers. */
-export function PlainStack(): ReactElement {
+export const PlainStack = memo(function PlainStack(): ReactElement {
   const still = useReducedMotion();
   return (
     <Stack
@@ -18,4 +18,4 @@ export function PlainStack(): ReactElement {
       }}
     />
   );
-}
+});

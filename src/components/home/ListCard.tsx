@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { openView } from '@/services/navigation';
 import { BudgetMeter, spokenSpending } from '@/components/planner/BudgetMeter';
 import { CaptionedCard } from '@/components/ui/CaptionedCard';
@@ -10,7 +10,7 @@ import { countWishes } from '@/domain/text';
 import type { Wishlist } from '@/domain/types';
 import { useSpending } from '@/hooks/useSpending';
 import { deviceLocale } from '@/services/device/locale';
-import { centered, outline, radius, row, sizes, spacing } from '@/theme';
+import { centered, outline, radius, row, sizes, spacing, type } from '@/theme';
 import type { ListStep } from '@/components/lists/ListMenu';
 import { ListTag } from '@/components/lists/ListTag';
 
@@ -24,12 +24,27 @@ interface Props {
   /** None while the wishes load. */
   count: number | null;
   imagePath: string | null;
+  /** The card's width, in points of unscaled text. */
+  room: number;
   onMenu: (list: Wishlist, firstStep: ListStep) => void;
+}
+
+/** About, as a share of the heading font's size. */
+const LETTER_WIDTH = 0.5;
+
+/** A name with a long word is set smaller. A word too long even so is broken. */
+function sizeToFit({ name, tag }: Wishlist, room: number): TextStyle | undefined {
+  const longest = Math.max(...name.split(/[\s-]/).map(({ length }) => length));
+  const line = room - 2 * spacing.sm - (tag === null ? 0 : spacing.lg);
+  const fontSize = line / (longest * LETTER_WIDTH);
+  return fontSize < type.strong.fontSize
+    ? { fontSize: Math.max(fontSize, type.caption.fontSize) }
+    : undefined;
 }
 
 /** The name is never cut: two lists may differ only in their last word. */
 export const ListCard = memo(function ListCard(props: Props): ReactElement {
-  const { list, count, imagePath, onMenu } = props;
+  const { list, count, imagePath, room, onMenu } = props;
   const held = count === null ? '…' : countWishes(count, deviceLocale());
   const spending = useSpending(list);
   return (
@@ -49,7 +64,7 @@ export const ListCard = memo(function ListCard(props: Props): ReactElement {
       >
         <View style={styles.title}>
           <ListTag tag={list.tag} />
-          <Text variant="strong" style={styles.name}>
+          <Text variant="strong" style={[styles.name, sizeToFit(list, room)]}>
             {list.name}
           </Text>
         </View>
@@ -82,7 +97,7 @@ export function NewListCard({ onPress }: { onPress: () => void }): ReactElement 
 
 const styles = StyleSheet.create({
   title: { ...row, alignItems: 'flex-start', gap: spacing.xs },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   facts: { gap: spacing.xs, paddingTop: spacing.xs, paddingEnd: spacing.lg },
   options: { ...centered, position: 'absolute', end: spacing.sm, bottom: spacing.xs },
   newCard: {

@@ -1,5 +1,5 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BackupSuggestion, RecoveryNotice } from '@/components/backup/BackupNotices';
 import { RestoreButton } from '@/components/backup/RestoreButton';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
@@ -15,14 +15,14 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ALL_WISHES, summarizeLists, wishesIn } from '@/domain/lists';
 import { countWishes } from '@/domain/text';
 import type { Wishlist } from '@/domain/types';
-import { useColumns } from '@/hooks/useColumns';
 import { useLists, useWishes, useWishesReady } from '@/hooks/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
 import { useLoadStore } from '@/stores/library/loadStore';
-import { cardBox, cardShadow, row, sizes, spacing } from '@/theme';
+import { cardBox, cardShadow, columnsIn, row, sizes, spacing } from '@/theme';
 import { BannerSlot } from './BannerSlot';
 import { DraftNotices, UnreadableNotice } from './HomeNotices';
 import { ListCard, NewListCard } from './ListCard';
+import { useShowingNewList } from './useShowingNewList';
 import { ListEditor } from '@/components/lists/ListEditor';
 import { ListMenu, type ListStep } from '@/components/lists/ListMenu';
 
@@ -34,7 +34,11 @@ export function ListsHome(): ReactElement {
   const ready = useWishesReady();
   const lists = useLists();
   const wishes = useWishes();
-  const columns = useColumns();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = columnsIn(width);
+  const room = ((width - spacing.md) / columns - spacing.md) / fontScale;
+  const scroller = useRef<FlatList>(null);
+  const onGrown = useShowingNewList(scroller);
   const summaries = useMemo(() => (ready ? summarizeLists(wishes) : null), [ready, wishes]);
   const cards = useMemo(() => (lists.length > 0 ? [...lists, NEW_LIST] : []), [lists]);
   const [creating, setCreating] = useState(false);
@@ -55,7 +59,9 @@ export function ListsHome(): ReactElement {
   return (
     <Screen>
       <FlatList
+        ref={scroller}
         key={columns}
+        onContentSizeChange={onGrown}
         data={cards}
         numColumns={columns}
         initialNumToRender={3}
@@ -72,6 +78,7 @@ export function ListsHome(): ReactElement {
                 list={item}
                 count={summaries && (summaries.get(item.id)?.count ?? 0)}
                 imagePath={summaries?.get(item.id)?.imagePath ?? null}
+                room={room}
                 onMenu={onMenu}
               />
             ) : (

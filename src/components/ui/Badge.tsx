@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_NAMES } from '@/domain/status';
 import type { Status } from '@/domain/types';
@@ -43,9 +43,28 @@ export const STATUS_TONES: Record<Status, Tone> = {
   paused: 'grey',
 };
 
-export function StatusBadge({ status }: { status: Status }): ReactElement {
-  return <Badge dot tone={STATUS_TONES[status]} label={STATUS_NAMES[status]} />;
+interface StatusProps {
+  status: Status;
+  /** Only the word on its tint, where room is short. */
+  compact?: boolean;
 }
+
+export const StatusBadge = memo(function StatusBadge({
+  status,
+  compact,
+}: StatusProps): ReactElement {
+  const tone = STATUS_TONES[status];
+  if (!compact) return <Badge dot tone={tone} label={STATUS_NAMES[status]} />;
+  return (
+    <Text
+      variant="caption"
+      maxFontSizeMultiplier={1.4}
+      style={[styles.compact, { color: tones[tone].text, backgroundColor: tones[tone].tint }]}
+    >
+      {STATUS_NAMES[status]}
+    </Text>
+  );
+});
 
 const styles = StyleSheet.create({
   badge: {
@@ -60,4 +79,5 @@ const styles = StyleSheet.create({
   outlined: { ...outline, paddingVertical: spacing.xs / 4, backgroundColor: colors.card },
   dot: { width: sizes.dot, height: sizes.dot, borderRadius: radius.pill },
   label: { flexShrink: 1 },
+  compact: { overflow: 'hidden', paddingHorizontal: spacing.xs, borderRadius: radius.sm },
 });

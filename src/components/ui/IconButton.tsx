@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { centered } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -10,12 +10,12 @@ interface Props {
   onPress: () => void;
 }
 
-export function IconButton({ icon, label, onPress }: Props): ReactElement {
+export const IconButton = memo(function IconButton({ icon, label, onPress }: Props): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: centered });

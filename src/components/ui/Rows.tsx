@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cardBox, colors, row, sizes, spacing, tones } from '@/theme';
+import { cardBox, colors, outline, radius, row, sizes, spacing, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -46,12 +46,15 @@ interface RowProps {
   trailing?: ReactNode;
   /** Makes the row one of a set of choices. */
   chosen?: boolean;
+  /** Makes the row a switch. */
+  switchedOn?: boolean;
   danger?: boolean;
   onPress?: () => void;
 }
 
 export function Row(props: RowProps): ReactElement {
   const { label, hint, value, note, icon, leading, trailing, chosen, danger, onPress } = props;
+  const { switchedOn } = props;
   const color = danger ? tones.red.text : colors.ink;
   const content = (
     <>
@@ -73,14 +76,19 @@ export function Row(props: RowProps): ReactElement {
         <Icon name="chevron-forward" size={sizes.smallIcon} color={colors.quiet} />
       )}
       {chosen && <Icon name="checkmark" />}
+      {switchedOn !== undefined && (
+        <View style={[styles.track, switchedOn && styles.trackOn]}>
+          <View style={[styles.thumb, switchedOn && styles.thumbOn]} />
+        </View>
+      )}
       {trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      role={chosen === undefined ? 'button' : 'radio'}
-      aria-checked={chosen}
+      role={switchedOn !== undefined ? 'switch' : chosen !== undefined ? 'radio' : 'button'}
+      aria-checked={switchedOn ?? chosen}
       aria-label={[label, hint, value].filter(Boolean).join(', ')}
       accessibilityHint={note}
       onPress={onPress}
@@ -104,5 +112,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   words: { flex: 1 },
+  track: { ...outline, width: sizes.touch, padding: spacing.xs, borderRadius: radius.pill },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.ink },
+  thumb: {
+    width: sizes.smallIcon,
+    height: sizes.smallIcon,
+    borderRadius: radius.pill,
+    backgroundColor: colors.quiet,
+  },
+  thumbOn: { backgroundColor: colors.card },
   value: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
 });

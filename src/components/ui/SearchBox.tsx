@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { memo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, fieldBox, radius, row, sizes, spacing, type } from '@/theme';
 import { Icon } from './Icon';
@@ -12,7 +12,13 @@ interface Props {
   ref?: Ref<TextInput>;
 }
 
-export function SearchBox({ label, value, onChange, style, ref }: Props): ReactElement {
+export const SearchBox = memo(function SearchBox({
+  label,
+  value,
+  onChange,
+  style,
+  ref,
+}: Props): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.pill, focused && styles.focused, style]}>
@@ -38,7 +44,7 @@ export function SearchBox({ label, value, onChange, style, ref }: Props): ReactE
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

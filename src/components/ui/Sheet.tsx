@@ -28,21 +28,24 @@ interface Props {
   footer?: ReactNode;
   /** Takes the whole height and leaves scrolling to the children. */
   tall?: boolean;
+  /** Leaves scrolling to the children, at no more than their own height. */
+  unscrolled?: boolean;
   /** Holds typed text, which a stray tap outside must not throw away. */
   holdsWork?: boolean;
   /** Belongs to no screen, so a change of route leaves it open. */
   staysOpen?: boolean;
 }
 
+// A browser would move it by script, and on a busy thread jump it from under a finger.
+const RISE = Platform.OS === 'web' ? 0 : spacing.xxl;
+
 /** A bottom sheet, open for as long as it is rendered. Every menu and question is one. */
 export function Sheet(props: Props): ReactElement {
-  const { title, onClose, children, footer, tall, holdsWork, staysOpen } = props;
+  const { title, onClose, children, footer, tall, unscrolled, holdsWork, staysOpen } = props;
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
   const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
-  const [rise] = useState(() =>
-    shown.interpolate({ inputRange: [0, 1], outputRange: [spacing.xxl, 0] })
-  );
+  const [rise] = useState(() => shown.interpolate({ inputRange: [0, 1], outputRange: [RISE, 0] }));
 
   // A tapped reminder opens its wish on the stack, which is under the sheet.
   const path = usePathname();
@@ -96,10 +99,14 @@ export function Sheet(props: Props): ReactElement {
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          {tall ? (
-            <View style={[styles.fill, styles.content]}>{children}</View>
+          {tall || unscrolled ? (
+            <View style={[tall ? styles.fill : styles.yielding, styles.content]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}
@@ -112,6 +119,7 @@ export function Sheet(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  yielding: { flexShrink: 1 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   stage: {
     flex: 1,

@@ -1,37 +1,65 @@
+// The words on a tile or a row.
+import { costOf } from '../cost';
 import { addDays, dayOfInstant, formatShortDay } from '../dates';
-import { isDue } from '../status';
-import type { Day, Signal, Wish } from '../types';
-
-export const SIGNAL_NAMES: Record<Signal, string> = {
-  soldOut: 'Sold out',
-  due: 'Due to decide',
-  dropped: 'Price dropped',
-  underComfort: 'Under comfort',
-};
-
-/** The one most pressing thing about a wish. Nothing presses once it is purchased. */
-export function signalOf(wish: Wish, today: Day, priceDropped: boolean): Signal | null {
-  const { status, price, priceComfort } = wish;
-  if (status === 'purchased') return null;
-  if (isDue(wish, today)) return 'due';
-  if (priceDropped) return 'dropped';
-  return price !== null && priceComfort !== null && price < priceComfort ? 'underComfort' : null;
-}
+import { memoize } from '../memoize';
+import { formatMoney } from '../money';
+import type { Day, Sort, Wish } from '../types';
 
 function nearDay(day: Day, today: Day, locale: string): string {
   if (day === today) return 'today';
   return day === addDays(today, 1) ? 'tomorrow' : formatShortDay(day, today, locale);
 }
 
+type DateCaption = (wish: Wish, today: Day, locale: string) => string | null;
+
+export const describeAdded: DateCaption = ({ createdAt }, today, locale) =>
+  `Added ${nearDay(dayOfInstant(createdAt), today, locale)}`;
+
+const describeDecision: DateCaption = ({ status, decisionDate }, today, locale) =>
+  decisionDate &&
+  `${status === 'purchased' ? 'Decision' : 'Decide'} ${nearDay(decisionDate, today, locale)}`;
+
 /** The day that matters now, and what it is: "Bought 6 Feb", "Decide 13 Jan" or "By 1 Mar". */
-export function describeDate(wish: Wish, today: Day, locale: string): string | null {
-  const { status, purchasedAt, decisionDate, targetDate } = wish;
+export const describeDate: DateCaption = (wish, today, locale) => {
+  const { status, purchasedAt, targetDate } = wish;
   if (status === 'purchased')
     return purchasedAt && `Bought ${nearDay(dayOfInstant(purchasedAt), today, locale)}`;
-  if (decisionDate !== null) return `Decide ${nearDay(decisionDate, today, locale)}`;
-  return targetDate && `By ${nearDay(targetDate, today, locale)}`;
+  return (
+    describeDecision(wish, today, locale) ??
+    (targetDate && `By ${nearDay(targetDate, today, locale)}`)
+  );
+};
+
+/** The date that a sort goes by, which its cells must show. */
+export const SORTED_DATES: Record<Sort, DateCaption | null> = {
+  score: null,
+  newest: describeAdded,
+  price: null,
+  decisionDate: describeDecision,
+  name: null,
+  myOrder: null,
+};
+
+/** "6 × 59.00 EUR", or what was paid for all of a purchase. */
+export function describeCost(wish: Wish, locale: string): string {
+  const cost = costOf(wish, 'one');
+  const purchased = wish.status === 'purchased';
+  if (cost === null) return purchased ? 'Paid: not given' : 'No price';
+  const money = formatMoney(cost.amount, cost.currency, locale);
+  return purchased || wish.quantity === 1 ? money : `${wish.quantity} × ${money}`;
 }
 
-export function describeAdded({ createdAt }: Wish, today: Day, locale: string): string {
-  return `Added ${nearDay(dayOfInstant(createdAt), today, locale)}`;
+/** "M · Black". */
+export function describeVariant({ size, color }: Wish): string | null {
+  return size !== null && color !== null ? `${size} · ${color}` : (size ?? color);
+}
+
+const monthFormat = memoize(
+  (locale: string) =>
+    new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'long', timeZone: 'UTC' })
+);
+
+/** "March 2027", for any day of it. */
+export function describeMonth(day: Day, locale: string): string {
+  return monthFormat(locale).format(Date.parse(day));
 }

@@ -1,7 +1,12 @@
+import { groupBy } from '../groupBy';
+import { memoizeWeakly } from '../memoize';
+import { droppedFrom } from '../priceHistory';
 import { spellingKey, valuesInUse } from '../suggestions';
 import { fold } from '../text';
-import type { Filters, Wish } from '../types';
+import type { Day, Filters, PriceHistory, Wish } from '../types';
+import { indexOf, type Keyed } from './keys';
 import { readingOrderKey } from './readingOrder';
+import { signalOf } from './signals';
 
 export const NO_FILTERS: Filters = {
   categories: [],
@@ -11,9 +16,44 @@ export const NO_FILTERS: Filters = {
   signals: [],
 };
 
-export function countFilters({ categories, statuses, priorities }: Filters): number {
-  return categories.length + statuses.length + priorities.length;
+export function countFilters(filters: Filters): number {
+  const chosen: Filters[keyof Filters][] = Object.values(filters);
+  return chosen.flatMap<unknown>((values) => values ?? []).length;
 }
+
+/** By wish id. */
+export type Histories = ReadonlyMap<string, PriceHistory>;
+
+export function hasDropped(wish: Wish, histories: Histories): boolean {
+  return droppedFrom(wish, histories.get(wish.id)) !== null;
+}
+
+/** A wish must pass each kind of filter, by any of its choices. The statuses are left to the tab. */
+export function passing(
+  entries: readonly Keyed[],
+  { priorities, categories, priceUpTo, signals }: Filters,
+  today: Day,
+  histories: Histories
+): readonly Keyed[] {
+  const keys = new Set<string | null>(categories);
+  const tests: Record<Exclude<keyof Filters, 'statuses'>, false | ((entry: Keyed) => boolean)> = {
+    priorities: priorities.length > 0 && (({ wish }) => priorities.includes(wish.priority)),
+    categories: keys.size > 0 && (({ category }) => keys.has(category)),
+    priceUpTo:
+      priceUpTo !== null &&
+      (({ cost }) => cost?.currency === priceUpTo.currency && cost.amount <= priceUpTo.amount),
+    signals:
+      signals.length > 0 &&
+      (({ wish }) => signalOf(wish, today, hasDropped(wish, histories), signals) !== null),
+  };
+  return Object.values(tests).reduce((left, test) => (test ? left.filter(test) : left), entries);
+}
+
+/** Of the prices and the amounts paid, most used first. */
+export const currenciesOf = memoizeWeakly((wishes: readonly Wish[]): string[] => {
+  const byCurrency = groupBy(indexOf(wishes), ({ cost }) => cost?.currency ?? null);
+  return [...byCurrency].sort((a, b) => b[1].length - a[1].length).map(([currency]) => currency);
+});
 
 export interface Category {
   key: string;
@@ -43,8 +83,12 @@ export function offerCategories(
   return { offered, more: matching.length > most };
 }
 
-/** The same object when every chosen category is still some wish's. */
-export function withoutLostCategories(filters: Filters, wishes: readonly Wish[]): Filters {
+/**
+ * Without the categories that none of a view's wishes has, and none at all in an empty view, which
+ * shows no filter button. The same object if nothing goes.
+ */
+export function filtersInUse(filters: Filters, wishes: readonly Wish[]): Filters {
+  if (wishes.length === 0 && countFilters(filters) > 0) return NO_FILTERS;
   if (filters.categories.length === 0) return filters;
   const inUse = new Set(valuesInUse(wishes, 'category').map(spellingKey));
   const categories = filters.categories.filter((key) => inUse.has(key));

@@ -1,51 +1,70 @@
-/** Cells of one height in columns, with at most one divider across them. A list has one column. */
-export interface Grid {
-  /** Of cells and the divider together. */
-  count: number;
+/** The sizes of a layout. A list has one column. */
+export interface GridShape {
   columns: number;
   cellHeight: number;
   /** Under each line of cells. */
   gap: number;
-  /** -1 with no divider. */
-  dividerAt: number;
   dividerHeight: number;
 }
 
-const pitchOf = ({ cellHeight, gap }: Grid): number => cellHeight + gap;
+/** A run of cells, which starts a new line. Each but the first stands under a divider. */
+interface Section {
+  /** The index of its first cell. Its divider is the one before. */
+  first: number;
+  /** Of that cell. */
+  top: number;
+}
 
-const isPastDivider = ({ dividerAt }: Grid, index: number): boolean =>
-  dividerAt >= 0 && index > dividerAt;
+/** Cells of one height in columns, with dividers across them. */
+export interface Grid extends GridShape {
+  /** Of cells and dividers together. */
+  count: number;
+  height: number;
+  sections: Section[];
+}
 
-const dividerTop = (grid: Grid): number => Math.ceil(grid.dividerAt / grid.columns) * pitchOf(grid);
+const pitchOf = ({ cellHeight, gap }: GridShape): number => cellHeight + gap;
 
-/** Cells start a new line after the divider. */
-const placeInRun = (grid: Grid, index: number): number =>
-  isPastDivider(grid, index) ? index - grid.dividerAt - 1 : index;
+/** `dividers` are their indexes, rising. */
+export function layOut(shape: GridShape, count: number, dividers: readonly number[]): Grid {
+  const bottomOf = ({ first, top }: Section, end: number): number =>
+    top + Math.ceil((end - first) / shape.columns) * pitchOf(shape);
+  let last: Section = { first: 0, top: 0 };
+  const sections = [last];
+  for (const divider of dividers) {
+    last = { first: divider + 1, top: bottomOf(last, divider) + shape.dividerHeight };
+    sections.push(last);
+  }
+  return { ...shape, count, height: bottomOf(last, count), sections };
+}
+
+/** The last section whose `edge` is at most that value. */
+function sectionAt({ sections }: Grid, edge: keyof Section, value: number): Section {
+  let low = 0;
+  for (let high = sections.length - 1; low < high;) {
+    const middle = (low + high + 1) >> 1;
+    if ((sections[middle] as Section)[edge] <= value) low = middle;
+    else high = middle - 1;
+  }
+  return sections[low] as Section;
+}
 
 export function columnOf(grid: Grid, index: number): number {
-  return placeInRun(grid, index) % grid.columns;
+  return (index - sectionAt(grid, 'first', index).first) % grid.columns;
 }
 
 export function topOf(grid: Grid, index: number): number {
-  if (index === grid.dividerAt) return dividerTop(grid);
-  const runTop = isPastDivider(grid, index) ? dividerTop(grid) + grid.dividerHeight : 0;
-  return runTop + Math.floor(placeInRun(grid, index) / grid.columns) * pitchOf(grid);
-}
-
-export function heightOf(grid: Grid): number {
-  const last = grid.count - 1;
-  if (last < 0) return 0;
-  return topOf(grid, last) + (last === grid.dividerAt ? grid.dividerHeight : pitchOf(grid));
+  const { first, top } = sectionAt(grid, 'first', index + 1);
+  if (index < first) return top - grid.dividerHeight;
+  return top + Math.floor((index - first) / grid.columns) * pitchOf(grid);
 }
 
 /** The first index on the line at that height: 0 above the grid, and `count` below it. */
 export function indexAt(grid: Grid, y: number): number {
-  if (y >= heightOf(grid)) return grid.count;
-  const firstAt = (depth: number): number => Math.floor(depth / pitchOf(grid)) * grid.columns;
+  if (y >= grid.height) return grid.count;
   if (y < 0) return 0;
-  if (grid.dividerAt < 0 || y < dividerTop(grid)) return firstAt(y);
-  const below = y - dividerTop(grid) - grid.dividerHeight;
-  return below < 0 ? grid.dividerAt : grid.dividerAt + 1 + firstAt(below);
+  const { first, top } = sectionAt(grid, 'top', y + grid.dividerHeight);
+  return y < top ? first - 1 : first + Math.floor((y - top) / pitchOf(grid)) * grid.columns;
 }
 
 /** The indexes on every line that lies at least partly between two heights. */

@@ -1,36 +1,48 @@
+import { costOf } from '../cost';
 import { dayNumber } from '../dates';
-import { shopOf } from '../links';
+import { linkKey, readLink, shopOf } from '../links';
 import { memoize, memoizeWeakly } from '../memoize';
 import { scoreBasis, type ScoreBasis } from '../score';
 import { spellingKey } from '../suggestions';
 import { fold } from '../text';
-import type { Wish } from '../types';
+import type { Money, Wish } from '../types';
 import { newestFirst } from '../wishes';
+import { placeInMyOrder } from './myOrder';
 import { readingOrderKey } from './readingOrder';
 
 /** A wish with all that browsing compares, worked out once. The text keys wait for first use. */
 export interface Keyed {
   wish: Wish;
   basis: ScoreBasis;
+  cost: Money | null;
   category: string | null;
   decisionDay: number | null;
   name: string | undefined;
   text: string | undefined;
   shop: string | undefined;
+  link: string | undefined;
+  place: string | undefined;
 }
 
 const keyed = memoizeWeakly((wish: Wish): Keyed => ({
   wish,
   basis: scoreBasis(wish),
+  cost: costOf(wish, 'one'),
   category: wish.category === null ? null : spellingKey(wish.category),
   decisionDay: wish.decisionDate === null ? null : dayNumber(wish.decisionDate),
   name: undefined,
   text: undefined,
   shop: undefined,
+  link: undefined,
+  place: undefined,
 }));
 
 export function nameKey(entry: Keyed): string {
   return (entry.name ??= readingOrderKey(entry.wish.name));
+}
+
+export function placeKey(entry: Keyed): string {
+  return (entry.place ??= placeInMyOrder(entry.wish));
 }
 
 function searchText(entry: Keyed): string {
@@ -52,12 +64,28 @@ function shopText(entry: Keyed): string {
   return (entry.shop ??= url === null ? '' : shopLines(shopOf(url)));
 }
 
-/** Whether a folded word occurs in a wish's text, or begins the name of its shop. */
+function linkText(entry: Keyed): string {
+  const { url } = entry.wish;
+  return (entry.link ??= url === null ? '' : fold(linkKey(url)));
+}
+
+const ADDRESS = /^(?:https?:\/\/|www\.).|^[^/]+\.[^/]+\//;
+
+/** How the link of a wish would begin, if the word is an address. */
+function linkStartIn(word: string): string | null {
+  if (!ADDRESS.test(word)) return null;
+  const reading = readLink(word.includes('://') ? word : `https://${word}`);
+  return reading.ok ? linkKey(reading.url) : null;
+}
+
+/** Whether a folded word occurs in a wish's text, or begins the name of its shop or its link. */
 export function matchesWord(word: string): (entry: Keyed) => boolean {
   const lineStart = `\n${word}`;
+  const linkStart = linkStartIn(word);
   return (entry) =>
     (entry.text ?? searchText(entry)).includes(word) ||
-    (entry.shop ?? shopText(entry)).includes(lineStart);
+    (entry.shop ?? shopText(entry)).includes(lineStart) ||
+    (linkStart !== null && (entry.link ?? linkText(entry)).startsWith(linkStart));
 }
 
 /** Builds every key of a wish ahead of need. */
@@ -66,6 +94,8 @@ export function prepareKeys(wish: Wish): void {
   nameKey(entry);
   searchText(entry);
   shopText(entry);
+  linkText(entry);
+  placeKey(entry);
 }
 
 /** The wishes with their keys, newest first. */

@@ -1,42 +1,65 @@
-import type { Order, Sort } from '../types';
+import type { Order, Sort, Status } from '../types';
 
-interface SortWords {
-  name: string;
-  forward: string;
-  reversed: string;
+export type Tab = 'all' | Status;
+
+/** A sort, or the day of purchase, which stands in for the score that a purchase lacks. */
+export type Ranking = Sort | 'bought';
+
+export function rankingOf(sort: Sort, tab: Tab): Ranking {
+  return sort === 'score' && tab === 'purchased' ? 'bought' : sort;
 }
 
-export const SORT_WORDS: Record<Sort, SortWords> = {
+type BothWays = [forward: string, reversed: string];
+
+interface RankingWords {
+  name: string;
+  described: BothWays;
+  /** Short enough for a button. An arrow would mean the highest score, but the lowest price. */
+  direction: BothWays;
+}
+
+export const SORT_WORDS: Record<Ranking, RankingWords> = {
   score: {
     name: 'Active',
-    forward: 'Highest wish score first',
-    reversed: 'Lowest wish score first',
+    described: ['Highest wish score first', 'Lowest wish score first'],
+    direction: ['top score first', 'low score first'],
   },
-  newest: { name: 'Newest', forward: 'Most recently added first', reversed: 'Oldest first' },
-  price: { name: 'Price', forward: 'Lowest price first', reversed: 'Highest price first' },
-  decisionDate: { name: 'Decision date', forward: 'Soonest first', reversed: 'Latest first' },
-  name: { name: 'Name', forward: 'A to Z', reversed: 'Z to A' },
-  myOrder: { name: 'My order', forward: 'As you ranked them', reversed: 'Last ranked first' },
+  bought: {
+    name: 'By month',
+    described: ['Latest purchase first', 'Earliest purchase first'],
+    direction: ['latest first', 'earliest first'],
+  },
+  newest: {
+    name: 'Newest',
+    described: ['Most recently added first', 'Oldest first'],
+    direction: ['new to old', 'old to new'],
+  },
+  price: {
+    name: 'Price',
+    described: ['Lowest price first', 'Highest price first'],
+    direction: ['low to high', 'high to low'],
+  },
+  decisionDate: {
+    name: 'Decision date',
+    described: ['Soonest first', 'Latest first'],
+    direction: ['soonest first', 'latest first'],
+  },
+  name: { name: 'Name', described: ['A to Z', 'Z to A'], direction: ['A to Z', 'Z to A'] },
+  myOrder: {
+    name: 'My order',
+    described: ['Long-press a wish to move it', 'Your last choice first'],
+    direction: ['top first', 'last first'],
+  },
 };
 
-export function describeOrder({ sort, reversed }: Order): string {
-  return SORT_WORDS[sort][reversed ? 'reversed' : 'forward'];
+export function describeOrder({ sort, reversed }: Order, tab: Tab): string {
+  return SORT_WORDS[rankingOf(sort, tab)].described[reversed ? 1 : 0];
 }
 
-const DIRECTIONS: Record<Sort, [forward: string, reversed: string]> = {
-  score: ['top score first', 'low score first'],
-  newest: ['new to old', 'old to new'],
-  price: ['low to high', 'high to low'],
-  decisionDate: ['soonest first', 'latest first'],
-  name: ['A to Z', 'Z to A'],
-  myOrder: ['top first', 'last first'],
-};
-
-/** Short enough for a button. An arrow would mean the highest score, but the lowest price. */
-export function nameDirection({ sort, reversed }: Order): string {
-  return DIRECTIONS[sort][reversed ? 1 : 0];
+export function nameDirection({ sort, reversed }: Order, tab: Tab): string {
+  return SORT_WORDS[rankingOf(sort, tab)].direction[reversed ? 1 : 0];
 }
 
-export function nameOrder({ sort, reversed }: Order): string {
-  return sort === 'newest' && reversed ? 'Oldest' : SORT_WORDS[sort].name;
+export function nameOrder({ sort, reversed }: Order, tab: Tab): string {
+  return sort === 'newest' && reversed ? 'Oldest' : SORT_WORDS[rankingOf(sort, tab)].name;
 }

@@ -1,11 +1,13 @@
 import { dayNumber } from '../dates';
 import { fold } from '../text';
-import type { Day, Filters, Money, Order, Sort, Status, Wish } from '../types';
+import { totalsByStatus } from '../totals';
+import { STATUSES } from '../types';
+import type { Day, Filters, Money, Order, Status, Wish } from '../types';
+import { passing, type Histories } from './filters';
 import { indexOf, matchesWord, type Keyed } from './keys';
+import { rankingOf, type Ranking, type Tab } from './orders';
+import { activeFirst, byMonth, inTwoSections, type Arranged } from './sections';
 import { sortEntries, type Sorted } from './sort';
-import { totalOf } from '../totals';
-
-export type Tab = 'all' | Status;
 
 export interface Query {
   search: string;
@@ -15,51 +17,30 @@ export interface Query {
   /** Whether the user has unfolded the Paused and Purchased wishes under the Active sort. */
   unfolded: boolean;
   today: Day;
+  histories: Histories;
 }
-
-/** A line across the layout: a plain heading, or the row that folds resting wishes away. */
-export interface Divider {
-  id: string;
-  divider: 'heading' | 'folded' | 'unfolded';
-  text: string;
-}
-
-export type Row = Wish | Divider;
 
 /** What the search and the filters leave, whatever the tab and the order. */
 export interface Found {
   entries: readonly Keyed[];
+  withStatus: Record<Status, Wish[]>;
   counts: Record<Tab, number>;
+}
+
+export interface Browsed extends Found, Arranged {
   totals: Record<Status, Money[]>;
 }
 
-export interface Arranged {
-  rows: Row[];
-  /** Where the divider stands among the rows, or -1. */
-  dividerAt: number;
-  /** The tab's wishes in order, with those that are folded away. */
-  held: Wish[];
-}
-
-export type Browsed = Found & Arranged;
-
-const UNRANKED_HEADINGS: Partial<Record<Sort, string>> = {
-  price: 'No price',
-  decisionDate: 'No decision date',
-};
-
 const searchWords = (search: string): string[] => [...new Set(fold(search).match(/\S+/g))];
 
-export function find(wishes: readonly Wish[], search: string, filters: Filters): Found {
-  const { priorities, statuses } = filters;
-  const categories = new Set<string | null>(filters.categories);
-  let entries = indexOf(wishes);
-  if (priorities.length > 0)
-    entries = entries.filter(({ wish }) => priorities.includes(wish.priority));
-  if (categories.size > 0) entries = entries.filter(({ category }) => categories.has(category));
+export function find(
+  wishes: readonly Wish[],
+  { search, filters, today, histories }: Pick<Query, 'search' | 'filters' | 'today' | 'histories'>
+): Found {
+  let entries = passing(indexOf(wishes), filters, today, histories);
   for (const word of searchWords(search)) entries = entries.filter(matchesWord(word));
 
-  const withStatus: Record<Status, Wish[]> = {
+  const withStatus: Found['withStatus'] = {
     wanted: [],
     considering: [],
     purchased: [],
@@ -69,65 +50,69 @@ export function find(wishes: readonly Wish[], search: string, filters: Filters):
     const { wish } = entries[at] as Keyed;
     withStatus[wish.status].push(wish);
   }
-  const byStatus = <Value>(read: (some: Wish[]) => Value): Record<Status, Value> =>
-    Object.fromEntries(
-      Object.entries(withStatus).map(([status, some]) => [status, read(some)])
-    ) as Record<Status, Value>;
-
-  const counts = byStatus(({ length }) => length);
-  const all =
-    statuses.length > 0 ? statuses.reduce((sum, one) => sum + counts[one], 0) : entries.length;
-  return { entries, counts: { ...counts, all }, totals: byStatus(totalOf) };
+  const counts = { all: 0 } as Found['counts'];
+  for (const status of STATUSES) counts[status] = withStatus[status].length;
+  for (const status of statusesShown({ tab: 'all', filters })) counts.all += counts[status];
+  return { entries, withStatus, counts };
 }
 
-export function rank({ entries }: Found, order: Order, today: Day): Sorted {
-  return sortEntries(entries, order, dayNumber(today));
+/** The statuses that the tab, or in All the status filter, leaves. */
+export function statusesShown({ tab, filters }: Pick<Query, 'tab' | 'filters'>): readonly Status[] {
+  if (tab !== 'all') return [tab];
+  const chosen = filters.statuses;
+  return chosen.length === 0 ? STATUSES : STATUSES.filter((status) => chosen.includes(status));
 }
 
-/** The statuses that the tab, or in All the status filter, narrows to. None means every status. */
-export function statusesShown({ tab, filters }: Pick<Query, 'tab' | 'filters'>): Status[] {
-  return tab === 'all' ? filters.statuses : [tab];
+/** `wishes` is all that the view holds, which a wish's rivals may be among. */
+export function addUp(
+  { withStatus }: Found,
+  query: Pick<Query, 'tab' | 'filters'>,
+  wishes: readonly Wish[]
+): Browsed['totals'] {
+  const shown = statusesShown(query).map((status) => withStatus[status]);
+  return totalsByStatus(([] as Wish[]).concat(...shown), wishes);
 }
 
-function divided(before: Wish[], divider: Divider | null, after: Wish[]): Arranged {
-  const held = before.concat(after);
-  if (divider === null || after.length === 0) return { rows: held, dividerAt: -1, held };
-  const rows = (before as Row[]).concat([divider], divider.divider === 'folded' ? [] : after);
-  return { rows, dividerAt: before.length, held };
+export function rank({ entries }: Found, sort: Ranking, reversed: boolean, today: Day): Sorted {
+  return sortEntries(entries, { sort, reversed }, dayNumber(today));
 }
 
-/** Wanted and Considering by score, then Paused and Purchased behind one row. */
-function activeFirst(scored: Wish[], purchased: Wish[], divider: Divider['divider']): Arranged {
-  const active: Wish[] = [];
-  const paused: Wish[] = [];
-  for (let at = 0; at < scored.length; at += 1) {
-    const wish = scored[at] as Wish;
-    (wish.status === 'paused' ? paused : active).push(wish);
-  }
-  const text = Object.entries({ paused, purchased })
-    .flatMap(([status, { length }]) => (length > 0 ? `${length} ${status}` : []))
-    .join(', ');
-  return divided(active, { id: 'resting', divider, text }, paused.concat(purchased));
-}
+type Arranger = (ranked: Wish[], unranked: Wish[], query: Query) => Arranged;
 
-/** Picks one tab's rows from the sorted wishes. */
-export function arrange(sorted: Sorted, query: Query): Arranged {
-  const statuses = statusesShown(query);
-  const inTab = (wishes: Wish[]): Wish[] =>
-    statuses.length === 0 ? wishes : wishes.filter(({ status }) => statuses.includes(status));
-  const [ranked, unranked] = [inTab(sorted.ranked), inTab(sorted.unranked)];
+const inOneSection: Arranger = (ranked, unranked) => inTwoSections(ranked, null, unranked);
 
-  if (query.order.sort === 'score' && query.tab === 'all') {
-    const sought = statuses.length > 0 || searchWords(query.search).length > 0;
+const withRestUnder =
+  (text: string): Arranger =>
+  (ranked, unranked) =>
+    inTwoSections(ranked, { id: 'unranked', divider: 'heading', text }, unranked);
+
+const ARRANGERS: Record<Ranking, Arranger> = {
+  score(ranked, unranked, query) {
+    if (query.tab !== 'all') return inOneSection(ranked, unranked, query);
+    const sought = query.filters.statuses.length > 0 || searchWords(query.search).length > 0;
     const folding = query.unfolded ? 'unfolded' : 'folded';
     return activeFirst(ranked, unranked, sought ? 'heading' : folding);
-  }
-  const text = UNRANKED_HEADINGS[query.order.sort];
-  return divided(ranked, text ? { id: 'unranked', divider: 'heading', text } : null, unranked);
+  },
+  bought: byMonth,
+  newest: inOneSection,
+  price: withRestUnder('No price'),
+  decisionDate: withRestUnder('No decision date'),
+  name: inOneSection,
+  myOrder: inOneSection,
+};
+
+/** Picks one tab's rows from the sorted wishes. */
+export function arrange({ ranked, unranked }: Sorted, query: Query): Arranged {
+  const statuses = statusesShown(query);
+  const inTab = (wishes: Wish[]): Wish[] =>
+    statuses === STATUSES ? wishes : wishes.filter(({ status }) => statuses.includes(status));
+  return ARRANGERS[rankingOf(query.order.sort, query.tab)](inTab(ranked), inTab(unranked), query);
 }
 
-/** All three steps at once. A screen keeps each step's result, and redoes only those that change. */
+/** All the steps at once. A screen keeps each step's result, and redoes only those that change. */
 export function browse(wishes: readonly Wish[], query: Query): Browsed {
-  const found = find(wishes, query.search, query.filters);
-  return { ...found, ...arrange(rank(found, query.order, query.today), query) };
+  const { order, tab, today } = query;
+  const found = find(wishes, query);
+  const sorted = rank(found, rankingOf(order.sort, tab), order.reversed, today);
+  return { ...found, ...arrange(sorted, query), totals: addUp(found, query, wishes) };
 }

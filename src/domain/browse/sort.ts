@@ -1,20 +1,32 @@
-import { costOf } from '../cost';
 import { scoreOn } from '../score';
-import type { Order, Sort, Wish } from '../types';
-import { nameKey, type Keyed } from './keys';
+import type { Wish } from '../types';
+import { nameKey, placeKey, type Keyed } from './keys';
+import type { Ranking } from './orders';
+import { boughtAt } from './sections';
 
 type Key = number | string | null;
 
-const KEY_OF: Record<Sort, (entry: Keyed, today: number) => Key> = {
-  score: (entry, today) => (entry.wish.status === 'purchased' ? null : scoreOn(entry.basis, today)),
-  newest: (entry) => entry.wish.createdAt,
-  price: (entry) => costOf(entry.wish, 'one')?.amount ?? null,
-  decisionDate: (entry) => entry.decisionDay,
-  name: nameKey,
-  myOrder: ({ wish }) => wish.place ?? wish.createdAt,
-};
+interface Rule {
+  keyOf: (entry: Keyed, today: number) => Key;
+  first: 'lowest' | 'highest';
+}
 
-const HIGHEST_FIRST: readonly Sort[] = ['score', 'newest', 'myOrder'];
+const RULES: Record<Ranking, Rule> = {
+  score: {
+    keyOf: (entry, today) =>
+      entry.wish.status === 'purchased' ? null : scoreOn(entry.basis, today),
+    first: 'highest',
+  },
+  bought: {
+    keyOf: ({ wish }) => (wish.status === 'purchased' ? boughtAt(wish) : null),
+    first: 'highest',
+  },
+  newest: { keyOf: (entry) => entry.wish.createdAt, first: 'highest' },
+  price: { keyOf: (entry) => entry.cost?.amount ?? null, first: 'lowest' },
+  decisionDate: { keyOf: (entry) => entry.decisionDay, first: 'lowest' },
+  name: { keyOf: nameKey, first: 'lowest' },
+  myOrder: { keyOf: placeKey, first: 'lowest' },
+};
 
 export interface Sorted {
   ranked: Wish[];
@@ -26,8 +38,12 @@ export interface Sorted {
  * `entries` is newest first, and equals keep that order. Wishes are grouped by key and only the
  * keys are sorted, by the engine itself: without a JIT, a comparison function costs far more.
  */
-export function sortEntries(entries: readonly Keyed[], order: Order, today: number): Sorted {
-  const keyOf = KEY_OF[order.sort];
+export function sortEntries(
+  entries: readonly Keyed[],
+  order: { sort: Ranking; reversed: boolean },
+  today: number
+): Sorted {
+  const { keyOf, first } = RULES[order.sort];
   // Each key leads to its first entry, and each entry to the next with that key.
   const firstWith = new Map<Key, number>();
   const following = new Int32Array(entries.length);
@@ -51,6 +67,6 @@ export function sortEntries(entries: readonly Keyed[], order: Order, today: numb
   const found = [...firstWith.keys()];
   const keys = typeof found[0] === 'number' ? new Float64Array(found as number[]) : found;
   keys.sort();
-  if (HIGHEST_FIRST.includes(order.sort) !== order.reversed) keys.reverse();
+  if ((first === 'highest') !== order.reversed) keys.reverse();
   return { ranked: wishesWith(keys), unranked };
 }

@@ -31,7 +31,7 @@ const OUTCOMES = {
 };
 
 /** What a message offers once these wishes have been paused. */
-export function coolOffActions(paused: readonly Wish[]): MessageAction[] {
+function coolOffActions(paused: readonly Wish[]): MessageAction[] {
   const ids = idsOf(paused);
   return WAITS.map((days) => ({
     label: `Ask in ${days} days`,

@@ -4,6 +4,7 @@ import { countWishes, quoted } from '@/domain/text';
 import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
+import { noteFilters } from '../following/viewFilters';
 import { changeLibrary, picturesDropped } from '../library/changeLibrary';
 import { useLibraryStore } from '../library/libraryStore';
 import {
@@ -78,6 +79,11 @@ function showWithUndo(change: Change, text: string, offer: Partial<Offer>): void
  */
 export async function offerUndo(changing: Promise<Change>, offer: Offer): Promise<boolean> {
   const { describe, unchanged = 'Nothing needed to change', verb, job } = offer;
+  const restoreFilters = noteFilters();
+  const onUndone = (): void => {
+    restoreFilters();
+    offer.onUndone?.();
+  };
   let change: Change;
   try {
     change = withEarlierTries(await changing, job);
@@ -95,7 +101,10 @@ export async function offerUndo(changing: Promise<Change>, offer: Offer): Promis
   const what =
     first && !second ? quoted(first.name) : countWishes(putWishes.length, deviceLocale());
   if ([putWishes, putLists, putHistories, removeWishes].some(({ length }) => length > 0)) {
-    showWithUndo(change, describe(what, putWishes) + describeLostPayments(change), offer);
+    showWithUndo(change, describe(what, putWishes) + describeLostPayments(change), {
+      ...offer,
+      onUndone,
+    });
   } else showMessage(unchanged);
   return true;
 }

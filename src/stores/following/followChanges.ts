@@ -1,10 +1,11 @@
 import { watchOffline } from '@/services/device/network';
 import { dropDraftsOfDeleted, useDraftStore } from '../edit';
 import { useLibraryStore } from '../library/libraryStore';
-import { isLibraryOpen } from '../library/loadStore';
+import { isLibraryOpen, useLoadStore } from '../library/loadStore';
 import { followOtherTabs } from './otherTabs';
 import { downloadPendingPictures } from './pictureDownloads';
 import { syncReminders } from './reminderSync';
+import { dropLostFilters } from './viewFilters';
 import { watchCopiedRecords } from '../backup/secondCopySync';
 import { useSettingsStore } from '../preferences/settingsStore';
 
@@ -14,8 +15,12 @@ export function followChanges(): () => void {
     useLibraryStore.subscribe((now, before) => {
       if (now.wishes === before.wishes || !isLibraryOpen()) return;
       dropDraftsOfDeleted(before.wishes);
+      dropLostFilters();
       downloadPendingPictures();
       if (useSettingsStore.getState().remindersOn) void syncReminders();
+    }),
+    useLoadStore.subscribe((now, before) => {
+      if (now.phase === 'ready' && before.phase !== 'ready') dropLostFilters();
     }),
     useDraftStore.subscribe((now, before) => {
       if (now.drafts !== before.drafts) downloadPendingPictures();

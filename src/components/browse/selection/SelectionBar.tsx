@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { CheckPricesSheet } from '@/components/planner/CheckPricesSheet';
+import { PrioritySheet } from '@/components/planner/PrioritySheet';
 import { shareWishes } from '@/components/send/send';
 import { BarButton } from '@/components/ui/BarButton';
 import type { IconName } from '@/components/ui/Icon';
@@ -10,6 +11,7 @@ import { FootBar } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatTotal, totalOf } from '@/domain/totals';
+import { whyNotRivals } from '@/domain/rivals';
 import { STATUS_NAMES } from '@/domain/status';
 import { countWishes } from '@/domain/text';
 import { STATUSES } from '@/domain/types';
@@ -17,12 +19,12 @@ import type { Browsing } from '@/hooks/useBrowse';
 import { deviceLocale } from '@/services/device/locale';
 import { row, sizes, spacing, tones } from '@/theme';
 import { STATUS_ICONS } from '../statusIcons';
-import { moveWishes, setStatuses } from '@/stores/actions/batchActions';
+import { moveWishes, setRivals, setStatuses } from '@/stores/actions/batchActions';
 import { CategorySheet } from './CategorySheet';
 import { DeleteSheet } from './DeleteSheet';
 import { useSelected } from './useSelected';
 
-type Step = 'status' | 'move' | 'category' | 'delete' | 'more' | 'prices';
+type Step = 'status' | 'move' | 'category' | 'delete' | 'more' | 'prices' | 'priority';
 
 const BUTTONS: { step: Step; label: string; icon: IconName; color?: string }[] = [
   { step: 'status', label: 'Status', icon: 'flag-outline' },
@@ -93,6 +95,15 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
       {step === 'more' && (
         <Sheet title={count} onClose={close}>
           <RowGroup>
+            <Row icon="flame-outline" label="Priority" onPress={() => setStep('priority')} />
+            {selected.length > 1 && (
+              <Row
+                icon="git-compare-outline"
+                label="Only one of these"
+                hint={whyNotRivals(selected) ?? 'They count once in totals and the budget'}
+                onPress={closing(() => setRivals(selected))}
+              />
+            )}
             <Row icon="refresh-outline" label="Check prices" onPress={() => setStep('prices')} />
             <Row
               icon="share-outline"
@@ -102,6 +113,7 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
           </RowGroup>
         </Sheet>
       )}
+      {step === 'priority' && <PrioritySheet wishes={selected} onClose={close} />}
       {step === 'prices' && <CheckPricesSheet wishes={selected} onClose={close} />}
     </FootBar>
   );

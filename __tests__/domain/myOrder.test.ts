@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+import { placeBeside, placeInMyOrder } from '@/domain/browse/myOrder';
+import { newestFirst } from '@/domain/wishes';
+import { sampleWish } from '../../scripts/samples/records';
+
+const inMyOrder = (wishes) =>
+  [...wishes].sort((a, b) => (placeInMyOrder(a) < placeInMyOrder(b) ? -1 : 1));
+
+/** Moves the wish in place, as its stored record would change. */
+function move(wishes, moved, side, other) {
+  moved.place = placeBeside(placeInMyOrder(other), side, wishes.map(placeInMyOrder));
+}
+
+/** Added five at a time, in one millisecond. */
+const added = (count) =>
+  Array.from({ length: count }, (_, at) =>
+    sampleWish(at, { createdAt: sampleWish(Math.floor(at / 5)).createdAt })
+  );
+
+test('until a wish is moved, the order is Newest', () => {
+  expect(inMyOrder(added(23))).toEqual(newestFirst(added(23)));
+});
+
+test('any moves, additions and deletions give the order of a plain list', () => {
+  const steps = fc.array(
+    fc.tuple(
+      fc.constantFrom('above', 'above', 'below', 'below', 'add', 'delete'),
+      fc.nat(),
+      fc.nat(3)
+    ),
+    { maxLength: 120, size: 'max' }
+  );
+  fc.assert(
+    fc.property(steps, (all) => {
+      const plain = [...newestFirst(added(8))];
+      for (const [at, [step, which, where]] of all.entries()) {
+        if (step === 'add' || plain.length < 2) plain.unshift(sampleWish(100 + at));
+        else {
+          const [moved] = plain.splice(which % plain.length, 1);
+          if (step === 'delete') continue;
+          const other = where % plain.length;
+          move([...plain, moved], moved, step, plain[other]);
+          plain.splice(other + Number(step === 'below'), 0, moved);
+        }
+        expect(inMyOrder(plain).map(({ id }) => id)).toEqual(plain.map(({ id }) => id));
+        expect(new Set(plain.map(placeInMyOrder)).size).toBe(plain.length);
+      }
+    }),
+    { seed: 20, numRuns: 60 }
+  );
+});
+
+test.each([
+  ['the top', 'above', 0, 0],
+  ['right above the second', 'above', 1, 1],
+  ['right below the first', 'below', 0, 1],
+])('5,000 moves to %s all land there, and places stay short', (_spot, side, other, lands) => {
+  let wishes = inMyOrder(added(5));
+  for (let turn = 0; turn < 5000; turn += 1) {
+    const moved = wishes[4];
+    move(wishes, moved, side, wishes[other]);
+    wishes = inMyOrder(wishes);
+    if (wishes[lands] !== moved) throw new Error(`Move ${turn} missed`);
+  }
+  expect(Math.max(...wishes.map((wish) => placeInMyOrder(wish).length))).toBeLessThan(60);
+  const fresh = sampleWish(1);
+  expect(inMyOrder([...wishes, fresh])[0]).toBe(fresh);
+});
+
+test('moves that always split the last gap still land there', () => {
+  const places = inMyOrder(added(2)).map(placeInMyOrder);
+  for (let turn = 0; turn < 1000; turn += 1) {
+    const place = placeBeside(places[0], 'below', places);
+    expect(places[0] < place && place < places[1]).toBe(true);
+    places[turn % 2] = place;
+  }
+  expect(places[0].length).toBeLessThan(700);
+});
+
+test('a place that the app could not have written counts as none', () => {
+  for (const place of ['', 'top', `${placeInMyOrder(sampleWish(9))}0000`])
+    expect(placeInMyOrder(sampleWish(0, { place }))).toBe(placeInMyOrder(sampleWish(0)));
+});

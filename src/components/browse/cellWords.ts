@@ -1,0 +1,72 @@
+import {
+  describeAdded,
+  describeDate,
+  describeVariant,
+  SORTED_DATES,
+} from '@/domain/browse/captions';
+import { SIGNAL_NAMES } from '@/domain/browse/signals';
+import { shopOf } from '@/domain/links';
+import { wishScore } from '@/domain/score';
+import { PRIORITY_NAMES } from '@/domain/status';
+import type { Day, Signal, Sort, Wish } from '@/domain/types';
+import { deviceLocale } from '@/services/device/locale';
+import type { CellSize } from './cellSize';
+
+export interface CellSubject {
+  wish: Wish;
+  today: Day;
+  signal: Signal | null;
+  /** How many wishes its group of rivals holds. */
+  rivals: number;
+  sortedDate: (typeof SORTED_DATES)[Sort];
+}
+
+export interface CellWords {
+  /** Stands beside a tile's status. */
+  score: string | null;
+  /** The most needed first: those that do not fit whole are left out. */
+  facts: string[];
+  /** All of both, for a screen reader. */
+  spoken: string[];
+}
+
+const given = (...facts: (string | null | false)[]): string[] =>
+  facts.filter((fact): fact is string => Boolean(fact));
+
+/** What a cell says besides its name, cost and status. */
+export function wordsOf(subject: CellSubject, { look, stacked }: CellSize): CellWords {
+  const { wish, today, signal, rivals, sortedDate } = subject;
+  const locale = deviceLocale();
+  const purchased = wish.status === 'purchased';
+  const score = purchased ? null : `Score ${wishScore(wish, today)}`;
+  const sorted = sortedDate?.(wish, today, locale) ?? null;
+  const own = purchased && sorted !== null ? null : describeDate(wish, today, locale);
+  const saidAlready = own === sorted || (signal === 'due' && wish.decisionDate === today);
+  const date = saidAlready ? null : own;
+  const pressing = signal && SIGNAL_NAMES[signal];
+  const shop = wish.url && shopOf(wish.url);
+  const telling = given(
+    pressing,
+    describeVariant(wish),
+    purchased ? wish.quantity > 1 && `${wish.quantity} bought` : rivals > 1 && `One of ${rivals}`
+  );
+
+  if (look === 'row') {
+    const priority = PRIORITY_NAMES[wish.priority];
+    const rest = given(sorted, date, ...telling, shop);
+    const facts = [given(priority, score).join(' · '), ...rest];
+    return { score: null, facts, spoken: given(priority, score, ...rest) };
+  }
+  const all = given(sorted, purchased && date, ...telling, shop, !purchased && date);
+  const spoken = given(score, ...all);
+  if (look === 'smallTile')
+    return {
+      score: null,
+      facts: given(signal === 'soldOut' && pressing, wish.size, wish.color),
+      spoken,
+    };
+  const facts = all.length > 0 ? all : given(describeAdded(wish, today, locale));
+  return stacked
+    ? { score: null, facts: given(score, ...facts), spoken }
+    : { score, facts, spoken };
+}

@@ -1,0 +1,133 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { BarButton } from '@/components/ui/BarButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { Side } from '@/domain/browse/myOrder';
+import { movedTo } from '@/domain/lists';
+import { useSpoken } from '@/hooks/useSpoken';
+import { tellIfFails } from '@/stores/screen/messageStore';
+import { row } from '@/theme';
+import { ORDER_ROW_HEIGHT, OrderRow, type OrderRowProps } from './OrderRow';
+
+/** As many as fit on a small phone. */
+const MOST_UNSCROLLED = 6;
+
+/** `moved` has passed `other` last, and stands on that `side` of it in the new `order`. */
+interface Move<Item> {
+  order: readonly Item[];
+  moved: Item;
+  side: Side;
+  other: Item;
+}
+
+interface Props<Item> extends Pick<OrderRowProps<Item>, 'nameOf' | 'leadingOf'> {
+  title: string;
+  noun: string;
+  /** In their stored order. */
+  items: readonly Item[];
+  /** The one that the arrows move at first. */
+  firstId: string;
+  store: (move: Move<Item>) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Puts lists or wishes in order. Each move is stored as it is made. */
+export function OrderSheet<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const { title, noun, items, onClose } = props;
+  return (
+    <Sheet unscrolled tall={items.length > MOST_UNSCROLLED} title={title} onClose={onClose}>
+      <Text variant="small" quiet>
+        {`Drag a ${noun} by its handle, or choose one and use the arrows.`}
+      </Text>
+      <Order {...props} />
+    </Sheet>
+  );
+}
+
+const layoutAt = (_items: unknown, index: number) => ({
+  index,
+  length: ORDER_ROW_HEIGHT,
+  offset: index * ORDER_ROW_HEIGHT,
+});
+
+/** An item moves by its handle, or by arrows that stay under the finger while it travels. */
+function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const { noun, items: stored, firstId, nameOf, leadingOf, store } = props;
+  const [unstored, setUnstored] = useState<readonly Item[] | null>(null);
+  const [chosenId, setChosenId] = useState(firstId);
+  const [drag, setDrag] = useState<{ from: number; pageY: number } | null>(null);
+  const scroller = useRef<FlatList<Item>>(null);
+  const items = unstored ?? stored;
+  const at = items.findIndex(({ id }) => id === chosenId);
+  const [firstAt] = useState(at);
+  const chosen = items[at];
+  useSpoken(unstored && chosen && `${nameOf(chosen)}, ${at + 1} of ${items.length}`);
+
+  const keep = async (order: readonly Item[], from: number, to: number): Promise<void> => {
+    const [moved, other] = [order[to], order[to + Math.sign(from - to)]];
+    if (from !== to && moved && other)
+      await tellIfFails(store({ order, moved, side: to < from ? 'above' : 'below', other }));
+    setUnstored((latest) => (latest === order ? null : latest));
+  };
+  const moveTo = (wanted: number): void => {
+    const order = movedTo(items, at, wanted);
+    if (order === items) return;
+    const index = order.findIndex(({ id }) => id === chosenId);
+    setUnstored(order);
+    void keep(order, at, index);
+    scroller.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  };
+  const onDrag = (pageY: number): void => {
+    if (drag === null) return;
+    const order = movedTo(
+      items,
+      at,
+      drag.from + Math.round((pageY - drag.pageY) / ORDER_ROW_HEIGHT)
+    );
+    if (order !== items) setUnstored(order);
+  };
+  const onDrop = (): void => {
+    setDrag(null);
+    if (drag !== null) void keep(items, drag.from, at);
+  };
+
+  return (
+    <>
+      <FlatList
+        ref={scroller}
+        role="radiogroup"
+        aria-label={`The ${noun} to move`}
+        data={items}
+        // iOS lets a scroll view follow a finger that is dragging something inside it.
+        scrollEnabled={drag === null}
+        alwaysBounceVertical={false}
+        initialNumToRender={12}
+        windowSize={3}
+        initialScrollIndex={firstAt < MOST_UNSCROLLED ? undefined : firstAt - 3}
+        getItemLayout={layoutAt}
+        renderItem={({ item, index }) => (
+          <OrderRow
+            item={item}
+            chosen={item.id === chosenId}
+            nameOf={nameOf}
+            leadingOf={leadingOf}
+            onChoose={setChosenId}
+            onGrab={(pageY) => {
+              setChosenId(item.id);
+              setDrag({ from: index, pageY });
+            }}
+            onDrag={onDrag}
+            onDrop={onDrop}
+          />
+        )}
+      />
+      <View style={row}>
+        <BarButton icon="push-outline" label="To top" onPress={() => moveTo(0)} />
+        <BarButton repeats icon="arrow-up" label="Up" onPress={() => moveTo(at - 1)} />
+        <BarButton repeats icon="arrow-down" label="Down" onPress={() => moveTo(at + 1)} />
+        <BarButton icon="download-outline" label="To end" onPress={() => moveTo(items.length)} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+// My order is the plain text order of places. A place is an anchor and some digits. A wish that was
+// never moved stands at its own anchor, which holds its age and id. A moved one takes a neighbour's
+// anchor, so a new wish, whose anchor is younger than any other, starts above them all.
+import type { Wish } from '../types';
+
+/** Later than any instant with a four-digit year, so that the newest has the lowest age. */
+const END_OF_TIME = 3e14;
+const AGE_WIDTH = 10;
+
+const DIGIT_WIDTH = 4;
+const DIGIT = /.{4}/g;
+const BASE = 36 ** DIGIT_WIDTH;
+const MIDDLE = BASE / 2;
+/** Repeated moves to one spot step by this. Halving what is left would add a digit every 20. */
+const STEP = 64;
+
+/** The last digit is never 0, so that there is always room before a place. */
+const PLACE = /^([\da-z]{10}.* )((?:[\da-z]{4})*(?!0000)[\da-z]{4})$/s;
+
+const written = (value: number, width: number): string => value.toString(36).padStart(width, '0');
+
+const HOME = written(MIDDLE, DIGIT_WIDTH);
+
+export function placeInMyOrder({ place, createdAt, id }: Wish): string {
+  if (place !== null && PLACE.test(place)) return place;
+  return `${written(END_OF_TIME - Date.parse(createdAt), AGE_WIDTH)}${id} ${HOME}`;
+}
+
+function partsOf(place: string): { anchor: string; digits: number[] } {
+  const [, anchor = '', digits = ''] = PLACE.exec(place) ?? [];
+  return { anchor, digits: (digits.match(DIGIT) ?? []).map((digit) => parseInt(digit, 36)) };
+}
+
+/** Digits that sort after `low` and before `high`. An empty side sets no bound. */
+function digitsBetween(low: number[], high: number[]): number[] {
+  const digits: number[] = [];
+  for (let at = 0, bounded = true; ; at += 1) {
+    const least = low[at];
+    const most: number | undefined = bounded ? high[at] : undefined;
+    const floor = least ?? 0;
+    const ceiling: number = most ?? BASE;
+    if (ceiling - floor > 1) {
+      const half = (floor + ceiling) >> 1;
+      if (least !== undefined && most === undefined) digits.push(Math.min(half, floor + STEP));
+      else if (least === undefined && most !== undefined)
+        digits.push(Math.max(half, ceiling - STEP));
+      else digits.push(half);
+      return digits;
+    }
+    digits.push(floor);
+    bounded = floor === ceiling;
+  }
+}
+
+export type Side = 'above' | 'below';
+
+/** A place right beside `target`, before the next of `places` on that side. */
+export function placeBeside(target: string, side: Side, places: readonly string[]): string {
+  const { anchor, digits } = partsOf(target);
+  const isAbove = side === 'above';
+  let nearest: string | undefined;
+  for (const place of places) {
+    if (place === target || place < target !== isAbove) continue;
+    if (nearest === undefined || place > nearest === isAbove) nearest = place;
+  }
+  const beyond = nearest === undefined ? undefined : partsOf(nearest);
+  const bound = beyond?.anchor === anchor ? beyond.digits : [];
+  const between = isAbove ? digitsBetween(bound, digits) : digitsBetween(digits, bound);
+  return anchor + between.map((digit) => written(digit, DIGIT_WIDTH)).join('');
+}

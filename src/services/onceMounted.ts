@@ -1,0 +1,8 @@
+/**
+ * Android runs a scroll command before the mounts of its frame, and stops it at the old height.
+ * Two frames on, the content has its new one. Returns what cancels the wait.
+ */
+export function onceMounted(act: () => void): () => void {
+  let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(act)));
+  return () => cancelAnimationFrame(frame);
+}
