@@ -46,7 +46,7 @@ appTest(
     await tap(page, 'EUR, Euro', 'radio');
     await tap(page, 'High', 'radio');
     await save(page);
-    await sees(page, 'High priority');
+    await control(page, 'Priority, High').waitFor();
     await tap(page, 'Back');
     await control(page, /^Lamp, 40.00 EUR, Wanted/).waitFor();
   },

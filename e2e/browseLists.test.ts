@@ -58,7 +58,7 @@ appTest(
   async ({ page }) => {
     await tap(page, 'Garden, 0 wishes');
     await tap(page, 'List options');
-    await tap(page, 'Rename');
+    await tap(page, /^Rename/);
     await field(page, 'Name').fill('GARDEN');
     await seesNo(page, /already has this name/);
     await field(page, 'Name').fill(' home  OFFICE');

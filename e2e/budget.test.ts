@@ -34,7 +34,7 @@ appTest(
   'a budget is checked, ignores the search, says when it is overspent, and can be removed',
   async ({ page }) => {
     await tap(page, 'Options for Desk');
-    await tap(page, 'Rename');
+    await tap(page, /^Rename/);
     await field(page, 'Budget (optional)').fill('$100');
     await tap(page, 'Save');
     await sees(page, /but the budget is in EUR$/);

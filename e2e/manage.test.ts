@@ -22,7 +22,7 @@ appTest(
   'a list is renamed and tagged, and its name is checked',
   async ({ page }) => {
     await tap(page, 'Options for Desk');
-    await tap(page, 'Rename');
+    await tap(page, /^Rename/);
     await field(page, 'Name').fill('a'.repeat(61));
     await tap(page, 'Save');
     await sees(page, 'Use at most 60 characters');
@@ -67,9 +67,9 @@ appTest(
     await tap(page, /^Lamp,/);
     await tap(page, 'Purchased', 'radio');
     await sees(page, 'Purchased on');
-    await seesNo(page, 'Wish score');
+    await seesNo(page, /^Wish score/);
     await tap(page, 'Duplicate');
-    await sees(page, 'Wish score');
+    await sees(page, /^Wish score/);
     await tap(page, 'Move to list');
     await tap(page, 'Gifts', 'radio');
     await tap(page, 'Back');

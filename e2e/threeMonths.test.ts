@@ -47,7 +47,7 @@ appTest(
 
     // 6 January: collect, set a budget, and put two decisions off.
     await tap(page, 'Options for Room');
-    await tap(page, 'Rename');
+    await tap(page, /^Rename/);
     await field(page, 'Budget (optional)').fill('1,200');
     await tap(page, 'Save');
     await tap(page, 'Room, 0 wishes, 0 EUR spent, 1,200 EUR left');

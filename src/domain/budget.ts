@@ -2,10 +2,9 @@ import { indexOf } from './browse/keys';
 import { sortEntries } from './browse/sort';
 import { costOf } from './cost';
 import { dayNumber } from './dates';
-import { groupBy } from './groupBy';
 import { memoizeWeakly } from './memoize';
 import { formatBriefly, toCents } from './money';
-import type { Day, Money, Order, Status, Wish } from './types';
+import type { Day, Money, Order, Wish } from './types';
 
 /** Wishes that a budget leaves out, by why. */
 export interface Uncounted {
@@ -36,21 +35,33 @@ export interface Fit {
 
 const BY_SCORE: Order = { sort: 'score', reversed: false };
 
-type ByList = Map<string, Wish[]>;
+interface Counted {
+  purchased: Wish[];
+  wanted: Wish[];
+}
 
 /** The wishes that budgets count, by list. One pass over the library serves every list. */
-const counted = memoizeWeakly((wishes: readonly Wish[]): { purchased: ByList; wanted: ByList } => {
-  const byStatus = groupBy(wishes, ({ status }) => status);
-  const byList = (status: Status): ByList =>
-    groupBy(byStatus.get(status) ?? [], ({ wishlistId }) => wishlistId);
-  return { purchased: byList('purchased'), wanted: byList('wanted') };
+const countedByList = memoizeWeakly((wishes: readonly Wish[]): Map<string, Counted> => {
+  const byList = new Map<string, Counted>();
+  for (let at = 0; at < wishes.length; at += 1) {
+    const wish = wishes[at] as Wish;
+    const { status } = wish;
+    if (status !== 'wanted' && status !== 'purchased') continue;
+    let counted = byList.get(wish.wishlistId);
+    if (!counted) byList.set(wish.wishlistId, (counted = { purchased: [], wanted: [] }));
+    (status === 'wanted' ? counted.wanted : counted.purchased).push(wish);
+  }
+  return byList;
 });
+
+const countedIn = (listId: string, wishes: readonly Wish[]): Counted =>
+  countedByList(wishes).get(listId) ?? { purchased: [], wanted: [] };
 
 /** `wishes` is the whole library, so no search or filter changes what is left. */
 export function spendingOf(listId: string, budget: Money, wishes: readonly Wish[]): Spending {
   const uncounted = { noPrice: 0, otherCurrency: 0 };
   let cents = 0;
-  for (const wish of counted(wishes).purchased.get(listId) ?? []) {
+  for (const wish of countedIn(listId, wishes).purchased) {
     const paid = costOf(wish, 'all');
     if (paid === null) uncounted.noPrice += 1;
     else if (paid.currency !== budget.currency) uncounted.otherCurrency += 1;
@@ -72,30 +83,34 @@ export function fitOf(
   const uncounted = { ...spending.uncounted };
   const { currency } = spending.budget;
   const priced: Wish[] = [];
-  for (const wish of counted(wishes).wanted.get(listId) ?? []) {
+  const { wanted } = countedIn(listId, wishes);
+  for (let at = 0; at < wanted.length; at += 1) {
+    const wish = wanted[at] as Wish;
     if (wish.price === null) uncounted.noPrice += 1;
     else if (wish.currency !== currency) uncounted.otherCurrency += 1;
     else priced.push(wish);
   }
   const { ranked } = sortEntries(indexOf(priced), BY_SCORE, dayNumber(today));
 
-  const settled = new Set<string>();
-  for (const { rivalGroup } of counted(wishes).purchased.get(listId) ?? []) {
+  const settled = new Set<string | null>();
+  for (const { rivalGroup } of countedIn(listId, wishes).purchased) {
     if (rivalGroup !== null) settled.add(rivalGroup);
   }
   const fitting: Wish[] = [];
   const others: Wish[] = [];
   const room = toCents(spending.left);
   let cents = 0;
+  let left = spending.left;
   for (let at = 0; at < ranked.length; at += 1) {
     const wish = ranked[at] as Wish;
-    const { rivalGroup } = wish;
-    const cost = toCents((costOf(wish, 'all') as Money).amount);
-    if (cents + cost > room || (rivalGroup !== null && settled.has(rivalGroup))) others.push(wish);
+    // Once little is left, the price of one rules out most wishes.
+    const cost = (wish.price as number) > left ? Infinity : (costOf(wish, 'all') as Money).amount;
+    if (cost > left || settled.has(wish.rivalGroup)) others.push(wish);
     else {
       fitting.push(wish);
-      cents += cost;
-      if (rivalGroup !== null) settled.add(rivalGroup);
+      cents += toCents(cost);
+      left = (room - cents) / 100;
+      if (wish.rivalGroup !== null) settled.add(wish.rivalGroup);
     }
   }
   const outranked: Wish[] = [];

@@ -52,7 +52,7 @@ export function ListMenu(props: Props): ReactElement {
           <Row
             icon="create-outline"
             label="Rename"
-            note="also tag and budget"
+            hint="Name, tag and budget"
             onPress={() => setStep('rename')}
           />
           {several && (
