@@ -145,11 +145,13 @@ appTest(
   async ({ page }) => {
     await tap(page, 'List options');
     await tap(page, 'Share as text');
+    await tap(page, 'Share without notes');
     await sees(page, 'Copied. Paste it into a message.');
     assert.equal(await clipboard(page), 'Desk\n\n• Lamp (colour: red) – 40.00 EUR');
 
     await tap(page, /^Lamp,/);
     await tap(page, 'Share');
+    await tap(page, 'Share without notes');
     await settles(() => clipboard(page), 'Lamp (colour: red) – 40.00 EUR');
 
     await tap(page, 'Back');
@@ -159,6 +161,7 @@ appTest(
     await tap(page, 'Select all');
     await tap(page, 'More');
     await tap(page, 'Share as text');
+    await tap(page, 'Share without notes');
     await settles(() => clipboard(page), '• Lamp (colour: red) – 40.00 EUR\n\n• Drone');
   },
   onDesk([
