@@ -90,11 +90,16 @@ function hostOf(phone: Phone, faults: unknown[], ended: AbortSignal): Context {
   };
 }
 
-/** Metro ends each module with its id, and lists their sources in the same order after its own. */
+/**
+ * The app's modules and those that they import, which are otherwise run only on their first use.
+ * Metro ends each module with those ids, and lists the sources in the same order after its own.
+ */
 function appModuleIds(code: string, sources: string[]): number[] {
-  const ids = [...code.matchAll(/\},(\d+),\[[^[\n]*\]\);$/gm)].map(([, id]) => Number(id));
-  assert.equal(ids.length, code.match(/^__d\(/gm)?.length, 'Not every module was found');
-  return ids.filter((_, at) => /^\/?(app|src)\//.test(sources.at(at - ids.length) ?? ''));
+  const ends = [...code.matchAll(/\},(\d+),\[([^[\n]*)\]\);$/gm)];
+  assert.equal(ends.length, code.match(/^__d\(/gm)?.length, 'Not every module was found');
+  return ends
+    .filter((_, at) => /^\/?(app|src)\//.test(sources.at(at - ends.length) ?? ''))
+    .flatMap(([, id, imports]) => [Number(id), ...JSON.parse(`[${imports}]`)]);
 }
 
 export async function checkStart(platform: string, bundle: string): Promise<void> {
@@ -142,7 +147,7 @@ export async function checkStart(platform: string, bundle: string): Promise<void
     await shows('Oak Chair');
 
     // Last, so that nothing above is helped by a module that would not have run by then.
-    for (const id of appModuleIds(code, map.payload.sources)) Object.values(app.__r(id));
+    for (const id of appModuleIds(code, map.payload.sources)) app.__r(id);
     await shows('Oak Chair');
   } catch (error) {
     const cause = faults[0] ?? error;
