@@ -167,8 +167,8 @@ appTest(
     await sees(page, 'Saved “Mug”');
     await holds(page, 'Name', '');
     const message = await page.getByRole('status').boundingBox();
-    const score = await page.getByText('Wish score 52').last().boundingBox();
-    assert.ok(message.y + message.height <= score.y, 'The message covers the Save bar');
+    const bar = await control(page, 'Save').boundingBox();
+    assert.ok(message.y + message.height <= bar.y, 'The message covers the Save bar');
     await page.keyboard.type('Jug');
     await save(page);
     await tap(page, 'Back');

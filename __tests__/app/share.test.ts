@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { openWish } from '@/services/navigation';
 import { allWishes } from '@/stores/library/libraryStore';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { sampleWish } from '../../scripts/samples/records';
-import { device } from '../support/device';
+import { device, encodePicture } from '../support/device';
 import type { LocalMetadataSource } from '../support/localMetadataSource';
 import {
   currentPath,
@@ -113,6 +114,83 @@ test('a link that fails to load opens the editor with that link', async () => {
 
   expect(screen.getByText("You're offline — enter details manually.")).toBeTruthy();
   expect(field('Link').props.value).toBe(LINK);
+});
+
+test("a blocked shop's link is two taps from a named wish", async () => {
+  shop.replyWith('timeout');
+  await launch();
+  await shareWhileRunning(`Check out this Alder Oak Side Table on Pine! ${LINK}`);
+  expect(field('Name').props.value).toBe('');
+
+  await tap('Open page');
+  expect(device.openedLinks).toEqual([LINK]);
+  await tap('Use "Alder Oak Side Table"');
+  await tap('Save');
+
+  expect(allWishes()[0]).toMatchObject({ name: 'Alder Oak Side Table', url: LINK, source: 'link' });
+});
+
+test("a share outlives a reminder's jump to another screen", async () => {
+  let answer!: (reply: { title: string }) => void;
+  shop.replyWith(new Promise((resolve) => (answer = resolve)));
+  await launch();
+  await shareWhileRunning(LINK);
+
+  act(() => openWish(LAMP.id));
+  await settle();
+  answer({ title: 'Stool' });
+  await settle();
+
+  expect(field('Name').props.value).toBe('Stool');
+  expect(shop.requests).toEqual([LINK]);
+});
+
+describe('a shared picture', () => {
+  async function sharePicture(...words: string[]): Promise<void> {
+    const value = 'file:///group/1/IMG.png';
+    device.files.set(value, encodePicture({ width: 600, height: 1200, subject: 'screenshot' }));
+    device.shareIn(...words);
+    device.incomingShare = [{ shareType: 'image', value }, ...(device.incomingShare as [])];
+    await returnToApp();
+    await settle();
+  }
+
+  test.each([
+    ['alone', [], ''],
+    ['with words', ['Red kettle'], 'Red kettle'],
+    ['with a link', [LINK], 'Stool'],
+  ])('%s opens the editor with it', async (_name, words, name) => {
+    shop.replyWith({ title: 'Stool', imageUrl: 'https://pine.test/stool.jpg' });
+    await launch();
+
+    await sharePicture(...words);
+    expect(field('Name').props.value).toBe(name);
+    await write('Name', 'Mine');
+    await tap('Save');
+
+    expect(device.image(allWishes()[0]!.imagePath!)?.subject).toBe('screenshot');
+    expect(device.requests).toEqual([]);
+    expect([...device.files.keys()].filter((uri) => uri.includes('Caches'))).toEqual([]);
+  });
+
+  test('that is put away leaves no file', async () => {
+    await launch();
+    await sharePicture(LAMP.url!);
+
+    await tap('Close');
+
+    expect([...device.files.keys()].filter((uri) => !uri.includes('records'))).toEqual([]);
+  });
+});
+
+test('a shared text file points to Import', async () => {
+  await launch();
+  device.incomingShare = [{ shareType: 'text', value: 'content://files/list.txt' }];
+  await returnToApp();
+
+  await tap('Import');
+
+  expect(currentPath()).toBe('/import');
 });
 
 test('a link that is already saved says so before anything is loaded', async () => {

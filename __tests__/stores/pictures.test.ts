@@ -113,6 +113,65 @@ describe("while the website's picture is loading", () => {
     expectExactImages(app);
   });
 
+  describe('a download that is cut short', () => {
+    const noteOnScreen = (now: boolean): void => require('@/services/timeSlices').noteOnScreen(now);
+    const pause = () => new Promise((resolve) => setTimeout(resolve, 50));
+
+    test.each<[string, (away: boolean) => void]>([
+      ['leaving the app', (away) => noteOnScreen(!away)],
+      ['a lost connection', (away) => device.setOffline(away)],
+    ])('by %s is finished afterwards', async (_name, setAway) => {
+      const { id, response } = await beginFromLink();
+      await app.save(id);
+
+      setAway(true);
+      response.destroy();
+      await pause();
+      expect(device.requests).toHaveLength(1);
+      requests.once('picture', (reply) => reply.end(PICTURE));
+      setAway(false);
+      await arrival();
+
+      expect(pictureOfWish(id)).toBe('from the shop');
+      expect(app.findWish(id)?.pendingImageTries).toBeNull();
+      expect(app.messages).toEqual([]);
+    });
+
+    test('in the middle of the reply is made again', async () => {
+      const { id, response } = await beginFromLink();
+      requests.once('picture', (reply) => reply.end(PICTURE));
+
+      response.write(PICTURE.subarray(0, 10), () => response.destroy());
+      await arrival();
+
+      expect(subjectOf(app.findDraft(id)?.imagePath)).toBe('from the shop');
+    });
+
+    test("by the app's closing is given up after three tries", async () => {
+      const { id } = await beginFromLink();
+      await app.save(id);
+      for (let tries = 2; tries <= 3; tries += 1)
+        [app] = await Promise.all([restart(app), once(requests, 'picture')]);
+
+      app = await restart(app);
+      await arrival();
+
+      expect(device.requests).toHaveLength(3);
+      expect(app.messages).toEqual(["Couldn't load the website's picture."]);
+    });
+
+    test("is not the shop's refusal, which is final even while the app is away", async () => {
+      const { id, response } = await beginFromLink();
+      await app.save(id);
+
+      noteOnScreen(false);
+      response.writeHead(403).end();
+      await arrival();
+
+      expect(device.requests).toHaveLength(1);
+    });
+  });
+
   test('a start without a connection waits for one', async () => {
     const { id } = await beginFromLink();
     await app.save(id);
@@ -201,6 +260,7 @@ describe("while the website's picture is loading", () => {
     const second = encodePicture({ width: 800, height: 600, subject: 'second' });
     requests.once('picture', (reply) => reply.end(second));
 
+    app.editFields(id, { url: `${shop.origin}/ash` });
     app.applyDetails(id, { ...NO_DETAILS, imageUrl: `${shop.origin}/ash.jpg` });
     await Promise.all([once(response, 'close'), arrival()]);
 

@@ -73,7 +73,7 @@ async function checkShareTarget(main: string): Promise<void> {
   const sharedTypes = (activity['intent-filter'] ?? [])
     .filter(({ action }) => action?.some(({ $ }) => $['android:name'].includes('.SEND')))
     .flatMap(({ data = [] }) => data.map(({ $ }) => $['android:mimeType']));
-  assert.deepEqual(sharedTypes, ['text/plain']);
+  assert.deepEqual(sharedTypes, ['text/plain', 'image/*']);
   assert.equal(activity.$['android:launchMode'], 'singleTask', 'A share opens a second app');
 
   const read = (path: string) => readFileSync(join(main, path), 'utf8');

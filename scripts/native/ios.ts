@@ -33,7 +33,12 @@ function checkShareExtension(project: string): void {
   );
   assert.deepEqual(
     { ...info.NSExtension.NSExtensionAttributes.NSExtensionActivationRule },
-    { NSExtensionActivationSupportsText: true, NSExtensionActivationSupportsWebURLWithMaxCount: 1 }
+    {
+      NSExtensionActivationDictionaryVersion: 2,
+      NSExtensionActivationSupportsImageWithMaxCount: 1,
+      NSExtensionActivationSupportsText: true,
+      NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+    }
   );
   const xcode = readFileSync(join(project, `${expo.name}.xcodeproj/project.pbxproj`), 'utf8');
   assert.ok(xcode.includes(`${EXTENSION}.appex`), 'The app does not carry its share extension');

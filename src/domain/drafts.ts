@@ -1,32 +1,42 @@
 import { amountAsText } from './money';
 import { spellingKey } from './suggestions';
-import { readTypedAmount } from './typedAmount';
-import type { FetchedMetadata, Instant, PagePrice, Priority, Status, Wish } from './types';
+import type { Day, FetchedMetadata, Instant, PagePrice, Wish } from './types';
+import type { WishFields } from './wishes';
 
-export const TEXT_FIELDS = [
-  'wishlistId',
-  'name',
-  'url',
-  'price',
-  'currency',
-  'quantity',
-  'brand',
-  'size',
-  'color',
-  'category',
-  'targetDate',
-  'decisionDate',
-  'priceComfort',
-  'amountPaid',
-  'paidCurrency',
-  'whyIWantIt',
-  'notes',
-] as const;
+type Picked = 'priority' | 'status';
 
-export type TextFieldName = (typeof TEXT_FIELDS)[number];
+export type TextFieldName =
+  Exclude<keyof WishFields, Picked | 'paid'> | 'amountPaid' | 'paidCurrency';
 
 /** The editor's fields as they are typed, right or wrong. Empty text is no value. */
-export type WishForm = Record<TextFieldName, string> & { priority: Priority; status: Status };
+export type WishForm = Record<TextFieldName, string> & Pick<WishFields, Picked>;
+
+const BLANK_TEXT: Record<TextFieldName, string> = {
+  wishlistId: '',
+  name: '',
+  url: '',
+  price: '',
+  currency: '',
+  quantity: '1',
+  brand: '',
+  size: '',
+  color: '',
+  category: '',
+  targetDate: '',
+  decisionDate: '',
+  priceComfort: '',
+  amountPaid: '',
+  paidCurrency: '',
+  whyIWantIt: '',
+  notes: '',
+};
+
+export const TEXT_FIELDS = Object.keys(BLANK_TEXT) as TextFieldName[];
+
+/** The amounts that must be in the wish's own currency. */
+export const PRICED_FIELDS = ['price', 'priceComfort'] as const;
+
+export type PricedField = (typeof PRICED_FIELDS)[number];
 
 /** An editor's unsaved work. Its id is the id of the wish that it edits or will become. */
 export interface Draft {
@@ -35,15 +45,26 @@ export interface Draft {
   source: Wish['source'];
   /** Only what differs from the saved wish, so a change made elsewhere meanwhile is not undone. */
   changes: Partial<WishForm>;
+  /** The currency in which each changed amount was given. The wish's may have changed since. */
+  givenIn: Partial<Record<PricedField, string>>;
   /** What the website gave. A field is marked "from website" while it still holds that. */
   loaded: Partial<WishForm>;
+  /** The link whose page was read. What it gave says nothing about another link. */
+  loadedFrom: string | null;
+  /** The day that page said "sold out", null if it ends the wish's mark, and absent for no news. */
+  soldOutOn?: Day | null;
+  /** A name in the words that came with the link. */
+  sharedName: string | null;
   /** A new picture's file, null when removed, and absent when the wish's own stays. */
   imagePath?: string | null;
   /** The address of a new picture that is still to fetch. */
   pendingImageUrl: string | null;
+  pendingImageTries: number | null;
   imageFromWebsite: boolean;
+  /** By the user, so that reading the page again does not bring one back. */
+  pictureRemoved: boolean;
   websiteImageUrl: string | null;
-  /** Every believable price of a page that disagrees with itself, and otherwise none. */
+  /** The page's believable prices, unless it has only the one that it filled in. */
   pagePrices: PagePrice[];
   /** The shop's category, where the user has no such category yet. */
   suggestedCategory: string | null;
@@ -54,13 +75,12 @@ export interface Draft {
 
 export function formOf(wish: Wish | undefined, locale: string): WishForm {
   const values: Partial<Record<TextFieldName, string | number | null>> = {
-    quantity: 1,
     ...wish,
     amountPaid: wish?.paid?.amount,
-    paidCurrency: wish?.paid?.currency,
+    paidCurrency: (wish?.paid ?? wish)?.currency,
   };
   const text = TEXT_FIELDS.map((field) => {
-    const value = values[field] ?? '';
+    const value = values[field] ?? BLANK_TEXT[field];
     return [field, typeof value === 'number' ? amountAsText(value, locale) : value];
   });
   return {
@@ -76,9 +96,14 @@ export function emptyDraft(id: string, isNew: boolean, now: Instant): Draft {
     isNew,
     source: 'manual',
     changes: {},
+    givenIn: {},
     loaded: {},
+    loadedFrom: null,
+    sharedName: null,
     pendingImageUrl: null,
+    pendingImageTries: null,
     imageFromWebsite: false,
+    pictureRemoved: false,
     websiteImageUrl: null,
     pagePrices: [],
     suggestedCategory: null,
@@ -87,13 +112,13 @@ export function emptyDraft(id: string, isNew: boolean, now: Instant): Draft {
   };
 }
 
-function fieldsWhere(
-  fields: Partial<WishForm>,
-  holds: (value: unknown, field: keyof WishForm) => boolean
-): Partial<WishForm> {
+export function fieldsWhere<Fields extends object>(
+  fields: Fields,
+  holds: (value: unknown, field: keyof Fields) => boolean
+): Partial<Fields> {
   return Object.fromEntries(
-    Object.entries(fields).filter(([field, value]) => holds(value, field as keyof WishForm))
-  );
+    Object.entries(fields).filter(([field, value]) => holds(value, field as keyof Fields))
+  ) as Partial<Fields>;
 }
 
 export function differences(fields: Partial<WishForm>, base: Partial<WishForm>): Partial<WishForm> {
@@ -101,50 +126,13 @@ export function differences(fields: Partial<WishForm>, base: Partial<WishForm>):
 }
 
 /** A new wish's list and currency are preset, so they alone are nothing to lose. */
-export function hasUnsavedWork({ isNew, changes, imagePath, pendingImageUrl }: Draft): boolean {
+export function hasUnsavedWork(draft: Draft): boolean {
+  const { isNew, changes, imagePath, pendingImageUrl, soldOutOn } = draft;
   if (pendingImageUrl !== null) return true;
   const fields = Object.keys(changes);
   return isNew
     ? Boolean(imagePath) || fields.some((field) => field !== 'wishlistId' && field !== 'currency')
-    : imagePath !== undefined || fields.length > 0;
-}
-
-/** Amounts that do not come with the currency, as a price does, but are only measured in it. */
-export const AMOUNTS_IN_CURRENCY = ['priceComfort'] as const;
-
-/** Writes the currency beside each amount in it, which is then an error in any other until mended. */
-function pinnedAmounts(form: WishForm, locale: string): Partial<WishForm> {
-  const pinned: Partial<WishForm> = {};
-  for (const field of AMOUNTS_IN_CURRENCY) {
-    const typed = readTypedAmount(form[field], locale);
-    if (!typed.ok || typed.amount === null) continue;
-    if (typed.currencies.length === 0 || typed.currencies.includes(form.currency)) {
-      pinned[field] = `${amountAsText(typed.amount, locale)} ${form.currency}`;
-    }
-  }
-  return pinned;
-}
-
-/** The draft once these fields are set. `saved` is the form of its wish. */
-export function withFields(
-  draft: Draft,
-  fields: Partial<WishForm>,
-  saved: WishForm,
-  locale: string
-): Draft {
-  const before = { ...saved, ...draft.changes };
-  const newCurrency = fields.currency !== undefined && fields.currency !== before.currency;
-  const form = { ...before, ...(newCurrency && pinnedAmounts(before, locale)), ...fields };
-  if (form.status !== 'purchased') form.amountPaid = '';
-  else if (before.status !== 'purchased') {
-    form.amountPaid = fields.amountPaid ?? saved.amountPaid;
-  }
-  return {
-    ...draft,
-    changes: differences(form, saved),
-    loaded: fieldsWhere(draft.loaded, (value, field) => value === form[field]),
-    websiteImageUrl: form.url === before.url ? draft.websiteImageUrl : null,
-  };
+    : imagePath !== undefined || soldOutOn !== undefined || fields.length > 0;
 }
 
 export function priceFields({ price, currency }: PagePrice, locale: string): Partial<WishForm> {

@@ -171,6 +171,13 @@ export function linkKey(link: string): string {
   return shopOf(link) + link.replace(ORIGIN, '').replace(/\/(?=$|[?#])/, '');
 }
 
+/** Whether two texts, as a Link field holds them, lead to one page. */
+export function isSameLink(one: string, other: string): boolean {
+  if (one === other) return true;
+  const [first, second] = [readLink(one), readLink(other)];
+  return first.ok && second.ok && linkKey(first.url) === linkKey(second.url);
+}
+
 export function findByLink(wishes: readonly Wish[], link: string): Wish[] {
   const key = linkKey(link);
   // Most links are ruled out by their last few characters, which is far cheaper than their key.

@@ -1,5 +1,6 @@
+import { isLoadedFrom } from '@/domain/draftFields';
 import type { Draft } from '@/domain/drafts';
-import { useDraftStore } from '@/stores/edit';
+import { savedFieldsOf, useDraftStore } from '@/stores/edit';
 
 /** Selects from one draft, so that a keystroke re-renders only what it changes. */
 export function useDraft<Value>(id: string, select: (draft: Draft) => Value): Value | undefined {
@@ -7,6 +8,13 @@ export function useDraft<Value>(id: string, select: (draft: Draft) => Value): Va
     const draft = drafts.find((one) => one.id === id);
     return draft && select(draft);
   });
+}
+
+/** Selects from what a page gave, which holds only while the draft has that page's link. */
+export function usePageOf<Value>(id: string, select: (draft: Draft) => Value): Value | undefined {
+  return useDraft(id, (draft) =>
+    isLoadedFrom(draft, draft.changes.url ?? savedFieldsOf(id).url) ? select(draft) : undefined
+  );
 }
 
 export function usePhotoComing(id: string): boolean {

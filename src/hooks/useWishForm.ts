@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLayoutEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
-import { AMOUNTS_IN_CURRENCY, differences, hasUnsavedWork, type WishForm } from '@/domain/drafts';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { differences, hasUnsavedWork, PRICED_FIELDS, type WishForm } from '@/domain/drafts';
 import type { WishFields } from '@/domain/wishes';
 import { wishFormSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
@@ -27,18 +27,21 @@ function showDraft(id: string, form: Form): void {
   const names = Object.keys(changed) as (keyof WishForm)[];
   for (const name of names) form.setValue(name, changed[name] as never);
 
-  const newCurrency = changed.currency !== undefined;
-  const checked = [...names, ...(newCurrency ? (['price'] as const) : [])].filter(
-    (name) => form.getFieldState(name).invalid
-  );
-  if (newCurrency) checked.push(...AMOUNTS_IN_CURRENCY);
+  if ('currency' in changed) names.push('price');
+  if ('paidCurrency' in changed) names.push('amountPaid');
+  const checked = names.filter((name) => form.getFieldState(name).invalid);
+  if ('currency' in changed) checked.push('priceComfort');
   if (checked.length > 0) void form.trigger(checked);
 }
+
+/** The rules are built when they first judge something, which opening the editor need not wait for. */
+const resolver: Resolver<WishForm, unknown, WishFields> = (...given) =>
+  zodResolver(wishFormSchema(deviceLocale()))(...given);
 
 export function useWishForm(id: string): Editor {
   const [options] = useState(() => ({
     defaultValues: fieldsOf(id),
-    resolver: zodResolver(wishFormSchema(deviceLocale())),
+    resolver,
   }));
   const form = useForm<WishForm, unknown, WishFields>(options);
 
@@ -53,5 +56,9 @@ export function useWishForm(id: string): Editor {
     const isNew = draft?.isNew ?? !findWish(id);
     return { id, isNew, resumed: !isNew && draft !== undefined && hasUnsavedWork(draft), form };
   });
+  // The wish's currency may have changed since the draft was left.
+  useEffect(() => {
+    if (editor.resumed) void form.trigger([...PRICED_FIELDS]);
+  }, [editor, form]);
   return editor;
 }

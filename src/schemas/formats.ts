@@ -47,6 +47,13 @@ function withOwnPayment(wish: Record<string, unknown>): object {
   return { ...wish, paid: amount === null ? null : { amount, currency: wish.currency } };
 }
 
+/** Before format 3, a draft's price went with its currency, and what it had loaded with its link. */
+function withOrigins(draft: Record<string, unknown>): object {
+  if ('givenIn' in draft) return draft;
+  const { currency, url } = Object(draft.changes) as { currency?: unknown; url?: unknown };
+  return { ...draft, givenIn: currency ? { price: currency } : {}, loadedFrom: url };
+}
+
 /**
  * By the format that they lead to. Storage is never rewritten just to upgrade it, so records of
  * several formats stand side by side, and a step must leave a later record as it is. A new field
@@ -54,7 +61,7 @@ function withOwnPayment(wish: Record<string, unknown>): object {
  */
 const UPGRADES: Record<number, Upgrade> = {
   2: { wishes: withDrawableName, drafts: (draft) => ({ pagePrices: [], ...draft }) },
-  3: { wishes: (wish) => withEveryWishField(withOwnPayment(wish)) },
+  3: { drafts: withOrigins, wishes: (wish) => withEveryWishField(withOwnPayment(wish)) },
 };
 
 const STEPS = Object.values(UPGRADES);

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { isCurrencyCode } from '@/domain/currencies';
 import { isDay } from '@/domain/dates';
-import { AMOUNTS_IN_CURRENCY, type WishForm } from '@/domain/drafts';
+import { PRICED_FIELDS, type WishForm } from '@/domain/drafts';
 import { LIMITS } from '@/domain/limits';
 import { readLink } from '@/domain/links';
 import { memoize } from '@/domain/memoize';
-import { fitsWithin, longestRaw, tidyName, toAsciiDigits, withoutPiledMarks } from '@/domain/text';
+import { readQuantity } from '@/domain/quantity';
+import { fitsWithin, longestRaw, tidyName, withoutPiledMarks } from '@/domain/text';
 import { readTypedAmount } from '@/domain/typedAmount';
 import { PRIORITIES, STATUSES } from '@/domain/types';
 import type { WishFields } from '@/domain/wishes';
@@ -36,27 +37,23 @@ export const daySchema = z
   .refine((value) => value === '' || isDay(value), 'Enter a whole date, with a four-digit year')
   .transform(orNull);
 
-const WHOLE_NUMBER = `Enter a whole number from 1 to ${LIMITS.quantity}`;
-
-export const quantitySchema = z
-  .string()
-  .transform((typed) => toAsciiDigits(typed).trim())
-  .refine((typed) => /^\d+$/.test(typed), WHOLE_NUMBER)
-  .transform(Number)
-  .refine((quantity) => quantity >= 1 && quantity <= LIMITS.quantity, WHOLE_NUMBER);
-
 function refuse(context: z.RefinementCtx, message: string): never {
   context.addIssue({ code: 'custom', message });
   return z.NEVER;
 }
+
+export const quantitySchema = z
+  .string()
+  .transform(
+    (typed, context) =>
+      readQuantity(typed) ?? refuse(context, `Enter a whole number from 1 to ${LIMITS.quantity}`)
+  );
 
 export const linkSchema = z.string().transform((value, context) => {
   if (value.trim() === '') return null;
   const reading = readLink(value);
   return reading.ok ? reading.url : refuse(context, reading.message);
 });
-
-const AMOUNT_FIELDS = ['price', ...AMOUNTS_IN_CURRENCY, 'amountPaid'] as const;
 
 /** "GBP", "JPY or CNY", "USD, CAD or the like". */
 function nameCurrencies(codes: string[]): string {
@@ -107,22 +104,24 @@ export const wishFormSchema = memoize((locale: string): z.ZodType<WishFields, Wi
     })
     .superRefine(
       (form, context) => {
-        for (const field of AMOUNT_FIELDS) {
-          const currency = (field === 'amountPaid' && form.paidCurrency) || form.currency;
-          const message = amountFault(form[field], currency, locale);
+        const check = (field: keyof WishForm, message: string | null): void => {
           if (message) context.addIssue({ code: 'custom', message, path: [field] });
-        }
+        };
+        for (const field of PRICED_FIELDS)
+          check(field, amountFault(form[field], form.currency, locale));
+        if (form.status === 'purchased')
+          check('amountPaid', amountFault(form.amountPaid, form.paidCurrency, locale, 'purchase'));
       },
       // An amount's error must not wait until every other field is right.
       { when: () => true }
     )
     .transform(({ amountPaid, paidCurrency, ...form }) => {
-      const amount = amountOf(amountPaid, locale);
+      const amount = form.status === 'purchased' ? amountOf(amountPaid, locale) : null;
       return {
         ...form,
         price: amountOf(form.price, locale),
         priceComfort: amountOf(form.priceComfort, locale),
-        paid: amount === null ? null : { amount, currency: paidCurrency || form.currency },
+        paid: amount === null ? null : { amount, currency: paidCurrency },
       };
     })
 );

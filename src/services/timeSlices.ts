@@ -1,12 +1,28 @@
 const SLICE_MS = 12;
 
 let onScreen = true;
+const watchers = new Set<(onScreen: boolean) => void>();
 const resting = new Set<() => void>();
 
 /** Android stops all timers while the app is in the background, so work then goes on unrested. */
 export function noteOnScreen(now: boolean): void {
   onScreen = now;
   if (!now) resting.forEach((resume) => resume());
+  watchers.forEach((watcher) => watcher(now));
+}
+
+/** Reports whether the app is on screen, now and later, until the returned function is called. */
+export function watchOnScreen(watcher: (onScreen: boolean) => void): () => void {
+  watchers.add(watcher);
+  watcher(onScreen);
+  return () => void watchers.delete(watcher);
+}
+
+export function untilOnScreen(): Promise<void> {
+  if (onScreen) return Promise.resolve();
+  return new Promise((resolve) => {
+    const stop = watchOnScreen((back) => back && resolve(stop()));
+  });
 }
 
 function nextTurn(): Promise<void> {

@@ -1,19 +1,19 @@
-import { takeSharedText } from '@/services/device/shares';
-import { device } from '../../support/device';
+import { takeShare } from '@/services/device/shares';
+import { device, encodePicture } from '../../support/device';
 
 beforeEach(device.reset);
 
 test('a share is handed over once, and makes no request', () => {
   device.shareIn('Look: https://pine.test/p');
 
-  expect(takeSharedText()).toBe('Look: https://pine.test/p');
-  expect(takeSharedText()).toBeNull();
+  expect(takeShare()?.text).toBe('Look: https://pine.test/p');
+  expect(takeShare()).toBeNull();
   expect(device.requests).toEqual([]);
 });
 
 test('the shared page comes before the words beside it', () => {
   device.shareIn('Stool, from https://pine.test', 'https://pine.test/p');
-  expect(takeSharedText()).toBe('https://pine.test/p\nStool, from https://pine.test');
+  expect(takeShare()?.text).toBe('https://pine.test/p\nStool, from https://pine.test');
 });
 
 test('a link that also comes as text is still a lone link', () => {
@@ -21,19 +21,54 @@ test('a link that also comes as text is still a lone link', () => {
     { shareType: 'text', value: 'https://pine.test/Acme_Inc. ' },
     { shareType: 'url', value: 'https://pine.test/Acme_Inc.' },
   ];
-  expect(takeSharedText()).toBe('https://pine.test/Acme_Inc.');
+  expect(takeShare()?.text).toBe('https://pine.test/Acme_Inc.');
 });
 
-test('a blank text or a file is nothing, and is cleared', () => {
+const SHOT = encodePicture({ width: 600, height: 1200, subject: 'screenshot' });
+
+// The payloads are as expo-sharing's ShareIntoViewController.swift makes them.
+test("on iOS a picture is copied before clearing deletes the extension's file", () => {
+  device.files.set('file:///group/1/IMG.png', SHOT);
   device.incomingShare = [
-    { shareType: 'text', value: ' ' },
-    { shareType: 'image', value: 'file:///group/a.jpg' },
+    { shareType: 'image', value: 'file:///group/1/IMG.png', mimeType: 'image/png' },
+    { shareType: 'url', value: 'https://pine.test/p', mimeType: 'text/html' },
   ];
-  expect(takeSharedText()).toBeNull();
-  expect(device.incomingShare).toEqual([]);
+
+  const share = takeShare();
+
+  expect(share).toMatchObject({ text: 'https://pine.test/p', untaken: null });
+  expect([...device.files]).toEqual([[share?.picture, SHOT]]);
+});
+
+// And as its SimpleShareIntentDataParser.kt does, from the intent that withShareTarget rewrites.
+test('on Android the words beside a picture come as an address of the same type', () => {
+  device.files.set('content://media/7', SHOT);
+  const words = 'Käse & Brot, 100% https://pine.test/p?a=1%202';
+  device.incomingShare = [
+    { shareType: 'image', value: 'content://media/7', mimeType: 'image/png' },
+    { shareType: 'image', value: `data:text/plain,${encodeURIComponent(words)}` },
+  ];
+
+  const share = takeShare();
+
+  expect(share?.text).toBe(words);
+  expect(device.files.get(share!.picture!)).toEqual(SHOT);
+  expect(device.files.has('content://media/7')).toBe(true);
+});
+
+test.each([
+  ['file', 'file:///group/1/list.txt', 'file'],
+  ['text', 'content://files/list.txt', 'file'],
+  ['image', 'content://media/gone', 'picture'],
+  ['image', 'https://pine.test/a.jpg', 'file'],
+] as const)('a share typed %s at %s is told of, and cleared', (shareType, value, untaken) => {
+  device.incomingShare = [{ shareType, value }];
+
+  expect(takeShare()).toEqual({ text: '', picture: null, untaken });
+  expect([device.incomingShare, device.requests]).toEqual([[], []]);
 });
 
 test('a build without its app group has no shares', () => {
   device.incomingShare = new Error('Failed to resolve the app group id');
-  expect(takeSharedText()).toBeNull();
+  expect(takeShare()).toBeNull();
 });

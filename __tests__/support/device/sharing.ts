@@ -1,4 +1,4 @@
-import { File } from './fileSystem';
+import { File, filesIn } from './fileSystem';
 import { state } from './state';
 
 export function getSharedPayloads() {
@@ -6,7 +6,9 @@ export function getSharedPayloads() {
   return state.incomingShare;
 }
 
+/** On iOS this also deletes the files that the share's extension has copied. */
 export function clearSharedPayloads(): void {
+  filesIn('file:///group/').forEach((uri) => state.files.delete(uri));
   state.incomingShare = [];
 }
 

@@ -18,13 +18,20 @@ interface Props {
   listId?: string;
   /** Text from another app. Its link loads at once, unless there is something to ask first. */
   shared?: string;
+  /** Called with the new wish's id, before anything is filled in. */
+  onBegun?: (id: string) => void;
   onClose: () => void;
 }
 
 export function AddWishSheet(props: Props): ReactElement {
   const [holdsText, setHoldsText] = useState(false);
   return (
-    <Sheet title="Add wish" holdsWork={holdsText} onClose={props.onClose}>
+    <Sheet
+      title="Add wish"
+      holdsWork={holdsText}
+      staysOpen={props.shared !== undefined}
+      onClose={props.onClose}
+    >
       <Methods {...props} onHoldsText={setHoldsText} />
     </Sheet>
   );
@@ -38,8 +45,8 @@ function needsQuestion(shared: string): boolean {
 }
 
 function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): ReactElement {
-  const { listId, shared, onClose, onHoldsText } = props;
-  const capture = useCapture({ listId, firstText: shared, onLeave: onClose });
+  const { listId, shared, onBegun, onClose, onHoldsText } = props;
+  const capture = useCapture({ listId, firstText: shared, onBegun, onLeave: onClose });
   const { text, error, loader, load } = capture;
 
   const links = useMemo(() => readLinks(text).length, [text]);

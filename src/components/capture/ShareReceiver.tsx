@@ -1,37 +1,58 @@
 import { useEffect, type ReactElement } from 'react';
-import { openEditor } from '@/services/navigation';
-import { cutAtWord } from '@/domain/cutAtWord';
-import { LIMITS } from '@/domain/limits';
-import { tidyName } from '@/domain/text';
+import { openImport } from '@/components/import/openImport';
 import { useWishesReady } from '@/hooks/useLibrary';
-import { beginWish, editFields } from '@/stores/edit';
+import type { Share } from '@/services/device/shares.types';
+import { openEditor } from '@/services/navigation';
+import { storePhoto } from '@/stores/edit';
 import { showMessage } from '@/stores/screen/messageStore';
-import { endShare, useShareStore } from '@/stores/screen/shareStore';
+import { claimShare, endShare, useShareStore } from '@/stores/screen/shareStore';
 import { AddWishSheet } from './AddWishSheet';
+import { beginFromWords, TOO_LONG_FOR_A_WISH } from './beginFromWords';
 
 const holdsLink = (text: string): boolean => /https?:\/\//i.test(text);
 
-/** Words that do not fit a name are kept whole in the notes. */
-function beginFromWords(words: string): void {
-  if (words.length > LIMITS.typed) return showMessage('That text is too long for a wish.');
-  const whole = tidyName(words);
-  const name = cutAtWord(whole, LIMITS.name);
-  const id = beginWish({ name });
-  if (name !== whole) editFields(id, { notes: words });
+function tellUntaken({ untaken }: Share): void {
+  if (untaken === 'picture')
+    showMessage("Couldn't read the shared picture, or it is larger than 100 MB.");
+  if (untaken === 'file') {
+    showMessage('To add the wishes in a file, choose it in Import.', {
+      label: 'Import',
+      onPress: () => openImport(),
+    });
+  }
+}
+
+/** Gives the share's picture to the wish that it has become. */
+function handOver(id: string): void {
+  const picture = claimShare();
+  if (picture !== null) void storePhoto(id, picture);
+}
+
+function beginWithoutLink({ text, picture, untaken }: Share): void {
+  // The words beside a file are its title.
+  if (picture === null && (text === '' || untaken === 'file')) return endShare();
+  const id = beginFromWords(text);
+  if (id === null) {
+    endShare();
+    return showMessage(TOO_LONG_FOR_A_WISH);
+  }
+  handOver(id);
   openEditor(id, true);
 }
 
 /** Turns what another app has shared into a new wish, over whatever screen is open. */
 export function ShareReceiver(): ReactElement | null {
   const ready = useWishesReady();
-  const text = useShareStore((state) => (ready ? state.text : null));
+  const share = useShareStore((state) => (ready ? state.share : null));
 
   useEffect(() => {
-    if (text === null || holdsLink(text)) return;
-    endShare();
-    beginFromWords(text);
-  }, [text]);
+    if (share === null) return;
+    tellUntaken(share);
+    if (!holdsLink(share.text)) beginWithoutLink(share);
+  }, [share]);
 
-  if (text === null || !holdsLink(text)) return null;
-  return <AddWishSheet key={text} shared={text} onClose={endShare} />;
+  if (share === null || !holdsLink(share.text)) return null;
+  return (
+    <AddWishSheet key={share.text} shared={share.text} onBegun={handOver} onClose={endShare} />
+  );
 }

@@ -2,9 +2,12 @@ import { useRef, useState } from 'react';
 import { openEditor } from '@/services/navigation';
 import { openImport } from '@/components/import/openImport';
 import { readLink, readLinks } from '@/domain/links';
+import { nameToOffer } from '@/domain/offeredName';
 import { useLinkLoader, type LinkLoader } from '@/hooks/useLinkLoader';
 import { readClipboardText } from '@/services/device/clipboard';
+import type { LinkOutcome } from '@/services/metadata/loadPage';
 import { applyDetails, beginWish } from '@/stores/edit';
+import { beginFromWords, TOO_LONG_FOR_A_WISH } from './beginFromWords';
 
 export interface Capture {
   text: string;
@@ -20,21 +23,22 @@ export interface Capture {
 interface Options {
   listId?: string;
   firstText?: string;
+  onBegun?: (id: string) => void;
   /** Called as the editor or the import opens. */
   onLeave: () => void;
 }
 
 /** The way from some text, pasted or shared, to the editor of a new wish. */
-export function useCapture({ listId, firstText = '', onLeave }: Options): Capture {
+export function useCapture({ listId, firstText = '', onBegun, onLeave }: Options): Capture {
   const [text, setText] = useState(firstText);
   const [error, setError] = useState<string>();
   const loader = useLinkLoader();
   /** With all its lines and words, where the field shows only the link among them. */
-  const pastedText = useRef('');
+  const wholeText = useRef('');
 
   const change = (next: string): void => {
     loader.cancel();
-    pastedText.current = '';
+    wholeText.current = '';
     setText(next);
     setError(undefined);
   };
@@ -42,7 +46,9 @@ export function useCapture({ listId, firstText = '', onLeave }: Options): Captur
   /** Shows just the link, unless the text holds more of them, which can still be imported. */
   const take = (typed: string): string | null => {
     const reading = readLink(typed);
+    const whole = (typed === text && wholeText.current) || typed;
     change(reading.ok && readLinks(typed).length === 1 ? reading.url : typed);
+    wholeText.current = whole;
     if (!reading.ok) setError(reading.message);
     return reading.ok ? reading.url : null;
   };
@@ -51,7 +57,16 @@ export function useCapture({ listId, firstText = '', onLeave }: Options): Captur
     const pasted = (await readClipboardText()).trim();
     if (pasted === '') return setError('Nothing to paste. Copy a link first, or allow pasting.');
     take(pasted);
-    pastedText.current = pasted;
+  };
+
+  const beginFromLink = (url: string): string =>
+    beginWish({ listId, url, sharedName: nameToOffer(wholeText.current || text) });
+
+  const open = (id: string, outcome?: LinkOutcome): void => {
+    onBegun?.(id);
+    onLeave();
+    if (outcome?.details) applyDetails(id, outcome.details);
+    openEditor(id, true, outcome?.failure);
   };
 
   const load = async (typed: string): Promise<void> => {
@@ -59,21 +74,22 @@ export function useCapture({ listId, firstText = '', onLeave }: Options): Captur
     const url = take(typed);
     const outcome = url === null ? null : await loader.load(url);
     if (url === null || outcome === null) return;
-    onLeave();
-    const id = beginWish({ listId, url });
-    if (outcome.details) applyDetails(id, outcome.details);
-    openEditor(id, true, outcome.failure);
+    open(beginFromLink(url), outcome);
   };
 
   const enterManually = (): void => {
     const reading = readLink(text);
-    onLeave();
-    openEditor(beginWish({ listId, url: reading.ok ? reading.url : undefined }), true);
+    // An address that is no web link is no name either.
+    const words =
+      reading.ok || reading.suggestion !== null || text.includes('://') ? '' : text.trim();
+    const id = reading.ok ? beginFromLink(reading.url) : beginFromWords(words, listId);
+    if (id === null) setError(TOO_LONG_FOR_A_WISH);
+    else open(id);
   };
 
   const importList = (): void => {
     onLeave();
-    openImport({ listId, text: pastedText.current || text.trim() || undefined });
+    openImport({ listId, text: wholeText.current || text.trim() || undefined });
   };
 
   return { text, error, loader, change, paste, load, enterManually, importList };

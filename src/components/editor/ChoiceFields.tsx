@@ -3,12 +3,15 @@ import { ListPicker } from '@/components/lists/ListPicker';
 import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { SelectBox } from '@/components/ui/SelectBox';
+import { Text } from '@/components/ui/Text';
+import { formatMoney } from '@/domain/money';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
 import { PRIORITIES, STATUSES } from '@/domain/types';
-import { useList } from '@/hooks/useLibrary';
+import { useList, useWish } from '@/hooks/useLibrary';
 import type { Editor } from '@/hooks/useWishForm';
+import { deviceLocale } from '@/services/device/locale';
 import { editFields } from '@/stores/edit';
-import { AmountField } from './AmountField';
+import { MoneyField } from './MoneyField';
 import { useFieldValue } from './useFieldValue';
 
 export function ListField({ editor }: { editor: Editor }): ReactElement {
@@ -49,6 +52,7 @@ export function PriorityField({ editor }: { editor: Editor }): ReactElement {
 
 export function StatusField({ editor }: { editor: Editor }): ReactElement {
   const value = useFieldValue(editor, 'status');
+  const paid = useWish(editor.id)?.paid;
   return (
     <>
       <Choices
@@ -59,12 +63,12 @@ export function StatusField({ editor }: { editor: Editor }): ReactElement {
         onChange={(status) => editFields(editor.id, { status })}
       />
       {value === 'purchased' && (
-        <AmountField
-          editor={editor}
-          name="amountPaid"
-          label="Amount paid"
-          placeholder="The price"
-        />
+        <MoneyField editor={editor} name="amountPaid" label="Amount paid" placeholder="Not given" />
+      )}
+      {value !== 'purchased' && paid && (
+        <Text variant="small" quiet>
+          {`Saving removes the ${formatMoney(paid.amount, paid.currency, deviceLocale())} you paid.`}
+        </Text>
       )}
     </>
   );

@@ -10,47 +10,65 @@ import type { Editor } from '@/hooks/useWishForm';
 import { editFields } from '@/stores/edit';
 import { spacing } from '@/theme';
 
-const SHORTCUTS = Object.entries({ 'In a week': 7, 'In 30 days': 30 });
+const DATES = {
+  decisionDate: {
+    label: 'Decision date',
+    hint: 'On this day the app asks whether you still want it.',
+    verb: 'decide',
+    shortcuts: { 'In a week': 7, 'In 30 days': 30 },
+  },
+  targetDate: {
+    label: 'Target date',
+    hint: 'When you want to have it. The nearer, the higher the score.',
+    verb: 'buy',
+    shortcuts: {},
+  },
+};
 
 interface Props {
   editor: Editor;
-  name: 'decisionDate' | 'targetDate';
-  label: string;
+  name: keyof typeof DATES;
 }
 
-export function DateField({ editor, name, label }: Props): ReactElement {
-  const { field, fieldState } = useController({ control: editor.form.control, name });
+export function DateField({ editor, name }: Props): ReactElement {
+  const {
+    field: { ref, value },
+    fieldState,
+  } = useController({ control: editor.form.control, name });
   const today = useToday();
-  const verb = name === 'decisionDate' ? 'decide' : 'buy';
+  const { label, hint, verb, shortcuts } = DATES[name];
+  const offered = Object.entries<number>(shortcuts);
   const setDay = (day: string): boolean => editFields(editor.id, { [name]: day });
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
       <View style={styles.parts}>
         <DateTimeInput
-          ref={field.ref}
+          ref={ref}
           mode="date"
           label={label}
           placeholder={`When to ${verb} by`}
-          value={field.value || null}
+          value={value || null}
           onChange={(day) => setDay(day ?? '')}
         />
-        <ChipRow>
-          {SHORTCUTS.map(([words, days]) => (
-            <Chip
-              key={days}
-              label={words}
-              spokenLabel={`${words}, to ${verb}`}
-              onPress={() => setDay(addDays(today, days))}
-            />
-          ))}
-          {field.value !== '' && (
-            <Chip
-              label="Clear"
-              spokenLabel={`Clear the day to ${verb}`}
-              onPress={() => setDay('')}
-            />
-          )}
-        </ChipRow>
+        {(offered.length > 0 || value !== '') && (
+          <ChipRow>
+            {offered.map(([words, days]) => (
+              <Chip
+                key={days}
+                label={words}
+                spokenLabel={`${words}, to ${verb}`}
+                onPress={() => setDay(addDays(today, days))}
+              />
+            ))}
+            {value !== '' && (
+              <Chip
+                label="Clear"
+                spokenLabel={`Clear the day to ${verb}`}
+                onPress={() => setDay('')}
+              />
+            )}
+          </ChipRow>
+        )}
       </View>
     </Field>
   );

@@ -5,21 +5,29 @@ import { AlreadySaved, LINK_KEYBOARD, LinkCompletion } from '@/components/captur
 import { LoadingLine } from '@/components/ui/LoadingLine';
 import { openWish } from '@/services/navigation';
 import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/Field';
-import { readLink } from '@/domain/links';
+import { isSameLink, readLink } from '@/domain/links';
+import type { FetchedMetadata } from '@/domain/types';
 import { useLinkLoader } from '@/hooks/useLinkLoader';
 import type { Editor } from '@/hooks/useWishForm';
-import { METADATA_MESSAGES } from '@/services/metadata/errors';
-import { applyDetails, editFields } from '@/stores/edit';
+import { applyDetails, dropOtherPage, editFields, fieldsOf } from '@/stores/edit';
 import { showMessage } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';
-import { TextField } from './TextField';
+import { DraftField } from './DraftField';
+import { LoadFailure } from './EditorNotices';
 import { useFieldValue } from './useFieldValue';
 
-function describeFilled(fields: string[]): string {
-  return fields.length > 0
-    ? `Filled in: ${fields.join(', ').replace('color', 'colour')}`
-    : 'What you typed is never replaced. Clear a field to load it.';
+const listOf = (fields: string[]): string => fields.join(', ').replace('color', 'colour');
+
+/** Fills what is empty, and says so. Where the page differs from the rest, one tap takes that too. */
+function takeDetails(id: string, details: FetchedMetadata): void {
+  const { filled, kept } = applyDetails(id, details);
+  const done = filled.length > 0 ? `Filled in: ${listOf(filled)}` : 'No empty field to fill';
+  if (kept.length === 0) return showMessage(done);
+  const { url } = fieldsOf(id);
+  showMessage(`${done}. The page has another ${listOf(kept)}.`, {
+    label: 'Replace',
+    onPress: () => isSameLink(url, fieldsOf(id).url) && applyDetails(id, details, true),
+  });
 }
 
 export function LinkField({ editor }: { editor: Editor }): ReactElement {
@@ -37,13 +45,14 @@ export function LinkField({ editor }: { editor: Editor }): ReactElement {
     if (!outcome) return;
     // This outcome replaces the one that the editor may have opened with.
     router.setParams({ failure: undefined });
-    if (outcome.details) showMessage(describeFilled(applyDetails(editor.id, outcome.details)));
-    else setFailure(METADATA_MESSAGES[outcome.failure]);
+    if (outcome.details) return takeDetails(editor.id, outcome.details);
+    dropOtherPage(editor.id);
+    setFailure(outcome.failure);
   };
 
   return (
     <View style={styles.field}>
-      <TextField
+      <DraftField
         {...LINK_KEYBOARD}
         editor={editor}
         name="url"
@@ -56,7 +65,7 @@ export function LinkField({ editor }: { editor: Editor }): ReactElement {
       />
       <LinkCompletion text={text} onAccept={(url) => editFields(editor.id, { url })} />
       {text !== firstText && <AlreadySaved text={text} ownId={editor.id} onOpen={openWish} />}
-      <ErrorText>{failure}</ErrorText>
+      {failure !== undefined && <LoadFailure editor={editor} failure={failure} />}
       {loader.shop !== null && <LoadingLine shop={loader.shop} onCancel={loader.cancel} />}
       {loader.shop === null && text.trim() !== '' && (
         <Button kind="outlined" label="Load details" onPress={load} />

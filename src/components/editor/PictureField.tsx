@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { hasPicture, pictureAfter } from '@/domain/drafts';
 import { useWish } from '@/hooks/useLibrary';
-import { useDraft, usePhotoComing } from '@/hooks/useDraft';
+import { useDraft, usePageOf, usePhotoComing } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
 import { centered, colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { PictureSheet } from './PictureSheet';
@@ -24,7 +24,7 @@ export function PictureField({ editor }: { editor: Editor }): ReactElement {
     wish
   );
   const { imagePath } = picture;
-  const fromWebsite = useDraft(id, (draft) => draft.imageFromWebsite);
+  const fromWebsite = usePageOf(id, (draft) => draft.imageFromWebsite);
   const coming = usePhotoComing(id) || picture.pendingImageUrl !== null;
   const [open, setOpen] = useState(false);
   const has = coming || hasPicture(picture);

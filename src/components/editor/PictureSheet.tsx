@@ -5,12 +5,21 @@ import { Refusal } from '@/components/ui/Refusal';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { readLink } from '@/domain/links';
+import type { FetchedMetadata } from '@/domain/types';
 import { useCameraAllowed } from '@/hooks/useCameraAllowed';
 import { useLinkLoader } from '@/hooks/useLinkLoader';
 import type { Editor } from '@/hooks/useWishForm';
 import type { PhotoSource } from '@/services/images/picker';
 import { METADATA_MESSAGES } from '@/services/metadata/errors';
-import { addPhoto, findDraft, removePicture, takeWebsitePicture } from '@/stores/edit';
+import type { PageOptions } from '@/services/metadata/source';
+import {
+  addPhoto,
+  findDraft,
+  removePicture,
+  takeOtherPicture,
+  takeWebsitePicture,
+} from '@/stores/edit';
+import { OtherPictures } from './OtherPictures';
 
 const REFUSALS: Record<PhotoSource, string> = {
   camera:
@@ -18,6 +27,8 @@ const REFUSALS: Record<PhotoSource, string> = {
   library:
     "This app isn't allowed to open your photos. Allow it in settings, or take a photo instead.",
 };
+
+const OTHER_PICTURES = 'Other pictures on the page';
 
 interface Props {
   editor: Editor;
@@ -28,8 +39,10 @@ interface Props {
 export function PictureSheet({ editor: { id, form }, removable, onClose }: Props): ReactElement {
   const [refused, setRefused] = useState<PhotoSource>();
   const [problem, setProblem] = useState<string>();
+  const [others, setOthers] = useState<readonly string[]>();
   useCameraAllowed(() => setRefused(undefined));
   const loader = useLinkLoader();
+  const link = readLink(form.getValues('url'));
 
   const pick = async (source: PhotoSource): Promise<void> => {
     if ((await addPhoto(id, source)) === 'refused') setRefused(source);
@@ -41,16 +54,26 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
     onClose();
   };
 
+  /** Null once it has said why there are none, or was cancelled. */
+  const loadDetails = async (options?: PageOptions): Promise<FetchedMetadata | null> => {
+    setProblem(link.ok ? undefined : "Add the shop's link to this wish first.");
+    const outcome = link.ok ? await loader.load(link.url, options) : null;
+    if (outcome?.failure) setProblem(METADATA_MESSAGES[outcome.failure]);
+    return outcome?.details ?? null;
+  };
+
   const takeFromWebsite = async (): Promise<void> => {
-    setProblem(undefined);
     const known = findDraft(id)?.websiteImageUrl;
     if (known) return take(known);
-    const link = readLink(form.getValues('url'));
-    if (!link.ok) return setProblem("Add the shop's link to this wish first.");
-    const outcome = await loader.load(link.url);
-    if (outcome?.details?.imageUrl) take(outcome.details.imageUrl);
-    else if (outcome?.failure) setProblem(METADATA_MESSAGES[outcome.failure]);
-    else if (outcome) setProblem('That page offers no picture.');
+    const details = await loadDetails();
+    if (details?.imageUrl) take(details.imageUrl);
+    else if (details) setProblem('That page offers no picture.');
+  };
+
+  const showOthers = async (): Promise<void> => {
+    const details = await loadDetails({ otherImages: true });
+    if (details?.otherImages.length) setOthers(details.otherImages);
+    else if (details) setProblem('That page has no other pictures of it.');
   };
 
   const remove = (): void => {
@@ -58,6 +81,17 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
     onClose();
   };
 
+  if (others) {
+    const choose = (imagePath: string): void => {
+      takeOtherPicture(id, imagePath);
+      onClose();
+    };
+    return (
+      <Sheet title={OTHER_PICTURES} onClose={onClose}>
+        <OtherPictures urls={others} onChoose={choose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title="Picture" onClose={onClose}>
       {refused && <Refusal text={REFUSALS[refused]} />}
@@ -65,6 +99,7 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
         <Row icon="camera-outline" label="Take photo" onPress={() => pick('camera')} />
         <Row icon="images-outline" label="Choose photo" onPress={() => pick('library')} />
         <Row icon="globe-outline" label="Use website image" onPress={takeFromWebsite} />
+        {link.ok && <Row icon="grid-outline" label={OTHER_PICTURES} onPress={showOthers} />}
         {removable && <Row danger icon="trash-outline" label="Remove" onPress={remove} />}
       </RowGroup>
       <ErrorText>{problem}</ErrorText>

@@ -1,104 +1,114 @@
-import { useState, type ReactElement } from 'react';
-import { Chip } from '@/components/ui/Chip';
-import { CurrencySheet } from '@/components/ui/CurrencySheet';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { WebsiteMark } from '@/components/ui/Field';
-import { SelectBox } from '@/components/ui/SelectBox';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { amountIn, totalOf } from '@/domain/draftFields';
 import { formatMoney } from '@/domain/money';
-import { readTypedAmount } from '@/domain/typedAmount';
-import { useDraft } from '@/hooks/useDraft';
+import { readQuantity } from '@/domain/quantity';
+import { useDraft, usePageOf } from '@/hooks/useDraft';
+import { useWish } from '@/hooks/useLibrary';
 import type { Editor } from '@/hooks/useWishForm';
-import { amountOf } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
-import { ownCurrencies } from '@/stores/preferences/ownCurrencies';
-import { editFields, takePagePrice } from '@/stores/edit';
+import { editFields, savedFieldsOf, takePagePrice } from '@/stores/edit';
+import { spacing } from '@/theme';
+import { MoneyField } from './MoneyField';
 import { Offers } from './Offers';
-import { TextField } from './TextField';
+import { QuantityField } from './QuantityField';
 import { useFieldValue } from './useFieldValue';
 
 const MOST_OFFERED = 3;
 
 export function PriceField({ editor }: { editor: Editor }): ReactElement {
+  const { id } = editor;
+  const locale = deviceLocale();
+  const price = useFieldValue(editor, 'price');
   const currency = useFieldValue(editor, 'currency');
-  const currencyLoaded = useDraft(editor.id, (draft) => 'currency' in draft.loaded);
-  const [choosing, setChoosing] = useState(false);
+  const quantity = useFieldValue(editor, 'quantity');
+  const priceLoaded = usePageOf(id, ({ loaded }) => 'price' in loaded);
+  const currencyLoaded = usePageOf(id, ({ loaded }) => loaded.currency === currency);
+  const soldOut = usePageOf(id, ({ soldOutOn }) => Boolean(soldOutOn));
+  const overtaken = useDraft(id, ({ givenIn }) => (givenIn.price ?? currency) !== currency);
+  const count = readQuantity(quantity) ?? 1;
+  const total = count > 1 ? totalOf({ price, currency, quantity }, locale) : null;
+  const amount = amountIn(currency, price, locale);
 
-  const choose = (code: string): boolean => editFields(editor.id, { currency: code });
-  const followTypedCurrency = (text: string): void => {
-    const typed = readTypedAmount(text, deviceLocale());
-    if (typed.ok && typed.currency !== null && typed.currency !== currency) choose(typed.currency);
-  };
+  // One mark speaks for both, unless only one of them is the page's.
+  let aside: ReactElement | undefined;
+  if (currencyLoaded && !priceLoaded) aside = <WebsiteMark />;
+  if (priceLoaded && !currencyLoaded) {
+    aside = (
+      <Text variant="caption" quiet>
+        your currency
+      </Text>
+    );
+  }
 
   return (
-    <>
-      <TextField
+    <View style={styles.field}>
+      <MoneyField
         editor={editor}
         name="price"
         label="Price"
-        inputMode="decimal"
         next="whyIWantIt"
-        onChangeText={followTypedCurrency}
-        aside={currencyLoaded ? <WebsiteMark /> : <Text variant="small">Currency</Text>}
-        beside={<SelectBox label="Currency" value={currency} onPress={() => setChoosing(true)} />}
+        aside={aside}
+        neighbour={<QuantityField editor={editor} />}
       />
-      <WhichCurrency editor={editor} onChoose={choose} onOther={() => setChoosing(true)} />
-      <OtherPrices editor={editor} />
-      {choosing && (
-        <CurrencySheet
-          title="Currency"
-          value={currency}
-          onChoose={choose}
-          onClose={() => setChoosing(false)}
-        />
+      {overtaken && amount === null && <SavedPrice id={id} />}
+      {total && (
+        <Text variant="small" aria-live="polite">
+          {`${formatMoney(total.amount, currency, locale)} for ${count}`}
+        </Text>
       )}
-    </>
+      {soldOut && <Notice text="The page says that this is sold out." />}
+      <OtherPrices id={id} amount={amount} currency={currency} />
+    </View>
   );
 }
 
-interface WhichProps {
-  editor: Editor;
-  onChoose: (code: string) => void;
-  onOther: () => void;
-}
-
-/** Asks about a sign, such as $ in a EUR wish, that several other currencies share. */
-function WhichCurrency({ editor, onChoose, onOther }: WhichProps): ReactElement | null {
-  const currency = useFieldValue(editor, 'currency');
-  const typed = readTypedAmount(useFieldValue(editor, 'price'), deviceLocale());
-  const meant = typed.ok ? typed.currencies : [];
-  if (meant.length === 0 || meant.includes(currency)) return null;
-  const likeliest = new Set([...ownCurrencies().filter((code) => meant.includes(code)), ...meant]);
+/** The way out of a draft whose price a check has overtaken in another currency. */
+function SavedPrice({ id }: { id: string }): ReactElement | null {
+  const wish = useWish(id);
+  if (!wish || wish.price === null) return null;
+  const { price, currency } = savedFieldsOf(id);
   return (
-    <Offers caption="Which currency is that?">
-      {[...likeliest].slice(0, MOST_OFFERED).map((code) => (
-        <Chip key={code} label={code} onPress={() => onChoose(code)} />
-      ))}
-      {meant.length > MOST_OFFERED && <Chip label="Other" onPress={onOther} />}
-    </Offers>
+    <ChipRow>
+      <Chip
+        label={`Keep the saved ${formatMoney(wish.price, currency, deviceLocale())}`}
+        onPress={() => editFields(id, { price, currency })}
+      />
+    </ChipRow>
   );
 }
 
-function OtherPrices({ editor }: { editor: Editor }): ReactElement | null {
-  const locale = deviceLocale();
-  const own = useFieldValue(editor, 'currency');
-  const shown = amountOf(useFieldValue(editor, 'price'), locale);
-  const others = useDraft(editor.id, (draft) => draft.pagePrices)?.filter(
-    ({ price, currency }) => price !== shown || (currency ?? own) !== own
+interface OthersProps {
+  id: string;
+  /** What stands in the field. */
+  amount: number | null;
+  currency: string;
+}
+
+function OtherPrices({ id, amount, currency: own }: OthersProps): ReactElement | null {
+  const others = usePageOf(id, (draft) => draft.pagePrices)?.filter(
+    ({ price, currency }) => price !== amount || (currency ?? own) !== own
   );
   if (!others?.length) return null;
   return (
     <Offers caption="Also on the page">
       {others.slice(0, MOST_OFFERED).map((other) => {
-        const label = formatMoney(other.price, other.currency ?? own, locale);
+        const label = formatMoney(other.price, other.currency ?? own, deviceLocale());
         return (
           <Chip
             key={`${other.price} ${other.currency}`}
             label={label}
             spokenLabel={`Use ${label}`}
-            onPress={() => takePagePrice(editor.id, other)}
+            onPress={() => takePagePrice(id, other)}
           />
         );
       })}
     </Offers>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -14,8 +14,7 @@ import type { Editor } from '@/hooks/useWishForm';
 import { beginWish, editFields, saveEdit } from '@/stores/edit';
 import { findList } from '@/stores/library/libraryStore';
 import { saveFailureText, showMessage } from '@/stores/screen/messageStore';
-import { row, sizes, spacing } from '@/theme';
-import { PlanLine } from './PlanLine';
+import { row, spacing } from '@/theme';
 
 /** Where Save leads. */
 type Next = 'detail' | 'another';
@@ -61,24 +60,16 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
   return (
     <FootBar>
       <ErrorText>{failure}</ErrorText>
-      {isNew && <PlanLine editor={editor} style={styles.above} />}
       <View style={styles.line}>
-        {isNew ? (
+        {isNew && (
           <Button
             kind="outlined"
             label="Save and add another"
             onPress={() => save('another')}
             style={styles.another}
           />
-        ) : (
-          <PlanLine editor={editor} style={styles.beside} />
         )}
-        <Button
-          label="Save"
-          busy={saving}
-          onPress={() => save('detail')}
-          style={isNew ? styles.wideSave : styles.save}
-        />
+        <Button label="Save" busy={saving} onPress={() => save('detail')} style={styles.save} />
       </View>
       {awaitingList && (
         <ListPicker
@@ -97,15 +88,6 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
 
 const styles = StyleSheet.create({
   line: { ...row, gap: spacing.sm },
-  above: {
-    ...row,
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
-  beside: { flex: 1 },
   another: { flexShrink: 1 },
-  save: { minWidth: sizes.editorPicture + spacing.lg },
-  wideSave: { flexGrow: 1 },
+  save: { flexGrow: 1 },
 });

@@ -5,34 +5,27 @@ import { LIMITS } from '@/domain/limits';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { Editor } from '@/hooks/useWishForm';
 import { spacing } from '@/theme';
-import { AmountField } from './AmountField';
 import { ListField, PriorityField, StatusField } from './ChoiceFields';
+import { ComfortField } from './ComfortField';
 import { DateField } from './DateField';
 import { LinkField } from './LinkField';
+import { NameField } from './NameField';
 import { PictureField } from './PictureField';
 import { PriceField } from './PriceField';
+import { ScoreLine } from './ScoreLine';
 import { SuggestingField } from './SuggestingField';
-import { TextField } from './TextField';
+import { DraftField } from './DraftField';
 
 /** Every field, in the order that people think of them. Save moves to the first error in it. */
 export function Sections({ editor }: { editor: Editor }): ReactElement {
-  const { name, url } = editor.form.getValues();
+  const url = editor.form.getValues('url');
   // A tap is answered with the top of the form, and the rest follows. A loaded link shows it all.
   const whole = useAfterPaint() || (editor.isNew && url !== '');
   return (
     <>
       <Section>
         <PictureField editor={editor} />
-        <TextField
-          editor={editor}
-          wraps
-          name="name"
-          label="Name"
-          placeholder="What do you wish for?"
-          limit={LIMITS.name}
-          autoFocus={!name && !url}
-          next="price"
-        />
+        <NameField editor={editor} />
         <PriceField editor={editor} />
       </Section>
       {whole && <LaterSections editor={editor} />}
@@ -46,31 +39,26 @@ function LaterSections({ editor }: { editor: Editor }): ReactElement {
       <Section>
         <ListField editor={editor} />
         <PriorityField editor={editor} />
-        <StatusField editor={editor} />
       </Section>
-      <Section title="Your plan">
-        <TextField
+      <Section title="Your plan" aside={<ScoreLine editor={editor} />}>
+        <DraftField
           multiline
           editor={editor}
           name="whyIWantIt"
           label="Why I want it"
           limit={LIMITS.note}
         />
-        <AmountField
-          editor={editor}
-          name="priceComfort"
-          label="Price comfort"
-          placeholder="What feels right to pay"
-          next="url"
-        />
-        <DateField editor={editor} name="decisionDate" label="Decision date" />
+        <ComfortField editor={editor} />
+        <DateField editor={editor} name="decisionDate" />
+        <DateField editor={editor} name="targetDate" />
+        <StatusField editor={editor} />
       </Section>
       <Section title="Details">
         <LinkField editor={editor} />
         <SuggestingField editor={editor} name="brand" label="Brand" next="size" />
         <View style={styles.pair}>
           <View style={styles.half}>
-            <TextField
+            <DraftField
               editor={editor}
               name="size"
               label="Size"
@@ -79,7 +67,7 @@ function LaterSections({ editor }: { editor: Editor }): ReactElement {
             />
           </View>
           <View style={styles.half}>
-            <TextField
+            <DraftField
               editor={editor}
               name="color"
               label="Colour"
@@ -89,20 +77,29 @@ function LaterSections({ editor }: { editor: Editor }): ReactElement {
           </View>
         </View>
         <SuggestingField editor={editor} name="category" label="Category" next="notes" />
-        <DateField editor={editor} name="targetDate" label="Target date" />
-        <TextField multiline editor={editor} name="notes" label="Notes" limit={LIMITS.note} />
+        <DraftField multiline editor={editor} name="notes" label="Notes" limit={LIMITS.note} />
       </Section>
     </>
   );
 }
 
-function Section({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+interface SectionProps {
+  title?: string;
+  /** At the far end of the title's line. */
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+function Section({ title, aside, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
       {title !== undefined && (
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {aside}
+        </View>
       )}
       {children}
     </View>
@@ -111,6 +108,12 @@ function Section({ title, children }: { title?: string; children: ReactNode }): 
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, marginBottom: spacing.md },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
   pair: { flexDirection: 'row', gap: spacing.md },
   half: { flex: 1 },
 });

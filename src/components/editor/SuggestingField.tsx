@@ -3,29 +3,29 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { LIMITS } from '@/domain/limits';
 import { suggest, valuesInUse } from '@/domain/suggestions';
-import { useDraft } from '@/hooks/useDraft';
+import { usePageOf } from '@/hooks/useDraft';
 import { editFields } from '@/stores/edit';
 import { allWishes } from '@/stores/library/libraryStore';
 import { spacing } from '@/theme';
-import { TextField, type TextFieldProps } from './TextField';
+import { DraftField, type DraftFieldProps } from './DraftField';
 import { useFieldValue } from './useFieldValue';
 
 const MOST_SUGGESTIONS = 6;
 
 /** A text field that offers what the user has put in it before, after the shop's category. */
 export function SuggestingField(
-  props: TextFieldProps & { name: 'brand' | 'category' }
+  props: DraftFieldProps & { name: 'brand' | 'category' }
 ): ReactElement {
   const { editor, name } = props;
   const typed = useFieldValue(editor, name);
   const known = useMemo(() => valuesInUse(allWishes(), name), [name]);
-  const shops = useDraft(editor.id, (draft) =>
+  const shops = usePageOf(editor.id, (draft) =>
     name === 'category' ? draft.suggestedCategory : null
   );
   const offered = suggest(shops ? [...new Set([shops, ...known])] : known, typed, MOST_SUGGESTIONS);
   return (
     <View style={styles.field}>
-      <TextField limit={LIMITS.detail} autoCapitalize="words" {...props} />
+      <DraftField limit={LIMITS.detail} autoCapitalize="words" {...props} />
       {offered.length > 0 && (
         <ScrollView
           horizontal

@@ -11,11 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { useCloseWithWish } from '@/hooks/useCloseWithWish';
 import { useWishesReady } from '@/hooks/useLibrary';
 import { useWishForm, type Editor } from '@/hooks/useWishForm';
-import { METADATA_MESSAGES } from '@/services/metadata/errors';
 import { isId } from '@/services/storage/ids';
 import { findDraft } from '@/stores/edit';
 import { findWish } from '@/stores/library/libraryStore';
 import { column, sizes, spacing } from '@/theme';
+import { ListGone, LoadFailure } from './EditorNotices';
 import { LeaveGuard } from './LeaveGuard';
 import { SaveBar } from './SaveBar';
 import { Sections } from './Sections';
@@ -54,7 +54,6 @@ const EditorPage = memo(function EditorPage({
   failure?: string;
 }): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const message = Object.entries(METADATA_MESSAGES).find(([reason]) => reason === failure)?.[1];
   return (
     <Screen>
       <TopBar>
@@ -68,7 +67,8 @@ const EditorPage = memo(function EditorPage({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.form}
       >
-        {message !== undefined && <Notice text={message} />}
+        {failure !== undefined && <LoadFailure editor={editor} failure={failure} />}
+        <ListGone editor={editor} />
         {editor.resumed && <Notice tone="blue" text="Your unsaved changes are back." />}
         <Sections editor={editor} />
       </KeyboardAwareScrollView>

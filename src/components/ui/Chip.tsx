@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { centered, colors, outline, radius, sizes, spacing } from '@/theme';
+import { centered, colors, outline, radius, spacing } from '@/theme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -17,18 +17,22 @@ interface Props {
 export function Chip(props: Props): ReactElement {
   const { label, onPress, role = 'button', chosen, spokenLabel = label, style } = props;
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
+      repeats
       role={role}
       aria-checked={chosen}
       aria-label={spokenLabel}
       onPress={onPress}
       style={[styles.chip, role === 'button' && styles.offer, chosen && styles.chosen, style]}
     >
-      <Text variant="small" numberOfLines={1} style={chosen && styles.chosenText}>
+      <Text
+        variant="small"
+        numberOfLines={role === 'button' ? 2 : 1}
+        style={chosen && styles.chosenText}
+      >
         {label}
       </Text>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
@@ -50,8 +54,6 @@ const styles = StyleSheet.create({
   chip: {
     ...outline,
     ...centered,
-    minHeight: sizes.touch,
-    minWidth: sizes.touch,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,

@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 
 interface Props<Value> {
   label: string;
+  /** For where the values say what they are. Screen readers still hear it. */
+  hideLabel?: boolean;
   values: readonly Value[];
   names: Record<Value & PropertyKey, string>;
   value: Value;
@@ -15,28 +17,27 @@ interface Props<Value> {
 
 /** One of a few values, in one row. Only text too large for that row wraps, so none is cut. */
 export function Choices<Value extends string | number>(props: Props<Value>): ReactElement {
-  const { label, values, names, value, onChange } = props;
-  return (
-    <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.track}>
-        {values.map((one) => (
-          <Touchable
-            key={one}
-            repeats
-            role="radio"
-            aria-label={names[one]}
-            aria-checked={one === value}
-            onPress={() => onChange(one)}
-            style={[styles.choice, one === value && styles.chosen]}
-          >
-            <Text variant="small" style={one === value && styles.chosenText}>
-              {names[one]}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
-    </Field>
+  const { label, hideLabel, values, names, value, onChange } = props;
+  const track = (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {values.map((one) => (
+        <Touchable
+          key={one}
+          repeats
+          role="radio"
+          aria-label={names[one]}
+          aria-checked={one === value}
+          onPress={() => onChange(one)}
+          style={[styles.choice, one === value && styles.chosen]}
+        >
+          <Text variant="small" style={one === value && styles.chosenText}>
+            {names[one]}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
   );
+  return hideLabel ? track : <Field label={label}>{track}</Field>;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSpoken } from '@/hooks/useSpoken';
-import { row, spacing, tones } from '@/theme';
-import { Badge } from './Badge';
+import { spacing, tones } from '@/theme';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -10,12 +9,14 @@ export interface FieldProps {
   fromWebsite?: boolean;
   /** At the far end of the label's line, such as a counter. */
   aside?: ReactNode;
+  /** What the field does, under its label. */
+  hint?: string;
   error?: string;
 }
 
 /** A control with its label above and its error below. */
 export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
-  const { label, fromWebsite, aside, error, children } = props;
+  const { label, fromWebsite, aside, hint, error, children } = props;
   const name = <Text variant="small">{label}</Text>;
   return (
     <View style={styles.field}>
@@ -28,6 +29,11 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
       ) : (
         name
       )}
+      {hint !== undefined && (
+        <Text variant="caption" quiet>
+          {hint}
+        </Text>
+      )}
       {children}
       <ErrorText>{error}</ErrorText>
     </View>
@@ -35,7 +41,11 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
 }
 
 export function WebsiteMark(): ReactElement {
-  return <Badge tone="blue" label="from website" />;
+  return (
+    <Text variant="caption" quiet>
+      from website
+    </Text>
+  );
 }
 
 export function ErrorText({ children }: { children?: string | null }): ReactElement | null {
@@ -50,7 +60,12 @@ export function ErrorText({ children }: { children?: string | null }): ReactElem
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  labelLine: { ...row, flexWrap: 'wrap', columnGap: spacing.sm },
+  labelLine: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
   aside: { marginStart: 'auto' },
   error: { color: tones.red.text },
 });

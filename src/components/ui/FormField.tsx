@@ -22,30 +22,38 @@ interface Props<Form extends FieldValues, Read> extends FormFieldProps {
 
 /** A form's text field, with its label and error. A given `onChangeText` must set the value. */
 export function FormField<Form extends FieldValues, Read>(props: Props<Form, Read>): ReactElement {
-  const { control, name, limit, beside, below, aside, fromWebsite, ...box } = props;
+  const { control, name, limit, beside, below, aside, fromWebsite, hint, ...box } = props;
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const input = (
+    <TextBox
+      ref={ref}
+      value={value}
+      invalid={error !== undefined}
+      autoComplete="off"
+      onChangeText={onChange}
+      style={beside ? styles.box : undefined}
+      {...box}
+    />
+  );
   return (
     <Field
       label={box.label}
       fromWebsite={fromWebsite}
+      hint={hint}
       error={error?.message}
       aside={limit === undefined ? aside : <Counter text={value} limit={limit} />}
     >
-      <View style={styles.line}>
-        <TextBox
-          ref={ref}
-          value={value}
-          invalid={error !== undefined}
-          autoComplete="off"
-          onChangeText={onChange}
-          style={styles.box}
-          {...box}
-        />
-        {beside}
-      </View>
+      {beside ? (
+        <View style={styles.line}>
+          {input}
+          {beside}
+        </View>
+      ) : (
+        input
+      )}
       {below?.(value)}
     </Field>
   );

@@ -1,4 +1,6 @@
+import type { Share } from './shares.types';
+
 /** Other apps cannot share to a web page. */
-export function takeSharedText(): string | null {
+export function takeShare(): Share | null {
   return null;
 }

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { isAxiosError } from 'axios';
 import { isWebLink } from '@/domain/links';
 import { readUpTo } from './readUpTo';
 import { send } from './transport';
@@ -10,6 +10,9 @@ export interface LoadOptions extends LoadLimits {
   signal?: AbortSignal;
 }
 
+/** The reply had begun, and its connection broke before the end. */
+class BrokenOffError extends Error {}
+
 const FINAL_URL = 'x-final-url';
 
 /**
@@ -19,7 +22,9 @@ const FINAL_URL = 'x-final-url';
 async function boundedFetch(_input: unknown, init?: RequestInit): Promise<Response> {
   const { load } = init as { load: TransportRequest };
   const { status, url, contentType, body } = await send(load);
-  const bytes = await readUpTo(status < 300 ? body : null, load.maxBytes + 1);
+  const bytes = await readUpTo(status < 300 ? body : null, load.maxBytes + 1).catch((cause) => {
+    throw new BrokenOffError('The reply broke off', { cause });
+  });
   const headers = { [FINAL_URL]: url, 'content-type': contentType ?? '' };
   return new Response(bytes.buffer, { status, headers });
 }
@@ -30,6 +35,13 @@ const client = axios.create({
   responseType: 'arraybuffer',
   env: { fetch: boundedFetch },
 });
+
+/** How a load failed: by the server's own answer, in the middle of a reply, or with none at all. */
+export function failureOf(error: unknown): 'refused' | 'brokenOff' | 'unanswered' {
+  if (!isAxiosError(error)) return 'unanswered';
+  if (error.cause instanceof BrokenOffError) return 'brokenOff';
+  return error.response ? 'refused' : 'unanswered';
+}
 
 /** One GET with no cookies. Rejects on an HTTP error, at the deadline, and on Cancel. */
 export async function loadBytes(url: string, options: LoadOptions): Promise<LoadedBytes> {

@@ -1,5 +1,8 @@
 import { isWebLink, NOT_A_WEB_LINK } from '@/domain/links';
-import { loadBytes } from '@/services/http/loadBytes';
+import { isOffline, watchOffline } from '@/services/device/network';
+import { failureOf, loadBytes } from '@/services/http/loadBytes';
+import type { LoadedBytes } from '@/services/http/types';
+import { watchOnScreen } from '@/services/timeSlices';
 import { imageFiles } from './files';
 import { PictureTooLargeError, statedSize } from './size';
 import { storePicture } from './store';
@@ -12,10 +15,35 @@ const REQUEST = {
   accept: 'image/webp,image/jpeg,image/png,image/gif;q=0.8,*/*;q=0.1',
 };
 
+export const PICTURES_AT_ONCE = 3;
+
+/** The app was suspended or the connection lost, so the shop has neither refused nor failed. */
+export class CutShortError extends Error {}
+
+async function loadPicture(url: string, signal: AbortSignal): Promise<LoadedBytes> {
+  let interrupted = false;
+  const stops = [
+    watchOnScreen((onScreen) => (interrupted ||= !onScreen)),
+    watchOffline((offline) => (interrupted ||= offline)),
+  ];
+  try {
+    return await loadBytes(url, { ...REQUEST, signal });
+  } catch (cause) {
+    const failure = failureOf(cause);
+    const cutShort =
+      failure === 'unanswered' ? interrupted || (await isOffline()) : failure === 'brokenOff';
+    throw cutShort && !signal.aborted
+      ? new CutShortError('The download was cut short', { cause })
+      : cause;
+  } finally {
+    stops.forEach((stop) => stop());
+  }
+}
+
 /** Stores the picture at a web address and returns its file name. */
 export async function downloadPicture(url: string, signal: AbortSignal): Promise<string> {
   if (!isWebLink(url)) throw new Error(NOT_A_WEB_LINK);
-  const { bytes, truncated } = await loadBytes(url, { ...REQUEST, signal });
+  const { bytes, truncated } = await loadPicture(url, signal);
   if (truncated) throw new PictureTooLargeError('That picture is larger than 10 MB.');
   // A file from a stranger is decoded only if its size can be checked first. That rules out SVG.
   if (!statedSize(bytes)) throw new Error('The file is not a picture');

@@ -1,4 +1,7 @@
+import { dayOf } from '@/domain/dates';
+import { amountIn, isLoadedFrom, shownFields } from '@/domain/draftFields';
 import {
+  differences,
   fillFromWebsite,
   hasPicture,
   pictureAfter,
@@ -12,55 +15,103 @@ import { deviceLocale } from '@/services/device/locale';
 import { allWishes, findWish } from '../library/libraryStore';
 import { useSettingsStore } from '../preferences/settingsStore';
 import { putDraft } from './draftStorage';
-import { findDraft } from './draftStore';
+import { findDraft, useDraftStore } from './draftStore';
 import { draftWith, fieldsOf, savedFieldsOf } from './fields';
 
-/** What stood in the fields that are still marked "from website", before a page filled them. */
-function beforeLoading({ id, loaded }: Draft): Partial<WishForm> {
-  const { currency, ...others } = loaded;
-  const emptied = Object.fromEntries(Object.keys(others).map((field) => [field, '']));
+/** The draft without what an earlier link's page gave it, and the user has left as it was. */
+function withoutOtherPage(draft: Draft): Draft {
+  if (isLoadedFrom(draft, fieldsOf(draft.id).url)) return draft;
+  const { currency, ...others } = draft.loaded;
+  const cleared: Partial<WishForm> = Object.fromEntries(
+    Object.keys(others).map((field) => [field, ''])
+  );
   // A price that the user has typed was typed in the loaded currency.
-  if (currency === undefined || loaded.price === undefined) return emptied;
-  const first = savedFieldsOf(id).currency || useSettingsStore.getState().defaultCurrency;
-  return { ...emptied, currency: first };
+  if (currency !== undefined && others.price !== undefined) {
+    cleared.currency =
+      savedFieldsOf(draft.id).currency || useSettingsStore.getState().defaultCurrency;
+  }
+  return {
+    ...draftWith(draft, cleared),
+    ...(draft.imageFromWebsite && { imagePath: undefined, pendingImageUrl: null }),
+    imageFromWebsite: false,
+    pictureRemoved: false,
+    loaded: {},
+    loadedFrom: null,
+    soldOutOn: undefined,
+    pagePrices: [],
+    suggestedCategory: null,
+  };
 }
 
-function websitePicture(draft: Draft, imageUrl: string | null): Partial<Draft> {
-  const own = draft.imageFromWebsite
-    ? { imagePath: undefined, pendingImageUrl: null, imageFromWebsite: false }
-    : {};
-  const wish = findWish(draft.id);
-  const taken = imageUrl !== null && !hasPicture(pictureAfter({ ...draft, ...own }, wish));
-  return { ...own, ...(taken && { pendingImageUrl: imageUrl, imageFromWebsite: true }) };
+/** For a link that has failed to load: an earlier link's details are not its own. */
+export function dropOtherPage(id: string): void {
+  const draft = findDraft(id);
+  if (draft) void putDraft(withoutOtherPage(draft));
+}
+
+function wantsPicture(draft: Draft): boolean {
+  const coming = useDraftStore.getState().photos[draft.id] !== undefined;
+  return !coming && !draft.pictureRemoved && !hasPicture(pictureAfter(draft, findWish(draft.id)));
+}
+
+function soldOutAfter(draft: Draft, inStock: boolean | null): Draft['soldOutOn'] {
+  if (inStock === null) return draft.soldOutOn;
+  if (!inStock) return dayOf(new Date());
+  return findWish(draft.id)?.soldOutOn ? null : undefined;
+}
+
+type FieldName = keyof WishForm;
+
+export interface Applied {
+  filled: FieldName[];
+  /** The fields that hold something else than the page does. */
+  kept: FieldName[];
 }
 
 /**
- * Puts a page's details into the fields that are empty or still hold an earlier page's, and never
- * over what the user has typed. Returns the fields that it filled.
+ * Puts the details of the draft's link into the fields that are empty or still hold another link's.
+ * With `replace`, which only the user asks for, they go over whatever stands there.
  */
-export function applyDetails(id: string, details: FetchedMetadata): (keyof WishForm)[] {
-  const draft = findDraft(id);
-  if (!draft) return [];
+export function applyDetails(id: string, details: FetchedMetadata, replace = false): Applied {
+  const found = findDraft(id);
+  if (!found) return { filled: [], kept: [] };
   const { price, currency, otherPrices, category, imageUrl } = details;
-  const cleared = beforeLoading(draft);
+  const locale = deviceLocale();
+  const draft = withoutOtherPage(found);
+  const form = shownFields(draft, savedFieldsOf(id), locale);
   const categories = category === null ? [] : valuesInUse(allWishes(), 'category');
-  const loaded = fillFromWebsite(
-    { ...fieldsOf(id), ...cleared },
-    details,
-    deviceLocale(),
-    categories
-  );
-  const disagrees = price !== null && otherPrices.length > 0;
+  const filled = fillFromWebsite(replace ? {} : form, details, locale, categories);
+  const changed = draftWith(draft, filled);
+
+  const words = fillFromWebsite({}, { ...details, price: null }, locale, categories);
+  const kept = Object.keys(differences(words, { ...form, ...filled })) as FieldName[];
+  const priceKept =
+    price !== null &&
+    filled.price === undefined &&
+    ((currency ?? form.currency) !== form.currency ||
+      amountIn(form.currency, form.price, locale) !== price);
+  const disagrees = price !== null && (priceKept || otherPrices.length > 0);
+  const takesPicture = imageUrl !== null && (replace || wantsPicture(draft));
+
   void putDraft({
-    ...draftWith(draft, { ...cleared, ...loaded }),
-    ...websitePicture(draft, imageUrl),
+    ...changed,
+    ...(takesPicture && {
+      pendingImageUrl: imageUrl,
+      pendingImageTries: null,
+      imageFromWebsite: true,
+    }),
     source: 'link',
-    loaded,
+    loaded: { ...changed.loaded, ...filled },
+    loadedFrom: form.url,
+    soldOutOn: soldOutAfter(draft, details.inStock),
     websiteImageUrl: imageUrl,
     pagePrices: disagrees ? [{ price, currency }, ...otherPrices] : otherPrices,
-    suggestedCategory: loaded.category === undefined ? category : null,
+    suggestedCategory: filled.category === undefined ? category : null,
   });
-  return Object.keys(loaded) as (keyof WishForm)[];
+  return {
+    filled: Object.keys(filled) as FieldName[],
+    kept: priceKept ? [...kept, 'price'] : kept,
+  };
 }
 
 /** Takes another of the page's prices, which is from the website as the first was. */

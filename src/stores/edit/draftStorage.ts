@@ -1,4 +1,4 @@
-import { differences, emptyDraft, hasUnsavedWork, type Draft } from '@/domain/drafts';
+import { differences, emptyDraft, fieldsWhere, hasUnsavedWork, type Draft } from '@/domain/drafts';
 import { mergeBursts } from '@/services/mergeBursts';
 import { tables } from '@/services/storage/tables';
 import { isOnlyTab } from '@/services/storage/tabs';
@@ -68,13 +68,18 @@ export function dropDrafts(isDropped: (draft: Draft) => boolean): Promise<boolea
 function follow(own: Draft, stored: Draft | undefined, now: Draft | undefined): Draft | undefined {
   if (JSON.stringify(stored) === JSON.stringify(now)) return own === stored ? now : own;
   const unstored = differences(own.changes, stored?.changes ?? {});
-  if (now) return own === stored ? now : { ...now, changes: { ...now.changes, ...unstored } };
+  const withUnstored = (draft: Draft): Draft => ({
+    ...draft,
+    changes: { ...draft.changes, ...unstored },
+    givenIn: { ...draft.givenIn, ...fieldsWhere(own.givenIn, (_code, field) => field in unstored) },
+  });
+  if (now) return own === stored ? now : withUnstored(now);
 
   if (!useDraftStore.getState().open.includes(own.id)) return undefined;
   // Another tab has ended this edit. What it saved is in the wish; what it discarded stays here.
   const wish = findWish(own.id);
   const saved = wish && (own.isNew || wish.updatedAt >= own.updatedAt);
-  return saved ? { ...emptyDraft(own.id, false, own.updatedAt), changes: unstored } : own;
+  return saved ? withUnstored(emptyDraft(own.id, false, own.updatedAt)) : own;
 }
 
 /** Takes in the stored drafts: at the start, and whenever another browser tab has changed them. */

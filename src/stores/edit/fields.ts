@@ -1,4 +1,5 @@
-import { formOf, withFields, type Draft, type WishForm } from '@/domain/drafts';
+import { shownFields, withFields } from '@/domain/draftFields';
+import { formOf, type Draft, type WishForm } from '@/domain/drafts';
 import { LIMITS } from '@/domain/limits';
 import { memoizeWeakly } from '@/domain/memoize';
 import type { Wish } from '@/domain/types';
@@ -25,9 +26,11 @@ export function presetListId(...listIds: (string | undefined)[]): string {
 /** What the editor shows: the wish as it is now, with the draft's changes on top. */
 export function fieldsOf(id: string): WishForm {
   const saved = savedFieldsOf(id);
-  const fields = { ...saved, ...findDraft(id)?.changes };
+  const draft = findDraft(id);
+  const fields = draft ? shownFields(draft, saved, deviceLocale()) : { ...saved };
   fields.wishlistId = presetListId(fields.wishlistId, saved.wishlistId);
   fields.currency ||= useSettingsStore.getState().defaultCurrency;
+  fields.paidCurrency ||= fields.currency;
   return fields;
 }
 

@@ -1,8 +1,10 @@
-import { emptyDraft, hasUnsavedWork, pictureAfter, type Draft } from '@/domain/drafts';
+import { changesOnSave } from '@/domain/draftFields';
+import { emptyDraft, hasUnsavedWork, type Draft } from '@/domain/drafts';
 import type { Instant, Wish } from '@/domain/types';
 import { changedWish, newWish, type WishFields } from '@/domain/wishes';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
+import { offerUndo } from '../actions/undo';
 import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
 import { changeSetting, useSettingsStore } from '../preferences/settingsStore';
@@ -14,13 +16,16 @@ interface Start {
   listId?: string;
   url?: string;
   name?: string;
+  /** Offered, and not filled in. */
+  sharedName?: string | null;
 }
 
-function newDraft(id: string, { listId, url, name }: Start): Draft {
+function newDraft(id: string, { listId, url, name, sharedName = null }: Start): Draft {
   const { defaultCurrency: currency } = useSettingsStore.getState();
   return {
     ...emptyDraft(id, true, new Date().toISOString()),
     source: url ? 'link' : 'manual',
+    sharedName,
     changes: {
       wishlistId: presetListId(listId),
       currency,
@@ -54,30 +59,30 @@ export function openEdit(id: string): () => void {
   };
 }
 
-/** Only the fields that were touched are set, so a change made elsewhere meanwhile stays. */
 function wishFrom(draft: Draft, fields: WishFields, now: Instant): Wish {
-  const { id, source, changes } = draft;
+  const { id, source } = draft;
   const before = findWish(id);
-  const picture = pictureAfter(draft, before);
-  const { paid, ...others } = fields;
-  const given = { ...picture, ...('amountPaid' in changes && { paid }) };
-  if (!before) return newWish({ ...others, ...given, id, source }, now);
-  const touched = Object.entries(others).filter(([field]) => field in changes);
-  return changedWish(before, { ...Object.fromEntries(touched), ...given }, now);
+  const changes = changesOnSave(draft, fields, before);
+  return before
+    ? changedWish(before, changes, now)
+    : newWish({ ...fields, ...changes, id, source }, now);
 }
 
 async function save(id: string, fields: WishFields): Promise<Wish> {
   await useDraftStore.getState().photos[id];
-  const { batch, reverse } = await changeLibrary((_library, now) => {
+  const change = await changeLibrary((_library, now) => {
     const draft = findDraft(id);
     if (!draft) throw new StorageRefusal('This wish is no longer open for editing.');
     return { putWishes: [wishFrom(draft, fields, now)], pricesTyped: true };
   });
   // The wish is stored. A draft that cannot be removed now is seen to be spent at the next start.
   void dropDrafts((draft) => draft.id === id);
-  const wish = batch.putWishes[0] as Wish;
-  const isNew = reverse.removeWishes.length > 0;
-  if (isNew) changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
+  const wish = change.batch.putWishes[0] as Wish;
+  const [before] = change.reverse.putWishes;
+  if (!before) changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
+  // The message names the amount paid that has gone.
+  if (before?.paid && wish.status !== 'purchased')
+    await offerUndo(Promise.resolve(change), { describe: (what) => `Saved ${what}` });
   return wish;
 }
 

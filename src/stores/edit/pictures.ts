@@ -14,12 +14,13 @@ const OWN_PICTURE = { pendingImageUrl: null, imageFromWebsite: false } as const;
 /** The latest choice wins over a photo that is still being stored. */
 function choosePicture(id: string, picture: Partial<Draft>): void {
   noteWork('photos', id);
-  void changeDraft(id, picture);
+  void changeDraft(id, { pendingImageTries: null, pictureRemoved: false, ...picture });
 }
 
 export function removePicture(id: string): void {
   const wish = findWish(id);
-  choosePicture(id, { ...OWN_PICTURE, imagePath: wish && hasPicture(wish) ? null : undefined });
+  const imagePath = wish && hasPicture(wish) ? null : undefined;
+  choosePicture(id, { ...OWN_PICTURE, imagePath, pictureRemoved: true });
 }
 
 export function takeWebsitePicture(id: string, url: string): void {
@@ -30,6 +31,11 @@ export function takeWebsitePicture(id: string, url: string): void {
       ? { ...OWN_PICTURE, imagePath: undefined }
       : { pendingImageUrl: url, imageFromWebsite: true }
   );
+}
+
+/** `imagePath` is one of the page's pictures that is stored already. */
+export function takeOtherPicture(id: string, imagePath: string): void {
+  choosePicture(id, { imagePath, pendingImageUrl: null, imageFromWebsite: true });
 }
 
 /** Gives the draft its downloaded picture, or null for none. Tells whether it waited for that. */
@@ -45,7 +51,8 @@ export async function finishDraftDownload(
   return true;
 }
 
-function storePhoto(id: string, uri: string): Promise<void> {
+/** Shrinks and stores a temporary file in the background, and then makes it the draft's picture. */
+export function storePhoto(id: string, uri: string): Promise<void> {
   const isLatest = (): boolean => useDraftStore.getState().photos[id] === storing;
   const storing: Promise<void> = afterOpening()
     .then(() => storePicture(uri))

@@ -1,22 +1,20 @@
-import { formOf, pictureAfter, type Draft, type WishForm } from '@/domain/drafts';
+import { changesOnSave } from '@/domain/draftFields';
+import type { Draft } from '@/domain/drafts';
 import type { Wish } from '@/domain/types';
 import { wishFormSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
 import { tables } from '@/services/storage/tables';
 import { findWish } from '../library/libraryStore';
 import { dropDrafts } from './draftStorage';
-import { fieldsOf, savedFieldsOf } from './fields';
+import { fieldsOf } from './fields';
 
 function changesNothing(draft: Draft, wish: Wish): boolean {
   const { data } = wishFormSchema(deviceLocale()).safeParse(fieldsOf(draft.id));
   if (draft.awaitingPhoto || data === undefined) return false;
-  const typed = formOf({ ...wish, ...data }, deviceLocale());
-  const saved = savedFieldsOf(wish.id);
-  const picture = pictureAfter(draft, wish);
+  const saved = { ...wish, ...changesOnSave(draft, data, wish) };
+  // The count of tries is no work of the user's.
   return (
-    picture.imagePath === wish.imagePath &&
-    picture.pendingImageUrl === wish.pendingImageUrl &&
-    (Object.keys(draft.changes) as (keyof WishForm)[]).every((key) => typed[key] === saved[key])
+    JSON.stringify({ ...saved, pendingImageTries: wish.pendingImageTries }) === JSON.stringify(wish)
   );
 }
 

@@ -4,17 +4,19 @@ import { memoizeWeakly } from '@/domain/memoize';
 import type { Wish } from '@/domain/types';
 import { changedWish } from '@/domain/wishes';
 import { isOffline } from '@/services/device/network';
-import { downloadPicture } from '@/services/images/download';
+import { CutShortError, downloadPicture, PICTURES_AT_ONCE } from '@/services/images/download';
 import { imageFiles } from '@/services/images/files';
 import { withoutOtherTabs } from '@/services/storage/tabs';
+import { untilOnScreen } from '@/services/timeSlices';
 import { changeLibrary } from '../library/changeLibrary';
-import { allDrafts, finishDraftDownload } from '../edit';
+import { allDrafts, changeDraft, finishDraftDownload } from '../edit';
 import { allWishes } from '../library/libraryStore';
 import { afterOpening, isLibraryOpen } from '../library/loadStore';
 import { releasePictures } from '../library/pictureCleanup';
 import { tellDownloadFailure } from '../screen/pictureFailure';
 
-const MOST_AT_ONCE = 3;
+/** A try that was cut short is made again. One that the shop refuses or fails is not. */
+const MOST_TRIES = 3;
 
 const running = new Map<string, AbortController>();
 /** Addresses whose outcome could not be stored. They wait for the next start, and never loop. */
@@ -26,8 +28,20 @@ const waitingWishes = memoizeWeakly((wishes: readonly Wish[]) =>
 
 const allWaiting = () => [...allDrafts(), ...waitingWishes(allWishes())];
 
-function idsWaitingFor(url: string): string[] {
-  return [...new Set(allWaiting().flatMap((one) => (one.pendingImageUrl === url ? one.id : [])))];
+const waitingFor = (url: string) => allWaiting().filter((one) => one.pendingImageUrl === url);
+
+const idsWaitingFor = (url: string): string[] => [...new Set(waitingFor(url).map(({ id }) => id))];
+
+/** Stored before the request, since a try that ends with the app cannot be counted afterwards. */
+async function countTry(url: string, pendingImageTries: number): Promise<void> {
+  for (const { id, pendingImageUrl } of allDrafts()) {
+    if (pendingImageUrl === url) void changeDraft(id, { pendingImageTries });
+  }
+  await changeLibrary(({ wishes }) => ({
+    putWishes: waitingWishes(wishes).flatMap((wish) =>
+      wish.pendingImageUrl === url ? { ...wish, pendingImageTries } : []
+    ),
+  }));
 }
 
 /** Ends the wait of a draft or its wish: with the file, or with null when there will be none. */
@@ -55,16 +69,31 @@ async function handOut(url: string, file: string | null): Promise<void> {
   }
 }
 
+function giveUp(url: string, error: unknown): Promise<void> {
+  tellDownloadFailure(error);
+  return handOut(url, null);
+}
+
 /** Resolves to false if the device is offline, and nothing was tried. */
 async function download(url: string, signal: AbortSignal): Promise<boolean> {
   if (await isOffline()) return false;
   await afterOpening();
-  if (signal.aborted) return true;
-  const file = await downloadPicture(url, signal).catch((error) => {
-    if (!signal.aborted) tellDownloadFailure(error);
-    return null;
-  });
-  if (file !== null || !signal.aborted) await handOut(url, file);
+  const waiting = waitingFor(url);
+  if (signal.aborted || waiting.length === 0) return true;
+  const tries = Math.min(...waiting.map(({ pendingImageTries }) => pendingImageTries ?? 0)) + 1;
+  if (tries > MOST_TRIES) {
+    await giveUp(url, new CutShortError());
+    return true;
+  }
+  await countTry(url, tries);
+  await downloadPicture(url, signal).then(
+    (file) => handOut(url, file),
+    (error) => {
+      if (signal.aborted) return;
+      const later = error instanceof CutShortError && tries < MOST_TRIES;
+      return later ? untilOnScreen() : giveUp(url, error);
+    }
+  );
   return true;
 }
 
@@ -89,7 +118,7 @@ export function downloadPendingPictures(): void {
   running.forEach((controller, url) => wanted.has(url) || controller.abort());
   stuck.forEach((url) => wanted.has(url) || stuck.delete(url));
   for (const url of wanted) {
-    if (running.size >= MOST_AT_ONCE) return;
+    if (running.size >= PICTURES_AT_ONCE) return;
     if (url !== null && !running.has(url) && !stuck.has(url)) void run(url);
   }
 }

@@ -1,21 +1,33 @@
 import { create } from 'zustand';
-import { takeSharedText } from '@/services/device/shares';
+import { takeShare } from '@/services/device/shares';
+import type { Share } from '@/services/device/shares.types';
+import { discardTemporary } from '@/services/images/temporary';
 
 /** What other apps have shared, until it has become a wish or the user has put it away. */
-export const useShareStore = create<{ text: string | null }>(() => ({ text: null }));
+export const useShareStore = create<{ share: Share | null }>(() => ({ share: null }));
 
 /**
  * Takes a share from the system, which hands each over once, so it is safe to call at any time.
- * One that comes while another still waits joins it.
+ * One that comes while another still waits joins it, and a wish has room for the later picture.
  */
 export function receiveShare(): void {
-  const shared = takeSharedText();
-  if (shared === null) return;
-  useShareStore.setState(({ text }) => ({
-    text: text === null || text === shared ? shared : `${text}\n${shared}`,
-  }));
+  const share = takeShare();
+  if (share === null) return;
+  const waiting = useShareStore.getState().share ?? share;
+  const picture = share.picture ?? waiting.picture;
+  if (waiting.picture !== null && waiting.picture !== picture) discardTemporary(waiting.picture);
+  const text = [...new Set([waiting.text, share.text])].join('\n').trim();
+  useShareStore.setState({ share: { ...share, text, picture } });
+}
+
+/** Ends the share, and hands its picture to the caller. */
+export function claimShare(): string | null {
+  const picture = useShareStore.getState().share?.picture ?? null;
+  useShareStore.setState({ share: null });
+  return picture;
 }
 
 export function endShare(): void {
-  useShareStore.setState({ text: null });
+  const picture = claimShare();
+  if (picture !== null) discardTemporary(picture);
 }

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { FormField, type FormFieldProps } from '@/components/ui/FormField';
 import type { TextFieldName } from '@/domain/drafts';
-import { useDraft } from '@/hooks/useDraft';
+import { usePageOf } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
 import { editFields } from '@/stores/edit';
 
-export interface TextFieldProps extends FormFieldProps {
+export interface DraftFieldProps extends FormFieldProps {
   editor: Editor;
   name: TextFieldName;
   /** The field that the keyboard's Next key goes to. */
   next?: TextFieldName;
+  onLeave?: () => void;
 }
 
 function tooLongToTake(limit: number | undefined): string {
@@ -19,10 +20,11 @@ function tooLongToTake(limit: number | undefined): string {
 }
 
 /** A text field whose value lives in the draft. */
-export function TextField({ editor, next, onChangeText, ...field }: TextFieldProps): ReactElement {
+export function DraftField(props: DraftFieldProps): ReactElement {
+  const { editor, next, onChangeText, onLeave, ...field } = props;
   const { id, form } = editor;
   const { name, limit } = field;
-  const fromWebsite = useDraft(id, (draft) => name in draft.loaded);
+  const fromWebsite = usePageOf(id, (draft) => name in draft.loaded);
   return (
     <FormField
       control={form.control}
@@ -31,7 +33,10 @@ export function TextField({ editor, next, onChangeText, ...field }: TextFieldPro
         if (editFields(id, { [name]: text })) onChangeText?.(text);
         else form.setError(name, { message: tooLongToTake(limit) });
       }}
-      onBlur={() => form.getValues(name) !== '' && form.trigger(name)}
+      onBlur={() => {
+        onLeave?.();
+        if (form.getValues(name) !== '') void form.trigger(name);
+      }}
       {...(next && {
         returnKeyType: 'next',
         submitBehavior: 'submit',

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ComfortText } from '@/components/ui/ComfortText';
+import { Text } from '@/components/ui/Text';
+import { amountIn } from '@/domain/draftFields';
+import { amountAsText, formatMoney } from '@/domain/money';
+import type { Editor } from '@/hooks/useWishForm';
+import { amountOf } from '@/schemas/forms';
+import { deviceLocale } from '@/services/device/locale';
+import { editFields } from '@/stores/edit';
+import { spacing } from '@/theme';
+import { DraftField } from './DraftField';
+import { useFieldValue } from './useFieldValue';
+
+/** An amount in the wish's currency. After that changes, the user says what becomes of it. */
+export function ComfortField({ editor }: { editor: Editor }): ReactElement {
+  const locale = deviceLocale();
+  const currency = useFieldValue(editor, 'currency');
+  const typed = useFieldValue(editor, 'priceComfort');
+  const comfort = amountIn(currency, typed, locale);
+  const inOther = comfort === null ? amountOf(typed, locale) : null;
+  const set = (priceComfort: string): boolean => editFields(editor.id, { priceComfort });
+  return (
+    <View style={styles.field}>
+      <DraftField
+        editor={editor}
+        name="priceComfort"
+        label="Price comfort"
+        placeholder="What feels right to pay"
+        inputMode="decimal"
+        next="url"
+        trailing={
+          <Text quiet maxFontSizeMultiplier={1.6} style={styles.code}>
+            {currency}
+          </Text>
+        }
+      />
+      <Distance editor={editor} comfort={comfort} />
+      {inOther !== null && (
+        <ChipRow>
+          <Chip
+            label={`Make it ${formatMoney(inOther, currency, locale)}`}
+            onPress={() => set(amountAsText(inOther, locale))}
+          />
+          <Chip label="Clear" spokenLabel="Clear price comfort" onPress={() => set('')} />
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+/** Apart, so that a keystroke in Price redraws only this. */
+function Distance({ editor, comfort }: { editor: Editor; comfort: number | null }): ReactElement {
+  const currency = useFieldValue(editor, 'currency');
+  const price = amountIn(currency, useFieldValue(editor, 'price'), deviceLocale());
+  return <ComfortText variant="small" price={price} priceComfort={comfort} currency={currency} />;
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  code: { paddingStart: spacing.sm, paddingEnd: spacing.md },
+});

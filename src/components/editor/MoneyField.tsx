@@ -1,0 +1,94 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { CurrencySheet } from '@/components/ui/CurrencySheet';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { readTypedAmount } from '@/domain/typedAmount';
+import { deviceLocale } from '@/services/device/locale';
+import { editFields } from '@/stores/edit';
+import { ownCurrencies } from '@/stores/preferences/ownCurrencies';
+import { row, sizes, spacing } from '@/theme';
+import { DraftField, type DraftFieldProps } from './DraftField';
+import { Offers } from './Offers';
+import { useFieldValue } from './useFieldValue';
+
+const MOST_OFFERED = 3;
+
+const CURRENCY_FIELDS = {
+  price: { field: 'currency', label: 'Currency' },
+  amountPaid: { field: 'paidCurrency', label: 'Paid in' },
+} as const;
+
+interface Props extends DraftFieldProps {
+  name: keyof typeof CURRENCY_FIELDS;
+  /** A field on the same line, where both fit. */
+  neighbour?: ReactNode;
+}
+
+/** An amount with its own currency, which is picked or typed as a sign. */
+export function MoneyField({ neighbour, ...props }: Props): ReactElement {
+  const { editor, name } = props;
+  const { field, label } = CURRENCY_FIELDS[name];
+  const currency = useFieldValue(editor, field);
+  const typed = readTypedAmount(useFieldValue(editor, name), deviceLocale());
+  const meant = typed.ok ? typed.currencies : [];
+  const [choosing, setChoosing] = useState(false);
+  const choose = (code: string): boolean => editFields(editor.id, { [field]: code });
+
+  return (
+    <>
+      <View style={styles.line}>
+        <View style={styles.amount}>
+          <DraftField
+            {...props}
+            inputMode="decimal"
+            // The sign is whole by now, so its currency stays when the text is next replaced.
+            onLeave={() => typed.ok && typed.currency === currency && choose(currency)}
+            trailing={
+              <Touchable
+                aria-label={`${label}: ${currency}`}
+                onPress={() => setChoosing(true)}
+                style={styles.currency}
+              >
+                <Text maxFontSizeMultiplier={1.6}>{currency}</Text>
+                <Icon name="chevron-down" size={sizes.smallIcon} />
+              </Touchable>
+            }
+          />
+        </View>
+        {neighbour}
+      </View>
+      {meant.length > 0 && !meant.includes(currency) && (
+        <Offers caption={meant.length > 1 ? 'Which currency is that?' : 'Which currency is right?'}>
+          {likeliestOf(meant, currency).map((code) => (
+            <Chip key={code} label={code} onPress={() => choose(code)} />
+          ))}
+          {meant.length > MOST_OFFERED && <Chip label="Other" onPress={() => setChoosing(true)} />}
+        </Offers>
+      )}
+      {choosing && (
+        <CurrencySheet
+          title={label}
+          value={currency}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** For a sign that several currencies share, or an amount given before the wish's own changed. */
+function likeliestOf(meant: string[], current: string): string[] {
+  if (meant.length === 1) return [...meant, current];
+  const own = ownCurrencies().filter((code) => meant.includes(code));
+  return [...new Set([...own, ...meant])].slice(0, MOST_OFFERED);
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
+  amount: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.tile + spacing.md },
+  currency: { ...row, gap: spacing.xs, paddingHorizontal: spacing.sm },
+});
