@@ -19,7 +19,7 @@ const DATES = {
   },
   targetDate: {
     label: 'Target date',
-    hint: 'When you want to have it. The nearer, the higher the score.',
+    hint: 'When you want it by. A near day raises the score.',
     verb: 'buy',
     shortcuts: {},
   },

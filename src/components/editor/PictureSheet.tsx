@@ -28,8 +28,6 @@ const REFUSALS: Record<PhotoSource, string> = {
     "This app isn't allowed to open your photos. Allow it in settings, or take a photo instead.",
 };
 
-const OTHER_PICTURES = 'Other pictures on the page';
-
 interface Props {
   editor: Editor;
   removable: boolean;
@@ -87,7 +85,7 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
       onClose();
     };
     return (
-      <Sheet title={OTHER_PICTURES} onClose={onClose}>
+      <Sheet title="Choose a picture" onClose={onClose}>
         <OtherPictures urls={others} onChoose={choose} />
       </Sheet>
     );
@@ -99,7 +97,7 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
         <Row icon="camera-outline" label="Take photo" onPress={() => pick('camera')} />
         <Row icon="images-outline" label="Choose photo" onPress={() => pick('library')} />
         <Row icon="globe-outline" label="Use website image" onPress={takeFromWebsite} />
-        {link.ok && <Row icon="grid-outline" label={OTHER_PICTURES} onPress={showOthers} />}
+        {link.ok && <Row icon="grid-outline" label="Other pictures on the page" onPress={showOthers} />}
         {removable && <Row danger icon="trash-outline" label="Remove" onPress={remove} />}
       </RowGroup>
       <ErrorText>{problem}</ErrorText>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { WebsiteMark } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { amountIn, totalOf } from '@/domain/draftFields';
@@ -34,17 +33,6 @@ export function PriceField({ editor }: { editor: Editor }): ReactElement {
   const total = count > 1 ? totalOf({ price, currency, quantity }, locale) : null;
   const amount = amountIn(currency, price, locale);
 
-  // One mark speaks for both, unless only one of them is the page's.
-  let aside: ReactElement | undefined;
-  if (currencyLoaded && !priceLoaded) aside = <WebsiteMark />;
-  if (priceLoaded && !currencyLoaded) {
-    aside = (
-      <Text variant="caption" quiet>
-        your currency
-      </Text>
-    );
-  }
-
   return (
     <View style={styles.field}>
       <MoneyField
@@ -52,9 +40,14 @@ export function PriceField({ editor }: { editor: Editor }): ReactElement {
         name="price"
         label="Price"
         next="whyIWantIt"
-        aside={aside}
         neighbour={<QuantityField editor={editor} />}
       />
+      {/* The price's mark speaks for its currency too, unless only one of them is the page's. */}
+      {priceLoaded !== currencyLoaded && (
+        <Text variant="caption" quiet>
+          {`The currency is ${currencyLoaded ? 'from' : 'not from'} the website.`}
+        </Text>
+      )}
       {overtaken && amount === null && <SavedPrice id={id} />}
       {total && (
         <Text variant="small" aria-live="polite">
