@@ -117,6 +117,26 @@ describe('a check', () => {
     expect([lamp().price, source.requests]).toEqual([180, [LAMP.url]]);
   });
 
+  test('of a list that fills the disk midway is undone whole after a second try', async () => {
+    const wishes = [2, 3, 4, 5].map((at) => sampleWish(at, { price: 200, url: LAMP.url }));
+    const prices = () => wishes.map(({ id }) => findWish(id).price).sort();
+    storeDesk(wishes);
+    readLinksLocally().replyWith({ price: 180 });
+    await launch(DESK_ROUTE);
+    await tap('List options');
+    await tap('Check prices');
+    // Four histories are written first, and then the wishes.
+    device.fillDiskAtWrite(7);
+    await tap('Use 4 new prices');
+    sees(/^2 of 4 changed/);
+
+    device.freeDisk();
+    await tap('Use 4 new prices');
+    expect(prices()).toEqual([180, 180, 180, 180]);
+    await tap('Undo');
+    expect(prices()).toEqual([200, 200, 200, 200]);
+  });
+
   test('after a search with no match says so', async () => {
     storeDesk([LAMP]);
     await launch(DESK_ROUTE);

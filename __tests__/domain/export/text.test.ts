@@ -43,4 +43,7 @@ test('a quantity is told with the price of one, and notes only when asked for', 
   expect(finish(wishesAsText(chairs, null, 'en-US', true))).toBe(
     `${plain}\nNote: Ask for felt pads`
   );
+  expect(fieldsOf(finish(wishesAsText(chairs, 'Flat', 'en-US', true)))).toMatchObject([
+    { ...STOOL, price: 59, quantity: 6, notes: 'Ask for felt pads' },
+  ]);
 });

@@ -85,6 +85,7 @@ function Page({ wish }: { wish: Wish }): ReactElement {
           {!(asked && due) && (
             <Choices
               label="Status"
+              hideLabel
               values={STATUSES}
               names={STATUS_NAMES}
               value={wish.status}
