@@ -42,6 +42,7 @@ export const SAFE_AREA = { insets: INSETS, frame: { x: 0, y: 0, ...SCREEN } };
 /** The reply to every request. */
 const PAGE = `<meta property="og:title" content="Oak Chair">
   <meta property="product:price:amount" content="120"><meta property="product:price:currency" content="EUR">`;
+const FOLDERS = { documentDirectory: 'file:///documents/', cacheDirectory: 'file:///cache/' };
 const LOCALE = { languageTag: 'en-US', regionCode: 'US', languageRegionCode: 'US' };
 
 export function reactNativeModules({ storage, realm }: Phone): object {
@@ -118,13 +119,13 @@ export function expoGlobal(phone: Phone): object {
       getSharedPayloads: () => phone.shared,
       clearSharedPayloads: () => void (phone.shared = []),
     },
+    ExponentFileSystem: { ...FOLDERS, bundleDirectory: null },
     FileSystem: {
       FileSystemFile: Entry,
       FileSystemDirectory: Entry,
       FileSystemUploadTask: Emitter,
       FileSystemDownloadTask: Emitter,
-      documentDirectory: 'file:///documents/',
-      cacheDirectory: 'file:///cache/',
+      ...FOLDERS,
     },
   });
   return {
