@@ -77,6 +77,24 @@ appTest(
 );
 
 appTest(
+  'the question does not move once it is there, so no tap slips off its answer',
+  async ({ page }) => {
+    await addByHand(page);
+    await field(page, 'Name').fill('Lamp');
+    await page.evaluate(`window.tops = new Set();
+      new MutationObserver(() => {
+        const sheet = document.querySelector('[role=dialog]');
+        if (sheet) tops.add(sheet.getBoundingClientRect().top);
+      }).observe(document.body, { subtree: true, childList: true, attributes: true });`);
+    await page.goBack();
+    await page.locator('[role=dialog][style*="opacity: 1"]').waitFor();
+
+    assert.equal(await page.evaluate('tops.size'), 1);
+  },
+  onDesk()
+);
+
+appTest(
   'a draft outlives the app, with its picture and its mistakes',
   async ({ page, newTab }) => {
     await addByHand(page);

@@ -3,12 +3,14 @@ import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import {
   currentPath,
+  field,
   fire,
   heading,
   storeDesk,
   launch,
   onFreshPhone,
   pickMoment,
+  readLinksLocally,
   reminderSwitch,
   settle,
   tap,
@@ -75,6 +77,22 @@ describe('a tap on a reminder', () => {
     device.tapNotification(reminderId, 'closed');
     await launch();
     await expectLampOverLists();
+  });
+
+  test('does not cost a shared link that is still loading', async () => {
+    screen.unmount();
+    let reply: (details: object) => void;
+    readLinksLocally().replyWith(new Promise((done) => (reply = done)));
+    device.shareIn('https://pine.test/stool');
+    await launch();
+    await act(async () => device.tapNotification(reminderId, 'background'));
+    await settle();
+    expect(currentPath()).toMatch(/^\/wish\/[^/]+$/);
+
+    reply({ title: 'Stool' });
+    await settle();
+    await settle();
+    expect(field('Name').props.value).toBe('Stool');
   });
 
   test('does not leave the wish under a sheet that was open', async () => {

@@ -81,8 +81,13 @@ async function checkShareTarget(main: string): Promise<void> {
     read('res/values/strings.xml'),
     new RegExp(`"share_into_scheme"[^>]*>${expo.scheme}<`)
   );
+  const kotlin = read(`java/${expo.android.package.replaceAll('.', '/')}/MainActivity.kt`);
+  for (const start of ['onCreate', 'onNewIntent']) {
+    const listed = new RegExp(`listSharedParts\\(intent\\)[^}]*super\\.${start}\\(`);
+    assert.match(kotlin, listed, `${start} loses the words beside a shared picture`);
+  }
   assert.match(
-    read(`java/${expo.android.package.replaceAll('.', '/')}/MainActivity.kt`),
+    kotlin,
     /LAUNCHED_FROM_HISTORY.*ACTION_MAIN.*super\.onCreate/s,
     'An old share is handled again'
   );
