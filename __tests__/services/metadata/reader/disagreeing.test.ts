@@ -81,9 +81,16 @@ describe('a stated price that the page shows nowhere', () => {
   it.each([
     ['shows no price', data(64)],
     ['shows another, but not clearly', data(64) + FAR],
+    ["shows only an accessory's", data(64) + shown('€9')],
+    ['is sold out', data(64, { availability: 'SoldOut' }) + shown('€29')],
     ['shows it too, far below', `${SETTLED}${shown('€29')}${REST}<p>64,00 €</p>`],
   ])('holds where the page %s', async (_, html) => {
     expect((await read(HEADING + html)).price).toBe(64);
+  });
+
+  it('gives way to a far lower one where its number is that of another currency', async () => {
+    const html = data(549.56) + shown('€132.34') + '<p>549.56 AED</p>';
+    expect((await read(HEADING + html)).price).toBe(132.34);
   });
 
   it("gives way to the one in the shopper's currency", async () => {
@@ -99,6 +106,10 @@ describe("an amount that is not the product's is neither filled nor offered", ()
 
   it.each([
     ['an instalment', `<p><span>10x de</span> <b class="price">€2,90</b></p>${shown('€29')}`],
+    [
+      'an instalment with its sign apart',
+      `${shown('€29')}<p><i>12x</i> <b><i>€</i><i>2,90</i></b></p>`,
+    ],
     ['a used copy', `${jsonLd(product({ offers: range }))}${shown('€29')}<p>Used from €12</p>`],
     ['another size', `<ul>${size('Low', '€19')}${size('Tall', '€29', 'aria-checked="true"')}</ul>`],
     [
@@ -125,6 +136,10 @@ describe("an amount that is not the product's is neither filled nor offered", ()
     '<div><a href="/brands/alder"><img src="/l.png"></a><a href="/brands/alder">Alder</a><b>€29</b></div>',
     '<div><a href="/reviews">12 reviews</a><b>€29</b></div>',
     '<label>Price: <b>€29</b></label>',
+    '<div><h2>A novel</h2><a href="/author/ona">Ona Brisel</a><b>€29</b></div>',
+    '<ul><li class="stars active">4.5</li><li class="price">€29</li></ul>',
+    '<p>Pack of 4 <b>€29</b></p><p>Free shipping over €116</p>',
+    '<p>Used <b>€29</b></p><s>€40</s>',
   ])('but the price is read in %s', async (html) => {
     expect((await read(HEADING + html)).price).toBe(29);
   });

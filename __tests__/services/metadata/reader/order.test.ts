@@ -95,7 +95,7 @@ describe('how much is read', () => {
   });
 
   it('reads a tag wherever the steps of the parser happen to cut it', async () => {
-    for (let padding = 4000; padding < 4100; padding += 1) {
+    for (let padding = 8100; padding < 8200; padding += 1) {
       const html = `${' '.repeat(padding)}${priceTags('29.50', 'EUR')}<h1>Oak stool</h1>`;
       expect(await read(html)).toMatchObject({ title: 'Oak stool', price: 29.5, currency: 'EUR' });
     }

@@ -47,6 +47,7 @@ it.each([
   ['<a href="/big/b.jpg"><img src="/tiny/77.jpg"></a>', ['/big/b.jpg']],
   ['<img src="/cdn/shop/files/b.jpg?width=80">', ['/cdn/shop/files/b.jpg?width=800']],
   ['<img src="/wp-content/uploads/b-100x100.jpg">', ['/wp-content/uploads/b.jpg']],
+  ['<img src="/s-l85bz/stencil/128w/b.jpg">', ['/s-l85bz/stencil/1280x1280/b.jpg']],
   ['<img src="/50x50/b.jpg">', []],
 ])('a thumbnail stands for its full picture, or for none: %s', async (thumbnail, others) => {
   const html = `${MAIN}<div><img src="/media/a.jpg">${thumbnail}</div>${HEADING}`;

@@ -1,8 +1,6 @@
 import type { FetchedMetadata } from '@/domain/types';
-import {
-  PRICE_CLUES,
-  PRICE_THRESHOLDS,
-} from '@/services/metadata/reader/sources/visible/priceClues';
+import { PRICE_CLUES } from '@/services/metadata/reader/sources/visible/priceClues';
+import { PRICE_THRESHOLDS } from '@/services/metadata/reader/sources/visible/priceThresholds';
 import { HEADING, lines, priceTags, read, tags } from './pages';
 
 const BUY_BOX = '<p class="sale-price">€29</p><button>Add to cart</button>';
@@ -18,6 +16,10 @@ const PAGE_OF_CLUE: Record<string, [string, number | null]> = {
   'in another part of the page': ['<footer><p>€9</p></footer>', null],
   'links away': ['<a href="/p/bench">€90</a>', null],
   'under a linked name': ['<div><h2>Try this</h2><a href="/p/bench">Ash bench</a> €90</div>', null],
+  'linked, below "sold out"': [
+    '<p>Sold out</p><div><a href="/p/bench">Ash bench</a> €90</div>',
+    null,
+  ],
   'in a choice that is not selected': [
     '<label><input type="checkbox"> Oil <b>€9</b></label>',
     null,

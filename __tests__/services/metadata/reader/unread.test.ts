@@ -22,7 +22,7 @@ it.each([
   '<link rel="stylesheet" href="/a.css">',
   '<!-- <nav> -->',
 ])('what follows case %# is read, wherever a step of the parser ends', (unread) => {
-  for (let padding = 4080; padding < 4100; padding += 1) {
+  for (let padding = 8176; padding < 8196; padding += 1) {
     const html = `${' '.repeat(padding)}${unread}<h1>Stool</h1><script></script><svg></svg><p>Oak`;
     expect(textsIn(html)).toEqual(['Stool', 'Oak']);
   }
@@ -31,6 +31,7 @@ it.each([
 it.each([
   `<header>${LINKS}<h1>Stool</h1></header>`,
   `<div class="has-menu">${LINKS}<h1>Stool</h1></div>`,
+  `<div class="nav-closed">${LINKS}</div><h1>Stool</h1>`,
   `<nav>${LINKS}<h1>Stool</h1>`,
   `<nav>${LINKS}<p class="breadcrumb"></p></nav><h1>Stool</h1>`,
 ])('a menu that holds the heading or the trail is read: case %#', (html) => {

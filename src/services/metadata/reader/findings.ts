@@ -10,6 +10,7 @@ export interface Quote {
   linked?: boolean;
   /** The highest price of a range, where `amount` is its lowest. */
   upTo?: string | number;
+  soldOut?: boolean;
   discontinued?: boolean;
 }
 

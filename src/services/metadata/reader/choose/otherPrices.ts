@@ -38,7 +38,9 @@ function* otherPricesOnShow(page: Page, name: string, chosen: ChosenPrice): Step
   const [best = own] = current;
   if (!best) return [];
   // Where the page shows the chosen price, one that stands apart from it is for something else.
-  const isContradicted = !own || areSideBySide(own, best);
+  const isContradicted = own
+    ? areSideBySide(own, best)
+    : !best.clues.some(({ marksOtherProduct }) => marksOtherProduct);
   const shown = pricesOf(page, isContradicted ? [best] : [], currency);
   const beside = rivals.filter((other) => areSideBySide(other, best));
   return [

@@ -12,6 +12,7 @@ import {
   isShownAnywhere,
   shownPrice,
 } from '../sources/visible/price';
+import { PRICE_THRESHOLDS } from '../sources/visible/priceThresholds';
 import { hasMisplacedPoint, isPieceOf, isSamePrice } from '../values/price';
 import { choicesIn } from '../values/variant';
 import type { Chosen } from './firstValid';
@@ -98,7 +99,15 @@ function* checkedAgainstPage(
     return { source: shownPrice, value: shown, note: 'of its range, the price on show' };
   }
   if (isOnShow || isPieceOf(shown.price, value.price)) return kept;
-  const isSure = shops !== null || amounts.isSure || (yield* isStated(page, name, shown));
+  // Where a script has yet to draw the price, the nearest amount may be an accessory's. A stated
+  // number that the page shows in another currency is only mislabelled.
+  const isFarLower =
+    shown.currency === currency &&
+    shown.price < value.price * PRICE_THRESHOLDS.deepestCut &&
+    !hasPrice(onShow, value);
+  // A sold-out page often drops its price, and shows what to buy in its place.
+  const isClear = amounts.isSure && !isFarLower && !quote.soldOut;
+  const isSure = shops !== null || isClear || (yield* isStated(page, name, shown));
   if (!isSure || (yield* isShownAnywhere(page, value))) return kept;
   const note = `the page nowhere shows ${value.price}`;
   return { source: shops?.source ?? shownPrice, value: shown, note, overruled: kept.value };

@@ -34,7 +34,7 @@ export interface RawText {
 }
 
 /** The end of an element that is still open. */
-export const OPEN = 0x3fffffff;
+const OPEN = 0x3fffffff;
 
 /** The one comment that a run may hold. */
 export const TEXT_JOINT = '<!-- -->';
@@ -51,4 +51,38 @@ export interface PageOutline {
   /** Elements with a microdata or RDFa attribute. */
   annotated: Element[];
   byTag: Record<'html' | 'base' | 'meta' | 'link' | 'img' | 'input' | 'h1' | 'h2', Element[]>;
+}
+
+export function emptyOutline(html: string): PageOutline {
+  return {
+    html,
+    elements: [],
+    runs: [],
+    attributes: [],
+    titleText: null,
+    hasLargeMenu: false,
+    annotated: [],
+    byTag: { html: [], base: [], meta: [], link: [], img: [], input: [], h1: [], h2: [] },
+  };
+}
+
+/** An open element that starts where the outline ends so far. */
+export function nextElement(
+  { elements, attributes, runs }: PageOutline,
+  tag: string,
+  parent: Element | null,
+  offset: number
+): Element {
+  return {
+    tag,
+    parent,
+    index: elements.length,
+    endElement: OPEN,
+    offset,
+    firstAttribute: attributes.length,
+    endAttribute: attributes.length,
+    firstRun: runs.length,
+    endRun: OPEN,
+    hints: null,
+  };
 }

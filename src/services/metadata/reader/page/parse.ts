@@ -1,8 +1,8 @@
 import { Tokenizer } from 'htmlparser2';
 import {
-  OPEN,
+  emptyOutline,
+  nextElement,
   TEXT_JOINT,
-  type Element,
   type PageOutline,
   type RawText,
   type Run,
@@ -10,7 +10,7 @@ import {
 import { tagKindOf, type TagKind } from './tags';
 import { unreadElements, type Unread } from './unread';
 
-const CHARACTERS_PER_STEP = 4096;
+const CHARACTERS_PER_STEP = 8192;
 // In characters, so that a flood of short scripts is also read in steps.
 const COST_OF_A_SKIP = 40;
 const MOST_ATTRIBUTE_OFFSETS = 64 * 4;
@@ -34,25 +34,12 @@ function ignore(): void {}
  * string for every name, value and text, and whose stack makes deep nesting quadratic.
  */
 export function pageParser(html: string): PageParser {
-  const elements: Element[] = [];
-  const runs: Run[] = [];
-  const attributes: number[] = [];
-  const byTag = { html: [], base: [], meta: [], link: [], img: [], input: [], h1: [], h2: [] };
-  const outline: PageOutline = {
-    html,
-    elements,
-    runs,
-    attributes,
-    titleText: null,
-    hasLargeMenu: false,
-    annotated: [],
-    byTag,
-  };
-
+  const outline = emptyOutline(html);
+  const { elements, runs, attributes, byTag } = outline;
   const kinds = new Map(Object.entries(byTag).map(([tag, list]) => [tag, tagKindOf(tag, list)]));
   const svg = kindAt('svg');
   const openKinds: TagKind[] = [];
-  let current = create('', null, 0);
+  let current = nextElement(outline, '', null, 0);
   let opening = current;
   let openingKind = svg;
   let raw: RawText | null = null;
@@ -74,21 +61,6 @@ export function pageParser(html: string): PageParser {
       kinds.set(name, kind).set(written, kind);
     }
     return kind;
-  }
-
-  function create(tag: string, parent: Element | null, offset: number): Element {
-    return {
-      tag,
-      parent,
-      index: elements.length,
-      endElement: OPEN,
-      offset,
-      firstAttribute: attributes.length,
-      endAttribute: attributes.length,
-      firstRun: runs.length,
-      endRun: OPEN,
-      hints: null,
-    };
   }
 
   function close(): TagKind | undefined {
@@ -133,7 +105,7 @@ export function pageParser(html: string): PageParser {
         openingKind = kindAt(written);
         while (openingKind.ends?.includes(current.tag)) close();
         if (openKinds.length > DEEPEST) close();
-        opening = create(openingKind.name, current, base + start);
+        opening = nextElement(outline, openingKind.name, current, base + start);
         unread = unreadAt(written, base + end);
         if (unread !== null) tokenizer.pause();
       },

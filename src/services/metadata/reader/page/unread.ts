@@ -10,7 +10,9 @@ export interface Unread {
 const WITHOUT_WORDS = new Set(['script', 'style', 'svg', 'select']);
 const MENU_TAGS = new Set(['nav', 'footer']);
 const MENU_TAGS_BEFORE_HEADING = new Set(['header', 'div', 'ul']);
-const NAMED_AS_MENU = /menu|nav/i;
+// Not a wrapper of the whole page, which says what its menu is like.
+const NAMED_AS_MENU = /(?<!(?:has|with|no)[-_]+)(?:menu|nav)(?![-_]*(?:is[-_])?(?:open|close))/i;
+const NOT_IN_A_MENU = ['<h1', '<main', 'readcrumb'];
 const LOADING_LINK = /^[^>]*?rel="(?:stylesheet|alternate|[a-z-]*pre[a-z]+)"[^<>]*>/;
 // With fewer it costs little, and may be a strip of pictures or the product's own tabs.
 const LINKS_OF_A_MENU = 25;
@@ -39,9 +41,10 @@ function endOf(html: string, tag: string, from: number): number {
 }
 
 /**
- * Returns a function that tells, from a start tag's name and where that ends, whether the element can be
- * passed over: code, a drawing, a link to a resource, a list of options or one of the shop's menus. Without a JIT, searching
- * for its end costs a tenth of tokenizing it, and menus are most of what stands before the product.
+ * Returns a function that tells, from a start tag's name and where that ends, whether the element
+ * can be passed over: code, a drawing, a link to a resource, a list of options or one of the shop's
+ * menus. Without a JIT, searching for its end costs far less than tokenizing it, and menus are most
+ * of what stands before the product.
  */
 export function unreadElements(html: string): (tag: string, from: number) => Unread | null {
   const heading = html.indexOf('<h1');
@@ -69,8 +72,7 @@ export function unreadElements(html: string): (tag: string, from: number) => Unr
     const isRead =
       isMenu &&
       (offsetsOf(inner, '<a ', LINKS_OF_A_MENU).length < LINKS_OF_A_MENU ||
-        inner.includes('<h1') ||
-        inner.includes('readcrumb'));
+        NOT_IN_A_MENU.some((mark) => inner.includes(mark)));
     if (end >= 0 && !isRead) return { end, isMenu };
     searchLeft -= (end < 0 ? text.length : end) - from;
     return null;

@@ -3,10 +3,10 @@ import { keyOf, paddedWords } from './words';
 
 const SOLD_OUT_TERM = /(?:outofstock|soldout|discontinued|^oos|^(?:un|not)available)$/;
 const ORDERABLE_TERM =
-  /(?:^|org|availability)(?:instock|limitedavailability|(?:online|instore)only|pre(?:order|sale)|backorder|madetoorder|available(?:fororder)?)$/;
+  /(?:^|org|schema|availability)(?:instock|limitedavailability|(?:online|instore)only|pre(?:order|sale)|backorder|madetoorder|available(?:fororder)?)$/;
 
 const SOLD_OUT_PHRASES = [
-  'sold ?out|out of stock|unavailable|no longer available|discontinued',
+  'sold ?out|out of stock|(?:currently|temporarily|is) unavailable|no longer available|discontinued',
   'ausverkauft|vergriffen|nicht (?:mehr )?(?:verfugbar|lieferbar|auf lager|vorratig)',
   'epuise|(?:en )?rupture de stock|indisponible|agotado|sin (?:stock|existencias)|no disponible',
   'esaurito|non disponibile|esgotado|indisponivel|uitverkocht|niet (?:op voorraad|(?:meer )?(?:leverbaar|verkrijgbaar))',

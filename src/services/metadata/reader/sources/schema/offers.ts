@@ -64,7 +64,11 @@ export function offerOf(node: Json, owners: Json[], inStock?: boolean): Offer | 
   if (!quote) return undefined;
   const availability = textAt(node, 'availability').slice(-40);
   return {
-    quote: { ...quote, discontinued: /discontinued/i.test(availability) },
+    quote: {
+      ...quote,
+      soldOut: inStock === false,
+      discontinued: /discontinued/i.test(availability),
+    },
     formerPrices: former.flatMap(quotesOf),
     drawbacks:
       Number(inStock === false) +

@@ -2,6 +2,7 @@ import { attribute, firstAttribute, hintsOf, runCount, runText } from '../../pag
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { anyWord, paddedWords } from '../../values/words';
+import { figuresWithin } from './figures';
 import { CURRENT_LABEL, PRICE_HINT } from './priceWords';
 
 const MOST_RUNS_OF_A_CHOICE = 12;
@@ -62,6 +63,17 @@ function isLabelOfChoice(page: Page, element: Element): boolean {
   );
 }
 
+/** Whether a sibling is another of the same choices: it has the same class, or a price of its own. */
+function isLikeChoice(page: Page, element: Element, sibling: Element): boolean {
+  const [one, other] = [element, sibling].map(
+    (each) => firstAttribute(page, each, ['class']).split(' ')[0]
+  );
+  return (
+    runCount(page, sibling) <= MOST_RUNS_OF_A_CHOICE &&
+    ((one !== '' && one === other) || figuresWithin(page, sibling).some(({ sign }) => sign !== ''))
+  );
+}
+
 /** The small elements around a branch's start, any of which may be one of several choices. */
 function smallAncestors(page: Page, branch: Element[]): Element[] {
   return branch
@@ -82,7 +94,7 @@ export function isInUnselectedChoice(page: Page, branch: Element[]): boolean {
       ) ||
       (CHOICE_HINT.test(hintsOf(page, element)) &&
         siblingsOf(page, element).some(
-          (sibling) => runCount(page, sibling) <= MOST_RUNS_OF_A_CHOICE && holdsSelection(sibling)
+          (sibling) => holdsSelection(sibling) && isLikeChoice(page, element, sibling)
         ))
   );
   return (
@@ -97,6 +109,7 @@ export function isInChoice(page: Page, branch: Element[]): boolean {
   return smallAncestors(page, branch).some(
     (element) =>
       element.tag === 'label' ||
+      (/^(?:li|button)$/.test(element.tag) && runCount(page, element) > 1) ||
       isTickBox(page, element) ||
       / (?:swatch|size|colou?r|option|variant|store|pickup|delivery|shipping)[a-z]* /.test(
         hintsOf(page, element)

@@ -6,7 +6,7 @@ import { elementsMentioning } from '../../page/search';
 import { findingsOfRows } from '../../values/labels';
 import { anchorsOf } from './heading';
 import { branchOf, isElsewhere } from './surroundings';
-import { PRICE_THRESHOLDS } from './priceClues';
+import { PRICE_THRESHOLDS } from './priceThresholds';
 
 const MOST_RUNS_OF_A_TRAIL = 24;
 const CHOOSERS = ['select', 'input', 'button', 'a', 'img'];

@@ -5,15 +5,16 @@ import { oncePerPage, type Page } from '../../page/page';
 import { isSamePrice, priceOf } from '../../values/price';
 import { amountText, figuresOf, shareSmallElement, type ShownFigure } from './figures';
 import { anchorsOf } from './heading';
-import {
-  isNamedOrLabelled,
-  PRICE_CLUES,
-  PRICE_THRESHOLDS as LIMIT,
-  type Clue,
-  type Sighting,
-} from './priceClues';
+import { isNamedOrLabelled, PRICE_CLUES, type Clue } from './priceClues';
+import { PRICE_THRESHOLDS as LIMIT } from './priceThresholds';
 import { REGULAR } from './priceWords';
-import { candidatesNear, RUNS_OF_A_BLOCK, sightingOf, type Candidate } from './sightings';
+import {
+  candidatesNear,
+  RUNS_OF_A_BLOCK,
+  sightingOf,
+  type Candidate,
+  type Sighting,
+} from './sightings';
 
 export interface WeighedAmount extends Candidate {
   weight: number;
@@ -90,9 +91,18 @@ function isReducedFrom(
 export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<AmountsOnShow> {
   const anchors = yield* anchorsOf(page, name);
   const candidates = yield* candidatesNear(page, anchors);
+  // Few amounts ask for these, so the others are weighed a second time only then.
+  let believable: number[] | undefined;
+  const believableValues = (): number[] =>
+    (believable ??= candidates
+      .filter(
+        (each) => weighed(each, sightingOf(page, anchors, each, candidates)).weight > -Infinity
+      )
+      .map(({ value }) => value));
   const all: WeighedAmount[] = [];
   for (const candidate of candidates) {
-    all.push(weighed(candidate, sightingOf(page, anchors, candidate, candidates)));
+    const sighting = sightingOf(page, anchors, candidate, candidates);
+    all.push(weighed(candidate, { ...sighting, believableValues }));
     yield;
   }
   all.sort((a, b) => (a.weight === b.weight ? 0 : b.weight - a.weight));

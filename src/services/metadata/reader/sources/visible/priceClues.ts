@@ -1,32 +1,17 @@
 import { ancestry, hasHint, runText } from '../../page/elements';
-import type { Element } from '../../page/outline';
-import type { Page } from '../../page/page';
+import { stockInLine } from '../../values/stock';
 import { paddedWords, wordsOf } from '../../values/words';
 import { isInUnselectedChoice } from './choices';
-import type { ShownFigure } from './figures';
 import * as words from './priceWords';
-import { followsLinkedName, isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
-
-/** An amount near the product's name, with what stands around it. */
-export interface Sighting extends ShownFigure {
-  page: Page;
-  /** In runs of text from the name. */
-  distance: number;
-  /** Its ancestors, short of the first that also holds the name. */
-  branch: Element[];
-  /** Those that hold no other amount. */
-  own: Element[];
-  /** The words before and after it, also where they stand in an element of their own. */
-  label: string;
-  following: string;
-  /** A lower amount stands close by. */
-  isUndercut: boolean;
-  /** The values of all the amounts near the name. */
-  allValues: number[];
-  value: number;
-  /** Whether the page says that it includes tax. */
-  withTax: boolean | undefined;
-}
+import type { Sighting } from './sightings';
+import {
+  followsLink,
+  followsLinkedName,
+  isElsewhere,
+  isHidden,
+  isInTile,
+  leadsAway,
+} from './surroundings';
 
 export interface Clue {
   name: string;
@@ -36,6 +21,8 @@ export interface Clue {
   holds: (amount: Sighting) => boolean | number;
   /** What it rules out is what the product used to cost. */
   marksFormer?: boolean;
+  /** It leaves the amount for want of any other price, but not to be offered beside one. */
+  marksOtherProduct?: boolean;
 }
 
 const RULES_OUT = -Infinity;
@@ -55,11 +42,20 @@ export function isNamedOrLabelled(
   return pattern.test(paddedWords(beside)) || hasHint(page, own, pattern);
 }
 
-function isInstalment({ page, firstRun, digits, label, value, allValues }: Sighting): boolean {
+function isInstalment({
+  page,
+  firstRun,
+  digits,
+  label,
+  value,
+  believableValues,
+}: Sighting): boolean {
   const line = runText(page, page.runs[firstRun]);
   const lead = `${label} ${line.slice(0, Math.max(0, line.lastIndexOf(digits)))}`;
   const count = Number(words.COUNT_BEFORE.exec(lead)?.[1]);
-  return count >= 3 && allValues.some((total) => Math.abs(total - count * value) <= count / 100);
+  return (
+    count >= 3 && believableValues().some((total) => Math.abs(total - count * value) <= count / 100)
+  );
 }
 
 /** An amount's weight is the sum of the clues that hold for it. The tests have a page that needs each. */
@@ -129,6 +125,16 @@ export const PRICE_CLUES: Clue[] = [
     holds: ({ page, branch, firstRun }) => followsLinkedName(page, branch, firstRun),
   },
   {
+    name: 'linked, below "sold out"',
+    weight: RULES_OUT,
+    reason: 'Below the news that the product is gone, a shop shows what to buy in its place.',
+    holds: ({ page, branch, firstRun, distance }) =>
+      followsLink(page, branch, firstRun) &&
+      page.runs
+        .slice(Math.max(0, firstRun - distance), firstRun)
+        .some((run) => stockInLine(runText(page, run)) === false),
+  },
+  {
     name: 'in a choice that is not selected',
     weight: RULES_OUT,
     reason: 'It is what another size, a plan or an extra would cost.',
@@ -144,8 +150,9 @@ export const PRICE_CLUES: Clue[] = [
     name: 'for a used copy',
     weight: RULES_OUT,
     reason: 'A used or refurbished copy is offered beside the new one, for less.',
-    holds: ({ label, value, allValues }) =>
-      words.USED_LABEL.test(paddedWords(label)) && allValues.some((other) => other > value),
+    holds: ({ label, value, believableValues }) =>
+      words.USED_LABEL.test(paddedWords(label)) &&
+      believableValues().some((other) => other > value),
   },
   {
     name: 'far from the name',
@@ -205,6 +212,7 @@ export const PRICE_CLUES: Clue[] = [
     weight: -3,
     reason: 'A small block whose picture links away shows another product.',
     holds: ({ page, branch }) => isInTile(page, branch),
+    marksOtherProduct: true,
   },
   {
     name: 'in a sentence',
@@ -214,20 +222,3 @@ export const PRICE_CLUES: Clue[] = [
       wordsOf(`${before} ${after.replace(words.TAX_NOTE, '')}`).length > 4,
   },
 ];
-
-/** The tests have a page on either side of each. */
-export const PRICE_THRESHOLDS = {
-  /** How many runs of text before and after the name are looked at. */
-  runsBefore: 80,
-  runsAfter: 200,
-  /** The weight that an amount needs to be taken as the price. */
-  enough: -3.5,
-  /** The weight at which it overrules a price that the page states outside the specification's tags. */
-  sure: 0,
-  /** An amount whose weight is this close to the best one's is its rival. */
-  rivalWithin: 1.5,
-  /** Two amounts at most this many runs apart are shown side by side. */
-  sideBySide: 4,
-  /** A lower amount is a reduced price only if it is at least this part of the higher. */
-  deepestCut: 0.25,
-};

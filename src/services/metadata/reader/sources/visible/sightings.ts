@@ -5,13 +5,32 @@ import type { Page } from '../../page/page';
 import { numberOf } from '../../values/money';
 import { paddedWords } from '../../values/words';
 import { figuresOf, shareSmallElement, type ShownFigure } from './figures';
-import { PRICE_THRESHOLDS as LIMIT, type Sighting } from './priceClues';
+import { PRICE_THRESHOLDS as LIMIT } from './priceThresholds';
 import { PRICE_HINT, SELF_CONTAINED, WITH_TAX, WITHOUT_TAX } from './priceWords';
 import { branchOf, distanceTo } from './surroundings';
 
 export interface Candidate extends ShownFigure {
   value: number;
+  /** In runs of text from the name. */
   distance: number;
+}
+
+/** An amount near the product's name, with what stands around it. */
+export interface Sighting extends Candidate {
+  page: Page;
+  /** Its ancestors, short of the first that also holds the name. */
+  branch: Element[];
+  /** Those that hold no other amount. */
+  own: Element[];
+  /** The words before and after it, also where they stand in an element of their own. */
+  label: string;
+  following: string;
+  /** A lower amount stands close by. */
+  isUndercut: boolean;
+  /** The values of the amounts near the name that nothing else rules out. */
+  believableValues: () => number[];
+  /** Whether the page says that it includes tax. */
+  withTax: boolean | undefined;
 }
 
 const RUNS_PER_STEP = 8;
@@ -92,13 +111,18 @@ export function sightingOf(
         level === 0 ||
         (runCount(page, element) <= 8 && !others.some((other) => contains(element, other.holder)))
     );
+  // A sign in an element of its own is part of the amount.
+  const start =
+    amount.sign !== '' && runText(page, page.runs[firstRun - 1]) === amount.sign
+      ? firstRun - 1
+      : firstRun;
   // Neither another amount nor the name, which may be "Gift card holder", is this one's label.
   const hasNoLabel =
-    others.some((other) => other.lastRun === firstRun - 1) ||
-    anchors.some(({ endRun }) => endRun === firstRun);
+    all.some((other) => other.lastRun === start - 1) ||
+    anchors.some(({ endRun }) => endRun === start);
   const isBeforeAmount = all.some((other) => other.firstRun === lastRun + 1);
   const following = after || labelAt(page, lastRun, lastRun + 1);
-  const label = before || (hasNoLabel ? '' : labelAt(page, firstRun, firstRun - 1));
+  const label = before || (hasNoLabel ? '' : labelAt(page, start, start - 1));
   return {
     ...amount,
     page,
@@ -110,7 +134,7 @@ export function sightingOf(
       ? `${following} ${runText(page, page.runs[lastRun + (after ? 1 : 2)])}`
       : following,
     isUndercut: others.some((other) => other.value < value),
-    allValues: all.map((other) => other.value),
+    believableValues: () => [],
     withTax: taxOf(page, own, label, after || (isBeforeAmount ? '' : following)),
   };
 }

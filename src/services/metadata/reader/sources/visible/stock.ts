@@ -4,10 +4,10 @@ import { ancestry, attribute, firstAttribute, hintsOf, runText } from '../../pag
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { stockInLine } from '../../values/stock';
-import { paddedWords } from '../../values/words';
+import { anyWord, paddedWords } from '../../values/words';
 import { isInChoice } from './choices';
 import { anchorsOf } from './heading';
-import { PRICE_THRESHOLDS } from './priceClues';
+import { PRICE_THRESHOLDS } from './priceThresholds';
 import { BUY_BUTTON } from './priceWords';
 import { branchOf, isElsewhere, isHidden, isInTile, leadsAway } from './surroundings';
 
@@ -15,7 +15,12 @@ const RUNS_BEFORE = 20;
 const RUNS_AFTER = 60;
 const LONGEST_LINE = 120;
 const MOST_ELEMENTS = 3000;
-const BUY_HINT = /add ?(?:to|2) ?(?:cart|bag|basket)| atc | buy (?:now|button|btn) /;
+const BUY_HINT =
+  /add ?(?:to|2) ?(?:cart|bag|basket)| atc | buy (?:now|button|btn) | product form submit /;
+// What a buy button says before it can be used, or where the goods come later.
+const OTHER_BUY_BUTTON = anyWord(
+  'pre ?order|back ?order|(?:select|choose) (?:a |an |your )?(?:size|colou?r|options?)'
+);
 
 function isUsable(page: Page, control: Element): boolean {
   return ancestry(control, 3).every(
@@ -39,7 +44,9 @@ export function* canBeBought(page: Page, name: string): Steps<boolean> {
     if (!isControl && run?.parent !== element) continue;
     const words = run ? runText(page, run) : firstAttribute(page, element, ['value', 'alt']);
     const buys =
-      BUY_BUTTON.test(paddedWords(words.slice(0, LONGEST_LINE))) ||
+      [BUY_BUTTON, OTHER_BUY_BUTTON].some((button) =>
+        button.test(paddedWords(words.slice(0, LONGEST_LINE)))
+      ) ||
       (isControl && BUY_HINT.test(hintsOf(page, element)) && stockInLine(words) !== false);
     const branch = buys && isUsable(page, element) ? branchOf(element, anchors) : null;
     if (branch && !isElsewhere(page, branch) && !isInTile(page, branch)) return true;

@@ -17,6 +17,8 @@ const OTHER_PRODUCTS = anyWord(
   'pairs? well|bought together|ahnliche|auch gefallen|kauften auch|aimerez|similaires|relacionados|correlati',
   'vergelijkbare|podobne|похожие|関連商品|相關商品|相关商品'
 );
+const LINK_ABOUT_PRODUCT =
+  /review|rating|\/(?:auth?or\w*|artists?|sellers?|shop|stores?|categor\w+)\/[^/]+\/?$/i;
 const HIDDEN = anyWord('hidden|hide|d none|invisible|template|modal|popup|dialog|tooltip|popover');
 const FOR_SCREEN_READERS = / (?:visually|overflow(?: [xy])?|aria) hidden/g;
 
@@ -73,6 +75,18 @@ function tileAround(page: Page, branch: Element[]): Element[] {
     : [];
 }
 
+function linksBefore(page: Page, tile: Element[], run: number): Element[] {
+  return tile.filter(
+    (each) =>
+      each.tag === 'a' &&
+      each.firstRun <= run &&
+      leadsAway(page, [each]) &&
+      ![BRAND_LINK, LINK_ABOUT_PRODUCT].some((link) =>
+        link.test(attribute(page, each, 'href') ?? '')
+      )
+  );
+}
+
 /** Whether the branch is in a small block with a picture that links away: another product's tile. */
 export function isInTile(page: Page, branch: Element[]): boolean {
   return tileAround(page, branch).some(
@@ -80,18 +94,21 @@ export function isInTile(page: Page, branch: Element[]): boolean {
   );
 }
 
+/** Whether a link to another page stands in the same small block, before this run. */
+export function followsLink(page: Page, branch: Element[], run: number): boolean {
+  return linksBefore(page, tileAround(page, branch), run).length > 0;
+}
+
 /**
- * Whether a link to another page names what this run is about. A brand or "12 reviews" may be linked
- * above the product's own price, so the link needs a heading above it or a picture that leads there too.
+ * Whether a link to another page names what this run is about. Other links stand by the product's
+ * own price too, so it needs a heading above it, or a picture that leads there too.
  */
 export function followsLinkedName(page: Page, branch: Element[], run: number): boolean {
   const tile = tileAround(page, branch);
-  const links = tile.filter(
-    (each) => each.tag === 'a' && each.firstRun <= run && leadsAway(page, [each])
-  );
+  const links = linksBefore(page, tile, run);
   const name = links.filter((link) => link.endRun > link.firstRun).at(-1);
   const target = (name && attribute(page, name, 'href')) ?? '';
-  if (!name || BRAND_LINK.test(target)) return false;
+  if (!name) return false;
   return tile.some((element) =>
     element.tag === 'img'
       ? links.some((link) => contains(link, element) && attribute(page, link, 'href') === target)
