@@ -1,3 +1,4 @@
+import { placeBeside, placeInMyOrder } from '@/domain/browse/myOrder';
 import { addDays } from '@/domain/dates';
 import { PRIORITIES, type Day, type Status, type Wish } from '@/domain/types';
 import { sampleList, sampleWish } from './records';
@@ -12,6 +13,7 @@ const CATEGORIES = words('Home home Kitchen Outdoors Clothes Books Music Garden 
 const PROSE = words(
   'a gift for my sister when the old one breaks it would last for years après l’été'
 );
+const SIZES = words('S M L 42');
 const CURRENCIES = words('EUR EUR EUR USD GBP JPY');
 const STATUS_MIX = words('wanted wanted wanted considering paused purchased') as Status[];
 
@@ -28,8 +30,9 @@ export function generateWishes(count: number, today: Day, seed = 1): Wish[] {
   const prose = (): string => Array.from({ length: 3 + below(20) }, () => one(PROSE)).join(' ');
   const day = (): Day => addDays(today, below(200) - 20);
   const amount = (): number => below(90_000) / 100;
+  const instant = (): string => new Date(Date.parse(today) - below(3e10)).toISOString();
 
-  return Array.from({ length: count }, (_, number) =>
+  const wishes = Array.from({ length: count }, (_, number) =>
     sampleWish(number, {
       wishlistId: sampleList(below(3)).id,
       name: `${one(TRAITS)} ${one(KINDS)} ${below(500)}`,
@@ -45,7 +48,14 @@ export function generateWishes(count: number, today: Day, seed = 1): Wish[] {
       status: one(STATUS_MIX),
       whyIWantIt: often(50, prose),
       notes: often(25, prose),
-      createdAt: new Date(Date.parse(today) - below(3e10)).toISOString(),
+      createdAt: instant(),
     })
   );
+  for (const wish of wishes) {
+    wish.size = often(20, () => one(SIZES));
+    wish.soldOutOn = often(5, () => today);
+    wish.place = often(10, () => placeBeside(placeInMyOrder(one(wishes)), 'below', []));
+    wish.purchasedAt &&= instant();
+  }
+  return wishes;
 }

@@ -1,16 +1,20 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { filtersInUse, NO_FILTERS } from '@/domain/browse/filters';
 import { rankingOf, type Tab } from '@/domain/browse/orders';
 import { addUp, arrange, find, rank, type Browsed, type Query } from '@/domain/browse/pipeline';
 import { wishesIn } from '@/domain/lists';
-import type { Filters, Order, Wish } from '@/domain/types';
+import { SORTS, type Filters, type Order, type Wish } from '@/domain/types';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { changeView, useViewStore } from '@/stores/preferences/viewStore';
 import { tellIfFails } from '@/stores/screen/messageStore';
 import { usePriceHistories, useWishes } from './useLibrary';
 import { useToday } from './useToday';
 
-/** Its functions stay the same for as long as the view does. */
+/** The sheet has the thread until it stands, and a touch can come between any two sorts. */
+const PREPARE_AFTER_MS = 160;
+const PREPARE_EVERY_MS = 20;
+
+/** Its setters stay the same for as long as the view does. */
 export interface Browsing extends Browsed {
   /** All that the view holds, before any search or filter. */
   wishes: readonly Wish[];
@@ -23,6 +27,8 @@ export interface Browsing extends Browsed {
   setFilters: (filters: Filters) => void;
   setUnfolded: (unfolded: boolean) => void;
   clear: () => void;
+  /** Works out, one at a time, the orders that the sort sheet offers. Returns what stops it. */
+  prepareOrders: () => () => void;
 }
 
 /** One view's wishes as they are shown. Call it only once the wishes have loaded. */
@@ -76,6 +82,14 @@ export function useBrowse(viewId: string): Browsing {
       },
     };
   }, [viewId]);
+  const prepareOrders = useCallback(() => {
+    const offered = [{ sort, reversed: !reversed }, ...SORTS.map((one) => ({ sort: one, reversed: false }))];
+    const timers = offered.map((order, at) =>
+      setTimeout(() => rank(found, rankingOf(order.sort, tab), order.reversed, today), PREPARE_AFTER_MS + at * PREPARE_EVERY_MS)
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [found, sort, reversed, tab, today]);
+
   const ownOrder = Boolean(prefs?.order);
-  return { ...found, ...arranged, ...actions, totals, wishes, query, ownOrder };
+  return { ...found, ...arranged, ...actions, totals, wishes, query, ownOrder, prepareOrders };
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -13,6 +13,7 @@ import { SIGNAL_NAMES } from '@/domain/browse/signals';
 import { amountAsText } from '@/domain/money';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
 import { PRIORITIES, SIGNALS, STATUSES, type Filters, type Wish } from '@/domain/types';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { priceLimitSchema } from '@/schemas/filterForm';
 import { deviceLocale } from '@/services/device/locale';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
@@ -46,6 +47,7 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
     void limit.handleSubmit((priceUpTo) => apply({ ...chosen, priceUpTo }))();
   return (
     <Sheet
+      tall
       title="Filters"
       onClose={onClose}
       footer={
@@ -60,6 +62,7 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
         </>
       }
     >
+<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
       <PriceLimit control={limit.control} currencies={currencies} onSubmit={applyChosen} />
       <AnyOf
         label="Marked as"
@@ -73,6 +76,7 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
         chosen={chosen.priorities}
         onChange={(priorities) => setChosen({ ...chosen, priorities })}
       />
+<AfterPaint>
       <AnyOf
         label="Status"
         options={STATUSES.map((key) => ({ key, name: STATUS_NAMES[key] }))}
@@ -84,8 +88,13 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
         chosen={chosen.categories}
         onChange={(keys) => setChosen({ ...chosen, categories: keys })}
       />
+</AfterPaint></ScrollView>
     </Sheet>
   );
+}
+
+function AfterPaint({ children }: { children: ReactNode }): ReactNode {
+  return useAfterPaint() && children;
 }
 
 const FIRST_CATEGORIES = 12;
@@ -162,4 +171,4 @@ function AnyOf<Key extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 }, search: { marginBottom: spacing.xs } });
+const styles = StyleSheet.create({ button: { flex: 1 }, groups: { gap: spacing.md }, search: { marginBottom: spacing.xs } });

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListMenu } from '@/components/lists/ListMenu';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,7 +23,9 @@ import { SortSheet } from './SortSheet';
 
 export function SortButton({ view }: { view: Browsing }): ReactElement {
   const [open, setOpen] = useState(false);
-  const { order, tab } = view.query;
+  const { query, prepareOrders } = view;
+  const { order, tab } = query;
+  useEffect(() => (open ? prepareOrders() : undefined), [open, prepareOrders]);
   const [name, direction] = [nameOrder(order, tab), nameDirection(order, tab)];
   return (
     <>

@@ -14,7 +14,7 @@ import { deviceLocale } from '@/services/device/locale';
 import { changeStatus } from '@/stores/actions/planActions';
 import { selectOnly, toggleTick } from '@/stores/screen/selectionStore';
 import { colors, sizes, type } from '@/theme';
-import { FACT_SCALE, NAME_SCALES, ROOM_FOR, type CellSize } from './cellSize';
+import { FACT_SCALE, NAME_SCALE, ROOM_FOR, type CellSize } from './cellSize';
 import { LOOKS, SIGNAL_STYLES, styles } from './cellStyles';
 import { wordsOf, type CellSubject } from './cellWords';
 
@@ -50,6 +50,26 @@ function behaviourOf({ wish, ticked, onOpen, onMenu }: Props): Omit<TouchablePro
     },
   };
 }
+
+interface NameProps {
+  name: string;
+  small: boolean;
+  besideTick: boolean;
+}
+
+/** The same on a tile and in a row, so a switch between them leaves it alone. */
+const Name = memo(function Name({ name, small, besideTick }: NameProps): ReactElement {
+  return (
+    <Text
+      variant={small ? 'label' : 'strong'}
+      numberOfLines={small ? 1 : 2}
+      maxFontSizeMultiplier={small ? FACT_SCALE : NAME_SCALE}
+      style={[styles.name, besideTick && { paddingEnd: small ? sizes.smallIcon : sizes.icon }]}
+    >
+      {name}
+    </Text>
+  );
+});
 
 /**
  * A tile, a small tile or a row. All three are the same views in other styles, so a switch of layout
@@ -94,14 +114,7 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
         style={own.picture}
       />
       <View style={own.words}>
-        <Text
-          variant={isSmall ? 'label' : 'strong'}
-          numberOfLines={isSmall ? 1 : 2}
-          maxFontSizeMultiplier={NAME_SCALES[look]}
-          style={[own.name, ticked !== undefined && own.besideTick]}
-        >
-          {wish.name}
-        </Text>
+        <Name name={wish.name} small={isSmall} besideTick={ticked !== undefined} />
         <View style={[styles.line, isSmall && { height: 2 * factsHeight }, own.line]}>
           <Text
             variant={isSmall ? 'caption' : 'small'}

@@ -8,7 +8,7 @@ export type Look = 'tile' | 'smallTile' | 'row';
 
 /** How far a cell's text follows the system's text size. Its height makes room for that much. */
 export const FACT_SCALE = 1.4;
-export const NAME_SCALES: Record<Look, number> = { tile: 2, smallTile: FACT_SCALE, row: 2 };
+export const NAME_SCALE = 2;
 
 /** In points of unscaled text: the longest status, bare and as a badge, and the longest score. */
 export const ROOM_FOR = { statusWord: 76, status: 92, score: 52 };
@@ -34,8 +34,7 @@ export interface CellSize extends GridShape {
 /** All cells of a look are one height, which makes every place in a view exact. */
 export function cellSizeOf(look: Look, screen: number, fontScale: number): CellSize {
   const scale = Math.min(fontScale, FACT_SCALE);
-  const nameScale = Math.min(fontScale, NAME_SCALES[look]);
-  const name = 2 * type.strong.lineHeight * nameScale;
+  const name = 2 * type.strong.lineHeight * Math.min(fontScale, NAME_SCALE);
   const cost = type.small.lineHeight * scale;
   const status = LINE * scale + spacing.sm;
   const shared = { look, dividerHeight: sizes.touch + spacing.lg };

@@ -11,6 +11,8 @@ const wrapping = {
 } as const;
 
 export const styles = StyleSheet.create({
+  // What a short name leaves stays under it, so that prices line up from tile to tile.
+  name: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: 'auto' },
   line: { ...wrapping, justifyContent: 'space-between' },
   whole: { width: '100%' },
   facts: { ...wrapping, columnGap: spacing.sm + spacing.xs },
@@ -24,25 +26,22 @@ export const SIGNAL_STYLES = StyleSheet.create({
   underComfort: { color: tones.green.text },
 });
 
-const tileOf = (corner: number, padding: number, tick: number) =>
+const tileOf = (corner: number, padding: number) =>
   ({
     cell: { ...cardBox, ...cardShadow, position: 'absolute', borderRadius: corner },
     ticked: { backgroundColor: colors.wash, boxShadow: `0 0 0 2px ${colors.ink}` },
     picture: { aspectRatio: 1, borderTopLeftRadius: corner - 1, borderTopRightRadius: corner - 1 },
     words: { flex: 1, padding, borderTopWidth: 1, borderColor: colors.ink },
-    // What a short name leaves stays under it, so that prices line up from tile to tile.
-    name: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: 'auto' },
-    besideTick: { paddingEnd: tick },
     tick: { position: 'absolute', top: padding, end: padding },
   }) as const;
 
 const tile = StyleSheet.create({
-  ...tileOf(radius.card, spacing.sm, sizes.icon),
+  ...tileOf(radius.card, spacing.sm),
   line: { rowGap: spacing.xs / 2, marginBottom: spacing.xs / 2 },
 });
 
 const smallTile = StyleSheet.create({
-  ...tileOf(radius.md, spacing.xs, sizes.smallIcon),
+  ...tileOf(radius.md, spacing.xs),
   line: { columnGap: spacing.xs },
 });
 
@@ -58,8 +57,6 @@ const listRow = StyleSheet.create({
   ticked: { backgroundColor: colors.wash },
   picture: { ...outline, width: sizes.thumbnail, height: sizes.thumbnail, borderRadius: radius.md },
   words: { flex: 1 },
-  name: { alignSelf: 'flex-start', maxWidth: '100%' },
-  besideTick: { paddingEnd: spacing.xl },
   tick: { position: 'absolute', top: 0, end: 0 },
   line: { marginVertical: spacing.xs / 2 },
 });

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useImageUri } from '@/hooks/useImageUri';
-import { colors } from '@/theme';
-import { Placeholder } from './Placeholder';
+import { centered, colors } from '@/theme';
+import { groundOf, Placeholder } from './Placeholder';
 
 interface Props {
   imagePath: string | null;
@@ -21,7 +21,7 @@ export function Picture({ imagePath, name, small, alt = '', style }: Props): Rea
   const [brokenUri, setBrokenUri] = useState<string>();
   const missing = uri === null || (uri !== undefined && uri === brokenUri);
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, style, missing && { backgroundColor: groundOf(name) }]}>
       {missing && <Placeholder name={name} small={small} />}
       {!missing && uri !== undefined && (
         <Image
@@ -40,5 +40,5 @@ export function Picture({ imagePath, name, small, alt = '', style }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', backgroundColor: colors.photo },
+  frame: { ...centered, overflow: 'hidden', backgroundColor: colors.photo },
 });

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cardShadow, centered, colors, outline, pastels, radius, sizes, spacing } from '@/theme';
+import { cardShadow, colors, outline, pastels, radius, sizes, spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
 
 const CHARMS: IconName[] = [
@@ -17,25 +17,34 @@ function numberOf(name: string): number {
   return sum;
 }
 
+/** The colour that a name's tag lies on. */
+export function groundOf(name: string): string {
+  return pastels[numberOf(name) % pastels.length] as string;
+}
+
+const Face = memo(function Face({ name }: { name: string }): ReactElement {
+  return (
+    <>
+      <View style={[styles.hole, { backgroundColor: groundOf(name) }]} />
+      <Icon name={CHARMS[numberOf(name) % CHARMS.length] as IconName} size={spacing.xl} />
+    </>
+  );
+});
+
 /** A gift tag with a charm. The same name always gets the same charm and colour. */
 export function Placeholder({ name, small }: { name: string; small?: boolean }): ReactElement {
-  const number = numberOf(name);
-  const backgroundColor = pastels[number % pastels.length];
   return (
-    <View aria-hidden style={[styles.ground, { backgroundColor }]}>
-      <View style={[styles.tag, small && styles.small]}>
-        <View style={[styles.hole, { backgroundColor }]} />
-        <Icon name={CHARMS[number % CHARMS.length] as IconName} size={spacing.xl} />
-      </View>
+    <View aria-hidden style={[styles.tag, small && styles.small]}>
+      <Face name={name} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: { ...StyleSheet.absoluteFill, ...centered },
   tag: {
     ...outline,
     ...cardShadow,
+    position: 'absolute',
     alignItems: 'center',
     width: sizes.touch + spacing.sm,
     gap: spacing.sm,

@@ -1,4 +1,5 @@
 import { dayNumber } from '../dates';
+import { memoizeWeakly } from '../memoize';
 import { fold } from '../text';
 import { totalsByStatus } from '../totals';
 import { STATUSES } from '../types';
@@ -73,8 +74,15 @@ export function addUp(
   return totalsByStatus(([] as Wish[]).concat(...shown), wishes);
 }
 
-export function rank({ entries }: Found, sort: Ranking, reversed: boolean, today: Day): Sorted {
-  return sortEntries(entries, { sort, reversed }, dayNumber(today));
+const rankings = memoizeWeakly<Found, Map<string, Sorted>>(() => new Map());
+
+/** Kept for as long as `found` is, so an order can be worked out before it is asked for. */
+export function rank(found: Found, sort: Ranking, reversed: boolean, today: Day): Sorted {
+  const key = `${sort} ${reversed} ${today}`;
+  const sorted =
+    rankings(found).get(key) ?? sortEntries(found.entries, { sort, reversed }, dayNumber(today));
+  rankings(found).set(key, sorted);
+  return sorted;
 }
 
 type Arranger = (ranked: Wish[], unranked: Wish[], query: Query) => Arranged;
