@@ -84,7 +84,7 @@ function Placed({ message: { text, actions, stays } }: { message: Message }): Re
           style={[styles.message, actions.length === 0 && styles.passive]}
         >
           <View style={styles.line}>
-            <Text variant="small" numberOfLines={4} style={styles.text}>
+            <Text variant="small" style={styles.text}>
               {text}
             </Text>
             {actions.slice(-1).map(drawAction)}
