@@ -19,17 +19,17 @@ export function currencyMeant({ amount, currency }: MoneyFields, locale: string)
   return (typed.ok && typed.currency) || currency;
 }
 
-function moneyOf(fields: MoneyFields, locale: string): Money | null {
+export function moneyOf(fields: MoneyFields, locale: string): Money | null {
   const amount = amountOf(fields.amount, locale);
   return amount === null ? null : { amount, currency: currencyMeant(fields, locale) };
 }
 
-const MONEY_FIELDS = { amount: z.string(), currency: z.string() };
+export const MONEY_FIELDS = { amount: z.string(), currency: z.string() };
 
 /** An amount's error must not wait until every other field is right. */
 const AT_ONCE = { when: () => true };
 
-const checkingMoney =
+export const checkingMoney =
   (locale: string, holder: string) =>
   (fields: MoneyFields, context: z.RefinementCtx): void => {
     const message = amountFault(fields.amount, currencyMeant(fields, locale), locale, holder);
