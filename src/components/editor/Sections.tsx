@@ -26,7 +26,7 @@ export function Sections({ editor }: { editor: Editor }): ReactElement {
       <Section>
         <PictureField editor={editor} />
         <NameField editor={editor} />
-        <PriceField editor={editor} />
+        {whole && <PriceField editor={editor} />}
       </Section>
       {whole && <LaterSections editor={editor} />}
     </>

@@ -1,10 +1,9 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/services/navigation';
 import { NotFound } from '@/components/ui/NotFound';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeyboardPage } from '@/components/ui/KeyboardPage';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -53,7 +52,6 @@ const EditorPage = memo(function EditorPage({
   editor: Editor;
   failure?: string;
 }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
   return (
     <Screen>
       <TopBar>
@@ -62,19 +60,16 @@ const EditorPage = memo(function EditorPage({
           {editor.isNew ? 'New wish' : 'Edit wish'}
         </Text>
       </TopBar>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.form}
+      <KeyboardPage
+        clearance={KEYBOARD_CLEARANCE}
+        contentStyle={styles.form}
+        foot={<SaveBar editor={editor} />}
       >
         {failure !== undefined && <LoadFailure editor={editor} failure={failure} />}
         <ListGone editor={editor} />
         {editor.resumed && <Notice tone="blue" text="Your unsaved changes are back." />}
         <Sections editor={editor} />
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottom }}>
-        <SaveBar editor={editor} />
-      </KeyboardStickyView>
+      </KeyboardPage>
       <LeaveGuard editor={editor} />
     </Screen>
   );

@@ -6,9 +6,12 @@ import { Text } from './Text';
 
 const SHOWN_FROM = 0.8;
 
+/** False for most text, which then needs no counter and no room for one. */
+export const mayBeNear = (text: string, limit: number): boolean =>
+  text.length >= limit * SHOWN_FROM;
+
 /** Appears near the limit. Text past it is kept for the user to shorten, never cut. */
 export function Counter({ text, limit }: { text: string; limit: number }): ReactElement | null {
-  if (text.length < limit * SHOWN_FROM) return null;
   // Counting a pasted megabyte by characters would hold up every key press.
   const count = text.length > longestRaw(limit) ? text.length : countCharacters(text.trim());
   if (count < limit * SHOWN_FROM) return null;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
-import { Counter } from './Counter';
+import { Counter, mayBeNear } from './Counter';
 import { Field, type FieldProps } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -44,7 +44,13 @@ export function FormField<Form extends FieldValues, Read>(props: Props<Form, Rea
       fromWebsite={fromWebsite}
       hint={hint}
       error={error?.message}
-      aside={limit === undefined ? aside : <Counter text={value} limit={limit} />}
+      aside={
+        limit !== undefined && mayBeNear(value, limit) ? (
+          <Counter text={value} limit={limit} />
+        ) : (
+          aside
+        )
+      }
     >
       {beside ? (
         <View style={styles.line}>

@@ -27,7 +27,7 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
 // Paper's own TextInput measures and animates a label that no field here has, and is slow to draw.
 export function TextBox(props: TextBoxProps): ReactElement {
   const { label, invalid, wraps, multiline = wraps, leading, trailing, style, ...rest } = props;
-  const [focused, setFocused] = useState(false);
+  const [focused, setFocused] = useState(props.autoFocus === true);
   const tone = invalid ? styles.invalid : undefined;
   return (
     <View style={[styles.box, tone, style]}>
