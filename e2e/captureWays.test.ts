@@ -53,18 +53,18 @@ appTest(
   'plain words in Add wish become the name',
   async ({ page }) => {
     await tap(page, 'Add wish');
-    await field(page, 'Link').fill(' Red kettle ');
+    await field(page, 'Link').fill(' Dr.Alder kettle ');
     await tap(page, 'Enter manually');
     await save(page);
     const [{ name, url, source }] = await storedRecords(page);
-    assert.deepEqual([name, url, source], ['Red kettle', undefined, 'manual']);
+    assert.deepEqual([name, url, source], ['Dr.Alder kettle', undefined, 'manual']);
   },
   onDesk()
 );
 
 appTest(
   "a saved wish's other pictures load only on the tap, and one can be chosen and zoomed",
-  async ({ page, shop }) => {
+  async ({ page, context, shop }) => {
     const image = [300, 400, 500].map((width) =>
       shop.picture(`/chair-${'abc'[width / 100 - 3]}.png`, { width, height: 300 })
     );
@@ -101,6 +101,15 @@ appTest(
     await settles(box, [0, 624]);
     await page.mouse.dblclick(195, 600, { delay: 20 });
     await settles(box, [0, 390]);
+    const fingers = await context.newCDPSession(page);
+    for (const [at, apart] of [40, 50, 60, 80, 100, 140].entries()) {
+      await fingers.send('Input.dispatchTouchEvent', {
+        type: at === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [-1, 1].map((side) => ({ x: 195 + side * apart, y: 420 })),
+      });
+    }
+    await fingers.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await settles(async () => (await box())[1] > 500, true);
     await page.keyboard.press('Escape');
     await control(page, 'Duplicate').waitFor();
   },
@@ -157,7 +166,7 @@ appTest(
     await tap(page, 'Edit');
     await field(page, 'Link').fill(shop.page('/chair', productPage({ image: '' })));
     await tap(page, 'Load details');
-    await sees(page, 'No empty field to fill. The page has another name, price.');
+    await sees(page, 'No empty field to fill. The page has another name and price.');
     await tap(page, 'Replace');
     await save(page);
     const [{ name, price }] = await storedRecords(page);

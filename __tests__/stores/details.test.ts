@@ -19,6 +19,7 @@ let app: App;
 beforeEach(async () => {
   const lamp = {
     ...LAMP,
+    url: 'https://pine.test/lamp',
     category: 'Lighting',
     status: 'purchased',
     paid: { amount: 35, currency: 'EUR' },
@@ -148,12 +149,28 @@ describe('loading the same page again', () => {
 
 test('a saved wish says which fields another page disagrees with, and takes them if asked', async () => {
   await app.type(LAMP.id, {});
-  const details = { ...NO_DETAILS, title: 'Stool', price: 50, currency: 'EUR', size: 'M' };
+  const imageUrl = 'https://pine.test/a.jpg';
+  const details = {
+    ...NO_DETAILS,
+    title: 'Stool',
+    price: 50,
+    currency: 'EUR',
+    size: 'M',
+    imageUrl,
+  };
 
-  expect(load(details, 'stool', LAMP.id)).toEqual({ filled: ['size'], kept: ['name', 'price'] });
+  expect(load(details, 'stool', LAMP.id)).toEqual({
+    filled: ['size'],
+    kept: ['name', 'price', 'picture'],
+  });
   app.applyDetails(LAMP.id, details, true);
 
-  expect(await app.save(LAMP.id)).toMatchObject({ name: 'Stool', price: 50, size: 'M' });
+  expect(await app.save(LAMP.id)).toMatchObject({
+    name: 'Stool',
+    price: 50,
+    size: 'M',
+    pendingImageUrl: imageUrl,
+  });
 });
 
 describe('sold out', () => {

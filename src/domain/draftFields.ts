@@ -19,7 +19,7 @@ import type { Money, Wish } from './types';
 import type { WishChanges, WishFields } from './wishes';
 
 /** The currency that the text's own sign names, or else the chosen one. */
-function currencyOf(text: string, chosen: string, locale: string): string {
+export function currencyMeantBy(text: string, chosen: string, locale: string): string {
   const typed = readTypedAmount(text, locale);
   return (typed.ok && typed.currency) || chosen;
 }
@@ -32,7 +32,7 @@ export function amountIn(currency: string, text: string, locale: string): number
 }
 
 /** For a currency that the user has just picked beside the amount. */
-function withoutOtherSign(text: string, currency: string, locale: string): string {
+export function withoutOtherSign(text: string, currency: string, locale: string): string {
   const typed = readTypedAmount(text, locale);
   const contradicts = typed.ok && amountIn(currency, text, locale) === null;
   return contradicts ? amountAsText(typed.amount, locale) : text;
@@ -59,7 +59,7 @@ export function shownFields(draft: Draft, saved: WishForm, locale: string): Wish
   const { changes } = draft;
   const form = { ...saved, ...changes };
   const chosen = form.currency;
-  form.currency = currencyOf(form.price, chosen, locale);
+  form.currency = currencyMeantBy(form.price, chosen, locale);
 
   // With its own code beside it, an amount is an error in any other currency until it is mended.
   const given = currenciesGiven(draft, saved);
@@ -70,7 +70,7 @@ export function shownFields(draft: Draft, saved: WishForm, locale: string): Wish
   }
 
   if ('amountPaid' in changes) {
-    form.paidCurrency = currencyOf(form.amountPaid, changes.paidCurrency ?? chosen, locale);
+    form.paidCurrency = currencyMeantBy(form.amountPaid, changes.paidCurrency ?? chosen, locale);
   } else if (form.status === 'purchased' && saved.status !== 'purchased') {
     form.amountPaid = amountAsText(totalOf(form, locale)?.amount ?? null, locale);
     form.paidCurrency = form.currency;

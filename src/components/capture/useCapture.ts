@@ -28,6 +28,9 @@ interface Options {
   onLeave: () => void;
 }
 
+/** An address that is no web link is no name either, but "Dr.Martens boots" is one. */
+const ADDRESS = /:\/\/|\bwww\.|\w\.[a-z]{2,24}\//i;
+
 /** The way from some text, pasted or shared, to the editor of a new wish. */
 export function useCapture({ listId, firstText = '', onBegun, onLeave }: Options): Capture {
   const [text, setText] = useState(firstText);
@@ -79,9 +82,7 @@ export function useCapture({ listId, firstText = '', onBegun, onLeave }: Options
 
   const enterManually = (): void => {
     const reading = readLink(text);
-    // An address that is no web link is no name either.
-    const words =
-      reading.ok || reading.suggestion !== null || text.includes('://') ? '' : text.trim();
+    const words = ADDRESS.test(text) ? '' : text.trim();
     const id = reading.ok ? beginFromLink(reading.url) : beginFromWords(words, listId);
     if (id === null) setError(TOO_LONG_FOR_A_WISH);
     else open(id);

@@ -24,7 +24,7 @@ function takeDetails(id: string, details: FetchedMetadata): void {
   const done = filled.length > 0 ? `Filled in: ${listOf(filled)}` : 'No empty field to fill';
   if (kept.length === 0) return showMessage(done);
   const { url } = fieldsOf(id);
-  showMessage(`${done}. The page has another ${listOf(kept)}.`, {
+  showMessage(`${done}. The page has another ${listOf(kept).replace(/, (?=\w+$)/, ' and ')}.`, {
     label: 'Replace',
     onPress: () => isSameLink(url, fieldsOf(id).url) && applyDetails(id, details, true),
   });

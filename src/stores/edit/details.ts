@@ -9,6 +9,7 @@ import {
   type Draft,
   type WishForm,
 } from '@/domain/drafts';
+import { isSameLink } from '@/domain/links';
 import { valuesInUse } from '@/domain/suggestions';
 import type { FetchedMetadata, PagePrice } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
@@ -54,6 +55,13 @@ function wantsPicture(draft: Draft): boolean {
   return !coming && !draft.pictureRemoved && !hasPicture(pictureAfter(draft, findWish(draft.id)));
 }
 
+/** A saved wish that is given another link still has the picture of its old one. */
+function hasFormerPicture(draft: Draft, link: string): boolean {
+  const wish = findWish(draft.id);
+  if (!wish?.url || isSameLink(wish.url, link)) return false;
+  return hasPicture(wish) && draft.imagePath === undefined && draft.pendingImageUrl === null;
+}
+
 function soldOutAfter(draft: Draft, inStock: boolean | null): Draft['soldOutOn'] {
   if (inStock === null) return draft.soldOutOn;
   if (!inStock) return dayOf(new Date());
@@ -64,8 +72,8 @@ type FieldName = keyof WishForm;
 
 export interface Applied {
   filled: FieldName[];
-  /** The fields that hold something else than the page does. */
-  kept: FieldName[];
+  /** What holds something else than the page does. */
+  kept: (FieldName | 'picture')[];
 }
 
 /**
@@ -84,14 +92,17 @@ export function applyDetails(id: string, details: FetchedMetadata, replace = fal
   const changed = draftWith(draft, filled);
 
   const words = fillFromWebsite({}, { ...details, price: null }, locale, categories);
-  const kept = Object.keys(differences(words, { ...form, ...filled })) as FieldName[];
+  const kept = Object.keys(differences(words, { ...form, ...filled })) as Applied['kept'];
   const priceKept =
     price !== null &&
     filled.price === undefined &&
     ((currency ?? form.currency) !== form.currency ||
       amountIn(form.currency, form.price, locale) !== price);
   const disagrees = price !== null && (priceKept || otherPrices.length > 0);
-  const takesPicture = imageUrl !== null && (replace || wantsPicture(draft));
+  const formerPicture = imageUrl !== null && hasFormerPicture(draft, form.url);
+  const takesPicture = imageUrl !== null && ((replace && formerPicture) || wantsPicture(draft));
+  if (priceKept) kept.push('price');
+  if (formerPicture) kept.push('picture');
 
   void putDraft({
     ...changed,
@@ -110,7 +121,7 @@ export function applyDetails(id: string, details: FetchedMetadata, replace = fal
   });
   return {
     filled: Object.keys(filled) as FieldName[],
-    kept: priceKept ? [...kept, 'price'] : kept,
+    kept,
   };
 }
 

@@ -37,6 +37,7 @@ async function countTry(url: string, pendingImageTries: number): Promise<void> {
   for (const { id, pendingImageUrl } of allDrafts()) {
     if (pendingImageUrl === url) void changeDraft(id, { pendingImageTries });
   }
+  if (!waitingWishes(allWishes()).some(({ pendingImageUrl }) => pendingImageUrl === url)) return;
   await changeLibrary(({ wishes }) => ({
     putWishes: waitingWishes(wishes).flatMap((wish) =>
       wish.pendingImageUrl === url ? { ...wish, pendingImageTries } : []
