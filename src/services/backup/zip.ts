@@ -5,7 +5,11 @@ import type { Pause } from './pauses';
 import { BACKUP_LIMITS, BackupRefusal } from './refusals';
 
 // Hermes has no workers and no CompressionStream. A browser goes the same way, and so tests it.
-zip.configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: 128 * 1024 });
+zip.configure({ useWebWorkers: false, useCompressionStream: false });
+
+const STORED_PIECE = { chunkSize: 128 * 1024 };
+/** It may unpack to twenty times its size, with no pause. Only the global setting is heeded. */
+const PACKED_PIECE = { chunkSize: 2048 };
 
 /** zip.js never yields by itself, so each piece that it reads waits for a pause. */
 class PausingReader extends zip.Reader<ReadableFile> {
@@ -33,6 +37,7 @@ export interface ZipWriter {
 
 /** Files are stored as they are: pictures do not shrink, and deflating is slow without a JIT. */
 export function beginZip(append: (bytes: Uint8Array) => void, pause: Pause): ZipWriter {
+  zip.configure(STORED_PIECE);
   // Some unzippers, Android's among them, refuse a stored file whose size comes after it.
   const options = { level: 0, dataDescriptor: false, extendedTimestamp: false };
   const writer = new zip.ZipWriter(new WritableStream({ write: append }), options);
@@ -83,7 +88,9 @@ function loadInflater(): void {
 
 async function contentOf(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uint8Array> {
   if (entry.uncompressedSize > BACKUP_LIMITS.bytesPerFile) throw new BackupRefusal('tooLarge');
-  if (entry.compressionMethod !== STORED) loadInflater();
+  const packed = entry.compressionMethod !== STORED;
+  if (packed) loadInflater();
+  zip.configure(packed ? PACKED_PIECE : STORED_PIECE);
   const bytes = new Uint8Array(entry.uncompressedSize);
   let filled = 0;
   // `set` throws past the end, which stops a file that unpacks to more than it claims.
