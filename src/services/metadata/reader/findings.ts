@@ -47,7 +47,7 @@ export interface PageSource {
 }
 
 /** A source that is read at most once for a page, and only if a field asks for it. */
-export function source(
+export function pageSource(
   name: string,
   read: (page: Page, productName: string) => Findings | Steps<Findings>
 ): PageSource {

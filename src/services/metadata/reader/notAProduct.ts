@@ -118,7 +118,7 @@ function* statesProduct(page: Page): Steps<boolean> {
 }
 
 /** Why the page gives no details, if it is not a product's page. */
-export function* failureOf(page: Page, essentials: Essentials): Steps<MetadataError | null> {
+export function* whyNotAProduct(page: Page, essentials: Essentials): Steps<MetadataError | null> {
   const { name, image, price, brand } = essentials;
   // A page that states a price is selling something, even if that is a "404 Not Found" T-shirt.
   if (price && STATING_SOURCES.includes(price.source)) return null;

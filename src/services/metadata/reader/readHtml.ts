@@ -5,7 +5,7 @@ import type { FetchedMetadata } from '@/domain/types';
 import { otherImagesOf } from './choose/otherImages';
 import { chooseEssentials, completeProduct, type Product } from './choose/product';
 import { earlyStop, type PageWithEssentials } from './earlyStop';
-import { failureOf } from './notAProduct';
+import { whyNotAProduct } from './notAProduct';
 import { describePage, type Address, type Page } from './page/page';
 import { pageParser, type PageParser } from './page/parse';
 
@@ -32,7 +32,7 @@ export function* readProduct(
 ): Steps<{ page: Page; product: Product; details: FetchedMetadata }> {
   const parser = pageParser(html);
   const { page, essentials } = yield* parseAndChoose(parser, request);
-  const failure = yield* failureOf(page, essentials);
+  const failure = yield* whyNotAProduct(page, essentials);
   if (failure) throw failure;
   const product = yield* completeProduct(page, essentials);
   const details = detailsOf(page, product);

@@ -12,7 +12,7 @@ import {
 import { hasMisplacedPoint, isPieceOf } from '../values/price';
 import { STATING_SOURCES } from './order';
 import type { ChosenPrice } from './price';
-import { hasPrice, isInRange, pricesOf, statementOf } from './statement';
+import { includesPrice, isInRange, pricesOf, statementOf } from './statement';
 
 const MOST_OTHER_PRICES = 3;
 // No country's sales tax is above 27%.
@@ -73,7 +73,7 @@ export function* otherPricesOf(
     const statement = yield* statementOf(page, name, each);
     if (!statement) continue;
     const all = [statement.value, ...statement.alternatives];
-    if (hasPrice(all, value) || isInRange(statement, value))
+    if (includesPrice(all, value) || isInRange(statement, value))
       explained.push(...all, ...statement.former);
     else if (!hasMisplacedPoint(statement.value.price, value.price)) stated.push(statement.value);
   }
@@ -85,7 +85,7 @@ export function* otherPricesOf(
     const isKnown = [value, ...others].some(
       (each) => each.price === other.price && each.currency === currency
     );
-    if (!isKnown && !(currency === value.currency && hasPrice(explained, other))) {
+    if (!isKnown && !(currency === value.currency && includesPrice(explained, other))) {
       others.push({ price: other.price, currency });
     }
   }

@@ -17,7 +17,7 @@ import { hasMisplacedPoint, isPieceOf, isSamePrice } from '../values/price';
 import { choicesIn } from '../values/variant';
 import type { Chosen } from './firstValid';
 import { SOURCES_OF, STATING_SOURCES } from './order';
-import { hasPrice, isInRange, pricesOf, statementOf, type Statement } from './statement';
+import { includesPrice, isInRange, pricesOf, statementOf, type Statement } from './statement';
 
 export interface ChosenPrice extends Chosen<PagePrice> {
   /** A price that it overruled, and that may still be right. */
@@ -44,7 +44,7 @@ function* linkedStatement(page: Page, name: string): Steps<Statement | null> {
 function* isStated(page: Page, name: string, shown: PagePrice): Steps<boolean> {
   for (const source of [jsonLd, microdata, scriptData]) {
     const stated = yield* statementOf(page, name, source);
-    if (stated && hasPrice([stated.value, ...stated.alternatives], shown)) return true;
+    if (stated && includesPrice([stated.value, ...stated.alternatives], shown)) return true;
   }
   return false;
 }
@@ -80,11 +80,11 @@ function* checkedAgainstPage(
   }
   if (quote.linked) return kept;
 
-  if (shown && hasPrice(pricesOf(page, amounts.former, value.currency), value)) {
+  if (shown && includesPrice(pricesOf(page, amounts.former, value.currency), value)) {
     return { source: shownPrice, value: shown, note: `the page strikes out ${value.price}` };
   }
   const data = source === openGraph ? yield* statementOf(page, name, jsonLd) : null;
-  if (data && hasPrice(data.former, value) && data.value.price < value.price) {
+  if (data && includesPrice(data.former, value) && data.value.price < value.price) {
     return { source: jsonLd, value: data.value, note: `the data strikes out ${value.price}` };
   }
   if (!shown) return kept;
@@ -94,7 +94,7 @@ function* checkedAgainstPage(
     return { source, value: picked, note: 'of its several prices, the one on show' };
   }
   // The lowest of a range may be a used copy's or a spare part's.
-  const isLowestOnShow = hasPrice(pricesOf(page, amounts.current, value.currency), value);
+  const isLowestOnShow = includesPrice(pricesOf(page, amounts.current, value.currency), value);
   if (amounts.isSure && !isLowestOnShow && isInRange(stated, shown)) {
     return { source: shownPrice, value: shown, note: 'of its range, the price on show' };
   }
@@ -104,7 +104,7 @@ function* checkedAgainstPage(
   const isFarLower =
     shown.currency === currency &&
     shown.price < value.price * PRICE_THRESHOLDS.deepestCut &&
-    !hasPrice(onShow, value);
+    !includesPrice(onShow, value);
   // A sold-out page often drops its price, and shows what to buy in its place.
   const isClear = amounts.isSure && !isFarLower && !quote.soldOut;
   const isSure = shops !== null || isClear || (yield* isStated(page, name, shown));

@@ -20,7 +20,7 @@ export interface Statement {
   highest: PagePrice | null;
 }
 
-export const hasPrice = (prices: PagePrice[], { price }: PagePrice): boolean =>
+export const includesPrice = (prices: PagePrice[], { price }: PagePrice): boolean =>
   prices.some((each) => each.price === price);
 
 export function isInRange({ value, highest }: Statement, { price, currency }: PagePrice): boolean {

@@ -1,5 +1,5 @@
 import { decodeHTML } from 'entities/decode';
-import { source } from '../findings';
+import { pageSource } from '../findings';
 import { LONGEST_JSON, parseJson, type Json } from '../page/looseJson';
 import { offsetsOf } from '../page/search';
 import { readSchema } from './schema/product';
@@ -26,7 +26,7 @@ function scriptAt(html: string, at: number, longest: number): string | null {
 }
 
 /** It searches the page's text, so that it does not wait for the parser to reach a late script. */
-export const jsonLd = source('JSON-LD', function* (page) {
+export const jsonLd = pageSource('JSON-LD', function* (page) {
   const roots: Json[] = [];
   let left = MOST_CHARACTERS;
   for (const at of TYPES.flatMap((type) => offsetsOf(page.html, type, MOST_MENTIONS))) {

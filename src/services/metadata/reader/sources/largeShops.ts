@@ -1,5 +1,5 @@
 import { shopOf } from '@/domain/links';
-import { source } from '../findings';
+import { pageSource } from '../findings';
 import type { Steps } from '@/domain/steps';
 import { firstAttribute, runCount, runText, textOf } from '../page/elements';
 import { textsAt, valuesAt } from '../page/json';
@@ -91,7 +91,7 @@ function* firstValues<Value>(
 }
 
 /** The largest shops, whose pages carry few tags and are too crowded for the general rules. */
-export const largeShops = source('large shops', function* (page) {
+export const largeShops = pageSource('large shops', function* (page) {
   const rule = SHOPS.find(({ host }) => host.test(shopOf(page.url)));
   if (!rule) return {};
   const text = (element: Element): string[] => [textOf(page, element)];

@@ -1,4 +1,4 @@
-import { source, type Quote } from '../findings';
+import { pageSource, type Quote } from '../findings';
 import { tagOf, tagsOf, type Page } from '../page/page';
 import { taggedCurrency } from '../values/currency';
 import { findingsOfRows } from '../values/labels';
@@ -27,7 +27,7 @@ function secured(page: Page, image: string, index: number): string[] {
   return /^http:/i.test(image) && /^https:/i.test(secure) ? [secure, image] : [image];
 }
 
-export const openGraph = source('Open Graph', (page) => ({
+export const openGraph = pageSource('Open Graph', (page) => ({
   names: tagsOf(page, 'og:title'),
   images: tagsOf(page, 'og:image').flatMap((image, index) => secured(page, image, index)),
   prices: withSale(page, quotes(page, 'product:price')),
@@ -39,7 +39,7 @@ function onlyTag(page: Page, key: string): string[] {
   return contents.length === 1 ? contents : [];
 }
 
-export const productTags = source('product tags', (page) => ({
+export const productTags = pageSource('product tags', (page) => ({
   images: tagsOf(page, 'og:image:secure_url', 'og:image:url'),
   prices: quotes(page, 'og:price', 'og:product:price'),
   brands: tagsOf(page, 'product:brand', 'og:brand', 'og:product:brand', 'brand'),
@@ -49,7 +49,7 @@ export const productTags = source('product tags', (page) => ({
   stock: stockAmong(tagsOf(page, 'product:availability', 'og:availability').map(stockInTerm)),
 }));
 
-export const twitterCard = source('Twitter card', (page) => {
+export const twitterCard = pageSource('Twitter card', (page) => {
   const rows = [1, 2].map((row): [string, string] => [
     tagOf(page, `twitter:label${row}`),
     tagOf(page, `twitter:data${row}`),
@@ -62,4 +62,4 @@ export const twitterCard = source('Twitter card', (page) => {
   };
 });
 
-export const documentTitle = source('title', (page) => ({ names: [page.title] }));
+export const documentTitle = pageSource('title', (page) => ({ names: [page.title] }));

@@ -1,4 +1,4 @@
-import { source } from '../findings';
+import { pageSource } from '../findings';
 import type { Steps } from '@/domain/steps';
 import { attribute, contains, firstAttribute, textOf } from '../page/elements';
 import type { Json } from '../page/looseJson';
@@ -81,7 +81,7 @@ function* itemsOf(page: Page, stray: Item): Steps<Item[]> {
 }
 
 /** Microdata and RDFa, which mark the same schema.org terms with different attributes. */
-export const microdata = source('microdata', function* (page) {
+export const microdata = pageSource('microdata', function* (page) {
   const stray = itemOf('product');
   const findings = yield* readSchema(page, yield* itemsOf(page, stray), 'markup');
   // Some themes mark a price or a brand but not the product. One such can only be the page's own.

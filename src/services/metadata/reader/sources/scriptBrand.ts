@@ -1,4 +1,4 @@
-import { source } from '../findings';
+import { pageSource } from '../findings';
 import { unescaped } from '../page/looseJson';
 import { slugOf, tagOf, type Page } from '../page/page';
 import { offsetsOf, runsMentioning } from '../page/search';
@@ -22,7 +22,7 @@ function isMentioned(page: Page, brand: string): boolean {
  * A brand that a script or an attribute mentions anywhere. It counts if the product's name has it
  * too, or if scripts mention no other and the page shows it. Translations and settings also have a "brand".
  */
-export const scriptBrand = source('brand in a script', function* (page, name) {
+export const scriptBrand = pageSource('brand in a script', function* (page, name) {
   const words = paddedWords(name);
   const brands = new Map<string, string>();
   for (const key of KEYS) {

@@ -1,6 +1,6 @@
 import { decodeHTML } from 'entities/decode';
 import { hasMinorUnits } from '@/domain/currencies';
-import { source, type Quote } from '../findings';
+import { pageSource, type Quote } from '../findings';
 import type { Steps } from '@/domain/steps';
 import { isScalar, textAt, textsAt, valuesAt } from '../page/json';
 import { isObject, parseLoosely, unescaped, type Json, type JsonObject } from '../page/looseJson';
@@ -119,7 +119,7 @@ function* quoteIn(
 }
 
 /** Analytics data layers, and the state that Next, Nuxt and their like hand to the browser. */
-export const scriptData = source('script data', function* (page, name) {
+export const scriptData = pageSource('script data', function* (page, name) {
   const objects = yield* objectsNamed(page, name);
   const prices = [];
   for (const object of objects) {

@@ -1,4 +1,4 @@
-import { source } from '../findings';
+import { pageSource } from '../findings';
 import { isProductType } from '../page/page';
 import { offsetsOf } from '../page/search';
 import { jsonLd } from './jsonLd';
@@ -11,7 +11,7 @@ const VALUE =
   /^(?:\\?["']|&quot;)?\s?[:=]\s?(?:\\?["']|&quot;)?([$€£]?\d{1,7}(\.\d\d?)?)(?![\d.,]\d|\d)/;
 
 /** The price that a product page's scripts give without the product's name, if they give only one. */
-export const scriptPrice = source('price in a script', function* (page) {
+export const scriptPrice = pageSource('price in a script', function* (page) {
   if (!isProductType(page) && !(yield* jsonLd.read(page, '')).names?.length) return {};
   const { html } = page;
   const ends = [

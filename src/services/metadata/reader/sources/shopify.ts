@@ -1,5 +1,5 @@
 import type { Steps } from '@/domain/steps';
-import { source } from '../findings';
+import { pageSource } from '../findings';
 import { textAt, textsAt, textsOf, valuesAt } from '../page/json';
 import { parseLoosely, type Json } from '../page/looseJson';
 import { oncePerPage } from '../page/page';
@@ -45,7 +45,7 @@ const analyticsOf = oncePerPage(function* (page) {
 });
 
 /** Whether each variant can be ordered, which only the theme's own copy of the product says. */
-export const shopifyStock = source('Shopify theme', function* (page) {
+export const shopifyStock = pageSource('Shopify theme', function* (page) {
   const { meant, linked } = yield* analyticsOf(page);
   for (const variant of meant.slice(0, MOST_VARIANTS)) {
     const at = page.html.indexOf(`{"id":${textAt(variant, 'id')},"title":`);
@@ -60,7 +60,7 @@ export const shopifyStock = source('Shopify theme', function* (page) {
 });
 
 /** Its prices are in hundredths. */
-export const shopify = source('Shopify', function* (page) {
+export const shopify = pageSource('Shopify', function* (page) {
   const { product, meant, linked } = yield* analyticsOf(page);
   if (!product) return {};
   const values = optionsOf(meant[0]).map((_, index) =>

@@ -1,4 +1,4 @@
-import { source } from '../findings';
+import { pageSource } from '../findings';
 import { listOf, textAt, valuesAt } from '../page/json';
 import { isObject, LONGEST_JSON, parseJson, type Json } from '../page/looseJson';
 import { findingsOfRows } from '../values/labels';
@@ -26,7 +26,7 @@ const stockOf = (variation: Json): boolean | undefined =>
   valuesAt(variation, 'isinstock').find((value) => typeof value === 'boolean');
 
 /** The variation that a link such as `?attribute_pa_color=red` names in a WooCommerce shop. */
-export const wooCommerce = source('WooCommerce', function* (page) {
+export const wooCommerce = pageSource('WooCommerce', function* (page) {
   const choices = choicesIn(page)
     .filter((choice) => OPTION_PREFIX.test(choice))
     .slice(0, MOST_OPTIONS)

@@ -2,7 +2,7 @@ import { LIMITS } from '@/domain/limits';
 import { isWebLink } from '@/domain/links';
 import { absolute, tagsOf, type Page } from '../page/page';
 import { isShopName, mentionsShop } from './shop';
-import { anyWord, keyOf, paddedWords, wordsOf } from './words';
+import { anyWord, keyOf, paddedWords, foldedWordsOf } from './words';
 
 const MOST_IN_A_LIST = 20;
 const UNDRAWABLE = /\.(?:svgz?|ico|mp4|webm|html?)$/i;
@@ -31,8 +31,8 @@ function fileOf(pathname: string): string {
 
 /** A "Crest T-shirt" may well have a picture called crest-logo-front.jpg. */
 function isNamedAfter(page: Page, file: string, name: string): boolean {
-  const words = wordsOf(name || page.title);
-  return wordsOf(file).some(
+  const words = foldedWordsOf(name || page.title);
+  return foldedWordsOf(file).some(
     (word) => word.length > 3 && words.includes(word) && !mentionsShop(page, word)
   );
 }

@@ -1,6 +1,6 @@
 import { shopOf } from '@/domain/links';
 import { isProductType, tagOf, tagsOf, valuePerPage, type Page } from '../page/page';
-import { keyOf, plainText, wordsOf } from './words';
+import { keyOf, plainText, foldedWordsOf } from './words';
 
 const FILLER = new Set(
   `www com co org net the and official site website online shop store onlineshop webshop boutique
@@ -11,7 +11,7 @@ const FILLER = new Set(
 );
 
 function keyWithoutFiller(text: string): string {
-  return wordsOf(text)
+  return foldedWordsOf(text)
     .filter((word) => !FILLER.has(word))
     .join('');
 }

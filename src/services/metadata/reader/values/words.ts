@@ -25,7 +25,7 @@ export function plainText(written: string): string {
 }
 
 /** Folded words, for comparing two spellings of a name. */
-export function wordsOf(text: string): string[] {
+export function foldedWordsOf(text: string): string[] {
   // Most text is ASCII, which needs no folding but for its case.
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase().match(ASCII_WORD) ?? [];
   return fold(text.replace(/[®™©]/g, '')).split(PUNCTUATION).filter(Boolean);
@@ -33,13 +33,13 @@ export function wordsOf(text: string): string[] {
 
 /** The letters and digits alone. */
 export function keyOf(text: string): string {
-  return wordsOf(text).join('');
+  return foldedWordsOf(text).join('');
 }
 
 /** How much of `text`, from 0 to 1, is made of words that `other` has too. */
 export function shareIn(text: string, other: string): number {
   // Chinese and Japanese set no spaces, so pairs of letters stand in for their words.
-  const words = wordsOf(UNSPACED.test(text) ? text.replace(UNSPACED_PAIR, ' $& ') : text);
+  const words = foldedWordsOf(UNSPACED.test(text) ? text.replace(UNSPACED_PAIR, ' $& ') : text);
   const key = keyOf(other);
   const length = (some: string[]): number => some.join('').length;
   return length(words.filter((word) => key.includes(word))) / (length(words) || 1);
@@ -52,5 +52,5 @@ export function anyWord(...lists: string[]): RegExp {
 
 /** Folded words in the form that `anyWord` patterns expect. */
 export function paddedWords(text: string): string {
-  return ` ${wordsOf(text).join(' ')} `;
+  return ` ${foldedWordsOf(text).join(' ')} `;
 }

@@ -3,7 +3,7 @@ import { isScalar, textAt, textsAt, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
 import { stockAmong, stockInTerm } from '../../values/stock';
 
-export interface Offer {
+export interface SchemaOffer {
   quote: Quote;
   formerPrices: Quote[];
   /** 0 for new goods in stock, and more for sold-out or used ones. */
@@ -38,7 +38,7 @@ export function availabilityOf(node: Json): boolean | undefined {
 }
 
 /** The price of an Offer, an AggregateOffer or a product that states its own. */
-export function offerOf(node: Json, owners: Json[], inStock?: boolean): Offer | undefined {
+export function offerOf(node: Json, owners: Json[], inStock?: boolean): SchemaOffer | undefined {
   const specifications = valuesAt(node, 'pricespecification')
     .slice(0, MOST_SPECIFICATIONS)
     .filter(isForEveryone);

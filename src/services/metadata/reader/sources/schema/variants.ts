@@ -6,7 +6,7 @@ import { type Page } from '../../page/page';
 import { stockAmong } from '../../values/stock';
 import { choicesIn, choicesMatched, namesOtherChoice } from '../../values/variant';
 import type { Graph } from './graph';
-import { availabilityOf, offerOf, type Offer } from './offers';
+import { availabilityOf, offerOf, type SchemaOffer } from './offers';
 
 /** An offer's place among the others. One that is sold out often has no price. */
 interface Listing {
@@ -18,10 +18,10 @@ interface Listing {
   /** How many of the link's choices it answers to. */
   matches: number;
   inStock?: boolean;
-  offer?: Offer;
+  offer?: SchemaOffer;
 }
 
-export interface RankedOffer extends Offer, Pick<Listing, 'subjects' | 'order' | 'matches'> {
+export interface RankedOffer extends SchemaOffer, Pick<Listing, 'subjects' | 'order' | 'matches'> {
   linked: boolean;
 }
 

@@ -1,5 +1,5 @@
 import { fold } from '@/domain/text';
-import { source } from '../../findings';
+import { pageSource } from '../../findings';
 import {
   ancestry,
   attribute,
@@ -57,7 +57,7 @@ function labelledBrand(page: Page, index: number): string {
 }
 
 /** A row that is labelled as the brand, by the heading or in the table of details below it. */
-export const brandRow = source('brand row', function* (page, name) {
+export const brandRow = pageSource('brand row', function* (page, name) {
   const anchors = yield* anchorsOf(page, name);
   const start = anchors[0]?.firstRun ?? Infinity;
   const end = Math.min(page.runs.length, start + RUNS_AFTER);
@@ -104,7 +104,7 @@ function leadsNameInTitle(page: Page, text: string, name: string): boolean {
 }
 
 /** A name or a logo beside the heading that the markup or a title shows to be the brand. */
-export const brandByHeading = source('brand by the heading', function* (page, name) {
+export const brandByHeading = pageSource('brand by the heading', function* (page, name) {
   const anchors = yield* anchorsOf(page, name);
   const [anchor] = anchors;
   if (!anchor) return {};
@@ -137,7 +137,7 @@ export const brandByHeading = source('brand by the heading', function* (page, na
 });
 
 /** A link to a brand's page, as in the shop's menu, where the product's name starts with that brand. */
-export const brandLink = source('link to a brand', function* (page, name) {
+export const brandLink = pageSource('link to a brand', function* (page, name) {
   for (const folder of BRAND_FOLDERS) {
     for (const at of offsetsOf(page.html, `/${folder}`, MOST_LINKS)) {
       const [, href = '', text = ''] = LINK_TEXT.exec(page.html.slice(at, at + LONGEST_LINK)) ?? [];
@@ -152,7 +152,7 @@ export const brandLink = source('link to a brand', function* (page, name) {
 });
 
 /** A shop that puts its own name in front of a product's, anywhere on the page, makes that product. */
-export const ownBrand = source("the shop's own brand", (page, name) => {
+export const ownBrand = pageSource("the shop's own brand", (page, name) => {
   const words = name.split(' ');
   const starts = [1, 2, 3].map((count) => words.slice(0, count).join(' '));
   const called = [page.siteName, page.title, plainText(tagOf(page, 'og:title'))]

@@ -1,4 +1,4 @@
-import { source } from '../../findings';
+import { pageSource } from '../../findings';
 import { ancestry, attribute, contains, hintsOf, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
@@ -28,7 +28,7 @@ function rowAt(page: Page, index: number): [string, string] | null {
 }
 
 /** The colour and the size in the table of details that follows the heading. */
-export const detailRows = source('table of details', function* (page, name) {
+export const detailRows = pageSource('table of details', function* (page, name) {
   const anchors = yield* anchorsOf(page, name);
   const start = anchors[0]?.firstRun ?? Infinity;
   const end = Math.min(page.runs.length, start + PRICE_THRESHOLDS.runsAfter);
@@ -53,7 +53,7 @@ function isLinkToSection(page: Page, element: Element): boolean {
 }
 
 /** The links of the trail that leads to the product, the last first. */
-export const breadcrumbs = source('breadcrumbs', (page) => {
+export const breadcrumbs = pageSource('breadcrumbs', (page) => {
   const trail = elementsMentioning(page, 'readcrumb').find(
     (element) =>
       runCount(page, element) > 1 &&

@@ -1,5 +1,5 @@
 import type { Steps } from '@/domain/steps';
-import { source } from '../../findings';
+import { pageSource } from '../../findings';
 import { ancestry, hasHint, runCount, untrimmedText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import { oncePerPage, slugOf, tagOf, type Page } from '../../page/page';
@@ -12,7 +12,7 @@ import {
   withoutPitch,
 } from '../../values/name';
 import { isShopName } from '../../values/shop';
-import { anyWord, keyOf, plainText, shareIn, wordsOf } from '../../values/words';
+import { anyWord, keyOf, plainText, shareIn, foldedWordsOf } from '../../values/words';
 import { jsonLd } from '../jsonLd';
 import { leadsAway } from './surroundings';
 
@@ -107,7 +107,7 @@ function* headingsMostLike(
       share >= RESEMBLES ||
       names.some((name) => startsLikeCutTitle(text, name) || isRewording(text, name));
     // Words that the titles lack count against it, and a word that it repeats counts once.
-    const length = [...new Set(wordsOf(text))].join('').length;
+    const length = [...new Set(foldedWordsOf(text))].join('').length;
     scored.push({ heading, matched: resembles ? share ** 2 * length : 0 });
     yield;
   }
@@ -189,7 +189,7 @@ export const anchorsOf = oncePerPage(function* (page, name: string): Steps<Eleme
 });
 
 /** A heading that no title backs. One that a title does back is used to mend that title instead. */
-export const heading = source('heading', function* (page) {
+export const heading = pageSource('heading', function* (page) {
   const { names } = yield* titlesOf(page);
   const [backed] = yield* productHeadings(page);
   if (backed)

@@ -1,4 +1,4 @@
-import { source } from '../../findings';
+import { pageSource } from '../../findings';
 import { ancestry, attribute, firstAttribute, hintsOf } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
@@ -87,7 +87,7 @@ function weigh(
 }
 
 /** The main picture: near the name, described by it, large, or in a gallery. */
-export const shownPicture = source('picture on show', function* (page, name) {
+export const shownPicture = pageSource('picture on show', function* (page, name) {
   const anchors = yield* anchorsOf(page, name);
   const from = anchors[0]?.firstRun ?? 0;
   const distanceOf = (image: Element): number => Math.abs(image.firstRun - from);

@@ -1,6 +1,6 @@
 import type { Steps } from '@/domain/steps';
 import type { PagePrice } from '@/domain/types';
-import { source, type Quote } from '../../findings';
+import { pageSource, type Quote } from '../../findings';
 import { oncePerPage, type Page } from '../../page/page';
 import { isSamePrice, priceOf } from '../../values/price';
 import { amountText, figuresOf, shareSmallElement, type ShownFigure } from './figures';
@@ -148,7 +148,7 @@ export function* isShownAnywhere(page: Page, stated: PagePrice): Steps<boolean> 
 export const quoteOf = (amount: ShownFigure): Quote => ({ amount: amountText(amount) });
 
 /** The price that the page shows beside the product's name. */
-export const shownPrice = source('price on show', function* (page, name) {
+export const shownPrice = pageSource('price on show', function* (page, name) {
   const { current, former } = yield* amountsOnShow(page, name);
   return { prices: current.map(quoteOf), formerPrices: former.map(quoteOf) };
 });

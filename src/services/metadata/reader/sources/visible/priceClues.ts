@@ -1,6 +1,6 @@
 import { ancestry, hasHint, runText } from '../../page/elements';
 import { stockInLine } from '../../values/stock';
-import { paddedWords, wordsOf } from '../../values/words';
+import { paddedWords, foldedWordsOf } from '../../values/words';
 import { isInUnselectedChoice } from './choices';
 import * as words from './priceWords';
 import type { Sighting } from './sightings';
@@ -219,6 +219,6 @@ export const PRICE_CLUES: Clue[] = [
     weight: -5,
     reason: 'Descriptions and reviews mention amounts. A price stands nearly alone.',
     holds: ({ before, after }) =>
-      wordsOf(`${before} ${after.replace(words.TAX_NOTE, '')}`).length > 4,
+      foldedWordsOf(`${before} ${after.replace(words.TAX_NOTE, '')}`).length > 4,
   },
 ];

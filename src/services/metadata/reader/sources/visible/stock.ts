@@ -1,5 +1,5 @@
 import type { Steps } from '@/domain/steps';
-import { source } from '../../findings';
+import { pageSource } from '../../findings';
 import { ancestry, attribute, firstAttribute, hintsOf, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
@@ -59,7 +59,7 @@ export function* canBeBought(page: Page, name: string): Steps<boolean> {
  * A line by the name that says "In stock" or "Sold out". Themes keep both ready and hide one by a
  * style sheet, so "Sold out" counts only where nothing says otherwise and nothing can be bought.
  */
-export const shownStock = source('stock on show', function* (page, name) {
+export const shownStock = pageSource('stock on show', function* (page, name) {
   const anchors = yield* anchorsOf(page, name);
   const [anchor] = anchors;
   if (!anchor) return {};
