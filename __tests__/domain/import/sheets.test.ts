@@ -271,6 +271,17 @@ test.each<[string, string, object[]]>([
     'Item,Added\nLamp,2026-02-30T10:00:00.000Z',
     [{ createdAt: null, notes: 'Added: 2026-02-30T10:00:00.000Z' }],
   ],
+  [
+    'two rows of headings',
+    'Details,Values,,\nItem,Qty,Price,Total\nGlass,7,2.50E+00,17.50',
+    [{ name: 'Glass', price: 2.5 }],
+  ],
+  [
+    'a fence around it',
+    '```csv\nXR7;Pine;370.00\nMug;Oak;10.00\n```',
+    [{ name: 'XR7' }, { name: 'Mug' }],
+  ],
+  ['a title like a section', 'Nr,Item,Price\n,Room: A Novel,9', [{ name: 'Room: A Novel' }]],
 ])('reads the fields of a sheet with %s', (_, text, expected) => {
   expect(fieldsOf(text, 'list.csv')).toMatchObject(expected);
 });

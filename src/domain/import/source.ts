@@ -9,6 +9,7 @@ import { tablesOfGrid } from './sheets/sheet';
 import { sheetsOfWorkbook, type WorkbookParts } from './sheets/workbook';
 import { tableOfNote } from './text/notes';
 import { outlineOf } from './text/outline';
+import { isAside } from './text/wording';
 import { ImportRefusal, type ListTable, type ParsedList } from './types';
 import { fitted } from './values/cells';
 
@@ -59,6 +60,7 @@ export function* parseWorkbook(parts: WorkbookParts, fileName: string): Steps<Pa
   const tables: ListTable[] = [];
   for (const [name, grid] of sheets) {
     const list = (sheets.size > 1 && fitted(name, LIMITS.listName)) || undefined;
+    if (list && isAside(list)) for (const row of grid) row.reason = REASONS.remark;
     for (const table of yield* tablesOfGrid(grid, 'workbook')) tables.push({ ...table, list });
   }
   return listOf(tables, fileName);

@@ -1,7 +1,7 @@
 // The first guess at what each column holds, from its heading and its cells.
 import { isCurrencyCode } from '../../currencies';
 import type { Steps } from '../../steps';
-import { fold } from '../../text';
+import { fold, toAsciiDigits } from '../../text';
 import type { ListColumn, ColumnField, ListRow } from '../types';
 import { isBlank, cellKindOf, type CellKind } from '../values/cells';
 import { meaningOf, STRENGTHS, strengthOf, wholeMeaningOf } from '../values/headings';
@@ -24,7 +24,7 @@ function shown(cell: string): string {
 /** `filled` is a share of all the column's cells, and the other shares are of the filled ones. */
 function profileOf(sample: ListRow[], heading: string, at: number) {
   const cells = sample
-    .map((row) => shown(row.cells[at]?.trim().slice(0, 1000) ?? ''))
+    .map((row) => shown(toAsciiDigits(row.cells[at]?.trim().slice(0, 1000) ?? '')))
     .filter((cell) => !isBlank(cell));
   const kinds = cells.map(cellKindOf);
   const distinct = new Set(cells.map((cell) => fold(cell).replace(/\.$/, ''))).size;
@@ -96,7 +96,7 @@ function priceScore(column: Profile, hasHeader: boolean): number {
   if (hasHeader && heading !== '')
     return cents > 0.5 && /[^\p{ASCII}]/u.test(heading) ? byCells : -1;
   // Whole numbers with no heading may also be years, isRowNumbers, ranks or codes.
-  const unlike = shareThat((cell) => /^(\d|10|(19[5-9]|20[0-3])\d|\d{6,}|0\d+)$/.test(cell));
+  const unlike = shareThat((cell) => /^(\d|10|(19[5-9]|20[0-3])\d|\d{6,}(\.0)?|0\d+)$/.test(cell));
   return unlike > 0.7 || (at === 0 && cents === 0) ? -1 : byCells + 1 - unlike;
 }
 

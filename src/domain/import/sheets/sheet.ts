@@ -13,6 +13,7 @@ import { findHeader, headingsIn, isLaterHeader, isValue } from './header';
 import { realignerFor } from './realign';
 import { commonest, filledCells, REASONS, sampleOf, writtenOf } from './rows';
 
+const COMMENT = /^(# |```)/;
 const LONGEST_HEADING = 200;
 /** No other file has this many of the app's own headings. */
 const HEADINGS_OF_AN_EXPORT = 12;
@@ -31,21 +32,22 @@ function aside(row: ListRow, reason: string): ListRow {
 }
 
 /** The name in a row such as "## Books", "BOOKS", "Books:" or "Room: Hall" that heads those below. */
-function sectionIn(row: ListRow, isStyled: boolean): string | undefined {
+function sectionIn(row: ListRow, isStyled: boolean, priceAt = -1): string | undefined {
+  const words = row.cells[priceAt]?.trim() === '' && row.cells.find((cell) => /\p{L}/u.test(cell));
+  const [, label = '', named] = /^\s*(\p{L}+):\s(.+)/u.exec(words || '') ?? [];
+  if (named && wholeMeaningOf(label)?.field === 'category') return named;
   if (row.cells[0] && row.cells[1]) return undefined;
-  const [first = '', ...others] = filledCells(row);
-  if (first.length > LONGEST_HEADING) return undefined;
-  const [, label = '', named] = /^(\p{L}+): (.+)/u.exec(first) ?? [];
-  if (named && wholeMeaningOf(label)?.field === 'category' && others.length < 2) return named;
+  const [first = '', other] = filledCells(row);
+  if (other || first.length > LONGEST_HEADING) return undefined;
   const isMarked =
     /^(#+ (?!.*:.)|\/\/|[-=]{2})|:$/.test(first) ||
     (isStyled && /^([\p{Lu} &]{4,}|\*\*.*\*\*)$/u.test(first));
-  return isMarked && !others[0] ? first.replace(/^[#/\-=*\s]+|[-=*:\s]+$/g, '') : undefined;
+  return isMarked ? first.replace(/^[#/\-=*\s]+|[-=*:\s]+$/g, '') : undefined;
 }
 
-function isSum({ cells }: ListRow): boolean {
+function reasonIfSum({ cells }: ListRow): string | undefined {
   const label = cells.find((cell) => cell.trim() !== '' && !/^\W*\d/.test(cell)) ?? '';
-  return isSumLabel(label) && !cells.join().includes('://');
+  return isSumLabel(label) && !cells.join().includes('://') ? REASONS.sum : undefined;
 }
 
 /** With no header, an empty heading for each column. */
@@ -79,22 +81,19 @@ function* tableOf(part: Part, mayBeRagged: boolean): Steps<ListTable> {
   // A header of unknown words may be the first wish.
   const inDoubt = header && (body.length === 0 || headingsIn(header) === 0);
   const rows: ListRow[] = inDoubt ? [{ ...header, reason: REASONS.header }] : [];
+  const priceAt = headings.findIndex((heading) => meaningOf(heading)?.field === 'price');
   let section: string | undefined;
   let widest = headings.length;
   for (const row of body) {
     yield;
     const cells = realign?.(row.cells) ?? row.cells;
     widest = Math.max(widest, Math.min(cells.length, LIST_LIMITS.columns));
-    const heads = isExport ? undefined : sectionIn(row, isStyled);
+    const heads = isExport ? undefined : sectionIn(row, isStyled, priceAt);
     section = heads ?? section;
     if (row.reason || (isExport && cells[exported.indexOf('name')])) rows.push(row);
     else if (heads !== undefined) rows.push(aside(row, REASONS.heading));
     else {
-      const reason = cells[0]?.startsWith('# ')
-        ? REASONS.remark
-        : isSum(row)
-          ? REASONS.sum
-          : undefined;
+      const reason = COMMENT.test(cells[0] ?? '') ? REASONS.remark : reasonIfSum(row);
       rows.push({ line: row.line, cells, section: section ?? row.section, reason });
     }
   }
@@ -119,7 +118,7 @@ export function* tablesOfGrid(grid: ListRow[], origin: string): Steps<ListTable[
   );
   const at = origin === 'markdown' && !opensWithWish ? 0 : findHeader(grid);
   const above = grid.slice(0, at >= 0 ? at : Number(opensWithTitle(grid))).map((row, index) => {
-    const isAlone = index === 0 && !filledCells(row)[1] && !row.cells[0]?.startsWith('#');
+    const isAlone = index === 0 && !filledCells(row)[1] && !COMMENT.test(row.cells[0] ?? '');
     return aside(row, isAlone ? REASONS.title : REASONS.remark);
   });
 

@@ -37,7 +37,7 @@ const HEADING =
 const UNDERLINE = /^(?:=+|-{2,})$/;
 const RULE = /^(?:[-*_=~#]\s*){3,}$/;
 const DEFINITION = /^ {0,3}\[([^\]\n]+)\]:[ \t]*(\S+).*$/gm;
-const FRONT_MATTER = /^(---|\+\+\+)\n+[a-z][\w-]* ?[:=][^]{0,2000}?\n\1(?=\n|$)/;
+const FRONT_MATTER = /^(---|\+\+\+)\s+[a-z][\w-]* ?[:=][^]{0,2000}?\n\1(?=\s|$)/;
 const HIDDEN = /<!--[^]*?(?:-->|$)|<(style|script)\b[^]*?(?:<\/\1>|$)/gi;
 const REFERENCE = /\[([^[\]\n]+)\](?:\[([^[\]\n]*)\])?(?!\()/g;
 const FENCE_OR_JUMP = /^(```|~~~)|^[-*+\d. ]*\[[^\]]*\]\(#[^)]*\)$/;

@@ -34,7 +34,7 @@ export const isAside = matcher(
   '^\\W*',
   [
     '(table of )?contents|toc|licen[cs]e|contributing|credits|references|disclaimer|about( me)?',
-    'intro(duction)?|legend|faq|how (it works|to (use|buy|contribute).*)|(my )?sizes|(shipping )?address',
+    'intro(duction)?|read ?me|instructions|legend|faq|how (it works|to (use|buy|contribute).*)|(my )?sizes|(shipping )?address',
   ],
   '\\W*$'
 );

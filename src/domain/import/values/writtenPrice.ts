@@ -134,13 +134,15 @@ export function priceAmongWords(written: string): WrittenPrice | undefined {
 }
 
 const LONGEST_PRICE_CELL = 200;
+const EXPONENT = /^\d(\.\d+)?E[+-]\d\d?$/i;
 const PLAIN_PRICE = /^([$€£]?)(\d+(?:[.,]\d+)?)$/;
 
 /** The price in a cell that is meant to hold one. */
 export function priceInCell(cell: string): WrittenPrice | undefined {
   if (cell.length > LONGEST_PRICE_CELL) return undefined;
   // Most cells are this plain, and a long list has thousands.
-  const [, sign = '', digits] = PLAIN_PRICE.exec(cell) ?? [];
+  const [, sign = '', digits] =
+    PLAIN_PRICE.exec(EXPONENT.test(cell) ? Number(cell).toFixed(2) : cell) ?? [];
   if (digits) {
     const currencies = currenciesNamedBy(sign);
     return { digits, times: 1, sign, currencies, isRange: false, start: 0, end: cell.length };
