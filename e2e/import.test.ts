@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import { appTest } from './support/appTest';
 import { audit } from './support/audit';
 import {
+  CELLS,
   control,
   countImageFiles,
   DESK,
@@ -50,8 +51,7 @@ appTest(
 
     await tap(page, 'Load details');
     await sees(page, 'Loaded details for 1 of 2 wishes');
-    await sees(page, 'Lamp');
-    await sees(page, /The page is gone/);
+    await sees(page, /^“Lamp” at .*: The page is gone/);
     await audit(page, 'the links that failed');
     await settles(() => countImageFiles(page), 1);
     await tap(page, 'Undo import');
@@ -85,6 +85,7 @@ appTest(
     await page.bringToFront();
     await paste(page, links.join('\n'));
     await tap(page, 'Import 300 wishes');
+    await other.locator(CELLS).first().waitFor();
     await tap(other, 'List options');
     await tap(other, 'Select wishes');
     await tap(other, 'Select all');

@@ -192,7 +192,7 @@ test.each<[string, string, string[]]>([
   ],
   [
     'a heading called Notes',
-    '## Tools\n- Trowel\n\n## Notes\n- Index cards\n- Prices are from last year, so do check them.',
+    '## Tools\n- Trowel\n\n## Notes\n- Index cards\n\n## Note\n- Prices are from last year, so do check them.',
     ['Trowel', 'Index cards'],
   ],
   [

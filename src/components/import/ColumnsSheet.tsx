@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
 import { cutAtWord } from '@/domain/cutAtWord';
-import { EXPORT_HEADINGS } from '@/domain/export/columns';
+import { EXPORT_COLUMNS, EXPORT_HEADINGS } from '@/domain/export/columns';
 import { isShared } from '@/domain/import/sheets/columns';
 import type { ColumnField, ListColumn, ListTable } from '@/domain/import/types';
 import { tidyName } from '@/domain/text';
@@ -15,15 +15,13 @@ const FIELD_NAMES: Record<ColumnField, string> = {
   extra: 'No field',
   skip: 'Left out',
 };
-/** Every field that a list of someone's own making may have, the usual ones first. */
-const USUAL: ColumnField[] = ['name', 'price', 'url', 'quantity', 'notes', 'extra', 'skip'];
-const CHOICES = [...new Set([...USUAL, ...(Object.keys(FIELD_NAMES) as ColumnField[])])].filter(
-  (field) => !['updatedAt', 'source', 'pausedAt', 'soldOutOn'].includes(field)
-);
+const MAIN: ColumnField[] = ['name', 'price', 'url', 'quantity'];
+const CHOICES = [...new Set([...MAIN, 'notes', 'extra', 'skip', ...EXPORT_COLUMNS])].filter(
+  (field) => field !== 'updatedAt' && field !== 'source'
+) as ColumnField[];
 const KEEP_EXTRAS = 'Put columns with no field in the notes';
 const ROWS_FOR_EXAMPLE = 200;
 const SHORT = 32;
-const COLUMNS_NAMED = 5;
 
 function shortened(text: string): string {
   const whole = tidyName(text.slice(0, 4 * SHORT));
@@ -46,17 +44,10 @@ function columnsOf(tables: ListTable[]) {
 
 /** "Artikel as Name, Preis as Price, Link". */
 export function describeColumns(tables: ListTable[]): string {
-  const used = columnsOf(tables)
-    .filter(({ field }) => CHOICES.includes(field) && field !== 'extra' && field !== 'skip')
-    .sort((a, b) => CHOICES.indexOf(a.field) - CHOICES.indexOf(b.field))
-    .map(({ title, field }) =>
-      title.toLowerCase() === FIELD_NAMES[field].toLowerCase()
-        ? FIELD_NAMES[field]
-        : `${title} as ${FIELD_NAMES[field]}`
-    );
-  const named = [...new Set(used)];
-  const more = named.length - COLUMNS_NAMED;
-  return named.slice(0, COLUMNS_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+  const described = columnsOf(tables)
+    .filter(({ field }) => MAIN.includes(field))
+    .map(({ title, field }) => [...new Set([title, FIELD_NAMES[field]])].join(' as '));
+  return [...new Set(described)].join(', ');
 }
 
 /** Gives the field to the column at `to`, or to none. The one that had it is left with no field. */

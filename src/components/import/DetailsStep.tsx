@@ -1,15 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Progress } from '@/components/ui/Progress';
-import { Row } from '@/components/ui/Rows';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { shopOf } from '@/domain/links';
 import { hasLink } from '@/domain/priceCheck';
 import { CHECK_FAILURES } from '@/domain/priceCheckWords';
-import { countWishes } from '@/domain/text';
+import { countWishes, quoted } from '@/domain/text';
 import type { Wish } from '@/domain/types';
 import { useJob } from '@/hooks/useJob';
 import { useOffline } from '@/hooks/useOffline';
@@ -24,6 +23,7 @@ import { hideMessage, showMessage, tellIfFails } from '@/stores/screen/messageSt
 import { column, spacing } from '@/theme';
 import { useLeaveImport } from './useLeaveImport';
 
+const MOST_NAMED = 200;
 const FAILURES = { ...CHECK_FAILURES, empty: 'The page shows no product' };
 
 interface Props {
@@ -70,23 +70,23 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
   return (
     <>
       {result ? (
-        <FlatList
-          tabIndex={0}
-          data={result.failed}
-          contentContainerStyle={styles.middle}
-          ListHeaderComponent={
-            <Text variant="title" role="heading" style={styles.heading}>
-              Loaded details for {result.loaded === linked.length ? total : outOfAll(result.loaded)}
-            </Text>
+        <EmptyState
+          icon="checkmark"
+          title={`Loaded details for ${result.loaded === linked.length ? total : outOfAll(result.loaded)}`}
+          text={
+            result.failed[0]
+              ? `${countWishes(result.failed.length, locale)} could not be loaded.`
+              : 'What you wrote stays.'
           }
-          renderItem={({ item: { wish, failure } }) => (
-            <Row
-              icon="alert-circle-outline"
-              label={wish.name}
-              hint={`${shopOf(wish.url)} · ${FAILURES[failure]}`}
-            />
-          )}
-        />
+          action="Done"
+          onPress={() => show(wishes)}
+        >
+          {result.failed.slice(0, MOST_NAMED).map(({ wish, failure }) => (
+            <Text key={wish.id} variant="small" style={styles.failure}>
+              {quoted(wish.name)} at {shopOf(wish.url)}: {FAILURES[failure]}
+            </Text>
+          ))}
+        </EmptyState>
       ) : (
         <EmptyState
           icon="images-outline"
@@ -99,12 +99,14 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
       <FootBar>
         <View style={styles.ways}>
           <Button kind="plain" label="Undo import" onPress={undo} style={styles.way} />
-          <Button
-            kind={result ? undefined : 'outlined'}
-            label={result ? 'Done' : 'Not now'}
-            onPress={() => show(wishes)}
-            style={styles.way}
-          />
+          {!result && (
+            <Button
+              kind="outlined"
+              label="Not now"
+              onPress={() => show(wishes)}
+              style={styles.way}
+            />
+          )}
         </View>
       </FootBar>
     </>
@@ -113,7 +115,7 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   middle: { ...column, flexGrow: 1, justifyContent: 'center', padding: spacing.md },
-  heading: { textAlign: 'center', paddingBottom: spacing.md },
+  failure: { textAlign: 'center' },
   ways: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   way: { flexGrow: 1 },
 });

@@ -28,7 +28,7 @@ export const PreviewRow = memo(function PreviewRow(props: Props): ReactElement {
   const facts = [
     !ticked && row.reason,
     price !== null && formatMoney(price, row.fields.currency ?? currency, deviceLocale()),
-    quantity > 1 && `× ${quantity}`,
+    quantity > 1 && `Quantity ${quantity}`,
     url !== null && shopOf(url),
     status !== 'wanted' && STATUS_NAMES[status],
     priority !== 2 && `${PRIORITY_NAMES[priority]} priority`,
@@ -55,7 +55,7 @@ export const PreviewRow = memo(function PreviewRow(props: Props): ReactElement {
             </Text>
           ))}
         </View>
-        <Icon name="pencil-outline" size={sizes.smallIcon} color={colors.quiet} />
+        <Icon name="create-outline" size={sizes.smallIcon} color={colors.quiet} />
       </Touchable>
     </View>
   );

@@ -3,7 +3,6 @@ import { ListPicker } from '@/components/lists/ListPicker';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import type { ReadRow } from '@/domain/import/types';
-import type { Wishlist } from '@/domain/types';
 import type { ImportPreview } from '@/hooks/useImportPreview';
 import { useLists } from '@/hooks/useLibrary';
 import { listNamed } from '@/domain/lists';
@@ -13,19 +12,6 @@ import { ColumnsSheet, describeColumns, withField } from './ColumnsSheet';
 import { QuestionField } from './QuestionField';
 
 const LISTS_NAMED = 3;
-
-/** "Birthday", or "Books (new), Games". */
-function describeLists(
-  names: (string | null)[],
-  target: ImportTarget,
-  lists: readonly Wishlist[]
-): string {
-  const all = [
-    ...new Set(names.length > 0 ? names.map((name) => name ?? target.name) : [target.name]),
-  ];
-  if (all.length > LISTS_NAMED) return `${all.length} lists, as in the file`;
-  return all.map((name) => listNamed(lists, name)?.name ?? `${name} (new)`).join(', ');
-}
 
 const hasBarePrice = ({ fields }: ReadRow): boolean =>
   fields.price !== null && fields.currency === null;
@@ -46,6 +32,9 @@ export function PreviewSettings(props: {
   );
   const needsCurrency = useMemo(() => rows.some(hasBarePrice), [rows]);
   const usesOwnLists = listNames.some((name) => name !== null);
+  const described = (usesOwnLists ? listNames : [null])
+    .map((name) => name ?? target.name)
+    .map((name) => listNamed(lists, name)?.name ?? `${name} (new)`);
 
   const chooseList = (listId: string): void => {
     usePastedListStore.setState({ listId });
@@ -58,7 +47,11 @@ export function PreviewSettings(props: {
       <RowGroup>
         <Row
           label="List"
-          value={describeLists(listNames, target, lists)}
+          value={
+            described.length > LISTS_NAMED
+              ? `${described.length} lists, as in the file`
+              : described.join(', ')
+          }
           onPress={() => setSheet('list')}
         />
         {tables.some(({ kind }) => kind !== 'note') && (

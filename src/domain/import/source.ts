@@ -60,7 +60,7 @@ export function* parseWorkbook(parts: WorkbookParts, fileName: string): Steps<Pa
   const tables: ListTable[] = [];
   for (const [name, grid] of sheets) {
     const list = (sheets.size > 1 && fitted(name, LIMITS.listName)) || undefined;
-    if (list && isAside(list)) for (const row of grid) row.reason = REASONS.remark;
+    if (list && isAside(list)) for (const row of grid) row.reason = REASONS.aside;
     for (const table of yield* tablesOfGrid(grid, 'workbook')) tables.push({ ...table, list });
   }
   return listOf(tables, fileName);

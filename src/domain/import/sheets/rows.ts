@@ -9,6 +9,7 @@ export const REASONS = {
   header: "The columns' headings",
   heading: 'A heading',
   remark: 'Reads as a remark',
+  aside: 'In a section about the list',
   sum: 'A sum',
   nameless: 'No name or link',
   hidden: 'Markup, or hidden on the page',

@@ -8,6 +8,10 @@ export const hasPrice = ({ values }: NoteLine): boolean => values.price !== unde
 export const hasOwnLink = ({ links }: NoteLine): boolean => links.length > 0;
 export const hasLinkOrPrice = (line: NoteLine): boolean => hasOwnLink(line) || hasPrice(line);
 
+/** Among bullets that are wishes, "Console: PS5" is one too. */
+export const isLabelledName = ({ form, label = '' }: NoteLine): boolean =>
+  form === 'bullet' && ['extra', 'brand', 'category'].includes(label);
+
 const isBareLink = (line?: NoteLine): boolean =>
   line?.name === '' && !line.label && hasOwnLink(line);
 
@@ -27,6 +31,15 @@ function wishParagraphs(lines: NoteLine[]): NoteLine[][] {
   return wishes.length > 1 && wishes.length >= MOST * runs.length ? wishes : [];
 }
 
+/** A link, a price or a labelled value belongs to the line above, however it is indented. */
+function continues(line: NoteLine, above: NoteLine, linksComeSingly: boolean): boolean {
+  if (line.name || !above.name || above.form === 'heading') return false;
+  if (line.form === 'plain')
+    return above.paragraph === line.paragraph || linksComeSingly || !isBareLink(line);
+  if (line.depth !== above.depth || (isLabelledName(line) && above.label !== 'name')) return false;
+  return !hasOwnLink(line) || (line.label !== undefined && !hasOwnLink(above));
+}
+
 /** Puts each line under the one that it belongs to, and returns those at the top. */
 export function nest(lines: NoteLine[]): NoteLine[] {
   const taken = new Set<NoteLine>();
@@ -42,13 +55,10 @@ export function nest(lines: NoteLine[]): NoteLine[] {
   const open: NoteLine[] = [];
   for (const line of lines) {
     if (taken.has(line)) continue;
-    // A link or a price on a line of its own belongs to the line above, however it is indented.
     const above = open.at(-1);
-    if (above?.name && above.form !== 'heading' && line.name === '' && line.form === 'plain') {
-      if (above.paragraph === line.paragraph || linksComeSingly || !isBareLink(line)) {
-        above.children.push(line);
-        continue;
-      }
+    if (above && continues(line, above, linksComeSingly)) {
+      above.children.push(line);
+      continue;
     }
     while ((open.at(-1)?.depth ?? -1) >= line.depth) open.pop();
     (open.at(-1)?.children ?? top).push(line);

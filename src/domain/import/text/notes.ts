@@ -2,15 +2,13 @@
 import type { Steps } from '../../steps';
 import { REASONS } from '../sheets/rows';
 import type { Ask, ColumnField, ListRow, ListTable } from '../types';
-import { hasLinkOrPrice, hasOwnLink, hasPrice, nest } from './nesting';
+import { hasLinkOrPrice, hasPrice, nest } from './nesting';
 import type { NoteLine, NoteOutline } from './outline';
-import { rolesOf, standsAlone } from './roles';
-import { isAside, isRemark, isTitle } from './wording';
+import { rolesOf, standsAlone, type LineRole } from './roles';
+import { isTitle } from './wording';
 
 const FIELDS = `name url price priceComfort amountPaid quantity status priority brand size color
   category targetDate createdAt whyIWantIt notes`.split(/\s+/) as ColumnField[];
-/** Among bullets that are wishes, "Console: PS5" is one too. */
-const LABELS_IN_NAMES = ['extra', 'brand', 'category'];
 const INDENTED_ARE = { details: 'Details', wishes: 'Wishes', mixed: 'Some of each' };
 const WORDS_IN_CATEGORY = 3;
 const YEAR = /^(19|20)\d\d$/;
@@ -83,70 +81,41 @@ export function* tableOfNote(outline: NoteOutline): Steps<ListTable> {
       }
     }
 
-    function* take(head: NoteLine, heritage: Heritage): Steps<Found> {
+    function* take(head: NoteLine, heritage: Heritage): Steps {
       const wish = { ...heritage, head, details: [] };
       found.push(wish);
       yield* gather(wish, head.children, head);
-      return wish;
     }
 
     function* visit(siblings: NoteLine[], heritage: Heritage): Steps {
       const roles = yield* rolesOf(siblings, outline);
       let own = heritage;
-      let previous: Found | undefined;
       for (const [at, line] of siblings.entries()) {
         yield;
-        const { name, label = '', form, children } = line;
-        const isLabelledName =
-          form === 'bullet' && LABELS_IN_NAMES.includes(label) && previous?.head.label !== 'name';
+        const { name, form, children } = line;
         const hasIndented = children.some((child) => isIndented(child, line));
-        let role = name || hasOwnLink(line) || isLabelledName ? roles[at] : undefined;
+        let role = roles[at] as LineRole;
         if (hasIndented && name && indented !== 'mixed')
           role = indented === 'details' || hasLinkOrPrice(line) ? 'wish' : 'heading';
-        const isTop =
-          line === outline.lines[0] &&
-          role !== 'wish' &&
-          !isRemark(name) &&
-          (isTitle(name) || (form === 'heading' && siblings.length === 1));
-        const isAbout = form === 'heading' && !isTop && isAside(name) && !children.some(hasPrice);
-
-        if (
-          previous &&
-          !name &&
-          !isLabelledName &&
-          (!hasOwnLink(line) || (label && !hasOwnLink(previous.head)))
-        ) {
-          yield* gather(previous, [line], line);
-        } else if (role === 'wish' && !isAbout) {
-          const isNote =
-            /^notes?$/i.test(own.section ?? '') && isRemark(name) && !hasLinkOrPrice(line);
-          const parent = /\p{L}/u.test(name) ? own.parent : (own.parent ?? own.section);
-          previous = yield* take(line, {
-            ...own,
-            parent,
-            reason: isNote ? REASONS.remark : own.reason,
-          });
-        } else {
-          previous = undefined;
-          const reason =
-            REASONS[
-              isTop ? 'title' : isAbout ? 'heading' : ((role as 'heading' | 'remark') ?? 'nameless')
-            ];
-          found.push({ head: line, details: [], reason });
-          if (hasIndented) taken.add('wishes');
-          // What has a box to tick is a thing, and no category.
-          const isThing = line.hasCheckbox && indented === 'mixed';
-          const isShort = hasIndented ? !isThing : name.split(' ').length <= WORDS_IN_CATEGORY;
-          const below: Heritage = {
-            section:
-              role === 'heading' && !isTop && isShort && !isTitle(name) ? name : heritage.section,
-            parent: isThing ? name : undefined,
-            reason: isAbout ? REASONS.remark : heritage.reason,
-          };
-          // A plain "Books:" heads the plain lines after it.
-          if (role === 'heading' && form === 'plain' && children.length === 0) own = below;
-          yield* visit(children, below);
+        if (role === 'wish') {
+          // "500" says nothing without the "Tokens" above it.
+          const parent = own.parent ?? (/\p{L}/u.test(name) ? undefined : own.section);
+          yield* take(line, { ...own, parent });
+          continue;
         }
+        found.push({ head: line, details: [], reason: REASONS[role] });
+        if (hasIndented) taken.add('wishes');
+        // What has a box to tick is a thing, and no category.
+        const isThing = line.hasCheckbox && indented === 'mixed';
+        const isCategory = hasIndented ? !isThing : name.split(' ').length <= WORDS_IN_CATEGORY;
+        const below: Heritage = {
+          section: role === 'heading' && isCategory && !isTitle(name) ? name : heritage.section,
+          parent: isThing ? name : undefined,
+          reason: role === 'aside' ? REASONS.aside : heritage.reason,
+        };
+        // A plain "Books:" heads the plain lines after it.
+        if (role === 'heading' && form === 'plain' && children.length === 0) own = below;
+        yield* visit(children, below);
       }
     }
 

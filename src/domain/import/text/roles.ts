@@ -2,11 +2,11 @@
 import { shopOf } from '../../links';
 import type { Steps } from '../../steps';
 import { wholeMeaningOf } from '../values/headings';
-import { hasLinkOrPrice, hasOwnLink, hasPrice } from './nesting';
+import { hasLinkOrPrice, hasOwnLink, hasPrice, isLabelledName } from './nesting';
 import type { NoteLine, NoteOutline } from './outline';
 import { isAside, isRemark, isSentence, isSumLabel, isTalk, isTitle } from './wording';
 
-export type LineRole = 'wish' | 'heading' | 'remark';
+export type LineRole = 'wish' | 'title' | 'heading' | 'aside' | 'remark' | 'nameless';
 
 const MOST_SHOPS_FOR_ONE_WISH = 4;
 /** Titles of books are sentences too, but shorter ones. */
@@ -61,20 +61,19 @@ function headsWishes(line: NoteLine, amongWishes: boolean): boolean {
   if (/:\W*$/.test(line.written) && !line.children.some(({ name }) => !name)) return true;
   if (bareLinksUnder(line).length > 1 && (isBullet(line) || line.line === 1)) return true;
   if (named.filter(leadsToWish).length > 1 || own.some(leadsToWish)) return true;
-  if (
-    named.some(
-      (child) => child.hasCheckbox || (hasPrice(child) && !isRemark(child.name) && isBullet(child))
-    )
-  )
-    return true;
   // Bullets that are not indented are a list, whatever they say.
-  if (named.some(({ depth }) => depth === line.depth + 1)) return true;
+  const isListed = (child: NoteLine): boolean =>
+    child.hasCheckbox || child.depth === line.depth + 1;
+  const isPriced = (child: NoteLine): boolean => hasPrice(child) && standsAlone(child, line);
+  if (named.some(isListed) || named.some(isPriced)) return true;
   return !line.hasCheckbox && 2 * own.length > named.length && (own.length > 1 || !amongWishes);
 }
 
 /** Undefined for a heading that says too little by itself, and follows the others of its level. */
 function roleOfHeading(line: NoteLine): LineRole | undefined {
   const { name, headsTable, children } = line;
+  const isNotes = /^notes?$/i.test(name) && children.some((child) => isSentence(child.name));
+  if ((isNotes || isAside(name)) && !children.some(leadsToWish)) return 'aside';
   if (headsTable || isTitle(name) || children.some(({ form }) => form === 'heading'))
     return 'heading';
   const named = namedUnder(line).filter((child) => !isSentence(child.name));
@@ -95,25 +94,26 @@ export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<Line
   const isWordy = !outline.hasBullets && 2 * sentences.length > Math.max(2, plain.length);
   const amongWishes = siblings.some((line) => line.name && namedUnder(line).length === 0);
 
-  function roleOfPlain(line: NoteLine, next?: NoteLine): LineRole {
+  function roleOf(line: NoteLine, next?: NoteLine): LineRole | undefined {
     const { name, notes, written } = line;
+    if (!name && !hasOwnLink(line) && !isLabelledName(line)) return 'nameless';
+    if (line.form === 'heading') return roleOfHeading(line);
+    if (isBullet(line)) return headsWishes(line, amongWishes) ? 'heading' : 'wish';
     if (isTalk(name) || isSumLabel(name)) return 'remark';
     if (hasPrice(line)) return 'wish';
     if (hasOwnLink(line))
       return isSentence(name) && written[0] !== '[' && !isWordy ? 'remark' : 'wish';
     // The second is the header of columns that are lined up with spaces.
-    if (line === first && (isTitle(name) || (notes[0] && [name, ...notes].every(wholeMeaningOf))))
+    if (
+      line === first &&
+      (isTitle(name) || (!line.children[0] && [name, ...notes].every(wholeMeaningOf)))
+    )
       return 'remark';
     if (hasOwnDetails(line) && !headsWishes(line, amongWishes)) return 'wish';
     const leastWords = outline.hasBullets || line === first ? undefined : WORDS_IN_LONG_SENTENCE;
     if (!isWordy && isSentence(name, leastWords)) return 'remark';
-    const headsPlain =
-      BOLD.test(written) &&
-      next?.form === 'plain' &&
-      !BOLD.test(next.written) &&
-      !isRemark(next.name);
-    if (headsPlain || headsWishes(line, amongWishes)) return 'heading';
-    if (line === first && wholeMeaningOf(name)) return 'remark';
+    const overPlain = next?.form === 'plain' && !BOLD.test(next.written) && !isRemark(next.name);
+    if ((overPlain && BOLD.test(written)) || headsWishes(line, amongWishes)) return 'heading';
     const talksOfBullets =
       outline.hasBullets && (line === first || /[.!?]$|( \p{Ll}\S*){3}/u.test(name));
     return (plainIsTalk || talksOfBullets) && line.children.length === 0 ? 'remark' : 'wish';
@@ -123,16 +123,15 @@ export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<Line
   const headings = { all: 0, overGroups: 0, overOneWish: 0 };
   for (const [at, line] of siblings.entries()) {
     yield;
-    if (line.form === 'plain') roles.push(roleOfPlain(line, siblings[at + 1]));
-    else if (isBullet(line)) roles.push(headsWishes(line, amongWishes) ? 'heading' : 'wish');
-    else {
-      const role = roleOfHeading(line);
-      roles.push(role);
-      if (isAside(line.name)) continue;
-      headings.all += 1;
-      if (role === 'heading') headings.overGroups += 1;
-      else if (role === 'wish' || line.children.some(leadsToWish)) headings.overOneWish += 1;
-    }
+    const role = roleOf(line, siblings[at + 1]);
+    const isNamed = isTitle(line.name) || (line.form === 'heading' && siblings.length === 1);
+    roles.push(
+      line === first && role !== 'wish' && isNamed && !isRemark(line.name) ? 'title' : role
+    );
+    if (line.form !== 'heading' || role === 'aside') continue;
+    headings.all += 1;
+    if (role === 'heading') headings.overGroups += 1;
+    else if (role === 'wish' || line.children.some(leadsToWish)) headings.overOneWish += 1;
   }
   const { all, overGroups, overOneWish } = headings;
   const areWishes = overOneWish > overGroups || (all > 1 && overGroups === 0);
