@@ -211,6 +211,11 @@ test.each<[string, string, string[]]>([
     ['Lamp | a.test/l', 'Rug | a.test/r'],
   ],
   ['full-width digits', '急須 １，２９９円\n茶碗', ['急須 | 1299 JPY', '茶碗']],
+  [
+    'plain lines above a heading',
+    '# Things\nSocks\n\nA pen\n## More\nHat\n## Licence\n[MIT](https://a.test/m)',
+    ['Socks', 'A pen', 'Hat'],
+  ],
 ])('reads a note with %s', (_, text, expected) => {
   expect(briefs(text)).toEqual(expected);
 });

@@ -4,13 +4,13 @@ import type { NoteLine } from './outline';
 /** The share of paragraphs that must each look like one wish, for all such to be taken so. */
 const MOST = 0.6;
 
-export const hasPrice = ({ values }: NoteLine): boolean => values.price !== undefined;
+export const hasOwnPrice = ({ values }: NoteLine): boolean => values.price !== undefined;
 export const hasOwnLink = ({ links }: NoteLine): boolean => links.length > 0;
-export const hasLinkOrPrice = (line: NoteLine): boolean => hasOwnLink(line) || hasPrice(line);
+export const hasLinkOrPrice = (line: NoteLine): boolean => hasOwnLink(line) || hasOwnPrice(line);
 
 /** Among bullets that are wishes, "Console: PS5" is one too. */
-export const isLabelledName = ({ form, label = '' }: NoteLine): boolean =>
-  form === 'bullet' && ['extra', 'brand', 'category'].includes(label);
+export const isLabelledName = ({ form, label }: NoteLine): boolean =>
+  form === 'bullet' && ['extra', 'brand', 'category'].includes(label ?? '');
 
 const isBareLink = (line?: NoteLine): boolean =>
   line?.name === '' && !line.label && hasOwnLink(line);
@@ -26,7 +26,7 @@ function wishParagraphs(lines: NoteLine[]): NoteLine[][] {
       run.every(({ form }) => form === 'plain') &&
       run.some(({ name }) => name) &&
       run.some((line) => !line.name && hasLinkOrPrice(line)) &&
-      [hasOwnLink, hasPrice].every((has) => run.filter(has).length <= 1)
+      [hasOwnLink, hasOwnPrice].every((has) => run.filter(has).length <= 1)
   );
   return wishes.length > 1 && wishes.length >= MOST * runs.length ? wishes : [];
 }

@@ -2,7 +2,7 @@
 import type { Steps } from '../../steps';
 import { REASONS } from '../sheets/rows';
 import type { Ask, ColumnField, ListRow, ListTable } from '../types';
-import { hasLinkOrPrice, hasPrice, nest } from './nesting';
+import { hasLinkOrPrice, hasOwnPrice, nest } from './nesting';
 import type { NoteLine, NoteOutline } from './outline';
 import { rolesOf, standsAlone, type LineRole } from './roles';
 import { isTitle } from './wording';
@@ -26,7 +26,7 @@ const isIndented = (child: NoteLine, parent: NoteLine): boolean =>
 /** "Lamp - 45" has a price where most lines end so, but "Dune - 1965" has a year. */
 function numbersArePrices(heads: NoteLine[]): boolean {
   const numbers = heads.flatMap(({ unsigned }) => unsigned?.price ?? []);
-  const areUsual = 2 * (numbers.length + heads.filter(hasPrice).length) > heads.length;
+  const areUsual = 2 * (numbers.length + heads.filter(hasOwnPrice).length) > heads.length;
   return numbers.length > 1 && areUsual && !numbers.every((number) => YEAR.test(number));
 }
 
@@ -34,7 +34,7 @@ function rowOf({ head, details, section, parent, reason }: Found, unsignedToo: b
   const all = [head, ...details];
   const { unsigned } = head;
   const isPriced =
-    unsigned && !all.some(hasPrice) && (unsignedToo || WITH_CENTS.test(unsigned.price));
+    unsigned && !all.some(hasOwnPrice) && (unsignedToo || WITH_CENTS.test(unsigned.price));
   const own = isPriced ? unsigned : head;
   const [url, ...otherLinks] = new Set(all.flatMap(({ links }) => links));
   const name = own.name || (url ? '' : head.labelled);

@@ -2,7 +2,7 @@
 import { shopOf } from '../../links';
 import type { Steps } from '../../steps';
 import { wholeMeaningOf } from '../values/headings';
-import { hasLinkOrPrice, hasOwnLink, hasPrice, isLabelledName } from './nesting';
+import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isLabelledName } from './nesting';
 import type { NoteLine, NoteOutline } from './outline';
 import { isAside, isRemark, isSentence, isSumLabel, isTalk, isTitle } from './wording';
 
@@ -43,7 +43,7 @@ function hasOwnDetails(line: NoteLine): boolean {
 
 const hasLabelledDetails = (line: NoteLine): boolean =>
   hasOwnDetails(line) &&
-  line.children.some((child) => !child.name && (child.label || hasPrice(child)));
+  line.children.some((child) => !child.name && (child.label || hasOwnPrice(child)));
 
 /** "blue" or "Size M" under "Bike", a sentence, or the second line of a bullet. */
 const describes = ({ name, form }: NoteLine, parent: NoteLine): boolean =>
@@ -64,7 +64,7 @@ function headsWishes(line: NoteLine, amongWishes: boolean): boolean {
   // Bullets that are not indented are a list, whatever they say.
   const isListed = (child: NoteLine): boolean =>
     child.hasCheckbox || child.depth === line.depth + 1;
-  const isPriced = (child: NoteLine): boolean => hasPrice(child) && standsAlone(child, line);
+  const isPriced = (child: NoteLine): boolean => hasOwnPrice(child) && standsAlone(child, line);
   if (named.some(isListed) || named.some(isPriced)) return true;
   return !line.hasCheckbox && 2 * own.length > named.length && (own.length > 1 || !amongWishes);
 }
@@ -73,7 +73,8 @@ function headsWishes(line: NoteLine, amongWishes: boolean): boolean {
 function roleOfHeading(line: NoteLine): LineRole | undefined {
   const { name, headsTable, children } = line;
   const isNotes = /^notes?$/i.test(name) && children.some((child) => isSentence(child.name));
-  if ((isNotes || isAside(name)) && !children.some(leadsToWish)) return 'aside';
+  const lists = children.some((child) => child.hasCheckbox || hasOwnPrice(child));
+  if ((isNotes || isAside(name)) && !lists) return 'aside';
   if (headsTable || isTitle(name) || children.some(({ form }) => form === 'heading'))
     return 'heading';
   const named = namedUnder(line).filter((child) => !isSentence(child.name));
@@ -88,7 +89,8 @@ export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<Line
   const [first] = outline.lines;
   const plain = siblings.filter((line) => line.form === 'plain' && !line.children.some(isBullet));
   // Beside headings or tables, plain lines are talk. Elsewhere they may be the list.
-  const plainIsTalk = outline.grids.length > 0 || siblings.some(({ form }) => form === 'heading');
+  const besideHeadings = siblings.some(({ form }) => form === 'heading');
+  const plainIsTalk = outline.grids[0] || (besideHeadings && (outline.hasBullets || !plain[1]));
   // A text that is mostly sentences cannot be all talk.
   const sentences = plain.filter(({ name }) => siblings[0] === first && isSentence(name));
   const isWordy = !outline.hasBullets && 2 * sentences.length > Math.max(2, plain.length);
@@ -100,7 +102,7 @@ export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<Line
     if (line.form === 'heading') return roleOfHeading(line);
     if (isBullet(line)) return headsWishes(line, amongWishes) ? 'heading' : 'wish';
     if (isTalk(name) || isSumLabel(name)) return 'remark';
-    if (hasPrice(line)) return 'wish';
+    if (hasOwnPrice(line)) return 'wish';
     if (hasOwnLink(line))
       return isSentence(name) && written[0] !== '[' && !isWordy ? 'remark' : 'wish';
     // The second is the header of columns that are lined up with spaces.
@@ -143,9 +145,9 @@ export function standsAlone(child: NoteLine, wish: NoteLine): boolean {
   if (child.label) return false;
   const bothLink = hasOwnLink(child) && hasOwnLink(wish);
   if (child.name === '') return bothLink && wish.form === 'plain' && child.form === 'plain';
-  if (hasPrice(child)) {
+  if (hasOwnPrice(child)) {
     const isOnlyPrice =
-      !hasPrice(wish) && !wish.children.some((other) => other !== child && hasPrice(other));
+      !hasOwnPrice(wish) && !wish.children.some((other) => other !== child && hasOwnPrice(other));
     return !isOnlyPrice || (isBullet(child) && !isRemark(child.name));
   }
   const isLinkedName = bothLink && child.written.includes('](');
