@@ -18,6 +18,11 @@ appTest(
 
     await tap(page, /^All wishes/);
     await auditSheet('List options');
+    await control(page, /^Oak chair,/).click({ delay: 900 });
+    await auditSheet('Reorder');
+    await tap(page, 'List options');
+    await tap(page, 'Small tiles', 'switch');
+    await audit(page, 'small tiles');
     await tap(page, 'List options');
     await tap(page, 'Select wishes');
     await tap(page, 'Select all');

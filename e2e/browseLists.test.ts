@@ -116,3 +116,41 @@ appTest(
     Array.from({ length: 1000 }, (_, at) => ({ category: `Category ${at}` }))
   )
 );
+
+for (const count of [4, 60]) {
+  appTest(
+    `after ${count} lists, a new one's card comes into view`,
+    async ({ page }) => {
+      await tap(page, 'Add list');
+      await field(page, 'Name').fill('Newest');
+      await tap(page, 'Save');
+      const isInView = () =>
+        control(page, 'Newest, 0 wishes').evaluate((card) => {
+          const { left, top, bottom } = card.getBoundingClientRect();
+          return [top + 20, bottom - 20].every((y) =>
+            card.contains(document.elementFromPoint(left + 20, y))
+          );
+        });
+      await settles(isInView, true);
+    },
+    withLists(Array.from({ length: count }, (_, at) => `List ${at}`))
+  );
+}
+
+appTest(
+  'a name of one long word stays in its card, and Lists leads home from Settings',
+  async ({ page }) => {
+    await tap(page, /^Geburtstag/);
+    await tap(page, 'Settings');
+    await tap(page, 'Lists');
+    for (const width of [390, 320]) {
+      await page.setViewportSize({ width, height: 700 });
+      const overhang = () =>
+        control(page, /^Geburtstag.*wishes$/).evaluate(
+          (card) => card.scrollWidth - card.clientWidth
+        );
+      await settles(overhang, 0);
+    }
+  },
+  withLists(['Geburtstagswunschliste', 'Desk'])
+);

@@ -192,3 +192,71 @@ appTest(
   },
   onDesk(numbered(300), { layout: 'list' })
 );
+
+appTest(
+  'rows fill a window that grows, with no scroll',
+  async ({ page }) => {
+    await control(page, /^N0 /).waitFor();
+    await page.waitForTimeout(400);
+    await page.setViewportSize({ width: 390, height: 1400 });
+    const bottom = async () => (await page.locator(CELLS).last().boundingBox()).y;
+    await settles(async () => (await bottom()) > 1400, true);
+  },
+  { ...onDesk(numbered(60), { layout: 'list' }), viewport: { width: 390, height: 420 } }
+);
+
+appTest(
+  'folding the resting wishes after a switch of layout leaves no empty screen',
+  async ({ page }) => {
+    await scrollTo(page, 1e6);
+    await tap(page, '20 paused');
+    await settles(async () => (await topWish(page)) >= 19, true);
+    await switchLayout(page);
+    await tap(page, '20 paused');
+    const under = () =>
+      control(page, '20 paused').evaluate(
+        (fold) =>
+          fold.closest('[data-testid=wishes]').getBoundingClientRect().bottom -
+          fold.getBoundingClientRect().bottom
+      );
+    await settles(async () => (await under()) < 60, true);
+  },
+  {
+    ...onDesk(numbered(40, (at) => ({ status: at < 20 ? 'paused' : 'wanted' }))),
+    reducedMotion: 'reduce',
+  }
+);
+
+appTest(
+  'small tiles put nine whole wishes on the first screen, and a switch keeps the place',
+  async ({ page }) => {
+    const toggle = async () => {
+      await tap(page, 'List options');
+      await tap(page, 'Small tiles', 'switch');
+    };
+    const wholeTiles = () =>
+      page.locator(CELLS).evaluateAll((tiles) => {
+        const { bottom } = document.querySelector('[data-testid=wishes]').getBoundingClientRect();
+        return tiles.filter((tile) => tile.getBoundingClientRect().bottom <= bottom).length;
+      });
+    await toggle();
+    await settles(wholeTiles, 9);
+    await page.reload();
+    await settles(wholeTiles, 9);
+
+    await scrollTo(page, 4000);
+    const top = await topWish(page);
+    assert.ok(top > 50);
+    await toggle();
+    await settles(() => topWish(page), top - (top % 2));
+    await toggle();
+    await settles(() => topWish(page), top);
+  },
+  onDesk(
+    numbered(150, (at) => ({
+      price: 100 + at,
+      currency: ['EUR', 'USD', 'GBP'][at % 3],
+      status: at % 2 ? 'wanted' : 'considering',
+    }))
+  )
+);

@@ -64,3 +64,27 @@ test('a wish that is unticked is left out of the batch', async () => {
   await tap('Delete 2 wishes');
   expect(allWishes().map(({ name }) => name)).toEqual(['Wish 2']);
 });
+
+test('a message counts only the wishes that changed', async () => {
+  storeDesk([
+    sampleWish(1, { status: 'paused' }),
+    sampleWish(2, { status: 'paused' }),
+    sampleWish(3),
+  ]);
+  await launch(DESK_ROUTE);
+  for (const step of ['List options', 'Select wishes', 'Select all', 'Status', 'Paused'])
+    await tap(step);
+  expect(screen.getByText('“Wish 3” moved to Paused')).toBeOnTheScreen();
+});
+
+test('a selection sets a priority with one Undo', async () => {
+  const priorities = () => allWishes().map(({ priority }) => priority);
+  await selectAll();
+  await tap('More');
+  await tap('Priority');
+  await fire(screen.getByRole('radio', { name: 'High' }), 'press');
+  expect(screen.getByText('3 wishes set to High priority')).toBeOnTheScreen();
+  expect(priorities()).toEqual([3, 3, 3]);
+  await tap('Undo');
+  expect(priorities()).toEqual([2, 2, 2]);
+});

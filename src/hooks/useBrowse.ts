@@ -83,9 +83,15 @@ export function useBrowse(viewId: string): Browsing {
     };
   }, [viewId]);
   const prepareOrders = useCallback(() => {
-    const offered = [{ sort, reversed: !reversed }, ...SORTS.map((one) => ({ sort: one, reversed: false }))];
+    const offered = [
+      { sort, reversed: !reversed },
+      ...SORTS.map((one) => ({ sort: one, reversed: false })),
+    ];
     const timers = offered.map((order, at) =>
-      setTimeout(() => rank(found, rankingOf(order.sort, tab), order.reversed, today), PREPARE_AFTER_MS + at * PREPARE_EVERY_MS)
+      setTimeout(
+        () => rank(found, rankingOf(order.sort, tab), order.reversed, today),
+        PREPARE_AFTER_MS + at * PREPARE_EVERY_MS
+      )
     );
     return () => timers.forEach(clearTimeout);
   }, [found, sort, reversed, tab, today]);

@@ -19,6 +19,17 @@ import { onceMounted } from '@/services/onceMounted';
 /** How long the cells in view have the thread to themselves, before those around them are drawn. */
 const SPARES_AFTER_MS = 150;
 
+/** How many screenfuls are drawn above and below the one in view. */
+const SPARES = {
+  none: [0, 0],
+  even: [1, 1],
+  down: [0.5, 3],
+  up: [3, 0.5],
+} as const;
+
+/** A scroll of more than this from one event to the next is a fling, which the spares run ahead of. */
+const FLING_STEP = 40;
+
 /** Where the view was put when its cells last changed. */
 interface Start {
   arrangement: string;
@@ -32,7 +43,7 @@ interface Seen {
   offset: number;
   /** The index on top, or none while the header shows. */
   top: number | null;
-  spares: boolean;
+  spares: keyof typeof SPARES;
 }
 
 export interface Place {
@@ -61,7 +72,7 @@ export function usePlace(
   const [header, setHeader] = useState(0);
   const [frame, setFrame] = useState(Infinity);
   const [start, setStart] = useState<Start>({ arrangement, shape, offset: null });
-  const [seen, setSeen] = useState<Seen>({ offset: 0, top: null, spares: false });
+  const [seen, setSeen] = useState<Seen>({ offset: 0, top: null, spares: 'none' });
   /** The count for which there is room under the last cells. Any other has none. */
   const [paddedCount, setPaddedCount] = useState<number | null>(null);
   const live = useRef({ offset: 0, settling: false });
@@ -74,7 +85,7 @@ export function usePlace(
     const top = kept && seen.top !== null ? Math.min(seen.top, grid.count - 1) : null;
     const offset = top === null ? (kept ? null : 0) : offsetOf(top);
     setStart({ arrangement, shape, offset });
-    setSeen({ offset: offset ?? seen.offset, top, spares: false });
+    setSeen({ offset: offset ?? seen.offset, top, spares: 'none' });
     setPaddedCount(top === null ? null : grid.count);
   } else if (paddedCount !== null && paddedCount !== grid.count) setPaddedCount(null);
 
@@ -97,13 +108,17 @@ export function usePlace(
   }, [start]);
 
   useEffect(() => {
-    const timer = setTimeout(() => setSeen((last) => ({ ...last, spares: true })), SPARES_AFTER_MS);
+    const timer = setTimeout(
+      () => setSeen((last) => (last.spares === 'none' ? { ...last, spares: 'even' } : last)),
+      SPARES_AFTER_MS
+    );
     return () => clearTimeout(timer);
   }, [start]);
 
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
     const offset = contentOffset.y;
     if (offset === live.current.offset || live.current.settling) return;
+    const step = offset - live.current.offset;
     live.current.offset = offset;
     const first = offset > header ? indexAt(grid, offset - header + grid.gap + 1) : null;
     setSeen((last) => {
@@ -112,7 +127,9 @@ export function usePlace(
         first !== null && last.top !== null && topOf(grid, first) === topOf(grid, last.top);
       const top = sameLine ? last.top : first;
       const near = Math.abs(offset - last.offset) < grid.cellHeight / 2;
-      return last.spares && near && top === last.top ? last : { offset, top, spares: true };
+      const calm = last.spares === 'none' ? 'even' : last.spares;
+      const spares = Math.abs(step) < FLING_STEP ? calm : step > 0 ? 'down' : 'up';
+      return near && top === last.top && spares === last.spares ? last : { offset, top, spares };
     });
     onScrolled(offset);
   };
@@ -130,7 +147,7 @@ export function usePlace(
   const leastHeight = paddedCount === null ? 0 : (start.offset ?? 0) + viewport;
   const lowest = Math.max(grid.height, leastHeight - header) - viewport;
   const y = Math.min(seen.offset - header, lowest);
-  const spare = seen.spares ? viewport : 0;
+  const [above, below] = SPARES[seen.spares];
 
   return {
     scrollProps: {
@@ -139,7 +156,7 @@ export function usePlace(
       onLayout: ({ nativeEvent: { layout } }) => setFrame(layout.height),
     },
     onHeaderLayout,
-    drawn: indexesBetween(grid, y - spare, y + viewport + spare),
+    drawn: indexesBetween(grid, y - above * viewport, y + (1 + below) * viewport),
     leastHeight,
     reveal: (index, animated) =>
       void onceMounted(() => scroller.current?.scrollTo({ y: offsetOf(index), animated })),

@@ -62,33 +62,34 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
         </>
       }
     >
-<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
-      <PriceLimit control={limit.control} currencies={currencies} onSubmit={applyChosen} />
-      <AnyOf
-        label="Marked as"
-        options={SIGNALS.map((key) => ({ key, name: SIGNAL_NAMES[key] }))}
-        chosen={chosen.signals}
-        onChange={(signals) => setChosen({ ...chosen, signals })}
-      />
-      <AnyOf
-        label="Priority"
-        options={PRIORITIES.map((key) => ({ key, name: PRIORITY_NAMES[key] }))}
-        chosen={chosen.priorities}
-        onChange={(priorities) => setChosen({ ...chosen, priorities })}
-      />
-<AfterPaint>
-      <AnyOf
-        label="Status"
-        options={STATUSES.map((key) => ({ key, name: STATUS_NAMES[key] }))}
-        chosen={chosen.statuses}
-        onChange={(statuses) => setChosen({ ...chosen, statuses })}
-      />
-      <Categories
-        wishes={wishes}
-        chosen={chosen.categories}
-        onChange={(keys) => setChosen({ ...chosen, categories: keys })}
-      />
-</AfterPaint></ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
+        <PriceLimit control={limit.control} currencies={currencies} onSubmit={applyChosen} />
+        <AnyOf
+          label="Marked as"
+          options={SIGNALS.map((key) => ({ key, name: SIGNAL_NAMES[key] }))}
+          chosen={chosen.signals}
+          onChange={(signals) => setChosen({ ...chosen, signals })}
+        />
+        <AnyOf
+          label="Priority"
+          options={PRIORITIES.map((key) => ({ key, name: PRIORITY_NAMES[key] }))}
+          chosen={chosen.priorities}
+          onChange={(priorities) => setChosen({ ...chosen, priorities })}
+        />
+        <AfterPaint>
+          <AnyOf
+            label="Status"
+            options={STATUSES.map((key) => ({ key, name: STATUS_NAMES[key] }))}
+            chosen={chosen.statuses}
+            onChange={(statuses) => setChosen({ ...chosen, statuses })}
+          />
+          <Categories
+            wishes={wishes}
+            chosen={chosen.categories}
+            onChange={(keys) => setChosen({ ...chosen, categories: keys })}
+          />
+        </AfterPaint>
+      </ScrollView>
     </Sheet>
   );
 }
@@ -171,4 +172,8 @@ function AnyOf<Key extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 }, groups: { gap: spacing.md }, search: { marginBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  groups: { gap: spacing.md },
+  search: { marginBottom: spacing.xs },
+});

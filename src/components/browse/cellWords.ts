@@ -57,15 +57,16 @@ export function wordsOf(subject: CellSubject, { look, stacked }: CellSize): Cell
     const facts = [given(priority, score).join(' · '), ...rest];
     return { score: null, facts, spoken: given(priority, score, ...rest) };
   }
-  const all = given(sorted, purchased && date, ...telling, shop, !purchased && date);
-  const spoken = given(score, ...all);
+  const all = given(sorted, purchased && date, ...telling, shop);
+  // A tile with nothing else to say shows a date.
+  const facts = all.length > 0 ? all : given(date ?? describeAdded(wish, today, locale));
+  const spoken = given(score, ...facts);
   if (look === 'smallTile')
     return {
       score: null,
       facts: given(signal === 'soldOut' && pressing, wish.size, wish.color),
       spoken,
     };
-  const facts = all.length > 0 ? all : given(describeAdded(wish, today, locale));
   return stacked
     ? { score: null, facts: given(score, ...facts), spoken }
     : { score, facts, spoken };

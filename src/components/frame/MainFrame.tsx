@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
 import { ListEditor } from '@/components/lists/ListEditor';
@@ -27,33 +27,11 @@ function BottomBar(): ReactElement | null {
   const path = usePathname();
   const [adding, setAdding] = useState<'list' | 'wish' | null>(null);
   const close = (): void => setAdding(null);
-  const atHome = path === '/';
-  const inSettings = path === '/settings';
   // The view puts the selection's actions in its place.
   if (selecting) return null;
   return (
     <FootBar>
-      <View style={styles.bar}>
-        <BarButton
-          label="Lists"
-          icon={inSettings ? 'albums-outline' : 'albums'}
-          color={inSettings ? colors.quiet : colors.ink}
-          onPress={() => atHome || goHome()}
-        />
-        <Touchable
-          aria-label={atHome ? 'Add list' : 'Add wish'}
-          onPress={() => setAdding(atHome ? 'list' : 'wish')}
-          style={styles.add}
-        >
-          <Icon name="add" size={spacing.xl} color={colors.card} />
-        </Touchable>
-        <BarButton
-          label="Settings"
-          icon={inSettings ? 'settings' : 'settings-outline'}
-          color={inSettings ? colors.ink : colors.quiet}
-          onPress={() => router.navigate('/settings')}
-        />
-      </View>
+      <Buttons atHome={path === '/'} inSettings={path === '/settings'} onAdd={setAdding} />
       {adding === 'list' && <ListEditor onClose={close} />}
       {adding === 'wish' && (
         <AddWishSheet listId={/^\/list\/(.+)/.exec(path)?.[1]} onClose={close} />
@@ -61,6 +39,38 @@ function BottomBar(): ReactElement | null {
     </FootBar>
   );
 }
+
+interface ButtonsProps {
+  atHome: boolean;
+  inSettings: boolean;
+  onAdd: (what: 'list' | 'wish') => void;
+}
+
+const Buttons = memo(function Buttons({ atHome, inSettings, onAdd }: ButtonsProps): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <BarButton
+        label="Lists"
+        icon={inSettings ? 'albums-outline' : 'albums'}
+        color={inSettings ? colors.quiet : colors.ink}
+        onPress={() => atHome || goHome()}
+      />
+      <Touchable
+        aria-label={atHome ? 'Add list' : 'Add wish'}
+        onPress={() => onAdd(atHome ? 'list' : 'wish')}
+        style={styles.add}
+      >
+        <Icon name="add" size={spacing.xl} color={colors.card} />
+      </Touchable>
+      <BarButton
+        label="Settings"
+        icon={inSettings ? 'settings' : 'settings-outline'}
+        color={inSettings ? colors.ink : colors.quiet}
+        onPress={() => router.navigate('/settings')}
+      />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },

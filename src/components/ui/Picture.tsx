@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useImageUri } from '@/hooks/useImageUri';
 import { centered, colors } from '@/theme';
+import { Photo } from './Photo';
 import { groundOf, Placeholder } from './Placeholder';
 
 interface Props {
@@ -24,16 +24,7 @@ export function Picture({ imagePath, name, small, alt = '', style }: Props): Rea
     <View style={[styles.frame, style, missing && { backgroundColor: groundOf(name) }]}>
       {missing && <Placeholder name={name} small={small} />}
       {!missing && uri !== undefined && (
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          contentFit="contain"
-          cachePolicy="memory"
-          accessible={alt !== ''}
-          accessibilityLabel={alt}
-          onError={() => setBrokenUri(uri)}
-          style={StyleSheet.absoluteFill}
-        />
+        <Photo uri={uri} alt={alt} onError={() => setBrokenUri(uri)} />
       )}
     </View>
   );

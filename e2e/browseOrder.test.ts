@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { appTest } from './support/appTest';
+import {
+  addByHand,
+  control,
+  field,
+  onDesk,
+  save,
+  sees,
+  settles,
+  shownNames,
+  shows,
+  storedRecords,
+  tap,
+} from './support/steps';
+
+const SAME_MOMENT = '2026-06-01T10:00:00.000Z';
+const longPress = (page, name) => control(page, new RegExp(`^${name},`)).click({ delay: 900 });
+const moved = async (page) =>
+  (await storedRecords(page))
+    .filter(({ place }) => place)
+    .map(({ name }) => name)
+    .sort();
+
+appTest(
+  'My order holds through a filter, a reversal, a new wish and a restart',
+  async ({ page }) => {
+    await longPress(page, 'D');
+    await tap(page, 'Move to top');
+    await control(page, 'Sort: My order, top first').waitFor();
+    await shows(page, ['D', 'A', 'B', 'C', 'E']);
+    assert.deepEqual(await moved(page), ['D']);
+
+    await tap(page, 'Filter');
+    await tap(page, 'High', 'checkbox');
+    await tap(page, 'Apply');
+    await tap(page, /^Sort:/);
+    await tap(page, /^Reverse order/);
+    await shows(page, ['E', 'C', 'A']);
+    await longPress(page, 'E');
+    await tap(page, 'Reorder');
+    await tap(page, 'Up');
+    await page.getByTestId('handle of A').hover();
+    const { x, y } = await page.getByTestId('handle of C').boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + 20, y + 20, { steps: 8 });
+    await page.mouse.up();
+    await tap(page, 'Close');
+    await shows(page, ['E', 'C', 'A']);
+    await tap(page, /^Filter/);
+    await tap(page, 'Reset');
+    await shows(page, ['D', 'B', 'E', 'C', 'A']);
+    assert.deepEqual(await moved(page), ['A', 'D', 'E']);
+
+    await addByHand(page);
+    await field(page, 'Name').fill('New');
+    await save(page);
+    await tap(page, 'Back');
+    await page.reload();
+    await shows(page, ['New', 'D', 'B', 'E', 'C', 'A']);
+  },
+  onDesk(
+    [...'ABCDE'].map((name, at) => ({
+      name,
+      id: `0000000${at}-0000-4000-8000-000000000000`,
+      createdAt: SAME_MOMENT,
+      priority: at % 2 ? 2 : 3,
+    })),
+    { smallTiles: true }
+  )
+);
+
+appTest(
+  'the reorder sheet opens on a wish far down a long view, and draws few rows',
+  async ({ page }) => {
+    await longPress(page, 'Wish 0');
+    await tap(page, 'Reorder');
+    await tap(page, 'Up');
+    assert.ok((await page.getByRole('radio').count()) < 60);
+    await control(page, 'Wish 0', 'radio').hover();
+    await tap(page, 'To top');
+    await tap(page, 'Close');
+    await settles(async () => (await shownNames(page)).slice(0, 2), ['Wish 0', 'Wish 2999']);
+  },
+  onDesk(Array.from({ length: 3000 }, (_, at) => ({ priority: at === 0 ? 3 : 2 })))
+);
+
+appTest(
+  'a long press sets the priority',
+  async ({ page }) => {
+    await shows(page, ['Mat', 'Lamp']);
+    await longPress(page, 'Lamp');
+    await tap(page, 'Priority, Medium');
+    await tap(page, 'High', 'radio');
+    await sees(page, '“Lamp” set to High priority');
+    await shows(page, ['Lamp', 'Mat']);
+  },
+  onDesk([{ name: 'Lamp' }, { name: 'Mat' }])
+);

@@ -1,0 +1,26 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+export interface PhotoProps {
+  uri: string;
+  /** Empty for decoration. */
+  alt: string;
+  onError: () => void;
+}
+
+/** Fills its parent with a picture, shown whole. */
+export function Photo({ uri, alt, onError }: PhotoProps): ReactElement {
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={uri}
+      contentFit="contain"
+      cachePolicy="memory"
+      accessible={alt !== ''}
+      accessibilityLabel={alt}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
