@@ -22,6 +22,7 @@ const SPARES_AFTER_MS = 150;
 /** How many screenfuls are drawn above and below the one in view. */
 const SPARES = {
   none: [0, 0],
+  resting: [0.5, 0.5],
   even: [1, 1],
   down: [0.5, 3],
   up: [3, 0.5],
@@ -109,7 +110,7 @@ export function usePlace(
 
   useEffect(() => {
     const timer = setTimeout(
-      () => setSeen((last) => (last.spares === 'none' ? { ...last, spares: 'even' } : last)),
+      () => setSeen((last) => (last.spares === 'none' ? { ...last, spares: 'resting' } : last)),
       SPARES_AFTER_MS
     );
     return () => clearTimeout(timer);
@@ -127,7 +128,7 @@ export function usePlace(
         first !== null && last.top !== null && topOf(grid, first) === topOf(grid, last.top);
       const top = sameLine ? last.top : first;
       const near = Math.abs(offset - last.offset) < grid.cellHeight / 2;
-      const calm = last.spares === 'none' ? 'even' : last.spares;
+      const calm = last.spares === 'down' || last.spares === 'up' ? last.spares : 'even';
       const spares = Math.abs(step) < FLING_STEP ? calm : step > 0 ? 'down' : 'up';
       return near && top === last.top && spares === last.spares ? last : { offset, top, spares };
     });

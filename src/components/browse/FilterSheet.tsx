@@ -63,20 +63,20 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
       }
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
-        <PriceLimit control={limit.control} currencies={currencies} onSubmit={applyChosen} />
+        <PriceLimit form={limit} currencies={currencies} onSubmit={applyChosen} />
         <AnyOf
           label="Marked as"
           options={SIGNALS.map((key) => ({ key, name: SIGNAL_NAMES[key] }))}
           chosen={chosen.signals}
           onChange={(signals) => setChosen({ ...chosen, signals })}
         />
-        <AnyOf
-          label="Priority"
-          options={PRIORITIES.map((key) => ({ key, name: PRIORITY_NAMES[key] }))}
-          chosen={chosen.priorities}
-          onChange={(priorities) => setChosen({ ...chosen, priorities })}
-        />
         <AfterPaint>
+          <AnyOf
+            label="Priority"
+            options={PRIORITIES.map((key) => ({ key, name: PRIORITY_NAMES[key] }))}
+            chosen={chosen.priorities}
+            onChange={(priorities) => setChosen({ ...chosen, priorities })}
+          />
           <AnyOf
             label="Status"
             options={STATUSES.map((key) => ({ key, name: STATUS_NAMES[key] }))}

@@ -1,21 +1,27 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
 import type { Money } from '@/domain/types';
-import type { PriceLimitForm } from '@/schemas/filterForm';
+import { currencyMeant, type MoneyFields } from '@/schemas/planForms';
+import { deviceLocale } from '@/services/device/locale';
 
 interface Props {
-  control: Control<PriceLimitForm, unknown, Money | null>;
+  form: UseFormReturn<MoneyFields, unknown, Money | null>;
   /** Those to choose from. With one there is no choice. */
   currencies: readonly string[];
   onSubmit: () => void;
 }
 
 /** The filter sheet's "Price up to". Nothing is converted, so a limit is in one currency. */
-export function PriceLimit({ control, currencies, onSubmit }: Props): ReactElement {
-  const { field: currency } = useController({ control, name: 'currency' });
+export function PriceLimit({ form, currencies, onSubmit }: Props): ReactElement {
+  const { control, setValue } = form;
+  const [amount, chosen] = useWatch({ control, name: ['amount', 'currency'] });
+  const currency = currencyMeant({ amount, currency: chosen }, deviceLocale());
+  // A typed sign has made the choice.
+  const signed = currencyMeant({ amount, currency: '' }, deviceLocale()) !== '';
+  const mixed = amount !== '' && currencies.some((code) => code !== currency);
   return (
     <FormField
       control={control}
@@ -25,22 +31,23 @@ export function PriceLimit({ control, currencies, onSubmit }: Props): ReactEleme
       inputMode="decimal"
       returnKeyType="done"
       onSubmitEditing={onSubmit}
-      beside={<Text>{currency.value}</Text>}
-      below={(typed) =>
-        typed !== '' &&
-        currencies.length > 1 && (
+      beside={<Text>{currency}</Text>}
+      below={() =>
+        mixed && (
           <>
-            <ChipRow role="radiogroup" label="Currency">
-              {currencies.map((code) => (
-                <Chip
-                  key={code}
-                  role="radio"
-                  label={code}
-                  chosen={code === currency.value}
-                  onPress={() => currency.onChange(code)}
-                />
-              ))}
-            </ChipRow>
+            {!signed && (
+              <ChipRow role="radiogroup" label="Currency">
+                {currencies.map((code) => (
+                  <Chip
+                    key={code}
+                    role="radio"
+                    label={code}
+                    chosen={code === currency}
+                    onPress={() => setValue('currency', code, { shouldValidate: true })}
+                  />
+                ))}
+              </ChipRow>
+            )}
             <Text variant="caption" quiet>
               Wishes in other currencies are left out.
             </Text>

@@ -39,6 +39,9 @@ interface Props {
 // A browser would move it by script, and on a busy thread jump it from under a finger.
 const RISE = Platform.OS === 'web' ? 0 : spacing.xxl;
 
+// A browser makes room for its keyboard by itself.
+const Stage = Platform.OS === 'web' ? View : KeyboardAvoidingView;
+
 /** A bottom sheet, open for as long as it is rendered. Every menu and question is one. */
 export function Sheet(props: Props): ReactElement {
   const { title, onClose, children, footer, tall, unscrolled, holdsWork, staysOpen } = props;
@@ -74,13 +77,7 @@ export function Sheet(props: Props): ReactElement {
           style={styles.fill}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        // As a style, this is lost on its way through Reanimated in a browser.
-        pointerEvents="box-none"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.stage}
-      >
+      <Stage behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.stage}>
         <Animated.View
           role="dialog"
           aria-modal
@@ -112,7 +109,7 @@ export function Sheet(props: Props): ReactElement {
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </Stage>
     </Portal>
   );
 }
@@ -122,6 +119,7 @@ const styles = StyleSheet.create({
   yielding: { flexShrink: 1 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   stage: {
+    pointerEvents: 'box-none',
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -64,25 +64,31 @@ export function statusesShown({ tab, filters }: Pick<Query, 'tab' | 'filters'>):
   return chosen.length === 0 ? STATUSES : STATUSES.filter((status) => chosen.includes(status));
 }
 
-/** `wishes` is all that the view holds, which a wish's rivals may be among. */
+const results = memoizeWeakly<Found, Map<string, unknown>>(() => new Map());
+
+/** Keeps a result for as long as `found` is, so going back to a tab or an order costs nothing. */
+function kept<Result>(found: Found, key: string, work: () => Result): Result {
+  if (!results(found).has(key)) results(found).set(key, work());
+  return results(found).get(key) as Result;
+}
+
+/** `wishes` are those that it was found among, as a wish's rivals may be hidden. */
 export function addUp(
-  { withStatus }: Found,
+  found: Found,
   query: Pick<Query, 'tab' | 'filters'>,
   wishes: readonly Wish[]
 ): Browsed['totals'] {
-  const shown = statusesShown(query).map((status) => withStatus[status]);
-  return totalsByStatus(([] as Wish[]).concat(...shown), wishes);
+  const statuses = statusesShown(query);
+  return kept(found, statuses.join(), () => {
+    const shown = statuses.map((status) => found.withStatus[status]);
+    return totalsByStatus(([] as Wish[]).concat(...shown), wishes);
+  });
 }
 
-const rankings = memoizeWeakly<Found, Map<string, Sorted>>(() => new Map());
-
-/** Kept for as long as `found` is, so an order can be worked out before it is asked for. */
 export function rank(found: Found, sort: Ranking, reversed: boolean, today: Day): Sorted {
-  const key = `${sort} ${reversed} ${today}`;
-  const sorted =
-    rankings(found).get(key) ?? sortEntries(found.entries, { sort, reversed }, dayNumber(today));
-  rankings(found).set(key, sorted);
-  return sorted;
+  return kept(found, `${sort} ${reversed} ${today}`, () =>
+    sortEntries(found.entries, { sort, reversed }, dayNumber(today))
+  );
 }
 
 type Arranger = (ranked: Wish[], unranked: Wish[], query: Query) => Arranged;
