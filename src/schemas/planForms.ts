@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { currencyMeantBy } from '@/domain/draftFields';
 import type { PurchaseFacts } from '@/domain/purchase';
-import { readTypedAmount } from '@/domain/typedAmount';
 import type { Day, Money, Wishlist } from '@/domain/types';
 import { amountFault, amountOf, daySchema, listFormSchema, type ListForm } from './forms';
 
@@ -13,15 +13,10 @@ export interface MoneyFields {
 
 export type ListFields = Pick<Wishlist, 'name' | 'tag' | 'budget'>;
 
-/** A typed sign that names one currency overrules the chosen one, for as long as it stands there. */
-export function currencyMeant({ amount, currency }: MoneyFields, locale: string): string {
-  const typed = readTypedAmount(amount, locale);
-  return (typed.ok && typed.currency) || currency;
-}
-
 export function moneyOf(fields: MoneyFields, locale: string): Money | null {
   const amount = amountOf(fields.amount, locale);
-  return amount === null ? null : { amount, currency: currencyMeant(fields, locale) };
+  const currency = currencyMeantBy(fields.amount, fields.currency, locale);
+  return amount === null ? null : { amount, currency };
 }
 
 export const MONEY_FIELDS = { amount: z.string(), currency: z.string() };
@@ -32,7 +27,8 @@ const AT_ONCE = { when: () => true };
 export const checkingMoney =
   (locale: string, holder: string) =>
   (fields: MoneyFields, context: z.RefinementCtx): void => {
-    const message = amountFault(fields.amount, currencyMeant(fields, locale), locale, holder);
+    const currency = currencyMeantBy(fields.amount, fields.currency, locale);
+    const message = amountFault(fields.amount, currency, locale, holder);
     if (message) context.addIssue({ code: 'custom', message, path: ['amount'] });
   };
 

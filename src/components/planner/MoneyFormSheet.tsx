@@ -4,9 +4,8 @@ import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { SelectBox } from '@/components/ui/SelectBox';
-import { amountAsText } from '@/domain/money';
-import { readTypedAmount } from '@/domain/typedAmount';
-import { currencyMeant, type MoneyFields } from '@/schemas/planForms';
+import { currencyMeantBy, withoutOtherSign } from '@/domain/draftFields';
+import type { MoneyFields } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
 
 interface Parts<Form> {
@@ -37,14 +36,12 @@ export function MoneyFormSheet<Form extends MoneyFields, Read>(
   const { control, setValue, clearErrors } = sheet.form as unknown as UseFormReturn<MoneyFields>;
   const locale = deviceLocale();
   const [amount, chosen] = useWatch({ control, name: ['amount', 'currency'] });
-  const currency = currencyMeant({ amount, currency: chosen }, locale);
+  const currency = currencyMeantBy(amount, chosen, locale);
   const [choosing, setChoosing] = useState(false);
   const [focus, setFocus] = useState(firstFocus);
 
   const choose = (code: string): void => {
-    // A sign left in the text would overrule the choice.
-    const typed = readTypedAmount(amount, locale);
-    if (typed.ok) setValue('amount', amountAsText(typed.amount, locale));
+    setValue('amount', withoutOtherSign(amount, code, locale));
     setValue('currency', code, { shouldDirty: true });
     clearErrors('amount');
   };

@@ -24,6 +24,15 @@ export function Button(props: Props): ReactElement {
   const { label, onPress, kind = 'main', icon, busy, spokenLabel = label, style } = props;
   const filled = kind === 'main' || kind === 'danger';
   const color = filled ? colors.card : colors.ink;
+  const words = (
+    <Text
+      variant="strong"
+      maxFontSizeMultiplier={1.4}
+      style={[styles.label, filled && styles.onDark]}
+    >
+      {label}
+    </Text>
+  );
   return (
     <TouchableRipple
       borderless
@@ -33,17 +42,15 @@ export function Button(props: Props): ReactElement {
       onPress={actingOnce(onPress)}
       style={[styles.button, kinds[kind], style]}
     >
-      <View style={styles.content}>
-        {busy && <ActivityIndicator aria-hidden color={color} />}
-        {!busy && icon && <Icon name={icon} color={color} size={ICON_SIZE} />}
-        <Text
-          variant="strong"
-          maxFontSizeMultiplier={1.4}
-          style={[styles.label, filled && styles.onDark]}
-        >
-          {label}
-        </Text>
-      </View>
+      {busy || icon ? (
+        <View style={styles.content}>
+          {busy && <ActivityIndicator aria-hidden color={color} />}
+          {!busy && icon && <Icon name={icon} color={color} size={ICON_SIZE} />}
+          {words}
+        </View>
+      ) : (
+        words
+      )}
     </TouchableRipple>
   );
 }
