@@ -3,8 +3,9 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
+import { currencyMeantBy } from '@/domain/draftFields';
 import type { Money } from '@/domain/types';
-import { currencyMeant, type MoneyFields } from '@/schemas/planForms';
+import type { MoneyFields } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
 
 interface Props {
@@ -18,9 +19,9 @@ interface Props {
 export function PriceLimit({ form, currencies, onSubmit }: Props): ReactElement {
   const { control, setValue } = form;
   const [amount, chosen] = useWatch({ control, name: ['amount', 'currency'] });
-  const currency = currencyMeant({ amount, currency: chosen }, deviceLocale());
+  const currency = currencyMeantBy(amount, chosen, deviceLocale());
   // A typed sign has made the choice.
-  const signed = currencyMeant({ amount, currency: '' }, deviceLocale()) !== '';
+  const signed = currencyMeantBy(amount, '', deviceLocale()) !== '';
   const mixed = amount !== '' && currencies.some((code) => code !== currency);
   return (
     <FormField
