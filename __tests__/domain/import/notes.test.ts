@@ -216,6 +216,11 @@ test.each<[string, string, string[]]>([
     '# Things\nSocks\n\nA pen\n## More\nHat\n## Licence\n[MIT](https://a.test/m)',
     ['Socks', 'A pen', 'Hat'],
   ],
+  [
+    'comments on top',
+    '# Exported: 2026-05-08\n# Source: Pine\nLampe, 18,75 €',
+    ['Lampe | 18.75 EUR'],
+  ],
 ])('reads a note with %s', (_, text, expected) => {
   expect(briefs(text)).toEqual(expected);
 });

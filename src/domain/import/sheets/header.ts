@@ -36,7 +36,7 @@ function standsOut(row: ListRow, below: ListRow[]): boolean {
 function findKnownHeader(top: ListRow[]): number {
   const known = top.map(headingsIn);
   const most = Math.max(...known);
-  const at = known.findIndex((count) => count >= 2 && count > most / 2);
+  const at = known.findIndex((count, row) => count >= Math.max(2, most / 2, known[row + 1] ?? 0));
   const wishesAbove = top
     .slice(0, Math.max(at, 0))
     .filter((row) => filledCells(row).length > 2 && row.cells.some(isValue));

@@ -1,7 +1,7 @@
 // Cuts Markdown or plain text into its tables and its other lines.
 import { shopOf } from '../../links';
 import type { Steps } from '../../steps';
-import { checkLimit } from '../intake';
+import { checkLimit, LIST_LIMITS } from '../intake';
 import { REASONS } from '../sheets/rows';
 import type { ListRow } from '../types';
 import { LONGEST_LINE, readLine, type LineParts } from './line';
@@ -98,7 +98,7 @@ function splitAtLinks(whole: NoteLine): NoteLine[] {
 }
 
 export function* outlineOf(text: string): Steps<NoteOutline> {
-  const typed = text.split('\n');
+  const typed = text.split('\n', LIST_LIMITS.lines + 1);
   checkLimit('lines', typed.length);
   const shown = visibleText(text).split('\n');
   const outline: NoteOutline = { lines: [], grids: [], unread: [], hasBullets: false };

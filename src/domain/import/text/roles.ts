@@ -58,7 +58,7 @@ function headsWishes(line: NoteLine, amongWishes: boolean): boolean {
   const own = named.filter((child) => !describes(child, line));
   if (hasLinkOrPrice(line) || hasLabelledDetails(line)) return false;
   if (hasOwnDetails(line) && (isBullet(line) || !own.some(isBullet))) return false;
-  if (/:\W*$/.test(line.written) && !line.children.some(({ name }) => !name)) return true;
+  if (/:\W{0,9}$/.test(line.written) && !line.children.some(({ name }) => !name)) return true;
   if (bareLinksUnder(line).length > 1 && (isBullet(line) || line.line === 1)) return true;
   if (named.filter(leadsToWish).length > 1 || own.some(leadsToWish)) return true;
   // Bullets that are not indented are a list, whatever they say.
@@ -132,11 +132,12 @@ export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<Line
     );
     if (line.form !== 'heading' || role === 'aside') continue;
     headings.all += 1;
-    if (role === 'heading') headings.overGroups += 1;
+    if (role && role !== 'wish') headings.overGroups += 1;
     else if (role === 'wish' || line.children.some(leadsToWish)) headings.overOneWish += 1;
   }
   const { all, overGroups, overOneWish } = headings;
-  const areWishes = overOneWish > overGroups || (all > 1 && overGroups === 0);
+  const areWishes =
+    overOneWish > overGroups || (all > 1 && overGroups === 0 && !outline.hasBullets);
   return roles.map((role) => role ?? (areWishes ? 'wish' : 'heading'));
 }
 
