@@ -73,7 +73,8 @@ appTest(
     const values = await page
       .getByRole('textbox')
       .evaluateAll((all) => all.map((one) => one.value));
-    assert.deepEqual(values.filter(Boolean), ['https://pine.test/stool']);
+    // The quantity starts at 1.
+    assert.deepEqual(values.filter(Boolean), ['1', 'https://pine.test/stool']);
     assert.deepEqual(relayed, []);
   },
   onDesk()

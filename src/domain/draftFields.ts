@@ -45,7 +45,7 @@ function currenciesGiven({ changes, givenIn }: Draft, saved: WishForm): Required
 }
 
 /** Price times quantity, while both can be read. */
-export function totalOf(
+export function typedTotal(
   { price, currency, quantity }: Pick<WishForm, 'price' | 'currency' | 'quantity'>,
   locale: string
 ): Money | null {
@@ -72,7 +72,7 @@ export function shownFields(draft: Draft, saved: WishForm, locale: string): Wish
   if ('amountPaid' in changes) {
     form.paidCurrency = currencyMeantBy(form.amountPaid, changes.paidCurrency ?? chosen, locale);
   } else if (form.status === 'purchased' && saved.status !== 'purchased') {
-    form.amountPaid = amountAsText(totalOf(form, locale)?.amount ?? null, locale);
+    form.amountPaid = amountAsText(typedTotal(form, locale)?.amount ?? null, locale);
     form.paidCurrency = form.currency;
   }
   return form;

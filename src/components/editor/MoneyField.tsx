@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
@@ -46,16 +46,7 @@ export function MoneyField({ neighbour, ...props }: Props): ReactElement {
             inputMode="decimal"
             // The sign is whole by now, so its currency stays when the text is next replaced.
             onLeave={() => typed.ok && typed.currency === currency && choose(currency)}
-            trailing={
-              <Touchable
-                aria-label={`${label}: ${currency}`}
-                onPress={() => setChoosing(true)}
-                style={styles.currency}
-              >
-                <Text maxFontSizeMultiplier={1.6}>{currency}</Text>
-                <Icon name="chevron-down" size={sizes.smallIcon} />
-              </Touchable>
-            }
+            trailing={<CurrencyButton label={label} code={currency} onOpen={setChoosing} />}
           />
         </View>
         {neighbour}
@@ -79,6 +70,25 @@ export function MoneyField({ neighbour, ...props }: Props): ReactElement {
     </>
   );
 }
+
+interface ButtonProps {
+  label: string;
+  code: string;
+  onOpen: (open: true) => void;
+}
+
+const CurrencyButton = memo(function CurrencyButton({ label, code, onOpen }: ButtonProps) {
+  return (
+    <Touchable
+      aria-label={`${label}: ${code}`}
+      onPress={() => onOpen(true)}
+      style={styles.currency}
+    >
+      <Text maxFontSizeMultiplier={1.6}>{code}</Text>
+      <Icon name="chevron-down" size={sizes.smallIcon} />
+    </Touchable>
+  );
+});
 
 /** For a sign that several currencies share, or an amount given before the wish's own changed. */
 function likeliestOf(meant: string[], current: string): string[] {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { amountIn, totalOf } from '@/domain/draftFields';
+import { amountIn, typedTotal } from '@/domain/draftFields';
 import { formatMoney } from '@/domain/money';
 import { readQuantity } from '@/domain/quantity';
 import { useDraft, usePageOf } from '@/hooks/useDraft';
@@ -30,7 +30,7 @@ export function PriceField({ editor }: { editor: Editor }): ReactElement {
   const soldOut = usePageOf(id, ({ soldOutOn }) => Boolean(soldOutOn));
   const overtaken = useDraft(id, ({ givenIn }) => (givenIn.price ?? currency) !== currency);
   const count = readQuantity(quantity) ?? 1;
-  const total = count > 1 ? totalOf({ price, currency, quantity }, locale) : null;
+  const total = count > 1 ? typedTotal({ price, currency, quantity }, locale) : null;
   const amount = amountIn(currency, price, locale);
 
   return (

@@ -75,11 +75,12 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
     if (!draft) throw new StorageRefusal('This wish is no longer open for editing.');
     return { putWishes: [wishFrom(draft, fields, now)], pricesTyped: true };
   });
-  // The wish is stored. A draft that cannot be removed now is seen to be spent at the next start.
-  void dropDrafts((draft) => draft.id === id);
   const wish = change.batch.putWishes[0] as Wish;
   const [before] = change.reverse.putWishes;
-  if (!before) changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
+  // Waited for, or closing the app as the editor leaves would lose it.
+  if (!before) await changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
+  // The wish is stored. A draft that cannot be removed now is seen to be spent at the next start.
+  void dropDrafts((draft) => draft.id === id);
   // The message names the amount paid that has gone.
   if (before?.paid && wish.status !== 'purchased')
     await offerUndo(Promise.resolve(change), { describe: (what) => `Saved ${what}` });
