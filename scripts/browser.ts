@@ -52,17 +52,38 @@ const LOOPBACK_ONLY_FLAGS = [
   '--disable-quic',
 ];
 
+/**
+ * Playwright's `storageState` closes the page that it writes from at once, and on a busy machine
+ * Chromium then drops the last writes. Here that page stays until another one sees them all.
+ */
+async function fillStorage(context: BrowserContext, entries: [string, string][]): Promise<void> {
+  if (entries.length === 0) return;
+  const openBlank = async (): Promise<Page> => {
+    const page = await context.newPage();
+    await page.route('**/*', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+    await page.goto('/');
+    return page;
+  };
+  const [writer, witness] = await Promise.all([openBlank(), openBlank()]);
+  await writer.evaluate((json) => {
+    for (const [key, value] of JSON.parse(json)) localStorage.setItem(key, value);
+  }, JSON.stringify(entries));
+  await witness.waitForFunction((count) => localStorage.length === count, entries.length, {
+    polling: 10,
+  });
+  await Promise.all([writer.close(), witness.close()]);
+}
+
 async function openApp(browser: Browser, preview: Preview, options: AppOptions): Promise<App> {
   const { origin, sampleUrl } = preview;
   const { path, localStorage = {}, beforeLoad, ...contextOptions } = options;
-  const stored = Object.entries(localStorage).map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     ...PHONE,
     baseURL: origin,
-    storageState: { cookies: [], origins: [{ origin, localStorage: stored }] },
     ...contextOptions,
   });
   context.setDefaultTimeout(15_000);
+  await fillStorage(context, Object.entries(localStorage));
 
   const requests: string[] = [];
   const relayed: string[] = [];
