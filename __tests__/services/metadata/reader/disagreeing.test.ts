@@ -51,6 +51,18 @@ describe('a stated price that the page itself corrects', () => {
   });
 });
 
+it.each([data(40), ''])("a regular price holds beside a members' price: %s", async (stated) => {
+  const html = `${stated}${shown('Regular price €40')}${shown('€36 for club members')}`;
+  expect((await read(HEADING + html)).price).toBe(40);
+});
+
+it.each([
+  ['a $50', 'USD'],
+  ['A $50', 'AUD'],
+])('"%s" is in %s', async (text, currency) => {
+  expect((await read(HEADING + shown(text))).currency).toBe(currency);
+});
+
 it.each(['<b>2995</b> €', '29 € <i>and 95 cents</i>'])(
   'a price in markup is not overruled by its own pieces in %s',
   async (pieces) => {
@@ -86,6 +98,17 @@ describe('a stated price that the page shows nowhere', () => {
     ['shows it too, far below', `${SETTLED}${shown('€29')}${REST}<p>64,00 €</p>`],
   ])('holds where the page %s', async (_, html) => {
     expect((await read(HEADING + html)).price).toBe(64);
+  });
+
+  it.each([
+    '<p>Ilmainen toimitus yli 60 €</p>',
+    '<p>You are <b class="money">€50</b> away from a gift</p>',
+    '<p class="price">€58 Member price</p>',
+    '<p>55€以上で送料無料</p>',
+    '<p class="price" hidden>€58</p>',
+  ])('holds alone where a script has yet to draw it, beside %s', async (other) => {
+    const html = `${HEADING}${data(64)}${other}<button>Add to cart</button>`;
+    expect(await read(html)).toMatchObject({ price: 64, otherPrices: [] });
   });
 
   it('gives way to a far lower one where its number is that of another currency', async () => {

@@ -136,3 +136,31 @@ it.each([
     expect(await read(html)).toMatchObject(details);
   }
 );
+
+describe('a title that is written for search engines', () => {
+  const PITCH = 'Hand-made seating for small kitchens';
+  const DATA = jsonLd(product());
+  const titled = (title: string): string =>
+    `<title>${title} – Pine</title>${tags({ 'og:title': PITCH })}`;
+
+  it.each([
+    [
+      'gives way to a heading that the data backs',
+      `${titled(PITCH)}${DATA}<h1>Oak stool</h1>`,
+      'Oak stool',
+    ],
+    ['holds against the data alone', titled(PITCH) + DATA, PITCH],
+    [
+      'is not assumed of a tag that the title does not repeat',
+      `${titled('Seats')}${DATA}<h1>Oak stool</h1>`,
+      PITCH,
+    ],
+    [
+      "gives way to the data where it is the shop's slogan",
+      tags({ 'og:title': 'Pine — Everyday goods' }) + DATA,
+      'Oak stool',
+    ],
+  ])('%s', async (_, html, title) => {
+    expect((await read(html)).title).toBe(title);
+  });
+});

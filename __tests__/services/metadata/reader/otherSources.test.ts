@@ -200,6 +200,13 @@ describe('the brand', () => {
     [`${SHOP_AS_BRAND}${HEADING}`, 'Pine'],
     ['<title>Alder Oak stool</title><h3>Alder</h3><h1>Oak stool</h1>', 'Alder'],
     [`${TITLE}<meta itemprop="brand" content="Alder">`, 'Alder'],
+    ['<title>Alder stool</title><div><a href="/a">Alder</a><h1>Alder stool</h1></div>', 'Alder'],
+    [`${TITLE}<div><a href="/">Home</a><a href="/oak">Oak</a><h1>Oak stool</h1></div>`, null],
+    [script('track({ item_id: 1, item_brand: "Pine" })'), 'Pine'],
+    [script('site = { brand: "Pine" }'), null],
+    [`${script('a = { brand: "visa" }; b = { brand: "Alder" }')}<p>By Alder</p>`, 'Alder'],
+    [tags({ 'product:brand': 'pine-dev' }) + HEADING, 'Pine'],
+    [`${tags({ 'product:brand': 'Pine Kids' })}${HEADING}<p>Pine Kids</p>`, 'Pine Kids'],
     [HEADING, null],
     [`<a class="navbar-brand">Pine</a>${HEADING}`, null],
   ])('in %s is %s', async (html, brand) => {

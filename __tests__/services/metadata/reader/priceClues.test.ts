@@ -24,7 +24,7 @@ const PAGE_OF_CLUE: Record<string, [string, number | null]> = {
     '<label><input type="checkbox"> Oil <b>€9</b></label>',
     null,
   ],
-  'an instalment of another amount': ['<p>12 taksit €9</p><p>€108</p>', 108],
+  'an instalment of another amount': [`<p>12 taksit €9</p>${lines(2)}<p>€108</p>`, 108],
   'for a used copy': [`<p>Used from €12</p>${lines(2)}<p>€29</p>`, 29],
   'far from the name': [`<p>€29</p>${lines(30)}<p class="price">€9</p>`, 29],
   'named as a price': [`<p>€5</p>${lines(5)}<p class="price">€29</p>`, 29],
@@ -34,6 +34,7 @@ const PAGE_OF_CLUE: Record<string, [string, number | null]> = {
   'no currency': [`<p class="amount">3</p>${lines(1)}<p class="price">€29</p>`, 29],
   'before tax': ['<p>€24.17 excl. VAT</p><p>€29</p>', 29],
   'in a tile': [`<div><a href="/p/bench"><img src="/b.jpg"></a>€90</div>${lines(5)}<p>€29</p>`, 29],
+  'among other words': ['<p>Toimitus yli €20</p><p>€29</p>', 29],
   'in a sentence': ['<p>The first one cost us just €12 to make.</p>', null],
 };
 

@@ -42,6 +42,19 @@ describe('stock in the data', () => {
   });
 
   it.each([
+    ['<button>Add to your basket</button>', null],
+    ['<button><i>cart</i> Ajouter au panier</button>', null],
+    ['<p>Out of stock</p><button>Backorder</button>', null],
+    ['<button>Add to cart</button><div class="related"><p>Sold out</p></div>', null],
+    ['<p>Sold out</p><button>Add to cart</button>', false],
+    ['<button disabled>Add to cart</button>', false],
+    ['<div hidden><button>Pre-order</button></div>', false],
+    ['<a href="#help">How to pre-order</a>', false],
+  ])('that says "sold out" beside %s is %s', async (html, inStock) => {
+    expect(await stockOf(offers(at('OutOfStock')) + html)).toBe(inStock);
+  });
+
+  it.each([
     ['', false],
     ['<button>Add to cart</button>', null],
   ])('in markup gives way to a buy button: "%s"', async (button, inStock) => {
@@ -97,11 +110,21 @@ describe('stock on show', () => {
     ['<p hidden>Sold out</p>', null],
     ['<label>XL <i>Sold out</i></label>', null],
     ['<div class="store-pickup"><p>Out of stock</p></div>', null],
+    ['<h3>Pickup</h3><p>Out of stock</p>', null],
+    ['<i>Sold out</i><button name="add">Lisää koriin</button>', null],
     ['<div class="related"><p>Sold out</p></div>', null],
     ['<p>The first batch sold out in a day</p>', null],
     ['<button>Add to cart</button>', null],
   ])('in %s is %s', async (html, inStock) => {
     expect(await stockOf(html)).toBe(inStock);
+  });
+
+  it.each([
+    ['', false],
+    ['<input id="add-to-cart-button" type="submit">', true],
+  ])('on Amazon is a back order if it has a buy button: "%s"', async (button, inStock) => {
+    const html = `${HEADING}<div id="availability">Temporarily out of stock.</div>${button}`;
+    expect((await read(html, { url: 'https://www.amazon.test/dp/B1' })).inStock).toBe(inStock);
   });
 
   it("gives a sold-out product no other product's price", async () => {

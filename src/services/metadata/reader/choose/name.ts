@@ -61,7 +61,9 @@ function isBetterSpelling(
     return true;
   }
   // A title for search engines is often reworded too, unless the product's data has the same words.
-  if ((bare === title && title !== page.title) || keyOf(bare) === keyOf(stated)) return false;
+  if (keyOf(bare) === keyOf(stated)) return false;
+  if (keyOf(heading) === keyOf(stated) && keyOf(page.title).startsWith(keyOf(bare))) return true;
+  if (bare === title && title !== page.title) return false;
   return isRewording(heading, bare) || (heading.includes(' ') && shareIn(heading, bare) >= 0.7);
 }
 
@@ -78,7 +80,7 @@ export const chooseName = oncePerPage(function* (page): Steps<Chosen<string> | n
     const title = plainText(text);
     const bare = bareName(page, title);
     const isTitle = TITLE_SOURCES.includes(source);
-    if (bare === null || (isTitle && isSlogan(page, title, heading))) return null;
+    if (bare === null || (isTitle && isSlogan(page, title, heading || stated))) return null;
     if (source === headingSource) return title;
     // Product data keeps the brand apart, where the heading has it in front of the name.
     const addsBrand =

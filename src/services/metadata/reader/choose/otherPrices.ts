@@ -6,6 +6,7 @@ import { scriptData } from '../sources/scriptData';
 import {
   amountsOnShow,
   areSideBySide,
+  isInDoubt,
   shownPrice,
   type WeighedAmount,
 } from '../sources/visible/price';
@@ -38,9 +39,7 @@ function* otherPricesOnShow(page: Page, name: string, chosen: ChosenPrice): Step
   const [best = own] = current;
   if (!best) return [];
   // Where the page shows the chosen price, one that stands apart from it is for something else.
-  const isContradicted = own
-    ? areSideBySide(own, best)
-    : !best.clues.some(({ marksOtherProduct }) => marksOtherProduct);
+  const isContradicted = own ? areSideBySide(own, best) : !isInDoubt(best);
   const shown = pricesOf(page, isContradicted ? [best] : [], currency);
   const beside = rivals.filter((other) => areSideBySide(other, best));
   return [

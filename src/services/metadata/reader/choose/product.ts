@@ -2,8 +2,8 @@ import type { Steps } from '@/domain/steps';
 import type { PagePrice } from '@/domain/types';
 import { slugOf, tagOf, type Page } from '../page/page';
 import { openGraph, productTags, twitterCard } from '../sources/metaTags';
-import { brandRow } from '../sources/visible/brand';
-import { brandOf } from '../values/brand';
+import { brandRow, shopSpellings } from '../sources/visible/brand';
+import { brandOf, isMentioned } from '../values/brand';
 import { categoryOf, colorOf, sizeOf } from '../values/details';
 import { imageOf, looksSiteWide } from '../values/image';
 import { isShopName, mentionsShop } from '../values/shop';
@@ -48,12 +48,24 @@ function* chooseImage(page: Page, name: Chosen<string> | null): Steps<Chosen<str
   return own ?? passedOver;
 }
 
+/** A maker's shop may state its account's name, such as "pine-dev" or "Pine Ltd", which it shows nowhere. */
+function withoutAccountName(page: Page, brand: Chosen<string>): Chosen<string> {
+  const words = paddedWords(brand.value);
+  const shop = mentionsShop(page, brand.value)
+    ? shopSpellings(page).find((each) => words.includes(paddedWords(each)))
+    : undefined;
+  return shop && !isMentioned(page, brand.value)
+    ? { ...brand, value: shop, note: 'as the shop spells its name' }
+    : brand;
+}
+
 /**
  * Shops that sell many brands often state their own name for all, and the true one in a row. In a
  * maker's own shop that row names a factory or a company, which no title of the product has.
  */
 export function* chooseBrand(page: Page, name: string): Steps<Chosen<string> | null> {
-  const brand = yield* firstValid(page, 'brands', name, brandOf);
+  const stated = yield* firstValid(page, 'brands', name, brandOf);
+  const brand = stated && withoutAccountName(page, stated);
   if (!brand || !isShopName(page, brand.value)) return brand;
   const row = yield* firstValid(page, 'brands', name, brandOf, [brandRow]);
   const titles = paddedWords(`${name} ${page.title} ${slugOf(page.url)}`);

@@ -1,7 +1,7 @@
 import type { Steps } from '@/domain/steps';
 import type { Page } from '../page/page';
 import { microdata } from '../sources/microdata';
-import { canBeBought, shownStock } from '../sources/visible/stock';
+import { isPlainlyForSale, mayBeBought, shownStock } from '../sources/visible/stock';
 import { choicesIn } from '../values/variant';
 import type { Chosen } from './firstValid';
 import { STOCK_SOURCES } from './order';
@@ -18,6 +18,8 @@ export function* chooseStock(page: Page, name: string): Steps<Chosen<boolean> | 
     if (stock?.inStock) return soldOut ? null : { value: true, source };
     if (stock) soldOut ??= { value: false, source };
   }
-  // Markup is often left as the theme has it, where a script is written from the shop's data.
-  return soldOut?.source === microdata && (yield* canBeBought(page, name)) ? null : soldOut;
+  if (!soldOut) return null;
+  // Data may count a back order as sold out, and markup is often left as the theme has it.
+  const isContradicted = soldOut.source === microdata ? mayBeBought : isPlainlyForSale;
+  return (yield* isContradicted(page, name)) ? null : soldOut;
 }

@@ -20,6 +20,8 @@ interface ShopRule {
   color: string[];
   size: string[];
   stock: string[];
+  /** With it, "Temporarily out of stock" is a back order. */
+  buyButton?: string;
 }
 
 const SHOPS: ShopRule[] = [
@@ -59,6 +61,7 @@ const SHOPS: ShopRule[] = [
       '.po-size .a-span9',
     ],
     stock: ['#availability', '#outOfStock'],
+    buyButton: '#add-to-cart-button',
   },
   {
     host: /(?:^|\.)ebay\.[a-z.]+$/,
@@ -96,6 +99,12 @@ export const largeShops = pageSource('large shops', function* (page) {
   if (!rule) return {};
   const text = (element: Element): string[] => [textOf(page, element)];
   const names = yield* firstValues(page, rule.name, text);
+  const [stock] = yield* firstValues(page, rule.stock, (element) => [
+    stockAmong(
+      runCount(page, element) > 0 ? [stockInLine(runText(page, page.runs[element.firstRun]))] : []
+    ),
+  ]);
+  const isBackOrder = stock?.inStock === false && rule.buyButton && select(page, rule.buyButton);
   return {
     names,
     images: yield* firstValues(page, rule.image, (element) => [
@@ -114,11 +123,7 @@ export const largeShops = pageSource('large shops', function* (page) {
     ),
     colors: yield* firstValues(page, rule.color, text),
     sizes: yield* firstValues(page, rule.size, text),
-    stock: (yield* firstValues(page, rule.stock, (element) => [
-      stockAmong(
-        runCount(page, element) > 0 ? [stockInLine(runText(page, page.runs[element.firstRun]))] : []
-      ),
-    ]))[0],
+    stock: isBackOrder ? { inStock: true } : stock,
     closes: names.length > 0 ? ['prices'] : [],
   };
 });

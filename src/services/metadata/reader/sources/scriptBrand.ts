@@ -1,7 +1,7 @@
 import { pageSource } from '../findings';
 import { unescaped } from '../page/looseJson';
-import { slugOf, tagOf, type Page } from '../page/page';
-import { offsetsOf, runsMentioning } from '../page/search';
+import { offsetsOf } from '../page/search';
+import { isMentioned } from '../values/brand';
 import { isShopName } from '../values/shop';
 import { keyOf, plainText, paddedWords } from '../values/words';
 
@@ -12,19 +12,17 @@ const KEYS = ['rand', 'anufacturer', 'endor'];
 // `"brand":{"name":"Pine"}` and `"name":"Brand","value":"Pine"`, also where the quotes are escaped.
 const STATED =
   /^(?:[_-]?name)?(?:\\?["']|&quot;)?(?:,\\?"\w*values?\\?")?\s?[:=]\s?(?:\[|\{[^{}]{0,60}?(?:"|&quot;)name(?:\\?"|&quot;):)?(\\?["']|&quot;)([^"<>{}]{2,60}?)\1/i;
-
-function isMentioned(page: Page, brand: string): boolean {
-  const titles = paddedWords(`${page.title} ${tagOf(page, 'description')} ${slugOf(page.url)}`);
-  return titles.includes(paddedWords(brand)) || runsMentioning(page, brand).length > 0;
-}
+const OF_PRODUCT = /(?:item|product)[_-]?b$/i;
 
 /**
  * A brand that a script or an attribute mentions anywhere. It counts if the product's name has it
- * too, or if scripts mention no other and the page shows it. Translations and settings also have a "brand".
+ * too, or if scripts mention no other and either call it a product's or the page shows it.
+ * Translations and settings also have a "brand".
  */
 export const scriptBrand = pageSource('brand in a script', function* (page, name) {
   const words = paddedWords(name);
   const brands = new Map<string, string>();
+  let isOfProduct = false;
   for (const key of KEYS) {
     for (const at of offsetsOf(page.html, key, MOST_MENTIONS)) {
       if (!/[bmv]/i.test(page.html.charAt(at - 1))) continue;
@@ -35,12 +33,17 @@ export const scriptBrand = pageSource('brand in a script', function* (page, name
       if (keyOf(brand) && words !== paddedWords(brand) && words.includes(paddedWords(brand))) {
         return { brands: [brand] };
       }
-      if (key === 'rand') brands.set(keyOf(brand), brand);
       yield;
+      // Code and settings are in lower case.
+      if (key !== 'rand' || !/^[A-Z].{2}/.test(brand)) continue;
+      brands.set(keyOf(brand), brand);
+      isOfProduct ||= OF_PRODUCT.test(page.html.slice(Math.max(0, at - 9), at));
     }
   }
-  // Code and settings are in lower case, and a shop's scripts also call the shop itself a brand.
-  const [only = '', other] = brands.values();
-  const isOnly = !other && /^[A-Z].{2}/.test(only) && !isShopName(page, only);
-  return { brands: isOnly && isMentioned(page, only) ? [only] : [] };
+  const [only, other] = brands.values();
+  if (!only || other) return {};
+  // A shop's scripts also call the shop itself a brand.
+  return isOfProduct || (!isShopName(page, only) && isMentioned(page, only))
+    ? { brands: [only] }
+    : {};
 });

@@ -1,7 +1,9 @@
 import { LIMITS } from '@/domain/limits';
 import { fitsWithin } from '@/domain/text';
+import { slugOf, tagOf, type Page } from '../page/page';
+import { runsMentioning } from '../page/search';
 import { fieldOfLabel } from './labels';
-import { keyOf, plainText } from './words';
+import { keyOf, paddedWords, plainText } from './words';
 
 export const BRAND_FOLDERS = 'brand designer manufacturer marke marque marca merken vendor'.split(
   ' '
@@ -28,4 +30,10 @@ export function brandOf(written: string): string | null {
   if (NOT_A_NAME.test(text) || fieldOfLabel(text)) return null;
   const brand = WRAPPERS.map((wrapper) => wrapper.exec(text)?.[1]).find(Boolean) ?? text;
   return NO_BRAND.test(keyOf(brand)) || !fitsWithin(brand, LIMITS.detail) ? null : brand;
+}
+
+/** Whether shoppers can read the brand anywhere: in the page's title, summary, address or text. */
+export function isMentioned(page: Page, brand: string): boolean {
+  const titles = paddedWords(`${page.title} ${tagOf(page, 'description')} ${slugOf(page.url)}`);
+  return titles.includes(paddedWords(brand)) || runsMentioning(page, brand).length > 0;
 }

@@ -23,8 +23,8 @@ const CODES_IN_ANY_CASE = /^(?:eur|usd|gbp|chf|pln|czk|huf|sek|nok|dkk|uah)$/i;
 
 export function isSign(text: string): boolean {
   if (CODES_IN_ANY_CASE.test(text)) return true;
-  // Feet, where the forint is "Ft".
-  if (/^ft\.?$/.test(text)) return false;
+  // Feet, where the forint is "Ft", and "a $50 deposit", where Australia's dollar is "A $".
+  if (/^(?:ft\.?|[a-z] \$)$/.test(text)) return false;
   if (text.length === 1 && text !== 'R' && /[a-z]/i.test(text)) return false;
   return (isCurrencyCode(text) && !WORDS.has(text)) || currenciesOfSign(text).length > 0;
 }

@@ -86,14 +86,17 @@ function isMarkedAsBrand(page: Page, inner: Element): boolean {
   );
 }
 
-/** Shops link the brand at the start of the heading, or just below it where the name starts with it. */
+/** Shops link the brand at the start of the heading, or next to it where the name starts with it. */
 function isLinkedByHeading(page: Page, run: Run, anchor: Element, name: string): boolean {
   const text = runText(page, run);
+  // Above the heading a link must open their common block, or it may be a step of the trail.
+  const block = ancestry(run.parent, 5).find((each) => contains(each, anchor));
+  const isNext = run.start > anchor.offset || block?.firstRun === anchor.firstRun - 1;
   return (
     ancestry(run.parent, 2).some((each) => each.tag === 'a' && runCount(page, each) === 1) &&
     (contains(anchor, run.parent)
       ? run === page.runs[anchor.firstRun] && runCount(page, anchor) > 1
-      : run.start > anchor.offset && name.startsWith(`${text} `))
+      : isNext && name.startsWith(`${text} `))
   );
 }
 
@@ -151,21 +154,26 @@ export const brandLink = pageSource('link to a brand', function* (page, name) {
   return {};
 });
 
+/** The shop's bare name, as its titles spell it. */
+export function shopSpellings(page: Page): string[] {
+  const spellings = [page.siteName, page.title, plainText(tagOf(page, 'og:title'))]
+    .flatMap((title) => title.split(SEPARATOR, 12))
+    .filter((part) => keyOf(part) !== '' && isShopName(page, part))
+    .map(withoutFiller);
+  return [...new Set(spellings)].filter(Boolean);
+}
+
 /** A shop that puts its own name in front of a product's, anywhere on the page, makes that product. */
 export const ownBrand = pageSource("the shop's own brand", (page, name) => {
   const words = name.split(' ');
   const starts = [1, 2, 3].map((count) => words.slice(0, count).join(' '));
-  const called = [page.siteName, page.title, plainText(tagOf(page, 'og:title'))]
-    .flatMap((title) => title.split(SEPARATOR, 12))
-    .filter((part) => keyOf(part) !== '' && isShopName(page, part))
-    .map(withoutFiller);
   return {
     brands: [
       ...starts.filter(
         (start) => paddedWords(start) !== paddedWords(name) && isShopName(page, start)
       ),
-      ...[...new Set(called)].filter(
-        (shop) => shop !== '' && name !== '' && page.html.includes(`${shop} ${starts[1]}`)
+      ...shopSpellings(page).filter(
+        (shop) => name !== '' && page.html.includes(`${shop} ${starts[1]}`)
       ),
     ],
   };

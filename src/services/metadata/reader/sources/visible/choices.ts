@@ -1,9 +1,9 @@
 import { attribute, firstAttribute, hintsOf, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
-import { anyWord, paddedWords } from '../../values/words';
+import { anyWord } from '../../values/words';
 import { figuresWithin } from './figures';
-import { CURRENT_LABEL, PRICE_HINT } from './priceWords';
+import { isPriceLabel, PRICE_HINT } from './priceWords';
 
 const MOST_RUNS_OF_A_CHOICE = 12;
 const MOST_ELEMENTS_OF_A_CHOICE = 30;
@@ -59,7 +59,7 @@ function isLabelOfChoice(page: Page, element: Element): boolean {
     runCount(page, element) > 1 &&
     !PRICE_HINT.test(hintsOf(page, element)) &&
     /\p{L}{3}/u.test(runText(page, page.runs[element.firstRun])) &&
-    !CURRENT_LABEL.test(paddedWords(runText(page, page.runs[element.firstRun])))
+    !isPriceLabel(runText(page, page.runs[element.firstRun]))
   );
 }
 

@@ -54,6 +54,9 @@ function weighed(amount: Candidate, sighting: Sighting): WeighedAmount {
   return { ...amount, weight, clues, withTax: sighting.withTax, isRegular };
 }
 
+export const isInDoubt = ({ clues }: WeighedAmount): boolean =>
+  clues.some((clue) => clue.marksDoubt);
+
 export function areSideBySide(one: ShownFigure, other: ShownFigure): boolean {
   return Math.max(one.firstRun - other.lastRun, other.firstRun - one.lastRun) <= LIMIT.sideBySide;
 }
@@ -68,7 +71,8 @@ function isReducedFrom(
   higher: WeighedAmount,
   all: Candidate[]
 ): boolean {
-  if (!mayBeReducedFrom(lower, higher) || lower.sign !== higher.sign) return false;
+  if (!mayBeReducedFrom(lower, higher) || lower.sign !== higher.sign || isInDoubt(lower))
+    return false;
   const isPair =
     areSideBySide(lower, higher) && shareSmallElement(page, lower.firstRun, higher.firstRun);
   if (
@@ -118,12 +122,15 @@ export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<A
     former: all.filter(
       (other) =>
         (other.clues.some(({ marksFormer }) => marksFormer) ||
-          (other.isRegular && !best.isRegular && mayBeReducedFrom(best, other))) &&
+          (other.isRegular &&
+            !best.isRegular &&
+            !isInDoubt(best) &&
+            mayBeReducedFrom(best, other))) &&
         other.value > best.value &&
         areSideBySide(other, best)
     ),
     rivals: rest.filter(({ weight }) => weight > heaviest.weight - LIMIT.rivalWithin),
-    isSure: heaviest.weight >= LIMIT.sure,
+    isSure: heaviest.weight >= LIMIT.sure && !isInDoubt(best),
   };
 });
 

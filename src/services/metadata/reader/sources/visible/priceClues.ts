@@ -3,7 +3,7 @@ import { stockInLine } from '../../values/stock';
 import { paddedWords, foldedWordsOf } from '../../values/words';
 import { isInUnselectedChoice } from './choices';
 import * as words from './priceWords';
-import type { Sighting } from './sightings';
+import { isAmongWords, isInstalment, type Sighting } from './sightings';
 import {
   followsLink,
   followsLinkedName,
@@ -21,8 +21,8 @@ export interface Clue {
   holds: (amount: Sighting) => boolean | number;
   /** What it rules out is what the product used to cost. */
   marksFormer?: boolean;
-  /** It leaves the amount for want of any other price, but not to be offered beside one. */
-  marksOtherProduct?: boolean;
+  /** It leaves the amount for want of any other price, but not to overrule or be offered beside one. */
+  marksDoubt?: boolean;
 }
 
 const RULES_OUT = -Infinity;
@@ -40,22 +40,6 @@ export function isNamedOrLabelled(
   beside: string
 ): boolean {
   return pattern.test(paddedWords(beside)) || hasHint(page, own, pattern);
-}
-
-function isInstalment({
-  page,
-  firstRun,
-  digits,
-  label,
-  value,
-  believableValues,
-}: Sighting): boolean {
-  const line = runText(page, page.runs[firstRun]);
-  const lead = `${label} ${line.slice(0, Math.max(0, line.lastIndexOf(digits)))}`;
-  const count = Number(words.COUNT_BEFORE.exec(lead)?.[1]);
-  return (
-    count >= 3 && believableValues().some((total) => Math.abs(total - count * value) <= count / 100)
-  );
 }
 
 /** An amount's weight is the sum of the clues that hold for it. The tests have a page that needs each. */
@@ -172,9 +156,7 @@ export const PRICE_CLUES: Clue[] = [
     weight: 1,
     reason: 'A class name or a label such as "sale" or "now" picks it out among several.',
     holds: ({ page, own, label }) =>
-      hasHint(page, own, words.CURRENT_HINT) ||
-      words.CURRENT_LABEL.test(paddedWords(label)) ||
-      words.CURRENT_LABEL_WITHIN.test(label),
+      hasHint(page, own, words.CURRENT_HINT) || words.isPriceLabel(label),
   },
   {
     name: 'before the buy button',
@@ -194,6 +176,7 @@ export const PRICE_CLUES: Clue[] = [
     reason:
       "Other variants' prices wait hidden, though so does the only price until a script runs.",
     holds: ({ page, branch }) => isHidden(page, branch),
+    marksDoubt: true,
   },
   {
     name: 'no currency',
@@ -212,7 +195,14 @@ export const PRICE_CLUES: Clue[] = [
     weight: -3,
     reason: 'A small block whose picture links away shows another product.',
     holds: ({ page, branch }) => isInTile(page, branch),
-    marksOtherProduct: true,
+    marksDoubt: true,
+  },
+  {
+    name: 'among other words',
+    weight: -0.5,
+    reason: 'Words that are no price label make it a threshold or an offer, in any language.',
+    holds: isAmongWords,
+    marksDoubt: true,
   },
   {
     name: 'in a sentence',

@@ -1,7 +1,7 @@
 import { ancestry, attribute, hintsOf, runCount } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
-import { anyWord } from '../../values/words';
+import { anyWord, paddedWords } from '../../values/words';
 
 // What authors call an element, matched against `hintsOf`.
 
@@ -43,7 +43,7 @@ export const OTHER_AMOUNT_BEFORE = anyWord(
 // Chinese, Japanese and Korean labels are not set off by spaces.
 export const OTHER_AMOUNT_WITHIN =
   /定価|参考価格|希望小売|送料|[原定市][價价]|建議售價|[運运][費费]|[滿满省]|折抵|分期|정가|소비자가|배송비|적립/;
-export const CURRENT_LABEL_WITHIN = /価格|税込|[售特惠購路][價价]|판매가|할인가/;
+const CURRENT_LABEL_WITHIN = /価格|税込|[售特惠購路][價价]|판매가|할인가/;
 export const OTHER_AMOUNT_AFTER = new RegExp(
   '^ (?:off|discount|savings?|rabatt|de (?:reduction|remise|descuento)|shipping|delivery|versand|value|credit' +
     '|cash ?back|or more|gift|coupon|reward|bonus|monthly|mtl|monatlich|в месяц|with (?:affirm|klarna|afterpay)) '
@@ -65,14 +65,20 @@ export const USED_LABEL = anyWord(
   'used|pre owned|refurbished|renewed|open box|second hand|gebraucht|b ware|occasion|reconditionne|usados?|usato|tweedehands'
 );
 export const TAX_NOTE = /^\W*in[ck]l.*/i;
-export const CURRENT_LABEL = anyWord(
+const CURRENT_LABEL = anyWord(
   'price|now|sale|only|you pay|preis|jetzt|prix|precio|prezzo|prijs|preco|pris|cena|hinta|цена|ціна|מחיר'
 );
+/** Longer than a currency's code or a unit, or in a script whose words are short. */
+export const WORD = /\p{L}{4}|[\u3041-\ud7af]{2}/u;
 export const BUY_BUTTON = anyWord(
-  'add to (?:shopping )?(?:cart|bag|basket|trolley)|buy (?:it )?now|in den warenkorb|ajouter au panier',
+  'add to (?:my |your )?(?:shopping )?(?:cart|bag|basket|trolley)|buy (?:it )?now|in den warenkorb|ajouter au panier',
   '(?:anadir|agregar) a(?:l| la) (?:carrito|cesta)|aggiungi al carrello|in winkel(?:wagen|mand)[a-z]*|comprar',
   'do koszyka|do kosiku|sepete ekle|в корзину|купить|купити|加入購物車|加入购物车|カートに入れる'
 );
+
+export function isPriceLabel(label: string): boolean {
+  return CURRENT_LABEL.test(paddedWords(label)) || CURRENT_LABEL_WITHIN.test(label);
+}
 
 /** What the element is called, without what it only has: "price--with-savings" names no saving. */
 function ownNamesOf(page: Page, element: Element): string {

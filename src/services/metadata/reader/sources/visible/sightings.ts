@@ -6,7 +6,15 @@ import { numberOf } from '../../values/money';
 import { paddedWords } from '../../values/words';
 import { figuresOf, shareSmallElement, type ShownFigure } from './figures';
 import { PRICE_THRESHOLDS as LIMIT } from './priceThresholds';
-import { PRICE_HINT, SELF_CONTAINED, WITH_TAX, WITHOUT_TAX } from './priceWords';
+import {
+  COUNT_BEFORE,
+  isPriceLabel,
+  PRICE_HINT,
+  SELF_CONTAINED,
+  WITH_TAX,
+  WITHOUT_TAX,
+  WORD,
+} from './priceWords';
 import { branchOf, distanceTo } from './surroundings';
 
 export interface Candidate extends ShownFigure {
@@ -137,4 +145,33 @@ export function sightingOf(
     believableValues: () => [],
     withTax: taxOf(page, own, label, after || (isBeforeAmount ? '' : following)),
   };
+}
+
+export function isInstalment({
+  page,
+  firstRun,
+  digits,
+  label,
+  value,
+  believableValues,
+}: Sighting): boolean {
+  const line = runText(page, page.runs[firstRun]);
+  const lead = `${label} ${line.slice(0, Math.max(0, line.lastIndexOf(digits)))}`;
+  const count = Number(COUNT_BEFORE.exec(lead)?.[1]);
+  return (
+    count >= 3 && believableValues().some((total) => Math.abs(total - count * value) <= count / 100)
+  );
+}
+
+/** Whether its own line says more than "Now" or "incl. VAT". Words in an element apart do not count. */
+export function isAmongWords(amount: Sighting): boolean {
+  const { page, holder, firstRun, lastRun, before, after, withTax } = amount;
+  const [lead = '', trail = ''] = [page.runs[firstRun - 1], page.runs[lastRun + 1]].map((run) =>
+    run && run.parent !== holder && contains(run.parent, holder) ? runText(page, run) : ''
+  );
+  const label = before || lead;
+  return (
+    withTax === undefined &&
+    ((WORD.test(label) && !isPriceLabel(label)) || WORD.test(after || trail))
+  );
 }

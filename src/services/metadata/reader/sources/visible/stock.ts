@@ -2,7 +2,7 @@ import type { Steps } from '@/domain/steps';
 import { pageSource } from '../../findings';
 import { ancestry, attribute, firstAttribute, hintsOf, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
-import type { Page } from '../../page/page';
+import { oncePerPage, type Page } from '../../page/page';
 import { stockInLine } from '../../values/stock';
 import { anyWord, paddedWords } from '../../values/words';
 import { isInChoice } from './choices';
@@ -17,10 +17,16 @@ const LONGEST_LINE = 120;
 const MOST_ELEMENTS = 3000;
 const BUY_HINT =
   /add ?(?:to|2) ?(?:cart|bag|basket)| atc | buy (?:now|button|btn) | product form submit /;
-// What a buy button says before it can be used, or where the goods come later.
-const OTHER_BUY_BUTTON = anyWord(
-  'pre ?order|back ?order|(?:select|choose) (?:a |an |your )?(?:size|colou?r|options?)'
-);
+const ORDER_AHEAD = anyWord('(?:pre|back) ?order|vorbestellen|precommander');
+// What a buy button says before it can be used.
+const PROMPT = anyWord('(?:select|choose) (?:a |an |your )?(?:size|colou?r|options?)');
+const PICKUP = anyWord('pick ?up|collect|in store');
+
+interface BuyButton {
+  /** It is a button on show that says so, and not only a text or an element named like one. */
+  isPlain: boolean;
+  ordersAhead: boolean;
+}
 
 function isUsable(page: Page, control: Element): boolean {
   return ancestry(control, 3).every(
@@ -31,54 +37,75 @@ function isUsable(page: Page, control: Element): boolean {
   );
 }
 
-/** Whether the product has a buy button that can be pressed, by its words or by what it is called. */
-export function* canBeBought(page: Page, name: string): Steps<boolean> {
-  const anchors = yield* anchorsOf(page, name);
-  const at = anchors[0]?.firstRun ?? 0;
-  const from = page.runs[Math.max(0, at - RUNS_BEFORE)]?.parent.index ?? 0;
+/** The product's buy buttons that can be pressed, by their words or by what they are called. */
+function* buyButtons(page: Page, anchors: Element[]): Steps<BuyButton[]> {
+  const start = anchors[0]?.firstRun ?? 0;
+  const from = page.runs[Math.max(0, start - RUNS_BEFORE)]?.parent.index ?? 0;
+  const buttons = [];
   for (const element of page.elements.slice(from, from + MOST_ELEMENTS)) {
-    if (element.firstRun > at + PRICE_THRESHOLDS.runsAfter) break;
+    if (element.firstRun > start + PRICE_THRESHOLDS.runsAfter) break;
     const { tag, firstRun, endRun } = element;
-    const run = endRun > firstRun ? page.runs[firstRun] : undefined;
+    // An icon may stand before a button's own words.
+    const at = page.runs[endRun - 1]?.parent === element ? endRun - 1 : firstRun;
+    const run = endRun > firstRun ? page.runs[at] : undefined;
     const isControl = tag === 'button' || tag === 'input' || tag === 'a';
     if (!isControl && run?.parent !== element) continue;
-    const words = run ? runText(page, run) : firstAttribute(page, element, ['value', 'alt']);
-    const buys =
-      [BUY_BUTTON, OTHER_BUY_BUTTON].some((button) =>
-        button.test(paddedWords(words.slice(0, LONGEST_LINE)))
-      ) ||
-      (isControl && BUY_HINT.test(hintsOf(page, element)) && stockInLine(words) !== false);
-    const branch = buys && isUsable(page, element) ? branchOf(element, anchors) : null;
-    if (branch && !isElsewhere(page, branch) && !isInTile(page, branch)) return true;
+    yield;
+    const text = run ? runText(page, run) : firstAttribute(page, element, ['value', 'alt']);
+    const words = paddedWords(text.slice(0, LONGEST_LINE));
+    const ordersAhead = ORDER_AHEAD.test(words);
+    const saysSo = ordersAhead || BUY_BUTTON.test(words);
+    const isNamedSo =
+      isControl &&
+      (BUY_HINT.test(hintsOf(page, element)) || attribute(page, element, 'name') === 'add');
+    const buys = saysSo || PROMPT.test(words) || (isNamedSo && stockInLine(text) !== false);
+    if (!buys || !isUsable(page, element)) continue;
+    const branch = branchOf(run?.parent ?? element, anchors);
+    if (isElsewhere(page, branch) || isInTile(page, branch)) continue;
+    const isPlain = saysSo && isControl && tag !== 'a' && !isHidden(page, branch);
+    buttons.push({ isPlain, ordersAhead });
+  }
+  return buttons;
+}
+
+/** The lines by the name that say "In stock" or "Sold out", also hidden or of one size or store. */
+const stockLines = oncePerPage(function* (page, name: string) {
+  const anchors = yield* anchorsOf(page, name);
+  const at = anchors[0]?.firstRun ?? Infinity;
+  const lines = [];
+  let previous = '';
+  for (const run of page.runs.slice(Math.max(0, at - RUNS_BEFORE), at + RUNS_AFTER)) {
+    const line = runText(page, run);
+    const inStock = line.length <= LONGEST_LINE ? stockInLine(line) : undefined;
+    const isIn = (place: typeof isHidden): boolean => place(page, branchOf(run.parent, anchors));
+    if (inStock !== undefined && ![isElsewhere, isInTile, leadsAway].some(isIn)) {
+      const isOfPickup = PICKUP.test(paddedWords(previous));
+      lines.push({ inStock, applies: !isOfPickup && ![isHidden, isInChoice].some(isIn) });
+    }
+    previous = line.slice(0, LONGEST_LINE);
     yield;
   }
-  return false;
+  return lines;
+});
+
+export function* mayBeBought(page: Page, name: string): Steps<boolean> {
+  return (yield* buyButtons(page, yield* anchorsOf(page, name))).length > 0;
+}
+
+/** Whether a button on show takes an order ahead, or any order where no line says "Sold out". */
+export function* isPlainlyForSale(page: Page, name: string): Steps<boolean> {
+  const buttons = yield* buyButtons(page, yield* anchorsOf(page, name));
+  const isDenied = (yield* stockLines(page, name)).some(({ inStock }) => !inStock);
+  return buttons.some(({ isPlain, ordersAhead }) => isPlain && (ordersAhead || !isDenied));
 }
 
 /**
- * A line by the name that says "In stock" or "Sold out". Themes keep both ready and hide one by a
- * style sheet, so "Sold out" counts only where nothing says otherwise and nothing can be bought.
+ * Themes keep "In stock" and "Sold out" ready and hide one by a style sheet, so "Sold out" counts
+ * only where nothing says otherwise and nothing can be bought.
  */
 export const shownStock = pageSource('stock on show', function* (page, name) {
-  const anchors = yield* anchorsOf(page, name);
-  const [anchor] = anchors;
-  if (!anchor) return {};
-  const said = new Set<boolean>();
-  for (const run of page.runs.slice(
-    Math.max(0, anchor.firstRun - RUNS_BEFORE),
-    anchor.firstRun + RUNS_AFTER
-  )) {
-    const line = runText(page, run);
-    const inStock = line.length <= LONGEST_LINE ? stockInLine(line) : undefined;
-    yield;
-    if (inStock === undefined) continue;
-    const branch = branchOf(run.parent, anchors);
-    const isAboutOther = [isHidden, isElsewhere, isInTile, leadsAway, isInChoice].some((holds) =>
-      holds(page, branch)
-    );
-    if (!isAboutOther) said.add(inStock);
-  }
-  const [inStock, other] = said;
+  const own = (yield* stockLines(page, name)).filter(({ applies }) => applies);
+  const [inStock, other] = new Set(own.map((line) => line.inStock));
   if (inStock === undefined || other !== undefined) return {};
-  return inStock || !(yield* canBeBought(page, name)) ? { stock: { inStock } } : {};
+  return inStock || !(yield* mayBeBought(page, name)) ? { stock: { inStock } } : {};
 });
