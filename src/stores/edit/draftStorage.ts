@@ -49,6 +49,9 @@ let warned = false;
 /** The editor goes on working from memory if the draft cannot be stored. */
 export async function putDraft(draft: Draft): Promise<void> {
   const stamped = { ...draft, updatedAt: new Date().toISOString() };
+  // An editor that opens empty has nothing to store, and need not take a turn at storage.
+  if (!findDraft(draft.id) && !worthStoring(draft))
+    return useDraftStore.setState({ drafts: [stamped, ...allDrafts()] });
   const done = await setDrafts([stamped, ...allDrafts().filter(({ id }) => id !== draft.id)]);
   if (!done && !warned) showMessage("Couldn't keep a draft. The device may be out of space.");
   warned = !done;
