@@ -10,7 +10,7 @@ import { tellIfFails } from '@/stores/screen/messageStore';
 import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before the button, the back key or a swipe leaves an editor that holds changes. */
-export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): ReactElement | null {
+export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): ReactElement {
   const navigation = useNavigation();
   const changed = useDraft(id, hasUnsavedWork);
   const photoComing = usePhotoComing(id);
@@ -19,7 +19,6 @@ export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): React
 
   // Saving removes the draft, which lifts the guard.
   const guarded = changed !== undefined && (changed || photoComing) && allowed === null;
-  usePreventRemove(guarded, ({ data }) => setAsked(data.action));
   useBrowserBack(
     useIsFocused() && guarded,
     useCallback(() => setAsked({ type: 'GO_BACK' }), [])
@@ -29,12 +28,22 @@ export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): React
     if (allowed) navigation.dispatch(allowed);
   }, [allowed, navigation]);
 
-  if (!asked) return null;
   return (
-    <DiscardSheet
-      isNew={isNew}
-      onClose={() => setAsked(null)}
-      onDiscard={() => tellIfFails(discardEdit(id)).then(() => setAllowed(asked))}
-    />
+    <>
+      {guarded && <HoldScreen onAsked={setAsked} />}
+      {asked && (
+        <DiscardSheet
+          isNew={isNew}
+          onClose={() => setAsked(null)}
+          onDiscard={() => tellIfFails(discardEdit(id)).then(() => setAllowed(asked))}
+        />
+      )}
+    </>
   );
+}
+
+/** Mounted only while needed, since the hook redraws the navigators even to say "no". */
+function HoldScreen({ onAsked }: { onAsked: (action: NavigationAction) => void }): null {
+  usePreventRemove(true, ({ data }) => onAsked(data.action));
+  return null;
 }

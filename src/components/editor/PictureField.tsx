@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { WebsiteMark } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
@@ -10,8 +9,10 @@ import { hasPicture, pictureAfter } from '@/domain/drafts';
 import { useWish } from '@/hooks/useLibrary';
 import { useDraft, usePageOf, usePhotoComing } from '@/hooks/useDraft';
 import type { Editor } from '@/hooks/useWishForm';
-import { centered, colors, outline, radius, row, sizes, spacing } from '@/theme';
+import { cardBox, centered, colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { PictureSheet } from './PictureSheet';
+
+const ON_ITS_WAY = 'On its way. You can save meanwhile.';
 
 export function PictureField({ editor }: { editor: Editor }): ReactElement {
   const { id } = editor;
@@ -32,35 +33,40 @@ export function PictureField({ editor }: { editor: Editor }): ReactElement {
 
   return (
     <>
-      <View style={styles.line}>
-        <Touchable aria-hidden accessible={false} tabIndex={-1} onPress={() => setOpen(true)}>
-          {imagePath !== null && !coming ? (
-            <Picture
-              imagePath={imagePath}
-              name={wish?.name ?? ''}
-              alt="The wish's picture"
-              style={styles.frame}
-            />
-          ) : (
-            <View style={[styles.frame, styles.empty]}>
-              {coming ? (
-                <ActivityIndicator aria-label="Loading the picture" color={colors.ink} />
-              ) : (
-                <Icon name="camera-outline" size={spacing.xl} />
-              )}
-            </View>
-          )}
-        </Touchable>
+      <Touchable
+        aria-label={label}
+        accessibilityHint={coming ? ON_ITS_WAY : undefined}
+        onPress={() => setOpen(true)}
+        style={styles.line}
+      >
+        {imagePath !== null && !coming ? (
+          <Picture
+            imagePath={imagePath}
+            name={wish?.name ?? ''}
+            alt="The wish's picture"
+            style={styles.frame}
+          />
+        ) : (
+          <View style={[styles.frame, styles.empty]}>
+            {coming ? (
+              <ActivityIndicator aria-label="Loading the picture" color={colors.ink} />
+            ) : (
+              <Icon name="camera-outline" size={spacing.xl} />
+            )}
+          </View>
+        )}
         <View style={styles.words}>
-          <Button kind="outlined" label={label} onPress={() => setOpen(true)} />
+          <Text variant="strong" maxFontSizeMultiplier={1.4} style={styles.action}>
+            {label}
+          </Text>
           {fromWebsite && !coming && <WebsiteMark />}
           {coming && (
             <Text variant="caption" quiet>
-              On its way. You can save meanwhile.
+              {ON_ITS_WAY}
             </Text>
           )}
         </View>
-      </View>
+      </Touchable>
       {open && <PictureSheet editor={editor} removable={has} onClose={() => setOpen(false)} />}
     </>
   );
@@ -75,5 +81,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   empty: { ...centered, borderStyle: 'dashed' },
+  action: {
+    ...cardBox,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm + spacing.xs,
+    overflow: 'hidden',
+  },
   words: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
 });
