@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/domain/limits';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { Editor } from '@/hooks/useWishForm';
 import { spacing } from '@/theme';
 import { ListField, PriorityField, StatusField } from './ChoiceFields';
@@ -17,10 +16,7 @@ import { SuggestingField } from './SuggestingField';
 import { DraftField } from './DraftField';
 
 /** Every field, in the order that people think of them. Save moves to the first error in it. */
-export function Sections({ editor }: { editor: Editor }): ReactElement {
-  const url = editor.form.getValues('url');
-  // A tap is answered with the top of the form, and the rest follows. A loaded link shows it all.
-  const whole = useAfterPaint() || (editor.isNew && url !== '');
+export function Sections({ editor, whole }: { editor: Editor; whole: boolean }): ReactElement {
   return (
     <>
       <Section>

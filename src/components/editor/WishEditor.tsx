@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { goBack } from '@/services/navigation';
 import { NotFound } from '@/components/ui/NotFound';
@@ -7,6 +7,7 @@ import { KeyboardPage } from '@/components/ui/KeyboardPage';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useCloseWithWish } from '@/hooks/useCloseWithWish';
 import { useWishesReady } from '@/hooks/useLibrary';
 import { useWishForm, type Editor } from '@/hooks/useWishForm';
@@ -52,6 +53,9 @@ const EditorPage = memo(function EditorPage({
   editor: Editor;
   failure?: string;
 }): ReactElement {
+  // A tap is answered with the top of the form, and the rest follows. A loaded link shows it all.
+  const [fromLink] = useState(() => editor.isNew && editor.form.getValues('url') !== '');
+  const whole = useAfterPaint() || fromLink;
   return (
     <Screen>
       <TopBar>
@@ -63,12 +67,12 @@ const EditorPage = memo(function EditorPage({
       <KeyboardPage
         clearance={KEYBOARD_CLEARANCE}
         contentStyle={styles.form}
-        foot={<SaveBar editor={editor} />}
+        foot={whole && <SaveBar editor={editor} />}
       >
         {failure !== undefined && <LoadFailure editor={editor} failure={failure} />}
         <ListGone editor={editor} />
         {editor.resumed && <Notice tone="blue" text="Your unsaved changes are back." />}
-        <Sections editor={editor} />
+        <Sections editor={editor} whole={whole} />
       </KeyboardPage>
       <LeaveGuard editor={editor} />
     </Screen>
