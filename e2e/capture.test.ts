@@ -55,9 +55,11 @@ appTest(
       tags.replace('</body>', `<h1>Alder Stool</h1><p class="price">${shown}</p></body>`);
     await loadLink(page, shop.page('/a', body('£60.00 inc. VAT')));
     await sees(page, 'Also on the page');
-    await tap(page, 'Use 60.00 GBP');
+    // The stated price is shown nowhere, so it gives way.
     await holds(page, 'Price', '60');
-    await control(page, 'Use 50.00 GBP').waitFor();
+    await tap(page, 'Use 50.00 GBP');
+    await holds(page, 'Price', '50');
+    await tap(page, 'Use 60.00 GBP');
 
     await field(page, 'Link').fill(shop.page('/b', body('£50.00')));
     await tap(page, 'Load details');
