@@ -86,8 +86,7 @@ module.exports = typescript.config(
     files: ['app/**', 'src/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: {
-      'react-hooks/rules-of-hooks': 'error',
-      'react-hooks/exhaustive-deps': 'error',
+      ...reactHooks.configs.flat.recommended.rules,
       'no-console': 'error',
       ...restrictions,
     },

@@ -1,3 +1,4 @@
+import { dateOf } from '@/domain/dates';
 import {
   briefReason,
   describeLateness,
@@ -6,7 +7,7 @@ import {
   nextDue,
   statusChanges,
 } from '@/domain/decisions';
-import { newestFirst } from '@/domain/wishes';
+import { changedWish, newestFirst } from '@/domain/wishes';
 import { sampleWish } from '../../scripts/samples/records';
 
 const TODAY = '2027-03-10';
@@ -66,7 +67,13 @@ test.each([
   [{ decisionDate: TODAY }, 'considering', { status: 'considering' }],
   [{ status: 'paused' }, 'paused', null],
 ])('%j moved to %s: %j', (fields, status, changes) => {
-  expect(statusChanges(sampleWish(0, fields), status, TODAY)).toEqual(changes);
+  const wish = sampleWish(0, fields);
+  const asked = statusChanges(wish, status, TODAY);
+  const now = dateOf(TODAY).toISOString();
+  const { decisionDate } = wish;
+  expect(asked && changedWish(wish, asked, now)).toEqual(
+    changes && expect.objectContaining({ decisionDate, ...changes })
+  );
 });
 
 test('a long reason is cut at a word for the question', () => {

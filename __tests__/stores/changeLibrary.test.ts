@@ -60,6 +60,13 @@ test.each([
   expect(device.writes).toEqual([]);
 });
 
+test('pausing a due wish in the editor drops its date, as every other pause does', async () => {
+  await app.changeWish(LAMP.id, { decisionDate: '2027-03-01' });
+  await app.type(LAMP.id, { status: 'paused' });
+
+  expect(await app.save(LAMP.id)).toMatchObject({ status: 'paused', decisionDate: null });
+});
+
 describe('what was paid', () => {
   const paid = () => app.findWish(LAMP.id)?.paid;
 

@@ -19,10 +19,9 @@ export function changesOf(answer: Answer, today: Day): WishChanges {
   return { status: answer === 'keep' ? 'wanted' : 'paused', decisionDate: null };
 }
 
-/** None if nothing would change. A pause answers a date that has come, so it drops that date. */
+/** None if nothing would change. A Paused wish that is due can be paused again, to drop its date. */
 export function statusChanges(wish: Wish, status: Status, today: Day): WishChanges | null {
-  if (status === 'paused' && isDue({ ...wish, status }, today)) return changesOf('shelve', today);
-  return wish.status === status ? null : { status };
+  return wish.status !== status || (status === 'paused' && isDue(wish, today)) ? { status } : null;
 }
 
 /** Longest overdue first. `wishes` is newest first, and those of one day stay so. */

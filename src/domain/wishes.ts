@@ -1,5 +1,6 @@
 import { fullPriceOf } from './cost';
-import { statusStamps } from './status';
+import { dayOfInstant } from './dates';
+import { isDue, statusStamps } from './status';
 import type { Steps } from './steps';
 import type { Day, Instant, Wish } from './types';
 
@@ -39,13 +40,17 @@ export function newWish(
 
 /**
  * What hangs on a field follows it, unless it is given too: stamps and the amount paid follow the
- * status, rivals the list, "sold out" the link, and the count of tries the picture to fetch.
+ * status, rivals the list, "sold out" the link, and the count of tries the picture to fetch. A pause
+ * answers a decision date that has come, so it drops that date.
  */
 export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
   const changed = Object.assign({ ...wish }, changes);
   if (changed.status !== wish.status) {
     Object.assign(changed, statusStamps(wish, changed.status, now));
     changed.paid = fullPriceOf(changed);
+  }
+  if (changes.status === 'paused' && changed.decisionDate && isDue(changed, dayOfInstant(now))) {
+    changed.decisionDate = null;
   }
   if (changed.wishlistId !== wish.wishlistId) changed.rivalGroup = null;
   if (changed.url !== wish.url) changed.soldOutOn = null;
