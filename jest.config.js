@@ -9,6 +9,7 @@ const UNBUILT = [
   '@zip.js',
   'htmlparser2',
   'entities',
+  'saxen',
   'image-dimensions',
   'country-to-currency',
   'dom(handler|utils|elementtype|-serializer)',

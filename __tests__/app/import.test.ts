@@ -248,3 +248,14 @@ test('a page that arrives after its wish got another link fills nothing', async 
   await settle();
   expect(allWishes()).toMatchObject([{ name: 'Lamp', price: null, url: 'https://a.test/rug' }]);
 });
+
+test('a sign with several meanings is asked about, and answered from the currencies', async () => {
+  storeDesk();
+  await openOn('- Saw, 40 kr\n- Axe, 90 kr');
+  await tap('Which currency is kr?, SEK');
+  await write('Search by code or name', 'NOK');
+  await fire(screen.getByRole('radio', { name: /^NOK/ }), 'press');
+  await settle();
+  await tap('Import 2 wishes');
+  expect(allWishes().map(({ currency }) => currency)).toEqual(['NOK', 'NOK']);
+});

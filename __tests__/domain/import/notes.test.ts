@@ -221,14 +221,41 @@ test.each<[string, string, string[]]>([
     '# Exported: 2026-05-08\n# Source: Pine\nLampe, 18,75 €',
     ['Lampe | 18.75 EUR'],
   ],
+  [
+    'budgets as headings',
+    '**Under $25**\n- Tea\n\n**$25 - $100**\n- Slippers\n## Tech ($500 budget)\n- Tablet\n- Watch',
+    ['Tea', 'Slippers', 'Tablet', 'Watch'],
+  ],
+  [
+    'a price under a named detail',
+    '- Running shoes\n  - Pine Ghost 15\n  - $140\n- Bottle',
+    ['Running shoes | 140 USD', 'Bottle'],
+  ],
+  [
+    'details in capitals',
+    '- A good chef’s knife\n  - Steel\n  - Wooden handle\n- Reader\n  - Needs a light\n  - No adverts\n- Socken\n  - Größe 43\n- Cookbooks\n  - Salt\n  - Bread',
+    ['A good chef’s knife', 'Reader', 'Socken', 'Salt', 'Bread'],
+  ],
+  [
+    'one detail each, beside linked wishes',
+    '- [Keyboard](https://a.test/k)\n  - [Alternative](https://b.test/k)\n- Monitor light\n  - Pine or Oak',
+    ['Keyboard | a.test/k', 'Monitor light'],
+  ],
+  [
+    'a title above priced lines',
+    'Herbst\n\nLampe, 18,75 €\nBuch, 12,50 €',
+    ['Lampe | 18.75 EUR', 'Buch | 12.5 EUR'],
+  ],
+  ['a first wish that stands apart', 'Kettle\n\nSocks\nHat', ['Kettle', 'Socks', 'Hat']],
 ])('reads a note with %s', (_, text, expected) => {
   expect(briefs(text)).toEqual(expected);
 });
 
 test('a price that can be read two ways has a remark', () => {
-  expect(read('Jeans 501 120€\nSofa 1 299 €\nRug 40 €').wishes).toMatchObject([
+  expect(read('Jeans 501 120€\nSofa 1 299 €\nLampe, 18, 75 €\nRug 40 €').wishes).toMatchObject([
     { fields: { name: 'Jeans 501', price: 120 }, remarks: ['Its price may be 501 120 €'] },
     { fields: { name: 'Sofa', price: 1299 }, remarks: ['Its price may be 299 €'] },
+    { remarks: ['Its price may be 18,75 €'] },
     { remarks: [] },
   ]);
 });

@@ -15,6 +15,42 @@ test('each sheet with rows is a list', async () => {
   ]);
 });
 
+// One workbook: rich text, formulas, links, merged cells, and an empty and a hidden sheet.
+test.each([
+  ['LibreOffice, with dates from 1904', 'libreoffice.xlsx'],
+  ['ExcelJS as a stream, with strings in their cells', 'exceljs.xlsx'],
+  ['ExcelJS, and given namespace prefixes', 'prefixed.xlsx'],
+])('reads a workbook written by %s', async (_, name) => {
+  const file = readFileSync(`__tests__/fixtures/workbooks/${name}`);
+  expect(await wishesIn(file)).toMatchObject([
+    {
+      name: 'Steel kettle & lid',
+      url: 'https://a.test/k?a=1&b=2#top',
+      price: 25,
+      currency: 'GBP',
+      quantity: 2,
+      targetDate: '2027-03-14',
+      category: 'Kitchen',
+    },
+    {
+      name: 'Whisk [large]',
+      url: 'https://a.test/w_(1)',
+      price: 1299.5,
+      currency: 'EUR',
+      status: 'purchased',
+    },
+    { name: 'Rug', url: 'https://a.test/r', price: 18.75, currency: 'USD' },
+    { name: 'Oak bench', url: 'https://a.test/b', price: null },
+  ]);
+  const { skipped } = readingOf(await open(file));
+  expect(skipped.map(({ text }) => text)).toEqual([
+    'Our wish list',
+    'Total, 1343.25',
+    'Kitchen',
+    'Hall',
+  ]);
+});
+
 test('a lone sheet goes by the file’s name, and its cells are read as they show', async () => {
   const file = workbookOf({
     Empty: [[null]],
@@ -73,5 +109,11 @@ test.each<[string, Uint8Array, string]>([
   ['is cut short', workbookOf({ A: [['Lamp']] }).subarray(0, 300), "isn't an .xlsx"],
   ['holds a document', zipUp([['word/document.xml', Buffer.from('<a/>')]]), "isn't an .xlsx"],
   ['is too wide', workbookOf({ A: [[...Array(100).fill(null), 'Lamp']] }), '100 columns'],
+  [
+    'has a tag with no end',
+    zipUp([['xl/workbook.xml', Buffer.from(`<a ${'b'.repeat(200_000)}`)]]),
+    '100,000 characters',
+  ],
+  ['is not XML', zipUp([['xl/workbook.xml', Buffer.from('<a></b>')]]), "isn't an .xlsx"],
   ['is empty', workbookOf({ A: [] }), 'No wishes'],
 ])('a zip that %s is refused', (_, bytes, advice) => expect(open(bytes)).rejects.toThrow(advice));

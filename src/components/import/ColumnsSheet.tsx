@@ -3,11 +3,9 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
-import { cutAtWord } from '@/domain/cutAtWord';
 import { EXPORT_COLUMNS, EXPORT_HEADINGS } from '@/domain/export/columns';
-import { isShared } from '@/domain/import/sheets/columns';
 import type { ColumnField, ListColumn, ListTable } from '@/domain/import/types';
-import { tidyName } from '@/domain/text';
+import { fitted } from '@/domain/import/values/cells';
 import type { ImportPreview } from '@/hooks/useImportPreview';
 
 const FIELD_NAMES: Record<ColumnField, string> = {
@@ -19,25 +17,20 @@ const MAIN: ColumnField[] = ['name', 'price', 'url', 'quantity'];
 const CHOICES = [...new Set([...MAIN, 'notes', 'extra', 'skip', ...EXPORT_COLUMNS])].filter(
   (field) => field !== 'updatedAt' && field !== 'source'
 ) as ColumnField[];
+const SHARED: ColumnField[] = ['url', 'notes', 'status', 'extra', 'skip'];
 const KEEP_EXTRAS = 'Put columns with no field in the notes';
 const ROWS_FOR_EXAMPLE = 200;
-const SHORT = 32;
+const SHORT = 40;
 
-function shortened(text: string): string {
-  const whole = tidyName(text.slice(0, 4 * SHORT));
-  const short = cutAtWord(whole, SHORT);
-  return short === whole ? whole : `${short}…`;
-}
+const shortened = (text = ''): string => fitted(text.slice(0, 4 * SHORT), SHORT) ?? '';
 
 function columnsOf(tables: ListTable[]) {
   return tables.flatMap(({ kind, columns, rows }, table) =>
     (kind === 'note' ? [] : columns).flatMap(({ heading, field }, column) => {
-      const example = rows.slice(0, ROWS_FOR_EXAMPLE).find(({ cells }) => cells[column]?.trim())
-        ?.cells[column];
+      const filled = rows.slice(0, ROWS_FOR_EXAMPLE).find(({ cells }) => cells[column]?.trim());
       const title = shortened(heading) || `Column ${column + 1}`;
-      return heading || example
-        ? [{ table, column, field, title, example: example && shortened(example) }]
-        : [];
+      const example = shortened(filled?.cells[column]);
+      return heading || example ? { table, column, field, title, example } : [];
     })
   );
 }
@@ -53,7 +46,7 @@ export function describeColumns(tables: ListTable[]): string {
 /** Gives the field to the column at `to`, or to none. The one that had it is left with no field. */
 export function withField(table: ListTable, chosen: ColumnField, to?: number): ListTable {
   const columns = table.columns.map(({ heading, field }, at): ListColumn => {
-    const loses = field === chosen && !isShared(field);
+    const loses = field === chosen && !SHARED.includes(field);
     return { heading, field: at === to ? chosen : loses ? 'extra' : field };
   });
   return { ...table, columns };

@@ -1,5 +1,6 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { ListPicker } from '@/components/lists/ListPicker';
+import { Choices } from '@/components/ui/Choices';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import type { ReadRow } from '@/domain/import/types';
@@ -9,9 +10,10 @@ import { listNamed } from '@/domain/lists';
 import type { ImportTarget } from '@/stores/actions/importActions';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { ColumnsSheet, describeColumns, withField } from './ColumnsSheet';
-import { QuestionField } from './QuestionField';
 
 const LISTS_NAMED = 3;
+/** Only a currency's sign has more meanings. */
+const MOST_CHIPS = 3;
 
 const hasBarePrice = ({ fields }: ReadRow): boolean =>
   fields.price !== null && fields.currency === null;
@@ -24,7 +26,7 @@ export function PreviewSettings(props: {
   const { preview, target } = props;
   const { tables, choices, rows, choose, setTables } = preview;
   const lists = useLists();
-  const [sheet, setSheet] = useState<'list' | 'columns' | 'currency' | null>(null);
+  const [sheet, setSheet] = useState<string | null>(null);
   const close = (): void => setSheet(null);
   const listNames = useMemo(
     () => [...new Set(rows.filter((row) => row.list || !row.reason).map(({ list }) => list))],
@@ -71,14 +73,31 @@ export function PreviewSettings(props: {
           />
         )}
       </RowGroup>
-      {preview.questions.map(({ id, ...question }) => (
-        <QuestionField
-          key={id}
-          {...question}
-          answer={choices.answers[id] ?? question.answer}
-          onAnswer={(value) => choose({ answers: { ...choices.answers, [id]: value } })}
-        />
-      ))}
+      {preview.questions.map(({ id, text, options, answer }) => {
+        const value = choices.answers[id] ?? answer;
+        const pick = (picked: string): void =>
+          choose({ answers: { ...choices.answers, [id]: picked } });
+        const names = Object.fromEntries(options.map((each) => [each.value, each.label]));
+        return options.length <= MOST_CHIPS ? (
+          <Choices
+            key={id}
+            label={text}
+            values={Object.keys(names)}
+            names={names}
+            value={value}
+            onChange={pick}
+          />
+        ) : (
+          <Fragment key={id}>
+            <RowGroup>
+              <Row label={text} value={value} onPress={() => setSheet(id)} />
+            </RowGroup>
+            {sheet === id && (
+              <CurrencySheet title={text} value={value} onChoose={pick} onClose={close} />
+            )}
+          </Fragment>
+        );
+      })}
       {sheet === 'list' && (
         <ListPicker
           title="Import to"

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { ErrorText, Field } from '@/components/ui/Field';
+import { KeyboardPage } from '@/components/ui/KeyboardPage';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
@@ -33,7 +32,6 @@ function unlessEmpty(text: string, advice: string): string {
 
 export function TextStep({ busy, failure, onRead }: Props): ReactElement {
   const typed = usePastedListStore((state) => state.typed);
-  const { bottom } = useSafeAreaInsets();
 
   const read = (getList: GetList): void => {
     Keyboard.dismiss();
@@ -57,50 +55,47 @@ export function TextStep({ busy, failure, onRead }: Props): ReactElement {
     read(async () => unlessEmpty(typed, 'Paste or type a list, or choose a file.'));
 
   return (
-    <>
-      <KeyboardAwareScrollView
-        bottomOffset={2 * sizes.field}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.page}
-      >
-        <Text quiet>
-          Bring in a note, cells from a spreadsheet, a workbook, or a CSV, text or Markdown file.
-          You can correct every wish before it is saved.
-        </Text>
-        <View style={styles.ways}>
-          <Button
-            kind="outlined"
-            icon="clipboard-outline"
-            label="Paste"
-            onPress={paste}
-            style={styles.way}
-          />
-          <Button
-            kind="outlined"
-            icon="document-text-outline"
-            label="Choose a file"
-            onPress={() => read(pickListFile)}
-            style={styles.way}
-          />
-        </View>
-        <ErrorText>{failure}</ErrorText>
-        <Field label="Or type one wish on each line">
-          <TextBox
-            multiline
-            label="Or type one wish on each line"
-            placeholder={EXAMPLE}
-            autoCorrect={false}
-            value={typed}
-            onChangeText={type}
-          />
-        </Field>
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottom }}>
+    <KeyboardPage
+      clearance={2 * sizes.field}
+      contentStyle={styles.page}
+      foot={
         <FootBar>
           <Button label="Preview" busy={busy} onPress={preview} />
         </FootBar>
-      </KeyboardStickyView>
-    </>
+      }
+    >
+      <Text quiet>
+        Bring in a note, cells from a spreadsheet, a workbook, or a CSV, text or Markdown file. You
+        can correct every wish before it is saved.
+      </Text>
+      <View style={styles.ways}>
+        <Button
+          kind="outlined"
+          icon="clipboard-outline"
+          label="Paste"
+          onPress={paste}
+          style={styles.way}
+        />
+        <Button
+          kind="outlined"
+          icon="document-text-outline"
+          label="Choose a file"
+          onPress={() => read(pickListFile)}
+          style={styles.way}
+        />
+      </View>
+      <ErrorText>{failure}</ErrorText>
+      <Field label="Or type one wish on each line">
+        <TextBox
+          multiline
+          label="Or type one wish on each line"
+          placeholder={EXAMPLE}
+          autoCorrect={false}
+          value={typed}
+          onChangeText={type}
+        />
+      </Field>
+    </KeyboardPage>
   );
 }
 

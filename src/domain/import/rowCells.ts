@@ -6,7 +6,7 @@ import { strengthOf } from './values/headings';
 import { CUT, piecesOf, plainOf } from './values/markup';
 import { currenciesInHeading } from './values/prices';
 
-const MARKUP = /[[<*~`]|&#?\w+;|:\/\/|^=HYPERLINK/i;
+const MARKUP = /[[<*~`]|&#?\w+;|:\/\//;
 const UNREMARKED: ColumnField[] = ['extra', 'status', 'priority'];
 
 interface ColumnPlace {
@@ -26,7 +26,9 @@ export function placesIn({ columns }: ListTable): ColumnPlaces {
   for (const [at, { heading, field }] of columns.entries()) {
     (places[field] ??= []).push({ at, heading, currencies: currenciesInHeading(heading) });
   }
-  places.price?.sort((a, b) => strengthOf(b.heading) - strengthOf(a.heading));
+  for (const [field, same] of Object.entries(places)) {
+    if (field !== 'extra') same.sort((a, b) => strengthOf(b.heading) - strengthOf(a.heading));
+  }
   return places;
 }
 
@@ -67,7 +69,6 @@ export class RowCells {
     else this.links.push(...links);
     const [first = '', ...rest] = text.includes(CUT) ? piecesOf(text) : [text.trim()];
     if (field === 'url' && links.length > 0) return '';
-    if (field !== 'name' && first !== '' && links.length > 0 && !/[[<]/.test(cell)) return cell;
     if (field !== 'name') return [first, ...rest].join(' ');
     this.struck ||= struck;
     this.unfit.push(...rest);

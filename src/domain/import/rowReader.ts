@@ -27,7 +27,7 @@ import { currenciesNamedBy } from './values/writtenPrice';
 const AMOUNTS: ColumnField[] = ['price', 'priceComfort', 'amountPaid'];
 const DATES: ColumnField[] = ['targetDate', 'decisionDate', 'createdAt', 'purchasedAt', 'pausedAt'];
 const INSTANT = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const QUANTITY = /^[x×]? ?([1-9]\d{0,2})(?:[.,]00?)? ?(?:[x×]|pcs?|st(?:ü?c?k)?)?\.?$/i;
+const QUANTITY = /^[x×]? ?([1-9]\d{0,2})(?:[.,]00?)? ?(?:[x×]|pcs?|stk?)?\.?$/i;
 
 const quantityIn = (cell: string): number | null =>
   Number(QUANTITY.exec(toAsciiDigits(cell))?.[1]) || null;
@@ -64,7 +64,7 @@ export function* rowReaderFor(
   }
   const priceIn = yield* priceReaderFor(yield* cellsOf(AMOUNTS), choices, ask);
   const dayIn = dateReaderFor(yield* cellsOf(DATES), choices.locale, ask);
-  const priorityIn = priorityReaderFor(yield* cellsOf(['priority']), ask);
+  const priorityIn = memoize(priorityReaderFor(yield* cellsOf(['priority']), ask));
   const statusUnder = memoize((heading: string) =>
     memoize((cell: string) => statusInCell(cell, heading))
   );
@@ -78,8 +78,9 @@ export function* rowReaderFor(
     const day = dayIn(cell);
     return day && day <= choices.today ? noonOf(day) : undefined;
   };
+  const priceInDoubt = table.columns.some(({ inDoubt }) => inDoubt);
   const currenciesIn = (cell: string) =>
-    currenciesNamedBy(cell).length > 0 ? currenciesNamedBy(cell) : null;
+    currenciesNamedBy(cell)[0] ? currenciesNamedBy(cell) : null;
 
   return (row, key) => {
     const cells = new RowCells(row, table.kind, places);
@@ -99,6 +100,7 @@ export function* rowReaderFor(
         return price.amount;
       });
     const [price, priceComfort] = [amountOf('price'), amountOf('priceComfort')];
+    if (priceInDoubt && price !== null) remarks.push('Its price is a guess: see Columns');
     const paidIn = cells.take('paidCurrency', currenciesIn) ?? named;
 
     const section = row.section ? sectionMeans(row.section) : {};
@@ -155,10 +157,7 @@ export function* rowReaderFor(
         (url ? 'link' : 'manual'),
       createdAt: cells.take('createdAt', momentIn),
     };
-    for (const link of links) {
-      if (link !== url && ![...notes, ...extras].some((text) => text.includes(link)))
-        unfit.push(link);
-    }
+    unfit.push(...new Set(links.filter((link) => link !== url)));
     fields.notes = noteOf(notes.concat(unfit, choices.keepExtras ? extras : []), remarks);
     const list = cells.take('list', listIn) ?? table.list ?? null;
     const reason = row.reason ?? (ownName || url ? undefined : REASONS.nameless);

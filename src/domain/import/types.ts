@@ -22,6 +22,8 @@ export interface ListColumn {
   /** Empty in a table with no header. */
   heading: string;
   field: ColumnField;
+  /** Its numbers were taken for the prices, though no heading says so. */
+  inDoubt?: boolean;
 }
 
 export interface ListTable {

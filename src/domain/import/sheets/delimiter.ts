@@ -2,7 +2,6 @@ import type { Steps } from '../../steps';
 import { BULLET, TABLE_RULE } from '../text/outline';
 import { headingsIn, isValue } from './header';
 import { readRecords } from './records';
-import { commonest } from './rows';
 
 /** Among equals the first wins: a comma is the likeliest to be part of a name or a price. */
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -12,11 +11,7 @@ const SAMPLE_CHARACTERS = 30_000;
 const COMMA_IN_PRICE = /, [^\d,]{0,4}[\d.]+,\d{2,3}\b|\d,\d{2,3} ?\p{Sc}(?!\d)/u;
 
 /** The one comma of "Lamp - $1,299" or of a link separates nothing. */
-function holdsValue(cells: string[], delimiter: string): boolean {
-  const isInside =
-    delimiter === ',' && cells.length === 2 && /\d,\d{2,3}\b|^http\S*,\S/.test(cells.join());
-  return !isInside && cells.some(isValue);
-}
+const LONE_COMMA = /^[^,]*\d,\d{2,3}\b[^,]*$|^http[^,]*,[^\s,]+$/;
 
 /** How well the sample falls into columns at this delimiter. Zero where it is no table. */
 function* tableScore(sample: string, delimiter: string, namedTable: boolean): Steps<number> {
@@ -24,28 +19,21 @@ function* tableScore(sample: string, delimiter: string, namedTable: boolean): St
   const split = rows.filter(
     ({ cells }) => cells.length > 1 && (namedTable || cells.slice(0, -1).join('').trim() !== '')
   );
-  if (split.length === 0) return 0;
-  const width = commonest(split.map(({ cells }) => cells.length)) ?? 0;
-  const even = split.filter(({ cells }) => cells.length === width).length / rows.length;
+  const shareThat = (test: (line: string, cells: string[]) => boolean): number =>
+    split.filter(({ cells }) => test(cells.join(delimiter), cells)).length / rows.length;
   const share = split.length / rows.length;
-  const headings = Math.max(...split.slice(0, 10).map(headingsIn));
+  const headings = Math.max(0, ...split.slice(0, 10).map(headingsIn));
   yield;
-  const valued = split.filter(({ cells }) => holdsValue(cells, delimiter)).length / rows.length;
+  const valued = shareThat((line, cells) => !LONE_COMMA.test(line) && cells.some(isValue));
+  const isComma = delimiter === ',';
+  const score = Math.min(headings, 4) + 2 * share + valued / 2 + (isComma ? 0 : 0.6);
+  if (headings >= 2 && share >= 0.4) return score;
 
-  const isHeaded = headings >= 2 && share >= 0.4;
+  const withCents = shareThat((line, cells) => cells.length < 5 && COMMA_IN_PRICE.test(line));
+  if (isComma && withCents > 0.5 && !sample.includes('"')) return 0;
   const isNamed = namedTable && (share >= 0.5 || (headings > 0 && split[0] === rows[0]));
-  // Prose has commas too, so those need a price or a link between them, or three even columns.
-  const isRegular =
-    delimiter !== ',' || valued >= 0.6 || (even === 1 && width > 2 && rows.length > 2);
-  const withCents = split.filter(
-    ({ cells }) => cells.length < 5 && COMMA_IN_PRICE.test(cells.join())
-  );
-  const isNote = delimiter === ',' && !sample.includes('"') && 2 * withCents.length > rows.length;
-  const isTable =
-    isHeaded || (!isNote && (isNamed || (rows.length > 1 && share >= 0.75 && isRegular)));
-  return isTable
-    ? Math.min(headings, 4) + even + share + valued / 2 + (delimiter === ',' ? 0 : 0.6)
-    : 0;
+  // Prose has commas too, so those need a price or a link between them.
+  return isNamed || (rows.length > 1 && share >= 0.75 && (!isComma || valued >= 0.6)) ? score : 0;
 }
 
 /** The character between a table's cells, or none for running text and Markdown. */
@@ -58,9 +46,7 @@ export function* findDelimiter(text: string, namedTable: boolean): Steps<string 
     .map((line) => line.slice(0, SAMPLE_CHARACTERS / 10));
   if (lines.some((line) => TABLE_RULE.test(line))) return undefined;
   const marked = lines.filter((line) => BULLET.test(line.trim()) || /^#+ /.test(line)).length;
-  const [first] = yield* readRecords(lines[0] ?? '', ',');
-  if (!namedTable && marked > lines.length / 3 && !(first && headingsIn(first) >= 2))
-    return undefined;
+  if (!namedTable && marked > lines.length / 3) return undefined;
 
   let best = { delimiter: undefined as string | undefined, score: 0 };
   for (const delimiter of DELIMITERS) {

@@ -1,32 +1,20 @@
 import Papa from 'papaparse';
-import { memoize } from '../../memoize';
 import type { Steps } from '../../steps';
 import { checkLimit } from '../intake';
 import type { ListRow } from '../types';
 
 const CHARACTERS_PER_STEP = 16_000;
 
-/** The ways in which a cell that opens with a quote may end, in the order that they are tried. */
-const quotedCell = memoize((delimiter: string) => {
-  const end = ` *(?=[${delimiter}\\n]|$)`;
-  return new RegExp(
-    [
-      `"([^"]*(?:""[^"]*)*)"${end}`,
-      // "The 27" screen": quotes inside that nobody doubled.
-      `"((?:(?![${delimiter}] *")[^\\n]){0,2000}?)"${end}`,
-      // "Weird Al" poster: the cell is not quoted at all.
-      `[^${delimiter}\\n]*`,
-    ].join('|'),
-    'y'
-  );
-});
-
 /**
  * Cuts text into runs of whole records with the quoting that the standard asks for. In a typed
  * file, one space before a quote would split a cell, and one stray quote swallow the rows after it.
  */
 function* wellQuotedRuns(text: string, delimiter: string): Generator<string> {
-  const pattern = quotedCell(delimiter);
+  // A cell that opens with a quote is quoted whole, or else not at all, as in: "Weird Al" poster.
+  const pattern = new RegExp(
+    `"([^"]*(?:""[^"]*)*)" *(?=[${delimiter}\\n]|$)|[^${delimiter}\\n]*`,
+    'y'
+  );
   const lineEndAfter = (at: number): number => {
     const end = text.indexOf('\n', at) + 1 || text.length;
     checkLimit('rowLength', end - at);
@@ -42,8 +30,8 @@ function* wellQuotedRuns(text: string, delimiter: string): Generator<string> {
       while (text[start - 1] === ' ') start -= 1;
       if (start > 0 && text[start - 1] !== delimiter && text[start - 1] !== '\n') continue;
       pattern.lastIndex = quote;
-      const [cell = '', proper, undoubled] = pattern.exec(text) ?? [];
-      run += `${text.slice(copied, start)}"${proper ?? (undoubled ?? cell).replace(/"/g, '""')}"`;
+      const [cell = '', quoted] = pattern.exec(text) ?? [];
+      run += `${text.slice(copied, start)}"${quoted ?? cell.replace(/"/g, '""')}"`;
       copied = quote + cell.length;
       if (copied >= end) end = lineEndAfter(copied);
     }

@@ -12,7 +12,7 @@ export const REASONS = {
   aside: 'In a section about the list',
   sum: 'A sum',
   nameless: 'No name or link',
-  hidden: 'Markup, or hidden on the page',
+  hidden: 'Markup, or hidden',
   long: 'Longer than 12,000 characters',
 };
 

@@ -5,15 +5,15 @@ import { fold } from '../../text';
 import { checkLimit, LIST_LIMITS } from '../intake';
 import { isSumLabel, isTitle } from '../text/wording';
 import type { ColumnField, ListRow, ListTable } from '../types';
-import { cellKindOf } from '../values/cells';
 import { meaningOf, wholeMeaningOf } from '../values/headings';
 import { piecesOf, plainOf } from '../values/markup';
 import { guessColumns } from './columns';
 import { findHeader, headingsIn, isLaterHeader, isValue } from './header';
-import { realignerFor } from './realign';
+import { realigned } from './realign';
 import { commonest, filledCells, REASONS, sampleOf, writtenOf } from './rows';
 
 const COMMENT = /^(# |```)/;
+const TOO_WIDE = 'It has more cells than its table has columns';
 const LONGEST_HEADING = 200;
 /** No other file has this many of the app's own headings. */
 const HEADINGS_OF_AN_EXPORT = 12;
@@ -32,7 +32,7 @@ function aside(row: ListRow, reason: string): ListRow {
 }
 
 /** The name in a row such as "## Books", "BOOKS", "Books:" or "Room: Hall" that heads those below. */
-function sectionIn(row: ListRow, isStyled: boolean, priceAt = -1): string | undefined {
+function sectionIn(row: ListRow, priceAt: number, byCapitals: boolean): string | undefined {
   const words = row.cells[priceAt]?.trim() === '' && row.cells.find((cell) => /\p{L}/u.test(cell));
   const [, label = '', named] = /^\s*(\p{L}+):\s(.+)/u.exec(words || '') ?? [];
   if (named && wholeMeaningOf(label)?.field === 'category') return named;
@@ -40,9 +40,8 @@ function sectionIn(row: ListRow, isStyled: boolean, priceAt = -1): string | unde
   const [first = '', other] = filledCells(row);
   if (other || first.length > LONGEST_HEADING) return undefined;
   const isMarked =
-    /^(#+ (?!.*:.)|\/\/|[-=]{2})|:$/.test(first) ||
-    (isStyled && /^([\p{Lu} &]{4,}|\*\*.*\*\*)$/u.test(first));
-  return isMarked ? first.replace(/^[#/\-=*\s]+|[-=*:\s]+$/g, '') : undefined;
+    /^(#+ (?!.*:.)|[-=*]{2})|:$/.test(first) || (byCapitals && /^[\p{Lu} &]{4,}$/u.test(first));
+  return isMarked ? first.replace(/^[-#=*\s]+|[-=*:\s]+$/g, '') : undefined;
 }
 
 function reasonIfSum({ cells }: ListRow): string | undefined {
@@ -56,15 +55,9 @@ function headingsOf({ header, body }: Part): string[] {
     const widths = sampleOf(body).map(({ cells }) => cells.length);
     return Array<string>(commonest(widths.filter((width) => width > 1)) ?? 1).fill('');
   }
-  const headings = header.cells
+  return header.cells
     .map((cell) => cell.trim().slice(0, LONGEST_HEADING))
     .map((cell) => (/[*[<`]|^_/.test(cell) ? piecesOf(plainOf(cell).text).join(' ') : cell));
-  // Data tools leave the column of row numbers out of the header.
-  const isNumbered = ({ cells }: ListRow): boolean =>
-    cells.length === headings.length + 1 && /^\d+$/.test(cells[0] ?? '');
-  const lacksFirst =
-    body.length > 1 && body.every(isNumbered) && meaningOf(headings[0] ?? '')?.field !== 'skip';
-  return lacksFirst ? ['', ...headings] : headings;
 }
 
 function* tableOf(part: Part, mayBeRagged: boolean): Steps<ListTable> {
@@ -72,29 +65,29 @@ function* tableOf(part: Part, mayBeRagged: boolean): Steps<ListTable> {
   const headings = headingsOf(part).slice(0, LIST_LIMITS.columns);
   const exported = headings.map((heading) => EXPORTED.get(fold(heading)));
   const isExport = new Set(exported).size > HEADINGS_OF_AN_EXPORT;
-  const isRagged = mayBeRagged && body.some(({ cells }) => cells.length > headings.length);
-  const realign = isRagged && !isExport ? realignerFor(headings, body) : undefined;
-  const rowsAreFull = (commonest(sampleOf(body).map((row) => filledCells(row).length)) ?? 0) > 2;
-  // Capitals or bold type mark sections only where the table opens with one.
-  const isStyled = rowsAreFull && body[0] !== undefined && sectionIn(body[0], true) !== undefined;
 
   // A header of unknown words may be the first wish.
   const inDoubt = header && (body.length === 0 || headingsIn(header) === 0);
   const rows: ListRow[] = inDoubt ? [{ ...header, reason: REASONS.header }] : [];
   const priceAt = headings.findIndex((heading) => meaningOf(heading)?.field === 'price');
   let section: string | undefined;
-  let widest = headings.length;
+  const width = headings.length;
+  let widest = width;
   for (const row of body) {
     yield;
-    const cells = realign?.(row.cells) ?? row.cells;
+    const cells = mayBeRagged && !isExport ? realigned(row.cells, width, priceAt) : row.cells;
     widest = Math.max(widest, Math.min(cells.length, LIST_LIMITS.columns));
-    const heads = isExport ? undefined : sectionIn(row, isStyled, priceAt);
+    // Capitals mark sections only where the table opens with one.
+    const heads = isExport
+      ? undefined
+      : sectionIn(row, priceAt, width > 2 && (row === body[0] || !!section));
     section = heads ?? section;
     if (row.reason || (isExport && cells[exported.indexOf('name')])) rows.push(row);
     else if (heads !== undefined) rows.push(aside(row, REASONS.heading));
     else {
       const reason = COMMENT.test(cells[0] ?? '') ? REASONS.remark : reasonIfSum(row);
-      rows.push({ line: row.line, cells, section: section ?? row.section, reason });
+      const remark = row.cells.length > width && row.cells.at(-1) ? TOO_WIDE : undefined;
+      rows.push({ line: row.line, cells, section: section ?? row.section, reason, remark });
     }
   }
   const all = Array.from({ length: widest }, (_, at) => headings[at] ?? '');
@@ -106,16 +99,13 @@ function* tableOf(part: Part, mayBeRagged: boolean): Steps<ListTable> {
 }
 
 function opensWithTitle([first, second]: ListRow[]): boolean {
-  const [title = '', more] = first ? filledCells(first) : [];
-  const standsApart = first !== undefined && second !== undefined && second.line > first.line + 1;
-  return more === undefined && !isValue(title) && (standsApart || isTitle(title));
+  if (!first || filledCells(first)[1] || first.cells.some(isValue)) return false;
+  return (second?.line ?? 0) > first.line + 1 || isTitle(writtenOf(first));
 }
 
 /** One table for each header in the grid. `origin` is its delimiter, or the kind of file. */
 export function* tablesOfGrid(grid: ListRow[], origin: string): Steps<ListTable[]> {
-  const opensWithWish = grid[0]?.cells.some(
-    (cell) => cell.includes('://') || cellKindOf(cell) === 'money'
-  );
+  const opensWithWish = /:\/\/|\p{Sc} ?\d|\d ?\p{Sc}/u.test(grid[0]?.cells.join() ?? '');
   const at = origin === 'markdown' && !opensWithWish ? 0 : findHeader(grid);
   const above = grid.slice(0, at >= 0 ? at : Number(opensWithTitle(grid))).map((row, index) => {
     const isAlone = index === 0 && !filledCells(row)[1] && !COMMENT.test(row.cells[0] ?? '');
@@ -126,17 +116,15 @@ export function* tablesOfGrid(grid: ListRow[], origin: string): Steps<ListTable[
   const parts = [part];
   for (const [index, row] of grid.entries()) {
     yield;
-    const { cells } = row;
-    if (cells.slice(LIST_LIMITS.columns).join('').trim()) checkLimit('columns', cells.length);
+    if (row.cells.slice(LIST_LIMITS.columns).join('').trim())
+      checkLimit('columns', row.cells.length);
     if (index <= at || index < above.length) continue;
-    const last = part.body.at(-1);
-    const repeats =
-      cells[0] === part.header?.cells[0] && cells.join() === part.header?.cells.join();
-    if (repeats || (last && isLaterHeader(row, last))) {
+    if (isLaterHeader(row)) {
       // A lone cell above a header is its table's title.
+      const last = part.body.at(-1);
       const title = last && !filledCells(last)[1] && part.body.pop();
-      if (!repeats) parts.push((part = { header: row, body: [] }));
-      if (title) part.body.push({ line: title.line, cells: [`${writtenOf(title)}:`] });
+      const body = title ? [{ line: title.line, cells: [`${writtenOf(title)}:`] }] : [];
+      parts.push((part = { header: row, body }));
     } else part.body.push(row);
   }
   const tables = [];

@@ -1,13 +1,14 @@
 // The cells of an .xlsx workbook as text, from its unpacked XML parts.
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { Parser } from 'htmlparser2';
+import { decodeXML } from 'entities/decode';
+import { Parser } from 'saxen';
 import { addDays } from '../../dates';
 import type { Steps } from '../../steps';
 import { ambiguousMarkIn } from '../../writtenAmount';
 import { checkLimit, OTHER_FORMAT } from '../intake';
 import { ImportRefusal, type ListRow } from '../types';
-import { SERIAL_ZERO } from '../values/dates';
 import { currenciesNamedBy } from '../values/writtenPrice';
+import { REASONS } from './rows';
 
 /** By their paths in the zip. */
 export type WorkbookParts = Map<string, Uint8Array>;
@@ -18,41 +19,45 @@ const BYTES_PER_STEP = 8000;
 const BUILT_IN_DATE = /^(1[4-7]|22|2[7-9]|3[016]|5[0-8])$/;
 const LAST_SERIAL = 2_958_465;
 
-/** Visits each element as it closes. */
+function refuse(): never {
+  throw new ImportRefusal(OTHER_FORMAT);
+}
+
+const decoded = (text = ''): string =>
+  decodeXML(text).replace(/_x([\dA-F]{4})_/g, (_, code: string) =>
+    String.fromCharCode(parseInt(code, 16))
+  );
+
+/** Visits each element as it closes. Its text and attributes are not yet decoded. */
 function* readPart(bytes: Uint8Array | undefined, visit: Visit): Steps {
   const open: [tag: string, attributes: Attributes][] = [];
-  let text = '';
-  const onopentag = (name: string, attributes: Attributes): void => {
-    open.push([name.slice(name.indexOf(':') + 1), attributes]);
+  let [text, at, lastOpened] = ['', 0, 0];
+  const [parser, decoder] = [new Parser(), new TextDecoder()];
+  parser.on('openTag', (name, attributes) => {
+    open.push([name.slice(name.indexOf(':') + 1), attributes()]);
     text = '';
-  };
-  const onclosetag = (): void => {
+    lastOpened = at;
+  });
+  parser.on('error', refuse);
+  parser.on('text', (more) => (text += more));
+  parser.on('closeTag', () => {
     const [tag = '', attributes = {}] = open.pop() ?? [];
     visit(tag, attributes, text, open[open.length - 1]?.[0]);
-  };
-  const parser = new Parser(
-    { onopentag, onclosetag, ontext: (more) => (text += more) },
-    { xmlMode: true }
-  );
-  const decoder = new TextDecoder();
-  for (let at = 0; bytes && at < bytes.length; at += BYTES_PER_STEP) {
+  });
+  for (; bytes && at < bytes.length; at += BYTES_PER_STEP) {
+    checkLimit('rowLength', at - lastOpened - BYTES_PER_STEP);
     parser.write(decoder.decode(bytes.subarray(at, at + BYTES_PER_STEP), { stream: true }));
     yield;
   }
 }
 
-/** Where the ids in a part lead: to other parts, or to the web. */
-function* targetsOf(parts: WorkbookParts, path: string): Steps<Map<unknown, string>> {
+/** Finds where an element of a part leads: to another part, or to the web. */
+function* targetsOf(parts: WorkbookParts, path: string): Steps<(of: Attributes) => string> {
   const targets = new Map<unknown, string>();
   const relations = parts.get(path.replace(/[^/]*$/, '_rels/$&.rels'));
-  yield* readPart(relations, (_, { Id, Target }) => Target && targets.set(Id, Target));
-  return targets;
+  yield* readPart(relations, (_, { Id, Target }) => targets.set(Id, decoded(Target)));
+  return (of) => targets.get(Object.entries(of).find(([name]) => name.endsWith(':id'))?.[1]) ?? '';
 }
-
-const unescaped = (text: string): string =>
-  text
-    .replace(/_x([\dA-F]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)))
-    .replace(/\r/g, '');
 
 const linked = (text = '', url: string): string =>
   /^(https?:|$)/i.test(text) ? url : `[${text}](${url.replace(/ /g, '%20')})`;
@@ -81,19 +86,19 @@ function placeOf(address: string): [row: number, column: number] {
 
 /** The rows of each sheet that has any, by its name. A link behind a cell's text is kept with it. */
 export function* sheetsOfWorkbook(parts: WorkbookParts): Steps<Map<string, ListRow[]>> {
-  if (!parts.has('xl/workbook.xml')) throw new ImportRefusal(OTHER_FORMAT);
-  const paths = yield* targetsOf(parts, 'xl/workbook.xml');
-  const listed = new Map<string, string>();
-  let dayZero = SERIAL_ZERO;
-  yield* readPart(parts.get('xl/workbook.xml'), (tag, { name = '', 'r:id': id, date1904 }) => {
-    if (date1904 === '1' || date1904 === 'true') dayZero = '1904-01-01';
-    if (tag === 'sheet') listed.set(`xl/${paths.get(id)?.replace(/^\/xl\//, '')}`, name);
+  if (!parts.has('xl/workbook.xml')) refuse();
+  const pathOf = yield* targetsOf(parts, 'xl/workbook.xml');
+  const listed = new Map<string, Attributes>();
+  let dayZero = '1899-12-30';
+  yield* readPart(parts.get('xl/workbook.xml'), (tag, attributes) => {
+    if (/1|true/.test(attributes.date1904 ?? '')) dayZero = '1904-01-01';
+    if (tag === 'sheet') listed.set(pathOf(attributes).replace(/^(\/xl\/)?/, 'xl/'), attributes);
   });
 
   const formats = new Map<string, string | undefined>();
   const writers: ReturnType<typeof writerFor>[] = [];
   yield* readPart(parts.get('xl/styles.xml'), (tag, { numFmtId = '', formatCode }, _, parent) => {
-    if (tag === 'numFmt') formats.set(numFmtId, formatCode?.slice(0, 255));
+    if (tag === 'numFmt') formats.set(numFmtId, decoded(formatCode).slice(0, 255));
     if (parent === 'cellXfs') writers.push(writerFor(numFmtId, formats.get(numFmtId), dayZero));
   });
 
@@ -102,26 +107,27 @@ export function* sheetsOfWorkbook(parts: WorkbookParts): Steps<Map<string, ListR
   // Japanese text has its reading beside it.
   const collect: Visit = (tag, _, text, parent) => {
     if (tag === 'v' || (tag === 't' && parent !== 'rPh')) value += text;
-    else if (tag === 'f') formula = text;
-    else if (tag === 'si') value = (strings.push(unescaped(value)), '');
+    else if (tag === 'f') formula = decoded(text);
+    else if (tag === 'si') value = (strings.push(decoded(value)), '');
   };
   yield* readPart(parts.get('xl/sharedStrings.xml'), collect);
 
   function cellText({ t: type = 'n', s: style = '0' }: Attributes): string {
     if (type === 's') return strings[+value] ?? '';
     if (type === 'b') return value === '1' ? 'TRUE' : 'FALSE';
-    return type === 'n' ? (writers[+style] ?? String)(+value) : unescaped(value);
+    return type === 'n' ? (writers[+style] ?? String)(+value) : decoded(value);
   }
 
   const sheets = new Map<string, ListRow[]>();
-  for (const [path, name] of listed) {
-    const targets = yield* targetsOf(parts, path);
+  for (const [path, { name, state = 'visible' }] of listed) {
+    const linkOf = yield* targetsOf(parts, path);
+    const reason = state === 'visible' ? undefined : REASONS.hidden;
     const rows = new Map<number, ListRow>();
     let [cells, column, line]: [string[], number, number] = [[], 0, 0];
     yield* readPart(parts.get(path), (tag, attributes, text, parent) => {
       if (tag === 'c') {
         column = attributes.r ? placeOf(attributes.r)[1] : column + 1;
-        const shown = value && cellText(attributes).trim();
+        const shown = value && cellText(attributes).replace(/\r/g, '').trim();
         const url = formula && /^HYPERLINK\("(http[^"]*)"\s*[,)]/i.exec(formula)?.[1];
         value = formula = '';
         if (!shown && !url) return;
@@ -131,14 +137,14 @@ export function* sheetsOfWorkbook(parts: WorkbookParts): Steps<Map<string, ListR
         cells.push(url ? linked(shown, url) : shown);
       } else if (tag === 'row') {
         line = Number(attributes.r ?? line + 1);
-        if (cells.length > 0) rows.set(line, { line, cells });
+        if (cells.length > 0) rows.set(line, { line, cells, reason });
         checkLimit('lines', lines + rows.size);
         [cells, column] = [[], 0];
       } else if (tag === 'hyperlink') {
         const [row, at] = placeOf(attributes.ref ?? '');
-        const [own, url] = [rows.get(row)?.cells, targets.get(attributes['r:id'])];
-        const fragment = attributes.location ? `#${attributes.location}` : '';
-        if (own?.[at - 1] && url?.startsWith('http'))
+        const [own, url] = [rows.get(row)?.cells, linkOf(attributes)];
+        const fragment = attributes.location ? `#${decoded(attributes.location)}` : '';
+        if (own?.[at - 1] && url.startsWith('http'))
           own[at - 1] = linked(own[at - 1], url + fragment);
       } else collect(tag, attributes, text, parent);
     });
@@ -146,7 +152,7 @@ export function* sheetsOfWorkbook(parts: WorkbookParts): Steps<Map<string, ListR
     const width = [...rows.values()].reduce((most, row) => Math.max(most, row.cells.length), 0);
     for (const row of rows.values()) while (row.cells.length < width) row.cells.push('');
     lines += rows.size;
-    if (rows.size > 0) sheets.set(name, [...rows.values()]);
+    if (rows.size > 0) sheets.set(decoded(name), [...rows.values()]);
   }
   return sheets;
 }

@@ -31,15 +31,15 @@ const INNER_LABEL = new RegExp(
 );
 const DETAILS: ColumnField[] = ['size', 'color', 'brand', 'category', 'priority', 'quantity'];
 const LABELS_OF_LINES_BELOW: ColumnField[] = ['url', 'price', 'notes', 'whyIWantIt'];
-const BUYING_LABEL = /^(buy|buy it|buy here|get it|where to buy|available at|amazon|ebay|etsy)$/i;
+const BUYING_LABEL = /^(buy|buy here|where to buy|amazon)$/i;
 const HEDGE_BEFORE_PRICE =
   /(?:^|[\s(])(?:for|at|about|around|approx\.?|ca\.?|from|under|only|costs?|price|für|ab|за|от)\s*$/i;
 const NUMBER_APART = new RegExp(
   `(?:\\s[-–—=]+\\s|[:,;|]\\s|${CUT}| (?=\\d\\d+[.,]\\d\\d$))\\s*(~?\\d[\\d.,]*)\\s*(?=$|${CUT}|[-–—|]\\s|,\\s*${CUT})`
 );
 const DONE =
-  /^(?:✅|✔|✓|☑|☒|DONE\s)\ufe0f?|(?:✅|✔|✓|☑)\ufe0f?\s*$|[([](?:bought|purchased|owned|got it|done|gekauft)!?[)\]]/i;
-const OPEN = /^(?:☐|⬜|◻|□|TODO\s)\ufe0f?/;
+  /^(?:✅|✔|✓|☑|☒)\ufe0f?|(?:✅|✔|✓|☑)\ufe0f?\s*$|[([](?:bought|purchased|owned|got it|done|gekauft)!?[)\]]/i;
+const OPEN = /^(?:☐|⬜|◻|□)\ufe0f?/;
 /** "Lamp - for the desk at home" has a remark, but "Pine - Low Tide" is one name. */
 const BEFORE_REMARK = new RegExp(
   `(?:\\s[-–—]+\\s|:\\s|\\s\\()(?=(?:I\\b|\\p{Ll})[^\\s${CUT}]*(?: [^\\s${CUT}]+){2}|\\S+(?: \\p{Ll}[^\\s${CUT}]*){4})`,
@@ -49,6 +49,8 @@ const COUNT = new RegExp(
   `^(\\d{1,3}) ?[x×] (?=\\p{L})|(?<=\\p{L}) × ?(\\d{1,3})(?=\\s*(?:$|[-–(,${CUT}]))`,
   'u'
 );
+/** "Under $25" and "$25 - $100" head groups, and are no wish's price. */
+const BUDGET = /\b(under|over|budget|less than|up to)\b|[<>]|^[^\p{L}]+[-–+][^\p{L}]*$/iu;
 const COLUMN_GAP = /\t+| {3,}| \| /g;
 /** No wish takes a longer line, and the patterns here would be slow on one. */
 export const LONGEST_LINE = 12_000;
@@ -95,7 +97,7 @@ function takePrice(text: string, line: LineParts): string {
   return before.replace(HEDGE_BEFORE_PRICE, '') + CUT + after.replace(/^ each\b/, '');
 }
 
-export function readLine(written: string): LineParts {
+export function readLine(written: string, isHeading: boolean): LineParts {
   const { text: plain, links, struck } = plainOf(written);
   const line: LineParts = {
     name: '',
@@ -105,7 +107,8 @@ export function readLine(written: string): LineParts {
     done: struck || DONE.test(plain),
   };
   let text = plain.replace(DONE, '').replace(OPEN, '').trim().replace(COLUMN_GAP, CUT);
-  text = takePrice(takeInnerLabels(takeOpeningLabel(text, line), line), line);
+  text = takeInnerLabels(takeOpeningLabel(text, line), line);
+  if (!isHeading || !BUDGET.test(text)) text = takePrice(text, line);
   text = text.replace(COUNT, (_, before?: string, after?: string) => {
     line.values.quantity = before ?? after;
     return '';

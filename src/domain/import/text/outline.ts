@@ -33,9 +33,10 @@ export const BULLET =
   /^(?:<li>|[-*+•◦▪‣·–—○●]\s+|[-•◦▪・](?=\p{L}|\[)|\(?\d{1,4}[.)](?:\s+|(?=\p{L}{2}))|(?=\[[ xX]?\]\s|[☐☑☒✅⬜]))/u;
 const CHECKBOX = /^\[([ xX✓✔]?)\](?!\()\s*/;
 const HEADING =
-  /^(#{1,6})(?:\s+|(?=\p{Lu}))|^<h([1-6])\b[^>]*>|^(?=<summary>)|^(?:={2,}|-{2,})\s*(?=\p{L}.*[=-]{2}$)/u;
+  /^(#{1,6})(?:\s+|(?=\p{Lu}))|^<h([1-6])\b[^>]*>|^<summary>|^[=-]{2,}(?=.*[=-]{2}$)/u;
+export const STYLED = /^(\*\*|__|\[).*(\*\*|__|\])$/;
 const UNDERLINE = /^(?:=+|-{2,})$/;
-const RULE = /^(?:[-*_=~#]\s*){3,}$/;
+const SAYS_SOMETHING = /[\p{L}\p{N}\p{So}]/u;
 const DEFINITION = /^ {0,3}\[([^\]\n]+)\]:[ \t]*(\S+).*$/gm;
 const FRONT_MATTER = /^(---|\+\+\+)\s+[a-z][\w-]* ?[:=][^]{0,2000}?\n\1(?=\s|$)/;
 const HIDDEN = /<!--[^]*?(?:-->|$)|<(style|script)\b[^]*?(?:<\/\1>|$)/gi;
@@ -110,8 +111,7 @@ export function* outlineOf(text: string): Steps<NoteOutline> {
     yield;
     const [line, written] = [at + 1, typed[at]?.trim() ?? ''];
     const leaveUnread = (reason: string): void => {
-      if (/[\p{L}\p{N}\p{So}]/u.test(written))
-        outline.unread.push({ line, cells: [], written, reason });
+      if (SAYS_SOMETHING.test(written)) outline.unread.push({ line, cells: [], written, reason });
     };
     if (raw.length > LONGEST_LINE) {
       leaveUnread(REASONS.long);
@@ -131,27 +131,21 @@ export function* outlineOf(text: string): Steps<NoteOutline> {
         grid.push({ line, cells: cellsOf(words), section: heading?.name });
       continue;
     }
-    if (grid && /^\+[-+=]+$/.test(words)) continue;
     grid = undefined;
-    if (words === '' || RULE.test(words) || UNDERLINE.test(words) || FENCE_OR_JUMP.test(words)) {
+    if (!SAYS_SOMETHING.test(words) || FENCE_OR_JUMP.test(words)) {
       paragraph += 1;
       leaveUnread(REASONS.hidden);
       continue;
     }
     const [form, depth, rest] = formOf(words, margin.replace(/\t/g, '    ').length, next);
     const box = CHECKBOX.exec(rest);
-    const parts = readLine(rest.slice(box?.[0].length ?? 0));
+    const parts = readLine(
+      rest.slice(box?.[0].length ?? 0),
+      form === 'heading' || STYLED.test(words)
+    );
     parts.done ||= Boolean(box?.[1]?.trim());
-    const read = {
-      ...parts,
-      line,
-      written,
-      form,
-      depth,
-      paragraph,
-      hasCheckbox: !!box,
-      children: [],
-    };
+    const hasCheckbox = box !== null;
+    const read = { ...parts, line, written, form, depth, paragraph, hasCheckbox, children: [] };
     if (form === 'heading') heading = read;
     outline.hasBullets ||= form === 'bullet';
     if (read.name || read.label || read.links[0] || read.values.price) {

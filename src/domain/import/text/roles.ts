@@ -3,40 +3,42 @@ import { shopOf } from '../../links';
 import type { Steps } from '../../steps';
 import { wholeMeaningOf } from '../values/headings';
 import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isLabelledName } from './nesting';
-import type { NoteLine, NoteOutline } from './outline';
-import { isAside, isRemark, isSentence, isSumLabel, isTalk, isTitle } from './wording';
+import { STYLED, type NoteLine, type NoteOutline } from './outline';
+import {
+  isAside,
+  isDetail,
+  isRemark,
+  isSentence,
+  isShort,
+  isSumLabel,
+  isTalk,
+  isTitle,
+} from './wording';
 
 export type LineRole = 'wish' | 'title' | 'heading' | 'aside' | 'remark' | 'nameless';
 
-const MOST_SHOPS_FOR_ONE_WISH = 4;
+/** A line is judged by this many of those under it. */
+const SAMPLE = 50;
 /** Titles of books are sentences too, but shorter ones. */
 const WORDS_IN_LONG_SENTENCE = 10;
-const BOLD = /^(\*\*|__|\[).*(\*\*|__|\])$/;
 
 const isBullet = ({ form }: NoteLine): boolean => form === 'bullet';
-const namedUnder = ({ children }: NoteLine): NoteLine[] => children.filter(({ name }) => name);
+const under = ({ children }: NoteLine): NoteLine[] => children.slice(0, SAMPLE);
+const namedUnder = (line: NoteLine): NoteLine[] => under(line).filter(({ name }) => name);
 const leadsToWish = (line: NoteLine): boolean =>
   line.hasCheckbox || hasLinkOrPrice(line) || line.children.some(hasLinkOrPrice);
 
-const bareLinksUnder = ({ children }: NoteLine): string[] =>
-  children.flatMap(({ name, written, links }) =>
+const bareLinksUnder = (line: NoteLine): string[] =>
+  under(line).flatMap(({ name, written, links }) =>
     !name && /^[\W\d]*http/.test(written) ? links : []
   );
 
-/** A price or a link stands under it, each label once, and the links are one wish's offers. */
+/** A price or a link stands under it, and the links are one wish's offers in several shops. */
 function hasOwnDetails(line: NoteLine): boolean {
-  const details = line.children.filter(({ name }) => !name);
-  const labels = details.flatMap(({ label }) =>
-    label && label !== 'url' && label !== 'extra' ? label : []
-  );
   const links = bareLinksUnder(line);
-  const shops = isBullet(line)
-    ? Math.min(MOST_SHOPS_FOR_ONE_WISH, new Set(links.map(shopOf)).size)
-    : 1;
   return (
-    details.some(hasLinkOrPrice) &&
-    labels.length === new Set(labels).size &&
-    links.length <= shops &&
+    under(line).some((child) => !child.name && hasLinkOrPrice(child)) &&
+    links.length <= (isBullet(line) ? new Set(links.map(shopOf)).size : 1) &&
     !namedUnder(line).some((child) => !isSentence(child.name) && leadsToWish(child))
   );
 }
@@ -49,7 +51,7 @@ const hasLabelledDetails = (line: NoteLine): boolean =>
 const describes = ({ name, form }: NoteLine, parent: NoteLine): boolean =>
   (form === 'plain' && isBullet(parent)) ||
   (/^\p{Ll}/u.test(name) && /^\p{Lu}/u.test(parent.name)) ||
-  /^(size|colou?r) /i.test(name) ||
+  isDetail(name) ||
   isRemark(name);
 
 /** Whether the lines under a bullet or a plain line are wishes, with it as their heading. */
@@ -66,7 +68,8 @@ function headsWishes(line: NoteLine, amongWishes: boolean): boolean {
     child.hasCheckbox || child.depth === line.depth + 1;
   const isPriced = (child: NoteLine): boolean => hasOwnPrice(child) && standsAlone(child, line);
   if (named.some(isListed) || named.some(isPriced)) return true;
-  return !line.hasCheckbox && 2 * own.length > named.length && (own.length > 1 || !amongWishes);
+  const namesGroup = isShort(line.name) && !line.notes[0] && !line.hasCheckbox;
+  return namesGroup && 2 * own.length > named.length && (own.length > 1 || !amongWishes);
 }
 
 /** Undefined for a heading that says too little by itself, and follows the others of its level. */
@@ -86,18 +89,27 @@ function roleOfHeading(line: NoteLine): LineRole | undefined {
 
 /** The roles of lines that stand side by side. */
 export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<LineRole[]> {
-  const [first] = outline.lines;
-  const plain = siblings.filter((line) => line.form === 'plain' && !line.children.some(isBullet));
+  const [first, second, third] = outline.lines;
+  // A line by itself above a run of lines with prices or links.
+  const standsApart =
+    first?.paragraph !== second?.paragraph &&
+    [second, third].every(
+      (line) => line?.name && line.paragraph === second?.paragraph && hasLinkOrPrice(line)
+    );
+  const sample = siblings.slice(0, SAMPLE);
+  const plain = sample.filter((line) => line.form === 'plain' && !line.children.some(isBullet));
   // Beside headings or tables, plain lines are talk. Elsewhere they may be the list.
   const besideHeadings = siblings.some(({ form }) => form === 'heading');
   const plainIsTalk = outline.grids[0] || (besideHeadings && (outline.hasBullets || !plain[1]));
   // A text that is mostly sentences cannot be all talk.
   const sentences = plain.filter(({ name }) => siblings[0] === first && isSentence(name));
   const isWordy = !outline.hasBullets && 2 * sentences.length > Math.max(2, plain.length);
-  const amongWishes = siblings.some((line) => line.name && namedUnder(line).length === 0);
+  const amongWishes = sample.some(
+    (line) => line.name && (hasLinkOrPrice(line) || !namedUnder(line)[0])
+  );
 
   function roleOf(line: NoteLine, next?: NoteLine): LineRole | undefined {
-    const { name, notes, written } = line;
+    const { name, written } = line;
     if (!name && !hasOwnLink(line) && !isLabelledName(line)) return 'nameless';
     if (line.form === 'heading') return roleOfHeading(line);
     if (isBullet(line)) return headsWishes(line, amongWishes) ? 'heading' : 'wish';
@@ -105,39 +117,39 @@ export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<Line
     if (hasOwnPrice(line)) return 'wish';
     if (hasOwnLink(line))
       return isSentence(name) && written[0] !== '[' && !isWordy ? 'remark' : 'wish';
-    // The second is the header of columns that are lined up with spaces.
+    if (line === first && (isTitle(name) || standsApart))
+      return isRemark(name) ? 'remark' : 'title';
+    // The header of one column, or of several that are lined up with spaces.
     if (
       line === first &&
-      (isTitle(name) || (!line.children[0] && [name, ...notes].every(wholeMeaningOf)))
+      !line.children[0] &&
+      wholeMeaningOf(name) &&
+      line.notes.every(wholeMeaningOf)
     )
       return 'remark';
     if (hasOwnDetails(line) && !headsWishes(line, amongWishes)) return 'wish';
     const leastWords = outline.hasBullets || line === first ? undefined : WORDS_IN_LONG_SENTENCE;
     if (!isWordy && isSentence(name, leastWords)) return 'remark';
-    const overPlain = next?.form === 'plain' && !BOLD.test(next.written) && !isRemark(next.name);
-    if ((overPlain && BOLD.test(written)) || headsWishes(line, amongWishes)) return 'heading';
+    const overPlain = next?.form === 'plain' && !STYLED.test(next.written) && !isRemark(next.name);
+    if ((overPlain && STYLED.test(written)) || headsWishes(line, amongWishes)) return 'heading';
     const talksOfBullets =
       outline.hasBullets && (line === first || /[.!?]$|( \p{Ll}\S*){3}/u.test(name));
     return (plainIsTalk || talksOfBullets) && line.children.length === 0 ? 'remark' : 'wish';
   }
 
   const roles: (LineRole | undefined)[] = [];
-  const headings = { all: 0, overGroups: 0, overOneWish: 0 };
+  let [all, singles, groups] = [0, 0, 0];
   for (const [at, line] of siblings.entries()) {
     yield;
     const role = roleOf(line, siblings[at + 1]);
-    const isNamed = isTitle(line.name) || (line.form === 'heading' && siblings.length === 1);
-    roles.push(
-      line === first && role !== 'wish' && isNamed && !isRemark(line.name) ? 'title' : role
-    );
+    const isOnly = line.form === 'heading' && (siblings.length === 1 || isTitle(line.name));
+    roles.push(line === first && role !== 'wish' && isOnly ? 'title' : role);
     if (line.form !== 'heading' || role === 'aside') continue;
-    headings.all += 1;
-    if (role && role !== 'wish') headings.overGroups += 1;
-    else if (role === 'wish' || line.children.some(leadsToWish)) headings.overOneWish += 1;
+    all += 1;
+    if (role && role !== 'wish') groups += 1;
+    else if (role === 'wish' || line.children.some(leadsToWish)) singles += 1;
   }
-  const { all, overGroups, overOneWish } = headings;
-  const areWishes =
-    overOneWish > overGroups || (all > 1 && overGroups === 0 && !outline.hasBullets);
+  const areWishes = singles > groups || (groups === 0 && all > 1 && !outline.hasBullets);
   return roles.map((role) => role ?? (areWishes ? 'wish' : 'heading'));
 }
 

@@ -1,4 +1,5 @@
 // Words by which a line is about the list, and no wish on it. All are matched against folded text.
+import { DETAIL_WORDS } from '../../detailWords';
 import { fold } from '../../text';
 
 function matcher(before: string, patterns: string[], after = ''): (text: string) => boolean {
@@ -9,24 +10,30 @@ function matcher(before: string, patterns: string[], after = ''): (text: string)
 export const isTitle = matcher('', [
   'wish ?-?list|wishes|want ?list|wants$|^to buy$|(things|stuff) (i|to|we)\\b',
   '(shopping|gift|birthday|christmas|xmas) (list|ideas)',
-  'wunsch(liste|zettel)|wunsche|verlanglijst|onske(lista|liste|seddel)',
+  'wunsch(liste|zettel)|wunsche|verlanglijst',
   "list[ae] (de (souhaits|cadeaux|noel|desej?os)|d'envies|dei desideri)",
   'вишлист|список (желании|покупок)|[ほ欲]しい(もの|物)|愿望|心愿',
 ]);
 
 export const isTalk = matcher('^', [
   "(this is|these are|here is|here are|here's|below|please|feel free|if you|inspired by)( \\S+){3}",
-  '(last (updated?|edited|modified)|updated|see also|in no particular|p\\.?s)\\b',
-  '(hi|hello|hey|thanks|thank you)($|[,!.])|(tb[ad]|none|n/a|nothing( \\w+){0,3})\\W*$',
+  '(last (updated?|edited|modified)|updated|p\\.?s)\\b',
+  '(hi|hello|hey|thanks|thank you)($|[,!.])|(tb[ad]|none|nothing( \\w+)?)\\W*$',
 ]);
 
-export const isSumLabel = matcher(
-  '^[^\\w\\u0400-\\u9fff]*(?:(?:grand|sub|sous|running|estimated|zwischen|end|ins) ?-?)?',
+export const isDetail = matcher(
+  '^',
   [
-    'totals?|totale|totaal|totalt|sum|summe|summa|suma|somme|gesamt(summe|preis|betrag|kosten)?',
-    'razem|celkem|toplam|yhteensa|итого|всего|[合小][計计]|总计',
+    'needs?|must|should|prefer\\w*|ideally|any|not?|with|for|or|i',
+    ...[...DETAIL_WORDS.size, ...DETAIL_WORDS.color].map(fold),
   ],
-  '(?: (?:cost|price|amount|value|items|spent|general))?[^\\w\\u0400-\\u9fff]*(?:\\(.*\\))?$'
+  ' '
+);
+
+export const isSumLabel = matcher(
+  '^[^\\w\\u0400-\\u9fff]*(?:(?:grand|sub|sous|estimated|zwischen|ins) ?-?)?',
+  ['tota+l[est]?|sum(me|m?a)?|somme|gesamt\\w*|razem|toplam|итого|всего|[合小总][計计]'],
+  '(?: (?:cost|price|amount|value))?[^\\w\\u0400-\\u9fff]*(?:\\(.*\\))?$'
 );
 
 /** The heading of a section about the list, such as its licence. */
@@ -38,6 +45,9 @@ export const isAside = matcher(
   ],
   '\\W*$'
 );
+
+/** Short enough for a category. */
+export const isShort = (text: string): boolean => text.split(' ').length <= 3;
 
 export function isSentence(text: string, leastWords = 6): boolean {
   return text.split(' ').length >= leastWords && /[.!?…]$|[a-z]{3}[.!?] [A-Z]/.test(text);

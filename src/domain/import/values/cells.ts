@@ -2,10 +2,10 @@ import { cutAtWord } from '../../cutAtWord';
 import { readLink } from '../../links';
 import { tidyName, withoutPiledMarks } from '../../text';
 import { daysMeantBy } from './dates';
-import { priorityNamed, statusNamed, yesOrNo } from './marks';
+import { yesOrNo } from './marks';
 import { priceInCell } from './writtenPrice';
 
-/** What a cell looks like, whatever its heading says. `mark` is a yes, a status or the like. */
+/** What a cell looks like, whatever its heading says. `mark` is a yes, a no or a symbol. */
 export type CellKind = 'empty' | 'link' | 'picture' | 'money' | 'number' | 'date' | 'mark' | 'text';
 
 const BLANK = /^(?:[-–—?.]{0,3}|n\/?a|null|none|nan|undefined|-?infinity|#(?:n\/a|ref!|value!))$/i;
@@ -15,9 +15,6 @@ export const LINK_WITHOUT_SCHEME =
   'www\\.[\\w-]+\\.[a-z]\\S+|(?:[a-z\\d-]{1,63}\\.){1,4}[a-z]{2,6}/[^\\s/]\\S*';
 const SCHEMELESS = new RegExp(`^(?:${LINK_WITHOUT_SCHEME})$`);
 const PICTURE = /\.(?:jpe?g|png|gif|webp|avif|svg|hei[cf]|bmp|tiff?)(?:$|[?#])|^data:image/i;
-/** The one word that may stand beside the amount in a cell that is one. */
-const HEDGE = /^(about|around|approx|circa|from|under)/i;
-const LONGEST_MARK = 16;
 
 /** Empty, or one of the ways to write "nothing". */
 export const isBlank = (cell: string): boolean => cell.length < 10 && BLANK.test(cell);
@@ -35,13 +32,10 @@ export function cellKindOf(written: string): CellKind {
     if (daysMeantBy(cell).length > 0) return 'date';
     const price = priceInCell(cell);
     if (price && price.sign === '') return 'number';
-    const words = price && cell.slice(0, price.start).replace(HEDGE, '') + cell.slice(price.end);
+    const words = price && cell.slice(0, price.start) + cell.slice(price.end);
     if (words !== undefined && !/\p{L}{4}/u.test(words)) return 'money';
   }
-  if (cell.length > LONGEST_MARK) return 'text';
-  const isMark =
-    !/[\p{L}\d]/u.test(cell) ||
-    (yesOrNo(cell) ?? statusNamed(cell) ?? priorityNamed(cell)) !== undefined;
+  const isMark = !/[\p{L}\d]/u.test(cell) || (cell.length < 10 && yesOrNo(cell));
   return isMark ? 'mark' : 'text';
 }
 

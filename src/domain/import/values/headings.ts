@@ -8,107 +8,94 @@ export const STRENGTHS = { sure: 9, wordInHeading: 7, vague: 3 };
 /** Each field's headings by their strength. They are compared folded, with _ for a space. */
 const WHOLE_HEADINGS: Partial<Record<ColumnField, Record<number, string>>> = {
   name: {
-    10: 'title titel titre titolo titulo titol tytul nazev otsikko tittel baslik judul название заглавие назва タイトル 제목 标题 標題 書名 书名 商品名 商品名称 品名 상품명 item_name product_name product_title item_title book_title book_name game_name game_title card_name album_name album_title gift_name objectname',
-    9: 'item product gift present wish album book game movie film gift_idea artikel produkt geschenk wunsch buch spiel produit cadeau livre jeu souhait envie producto articulo regalo deseo libro juego prodotto articolo oggetto gioco desiderio produto presente desejo livro jogo wens prezent przedmiot darek onske onskan gave lahja tuote termek urun hediye produk barang san_pham товар подарок желание книга игра 商品 物品 产品 상품',
-    8: 'name naam nom nombre nome nazwa namn navn nimi nev nume isim ad nama ten bezeichnung designation наименование имя 名前 名称 名稱 이름 שם الاسم model modell modele modelo modello модель',
-    6: 'set set_name series what thing object idea article toy card record release song track part gear equipment tool plant fragrance perfume wishlist wish_list want gegenstand was objet quoi cosa objeto vad hva hvad что',
+    10: 'title titel titre titolo titulo tytul nazev название タイトル 제목 标题 書名 书名 商品名 商品名称 品名 상품명 item_name product_name product_title book_title book_name game_name card_name gift_name',
+    9: 'item product gift present wish album book game movie film artikel produkt geschenk wunsch produit cadeau producto articulo regalo prodotto produto presente urun produk товар подарок 商品 物品',
+    8: 'name naam nom nombre nome nazwa namn navn nimi nama bezeichnung designation наименование 名前 名称 이름 model',
+    6: 'set set_name series what thing object idea article card part gear plant wishlist was',
   },
-  url: {
-    9: 'link url uri href hyperlink website web webpage lien enlace liga collegamento lank lenke linkki odkaz ссылка посилання リンク 链接 連結 링크',
-  },
+  url: { 9: 'link url uri href website lien enlace ссылка リンク 链接' },
   price: {
-    10: 'current current_price sale_price price_now final_price discount_price discounted_price offer_price our_price new_price actual_price special_price latest_price aktueller_preis prix_actuel precio_actual prezzo_attuale preco_atual текущая_цена',
-    9: 'price cost unit_price preis kosten prix cout precio costo coste prezzo preco custo prijs pris hinta cena ar pret fiyat harga gia preu τιμη цена ціна стоимость 価格 値段 价格 價格 单价 가격 מחיר السعر ราคา',
-    6: 'original_price list_price regular_price retail_price full_price old_price msrp rrp mrp uvp pvp retail value valor wert estimate',
-    3: 'amount total subtotal betrag montant importe importo сумма 金額 金额',
+    10: 'current current_price sale_price final_price discount_price discounted_price offer_price our_price new_price',
+    9: 'price cost unit_price preis kosten prix cout precio costo prezzo preco prijs pris hinta cena ar pret fiyat harga gia цена ціна стоимость 価格 値段 价格 價格 单价 가격',
+    6: 'original_price list_price regular_price retail_price full_price old_price msrp rrp mrp uvp retail value valor',
+    3: 'amount total subtotal betrag montant importe сумма 金額 金额',
   },
-  priceComfort: {
-    9: 'price_comfort comfort budget target_price max_price maximum_price desired_price price_limit willing_to_pay wunschpreis presupuesto бюджет 予算',
-  },
-  amountPaid: { 9: 'amount_paid price_paid paid_price purchase_price paid bezahlt kaufpreis' },
-  currency: {
-    9: 'currency currency_code price_currency curr wahrung devise moneda valuta moeda waluta валюта 通貨 货币',
-  },
+  priceComfort: { 9: 'price_comfort comfort budget target_price max_price desired_price' },
+  amountPaid: { 9: 'amount_paid price_paid purchase_price paid bezahlt' },
+  currency: { 9: 'currency currency_code price_currency wahrung devise moneda valuta' },
   brand: {
     9: DETAIL_WORDS.brand.join(' '),
-    8: 'author artist band writer creator designer autor autore auteur autorin artiste artista kunstler interpret forfattare автор исполнитель 著者 作者 저자',
+    8: 'author artist band creator designer autor autore auteur artiste artista автор 作者',
   },
   size: { 9: DETAIL_WORDS.size.join(' ') },
   color: { 9: DETAIL_WORDS.color.join(' ') },
   category: {
-    9: 'category kategorie categorie categoria kategori kategoria категория カテゴリ カテゴリー 分类 类别 分類',
-    6: 'type kind genre section department room group component typ tipo genero genere тип жанр area bereich raum zimmer',
+    9: 'category kategorie categorie categoria kategori категория カテゴリ 分类',
+    6: 'type kind genre section room group component typ tipo area bereich raum',
   },
-  list: { 9: 'list list_name wishlist_name liste lista lijst список' },
-  priority: {
-    9: 'priority prio importance want_level desire wishlistpriority prioritat prioritaet priorite prioridad priorita prioridade prioriteit prioritet priorytet приоритет 優先度 优先级',
-  },
+  list: { 9: 'list list_name wishlist_name liste lista' },
+  priority: { 9: 'priority prio importance prioritat priorite prioridad prioridade' },
   status: {
-    9: 'status state statut estado stato статус 状态',
-    8: 'owned own have has have_it got got_it bought purchased acquired obtained received done gekauft erledigt achete comprado comprato acquistato gekocht kopt куплено 購入済',
+    9: 'status state statut estado stato',
+    8: 'owned own have got got_it bought purchased acquired received done gekauft achete comprado',
   },
   createdAt: {
-    9: 'date_added added added_on added_at added_date created created_at created_on date_created hinzugefugt добавлено',
-    3: 'date datum fecha data timestamp дата 日付 日期',
+    9: 'date_added added added_on added_at created created_at',
+    3: 'date datum fecha data',
   },
-  targetDate: { 9: 'target_date due due_date deadline needed_by need_by buy_by' },
-  decisionDate: { 9: 'decision_date decide_by' },
-  purchasedAt: {
-    9: 'purchased_on purchased_at purchase_date date_purchased bought_on date_bought kaufdatum',
-  },
-  whyIWantIt: { 9: 'why why_i_want_it reason purpose warum grund pourquoi motivo зачем 理由' },
+  targetDate: { 9: 'target_date due due_date deadline needed_by' },
+  purchasedAt: { 9: 'purchased_on purchase_date date_purchased kaufdatum' },
+  whyIWantIt: { 9: 'why why_i_want_it reason' },
   notes: {
-    9: 'note comment remark memo notiz notizen bemerkung anmerkung kommentar commentaire remarque nota comentario observaciones observacao observacoes commento opmerking uwagi заметки примечание комментарий 備考 メモ 备注',
-    7: 'description desc detail info beschreibung descripcion descrizione descricao omschrijving beskrivning beskrivelse opis popis описание 説明 描述',
+    9: 'note comment remark memo notiz notizen bemerkung kommentar commentaire nota',
+    7: 'description desc detail info beschreibung descripcion descrizione descricao omschrijving',
   },
-  skip: {
-    9: 'id # no nr num number n index idx row sno s_no sr_no sl_no position pos key uuid image img picture photo thumbnail cover icon bild imagen immagine imagem foto фото',
-  },
+  skip: { 9: 'id # no nr number index sno pos image img picture photo thumbnail cover bild foto' },
   quantity: {
-    9: 'quantity qty anzahl menge quantite cantidad quantita quantidade количество 数量 stuck aantal antal ilosc pcs',
+    9: 'quantity qty anzahl menge quantite cantidad quantita quantidade количество 数量 aantal',
   },
   extra: {
-    9: 'count store shop seller vendor retailer source where site laden magasin tienda negozio loja магазин year jahr annee ano anno год isbn asin sku ean upc publisher developer label platform console system format edition condition rating rank review tag for who person recipient user username owner email occasion shipping tax discount stock availability weight',
+    9: 'count store shop seller vendor retailer source where site tienda loja year isbn asin sku publisher label platform console system format condition rating rank tag for who person user username owner shipping tax discount stock weight',
   },
 };
 
 /** For longer headings, such as "Amazon link": the first of these rules with a word in it decides. */
 const WORDS_IN_HEADINGS = [
   'skip: id image img picture photo thumbnail cover',
-  'url: link url lien enlace ссылка',
-  'extra: shipping delivery tax fee drop change difference diff saving saved percent % # history date updated checked code number no count qty quantity rating year versand',
+  'url: link url',
+  'extra: shipping delivery tax drop change difference saving % # date code number no count qty quantity rating year',
   'price: price cost msrp value preis prix precio prezzo preco prijs pris cena harga valor цена стоимость',
   'brand: brand author artist manufacturer',
-  'category: category type categoria',
+  'category: category type',
   'priority: priority',
   'status: status owned bought purchased',
   'notes: note comment description detail',
-  'extra: store shop seller vendor user customer first last console platform file list',
+  'extra: store shop seller user customer first last console platform list',
   'name: name title item product gift wish model album book game nombre nome nom titulo titolo titel название',
-].map((rule) => rule.split(': ') as [ColumnField, string]);
+].map((rule) => fold(rule).split(/:? /) as [ColumnField, ...string[]]);
 
 interface Meaning {
   field: ColumnField;
   strength: number;
 }
 
-const keysOf = (words: string): string[] => fold(words).replace(/_/g, '').split(' ');
-
 const MEANINGS = new Map(
   Object.entries(WHOLE_HEADINGS).flatMap(([field, byStrength]) =>
     Object.entries(byStrength).flatMap(([strength, headings]) =>
-      keysOf(headings).map((key) => [key, { field, strength: +strength } as Meaning] as const)
+      fold(headings)
+        .replace(/_/g, '')
+        .split(' ')
+        .map((key) => [key, { field, strength: +strength } as Meaning] as const)
     )
   )
 );
-const WORD_RULES = WORDS_IN_HEADINGS.map(([field, words]) => ({ field, words: keysOf(words) }));
 
 const LONGEST_HEADING = 60;
 const singular = (word: string): string => word.replace(/s$/, '');
 
-/** Some languages join their words: Einzelpreis, verkoopprijs. Postage and totals are no price. */
-const priceWordIn = (word: string): string =>
-  /^(?!versand|verzend|frakt|gesamt|total).+?(preis|prijs|pris)$/.exec(word)?.[1] ?? word;
+/** Some languages join their words: Einzelpreis, Artikelname. Postage and totals are no price. */
+const lastWordIn = (word: string): string =>
+  /^(?!versand|verzend|frakt|gesamt|total).+?(preis|prijs|pris|name)$/.exec(word)?.[1] ?? word;
 
 function wordsOf(heading: string): string[] {
   return fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[\p{L}\p{M}]+|[#%]|\d+/gu) ?? [];
@@ -124,9 +111,11 @@ export function wholeMeaningOf(heading: string): Meaning | undefined {
 export function meaningOf(heading: string): Meaning | undefined {
   const whole = wholeMeaningOf(heading);
   if (whole || heading.length > LONGEST_HEADING) return whole;
-  const words = wordsOf(heading).flatMap((word) => [word, singular(word), priceWordIn(word)]);
-  const rule = WORD_RULES.find((each) => each.words.some((word) => words.includes(word)));
-  return rule && { field: rule.field, strength: STRENGTHS.wordInHeading };
+  const words = wordsOf(heading).flatMap((word) => [word, singular(word), lastWordIn(word)]);
+  const rule = WORDS_IN_HEADINGS.find((each) =>
+    each.some((word, at) => at > 0 && words.includes(word))
+  );
+  return rule && { field: rule[0], strength: STRENGTHS.wordInHeading };
 }
 
 export const strengthOf = (heading: string): number => meaningOf(heading)?.strength ?? 0;

@@ -1,4 +1,4 @@
-// Markdown, HTML and spreadsheet formulas inside one line or cell.
+// Markdown and HTML inside one line or cell.
 import { decodeHTMLStrict } from 'entities/decode';
 import { readLink, readLinks, shopOf } from '../../links';
 import { fold } from '../../text';
@@ -21,14 +21,8 @@ const LABEL = '\\[((?:[^[\\]]|\\[[^[\\]]*\\]){0,500})\\]';
 const PICTURE = new RegExp(`!${LABEL}${TARGET}|<img\\b[^<>]*>`, 'gi');
 const LINK = new RegExp(`${LABEL} ?${TARGET}`, 'g');
 const SCHEMELESS = new RegExp(`(^|[\\s(])(?=${LINK_WITHOUT_SCHEME})`, 'g');
-/** Other ways to write a labelled link, each rewritten as Markdown's. */
-const OTHER_LINKS: [RegExp, string][] = [
-  [/<a\s[^<>]*?href=["']([^"'<>]*)["'][^<>]*>(.{0,500}?)<\/a>/gi, '[$2]($1)'],
-  [/^=HYPERLINK\("([^"]*)"\s*[,;]\s*"(.*)"\)$/i, '[$2]($1)'],
-  [/\[\[(https?:[^\]]*)\]\[([^\]]*)\]\]/g, '[$2]($1)'],
-  [/\(([^()]{1,200})\)\[(https?:[^\]\s]*)\]/g, '[$1]($2)'],
-  [/\[\[(?:[^[\]|]*\|)?([^[\]]*)\]\]/g, '$1'],
-];
+const ANCHOR = /<a\s[^<>]*?href=["']([^"'<>]*)["'][^<>]*>(.{0,500}?)<\/a>/gi;
+const WIKI_LINK = /\[\[([^[\]]*)\]\]/g;
 const TAG =
   /<\/?(?:a|b|i|u|s|p|br|hr|em|del|ins|strike|strong|span|div|small|su[bp]|li|[uo]l|h\d|details|summary|center|font|kbd|code|mark)\b[^<>]*>/gi;
 const STRUCK = /^[\s*_[]*(?:~~|<(?:s|del|strike)>)(?!\W{0,3}\d[\d.,]*\W{0,2}~~)/i;
@@ -36,11 +30,11 @@ const STRUCK_PRICE = /~~\D{0,4}\d[\d.,]*\D{0,4}~~(?=\s*\D{0,4}\d)/g;
 const BOLD_TITLE = /^(\*\*|__)(.+?)\1(?=\s*(?:[-–—:|(,]|by\s|$))/;
 const AFTER_TITLE = /^[*_~\s]*(?:[-–—:|(,.@]|(?:by|from|von|par|de)\s|$)/;
 const EMPHASIS = /\*\*|~~|`|(?<!\w)__|__(?!\w)|(?<![\w*\\])([*_])(?=\S)([^*_]{1,300})\1(?![\w*])/g;
-const MARKUP = /[[<*_~`&\\]|:\/\/|www\.|\.[a-z]{2,6}\/|^=HYPERLINK/i;
+const MARKUP = /[[<*_~`&\\]|:\/\/|www\.|\.[a-z]{2,6}\//i;
 
 /** A label made of these words alone says where a link leads, not what the wish is. */
 const POINTING_WORDS = new Set(
-  'a at on to the it this here click link links url buy purchase order get view see more details info shop store site website web page product item source official option example ref or alt hier kaufen zum ansehen lien ici voir acheter enlace aqui ver comprar qui ссылка купить тут リンク 链接 amazon amzn ebay etsy aliexpress walmart target ikea steam goodreads discogs bandcamp bgg flipkart newegg thomann com uk us de'.split(
+  'a at on to the it this here click link links url buy purchase order get view see more details info shop store site website web page product item source official option example or alternative hier lien ici enlace aqui ссылка тут リンク 链接 amazon ebay etsy steam bgg com uk us de'.split(
     ' '
   )
 );
@@ -61,7 +55,7 @@ export const hasMarkup = (text: string): boolean => MARKUP.test(text);
 export function plainOf(written: string): Plain {
   if (!hasMarkup(written)) return { text: written, links: [], struck: false };
   const links: string[] = [];
-  let text = OTHER_LINKS.reduce((so, [form, markdown]) => so.replace(form, markdown), written);
+  let text = written.replace(ANCHOR, '[$2]($1)').replace(WIKI_LINK, '$1');
   text = text.replace(PICTURE, '').replace(STRUCK_PRICE, '').trim();
 
   let labelledLater = false;
@@ -99,8 +93,7 @@ const LOOSE_END = /(?:[\s\-–—:|,;/=>→@~≈([]|\s#)$/;
 function withoutLooseEnds(piece: string): string {
   let text = piece.replace(LOOSE_START, '');
   while (LOOSE_END.test(text.slice(-2))) text = text.slice(0, -1);
-  if (text.endsWith(')') && !text.includes('(')) return text.slice(0, -1);
-  return text;
+  return text.includes('(') ? text : text.replace(/\)$/, '');
 }
 
 /** The stretches between cuts, without the dashes and brackets that joined them. */

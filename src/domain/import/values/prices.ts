@@ -35,7 +35,7 @@ function amountOf({ digits, times }: WrittenPrice, groups: (mark: string) => boo
 /** The currency in a heading such as "Preis (EUR)", "price_usd" or "Cost in £". */
 export function currenciesInHeading(heading: string): readonly string[] {
   const words = heading.replace(/([a-z])([A-Z])/g, '$1 $2').split(/[\s()（）[\],_/:-]+/);
-  const named = words.filter((word) => word !== '' && !/^(all|try|top)$/i.test(word));
+  const named = words.filter((word) => !/^(all|try|top|)$/i.test(word));
   return named.map(currenciesNamedBy).find((currencies) => currencies.length > 0) ?? [];
 }
 
@@ -46,12 +46,9 @@ export function* priceReaderFor(
   ask: Ask
 ): Steps<PriceReader> {
   const written = memoize(priceInCell);
-  // By sign, since a list may hold both $1,299 and 18,75 €.
-  const decimalOfSign = new Map<string, string>();
+  const proven = new Set<string | undefined>();
   for (const cell of cells) {
-    const price = written(cell);
-    const decimal = price && !decimalOfSign.has(price.sign) && provenDecimal(price.digits);
-    if (decimal) decimalOfSign.set(price.sign, decimal);
+    proven.add(provenDecimal(written(cell)?.digits ?? ''));
     yield;
   }
 
@@ -68,24 +65,20 @@ export function* priceReaderFor(
   }
 
   function groupsThousands(mark: string, price: WrittenPrice, currency: string): boolean {
-    const proven = [...decimalOfSign.values()];
-    const ownDecimal = decimalOfSign.get(price.sign);
-    if (!hasMinorUnits(currency) || ownDecimal === OTHER_MARK[mark]) return true;
-    const isUsual = proven.length > 0 || separatorsOf(choices.locale).group === mark;
-    if (isUsual && !proven.includes(mark)) return true;
+    const isUsual = proven.has(OTHER_MARK[mark]) || separatorsOf(choices.locale).group === mark;
+    if (!hasMinorUnits(currency) || (isUsual && !proven.has(mark))) return true;
+    const isDecimal = mark === '.' && proven.has('.') && !proven.has(',');
     // Few prices have three decimals, so even a column that allows them does not settle it.
     const answer = ask(`mark ${mark}`, () => ({
       text: `How much is ${price.digits}?`,
-      options: (mark === '.' && ownDecimal === mark ? [false, true] : [true, false]).map(
-        (groups) => ({
-          value: String(groups),
-          label: formatMoney(
-            amountOf(price, () => groups),
-            currency,
-            choices.locale
-          ),
-        })
-      ),
+      options: [!isDecimal, isDecimal].map((groups) => ({
+        value: String(groups),
+        label: formatMoney(
+          amountOf(price, () => groups),
+          currency,
+          choices.locale
+        ),
+      })),
     }));
     return answer === 'true';
   }

@@ -31,19 +31,14 @@ const UPPER_END = new RegExp(
 const SIGN_BEFORE = new RegExp(`(?:^|[^${LETTERS}\\d])((?:${SIGN})\\s{0,4})$`);
 const SIGN_AFTER = new RegExp(`\\s?(?:${SIGN})(?![${LETTERS}\\d])`, 'y');
 const SIGN_REACH = 12;
-const SYMBOL = new RegExp(`[${SYMBOLS}]`);
 const AROUND_SYMBOL = new RegExp(`^.*([${SYMBOLS}]\\s*)$|^(\\s?[${SYMBOLS}]).*$`);
-/** Among other words, "AMD 5600", "6 ft" and "Type R 2" are no prices. These words always are. */
-const SURE_WORD =
-  /^(USD|EUR|GBP|CAD|AUD|NZD|CHF|SEK|NOK|DKK|PLN|CZK|HUF|RUB|UAH|INR|JPY|CNY|RMB|BRL|MXN|SGD|HKD|KRW|ZAR|euros?|dollars?|kr|zł|zl|kč|lei|руб|рублей|грн|лв|rs|rp|yen|円|元|원)\.?$/i;
+/** Among other words, "AMD 5600", "6 ft" and "Type R 2" are no prices. These signs always are. */
+const SURE_SIGN =
+  /\p{Sc}|^(USD|EUR|GBP|CAD|AUD|NZD|CHF|SEK|NOK|DKK|PLN|CZK|HUF|RUB|UAH|INR|JPY|CNY|RMB|BRL|MXN|SGD|HKD|KRW|ZAR|euros?|dollars?|kr|zł|zl|kč|lei|руб|рублей|грн|лв|rs|rp|yen|円|元|원)\.?$/iu;
 /** Signs that are a unit or part of a name more often than money, even between two dashes. */
 const UNLIKELY = /^(ft|r|all|amd|bob|cup|gel|mad|mop|pen|php|sos|top|try)$/i;
 /** What may stand beside a number with no sign, for it to be a price. */
-const HEDGE =
-  /^(?:[\s~≈<>≤?*+]|\([^()]*\)|about|approx\.?|around|ca\.?|circa|est\.?|from|under|max\.?|ab|от|до|each|ea\.?|-?ish|\/-|:-)*$/i;
-/** What may follow a price that opens its cell, as in "12 + shipping". */
-const ADDITION = /^\s*(?:[+/(]|(?:or|plus|new|used|per)\b)/i;
-const FREE = /^(free|gratis|kostenlos|gratuit|grátis|бесплатно)!?$/i;
+const HEDGE = /^(?:[\s~≈<?*+]|\([^()]*\)|about|approx\.?|around|ca\.?|from|each|\/-|:-)*$/i;
 
 /** What a sign, a code or a word such as "dollars" can mean. Empty for any other text. */
 export const currenciesNamedBy = memoize((sign: string): readonly string[] => {
@@ -53,9 +48,7 @@ export const currenciesNamedBy = memoize((sign: string): readonly string[] => {
 
 /** The part of what stands beside a number that is a sign: all of "CA$", and the $ of "PS5 $". */
 function signIn(beside = ''): string {
-  const candidates = SYMBOL.test(beside)
-    ? [beside, beside.replace(AROUND_SYMBOL, '$1$2')]
-    : [beside];
+  const candidates = [beside, beside.replace(AROUND_SYMBOL, '$1$2')];
   return candidates.find((each) => currenciesNamedBy(each.trim()).length > 0) ?? '';
 }
 
@@ -83,7 +76,7 @@ function amountsIn(text: string): WrittenPrice[] {
   AMOUNT.lastIndex = 0;
   for (let match = AMOUNT.exec(text); match; match = AMOUNT.exec(text)) {
     const [whole, digits = '', thousands] = match;
-    const { index: at } = match;
+    const at = match.index;
     const before =
       at > 0 ? signIn(SIGN_BEFORE.exec(text.slice(Math.max(0, at - SIGN_REACH), at))?.[1]) : '';
     const upper = upperEndAfter(text, match, before !== '');
@@ -93,12 +86,9 @@ function amountsIn(text: string): WrittenPrice[] {
     // In "Lamp 2 $40" the sign is the next number's, and in "$40 all" the word is no sign.
     const isNext =
       !before && after.startsWith(' ') && /^\s?\d/.test(text.slice(end + after.length));
-    if (
-      isNext ||
-      (before && after && currenciesNamedBy(`${before.trim()} ${after.trim()}`).length === 0)
-    )
-      after = '';
-    const sign = `${before.trim()} ${after.trim()}`.trim();
+    const both = `${before.trim()} ${after.trim()}`.trim();
+    if (isNext || !currenciesNamedBy(both)[0]) after = '';
+    const sign = after ? both : before.trim();
     amounts.push({
       digits,
       times: thousands || (upper?.[4] && digits.length < 3) ? 1000 : 1,
@@ -112,8 +102,6 @@ function amountsIn(text: string): WrittenPrice[] {
   return amounts;
 }
 
-const isSure = ({ sign }: WrittenPrice): boolean => SYMBOL.test(sign) || SURE_WORD.test(sign);
-
 /** The first price with a sign among other words. */
 export function priceAmongWords(written: string): WrittenPrice | undefined {
   // Direction marks would be dropped, and the price's place shifted.
@@ -122,10 +110,14 @@ export function priceAmongWords(written: string): WrittenPrice | undefined {
     const standsApart =
       /(^|[-–—:(,|])\s*$/.test(text.slice(Math.max(0, each.start - 3), each.start)) &&
       /^\s*($|[-–—),|])/.test(text.slice(each.end, each.end + 3));
-    return isSure(each) || (each.sign !== '' && standsApart && !UNLIKELY.test(each.sign));
+    return SURE_SIGN.test(each.sign) || (each.sign && standsApart && !UNLIKELY.test(each.sign));
   });
-  const [, first] = /^(\d{1,3} )\d{3}/.exec(price ? text.slice(price.start) : '') ?? [];
-  if (!price || !first || !/\p{L} $/u.test(text.slice(0, price.start))) return price;
+  if (!price) return undefined;
+  const [before, rest] = [text.slice(0, price.start), text.slice(price.start)];
+  const units = /^\d\d\b/.test(rest) && /\b(\d+) *, *$/.exec(before.slice(-SIGN_REACH))?.[1];
+  if (units) return { ...price, doubt: `Its price may be ${units},${price.digits} ${price.sign}` };
+  const first = /^\d{1,3} (?=\d{3})/.exec(rest)?.[0];
+  if (!first || !/\p{L} $/u.test(before)) return price;
   // "Phone 15 999 €": a space groups thousands only after a 1, or where prices often have them.
   const [digits, whole] = [price.digits.slice(first.length), `${price.digits} ${price.sign}`];
   return first === '1 ' || !/[$€£]/.test(price.sign)
@@ -147,7 +139,7 @@ export function priceInCell(cell: string): WrittenPrice | undefined {
     const currencies = currenciesNamedBy(sign);
     return { digits, times: 1, sign, currencies, isRange: false, start: 0, end: cell.length };
   }
-  const text = FREE.test(cell)
+  const text = /^free$/i.test(cell)
     ? '0'
     : inPlainCharacters(cell).replace(/^(\D*\d+), (?=\d\d\D*$)/, '$1,');
   const amounts = amountsIn(text);
@@ -155,7 +147,5 @@ export function priceInCell(cell: string): WrittenPrice | undefined {
   if (!price || (price.start === 0 && price.end === text.length)) return price;
   const [before, after] = [text.slice(0, price.start), text.slice(price.end)];
   if (/^[-−]\s*$/.test(before)) return undefined;
-  const isPrice =
-    price.sign !== '' || HEDGE.test(before + after) || (HEDGE.test(before) && ADDITION.test(after));
-  return isPrice ? price : undefined;
+  return price.sign !== '' || HEDGE.test(before + after) ? price : undefined;
 }
