@@ -46,6 +46,22 @@ interface Props {
 
 const IN_BROWSER = Platform.OS === 'web';
 
+interface Slotted {
+  index: number;
+  slot: number;
+}
+
+/** Apart from the collection, whose render React repeats when its place or its slots change. */
+function Cells({
+  cells,
+  draw,
+}: {
+  cells: Slotted[];
+  draw: (cell: Slotted) => ReactElement[];
+}): ReactNode {
+  return cells.flatMap(draw);
+}
+
 /** The grid or list. Only the cells near the screen exist, and each is reused for other wishes. */
 export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props): ReactElement {
   const { rows, dividers, query, wishes, setUnfolded } = view;
@@ -80,7 +96,7 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
     [allowsPress, onMenu]
   );
 
-  const draw = ({ index, slot }: { index: number; slot: number }): ReactElement[] => {
+  const draw = ({ index, slot }: Slotted): ReactElement[] => {
     const row = rows[index] as WishOrDivider;
     const top = topOf(grid, index);
     if ('divider' in row) {
@@ -145,7 +161,7 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
       {rows.length === 0 && <NothingShown view={view} />}
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
         <View collapsable={false} style={{ height: grid.height }}>
-          {cells.flatMap(draw)}
+          <Cells cells={cells} draw={draw} />
         </View>
       </GestureDetector>
     </ScrollView>
