@@ -92,6 +92,7 @@ test.each([
   ['sold out and cheaper', {}, stocked(false, eur(379)), 'soldOut', ['soldOut']],
   ['sold out with no price', {}, stocked(false, null), 'soldOut', ['soldOut']],
   ['back in stock', SOLD_OUT, stocked(true, eur(449)), 'backInStock', []],
+  ['a page with no word of stock', SOLD_OUT, page(eur(449)), 'stayed', []],
   ['no price', {}, page(null), 'failed', []],
 ])('%s is no fall or rise, and is unticked', (_name, fields, details, verdict, doubts) => {
   const check = checkOf(desk(fields), details);
@@ -110,7 +111,7 @@ test.each([
   ['sold out again today', { soldOutOn: '2027-03-01' }, stocked(false, null), null],
   ['in stock, as before', {}, stocked(true, eur(379)), null],
   ['back in stock', SOLD_OUT, stocked(true, null), { soldOutOn: null }],
-  ['on sale with no word of stock', SOLD_OUT, page(eur(449)), { soldOutOn: null }],
+  ['a price with no word of stock', SOLD_OUT, page(eur(449)), null],
   ['a page that says nothing', SOLD_OUT, page(null), null],
   ['another product, sold out', {}, { ...moved('Stool', eur(9)), inStock: false }, null],
 ])('a check notes %s', (_name, fields, details, changes) => {

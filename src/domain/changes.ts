@@ -110,8 +110,21 @@ export function undoingBatch({ reverse }: Change, library: Library, updatedAt: I
     ...reverse,
     putLists: reverse.putLists.map((list) => ({ ...list, updatedAt })),
     putWishes: reverse.putWishes.map((wish) => {
-      const now = wish.pendingImageUrl === null ? undefined : library.wishById.get(wish.id);
-      return { ...wish, ...(now && downloaded(now)), updatedAt };
+      const now = library.wishById.get(wish.id) ?? wish;
+      // The arrival of a picture has deleted the one that it replaced.
+      const replaced = wish.imagePath !== null && now.imagePath !== wish.imagePath;
+      const keepsPicture = replaced || wish.pendingImageUrl !== null;
+      return { ...wish, ...(keepsPicture && downloaded(now)), updatedAt };
     }),
   };
+}
+
+/** What is left of the change after an Undo that failed, which may have rewritten any history. */
+export function notYetUndone({ batch, reverse }: Change, library: Library): Change {
+  const back = batch.putWishes.filter((wish) => !isAsLeft(wish, library.wishById.get(wish.id)));
+  const ids = new Set(back.map(({ id }) => id));
+  const rest = (whole: FullBatch): FullBatch => partOf(whole, (_kind, id) => !ids.has(id));
+  const left = rest(batch);
+  const putHistories = left.putHistories.flatMap(({ id }) => library.histories.get(id) ?? []);
+  return { batch: { ...left, putHistories }, reverse: rest(reverse) };
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from './limits';
 import { toCents } from './money';
 import type { Money, Wish } from './types';
 
@@ -15,8 +16,9 @@ export function costOf(wish: Costed, count: 'one' | 'all'): Money | null {
   return { amount, currency };
 }
 
-/** What the amount paid starts as. */
+/** What the amount paid starts as. None above the largest amount, which no form or file takes. */
 export function fullPriceOf(wish: Pick<Wish, 'price' | 'currency' | 'quantity'>): Money | null {
   const { price, currency, quantity } = wish;
-  return costOf({ price, currency, quantity, status: 'wanted', paid: null }, 'all');
+  const total = costOf({ price, currency, quantity, status: 'wanted', paid: null }, 'all');
+  return total && total.amount <= LIMITS.price ? total : null;
 }

@@ -8,6 +8,8 @@ export function dayOf(date: Date): Day {
   return wallClock(date).slice(0, 10);
 }
 
+export const currentDay = (): Day => dayOf(new Date());
+
 export function dayOfInstant(instant: Instant): Day {
   return dayOf(new Date(instant));
 }
@@ -31,7 +33,7 @@ export function dateOf(day: Day, time = '12:00'): Date {
  * today's offset to the past, while the system's picker applies the one of that time.
  */
 export function dateAtTime(time: string): Date {
-  const today = dayOf(new Date());
+  const today = currentDay();
   const tomorrow = addDays(today, 1);
   const steady = +dateOf(tomorrow, '00:00') - +dateOf(today, '00:00') === MS_PER_DAY;
   return dateOf(steady ? today : tomorrow, time);

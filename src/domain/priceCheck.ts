@@ -1,5 +1,6 @@
 // What a loaded page says of a wish. One rule serves a single check and a list of them.
 import { toCents } from './money';
+import { soldOutSeen } from './stock';
 import { fold } from './text';
 import type { Day, FetchedMetadata, Money, Wish } from './types';
 import type { WishChanges } from './wishes';
@@ -25,8 +26,10 @@ export interface PriceCheck {
   newPrices: Money[];
   holdsSaved: boolean;
   doubts: Doubt[];
-  /** Of a wish that was sold out: `back` where the page says so, `unmarked` where it is silent. */
-  stock: 'soldOut' | 'back' | 'unmarked' | null;
+  /** What the page says of this wish's product, if anything. */
+  inStock: boolean | null;
+  /** The news in that: `back` is said only of a wish that was sold out. */
+  stock: 'soldOut' | 'back' | null;
   /** Why there is no price at all. */
   failure: PageFailure | null;
 }
@@ -61,10 +64,9 @@ function isOtherProduct({ redirectedTo, title }: FetchedMetadata, { name }: Wish
   return redirectedTo !== undefined && (title === null || wordsOf(title) !== wordsOf(name));
 }
 
-function stockOn({ inStock, price }: FetchedMetadata, { soldOutOn }: Wish): PriceCheck['stock'] {
+function stockNews(inStock: boolean | null, { soldOutOn }: Wish): PriceCheck['stock'] {
   if (inStock === false) return 'soldOut';
-  if (soldOutOn === null) return null;
-  return inStock ? 'back' : price === null ? null : 'unmarked';
+  return inStock && soldOutOn !== null ? 'back' : null;
 }
 
 function doubtsAbout([found, another]: Money[], { price, currency }: Wish): Doubt[] {
@@ -89,7 +91,7 @@ function verdictOf(check: Omit<PriceCheck, 'verdict'>): Verdict {
 
 export function failedCheck(wish: Linked, failure: PageFailure): PriceCheck {
   const nothing = { title: null, newPrices: [], holdsSaved: false, doubts: [], stock: null };
-  return { ...nothing, wish, verdict: 'failed', failure };
+  return { ...nothing, wish, inStock: null, verdict: 'failed', failure };
 }
 
 export function checkOf(wish: Linked, details: FetchedMetadata): PriceCheck {
@@ -100,12 +102,14 @@ export function checkOf(wish: Linked, details: FetchedMetadata): PriceCheck {
   const holdsSaved = newPrices.length < prices.length;
   const otherProduct = isOtherProduct(details, wish);
   // Another product's shelf says nothing of this one.
-  const stock = otherProduct ? null : stockOn(details, wish);
+  const inStock = otherProduct ? null : details.inStock;
+  const stock = stockNews(inStock, wish);
   const doubts: Doubt[] = holdsSaved ? [] : doubtsAbout(newPrices, wish);
   if (stock === 'soldOut') doubts.unshift('soldOut');
   if (otherProduct) doubts.unshift('otherProduct');
   const failure = prices.length === 0 ? ('empty' as const) : null;
-  const check = { wish, title: details.title, newPrices, holdsSaved, doubts, stock, failure };
+  const { title } = details;
+  const check = { wish, title, newPrices, holdsSaved, doubts, inStock, stock, failure };
   return { ...check, verdict: verdictOf(check) };
 }
 
@@ -116,9 +120,8 @@ export function surePrice({ newPrices, holdsSaved, doubts }: PriceCheck): Money 
 
 /** All that a check changes by itself. `wish` is as it is now. */
 export function notingStock(check: PriceCheck, wish: Wish, today: Day): WishChanges | null {
-  if (check.stock === null || check.wish.url !== wish.url) return null;
-  const soldOutOn = check.stock === 'soldOut' ? today : null;
-  return soldOutOn === wish.soldOutOn ? null : { soldOutOn };
+  const soldOutOn = check.wish.url === wish.url ? soldOutSeen(check.inStock, today) : undefined;
+  return soldOutOn === undefined || soldOutOn === wish.soldOutOn ? null : { soldOutOn };
 }
 
 /** The comfort that taking this price would leave behind in the old currency. */

@@ -27,7 +27,6 @@ export const VERDICT_NAMES: Record<Verdict, string> = {
 export const STOCK_NAMES: Record<NonNullable<PriceCheck['stock']>, string> = {
   soldOut: 'Sold out',
   back: 'Back in stock',
-  unmarked: 'No longer marked sold out',
 };
 
 const DOUBTS: Record<Doubt, string | null> = {

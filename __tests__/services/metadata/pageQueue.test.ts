@@ -70,6 +70,15 @@ test('a shop that has refused twice is left alone, but pages that are gone are n
   expect(stern.requests).toHaveLength(3);
 });
 
+test('pages that take too long are no refusal, and their shop is asked for the rest', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  const [shop] = shops;
+  const slow = ['/a', '/b'].map((path) => shop.route(path, () => jest.advanceTimersByTime(11_000)));
+  const outcomes = outcomesOf([...slow, ...answering(shop, [200])]);
+
+  expect(await outcomes.finally(jest.useRealTimers)).toEqual(['timeout', 'timeout', 120]);
+});
+
 test('a link that two wishes share is loaded once', async () => {
   const [url] = answering(shops[0], [200]);
   expect(await outcomesOf([url, url])).toEqual([120, 120]);

@@ -13,7 +13,7 @@ import { readCopyFile, replaceCopyFile } from './copyFile';
  * Says that the store has lost nothing that the copy holds. It goes when the store is reset, and
  * comes back as the last write of a recovery. Without it the copy is never overwritten.
  */
-export const COPIED_KEY = 'wishlist:copied';
+const COPIED_KEY = 'wishlist:copied';
 
 type Values = Map<string, string>;
 

@@ -9,9 +9,8 @@ import { changeStatuses } from './planActions';
 import { makeRivals } from './rivalActions';
 import { stopSelecting, useSelectionStore } from '../screen/selectionStore';
 import { offerUndo, type Offer } from './undo';
-import { changeWishes, deleteWishes } from './wishActions';
+import { changeWishes, deleteWishes, idsOf } from './wishActions';
 
-const idsOf = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
 const counted = (wishes: readonly Wish[]): string => countWishes(wishes.length, deviceLocale());
 
 /** If it fails, the ticks stay for another try, and one Undo takes back both. */

@@ -1,24 +1,21 @@
-import { addDays, dayOf, formatShortDay } from '@/domain/dates';
+import { addDays, currentDay, formatShortDay } from '@/domain/dates';
 import { changesOf, statusChanges, WAITS, type Answer } from '@/domain/decisions';
 import { beatenBy } from '@/domain/rivals';
 import { isActive, STATUS_NAMES } from '@/domain/status';
-import type { Day, Status, Wish } from '@/domain/types';
+import type { Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { allWishes } from '../library/libraryStore';
 import type { MessageAction } from '../screen/messageStore';
 import { offerUndo, type Offer } from './undo';
-import { changeWish, changeWishes } from './wishActions';
-
-const today = (): Day => dayOf(new Date());
-const idsOf = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
+import { changeWish, changeWishes, idsOf } from './wishActions';
 
 function askAgain(
   ids: readonly string[],
   days: (typeof WAITS)[number],
   onUndone?: () => void
 ): Promise<boolean> {
-  const day = formatShortDay(addDays(today(), days), today(), deviceLocale());
-  return offerUndo(changeWishes(ids, changesOf(days, today())), {
+  const day = formatShortDay(addDays(currentDay(), days), currentDay(), deviceLocale());
+  return offerUndo(changeWishes(ids, changesOf(days, currentDay())), {
     describe: (what) => `You'll be asked about ${what} on ${day}`,
     onUndone,
   });
@@ -42,13 +39,13 @@ function coolOffActions(paused: readonly Wish[]): MessageAction[] {
 /** Pauses them with no date. */
 export function letGo(wishes: readonly Wish[]): Promise<boolean> {
   const changing = changeWishes(idsOf(wishes), ({ status }) =>
-    isActive(status) ? changesOf('shelve', today()) : null
+    isActive(status) ? changesOf('shelve', currentDay()) : null
   );
   return offerUndo(changing, { describe: (what) => `${what} ${OUTCOMES.shelve}` });
 }
 
 /** What a message offers once these wishes have been bought. */
-function letRivalsGo(bought: readonly Wish[]): MessageAction[] {
+export function letRivalsGo(bought: readonly Wish[]): MessageAction[] {
   const beaten = (): Wish[] => beatenBy(bought, allWishes());
   const { length } = beaten();
   const label =
@@ -67,7 +64,7 @@ export function changeStatuses(
   status: Status,
   job?: object
 ): Promise<boolean> {
-  const day = today();
+  const day = currentDay();
   const changing = changeWishes(idsOf(wishes), (wish) => statusChanges(wish, status, day));
   return offerUndo(changing, {
     describe: (what) => `${what} moved to ${STATUS_NAMES[status]}`,
@@ -89,7 +86,7 @@ export function answerQuestion(
   onUndone: () => void
 ): Promise<boolean> {
   if (typeof answer === 'number') return askAgain([wish.id], answer, onUndone);
-  return offerUndo(changeWish(wish.id, changesOf(answer, today())), {
+  return offerUndo(changeWish(wish.id, changesOf(answer, currentDay())), {
     describe: (what) => `${what} ${OUTCOMES[answer]}`,
     actions: (changed) => (answer === 'buy' ? letRivalsGo(changed) : []).concat(actions),
     onUndone,

@@ -1,9 +1,10 @@
-import { dayOf } from '@/domain/dates';
+import { currentDay } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
 import { notingStock, takingPrice, type PriceCheck } from '@/domain/priceCheck';
 import { priceHistoryOf, samePrice } from '@/domain/priceHistory';
 import type { Money, PricePoint, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
+import { forgetStockSeen } from '../edit';
 import { changeLibrary } from '../library/changeLibrary';
 import { tellIfFails } from '../screen/messageStore';
 import { offerUndo } from './undo';
@@ -11,9 +12,11 @@ import { changeWishes } from './wishActions';
 
 /** Stores which wishes were seen sold out, and which no longer are. */
 export async function noteStock(checks: readonly PriceCheck[]): Promise<void> {
-  const byId = new Map(checks.flatMap((check) => (check.stock ? [[check.wish.id, check]] : [])));
-  if (byId.size === 0) return;
-  const today = dayOf(new Date());
+  const telling = checks.filter(({ inStock }) => inStock !== null);
+  if (telling.length === 0) return;
+  for (const { wish } of telling) forgetStockSeen(wish.id, wish.url);
+  const byId = new Map(telling.map((check) => [check.wish.id, check]));
+  const today = currentDay();
   await tellIfFails(
     changeWishes([...byId.keys()], (wish) =>
       notingStock(byId.get(wish.id) as PriceCheck, wish, today)
@@ -43,7 +46,8 @@ export function takePrices(taken: readonly TakenPrice[], job?: object): Promise<
     const asChecked =
       checked.url === wish.url &&
       checked.price === wish.price &&
-      checked.currency === wish.currency;
+      checked.currency === wish.currency &&
+      (price.currency === wish.currency || checked.priceComfort === wish.priceComfort);
     return asChecked ? takingPrice(wish, price, comfort) : null;
   });
   return offerUndo(changing, {

@@ -1,4 +1,10 @@
-import { joinChanges, stillStands, undoingBatch, type Change } from '@/domain/changes';
+import {
+  joinChanges,
+  notYetUndone,
+  stillStands,
+  undoingBatch,
+  type Change,
+} from '@/domain/changes';
 import { formatMoney } from '@/domain/money';
 import { countWishes, quoted } from '@/domain/text';
 import type { Wish } from '@/domain/types';
@@ -11,7 +17,6 @@ import {
   hideMessage,
   saveFailureText,
   showMessage,
-  tellIfFails,
   useMessageStore,
   type MessageAction,
 } from '../screen/messageStore';
@@ -47,23 +52,41 @@ function withEarlierTries(change: Change, job: object | undefined): Change {
 }
 
 /** An amount paid goes when its wish leaves Purchased, and the user must hear of that. */
-function describeLostPayments({ batch, reverse }: Change): string {
-  const left = new Set(batch.putWishes.flatMap((wish) => (wish.purchasedAt ? [] : wish.id)));
+function withLostPayments(text: string, { batch, reverse }: Change): string {
+  const left = new Set(
+    batch.putWishes.flatMap(({ id, status }) => (status === 'purchased' ? [] : id))
+  );
   const lost = reverse.putWishes.flatMap(({ id, paid }) => (paid && left.has(id) ? paid : []));
   const [only, other] = lost;
-  if (!only) return '';
-  if (other) return `. What you paid for ${countWishes(lost.length, deviceLocale())} is removed.`;
-  return `. The ${formatMoney(only.amount, only.currency, deviceLocale())} you paid is removed.`;
+  if (!only) return text;
+  const payments = other
+    ? `What you paid for ${countWishes(lost.length, deviceLocale())}`
+    : `The ${formatMoney(only.amount, only.currency, deviceLocale())} you paid`;
+  return `${text.replace(/\.$/, '')}. ${payments} is removed.`;
 }
 
-function showWithUndo(change: Change, text: string, offer: Partial<Offer>): void {
-  if (picturesDropped(change).length > 0) return showMessage(text);
-  const { putWishes } = change.batch;
-  const onPress = async (): Promise<void> => {
-    if (await tellIfFails(undo(change), 'undone')) offer.onUndone?.();
-  };
-  const actions = [...(offer.actions?.(putWishes) ?? []), { label: 'Undo', onPress }];
-  useMessageStore.setState({ message: { text, actions, stays: putWishes.length > 1 } });
+/** After a failure that freeing space can mend, the rest is offered again. */
+async function takeBack(change: Change, onUndone: Offer['onUndone']): Promise<void> {
+  try {
+    await undo(change);
+  } catch (error) {
+    const text = saveFailureText(error, 'undone');
+    if (error instanceof StorageRefusal) return showMessage(text);
+    return showWithUndo(notYetUndone(change, useLibraryStore.getState()), text, { onUndone }, true);
+  }
+  onUndone?.();
+}
+
+function showWithUndo(
+  change: Change,
+  text: string,
+  offer: Partial<Offer>,
+  stays = change.batch.putWishes.length > 1
+): void {
+  const next = offer.actions?.(change.batch.putWishes) ?? [];
+  if (picturesDropped(change).length > 0) return showMessage(text, ...next);
+  const actions = [...next, { label: 'Undo', onPress: () => takeBack(change, offer.onUndone) }];
+  useMessageStore.setState({ message: { text, actions, stays } });
   const stopWatching = useLibraryStore.subscribe(
     (library) => stillStands(change, library) || hideMessage()
   );
@@ -92,7 +115,7 @@ export async function offerUndo(changing: Promise<Change>, offer: Offer): Promis
     if (error instanceof PartlyStoredError) {
       const part = withEarlierTries(error.change, job);
       if (job) partlyStored.set(job, part);
-      showWithUndo(part, text, {});
+      showWithUndo(part, withLostPayments(text, part), { onUndone: restoreFilters });
     } else showMessage(text);
     return false;
   }
@@ -101,7 +124,7 @@ export async function offerUndo(changing: Promise<Change>, offer: Offer): Promis
   const what =
     first && !second ? quoted(first.name) : countWishes(putWishes.length, deviceLocale());
   if ([putWishes, putLists, putHistories, removeWishes].some(({ length }) => length > 0)) {
-    showWithUndo(change, describe(what, putWishes) + describeLostPayments(change), {
+    showWithUndo(change, withLostPayments(describe(what, putWishes), change), {
       ...offer,
       onUndone,
     });

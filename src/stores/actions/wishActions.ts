@@ -9,6 +9,8 @@ import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
 import { afterOpening } from '../library/loadStore';
 
+export const idsOf = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
+
 function requireWish(id: string): Wish {
   const wish = findWish(id);
   if (!wish) throw new StorageRefusal('That wish no longer exists.');

@@ -19,7 +19,7 @@ import { releasePictures } from '../library/pictureCleanup';
 import { allWishes, useLibraryStore } from '../library/libraryStore';
 import { afterOpening, writeInTurn } from '../library/loadStore';
 import { changeSettings, useSettingsStore } from '../preferences/settingsStore';
-import { changeView, useViewStore } from '../preferences/viewStore';
+import { allViews, changeView } from '../preferences/viewStore';
 
 /** The user's choices travel. The other settings are about this one device. */
 const TRAVELS: Record<keyof Settings, boolean> = {
@@ -51,7 +51,7 @@ export function currentContents(): Promise<Contents> {
       wishes,
       prices: [...histories.values()],
       settings: PREFERENCES.map((id) => ({ id, value: settings[id] }) as SettingRecord),
-      views: Object.values(useViewStore.getState()).filter((view) => view !== undefined),
+      views: allViews(),
       unreadable: Object.fromEntries(unreadable),
     };
   });

@@ -1,4 +1,4 @@
-import { dayOf } from '@/domain/dates';
+import { currentDay } from '@/domain/dates';
 import { amountIn, isLoadedFrom, shownFields } from '@/domain/draftFields';
 import {
   differences,
@@ -10,6 +10,7 @@ import {
   type WishForm,
 } from '@/domain/drafts';
 import { isSameLink } from '@/domain/links';
+import { soldOutSeen } from '@/domain/stock';
 import { valuesInUse } from '@/domain/suggestions';
 import type { FetchedMetadata, PagePrice } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
@@ -63,9 +64,17 @@ function hasFormerPicture(draft: Draft, link: string): boolean {
 }
 
 function soldOutAfter(draft: Draft, inStock: boolean | null): Draft['soldOutOn'] {
-  if (inStock === null) return draft.soldOutOn;
-  if (!inStock) return dayOf(new Date());
-  return findWish(draft.id)?.soldOutOn ? null : undefined;
+  const seen = soldOutSeen(inStock, currentDay());
+  if (seen === undefined) return draft.soldOutOn;
+  // "In stock" is something to save only for a wish that is marked sold out.
+  return seen ?? (findWish(draft.id)?.soldOutOn ? null : undefined);
+}
+
+/** For a link that has been read since: what a draft saw of its stock is out of date. */
+export function forgetStockSeen(id: string, link: string): void {
+  const draft = findDraft(id);
+  if (draft?.soldOutOn !== undefined && isLoadedFrom(draft, link))
+    void putDraft({ ...draft, soldOutOn: undefined });
 }
 
 type FieldName = keyof WishForm;

@@ -17,7 +17,9 @@ async function writeDrafts(): Promise<void> {
   const { drafts, stored } = useDraftStore.getState();
   const kept = drafts.filter(worthStoring);
   const changed = kept.filter((draft) => !stored.includes(draft));
-  const outdated = stored.filter((draft) => !kept.includes(draft)).map(({ id }) => id);
+  const outdated = stored
+    .map(({ id }) => id)
+    .filter((id) => !kept.some((draft) => draft.id === id));
   const pictures = [...heldPictures, ...draftPictures()];
   heldPictures = [];
   try {
@@ -38,7 +40,7 @@ export const storeDrafts = mergeBursts(() =>
   )
 );
 
-function setDrafts(drafts: readonly Draft[]): Promise<boolean> {
+export function setDrafts(drafts: readonly Draft[]): Promise<boolean> {
   heldPictures.push(...draftPictures());
   useDraftStore.setState({ drafts });
   return storeDrafts();

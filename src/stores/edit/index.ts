@@ -1,6 +1,6 @@
 // An edit, from its first keystroke to Save or Discard. Its draft is the only truth: the editor's
 // form shows it, storage copies it, and every change to it goes through these functions.
-export { applyDetails, dropOtherPage, takePagePrice } from './details';
+export { applyDetails, dropOtherPage, forgetStockSeen, takePagePrice } from './details';
 export { changeDraft, readDrafts, storeDrafts } from './draftStorage';
 export { allDrafts, findDraft, useDraftStore } from './draftStore';
 export { editFields, fieldsOf, moveNewDrafts, presetListId, savedFieldsOf } from './fields';
@@ -14,4 +14,4 @@ export {
   takeOtherPicture,
   takeWebsitePicture,
 } from './pictures';
-export { dropDraftsOfDeleted, dropSpentDrafts } from './spentDrafts';
+export { dropDraftsOfDeleted, dropSpentDrafts, pinDraftCurrencies } from './spentDrafts';

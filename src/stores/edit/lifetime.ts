@@ -4,6 +4,7 @@ import type { Instant, Wish } from '@/domain/types';
 import { changedWish, newWish, type WishFields } from '@/domain/wishes';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
+import { letRivalsGo } from '../actions/planActions';
 import { offerUndo } from '../actions/undo';
 import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
@@ -81,9 +82,13 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
   if (!before) await changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
   // The wish is stored. A draft that cannot be removed now is seen to be spent at the next start.
   void dropDrafts((draft) => draft.id === id);
-  // The message names the amount paid that has gone.
-  if (before?.paid && wish.status !== 'purchased')
-    await offerUndo(Promise.resolve(change), { describe: (what) => `Saved ${what}` });
+  // The message names the amount paid that has gone, or offers to let a purchase's rivals go.
+  const bought = before?.status !== 'purchased' && wish.status === 'purchased';
+  const next = bought ? letRivalsGo([wish]) : [];
+  if (next.length > 0 || (before?.paid && wish.status !== 'purchased')) {
+    const describe = (what: string): string => `Saved ${what}`;
+    await offerUndo(Promise.resolve(change), { describe, actions: () => next });
+  }
   return wish;
 }
 

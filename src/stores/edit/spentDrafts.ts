@@ -1,12 +1,13 @@
 import { changesOnSave } from '@/domain/draftFields';
-import type { Draft } from '@/domain/drafts';
+import { PRICED_FIELDS, type Draft } from '@/domain/drafts';
 import type { Wish } from '@/domain/types';
 import { wishFormSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
 import { tables } from '@/services/storage/tables';
 import { findWish } from '../library/libraryStore';
-import { dropDrafts } from './draftStorage';
-import { fieldsOf } from './fields';
+import { dropDrafts, setDrafts } from './draftStorage';
+import { allDrafts } from './draftStore';
+import { draftWith, fieldsOf } from './fields';
 
 function changesNothing(draft: Draft, wish: Wish): boolean {
   const { data } = wishFormSchema(deviceLocale()).safeParse(fieldsOf(draft.id));
@@ -28,6 +29,19 @@ function isSpent(draft: Draft): boolean {
 /** For the start: a stop may come between a wish's write and its draft's removal. */
 export function dropSpentDrafts(): void {
   void dropDrafts(isSpent);
+}
+
+function hasBareAmount({ id, changes, givenIn }: Draft): boolean {
+  if (!findWish(id)) return false;
+  if (changes.amountPaid && !changes.paidCurrency) return true;
+  return PRICED_FIELDS.some((field) => changes[field] && !givenIn[field]);
+}
+
+/** For the start: before format 3, a draft's amounts were in whatever currency its wish had. */
+export function pinDraftCurrencies(): void {
+  if (!allDrafts().some(hasBareAmount)) return;
+  // All are written anew, which keeps their order.
+  void setDrafts(allDrafts().map((one) => (hasBareAmount(one) ? draftWith(one, {}) : { ...one })));
 }
 
 /** `before` is the wishes as they were before the change. */

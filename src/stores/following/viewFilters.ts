@@ -1,15 +1,12 @@
 import { countFilters, filtersInUse } from '@/domain/browse/filters';
 import { groupBy } from '@/domain/groupBy';
 import { ALL_WISHES } from '@/domain/lists';
-import type { Filters, ViewPrefs } from '@/domain/types';
+import type { Filters } from '@/domain/types';
 import { allWishes } from '../library/libraryStore';
-import { changeView, useViewStore } from '../preferences/viewStore';
+import { allViews, changeView, useViewStore } from '../preferences/viewStore';
 
 /** From filters that have lost something to what they were before. */
 const formerFilters = new WeakMap<Filters, Filters>();
-
-const allViews = (): ViewPrefs[] =>
-  Object.values(useViewStore.getState()).filter((view) => view !== undefined);
 
 // A view hides a filter that has nothing left to find, so a failure here waits for the next change.
 const storeFilters = (id: string, filters: Filters): void =>

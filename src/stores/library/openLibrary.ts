@@ -8,7 +8,13 @@ import { countUnreadable, tables } from '@/services/storage/tables';
 import { isOnlyTab } from '@/services/storage/tabs';
 import { timeSlices } from '@/services/timeSlices';
 import { changeLibrary } from './changeLibrary';
-import { allDrafts, claimPendingPhoto, dropSpentDrafts, readDrafts } from '../edit';
+import {
+  allDrafts,
+  claimPendingPhoto,
+  dropSpentDrafts,
+  pinDraftCurrencies,
+  readDrafts,
+} from '../edit';
 import { allLists, allWishes, loadLists, loadWishes, recoverLists } from './libraryStore';
 import { isLibraryOpen, useLoadStore } from './loadStore';
 import { releasePictures } from './pictureCleanup';
@@ -53,7 +59,10 @@ async function load(): Promise<Found> {
   const firstStart = !('defaultCurrency' in storedSettings);
   const records = allLists().length + allDrafts().length + unreadable;
   const alone = await isOnlyTab();
-  if (alone) dropSpentDrafts();
+  if (alone) {
+    dropSpentDrafts();
+    pinDraftCurrencies();
+  }
   useLoadStore.setState({ phase: 'ready', unreadable, foundEmpty: firstStart && records === 0 });
   // In this same turn, while memory is still known to equal storage.
   if (alone) await sweepPictures().catch(() => undefined);

@@ -6,6 +6,9 @@ import { optimistic } from './optimistic';
 
 export const useViewStore = create<Record<string, ViewPrefs | undefined>>(() => ({}));
 
+export const allViews = (): ViewPrefs[] =>
+  Object.values(useViewStore.getState()).filter((view) => view !== undefined);
+
 const views = optimistic(useViewStore);
 
 export async function readViews(): Promise<void> {

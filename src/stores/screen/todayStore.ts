@@ -1,16 +1,16 @@
 import { create } from 'zustand';
-import { dayOf, msUntilTomorrow } from '@/domain/dates';
+import { currentDay, msUntilTomorrow } from '@/domain/dates';
 import type { Day } from '@/domain/types';
 import { followTimeZone } from '@/services/device/timeZone';
 
-export const useTodayStore = create<{ today: Day }>(() => ({ today: dayOf(new Date()) }));
+export const useTodayStore = create<{ today: Day }>(() => ({ today: currentDay() }));
 
 // The clock or the time zone may be changed while a timer waits.
 const LONGEST_WAIT_MS = 60_000;
 
 export function refreshToday(): void {
   followTimeZone();
-  useTodayStore.setState({ today: dayOf(new Date()) });
+  useTodayStore.setState({ today: currentDay() });
 }
 
 /** Moves the day on at midnight, until the returned function is called. */
