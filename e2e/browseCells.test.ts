@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { appTest } from './support/appTest';
+import { audit } from './support/audit';
 import { CELLS, control, field, onDesk, sees, settles, shows, sortBy, tap } from './support/steps';
 
 const words = (text) => text.replace(/\s+/g, ' ');
@@ -48,6 +49,7 @@ for (const width of [390, 340, 320]) {
       }
       await tap(page, 'Small tiles', 'switch');
       await holds(/^Shirt, 6/, ['Shirt', '6 × 59.00 EUR', 'Considering']);
+      await audit(page, 'small tiles');
     },
     { ...onDesk(ALIKE), viewport: { width, height: 700 } }
   );

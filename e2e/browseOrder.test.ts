@@ -27,7 +27,7 @@ appTest(
   async ({ page }) => {
     await longPress(page, 'D');
     await tap(page, 'Move to top');
-    await control(page, 'Sort: My order, top first').waitFor();
+    await control(page, 'Sort: My order, as arranged').waitFor();
     await shows(page, ['D', 'A', 'B', 'C', 'E']);
     assert.deepEqual(await moved(page), ['D']);
 

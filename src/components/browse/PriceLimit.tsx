@@ -7,6 +7,7 @@ import { currencyMeantBy } from '@/domain/draftFields';
 import type { Money } from '@/domain/types';
 import type { MoneyFields } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
+import { spacing } from '@/theme';
 
 interface Props {
   form: UseFormReturn<MoneyFields, unknown, Money | null>;
@@ -32,7 +33,11 @@ export function PriceLimit({ form, currencies, onSubmit }: Props): ReactElement 
       inputMode="decimal"
       returnKeyType="done"
       onSubmitEditing={onSubmit}
-      beside={<Text>{currency}</Text>}
+      trailing={
+        <Text quiet style={{ paddingHorizontal: spacing.md }}>
+          {currency}
+        </Text>
+      }
       below={() =>
         mixed && (
           <>

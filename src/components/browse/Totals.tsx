@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.sm,
   },
   total: { minWidth: '50%', maxWidth: '100%', paddingHorizontal: spacing.sm },
-  brief: { flexDirection: 'row', minWidth: 0, gap: spacing.xs },
+  brief: { flexDirection: 'row', alignItems: 'baseline', minWidth: 0, gap: spacing.xs },
   sum: { flexShrink: 1 },
   note: { paddingHorizontal: spacing.md },
 });

@@ -45,9 +45,10 @@ export function wordsOf(subject: CellSubject, { look, stacked }: CellSize): Cell
   const date = saidAlready ? null : own;
   const pressing = signal && SIGNAL_NAMES[signal];
   const shop = wish.url && shopOf(wish.url);
+  const variant = describeVariant(wish);
   const telling = given(
     pressing,
-    describeVariant(wish),
+    variant,
     purchased ? wish.quantity > 1 && `${wish.quantity} bought` : rivals > 1 && `One of ${rivals}`
   );
 
@@ -60,13 +61,13 @@ export function wordsOf(subject: CellSubject, { look, stacked }: CellSize): Cell
   const all = given(sorted, purchased && date, ...telling, shop);
   // A tile with nothing else to say shows a date.
   const facts = all.length > 0 ? all : given(date ?? describeAdded(wish, today, locale));
+  if (look === 'smallTile') {
+    const shown = given(signal === 'soldOut' && pressing, wish.size, wish.color);
+    // Its spoken name begins with the words that show, in their order.
+    const rest = facts.filter((fact) => fact !== variant && !shown.includes(fact));
+    return { score: null, facts: shown, spoken: given(...shown, score, ...rest) };
+  }
   const spoken = given(score, ...facts);
-  if (look === 'smallTile')
-    return {
-      score: null,
-      facts: given(signal === 'soldOut' && pressing, wish.size, wish.color),
-      spoken,
-    };
   return stacked
     ? { score: null, facts: given(score, ...facts), spoken }
     : { score, facts, spoken };

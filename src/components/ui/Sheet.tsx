@@ -66,6 +66,7 @@ export function Sheet(props: Props): ReactElement {
     Animated.timing(shown, { toValue: 1, duration: 160, useNativeDriver }).start();
   }, [shown, still]);
 
+  const content = [styles.content, !!footer && styles.aboveFooter];
   return (
     <Portal>
       <Animated.View style={[styles.scrim, { opacity: shown }]}>
@@ -97,12 +98,12 @@ export function Sheet(props: Props): ReactElement {
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           {tall || unscrolled ? (
-            <View style={[tall ? styles.fill : styles.yielding, styles.content]}>{children}</View>
+            <View style={[tall ? styles.fill : styles.yielding, content]}>{children}</View>
           ) : (
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={content}
             >
               {children}
             </ScrollView>
@@ -136,5 +137,6 @@ const styles = StyleSheet.create({
   },
   header: { ...row, padding: spacing.sm, paddingStart: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  footer: { ...row, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  aboveFooter: { paddingBottom: spacing.sm },
+  footer: { ...row, gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
 });

@@ -48,7 +48,7 @@ export const SORT_WORDS: Record<Ranking, RankingWords> = {
   myOrder: {
     name: 'My order',
     described: ['Long-press a wish to move it', 'Your last choice first'],
-    direction: ['top first', 'last first'],
+    direction: ['as arranged', 'reversed'],
   },
 };
 
