@@ -46,7 +46,7 @@ appTest(
     await tap(page, 'EUR, Euro', 'radio');
     await tap(page, 'High', 'radio');
     await save(page);
-    await control(page, 'Priority, High').waitFor();
+    await sees(page, 'High');
     await tap(page, 'Back');
     await control(page, /^Lamp, 40.00 EUR, Wanted/).waitFor();
   },
@@ -92,7 +92,7 @@ appTest(
 
     await field(page, 'Name').fill('My chair');
     await field(page, 'Price').fill('99');
-    await tap(page, 'Change picture');
+    await tap(page, /^Change picture/);
     await tap(page, 'Remove');
     await seesNo(page, 'from website');
     await save(page);

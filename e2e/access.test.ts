@@ -35,7 +35,11 @@ appTest(
 
     await tap(page, /^Oak chair/);
     await audit(page, 'Wish detail');
-    for (const opener of ['Delete', 'Move to list']) await auditSheet(page, opener);
+    await auditSheet(page, 'More');
+    for (const opener of ['Delete', 'Move to list']) {
+      await tap(page, 'More');
+      await auditSheet(page, opener);
+    }
     await tap(page, 'Back');
 
     await tap(page, 'Settings');

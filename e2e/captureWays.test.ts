@@ -70,9 +70,10 @@ appTest(
     );
     await loadLink(page, shop.page('/chair', jsonLd({ image })));
     await pictureSize(page, "The wish's picture");
+    await audit(page, 'a picture from the website');
     await save(page);
     await tap(page, 'Edit');
-    await tap(page, 'Change picture');
+    await tap(page, /^Change picture/);
     assert.equal(shop.requests.length, 2);
 
     await tap(page, 'Other pictures on the page');
@@ -111,7 +112,7 @@ appTest(
     await fingers.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await settles(async () => (await box())[1] > 500, true);
     await page.keyboard.press('Escape');
-    await control(page, 'Duplicate').waitFor();
+    await control(page, 'Edit').waitFor();
   },
   onDesk()
 );

@@ -131,7 +131,7 @@ appTest(
     await save(page);
 
     await tap(page, 'Edit');
-    await tap(page, 'Change picture');
+    await tap(page, /^Change picture/);
     await choosePhoto(page, pngOf({ width: 200, height: 200 }));
     await settles(() => pictureSize(page, "The wish's picture"), [200, 200]);
     await tap(page, 'Close');
@@ -149,7 +149,7 @@ appTest(
     await tap(page, 'Enter manually');
     await field(page, 'Name').fill('Lamp');
     await doubleTap(page, 'Save');
-    await control(page, 'Duplicate').waitFor();
+    await control(page, 'Edit').waitFor();
     assert.equal((await storedRecords(page)).length, 1);
     assert.equal(await page.getByRole('dialog').count(), 0);
   },

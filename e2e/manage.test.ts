@@ -68,8 +68,10 @@ appTest(
     await tap(page, 'Purchased', 'radio');
     await sees(page, 'Purchased on');
     await seesNo(page, /^Wish score/);
+    await tap(page, 'More');
     await tap(page, 'Duplicate');
     await sees(page, /^Wish score/);
+    await tap(page, 'More');
     await tap(page, 'Move to list');
     await tap(page, 'Gifts', 'radio');
     await tap(page, 'Back');
@@ -85,10 +87,12 @@ appTest(
   'Delete offers Pause instead, and a deleted wish is not found',
   async ({ page }) => {
     await tap(page, /^Lamp,/);
+    await tap(page, 'More');
     await tap(page, 'Delete');
     await tap(page, 'Pause instead');
     await sees(page, 'Paused on');
     const address = page.url();
+    await tap(page, 'More');
     await tap(page, 'Delete');
     await tap(page, 'Delete wish');
     await sees(page, 'Add your first wish');

@@ -150,7 +150,7 @@ appTest(
     const message = page.getByRole('status');
     await message.waitFor();
     await areFree(page, ['Wanted', 'Considering', 'Purchased', 'Paused'], 'radio');
-    await areFree(page, ['Check price', 'Edit', 'Delete']);
+    await areFree(page, ['Check price', 'Edit', 'More']);
     const last = page.getByText('Paused on');
     await last.evaluate((row) => row.scrollIntoView());
     assert.ok((await last.boundingBox()).y < (await message.boundingBox()).y);
@@ -185,9 +185,11 @@ appTest(
   'moving a wish to the list that it is in only closes the sheet',
   async ({ page }) => {
     const before = await storedRecords(page);
+    await tap(page, 'More');
     await tap(page, 'Move to list');
     await tap(page, /^Desk/, 'radio');
     await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await tap(page, 'More');
     await tap(page, 'Move to list');
     assert.equal(await page.getByText(/moved to/).count(), 0);
     assert.deepEqual(await storedRecords(page), before);
@@ -207,6 +209,7 @@ appTest(
     await page.evaluate(`new MutationObserver(() => {
       if (document.body.textContent.includes('Wish not found')) window.flashed = true;
     }).observe(document.body, { childList: true, subtree: true })`);
+    await tap(page, 'More');
     await tap(page, 'Delete');
     await tap(page, 'Delete wish');
     await sees(page, 'Add your first wish');

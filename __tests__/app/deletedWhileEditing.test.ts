@@ -25,6 +25,7 @@ test('deleting a wish that its reminder opened closes its editor below', async (
   act(() => device.tapNotification([...device.notifications.keys()][0]!));
   await settle();
 
+  await tap('More');
   await tap('Delete');
   await tap('Delete wish');
   await settle();

@@ -150,6 +150,7 @@ describe('a check', () => {
 test('"Pause instead" settles a due wish, and only then do the status buttons show', async () => {
   await openLamp({ decisionDate: '2027-02-20' });
   expect(screen.queryByRole('radio')).toBeNull();
+  await tap('More');
   await tap('Delete');
   await tap('Pause instead');
   expect(lamp()).toMatchObject({ status: 'paused', decisionDate: null });
@@ -159,6 +160,7 @@ test('"Pause instead" settles a due wish, and only then do the status buttons sh
 
 test('a copy of a purchase whose decision date is past is a fresh wish', async () => {
   await openLamp({ status: 'purchased', decisionDate: '2027-02-20' });
+  await tap('More');
   await tap('Duplicate');
   expect(heading('Time to decide')).toBeNull();
   expect(screen.getByRole('radio', { name: 'Wanted' })).toBeChecked();
@@ -166,7 +168,7 @@ test('a copy of a purchase whose decision date is past is a fresh wish', async (
 
 test('the priority changes without the editor', async () => {
   await openLamp();
-  await tap('Priority, Medium');
+  await tap('More');
   await choose('High');
   sees('40 of 40');
 });

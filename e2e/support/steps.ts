@@ -93,7 +93,7 @@ export async function loadLink(page: Page, link: string): Promise<void> {
 /** Saves the editor and waits for Wish detail. */
 export async function save(page: Page): Promise<void> {
   await tap(page, 'Save');
-  await control(page, 'Duplicate').waitFor();
+  await control(page, 'Edit').waitFor();
 }
 
 export async function sortBy(page: Page, name: string): Promise<void> {

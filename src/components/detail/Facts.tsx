@@ -14,9 +14,8 @@ const moment = (value: Instant | null): string | null => value && day(dayOfInsta
 export function Facts({ wish }: { wish: Wish }): ReactElement {
   const { priceComfort, currency } = wish;
   const facts = {
+    Priority: PRIORITY_NAMES[wish.priority],
     List: useList(wish.wishlistId)?.name,
-    // Any other wish has it beside its score.
-    Priority: wish.status === 'purchased' ? PRIORITY_NAMES[wish.priority] : null,
     'Price comfort':
       priceComfort === null ? null : formatMoney(priceComfort, currency, deviceLocale()),
     'Decision date': day(wish.decisionDate),

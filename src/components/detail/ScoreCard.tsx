@@ -1,17 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PrioritySheet } from '@/components/planner/PrioritySheet';
 import { Badge } from '@/components/ui/Badge';
 import { Meter } from '@/components/ui/Meter';
-import { Row, RowGroup } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { describeDue } from '@/domain/dates';
 import { SCORE_MAXIMUMS, scoreParts, wishScore } from '@/domain/score';
-import { PRIORITY_NAMES } from '@/domain/status';
 import type { Wish } from '@/domain/types';
 import { useToday } from '@/hooks/useToday';
 import { deviceLocale } from '@/services/device/locale';
-import { row, spacing } from '@/theme';
+import { cardBox, row, spacing } from '@/theme';
 
 const PARTS = [
   ['priority', 'Priority'],
@@ -23,46 +20,35 @@ export function ScoreCard({ wish }: { wish: Wish }): ReactElement {
   const today = useToday();
   const score = wishScore(wish, today);
   const parts = scoreParts(wish, today);
-  const [choosing, setChoosing] = useState(false);
   return (
-    <>
-      <RowGroup>
-        <View style={styles.card}>
-          <View style={styles.top}>
-            <Text variant="subheading" role="heading" aria-label={`Wish score ${score} of 100`}>
-              {`Wish score ${score}`}
-            </Text>
-            {wish.decisionDate !== null && (
-              <View>
-                <Badge label={`Decide: ${describeDue(wish.decisionDate, today, deviceLocale())}`} />
-              </View>
-            )}
+    <View style={styles.card}>
+      <View style={styles.top}>
+        <Text variant="subheading" role="heading" aria-label={`Wish score ${score} of 100`}>
+          {`Wish score ${score}`}
+        </Text>
+        {wish.decisionDate !== null && (
+          <View>
+            <Badge label={`Decide: ${describeDue(wish.decisionDate, today, deviceLocale())}`} />
           </View>
-          <View style={styles.parts}>
-            {PARTS.map(([part, name]) => (
-              <View key={part} accessible style={styles.part}>
-                <Meter share={parts[part] / SCORE_MAXIMUMS[part]} />
-                <View>
-                  <Text variant="caption">{name}</Text>
-                  <Text variant="caption" quiet>{`${parts[part]} of ${SCORE_MAXIMUMS[part]}`}</Text>
-                </View>
-              </View>
-            ))}
+        )}
+      </View>
+      <View style={styles.parts}>
+        {PARTS.map(([part, name]) => (
+          <View key={part} accessible style={styles.part}>
+            <Meter share={parts[part] / SCORE_MAXIMUMS[part]} />
+            <View>
+              <Text variant="caption">{name}</Text>
+              <Text variant="caption" quiet>{`${parts[part]} of ${SCORE_MAXIMUMS[part]}`}</Text>
+            </View>
           </View>
-        </View>
-        <Row
-          label="Priority"
-          value={PRIORITY_NAMES[wish.priority]}
-          onPress={() => setChoosing(true)}
-        />
-      </RowGroup>
-      {choosing && <PrioritySheet wishes={[wish]} onClose={() => setChoosing(false)} />}
-    </>
+        ))}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.md },
+  card: { ...cardBox, gap: spacing.sm, padding: spacing.md },
   top: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
   parts: { flexDirection: 'row', gap: spacing.sm },
   part: { flex: 1, gap: spacing.xs },

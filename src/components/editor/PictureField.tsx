@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { WebsiteMark } from '@/components/ui/Field';
+import { FROM_WEBSITE } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
@@ -30,12 +30,12 @@ export function PictureField({ editor }: { editor: Editor }): ReactElement {
   const [open, setOpen] = useState(false);
   const has = coming || hasPicture(picture);
   const label = has ? 'Change picture' : 'Add picture';
+  const remark = coming ? ON_ITS_WAY : fromWebsite && FROM_WEBSITE;
 
   return (
     <>
       <Touchable
-        aria-label={label}
-        accessibilityHint={coming ? ON_ITS_WAY : undefined}
+        aria-label={remark ? `${label}, ${remark}` : label}
         onPress={() => setOpen(true)}
         style={styles.line}
       >
@@ -59,10 +59,9 @@ export function PictureField({ editor }: { editor: Editor }): ReactElement {
           <Text variant="strong" maxFontSizeMultiplier={1.4} style={styles.action}>
             {label}
           </Text>
-          {fromWebsite && !coming && <WebsiteMark />}
-          {coming && (
+          {remark && (
             <Text variant="caption" quiet>
-              {ON_ITS_WAY}
+              {remark}
             </Text>
           )}
         </View>

@@ -4,6 +4,8 @@ import { useSpoken } from '@/hooks/useSpoken';
 import { spacing, tones } from '@/theme';
 import { Text } from './Text';
 
+export const FROM_WEBSITE = 'from website';
+
 export interface FieldProps {
   label: string;
   fromWebsite?: boolean;
@@ -23,7 +25,11 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
       {fromWebsite || aside ? (
         <View style={styles.labelLine}>
           {name}
-          {fromWebsite && <WebsiteMark />}
+          {fromWebsite && (
+            <Text variant="caption" quiet>
+              {FROM_WEBSITE}
+            </Text>
+          )}
           {aside && <View style={styles.aside}>{aside}</View>}
         </View>
       ) : (
@@ -37,14 +43,6 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
       {children}
       <ErrorText>{error}</ErrorText>
     </View>
-  );
-}
-
-export function WebsiteMark(): ReactElement {
-  return (
-    <Text variant="caption" quiet>
-      from website
-    </Text>
   );
 }
 

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ListPicker } from '@/components/lists/ListPicker';
+import { Choices } from '@/components/ui/Choices';
+import { Row, RowGroup } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
+import { statusChanges } from '@/domain/decisions';
+import { PRIORITY_NAMES } from '@/domain/status';
+import { PRIORITIES, type Priority, type Wish } from '@/domain/types';
+import { useSingleRun } from '@/hooks/useSingleRun';
+import { useToday } from '@/hooks/useToday';
+import { wishRoute } from '@/services/navigation';
+import { setPriorities } from '@/stores/actions/batchActions';
+import { moveToList } from '@/stores/actions/listActions';
+import { changeStatus } from '@/stores/actions/planActions';
+import { duplicateWish } from '@/stores/actions/wishActions';
+import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { DeleteWishSheet } from './DeleteWishSheet';
+
+interface Props {
+  wish: Wish;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+/** What is done with a wish less often, one sheet at a time. */
+export function MoreSheet({ wish, onDelete, onClose }: Props): ReactElement {
+  const [step, setStep] = useState<'menu' | 'move' | 'delete'>('menu');
+  const [, runOnce] = useSingleRun();
+  const canPause = statusChanges(wish, 'paused', useToday()) !== null;
+
+  const rank = (priority: Priority): void => {
+    onClose();
+    if (priority !== wish.priority) void setPriorities([wish], priority);
+  };
+  const move = (wishlistId: string): void => {
+    if (wishlistId !== wish.wishlistId) void moveToList([wish], wishlistId);
+  };
+  const duplicate = async (): Promise<void> => {
+    const copy = await duplicateWish(wish.id);
+    onClose();
+    router.replace(wishRoute(copy.id));
+    showMessage('Duplicated. This is the copy.');
+  };
+
+  if (step === 'move') {
+    return (
+      <ListPicker title="Move to list" value={wish.wishlistId} onChoose={move} onClose={onClose} />
+    );
+  }
+  if (step === 'delete') {
+    const pause = canPause ? () => changeStatus(wish, 'paused') : undefined;
+    return <DeleteWishSheet wish={wish} onPause={pause} onDelete={onDelete} onClose={onClose} />;
+  }
+  return (
+    <Sheet title={wish.name} onClose={onClose}>
+      <Choices
+        label="Priority"
+        values={PRIORITIES}
+        names={PRIORITY_NAMES}
+        value={wish.priority}
+        onChange={rank}
+      />
+      <RowGroup>
+        <Row icon="albums-outline" label="Move to list" onPress={() => setStep('move')} />
+        <Row
+          icon="copy-outline"
+          label="Duplicate"
+          onPress={() => runOnce(() => tellIfFails(duplicate()))}
+        />
+        <Row danger icon="trash-outline" label="Delete" onPress={() => setStep('delete')} />
+      </RowGroup>
+    </Sheet>
+  );
+}
