@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ComfortText } from '@/components/ui/ComfortText';
-import { Text } from '@/components/ui/Text';
+import { CurrencyCode } from '@/components/ui/CurrencyCode';
 import { amountIn } from '@/domain/draftFields';
 import { amountAsText, formatMoney } from '@/domain/money';
 import type { Editor } from '@/hooks/useWishForm';
@@ -30,11 +30,7 @@ export function ComfortField({ editor }: { editor: Editor }): ReactElement {
         placeholder="What feels right to pay"
         inputMode="decimal"
         next="url"
-        trailing={
-          <Text quiet maxFontSizeMultiplier={1.6} style={styles.code}>
-            {currency}
-          </Text>
-        }
+        trailing={<CurrencyCode code={currency} />}
       />
       <Distance editor={editor} comfort={comfort} />
       {inOther !== null && (
@@ -57,7 +53,4 @@ function Distance({ editor, comfort }: { editor: Editor; comfort: number | null 
   return <ComfortText variant="small" price={price} priceComfort={comfort} currency={currency} />;
 }
 
-const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
-  code: { paddingStart: spacing.sm, paddingEnd: spacing.md },
-});
+const styles = StyleSheet.create({ field: { gap: spacing.xs } });

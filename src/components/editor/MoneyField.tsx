@@ -1,15 +1,13 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
+import { CurrencyButton } from '@/components/ui/CurrencyCode';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { readTypedAmount } from '@/domain/typedAmount';
 import { deviceLocale } from '@/services/device/locale';
 import { editFields } from '@/stores/edit';
 import { ownCurrencies } from '@/stores/preferences/ownCurrencies';
-import { row, sizes, spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { DraftField, type DraftFieldProps } from './DraftField';
 import { Offers } from './Offers';
 import { useFieldValue } from './useFieldValue';
@@ -71,25 +69,6 @@ export function MoneyField({ neighbour, ...props }: Props): ReactElement {
   );
 }
 
-interface ButtonProps {
-  label: string;
-  code: string;
-  onOpen: (open: true) => void;
-}
-
-const CurrencyButton = memo(function CurrencyButton({ label, code, onOpen }: ButtonProps) {
-  return (
-    <Touchable
-      aria-label={`${label}: ${code}`}
-      onPress={() => onOpen(true)}
-      style={styles.currency}
-    >
-      <Text maxFontSizeMultiplier={1.6}>{code}</Text>
-      <Icon name="chevron-down" size={sizes.smallIcon} />
-    </Touchable>
-  );
-});
-
 /** For a sign that several currencies share, or an amount given before the wish's own changed. */
 function likeliestOf(meant: string[], current: string): string[] {
   if (meant.length === 1) return [...meant, current];
@@ -100,5 +79,4 @@ function likeliestOf(meant: string[], current: string): string[] {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
   amount: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.tile + spacing.md },
-  currency: { ...row, gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -14,7 +14,7 @@ import type { Editor } from '@/hooks/useWishForm';
 import { beginWish, editFields, saveEdit } from '@/stores/edit';
 import { findList } from '@/stores/library/libraryStore';
 import { saveFailureText, showMessage } from '@/stores/screen/messageStore';
-import { row, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 /** Where Save leads. */
 type Next = 'detail' | 'another';
@@ -87,7 +87,7 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { ...row, gap: spacing.sm },
+  line: { flexDirection: 'row', gap: spacing.sm },
   another: { flexShrink: 1 },
   save: { flexGrow: 1 },
 });

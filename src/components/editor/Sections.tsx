@@ -22,7 +22,13 @@ export function Sections({ editor, whole }: { editor: Editor; whole: boolean }):
       <Section>
         <PictureField editor={editor} />
         <NameField editor={editor} />
-        {whole && <PriceField editor={editor} />}
+        {whole && (
+          <>
+            <PriceField editor={editor} />
+            <ListField editor={editor} />
+            <PriorityField editor={editor} />
+          </>
+        )}
       </Section>
       {whole && <LaterSections editor={editor} />}
     </>
@@ -32,10 +38,6 @@ export function Sections({ editor, whole }: { editor: Editor; whole: boolean }):
 function LaterSections({ editor }: { editor: Editor }): ReactElement {
   return (
     <>
-      <Section>
-        <ListField editor={editor} />
-        <PriorityField editor={editor} />
-      </Section>
       <Section title="Your plan" aside={<ScoreLine editor={editor} />}>
         <DraftField
           multiline

@@ -61,7 +61,8 @@ function takeRoom({ nativeEvent }: LayoutChangeEvent): void {
 
 /**
  * A message lies over no control. It stands in room of its own between the page and the foot bar,
- * or, if it comes while a sheet fills the foot, at the top until that sheet closes.
+ * or, if it comes while a sheet fills the foot, at the top until that sheet closes. There it
+ * stops short of a tall sheet's Close.
  */
 function Placed({ message: { text, actions, stays } }: { message: Message }): ReactElement {
   const footBar = useFootBarStore((state) => state.height);
@@ -78,25 +79,27 @@ function Placed({ message: { text, actions, stays } }: { message: Message }): Re
         offset={{ opened: bottom }}
         style={[styles.stage, place]}
       >
-        <View
-          role="status"
-          onLayout={takeRoom}
-          style={[styles.message, actions.length === 0 && styles.passive]}
-        >
-          <View style={styles.line}>
-            <Text variant="small" style={styles.text}>
-              {text}
-            </Text>
-            {actions.slice(-1).map(drawAction)}
-            {stays && (
-              <Touchable aria-label="Dismiss" style={styles.dismiss} onPress={hideMessage}>
-                <Icon name="close" color={colors.card} />
-              </Touchable>
+        <View style={[styles.lane, overSheet && styles.shortOfClose]}>
+          <View
+            role="status"
+            onLayout={takeRoom}
+            style={[styles.message, actions.length === 0 && styles.passive]}
+          >
+            <View style={styles.line}>
+              <Text variant="small" style={styles.text}>
+                {text}
+              </Text>
+              {actions.slice(-1).map(drawAction)}
+              {stays && (
+                <Touchable aria-label="Dismiss" style={styles.dismiss} onPress={hideMessage}>
+                  <Icon name="close" color={colors.card} />
+                </Touchable>
+              )}
+            </View>
+            {actions.length > 1 && (
+              <View style={styles.further}>{actions.slice(0, -1).map(drawAction)}</View>
             )}
           </View>
-          {actions.length > 1 && (
-            <View style={styles.further}>{actions.slice(0, -1).map(drawAction)}</View>
-          )}
         </View>
       </KeyboardStickyView>
     </Portal>
@@ -111,12 +114,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  message: {
-    width: '100%',
-    maxWidth: sizes.sheet,
-    borderRadius: radius.md,
-    backgroundColor: colors.ink,
-  },
+  lane: { width: '100%', maxWidth: sizes.sheet, pointerEvents: 'box-none' },
+  shortOfClose: { paddingEnd: sizes.touch + spacing.md },
+  message: { borderRadius: radius.md, backgroundColor: colors.ink },
   line: { ...row, minHeight: sizes.field },
   further: {
     ...row,

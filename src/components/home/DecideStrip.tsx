@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { openWish } from '@/services/navigation';
 import { Badge } from '@/components/ui/Badge';
 import { CaptionedCard } from '@/components/ui/CaptionedCard';
@@ -14,6 +14,8 @@ import { colors, row, sizes, spacing, tones } from '@/theme';
 
 /** Narrower than a list's card, so that the next one shows at the edge. */
 const CARD_WIDTH = sizes.tile - spacing.xl;
+/** Large text widens a card up to this, so that its name still tells what it is. */
+const MOST_WIDENED = 1.5;
 
 /** The wishes that are due, if any. It runs to the edges of a page that is padded by `spacing.md`. */
 export const DecideStrip = memo(function DecideStrip(): ReactElement | null {
@@ -49,8 +51,10 @@ export const DecideStrip = memo(function DecideStrip(): ReactElement | null {
 
 function DueCard({ wish, today }: { wish: Wish; today: Day }): ReactElement {
   const lateness = describeLateness(wish.decisionDate ?? today, today, deviceLocale());
+  const { fontScale } = useWindowDimensions();
+  const width = CARD_WIDTH * Math.min(Math.max(1, fontScale), MOST_WIDENED);
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { width }]}>
       <CaptionedCard
         name={wish.name}
         imagePath={wish.imagePath}
@@ -81,6 +85,6 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   // The room below is for the cards' shadow.
   cards: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-  card: { flexGrow: 1, width: CARD_WIDTH, marginHorizontal: spacing.sm },
+  card: { flexGrow: 1, marginHorizontal: spacing.sm },
   lateness: { color: tones.amber.text },
 });

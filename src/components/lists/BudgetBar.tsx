@@ -1,12 +1,11 @@
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BudgetMeter, spokenSpending } from '@/components/planner/BudgetMeter';
 import { InBudgetSheet } from '@/components/planner/InBudgetSheet';
-import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useList } from '@/hooks/useLibrary';
 import { useSpending } from '@/hooks/useSpending';
-import { row, sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { ListEditor } from './ListEditor';
 
 /** A view's budget, if it is a list that has one. A tap shows what is in budget. */
@@ -27,10 +26,7 @@ export const BudgetBar = memo(function BudgetBar({
           onPress={() => setSheet('fit')}
           style={styles.bar}
         >
-          <View style={styles.meter}>
-            <BudgetMeter spending={spending} variant="small" />
-          </View>
-          <Icon name="chevron-forward" size={sizes.smallIcon} />
+          <BudgetMeter opens spending={spending} />
         </Touchable>
       )}
       {spending && sheet === 'fit' && (
@@ -47,6 +43,5 @@ export const BudgetBar = memo(function BudgetBar({
 });
 
 const styles = StyleSheet.create({
-  bar: { ...row, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  meter: { flex: 1 },
+  bar: { justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ChipRow } from '@/components/ui/Chip';
+import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { Touchable } from '@/components/ui/Touchable';
-import { centered, colors, radius, tagColors } from '@/theme';
+import { centered, colors, radius, sizes, tagColors } from '@/theme';
 import { ListTag } from './ListTag';
 
 const TAGS = Object.entries({
@@ -31,7 +30,7 @@ interface Props {
 export function TagPicker({ value, onChange }: Props): ReactElement {
   return (
     <Field label="Tag (optional)">
-      <ChipRow role="group" label="Tag">
+      <View role="group" aria-label="Tag" style={styles.grid}>
         {TAGS.map(([name, tag]) => (
           <Touchable
             key={tag}
@@ -44,18 +43,21 @@ export function TagPicker({ value, onChange }: Props): ReactElement {
             <ListTag tag={tag} />
           </Touchable>
         ))}
-      </ChipRow>
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Six fit the narrowest phone only with no gap, so their borders part them.
   tag: {
     ...centered,
-    flexBasis: '13%',
+    flexBasis: '16%',
+    minHeight: sizes.field,
     flexGrow: 1,
     borderWidth: 2,
-    borderColor: colors.clear,
+    borderColor: colors.page,
     borderRadius: radius.md,
     backgroundColor: colors.wash,
   },

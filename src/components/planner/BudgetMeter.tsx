@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { describeLeftOut, describeSpending, type Spending } from '@/domain/budget';
 import { deviceLocale } from '@/services/device/locale';
-import { colors, row, spacing, tones } from '@/theme';
+import { colors, row, sizes, spacing, tones } from '@/theme';
 
 /** What the meter shows, for the spoken name of the control that holds it. */
 export function spokenSpending(spending: Spending): string {
@@ -16,11 +17,13 @@ export function spokenSpending(spending: Spending): string {
 
 interface Props {
   spending: Spending;
-  variant?: 'caption' | 'small';
+  /** In a view, where it is larger and leads to what fits. */
+  opens?: boolean;
 }
 
 /** Spent and left, on a plain bar. */
-export function BudgetMeter({ spending, variant = 'caption' }: Props): ReactElement {
+export function BudgetMeter({ spending, opens }: Props): ReactElement {
+  const variant = opens ? 'small' : 'caption';
   const [spent, left] = describeSpending(spending, deviceLocale());
   const leftOut = describeLeftOut(spending, deviceLocale());
   const color = spending.left < 0 ? tones.red.text : colors.ink;
@@ -31,9 +34,12 @@ export function BudgetMeter({ spending, variant = 'caption' }: Props): ReactElem
         <Text variant={variant} quiet>
           {spent}
         </Text>
-        <Text variant={variant} style={{ color }}>
-          {left}
-        </Text>
+        <View style={styles.left}>
+          <Text variant={variant} style={[styles.amount, { color }]}>
+            {left}
+          </Text>
+          {opens && <Icon name="chevron-forward" size={sizes.smallIcon} />}
+        </View>
       </View>
       {leftOut !== null && (
         <Text variant="caption" style={styles.leftOut}>
@@ -46,6 +52,8 @@ export function BudgetMeter({ spending, variant = 'caption' }: Props): ReactElem
 
 const styles = StyleSheet.create({
   meter: { gap: spacing.xs },
+  left: { ...row, flexShrink: 1, gap: spacing.xs },
+  amount: { flexShrink: 1 },
   leftOut: { color: tones.amber.text },
   words: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { CurrencyCode } from '@/components/ui/CurrencyCode';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetList } from '@/components/ui/SheetList';
@@ -120,7 +121,7 @@ export function CheckedPrices(props: Props): ReactElement {
             placeholder="None"
             inputMode="decimal"
             returnKeyType="done"
-            beside={<Text quiet>{newCurrency}</Text>}
+            trailing={<CurrencyCode code={newCurrency} />}
           />
         )}
         {alone.verdict !== 'stayed' && size === 0 && alone.failure !== 'offline' && (

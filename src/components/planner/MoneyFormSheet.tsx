@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { CurrencyButton } from '@/components/ui/CurrencyCode';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { SelectBox } from '@/components/ui/SelectBox';
 import { currencyMeantBy, withoutOtherSign } from '@/domain/draftFields';
 import type { MoneyFields } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
@@ -64,7 +64,7 @@ export function MoneyFormSheet<Form extends MoneyFields, Read>(
       selectTextOnFocus
       autoFocus={focus === 'amount'}
       onSubmitEditing={save}
-      beside={<SelectBox label="Currency" value={currency} onPress={() => setChoosing(true)} />}
+      trailing={<CurrencyButton label="Currency" code={currency} onOpen={setChoosing} />}
     />
   );
   return (

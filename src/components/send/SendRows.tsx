@@ -32,6 +32,10 @@ export function ExportRow({ list, onDone }: Props): ReactElement {
     void exportWishes(inList(wishes, list), lists, list?.name ?? 'All wishes');
   };
   return (
-    <Row icon="grid-outline" label={list ? 'Export as CSV' : 'Export all as CSV'} onPress={save} />
+    <Row
+      icon="document-text-outline"
+      label={list ? 'Export as CSV' : 'Export all as CSV'}
+      onPress={save}
+    />
   );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { centered, colors, outline, sizes, spacing } from '@/theme';
 import { Field } from './Field';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The width of screen that four values need in one row, at the usual size of text. */
+const ROOM_FOR_FOUR = 300;
 
 interface Props<Value> {
   label: string;
@@ -18,6 +21,8 @@ interface Props<Value> {
 /** One of a few values, in one row. Only text too large for that row wraps, so none is cut. */
 export function Choices<Value extends string | number>(props: Props<Value>): ReactElement {
   const { label, hideLabel, values, names, value, onChange } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const inPairs = values.length === 4 && width / fontScale < ROOM_FOR_FOUR;
   const track = (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {values.map((one) => (
@@ -28,7 +33,7 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
           aria-label={names[one]}
           aria-checked={one === value}
           onPress={() => onChange(one)}
-          style={[styles.choice, one === value && styles.chosen]}
+          style={[styles.choice, inPairs && styles.half, one === value && styles.chosen]}
         >
           <Text variant="small" style={one === value && styles.chosenText}>
             {names[one]}
@@ -55,6 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: sizes.touch / 2,
   },
+  half: { minWidth: '50%' },
   chosen: { backgroundColor: colors.ink },
   chosenText: { color: colors.card },
 });

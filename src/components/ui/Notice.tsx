@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSpoken } from '@/hooks/useSpoken';
-import { radius, spacing, tones, type Tone } from '@/theme';
+import { radius, row, spacing, tones, type Tone } from '@/theme';
 import { Text } from './Text';
 
 interface Props {
   text: string;
   tone?: Tone;
-  /** Buttons. */
+  /** Buttons, beside the text where they fit. */
   children?: ReactNode;
 }
 
@@ -18,7 +18,7 @@ export function Notice({ text, tone = 'amber', children }: Props): ReactElement 
     <View
       style={[styles.notice, { backgroundColor: tones[tone].tint, borderColor: tones[tone].dot }]}
     >
-      <Text variant="small" role="alert">
+      <Text variant="small" role="alert" style={styles.words}>
         {text}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}
@@ -27,6 +27,16 @@ export function Notice({ text, tone = 'amber', children }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.sm, padding: spacing.md, borderWidth: 1, borderRadius: radius.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  notice: {
+    ...row,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm + spacing.xs,
+    borderWidth: 1,
+    borderRadius: radius.md,
+  },
+  words: { flexShrink: 1 },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -1,0 +1,36 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { row, sizes, spacing } from '@/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** The currency at the end of an amount's box, where it is given. */
+export function CurrencyCode({ code }: { code: string }): ReactElement {
+  return (
+    <Text quiet maxFontSizeMultiplier={1.6} style={styles.code}>
+      {code}
+    </Text>
+  );
+}
+
+interface ButtonProps {
+  label: string;
+  code: string;
+  onOpen: (open: true) => void;
+}
+
+/** The same, where it can be chosen. */
+export const CurrencyButton = memo(function CurrencyButton({ label, code, onOpen }: ButtonProps) {
+  return (
+    <Touchable aria-label={`${label}: ${code}`} onPress={() => onOpen(true)} style={styles.button}>
+      <Text maxFontSizeMultiplier={1.6}>{code}</Text>
+      <Icon name="chevron-down" size={sizes.smallIcon} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  code: { paddingStart: spacing.sm, paddingEnd: spacing.md },
+  button: { ...row, gap: spacing.xs, paddingHorizontal: spacing.sm },
+});
