@@ -49,7 +49,7 @@ appTest(
     await field(page, 'Budget (optional)').fill('500');
     await field(page, 'Budget (optional)').press('Enter');
     await tap(page, 'Budget: 140 EUR spent, 360 EUR left');
-    await sees(page, 'These 36 fit: 360 of 360 EUR left');
+    await sees(page, 'These 36 fit, and take 360 of the 360 EUR left');
     await audit(page, 'What fits');
     await tap(page, 'Change budget');
     await tap(page, 'Currency: EUR');

@@ -113,7 +113,7 @@ appTest(
     await fits(
       page,
       '700 EUR spent, 1,800 EUR left, 1 purchase not counted',
-      'These 5 fit: 1,483.90 of 1,800 EUR left',
+      'These 5 fit, and take 1,483.90 of the 1,800 EUR left',
       [
         ...['In budget · 5', 'Sofa Linen', 'Chair', 'Lamp', 'Kettle at Pine', 'Shelf'],
         ...['Beyond it · 1', 'Rug'],
@@ -140,7 +140,7 @@ appTest(
     await fits(
       page,
       '1,704 EUR spent, 796 EUR left, 1 purchase not counted',
-      'These 3 fit: 230.90 of 796 EUR left',
+      'These 3 fit, and take 230.90 of the 796 EUR left',
       [
         ...['In budget · 3', 'Lamp', 'Kettle at Pine', 'Shelf', 'Beyond it · 1', 'Rug'],
         ...['A rival is in budget, or bought · 1', 'Kettle at Birch'],

@@ -62,14 +62,22 @@ appTest(
       await save(page);
       await tap(page, 'Back');
     }
-    await budgetShows(page, '0 EUR spent, 1,200 EUR left', 'These 5 fit: 1,140 of 1,200 EUR');
+    await budgetShows(
+      page,
+      '0 EUR spent, 1,200 EUR left',
+      'These 5 fit, and take 1,140 of the 1,200 EUR'
+    );
 
     await tap(page, /^Rug,/);
     await tap(page, 'Paused', 'radio');
     await tap(page, 'Ask in 30 days');
     await sees(page, 'Decide: In 30 days');
     await tap(page, 'Back');
-    await budgetShows(page, '0 EUR spent, 1,200 EUR left', 'These 4 fit: 960 of 1,200 EUR');
+    await budgetShows(
+      page,
+      '0 EUR spent, 1,200 EUR left',
+      'These 4 fit, and take 960 of the 1,200 EUR'
+    );
     assert.deepEqual(asked(), ['Chair', 'Desk', 'Lamp', 'Rug', 'Shelf']);
 
     await comeBack(page, '2027-02-04');
@@ -98,7 +106,11 @@ appTest(
     await tap(page, 'Back to lists');
     await seesNo(page, 'To decide');
     await tap(page, 'Room, 5 wishes, 379 EUR spent, 821 EUR left');
-    await budgetShows(page, '379 EUR spent, 821 EUR left', 'These 4 fit: 691 of 821 EUR left');
+    await budgetShows(
+      page,
+      '379 EUR spent, 821 EUR left',
+      'These 4 fit, and take 691 of the 821 EUR left'
+    );
     assert.deepEqual(asked(), ['Desk']);
 
     // 6 March: one price fell, one rose, one page is gone and one shop changed its currency.
@@ -128,7 +140,7 @@ appTest(
     await budgetShows(
       page,
       '379 EUR spent, 821 EUR left',
-      'These 3 fit: 490.50 of 821 EUR left',
+      'These 3 fit, and take 490.50 of the 821 EUR left',
       'Not counted: 1 in another currency.'
     );
     assert.deepEqual(asked(), ['Chair', 'Lamp', 'Rug', 'Shelf']);
@@ -151,7 +163,7 @@ appTest(
     await budgetShows(
       page,
       '683.90 EUR spent, 516.10 EUR left',
-      'These 2 fit: 201.50 of 516.10 EUR left'
+      'These 2 fit, and take 201.50 of the 516.10 EUR left'
     );
     const stored = (await storedRecords(page)).map((wish) =>
       [wish.name, wish.price, wish.currency, wish.priceComfort, wish.paid?.amount].join(' ').trim()

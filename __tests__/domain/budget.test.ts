@@ -42,7 +42,12 @@ test('a wish that is too dear is passed over, and cheaper ones below it still fi
     ...[320, 180, 129, 62].map((price) => ({ price, priority: 1 as const })),
   ]);
   expect(fit.beyond.map(({ name }) => name)).toEqual(['Sofa']);
-  expect(words).toEqual(['0 EUR spent', '1,200 EUR left', 'These 5 fit: 1,140 of 1,200 EUR', null]);
+  expect(words).toEqual([
+    '0 EUR spent',
+    '1,200 EUR left',
+    'These 5 fit, and take 1,140 of the 1,200 EUR',
+    null,
+  ]);
 });
 
 test.each<[number, Partial<Wish>[], (string | null)[]]>([
@@ -52,7 +57,7 @@ test.each<[number, Partial<Wish>[], (string | null)[]]>([
     [
       '379.50 EUR spent',
       '820.50 EUR left',
-      'This one fits: 820.50 of 820.50 EUR left',
+      'This one fits, and takes 820.50 of the 820.50 EUR left',
       'Not counted: 2 with no price.',
     ],
   ],
@@ -70,7 +75,7 @@ test.each<[number, Partial<Wish>[], (string | null)[]]>([
   [
     0.3,
     [{ price: 0.1 }, { price: 0.2 }],
-    ['0 EUR spent', '0.30 EUR left', 'These 2 fit: 0.30 of 0.30 EUR', null],
+    ['0 EUR spent', '0.30 EUR left', 'These 2 fit, and take 0.30 of the 0.30 EUR', null],
   ],
   [
     100,
@@ -83,13 +88,13 @@ test.each<[number, Partial<Wish>[], (string | null)[]]>([
 
 test('sums are written as the device writes them', () => {
   expect(plan(1200, [{ price: 1139.9 }], 'de-DE').words[2]).toBe(
-    'This one fits: 1.139,90 of 1.200 EUR'
+    'This one fits, and takes 1.139,90 of the 1.200 EUR'
   );
 });
 
 test('a wish fits only with all of its quantity', () => {
   const chairs = [{ price: 59, quantity: 6 }];
-  expect(plan(354, chairs).words[2]).toBe('This one fits: 354 of 354 EUR');
+  expect(plan(354, chairs).words[2]).toBe('This one fits, and takes 354 of the 354 EUR');
   expect(plan(353.99, chairs).fit.fitting).toEqual([]);
 });
 

@@ -173,6 +173,20 @@ test('a saved wish says which fields another page disagrees with, and takes them
   });
 });
 
+test("a link that fails gives a saved wish back what another page's details had replaced", async () => {
+  await app.type(LAMP.id, { url: 'https://pine.test/stool' });
+  app.applyDetails(LAMP.id, { ...NO_DETAILS, ...STOOL }, true);
+  await app.type(LAMP.id, { currency: 'SEK', url: 'https://pine.test/gone' });
+  app.dropOtherPage(LAMP.id);
+
+  expect(app.fieldsOf(LAMP.id)).toMatchObject({
+    name: 'Lamp',
+    price: '40',
+    currency: 'EUR',
+    brand: '',
+  });
+});
+
 describe('sold out', () => {
   test('keeps its day through a restart and a page that does not say, until one is in stock', async () => {
     load({ ...STOOL, inStock: false });

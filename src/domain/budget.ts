@@ -138,15 +138,18 @@ export function describeLeftOut({ uncounted }: Spending, locale: string): string
   return `${count.toLocaleString(locale)} ${count === 1 ? 'purchase' : 'purchases'} not counted`;
 }
 
-/** "These 5 fit: 1,140 of 1,200 EUR". */
+/** "These 5 fit, and take 1,140 of the 1,200 EUR". */
 export function describeFit(fit: Fit, { budget, spent, left }: Spending, locale: string): string {
   const count = fit.fitting.length;
   if (count === 0 && fit.beyond.length === 0) return 'No Wanted wish to count yet';
   if (count === 0 && left <= 0) return 'Nothing is left to spend';
   const room = `${formatBriefly(left, locale)} ${budget.currency}${spent > 0 ? ' left' : ''}`;
   if (count === 0) return `No Wanted wish fits in ${room}`;
-  const these = count === 1 ? 'This one fits' : `These ${count.toLocaleString(locale)} fit`;
-  return `${these}: ${formatBriefly(fit.total, locale)} of ${room}`;
+  const these =
+    count === 1
+      ? 'This one fits, and takes'
+      : `These ${count.toLocaleString(locale)} fit, and take`;
+  return `${these} ${formatBriefly(fit.total, locale)} of the ${room}`;
 }
 
 /** "Not counted: 2 with no price, 1 in another currency." */

@@ -2,6 +2,7 @@ import { currentDay } from '@/domain/dates';
 import { amountIn, isLoadedFrom, shownFields } from '@/domain/draftFields';
 import {
   differences,
+  fieldsWhere,
   fillFromWebsite,
   hasPicture,
   pictureAfter,
@@ -24,14 +25,11 @@ import { draftWith, fieldsOf, savedFieldsOf } from './fields';
 function withoutOtherPage(draft: Draft): Draft {
   if (isLoadedFrom(draft, fieldsOf(draft.id).url)) return draft;
   const { currency, ...others } = draft.loaded;
-  const cleared: Partial<WishForm> = Object.fromEntries(
-    Object.keys(others).map((field) => [field, ''])
-  );
-  // A price that the user has typed was typed in the loaded currency.
-  if (currency !== undefined && others.price !== undefined) {
-    cleared.currency =
-      savedFieldsOf(draft.id).currency || useSettingsStore.getState().defaultCurrency;
-  }
+  const saved = savedFieldsOf(draft.id);
+  const cleared: Partial<WishForm> = fieldsWhere(saved, (_value, field) => field in others);
+  // A saved price comes back with its currency. One that the user typed was in the loaded one.
+  if (cleared.price || (currency !== undefined && others.price !== undefined))
+    cleared.currency = saved.currency || useSettingsStore.getState().defaultCurrency;
   return {
     ...draftWith(draft, cleared),
     ...(draft.imageFromWebsite && { imagePath: undefined, pendingImageUrl: null }),
