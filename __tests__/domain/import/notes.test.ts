@@ -242,6 +242,16 @@ test.each<[string, string, string[]]>([
     ['Keyboard | a.test/k', 'Monitor light'],
   ],
   [
+    'titles and long group names',
+    '- Books I want to read\n  - No Country\n  - For Whom\n- Games (any of these)\n  - Go\n  - Chess',
+    ['No Country', 'For Whom', 'Go', 'Chess'],
+  ],
+  [
+    'names like budgets',
+    '## Over-ear phones - $199\n## Under Pine hoodie - $45',
+    ['Over-ear phones | 199 USD', 'Under Pine hoodie | 45 USD'],
+  ],
+  [
     'a title above priced lines',
     'Herbst\n\nLampe, 18,75 €\nBuch, 12,50 €',
     ['Lampe | 18.75 EUR', 'Buch | 12.5 EUR'],

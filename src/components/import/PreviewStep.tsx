@@ -114,6 +114,6 @@ export function PreviewStep({ list, imported, onImported }: Props): ReactElement
 const styles = StyleSheet.create({
   content: { ...column, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  countLine: { ...inRow, gap: spacing.sm },
+  countLine: { ...inRow, gap: spacing.sm, marginEnd: -spacing.md },
   fill: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import { fullPriceOf } from '../cost';
 import type { Steps } from '../steps';
 import type { Instant, Wish } from '../types';
 import { newWish } from '../wishes';
@@ -22,12 +21,8 @@ export function* wishesToStore(rows: readonly ReadRow[], placing: Placing): Step
   for (const { key, list, fields } of rows) {
     const { paid, rivalGroup } = fields;
     const [wishlistId, currency] = [listIdFor(list), fields.currency ?? placing.currency];
-    const priced = { ...fields, currency, id: idOf(key), wishlistId };
     const given = paid && { amount: paid.amount, currency: paid.currency ?? currency };
-    const wish = newWish(
-      { ...priced, paid: given === undefined ? fullPriceOf(priced) : given },
-      now
-    );
+    const wish = newWish({ ...fields, currency, id: idOf(key), wishlistId, paid: given }, now);
     wish.rivalGroup = rivalGroup && idOf(`${wishlistId} ${rivalGroup}`);
     wish.pausedAt &&= past(fields.pausedAt) ?? now;
     wish.purchasedAt &&= past(fields.purchasedAt) ?? now;

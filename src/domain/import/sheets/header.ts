@@ -44,7 +44,7 @@ export function findHeader(rows: ListRow[]): number {
   const row = top[at];
   if (!row) return -1;
   const below = rows.slice(at + 1, at + 1 + ROWS_TO_COMPARE);
-  const isKnown = headingsIn(row) >= Math.max(1, filledCells(row).length / 3);
+  const isKnown = headingsIn(row) >= Math.max(1, filledCells(row).length / 2);
   return isKnown || standsOut(row, below) ? at : -1;
 }
 

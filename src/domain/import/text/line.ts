@@ -50,7 +50,7 @@ const COUNT = new RegExp(
   'u'
 );
 /** "Under $25" and "$25 - $100" head groups, and are no wish's price. */
-const BUDGET = /\b(under|over|budget|less than|up to)\b|[<>]|^[^\p{L}]+[-–+][^\p{L}]*$/iu;
+const BUDGET = /(under|over|less than|up to|[<>])\W*\d|budget\W*(\d|$)|^[^\p{L}]+[-–+][^\p{L}]*$/iu;
 const COLUMN_GAP = /\t+| {3,}| \| /g;
 /** No wish takes a longer line, and the patterns here would be slow on one. */
 export const LONGEST_LINE = 12_000;

@@ -5,11 +5,12 @@ import type { Ask, ColumnField, ListRow, ListTable } from '../types';
 import { hasLinkOrPrice, hasOwnPrice, nest } from './nesting';
 import type { NoteLine, NoteOutline } from './outline';
 import { rolesOf, standsAlone, type LineRole } from './roles';
-import { isShort, isTitle } from './wording';
+import { isTitle } from './wording';
 
 const FIELDS = `name url price priceComfort amountPaid quantity status priority brand size color
   category targetDate createdAt whyIWantIt notes`.split(/\s+/) as ColumnField[];
 const INDENTED_ARE = { details: 'Details', wishes: 'Wishes', mixed: 'Some of each' };
+const WORDS_IN_CATEGORY = 3;
 const YEAR = /^(19|20)\d\d$/;
 const WITH_CENTS = /[.,]\d\d$/;
 
@@ -105,7 +106,7 @@ export function* tableOfNote(outline: NoteOutline): Steps<ListTable> {
         if (hasIndented) taken.add('wishes');
         // What has a box to tick is a thing, and no category.
         const isThing = line.hasCheckbox && indented === 'mixed';
-        const isCategory = hasIndented ? !isThing : isShort(name);
+        const isCategory = hasIndented ? !isThing : name.split(' ').length <= WORDS_IN_CATEGORY;
         const below: Heritage = {
           section: role === 'heading' && isCategory && !isTitle(name) ? name : heritage.section,
           parent: isThing ? name : undefined,

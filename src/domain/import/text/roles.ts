@@ -4,16 +4,7 @@ import type { Steps } from '../../steps';
 import { wholeMeaningOf } from '../values/headings';
 import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isLabelledName } from './nesting';
 import { STYLED, type NoteLine, type NoteOutline } from './outline';
-import {
-  isAside,
-  isDetail,
-  isRemark,
-  isSentence,
-  isShort,
-  isSumLabel,
-  isTalk,
-  isTitle,
-} from './wording';
+import { isAside, isDetail, isRemark, isSentence, isSumLabel, isTalk, isTitle } from './wording';
 
 export type LineRole = 'wish' | 'title' | 'heading' | 'aside' | 'remark' | 'nameless';
 
@@ -51,7 +42,7 @@ const hasLabelledDetails = (line: NoteLine): boolean =>
 const describes = ({ name, form }: NoteLine, parent: NoteLine): boolean =>
   (form === 'plain' && isBullet(parent)) ||
   (/^\p{Ll}/u.test(name) && /^\p{Lu}/u.test(parent.name)) ||
-  isDetail(name) ||
+  (isDetail(name) && !/^\S+ \p{Lu}\p{Ll}/u.test(name)) ||
   isRemark(name);
 
 /** Whether the lines under a bullet or a plain line are wishes, with it as their heading. */
@@ -68,7 +59,7 @@ function headsWishes(line: NoteLine, amongWishes: boolean): boolean {
     child.hasCheckbox || child.depth === line.depth + 1;
   const isPriced = (child: NoteLine): boolean => hasOwnPrice(child) && standsAlone(child, line);
   if (named.some(isListed) || named.some(isPriced)) return true;
-  const namesGroup = isShort(line.name) && !line.notes[0] && !line.hasCheckbox;
+  const namesGroup = !line.hasCheckbox && !/^an? |\d/i.test(line.name);
   return namesGroup && 2 * own.length > named.length && (own.length > 1 || !amongWishes);
 }
 

@@ -46,9 +46,6 @@ export const isAside = matcher(
   '\\W*$'
 );
 
-/** Short enough for a category. */
-export const isShort = (text: string): boolean => text.split(' ').length <= 3;
-
 export function isSentence(text: string, leastWords = 6): boolean {
   return text.split(' ').length >= leastWords && /[.!?…]$|[a-z]{3}[.!?] [A-Z]/.test(text);
 }

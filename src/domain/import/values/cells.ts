@@ -2,10 +2,10 @@ import { cutAtWord } from '../../cutAtWord';
 import { readLink } from '../../links';
 import { tidyName, withoutPiledMarks } from '../../text';
 import { daysMeantBy } from './dates';
-import { yesOrNo } from './marks';
+import { priorityNamed, yesOrNo } from './marks';
 import { priceInCell } from './writtenPrice';
 
-/** What a cell looks like, whatever its heading says. `mark` is a yes, a no or a symbol. */
+/** What a cell looks like, whatever its heading says. `mark` is a yes, a priority or a symbol. */
 export type CellKind = 'empty' | 'link' | 'picture' | 'money' | 'number' | 'date' | 'mark' | 'text';
 
 const BLANK = /^(?:[-–—?.]{0,3}|n\/?a|null|none|nan|undefined|-?infinity|#(?:n\/a|ref!|value!))$/i;
@@ -35,7 +35,8 @@ export function cellKindOf(written: string): CellKind {
     const words = price && cell.slice(0, price.start) + cell.slice(price.end);
     if (words !== undefined && !/\p{L}{4}/u.test(words)) return 'money';
   }
-  const isMark = !/[\p{L}\d]/u.test(cell) || (cell.length < 10 && yesOrNo(cell));
+  const isMark =
+    !/[\p{L}\d]/u.test(cell) || (cell.length < 10 && (yesOrNo(cell) ?? priorityNamed(cell)));
   return isMark ? 'mark' : 'text';
 }
 
