@@ -1,6 +1,7 @@
 // Where one feature meets another.
 import { LIMITS } from '@/domain/limits';
 import { checkOf } from '@/domain/priceCheck';
+import { rivalsOf } from '@/domain/rivals';
 import type { Wish } from '@/domain/types';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
@@ -146,6 +147,18 @@ describe('on a disk that fills', () => {
       expect(app.findWish(one)).toMatchObject({ ...BOUGHT, price: 100 });
       expect(app.pointsOf(one).map(({ price }) => price)).toEqual([100]);
     }
+  });
+
+  test('rivals that are moved in two tries stay rivals', async () => {
+    const rivals = manyWishes(3, 3).map((wish) => ({ ...wish, rivalGroup: 'sofas' }));
+    app = await startWith({ lists: [DESK, TRIPS], wishes: rivals });
+    const job = {};
+    device.fillDiskAtWrite(3);
+    expect(await app.moveToList(rivals, TRIPS.id, job)).toBe(false);
+    device.freeDisk();
+    await app.moveToList(rivals, TRIPS.id, job);
+
+    expect(rivalsOf(app.allWishes()[0], app.allWishes())).toHaveLength(2);
   });
 
   test('the message of a part that was stored says which payments went with it', async () => {

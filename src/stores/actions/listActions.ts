@@ -1,4 +1,5 @@
 import { nextSortIndex } from '@/domain/lists';
+import { memoizeWeakly } from '@/domain/memoize';
 import { rivalGroups } from '@/domain/rivals';
 import { inSentence } from '@/domain/text';
 import type { Instant, Wish, Wishlist } from '@/domain/types';
@@ -53,10 +54,22 @@ export function reorderLists(ids: readonly string[]): Promise<Change> {
   });
 }
 
+/** The new groups that a job has made, so that a second try puts the rest in the same ones. */
+const groupsMadeBy = memoizeWeakly<object, Map<string | null, string>>(() => new Map());
+
 /** Rivals that move together stay rivals, in a group of their own. */
-function movedTogether(wishes: readonly Wish[], wishlistId: string, now: Instant): Wish[] {
-  const renamed = new Map<string | null, string>();
-  rivalGroups(wishes).forEach(({ length }, group) => length > 1 && renamed.set(group, newId()));
+function movedTogether(
+  wishes: readonly Wish[],
+  wishlistId: string,
+  now: Instant,
+  job: object = {}
+): Wish[] {
+  const renamed = groupsMadeBy(job);
+  rivalGroups(wishes).forEach(({ length }, group) => {
+    if (length < 2 || renamed.has(group)) return;
+    const id = newId();
+    renamed.set(group, id).set(id, id);
+  });
   return wishes.map((wish) =>
     changedWish(wish, { wishlistId, rivalGroup: renamed.get(wish.rivalGroup) ?? null }, now)
   );
@@ -71,7 +84,7 @@ export function moveToList(
   const changing = changeLibrary(({ wishById }, now) => {
     const current = chosen.flatMap(({ id }) => wishById.get(id) ?? []);
     const moving = current.filter(({ wishlistId }) => wishlistId !== listId);
-    return { putWishes: movedTogether(moving, listId, now) };
+    return { putWishes: movedTogether(moving, listId, now, job) };
   });
   const describe = (what: string): string =>
     `${what} moved to ${inSentence(findList(listId)?.name ?? '')}`;
