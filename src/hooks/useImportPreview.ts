@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { dayOf } from '@/domain/dates';
+import { currentDay } from '@/domain/dates';
 import { readRows } from '@/domain/import/reading';
 import type {
   ImportChoices,
@@ -64,7 +64,7 @@ export function useImportPreview(list: ParsedList): ImportPreview {
   const [tables, setTables] = useState(list.tables);
   const [choices, setChoices] = useState<ImportChoices>(() => ({
     locale: deviceLocale(),
-    today: dayOf(new Date()),
+    today: currentDay(),
     currency: useSettingsStore.getState().defaultCurrency,
     keepExtras: true,
     answers: {},

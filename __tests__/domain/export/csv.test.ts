@@ -174,7 +174,10 @@ test('an export imports back the same, in any locale', () => {
           idOf: (key: string) => wishes[back.findIndex((row) => row.key === key)]?.id ?? 'rivals',
           listIdFor: (named: string | null) => (named === list.name ? list.id : 'another'),
         };
-        expect(finish(wishesToStore(back, placing))).toEqual(wishes);
+        const alone = wishes.filter(({ rivalGroup }) => rivalGroup).length === 1;
+        expect(finish(wishesToStore(back, placing))).toEqual(
+          alone ? wishes.map((wish) => ({ ...wish, rivalGroup: null })) : wishes
+        );
         expect([...skipped, ...questions, ...back.flatMap(({ remarks }) => remarks)]).toEqual([]);
       }
     ),

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { memoize } from '../memoize';
 import { amountAsText, separatorsOf } from '../money';
+import { rivalGroups } from '../rivals';
 import { PRIORITY_NAMES, STATUS_NAMES } from '../status';
 import type { Steps } from '../steps';
 import type { Wish, Wishlist } from '../types';
@@ -25,7 +26,10 @@ export function* writeCsv(
     `${Papa.unparse(rows, { delimiter, quotes: (cell) => NEEDS_QUOTES.test(cell) })}\r\n`;
 
   let groups = 0;
-  const nameOfGroup = memoize<string, string>(() => `Group ${(groups += 1)}`);
+  // A wish that is alone in its group is an ordinary one.
+  const nameOfGroup = memoize((group: string) =>
+    rivalGroups(wishes).get(group)?.length === 1 ? null : `Group ${(groups += 1)}`
+  );
 
   function valueOf(wish: Wish, column: ExportColumn): string | number | null | undefined {
     if (column === 'list') return listNames.get(wish.wishlistId);

@@ -1,4 +1,5 @@
 import { fillFromWebsite, formOf, hasPicture } from '../drafts';
+import { soldOutSeen } from '../stock';
 import type { Day, FetchedMetadata, Wish } from '../types';
 import type { WishChanges } from '../wishes';
 
@@ -22,7 +23,7 @@ export function changesFromPage(
   const changes = Object.entries({
     ...{ name, brand, size, color, category },
     ...(filled.price !== undefined && !relabels && { price: details.price, currency }),
-    ...(details.inStock !== null && { soldOutOn: details.inStock ? null : known.today }),
+    soldOutOn: soldOutSeen(details.inStock, known.today),
     pendingImageUrl: hasPicture(wish) ? undefined : details.imageUrl,
   }).filter(([field, value]) => value !== undefined && value !== wish[field as keyof Wish]);
   return changes.length > 0 ? Object.fromEntries(changes) : null;

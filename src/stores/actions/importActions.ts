@@ -1,5 +1,5 @@
 import type { Change } from '@/domain/changes';
-import { dayOf } from '@/domain/dates';
+import { currentDay } from '@/domain/dates';
 import { wishesToStore } from '@/domain/import/batch';
 import { changesFromPage } from '@/domain/import/loadedDetails';
 import type { ReadRow } from '@/domain/import/types';
@@ -85,7 +85,7 @@ export async function loadImportedDetails(
   signal: AbortSignal,
   onProgress: (asked: number) => void
 ): Promise<LoadedDetails> {
-  const known = { categories: valuesInUse(allWishes(), 'category'), today: dayOf(new Date()) };
+  const known = { categories: valuesInUse(allWishes(), 'category'), today: currentDay() };
   const stop = new AbortController();
   signal.addEventListener('abort', () => stop.abort());
   const saves: Promise<unknown>[] = [];
