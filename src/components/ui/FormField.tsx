@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/theme';
 import { Counter, mayBeNear } from './Counter';
 import { Field, type FieldProps } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
@@ -9,8 +7,6 @@ import { TextBox, type TextBoxProps } from './TextBox';
 export interface FormFieldProps extends TextBoxProps, Omit<FieldProps, 'error'> {
   /** In characters. A counter shows near it. */
   limit?: number;
-  /** A control on the same line. */
-  beside?: ReactNode;
   /** Stands under the box, for the text that it holds. */
   below?: (text: string) => ReactNode;
 }
@@ -22,22 +18,11 @@ interface Props<Form extends FieldValues, Read> extends FormFieldProps {
 
 /** A form's text field, with its label and error. A given `onChangeText` must set the value. */
 export function FormField<Form extends FieldValues, Read>(props: Props<Form, Read>): ReactElement {
-  const { control, name, limit, beside, below, aside, fromWebsite, hint, ...box } = props;
+  const { control, name, limit, below, aside, fromWebsite, hint, ...box } = props;
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const input = (
-    <TextBox
-      ref={ref}
-      value={value}
-      invalid={error !== undefined}
-      autoComplete="off"
-      onChangeText={onChange}
-      style={beside ? styles.box : undefined}
-      {...box}
-    />
-  );
   return (
     <Field
       label={box.label}
@@ -52,20 +37,15 @@ export function FormField<Form extends FieldValues, Read>(props: Props<Form, Rea
         )
       }
     >
-      {beside ? (
-        <View style={styles.line}>
-          {input}
-          {beside}
-        </View>
-      ) : (
-        input
-      )}
+      <TextBox
+        ref={ref}
+        value={value}
+        invalid={error !== undefined}
+        autoComplete="off"
+        onChangeText={onChange}
+        {...box}
+      />
       {below?.(value)}
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  box: { flex: 1, minWidth: 0 },
-});
