@@ -127,7 +127,7 @@ appTest(
     await audit(page, 'rivals');
     await tap(page, 'Purchased', 'radio');
     await tap(page, 'Let 2 rivals go');
-    await control(page, 'Sofa Velvet, Paused, 1,200.00 EUR').waitFor();
+    await control(page, 'Sofa Velvet, 1,200.00 EUR, Paused').waitFor();
     await back(page);
     await open(page, 'Chair');
     await tap(page, 'Purchased', 'radio');

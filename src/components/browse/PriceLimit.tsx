@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { CurrencyCode } from '@/components/ui/CurrencyCode';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
 import { currencyMeantBy } from '@/domain/draftFields';
 import type { Money } from '@/domain/types';
 import type { MoneyFields } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
-import { spacing } from '@/theme';
 
 interface Props {
   form: UseFormReturn<MoneyFields, unknown, Money | null>;
@@ -33,11 +33,7 @@ export function PriceLimit({ form, currencies, onSubmit }: Props): ReactElement 
       inputMode="decimal"
       returnKeyType="done"
       onSubmitEditing={onSubmit}
-      trailing={
-        <Text quiet style={{ paddingHorizontal: spacing.md }}>
-          {currency}
-        </Text>
-      }
+      trailing={<CurrencyCode code={currency} />}
       below={() =>
         mixed && (
           <>

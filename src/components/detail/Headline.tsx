@@ -40,7 +40,11 @@ export function Headline({ wish, compact }: { wish: Wish; compact: boolean }): R
               <Badge key={label} label={label} />
             ))}
             {soldOutOn !== null && (
-              <Badge tone="red" label={`Sold out on ${formatShortDay(soldOutOn, today, locale)}`} />
+              // Quiet once bought. It keeps its place, so that the status under it does not move.
+              <Badge
+                tone={wish.status === 'purchased' ? undefined : 'red'}
+                label={`Sold out on ${formatShortDay(soldOutOn, today, locale)}`}
+              />
             )}
           </View>
         )}

@@ -25,22 +25,26 @@ export function WishLine({ wish }: { wish: Wish }): ReactElement {
   ].filter(Boolean);
   return (
     <Touchable
-      aria-label={[name, ...facts, price].join(', ')}
+      aria-label={[name, price, ...facts].join(', ')}
       onPress={() => openWish(wish.id)}
       style={styles.line}
     >
       <Picture small imagePath={wish.imagePath} name={name} style={styles.picture} />
       <View style={styles.words}>
-        <Text numberOfLines={2}>{name}</Text>
+        <View style={styles.top}>
+          <Text numberOfLines={2} style={styles.words}>
+            {name}
+          </Text>
+          <Text variant="small" quiet={!cost} style={styles.price}>
+            {price}
+          </Text>
+        </View>
         {facts.length > 0 && (
           <Text variant="caption" quiet numberOfLines={2}>
             {facts.join(' · ')}
           </Text>
         )}
       </View>
-      <Text variant="small" quiet={!cost} style={styles.price}>
-        {price}
-      </Text>
     </Touchable>
   );
 }
@@ -48,6 +52,7 @@ export function WishLine({ wish }: { wish: Wish }): ReactElement {
 const styles = StyleSheet.create({
   line: { ...row, gap: spacing.sm, paddingVertical: spacing.sm },
   picture: { ...outline, width: sizes.field, aspectRatio: 1, borderRadius: radius.sm },
+  top: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   words: { flex: 1 },
   price: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
 });

@@ -8,18 +8,17 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface Props extends Pick<TouchableProps, 'disabled' | 'repeats'> {
   icon: IconName;
   label: string;
-  spokenLabel?: string;
   color?: string;
   onPress: () => void;
 }
 
 /** An icon over a word, for the bars at the foot of a screen. */
 export function BarButton(props: Props): ReactElement {
-  const { icon, label, spokenLabel = label, onPress, disabled, repeats } = props;
+  const { icon, label, onPress, disabled, repeats } = props;
   const color = disabled ? colors.faint : (props.color ?? colors.ink);
   return (
     <Touchable
-      aria-label={spokenLabel}
+      aria-label={label}
       disabled={disabled}
       repeats={repeats}
       onPress={onPress}
