@@ -161,6 +161,30 @@ appTest(
 );
 
 appTest(
+  'a mark of sold out is corrected in the editor, on Save',
+  async ({ page, shop }) => {
+    const marks = async () => (await storedRecords(page)).flatMap((wish) => wish.soldOutOn ?? []);
+    await tap(page, /^Stool,/);
+    await tap(page, 'Edit');
+    await sees(page, 'This is marked sold out.');
+    await audit(page, 'a wish that is sold out');
+    await tap(page, "It's in stock");
+    await seesNo(page, 'This is marked sold out.');
+    assert.deepEqual(await marks(), ['2026-02-01']);
+    await save(page);
+    assert.deepEqual(await marks(), []);
+
+    await tap(page, 'Back');
+    const offers = { price: 120, availability: 'https://schema.org/OutOfStock' };
+    await loadLink(page, shop.page('/chair', jsonLd({ offers })));
+    await tap(page, "It's in stock");
+    await save(page);
+    assert.deepEqual(await marks(), []);
+  },
+  onDesk([{ name: 'Stool', url: 'https://pine.test/stool', soldOutOn: '2026-02-01' }])
+);
+
+appTest(
   'another link in a saved wish says what differs, and one tap takes it',
   async ({ page, shop }) => {
     await tap(page, /^Stool,/);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { amountIn, typedTotal } from '@/domain/draftFields';
 import { formatMoney } from '@/domain/money';
@@ -15,6 +14,7 @@ import { spacing } from '@/theme';
 import { MoneyField } from './MoneyField';
 import { Offers } from './Offers';
 import { QuantityField } from './QuantityField';
+import { SoldOutNotice } from './SoldOutNotice';
 import { useFieldValue } from './useFieldValue';
 
 const MOST_OFFERED = 3;
@@ -27,7 +27,6 @@ export function PriceField({ editor }: { editor: Editor }): ReactElement {
   const quantity = useFieldValue(editor, 'quantity');
   const priceLoaded = usePageOf(id, ({ loaded }) => 'price' in loaded);
   const currencyLoaded = usePageOf(id, ({ loaded }) => loaded.currency === currency);
-  const soldOut = usePageOf(id, ({ soldOutOn }) => Boolean(soldOutOn));
   const overtaken = useDraft(id, ({ givenIn }) => (givenIn.price ?? currency) !== currency);
   const count = readQuantity(quantity) ?? 1;
   const total = count > 1 ? typedTotal({ price, currency, quantity }, locale) : null;
@@ -54,7 +53,7 @@ export function PriceField({ editor }: { editor: Editor }): ReactElement {
           {`${formatMoney(total.amount, currency, locale)} for ${count}`}
         </Text>
       )}
-      {soldOut && <Notice text="The page says that this is sold out." />}
+      <SoldOutNotice id={id} />
       <OtherPrices id={id} amount={amount} currency={currency} />
     </View>
   );

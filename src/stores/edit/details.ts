@@ -68,6 +68,12 @@ function soldOutAfter(draft: Draft, inStock: boolean | null): Draft['soldOutOn']
   return seen ?? (findWish(draft.id)?.soldOutOn ? null : undefined);
 }
 
+/** On the user's word, as a page may be misread or never say that a product is back. */
+export function markInStock(id: string): void {
+  const draft = findDraft(id);
+  if (draft) void putDraft({ ...draft, soldOutOn: soldOutAfter(draft, true) });
+}
+
 /** For a link that has been read since: what a draft saw of its stock is out of date. */
 export function forgetStockSeen(id: string, link: string): void {
   const draft = findDraft(id);

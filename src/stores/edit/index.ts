@@ -1,6 +1,12 @@
 // An edit, from its first keystroke to Save or Discard. Its draft is the only truth: the editor's
 // form shows it, storage copies it, and every change to it goes through these functions.
-export { applyDetails, dropOtherPage, forgetStockSeen, takePagePrice } from './details';
+export {
+  applyDetails,
+  dropOtherPage,
+  forgetStockSeen,
+  markInStock,
+  takePagePrice,
+} from './details';
 export { changeDraft, readDrafts, storeDrafts } from './draftStorage';
 export { allDrafts, findDraft, useDraftStore } from './draftStore';
 export { editFields, fieldsOf, moveNewDrafts, presetListId, savedFieldsOf } from './fields';
