@@ -75,7 +75,13 @@ export function DecisionCard({ wish }: { wish: Wish }): ReactElement {
   return (
     <View style={styles.card}>
       <View style={styles.heading}>
-        <Text variant="heading" role="heading" numberOfLines={1} style={styles.fill}>
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.fill}
+        >
           {open ? 'Time to decide' : 'Decided'}
         </Text>
         {others > 0 && (

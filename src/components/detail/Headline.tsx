@@ -30,6 +30,7 @@ export function Headline({ wish, compact }: { wish: Wish; compact: boolean }): R
         <Text
           variant={!compact ? 'title' : name.length > LONG_NAME ? 'strong' : 'heading'}
           role="heading"
+          maxFontSizeMultiplier={1.6}
           selectable
         >
           {name}

@@ -37,8 +37,14 @@ export function ScoreCard({ wish }: { wish: Wish }): ReactElement {
           <View key={part} accessible style={styles.part}>
             <Meter share={parts[part] / SCORE_MAXIMUMS[part]} />
             <View>
-              <Text variant="caption">{name}</Text>
-              <Text variant="caption" quiet>{`${parts[part]} of ${SCORE_MAXIMUMS[part]}`}</Text>
+              <Text variant="caption" maxFontSizeMultiplier={1.6}>
+                {name}
+              </Text>
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={1.6}
+                quiet
+              >{`${parts[part]} of ${SCORE_MAXIMUMS[part]}`}</Text>
             </View>
           </View>
         ))}

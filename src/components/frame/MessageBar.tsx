@@ -86,7 +86,7 @@ function Placed({ message: { text, actions, stays } }: { message: Message }): Re
             style={[styles.message, actions.length === 0 && styles.passive]}
           >
             <View style={styles.line}>
-              <Text variant="small" style={styles.text}>
+              <Text variant="small" maxFontSizeMultiplier={1.4} style={styles.text}>
                 {text}
               </Text>
               {actions.slice(-1).map(drawAction)}

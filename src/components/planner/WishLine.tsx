@@ -32,10 +32,10 @@ export function WishLine({ wish }: { wish: Wish }): ReactElement {
       <Picture small imagePath={wish.imagePath} name={name} style={styles.picture} />
       <View style={styles.words}>
         <View style={styles.top}>
-          <Text numberOfLines={2} style={styles.words}>
+          <Text numberOfLines={2} style={styles.name}>
             {name}
           </Text>
-          <Text variant="small" quiet={!cost} style={styles.price}>
+          <Text variant="small" quiet={!cost}>
             {price}
           </Text>
         </View>
@@ -52,7 +52,8 @@ export function WishLine({ wish }: { wish: Wish }): ReactElement {
 const styles = StyleSheet.create({
   line: { ...row, gap: spacing.sm, paddingVertical: spacing.sm },
   picture: { ...outline, width: sizes.field, aspectRatio: 1, borderRadius: radius.sm },
-  top: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   words: { flex: 1 },
-  price: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
+  // A price too long to stand beside half a line goes under the name, unbroken.
+  name: { flexGrow: 1, flexBasis: '50%' },
 });

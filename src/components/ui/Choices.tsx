@@ -35,7 +35,11 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
           onPress={() => onChange(one)}
           style={[styles.choice, inPairs && styles.half, one === value && styles.chosen]}
         >
-          <Text variant="small" style={one === value && styles.chosenText}>
+          <Text
+            variant="small"
+            maxFontSizeMultiplier={1.6}
+            style={one === value && styles.chosenText}
+          >
             {names[one]}
           </Text>
         </Touchable>

@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { cardBox, colors, outline, radius, row, sizes, spacing, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -35,6 +35,9 @@ export function RowGroup({
   );
 }
 
+/** Past this size of text, a value stands under its label: side by side, their words would break. */
+const STACKS_PAST = 1.5;
+
 interface RowProps {
   label: string;
   hint?: string;
@@ -56,6 +59,12 @@ export function Row(props: RowProps): ReactElement {
   const { label, hint, value, note, icon, leading, trailing, chosen, danger, onPress } = props;
   const { switchedOn } = props;
   const color = danger ? tones.red.text : colors.ink;
+  const stacked = PixelRatio.getFontScale() > STACKS_PAST;
+  const shown = (value ?? note) !== undefined && (
+    <Text quiet style={!stacked && styles.value}>
+      {value ?? note}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
@@ -66,12 +75,9 @@ export function Row(props: RowProps): ReactElement {
             {hint}
           </Text>
         )}
+        {stacked && shown}
       </View>
-      {(value ?? note) !== undefined && (
-        <Text quiet style={styles.value}>
-          {value ?? note}
-        </Text>
-      )}
+      {!stacked && shown}
       {value !== undefined && onPress && chosen === undefined && (
         <Icon name="chevron-forward" size={sizes.smallIcon} color={colors.quiet} />
       )}

@@ -92,7 +92,13 @@ export function Sheet(props: Props): ReactElement {
           ]}
         >
           <View style={styles.header}>
-            <Text variant="heading" role="heading" numberOfLines={4} style={styles.fill}>
+            <Text
+              variant="heading"
+              role="heading"
+              numberOfLines={4}
+              maxFontSizeMultiplier={1.6}
+              style={styles.fill}
+            >
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
