@@ -291,10 +291,18 @@ test('one answer makes indented lines details, or wishes with a category', () =>
   expect(read('- Bike\n  https://a.test/b').questions).toEqual([]);
 });
 
+test('names and prices that alternate under a bullet are wishes', () => {
+  expect(fieldsOf('- Kitchen\n  - Kettle\n  - 40 €\n  - Toaster\n  - 25 €')).toMatchObject([
+    { name: 'Kettle', price: 40, category: 'Kitchen' },
+    { name: 'Toaster', price: 25, category: 'Kitchen' },
+  ]);
+});
+
 test('a count is the quantity, but a model’s x is not', () => {
-  expect(fieldsOf('- 2x Mug\n- Chair × 6, 59 €\n- ThinkPad x1')).toMatchObject([
+  expect(fieldsOf('- 2x Mug\n- Chair × 6, 59 €\n- Socks 2x 9,50 €\n- ThinkPad x1')).toMatchObject([
     { name: 'Mug', quantity: 2 },
     { name: 'Chair', quantity: 6, price: 59 },
+    { name: 'Socks', quantity: 2, price: 9.5 },
     { name: 'ThinkPad x1', quantity: 1 },
   ]);
 });

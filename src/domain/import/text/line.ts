@@ -46,7 +46,7 @@ const BEFORE_REMARK = new RegExp(
   'u'
 );
 const COUNT = new RegExp(
-  `^(\\d{1,3}) ?[x×] (?=\\p{L})|(?<=\\p{L}) × ?(\\d{1,3})(?=\\s*(?:$|[-–(,${CUT}]))`,
+  `^(\\d{1,3}) ?[x×] (?=\\p{L})|(?<=\\p{L}) (?:× ?(\\d{1,3})|([2-9])[x×])(?=\\s*(?:$|[-–(,${CUT}]))`,
   'u'
 );
 /** "Under $25" and "$25 - $100" head groups, and are no wish's price. */
@@ -109,8 +109,8 @@ export function readLine(written: string, isHeading: boolean): LineParts {
   let text = plain.replace(DONE, '').replace(OPEN, '').trim().replace(COLUMN_GAP, CUT);
   text = takeInnerLabels(takeOpeningLabel(text, line), line);
   if (!isHeading || !BUDGET.test(text)) text = takePrice(text, line);
-  text = text.replace(COUNT, (_, before?: string, after?: string) => {
-    line.values.quantity = before ?? after;
+  text = text.replace(COUNT, (_, before?: string, after?: string, last?: string) => {
+    line.values.quantity = before ?? after ?? last;
     return '';
   });
 

@@ -27,13 +27,27 @@ function wishParagraphs(lines: NoteLine[]): NoteLine[][] {
   return wishes.length > 1 && 2 * wishes.length > runs.length ? wishes : [];
 }
 
+/** In "Kettle / 40 € / Toaster / 25 €", all at one depth, each price is the name's above it. */
+const alternates = (lines: NoteLine[], at: number): boolean =>
+  [-1, 1].some((step) => {
+    const [price, name, other] = [0, 1, 2].map((far) => lines[at + far * step]);
+    const isLevel = name?.depth === price?.depth && other?.depth === price?.depth;
+    return isLevel && name?.name && other?.name === '' && hasOwnPrice(other);
+  });
+
 /** A link, a price or a labelled value belongs to the line above, however it is indented. */
-function continues(line: NoteLine, open: NoteLine[], linksComeSingly: boolean): boolean {
+function continues(
+  line: NoteLine,
+  open: NoteLine[],
+  linksComeSingly: boolean,
+  alternating: boolean
+): boolean {
   const [above, parent] = [open.at(-1), open.at(-2)];
   if (line.name || !above?.name || above.form === 'heading') return false;
   if (line.form === 'plain')
     return above.paragraph === line.paragraph || linksComeSingly || !isBareLink(line);
-  const isOwn = isLabelledName(line) || (parent?.form === 'bullet' && !hasOwnLink(line));
+  const isOwn =
+    isLabelledName(line) || (parent?.form === 'bullet' && !hasOwnLink(line) && !alternating);
   if (line.depth !== above.depth || (isOwn && above.label !== 'name')) return false;
   return !hasOwnLink(line) || (line.label !== undefined && !hasOwnLink(above));
 }
@@ -50,10 +64,17 @@ export function* nest(lines: NoteLine[]): Steps<NoteLine[]> {
 
   const top: NoteLine[] = [];
   const open: NoteLine[] = [];
-  for (const line of lines) {
+  for (const [at, line] of lines.entries()) {
     yield;
     if (taken.has(line)) continue;
-    if (continues(line, open, linksComeSingly)) {
+    if (
+      continues(
+        line,
+        open,
+        linksComeSingly,
+        !line.name && hasOwnPrice(line) && alternates(lines, at)
+      )
+    ) {
       open.at(-1)?.children.push(line);
       continue;
     }
