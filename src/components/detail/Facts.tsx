@@ -10,24 +10,45 @@ import { deviceLocale } from '@/services/device/locale';
 const day = (value: Day | null): string | null => value && formatDay(value, deviceLocale());
 const moment = (value: Instant | null): string | null => value && day(dayOfInstant(value));
 
-/** The fields that have a value, and no place further up the page. */
+type Elsewhere =
+  | 'name'
+  | 'url'
+  | 'price'
+  | 'currency'
+  | 'quantity'
+  | 'size'
+  | 'color'
+  | 'status'
+  | 'soldOutOn'
+  | 'paid'
+  | 'purchasedAt'
+  | 'rivalGroup'
+  | 'whyIWantIt'
+  | 'notes'
+  | 'imagePath'
+  | 'pendingImageUrl';
+type Unshown = 'id' | 'place' | 'pendingImageTries' | 'source' | 'updatedAt';
+
+/** The fields that have a value, and no other place on the page. */
 export function Facts({ wish }: { wish: Wish }): ReactElement {
   const { priceComfort, currency } = wish;
-  const facts = {
-    Priority: PRIORITY_NAMES[wish.priority],
-    List: useList(wish.wishlistId)?.name,
-    'Price comfort':
+  const facts: Record<Exclude<keyof Wish, Elsewhere | Unshown>, [string, string | null]> = {
+    priority: ['Priority', PRIORITY_NAMES[wish.priority]],
+    wishlistId: ['List', useList(wish.wishlistId)?.name ?? null],
+    priceComfort: [
+      'Price comfort',
       priceComfort === null ? null : formatMoney(priceComfort, currency, deviceLocale()),
-    'Decision date': day(wish.decisionDate),
-    'Target date': day(wish.targetDate),
-    Brand: wish.brand,
-    Category: wish.category,
-    Added: moment(wish.createdAt),
-    'Paused on': moment(wish.pausedAt),
+    ],
+    decisionDate: ['Decision date', day(wish.decisionDate)],
+    targetDate: ['Target date', day(wish.targetDate)],
+    brand: ['Brand', wish.brand],
+    category: ['Category', wish.category],
+    createdAt: ['Added', moment(wish.createdAt)],
+    pausedAt: ['Paused on', moment(wish.pausedAt)],
   };
   return (
     <RowGroup>
-      {Object.entries(facts).map(([label, value]) =>
+      {Object.values(facts).map(([label, value]) =>
         value ? <Row key={label} label={label} value={value} /> : null
       )}
     </RowGroup>
