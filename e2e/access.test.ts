@@ -70,3 +70,26 @@ appTest(
   },
   SMALL_PHONE
 );
+
+appTest(
+  'no key reaches the screen under a sheet that a tap opened',
+  async ({ page }) => {
+    const isFocusUnder = () =>
+      page.evaluate(() => document.activeElement.closest('[aria-hidden=true]') !== null);
+    for (const key of ['Tab', 'Shift+Tab']) {
+      await tap(page, 'Options for Birthday');
+      await page.getByRole('dialog').waitFor();
+      assert.equal(await isFocusUnder(), false);
+      for (let presses = 0; presses < 12; presses += 1) {
+        await page.keyboard.press(key);
+        assert.equal(await isFocusUnder(), false);
+      }
+      await page.keyboard.press('Escape');
+      await settles(
+        () => page.evaluate(() => document.activeElement.ariaLabel),
+        'Options for Birthday'
+      );
+    }
+  },
+  SMALL_PHONE
+);

@@ -28,6 +28,15 @@ const SPARES = {
   up: [3, 0.5],
 } as const;
 
+/** With more than two columns a screenful takes longer to draw, so they run further ahead. */
+const DENSE_SPARES = {
+  ...SPARES,
+  resting: [1, 1.5],
+  even: [1.5, 1.5],
+  down: [0.5, 4],
+  up: [4, 0.5],
+} as const;
+
 /** A scroll of more than this from one event to the next is a fling, which the spares run ahead of. */
 const FLING_STEP = 40;
 
@@ -148,7 +157,7 @@ export function usePlace(
   const leastHeight = paddedCount === null ? 0 : (start.offset ?? 0) + viewport;
   const lowest = Math.max(grid.height, leastHeight - header) - viewport;
   const y = Math.min(seen.offset - header, lowest);
-  const [above, below] = SPARES[seen.spares];
+  const [above, below] = (grid.columns > 2 ? DENSE_SPARES : SPARES)[seen.spares];
 
   return {
     scrollProps: {

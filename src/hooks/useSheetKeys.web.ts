@@ -4,15 +4,17 @@ import { useEffect, useState } from 'react';
 export function useSheetKeys(onDismiss: () => void): void {
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
 
-  useEffect(
-    () => () => {
-      // Once the screen under the sheet can take the focus again.
+  useEffect(() => {
+    const isCovered = (): boolean => Boolean(opener?.closest('[aria-hidden=true]'));
+    opener?.blur();
+    return () => {
+      // Once the screen under the sheet can take the focus again, unless the next sheet covers it.
       setTimeout(() => {
-        if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+        if (document.activeElement === document.body && !isCovered())
+          opener?.focus({ preventScroll: true });
       });
-    },
-    [opener]
-  );
+    };
+  }, [opener]);
 
   useEffect(() => {
     const onKey = (event: KeyboardEvent): void => {

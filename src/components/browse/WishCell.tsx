@@ -14,8 +14,9 @@ import { deviceLocale } from '@/services/device/locale';
 import { changeStatus } from '@/stores/actions/planActions';
 import { selectOnly, toggleTick } from '@/stores/screen/selectionStore';
 import { colors, sizes, type } from '@/theme';
-import { FACT_SCALE, NAME_SCALE, ROOM_FOR, type CellSize } from './cellSize';
-import { LOOKS, SIGNAL_STYLES, styles } from './cellStyles';
+import { FACT_SCALE, ROOM_FOR, type CellSize } from './cellSize';
+import { LOOKS, styles } from './cellStyles';
+import { Fact, Name } from './CellTexts';
 import { wordsOf, type CellSubject } from './cellWords';
 
 /** The width of a digit of the body font, as a share of its size. */
@@ -51,26 +52,6 @@ function behaviourOf({ wish, ticked, onOpen, onMenu }: Props): Omit<TouchablePro
   };
 }
 
-interface NameProps {
-  name: string;
-  small: boolean;
-  besideTick: boolean;
-}
-
-/** The same on a tile and in a row, so a switch between them leaves it alone. */
-const Name = memo(function Name({ name, small, besideTick }: NameProps): ReactElement {
-  return (
-    <Text
-      variant={small ? 'label' : 'strong'}
-      numberOfLines={small ? 1 : 2}
-      maxFontSizeMultiplier={small ? FACT_SCALE : NAME_SCALE}
-      style={[styles.name, besideTick && { paddingEnd: small ? sizes.smallIcon : sizes.icon }]}
-    >
-      {name}
-    </Text>
-  );
-});
-
 /**
  * A tile, a small tile or a row. All three are the same views in other styles, so a switch of layout
  * makes none anew and loads no picture again.
@@ -86,17 +67,13 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
   // A price too long for its room is set smaller, never cut.
   const fitting = costRoom / (cost.length * DIGIT_WIDTH);
   const tooLong = fitting < (isSmall ? type.caption : type.small).fontSize;
+  // Keyed from the end, where a tile and a row say the same.
   const factTexts = facts.map((fact, at) => (
-    <Text
-      key={at}
-      variant="caption"
-      quiet
-      numberOfLines={1}
-      maxFontSizeMultiplier={FACT_SCALE}
-      style={[styles.fact, signal && fact === SIGNAL_NAMES[signal] && SIGNAL_STYLES[signal]]}
-    >
-      {fact}
-    </Text>
+    <Fact
+      key={facts.length - at}
+      text={fact}
+      signal={signal && fact === SIGNAL_NAMES[signal] ? signal : null}
+    />
   ));
 
   return (
@@ -104,7 +81,7 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
       testID={isRow ? 'wish-row' : 'wish-tile'}
       shrinks={!isRow}
       aria-label={[wish.name, cost, STATUS_NAMES[wish.status], ...spoken].join(', ')}
-      style={[own.cell, ticked && own.ticked, { top, left, width, height }]}
+      style={[{ top, left, width, height }, own.cell, ticked && own.ticked]}
       {...behaviourOf(props)}
     >
       <Picture
@@ -115,7 +92,7 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
       />
       <View style={own.words}>
         <Name name={wish.name} small={isSmall} besideTick={ticked !== undefined} />
-        <View style={[styles.line, isSmall && { height: 2 * factsHeight }, own.line]}>
+        <View style={[isSmall && { height: 2 * factsHeight }, styles.line, own.line]}>
           <Text
             variant={isSmall ? 'caption' : 'small'}
             quiet={costOf(wish, 'one') === null}
@@ -135,7 +112,7 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
         </View>
         {!isSmall && (
           <View
-            style={[styles.facts, isRow ? { maxHeight: factsHeight } : { height: factsHeight }]}
+            style={[isRow ? { maxHeight: factsHeight } : { height: factsHeight }, styles.facts]}
           >
             {factTexts}
           </View>

@@ -20,13 +20,13 @@ import { rivalGroups } from '@/domain/rivals';
 import type { Wish } from '@/domain/types';
 import type { Browsing } from '@/hooks/useBrowse';
 import { usePlace } from '@/hooks/usePlace';
-import { useSlots } from '@/hooks/useSlots';
 import { openWish } from '@/services/navigation';
 import { useSelectionStore } from '@/stores/screen/selectionStore';
 import { column, spacing } from '@/theme';
 import { useCellSize } from './cellSize';
 import { DividerRow } from './DividerRow';
 import { NothingShown } from './NothingShown';
+import { ReusedCells } from './ReusedCells';
 import { SwipeActions } from './SwipeActions';
 import { useSwipe } from './useSwipe';
 import { WishCell } from './WishCell';
@@ -45,22 +45,6 @@ interface Props {
 }
 
 const IN_BROWSER = Platform.OS === 'web';
-
-interface Slotted {
-  index: number;
-  slot: number;
-}
-
-/** Apart from the collection, whose render React repeats when its place or its slots change. */
-function Cells({
-  cells,
-  draw,
-}: {
-  cells: Slotted[];
-  draw: (cell: Slotted) => ReactElement[];
-}): ReactNode {
-  return cells.flatMap(draw);
-}
 
 /** The grid or list. Only the cells near the screen exist, and each is reused for other wishes. */
 export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props): ReactElement {
@@ -96,7 +80,7 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
     [allowsPress, onMenu]
   );
 
-  const draw = ({ index, slot }: Slotted): ReactElement[] => {
+  const draw = (index: number, slot: number): ReactElement[] => {
     const row = rows[index] as WishOrDivider;
     const top = topOf(grid, index);
     if ('divider' in row) {
@@ -139,10 +123,6 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
     const over = { top, left, width: size.width, height: size.cellHeight };
     return [cell, <SwipeActions key="swipe" wish={row} swipe={swipe} over={over} />];
   };
-  const slots = useSlots(place.drawn.map((index) => (rows[index] as WishOrDivider).id));
-  const cells = place.drawn.map((index, at) => ({ index, slot: slots[at] as number }));
-  // A browser reads cells in the order given. A phone goes by position, and moves no view this way.
-  if (!IN_BROWSER) cells.sort((a, b) => a.slot - b.slot);
 
   return (
     <ScrollView
@@ -159,9 +139,9 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
         {header}
       </View>
       {rows.length === 0 && <NothingShown view={view} />}
-      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+      <GestureDetector gesture={swipe.gesture} touchAction="auto">
         <View collapsable={false} style={{ height: grid.height }}>
-          <Cells cells={cells} draw={draw} />
+          <ReusedCells rows={rows} drawn={place.drawn} draw={draw} />
         </View>
       </GestureDetector>
     </ScrollView>
@@ -171,7 +151,12 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
 const styles = StyleSheet.create({
   // A browser would otherwise follow a cell that is being reused.
   scroller: Platform.select({ web: { overflowAnchor: 'none' } as ViewStyle, default: {} }),
-  content: { flexGrow: 1, paddingBottom: spacing.md },
+  content: {
+    flexGrow: 1,
+    paddingBottom: spacing.md,
+    // Leaves sideways drags to the swipe. Set by the gesture, it would restyle every cell with it.
+    ...Platform.select({ web: { touchAction: 'pan-y pinch-zoom' } as ViewStyle }),
+  },
   overRows: column,
   divider: { position: 'absolute', justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ShareReceiver } from '@/components/capture/ShareReceiver';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useKeysUsed } from '@/hooks/useKeysUsed';
 import { useWishesReady } from '@/hooks/useLibrary';
 import { notifications } from '@/services/reminders/notifications';
 import { useLoadStore } from '@/stores/library/loadStore';
@@ -25,6 +26,7 @@ const REFUSALS = {
 export function RootStack(): ReactElement {
   const phase = useLoadStore((state) => state.phase);
   const covered = useSheetStore((state) => state.open > 0);
+  const keysUsed = useKeysUsed(covered);
   const ready = useWishesReady();
 
   useEffect(() => (ready ? notifications.onOpen(openWish) : undefined), [ready]);
@@ -41,8 +43,9 @@ export function RootStack(): ReactElement {
       </Screen>
     );
   }
-  // `inert` keeps a browser's Tab key inside the sheet; phones ignore it.
-  const underSheet = { 'aria-hidden': covered, inert: covered };
+  // `inert` keeps a browser's Tab key inside the sheet. It restyles every screen, coming and going,
+  // so it waits for a key: a finger is held off by the sheet's scrim.
+  const underSheet = { 'aria-hidden': covered, inert: keysUsed };
   return (
     <View {...underSheet} collapsable={false} style={styles.fill}>
       <PlainStack />

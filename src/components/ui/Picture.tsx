@@ -21,7 +21,7 @@ export function Picture({ imagePath, name, small, alt = '', style }: Props): Rea
   const [brokenUri, setBrokenUri] = useState<string>();
   const missing = uri === null || (uri !== undefined && uri === brokenUri);
   return (
-    <View style={[styles.frame, style, missing && { backgroundColor: groundOf(name) }]}>
+    <View style={[styles.frame, style, missing && groundOf(name)]}>
       {missing && <Placeholder name={name} small={small} />}
       {!missing && uri !== undefined && (
         <Photo uri={uri} alt={alt} onError={() => setBrokenUri(uri)} />

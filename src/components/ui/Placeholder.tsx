@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { cardShadow, colors, outline, pastels, radius, sizes, spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
 
@@ -17,15 +17,19 @@ function numberOf(name: string): number {
   return sum;
 }
 
+const GROUNDS = pastels.map(
+  (backgroundColor) => StyleSheet.create({ ground: { backgroundColor } }).ground
+);
+
 /** The colour that a name's tag lies on. */
-export function groundOf(name: string): string {
-  return pastels[numberOf(name) % pastels.length] as string;
+export function groundOf(name: string): ViewStyle {
+  return GROUNDS[numberOf(name) % GROUNDS.length] as ViewStyle;
 }
 
 const Face = memo(function Face({ name }: { name: string }): ReactElement {
   return (
     <>
-      <View style={[styles.hole, { backgroundColor: groundOf(name) }]} />
+      <View style={[styles.hole, groundOf(name)]} />
       <Icon name={CHARMS[numberOf(name) % CHARMS.length] as IconName} size={spacing.xl} />
     </>
   );

@@ -1,13 +1,18 @@
 // The words on a tile or a row.
 import { costOf } from '../cost';
-import { addDays, dayOfInstant, formatShortDay } from '../dates';
+import { dayNumber, dayOfInstant, formatShortDay } from '../dates';
 import { memoize } from '../memoize';
 import { formatMoney } from '../money';
 import type { Day, Sort, Wish } from '../types';
 
+/** Many cells name the same few days, and Intl takes long over each. */
+const shortDays = memoize((locale: string) =>
+  memoize((today: Day) => memoize((day: Day) => formatShortDay(day, today, locale)))
+);
+
 function nearDay(day: Day, today: Day, locale: string): string {
   if (day === today) return 'today';
-  return day === addDays(today, 1) ? 'tomorrow' : formatShortDay(day, today, locale);
+  return dayNumber(day) === dayNumber(today) + 1 ? 'tomorrow' : shortDays(locale)(today)(day);
 }
 
 type DateCaption = (wish: Wish, today: Day, locale: string) => string | null;

@@ -58,7 +58,7 @@ export function find(
 }
 
 /** The statuses that the tab, or in All the status filter, leaves. */
-export function statusesShown({ tab, filters }: Pick<Query, 'tab' | 'filters'>): readonly Status[] {
+function statusesShown({ tab, filters }: Pick<Query, 'tab' | 'filters'>): readonly Status[] {
   if (tab !== 'all') return [tab];
   const chosen = filters.statuses;
   return chosen.length === 0 ? STATUSES : STATUSES.filter((status) => chosen.includes(status));

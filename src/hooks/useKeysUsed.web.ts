@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+
+/** Tab also comes into a page from the browser's own controls, where no key of it is heard. */
+const SIGNS = ['keydown', 'blur', 'focus'];
+
+/** Whether the keyboard has come into play during this watch. It is drawn before the key acts. */
+export function useKeysUsed(watching: boolean): boolean {
+  const [used, setUsed] = useState(false);
+  if (used && !watching) setUsed(false);
+
+  useEffect(() => {
+    if (!watching) return;
+    const note = ({ type, target }: Event): void => {
+      if (type === 'keydown' || target === window) setUsed(true);
+    };
+    // Text fields stop key events from bubbling.
+    for (const sign of SIGNS) window.addEventListener(sign, note, { capture: true });
+    return () => SIGNS.forEach((sign) => window.removeEventListener(sign, note, { capture: true }));
+  }, [watching]);
+
+  return used;
+}
