@@ -31,8 +31,8 @@ const SPARES = {
 /** With more than two columns a screenful takes longer to draw, so they run further ahead. */
 const DENSE_SPARES = {
   ...SPARES,
-  resting: [1, 1.5],
-  even: [1.5, 1.5],
+  resting: [1, 2.5],
+  even: [1.5, 2.5],
   down: [0.5, 4],
   up: [4, 0.5],
 } as const;
