@@ -97,7 +97,9 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
         <Row icon="camera-outline" label="Take photo" onPress={() => pick('camera')} />
         <Row icon="images-outline" label="Choose photo" onPress={() => pick('library')} />
         <Row icon="globe-outline" label="Use website image" onPress={takeFromWebsite} />
-        {link.ok && <Row icon="grid-outline" label="Other pictures on the page" onPress={showOthers} />}
+        {link.ok && (
+          <Row icon="grid-outline" label="Other pictures on the page" onPress={showOthers} />
+        )}
         {removable && <Row danger icon="trash-outline" label="Remove" onPress={remove} />}
       </RowGroup>
       <ErrorText>{problem}</ErrorText>
