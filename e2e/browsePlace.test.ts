@@ -260,3 +260,25 @@ appTest(
     }))
   )
 );
+
+/** Holds back the timer that draws the spare cells, until the test runs it. */
+const HOLD_SPARES = `{
+  const set = setTimeout;
+  window.setTimeout = (run, ms, ...rest) =>
+    ms === 150 ? void (window.drawSpares = run) : set(run, ms, ...rest);
+}`;
+
+appTest(
+  'a switch of layout in the moment that the spare cells are due shows the top wish',
+  async ({ page }) => {
+    await scrollToRow(page, 728);
+    await page.evaluate(`drawSpares(); document.querySelector('[aria-label^="Show as"]').click()`);
+
+    await page.getByTestId('wish-tile').first().waitFor();
+    await settles(() => topWish(page), 728);
+  },
+  {
+    ...onDesk(numbered(2000), { layout: 'list' }),
+    beforeLoad: (page) => page.addInitScript(HOLD_SPARES),
+  }
+);

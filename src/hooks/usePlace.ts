@@ -49,6 +49,11 @@ interface Start {
 }
 
 interface Seen {
+  /**
+   * One state with the rest, since React can drop an update made while rendering when another is
+   * waiting. Dropped together, they are worked out again.
+   */
+  start: Start;
   /** To within half a cell. */
   offset: number;
   /** The index on top, or none while the header shows. */
@@ -81,8 +86,13 @@ export function usePlace(
   const shape = `${grid.columns} ${grid.cellHeight}`;
   const [header, setHeader] = useState(0);
   const [frame, setFrame] = useState(Infinity);
-  const [start, setStart] = useState<Start>({ arrangement, shape, offset: null });
-  const [seen, setSeen] = useState<Seen>({ offset: 0, top: null, spares: 'none' });
+  const [seen, setSeen] = useState<Seen>({
+    start: { arrangement, shape, offset: null },
+    offset: 0,
+    top: null,
+    spares: 'none',
+  });
+  const { start } = seen;
   /** The count for which there is room under the last cells. Any other has none. */
   const [paddedCount, setPaddedCount] = useState<number | null>(null);
   const live = useRef({ offset: 0, settling: false });
@@ -94,8 +104,12 @@ export function usePlace(
     const kept = start.arrangement === arrangement && grid.count > 0;
     const top = kept && seen.top !== null ? Math.min(seen.top, grid.count - 1) : null;
     const offset = top === null ? (kept ? null : 0) : offsetOf(top);
-    setStart({ arrangement, shape, offset });
-    setSeen({ offset: offset ?? seen.offset, top, spares: 'none' });
+    setSeen({
+      start: { arrangement, shape, offset },
+      offset: offset ?? seen.offset,
+      top,
+      spares: 'none',
+    });
     setPaddedCount(top === null ? null : grid.count);
   } else if (paddedCount !== null && paddedCount !== grid.count) setPaddedCount(null);
 
@@ -139,7 +153,9 @@ export function usePlace(
       const near = Math.abs(offset - last.offset) < grid.cellHeight / 2;
       const calm = last.spares === 'down' || last.spares === 'up' ? last.spares : 'even';
       const spares = Math.abs(step) < FLING_STEP ? calm : step > 0 ? 'down' : 'up';
-      return near && top === last.top && spares === last.spares ? last : { offset, top, spares };
+      return near && top === last.top && spares === last.spares
+        ? last
+        : { ...last, offset, top, spares };
     });
     onScrolled(offset);
   };
