@@ -12,6 +12,12 @@ const FEATURES = [
   ...['lists', 'planner', 'backup', 'send', 'ui'],
 ];
 
+// And for the folders of stores.
+const STORES = [
+  ...['startup', 'subscriptions', 'backup', 'actions'],
+  ...['edit', 'preferences', 'library', 'screen'],
+];
+
 const refuseImports = (folder, patterns) => ({
   files: [`src/${folder}/**`],
   rules: { 'no-restricted-imports': ['error', { patterns }] },
@@ -27,6 +33,11 @@ const aboveFeature = (depth) => ({
   message: `Import from @/components/…, and down this list only: ${FEATURES.join(', ')}.`,
 });
 
+const aboveStore = (depth) => ({
+  regex: `^(@/stores/|\\.\\./)(?!(${STORES.slice(depth).join('|')})(/|$))`,
+  message: `Among the stores, imports point down this list only: ${STORES.join(', ')}.`,
+});
+
 const IMPURE = { regex: '^(react|expo|zustand|axios|@react|@expo)', message: 'No React, no I/O.' };
 
 const layerRules = [
@@ -39,6 +50,9 @@ const layerRules = [
   ),
   ...FEATURES.map((feature, depth) =>
     refuseImports(`components/${feature}`, [aboveLayer(0), aboveFeature(depth)])
+  ),
+  ...STORES.map((store, depth) =>
+    refuseImports(`stores/${store}`, [aboveLayer(LAYERS.indexOf('stores')), aboveStore(depth)])
   ),
 ];
 

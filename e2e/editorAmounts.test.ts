@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { emptyDraft } from '@/domain/drafts';
+import { emptyDraft } from '@/domain/draft/drafts';
 import { sampleWish } from '../scripts/samples/records';
 import { appTest } from './support/appTest';
 import { addByHand, control, field, onDesk, save, sees, storedRecords, tap } from './support/steps';

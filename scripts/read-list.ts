@@ -1,10 +1,10 @@
 // Reads lists with the app's own importer and its first guesses, and prints one JSON line for each.
 import { open } from 'node:fs/promises';
-import { dayOf } from '../src/domain/dates';
+import { dayOf } from '../src/domain/dates/dates';
 import { readRows } from '../src/domain/import/reading';
 import { ImportRefusal, type ImportChoices, type ParsedList } from '../src/domain/import/types';
-import { readListFile } from '../src/services/readListFile';
-import { runInSlices } from '../src/services/runInSlices';
+import { readListFile } from '../src/services/lists/readListFile';
+import { runInSlices } from '../src/services/scheduling/runInSlices';
 
 /** As on a phone set to the United States. */
 const CHOICES: ImportChoices = {

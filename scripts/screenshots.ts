@@ -1,6 +1,6 @@
 // Takes the README's pictures from the browser build.
 import type { Page } from 'playwright-core';
-import { dayOf } from '@/domain/dates';
+import { dayOf } from '@/domain/dates/dates';
 import { startBrowser } from './browser';
 import { asStored } from './samples/records';
 import { drawPictures, showcase } from './samples/showcase';

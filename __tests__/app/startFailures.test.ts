@@ -1,4 +1,4 @@
-import * as lists from '@/domain/lists';
+import * as lists from '@/domain/library/lists';
 import { FORMAT } from '@/schemas/formats';
 import { FORMAT_KEY } from '@/services/storage/format';
 import { sampleWish } from '../../scripts/samples/records';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { countFilters, filtersInUse, NO_FILTERS, offerCategories } from '@/domain/browse/filters';
 import { placeInMyOrder } from '@/domain/browse/myOrder';
 import { browse } from '@/domain/browse/pipeline';
-import { addDays } from '@/domain/dates';
-import { wishScore } from '@/domain/score';
+import { addDays } from '@/domain/dates/dates';
+import { wishScore } from '@/domain/wish/score';
 import { PRIORITIES, SORTS, STATUSES } from '@/domain/types';
 import { sampleWish } from '../../scripts/samples/records';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { placeBeside, placeInMyOrder } from '@/domain/browse/myOrder';
-import { newestFirst } from '@/domain/wishes';
+import { newestFirst } from '@/domain/wish/wishes';
 import { sampleWish } from '../../scripts/samples/records';
 
 const inMyOrder = (wishes) =>

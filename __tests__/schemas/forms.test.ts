@@ -1,4 +1,4 @@
-import { fillFromWebsite, formOf } from '@/domain/drafts';
+import { fillFromWebsite, formOf } from '@/domain/draft/drafts';
 import { listFormSchema, wishFormSchema } from '@/schemas/forms';
 import { generateWishes } from '../../scripts/samples/generated';
 import { sampleWish } from '../../scripts/samples/records';

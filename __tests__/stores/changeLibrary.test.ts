@@ -140,7 +140,7 @@ test.each(['stopAtWrite', 'fillDiskAtWrite'] as const)(
 );
 
 test('a write that is resting finishes in the background, where no timer fires', async () => {
-  const { noteOnScreen } = require('@/services/timeSlices');
+  const { noteOnScreen } = require('@/services/scheduling/timeSlices');
   let clock = Date.now();
   const slow = jest.spyOn(Date, 'now').mockImplementation(() => (clock += 20));
   const stopped = jest.spyOn(globalThis, 'setTimeout').mockImplementation(() => 0 as never);

@@ -1,4 +1,4 @@
-import { priceHistoryOf } from '@/domain/priceHistory';
+import { priceHistoryOf } from '@/domain/prices/priceHistory';
 import type { Wish } from '@/domain/types';
 import { device } from '../support/device';
 import {

@@ -114,7 +114,8 @@ describe("while the website's picture is loading", () => {
   });
 
   describe('a download that is cut short', () => {
-    const noteOnScreen = (now: boolean): void => require('@/services/timeSlices').noteOnScreen(now);
+    const noteOnScreen = (now: boolean): void =>
+      require('@/services/scheduling/timeSlices').noteOnScreen(now);
     const pause = () => new Promise((resolve) => setTimeout(resolve, 50));
 
     test.each<[string, (away: boolean) => void]>([

@@ -1,6 +1,6 @@
-import { checkOf } from '@/domain/priceCheck';
-import { priceHistoryOf } from '@/domain/priceHistory';
-import { rivalsOf } from '@/domain/rivals';
+import { checkOf } from '@/domain/prices/priceCheck';
+import { priceHistoryOf } from '@/domain/prices/priceHistory';
+import { rivalsOf } from '@/domain/planning/rivals';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import { NO_DETAILS } from '../support/localMetadataSource';

@@ -1,4 +1,4 @@
-import { addDays } from '@/domain/dates';
+import { addDays } from '@/domain/dates/dates';
 import type { Settings, Wish } from '@/domain/types';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';

@@ -1,4 +1,4 @@
-import { reminderOf } from '@/domain/reminders';
+import { reminderOf } from '@/domain/planning/reminders';
 import { followClock, refreshToday, useTodayStore } from '@/stores/screen/todayStore';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';

@@ -1,7 +1,7 @@
 // Where one feature meets another.
 import { LIMITS } from '@/domain/limits';
-import { checkOf } from '@/domain/priceCheck';
-import { rivalsOf } from '@/domain/rivals';
+import { checkOf } from '@/domain/prices/priceCheck';
+import { rivalsOf } from '@/domain/planning/rivals';
 import type { Wish } from '@/domain/types';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';

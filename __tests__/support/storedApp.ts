@@ -1,6 +1,6 @@
 // The real stores and services on the fake phone, without screens. Each start loads them afresh.
-import type { WishForm } from '@/domain/drafts';
-import { priceHistoryOf } from '@/domain/priceHistory';
+import type { WishForm } from '@/domain/draft/drafts';
+import { priceHistoryOf } from '@/domain/prices/priceHistory';
 import type { Wish } from '@/domain/types';
 import { asStored, type Library } from '../../scripts/samples/records';
 import { device } from './device';
@@ -11,13 +11,14 @@ function loadModules() {
     ...(require('@/services/storage/queue') as typeof import('@/services/storage/queue')),
     ...(require('@/stores/library/changeLibrary') as typeof import('@/stores/library/changeLibrary')),
     ...(require('@/stores/edit') as typeof import('@/stores/edit')),
-    ...(require('@/stores/following/followChanges') as typeof import('@/stores/following/followChanges')),
+    ...(require('@/stores/actions/editActions') as typeof import('@/stores/actions/editActions')),
+    ...(require('@/stores/subscriptions/followChanges') as typeof import('@/stores/subscriptions/followChanges')),
     ...(require('@/stores/library/libraryStore') as typeof import('@/stores/library/libraryStore')),
     ...(require('@/stores/actions/listActions') as typeof import('@/stores/actions/listActions')),
     ...(require('@/stores/library/loadStore') as typeof import('@/stores/library/loadStore')),
     ...(require('@/stores/screen/messageStore') as typeof import('@/stores/screen/messageStore')),
-    ...(require('@/stores/library/openLibrary') as typeof import('@/stores/library/openLibrary')),
-    ...(require('@/stores/following/reminderSync') as typeof import('@/stores/following/reminderSync')),
+    ...(require('@/stores/startup/openLibrary') as typeof import('@/stores/startup/openLibrary')),
+    ...(require('@/stores/subscriptions/reminderSync') as typeof import('@/stores/subscriptions/reminderSync')),
     ...(require('@/stores/preferences/settingsStore') as typeof import('@/stores/preferences/settingsStore')),
     ...(require('@/stores/actions/undo') as typeof import('@/stores/actions/undo')),
     ...(require('@/stores/preferences/viewStore') as typeof import('@/stores/preferences/viewStore')),

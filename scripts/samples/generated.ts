@@ -1,5 +1,5 @@
 import { placeBeside, placeInMyOrder } from '@/domain/browse/myOrder';
-import { addDays } from '@/domain/dates';
+import { addDays } from '@/domain/dates/dates';
 import { PRIORITIES, type Day, type Status, type Wish } from '@/domain/types';
 import { sampleList, sampleWish } from './records';
 

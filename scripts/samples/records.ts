@@ -1,5 +1,5 @@
 // Wishes and lists for tests, benchmarks and screenshots. None of this is in the app.
-import { fullPriceOf } from '@/domain/cost';
+import { fullPriceOf } from '@/domain/wish/cost';
 import type { PriceHistory, Settings, Wish, Wishlist } from '@/domain/types';
 import { FORMAT } from '@/schemas/formats';
 import type { SettingRecord } from '@/schemas/records';

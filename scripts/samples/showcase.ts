@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { addDays } from '@/domain/dates';
+import { addDays } from '@/domain/dates/dates';
 import type { Day, Wish } from '@/domain/types';
 import { sampleList, sampleWish, type Library } from './records';
 

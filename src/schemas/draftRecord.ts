@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { TEXT_FIELDS, type Draft, type TextFieldName } from '@/domain/drafts';
+import { TEXT_FIELDS, type Draft, type TextFieldName } from '@/domain/draft/drafts';
 import {
   amount,
   currency,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { memoize } from '@/domain/memoize';
+import { memoize } from '@/domain/utils/memoize';
 import type { Money } from '@/domain/types';
 import { checkingMoney, MONEY_FIELDS, moneyOf, type MoneyFields } from './planForms';
 

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { LIMITS } from '@/domain/limits';
-import { longestRaw, withoutPiledMarks } from '@/domain/text';
+import { longestRaw, withoutPiledMarks } from '@/domain/text/text';
 import { draftRecord } from './draftRecord';
 import {
   priceHistoryRecord,

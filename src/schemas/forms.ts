@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import { isCurrencyCode } from '@/domain/currencies';
-import { isDay } from '@/domain/dates';
-import { PRICED_FIELDS, type WishForm } from '@/domain/drafts';
+import { isCurrencyCode } from '@/domain/money/currencies';
+import { isDay } from '@/domain/dates/dates';
+import { PRICED_FIELDS, type WishForm } from '@/domain/draft/drafts';
 import { LIMITS } from '@/domain/limits';
-import { readLink } from '@/domain/links';
-import { memoize } from '@/domain/memoize';
-import { readQuantity } from '@/domain/quantity';
-import { fitsWithin, longestRaw, tidyName, withoutPiledMarks } from '@/domain/text';
-import { readTypedAmount } from '@/domain/typedAmount';
+import { readLink } from '@/domain/links/links';
+import { memoize } from '@/domain/utils/memoize';
+import { readQuantity } from '@/domain/wish/quantity';
+import { fitsWithin, longestRaw, tidyName, withoutPiledMarks } from '@/domain/text/text';
+import { readTypedAmount } from '@/domain/money/typedAmount';
 import { PRIORITIES, STATUSES } from '@/domain/types';
-import type { WishFields } from '@/domain/wishes';
+import type { WishFields } from '@/domain/wish/wishes';
 
 const orNull = (text: string): string | null => text || null;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readTypedAmount } from '@/domain/typedAmount';
+import { readTypedAmount } from '@/domain/money/typedAmount';
 import type { Wish } from '@/domain/types';
 import { amountFault, amountOf, nameSchema, quantitySchema } from './forms';
 

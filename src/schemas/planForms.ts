@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { currencyMeantBy } from '@/domain/draftFields';
-import type { PurchaseFacts } from '@/domain/purchase';
+import { currencyMeantBy } from '@/domain/draft/draftFields';
+import type { PurchaseFacts } from '@/domain/wish/purchase';
 import type { Day, Money, Wishlist } from '@/domain/types';
 import { amountFault, amountOf, daySchema, listFormSchema, type ListForm } from './forms';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { CURRENCIES } from '@/domain/currencies';
-import { addDays } from '@/domain/dates';
+import { CURRENCIES } from '@/domain/money/currencies';
+import { addDays } from '@/domain/dates/dates';
 import { writeCsv } from '@/domain/export/csv';
 import { wishesToStore } from '@/domain/import/batch';
 import { textOfFile } from '@/domain/import/intake';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formOf } from '@/domain/drafts';
+import { formOf } from '@/domain/draft/drafts';
 import { wishesToStore } from '@/domain/import/batch';
 import { LIST_LIMITS, textOfFile } from '@/domain/import/intake';
 import { ImportRefusal } from '@/domain/import/types';

@@ -1,7 +1,7 @@
 import { readRows } from '@/domain/import/reading';
 import { parseText } from '@/domain/import/source';
 import type { ImportChoices, ParsedList } from '@/domain/import/types';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 
 export function finish<Result>(steps: Steps<Result>): Result {
   for (;;) {

@@ -1,4 +1,4 @@
-import { dayOf } from '@/domain/dates';
+import { dayOf } from '@/domain/dates/dates';
 import { briefs, fieldsOf, read } from './read';
 
 test.each<[string, string, string[]]>([

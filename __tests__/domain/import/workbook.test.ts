@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { readListFile } from '@/services/readListFile';
+import { readListFile } from '@/services/lists/readListFile';
 import { workbookOf } from '../../support/workbooks';
 import { asReadable, zipUp } from '../../support/zips';
 import { readingOf } from './read';

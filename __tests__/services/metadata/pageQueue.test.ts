@@ -1,6 +1,6 @@
 import type { ServerResponse } from 'node:http';
 import { isOffline } from '@/services/device/network';
-import { loadPages } from '@/services/pageQueue';
+import { loadPages } from '@/services/metadata/pageQueue';
 import { startShop, type Shop } from '../../../e2e/support/shop';
 
 jest.mock('expo/fetch', () => ({ fetch: globalThis.fetch }));

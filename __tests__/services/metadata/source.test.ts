@@ -1,6 +1,6 @@
 import { isOffline } from '@/services/device/network';
 import { metadataSource } from '@/services/metadata/source';
-import * as slices from '@/services/runInSlices';
+import * as slices from '@/services/scheduling/runInSlices';
 import { startShop, type Shop } from '../../../e2e/support/shop';
 import * as replies from '../http/replies';
 

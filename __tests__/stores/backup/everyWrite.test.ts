@@ -1,4 +1,4 @@
-import { priceHistoryOf } from '@/domain/priceHistory';
+import { priceHistoryOf } from '@/domain/prices/priceHistory';
 import type { Library } from '../../../scripts/samples/records';
 import { device } from '../../support/device';
 import {

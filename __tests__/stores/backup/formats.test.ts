@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { rivalsOf } from '@/domain/rivals';
+import { rivalsOf } from '@/domain/planning/rivals';
 import { device } from '../../support/device';
 import { restart, start, startWith, type App } from '../../support/storedApp';
 import { unzip, zipUp } from '../../support/zips';

@@ -1,4 +1,4 @@
-import { priceHistoryOf } from '@/domain/priceHistory';
+import { priceHistoryOf } from '@/domain/prices/priceHistory';
 import { device } from '../../support/device';
 import {
   expectExactImages,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { dayOfInstant, formatDay } from '@/domain/dates';
+import { dayOfInstant, formatDay } from '@/domain/dates/dates';
 import { deviceLocale } from '@/services/device/locale';
 import { backUp, chooseBackup } from '@/stores/backup/backupFlow';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Progress } from '@/components/ui/Progress';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useSingleRun } from '@/hooks/useSingleRun';
+import { useSingleRun } from '@/hooks/async/useSingleRun';
 import {
   backUp,
   chooseBackup,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { dayOf, formatDay, formatTime, timeOf } from '@/domain/dates';
+import { dayOf, formatDay, formatTime, timeOf } from '@/domain/dates/dates';
 import { deviceLocale } from '@/services/device/locale';
 import type { BackupCounts } from '@/stores/backup/backupFlow';
 

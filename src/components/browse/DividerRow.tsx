@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { describeMonth } from '@/domain/browse/captions';
 import type { Divider } from '@/domain/browse/sections';
-import { formatTotal, totalOf } from '@/domain/totals';
+import { formatTotal, totalOf } from '@/domain/planning/totals';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, radius, row, sizes, spacing } from '@/theme';
 import { FACT_SCALE } from './cellSize';

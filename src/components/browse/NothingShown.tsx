@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Status } from '@/domain/types';
-import type { Browsing } from '@/hooks/useBrowse';
+import type { Browsing } from './useBrowse';
 import { STATUS_ICONS } from './statusIcons';
 
 const EMPTY_TABS: Record<Status, { title: string; text: string }> = {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { WishOrDivider } from '@/domain/browse/sections';
-import { useSlots } from '@/hooks/useSlots';
+import { useSlots } from './useSlots';
 
 type Draw = (index: number, slot: number) => ReactElement[];
 

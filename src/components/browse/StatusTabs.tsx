@@ -3,7 +3,7 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Tab } from '@/domain/browse/orders';
-import { STATUS_NAMES } from '@/domain/status';
+import { STATUS_NAMES } from '@/domain/wish/status';
 import { STATUSES } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { centered, colors, spacing } from '@/theme';

@@ -4,7 +4,7 @@ import { STATUS_TONES } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { quickSteps } from '@/domain/status';
+import { quickSteps } from '@/domain/wish/status';
 import type { Wish } from '@/domain/types';
 import { changeStatus } from '@/stores/actions/planActions';
 import { centered, spacing, tones } from '@/theme';

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { countFilters } from '@/domain/browse/filters';
 import { nameDirection, nameOrder } from '@/domain/browse/orders';
 import type { Filters, Wishlist } from '@/domain/types';
-import type { Browsing } from '@/hooks/useBrowse';
+import type { Browsing } from './useBrowse';
 import {
   changeSetting,
   changeSettings,

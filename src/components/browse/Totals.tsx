@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { isActive } from '@/domain/status';
-import { formatTotal, TOTAL_NAMES } from '@/domain/totals';
+import { isActive } from '@/domain/wish/status';
+import { formatTotal, TOTAL_NAMES } from '@/domain/planning/totals';
 import { STATUSES } from '@/domain/types';
-import type { Browsing } from '@/hooks/useBrowse';
+import type { Browsing } from './useBrowse';
 import { deviceLocale } from '@/services/device/locale';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { spacing } from '@/theme';

@@ -5,9 +5,9 @@ import {
   SORTED_DATES,
 } from '@/domain/browse/captions';
 import { SIGNAL_NAMES } from '@/domain/browse/signals';
-import { shopOf } from '@/domain/links';
-import { wishScore } from '@/domain/score';
-import { PRIORITY_NAMES } from '@/domain/status';
+import { shopOf } from '@/domain/links/links';
+import { wishScore } from '@/domain/wish/score';
+import { PRIORITY_NAMES } from '@/domain/wish/status';
 import type { Day, Signal, Sort, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import type { CellSize } from './cellSize';

@@ -3,7 +3,7 @@ import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { Animated, Platform } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { quickSteps } from '@/domain/status';
+import { quickSteps } from '@/domain/wish/status';
 import type { Wish } from '@/domain/types';
 import { sizes, spacing } from '@/theme';
 

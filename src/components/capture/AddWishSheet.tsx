@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
-import { findByLink, readLinks } from '@/domain/links';
+import { findByLink, readLinks } from '@/domain/links/links';
 import { allWishes } from '@/stores/library/libraryStore';
 import { row, spacing } from '@/theme';
 import { AlreadySaved, LINK_KEYBOARD, LinkCompletion } from './LinkHelp';

@@ -2,9 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
-import { findByLink, readLink } from '@/domain/links';
-import { quoted } from '@/domain/text';
-import { useWishes } from '@/hooks/useLibrary';
+import { findByLink, readLink } from '@/domain/links/links';
+import { quoted } from '@/domain/text/text';
+import { useWishes } from '@/hooks/library/useLibrary';
 import { findList } from '@/stores/library/libraryStore';
 
 export const LINK_KEYBOARD = {

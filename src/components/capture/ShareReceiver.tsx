@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { openImport } from '@/components/import/openImport';
-import { useWishesReady } from '@/hooks/useLibrary';
+import { useWishesReady } from '@/hooks/library/useLibrary';
 import type { Share } from '@/services/device/shares.types';
 import { openEditor } from '@/services/navigation';
 import { storePhoto } from '@/stores/edit';

@@ -1,7 +1,8 @@
 import { LIMITS } from '@/domain/limits';
-import { asName } from '@/domain/nameFromLink';
-import { tidyName } from '@/domain/text';
-import { beginWish, editFields } from '@/stores/edit';
+import { asName } from '@/domain/links/nameFromLink';
+import { tidyName } from '@/domain/text/text';
+import { beginWish } from '@/stores/actions/editActions';
+import { editFields } from '@/stores/edit';
 
 export const TOO_LONG_FOR_A_WISH = 'That text is too long for a wish.';
 

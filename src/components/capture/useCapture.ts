@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 import { openEditor } from '@/services/navigation';
 import { openImport } from '@/components/import/openImport';
-import { readLink, readLinks } from '@/domain/links';
-import { nameToOffer } from '@/domain/offeredName';
-import { useLinkLoader, type LinkLoader } from '@/hooks/useLinkLoader';
+import { readLink, readLinks } from '@/domain/links/links';
+import { nameToOffer } from '@/domain/links/offeredName';
+import { useLinkLoader, type LinkLoader } from '@/hooks/async/useLinkLoader';
 import { readClipboardText } from '@/services/device/clipboard';
 import type { LinkOutcome } from '@/services/metadata/loadPage';
-import { applyDetails, beginWish } from '@/stores/edit';
+import { beginWish } from '@/stores/actions/editActions';
+import { applyDetails } from '@/stores/edit';
 import { beginFromWords, TOO_LONG_FOR_A_WISH } from './beginFromWords';
 
 export interface Capture {

@@ -11,12 +11,12 @@ import {
   nextDue,
   WAITS,
   type Answer,
-} from '@/domain/decisions';
-import { isDue } from '@/domain/status';
+} from '@/domain/planning/decisions';
+import { isDue } from '@/domain/wish/status';
 import type { Wish } from '@/domain/types';
-import { useWishes } from '@/hooks/useLibrary';
-import { useSingleRun } from '@/hooks/useSingleRun';
-import { useToday } from '@/hooks/useToday';
+import { useWishes } from '@/hooks/library/useLibrary';
+import { useSingleRun } from '@/hooks/async/useSingleRun';
+import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { goHome, openWish, wishRoute } from '@/services/navigation';
 import { answerQuestion } from '@/stores/actions/planActions';

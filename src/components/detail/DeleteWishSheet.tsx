@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { quoted } from '@/domain/text';
+import { quoted } from '@/domain/text/text';
 import type { Wish } from '@/domain/types';
 
 interface Props {

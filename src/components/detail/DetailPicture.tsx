@@ -4,8 +4,8 @@ import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Wish } from '@/domain/types';
-import { useImageUri } from '@/hooks/useImageUri';
-import { useOffline } from '@/hooks/useOffline';
+import { useImageUri } from '@/hooks/library/useImageUri';
+import { useOffline } from '@/hooks/device/useOffline';
 import { centered, colors, outline, radius, sizes, spacing } from '@/theme';
 import { PictureViewer } from './PictureViewer';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { dayOfInstant, formatDay } from '@/domain/dates';
-import { formatMoney } from '@/domain/money';
-import { PRIORITY_NAMES } from '@/domain/status';
+import { dayOfInstant, formatDay } from '@/domain/dates/dates';
+import { formatMoney } from '@/domain/money/money';
+import { PRIORITY_NAMES } from '@/domain/wish/status';
 import type { Day, Instant, Wish } from '@/domain/types';
-import { useList } from '@/hooks/useLibrary';
+import { useList } from '@/hooks/library/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
 
 const day = (value: Day | null): string | null => value && formatDay(value, deviceLocale());

@@ -4,11 +4,11 @@ import { Badge } from '@/components/ui/Badge';
 import { ComfortText } from '@/components/ui/ComfortText';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
-import { fullPriceOf } from '@/domain/cost';
-import { formatShortDay } from '@/domain/dates';
-import { formatMoney } from '@/domain/money';
+import { fullPriceOf } from '@/domain/wish/cost';
+import { formatShortDay } from '@/domain/dates/dates';
+import { formatMoney } from '@/domain/money/money';
 import type { Wish } from '@/domain/types';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { outline, radius, row, sizes, spacing } from '@/theme';
 

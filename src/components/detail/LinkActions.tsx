@@ -5,8 +5,8 @@ import { openLinkOf } from '@/components/planner/openLinkOf';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { shopOf } from '@/domain/links';
-import type { Linked } from '@/domain/priceCheck';
+import { shopOf } from '@/domain/links/links';
+import type { Linked } from '@/domain/prices/priceCheck';
 import { cardBox, row, sizes, spacing } from '@/theme';
 
 export function LinkActions({ wish }: { wish: Linked }): ReactElement {

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePathname } from 'expo-router';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { fittedSize, MOST_ZOOM, movedBy, scaledBy, UNZOOMED, type Point } from '@/domain/zoom';
-import { useSheetKeys } from '@/hooks/useSheetKeys';
+import { fittedSize, MOST_ZOOM, movedBy, scaledBy, UNZOOMED, type Point } from './zoom';
+import { useSheetKeys } from '@/hooks/accessibility/useSheetKeys';
 import { holdSheet } from '@/stores/screen/sheetStore';
 import { centered, colors, outline, radius, row, spacing } from '@/theme';
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
-import { describeDue } from '@/domain/dates';
-import { SCORE_MAXIMUMS, scoreParts, wishScore } from '@/domain/score';
+import { describeDue } from '@/domain/dates/dates';
+import { SCORE_MAXIMUMS, scoreParts, wishScore } from '@/domain/wish/score';
 import type { Wish } from '@/domain/types';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { cardBox, row, spacing } from '@/theme';
 

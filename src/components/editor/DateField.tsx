@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Field } from '@/components/ui/Field';
-import { addDays } from '@/domain/dates';
-import { useToday } from '@/hooks/useToday';
-import type { Editor } from '@/hooks/useWishForm';
+import { addDays } from '@/domain/dates/dates';
+import { useToday } from '@/hooks/device/useToday';
+import type { Editor } from './useWishForm';
 import { editFields } from '@/stores/edit';
 import { spacing } from '@/theme';
 

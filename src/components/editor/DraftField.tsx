@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FormField, type FormFieldProps } from '@/components/ui/FormField';
-import type { TextFieldName } from '@/domain/drafts';
-import { usePageOf } from '@/hooks/useDraft';
-import type { Editor } from '@/hooks/useWishForm';
+import type { TextFieldName } from '@/domain/draft/drafts';
+import { usePageOf } from './useDraft';
+import type { Editor } from './useWishForm';
 import { editFields } from '@/stores/edit';
 
 export interface DraftFieldProps extends FormFieldProps {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { readLink } from '@/domain/links';
-import { quoted } from '@/domain/text';
-import { useDraft } from '@/hooks/useDraft';
-import { useList } from '@/hooks/useLibrary';
-import type { Editor } from '@/hooks/useWishForm';
+import { readLink } from '@/domain/links/links';
+import { quoted } from '@/domain/text/text';
+import { useDraft } from './useDraft';
+import { useList } from '@/hooks/library/useLibrary';
+import type { Editor } from './useWishForm';
 import { openWebLink } from '@/services/device/system';
 import { METADATA_MESSAGES } from '@/services/metadata/errors';
 import { showMessage } from '@/stores/screen/messageStore';

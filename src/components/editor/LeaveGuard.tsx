@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { hasUnsavedWork } from '@/domain/drafts';
-import { useBrowserBack } from '@/hooks/useBrowserBack';
-import { useDraft, usePhotoComing } from '@/hooks/useDraft';
-import type { Editor } from '@/hooks/useWishForm';
-import { discardEdit } from '@/stores/edit';
+import { hasUnsavedWork } from '@/domain/draft/drafts';
+import { useBrowserBack } from '@/hooks/device/useBrowserBack';
+import { useDraft, usePhotoComing } from './useDraft';
+import type { Editor } from './useWishForm';
+import { discardEdit } from '@/stores/actions/editActions';
 import { tellIfFails } from '@/stores/screen/messageStore';
 import { DiscardSheet } from './DiscardSheet';
 

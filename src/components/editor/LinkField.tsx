@@ -5,10 +5,10 @@ import { AlreadySaved, LINK_KEYBOARD, LinkCompletion } from '@/components/captur
 import { LoadingLine } from '@/components/ui/LoadingLine';
 import { openWish } from '@/services/navigation';
 import { Button } from '@/components/ui/Button';
-import { isSameLink, readLink } from '@/domain/links';
+import { isSameLink, readLink } from '@/domain/links/links';
 import type { FetchedMetadata } from '@/domain/types';
-import { useLinkLoader } from '@/hooks/useLinkLoader';
-import type { Editor } from '@/hooks/useWishForm';
+import { useLinkLoader } from '@/hooks/async/useLinkLoader';
+import type { Editor } from './useWishForm';
 import { applyDetails, dropOtherPage, editFields, fieldsOf } from '@/stores/edit';
 import { showMessage } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { CurrencyButton } from '@/components/ui/CurrencyCode';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
-import { readTypedAmount } from '@/domain/typedAmount';
+import { readTypedAmount } from '@/domain/money/typedAmount';
 import { deviceLocale } from '@/services/device/locale';
 import { editFields } from '@/stores/edit';
 import { ownCurrencies } from '@/stores/preferences/ownCurrencies';

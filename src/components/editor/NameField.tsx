@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { LIMITS } from '@/domain/limits';
-import { nameToOffer } from '@/domain/offeredName';
-import { inSentence } from '@/domain/text';
-import { useDraft } from '@/hooks/useDraft';
-import type { Editor } from '@/hooks/useWishForm';
+import { nameToOffer } from '@/domain/links/offeredName';
+import { inSentence } from '@/domain/text/text';
+import { useDraft } from './useDraft';
+import type { Editor } from './useWishForm';
 import { editFields } from '@/stores/edit';
 import { DraftField } from './DraftField';
 import { useFieldValue } from './useFieldValue';

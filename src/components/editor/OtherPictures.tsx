@@ -4,7 +4,7 @@ import { ErrorText } from '@/components/ui/Field';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePagePictures } from '@/hooks/usePagePictures';
+import { usePagePictures } from './usePagePictures';
 import { centered, colors, outline, radius, spacing } from '@/theme';
 
 interface Props {

@@ -5,10 +5,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { hasPicture, pictureAfter } from '@/domain/drafts';
-import { useWish } from '@/hooks/useLibrary';
-import { useDraft, usePageOf, usePhotoComing } from '@/hooks/useDraft';
-import type { Editor } from '@/hooks/useWishForm';
+import { hasPicture, pictureAfter } from '@/domain/draft/drafts';
+import { useWish } from '@/hooks/library/useLibrary';
+import { useDraft, usePageOf, usePhotoComing } from './useDraft';
+import type { Editor } from './useWishForm';
 import { cardBox, centered, colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { PictureSheet } from './PictureSheet';
 

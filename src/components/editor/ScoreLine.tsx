@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Text } from '@/components/ui/Text';
-import { isDay } from '@/domain/dates';
-import { amountIn } from '@/domain/draftFields';
-import { wishScore } from '@/domain/score';
-import { useToday } from '@/hooks/useToday';
-import type { Editor } from '@/hooks/useWishForm';
+import { isDay } from '@/domain/dates/dates';
+import { amountIn } from '@/domain/draft/draftFields';
+import { wishScore } from '@/domain/wish/score';
+import { useToday } from '@/hooks/device/useToday';
+import type { Editor } from './useWishForm';
 import { deviceLocale } from '@/services/device/locale';
 
 const dayOrNone = (text: string): string | null => (isDay(text) ? text : null);

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/domain/limits';
-import type { Editor } from '@/hooks/useWishForm';
+import type { Editor } from './useWishForm';
 import { spacing } from '@/theme';
 import { ListField, PriorityField, StatusField } from './ChoiceFields';
 import { ComfortField } from './ComfortField';

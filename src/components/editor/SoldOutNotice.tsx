@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { usePageOf } from '@/hooks/useDraft';
-import { useWish } from '@/hooks/useLibrary';
+import { usePageOf } from './useDraft';
+import { useWish } from '@/hooks/library/useLibrary';
 import { markInStock } from '@/stores/edit';
 
 /** Shows while saving would leave the wish marked sold out. The user may know better. */

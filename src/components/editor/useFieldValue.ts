@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import type { WishForm } from '@/domain/drafts';
-import type { Editor } from '@/hooks/useWishForm';
+import type { WishForm } from '@/domain/draft/drafts';
+import type { Editor } from './useWishForm';
 
 export function useFieldValue<Name extends keyof WishForm>(
   { form }: Editor,

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useSpoken } from '@/hooks/useSpoken';
+import { useSpoken } from '@/hooks/accessibility/useSpoken';
 import { useFootBarStore } from '@/stores/screen/footBarStore';
 import {
   hideMessage,

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { ShareReceiver } from '@/components/capture/ShareReceiver';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useKeysUsed } from '@/hooks/useKeysUsed';
-import { useWishesReady } from '@/hooks/useLibrary';
+import { useKeysUsed } from './useKeysUsed';
+import { useWishesReady } from '@/hooks/library/useLibrary';
 import { notifications } from '@/services/reminders/notifications';
 import { useLoadStore } from '@/stores/library/loadStore';
 import { useSheetStore } from '@/stores/screen/sheetStore';
-import { openLibrary } from '@/stores/library/openLibrary';
+import { openLibrary } from '@/stores/startup/openLibrary';
 import { openWish } from '@/services/navigation';
 import { PlainStack } from './PlainStack';
 

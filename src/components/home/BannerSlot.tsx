@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useOffline } from '@/hooks/useOffline';
+import { useOffline } from '@/hooks/device/useOffline';
 import { centered, colors, sizes } from '@/theme';
 
 const PATIENCE_MS = 3000;

@@ -4,11 +4,11 @@ import { openWish } from '@/services/navigation';
 import { Badge } from '@/components/ui/Badge';
 import { CaptionedCard } from '@/components/ui/CaptionedCard';
 import { Text } from '@/components/ui/Text';
-import { describeLateness, dueWishes } from '@/domain/decisions';
-import { countWishes } from '@/domain/text';
+import { describeLateness, dueWishes } from '@/domain/planning/decisions';
+import { countWishes } from '@/domain/text/text';
 import type { Day, Wish } from '@/domain/types';
-import { useWishes } from '@/hooks/useLibrary';
-import { useToday } from '@/hooks/useToday';
+import { useWishes } from '@/hooks/library/useLibrary';
+import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, row, sizes, spacing, tones } from '@/theme';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
-import { onceMounted } from '@/services/onceMounted';
+import { onceMounted } from '@/services/scheduling/onceMounted';
 import { useLibraryStore } from '@/stores/library/libraryStore';
 import { isLibraryOpen } from '@/stores/library/loadStore';
 

@@ -6,7 +6,7 @@ import { TickRow } from '@/components/ui/TickRow';
 import { EXPORT_COLUMNS, EXPORT_HEADINGS } from '@/domain/export/columns';
 import type { ColumnField, ListColumn, ListTable } from '@/domain/import/types';
 import { fitted } from '@/domain/import/values/cells';
-import type { ImportPreview } from '@/hooks/useImportPreview';
+import type { ImportPreview } from './useImportPreview';
 
 const FIELD_NAMES: Record<ColumnField, string> = {
   ...EXPORT_HEADINGS,

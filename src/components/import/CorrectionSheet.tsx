@@ -6,9 +6,9 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import type { ReadRow } from '@/domain/import/types';
 import { LIMITS } from '@/domain/limits';
-import { amountAsText } from '@/domain/money';
-import { withoutPiledMarks } from '@/domain/text';
-import type { ImportPreview } from '@/hooks/useImportPreview';
+import { amountAsText } from '@/domain/money/money';
+import { withoutPiledMarks } from '@/domain/text/text';
+import type { ImportPreview } from './useImportPreview';
 import { correctionSchema } from '@/schemas/importForm';
 
 interface Props {

@@ -5,13 +5,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Progress } from '@/components/ui/Progress';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { shopOf } from '@/domain/links';
-import { hasLink } from '@/domain/priceCheck';
-import { CHECK_FAILURES } from '@/domain/priceCheckWords';
-import { countWishes, quoted } from '@/domain/text';
+import { shopOf } from '@/domain/links/links';
+import { hasLink } from '@/domain/prices/priceCheck';
+import { CHECK_FAILURES } from '@/domain/prices/priceCheckWords';
+import { countWishes, quoted } from '@/domain/text/text';
 import type { Wish } from '@/domain/types';
-import { useJob } from '@/hooks/useJob';
-import { useOffline } from '@/hooks/useOffline';
+import { useJob } from '@/hooks/async/useJob';
+import { useOffline } from '@/hooks/device/useOffline';
 import { deviceLocale } from '@/services/device/locale';
 import {
   loadImportedDetails,

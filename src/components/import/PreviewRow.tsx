@@ -5,10 +5,10 @@ import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ReadRow } from '@/domain/import/types';
-import { shopOf } from '@/domain/links';
-import { formatMoney } from '@/domain/money';
-import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/status';
-import { singleLine } from '@/domain/text';
+import { shopOf } from '@/domain/links/links';
+import { formatMoney } from '@/domain/money/money';
+import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/wish/status';
+import { singleLine } from '@/domain/text/text';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, row as inRow, sizes, spacing, tones } from '@/theme';
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
 import { ImportRefusal, type ParsedList } from '@/domain/import/types';
 import { readClipboardText } from '@/services/device/clipboard';
-import { pickListFile } from '@/services/pickListFile';
+import { pickListFile } from '@/services/lists/pickListFile';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { column, sizes, spacing } from '@/theme';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { ALL_WISHES } from '@/domain/lists';
+import { ALL_WISHES } from '@/domain/library/lists';
 import type { Wish } from '@/domain/types';
 import { goBack, goHome, openView } from '@/services/navigation';
 

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { BudgetMeter, spokenSpending } from '@/components/planner/BudgetMeter';
 import { InBudgetSheet } from '@/components/planner/InBudgetSheet';
 import { Touchable } from '@/components/ui/Touchable';
-import { useList } from '@/hooks/useLibrary';
-import { useSpending } from '@/hooks/useSpending';
+import { useList } from '@/hooks/library/useLibrary';
+import { useSpending } from '@/hooks/library/useSpending';
 import { spacing } from '@/theme';
 import { ListEditor } from './ListEditor';
 

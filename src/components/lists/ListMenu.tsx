@@ -4,7 +4,7 @@ import { ExportRow, ShareListRow } from '@/components/send/SendRows';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Wish, Wishlist } from '@/domain/types';
-import { useLists } from '@/hooks/useLibrary';
+import { useLists } from '@/hooks/library/useLibrary';
 import { DeleteListSheet } from './DeleteListSheet';
 import { ListEditor } from './ListEditor';
 import { ReorderSheet } from './ReorderSheet';

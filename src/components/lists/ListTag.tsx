@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { isColorTag } from '@/domain/lists';
+import { isColorTag } from '@/domain/library/lists';
 import { outline, radius, sizes } from '@/theme';
 
 export function ListTag({ tag }: { tag: string | null }): ReactElement | null {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Wishlist } from '@/domain/types';
-import { useLists } from '@/hooks/useLibrary';
+import { useLists } from '@/hooks/library/useLibrary';
 import { reorderLists } from '@/stores/actions/listActions';
 import { ListTag } from './ListTag';
 import { OrderSheet } from './OrderSheet';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
-import { describeLeftOut, describeSpending, type Spending } from '@/domain/budget';
+import { describeLeftOut, describeSpending, type Spending } from '@/domain/planning/budget';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, row, sizes, spacing, tones } from '@/theme';
 

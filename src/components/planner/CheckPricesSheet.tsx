@@ -3,11 +3,11 @@ import { LoadingLine } from '@/components/ui/LoadingLine';
 import { Progress } from '@/components/ui/Progress';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { shopOf } from '@/domain/links';
-import { worthChecking } from '@/domain/priceCheck';
-import { describeNothingToCheck } from '@/domain/priceCheckWords';
+import { shopOf } from '@/domain/links/links';
+import { worthChecking } from '@/domain/prices/priceCheck';
+import { describeNothingToCheck } from '@/domain/prices/priceCheckWords';
 import type { Wish } from '@/domain/types';
-import { usePriceChecks } from '@/hooks/usePriceChecks';
+import { usePriceChecks } from './usePriceChecks';
 import { deviceLocale } from '@/services/device/locale';
 import { CheckedPrices } from './CheckedPrices';
 

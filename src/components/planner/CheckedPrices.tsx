@@ -8,13 +8,18 @@ import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetList } from '@/components/ui/SheetList';
 import { Text } from '@/components/ui/Text';
-import { groupBy } from '@/domain/groupBy';
-import { strandedComfort, surePrice, type PriceCheck, type Verdict } from '@/domain/priceCheck';
-import { VERDICT_NAMES } from '@/domain/priceCheckWords';
-import { countWishes } from '@/domain/text';
+import { groupBy } from '@/domain/utils/groupBy';
+import {
+  strandedComfort,
+  surePrice,
+  type PriceCheck,
+  type Verdict,
+} from '@/domain/prices/priceCheck';
+import { VERDICT_NAMES } from '@/domain/prices/priceCheckWords';
+import { countWishes } from '@/domain/text/text';
 import type { Money } from '@/domain/types';
-import { useSingleRun } from '@/hooks/useSingleRun';
-import { useSpoken } from '@/hooks/useSpoken';
+import { useSingleRun } from '@/hooks/async/useSingleRun';
+import { useSpoken } from '@/hooks/accessibility/useSpoken';
 import { comfortFormSchema } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
 import { takePrices } from '@/stores/actions/priceActions';

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
-import { formatShortDay } from '@/domain/dates';
-import { shopOf } from '@/domain/links';
-import { formatMoney } from '@/domain/money';
-import { strandedComfort, type PriceCheck } from '@/domain/priceCheck';
+import { formatShortDay } from '@/domain/dates/dates';
+import { shopOf } from '@/domain/links/links';
+import { formatMoney } from '@/domain/money/money';
+import { strandedComfort, type PriceCheck } from '@/domain/prices/priceCheck';
 import {
   CHECK_FAILURES,
   describeDoubts,
@@ -14,13 +14,13 @@ import {
   describeMove,
   describeSaved,
   STOCK_NAMES,
-} from '@/domain/priceCheckWords';
-import { priceHistoryOf } from '@/domain/priceHistory';
-import { inSentence } from '@/domain/text';
+} from '@/domain/prices/priceCheckWords';
+import { priceHistoryOf } from '@/domain/prices/priceHistory';
+import { inSentence } from '@/domain/text/text';
 import type { Money } from '@/domain/types';
-import { usePriceHistories } from '@/hooks/useLibrary';
-import { useSpoken } from '@/hooks/useSpoken';
-import { useToday } from '@/hooks/useToday';
+import { usePriceHistories } from '@/hooks/library/useLibrary';
+import { useSpoken } from '@/hooks/accessibility/useSpoken';
+import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { spacing, tones } from '@/theme';
 

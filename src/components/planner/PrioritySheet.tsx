@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { PRIORITY_NAMES } from '@/domain/status';
-import { countWishes } from '@/domain/text';
+import { PRIORITY_NAMES } from '@/domain/wish/status';
+import { countWishes } from '@/domain/text/text';
 import { PRIORITIES, type Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { setPriorities } from '@/stores/actions/batchActions';

@@ -3,11 +3,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { formatTime } from '@/domain/dates';
+import { formatTime } from '@/domain/dates/dates';
 import { deviceLocale } from '@/services/device/locale';
 import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
-import { watchForFirstDecisionDate } from '@/stores/following/reminderOffer';
-import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/following/reminderSync';
+import { watchForFirstDecisionDate } from '@/stores/subscriptions/reminderOffer';
+import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/subscriptions/reminderSync';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
 /** Offers reminders once, after the first decision date that is set while they are off. */

@@ -1,4 +1,4 @@
-import type { Linked } from '@/domain/priceCheck';
+import type { Linked } from '@/domain/prices/priceCheck';
 import { openWebLink } from '@/services/device/system';
 import { showMessage } from '@/stores/screen/messageStore';
 

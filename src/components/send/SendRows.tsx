@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Rows';
 import { wishesToTell } from '@/domain/export/text';
 import type { Wish, Wishlist } from '@/domain/types';
-import { useLists, useWishes } from '@/hooks/useLibrary';
+import { useLists, useWishes } from '@/hooks/library/useLibrary';
 import { exportWishes, shareWishes } from './send';
 
 interface Props {

@@ -1,5 +1,5 @@
 import type { Wish, Wishlist } from '@/domain/types';
-import { sendAsText, writeCsvFile } from '@/services/send';
+import { sendAsText, writeCsvFile } from '@/services/lists/send';
 import { OUT_OF_SPACE, showMessage } from '@/stores/screen/messageStore';
 import { useNotesQuestionStore } from '@/stores/screen/notesQuestionStore';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Refusal } from '@/components/ui/Refusal';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { useCameraAllowed } from '@/hooks/useCameraAllowed';
+import { useCameraAllowed } from '@/hooks/device/useCameraAllowed';
 import { askPhotoPermissions } from '@/services/images/picker';
 import { showMessage } from '@/stores/screen/messageStore';
 

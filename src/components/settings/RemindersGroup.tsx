@@ -7,7 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { Refusal } from '@/components/ui/Refusal';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { notifications } from '@/services/reminders/notifications';
-import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/following/reminderSync';
+import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/subscriptions/reminderSync';
 import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
 import { tellIfFails } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { STATUS_NAMES } from '@/domain/status';
+import { STATUS_NAMES } from '@/domain/wish/status';
 import type { Status } from '@/domain/types';
 import { colors, outline, radius, row, sizes, spacing, tones, type Tone } from '@/theme';
 import { Text } from './Text';

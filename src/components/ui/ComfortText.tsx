@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from './Text';
-import { gapBetween, describeGap } from '@/domain/money';
+import { gapBetween, describeGap } from '@/domain/money/money';
 import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { tones } from '@/theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { countCharacters, longestRaw } from '@/domain/text';
+import { countCharacters, longestRaw } from '@/domain/text/text';
 import { tones } from '@/theme';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { searchCurrencies } from '@/domain/currencies';
+import { searchCurrencies } from '@/domain/money/currencies';
 import { ownCurrencies } from '@/stores/preferences/ownCurrencies';
 import { Row } from './Rows';
 import { SearchBox } from './SearchBox';

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet, Text, View } from 'react-native';
-import { dateAtTime, dateOf, dayOf, formatDay, formatTime, timeOf } from '@/domain/dates';
+import { dateAtTime, dateOf, dayOf, formatDay, formatTime, timeOf } from '@/domain/dates/dates';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, fieldBox, spacing, type } from '@/theme';
 import type { DateTimeInputProps } from './DateTimeInput.types';

@@ -6,7 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isDay } from '@/domain/dates';
+import { isDay } from '@/domain/dates/dates';
 import { colors, fieldBox, spacing, type } from '@/theme';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSpoken } from '@/hooks/useSpoken';
+import { useSpoken } from '@/hooks/accessibility/useSpoken';
 import { spacing, tones } from '@/theme';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useSingleRun } from '@/hooks/useSingleRun';
+import { useSingleRun } from '@/hooks/async/useSingleRun';
 import { saveFailureText } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';
 import { Button } from './Button';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Text } from './Text';
-import { useSpoken } from '@/hooks/useSpoken';
+import { useSpoken } from '@/hooks/accessibility/useSpoken';
 import { colors, radius, row, spacing } from '@/theme';
 
 export function LoadingLine({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { Skeleton } from './Skeleton';
-import { useWishesReady } from '@/hooks/useLibrary';
+import { useWishesReady } from '@/hooks/library/useLibrary';
 import { goHome } from '@/services/navigation';
 
 /** Stands in for a screen whose subject is missing. Until the wishes have loaded, it may not be. */

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useImageUri } from '@/hooks/useImageUri';
+import { useImageUri } from '@/hooks/library/useImageUri';
 import { centered, colors } from '@/theme';
 import { Photo } from './Photo';
 import { groundOf, Placeholder } from './Placeholder';

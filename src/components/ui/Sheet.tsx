@@ -13,7 +13,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSheetKeys } from '@/hooks/useSheetKeys';
+import { useSheetKeys } from '@/hooks/accessibility/useSheetKeys';
 import { holdSheet } from '@/stores/screen/sheetStore';
 import { colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';

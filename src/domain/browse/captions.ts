@@ -1,8 +1,8 @@
 // The words on a tile or a row.
-import { costOf } from '../cost';
-import { dayNumber, dayOfInstant, formatShortDay } from '../dates';
-import { memoize } from '../memoize';
-import { formatMoney } from '../money';
+import { costOf } from '../wish/cost';
+import { dayNumber, dayOfInstant, formatShortDay } from '../dates/dates';
+import { memoize } from '../utils/memoize';
+import { formatMoney } from '../money/money';
 import type { Day, Sort, Wish } from '../types';
 
 /** Many cells name the same few days, and Intl takes long over each. */

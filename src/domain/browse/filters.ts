@@ -1,8 +1,8 @@
-import { groupBy } from '../groupBy';
-import { memoizeWeakly } from '../memoize';
-import { droppedFrom } from '../priceHistory';
-import { spellingKey, valuesInUse } from '../suggestions';
-import { fold } from '../text';
+import { groupBy } from '../utils/groupBy';
+import { memoizeWeakly } from '../utils/memoize';
+import { droppedFrom } from '../prices/priceHistory';
+import { spellingKey, valuesInUse } from '../wish/suggestions';
+import { fold } from '../text/text';
 import type { Day, Filters, PriceHistory, Wish } from '../types';
 import { indexOf, type Keyed } from './keys';
 import { readingOrderKey } from './readingOrder';

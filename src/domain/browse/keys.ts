@@ -1,12 +1,12 @@
-import { costOf } from '../cost';
-import { dayNumber } from '../dates';
-import { linkKey, readLink, shopOf } from '../links';
-import { memoize, memoizeWeakly } from '../memoize';
-import { scoreBasis, type ScoreBasis } from '../score';
-import { spellingKey } from '../suggestions';
-import { fold } from '../text';
+import { costOf } from '../wish/cost';
+import { dayNumber } from '../dates/dates';
+import { linkKey, readLink, shopOf } from '../links/links';
+import { memoize, memoizeWeakly } from '../utils/memoize';
+import { scoreBasis, type ScoreBasis } from '../wish/score';
+import { spellingKey } from '../wish/suggestions';
+import { fold } from '../text/text';
 import type { Money, Wish } from '../types';
-import { newestFirst } from '../wishes';
+import { newestFirst } from '../wish/wishes';
 import { placeInMyOrder } from './myOrder';
 import { readingOrderKey } from './readingOrder';
 

@@ -1,7 +1,7 @@
-import { dayNumber } from '../dates';
-import { memoizeWeakly } from '../memoize';
-import { fold } from '../text';
-import { totalsByStatus } from '../totals';
+import { dayNumber } from '../dates/dates';
+import { memoizeWeakly } from '../utils/memoize';
+import { fold } from '../text/text';
+import { totalsByStatus } from '../planning/totals';
 import { STATUSES } from '../types';
 import type { Day, Filters, Money, Order, Status, Wish } from '../types';
 import { passing, type Histories } from './filters';

@@ -1,4 +1,4 @@
-import { fold, toAsciiDigits } from '../text';
+import { fold, toAsciiDigits } from '../text/text';
 
 const OPENING_MARKS = /^[^\p{L}\p{N}]+(?=[\p{L}\p{N}])/u;
 // A plain space may stand between two numbers, so only these join one.

@@ -1,5 +1,5 @@
 // How one tab's sorted wishes fall into sections.
-import { dateOf, dayOfInstant } from '../dates';
+import { dateOf, dayOfInstant } from '../dates/dates';
 import type { Day, Wish } from '../types';
 
 /** A line across the layout, over the wishes of its section. */

@@ -1,4 +1,4 @@
-import { isDue } from '../status';
+import { isDue } from '../wish/status';
 import { SIGNALS, type Day, type Signal, type Wish } from '../types';
 
 export const SIGNAL_NAMES: Record<Signal, string> = {

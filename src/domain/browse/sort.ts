@@ -1,4 +1,4 @@
-import { scoreOn } from '../score';
+import { scoreOn } from '../wish/score';
 import type { Wish } from '../types';
 import { nameKey, placeKey, type Keyed } from './keys';
 import type { Ranking } from './orders';

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
-import { memoize } from '../memoize';
-import { amountAsText, separatorsOf } from '../money';
-import { rivalGroups } from '../rivals';
-import { PRIORITY_NAMES, STATUS_NAMES } from '../status';
-import type { Steps } from '../steps';
+import { memoize } from '../utils/memoize';
+import { amountAsText, separatorsOf } from '../money/money';
+import { rivalGroups } from '../planning/rivals';
+import { PRIORITY_NAMES, STATUS_NAMES } from '../wish/status';
+import type { Steps } from '../utils/steps';
 import type { Wish, Wishlist } from '../types';
 import { EXPORT_COLUMNS, EXPORT_HEADINGS, withGuards, type ExportColumn } from './columns';
 

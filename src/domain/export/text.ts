@@ -1,7 +1,7 @@
-import { formatMoney } from '../money';
-import { isActive } from '../status';
-import type { Steps } from '../steps';
-import { singleLine } from '../text';
+import { formatMoney } from '../money/money';
+import { isActive } from '../wish/status';
+import type { Steps } from '../utils/steps';
+import { singleLine } from '../text/text';
 import { PRIORITIES, type Wish } from '../types';
 
 /** What a list tells others: the wishes still open, those wanted most first. */

@@ -1,6 +1,6 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../utils/steps';
 import type { Instant, Wish } from '../types';
-import { newWish } from '../wishes';
+import { newWish } from '../wish/wishes';
 import type { ReadRow } from './types';
 
 export interface Placing {

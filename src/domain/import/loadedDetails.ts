@@ -1,7 +1,7 @@
-import { fillFromWebsite, formOf, hasPicture } from '../drafts';
-import { soldOutSeen } from '../stock';
+import { fillFromWebsite, formOf, hasPicture } from '../draft/drafts';
+import { soldOutSeen } from '../page/stock';
 import type { Day, FetchedMetadata, Wish } from '../types';
-import type { WishChanges } from '../wishes';
+import type { WishChanges } from '../wish/wishes';
 
 /** The form is only a go-between here, so any locale would do. */
 const LOCALE = 'en-US';

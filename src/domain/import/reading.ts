@@ -1,4 +1,4 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../utils/steps';
 import { rowReaderFor } from './rowReader';
 import type { Ask, ImportChoices, ImportQuestion, ListReading, ListTable } from './types';
 

@@ -1,10 +1,10 @@
-import { cutAtWord } from '../cutAtWord';
-import { dateOf, isDay } from '../dates';
+import { cutAtWord } from '../text/cutAtWord';
+import { dateOf, isDay } from '../dates/dates';
 import { LIMITS } from '../limits';
-import { memoize } from '../memoize';
-import { nameFromLink } from '../nameFromLink';
-import type { Steps } from '../steps';
-import { toAsciiDigits, withoutPiledMarks } from '../text';
+import { memoize } from '../utils/memoize';
+import { nameFromLink } from '../links/nameFromLink';
+import type { Steps } from '../utils/steps';
+import { toAsciiDigits, withoutPiledMarks } from '../text/text';
 import type { Instant } from '../types';
 import { placesIn, RowCells } from './rowCells';
 import { REASONS, writtenOf } from './sheets/rows';

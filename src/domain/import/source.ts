@@ -1,6 +1,6 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../utils/groupBy';
 import { LIMITS } from '../limits';
-import type { Steps } from '../steps';
+import type { Steps } from '../utils/steps';
 import { checkLimit } from './intake';
 import { findDelimiter } from './sheets/delimiter';
 import { readRecords } from './sheets/records';

@@ -1,5 +1,5 @@
 import type { ExportColumn } from '../export/columns';
-import type { Steps } from '../steps';
+import type { Steps } from '../utils/steps';
 import type { Day, Instant, Wish } from '../types';
 
 /** What a column can become. `extra` goes to the notes if the user wants, and `skip` nowhere. */

@@ -1,4 +1,4 @@
-import type { SavedRecords } from '@/domain/backup';
+import type { SavedRecords } from '@/domain/library/backup';
 import type { ViewPrefs, Wish } from '@/domain/types';
 import type { SettingRecord } from '@/schemas/records';
 

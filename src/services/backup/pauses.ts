@@ -1,5 +1,5 @@
 import type { WatchedJob } from '../files/types';
-import { timeSlices } from '../timeSlices';
+import { timeSlices } from '../scheduling/timeSlices';
 
 /** Awaited between small steps. It shares the thread, and throws once the job is cancelled. */
 export type Pause = () => Promise<void>;

@@ -1,4 +1,4 @@
-import { recoveredLists } from '@/domain/lists';
+import { recoveredLists } from '@/domain/library/lists';
 import type { Instant } from '@/domain/types';
 import { backupManifest, backupMark, recordsFile, unreadableFile } from '@/schemas/backup';
 import { FORMAT, readRecord } from '@/schemas/formats';

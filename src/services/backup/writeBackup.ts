@@ -1,4 +1,4 @@
-import { dayOf, timeOf } from '@/domain/dates';
+import { dayOf, timeOf } from '@/domain/dates/dates';
 import { BACKUP_APP, type BackupManifest } from '@/schemas/backup';
 import { FORMAT } from '@/schemas/formats';
 import { writeOutgoingFile } from '../files/writeOutgoingFile';

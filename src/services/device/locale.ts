@@ -1,6 +1,6 @@
 import countryToCurrency from 'country-to-currency';
 import { getLocales, type Locale } from 'expo-localization';
-import { isCurrencyCode } from '@/domain/currencies';
+import { isCurrencyCode } from '@/domain/money/currencies';
 
 const CURRENCY_OF_REGION: Record<string, string> = countryToCurrency;
 const DEFAULT_LOCALE = 'en-US';

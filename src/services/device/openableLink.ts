@@ -1,4 +1,4 @@
-import { isWebLink, NOT_A_WEB_LINK } from '@/domain/links';
+import { isWebLink, NOT_A_WEB_LINK } from '@/domain/links/links';
 import { encodeOnce } from '@/services/http/encodeOnce';
 
 /** The same web link in plain ASCII; anything else throws. */

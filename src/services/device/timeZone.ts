@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { setTimeZone } from '@/domain/timeZone';
+import { setTimeZone } from '@/domain/dates/timeZone';
 
 const deviceZone = (): string | null => getCalendars()[0].timeZone;
 

@@ -1,5 +1,5 @@
 import axios, { isAxiosError } from 'axios';
-import { isWebLink } from '@/domain/links';
+import { isWebLink } from '@/domain/links/links';
 import { readUpTo } from './readUpTo';
 import { send } from './transport';
 import type { LoadedBytes, LoadLimits, TransportRequest } from './types';

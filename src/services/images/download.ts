@@ -1,8 +1,8 @@
-import { isWebLink, NOT_A_WEB_LINK } from '@/domain/links';
+import { isWebLink, NOT_A_WEB_LINK } from '@/domain/links/links';
 import { isOffline, watchOffline } from '@/services/device/network';
 import { failureOf, loadBytes } from '@/services/http/loadBytes';
 import type { LoadedBytes } from '@/services/http/types';
-import { watchOnScreen } from '@/services/timeSlices';
+import { watchOnScreen } from '@/services/scheduling/timeSlices';
 import { imageFiles } from './files';
 import { PictureTooLargeError, statedSize } from './size';
 import { storePicture } from './store';

@@ -1,5 +1,5 @@
 import { isAxiosError } from 'axios';
-import { linkKey } from '@/domain/links';
+import { linkKey } from '@/domain/links/links';
 import type { FetchedMetadata } from '@/domain/types';
 import { isOffline } from '@/services/device/network';
 import { loadBytes } from '@/services/http/loadBytes';

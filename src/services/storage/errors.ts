@@ -1,4 +1,4 @@
-import type { Change } from '@/domain/changes';
+import type { Change } from '@/domain/library/changes';
 
 /** A refusal to store whose message is meant for the user. */
 export class StorageRefusal extends Error {}

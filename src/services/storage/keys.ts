@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeSlices } from '../timeSlices';
+import { timeSlices } from '../scheduling/timeSlices';
 import { StorageRefusal } from './errors';
 import { claimFormat } from './format';
 

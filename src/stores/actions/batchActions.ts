@@ -1,6 +1,6 @@
 // What a selection does to its wishes. Each ends the selection once it is stored.
-import { PRIORITY_NAMES } from '@/domain/status';
-import { countWishes, inSentence } from '@/domain/text';
+import { PRIORITY_NAMES } from '@/domain/wish/status';
+import { countWishes, inSentence } from '@/domain/text/text';
 import type { Priority, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { showMessage, tellIfFails } from '../screen/messageStore';

@@ -1,6 +1,6 @@
 import { indexOf, placeKey } from '@/domain/browse/keys';
 import { placeBeside, placeInMyOrder, type Side } from '@/domain/browse/myOrder';
-import type { Change } from '@/domain/changes';
+import type { Change } from '@/domain/library/changes';
 import type { Wish } from '@/domain/types';
 import { allWishes, findWish } from '../library/libraryStore';
 import { offerUndo } from './undo';

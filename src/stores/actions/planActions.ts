@@ -1,7 +1,7 @@
-import { addDays, currentDay, formatShortDay } from '@/domain/dates';
-import { changesOf, statusChanges, WAITS, type Answer } from '@/domain/decisions';
-import { beatenBy } from '@/domain/rivals';
-import { isActive, STATUS_NAMES } from '@/domain/status';
+import { addDays, currentDay, formatShortDay } from '@/domain/dates/dates';
+import { changesOf, statusChanges, WAITS, type Answer } from '@/domain/planning/decisions';
+import { beatenBy } from '@/domain/planning/rivals';
+import { isActive, STATUS_NAMES } from '@/domain/wish/status';
 import type { Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { allWishes } from '../library/libraryStore';

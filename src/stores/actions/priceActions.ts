@@ -1,7 +1,7 @@
-import { currentDay } from '@/domain/dates';
-import { formatMoney } from '@/domain/money';
-import { notingStock, takingPrice, type PriceCheck } from '@/domain/priceCheck';
-import { priceHistoryOf, samePrice } from '@/domain/priceHistory';
+import { currentDay } from '@/domain/dates/dates';
+import { formatMoney } from '@/domain/money/money';
+import { notingStock, takingPrice, type PriceCheck } from '@/domain/prices/priceCheck';
+import { priceHistoryOf, samePrice } from '@/domain/prices/priceHistory';
 import type { Money, PricePoint, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { forgetStockSeen } from '../edit';

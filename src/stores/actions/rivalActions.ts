@@ -1,6 +1,6 @@
-import { whyNotRivals, withTheirRivals } from '@/domain/rivals';
+import { whyNotRivals, withTheirRivals } from '@/domain/planning/rivals';
 import type { Wish } from '@/domain/types';
-import { changedWish } from '@/domain/wishes';
+import { changedWish } from '@/domain/wish/wishes';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
 import { changeLibrary } from '../library/changeLibrary';

@@ -4,13 +4,13 @@ import {
   stillStands,
   undoingBatch,
   type Change,
-} from '@/domain/changes';
-import { formatMoney } from '@/domain/money';
-import { countWishes, quoted } from '@/domain/text';
+} from '@/domain/library/changes';
+import { formatMoney } from '@/domain/money/money';
+import { countWishes, quoted } from '@/domain/text/text';
 import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
-import { noteFilters } from '../following/viewFilters';
+import { noteFilters } from '../preferences/viewFilters';
 import { changeLibrary, picturesDropped } from '../library/changeLibrary';
 import { useLibraryStore } from '../library/libraryStore';
 import {

@@ -1,10 +1,10 @@
-import { dayOfInstant } from '@/domain/dates';
+import { dayOfInstant } from '@/domain/dates/dates';
 import type { Instant, Wish } from '@/domain/types';
-import { changedWish, copyOf, type WishChanges } from '@/domain/wishes';
+import { changedWish, copyOf, type WishChanges } from '@/domain/wish/wishes';
 import { imageFiles } from '@/services/images/files';
 import { StorageRefusal } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
-import type { Change } from '@/domain/changes';
+import type { Change } from '@/domain/library/changes';
 import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
 import { afterOpening } from '../library/loadStore';

@@ -1,4 +1,4 @@
-import { planRestore } from '@/domain/backup';
+import { planRestore } from '@/domain/library/backup';
 import type { Settings, Wish } from '@/domain/types';
 import type { SettingRecord } from '@/schemas/records';
 import {

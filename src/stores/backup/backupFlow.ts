@@ -1,6 +1,6 @@
 // The steps of backing up and of restoring. They outlive the screen that began them.
 import { create } from 'zustand';
-import { countWishes } from '@/domain/text';
+import { countWishes } from '@/domain/text/text';
 import type { Instant } from '@/domain/types';
 import { SAVED_TABLES } from '@/services/backup/contents';
 import { readBackup, type CheckedBackup } from '@/services/backup/readBackup';

@@ -1,5 +1,5 @@
-import { currentDay } from '@/domain/dates';
-import { amountIn, isLoadedFrom, shownFields } from '@/domain/draftFields';
+import { currentDay } from '@/domain/dates/dates';
+import { amountIn, isLoadedFrom, shownFields } from '@/domain/draft/draftFields';
 import {
   differences,
   fieldsWhere,
@@ -9,16 +9,16 @@ import {
   priceFields,
   type Draft,
   type WishForm,
-} from '@/domain/drafts';
-import { isSameLink } from '@/domain/links';
-import { soldOutSeen } from '@/domain/stock';
-import { valuesInUse } from '@/domain/suggestions';
+} from '@/domain/draft/drafts';
+import { isSameLink } from '@/domain/links/links';
+import { soldOutSeen } from '@/domain/page/stock';
+import { valuesInUse } from '@/domain/wish/suggestions';
 import type { FetchedMetadata, PagePrice } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { allWishes, findWish } from '../library/libraryStore';
 import { useSettingsStore } from '../preferences/settingsStore';
 import { putDraft } from './draftStorage';
-import { findDraft, useDraftStore } from './draftStore';
+import { findDraft, useDraftStore } from '../library/draftStore';
 import { draftWith, fieldsOf, savedFieldsOf } from './fields';
 
 /** The draft without what an earlier link's page gave it, and the user has left as it was. */

@@ -1,12 +1,18 @@
-import { differences, emptyDraft, fieldsWhere, hasUnsavedWork, type Draft } from '@/domain/drafts';
-import { mergeBursts } from '@/services/mergeBursts';
+import {
+  differences,
+  emptyDraft,
+  fieldsWhere,
+  hasUnsavedWork,
+  type Draft,
+} from '@/domain/draft/drafts';
+import { mergeBursts } from '@/services/scheduling/mergeBursts';
 import { tables } from '@/services/storage/tables';
 import { isOnlyTab } from '@/services/storage/tabs';
 import { findWish } from '../library/libraryStore';
 import { writeInTurn } from '../library/loadStore';
 import { showMessage } from '../screen/messageStore';
 import { releasePictures } from '../library/pictureCleanup';
-import { allDrafts, draftPictures, findDraft, useDraftStore } from './draftStore';
+import { allDrafts, draftPictures, findDraft, useDraftStore } from '../library/draftStore';
 
 const worthStoring = (draft: Draft): boolean => hasUnsavedWork(draft) || draft.awaitingPhoto;
 

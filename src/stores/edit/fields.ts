@@ -1,13 +1,13 @@
-import { shownFields, withFields } from '@/domain/draftFields';
-import { formOf, type Draft, type WishForm } from '@/domain/drafts';
+import { shownFields, withFields } from '@/domain/draft/draftFields';
+import { formOf, type Draft, type WishForm } from '@/domain/draft/drafts';
 import { LIMITS } from '@/domain/limits';
-import { memoizeWeakly } from '@/domain/memoize';
+import { memoizeWeakly } from '@/domain/utils/memoize';
 import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { allLists, findList, findWish } from '../library/libraryStore';
 import { useSettingsStore } from '../preferences/settingsStore';
 import { putDraft } from './draftStorage';
-import { allDrafts, findDraft } from './draftStore';
+import { allDrafts, findDraft } from '../library/draftStore';
 
 const formOfWish = memoizeWeakly((wish: Wish) => formOf(wish, deviceLocale()));
 const BLANK_FORM = formOf(undefined, 'en');

@@ -8,9 +8,8 @@ export {
   takePagePrice,
 } from './details';
 export { changeDraft, readDrafts, storeDrafts } from './draftStorage';
-export { allDrafts, findDraft, useDraftStore } from './draftStore';
+export { allDrafts, findDraft, useDraftStore } from '../library/draftStore';
 export { editFields, fieldsOf, moveNewDrafts, presetListId, savedFieldsOf } from './fields';
-export { beginWish, discardEdit, openEdit, saveEdit } from './lifetime';
 export {
   addPhoto,
   claimPendingPhoto,

@@ -1,4 +1,4 @@
-import { hasPicture, type Draft } from '@/domain/drafts';
+import { hasPicture, type Draft } from '@/domain/draft/drafts';
 import { pickPhoto, takePendingPhoto, type PhotoSource } from '@/services/images/picker';
 import { storePicture } from '@/services/images/store';
 import { findWish } from '../library/libraryStore';
@@ -7,7 +7,7 @@ import { showMessage } from '../screen/messageStore';
 import { releasePictures } from '../library/pictureCleanup';
 import { tellPhotoFailure } from '../screen/pictureFailure';
 import { changeDraft } from './draftStorage';
-import { allDrafts, findDraft, noteWork, useDraftStore } from './draftStore';
+import { allDrafts, findDraft, noteWork, useDraftStore } from '../library/draftStore';
 
 const OWN_PICTURE = { pendingImageUrl: null, imageFromWebsite: false } as const;
 

@@ -1,12 +1,12 @@
-import { changesOnSave } from '@/domain/draftFields';
-import { PRICED_FIELDS, type Draft } from '@/domain/drafts';
+import { changesOnSave } from '@/domain/draft/draftFields';
+import { PRICED_FIELDS, type Draft } from '@/domain/draft/drafts';
 import type { Wish } from '@/domain/types';
 import { wishFormSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
 import { tables } from '@/services/storage/tables';
 import { findWish } from '../library/libraryStore';
 import { dropDrafts, setDrafts } from './draftStorage';
-import { allDrafts } from './draftStore';
+import { allDrafts } from '../library/draftStore';
 import { draftWith, fieldsOf } from './fields';
 
 function changesNothing(draft: Draft, wish: Wish): boolean {

@@ -4,14 +4,14 @@ import {
   type Batch,
   type FullBatch,
   type Library,
-} from '@/domain/batch';
-import { partOf, reverseBatch, type Change } from '@/domain/changes';
+} from '@/domain/library/batch';
+import { partOf, reverseBatch, type Change } from '@/domain/library/changes';
 import type { Instant } from '@/domain/types';
-import { runInSlices } from '@/services/runInSlices';
+import { runInSlices } from '@/services/scheduling/runInSlices';
 import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
 import type { Table } from '@/services/storage/table';
 import { tables } from '@/services/storage/tables';
-import { restAfterLongWork } from '@/services/timeSlices';
+import { restAfterLongWork } from '@/services/scheduling/timeSlices';
 import { showStored, useLibraryStore, type StoredChanges } from './libraryStore';
 import { writeInTurn } from './loadStore';
 import { releasePictures } from './pictureCleanup';

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
-import type { Library } from '@/domain/batch';
-import { inListOrder, recoveredLists } from '@/domain/lists';
+import type { Library } from '@/domain/library/batch';
+import { inListOrder, recoveredLists } from '@/domain/library/lists';
 import type { PriceHistory, Wish, Wishlist } from '@/domain/types';
-import { newestFirst, withWishes } from '@/domain/wishes';
-import { runInSlices } from '@/services/runInSlices';
+import { newestFirst, withWishes } from '@/domain/wish/wishes';
+import { runInSlices } from '@/services/scheduling/runInSlices';
 import { tables } from '@/services/storage/tables';
-import { restAfterLongWork } from '@/services/timeSlices';
+import { restAfterLongWork } from '@/services/scheduling/timeSlices';
 
 /** Mirrors storage: a record shows here only once it is stored. Change it with `changeLibrary`. */
 export const useLibraryStore = create<Library>(() => ({

@@ -1,6 +1,6 @@
 import { imageFiles } from '@/services/images/files';
-import { timeSlices } from '@/services/timeSlices';
-import { draftPictures } from '../edit/draftStore';
+import { timeSlices } from '@/services/scheduling/timeSlices';
+import { draftPictures } from './draftStore';
 import { allWishes } from './libraryStore';
 
 /**

@@ -1,4 +1,4 @@
-import { valuesInUse } from '@/domain/suggestions';
+import { valuesInUse } from '@/domain/wish/suggestions';
 import { regionCurrency } from '@/services/device/locale';
 import { allWishes } from '../library/libraryStore';
 import { useSettingsStore } from './settingsStore';

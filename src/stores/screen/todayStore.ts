@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { currentDay, msUntilTomorrow } from '@/domain/dates';
+import { currentDay, msUntilTomorrow } from '@/domain/dates/dates';
 import type { Day } from '@/domain/types';
 import { followTimeZone } from '@/services/device/timeZone';
 

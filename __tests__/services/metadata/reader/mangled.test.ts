@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { isCurrencyCode } from '@/domain/currencies';
+import { isCurrencyCode } from '@/domain/money/currencies';
 import { LIMITS } from '@/domain/limits';
-import { isWebLink } from '@/domain/links';
-import { fitsWithin, singleLine } from '@/domain/text';
+import { isWebLink } from '@/domain/links/links';
+import { fitsWithin, singleLine } from '@/domain/text/text';
 import { MetadataError } from '@/services/metadata/errors';
 import { HEADING, jsonLd, offer, priceTags, product, read, tags } from './pages';
 

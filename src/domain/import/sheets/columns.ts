@@ -1,7 +1,7 @@
 // The first guess at what each column holds, from its heading and its cells.
-import { isCurrencyCode } from '../../currencies';
-import type { Steps } from '../../steps';
-import { toAsciiDigits } from '../../text';
+import { isCurrencyCode } from '../../money/currencies';
+import type { Steps } from '../../utils/steps';
+import { toAsciiDigits } from '../../text/text';
 import type { ListColumn, ColumnField, ListRow } from '../types';
 import { isBlank, cellKindOf, type CellKind } from '../values/cells';
 import { meaningOf, STRENGTHS, strengthOf } from '../values/headings';

@@ -1,4 +1,4 @@
-import type { Steps } from '../../steps';
+import type { Steps } from '../../utils/steps';
 import { BULLET, TABLE_RULE } from '../text/outline';
 import { headingsIn, isValue } from './header';
 import { readRecords } from './records';

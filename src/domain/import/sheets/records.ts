@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { Steps } from '../../steps';
+import type { Steps } from '../../utils/steps';
 import { checkLimit } from '../intake';
 import type { ListRow } from '../types';
 

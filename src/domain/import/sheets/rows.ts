@@ -1,4 +1,4 @@
-import { groupBy } from '../../groupBy';
+import { groupBy } from '../../utils/groupBy';
 import type { ListRow } from '../types';
 
 const SAMPLE_ROWS = 60;

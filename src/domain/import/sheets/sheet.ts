@@ -1,7 +1,7 @@
 // Cuts a grid of cells into tables, and marks the rows that seem to be no wishes.
 import { EXPORT_COLUMNS, EXPORT_HEADINGS } from '../../export/columns';
-import type { Steps } from '../../steps';
-import { fold } from '../../text';
+import type { Steps } from '../../utils/steps';
+import { fold } from '../../text/text';
 import { checkLimit, LIST_LIMITS } from '../intake';
 import { isSumLabel, isTitle } from '../text/wording';
 import type { ColumnField, ListRow, ListTable } from '../types';

@@ -2,9 +2,9 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { decodeXML } from 'entities/decode';
 import { Parser } from 'saxen';
-import { addDays } from '../../dates';
-import type { Steps } from '../../steps';
-import { ambiguousMarkIn } from '../../writtenAmount';
+import { addDays } from '../../dates/dates';
+import type { Steps } from '../../utils/steps';
+import { ambiguousMarkIn } from '../../money/writtenAmount';
 import { checkLimit, OTHER_FORMAT } from '../intake';
 import { ImportRefusal, type ListRow } from '../types';
 import { currenciesNamedBy } from '../values/writtenPrice';

@@ -1,5 +1,5 @@
-import { groupBy } from '../../groupBy';
-import type { Steps } from '../../steps';
+import { groupBy } from '../../utils/groupBy';
+import type { Steps } from '../../utils/steps';
 import type { NoteLine } from './outline';
 
 export const hasOwnPrice = ({ values }: NoteLine): boolean => values.price !== undefined;

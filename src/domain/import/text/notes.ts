@@ -1,5 +1,5 @@
 // Turns the outline of a text into a table, in which every line is a row or part of one.
-import type { Steps } from '../../steps';
+import type { Steps } from '../../utils/steps';
 import { REASONS } from '../sheets/rows';
 import type { Ask, ColumnField, ListRow, ListTable } from '../types';
 import { hasLinkOrPrice, hasOwnPrice, nest } from './nesting';

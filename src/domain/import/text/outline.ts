@@ -1,6 +1,6 @@
 // Cuts Markdown or plain text into its tables and its other lines.
-import { shopOf } from '../../links';
-import type { Steps } from '../../steps';
+import { shopOf } from '../../links/links';
+import type { Steps } from '../../utils/steps';
 import { checkLimit, LIST_LIMITS } from '../intake';
 import { REASONS } from '../sheets/rows';
 import type { ListRow } from '../types';

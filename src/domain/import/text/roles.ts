@@ -1,6 +1,6 @@
 // The first guess at which lines are wishes, which head a group of them, and which only talk.
-import { shopOf } from '../../links';
-import type { Steps } from '../../steps';
+import { shopOf } from '../../links/links';
+import type { Steps } from '../../utils/steps';
 import { wholeMeaningOf } from '../values/headings';
 import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isLabelledName } from './nesting';
 import { STYLED, type NoteLine, type NoteOutline } from './outline';

@@ -1,6 +1,6 @@
 // Words by which a line is about the list, and no wish on it. All are matched against folded text.
-import { DETAIL_WORDS } from '../../detailWords';
-import { fold } from '../../text';
+import { DETAIL_WORDS } from '../../text/detailWords';
+import { fold } from '../../text/text';
 
 function matcher(before: string, patterns: string[], after = ''): (text: string) => boolean {
   const pattern = new RegExp(`${before}(?:${patterns.join('|')})${after}`);

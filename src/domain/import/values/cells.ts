@@ -1,6 +1,6 @@
-import { cutAtWord } from '../../cutAtWord';
-import { readLink } from '../../links';
-import { tidyName, withoutPiledMarks } from '../../text';
+import { cutAtWord } from '../../text/cutAtWord';
+import { readLink } from '../../links/links';
+import { tidyName, withoutPiledMarks } from '../../text/text';
 import { daysMeantBy } from './dates';
 import { priorityNamed, yesOrNo } from './marks';
 import { priceInCell } from './writtenPrice';

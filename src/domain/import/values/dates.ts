@@ -1,6 +1,6 @@
-import { formatDay, isDay } from '../../dates';
-import { memoize } from '../../memoize';
-import { fold, toAsciiDigits } from '../../text';
+import { formatDay, isDay } from '../../dates/dates';
+import { memoize } from '../../utils/memoize';
+import { fold, toAsciiDigits } from '../../text/text';
 import type { Day } from '../../types';
 import type { Ask } from '../types';
 

@@ -1,5 +1,5 @@
-import { DETAIL_WORDS } from '../../detailWords';
-import { fold } from '../../text';
+import { DETAIL_WORDS } from '../../text/detailWords';
+import { fold } from '../../text/text';
 import type { ColumnField } from '../types';
 
 /** Where several columns could be one field, the one with the strongest heading is taken. */

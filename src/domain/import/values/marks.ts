@@ -1,5 +1,5 @@
 // The words and marks with which people note a wish's status and priority.
-import { fold } from '../../text';
+import { fold } from '../../text/text';
 import type { Priority, Status } from '../../types';
 import type { Ask } from '../types';
 import { STRENGTHS, strengthOf } from './headings';

@@ -1,7 +1,7 @@
 // Markdown and HTML inside one line or cell.
 import { decodeHTMLStrict } from 'entities/decode';
-import { readLink, readLinks, shopOf } from '../../links';
-import { fold } from '../../text';
+import { readLink, readLinks, shopOf } from '../../links/links';
+import { fold } from '../../text/text';
 import { isPicture, LINK_WITHOUT_SCHEME } from './cells';
 
 /** Stands where a link or a price was taken out, or a title ends: a name does not run past it. */

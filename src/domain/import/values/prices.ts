@@ -1,9 +1,9 @@
-import { hasMinorUnits } from '../../currencies';
+import { hasMinorUnits } from '../../money/currencies';
 import { LIMITS } from '../../limits';
-import { memoize } from '../../memoize';
-import { formatMoney, separatorsOf, toCents } from '../../money';
-import type { Steps } from '../../steps';
-import { ambiguousMarkIn, numberFrom, splitAmount } from '../../writtenAmount';
+import { memoize } from '../../utils/memoize';
+import { formatMoney, separatorsOf, toCents } from '../../money/money';
+import type { Steps } from '../../utils/steps';
+import { ambiguousMarkIn, numberFrom, splitAmount } from '../../money/writtenAmount';
 import type { Ask, ImportChoices } from '../types';
 import { currenciesNamedBy, priceInCell, type WrittenPrice } from './writtenPrice';
 

@@ -1,6 +1,6 @@
-import { memoize } from '../../memoize';
-import { readTypedAmount } from '../../typedAmount';
-import { inPlainCharacters } from '../../writtenAmount';
+import { memoize } from '../../utils/memoize';
+import { readTypedAmount } from '../../money/typedAmount';
+import { inPlainCharacters } from '../../money/writtenAmount';
 
 /** A price as it stands in a text, before its column says what its marks mean. */
 export interface WrittenPrice {

@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import sniffEncoding from 'html-encoding-sniffer';
 import { MetadataError } from '../errors';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 
 const BYTES_PER_STEP = 2048;
 // A charset named further down is more often that of a pasted fragment than the page's own.

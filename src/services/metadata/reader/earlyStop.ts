@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import type { PagePrice } from '@/domain/types';
 import { chooseName } from './choose/name';
 import { chooseBrand, chooseEssentials, type Essentials } from './choose/product';

@@ -1,6 +1,6 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import type { FetchedMetadata } from '@/domain/types';
-import { runInSlices } from '../../runInSlices';
+import { runInSlices } from '../../scheduling/runInSlices';
 import { MOST_TRIES, type Chosen } from './choose/firstValid';
 import { SOURCES_OF } from './choose/order';
 import type { PageField, Quote } from './findings';

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { oncePerPage, type Page } from './page/page';
 
 /** A price as the page writes it. */

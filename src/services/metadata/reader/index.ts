@@ -1,6 +1,6 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import type { FetchedMetadata } from '@/domain/types';
-import { runInSlices } from '../../runInSlices';
+import { runInSlices } from '../../scheduling/runInSlices';
 import { decode } from './decode';
 import { readHtml, type PageRequest } from './readHtml';
 

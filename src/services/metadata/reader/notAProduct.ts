@@ -1,5 +1,5 @@
-import { isWebLink, shopOf } from '@/domain/links';
-import type { Steps } from '@/domain/steps';
+import { isWebLink, shopOf } from '@/domain/links/links';
+import type { Steps } from '@/domain/utils/steps';
 import { MetadataError, PageMovedError } from '../errors';
 import { STATING_SOURCES } from './choose/order';
 import type { Essentials } from './choose/product';

@@ -1,6 +1,6 @@
-import { cutAtWord } from '@/domain/cutAtWord';
+import { cutAtWord } from '@/domain/text/cutAtWord';
 import { LIMITS } from '@/domain/limits';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import type { FetchedMetadata } from '@/domain/types';
 import { otherImagesOf } from './choose/otherImages';
 import { chooseEssentials, completeProduct, type Product } from './choose/product';

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import type { PageSource, PageTextField } from '../findings';
 import type { Page } from '../page/page';
 import { SOURCES_OF } from './order';

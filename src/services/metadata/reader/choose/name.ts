@@ -1,6 +1,6 @@
-import { cutAtWord } from '@/domain/cutAtWord';
+import { cutAtWord } from '@/domain/text/cutAtWord';
 import { LIMITS } from '@/domain/limits';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { isProductType, oncePerPage, pathOf, slugOf, tagOf, type Page } from '../page/page';
 import { jsonLd } from '../sources/jsonLd';
 import { documentTitle, openGraph, twitterCard } from '../sources/metaTags';

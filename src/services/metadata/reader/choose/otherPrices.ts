@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import type { PagePrice } from '@/domain/types';
 import type { Page } from '../page/page';
 import { largeShops } from '../sources/largeShops';

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import type { Page } from '../page/page';
 import { microdata } from '../sources/microdata';
 import { isPlainlyForSale, mayBeBought, shownStock } from '../sources/visible/stock';

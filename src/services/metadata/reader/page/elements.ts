@@ -1,6 +1,6 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { LIMITS } from '@/domain/limits';
-import { singleLine } from '@/domain/text';
+import { singleLine } from '@/domain/text/text';
 import { TEXT_JOINT, type Element, type PageOutline, type RawText, type Run } from './outline';
 
 // One more than a link may have, so that a longer one is refused and not cut short.

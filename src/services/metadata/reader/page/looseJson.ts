@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 
 export type Json = unknown;
 export type JsonObject = Record<string, Json>;

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { plainText } from '../values/words';
 import { attribute, firstAttribute, untrimmedText } from './elements';
 import type { PageOutline } from './outline';

@@ -1,6 +1,6 @@
-import { shopOf } from '@/domain/links';
+import { shopOf } from '@/domain/links/links';
 import { pageSource } from '../findings';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { firstAttribute, runCount, runText, textOf } from '../page/elements';
 import { textsAt, valuesAt } from '../page/json';
 import { parseLoosely } from '../page/looseJson';

@@ -1,5 +1,5 @@
 import { pageSource } from '../findings';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { attribute, contains, firstAttribute, textOf } from '../page/elements';
 import type { Json } from '../page/looseJson';
 import type { Element } from '../page/outline';

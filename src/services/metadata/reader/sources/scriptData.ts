@@ -1,7 +1,7 @@
 import { decodeHTML } from 'entities/decode';
-import { hasMinorUnits } from '@/domain/currencies';
+import { hasMinorUnits } from '@/domain/money/currencies';
 import { pageSource, type Quote } from '../findings';
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { isScalar, textAt, textsAt, valuesAt } from '../page/json';
 import { isObject, parseLoosely, unescaped, type Json, type JsonObject } from '../page/looseJson';
 import type { Page } from '../page/page';

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { pageSource } from '../findings';
 import { textAt, textsAt, textsOf, valuesAt } from '../page/json';
 import { parseLoosely, type Json } from '../page/looseJson';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/domain/limits';
-import { fitsWithin } from '@/domain/text';
+import { fitsWithin } from '@/domain/text/text';
 import { slugOf, tagOf, type Page } from '../page/page';
 import { runsMentioning } from '../page/search';
 import { fieldOfLabel } from './labels';

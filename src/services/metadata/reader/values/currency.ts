@@ -1,5 +1,5 @@
-import { isCurrencyCode } from '@/domain/currencies';
-import { currenciesOfSign } from '@/domain/currencySigns';
+import { isCurrencyCode } from '@/domain/money/currencies';
+import { currenciesOfSign } from '@/domain/money/currencySigns';
 import { tagOf, valuePerPage, type Page } from '../page/page';
 import { offsetsOf } from '../page/search';
 import { regionalCurrencies } from './region';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/domain/limits';
-import { isWebLink } from '@/domain/links';
+import { isWebLink } from '@/domain/links/links';
 import { absolute, tagsOf, type Page } from '../page/page';
 import { isShopName, mentionsShop } from './shop';
 import { anyWord, keyOf, paddedWords, foldedWordsOf } from './words';

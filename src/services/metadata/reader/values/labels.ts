@@ -1,4 +1,4 @@
-import { DETAIL_WORDS } from '@/domain/detailWords';
+import { DETAIL_WORDS } from '@/domain/text/detailWords';
 import type { Findings } from '../findings';
 import { keyOf } from './words';
 

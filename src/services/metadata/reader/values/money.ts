@@ -1,6 +1,6 @@
-import { isCurrencyCode } from '@/domain/currencies';
-import { currenciesOfSign } from '@/domain/currencySigns';
-import { inPlainCharacters, numberFrom, splitAmount } from '@/domain/writtenAmount';
+import { isCurrencyCode } from '@/domain/money/currencies';
+import { currenciesOfSign } from '@/domain/money/currencySigns';
+import { inPlainCharacters, numberFrom, splitAmount } from '@/domain/money/writtenAmount';
 
 /** A number in a line of text, with the currency sign or code beside it, if any. */
 export interface Figure {

@@ -1,4 +1,4 @@
-import { singleLine } from '@/domain/text';
+import { singleLine } from '@/domain/text/text';
 import { slugOf, type Page } from '../page/page';
 import { figuresIn } from './money';
 import { isShopName, isShopSignature, mentionsShop } from './shop';

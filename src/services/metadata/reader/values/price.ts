@@ -1,4 +1,4 @@
-import { hasMinorUnits } from '@/domain/currencies';
+import { hasMinorUnits } from '@/domain/money/currencies';
 import { LIMITS } from '@/domain/limits';
 import type { PagePrice } from '@/domain/types';
 import type { Quote } from '../findings';

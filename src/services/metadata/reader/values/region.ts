@@ -1,4 +1,4 @@
-import { shopOf } from '@/domain/links';
+import { shopOf } from '@/domain/links/links';
 import type { Page } from '../page/page';
 
 // Only the places whose currency shares its sign with another.

@@ -1,4 +1,4 @@
-import { shopOf } from '@/domain/links';
+import { shopOf } from '@/domain/links/links';
 import { isProductType, tagOf, tagsOf, valuePerPage, type Page } from '../page/page';
 import { keyOf, plainText, foldedWordsOf } from './words';
 

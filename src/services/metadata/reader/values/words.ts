@@ -1,5 +1,5 @@
 import { decodeHTML } from 'entities/decode';
-import { fold, tidyName, withoutPiledMarks } from '@/domain/text';
+import { fold, tidyName, withoutPiledMarks } from '@/domain/text/text';
 
 const LONGEST_TEXT = 500;
 const MARKUP = /<\/?(?:a|b|br|div|em|font|h\d|i|p|small|span|strong|su[bp])(?:\s[^<>]*)?\/?>/gi;

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { listOf, membersOf, textAt, textsAt } from '../../page/json';
 import { isObject, type Json, type JsonObject } from '../../page/looseJson';
 

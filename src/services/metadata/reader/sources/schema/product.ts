@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import type { Findings } from '../../findings';
 import { textOf } from '../../page/elements';
 import { textAt, textsOf, valuesAt } from '../../page/json';

@@ -1,4 +1,4 @@
-import { fold } from '@/domain/text';
+import { fold } from '@/domain/text/text';
 import { pageSource } from '../../findings';
 import {
   ancestry,

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import type { PagePrice } from '@/domain/types';
 import { pageSource, type Quote } from '../../findings';
 import { oncePerPage, type Page } from '../../page/page';

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { contains, hasHint, hintsOf, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';

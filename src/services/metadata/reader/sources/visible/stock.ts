@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/steps';
+import type { Steps } from '@/domain/utils/steps';
 import { pageSource } from '../../findings';
 import { ancestry, attribute, firstAttribute, hintsOf, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';

@@ -1,0 +1,158 @@
+import {
+  checkOf,
+  notingStock,
+  surePrice,
+  takingPrice,
+  worthChecking,
+} from '@/domain/prices/priceCheck';
+import {
+  describeMove,
+  describeNothingToCheck,
+  describeSaved,
+} from '@/domain/prices/priceCheckWords';
+import { sampleWish } from '../../../scripts/samples/records';
+import { NO_DETAILS } from '../../support/localMetadataSource';
+
+const url = 'https://pine.test/desk';
+const desk = (fields = {}) =>
+  sampleWish(0, { name: 'Oak Desk 2', url, price: 449, priceComfort: 400, ...fields });
+const eur = (amount: number) => ({ amount, currency: 'EUR' });
+const usd = (amount: number) => ({ amount, currency: 'USD' });
+const page = (first, ...others) => ({
+  ...NO_DETAILS,
+  title: 'Oak Desk 2',
+  price: first?.amount ?? null,
+  currency: first?.currency ?? null,
+  otherPrices: others.map(({ amount, currency }) => ({ price: amount, currency })),
+});
+const moved = (title, price) => ({ ...page(price), title, redirectedTo: 'https://pine.test/b' });
+const stocked = (inStock, price) => ({ ...page(price), inStock });
+const SOLD_OUT = { soldOutOn: '2027-02-01' };
+
+test.each([
+  [page({ amount: 379 }), [eur(379)]],
+  [page({ amount: 379 }, eur(379), eur(455)), [eur(379), eur(455)]],
+  [page(usd(410), eur(379)), [eur(379), usd(410)]],
+  [page(eur(374), eur(449)), [eur(374)]],
+  [page(usd(449)), [usd(449)]],
+  [page(null), []],
+])('page %# offers each new price once', (details, prices) => {
+  expect(checkOf(desk(), details).newPrices).toEqual(prices);
+});
+
+test.each([
+  ['a fall', {}, page(eur(379)), 'fell', '70.00 EUR (16%) lower'],
+  ['a cent more', {}, page(eur(449.01)), 'rose', '0.01 EUR (<1%) higher'],
+  ['a fall by half', {}, page(eur(224.5)), 'fell', '224.50 EUR (50%) lower'],
+  ['a first price', { price: null }, page(eur(379)), 'first', null],
+  [
+    'a new address for the same name',
+    {},
+    moved('oak desk – 2', eur(379)),
+    'fell',
+    '70.00 EUR (16%) lower',
+  ],
+  [
+    'a wish that the user renamed',
+    { name: 'Desk' },
+    page(eur(379)),
+    'fell',
+    '70.00 EUR (16%) lower',
+  ],
+  ['a fall, back in stock', SOLD_OUT, stocked(true, eur(379)), 'fell', '70.00 EUR (16%) lower'],
+])('%s is sure, and ticked', (_name, fields, details, verdict, move) => {
+  const check = checkOf(desk(fields), details);
+  expect([check.verdict, describeMove(check, 'en-US'), surePrice(check)]).toEqual([
+    verdict,
+    move,
+    eur(details.price),
+  ]);
+});
+
+test.each([
+  [
+    'prices without and with VAT',
+    { price: 119 },
+    page(eur(110), eur(130.9)),
+    'inDoubt',
+    ['severalPrices'],
+  ],
+  ['the saved price among others', { price: 119 }, page(eur(100), eur(119)), 'stayed', []],
+  ['another product', {}, moved('Pine Stool', eur(389)), 'inDoubt', ['otherProduct']],
+  ['a larger model', {}, moved('Oak Desk 2 Pro', eur(499)), 'inDoubt', ['otherProduct']],
+  [
+    'another product at the saved price',
+    {},
+    moved('Pine Stool', eur(449)),
+    'inDoubt',
+    ['otherProduct'],
+  ],
+  ['a redirect to no name', {}, moved(null, eur(389)), 'inDoubt', ['otherProduct']],
+  ['another currency', {}, page(usd(449)), 'inDoubt', ['otherCurrency']],
+  [
+    'a first price in another currency',
+    { price: null, priceComfort: null },
+    page(usd(9)),
+    'inDoubt',
+    ['otherCurrency'],
+  ],
+  ['a fall by over half', {}, page(eur(224.49)), 'inDoubt', ['largeChange']],
+  ['a rise by over half', {}, page(eur(673.51)), 'inDoubt', ['largeChange']],
+  ['a price for what was free', { price: 0 }, page(eur(5)), 'inDoubt', ['largeChange']],
+  ['sold out and cheaper', {}, stocked(false, eur(379)), 'soldOut', ['soldOut']],
+  ['sold out with no price', {}, stocked(false, null), 'soldOut', ['soldOut']],
+  ['back in stock', SOLD_OUT, stocked(true, eur(449)), 'backInStock', []],
+  ['a page with no word of stock', SOLD_OUT, page(eur(449)), 'stayed', []],
+  ['no price', {}, page(null), 'failed', []],
+])('%s is no fall or rise, and is unticked', (_name, fields, details, verdict, doubts) => {
+  const check = checkOf(desk(fields), details);
+  expect(check).toMatchObject({ verdict, doubts, title: details.title });
+  expect([describeMove(check, 'en-US'), surePrice(check)]).toEqual([null, null]);
+});
+
+test('a sold-out shelf is not called the same', () => {
+  const said = (details) => describeSaved(checkOf(desk(), details), 'Jan 6', 'en-US');
+  expect(said(page(eur(449)))).toBe('449.00 EUR, the same as on Jan 6');
+  expect(said(stocked(false, eur(449)))).toBe('The page shows 449.00 EUR');
+});
+
+test.each([
+  ['sold out', {}, stocked(false, eur(449)), { soldOutOn: '2027-03-01' }],
+  ['sold out again today', { soldOutOn: '2027-03-01' }, stocked(false, null), null],
+  ['in stock, as before', {}, stocked(true, eur(379)), null],
+  ['back in stock', SOLD_OUT, stocked(true, null), { soldOutOn: null }],
+  ['a price with no word of stock', SOLD_OUT, page(eur(449)), null],
+  ['a page that says nothing', SOLD_OUT, page(null), null],
+  ['another product, sold out', {}, { ...moved('Stool', eur(9)), inStock: false }, null],
+])('a check notes %s', (_name, fields, details, changes) => {
+  const wish = desk(fields);
+  expect(notingStock(checkOf(wish, details), wish, '2027-03-01')).toEqual(changes);
+});
+
+test('a price in the same currency keeps the comfort, and one in another never does', () => {
+  expect(takingPrice(desk(), eur(379), null)).toMatchObject({ price: 379, priceComfort: 400 });
+  expect(takingPrice(desk(), usd(410), null)).toMatchObject({
+    currency: 'USD',
+    priceComfort: null,
+  });
+  expect(takingPrice(desk(), usd(410), 430)).toMatchObject({ priceComfort: 430 });
+});
+
+test('purchases are checked only where nothing else has a link', () => {
+  const [plain, paused, bought] = [
+    { url: null },
+    { status: 'paused' },
+    { status: 'purchased' },
+  ].map(desk);
+  expect(worthChecking([plain, paused, bought])).toEqual([paused]);
+  expect(worthChecking([plain, bought])).toEqual([bought]);
+});
+
+test('with nothing to check, the message gives the true reason', () => {
+  const plain = desk({ url: null });
+  expect([[], [plain], [plain, plain]].map((some) => describeNothingToCheck(some, 'en'))).toEqual([
+    expect.stringMatching(/^No wish is shown/),
+    expect.stringMatching(/^“Oak Desk 2” has no link/),
+    expect.stringMatching(/^None of these 2 wishes has a link/),
+  ]);
+});

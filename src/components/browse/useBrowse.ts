@@ -1,0 +1,101 @@
+import { useCallback, useMemo, useState } from 'react';
+import { filtersInUse, NO_FILTERS } from '@/domain/browse/filters';
+import { rankingOf, type Tab } from '@/domain/browse/orders';
+import { addUp, arrange, find, rank, type Browsed, type Query } from '@/domain/browse/pipeline';
+import { wishesIn } from '@/domain/library/lists';
+import { SORTS, type Filters, type Order, type Wish } from '@/domain/types';
+import { useSettingsStore } from '@/stores/preferences/settingsStore';
+import { changeView, useViewStore } from '@/stores/preferences/viewStore';
+import { tellIfFails } from '@/stores/screen/messageStore';
+import { usePriceHistories, useWishes } from '@/hooks/library/useLibrary';
+import { useToday } from '@/hooks/device/useToday';
+
+/** The sheet has the thread until it stands, and a touch can come between any two sorts. */
+const PREPARE_AFTER_MS = 160;
+const PREPARE_EVERY_MS = 20;
+
+/** Its setters stay the same for as long as the view does. */
+export interface Browsing extends Browsed {
+  /** All that the view holds, before any search or filter. */
+  wishes: readonly Wish[];
+  query: Query;
+  /** Whether the view has a sort of its own, or follows the default. */
+  ownOrder: boolean;
+  setSearch: (search: string) => void;
+  setTab: (tab: Tab) => void;
+  setOrder: (order: Order | null) => void;
+  setFilters: (filters: Filters) => void;
+  setUnfolded: (unfolded: boolean) => void;
+  clear: () => void;
+  /** Works out, one at a time, the orders that the sort sheet offers. Returns what stops it. */
+  prepareOrders: () => () => void;
+}
+
+/** One view's wishes as they are shown. Call it only once the wishes have loaded. */
+export function useBrowse(viewId: string): Browsing {
+  const everyWish = useWishes();
+  const histories = usePriceHistories();
+  const prefs = useViewStore((views) => views[viewId]);
+  const defaultSort = useSettingsStore((settings) => settings.defaultSort);
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const [tab, setTab] = useState<Tab>('all');
+  const [unfolded, setUnfolded] = useState(false);
+
+  const wishes = useMemo(() => wishesIn(everyWish, viewId), [everyWish, viewId]);
+  const storedFilters = prefs?.filters ?? NO_FILTERS;
+  const filters = useMemo(() => filtersInUse(storedFilters, wishes), [storedFilters, wishes]);
+
+  const { sort = defaultSort, reversed = false } = prefs?.order ?? {};
+  const ranking = rankingOf(sort, tab);
+  const query = useMemo(
+    (): Query => ({ search, filters, tab, order: { sort, reversed }, unfolded, today, histories }),
+    [search, filters, tab, sort, reversed, unfolded, today, histories]
+  );
+  const found = useMemo(
+    () => find(wishes, { search, filters, today, histories }),
+    [wishes, search, filters, today, histories]
+  );
+  const totals = useMemo(
+    () => addUp(found, { tab, filters }, wishes),
+    [found, tab, filters, wishes]
+  );
+  const sorted = useMemo(
+    () => rank(found, ranking, reversed, today),
+    [found, ranking, reversed, today]
+  );
+  const arranged = useMemo(() => arrange(sorted, query), [sorted, query]);
+
+  const actions = useMemo(() => {
+    const setFilters = (next: Filters): void =>
+      void tellIfFails(changeView(viewId, { filters: next }));
+    return {
+      setSearch,
+      setTab,
+      setUnfolded,
+      setFilters,
+      setOrder: (next: Order | null) => void tellIfFails(changeView(viewId, { order: next })),
+      clear: () => {
+        setSearch('');
+        setTab('all');
+        setFilters(NO_FILTERS);
+      },
+    };
+  }, [viewId]);
+  const prepareOrders = useCallback(() => {
+    const offered = [
+      { sort, reversed: !reversed },
+      ...SORTS.map((one) => ({ sort: one, reversed: false })),
+    ];
+    const timers = offered.map((order, at) =>
+      setTimeout(
+        () => rank(found, rankingOf(order.sort, tab), order.reversed, today),
+        PREPARE_AFTER_MS + at * PREPARE_EVERY_MS
+      )
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [found, sort, reversed, tab, today]);
+
+  const ownOrder = Boolean(prefs?.order);
+  return { ...found, ...arranged, ...actions, totals, wishes, query, ownOrder, prepareOrders };
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { noteOnScreen } from '@/services/scheduling/timeSlices';
+import { followChanges } from '@/stores/subscriptions/followChanges';
+import { openLibrary } from '@/stores/startup/openLibrary';
+import { syncReminders } from '@/stores/subscriptions/reminderSync';
+import { refreshCopyIfStale } from '@/stores/backup/secondCopySync';
+import { receiveShare } from '@/stores/screen/shareStore';
+import { followClock, refreshToday } from '@/stores/screen/todayStore';
+
+/** Opens the stored data, and keeps the day, the reminders and shares current while the app runs. */
+export function useAppLifecycle(): void {
+  useEffect(() => {
+    void openLibrary();
+    receiveShare();
+    const stops = [followChanges(), followClock()];
+    const switching = AppState.addEventListener('change', (state) => {
+      noteOnScreen(state !== 'background');
+      // On iOS an app that is closed from the switcher is only ever inactive.
+      if (state !== 'active') return void refreshCopyIfStale();
+      receiveShare();
+      refreshToday();
+      void syncReminders();
+    });
+    return () => {
+      switching.remove();
+      stops.forEach((stop) => stop());
+    };
+  }, []);
+}

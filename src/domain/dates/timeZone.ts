@@ -1,0 +1,53 @@
+import { memoize } from '../utils/memoize';
+
+export const MS_PER_DAY = 86_400_000;
+const MS_PER_MINUTE = 60_000;
+
+type Offsets = (instant: number) => number;
+
+const engineOffsets: Offsets = (instant) => -new Date(instant).getTimezoneOffset() * MS_PER_MINUTE;
+
+function offsetsIn(timeZone: string): Offsets {
+  const clock = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    hour12: false,
+  });
+  const exact: Offsets = (instant) => {
+    const shown = clock.format(instant).match(/\d+/g)?.map(Number) ?? [];
+    const [month = 1, day, year = 0, hour = 0, minute] = shown;
+    // Some engines write midnight as 24:00.
+    const wall = Date.UTC(year, month - 1, day, hour % 24, minute);
+    return wall - Math.floor(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
+  };
+  // Intl is slow on Hermes, and few days hold a change of the clocks.
+  const atStartOf = memoize((day: number) => exact(day * MS_PER_DAY));
+  return (instant) => {
+    const day = Math.floor(instant / MS_PER_DAY);
+    return atStartOf(day) === atStartOf(day + 1) ? atStartOf(day) : exact(instant);
+  };
+}
+
+let offsetAt = engineOffsets;
+
+/** Hermes stays in the time zone that it started in. This names another, and null goes back. */
+export function setTimeZone(timeZone: string | null): void {
+  offsetAt = timeZone === null ? engineOffsets : offsetsIn(timeZone);
+}
+
+/** What the device's clock shows at an instant, as the instant at which UTC shows the same. */
+export function wallTimeAt(instant: number): number {
+  return instant + offsetAt(instant);
+}
+
+/** The other way. As with `Date`, a time shown twice is the first, and a skipped one moves on. */
+export function instantAt(wallTime: number): number {
+  const [early = 0, late = 0] = [-MS_PER_DAY, MS_PER_DAY].map(
+    (span) => wallTime - offsetAt(wallTime + span)
+  );
+  return wallTimeAt(early) !== wallTime && wallTimeAt(late) === wallTime ? late : early;
+}

@@ -1,0 +1,112 @@
+import type { FullBatch, Library } from './batch';
+import { isStandIn } from './lists';
+import type { Instant, PriceHistory, Settings, Wish, Wishlist } from '../types';
+
+const CHANGES_BEFORE_SUGGESTING = 10;
+const QUIET_MS = 30 * 86_400_000;
+
+/** Once 10 wishes have changed since the last backup, and 30 days after it or a dismissal. */
+export function isBackupDue(
+  wishes: readonly Wish[],
+  { lastBackupAt, backupDismissedAt }: Pick<Settings, 'lastBackupAt' | 'backupDismissedAt'>,
+  now: Date
+): boolean {
+  const isRecent = (at: Instant | null) => at !== null && now.getTime() - Date.parse(at) < QUIET_MS;
+  if (isRecent(lastBackupAt) || isRecent(backupDismissedAt)) return false;
+  let changed = 0;
+  return wishes.some(
+    ({ updatedAt }) => updatedAt > (lastBackupAt ?? '') && ++changed === CHANGES_BEFORE_SUGGESTING
+  );
+}
+
+type Versioned = { id: string; updatedAt: Instant };
+
+interface Difference<Item> {
+  /** What the device lacks. */
+  added: Item[];
+  /** What the device has in an earlier version. */
+  later: Item[];
+}
+
+function differenceOf<Item extends Versioned>(
+  held: ReadonlyMap<string, Item>,
+  offered: readonly Item[]
+): Difference<Item> {
+  const latest = new Map<string, Item>();
+  for (const item of offered) {
+    const other = latest.get(item.id) ?? held.get(item.id);
+    if (!other || item.updatedAt > other.updatedAt) latest.set(item.id, item);
+  }
+  const items = [...latest.values()];
+  return {
+    added: items.filter(({ id }) => !held.has(id)),
+    later: items.filter(({ id }) => held.has(id)),
+  };
+}
+
+export interface SavedRecords {
+  lists: readonly Wishlist[];
+  wishes: readonly Wish[];
+  prices: readonly PriceHistory[];
+}
+
+export function compareWithBackup(
+  device: Library,
+  backup: SavedRecords
+): { lists: Difference<Wishlist>; wishes: Difference<Wish> } {
+  const lists = new Map(device.lists.map((list) => [list.id, list]));
+  for (const list of backup.lists) {
+    // A stand-in means that the device has lost the list itself.
+    const held = lists.get(list.id);
+    if (held && isStandIn(held) && !isStandIn(list)) lists.delete(list.id);
+  }
+  return {
+    lists: differenceOf(lists, backup.lists),
+    wishes: differenceOf(device.wishById, backup.wishes),
+  };
+}
+
+/** The list of each group of rivals, as told by the device's wishes that stay. */
+function listsOfRivals({ wishes }: Library, taken: ReadonlySet<string>): Map<string, string> {
+  const lists = new Map<string, string>();
+  for (const { id, rivalGroup, wishlistId } of wishes)
+    if (rivalGroup !== null && !taken.has(id)) lists.set(rivalGroup, wishlistId);
+  return lists;
+}
+
+/**
+ * Adds what the device lacks. With `replace`, the backup's later versions are taken too, each
+ * whole: a wish has the backup's price history, or none.
+ */
+export function planRestore(
+  device: Library,
+  backup: SavedRecords,
+  replace: boolean
+): Pick<FullBatch, 'putLists' | 'putWishes' | 'putHistories' | 'removeHistories'> {
+  const take = <Item>({ added, later }: Difference<Item>): Item[] =>
+    replace ? added.concat(later) : added;
+  const difference = compareWithBackup(device, backup);
+  const wishes = take(difference.wishes);
+  const ids = new Set(wishes.map(({ id }) => id));
+  const putHistories = backup.prices.filter(({ id }) => ids.has(id));
+  const withHistory = new Set(putHistories.map(({ id }) => id));
+  const rivalsList = listsOfRivals(device, ids);
+
+  function fitted(wish: Wish): Wish {
+    const { rivalGroup, wishlistId, pendingImageUrl } = wish;
+    const rivalsLeft = (rivalsList.get(rivalGroup ?? '') ?? wishlistId) !== wishlistId;
+    if (!rivalsLeft && pendingImageUrl === null) return wish;
+    // A picture still to fetch would make the restore lead to a request.
+    const withoutFetch = { ...wish, pendingImageUrl: null, pendingImageTries: null };
+    return { ...withoutFetch, rivalGroup: rivalsLeft ? null : rivalGroup };
+  }
+
+  return {
+    putLists: take(difference.lists),
+    putWishes: wishes.map(fitted),
+    putHistories,
+    removeHistories: [...ids].filter(
+      (id) => !withHistory.has(id) && (device.wishById.has(id) || device.histories.has(id))
+    ),
+  };
+}

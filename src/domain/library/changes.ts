@@ -1,0 +1,130 @@
+// A stored change, and the way back from it.
+import { leavesWishWithoutList, type Batch, type FullBatch, type Library } from './batch';
+import type { Instant, Wish } from '../types';
+
+export interface Change {
+  /** What was stored. */
+  batch: FullBatch;
+  /** What would put the records back as they were. */
+  reverse: FullBatch;
+}
+
+function reverse<Item extends { id: string }>(
+  put: readonly Item[],
+  remove: readonly string[],
+  find: (id: string) => Item | undefined
+): [put: Item[], remove: string[]] {
+  const putBack = remove.flatMap((id) => find(id) ?? []);
+  const added: string[] = [];
+  for (const { id } of put) {
+    const before = find(id);
+    if (before) putBack.push(before);
+    else added.push(id);
+  }
+  return [putBack, added];
+}
+
+/** The batch that takes this one back. `library` is as it was before. */
+export function reverseBatch(batch: FullBatch, { lists, wishById, histories }: Library): FullBatch {
+  const [putLists, removeLists] = reverse(batch.putLists, batch.removeLists, (id) =>
+    lists.find((list) => list.id === id)
+  );
+  const [putWishes, removeWishes] = reverse(batch.putWishes, batch.removeWishes, (id) =>
+    wishById.get(id)
+  );
+  const [putHistories, removeHistories] = reverse(batch.putHistories, batch.removeHistories, (id) =>
+    histories.get(id)
+  );
+  return { putLists, removeLists, putWishes, removeWishes, putHistories, removeHistories };
+}
+
+type Kind = 'lists' | 'wishes' | 'histories';
+
+/** What the batch does to some of its records. */
+export function partOf(batch: FullBatch, holds: (kind: Kind, id: string) => boolean): FullBatch {
+  return {
+    putLists: batch.putLists.filter(({ id }) => holds('lists', id)),
+    removeLists: batch.removeLists.filter((id) => holds('lists', id)),
+    putWishes: batch.putWishes.filter(({ id }) => holds('wishes', id)),
+    removeWishes: batch.removeWishes.filter((id) => holds('wishes', id)),
+    putHistories: batch.putHistories.filter(({ id }) => holds('histories', id)),
+    removeHistories: batch.removeHistories.filter((id) => holds('histories', id)),
+  };
+}
+
+/** Both batches. Where they name the same record, `ruling` decides. */
+function overlaid(ruling: FullBatch, other: FullBatch): FullBatch {
+  const ids = (put: readonly { id: string }[], remove: readonly string[]): Set<string> =>
+    new Set([...put.map(({ id }) => id), ...remove]);
+  const ruled = {
+    lists: ids(ruling.putLists, ruling.removeLists),
+    wishes: ids(ruling.putWishes, ruling.removeWishes),
+    histories: ids(ruling.putHistories, ruling.removeHistories),
+  };
+  const rest = partOf(other, (kind, id) => !ruled[kind].has(id));
+  return {
+    putLists: [...ruling.putLists, ...rest.putLists],
+    removeLists: [...ruling.removeLists, ...rest.removeLists],
+    putWishes: [...ruling.putWishes, ...rest.putWishes],
+    removeWishes: [...ruling.removeWishes, ...rest.removeWishes],
+    putHistories: [...ruling.putHistories, ...rest.putHistories],
+    removeHistories: [...ruling.removeHistories, ...rest.removeHistories],
+  };
+}
+
+/** Two changes as one, which a single Undo takes back. */
+export function joinChanges(first: Change, second: Change): Change {
+  return {
+    batch: overlaid(second.batch, first.batch),
+    reverse: overlaid(first.reverse, second.reverse),
+  };
+}
+
+/** What a download sets when it ends. */
+function downloaded({ imagePath, pendingImageUrl, pendingImageTries }: Wish): Partial<Wish> {
+  return { imagePath, pendingImageUrl, pendingImageTries };
+}
+
+/** A picture that was on its way may have arrived since, which is no change of the user's. */
+function isAsLeft(left: Wish, now: Wish | undefined): boolean {
+  if (now === left) return true;
+  if (!now || left.pendingImageUrl === null) return false;
+  const expected = { ...left, ...downloaded(now), updatedAt: now.updatedAt };
+  const fields = Object.keys(expected) as (keyof Wish)[];
+  return fields.every((field) => JSON.stringify(expected[field]) === JSON.stringify(now[field]));
+}
+
+/** Whether everything that the change stored is still as it left it. */
+export function stillStands({ batch, reverse }: Change, library: Library): boolean {
+  return (
+    batch.putWishes.every((wish) => isAsLeft(wish, library.wishById.get(wish.id))) &&
+    batch.putLists.every((list) => library.lists.includes(list)) &&
+    batch.putHistories.every((history) => library.histories.get(history.id) === history) &&
+    !leavesWishWithoutList(reverse, library)
+  );
+}
+
+/** Stamped afresh, or a backup made meanwhile would count as the later one. */
+export function undoingBatch({ reverse }: Change, library: Library, updatedAt: Instant): Batch {
+  return {
+    ...reverse,
+    putLists: reverse.putLists.map((list) => ({ ...list, updatedAt })),
+    putWishes: reverse.putWishes.map((wish) => {
+      const now = library.wishById.get(wish.id) ?? wish;
+      // The arrival of a picture has deleted the one that it replaced.
+      const replaced = wish.imagePath !== null && now.imagePath !== wish.imagePath;
+      const keepsPicture = replaced || wish.pendingImageUrl !== null;
+      return { ...wish, ...(keepsPicture && downloaded(now)), updatedAt };
+    }),
+  };
+}
+
+/** What is left of the change after an Undo that failed, which may have rewritten any history. */
+export function notYetUndone({ batch, reverse }: Change, library: Library): Change {
+  const back = batch.putWishes.filter((wish) => !isAsLeft(wish, library.wishById.get(wish.id)));
+  const ids = new Set(back.map(({ id }) => id));
+  const rest = (whole: FullBatch): FullBatch => partOf(whole, (_kind, id) => !ids.has(id));
+  const left = rest(batch);
+  const putHistories = left.putHistories.flatMap(({ id }) => library.histories.get(id) ?? []);
+  return { batch: { ...left, putHistories }, reverse: rest(reverse) };
+}

@@ -1,0 +1,64 @@
+import { cutAtWord } from '../text/cutAtWord';
+import { addDays, dayNumber, dayOfInstant } from '../dates/dates';
+import { groupBy } from '../utils/groupBy';
+import { isDue } from '../wish/status';
+import { singleLine } from '../text/text';
+import type { Day, Status, Wish } from '../types';
+import type { WishChanges } from '../wish/wishes';
+
+/** The waits that a pause and a due wish offer, in days. */
+export const WAITS = [7, 30] as const;
+
+/** A number is that many days' wait. `shelve` lets the wish go without deleting it. */
+export type Answer = 'keep' | 'buy' | 'shelve' | (typeof WAITS)[number];
+
+/** After any answer, the wish is no longer due. */
+export function changesOf(answer: Answer, today: Day): WishChanges {
+  if (answer === 'buy') return { status: 'purchased' };
+  if (typeof answer === 'number') return { decisionDate: addDays(today, answer) };
+  return { status: answer === 'keep' ? 'wanted' : 'paused', decisionDate: null };
+}
+
+/** None if nothing would change. A Paused wish that is due can be paused again, to drop its date. */
+export function statusChanges(wish: Wish, status: Status, today: Day): WishChanges | null {
+  return wish.status !== status || (status === 'paused' && isDue(wish, today)) ? { status } : null;
+}
+
+/** Longest overdue first. `wishes` is newest first, and those of one day stay so. */
+export function dueWishes(wishes: readonly Wish[], today: Day): Wish[] {
+  const byDay = groupBy(wishes, (wish) => (isDue(wish, today) ? wish.decisionDate : null));
+  return ([] as Wish[]).concat(...[...byDay.keys()].sort().map((day) => byDay.get(day) ?? []));
+}
+
+/** The one after this wish, going round to any that were passed over. */
+export function nextDue(due: readonly Wish[], id: string): Wish | undefined {
+  const next = due[(due.findIndex((wish) => wish.id === id) + 1) % due.length];
+  return next?.id === id ? undefined : next;
+}
+
+const days = (count: number, locale: string): string =>
+  `${count.toLocaleString(locale)} ${count === 1 ? 'day' : 'days'}`;
+
+/** "You added it 31 days ago", or "You paused it 7 days ago". */
+export function describeWait({ createdAt, pausedAt }: Wish, today: Day, locale: string): string {
+  const waited = dayNumber(today) - dayNumber(dayOfInstant(pausedAt ?? createdAt));
+  const when = waited > 0 ? `${days(waited, locale)} ago` : 'today';
+  return `You ${pausedAt === null ? 'added' : 'paused'} it ${when}`;
+}
+
+/** About three lines on a phone. */
+const BRIEF_REASON = 100;
+
+/** As much of the reason as leaves the answers in view. */
+export function briefReason({ whyIWantIt }: Wish): string | null {
+  if (whyIWantIt === null) return null;
+  const line = singleLine(whyIWantIt);
+  const brief = cutAtWord(line, BRIEF_REASON);
+  return brief === line ? line : `${brief}…`;
+}
+
+/** "Due today", "3 days overdue". */
+export function describeLateness(due: Day, today: Day, locale: string): string {
+  const late = dayNumber(today) - dayNumber(due);
+  return late > 0 ? `${days(late, locale)} overdue` : 'Due today';
+}

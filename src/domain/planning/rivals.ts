@@ -1,0 +1,46 @@
+// Wishes of one list of which only one is to be bought. A wish alone in its group is an ordinary
+// one, so a wish that leaves or is deleted changes no other.
+import { groupBy } from '../utils/groupBy';
+import { memoizeWeakly } from '../utils/memoize';
+import { isActive } from '../wish/status';
+import type { Wish } from '../types';
+
+export const rivalGroups = memoizeWeakly(
+  (wishes: readonly Wish[]): ReadonlyMap<string, readonly Wish[]> =>
+    groupBy(wishes, ({ rivalGroup }) => rivalGroup)
+);
+
+/** The others of its group among `wishes`. */
+export function rivalsOf({ id, rivalGroup }: Wish, wishes: readonly Wish[]): Wish[] {
+  if (rivalGroup === null) return [];
+  return (
+    rivalGroups(wishes)
+      .get(rivalGroup)
+      ?.filter((other) => other.id !== id) ?? []
+  );
+}
+
+/** Each wish of each group that one of `some` is in. */
+function inGroupsOf(some: readonly Wish[], wishes: readonly Wish[]): Wish[] {
+  const groups = [...groupBy(some, ({ rivalGroup }) => rivalGroup).keys()];
+  return groups.flatMap((group) => rivalGroups(wishes).get(group) ?? []);
+}
+
+/** The rivals that are still Wanted or Considering. */
+export function beatenBy(bought: readonly Wish[], wishes: readonly Wish[]): Wish[] {
+  return inGroupsOf(bought, wishes).filter(({ status }) => isActive(status));
+}
+
+/** A wish that has rivals already brings them along, so groups merge. */
+export function withTheirRivals(chosen: readonly Wish[], wishes: readonly Wish[]): Wish[] {
+  return inGroupsOf(chosen, wishes).concat(chosen.filter(({ rivalGroup }) => rivalGroup === null));
+}
+
+export function whyNotRivals(chosen: readonly Wish[]): string | null {
+  const [first, second] = chosen;
+  if (!first || !second) return 'Select two wishes or more';
+  if (chosen.some(({ wishlistId }) => wishlistId !== first.wishlistId))
+    return 'Rivals must be in one list';
+  const together = chosen.every(({ rivalGroup }) => rivalGroup === first.rivalGroup);
+  return together && first.rivalGroup !== null ? 'These are rivals already' : null;
+}

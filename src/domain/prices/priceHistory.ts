@@ -1,0 +1,52 @@
+import { dayOfInstant } from '../dates/dates';
+import type { Day, PriceHistory, PricePoint, Wish } from '../types';
+
+/** Kept beside the first. */
+const LATEST_KEPT = 100;
+
+type Priced = Pick<Wish, 'price' | 'currency'>;
+
+export function samePrice(a: Priced | undefined, b: Priced): boolean {
+  return a?.price === b.price && (b.price === null || a.currency === b.currency);
+}
+
+/**
+ * Each price that the wish has had, oldest first. Until its price first changes nothing is stored,
+ * and its one price dates from the day it was added.
+ */
+export function priceHistoryOf(
+  wish: Wish,
+  stored: PriceHistory | undefined
+): readonly PricePoint[] {
+  const { price, currency, createdAt } = wish;
+  if (!stored) return price === null ? [] : [{ day: dayOfInstant(createdAt), price, currency }];
+  const { points, former } = stored;
+  if (former) return samePrice(former, wish) ? former.points : points;
+  // Format 2 kept no former state, and a stop there left one point too many.
+  const untaken =
+    !samePrice(points[points.length - 1], wish) && samePrice(points[points.length - 2], wish);
+  return untaken ? points.slice(0, -1) : points;
+}
+
+/** The price before the last change, if that change was a fall within one currency. */
+export function droppedFrom(wish: Wish, stored: PriceHistory | undefined): PricePoint | null {
+  if (!stored) return null;
+  const [earlier, latest] = priceHistoryOf(wish, stored).slice(-2);
+  if (!earlier || !latest || !samePrice(latest, wish)) return null;
+  return earlier.currency === latest.currency && earlier.price > latest.price ? earlier : null;
+}
+
+/** The points once the price is this one. A `typed` price corrects a point of the same day. */
+export function withPrice(
+  earlier: readonly PricePoint[],
+  { price, currency }: Priced,
+  day: Day,
+  typed: boolean
+): PricePoint[] {
+  const corrects = typed && earlier[earlier.length - 1]?.day === day;
+  const points = earlier.slice(0, corrects ? -1 : undefined);
+  if (price === null || samePrice(points[points.length - 1], { price, currency })) return points;
+  points.push({ day, price, currency });
+  points.splice(1, points.length - 1 - LATEST_KEPT);
+  return points;
+}

@@ -1,0 +1,157 @@
+import { fullPriceOf } from './cost';
+import { dayOfInstant } from '../dates/dates';
+import { isDue, statusStamps } from './status';
+import type { Steps } from '../utils/steps';
+import type { Day, Instant, Wish } from '../types';
+
+/** What a wish is without, until something other than the editor's form sets it. */
+const UNSET = {
+  soldOutOn: null,
+  place: null,
+  rivalGroup: null,
+  imagePath: null,
+  pendingImageUrl: null,
+  pendingImageTries: null,
+} satisfies Partial<Wish>;
+
+type Identity = 'id' | 'source' | 'createdAt' | 'updatedAt';
+
+/** What the editor's form sets. */
+export type WishFields = Omit<Wish, Identity | 'pausedAt' | 'purchasedAt' | keyof typeof UNSET>;
+
+export type WishChanges = Partial<Omit<Wish, Identity>>;
+
+/** A purchase starts at its full price unless `paid` is given, even as null. */
+export function newWish(
+  fields: Omit<WishFields, 'paid'> & Pick<Wish, 'id' | 'source'> & WishChanges,
+  now: Instant
+): Wish {
+  const { id, paid = fullPriceOf(fields), ...rest } = fields;
+  return {
+    id,
+    ...UNSET,
+    ...rest,
+    ...statusStamps(undefined, fields.status, now),
+    paid: fields.status === 'purchased' ? paid : null,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+/**
+ * What hangs on a field follows it, unless it is given too: stamps and the amount paid follow the
+ * status, rivals the list, "sold out" the link, and the count of tries the picture to fetch. A pause
+ * answers a decision date that has come, so it drops that date.
+ */
+export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
+  const changed = Object.assign({ ...wish }, changes);
+  if (changed.status !== wish.status) {
+    Object.assign(changed, statusStamps(wish, changed.status, now));
+    changed.paid = fullPriceOf(changed);
+  }
+  if (changes.status === 'paused' && changed.decisionDate && isDue(changed, dayOfInstant(now))) {
+    changed.decisionDate = null;
+  }
+  if (changed.wishlistId !== wish.wishlistId) changed.rivalGroup = null;
+  if (changed.url !== wish.url) changed.soldOutOn = null;
+  if (changed.pendingImageUrl !== wish.pendingImageUrl) changed.pendingImageTries = null;
+  Object.assign(changed, changes).updatedAt = now;
+  if (changed.status !== 'purchased') changed.paid = null;
+  return changed;
+}
+
+/** A fresh, Wanted wish for the same thing. Each field is named, so a new one must be decided. */
+export function copyOf(wish: Wish, id: string, now: Instant, today: Day): Wish {
+  const unlessPast = (day: Day | null): Day | null => (day !== null && day < today ? null : day);
+  return {
+    id,
+    wishlistId: wish.wishlistId,
+    name: wish.name,
+    url: wish.url,
+    price: wish.price,
+    currency: wish.currency,
+    quantity: wish.quantity,
+    brand: wish.brand,
+    size: wish.size,
+    color: wish.color,
+    category: wish.category,
+    targetDate: unlessPast(wish.targetDate),
+    decisionDate: unlessPast(wish.decisionDate),
+    priority: wish.priority,
+    priceComfort: wish.priceComfort,
+    status: 'wanted',
+    pausedAt: null,
+    purchasedAt: null,
+    paid: null,
+    soldOutOn: wish.soldOutOn,
+    place: null,
+    rivalGroup: null,
+    whyIWantIt: wish.whyIWantIt,
+    notes: wish.notes,
+    imagePath: null,
+    pendingImageUrl: wish.pendingImageUrl,
+    pendingImageTries: null,
+    source: wish.source,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+function byNewest(a: Wish, b: Wish): number {
+  if (a.createdAt !== b.createdAt) return a.createdAt > b.createdAt ? -1 : 1;
+  return a.id < b.id ? -1 : 1;
+}
+
+/** Newest first, then by id: the order that breaks every tie. Costs one pass if already so. */
+export function newestFirst(wishes: readonly Wish[]): readonly Wish[] {
+  for (let at = 1; at < wishes.length; at += 1) {
+    if (byNewest(wishes[at - 1] as Wish, wishes[at] as Wish) > 0) return [...wishes].sort(byNewest);
+  }
+  return wishes;
+}
+
+/** Where a wish stands, or would stand, in a newest-first array. */
+function placeOf(wish: Wish, wishes: readonly Wish[]): number {
+  let low = 0;
+  for (let high = wishes.length; low < high;) {
+    const middle = (low + high) >> 1;
+    const other = wishes[middle] as Wish;
+    if (other.id === wish.id && other.createdAt === wish.createdAt) return middle;
+    if (byNewest(other, wish) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Up to here, finding each wish costs less than one pass over 10,000. */
+const FEW_CHANGES = 50;
+
+/** Puts and removes wishes in a newest-first array. `changes` is by id, and null removes. */
+export function* withWishes(
+  { wishes, wishById }: { wishes: readonly Wish[]; wishById: ReadonlyMap<string, Wish> },
+  changes: ReadonlyMap<string, Wish | null>
+): Steps<readonly Wish[]> {
+  if (changes.size <= FEW_CHANGES) {
+    const next = wishes.slice();
+    changes.forEach((wish, id) => {
+      const before = wishById.get(id);
+      if (before) next.splice(placeOf(before, next), 1);
+      if (wish) next.splice(placeOf(wish, next), 0, wish);
+    });
+    return next;
+  }
+  const next: Wish[] = [];
+  for (const wish of wishes) {
+    const changed = changes.get(wish.id);
+    if (changed !== null) next.push(changed ?? wish);
+  }
+  const added: Wish[] = [];
+  changes.forEach((wish, id) => wish && !wishById.has(id) && added.push(wish));
+  yield;
+  // Sorted apart, so that the last sort has only to merge two runs.
+  const runs = next.concat(newestFirst(added));
+  yield;
+  const merged = newestFirst(runs);
+  yield;
+  return merged;
+}

@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+import { spendingOf, type Spending } from '@/domain/planning/budget';
+import type { Wishlist } from '@/domain/types';
+import { useLibraryStore } from '@/stores/library/libraryStore';
+import { useWishesReady } from './useLibrary';
+
+/** None without a budget, and until the wishes have loaded. Without one, no save redraws the caller. */
+export function useSpending(list: Wishlist | undefined): Spending | null {
+  const ready = useWishesReady();
+  const wishes = useLibraryStore((library) => (ready && list?.budget ? library.wishes : null));
+  return useMemo(
+    () => (wishes && list?.budget ? spendingOf(list.id, list.budget, wishes) : null),
+    [list, wishes]
+  );
+}

@@ -1,0 +1,38 @@
+import { checkLimit, OTHER_FORMAT, textOfFile } from '@/domain/import/intake';
+import type { WorkbookParts } from '@/domain/import/sheets/workbook';
+import { parseText, parseWorkbook } from '@/domain/import/source';
+import { ImportRefusal, type ParsedList } from '@/domain/import/types';
+import { forEachZipped, type ZippedFile } from '../backup/zip';
+import type { ReadableFile } from '../files/types';
+import { runInSlices } from '../scheduling/runInSlices';
+import { timeSlices } from '../scheduling/timeSlices';
+
+const CELL_PART = /^xl\/(?!(theme|drawings|charts|pivot\w+)\/|calcChain).*\.(xml|rels)$/;
+
+/** Judged by the sizes that the zip states, before anything is unpacked. No part may exceed its own. */
+async function unpack(file: ReadableFile): Promise<WorkbookParts> {
+  const slices = timeSlices();
+  const pause = async (): Promise<void> => (slices.due() ? slices.rest() : undefined);
+  const wanted: ZippedFile[] = [];
+  let size = 0;
+  await forEachZipped(file, pause, (zipped) => {
+    if (!CELL_PART.test(zipped.name)) return;
+    checkLimit('unpackedBytes', (size += zipped.size));
+    wanted.push(zipped);
+  });
+  const parts: WorkbookParts = new Map();
+  for (const zipped of wanted) parts.set(zipped.name, await zipped.read());
+  return parts;
+}
+
+/** Rejects with an `ImportRefusal` for a file that is neither a workbook nor a text list. */
+export async function readListFile(file: ReadableFile, name: string): Promise<ParsedList> {
+  if (String.fromCharCode(...(await file.read(0, 4))) === 'PK\x03\x04') {
+    const parts = await unpack(file).catch((error: unknown) => {
+      throw error instanceof ImportRefusal ? error : new ImportRefusal(OTHER_FORMAT);
+    });
+    return runInSlices(parseWorkbook(parts, name));
+  }
+  checkLimit('bytes', file.size);
+  return runInSlices(parseText(textOfFile(await file.read(0, file.size)), name));
+}

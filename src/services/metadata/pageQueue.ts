@@ -1,0 +1,52 @@
+import { groupBy } from '@/domain/utils/groupBy';
+import { shopOf } from '@/domain/links/links';
+import type { PageFailure } from '@/domain/prices/priceCheck';
+import type { FetchedMetadata } from '@/domain/types';
+import { loadPage } from './loadPage';
+
+const AT_ONCE = 4;
+const MOST_REFUSALS = 2;
+
+export type PageOutcome =
+  { details: FetchedMetadata; failure?: undefined } | { details: null; failure: PageFailure };
+
+/** The items of each link of each shop. The shop with most links takes longest, so it is first. */
+function byShop<Item extends { url: string }>(items: readonly Item[]): Map<string, Item[]>[] {
+  const shops = [...groupBy(items, ({ url }) => shopOf(url)).values()];
+  return shops.map((ofShop) => groupBy(ofShop, ({ url }) => url)).sort((a, b) => b.size - a.size);
+}
+
+/**
+ * Loads many pages without pressing any shop: four at once, one per shop, each link once, and no
+ * more from a shop that has refused twice. Every item gets one outcome, unless the signal is
+ * aborted: then requests stop, nothing more is reported, and the promise resolves.
+ */
+export async function loadPages<Item extends { url: string }>(
+  items: readonly Item[],
+  signal: AbortSignal,
+  onOutcome: (item: Item, outcome: PageOutcome) => void
+): Promise<void> {
+  const waiting = byShop(items);
+  let offline = false;
+
+  async function visit(links: Map<string, Item[]>): Promise<void> {
+    let refusals = 0;
+    for (const [url, sharers] of links) {
+      if (signal.aborted) return;
+      const outcome: PageOutcome =
+        offline || refusals >= MOST_REFUSALS
+          ? { details: null, failure: offline ? 'offline' : 'skipped' }
+          : await loadPage(url, signal);
+      if (signal.aborted) return;
+      if (outcome.failure === 'refused') refusals += 1;
+      if (outcome.failure === 'offline') offline = true;
+      for (const item of sharers) onOutcome(item, outcome);
+    }
+  }
+
+  async function visitShops(): Promise<void> {
+    for (let links = waiting.shift(); links; links = waiting.shift()) await visit(links);
+  }
+
+  await Promise.all(Array.from({ length: AT_ONCE }, visitShops));
+}

@@ -1,0 +1,16 @@
+import type { Steps } from '@/domain/utils/steps';
+import { timeSlices } from './timeSlices';
+
+/** Runs the steps without holding the thread, and gives up once `signal` aborts. */
+export async function runInSlices<Result>(
+  steps: Steps<Result>,
+  signal?: AbortSignal
+): Promise<Result> {
+  const slices = timeSlices();
+  for (;;) {
+    if (signal?.aborted) throw signal.reason ?? new Error('Aborted');
+    const step = steps.next();
+    if (step.done) return step.value;
+    if (slices.due()) await slices.rest();
+  }
+}

@@ -1,0 +1,114 @@
+import { changesOnSave } from '@/domain/draft/draftFields';
+import { emptyDraft, hasUnsavedWork, type Draft } from '@/domain/draft/drafts';
+import type { Instant, Wish } from '@/domain/types';
+import { changedWish, newWish, type WishFields } from '@/domain/wish/wishes';
+import { StorageRefusal } from '@/services/storage/errors';
+import { newId } from '@/services/storage/ids';
+import { letRivalsGo } from './planActions';
+import { offerUndo } from './undo';
+import { changeLibrary } from '../library/changeLibrary';
+import { findWish } from '../library/libraryStore';
+import { changeSetting, useSettingsStore } from '../preferences/settingsStore';
+import { dropDrafts, putDraft } from '../edit/draftStorage';
+import { findDraft, noteWork, useDraftStore } from '../library/draftStore';
+import { presetListId } from '../edit/fields';
+
+interface Start {
+  listId?: string;
+  url?: string;
+  name?: string;
+  /** Offered, and not filled in. */
+  sharedName?: string | null;
+}
+
+function newDraft(id: string, { listId, url, name, sharedName = null }: Start): Draft {
+  const { defaultCurrency: currency } = useSettingsStore.getState();
+  return {
+    ...emptyDraft(id, true, new Date().toISOString()),
+    source: url ? 'link' : 'manual',
+    sharedName,
+    changes: {
+      wishlistId: presetListId(listId),
+      currency,
+      ...(url && { url }),
+      ...(name && { name }),
+    },
+  };
+}
+
+/** Begins a new wish, and returns its id. */
+export function beginWish(start: Start = {}): string {
+  const id = newId();
+  void putDraft(newDraft(id, start));
+  return id;
+}
+
+/** Holds an edit open until the returned function is called. A draft with work in it then stays. */
+export function openEdit(id: string): () => void {
+  useDraftStore.setState(({ open }) => ({ open: [...open, id] }));
+  if (!findDraft(id)) {
+    void putDraft(
+      findWish(id) ? emptyDraft(id, false, new Date().toISOString()) : newDraft(id, {})
+    );
+  }
+  return () => {
+    const { open, photos } = useDraftStore.getState();
+    const stillOpen = open.filter((_id, at) => at !== open.indexOf(id));
+    useDraftStore.setState({ open: stillOpen });
+    if (stillOpen.includes(id) || photos[id]) return;
+    void dropDrafts((draft) => draft.id === id && !hasUnsavedWork(draft));
+  };
+}
+
+function wishFrom(draft: Draft, fields: WishFields, now: Instant): Wish {
+  const { id, source } = draft;
+  const before = findWish(id);
+  const changes = changesOnSave(draft, fields, before);
+  return before
+    ? changedWish(before, changes, now)
+    : newWish({ ...fields, ...changes, id, source }, now);
+}
+
+async function save(id: string, fields: WishFields): Promise<Wish> {
+  await useDraftStore.getState().photos[id];
+  const change = await changeLibrary((_library, now) => {
+    const draft = findDraft(id);
+    if (!draft) throw new StorageRefusal('This wish is no longer open for editing.');
+    return { putWishes: [wishFrom(draft, fields, now)], pricesTyped: true };
+  });
+  const wish = change.batch.putWishes[0] as Wish;
+  const [before] = change.reverse.putWishes;
+  // Waited for, or closing the app as the editor leaves would lose it.
+  if (!before) await changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
+  // The wish is stored. A draft that cannot be removed now is seen to be spent at the next start.
+  void dropDrafts((draft) => draft.id === id);
+  // The message names the amount paid that has gone, or offers to let a purchase's rivals go.
+  const bought = before?.status !== 'purchased' && wish.status === 'purchased';
+  const next = bought ? letRivalsGo([wish]) : [];
+  if (next.length > 0 || (before?.paid && wish.status !== 'purchased')) {
+    const describe = (what: string): string => `Saved ${what}`;
+    await offerUndo(Promise.resolve(change), { describe, actions: () => next });
+  }
+  return wish;
+}
+
+/** `fields` is the checked form. Resolves once the wish is stored; on failure the draft stays. */
+export function saveEdit(id: string, fields: WishFields): Promise<Wish> {
+  const underWay = useDraftStore.getState().saves[id];
+  if (underWay) return underWay as Promise<Wish>;
+  const saving = save(id, fields).finally(() => noteWork('saves', id));
+  noteWork('saves', id, saving);
+  return saving;
+}
+
+/** Rejects if the draft cannot leave storage, and it is then offered again. */
+export async function discardEdit(id: string): Promise<void> {
+  const isThis = (draft: Draft): boolean => draft.id === id;
+  noteWork('photos', id);
+  await dropDrafts(isThis);
+  const { drafts, stored } = useDraftStore.getState();
+  const left = stored.find(isThis);
+  if (!left || findDraft(id)) return;
+  useDraftStore.setState({ drafts: [left, ...drafts] });
+  throw new Error('The draft could not be removed');
+}

@@ -1,0 +1,113 @@
+import { prepareKeys } from '@/domain/browse/keys';
+import { clearWorkingFiles } from '@/services/files/outgoing';
+import { imageFiles } from '@/services/images/files';
+import { NewerFormatError } from '@/services/storage/errors';
+import { checkFormat } from '@/services/storage/format';
+import { inTurn } from '@/services/storage/queue';
+import { countUnreadable, tables } from '@/services/storage/tables';
+import { isOnlyTab } from '@/services/storage/tabs';
+import { timeSlices } from '@/services/scheduling/timeSlices';
+import { changeLibrary } from '../library/changeLibrary';
+import {
+  allDrafts,
+  claimPendingPhoto,
+  dropSpentDrafts,
+  pinDraftCurrencies,
+  readDrafts,
+} from '../edit';
+import { allLists, allWishes, loadLists, loadWishes, recoverLists } from '../library/libraryStore';
+import { isLibraryOpen, useLoadStore } from '../library/loadStore';
+import { releasePictures } from '../library/pictureCleanup';
+import { downloadPendingPictures } from '../subscriptions/pictureDownloads';
+import { syncReminders } from '../subscriptions/reminderSync';
+import { recoverIfReset } from '../backup/secondCopySync';
+import { changeSettings, readSettings, useSettingsStore } from '../preferences/settingsStore';
+import { readViews } from '../preferences/viewStore';
+
+interface Found {
+  /** What looks left over from a stop may be another browser tab's work under way. */
+  alone: boolean;
+  /** The default currency, which the first start stores, is not stored yet. */
+  firstStart: boolean;
+}
+
+/** An unreadable record may hold any file, and so may one that the system has thrown away. */
+async function sweepPictures(): Promise<void> {
+  const unreadable = tables.wishes.unreadableCount + tables.drafts.unreadableCount;
+  if (unreadable > 0 || useLoadStore.getState().foundEmpty) return;
+  // The wishes have only just been read, and drawing them comes first.
+  await timeSlices().rest();
+  const spared = new Set(useSettingsStore.getState().sparedPictures);
+  await releasePictures((await imageFiles.list()).filter((name) => !spared.has(name)));
+}
+
+async function load(): Promise<Found> {
+  await checkFormat();
+  await recoverIfReset();
+  const [storedSettings] = await Promise.all([
+    readSettings(),
+    loadLists(),
+    readViews(),
+    readDrafts(),
+  ]);
+  // Without its lists the app would claim for a moment that there are none.
+  if (tables.lists.unreadableKeys.size === 0) useLoadStore.setState({ phase: 'lists' });
+  await loadWishes();
+  recoverLists();
+
+  const unreadable = countUnreadable();
+  const firstStart = !('defaultCurrency' in storedSettings);
+  const records = allLists().length + allDrafts().length + unreadable;
+  const alone = await isOnlyTab();
+  if (alone) {
+    dropSpentDrafts();
+    pinDraftCurrencies();
+  }
+  useLoadStore.setState({ phase: 'ready', unreadable, foundEmpty: firstStart && records === 0 });
+  // In this same turn, while memory is still known to equal storage.
+  if (alone) await sweepPictures().catch(() => undefined);
+  return { alone, firstStart };
+}
+
+/** Fixes the default currency, so that it no longer follows the region. */
+async function storeFirstSettings(): Promise<void> {
+  const sparedPictures = useLoadStore.getState().foundEmpty ? await imageFiles.list() : [];
+  const { defaultCurrency } = useSettingsStore.getState();
+  await changeSettings({ defaultCurrency, ...(sparedPictures.length > 0 && { sparedPictures }) });
+}
+
+async function dropHistoriesOfDeleted(): Promise<void> {
+  if (tables.wishes.unreadableCount > 0) return;
+  await changeLibrary(({ histories, wishById }) => ({
+    removeHistories: [...histories.keys()].filter((id) => !wishById.has(id)),
+  }));
+}
+
+async function prepareBrowsing(): Promise<void> {
+  const slices = timeSlices();
+  await slices.rest();
+  for (const wish of allWishes()) {
+    prepareKeys(wish);
+    if (slices.due()) await slices.rest();
+  }
+}
+
+/** Loads everything stored, then does the chores that no screen waits for. Never rejects. */
+export async function openLibrary(): Promise<void> {
+  useLoadStore.setState({ phase: 'starting' });
+  const found = await inTurn(() =>
+    load().catch((error) =>
+      useLoadStore.setState({ phase: error instanceof NewerFormatError ? 'newer' : 'failed' })
+    )
+  );
+  if (!found || !isLibraryOpen()) return;
+  downloadPendingPictures();
+  await Promise.allSettled([
+    found.firstStart && storeFirstSettings(),
+    found.alone && claimPendingPhoto(),
+    dropHistoriesOfDeleted(),
+    clearWorkingFiles(),
+    syncReminders(),
+    prepareBrowsing(),
+  ]);
+}

@@ -1,0 +1,66 @@
+import { mergeBursts } from '@/services/scheduling/mergeBursts';
+import type { Table } from '@/services/storage/table';
+import { tables } from '@/services/storage/tables';
+import { watchOtherTabs } from '@/services/storage/tabs';
+import { readDrafts } from '../edit';
+import { loadLists, recoverLists, showStored, useLibraryStore } from '../library/libraryStore';
+import { afterOpening, catchUpBeforeWrites } from '../library/loadStore';
+import { readSettings } from '../preferences/settingsStore';
+import { readViews } from '../preferences/viewStore';
+
+const changedKeys = new Set<string>();
+
+/** The records under the changed keys that differ from memory. Null is one that has gone. */
+async function readChanges<Item>(
+  table: Table<Item>,
+  known: ReadonlyMap<string, Item>,
+  changed: ReadonlySet<string>
+): Promise<Map<string, Item | null>> {
+  const { keys, keyOf, toRecord } = table.layout;
+  const changes = new Map<string, Item | null>();
+  const read = await table.read(keys.filter((key) => changed.has(key)));
+  known.forEach((_record, id) => {
+    const reread = changed.has(keyOf(id)) && !table.unreadableKeys.has(keyOf(id));
+    if (reread && !read.has(id)) changes.set(id, null);
+  });
+  read.forEach((record, id) => {
+    if (JSON.stringify(record) !== JSON.stringify(toRecord(known.get(id)))) changes.set(id, record);
+  });
+  return changes;
+}
+
+async function readChangedKeys(): Promise<void> {
+  const changed = new Set(changedKeys);
+  changedKeys.clear();
+  const touches = ({ layout }: { layout: { keys: readonly string[] } }): boolean =>
+    layout.keys.some((key) => changed.has(key));
+
+  if (touches(tables.lists)) await loadLists();
+  if (touches(tables.settings)) await readSettings();
+  if (touches(tables.views)) await readViews();
+  const { wishById, histories } = useLibraryStore.getState();
+  await showStored({
+    lists: new Map(),
+    wishes: await readChanges(tables.wishes, wishById, changed),
+    histories: await readChanges(tables.prices, histories, changed),
+  });
+  recoverLists();
+  // After the wishes, which tell a draft that was saved from one that was discarded.
+  if (touches(tables.drafts)) await readDrafts();
+}
+
+/** Every turn begins by catching up, so an empty one does just that. */
+const catchUpSoon = mergeBursts(() => afterOpening().catch(() => undefined));
+
+/**
+ * Keeps this browser tab in step with the others, until the returned function is called. No change
+ * is planned on records that another tab has changed since.
+ */
+export function followOtherTabs(): () => void {
+  catchUpBeforeWrites(() => (changedKeys.size > 0 ? readChangedKeys() : undefined));
+  return watchOtherTabs((key) => {
+    if (!Object.values(tables).some(({ layout }) => layout.keys.includes(key))) return;
+    changedKeys.add(key);
+    void catchUpSoon();
+  });
+}
