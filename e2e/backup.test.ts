@@ -144,7 +144,7 @@ appTest(
 );
 
 appTest(
-  'the suggestion leads to a backup, and emptied storage comes back from the second copy',
+  'the suggestion leads to a backup, and emptied storage comes back from the recovery copy',
   async ({ page }) => {
     await control(page, 'Not now').waitFor();
     await audit(page, 'the suggestion');
@@ -160,7 +160,7 @@ appTest(
     await page.reload();
 
     await control(page, 'All wishes, 12 wishes').waitFor();
-    await sees(page, /brought back from a second copy/);
+    await sees(page, /brought back from a recovery copy/);
     await audit(page, 'the recovery notice');
   },
   {

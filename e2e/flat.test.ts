@@ -46,7 +46,7 @@ async function onlyOne(page: Page, words: string, count: number): Promise<void> 
   await tap(page, 'Select all');
   await tap(page, 'More');
   await tap(page, /^Only one of these/);
-  await sees(page, `${count} wishes are rivals, and count as one`);
+  await sees(page, `${count} wishes are alternatives, and count as one`);
   await audit(page, 'a message about many');
   await tap(page, 'Dismiss');
   await search(page, '');
@@ -117,16 +117,21 @@ appTest(
       [
         ...['In budget · 5', 'Sofa Linen', 'Chair', 'Lamp', 'Kettle at Pine', 'Shelf'],
         ...['Beyond it · 1', 'Rug'],
-        ...['A rival is in budget, or bought · 3', 'Sofa Velvet', 'Sofa Cord', 'Kettle at Birch'],
+        ...[
+          'An alternative is in budget, or bought · 3',
+          'Sofa Velvet',
+          'Sofa Cord',
+          'Kettle at Birch',
+        ],
       ]
     );
 
     // The cord sofa is bought, and the other two are let go. So are the six chairs bought.
     await open(page, 'Sofa Cord');
     await control(page, 'Sofa Velvet, 1,200.00 EUR').waitFor();
-    await audit(page, 'rivals');
+    await audit(page, 'alternatives');
     await tap(page, 'Purchased', 'radio');
-    await tap(page, 'Let 2 rivals go');
+    await tap(page, 'Let 2 alternatives go');
     await control(page, 'Sofa Velvet, 1,200.00 EUR, Paused').waitFor();
     await back(page);
     await open(page, 'Chair');
@@ -143,7 +148,7 @@ appTest(
       'These 3 fit, and take 230.90 of the 796 EUR left',
       [
         ...['In budget · 3', 'Lamp', 'Kettle at Pine', 'Shelf', 'Beyond it · 1', 'Rug'],
-        ...['A rival is in budget, or bought · 1', 'Kettle at Birch'],
+        ...['An alternative is in budget, or bought · 1', 'Kettle at Birch'],
       ]
     );
 

@@ -1,15 +1,15 @@
 // Reads lists with the app's own importer and its first guesses, and prints one JSON line for each.
 import { open } from 'node:fs/promises';
-import { dayOf } from '../src/domain/dates/dates';
+import { dateToDay } from '../src/domain/dates/dates';
 import { readRows } from '../src/domain/import/reading';
-import { ImportRefusal, type ImportChoices, type ParsedList } from '../src/domain/import/types';
+import { ImportError, type ImportChoices, type ParsedList } from '../src/domain/import/types';
 import { readListFile } from '../src/services/lists/readListFile';
 import { runInSlices } from '../src/services/scheduling/runInSlices';
 
 /** As on a phone set to the United States. */
 const CHOICES: ImportChoices = {
   locale: 'en-US',
-  today: dayOf(new Date()),
+  today: dateToDay(new Date()),
   currency: 'USD',
   keepExtras: true,
   answers: {},
@@ -45,7 +45,7 @@ async function describe(path: string): Promise<object> {
     return { wishes, skipped, questions };
   } catch (error) {
     const isFileError = error instanceof Error && 'syscall' in error;
-    if (error instanceof ImportRefusal || isFileError) return { error: error.message };
+    if (error instanceof ImportError || isFileError) return { error: error.message };
     throw error;
   }
 }

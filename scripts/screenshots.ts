@@ -1,6 +1,6 @@
 // Takes the README's pictures from the browser build.
 import type { Page } from 'playwright-core';
-import { dayOf } from '@/domain/dates/dates';
+import { dateToDay } from '@/domain/dates/dates';
 import { startBrowser } from './browser';
 import { asStored } from './samples/records';
 import { drawPictures, showcase } from './samples/showcase';
@@ -16,7 +16,7 @@ async function shoot(page: Page, name: string): Promise<void> {
 async function main(): Promise<void> {
   const browser = await startBrowser();
   try {
-    const localStorage = asStored(showcase(dayOf(new Date())));
+    const localStorage = asStored(showcase(dateToDay(new Date())));
     const { page, sampleUrl } = await browser.openApp({ localStorage, deviceScaleFactor: 1.5 });
     await page.getByText('Home office').waitFor();
     await drawPictures(page);

@@ -204,7 +204,7 @@ test('after leaving the app, an emptied store is filled again and the app says s
   await relaunch();
 
   expect(button('Desk, 2 wishes')).toBeOnTheScreen();
-  expect(screen.getByText(/brought back from a second copy/)).toBeOnTheScreen();
+  expect(screen.getByText(/brought back from a recovery copy/)).toBeOnTheScreen();
   await tap('Got it');
-  expect(screen.queryByText(/second copy/)).toBeNull();
+  expect(screen.queryByText(/recovery copy/)).toBeNull();
 });

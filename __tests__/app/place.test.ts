@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, FlatList, PixelRatio, Platform, ScrollView, StyleSheet } from 'react-native';
-import { cellSizeOf } from '@/components/browse/cellSize';
+import { measureCell } from '@/components/browse/cellSize';
 import { sampleWish } from '../../scripts/samples/records';
 import {
   button,
@@ -22,7 +22,7 @@ const scrolled = (y) => ({ nativeEvent: { contentOffset: { y } } });
 
 test('a switch of layout keeps the top wish where the first scroll stops at the old height', async () => {
   const { width, fontScale } = Dimensions.get('window');
-  const [row, tile] = (['row', 'tile'] as const).map((look) => cellSizeOf(look, width, fontScale));
+  const [row, tile] = (['row', 'tile'] as const).map((look) => measureCell(look, width, fontScale));
   storeDesk(wishes(200), { layout: 'list' });
   await launch(DESK_ROUTE);
   await fire(screen.getByTestId('wishes'), 'scroll', scrolled(180 * row.cellHeight));

@@ -63,7 +63,7 @@ describe('the offer to turn reminders on', () => {
     storeDesk();
     await launch();
     const putWishes = [{ ...LAMP, decisionDate: '2027-03-09' }];
-    act(() => void changeLibrary(() => ({ putWishes }), { broughtIn: true }));
+    act(() => void changeLibrary(() => ({ putWishes }), { imported: true }));
     await settle();
     act(() => void changeLibrary(() => ({ putWishes: [{ ...putWishes[0], name: 'Lantern' }] })));
     await settle();

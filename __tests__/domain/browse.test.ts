@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { countFilters, filtersInUse, NO_FILTERS, offerCategories } from '@/domain/browse/filters';
-import { placeInMyOrder } from '@/domain/browse/myOrder';
+import { getOrderKey } from '@/domain/browse/myOrder';
 import { browse } from '@/domain/browse/pipeline';
 import { addDays } from '@/domain/dates/dates';
 import { wishScore } from '@/domain/wish/score';
@@ -302,7 +302,7 @@ describe('against a plain reference', () => {
     price: (wish) => wish.price,
     decisionDate: (wish) => wish.decisionDate,
     name: (wish) => wish.name,
-    myOrder: (wish) => placeInMyOrder(wish),
+    myOrder: (wish) => getOrderKey(wish),
     bought: (wish) => -Date.parse(wish.purchasedAt),
   };
 

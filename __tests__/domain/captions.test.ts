@@ -1,5 +1,5 @@
 import { describeCost, describeDate, SORTED_DATES } from '@/domain/browse/captions';
-import { signalOf } from '@/domain/browse/signals';
+import { mostPressingSignal } from '@/domain/browse/signals';
 import { sampleWish } from '../../scripts/samples/records';
 
 const TODAY = '2027-01-06';
@@ -15,7 +15,7 @@ test.each([
   [{ priceComfort: 50, targetDate: TODAY }, false, null],
   [{ ...CHEAP, status: 'purchased', decisionDate: TODAY }, true, null],
 ])('%j with a dropped price (%s) signals %s', (fields, dropped, signal) => {
-  expect(signalOf(sampleWish(0, fields), TODAY, dropped)).toBe(signal);
+  expect(mostPressingSignal(sampleWish(0, fields), TODAY, dropped)).toBe(signal);
 });
 
 const boughtAt = new Date(2027, 1, 6, 23, 30).toISOString();

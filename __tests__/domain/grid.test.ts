@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { columnOf, indexAt, indexesBetween, layOut, topOf } from '@/domain/browse/grid';
+import { cellColumn, indexAt, indexesBetween, layOut, cellTop } from '@/domain/browse/grid';
 
 const grids = fc
   .record({
@@ -39,8 +39,8 @@ test('every place worked out equals that of a plain layout', () => {
       const boxes = flow(grid);
       expect(grid.height).toBe(boxes.at(-1)?.bottom ?? 0);
       for (const { at, top, column } of boxes) {
-        expect(topOf(grid, at)).toBe(top);
-        if (!grid.rows[at]) expect(columnOf(grid, at)).toBe(column);
+        expect(cellTop(grid, at)).toBe(top);
+        if (!grid.rows[at]) expect(cellColumn(grid, at)).toBe(column);
       }
       expect(indexAt(grid, y)).toBe(boxes.find(({ bottom }) => bottom > y)?.at ?? grid.count);
       expect(indexesBetween(grid, y, y + depth)).toEqual(

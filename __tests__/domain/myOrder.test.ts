@@ -1,14 +1,14 @@
 import fc from 'fast-check';
-import { placeBeside, placeInMyOrder } from '@/domain/browse/myOrder';
+import { orderKeyBeside, getOrderKey } from '@/domain/browse/myOrder';
 import { newestFirst } from '@/domain/wish/wishes';
 import { sampleWish } from '../../scripts/samples/records';
 
 const inMyOrder = (wishes) =>
-  [...wishes].sort((a, b) => (placeInMyOrder(a) < placeInMyOrder(b) ? -1 : 1));
+  [...wishes].sort((a, b) => (getOrderKey(a) < getOrderKey(b) ? -1 : 1));
 
 /** Moves the wish in place, as its stored record would change. */
 function move(wishes, moved, side, other) {
-  moved.place = placeBeside(placeInMyOrder(other), side, wishes.map(placeInMyOrder));
+  moved.place = orderKeyBeside(getOrderKey(other), side, wishes.map(getOrderKey));
 }
 
 /** Added five at a time, in one millisecond. */
@@ -43,7 +43,7 @@ test('any moves, additions and deletions give the order of a plain list', () => 
           plain.splice(other + Number(step === 'below'), 0, moved);
         }
         expect(inMyOrder(plain).map(({ id }) => id)).toEqual(plain.map(({ id }) => id));
-        expect(new Set(plain.map(placeInMyOrder)).size).toBe(plain.length);
+        expect(new Set(plain.map(getOrderKey)).size).toBe(plain.length);
       }
     }),
     { seed: 20, numRuns: 60 }
@@ -62,15 +62,15 @@ test.each([
     wishes = inMyOrder(wishes);
     if (wishes[lands] !== moved) throw new Error(`Move ${turn} missed`);
   }
-  expect(Math.max(...wishes.map((wish) => placeInMyOrder(wish).length))).toBeLessThan(60);
+  expect(Math.max(...wishes.map((wish) => getOrderKey(wish).length))).toBeLessThan(60);
   const fresh = sampleWish(1);
   expect(inMyOrder([...wishes, fresh])[0]).toBe(fresh);
 });
 
 test('moves that always split the last gap still land there', () => {
-  const places = inMyOrder(added(2)).map(placeInMyOrder);
+  const places = inMyOrder(added(2)).map(getOrderKey);
   for (let turn = 0; turn < 1000; turn += 1) {
-    const place = placeBeside(places[0], 'below', places);
+    const place = orderKeyBeside(places[0], 'below', places);
     expect(places[0] < place && place < places[1]).toBe(true);
     places[turn % 2] = place;
   }
@@ -78,6 +78,6 @@ test('moves that always split the last gap still land there', () => {
 });
 
 test('a place that the app could not have written counts as none', () => {
-  for (const place of ['', 'top', `${placeInMyOrder(sampleWish(9))}0000`])
-    expect(placeInMyOrder(sampleWish(0, { place }))).toBe(placeInMyOrder(sampleWish(0)));
+  for (const place of ['', 'top', `${getOrderKey(sampleWish(9))}0000`])
+    expect(getOrderKey(sampleWish(0, { place }))).toBe(getOrderKey(sampleWish(0)));
 });

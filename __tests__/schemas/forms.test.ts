@@ -1,11 +1,11 @@
-import { fillFromWebsite, formOf } from '@/domain/draft/drafts';
+import { fillFromWebsite, wishToForm } from '@/domain/draft/drafts';
 import { listFormSchema, wishFormSchema } from '@/schemas/forms';
 import { generateWishes } from '../../scripts/samples/generated';
 import { sampleWish } from '../../scripts/samples/records';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 const check = (fields) =>
-  wishFormSchema('en-US').safeParse({ ...formOf(sampleWish(0), 'en-US'), ...fields });
+  wishFormSchema('en-US').safeParse({ ...wishToForm(sampleWish(0), 'en-US'), ...fields });
 
 test.each([
   ['name', ' \u200b ', 'Enter a name'],
@@ -68,7 +68,7 @@ test.each(['en-US', 'de-DE', 'fr-FR', 'ja-JP'])(
   (locale) => {
     const schema = wishFormSchema(locale);
     for (const wish of generateWishes(200, '2027-01-06')) {
-      expect(wish).toMatchObject(schema.parse(formOf(wish, locale)));
+      expect(wish).toMatchObject(schema.parse(wishToForm(wish, locale)));
     }
   }
 );

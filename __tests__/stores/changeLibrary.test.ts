@@ -140,7 +140,7 @@ test.each(['stopAtWrite', 'fillDiskAtWrite'] as const)(
 );
 
 test('a write that is resting finishes in the background, where no timer fires', async () => {
-  const { noteOnScreen } = require('@/services/scheduling/timeSlices');
+  const { setForeground } = require('@/services/scheduling/timeSlices');
   let clock = Date.now();
   const slow = jest.spyOn(Date, 'now').mockImplementation(() => (clock += 20));
   const stopped = jest.spyOn(globalThis, 'setTimeout').mockImplementation(() => 0 as never);
@@ -148,7 +148,7 @@ test('a write that is resting finishes in the background, where no timer fires',
   await new Promise((resolve) => setImmediate(resolve));
   expect(app.findList(DESK.id)).toBeDefined();
 
-  noteOnScreen(false);
+  setForeground(false);
   await moving.finally(() => [stopped, slow].forEach((spy) => spy.mockRestore()));
 
   expect(app.allLists()).toEqual([TRIPS]);

@@ -112,8 +112,8 @@ test('a key that fails after the load refuses a save, says why and keeps the dra
   await app.type(LAMP.id, { name: 'Tall lamp' });
   device.unreadableKeys.add(LAMP_KEY);
 
-  await app.tellIfFails(app.save(LAMP.id));
-  await app.tellIfFails(app.deleteList(DESK.id, null));
+  await app.showErrorOnFailure(app.save(LAMP.id));
+  await app.showErrorOnFailure(app.deleteList(DESK.id, null));
 
   expect(app.messages).toEqual(Array(2).fill(expect.stringContaining("can't be read")));
   expect(app.allWishes()).toEqual(WISHES);
@@ -234,7 +234,7 @@ describe('a wish stored under a key that its id does not lead to', () => {
   test('is one wish, the changed one, after a stop between its two keys', async () => {
     const app = await start();
     device.stopAtWrite(2);
-    await app.tellIfFails(app.changeWish(LAMP.id, { status: 'paused' }));
+    await app.showErrorOnFailure(app.changeWish(LAMP.id, { status: 'paused' }));
 
     const lamps = (await start()).allWishes().filter(({ id }) => id === LAMP.id);
     expect(lamps).toMatchObject([{ status: 'paused' }]);

@@ -40,7 +40,7 @@ test('what a page fills is marked until the user changes it', async () => {
   load(STOOL);
   await app.type(NEW_ID, { size: 'L' });
 
-  expect(app.fieldsOf(NEW_ID)).toMatchObject({ name: 'Stool', price: '50', color: 'Red' });
+  expect(app.getFormFields(NEW_ID)).toMatchObject({ name: 'Stool', price: '50', color: 'Red' });
   expect(marked()).toEqual(['brand', 'color', 'currency', 'name', 'price']);
 });
 
@@ -50,7 +50,7 @@ test("a second page replaces all of the first's, and nothing that was typed", as
 
   load({ title: 'Bench', price: 80, brand: 'Oak' }, 'bench');
 
-  expect(app.fieldsOf(NEW_ID)).toMatchObject({
+  expect(app.getFormFields(NEW_ID)).toMatchObject({
     name: 'For the hall',
     price: '80',
     currency: 'EUR',
@@ -67,7 +67,7 @@ test('a typed price keeps the currency that it was typed in', async () => {
 
   load({ price: 80, currency: 'USD' }, 'bench');
 
-  expect(app.fieldsOf(NEW_ID)).toMatchObject({ price: '45', currency: 'GBP' });
+  expect(app.getFormFields(NEW_ID)).toMatchObject({ price: '45', currency: 'GBP' });
 });
 
 test.each([
@@ -76,7 +76,7 @@ test.each([
 ])("the shop's category %s fills %j and suggests %j", (category, filled, suggested) => {
   load({ category });
 
-  expect(app.fieldsOf(NEW_ID).category).toBe(filled);
+  expect(app.getFormFields(NEW_ID).category).toBe(filled);
   expect(app.findDraft(NEW_ID)?.suggestedCategory).toBe(suggested);
 });
 
@@ -88,7 +88,7 @@ test("a page's other prices outlast a restart, and one that is taken is from the
 
   app.takePagePrice(NEW_ID, other);
 
-  expect(app.fieldsOf(NEW_ID)).toMatchObject({ price: '60', currency: 'EUR' });
+  expect(app.getFormFields(NEW_ID)).toMatchObject({ price: '60', currency: 'EUR' });
   expect(marked()).toEqual(expect.arrayContaining(['price', 'currency']));
 });
 
@@ -100,7 +100,7 @@ test.each<[string, () => unknown]>([
 
   await change();
 
-  expect(app.fieldsOf(NEW_ID)).toMatchObject({ currency: 'GBP', priceComfort: '40 EUR' });
+  expect(app.getFormFields(NEW_ID)).toMatchObject({ currency: 'GBP', priceComfort: '40 EUR' });
   expect(() => app.save(NEW_ID)).toThrow('This is in EUR, but the wish is in GBP');
 });
 
@@ -143,7 +143,7 @@ describe('loading the same page again', () => {
 
   test('and failing costs nothing', () => {
     app.dropOtherPage(NEW_ID);
-    expect(app.fieldsOf(NEW_ID)).toMatchObject({ name: 'Stool', price: '50' });
+    expect(app.getFormFields(NEW_ID)).toMatchObject({ name: 'Stool', price: '50' });
   });
 });
 
@@ -179,7 +179,7 @@ test("a link that fails gives a saved wish back what another page's details had 
   await app.type(LAMP.id, { currency: 'SEK', url: 'https://pine.test/gone' });
   app.dropOtherPage(LAMP.id);
 
-  expect(app.fieldsOf(LAMP.id)).toMatchObject({
+  expect(app.getFormFields(LAMP.id)).toMatchObject({
     name: 'Lamp',
     price: '40',
     currency: 'EUR',

@@ -30,7 +30,7 @@ describe('when a check changes the currency under a draft', () => {
     await app.type(id, { [field]: '280' });
     await resumeInYen();
 
-    expect(app.fieldsOf(id)).toMatchObject({ [field]: '280 EUR', currency: 'JPY' });
+    expect(app.getFormFields(id)).toMatchObject({ [field]: '280 EUR', currency: 'JPY' });
     expect(() => app.save(id)).toThrow('This is in EUR, but the wish is in JPY');
   });
 
@@ -120,7 +120,7 @@ describe('a purchase', () => {
     for (const one of [id, NEW_ID]) {
       await app.type(one, { name: 'Mug', price: '2.50', currency: 'EUR', quantity: '3' });
       await app.type(one, { status: 'purchased' });
-      expect(app.fieldsOf(one).amountPaid).toBe('7.50');
+      expect(app.getFormFields(one).amountPaid).toBe('7.50');
       await app.type(one, typed);
       app = await restart(app);
 

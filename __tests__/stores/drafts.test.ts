@@ -120,7 +120,10 @@ test('text far past every limit is not taken, and the draft goes on being stored
   await app.type(NEW_ID, { name: 'Tall mug' });
 
   expect(app.messages).toEqual([]);
-  expect((await restart(app)).fieldsOf(NEW_ID)).toMatchObject({ name: 'Tall mug', notes: 'Blue' });
+  expect((await restart(app)).getFormFields(NEW_ID)).toMatchObject({
+    name: 'Tall mug',
+    notes: 'Blue',
+  });
 });
 
 test.each([

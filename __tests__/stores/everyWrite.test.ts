@@ -1,4 +1,4 @@
-import { priceHistoryOf } from '@/domain/prices/priceHistory';
+import { getPriceHistory } from '@/domain/prices/priceHistory';
 import type { Wish } from '@/domain/types';
 import { device } from '../support/device';
 import {
@@ -59,7 +59,7 @@ async function begin(): Promise<App> {
 }
 
 async function succeeds(app: App, step: Step): Promise<boolean> {
-  const done = await app.tellIfFails(step(app));
+  const done = await app.showErrorOnFailure(step(app));
   await app.settle();
   return done;
 }
@@ -70,7 +70,7 @@ const KNOWN_IDS = [NEW_ID, ...(LIBRARY.wishes ?? []).map(({ id }) => id)];
 function contents(app: App): { wishes: Record<string, Wish>; lists: unknown[] } {
   const wishes = app.allWishes().map((wish) => {
     const id = KNOWN_IDS.includes(wish.id) ? wish.id : 'copy';
-    const history = priceHistoryOf(wish, app.useLibraryStore.getState().histories.get(wish.id));
+    const history = getPriceHistory(wish, app.useLibraryStore.getState().histories.get(wish.id));
     return [id, { ...wish, id, history, imagePath: subjectOf(wish.imagePath) }];
   });
   expect(new Set(wishes.map(([id]) => id)).size).toBe(wishes.length);

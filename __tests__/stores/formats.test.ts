@@ -129,7 +129,7 @@ test.each(['stopAtWrite', 'fillDiskAtWrite'] as const)(
   async (fault) => {
     const use = async (app: App) => {
       for (const { id, name } of app.allWishes())
-        await app.tellIfFails(app.changeWish(id, { name }));
+        await app.showErrorOnFailure(app.changeWish(id, { name }));
       await app.settle();
     };
     const contents = (app: App) => ({

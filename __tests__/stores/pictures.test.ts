@@ -114,12 +114,12 @@ describe("while the website's picture is loading", () => {
   });
 
   describe('a download that is cut short', () => {
-    const noteOnScreen = (now: boolean): void =>
-      require('@/services/scheduling/timeSlices').noteOnScreen(now);
+    const setForeground = (now: boolean): void =>
+      require('@/services/scheduling/timeSlices').setForeground(now);
     const pause = () => new Promise((resolve) => setTimeout(resolve, 50));
 
     test.each<[string, (away: boolean) => void]>([
-      ['leaving the app', (away) => noteOnScreen(!away)],
+      ['leaving the app', (away) => setForeground(!away)],
       ['a lost connection', (away) => device.setOffline(away)],
     ])('by %s is finished afterwards', async (_name, setAway) => {
       const { id, response } = await beginFromLink();
@@ -165,7 +165,7 @@ describe("while the website's picture is loading", () => {
       const { id, response } = await beginFromLink();
       await app.save(id);
 
-      noteOnScreen(false);
+      setForeground(false);
       response.writeHead(403).end();
       await arrival();
 

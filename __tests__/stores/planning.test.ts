@@ -1,6 +1,6 @@
 import { checkOf } from '@/domain/prices/priceCheck';
-import { priceHistoryOf } from '@/domain/prices/priceHistory';
-import { rivalsOf } from '@/domain/planning/rivals';
+import { getPriceHistory } from '@/domain/prices/priceHistory';
+import { findAlternatives } from '@/domain/planning/alternatives';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import { NO_DETAILS } from '../support/localMetadataSource';
@@ -22,7 +22,7 @@ async function open(fields, histories = []) {
     ...app,
     ...require('@/stores/actions/planActions'),
     ...require('@/stores/actions/priceActions'),
-    ...require('@/stores/actions/rivalActions'),
+    ...require('@/stores/actions/alternativeActions'),
     app,
     wishes,
     message,
@@ -35,10 +35,10 @@ async function open(fields, histories = []) {
   };
 }
 
-/** "AB CD": who are rivals. */
+/** "AB CD": who are alternatives. */
 function groups({ allWishes }): string {
   const each = allWishes().map((wish) =>
-    [wish, ...rivalsOf(wish, allWishes())]
+    [wish, ...findAlternatives(wish, allWishes())]
       .map(({ name }) => name)
       .sort()
       .join('')
@@ -49,44 +49,47 @@ function groups({ allWishes }): string {
     .join(' ');
 }
 
-describe('rivals', () => {
+describe('alternatives', () => {
   const [one, two] = [{ rivalGroup: 'one' }, { rivalGroup: 'two' }];
 
   test('groups merge, outlast a restart, and part again with Undo', async () => {
     const desk = await open([one, one, two, two, {}, {}]);
     const [a, , c, , e] = desk.wishes;
-    expect(await desk.makeRivals([a, c, e])).toBe(true);
+    expect(await desk.makeAlternatives([a, c, e])).toBe(true);
     expect([groups(desk), desk.message().text]).toEqual([
       'ABCDE',
-      '5 wishes are rivals, and count as one',
+      '5 wishes are alternatives, and count as one',
     ]);
     await desk.press('Undo');
     expect(groups(desk)).toBe('AB CD');
-    await desk.makeRivals([a, e]);
+    await desk.makeAlternatives([a, e]);
     expect(groups(await restart(desk.app))).toBe('ABE CD');
   });
 
   test('wishes of two lists, or of one group, are refused with the reason', async () => {
     const desk = await open([one, one, { wishlistId: TRIPS.id }]);
-    expect(await desk.makeRivals(desk.wishes)).toBe(false);
-    expect(await desk.makeRivals(desk.wishes.slice(0, 2))).toBe(false);
-    expect(desk.messages).toEqual(['Rivals must be in one list.', 'These are rivals already.']);
+    expect(await desk.makeAlternatives(desk.wishes)).toBe(false);
+    expect(await desk.makeAlternatives(desk.wishes.slice(0, 2))).toBe(false);
+    expect(desk.messages).toEqual([
+      'Alternatives must be in one list.',
+      'These are alternatives already.',
+    ]);
     expect(groups(desk)).toBe('AB');
   });
 
-  test('a wish leaves by choice or deletion, the last is ordinary, and a copy is no rival', async () => {
+  test('a wish leaves by choice or deletion, the last is ordinary, and a copy is no alternative', async () => {
     const desk = await open([one, one, one]);
     const [a, b] = desk.wishes;
     await desk.duplicateWish(a.id);
     await desk.deleteWishes([a.id]);
     expect(groups(desk)).toBe('BC');
-    await desk.leaveRivals(b);
+    await desk.leaveAlternatives(b);
     expect(groups(desk)).toBe('');
     await desk.press('Undo');
     expect(groups(desk)).toBe('BC');
   });
 
-  test('those that move together stay rivals of each other only', async () => {
+  test('those that move together stay alternatives of each other only', async () => {
     const desk = await open([one, one, one, one, two, two]);
     const [a, b, , , e] = desk.wishes;
     await desk.moveToList([a, b, e], TRIPS.id);
@@ -107,7 +110,7 @@ describe('rivals', () => {
       two,
     ]);
     await desk.changeStatus(desk.wishes[0], 'purchased');
-    await desk.press('Let 2 rivals go');
+    await desk.press('Let 2 alternatives go');
     expect(desk.now('status')).toEqual(['purchased', 'paused', 'paused', 'paused', 'wanted']);
     expect(desk.now('decisionDate')).toEqual([null, null, null, '2027-04-01', null]);
     await desk.press('Undo');
@@ -139,7 +142,7 @@ describe('checked prices', () => {
     const [{ id }] = desk.wishes;
     await desk.takePrices(at90(desk.wishes));
     const points = (app) =>
-      priceHistoryOf(app.findWish(id), app.useLibraryStore.getState().histories.get(id));
+      getPriceHistory(app.findWish(id), app.useLibraryStore.getState().histories.get(id));
     const [first, latest] = points(desk);
     await desk.removePricePoint(id, 1, latest);
     await desk.removePricePoint(id, 0, latest);

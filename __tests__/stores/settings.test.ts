@@ -42,7 +42,7 @@ test('changes that all fail go back to what is stored', async () => {
 test('a failure does not take back a later change that was stored', async () => {
   device.diskFull = true;
   const failing = app.changeSetting('defaultSort', 'name');
-  void app.inTurn(async () => device.freeDisk());
+  void app.enqueue(async () => device.freeDisk());
 
   await Promise.allSettled([failing, app.changeSetting('defaultSort', 'price')]);
 

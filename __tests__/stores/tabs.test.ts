@@ -99,7 +99,7 @@ test('notes typed in one tab outlast a Save of another field in the other', asyn
   await second.save(LAMP.id);
   await second.settle();
 
-  expect((await start()).fieldsOf(LAMP.id)).toMatchObject({ notes: 'Brass', price: '35' });
+  expect((await start()).getFormFields(LAMP.id)).toMatchObject({ notes: 'Brass', price: '35' });
 });
 
 test('a draft that one tab discards can still be saved, photo and all, in the other', async () => {

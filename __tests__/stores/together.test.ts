@@ -1,7 +1,7 @@
 // Where one feature meets another.
 import { LIMITS } from '@/domain/limits';
 import { checkOf } from '@/domain/prices/priceCheck';
-import { rivalsOf } from '@/domain/planning/rivals';
+import { findAlternatives } from '@/domain/planning/alternatives';
 import type { Wish } from '@/domain/types';
 import { sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
@@ -94,18 +94,18 @@ test("the amounts in an earlier release's draft keep their currency through a ch
   await app.changeWish(id, { price: 45_000, currency: 'JPY' });
   app = await restart(app);
 
-  expect(app.fieldsOf(id)).toMatchObject({ price: '280 EUR', paidCurrency: 'EUR' });
+  expect(app.getFormFields(id)).toMatchObject({ price: '280 EUR', paidCurrency: 'EUR' });
 });
 
 describe('Save in the editor', () => {
-  test('that buys a rival offers to let the others go', async () => {
-    const rival = sampleWish(1, { rivalGroup: 'lamps' });
-    await startOn({ rivalGroup: 'lamps' }, rival);
+  test('that buys an alternative offers to let the others go', async () => {
+    const alternative = sampleWish(1, { rivalGroup: 'lamps' });
+    await startOn({ rivalGroup: 'lamps' }, alternative);
     await app.type(id, { status: 'purchased' });
     await app.save(id);
-    await press('Let its rival go');
+    await press('Let its alternative go');
 
-    expect(app.findWish(rival.id)?.status).toBe('paused');
+    expect(app.findWish(alternative.id)?.status).toBe('paused');
   });
 
   test.each([
@@ -149,16 +149,16 @@ describe('on a disk that fills', () => {
     }
   });
 
-  test('rivals that are moved in two tries stay rivals', async () => {
-    const rivals = manyWishes(3, 3).map((wish) => ({ ...wish, rivalGroup: 'sofas' }));
-    app = await startWith({ lists: [DESK, TRIPS], wishes: rivals });
+  test('alternatives that are moved in two tries stay alternatives', async () => {
+    const alternatives = manyWishes(3, 3).map((wish) => ({ ...wish, rivalGroup: 'sofas' }));
+    app = await startWith({ lists: [DESK, TRIPS], wishes: alternatives });
     const job = {};
     device.fillDiskAtWrite(3);
-    expect(await app.moveToList(rivals, TRIPS.id, job)).toBe(false);
+    expect(await app.moveToList(alternatives, TRIPS.id, job)).toBe(false);
     device.freeDisk();
-    await app.moveToList(rivals, TRIPS.id, job);
+    await app.moveToList(alternatives, TRIPS.id, job);
 
-    expect(rivalsOf(app.allWishes()[0], app.allWishes())).toHaveLength(2);
+    expect(findAlternatives(app.allWishes()[0], app.allWishes())).toHaveLength(2);
   });
 
   test('the message of a part that was stored says which payments went with it', async () => {

@@ -23,7 +23,7 @@ async function undoLast(app) {
 
 test("deleting a category's only wish leaves no trace of it, with no view open", async () => {
   const app = await filtering('all', BY_CATEGORY);
-  const { refreshCopyIfStale } = require('@/stores/backup/secondCopySync');
+  const { refreshCopyIfStale } = require('@/stores/backup/recoveryCopySync');
   const everything = () =>
     [
       ...device.storage.values(),

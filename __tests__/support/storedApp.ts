@@ -1,6 +1,6 @@
 // The real stores and services on the fake phone, without screens. Each start loads them afresh.
 import type { WishForm } from '@/domain/draft/drafts';
-import { priceHistoryOf } from '@/domain/prices/priceHistory';
+import { getPriceHistory } from '@/domain/prices/priceHistory';
 import type { Wish } from '@/domain/types';
 import { asStored, type Library } from '../../scripts/samples/records';
 import { device } from './device';
@@ -12,7 +12,7 @@ function loadModules() {
     ...(require('@/stores/library/changeLibrary') as typeof import('@/stores/library/changeLibrary')),
     ...(require('@/stores/edit') as typeof import('@/stores/edit')),
     ...(require('@/stores/actions/editActions') as typeof import('@/stores/actions/editActions')),
-    ...(require('@/stores/subscriptions/followChanges') as typeof import('@/stores/subscriptions/followChanges')),
+    ...(require('@/stores/subscriptions/subscribeToChanges') as typeof import('@/stores/subscriptions/subscribeToChanges')),
     ...(require('@/stores/library/libraryStore') as typeof import('@/stores/library/libraryStore')),
     ...(require('@/stores/actions/listActions') as typeof import('@/stores/actions/listActions')),
     ...(require('@/stores/library/loadStore') as typeof import('@/stores/library/loadStore')),
@@ -41,12 +41,12 @@ export function load() {
   const stores = loadModules();
   const messages: string[] = [];
   stores.useMessageStore.subscribe(({ message }) => message && messages.push(message.text));
-  stores.followChanges();
+  stores.subscribeToChanges();
 
   /** Waits for all work that is under way, other than on the network. The fakes answer at once. */
   async function settle(): Promise<void> {
     await new Promise((resolve) => setImmediate(resolve));
-    await stores.inTurn(async () => undefined);
+    await stores.enqueue(async () => undefined);
     await new Promise((resolve) => setImmediate(resolve));
   }
 
@@ -65,12 +65,12 @@ export function load() {
   }
 
   function save(id: string): Promise<Wish> {
-    return stores.saveEdit(id, stores.wishFormSchema('en-US').parse(stores.fieldsOf(id)));
+    return stores.saveEdit(id, stores.wishFormSchema('en-US').parse(stores.getFormFields(id)));
   }
 
   function pointsOf(id: string) {
     const { wishById, histories } = stores.useLibraryStore.getState();
-    return priceHistoryOf(wishById.get(id) as Wish, histories.get(id));
+    return getPriceHistory(wishById.get(id) as Wish, histories.get(id));
   }
 
   return { ...stores, pointsOf, messages, settle, type, choosePhoto, save };

@@ -60,7 +60,7 @@ export function checkIos(project: string): void {
   assert.match(
     read('AppDelegate.swift'),
     /\["images","records"\].*isExcludedFromBackup = true/s,
-    'Pictures or the second copy of the records go into backups'
+    'Pictures or the recovery copy of the records go into backups'
   );
   assert.match(
     read('AppDelegate.swift'),

@@ -1,4 +1,4 @@
-import { placeBeside, placeInMyOrder } from '@/domain/browse/myOrder';
+import { orderKeyBeside, getOrderKey } from '@/domain/browse/myOrder';
 import { addDays } from '@/domain/dates/dates';
 import { PRIORITIES, type Day, type Status, type Wish } from '@/domain/types';
 import { sampleList, sampleWish } from './records';
@@ -54,7 +54,7 @@ export function generateWishes(count: number, today: Day, seed = 1): Wish[] {
   for (const wish of wishes) {
     wish.size = often(20, () => one(SIZES));
     wish.soldOutOn = often(5, () => today);
-    wish.place = often(10, () => placeBeside(placeInMyOrder(one(wishes)), 'below', []));
+    wish.place = often(10, () => orderKeyBeside(getOrderKey(one(wishes)), 'below', []));
     wish.purchasedAt &&= instant();
   }
   return wishes;

@@ -1,5 +1,5 @@
 // Wishes and lists for tests, benchmarks and screenshots. None of this is in the app.
-import { fullPriceOf } from '@/domain/wish/cost';
+import { fullPrice } from '@/domain/wish/cost';
 import type { PriceHistory, Settings, Wish, Wishlist } from '@/domain/types';
 import { FORMAT } from '@/schemas/formats';
 import type { SettingRecord } from '@/schemas/records';
@@ -66,7 +66,7 @@ export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
     updatedAt: createdAt,
     ...fields,
   };
-  if (wish.status === 'purchased' && fields.paid === undefined) wish.paid = fullPriceOf(wish);
+  if (wish.status === 'purchased' && fields.paid === undefined) wish.paid = fullPrice(wish);
   return wish;
 }
 

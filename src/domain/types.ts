@@ -83,7 +83,7 @@ export interface PricePoint {
   currency: string;
 }
 
-/** Stored once a wish's price has changed. Read it through `priceHistoryOf`. */
+/** Stored once a wish's price has changed. Read it through `getPriceHistory`. */
 export interface PriceHistory {
   /** The wish's id. */
   id: string;

@@ -60,13 +60,13 @@ function nameCurrencies(codes: string[]): string {
   return codes.length > 2 ? `${codes.slice(0, 2).join(', ')} or the like` : codes.join(' or ');
 }
 
-export function amountOf(typed: string, locale: string): number | null {
+export function parseAmountField(typed: string, locale: string): number | null {
   const reading = readTypedAmount(typed, locale);
   return reading.ok ? reading.amount : null;
 }
 
 /** Why a typed amount cannot stand in that currency, if it cannot. */
-export function amountFault(
+export function amountError(
   typed: string,
   currency: string,
   locale: string,
@@ -108,19 +108,19 @@ export const wishFormSchema = memoize((locale: string): z.ZodType<WishFields, Wi
           if (message) context.addIssue({ code: 'custom', message, path: [field] });
         };
         for (const field of PRICED_FIELDS)
-          check(field, amountFault(form[field], form.currency, locale));
+          check(field, amountError(form[field], form.currency, locale));
         if (form.status === 'purchased')
-          check('amountPaid', amountFault(form.amountPaid, form.paidCurrency, locale, 'purchase'));
+          check('amountPaid', amountError(form.amountPaid, form.paidCurrency, locale, 'purchase'));
       },
       // An amount's error must not wait until every other field is right.
       { when: () => true }
     )
     .transform(({ amountPaid, paidCurrency, ...form }) => {
-      const amount = form.status === 'purchased' ? amountOf(amountPaid, locale) : null;
+      const amount = form.status === 'purchased' ? parseAmountField(amountPaid, locale) : null;
       return {
         ...form,
-        price: amountOf(form.price, locale),
-        priceComfort: amountOf(form.priceComfort, locale),
+        price: parseAmountField(form.price, locale),
+        priceComfort: parseAmountField(form.priceComfort, locale),
         paid: amount === null ? null : { amount, currency: paidCurrency },
       };
     })

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { readTypedAmount } from '@/domain/money/typedAmount';
 import type { Wish } from '@/domain/types';
-import { amountFault, amountOf, nameSchema, quantitySchema } from './forms';
+import { amountError, parseAmountField, nameSchema, quantitySchema } from './forms';
 
 /** The currency is given only where the typed price names another. */
 export type Correction = Pick<Wish, 'name' | 'price' | 'quantity'> & { currency?: string };
@@ -17,12 +17,12 @@ export function correctionSchema(
     return (typed.ok && !isFixed && typed.currency) || currency;
   };
   const price = z.string().superRefine((typed, context) => {
-    const message = amountFault(typed, currencyOf(typed), locale);
+    const message = amountError(typed, currencyOf(typed), locale);
     if (message) context.addIssue({ code: 'custom', message });
   });
   return z.object({ name: nameSchema, price, quantity: quantitySchema }).transform((form) => ({
     ...form,
-    price: amountOf(form.price, locale),
+    price: parseAmountField(form.price, locale),
     ...(currencyOf(form.price) !== currency && { currency: currencyOf(form.price) }),
   }));
 }

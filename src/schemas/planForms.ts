@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { currencyMeantBy } from '@/domain/draft/draftFields';
 import type { PurchaseFacts } from '@/domain/wish/purchase';
 import type { Day, Money, Wishlist } from '@/domain/types';
-import { amountFault, amountOf, daySchema, listFormSchema, type ListForm } from './forms';
+import { amountError, parseAmountField, daySchema, listFormSchema, type ListForm } from './forms';
 
 export interface MoneyFields {
   /** As typed. Empty is no amount. */
@@ -13,8 +13,8 @@ export interface MoneyFields {
 
 export type ListFields = Pick<Wishlist, 'name' | 'tag' | 'budget'>;
 
-export function moneyOf(fields: MoneyFields, locale: string): Money | null {
-  const amount = amountOf(fields.amount, locale);
+export function parseMoneyFields(fields: MoneyFields, locale: string): Money | null {
+  const amount = parseAmountField(fields.amount, locale);
   const currency = currencyMeantBy(fields.amount, fields.currency, locale);
   return amount === null ? null : { amount, currency };
 }
@@ -28,7 +28,7 @@ export const checkingMoney =
   (locale: string, holder: string) =>
   (fields: MoneyFields, context: z.RefinementCtx): void => {
     const currency = currencyMeantBy(fields.amount, fields.currency, locale);
-    const message = amountFault(fields.amount, currency, locale, holder);
+    const message = amountError(fields.amount, currency, locale, holder);
     if (message) context.addIssue({ code: 'custom', message, path: ['amount'] });
   };
 
@@ -36,7 +36,11 @@ export function listEditorSchema(locale: string): z.ZodType<ListFields, ListForm
   return listFormSchema
     .extend(MONEY_FIELDS)
     .superRefine(checkingMoney(locale, 'budget'), AT_ONCE)
-    .transform(({ name, tag, ...money }) => ({ name, tag, budget: moneyOf(money, locale) }));
+    .transform(({ name, tag, ...money }) => ({
+      name,
+      tag,
+      budget: parseMoneyFields(money, locale),
+    }));
 }
 
 export function purchaseFormSchema(
@@ -51,7 +55,7 @@ export function purchaseFormSchema(
   return z
     .object({ ...MONEY_FIELDS, day })
     .superRefine(checkingMoney(locale, 'payment'), AT_ONCE)
-    .transform(({ day, ...money }) => ({ day, paid: moneyOf(money, locale) }));
+    .transform(({ day, ...money }) => ({ day, paid: parseMoneyFields(money, locale) }));
 }
 
 export function comfortFormSchema(
@@ -61,9 +65,9 @@ export function comfortFormSchema(
   const amount = z
     .string()
     .superRefine((typed, context) => {
-      const message = amountFault(typed, currency, locale);
+      const message = amountError(typed, currency, locale);
       if (message) context.addIssue({ code: 'custom', message });
     })
-    .transform((typed) => amountOf(typed, locale));
+    .transform((typed) => parseAmountField(typed, locale));
   return z.object({ amount });
 }

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import {
   addDays,
   dateAtTime,
-  dateOf,
+  dayToDate,
   dayNumber,
-  dayOf,
+  dateToDay,
   describeDue,
   formatShortDay,
   isDay,
   msUntilTomorrow,
-  timeOf,
+  dateToTime,
 } from '@/domain/dates/dates';
 import { setTimeZone } from '@/domain/dates/timeZone';
 
@@ -43,7 +43,7 @@ test('a day survives the trip through a local date, and days count one by one', 
   fc.assert(
     fc.property(fc.integer({ min: -9000, max: 40_000 }), (days) => {
       const day = addDays('2027-01-06', days);
-      expect(dayOf(dateOf(day))).toBe(day);
+      expect(dateToDay(dayToDate(day))).toBe(day);
       expect(dayNumber(day) - dayNumber('2027-01-06')).toBe(days);
     }),
     { seed: 4 }
@@ -62,14 +62,14 @@ test.each([
   ['America/New_York', '2027-11-07', '01:30', '2027-11-07T05:30'],
 ])('in %s, %s at %s is %sZ', (zone, day, time, utc) => {
   setTimeZone(zone);
-  const date = dateOf(day, time);
-  expect([date, dayOf(date), timeOf(date)]).toEqual([new Date(`${utc}Z`), day, time]);
+  const date = dayToDate(day, time);
+  expect([date, dateToDay(date), dateToTime(date)]).toEqual([new Date(`${utc}Z`), day, time]);
 });
 
 test('a time that the clocks skip moves on, and that day is an hour shorter', () => {
   setTimeZone('America/New_York');
-  expect(timeOf(dateOf('2027-03-14', '02:30'))).toBe('03:30');
-  expect(msUntilTomorrow(dateOf('2027-03-14', '00:00'))).toBe(23 * 3_600_000);
+  expect(dateToTime(dayToDate('2027-03-14', '02:30'))).toBe('03:30');
+  expect(msUntilTomorrow(dayToDate('2027-03-14', '00:00'))).toBe(23 * 3_600_000);
 });
 
 test.each([
@@ -77,6 +77,6 @@ test.each([
   ['America/New_York', '2027-03-14', '02:30', '2027-03-15T06:30'],
 ])("a picker in %s on %s is given %s at today's offset", (zone, today, time, utc) => {
   setTimeZone(zone);
-  jest.useFakeTimers({ now: dateOf(today) });
+  jest.useFakeTimers({ now: dayToDate(today) });
   expect(dateAtTime(time)).toEqual(new Date(`${utc}Z`));
 });

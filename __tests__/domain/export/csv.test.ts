@@ -140,7 +140,7 @@ const wishFields = fc
     ),
     quantity: fc.integer({ min: 1, max: 999 }),
     soldOutOn: day,
-    rivalGroup: fc.constantFrom(null, 'rivals'),
+    rivalGroup: fc.constantFrom(null, 'alternatives'),
     whyIWantIt: note,
     notes: note,
     source: fc.constantFrom('manual', 'link' as const),
@@ -171,7 +171,8 @@ test('an export imports back the same, in any locale', () => {
         const placing = {
           now,
           currency: 'USD',
-          idOf: (key: string) => wishes[back.findIndex((row) => row.key === key)]?.id ?? 'rivals',
+          idOf: (key: string) =>
+            wishes[back.findIndex((row) => row.key === key)]?.id ?? 'alternatives',
           listIdFor: (named: string | null) => (named === list.name ? list.id : 'another'),
         };
         const alone = wishes.filter(({ rivalGroup }) => rivalGroup).length === 1;

@@ -1,6 +1,6 @@
 import { wishesAsText, wishesToTell } from '@/domain/export/text';
 import { sampleWish } from '../../../scripts/samples/records';
-import { fieldsOf, finish } from '../import/read';
+import { getFormFields, finish } from '../import/read';
 
 const STOOL = {
   name: 'Stool',
@@ -31,7 +31,7 @@ test.each(['en-US', 'de-DE', 'fr-FR', 'de-CH'])(
   'whoever gets the text in %s can import it',
   (locale) => {
     const text = finish(wishesAsText(wishesToTell(WISHES), 'Birthday', locale));
-    expect(fieldsOf(text)).toMatchObject([STOOL, { name: 'Socks' }]);
+    expect(getFormFields(text)).toMatchObject([STOOL, { name: 'Socks' }]);
   }
 );
 
@@ -43,7 +43,7 @@ test('a quantity is told with the price of one, and notes only when asked for', 
   expect(finish(wishesAsText(chairs, null, 'en-US', true))).toBe(
     `${plain}\nNote: Ask for felt pads`
   );
-  expect(fieldsOf(finish(wishesAsText(chairs, 'Flat', 'en-US', true)))).toMatchObject([
+  expect(getFormFields(finish(wishesAsText(chairs, 'Flat', 'en-US', true)))).toMatchObject([
     { ...STOOL, price: 59, quantity: 6, notes: 'Ask for felt pads' },
   ]);
 });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { formOf } from '@/domain/draft/drafts';
+import { wishToForm } from '@/domain/draft/drafts';
 import { wishesToStore } from '@/domain/import/batch';
 import { LIST_LIMITS, textOfFile } from '@/domain/import/intake';
-import { ImportRefusal } from '@/domain/import/types';
+import { ImportError } from '@/domain/import/types';
 import { wishFormSchema } from '@/schemas/forms';
 import { wishRecord } from '@/schemas/records';
 import { finish, read } from './read';
@@ -103,11 +103,11 @@ test('any text gives a refusal, or wishes that the editor and the store accept',
         try {
           wishes = read(pieces.join(''), fileName).rows;
         } catch (error) {
-          return expect(error).toBeInstanceOf(ImportRefusal);
+          return expect(error).toBeInstanceOf(ImportError);
         }
         for (const wish of finish(wishesToStore(wishes, placing))) {
           expect(wishRecord.parse(wish)).toEqual(wish);
-          expect(wish).toMatchObject(form.parse(formOf(wish, 'en-US')));
+          expect(wish).toMatchObject(form.parse(wishToForm(wish, 'en-US')));
         }
       }
     ),

@@ -1,4 +1,4 @@
-import { briefs, fieldsOf, read } from './read';
+import { briefs, getFormFields, read } from './read';
 
 test.each<[string, string]>([
   ['[Oak bench](https://a.test/b) - 45 €', 'Oak bench | 45 EUR | a.test/b'],
@@ -129,7 +129,7 @@ MIT
 [k]: https://a.test/k`;
 
 test('headings give categories, ticks and strokes give Purchased, and every other line is unticked', () => {
-  expect(fieldsOf(PAGE)).toMatchObject([
+  expect(getFormFields(PAGE)).toMatchObject([
     {
       name: 'Keyboard',
       url: 'https://a.test/k',
@@ -273,7 +273,7 @@ test('a price that can be read two ways has a remark', () => {
 test('one answer makes indented lines details, or wishes with a category', () => {
   const text = '- Bike\n  - blue\n- Books\n  - Dune, 9 €\n  - Emma';
   const answered = (indented: string) =>
-    fieldsOf(text, '', { answers: { indented } }).map(({ name, category, notes }) => [
+    getFormFields(text, '', { answers: { indented } }).map(({ name, category, notes }) => [
       name,
       category,
       notes,
@@ -292,14 +292,16 @@ test('one answer makes indented lines details, or wishes with a category', () =>
 });
 
 test('names and prices that alternate under a bullet are wishes', () => {
-  expect(fieldsOf('- Kitchen\n  - Kettle\n  - 40 €\n  - Toaster\n  - 25 €')).toMatchObject([
+  expect(getFormFields('- Kitchen\n  - Kettle\n  - 40 €\n  - Toaster\n  - 25 €')).toMatchObject([
     { name: 'Kettle', price: 40, category: 'Kitchen' },
     { name: 'Toaster', price: 25, category: 'Kitchen' },
   ]);
 });
 
 test('a count is the quantity, but a model’s x is not', () => {
-  expect(fieldsOf('- 2x Mug\n- Chair × 6, 59 €\n- Socks 2x 9,50 €\n- ThinkPad x1')).toMatchObject([
+  expect(
+    getFormFields('- 2x Mug\n- Chair × 6, 59 €\n- Socks 2x 9,50 €\n- ThinkPad x1')
+  ).toMatchObject([
     { name: 'Mug', quantity: 2 },
     { name: 'Chair', quantity: 6, price: 59 },
     { name: 'Socks', quantity: 2, price: 9.5 },

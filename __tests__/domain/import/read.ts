@@ -28,12 +28,12 @@ export function readingOf({ tables }: ParsedList, choices: Partial<ImportChoices
 export const read = (text: string, fileName = '', choices: Partial<ImportChoices> = {}) =>
   readingOf(finish(parseText(text, fileName)), choices);
 
-export const fieldsOf = (...given: Parameters<typeof read>) =>
+export const getFormFields = (...given: Parameters<typeof read>) =>
   read(...given).wishes.map(({ fields }) => fields);
 
 /** Each wish as "name | 12.5 EUR | link", without the parts that it lacks. */
 export const briefs = (...given: Parameters<typeof read>): string[] =>
-  fieldsOf(...given).map(({ name, price, currency, url }) =>
+  getFormFields(...given).map(({ name, price, currency, url }) =>
     [name, price !== null && [price, currency].join(' ').trim(), url?.replace('https://', '')]
       .filter(Boolean)
       .join(' | ')

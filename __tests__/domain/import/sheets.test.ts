@@ -1,5 +1,5 @@
-import { dayOf } from '@/domain/dates/dates';
-import { briefs, fieldsOf, read } from './read';
+import { dateToDay } from '@/domain/dates/dates';
+import { briefs, getFormFields, read } from './read';
 
 test.each<[string, string, string[]]>([
   [
@@ -170,12 +170,12 @@ test('a shop’s export fills every field that it has, and the rest goes to the 
     },
     { fields: { name: '=Ropes', priority: 1, status: 'purchased' } },
   ]);
-  expect(wishes.map(({ fields }) => dayOf(new Date(fields.createdAt)))).toEqual([
+  expect(wishes.map(({ fields }) => dateToDay(new Date(fields.createdAt)))).toEqual([
     '2026-02-14',
     '2026-03-02',
   ]);
   expect(questions).toEqual([]);
-  expect(fieldsOf(SHELF, '', { keepExtras: false })[0].notes).toBeNull();
+  expect(getFormFields(SHELF, '', { keepExtras: false })[0].notes).toBeNull();
 });
 
 test('each row that seems no wish says why', () => {
@@ -280,7 +280,7 @@ test.each<[string, string, object[]]>([
   ],
   ['a title like a section', 'Nr,Item,Price\n,Room: A Novel,9', [{ name: 'Room: A Novel' }]],
 ])('reads the fields of a sheet with %s', (_, text, expected) => {
-  expect(fieldsOf(text, 'list.csv')).toMatchObject(expected);
+  expect(getFormFields(text, 'list.csv')).toMatchObject(expected);
 });
 
 const GUESS = 'Its price is a guess: see Columns';

@@ -1,4 +1,4 @@
-import { fieldsOf, read } from './read';
+import { getFormFields, read } from './read';
 
 const column = (heading: string, ...cells: string[]): string =>
   [`Item\t${heading}`, ...cells.map((cell, at) => `Wish ${at}\t${cell}`)].join('\n');
@@ -29,11 +29,11 @@ test.each<[string, number | null, string | null]>([
   ['n/a', null, null],
   ['9999999999999', null, null],
 ])('the price %s is %s %s', (cell, price, currency) => {
-  expect(fieldsOf(column('Price', cell))).toMatchObject([{ price, currency }]);
+  expect(getFormFields(column('Price', cell))).toMatchObject([{ price, currency }]);
 });
 
 test('a range is kept in the notes', () => {
-  expect(fieldsOf(column('Price', '$20-30'))[0].notes).toBe('Price: $20-30');
+  expect(getFormFields(column('Price', '$20-30'))[0].notes).toBe('Price: $20-30');
 });
 
 test('the rest of its column settles 1.299, and otherwise it is asked', () => {
@@ -44,19 +44,19 @@ test('the rest of its column settles 1.299, and otherwise it is asked', () => {
   const [question] = read(alone).questions;
   expect(question.options.map(({ label }) => label)).toEqual(['1,299.00 USD', '1.30 USD']);
   const answers = { [question.id]: question.options[1].value };
-  expect(fieldsOf(alone, '', { answers })[0].price).toBe(1.3);
+  expect(getFormFields(alone, '', { answers })[0].price).toBe(1.3);
   expect(read(alone, '', { locale: 'de-DE' }).questions).toEqual([]);
 });
 
 test('$ is the user’s own dollar or the one that the row names, and otherwise it is asked', () => {
-  expect(fieldsOf(column('Price', '$40'), '', { currency: 'AUD' })[0].currency).toBe('AUD');
-  expect(fieldsOf(column('Price\tCurrency', '$40\tNZD'))[0].currency).toBe('NZD');
+  expect(getFormFields(column('Price', '$40'), '', { currency: 'AUD' })[0].currency).toBe('AUD');
+  expect(getFormFields(column('Price\tCurrency', '$40\tNZD'))[0].currency).toBe('NZD');
   const { questions } = read(column('Price', '$40', '$50'), '', { currency: 'EUR' });
   expect(questions).toMatchObject([{ text: 'Which currency is $?', answer: 'USD' }]);
 });
 
 test('a comfort in another currency than the price is not re-labelled', () => {
-  expect(fieldsOf(column('Price\tBudget', '£40\t€30', '£40\t30'))).toMatchObject([
+  expect(getFormFields(column('Price\tBudget', '£40\t€30', '£40\t30'))).toMatchObject([
     { currency: 'GBP', priceComfort: null, notes: 'Budget: €30' },
     { currency: 'GBP', priceComfort: 30 },
   ]);
@@ -71,11 +71,11 @@ test.each([
   '14. März 2026',
   'Added Mar 14th, 2026',
 ])('%s is 14 March', (cell) =>
-  expect(fieldsOf(column('Due', cell))[0].targetDate).toBe('2026-03-14')
+  expect(getFormFields(column('Due', cell))[0].targetDate).toBe('2026-03-14')
 );
 
 test('the rest of its column settles 01/03/2026, and otherwise it is asked', () => {
-  const first = (text: string, choices = {}) => fieldsOf(text, '', choices)[0].targetDate;
+  const first = (text: string, choices = {}) => getFormFields(text, '', choices)[0].targetDate;
   expect(first(column('Due', '01/03/2026', '13/02/2026'))).toBe('2026-03-01');
   expect(first(column('Due', '01/03/2026', '02/13/2026'))).toBe('2026-01-03');
 
@@ -91,7 +91,7 @@ test('the rest of its column settles 01/03/2026, and otherwise it is asked', () 
 
 test('a column’s own scale of priorities is spread over the three', () => {
   const priorities = (...cells: string[]) =>
-    fieldsOf(column('Priority', ...cells)).map(({ priority }) => priority);
+    getFormFields(column('Priority', ...cells)).map(({ priority }) => priority);
   expect(priorities('low', 'Mittel', 'Must have', '')).toEqual([1, 2, 3, 2]);
   expect(priorities('⭐', '⭐⭐⭐', '⭐⭐⭐⭐⭐')).toEqual([1, 2, 3]);
   expect(priorities('1', '3', '5')).toEqual([3, 2, 1]);
@@ -107,7 +107,7 @@ test('a yes or a count under Owned makes a wish Purchased, whatever its status s
     'On hold\tno',
     'maybe\t'
   );
-  expect(fieldsOf(text).map(({ status }) => status)).toEqual([
+  expect(getFormFields(text).map(({ status }) => status)).toEqual([
     'wanted',
     'purchased',
     'purchased',

@@ -6,7 +6,7 @@ import {
   NOT_A_WEB_LINK,
   readLink,
   readLinks,
-  shopOf,
+  shopHost,
 } from '@/domain/links/links';
 import { sampleWish } from '../../../scripts/samples/records';
 
@@ -157,7 +157,7 @@ test('closing brackets after a link do not count towards its length', () => {
 });
 
 test('names the shop', () => {
-  expect(shopOf('HTTPS://user@www.Pine.test/a')).toBe('pine.test');
+  expect(shopHost('HTTPS://user@www.Pine.test/a')).toBe('pine.test');
 });
 
 test('a saved link is found whatever its scheme or host case, but not for another variant', () => {

@@ -4,8 +4,8 @@ import {
   describeLeftOut,
   describeSpending,
   describeUncounted,
-  fitOf,
-  spendingOf,
+  fitToBudget,
+  calculateSpending,
 } from '@/domain/planning/budget';
 import { addDays } from '@/domain/dates/dates';
 import { wishScore } from '@/domain/wish/score';
@@ -17,8 +17,8 @@ const [ROOM, OTHER] = [sampleList(0).id, sampleList(1).id];
 
 function plan(amount: number, fields: Partial<Wish>[], locale = 'en-US') {
   const wishes = fields.map((one, at) => sampleWish(at, one));
-  const spending = spendingOf(ROOM, { amount, currency: 'EUR' }, wishes);
-  const fit = fitOf(ROOM, spending, wishes, TODAY);
+  const spending = calculateSpending(ROOM, { amount, currency: 'EUR' }, wishes);
+  const fit = fitToBudget(ROOM, spending, wishes, TODAY);
   const words = [
     ...describeSpending(spending, locale),
     describeFit(fit, spending, locale),
@@ -98,7 +98,7 @@ test('a wish fits only with all of its quantity', () => {
   expect(plan(353.99, chairs).fit.fitting).toEqual([]);
 });
 
-test('of rivals, the best that fits is in budget, and none once one is bought', () => {
+test('of alternatives, the best that fits is in budget, and none once one is bought', () => {
   const sofas: Partial<Wish>[] = [
     { name: 'Velvet', price: 1400, priority: 3, rivalGroup: 'sofa' },
     { name: 'Linen', price: 500, priority: 2, rivalGroup: 'sofa' },
@@ -186,7 +186,7 @@ describe('for any wishes', () => {
       expect(sum).toBeLessThanOrEqual(Math.max(0, cents(spending.left)));
     }));
 
-  test('what fits never holds two rivals, nor the rival of a purchase', () =>
+  test('what fits never holds two alternatives, nor the alternative of a purchase', () =>
     holds(({ wishes, fit }) => {
       const groupsOf = (some: Wish[]) => some.flatMap(({ rivalGroup }) => rivalGroup ?? []);
       const groups = [...groupsOf(fit.fitting), ...new Set(groupsOf(inRoom(wishes, 'purchased')))];

@@ -1,4 +1,4 @@
-import { dateOf } from '@/domain/dates/dates';
+import { dayToDate } from '@/domain/dates/dates';
 import {
   briefReason,
   describeLateness,
@@ -69,7 +69,7 @@ test.each([
 ])('%j moved to %s: %j', (fields, status, changes) => {
   const wish = sampleWish(0, fields);
   const asked = statusChanges(wish, status, TODAY);
-  const now = dateOf(TODAY).toISOString();
+  const now = dayToDate(TODAY).toISOString();
   const { decisionDate } = wish;
   expect(asked && changedWish(wish, asked, now)).toEqual(
     changes && expect.objectContaining({ decisionDate, ...changes })

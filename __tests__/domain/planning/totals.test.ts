@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { totalOf, totalsByStatus } from '@/domain/planning/totals';
+import { sumByCurrency, totalsByStatus } from '@/domain/planning/totals';
 import { STATUSES } from '@/domain/types';
 import { sampleWish } from '../../../scripts/samples/records';
 
@@ -27,22 +27,34 @@ test.each([
     ],
     ['wanted 354.3 EUR'],
   ],
-  ['rivals, by the dearest', [sofa(700), sofa(900), sofa(null), { price: 5 }], ['wanted 905 EUR']],
   [
-    'rivals, by all of their quantity',
+    'alternatives, by the dearest',
+    [sofa(700), sofa(900), sofa(null), { price: 5 }],
+    ['wanted 905 EUR'],
+  ],
+  [
+    'alternatives, by all of their quantity',
     [sofa(700), sofa(400, 'wanted', { quantity: 2 })],
     ['wanted 800 EUR'],
   ],
-  ['rivals across two statuses', [sofa(700), sofa(900, 'considering')], ['considering 900 EUR']],
-  ['a paused rival of an open wish', [sofa(700), sofa(900, 'paused')], ['wanted 700 EUR']],
   [
-    'the rivals of a purchase',
+    'alternatives across two statuses',
+    [sofa(700), sofa(900, 'considering')],
+    ['considering 900 EUR'],
+  ],
+  ['a paused alternative of an open wish', [sofa(700), sofa(900, 'paused')], ['wanted 700 EUR']],
+  [
+    'the alternatives of a purchase',
     [sofa(700, 'purchased'), sofa(900, 'paused')],
     ['purchased 700 EUR'],
   ],
-  ['rivals that were all let go', [sofa(700, 'paused'), sofa(900, 'paused')], ['paused 900 EUR']],
   [
-    'two rivals that were both bought',
+    'alternatives that were all let go',
+    [sofa(700, 'paused'), sofa(900, 'paused')],
+    ['paused 900 EUR'],
+  ],
+  [
+    'two alternatives that were both bought',
     [sofa(7, 'purchased'), sofa(9, 'purchased')],
     ['purchased 16 EUR'],
   ],
@@ -60,16 +72,16 @@ test.each([
   expect(sums(wishesOf(fields))).toEqual(expected);
 });
 
-test('rivals count by the dearest that is shown, and a hidden purchase still saves nothing', () => {
+test('alternatives count by the dearest that is shown, and a hidden purchase still saves nothing', () => {
   const open = wishesOf([sofa(700), sofa(900, 'considering')]);
   expect(sums(open, open.slice(0, 1))).toEqual(['wanted 700 EUR']);
   const settled = wishesOf([sofa(700, 'paused'), sofa(900, 'purchased')]);
   expect(sums(settled, settled.slice(0, 1))).toEqual([]);
 });
 
-test('a selection sums every status, with rivals once', () => {
+test('a selection sums every status, with alternatives once', () => {
   const wishes = wishesOf([sofa(700), sofa(900, 'paused'), { price: 5, status: 'purchased' }]);
-  expect(totalOf(wishes)).toEqual([{ amount: 705, currency: 'EUR' }]);
+  expect(sumByCurrency(wishes)).toEqual([{ amount: 705, currency: 'EUR' }]);
 });
 
 test('no sort changes a total', () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { droppedFrom, priceHistoryOf, withPrice } from '@/domain/prices/priceHistory';
+import { droppedFrom, getPriceHistory, withPrice } from '@/domain/prices/priceHistory';
 import type { PriceHistory, Wish } from '@/domain/types';
 import { sampleWish } from '../../../scripts/samples/records';
 
@@ -7,17 +7,17 @@ function afterChanges(first: number | null, changes: Partial<Wish>[]) {
   let wish = sampleWish(1, { price: first });
   let stored: PriceHistory | undefined;
   for (const change of changes) {
-    const earlier = priceHistoryOf(wish, stored);
+    const earlier = getPriceHistory(wish, stored);
     wish = { ...wish, ...change };
     stored = { id: wish.id, points: withPrice(earlier, wish, '2027-03-01', false) };
   }
-  return { wish, stored, prices: priceHistoryOf(wish, stored).map(({ price }) => price) };
+  return { wish, stored, prices: getPriceHistory(wish, stored).map(({ price }) => price) };
 }
 
 test('a point that a stop left over in format 2 is not read', () => {
   const { stored } = afterChanges(449, [{ price: 379 }]);
 
-  expect(priceHistoryOf(sampleWish(1, { price: 449 }), stored)).toMatchObject([{ price: 449 }]);
+  expect(getPriceHistory(sampleWish(1, { price: 449 }), stored)).toMatchObject([{ price: 449 }]);
 });
 
 test('it holds each price that differs from the one before: the first and the latest 100', () => {

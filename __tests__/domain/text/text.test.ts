@@ -1,4 +1,4 @@
-import { reminderOf } from '@/domain/planning/reminders';
+import { planReminder } from '@/domain/planning/reminders';
 import { firstCharacters, fitsWithin, fold, inSentence, quoted } from '@/domain/text/text';
 import { sampleWish } from '../../../scripts/samples/records';
 
@@ -17,7 +17,7 @@ test("a stored name cannot turn the app's own words", () => {
   expect(quoted('מנורה\u2069')).toBe('“\u2068מנורה\u2069”');
   expect(inSentence('مصباح')).toBe('\u2068مصباح\u2069');
   const wish = sampleWish(0, { name: '\u202eLamp', decisionDate: '2027-03-01' });
-  expect(reminderOf(wish, '09:00').body).not.toContain('\u202e');
+  expect(planReminder(wish, '09:00').body).not.toContain('\u202e');
 });
 
 test('a letter under a pile of accents fits no limit, and is cut down where it is already stored', () => {

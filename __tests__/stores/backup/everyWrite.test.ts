@@ -1,4 +1,4 @@
-import { priceHistoryOf } from '@/domain/prices/priceHistory';
+import { getPriceHistory } from '@/domain/prices/priceHistory';
 import type { Library } from '../../../scripts/samples/records';
 import { device } from '../../support/device';
 import {
@@ -53,7 +53,7 @@ describe.each([
     for (let at = 1; at <= points; at += 1) {
       let app = await begin();
       FAULTS[fault](at);
-      const done = await app.tellIfFails(restoreAndReplace(zip));
+      const done = await app.showErrorOnFailure(restoreAndReplace(zip));
       // Only a failure to delete the replaced picture goes unreported.
       if (done) expect(everything(app).wishes).toEqual(after.wishes);
       device.freeDisk();
@@ -70,7 +70,7 @@ describe.each([
       }
       const lamp = between.wishes[LAMP.id];
       if (lamp) {
-        const prices = priceHistoryOf(lamp, between.histories[LAMP.id]).map(({ price }) => price);
+        const prices = getPriceHistory(lamp, between.histories[LAMP.id]).map(({ price }) => price);
         expect(prices).toEqual(lamp.price === 50 ? [50] : [50, 40]);
       }
       expectEveryWishListed(app);

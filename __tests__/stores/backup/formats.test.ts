@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { rivalsOf } from '@/domain/planning/rivals';
+import { findAlternatives } from '@/domain/planning/alternatives';
 import { device } from '../../support/device';
 import { restart, start, startWith, type App } from '../../support/storedApp';
 import { unzip, zipUp } from '../../support/zips';
@@ -40,7 +40,7 @@ function expectPlans(app: App): void {
   });
 }
 
-describe('quantities, payments, places, rivals, sold-out days, small tiles and filters', () => {
+describe('quantities, payments, places, alternatives, sold-out days, small tiles and filters', () => {
   test('come through a backup', async () => {
     await withPlans();
     const zip = await backUp();
@@ -50,7 +50,7 @@ describe('quantities, payments, places, rivals, sold-out days, small tiles and f
     expectPlans(await restart(app));
   });
 
-  test('come through the second copy', async () => {
+  test('come through the recovery copy', async () => {
     await withPlans();
     await backupModules().refreshCopyIfStale();
     device.storage.clear();
@@ -109,18 +109,20 @@ test('a format 2 purchase with no amount takes its price, once', async () => {
   expect(named(await restart(app), '急須').paid).toEqual({ amount: 8400, currency: 'JPY' });
 });
 
-describe('a restore that adds one of two rivals', () => {
+describe('a restore that adds one of two alternatives', () => {
   const chair = PLANNED.wishes.find(({ id }) => id === CHAIR.id);
 
   test.each([
     ['joins it to the other', chair, ['Chair']],
     ['leaves it an ordinary wish if the other has left', { ...chair, rivalGroup: null }, []],
-    ['makes no rivals of wishes in two lists', { ...chair, wishlistId: TRIPS.id }, []],
-  ])('%s', async (_name, own, rivals) => {
+    ['makes no alternatives of wishes in two lists', { ...chair, wishlistId: TRIPS.id }, []],
+  ])('%s', async (_name, own, alternatives) => {
     const app = await startWith({ lists: [DESK, TRIPS], wishes: [own] });
     await restore(sample(3));
 
-    expect(rivalsOf(named(app, 'Stool'), app.allWishes()).map(({ name }) => name)).toEqual(rivals);
+    expect(findAlternatives(named(app, 'Stool'), app.allWishes()).map(({ name }) => name)).toEqual(
+      alternatives
+    );
     expect(app.findWish(CHAIR.id)).toEqual(own);
   });
 });

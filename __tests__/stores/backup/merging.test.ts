@@ -1,4 +1,4 @@
-import { priceHistoryOf } from '@/domain/prices/priceHistory';
+import { getPriceHistory } from '@/domain/prices/priceHistory';
 import { device } from '../../support/device';
 import {
   expectExactImages,
@@ -67,8 +67,8 @@ describe('on a phone that has the same wishes in other versions', () => {
     expect(app.allWishes()).toEqual([...OWN.wishes, TENT, PEN, chair, LAMP]);
     expect(app.allLists()).toEqual([BUDGETED, TRIPS, ...OWN.lists]);
     const { histories } = everything(app);
-    expect(priceHistoryOf(LAMP, histories[LAMP.id])).toEqual(LAMP_HISTORY.points);
-    expect(priceHistoryOf(PEN, histories[PEN.id])).toEqual([]);
+    expect(getPriceHistory(LAMP, histories[LAMP.id])).toEqual(LAMP_HISTORY.points);
+    expect(getPriceHistory(PEN, histories[PEN.id])).toEqual([]);
     expect(app.useSettingsStore.getState()).toMatchObject({ layout: 'grid', lastBackupAt: null });
     expectExactImages(app);
 

@@ -72,7 +72,7 @@ export const backupModules = () => ({
   ...(require('@/services/backup/readBackup') as typeof import('@/services/backup/readBackup')),
   ...(require('@/services/backup/writeBackup') as typeof import('@/services/backup/writeBackup')),
   ...(require('@/stores/backup/backupActions') as typeof import('@/stores/backup/backupActions')),
-  ...(require('@/stores/backup/secondCopySync') as typeof import('@/stores/backup/secondCopySync')),
+  ...(require('@/stores/backup/recoveryCopySync') as typeof import('@/stores/backup/recoveryCopySync')),
 });
 
 // zip.js keeps no state of the app's, and is slow to load afresh.

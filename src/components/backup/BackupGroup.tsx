@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { dayOfInstant, formatDay } from '@/domain/dates/dates';
+import { instantToDay, formatDay } from '@/domain/dates/dates';
 import { deviceLocale } from '@/services/device/locale';
 import { backUp, chooseBackup } from '@/stores/backup/backupFlow';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
 export function BackupGroup(): ReactElement {
   const last = useSettingsStore((settings) => settings.lastBackupAt);
-  const day = last && formatDay(dayOfInstant(last), deviceLocale());
+  const day = last && formatDay(instantToDay(last), deviceLocale());
   return (
     <RowGroup caption="Backup">
       <Row

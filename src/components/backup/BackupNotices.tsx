@@ -6,17 +6,17 @@ import { Text } from '@/components/ui/Text';
 import { isBackupDue } from '@/domain/library/backup';
 import { useWishes, useWishesReady } from '@/hooks/library/useLibrary';
 import { backUp } from '@/stores/backup/backupFlow';
-import { tellIfFails } from '@/stores/screen/messageStore';
-import { useRecoveryStore } from '@/stores/backup/secondCopySync';
+import { showErrorOnFailure } from '@/stores/screen/messageStore';
+import { useRecoveryStore } from '@/stores/backup/recoveryCopySync';
 import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
 import { cardBox, colors, row, spacing } from '@/theme';
 
-/** Says that the wishes came back from the second copy. */
+/** Says that the wishes came back from the recovery copy. */
 export function RecoveryNotice(): ReactElement | null {
   const recovered = useRecoveryStore((state) => state.recovered);
   if (!recovered) return null;
   return (
-    <Notice text="The device had emptied the app's storage. Your wishes were brought back from a second copy, as they were when you last left the app.">
+    <Notice text="The device had emptied the app's storage. Your wishes were brought back from a recovery copy, as they were when you last left the app.">
       <Button
         kind="outlined"
         label="Got it"
@@ -27,7 +27,7 @@ export function RecoveryNotice(): ReactElement | null {
 }
 
 const dismiss = (): unknown =>
-  tellIfFails(changeSetting('backupDismissedAt', new Date().toISOString()));
+  showErrorOnFailure(changeSetting('backupDismissedAt', new Date().toISOString()));
 
 export function BackupSuggestion(): ReactElement | null {
   const ready = useWishesReady();

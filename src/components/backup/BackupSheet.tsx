@@ -9,7 +9,7 @@ import {
   backUp,
   chooseBackup,
   closeBackupFlow,
-  noteBackupKept,
+  recordBackupTime,
   offerBackupAgain,
   saveBackup,
   shareBackup,
@@ -97,7 +97,7 @@ function AskIfKept({ made }: { made: MadeBackup }): ReactElement {
   return (
     <>
       <Text>The app can't see whether the file was saved or sent.</Text>
-      <Button label="Yes, I kept it" onPress={() => noteBackupKept(made, 'Backup done.')} />
+      <Button label="Yes, I kept it" onPress={() => recordBackupTime(made, 'Backup done.')} />
       <Button kind="outlined" label="Not yet" onPress={() => offerBackupAgain(made)} />
     </>
   );

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { currenciesOf, NO_FILTERS, offerCategories } from '@/domain/browse/filters';
+import { currenciesInUse, NO_FILTERS, offerCategories } from '@/domain/browse/filters';
 import { SIGNAL_NAMES } from '@/domain/browse/signals';
 import { amountAsText } from '@/domain/money/money';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/wish/status';
@@ -31,7 +31,9 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
   const [chosen, setChosen] = useState(filters);
   const locale = deviceLocale();
   const defaultCurrency = useSettingsStore((settings) => settings.defaultCurrency);
-  const currencies = [...new Set([filters.priceUpTo?.currency ?? [], currenciesOf(wishes)].flat())];
+  const currencies = [
+    ...new Set([filters.priceUpTo?.currency ?? [], currenciesInUse(wishes)].flat()),
+  ];
   const limit = useForm({
     resolver: zodResolver(priceLimitSchema(locale)),
     defaultValues: {

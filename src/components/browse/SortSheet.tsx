@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { describeOrder, rankingOf, SORT_WORDS, type Tab } from '@/domain/browse/orders';
+import { describeOrder, getRanking, SORT_WORDS, type Tab } from '@/domain/browse/orders';
 import { SORTS, type Order } from '@/domain/types';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
@@ -33,7 +33,7 @@ export function SortSheet(props: Props): ReactElement {
           return (
             <Row
               key={sort}
-              label={SORT_WORDS[rankingOf(sort, tab)].name}
+              label={SORT_WORDS[getRanking(sort, tab)].name}
               hint={describeOrder(offered, tab)}
               chosen={sort === order.sort}
               onPress={() => choose(offered)}

@@ -14,7 +14,7 @@ import {
   changeSettings,
   useSettingsStore,
 } from '@/stores/preferences/settingsStore';
-import { tellIfFails } from '@/stores/screen/messageStore';
+import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { selectOnly } from '@/stores/screen/selectionStore';
 import { centered, colors, fieldBox, radius, sizes, spacing } from '@/theme';
 import { useLook } from './cellSize';
@@ -94,7 +94,7 @@ export const LayoutButton = memo(function LayoutButton(): ReactElement {
     <IconButton
       icon={`${other}-outline`}
       label={`Show as ${other}`}
-      onPress={() => tellIfFails(changeSetting('layout', other))}
+      onPress={() => showErrorOnFailure(changeSetting('layout', other))}
     />
   );
 });
@@ -104,7 +104,7 @@ function SmallTilesRow({ onDone }: { onDone: () => void }): ReactElement {
   const on = useLook() === 'smallTile';
   const toggle = (): void => {
     onDone();
-    void tellIfFails(changeSettings({ layout: 'grid', smallTiles: !on }));
+    void showErrorOnFailure(changeSettings({ layout: 'grid', smallTiles: !on }));
   };
   return <Row icon="apps-outline" label="Small tiles" switchedOn={on} onPress={toggle} />;
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { describeCost } from '@/domain/browse/captions';
 import { SIGNAL_NAMES } from '@/domain/browse/signals';
-import { costOf } from '@/domain/wish/cost';
+import { wishCost } from '@/domain/wish/cost';
 import { quickSteps, STATUS_NAMES } from '@/domain/wish/status';
 import type { Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
@@ -17,7 +17,7 @@ import { colors, sizes, type } from '@/theme';
 import { FACT_SCALE, ROOM_FOR, type CellSize } from './cellSize';
 import { LOOKS, styles } from './cellStyles';
 import { Fact, Name } from './CellTexts';
-import { wordsOf, type CellSubject } from './cellWords';
+import { getCellTexts, type CellSubject } from './cellWords';
 
 /** The width of a digit of the body font, as a share of its size. */
 const DIGIT_WIDTH = 0.53;
@@ -36,7 +36,7 @@ const SELECT = { name: 'select', label: 'Select' };
 const MENU = { name: 'menu', label: 'More actions' };
 
 /** What a cell does when touched, and offers to a screen reader. */
-function behaviourOf({ wish, ticked, onOpen, onMenu }: Props): Omit<TouchableProps, 'children'> {
+function getPressProps({ wish, ticked, onOpen, onMenu }: Props): Omit<TouchableProps, 'children'> {
   if (ticked !== undefined)
     return { role: 'checkbox', 'aria-checked': ticked, onPress: () => toggleTick(wish.id) };
   const steps = quickSteps(wish.status).map(({ label, to }) => ({ name: to, label }));
@@ -61,13 +61,13 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
   const { look, width, cellHeight: height, room, stacked, factsHeight } = size;
   const own = LOOKS[look];
   const [isRow, isSmall] = [look === 'row', look === 'smallTile'];
-  const { score, facts, spoken } = wordsOf(props, size);
+  const { score, facts, spoken } = getCellTexts(props, size);
   const cost = describeCost(wish, deviceLocale());
   const costRoom = isRow && !stacked ? room - ROOM_FOR.status : room;
   // A price too long for its room is set smaller, never cut.
   const fitting = costRoom / (cost.length * DIGIT_WIDTH);
   const tooLong = fitting < (isSmall ? type.caption : type.small).fontSize;
-  // Keyed from the end, where a tile and a row say the same.
+  // IndexedWish from the end, where a tile and a row say the same.
   const factTexts = facts.map((fact, at) => (
     <Fact
       key={facts.length - at}
@@ -82,7 +82,7 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
       shrinks={!isRow}
       aria-label={[wish.name, cost, STATUS_NAMES[wish.status], ...spoken].join(', ')}
       style={[{ top, left, width, height }, own.cell, ticked && own.ticked]}
-      {...behaviourOf(props)}
+      {...getPressProps(props)}
     >
       <Picture
         small={look !== 'tile'}
@@ -95,7 +95,7 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
         <View style={[isSmall && { height: 2 * factsHeight }, styles.line, own.line]}>
           <Text
             variant={isSmall ? 'caption' : 'small'}
-            quiet={costOf(wish, 'one') === null}
+            quiet={wishCost(wish, 'one') === null}
             numberOfLines={1}
             maxFontSizeMultiplier={FACT_SCALE}
             style={[(!isRow || stacked) && styles.whole, tooLong && { fontSize: fitting }]}

@@ -13,20 +13,20 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SORTED_DATES } from '@/domain/browse/captions';
 import { hasDropped } from '@/domain/browse/filters';
-import { columnOf, indexAt, layOut, topOf } from '@/domain/browse/grid';
+import { cellColumn, indexAt, layOut, cellTop } from '@/domain/browse/grid';
 import type { WishOrDivider } from '@/domain/browse/sections';
-import { signalOf } from '@/domain/browse/signals';
-import { rivalGroups } from '@/domain/planning/rivals';
+import { mostPressingSignal } from '@/domain/browse/signals';
+import { alternativeGroups } from '@/domain/planning/alternatives';
 import type { Wish } from '@/domain/types';
 import type { Browsing } from './useBrowse';
-import { usePlace } from './usePlace';
+import { useScrollAnchor } from './useScrollAnchor';
 import { openWish } from '@/services/navigation';
 import { useSelectionStore } from '@/stores/screen/selectionStore';
 import { column, spacing } from '@/theme';
 import { useCellSize } from './cellSize';
 import { DividerRow } from './DividerRow';
 import { NothingShown } from './NothingShown';
-import { ReusedCells } from './ReusedCells';
+import { RecycledCells } from './RecycledCells';
 import { SwipeActions } from './SwipeActions';
 import { useSwipe } from './useSwipe';
 import { WishCell } from './WishCell';
@@ -66,7 +66,7 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
   const { close, allowsPress } = swipe;
   useEffect(close, [close, arrangement, swipes]);
 
-  const place = usePlace(scroller, grid, arrangement, (offset) => {
+  const place = useScrollAnchor(scroller, grid, arrangement, (offset) => {
     close();
     onScrolled(offset);
   });
@@ -82,7 +82,7 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
 
   const draw = (index: number, slot: number): ReactElement[] => {
     const row = rows[index] as WishOrDivider;
-    const top = topOf(grid, index);
+    const top = cellTop(grid, index);
     if ('divider' in row) {
       const side = spacing.md + (size.look === 'row' ? size.margin : 0);
       const onUnfold = (unfolding: boolean): void => {
@@ -98,7 +98,7 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
         </View>,
       ];
     }
-    const left = size.margin + columnOf(grid, index) * (size.width + size.gap);
+    const left = size.margin + cellColumn(grid, index) * (size.width + size.gap);
     const dropped = hasDropped(row, histories);
     const cell = (
       <WishCell
@@ -106,9 +106,12 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
         wish={row}
         today={today}
         // A cell shows the signal that it was filtered by.
-        signal={signalOf(row, today, dropped, filters.signals) ?? signalOf(row, today, dropped)}
-        rivals={
-          row.rivalGroup === null ? 0 : (rivalGroups(wishes).get(row.rivalGroup)?.length ?? 0)
+        signal={
+          mostPressingSignal(row, today, dropped, filters.signals) ??
+          mostPressingSignal(row, today, dropped)
+        }
+        alternatives={
+          row.rivalGroup === null ? 0 : (alternativeGroups(wishes).get(row.rivalGroup)?.length ?? 0)
         }
         sortedDate={SORTED_DATES[order.sort]}
         size={size}
@@ -141,7 +144,7 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
       {rows.length === 0 && <NothingShown view={view} />}
       <GestureDetector gesture={swipe.gesture} touchAction="auto">
         <View collapsable={false} style={{ height: grid.height }}>
-          <ReusedCells rows={rows} drawn={place.drawn} draw={draw} />
+          <RecycledCells rows={rows} drawn={place.drawn} draw={draw} />
         </View>
       </GestureDetector>
     </ScrollView>

@@ -21,11 +21,11 @@ interface Props {
   onClose: () => void;
 }
 
-const thumbnailOf = ({ name, imagePath }: Wish): ReactElement => (
+const renderThumbnail = ({ name, imagePath }: Wish): ReactElement => (
   <Picture small name={name} imagePath={imagePath} style={styles.thumbnail} />
 );
 
-const nameOf = (wish: Wish): string =>
+const getLabel = (wish: Wish): string =>
   [wish.name, describeVariant(wish)].filter(Boolean).join(', ');
 
 /** What a long press offers, one sheet at a time. */
@@ -48,8 +48,8 @@ export function WishMenu({ wish, view, onClose }: Props): ReactElement {
         noun="wish"
         items={view.held}
         firstId={wish.id}
-        nameOf={nameOf}
-        leadingOf={thumbnailOf}
+        getLabel={getLabel}
+        leadingOf={renderThumbnail}
         store={({ moved, side, other }) => moveBeside(moved.id, side, other.id)}
         onClose={onClose}
       />

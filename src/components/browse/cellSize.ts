@@ -32,7 +32,7 @@ export interface CellSize extends GridShape {
 }
 
 /** All cells of a look are one height, which makes every place in a view exact. */
-export function cellSizeOf(look: Look, screen: number, fontScale: number): CellSize {
+export function measureCell(look: Look, screen: number, fontScale: number): CellSize {
   const scale = Math.min(fontScale, FACT_SCALE);
   const name = 2 * type.strong.lineHeight * Math.min(fontScale, NAME_SCALE);
   const cost = type.small.lineHeight * scale;
@@ -77,5 +77,5 @@ export function useLook(): Look {
 export function useCellSize(): CellSize {
   const look = useLook();
   const { width, fontScale } = useWindowDimensions();
-  return useMemo(() => cellSizeOf(look, width, fontScale), [look, width, fontScale]);
+  return useMemo(() => measureCell(look, width, fontScale), [look, width, fontScale]);
 }

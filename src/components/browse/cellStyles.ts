@@ -26,7 +26,7 @@ export const SIGNAL_STYLES = StyleSheet.create({
   underComfort: { color: tones.green.text },
 });
 
-const tileOf = (corner: number, padding: number) =>
+const tileStyle = (corner: number, padding: number) =>
   ({
     cell: { ...cardBox, ...cardShadow, position: 'absolute', borderRadius: corner },
     ticked: { backgroundColor: colors.wash, boxShadow: `0 0 0 2px ${colors.ink}` },
@@ -36,12 +36,12 @@ const tileOf = (corner: number, padding: number) =>
   }) as const;
 
 const tile = StyleSheet.create({
-  ...tileOf(radius.card, spacing.sm),
+  ...tileStyle(radius.card, spacing.sm),
   line: { rowGap: spacing.xs / 2, marginBottom: spacing.xs / 2 },
 });
 
 const smallTile = StyleSheet.create({
-  ...tileOf(radius.md, spacing.xs),
+  ...tileStyle(radius.md, spacing.xs),
   line: { columnGap: spacing.xs },
 });
 

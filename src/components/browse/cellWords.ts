@@ -5,7 +5,7 @@ import {
   SORTED_DATES,
 } from '@/domain/browse/captions';
 import { SIGNAL_NAMES } from '@/domain/browse/signals';
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import { wishScore } from '@/domain/wish/score';
 import { PRIORITY_NAMES } from '@/domain/wish/status';
 import type { Day, Signal, Sort, Wish } from '@/domain/types';
@@ -16,8 +16,8 @@ export interface CellSubject {
   wish: Wish;
   today: Day;
   signal: Signal | null;
-  /** How many wishes its group of rivals holds. */
-  rivals: number;
+  /** How many wishes its group of alternatives holds. */
+  alternatives: number;
   sortedDate: (typeof SORTED_DATES)[Sort];
 }
 
@@ -34,8 +34,8 @@ const given = (...facts: (string | null | false)[]): string[] =>
   facts.filter((fact): fact is string => Boolean(fact));
 
 /** What a cell says besides its name, cost and status. */
-export function wordsOf(subject: CellSubject, { look, stacked }: CellSize): CellWords {
-  const { wish, today, signal, rivals, sortedDate } = subject;
+export function getCellTexts(subject: CellSubject, { look, stacked }: CellSize): CellWords {
+  const { wish, today, signal, alternatives, sortedDate } = subject;
   const locale = deviceLocale();
   const purchased = wish.status === 'purchased';
   const score = purchased ? null : `Score ${wishScore(wish, today)}`;
@@ -44,12 +44,14 @@ export function wordsOf(subject: CellSubject, { look, stacked }: CellSize): Cell
   const saidAlready = own === sorted || (signal === 'due' && wish.decisionDate === today);
   const date = saidAlready ? null : own;
   const pressing = signal && SIGNAL_NAMES[signal];
-  const shop = wish.url && shopOf(wish.url);
+  const shop = wish.url && shopHost(wish.url);
   const variant = describeVariant(wish);
   const telling = given(
     pressing,
     variant,
-    purchased ? wish.quantity > 1 && `${wish.quantity} bought` : rivals > 1 && `One of ${rivals}`
+    purchased
+      ? wish.quantity > 1 && `${wish.quantity} bought`
+      : alternatives > 1 && `One of ${alternatives}`
   );
 
   if (look === 'row') {

@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { filtersInUse, NO_FILTERS } from '@/domain/browse/filters';
-import { rankingOf, type Tab } from '@/domain/browse/orders';
+import { getRanking, type Tab } from '@/domain/browse/orders';
 import { addUp, arrange, find, rank, type Browsed, type Query } from '@/domain/browse/pipeline';
 import { wishesIn } from '@/domain/library/lists';
 import { SORTS, type Filters, type Order, type Wish } from '@/domain/types';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { changeView, useViewStore } from '@/stores/preferences/viewStore';
-import { tellIfFails } from '@/stores/screen/messageStore';
+import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { usePriceHistories, useWishes } from '@/hooks/library/useLibrary';
 import { useToday } from '@/hooks/device/useToday';
 
@@ -47,7 +47,7 @@ export function useBrowse(viewId: string): Browsing {
   const filters = useMemo(() => filtersInUse(storedFilters, wishes), [storedFilters, wishes]);
 
   const { sort = defaultSort, reversed = false } = prefs?.order ?? {};
-  const ranking = rankingOf(sort, tab);
+  const ranking = getRanking(sort, tab);
   const query = useMemo(
     (): Query => ({ search, filters, tab, order: { sort, reversed }, unfolded, today, histories }),
     [search, filters, tab, sort, reversed, unfolded, today, histories]
@@ -68,13 +68,14 @@ export function useBrowse(viewId: string): Browsing {
 
   const actions = useMemo(() => {
     const setFilters = (next: Filters): void =>
-      void tellIfFails(changeView(viewId, { filters: next }));
+      void showErrorOnFailure(changeView(viewId, { filters: next }));
     return {
       setSearch,
       setTab,
       setUnfolded,
       setFilters,
-      setOrder: (next: Order | null) => void tellIfFails(changeView(viewId, { order: next })),
+      setOrder: (next: Order | null) =>
+        void showErrorOnFailure(changeView(viewId, { order: next })),
       clear: () => {
         setSearch('');
         setTab('all');
@@ -89,7 +90,7 @@ export function useBrowse(viewId: string): Browsing {
     ];
     const timers = offered.map((order, at) =>
       setTimeout(
-        () => rank(found, rankingOf(order.sort, tab), order.reversed, today),
+        () => rank(found, getRanking(order.sort, tab), order.reversed, today),
         PREPARE_AFTER_MS + at * PREPARE_EVERY_MS
       )
     );

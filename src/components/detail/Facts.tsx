@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { dayOfInstant, formatDay } from '@/domain/dates/dates';
+import { instantToDay, formatDay } from '@/domain/dates/dates';
 import { formatMoney } from '@/domain/money/money';
 import { PRIORITY_NAMES } from '@/domain/wish/status';
 import type { Day, Instant, Wish } from '@/domain/types';
@@ -8,7 +8,7 @@ import { useList } from '@/hooks/library/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
 
 const day = (value: Day | null): string | null => value && formatDay(value, deviceLocale());
-const moment = (value: Instant | null): string | null => value && day(dayOfInstant(value));
+const moment = (value: Instant | null): string | null => value && day(instantToDay(value));
 
 type Elsewhere =
   | 'name'

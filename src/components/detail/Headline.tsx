@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ComfortText } from '@/components/ui/ComfortText';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
-import { fullPriceOf } from '@/domain/wish/cost';
+import { fullPrice } from '@/domain/wish/cost';
 import { formatShortDay } from '@/domain/dates/dates';
 import { formatMoney } from '@/domain/money/money';
 import type { Wish } from '@/domain/types';
@@ -22,7 +22,7 @@ export function Headline({ wish, compact }: { wish: Wish; compact: boolean }): R
   const today = useToday();
   const traits = [size && `Size: ${size}`, color && `Colour: ${color}`];
   const badges = [...traits, quantity > 1 && `Quantity: ${quantity}`].flatMap((one) => one || []);
-  const all = quantity > 1 && fullPriceOf(wish);
+  const all = quantity > 1 && fullPrice(wish);
   return (
     <View style={row}>
       {compact && <Picture small imagePath={wish.imagePath} name={name} style={styles.thumbnail} />}

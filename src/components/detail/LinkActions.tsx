@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CheckPricesSheet } from '@/components/planner/CheckPricesSheet';
-import { openLinkOf } from '@/components/planner/openLinkOf';
+import { openWishLink } from '@/components/planner/openWishLink';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import type { Linked } from '@/domain/prices/priceCheck';
 import { cardBox, row, sizes, spacing } from '@/theme';
 
 export function LinkActions({ wish }: { wish: Linked }): ReactElement {
   const [checking, setChecking] = useState(false);
-  const open = (): void => openLinkOf(wish);
+  const open = (): void => openWishLink(wish);
   return (
     <View style={styles.pair}>
-      <LinkButton icon="open-outline" label="Open link" shop={shopOf(wish.url)} onPress={open} />
+      <LinkButton icon="open-outline" label="Open link" shop={shopHost(wish.url)} onPress={open} />
       <LinkButton icon="refresh-outline" label="Check price" onPress={() => setChecking(true)} />
       {checking && <CheckPricesSheet wishes={[wish]} onClose={() => setChecking(false)} />}
     </View>

@@ -14,7 +14,7 @@ import { setPriorities } from '@/stores/actions/batchActions';
 import { moveToList } from '@/stores/actions/listActions';
 import { changeStatus } from '@/stores/actions/planActions';
 import { duplicateWish } from '@/stores/actions/wishActions';
-import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { showMessage, showErrorOnFailure } from '@/stores/screen/messageStore';
 import { DeleteWishSheet } from './DeleteWishSheet';
 
 interface Props {
@@ -66,7 +66,7 @@ export function MoreSheet({ wish, onDelete, onClose }: Props): ReactElement {
         <Row
           icon="copy-outline"
           label="Duplicate"
-          onPress={() => runOnce(() => tellIfFails(duplicate()))}
+          onPress={() => runOnce(() => showErrorOnFailure(duplicate()))}
         />
         <Row danger icon="trash-outline" label="Delete" onPress={() => setStep('delete')} />
       </RowGroup>

@@ -8,8 +8,8 @@ import { usePathname } from 'expo-router';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { fittedSize, MOST_ZOOM, movedBy, scaledBy, UNZOOMED, type Point } from './zoom';
-import { useSheetKeys } from '@/hooks/accessibility/useSheetKeys';
-import { holdSheet } from '@/stores/screen/sheetStore';
+import { useEscapeToDismiss } from '@/hooks/accessibility/useEscapeToDismiss';
+import { registerOpenSheet } from '@/stores/screen/sheetStore';
 import { centered, colors, outline, radius, row, spacing } from '@/theme';
 
 const MIDDLE = { x: 0, y: 0 };
@@ -31,8 +31,8 @@ export function PictureViewer(props: Props): ReactElement {
   useEffect(() => {
     if (path !== openedOn) onClose();
   }, [path, openedOn, onClose]);
-  useSheetKeys(onClose);
-  useEffect(holdSheet, []);
+  useEscapeToDismiss(onClose);
+  useEffect(registerOpenSheet, []);
   return (
     <Portal>
       <ZoomedPicture {...props} />

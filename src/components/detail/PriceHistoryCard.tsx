@@ -6,7 +6,7 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { formatDay } from '@/domain/dates/dates';
 import { formatMoney } from '@/domain/money/money';
-import { priceHistoryOf } from '@/domain/prices/priceHistory';
+import { getPriceHistory } from '@/domain/prices/priceHistory';
 import type { PricePoint, Wish } from '@/domain/types';
 import { usePriceHistories } from '@/hooks/library/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
@@ -18,7 +18,7 @@ const FIRST_SHOWN = 5;
 /** Newest first, once there is more to tell than today's price. */
 export function PriceHistoryCard({ wish }: { wish: Wish }): ReactElement | null {
   const { id, price, priceComfort, currency } = wish;
-  const points = priceHistoryOf(wish, usePriceHistories().get(id));
+  const points = getPriceHistory(wish, usePriceHistories().get(id));
   const [whole, setWhole] = useState(false);
   if (points.length < (price === null ? 1 : 2)) return null;
 

@@ -16,7 +16,7 @@ import { useToday } from '@/hooks/device/useToday';
 import { goBack } from '@/services/navigation';
 import { changeStatus } from '@/stores/actions/planActions';
 import { deleteWishes } from '@/stores/actions/wishActions';
-import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { showMessage, showErrorOnFailure } from '@/stores/screen/messageStore';
 import { column, spacing } from '@/theme';
 import { ActionBar } from './ActionBar';
 import { DecisionCard } from './DecisionCard';
@@ -26,7 +26,7 @@ import { Headline } from './Headline';
 import { LinkActions } from './LinkActions';
 import { PriceHistoryCard } from './PriceHistoryCard';
 import { Purchase } from './Purchase';
-import { Rivals } from './Rivals';
+import { Alternatives } from './Alternatives';
 import { ScoreCard } from './ScoreCard';
 
 export function WishDetail({ id }: { id: string }): ReactElement {
@@ -38,7 +38,7 @@ export function WishDetail({ id }: { id: string }): ReactElement {
 
   const remove = async (): Promise<void> => {
     setLeaving(wish);
-    if (!(await tellIfFails(deleteWishes([id])))) return setLeaving(undefined);
+    if (!(await showErrorOnFailure(deleteWishes([id])))) return setLeaving(undefined);
     goBack();
     showMessage('Wish deleted');
   };
@@ -97,7 +97,7 @@ function Page({ wish }: { wish: Wish }): ReactElement {
             {wish.status === 'purchased' && <Purchase wish={wish} />}
             <Note caption="Why I want it" text={reasonShown ? null : wish.whyIWantIt} />
             {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
-            {wish.rivalGroup !== null && <Rivals wish={wish} />}
+            {wish.rivalGroup !== null && <Alternatives wish={wish} />}
             <PriceHistoryCard wish={wish} />
             <Facts wish={wish} />
             <Note caption="Notes" text={wish.notes} />

@@ -6,7 +6,7 @@ import { CurrencyCode } from '@/components/ui/CurrencyCode';
 import { amountIn } from '@/domain/draft/draftFields';
 import { amountAsText, formatMoney } from '@/domain/money/money';
 import type { Editor } from './useWishForm';
-import { amountOf } from '@/schemas/forms';
+import { parseAmountField } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
 import { editFields } from '@/stores/edit';
 import { spacing } from '@/theme';
@@ -19,7 +19,7 @@ export function ComfortField({ editor }: { editor: Editor }): ReactElement {
   const currency = useFieldValue(editor, 'currency');
   const typed = useFieldValue(editor, 'priceComfort');
   const comfort = amountIn(currency, typed, locale);
-  const inOther = comfort === null ? amountOf(typed, locale) : null;
+  const inOther = comfort === null ? parseAmountField(typed, locale) : null;
   const set = (priceComfort: string): boolean => editFields(editor.id, { priceComfort });
   return (
     <View style={styles.field}>

@@ -6,7 +6,7 @@ import { useBrowserBack } from '@/hooks/device/useBrowserBack';
 import { useDraft, usePhotoComing } from './useDraft';
 import type { Editor } from './useWishForm';
 import { discardEdit } from '@/stores/actions/editActions';
-import { tellIfFails } from '@/stores/screen/messageStore';
+import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before the button, the back key or a swipe leaves an editor that holds changes. */
@@ -35,7 +35,7 @@ export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): React
         <DiscardSheet
           isNew={isNew}
           onClose={() => setAsked(null)}
-          onDiscard={() => tellIfFails(discardEdit(id)).then(() => setAllowed(asked))}
+          onDiscard={() => showErrorOnFailure(discardEdit(id)).then(() => setAllowed(asked))}
         />
       )}
     </>

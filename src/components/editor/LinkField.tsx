@@ -9,25 +9,29 @@ import { isSameLink, readLink } from '@/domain/links/links';
 import type { FetchedMetadata } from '@/domain/types';
 import { useLinkLoader } from '@/hooks/async/useLinkLoader';
 import type { Editor } from './useWishForm';
-import { applyDetails, dropOtherPage, editFields, fieldsOf } from '@/stores/edit';
+import { applyDetails, dropOtherPage, editFields, getFormFields } from '@/stores/edit';
 import { showMessage } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';
 import { DraftField } from './DraftField';
 import { LoadFailure } from './EditorNotices';
 import { useFieldValue } from './useFieldValue';
 
-const listOf = (fields: string[]): string => fields.join(', ').replace('color', 'colour');
+const joinFieldNames = (fields: string[]): string => fields.join(', ').replace('color', 'colour');
 
 /** Fills what is empty, and says so. Where the page differs from the rest, one tap takes that too. */
 function takeDetails(id: string, details: FetchedMetadata): void {
   const { filled, kept } = applyDetails(id, details);
-  const done = filled.length > 0 ? `Filled in: ${listOf(filled)}` : 'No empty field to fill';
+  const done =
+    filled.length > 0 ? `Filled in: ${joinFieldNames(filled)}` : 'No empty field to fill';
   if (kept.length === 0) return showMessage(done);
-  const { url } = fieldsOf(id);
-  showMessage(`${done}. The page has another ${listOf(kept).replace(/, (?=\w+$)/, ' and ')}.`, {
-    label: 'Replace',
-    onPress: () => isSameLink(url, fieldsOf(id).url) && applyDetails(id, details, true),
-  });
+  const { url } = getFormFields(id);
+  showMessage(
+    `${done}. The page has another ${joinFieldNames(kept).replace(/, (?=\w+$)/, ' and ')}.`,
+    {
+      label: 'Replace',
+      onPress: () => isSameLink(url, getFormFields(id).url) && applyDetails(id, details, true),
+    }
+  );
 }
 
 export function LinkField({ editor }: { editor: Editor }): ReactElement {

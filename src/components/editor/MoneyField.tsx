@@ -51,7 +51,7 @@ export function MoneyField({ neighbour, ...props }: Props): ReactElement {
       </View>
       {meant.length > 0 && !meant.includes(currency) && (
         <Offers caption={meant.length > 1 ? 'Which currency is that?' : 'Which currency is right?'}>
-          {likeliestOf(meant, currency).map((code) => (
+          {sortByLikelihood(meant, currency).map((code) => (
             <Chip key={code} label={code} onPress={() => choose(code)} />
           ))}
           {meant.length > MOST_OFFERED && <Chip label="Other" onPress={() => setChoosing(true)} />}
@@ -70,7 +70,7 @@ export function MoneyField({ neighbour, ...props }: Props): ReactElement {
 }
 
 /** For a sign that several currencies share, or an amount given before the wish's own changed. */
-function likeliestOf(meant: string[], current: string): string[] {
+function sortByLikelihood(meant: string[], current: string): string[] {
   if (meant.length === 1) return [...meant, current];
   const own = ownCurrencies().filter((code) => meant.includes(code));
   return [...new Set([...own, ...meant])].slice(0, MOST_OFFERED);

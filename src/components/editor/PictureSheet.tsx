@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { LoadingLine } from '@/components/ui/LoadingLine';
 import { ErrorText } from '@/components/ui/Field';
-import { Refusal } from '@/components/ui/Refusal';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { readLink } from '@/domain/links/links';
@@ -92,7 +92,7 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
   }
   return (
     <Sheet title="Picture" onClose={onClose}>
-      {refused && <Refusal text={REFUSALS[refused]} />}
+      {refused && <PermissionNotice text={REFUSALS[refused]} />}
       <RowGroup>
         <Row icon="camera-outline" label="Take photo" onPress={() => pick('camera')} />
         <Row icon="images-outline" label="Choose photo" onPress={() => pick('library')} />

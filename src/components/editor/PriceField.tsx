@@ -9,7 +9,7 @@ import { useDraft, usePageOf } from './useDraft';
 import { useWish } from '@/hooks/library/useLibrary';
 import type { Editor } from './useWishForm';
 import { deviceLocale } from '@/services/device/locale';
-import { editFields, savedFieldsOf, takePagePrice } from '@/stores/edit';
+import { editFields, getSavedFields, takePagePrice } from '@/stores/edit';
 import { spacing } from '@/theme';
 import { MoneyField } from './MoneyField';
 import { Offers } from './Offers';
@@ -63,7 +63,7 @@ export function PriceField({ editor }: { editor: Editor }): ReactElement {
 function SavedPrice({ id }: { id: string }): ReactElement | null {
   const wish = useWish(id);
   if (!wish || wish.price === null) return null;
-  const { price, currency } = savedFieldsOf(id);
+  const { price, currency } = getSavedFields(id);
   return (
     <ChipRow>
       <Chip

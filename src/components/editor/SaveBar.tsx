@@ -14,7 +14,7 @@ import type { Editor } from './useWishForm';
 import { beginWish, saveEdit } from '@/stores/actions/editActions';
 import { editFields } from '@/stores/edit';
 import { findList } from '@/stores/library/libraryStore';
-import { saveFailureText, showMessage } from '@/stores/screen/messageStore';
+import { describeSaveError, showMessage } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';
 
 /** Where Save leads. */
@@ -49,7 +49,7 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
     try {
       setSaved({ wish: await saveEdit(id, fields), next });
     } catch (error) {
-      setFailure(saveFailureText(error));
+      setFailure(describeSaveError(error));
     }
   };
 

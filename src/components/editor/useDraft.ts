@@ -1,6 +1,6 @@
 import { isLoadedFrom } from '@/domain/draft/draftFields';
 import type { Draft } from '@/domain/draft/drafts';
-import { savedFieldsOf, useDraftStore } from '@/stores/edit';
+import { getSavedFields, useDraftStore } from '@/stores/edit';
 
 /** Selects from one draft, so that a keystroke re-renders only what it changes. */
 export function useDraft<Value>(id: string, select: (draft: Draft) => Value): Value | undefined {
@@ -13,7 +13,7 @@ export function useDraft<Value>(id: string, select: (draft: Draft) => Value): Va
 /** Selects from what a page gave, which holds only while the draft has that page's link. */
 export function usePageOf<Value>(id: string, select: (draft: Draft) => Value): Value | undefined {
   return useDraft(id, (draft) =>
-    isLoadedFrom(draft, draft.changes.url ?? savedFieldsOf(id).url) ? select(draft) : undefined
+    isLoadedFrom(draft, draft.changes.url ?? getSavedFields(id).url) ? select(draft) : undefined
   );
 }
 

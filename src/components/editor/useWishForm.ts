@@ -6,7 +6,7 @@ import type { WishFields } from '@/domain/wish/wishes';
 import { wishFormSchema } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
 import { openEdit } from '@/stores/actions/editActions';
-import { fieldsOf, findDraft, useDraftStore } from '@/stores/edit';
+import { getFormFields, findDraft, useDraftStore } from '@/stores/edit';
 import { findWish, useLibraryStore } from '@/stores/library/libraryStore';
 
 type Form = UseFormReturn<WishForm, unknown, WishFields>;
@@ -24,7 +24,7 @@ export interface Editor {
 /** An error is checked again as its field changes, and a new currency may mend or cause one. */
 function showDraft(id: string, form: Form): void {
   if (!findDraft(id)) return;
-  const changed = differences(fieldsOf(id), form.getValues());
+  const changed = differences(getFormFields(id), form.getValues());
   const names = Object.keys(changed) as (keyof WishForm)[];
   for (const name of names) form.setValue(name, changed[name] as never);
 
@@ -41,7 +41,7 @@ const resolver: Resolver<WishForm, unknown, WishFields> = (...given) =>
 
 export function useWishForm(id: string): Editor {
   const [options] = useState(() => ({
-    defaultValues: fieldsOf(id),
+    defaultValues: getFormFields(id),
     resolver,
   }));
   const form = useForm<WishForm, unknown, WishFields>(options);

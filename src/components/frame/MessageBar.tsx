@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useSpoken } from '@/hooks/accessibility/useSpoken';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { useFootBarStore } from '@/stores/screen/footBarStore';
 import {
   hideMessage,
@@ -40,7 +40,7 @@ function drawAction({ label, onPress }: MessageAction): ReactElement {
 export function MessageBar(): ReactElement | null {
   const message = useMessageStore((state) => state.message);
 
-  useSpoken(message?.text);
+  useAnnouncement(message?.text);
   useEffect(() => {
     if (!message || message.stays) return;
     const timer = setTimeout(hideMessage, message.actions.length > 0 ? 2 * SHOWN_MS : SHOWN_MS);

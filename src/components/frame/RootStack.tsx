@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ShareReceiver } from '@/components/capture/ShareReceiver';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useKeysUsed } from './useKeysUsed';
+import { useKeyboardInUse } from './useKeyboardInUse';
 import { useWishesReady } from '@/hooks/library/useLibrary';
 import { notifications } from '@/services/reminders/notifications';
 import { useLoadStore } from '@/stores/library/loadStore';
@@ -26,7 +26,7 @@ const REFUSALS = {
 export function RootStack(): ReactElement {
   const phase = useLoadStore((state) => state.phase);
   const covered = useSheetStore((state) => state.open > 0);
-  const keysUsed = useKeysUsed(covered);
+  const keysUsed = useKeyboardInUse(covered);
   const ready = useWishesReady();
 
   useEffect(() => (ready ? notifications.onOpen(openWish) : undefined), [ready]);

@@ -1,21 +1,21 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { noteOnScreen } from '@/services/scheduling/timeSlices';
-import { followChanges } from '@/stores/subscriptions/followChanges';
+import { setForeground } from '@/services/scheduling/timeSlices';
+import { subscribeToChanges } from '@/stores/subscriptions/subscribeToChanges';
 import { openLibrary } from '@/stores/startup/openLibrary';
 import { syncReminders } from '@/stores/subscriptions/reminderSync';
-import { refreshCopyIfStale } from '@/stores/backup/secondCopySync';
+import { refreshCopyIfStale } from '@/stores/backup/recoveryCopySync';
 import { receiveShare } from '@/stores/screen/shareStore';
-import { followClock, refreshToday } from '@/stores/screen/todayStore';
+import { subscribeToClock, refreshToday } from '@/stores/screen/todayStore';
 
 /** Opens the stored data, and keeps the day, the reminders and shares current while the app runs. */
 export function useAppLifecycle(): void {
   useEffect(() => {
     void openLibrary();
     receiveShare();
-    const stops = [followChanges(), followClock()];
+    const stops = [subscribeToChanges(), subscribeToClock()];
     const switching = AppState.addEventListener('change', (state) => {
-      noteOnScreen(state !== 'background');
+      setForeground(state !== 'background');
       // On iOS an app that is closed from the switcher is only ever inactive.
       if (state !== 'active') return void refreshCopyIfStale();
       receiveShare();

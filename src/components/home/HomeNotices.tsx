@@ -10,7 +10,7 @@ import { discardEdit } from '@/stores/actions/editActions';
 import { useDraftStore } from '@/stores/edit';
 import { useLoadStore } from '@/stores/library/loadStore';
 import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
-import { tellIfFails } from '@/stores/screen/messageStore';
+import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { findWish } from '@/stores/library/libraryStore';
 
 export function UnreadableNotice(): ReactElement | null {
@@ -26,7 +26,7 @@ export function UnreadableNotice(): ReactElement | null {
       <Button
         kind="outlined"
         label="Got it"
-        onPress={() => tellIfFails(changeSetting('unreadableSeen', count))}
+        onPress={() => showErrorOnFailure(changeSetting('unreadableSeen', count))}
       />
     </Notice>
   );
@@ -60,7 +60,7 @@ function DraftNotice({ draft: { id, isNew, changes } }: { draft: Draft }): React
       {asking && (
         <DiscardSheet
           isNew={isNew}
-          onDiscard={() => tellIfFails(discardEdit(id))}
+          onDiscard={() => showErrorOnFailure(discardEdit(id))}
           onClose={() => setAsking(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Progress } from '@/components/ui/Progress';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import { hasLink } from '@/domain/prices/priceCheck';
 import { CHECK_FAILURES } from '@/domain/prices/priceCheckWords';
 import { countWishes, quoted } from '@/domain/text/text';
@@ -19,7 +19,7 @@ import {
   type ImportRun,
   type LoadedDetails,
 } from '@/stores/actions/importActions';
-import { hideMessage, showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { hideMessage, showMessage, showErrorOnFailure } from '@/stores/screen/messageStore';
 import { column, spacing } from '@/theme';
 import { useLeaveImport } from './useLeaveImport';
 
@@ -48,12 +48,12 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
   const load = (): unknown =>
     offline
       ? showMessage("You're offline. Try again once you are connected.")
-      : tellIfFails(
+      : showErrorOnFailure(
           start(0, (signal, report) => loadImportedDetails(linked, run, signal, report)).then(
             setResult
           )
         );
-  const undo = (): unknown => tellIfFails(takeImportBack(run).then(onUndone), 'undone');
+  const undo = (): unknown => showErrorOnFailure(takeImportBack(run).then(onUndone), 'undone');
 
   if (progress !== null) {
     return (
@@ -83,7 +83,7 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
         >
           {result.failed.slice(0, MOST_NAMED).map(({ wish, failure }) => (
             <Text key={wish.id} variant="small" style={styles.failure}>
-              {quoted(wish.name)} at {shopOf(wish.url)}: {FAILURES[failure]}
+              {quoted(wish.name)} at {shopHost(wish.url)}: {FAILURES[failure]}
             </Text>
           ))}
         </EmptyState>

@@ -3,7 +3,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { parseText } from '@/domain/import/source';
-import { ImportRefusal, type ParsedList } from '@/domain/import/types';
+import { ImportError, type ParsedList } from '@/domain/import/types';
 import type { Wish } from '@/domain/types';
 import { useWishesReady } from '@/hooks/library/useLibrary';
 import { useSingleRun } from '@/hooks/async/useSingleRun';
@@ -35,7 +35,7 @@ export function ImportScreen(): ReactElement {
         usePastedListStore.setState({ read: isText ? given : null });
         setList(isText ? await runInSlices(parseText(given)) : given);
       } catch (error) {
-        setFailure(error instanceof ImportRefusal ? error.message : UNREADABLE);
+        setFailure(error instanceof ImportError ? error.message : UNREADABLE);
       }
     });
 

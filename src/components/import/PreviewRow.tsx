@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ReadRow } from '@/domain/import/types';
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import { formatMoney } from '@/domain/money/money';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/wish/status';
 import { singleLine } from '@/domain/text/text';
@@ -29,7 +29,7 @@ export const PreviewRow = memo(function PreviewRow(props: Props): ReactElement {
     !ticked && row.reason,
     price !== null && formatMoney(price, row.fields.currency ?? currency, deviceLocale()),
     quantity > 1 && `Quantity ${quantity}`,
-    url !== null && shopOf(url),
+    url !== null && shopHost(url),
     status !== 'wanted' && STATUS_NAMES[status],
     priority !== 2 && `${PRIORITY_NAMES[priority]} priority`,
     ...[brand, size, color, category, notes && singleLine(notes.slice(0, 120))],

@@ -6,7 +6,7 @@ import { KeyboardPage } from '@/components/ui/KeyboardPage';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextBox } from '@/components/ui/TextBox';
-import { ImportRefusal, type ParsedList } from '@/domain/import/types';
+import { ImportError, type ParsedList } from '@/domain/import/types';
 import { readClipboardText } from '@/services/device/clipboard';
 import { pickListFile } from '@/services/lists/pickListFile';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
@@ -26,7 +26,7 @@ const LONGEST_IN_BOX = 20_000;
 const EXAMPLE = 'Desk lamp, 40 €\nWool socks\nhttps://shop.example/stool';
 
 function unlessEmpty(text: string, advice: string): string {
-  if (text.trim() === '') throw new ImportRefusal(advice);
+  if (text.trim() === '') throw new ImportError(advice);
   return text;
 }
 

@@ -10,7 +10,7 @@ import { useLists } from '@/hooks/library/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
 import { findList } from '@/stores/library/libraryStore';
 import { deleteList } from '@/stores/actions/listActions';
-import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { showMessage, showErrorOnFailure } from '@/stores/screen/messageStore';
 import { ListPicker } from './ListPicker';
 
 interface Props {
@@ -28,7 +28,8 @@ export function DeleteListSheet({ list, count, onClose }: Props): ReactElement {
   const remove = async (moveTo: string | null): Promise<void> => {
     onClose();
     if (!atHome) goHome();
-    if (!(await tellIfFails(deleteList(list.id, moveTo), moveTo ? 'moved' : 'deleted'))) return;
+    if (!(await showErrorOnFailure(deleteList(list.id, moveTo), moveTo ? 'moved' : 'deleted')))
+      return;
     const target = moveTo === null ? undefined : findList(moveTo);
     showMessage(
       target ? `${held} moved to ${inSentence(target.name)}` : `Deleted ${quoted(list.name)}`

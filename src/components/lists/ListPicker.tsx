@@ -38,7 +38,7 @@ export function ListPicker(props: Props): ReactElement {
     : lists;
   const wishes = useWishes();
   const summaries = useMemo(() => summarizeLists(wishes), [wishes]);
-  const countOf = (id: string): number =>
+  const countListWishes = (id: string): number =>
     id === ALL_WISHES ? wishes.length : (summaries.get(id)?.count ?? 0);
   const [noneAtFirst] = useState(options.length === 0);
   const [creating, setCreating] = useState(noneAtFirst);
@@ -57,7 +57,7 @@ export function ListPicker(props: Props): ReactElement {
     <Row
       key={id}
       label={name}
-      note={countWishes(countOf(id), deviceLocale())}
+      note={countWishes(countListWishes(id), deviceLocale())}
       leading={<ListTag tag={tag} />}
       chosen={id === value}
       onPress={() => {

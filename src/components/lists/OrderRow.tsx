@@ -10,7 +10,7 @@ export const ORDER_ROW_HEIGHT = sizes.field + spacing.sm;
 export interface OrderRowProps<Item> {
   item: Item;
   chosen: boolean;
-  nameOf: (item: Item) => string;
+  getLabel: (item: Item) => string;
   /** What stands before the name. */
   leadingOf: (item: Item) => ReactNode;
   onChoose: (id: string) => void;
@@ -25,8 +25,8 @@ type ChoiceProps<Item> = Omit<OrderRowProps<Item>, 'onGrab' | 'onDrag' | 'onDrop
 const Choice = memo(function Choice<Item extends { id: string }>(
   props: ChoiceProps<Item>
 ): ReactElement {
-  const { item, chosen, nameOf, leadingOf, onChoose } = props;
-  const name = nameOf(item);
+  const { item, chosen, getLabel, leadingOf, onChoose } = props;
+  const name = getLabel(item);
   return (
     <Touchable
       role="radio"
@@ -45,13 +45,13 @@ const Choice = memo(function Choice<Item extends { id: string }>(
 
 export function OrderRow<Item extends { id: string }>(props: OrderRowProps<Item>): ReactElement {
   const { onGrab, onDrag, onDrop, ...choice } = props;
-  const { item, chosen, nameOf } = choice;
+  const { item, chosen, getLabel } = choice;
   return (
     <View style={[styles.row, chosen && styles.chosen]}>
       <Choice {...choice} />
       <View
         aria-hidden
-        testID={`handle of ${nameOf(item)}`}
+        testID={`handle of ${getLabel(item)}`}
         style={styles.handle}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}

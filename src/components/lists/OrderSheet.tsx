@@ -5,8 +5,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Side } from '@/domain/browse/myOrder';
 import { movedTo } from '@/domain/library/lists';
-import { useSpoken } from '@/hooks/accessibility/useSpoken';
-import { tellIfFails } from '@/stores/screen/messageStore';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
+import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { row } from '@/theme';
 import { ORDER_ROW_HEIGHT, OrderRow, type OrderRowProps } from './OrderRow';
 
@@ -21,7 +21,7 @@ interface Move<Item> {
   other: Item;
 }
 
-interface Props<Item> extends Pick<OrderRowProps<Item>, 'nameOf' | 'leadingOf'> {
+interface Props<Item> extends Pick<OrderRowProps<Item>, 'getLabel' | 'leadingOf'> {
   title: string;
   noun: string;
   /** In their stored order. */
@@ -53,7 +53,7 @@ const layoutAt = (_items: unknown, index: number) => ({
 
 /** An item moves by its handle, or by arrows that stay under the finger while it travels. */
 function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { noun, items: stored, firstId, nameOf, leadingOf, store } = props;
+  const { noun, items: stored, firstId, getLabel, leadingOf, store } = props;
   const [unstored, setUnstored] = useState<readonly Item[] | null>(null);
   const [chosenId, setChosenId] = useState(firstId);
   const [drag, setDrag] = useState<{ from: number; pageY: number } | null>(null);
@@ -62,12 +62,12 @@ function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
   const at = items.findIndex(({ id }) => id === chosenId);
   const [firstAt] = useState(at);
   const chosen = items[at];
-  useSpoken(unstored && chosen && `${nameOf(chosen)}, ${at + 1} of ${items.length}`);
+  useAnnouncement(unstored && chosen && `${getLabel(chosen)}, ${at + 1} of ${items.length}`);
 
   const keep = async (order: readonly Item[], from: number, to: number): Promise<void> => {
     const [moved, other] = [order[to], order[to + Math.sign(from - to)]];
     if (from !== to && moved && other)
-      await tellIfFails(store({ order, moved, side: to < from ? 'above' : 'below', other }));
+      await showErrorOnFailure(store({ order, moved, side: to < from ? 'above' : 'below', other }));
     setUnstored((latest) => (latest === order ? null : latest));
   };
   const moveTo = (wanted: number): void => {
@@ -110,7 +110,7 @@ function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
           <OrderRow
             item={item}
             chosen={item.id === chosenId}
-            nameOf={nameOf}
+            getLabel={getLabel}
             leadingOf={leadingOf}
             onChoose={setChosenId}
             onGrab={(pageY) => {

@@ -11,8 +11,8 @@ interface Props {
   onClose: () => void;
 }
 
-const nameOf = ({ name }: Wishlist): string => name;
-const tagOf = ({ tag }: Wishlist): ReactElement => <ListTag tag={tag} />;
+const getLabel = ({ name }: Wishlist): string => name;
+const renderTag = ({ tag }: Wishlist): ReactElement => <ListTag tag={tag} />;
 
 export function ReorderSheet({ listId, onClose }: Props): ReactElement {
   return (
@@ -21,8 +21,8 @@ export function ReorderSheet({ listId, onClose }: Props): ReactElement {
       noun="list"
       items={useLists()}
       firstId={listId}
-      nameOf={nameOf}
-      leadingOf={tagOf}
+      getLabel={getLabel}
+      leadingOf={renderTag}
       store={({ order }) => reorderLists(order.map(({ id }) => id))}
       onClose={onClose}
     />

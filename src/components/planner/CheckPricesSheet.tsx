@@ -3,7 +3,7 @@ import { LoadingLine } from '@/components/ui/LoadingLine';
 import { Progress } from '@/components/ui/Progress';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import { worthChecking } from '@/domain/prices/priceCheck';
 import { describeNothingToCheck } from '@/domain/prices/priceCheckWords';
 import type { Wish } from '@/domain/types';
@@ -36,7 +36,7 @@ export function CheckPricesSheet({ wishes, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       {!first && <Text>{describeNothingToCheck(wishes, locale)}</Text>}
-      {first && !second && <LoadingLine shop={shopOf(first.url)} onCancel={onClose} />}
+      {first && !second && <LoadingLine shop={shopHost(first.url)} onCancel={onClose} />}
       {second && (
         <Progress
           label={`Checked ${done.toLocaleString(locale)} of ${linked.length.toLocaleString(locale)}`}

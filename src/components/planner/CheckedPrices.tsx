@@ -19,13 +19,13 @@ import { VERDICT_NAMES } from '@/domain/prices/priceCheckWords';
 import { countWishes } from '@/domain/text/text';
 import type { Money } from '@/domain/types';
 import { useSingleRun } from '@/hooks/async/useSingleRun';
-import { useSpoken } from '@/hooks/accessibility/useSpoken';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { comfortFormSchema } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
 import { takePrices } from '@/stores/actions/priceActions';
 import { spacing } from '@/theme';
 import { CheckedRow } from './CheckedRow';
-import { openLinkOf } from './openLinkOf';
+import { openWishLink } from './openWishLink';
 
 interface Props {
   checks: readonly PriceCheck[];
@@ -45,7 +45,11 @@ function grouped(checks: readonly PriceCheck[]): Group[] {
     .filter(([, some]) => some.length > 0);
 }
 
-function summaryOf(groups: Group[], { checks, asked, leftOut }: Props, locale: string): string {
+function summarizeChecks(
+  groups: Group[],
+  { checks, asked, leftOut }: Props,
+  locale: string
+): string {
   const number = (count: number): string => count.toLocaleString(locale);
   const tally = groups.map(([name, { length }]) => `${number(length)} ${name.toLowerCase()}`);
   return [
@@ -96,8 +100,8 @@ export function CheckedPrices(props: Props): ReactElement {
     if (await takePrices(taken, checks)) onClose();
   });
 
-  const summary = summaryOf(groups, props, locale);
-  useSpoken(alone ? undefined : summary);
+  const summary = summarizeChecks(groups, props, locale);
+  useAnnouncement(alone ? undefined : summary);
   const draw = (check: PriceCheck): ReactElement => (
     <CheckedRow check={check} alone={!!alone} ticked={ticked.get(check)} onToggle={toggle} />
   );
@@ -134,7 +138,7 @@ export function CheckedPrices(props: Props): ReactElement {
             kind="plain"
             icon="open-outline"
             label="Open link"
-            onPress={() => openLinkOf(alone.wish)}
+            onPress={() => openWishLink(alone.wish)}
           />
         )}
       </Sheet>

@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
 import { formatShortDay } from '@/domain/dates/dates';
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import { formatMoney } from '@/domain/money/money';
 import { strandedComfort, type PriceCheck } from '@/domain/prices/priceCheck';
 import {
@@ -15,11 +15,11 @@ import {
   describeSaved,
   STOCK_NAMES,
 } from '@/domain/prices/priceCheckWords';
-import { priceHistoryOf } from '@/domain/prices/priceHistory';
+import { getPriceHistory } from '@/domain/prices/priceHistory';
 import { inSentence } from '@/domain/text/text';
 import type { Money } from '@/domain/types';
 import { usePriceHistories } from '@/hooks/library/useLibrary';
-import { useSpoken } from '@/hooks/accessibility/useSpoken';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { spacing, tones } from '@/theme';
@@ -37,7 +37,7 @@ export function CheckedRow({ check, alone, ticked, onToggle }: Props): ReactElem
   const { wish, title, verdict, newPrices, holdsSaved, stock, failure } = check;
   const locale = deviceLocale();
   const today = useToday();
-  const [[saved]] = useState(priceHistoryOf(wish, usePriceHistories().get(wish.id)).slice(-1));
+  const [[saved]] = useState(getPriceHistory(wish, usePriceHistories().get(wish.id)).slice(-1));
   const since = saved ? formatShortDay(saved.day, today, locale) : null;
   const doubts = describeDoubts(check);
   const move = describeMove(check, locale);
@@ -46,7 +46,7 @@ export function CheckedRow({ check, alone, ticked, onToggle }: Props): ReactElem
     : holdsSaved && describeSaved(check, since, locale);
   const found = newPrices.map((price) => describeFound(check, price, since, locale));
   const spoken = [stock && STOCK_NAMES[stock], ...doubts, finding, ...found].filter(Boolean);
-  useSpoken(alone ? spoken.join(' ') : undefined);
+  useAnnouncement(alone ? spoken.join(' ') : undefined);
 
   const drawPrice = (price: Money, at: number): ReactElement => {
     const comfort = strandedComfort(wish, price);
@@ -79,7 +79,7 @@ export function CheckedRow({ check, alone, ticked, onToggle }: Props): ReactElem
           </Text>
         )}
         <Text variant={alone ? 'body' : 'small'} quiet numberOfLines={3}>
-          {title === null ? shopOf(wish.url) : `${shopOf(wish.url)}: ${inSentence(title)}`}
+          {title === null ? shopHost(wish.url) : `${shopHost(wish.url)}: ${inSentence(title)}`}
         </Text>
         {stock && <Badge tone={stock === 'soldOut' ? 'red' : 'green'} label={STOCK_NAMES[stock]} />}
         {doubts.map((doubt) => (

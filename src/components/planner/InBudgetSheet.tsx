@@ -2,7 +2,12 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { describeFit, describeUncounted, fitOf, type Spending } from '@/domain/planning/budget';
+import {
+  describeFit,
+  describeUncounted,
+  fitToBudget,
+  type Spending,
+} from '@/domain/planning/budget';
 import { useWishes } from '@/hooks/library/useLibrary';
 import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
@@ -21,7 +26,7 @@ export function InBudgetSheet({ listId, spending, onEdit, onClose }: Props): Rea
   const wishes = useWishes();
   const today = useToday();
   const fit = useMemo(
-    () => fitOf(listId, spending, wishes, today),
+    () => fitToBudget(listId, spending, wishes, today),
     [listId, spending, wishes, today]
   );
   const locale = deviceLocale();
@@ -41,7 +46,7 @@ export function InBudgetSheet({ listId, spending, onEdit, onClose }: Props): Rea
       groups={[
         ['In budget', fit.fitting],
         ['Beyond it', fit.beyond],
-        ['A rival is in budget, or bought', fit.outranked],
+        ['An alternative is in budget, or bought', fit.outranked],
       ]}
       keyOf={({ id }) => id}
       renderItem={(wish) => <WishLine wish={wish} />}

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatTime } from '@/domain/dates/dates';
 import { deviceLocale } from '@/services/device/locale';
-import { showMessage, tellIfFails } from '@/stores/screen/messageStore';
+import { showMessage, showErrorOnFailure } from '@/stores/screen/messageStore';
 import { watchForFirstDecisionDate } from '@/stores/subscriptions/reminderOffer';
 import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/subscriptions/reminderSync';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
@@ -29,7 +29,7 @@ export function ReminderOffer(): ReactElement | null {
       <Text>
         {`Get a notification at ${formatTime(time, deviceLocale())} when it is time to decide. Either way, the wish will show under “To decide”.`}
       </Text>
-      <Button label="Turn on reminders" onPress={() => tellIfFails(turnOn())} />
+      <Button label="Turn on reminders" onPress={() => showErrorOnFailure(turnOn())} />
       <Button kind="outlined" label="No thanks" onPress={close} />
     </Sheet>
   );

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { costOf } from '@/domain/wish/cost';
-import { shopOf } from '@/domain/links/links';
+import { wishCost } from '@/domain/wish/cost';
+import { shopHost } from '@/domain/links/links';
 import { formatMoney } from '@/domain/money/money';
 import { STATUS_NAMES } from '@/domain/wish/status';
 import type { Wish } from '@/domain/types';
@@ -15,13 +15,13 @@ import { outline, radius, row, sizes, spacing } from '@/theme';
 /** A wish among others, with what all of it costs and where. A tap opens it. */
 export function WishLine({ wish }: { wish: Wish }): ReactElement {
   const { name, url, quantity, status, soldOutOn } = wish;
-  const cost = costOf(wish, 'all');
+  const cost = wishCost(wish, 'all');
   const price = cost ? formatMoney(cost.amount, cost.currency, deviceLocale()) : 'No price';
   const facts = [
     quantity > 1 && `${quantity} of them`,
     status !== 'wanted' && STATUS_NAMES[status],
     soldOutOn !== null && status !== 'purchased' && 'Sold out',
-    url !== null && shopOf(url),
+    url !== null && shopHost(url),
   ].filter(Boolean);
   return (
     <Touchable

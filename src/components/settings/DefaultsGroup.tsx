@@ -4,7 +4,7 @@ import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { SORT_WORDS } from '@/domain/browse/orders';
 import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
-import { tellIfFails } from '@/stores/screen/messageStore';
+import { showErrorOnFailure } from '@/stores/screen/messageStore';
 
 export function DefaultsGroup(): ReactElement {
   const { defaultCurrency, defaultSort } = useSettingsStore();
@@ -28,7 +28,7 @@ export function DefaultsGroup(): ReactElement {
         <CurrencySheet
           title="Default currency"
           value={defaultCurrency}
-          onChoose={(code) => tellIfFails(changeSetting('defaultCurrency', code))}
+          onChoose={(code) => showErrorOnFailure(changeSetting('defaultCurrency', code))}
           onClose={close}
         />
       )}
@@ -36,7 +36,7 @@ export function DefaultsGroup(): ReactElement {
         <SortSheet
           title="Default sort"
           order={{ sort: defaultSort, reversed: false }}
-          onChoose={({ sort }) => tellIfFails(changeSetting('defaultSort', sort))}
+          onChoose={({ sort }) => showErrorOnFailure(changeSetting('defaultSort', sort))}
           onClose={close}
         />
       )}

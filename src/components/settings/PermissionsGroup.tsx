@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Refusal } from '@/components/ui/Refusal';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { useCameraAllowed } from '@/hooks/device/useCameraAllowed';
 import { askPhotoPermissions } from '@/services/images/picker';
@@ -26,7 +26,7 @@ export function PermissionsGroup(): ReactElement {
         />
       </RowGroup>
       {refused && (
-        <Refusal text="The camera isn't allowed. Allow it in settings. Choose photo works without it." />
+        <PermissionNotice text="The camera isn't allowed. Allow it in settings. Choose photo works without it." />
       )}
     </>
   );

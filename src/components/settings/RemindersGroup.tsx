@@ -4,12 +4,12 @@ import { Switch } from 'react-native-paper';
 import { Button } from '@/components/ui/Button';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Field } from '@/components/ui/Field';
-import { Refusal } from '@/components/ui/Refusal';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { notifications } from '@/services/reminders/notifications';
 import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/subscriptions/reminderSync';
 import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
-import { tellIfFails } from '@/stores/screen/messageStore';
+import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';
 
 const LABEL = 'Decision-date reminders';
@@ -27,7 +27,7 @@ export function RemindersGroup(): ReactElement {
       </RowGroup>
     );
   }
-  const toggle = (on: boolean): void => void tellIfFails(switchReminders(on));
+  const toggle = (on: boolean): void => void showErrorOnFailure(switchReminders(on));
   return (
     <>
       <RowGroup caption="Reminders">
@@ -50,15 +50,17 @@ export function RemindersGroup(): ReactElement {
               label="Reminder time"
               placeholder="Choose a time"
               value={reminderTime}
-              onChange={(time) => time !== null && tellIfFails(changeSetting('reminderTime', time))}
+              onChange={(time) =>
+                time !== null && showErrorOnFailure(changeSetting('reminderTime', time))
+              }
             />
           </Field>
         </View>
       </RowGroup>
       {remindersRefused && (
-        <Refusal text={`${NOTIFICATIONS_REFUSED} They come on once you allow them.`}>
+        <PermissionNotice text={`${NOTIFICATIONS_REFUSED} They come on once you allow them.`}>
           <Button kind="plain" label="Leave them off" onPress={() => toggle(false)} />
-        </Refusal>
+        </PermissionNotice>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { actingOnce } from '@/stores/screen/pressStore';
+import { guardDoubleTap } from '@/stores/screen/pressStore';
 import { centered, colors, outline, radius, sizes, spacing, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -39,7 +39,7 @@ export function Button(props: Props): ReactElement {
       role="button"
       aria-label={spokenLabel}
       rippleColor={filled ? colors.rippleOnDark : undefined}
-      onPress={actingOnce(onPress)}
+      onPress={guardDoubleTap(onPress)}
       style={[styles.button, kinds[kind], style]}
     >
       {busy || icon ? (

@@ -1,7 +1,14 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet, Text, View } from 'react-native';
-import { dateAtTime, dateOf, dayOf, formatDay, formatTime, timeOf } from '@/domain/dates/dates';
+import {
+  dateAtTime,
+  dayToDate,
+  dateToDay,
+  formatDay,
+  formatTime,
+  dateToTime,
+} from '@/domain/dates/dates';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, fieldBox, spacing, type } from '@/theme';
 import type { DateTimeInputProps } from './DateTimeInput.types';
@@ -13,15 +20,15 @@ const MODES = {
     icon: 'calendar-outline',
     display: 'inline',
     format: formatDay,
-    toDate: dateOf,
-    fromDate: dayOf,
+    toDate: dayToDate,
+    fromDate: dateToDay,
   },
   time: {
     icon: 'time-outline',
     display: 'spinner',
     format: formatTime,
     toDate: dateAtTime,
-    fromDate: timeOf,
+    fromDate: dateToTime,
   },
 } as const;
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSpoken } from '@/hooks/accessibility/useSpoken';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { spacing, tones } from '@/theme';
 import { Text } from './Text';
 
@@ -47,7 +47,7 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
 }
 
 export function ErrorText({ children }: { children?: string | null }): ReactElement | null {
-  useSpoken(children);
+  useAnnouncement(children);
   if (!children) return null;
   return (
     <Text variant="small" role="alert" style={styles.error}>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSingleRun } from '@/hooks/async/useSingleRun';
-import { saveFailureText } from '@/stores/screen/messageStore';
+import { describeSaveError } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';
 import { Button } from './Button';
 import { ErrorText } from './Field';
@@ -26,7 +26,7 @@ export function FormSheet<Form extends FieldValues, Read>(props: Props<Form, Rea
     run(
       form.handleSubmit((values) =>
         store(values).then(onClose, (error: unknown) =>
-          form.setError('root', { message: saveFailureText(error) })
+          form.setError('root', { message: describeSaveError(error) })
         )
       )
     );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Text } from './Text';
-import { useSpoken } from '@/hooks/accessibility/useSpoken';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { colors, radius, row, spacing } from '@/theme';
 
 export function LoadingLine({
@@ -13,7 +13,7 @@ export function LoadingLine({
   onCancel: () => void;
 }): ReactElement {
   const words = `Reading ${shop}…`;
-  useSpoken(words);
+  useAnnouncement(words);
   return (
     <View style={styles.line}>
       <ActivityIndicator aria-label="Loading details" color={colors.ink} />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSpoken } from '@/hooks/accessibility/useSpoken';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { radius, row, spacing, tones, type Tone } from '@/theme';
 import { Text } from './Text';
 
@@ -13,7 +13,7 @@ interface Props {
 
 /** A message that stays in place for as long as it holds. */
 export function Notice({ text, tone = 'amber', children }: Props): ReactElement {
-  useSpoken(text);
+  useAnnouncement(text);
   return (
     <View
       style={[styles.notice, { backgroundColor: tones[tone].tint, borderColor: tones[tone].dot }]}

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useImageUri } from '@/hooks/library/useImageUri';
 import { centered, colors } from '@/theme';
 import { Photo } from './Photo';
-import { groundOf, Placeholder } from './Placeholder';
+import { placeholderBackground, Placeholder } from './Placeholder';
 
 interface Props {
   imagePath: string | null;
@@ -21,7 +21,7 @@ export function Picture({ imagePath, name, small, alt = '', style }: Props): Rea
   const [brokenUri, setBrokenUri] = useState<string>();
   const missing = uri === null || (uri !== undefined && uri === brokenUri);
   return (
-    <View style={[styles.frame, style, missing && groundOf(name)]}>
+    <View style={[styles.frame, style, missing && placeholderBackground(name)]}>
       {missing && <Placeholder name={name} small={small} />}
       {!missing && uri !== undefined && (
         <Photo uri={uri} alt={alt} onError={() => setBrokenUri(uri)} />

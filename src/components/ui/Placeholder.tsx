@@ -11,7 +11,7 @@ const CHARMS: IconName[] = [
   'flower-outline',
 ];
 
-function numberOf(name: string): number {
+function hashName(name: string): number {
   let sum = 0;
   for (let at = 0; at < name.length; at += 1) sum += name.charCodeAt(at) * (at + 1);
   return sum;
@@ -22,15 +22,15 @@ const GROUNDS = pastels.map(
 );
 
 /** The colour that a name's tag lies on. */
-export function groundOf(name: string): ViewStyle {
-  return GROUNDS[numberOf(name) % GROUNDS.length] as ViewStyle;
+export function placeholderBackground(name: string): ViewStyle {
+  return GROUNDS[hashName(name) % GROUNDS.length] as ViewStyle;
 }
 
 const Face = memo(function Face({ name }: { name: string }): ReactElement {
   return (
     <>
-      <View style={[styles.hole, groundOf(name)]} />
-      <Icon name={CHARMS[numberOf(name) % CHARMS.length] as IconName} size={spacing.xl} />
+      <View style={[styles.hole, placeholderBackground(name)]} />
+      <Icon name={CHARMS[hashName(name) % CHARMS.length] as IconName} size={spacing.xl} />
     </>
   );
 });

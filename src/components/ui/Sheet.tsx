@@ -13,8 +13,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSheetKeys } from '@/hooks/accessibility/useSheetKeys';
-import { holdSheet } from '@/stores/screen/sheetStore';
+import { useEscapeToDismiss } from '@/hooks/accessibility/useEscapeToDismiss';
+import { registerOpenSheet } from '@/stores/screen/sheetStore';
 import { colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -57,8 +57,8 @@ export function Sheet(props: Props): ReactElement {
     if (path !== openedOn && !staysOpen) onClose();
   }, [path, openedOn, staysOpen, onClose]);
 
-  useSheetKeys(onClose);
-  useEffect(holdSheet, []);
+  useEscapeToDismiss(onClose);
+  useEffect(registerOpenSheet, []);
   useEffect(() => {
     Keyboard.dismiss();
     if (still) return;

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { actingOnce } from '@/stores/screen/pressStore';
+import { guardDoubleTap } from '@/stores/screen/pressStore';
 import { sizes } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -25,7 +25,7 @@ export function Touchable(props: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
-      onPress={onPress && !repeats ? actingOnce(onPress) : onPress}
+      onPress={onPress && !repeats ? guardDoubleTap(onPress) : onPress}
       style={({ pressed }) => [styles.target, style, pressed && feedback]}
       {...rest}
     />

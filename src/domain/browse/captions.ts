@@ -1,6 +1,6 @@
 // The words on a tile or a row.
-import { costOf } from '../wish/cost';
-import { dayNumber, dayOfInstant, formatShortDay } from '../dates/dates';
+import { wishCost } from '../wish/cost';
+import { dayNumber, instantToDay, formatShortDay } from '../dates/dates';
 import { memoize } from '../utils/memoize';
 import { formatMoney } from '../money/money';
 import type { Day, Sort, Wish } from '../types';
@@ -18,7 +18,7 @@ function nearDay(day: Day, today: Day, locale: string): string {
 type DateCaption = (wish: Wish, today: Day, locale: string) => string | null;
 
 export const describeAdded: DateCaption = ({ createdAt }, today, locale) =>
-  `Added ${nearDay(dayOfInstant(createdAt), today, locale)}`;
+  `Added ${nearDay(instantToDay(createdAt), today, locale)}`;
 
 const describeDecision: DateCaption = ({ status, decisionDate }, today, locale) =>
   decisionDate &&
@@ -28,7 +28,7 @@ const describeDecision: DateCaption = ({ status, decisionDate }, today, locale) 
 export const describeDate: DateCaption = (wish, today, locale) => {
   const { status, purchasedAt, targetDate } = wish;
   if (status === 'purchased')
-    return purchasedAt && `Bought ${nearDay(dayOfInstant(purchasedAt), today, locale)}`;
+    return purchasedAt && `Bought ${nearDay(instantToDay(purchasedAt), today, locale)}`;
   return (
     describeDecision(wish, today, locale) ??
     (targetDate && `By ${nearDay(targetDate, today, locale)}`)
@@ -47,7 +47,7 @@ export const SORTED_DATES: Record<Sort, DateCaption | null> = {
 
 /** "6 × 59.00 EUR", or what was paid for all of a purchase. */
 export function describeCost(wish: Wish, locale: string): string {
-  const cost = costOf(wish, 'one');
+  const cost = wishCost(wish, 'one');
   const purchased = wish.status === 'purchased';
   if (cost === null) return purchased ? 'Paid: not given' : 'No price';
   const money = formatMoney(cost.amount, cost.currency, locale);

@@ -4,9 +4,9 @@ import { droppedFrom } from '../prices/priceHistory';
 import { spellingKey, valuesInUse } from '../wish/suggestions';
 import { fold } from '../text/text';
 import type { Day, Filters, PriceHistory, Wish } from '../types';
-import { indexOf, type Keyed } from './keys';
+import { indexWishes, type IndexedWish } from './keys';
 import { readingOrderKey } from './readingOrder';
-import { signalOf } from './signals';
+import { mostPressingSignal } from './signals';
 
 export const NO_FILTERS: Filters = {
   categories: [],
@@ -30,13 +30,16 @@ export function hasDropped(wish: Wish, histories: Histories): boolean {
 
 /** A wish must pass each kind of filter, by any of its choices. The statuses are left to the tab. */
 export function passing(
-  entries: readonly Keyed[],
+  entries: readonly IndexedWish[],
   { priorities, categories, priceUpTo, signals }: Filters,
   today: Day,
   histories: Histories
-): readonly Keyed[] {
+): readonly IndexedWish[] {
   const keys = new Set<string | null>(categories);
-  const tests: Record<Exclude<keyof Filters, 'statuses'>, false | ((entry: Keyed) => boolean)> = {
+  const tests: Record<
+    Exclude<keyof Filters, 'statuses'>,
+    false | ((entry: IndexedWish) => boolean)
+  > = {
     priorities: priorities.length > 0 && (({ wish }) => priorities.includes(wish.priority)),
     categories: keys.size > 0 && (({ category }) => keys.has(category)),
     priceUpTo:
@@ -44,14 +47,15 @@ export function passing(
       (({ cost }) => cost?.currency === priceUpTo.currency && cost.amount <= priceUpTo.amount),
     signals:
       signals.length > 0 &&
-      (({ wish }) => signalOf(wish, today, hasDropped(wish, histories), signals) !== null),
+      (({ wish }) =>
+        mostPressingSignal(wish, today, hasDropped(wish, histories), signals) !== null),
   };
   return Object.values(tests).reduce((left, test) => (test ? left.filter(test) : left), entries);
 }
 
 /** Of the prices and the amounts paid, most used first. */
-export const currenciesOf = memoizeWeakly((wishes: readonly Wish[]): string[] => {
-  const byCurrency = groupBy(indexOf(wishes), ({ cost }) => cost?.currency ?? null);
+export const currenciesInUse = memoizeWeakly((wishes: readonly Wish[]): string[] => {
+  const byCurrency = groupBy(indexWishes(wishes), ({ cost }) => cost?.currency ?? null);
   return [...byCurrency].sort((a, b) => b[1].length - a[1].length).map(([currency]) => currency);
 });
 

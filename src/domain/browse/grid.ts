@@ -23,19 +23,19 @@ export interface Grid extends GridShape {
   sections: Section[];
 }
 
-const pitchOf = ({ cellHeight, gap }: GridShape): number => cellHeight + gap;
+const rowPitch = ({ cellHeight, gap }: GridShape): number => cellHeight + gap;
 
 /** `dividers` are their indexes, rising. */
 export function layOut(shape: GridShape, count: number, dividers: readonly number[]): Grid {
-  const bottomOf = ({ first, top }: Section, end: number): number =>
-    top + Math.ceil((end - first) / shape.columns) * pitchOf(shape);
+  const sectionBottom = ({ first, top }: Section, end: number): number =>
+    top + Math.ceil((end - first) / shape.columns) * rowPitch(shape);
   let last: Section = { first: 0, top: 0 };
   const sections = [last];
   for (const divider of dividers) {
-    last = { first: divider + 1, top: bottomOf(last, divider) + shape.dividerHeight };
+    last = { first: divider + 1, top: sectionBottom(last, divider) + shape.dividerHeight };
     sections.push(last);
   }
-  return { ...shape, count, height: bottomOf(last, count), sections };
+  return { ...shape, count, height: sectionBottom(last, count), sections };
 }
 
 /** The last section whose `edge` is at most that value. */
@@ -49,14 +49,14 @@ function sectionAt({ sections }: Grid, edge: keyof Section, value: number): Sect
   return sections[low] as Section;
 }
 
-export function columnOf(grid: Grid, index: number): number {
+export function cellColumn(grid: Grid, index: number): number {
   return (index - sectionAt(grid, 'first', index).first) % grid.columns;
 }
 
-export function topOf(grid: Grid, index: number): number {
+export function cellTop(grid: Grid, index: number): number {
   const { first, top } = sectionAt(grid, 'first', index + 1);
   if (index < first) return top - grid.dividerHeight;
-  return top + Math.floor((index - first) / grid.columns) * pitchOf(grid);
+  return top + Math.floor((index - first) / grid.columns) * rowPitch(grid);
 }
 
 /** The first index on the line at that height: 0 above the grid, and `count` below it. */
@@ -64,13 +64,13 @@ export function indexAt(grid: Grid, y: number): number {
   if (y >= grid.height) return grid.count;
   if (y < 0) return 0;
   const { first, top } = sectionAt(grid, 'top', y + grid.dividerHeight);
-  return y < top ? first - 1 : first + Math.floor((y - top) / pitchOf(grid)) * grid.columns;
+  return y < top ? first - 1 : first + Math.floor((y - top) / rowPitch(grid)) * grid.columns;
 }
 
 /** The indexes on every line that lies at least partly between two heights. */
 export function indexesBetween(grid: Grid, top: number, bottom: number): number[] {
   const indexes = [];
-  for (let at = indexAt(grid, top); at < grid.count && topOf(grid, at) < bottom; at += 1) {
+  for (let at = indexAt(grid, top); at < grid.count && cellTop(grid, at) < bottom; at += 1) {
     indexes.push(at);
   }
   return indexes;

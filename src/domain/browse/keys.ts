@@ -1,17 +1,17 @@
-import { costOf } from '../wish/cost';
+import { wishCost } from '../wish/cost';
 import { dayNumber } from '../dates/dates';
-import { linkKey, readLink, shopOf } from '../links/links';
+import { linkKey, readLink, shopHost } from '../links/links';
 import { memoize, memoizeWeakly } from '../utils/memoize';
 import { scoreBasis, type ScoreBasis } from '../wish/score';
 import { spellingKey } from '../wish/suggestions';
 import { fold } from '../text/text';
 import type { Money, Wish } from '../types';
 import { newestFirst } from '../wish/wishes';
-import { placeInMyOrder } from './myOrder';
+import { getOrderKey } from './myOrder';
 import { readingOrderKey } from './readingOrder';
 
 /** A wish with all that browsing compares, worked out once. The text keys wait for first use. */
-export interface Keyed {
+export interface IndexedWish {
   wish: Wish;
   basis: ScoreBasis;
   cost: Money | null;
@@ -24,10 +24,10 @@ export interface Keyed {
   place: string | undefined;
 }
 
-const keyed = memoizeWeakly((wish: Wish): Keyed => ({
+const keyed = memoizeWeakly((wish: Wish): IndexedWish => ({
   wish,
   basis: scoreBasis(wish),
-  cost: costOf(wish, 'one'),
+  cost: wishCost(wish, 'one'),
   category: wish.category === null ? null : spellingKey(wish.category),
   decisionDay: wish.decisionDate === null ? null : dayNumber(wish.decisionDate),
   name: undefined,
@@ -37,15 +37,15 @@ const keyed = memoizeWeakly((wish: Wish): Keyed => ({
   place: undefined,
 }));
 
-export function nameKey(entry: Keyed): string {
+export function nameKey(entry: IndexedWish): string {
   return (entry.name ??= readingOrderKey(entry.wish.name));
 }
 
-export function placeKey(entry: Keyed): string {
-  return (entry.place ??= placeInMyOrder(entry.wish));
+export function cachedOrderKey(entry: IndexedWish): string {
+  return (entry.place ??= getOrderKey(entry.wish));
 }
 
-function searchText(entry: Keyed): string {
+function searchText(entry: IndexedWish): string {
   const { name, brand, category, notes, whyIWantIt } = entry.wish;
   return (entry.text ??= fold([name, brand, category, notes, whyIWantIt].join('\n')));
 }
@@ -59,12 +59,12 @@ const shopLines = memoize((shop: string): string => {
   return named.map((_label, at) => `\n${labels.slice(at).join('.')}`).join('');
 });
 
-function shopText(entry: Keyed): string {
+function shopText(entry: IndexedWish): string {
   const { url } = entry.wish;
-  return (entry.shop ??= url === null ? '' : shopLines(shopOf(url)));
+  return (entry.shop ??= url === null ? '' : shopLines(shopHost(url)));
 }
 
-function linkText(entry: Keyed): string {
+function linkText(entry: IndexedWish): string {
   const { url } = entry.wish;
   return (entry.link ??= url === null ? '' : fold(linkKey(url)));
 }
@@ -79,7 +79,7 @@ function linkStartIn(word: string): string | null {
 }
 
 /** Whether a folded word occurs in a wish's text, or begins the name of its shop or its link. */
-export function matchesWord(word: string): (entry: Keyed) => boolean {
+export function matchesWord(word: string): (entry: IndexedWish) => boolean {
   const lineStart = `\n${word}`;
   const linkStart = linkStartIn(word);
   return (entry) =>
@@ -95,10 +95,10 @@ export function prepareKeys(wish: Wish): void {
   searchText(entry);
   shopText(entry);
   linkText(entry);
-  placeKey(entry);
+  cachedOrderKey(entry);
 }
 
 /** The wishes with their keys, newest first. */
-export const indexOf = memoizeWeakly((wishes: readonly Wish[]): readonly Keyed[] =>
+export const indexWishes = memoizeWeakly((wishes: readonly Wish[]): readonly IndexedWish[] =>
   newestFirst(wishes).map(keyed)
 );

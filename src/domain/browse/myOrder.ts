@@ -15,19 +15,19 @@ const MIDDLE = BASE / 2;
 const STEP = 64;
 
 /** The last digit is never 0, so that there is always room before a place. */
-const PLACE = /^([\da-z]{10}.* )((?:[\da-z]{4})*(?!0000)[\da-z]{4})$/s;
+const ORDER_KEY = /^([\da-z]{10}.* )((?:[\da-z]{4})*(?!0000)[\da-z]{4})$/s;
 
 const written = (value: number, width: number): string => value.toString(36).padStart(width, '0');
 
 const HOME = written(MIDDLE, DIGIT_WIDTH);
 
-export function placeInMyOrder({ place, createdAt, id }: Wish): string {
-  if (place !== null && PLACE.test(place)) return place;
+export function getOrderKey({ place, createdAt, id }: Wish): string {
+  if (place !== null && ORDER_KEY.test(place)) return place;
   return `${written(END_OF_TIME - Date.parse(createdAt), AGE_WIDTH)}${id} ${HOME}`;
 }
 
-function partsOf(place: string): { anchor: string; digits: number[] } {
-  const [, anchor = '', digits = ''] = PLACE.exec(place) ?? [];
+function parseOrderKey(place: string): { anchor: string; digits: number[] } {
+  const [, anchor = '', digits = ''] = ORDER_KEY.exec(place) ?? [];
   return { anchor, digits: (digits.match(DIGIT) ?? []).map((digit) => parseInt(digit, 36)) };
 }
 
@@ -55,15 +55,15 @@ function digitsBetween(low: number[], high: number[]): number[] {
 export type Side = 'above' | 'below';
 
 /** A place right beside `target`, before the next of `places` on that side. */
-export function placeBeside(target: string, side: Side, places: readonly string[]): string {
-  const { anchor, digits } = partsOf(target);
+export function orderKeyBeside(target: string, side: Side, places: readonly string[]): string {
+  const { anchor, digits } = parseOrderKey(target);
   const isAbove = side === 'above';
   let nearest: string | undefined;
   for (const place of places) {
     if (place === target || place < target !== isAbove) continue;
     if (nearest === undefined || place > nearest === isAbove) nearest = place;
   }
-  const beyond = nearest === undefined ? undefined : partsOf(nearest);
+  const beyond = nearest === undefined ? undefined : parseOrderKey(nearest);
   const bound = beyond?.anchor === anchor ? beyond.digits : [];
   const between = isAbove ? digitsBetween(bound, digits) : digitsBetween(digits, bound);
   return anchor + between.map((digit) => written(digit, DIGIT_WIDTH)).join('');

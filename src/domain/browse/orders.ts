@@ -5,7 +5,7 @@ export type Tab = 'all' | Status;
 /** A sort, or the day of purchase, which stands in for the score that a purchase lacks. */
 export type Ranking = Sort | 'bought';
 
-export function rankingOf(sort: Sort, tab: Tab): Ranking {
+export function getRanking(sort: Sort, tab: Tab): Ranking {
   return sort === 'score' && tab === 'purchased' ? 'bought' : sort;
 }
 
@@ -53,13 +53,13 @@ export const SORT_WORDS: Record<Ranking, RankingWords> = {
 };
 
 export function describeOrder({ sort, reversed }: Order, tab: Tab): string {
-  return SORT_WORDS[rankingOf(sort, tab)].described[reversed ? 1 : 0];
+  return SORT_WORDS[getRanking(sort, tab)].described[reversed ? 1 : 0];
 }
 
 export function nameDirection({ sort, reversed }: Order, tab: Tab): string {
-  return SORT_WORDS[rankingOf(sort, tab)].direction[reversed ? 1 : 0];
+  return SORT_WORDS[getRanking(sort, tab)].direction[reversed ? 1 : 0];
 }
 
 export function nameOrder({ sort, reversed }: Order, tab: Tab): string {
-  return sort === 'newest' && reversed ? 'Oldest' : SORT_WORDS[rankingOf(sort, tab)].name;
+  return sort === 'newest' && reversed ? 'Oldest' : SORT_WORDS[getRanking(sort, tab)].name;
 }

@@ -5,8 +5,8 @@ import { totalsByStatus } from '../planning/totals';
 import { STATUSES } from '../types';
 import type { Day, Filters, Money, Order, Status, Wish } from '../types';
 import { passing, type Histories } from './filters';
-import { indexOf, matchesWord, type Keyed } from './keys';
-import { rankingOf, type Ranking, type Tab } from './orders';
+import { indexWishes, matchesWord, type IndexedWish } from './keys';
+import { getRanking, type Ranking, type Tab } from './orders';
 import { activeFirst, byMonth, inTwoSections, type Arranged } from './sections';
 import { sortEntries, type Sorted } from './sort';
 
@@ -23,7 +23,7 @@ export interface Query {
 
 /** What the search and the filters leave, whatever the tab and the order. */
 export interface Found {
-  entries: readonly Keyed[];
+  entries: readonly IndexedWish[];
   withStatus: Record<Status, Wish[]>;
   counts: Record<Tab, number>;
 }
@@ -38,7 +38,7 @@ export function find(
   wishes: readonly Wish[],
   { search, filters, today, histories }: Pick<Query, 'search' | 'filters' | 'today' | 'histories'>
 ): Found {
-  let entries = passing(indexOf(wishes), filters, today, histories);
+  let entries = passing(indexWishes(wishes), filters, today, histories);
   for (const word of searchWords(search)) entries = entries.filter(matchesWord(word));
 
   const withStatus: Found['withStatus'] = {
@@ -48,7 +48,7 @@ export function find(
     paused: [],
   };
   for (let at = 0; at < entries.length; at += 1) {
-    const { wish } = entries[at] as Keyed;
+    const { wish } = entries[at] as IndexedWish;
     withStatus[wish.status].push(wish);
   }
   const counts = { all: 0 } as Found['counts'];
@@ -72,7 +72,7 @@ function kept<Result>(found: Found, key: string, work: () => Result): Result {
   return results(found).get(key) as Result;
 }
 
-/** `wishes` are those that it was found among, as a wish's rivals may be hidden. */
+/** `wishes` are those that it was found among, as a wish's alternatives may be hidden. */
 export function addUp(
   found: Found,
   query: Pick<Query, 'tab' | 'filters'>,
@@ -120,13 +120,13 @@ export function arrange({ ranked, unranked }: Sorted, query: Query): Arranged {
   const statuses = statusesShown(query);
   const inTab = (wishes: Wish[]): Wish[] =>
     statuses === STATUSES ? wishes : wishes.filter(({ status }) => statuses.includes(status));
-  return ARRANGERS[rankingOf(query.order.sort, query.tab)](inTab(ranked), inTab(unranked), query);
+  return ARRANGERS[getRanking(query.order.sort, query.tab)](inTab(ranked), inTab(unranked), query);
 }
 
 /** All the steps at once. A screen keeps each step's result, and redoes only those that change. */
 export function browse(wishes: readonly Wish[], query: Query): Browsed {
   const { order, tab, today } = query;
   const found = find(wishes, query);
-  const sorted = rank(found, rankingOf(order.sort, tab), order.reversed, today);
+  const sorted = rank(found, getRanking(order.sort, tab), order.reversed, today);
   return { ...found, ...arrange(sorted, query), totals: addUp(found, query, wishes) };
 }

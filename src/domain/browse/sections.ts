@@ -1,5 +1,5 @@
 // How one tab's sorted wishes fall into sections.
-import { dateOf, dayOfInstant } from '../dates/dates';
+import { dayToDate, instantToDay } from '../dates/dates';
 import type { Day, Wish } from '../types';
 
 /** A line across the layout, over the wishes of its section. */
@@ -49,10 +49,10 @@ export const boughtAt = ({ purchasedAt, updatedAt }: Wish): string => purchasedA
 
 /** The device's month around an instant. Its ends are instants, which compare as text. */
 function monthAround(instant: string): { firstDay: Day; from: string; until: string } {
-  const firstDay = `${dayOfInstant(instant).slice(0, 8)}01`;
+  const firstDay = `${instantToDay(instant).slice(0, 8)}01`;
   const next = new Date(firstDay);
   next.setUTCMonth(next.getUTCMonth() + 1);
-  const startOf = (day: Day): string => dateOf(day, '00:00').toISOString();
+  const startOf = (day: Day): string => dayToDate(day, '00:00').toISOString();
   // No day can be written after the year 9999.
   const until = next.getUTCFullYear() > 9999 ? '~' : startOf(next.toISOString().slice(0, 10));
   return { firstDay, from: startOf(firstDay), until };

@@ -17,7 +17,7 @@ const HOLDS: Record<Signal, (wish: Wish, today: Day, priceDropped: boolean) => b
 };
 
 /** The first of `among` that holds for a wish. Nothing presses once it is purchased. */
-export function signalOf(
+export function mostPressingSignal(
   wish: Wish,
   today: Day,
   priceDropped: boolean,

@@ -1,13 +1,13 @@
 import { scoreOn } from '../wish/score';
 import type { Wish } from '../types';
-import { nameKey, placeKey, type Keyed } from './keys';
+import { nameKey, cachedOrderKey, type IndexedWish } from './keys';
 import type { Ranking } from './orders';
 import { boughtAt } from './sections';
 
 type Key = number | string | null;
 
 interface Rule {
-  keyOf: (entry: Keyed, today: number) => Key;
+  keyOf: (entry: IndexedWish, today: number) => Key;
   first: 'lowest' | 'highest';
 }
 
@@ -25,7 +25,7 @@ const RULES: Record<Ranking, Rule> = {
   price: { keyOf: (entry) => entry.cost?.amount ?? null, first: 'lowest' },
   decisionDate: { keyOf: (entry) => entry.decisionDay, first: 'lowest' },
   name: { keyOf: nameKey, first: 'lowest' },
-  myOrder: { keyOf: placeKey, first: 'lowest' },
+  myOrder: { keyOf: cachedOrderKey, first: 'lowest' },
 };
 
 export interface Sorted {
@@ -39,7 +39,7 @@ export interface Sorted {
  * keys are sorted, by the engine itself: without a JIT, a comparison function costs far more.
  */
 export function sortEntries(
-  entries: readonly Keyed[],
+  entries: readonly IndexedWish[],
   order: { sort: Ranking; reversed: boolean },
   today: number
 ): Sorted {
@@ -48,7 +48,7 @@ export function sortEntries(
   const firstWith = new Map<Key, number>();
   const following = new Int32Array(entries.length);
   for (let at = entries.length - 1; at >= 0; at -= 1) {
-    const key = keyOf(entries[at] as Keyed, today);
+    const key = keyOf(entries[at] as IndexedWish, today);
     following[at] = firstWith.get(key) ?? -1;
     firstWith.set(key, at);
   }
@@ -56,7 +56,7 @@ export function sortEntries(
     const wishes: Wish[] = [];
     for (const key of keys) {
       for (let at = firstWith.get(key) ?? -1; at >= 0; at = following[at] as number) {
-        wishes.push((entries[at] as Keyed).wish);
+        wishes.push((entries[at] as IndexedWish).wish);
       }
     }
     return wishes;

@@ -4,17 +4,17 @@ import type { Day, Instant } from '../types';
 
 const wallClock = (date: Date): string => new Date(wallTimeAt(date.getTime())).toISOString();
 
-export function dayOf(date: Date): Day {
+export function dateToDay(date: Date): Day {
   return wallClock(date).slice(0, 10);
 }
 
-export const currentDay = (): Day => dayOf(new Date());
+export const currentDay = (): Day => dateToDay(new Date());
 
-export function dayOfInstant(instant: Instant): Day {
-  return dayOf(new Date(instant));
+export function instantToDay(instant: Instant): Day {
+  return dateToDay(new Date(instant));
 }
 
-export function timeOf(date: Date): string {
+export function dateToTime(date: Date): string {
   return wallClock(date).slice(11, 16);
 }
 
@@ -24,7 +24,7 @@ function msIntoDay(time: string): number {
 }
 
 /** That day and time on the device's clock. Noon exists on every day, whatever the clocks do. */
-export function dateOf(day: Day, time = '12:00'): Date {
+export function dayToDate(day: Day, time = '12:00'): Date {
   return new Date(instantAt(dayNumber(day) * MS_PER_DAY + msIntoDay(time)));
 }
 
@@ -35,8 +35,8 @@ export function dateOf(day: Day, time = '12:00'): Date {
 export function dateAtTime(time: string): Date {
   const today = currentDay();
   const tomorrow = addDays(today, 1);
-  const steady = +dateOf(tomorrow, '00:00') - +dateOf(today, '00:00') === MS_PER_DAY;
-  return dateOf(steady ? today : tomorrow, time);
+  const steady = +dayToDate(tomorrow, '00:00') - +dayToDate(today, '00:00') === MS_PER_DAY;
+  return dayToDate(steady ? today : tomorrow, time);
 }
 
 /** Days since 1970, so that a difference counts calendar days in any time zone. */
@@ -53,7 +53,7 @@ export function isDay(text: string): boolean {
 }
 
 export function msUntilTomorrow(now: Date): number {
-  return dateOf(addDays(dayOf(now), 1), '00:00').getTime() - now.getTime();
+  return dayToDate(addDays(dateToDay(now), 1), '00:00').getTime() - now.getTime();
 }
 
 const dayFormat = memoize(

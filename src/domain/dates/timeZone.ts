@@ -25,10 +25,12 @@ function offsetsIn(timeZone: string): Offsets {
     return wall - Math.floor(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
   };
   // Intl is slow on Hermes, and few days hold a change of the clocks.
-  const atStartOf = memoize((day: number) => exact(day * MS_PER_DAY));
+  const offsetAtDayStart = memoize((day: number) => exact(day * MS_PER_DAY));
   return (instant) => {
     const day = Math.floor(instant / MS_PER_DAY);
-    return atStartOf(day) === atStartOf(day + 1) ? atStartOf(day) : exact(instant);
+    return offsetAtDayStart(day) === offsetAtDayStart(day + 1)
+      ? offsetAtDayStart(day)
+      : exact(instant);
   };
 }
 

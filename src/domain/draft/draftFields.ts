@@ -1,7 +1,7 @@
 // How a draft's changes and its saved wish make one form. Each amount keeps the currency in which
 // it was given. What follows from typed text is worked out for showing and is not stored, so text
 // that is half typed changes nothing for good.
-import { fullPriceOf } from '../wish/cost';
+import { fullPrice } from '../wish/cost';
 import {
   differences,
   fieldsWhere,
@@ -51,7 +51,7 @@ export function typedTotal(
 ): Money | null {
   const count = readQuantity(quantity);
   if (count === null) return null;
-  return fullPriceOf({ price: amountIn(currency, price, locale), currency, quantity: count });
+  return fullPrice({ price: amountIn(currency, price, locale), currency, quantity: count });
 }
 
 /** What the editor shows. `saved` is the form of the draft's wish as it is now. */

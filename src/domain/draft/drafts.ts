@@ -73,7 +73,7 @@ export interface Draft {
   updatedAt: Instant;
 }
 
-export function formOf(wish: Wish | undefined, locale: string): WishForm {
+export function wishToForm(wish: Wish | undefined, locale: string): WishForm {
   const values: Partial<Record<TextFieldName, string | number | null>> = {
     ...wish,
     amountPaid: wish?.paid?.amount,

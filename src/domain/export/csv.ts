@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { memoize } from '../utils/memoize';
-import { amountAsText, separatorsOf } from '../money/money';
-import { rivalGroups } from '../planning/rivals';
+import { amountAsText, numberSeparators } from '../money/money';
+import { alternativeGroups } from '../planning/alternatives';
 import { PRIORITY_NAMES, STATUS_NAMES } from '../wish/status';
 import type { Steps } from '../utils/steps';
 import type { Wish, Wishlist } from '../types';
@@ -21,17 +21,17 @@ export function* writeCsv(
   write: (text: string) => void
 ): Steps {
   const listNames = new Map(lists.map(({ id, name }) => [id, name]));
-  const delimiter = separatorsOf(locale).decimal === ',' ? ';' : ',';
+  const delimiter = numberSeparators(locale).decimal === ',' ? ';' : ',';
   const lines = (rows: (string | null | undefined)[][]): string =>
     `${Papa.unparse(rows, { delimiter, quotes: (cell) => NEEDS_QUOTES.test(cell) })}\r\n`;
 
   let groups = 0;
   // A wish that is alone in its group is an ordinary one.
   const nameOfGroup = memoize((group: string) =>
-    rivalGroups(wishes).get(group)?.length === 1 ? null : `Group ${(groups += 1)}`
+    alternativeGroups(wishes).get(group)?.length === 1 ? null : `Group ${(groups += 1)}`
   );
 
-  function valueOf(wish: Wish, column: ExportColumn): string | number | null | undefined {
+  function cellValue(wish: Wish, column: ExportColumn): string | number | null | undefined {
     if (column === 'list') return listNames.get(wish.wishlistId);
     if (column === 'status') return STATUS_NAMES[wish.status];
     if (column === 'priority') return PRIORITY_NAMES[wish.priority];
@@ -40,15 +40,15 @@ export function* writeCsv(
     if (column === 'amountPaid') return wish.paid?.amount;
     return column === 'paidCurrency' ? wish.paid?.currency : wish[column];
   }
-  const cellsOf = (wish: Wish) =>
+  const toCells = (wish: Wish) =>
     EXPORT_COLUMNS.map((column) => {
-      const value = valueOf(wish, column);
+      const value = cellValue(wish, column);
       return typeof value === 'number' ? amountAsText(value, locale) : value && withGuards(value);
     });
 
   write(BYTE_ORDER_MARK + lines([Object.values(EXPORT_HEADINGS)]));
   for (let start = 0; start < wishes.length; start += ROWS_PER_STEP) {
-    write(lines(wishes.slice(start, start + ROWS_PER_STEP).map(cellsOf)));
+    write(lines(wishes.slice(start, start + ROWS_PER_STEP).map(toCells)));
     yield;
   }
 }

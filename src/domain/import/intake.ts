@@ -1,5 +1,5 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { ImportRefusal } from './types';
+import { ImportError } from './types';
 
 export const LIST_LIMITS = {
   bytes: 10_000_000,
@@ -21,7 +21,7 @@ const EXCESSES: Record<keyof typeof LIST_LIMITS, string> = {
 
 export function checkLimit(limit: keyof typeof LIST_LIMITS, amount: number): void {
   if (amount <= LIST_LIMITS[limit]) return;
-  throw new ImportRefusal(`This list ${EXCESSES[limit]}. Import a smaller part at a time.`);
+  throw new ImportError(`This list ${EXCESSES[limit]}. Import a smaller part at a time.`);
 }
 
 export const OTHER_FORMAT =
@@ -34,12 +34,12 @@ const OTHER_START = /^\xd0\xcf|^\s*(%PDF|\{\\rtf|<\?xml|<!doctype|<html|(\[\s*)?
 
 export function textOfFile(bytes: Uint8Array): string {
   const start = String.fromCharCode(...bytes.subarray(0, 40));
-  if (OTHER_START.test(start)) throw new ImportRefusal(OTHER_FORMAT);
+  if (OTHER_START.test(start)) throw new ImportError(OTHER_FORMAT);
   // No text has a zero near its start, though UTF-8 allows one.
-  if (start.includes('\0')) throw new ImportRefusal(NOT_UTF8);
+  if (start.includes('\0')) throw new ImportError(NOT_UTF8);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new ImportRefusal(NOT_UTF8);
+    throw new ImportError(NOT_UTF8);
   }
 }

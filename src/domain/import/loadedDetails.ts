@@ -1,4 +1,4 @@
-import { fillFromWebsite, formOf, hasPicture } from '../draft/drafts';
+import { fillFromWebsite, wishToForm, hasPicture } from '../draft/drafts';
 import { soldOutSeen } from '../page/stock';
 import type { Day, FetchedMetadata, Wish } from '../types';
 import type { WishChanges } from '../wish/wishes';
@@ -15,7 +15,7 @@ export function changesFromPage(
   details: FetchedMetadata,
   known: { madeUpName?: string; categories: readonly string[]; today: Day }
 ): WishChanges | null {
-  const form = formOf(wish, LOCALE);
+  const form = wishToForm(wish, LOCALE);
   if (wish.name === known.madeUpName) form.name = '';
   const filled = fillFromWebsite(form, details, LOCALE, known.categories);
   const { name, brand, size, color, category, currency = wish.currency } = filled;

@@ -1,5 +1,5 @@
 import { cutAtWord } from '../text/cutAtWord';
-import { dateOf, isDay } from '../dates/dates';
+import { dayToDate, isDay } from '../dates/dates';
 import { LIMITS } from '../limits';
 import { memoize } from '../utils/memoize';
 import { nameFromLink } from '../links/nameFromLink';
@@ -71,7 +71,7 @@ export function* rowReaderFor(
   const detailIn = memoize((cell: string) => fitted(cell, LIMITS.detail));
   const listIn = memoize((cell: string) => fitted(cell, LIMITS.listName));
   const sectionMeans = memoize(meaningOfSection);
-  const noonOf = memoize((day: string) => dateOf(day).toISOString());
+  const noonOf = memoize((day: string) => dayToDate(day).toISOString());
   const isRealDay = memoize(isDay);
   const momentIn = (cell: string): Instant | undefined => {
     if (INSTANT.test(cell) && isRealDay(cell.slice(0, 10))) return cell;

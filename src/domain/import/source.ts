@@ -10,7 +10,7 @@ import { sheetsOfWorkbook, type WorkbookParts } from './sheets/workbook';
 import { tableOfNote } from './text/notes';
 import { outlineOf } from './text/outline';
 import { isAside } from './text/wording';
-import { ImportRefusal, type ListTable, type ParsedList } from './types';
+import { ImportError, type ListTable, type ParsedList } from './types';
 import { fitted } from './values/cells';
 
 /** Excel's way to name the delimiter, on a line before the table. */
@@ -26,7 +26,7 @@ function listOf(found: ListTable[], fileName: string): ParsedList {
   const rows = tables.flatMap((table) => table.rows);
   checkLimit('wishes', rows.filter(({ reason }) => !reason).length);
   if (rows.every(({ reason }) => reason === REASONS.header)) {
-    throw new ImportRefusal('No wishes were found. Put each on a line or in a row of its own.');
+    throw new ImportError('No wishes were found. Put each on a line or in a row of its own.');
   }
   const title = rows.find(({ reason }) => reason === REASONS.title);
   const name =

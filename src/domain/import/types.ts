@@ -95,4 +95,4 @@ export interface ListReading {
 }
 
 /** Refuses a whole file. The message names the cause and what to do. */
-export class ImportRefusal extends Error {}
+export class ImportError extends Error {}

@@ -28,7 +28,7 @@ interface Difference<Item> {
   later: Item[];
 }
 
-function differenceOf<Item extends Versioned>(
+function compareRecords<Item extends Versioned>(
   held: ReadonlyMap<string, Item>,
   offered: readonly Item[]
 ): Difference<Item> {
@@ -61,13 +61,13 @@ export function compareWithBackup(
     if (held && isStandIn(held) && !isStandIn(list)) lists.delete(list.id);
   }
   return {
-    lists: differenceOf(lists, backup.lists),
-    wishes: differenceOf(device.wishById, backup.wishes),
+    lists: compareRecords(lists, backup.lists),
+    wishes: compareRecords(device.wishById, backup.wishes),
   };
 }
 
-/** The list of each group of rivals, as told by the device's wishes that stay. */
-function listsOfRivals({ wishes }: Library, taken: ReadonlySet<string>): Map<string, string> {
+/** The list of each group of alternatives, as told by the device's wishes that stay. */
+function listsOfAlternatives({ wishes }: Library, taken: ReadonlySet<string>): Map<string, string> {
   const lists = new Map<string, string>();
   for (const { id, rivalGroup, wishlistId } of wishes)
     if (rivalGroup !== null && !taken.has(id)) lists.set(rivalGroup, wishlistId);
@@ -90,15 +90,15 @@ export function planRestore(
   const ids = new Set(wishes.map(({ id }) => id));
   const putHistories = backup.prices.filter(({ id }) => ids.has(id));
   const withHistory = new Set(putHistories.map(({ id }) => id));
-  const rivalsList = listsOfRivals(device, ids);
+  const alternativesList = listsOfAlternatives(device, ids);
 
   function fitted(wish: Wish): Wish {
     const { rivalGroup, wishlistId, pendingImageUrl } = wish;
-    const rivalsLeft = (rivalsList.get(rivalGroup ?? '') ?? wishlistId) !== wishlistId;
-    if (!rivalsLeft && pendingImageUrl === null) return wish;
+    const alternativesLeft = (alternativesList.get(rivalGroup ?? '') ?? wishlistId) !== wishlistId;
+    if (!alternativesLeft && pendingImageUrl === null) return wish;
     // A picture still to fetch would make the restore lead to a request.
     const withoutFetch = { ...wish, pendingImageUrl: null, pendingImageTries: null };
-    return { ...withoutFetch, rivalGroup: rivalsLeft ? null : rivalGroup };
+    return { ...withoutFetch, rivalGroup: alternativesLeft ? null : rivalGroup };
   }
 
   return {

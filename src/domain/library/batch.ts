@@ -1,5 +1,5 @@
-import { dayOfInstant } from '../dates/dates';
-import { priceHistoryOf, samePrice, withPrice } from '../prices/priceHistory';
+import { instantToDay } from '../dates/dates';
+import { getPriceHistory, samePrice, withPrice } from '../prices/priceHistory';
 import type { Steps } from '../utils/steps';
 import type { Instant, PriceHistory, Wish, Wishlist } from '../types';
 
@@ -35,16 +35,16 @@ export function* completeBatch(batch: Batch, library: Library, now: Instant): St
   const { putLists = [], removeLists = [], putWishes = [], removeWishes = [] } = batch;
   const histories = new Map(batch.putHistories?.map((history) => [history.id, history]));
   const removed = new Set(batch.removeHistories);
-  const today = dayOfInstant(now);
+  const today = instantToDay(now);
   let written = 0;
   for (const wish of putWishes) {
     const before = library.wishById.get(wish.id);
     if (!before || samePrice(before, wish)) continue;
     const { id, price, currency } = before;
-    const former = { price, currency, points: priceHistoryOf(before, library.histories.get(id)) };
+    const former = { price, currency, points: getPriceHistory(before, library.histories.get(id)) };
     const points =
       histories.has(id) || removed.delete(id)
-        ? priceHistoryOf(wish, histories.get(id))
+        ? getPriceHistory(wish, histories.get(id))
         : withPrice(former.points, wish, today, batch.pricesTyped === true);
     histories.set(id, { id, points, former });
     if ((written += 1) % HISTORIES_PER_STEP === 0) yield;

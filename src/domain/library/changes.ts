@@ -41,7 +41,10 @@ export function reverseBatch(batch: FullBatch, { lists, wishById, histories }: L
 type Kind = 'lists' | 'wishes' | 'histories';
 
 /** What the batch does to some of its records. */
-export function partOf(batch: FullBatch, holds: (kind: Kind, id: string) => boolean): FullBatch {
+export function filterBatch(
+  batch: FullBatch,
+  holds: (kind: Kind, id: string) => boolean
+): FullBatch {
   return {
     putLists: batch.putLists.filter(({ id }) => holds('lists', id)),
     removeLists: batch.removeLists.filter((id) => holds('lists', id)),
@@ -61,7 +64,7 @@ function overlaid(ruling: FullBatch, other: FullBatch): FullBatch {
     wishes: ids(ruling.putWishes, ruling.removeWishes),
     histories: ids(ruling.putHistories, ruling.removeHistories),
   };
-  const rest = partOf(other, (kind, id) => !ruled[kind].has(id));
+  const rest = filterBatch(other, (kind, id) => !ruled[kind].has(id));
   return {
     putLists: [...ruling.putLists, ...rest.putLists],
     removeLists: [...ruling.removeLists, ...rest.removeLists],
@@ -95,7 +98,7 @@ function isAsLeft(left: Wish, now: Wish | undefined): boolean {
 }
 
 /** Whether everything that the change stored is still as it left it. */
-export function stillStands({ batch, reverse }: Change, library: Library): boolean {
+export function isStillCurrent({ batch, reverse }: Change, library: Library): boolean {
   return (
     batch.putWishes.every((wish) => isAsLeft(wish, library.wishById.get(wish.id))) &&
     batch.putLists.every((list) => library.lists.includes(list)) &&
@@ -123,7 +126,7 @@ export function undoingBatch({ reverse }: Change, library: Library, updatedAt: I
 export function notYetUndone({ batch, reverse }: Change, library: Library): Change {
   const back = batch.putWishes.filter((wish) => !isAsLeft(wish, library.wishById.get(wish.id)));
   const ids = new Set(back.map(({ id }) => id));
-  const rest = (whole: FullBatch): FullBatch => partOf(whole, (_kind, id) => !ids.has(id));
+  const rest = (whole: FullBatch): FullBatch => filterBatch(whole, (_kind, id) => !ids.has(id));
   const left = rest(batch);
   const putHistories = left.putHistories.flatMap(({ id }) => library.histories.get(id) ?? []);
   return { batch: { ...left, putHistories }, reverse: rest(reverse) };

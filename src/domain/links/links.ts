@@ -162,13 +162,13 @@ export function readLinks(text: string): PlacedLink[] {
 const ORIGIN = /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)/i;
 
 /** The shop as people name it: "pine.test" for "https://www.Pine.test/stool". */
-export function shopOf(link: string): string {
+export function shopHost(link: string): string {
   return (ORIGIN.exec(link)?.[1] ?? '').toLowerCase();
 }
 
 /** Equal for links that differ only in scheme, "www.", the host's case or a closing slash. */
 export function linkKey(link: string): string {
-  return shopOf(link) + link.replace(ORIGIN, '').replace(/\/(?=$|[?#])/, '');
+  return shopHost(link) + link.replace(ORIGIN, '').replace(/\/(?=$|[?#])/, '');
 }
 
 /** Whether two texts, as a Link field holds them, lead to one page. */

@@ -1,6 +1,6 @@
 import { cutAtWord } from '../text/cutAtWord';
 import { LIMITS } from '../limits';
-import { shopOf } from './links';
+import { shopHost } from './links';
 import { tidyName, withoutPiledMarks } from '../text/text';
 
 const NO_NAME =
@@ -42,5 +42,5 @@ export function nameInPath(url: string): string | null {
 
 /** For a wish that must have a name: the path's words, or else the shop's address. */
 export function nameFromLink(url: string): string {
-  return nameInPath(url) ?? asName(shopOf(url)) ?? 'Link';
+  return nameInPath(url) ?? asName(shopHost(url)) ?? 'Link';
 }

@@ -1,6 +1,6 @@
 // A name for a wish whose page could not be read: from the words shared with its link, or else from
 // the link. No name is better than a shop's greeting or a short link's code.
-import { readLinks, shopOf } from './links';
+import { readLinks, shopHost } from './links';
 import { asName, nameInPath } from './nameFromLink';
 import { fold } from '../text/text';
 
@@ -25,12 +25,12 @@ const NO_PRODUCT_WORD =
   /^(?:search|cart|share|home|login|sale|offers?|ads?|posts?|pin|reel|goods|buy|link|artikel|produit|producto)$/i;
 const PLAIN_WORD = /^(?=.*[aeiouy\u00c0-\uffff])\p{L}[\p{Ll}\p{Lo}]{2,}$/u;
 
-const lettersOf = (text: string): string => fold(text).replace(/[^\p{L}\d]/gu, '');
+const onlyLetters = (text: string): string => fold(text).replace(/[^\p{L}\d]/gu, '');
 
 /** "Pine", "Pine.test" and "Pine app" for pine.test, and "Amazon" for its short links' amzn.eu. */
 function isShop(words: string, url: string): boolean {
-  const name = lettersOf(words.replace(/^the | app$|\.[a-z.]{2,7}$/gi, ''));
-  const labels = shopOf(url).split('.').slice(0, -1).map(lettersOf);
+  const name = onlyLetters(words.replace(/^the | app$|\.[a-z.]{2,7}$/gi, ''));
+  const labels = shopHost(url).split('.').slice(0, -1).map(onlyLetters);
   const shortens = (label: string): boolean =>
     label.length <= 4 && !/\s/.test(words) && new RegExp(`^${[...label].join('.*')}`).test(name);
   return name !== '' && (labels.includes(name) || (labels.length === 1 && labels.some(shortens)));

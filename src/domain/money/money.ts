@@ -28,7 +28,7 @@ export function formatBriefly(amount: number, locale: string): string {
 }
 
 /** How the locale writes 1,234.5. Its grouping may be a space or an apostrophe. */
-export const separatorsOf = memoize((locale: string): { group: string; decimal: string } => {
+export const numberSeparators = memoize((locale: string): { group: string; decimal: string } => {
   const marks =
     formats(locale)
       .exact.format(1234567.5)
@@ -40,7 +40,7 @@ export const separatorsOf = memoize((locale: string): { group: string; decimal: 
 export function amountAsText(amount: number | null, locale: string): string {
   if (amount === null) return '';
   if (Number.isInteger(amount)) return String(amount);
-  return amount.toFixed(2).replace('.', separatorsOf(locale).decimal === ',' ? ',' : '.');
+  return amount.toFixed(2).replace('.', numberSeparators(locale).decimal === ',' ? ',' : '.');
 }
 
 /** How far a price is from another amount: its comfort, or what it was before. */

@@ -1,7 +1,7 @@
 import { isCurrencyCode } from './currencies';
 import { currenciesOfTypedSign } from './currencySigns';
 import { LIMITS } from '../limits';
-import { formatMoney, separatorsOf } from './money';
+import { formatMoney, numberSeparators } from './money';
 import { singleLine } from '../text/text';
 import { inPlainCharacters, numberFrom, splitAmount } from './writtenAmount';
 
@@ -24,21 +24,21 @@ const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])(?:\d{2,3}\1)*\d{3})$/;
 
 const refuse = (message: string): TypedAmount => ({ ok: false, message });
 
-function meaningsOf(sign: string): string[] {
+function possibleCurrencies(sign: string): string[] {
   const code = sign.toUpperCase();
   return isCurrencyCode(code) ? [code] : currenciesOfTypedSign(sign);
 }
 
 /** What all of an amount's signs can mean: CAD for "$40 CAD", and nothing for "€40 CAD". */
 function sharedMeanings(signs: string[]): string[] {
-  const [first = [], ...others] = signs.map(meaningsOf);
+  const [first = [], ...others] = signs.map(possibleCurrencies);
   return first.filter((code) => others.every((meanings) => meanings.includes(code)));
 }
 
 /** One side of an amount may hold a code and a sign, as in "CAD $40". */
 function signsIn(affix: string): string[] {
   const text = affix.trim();
-  if (meaningsOf(text).length > 0) return [text];
+  if (possibleCurrencies(text).length > 0) return [text];
   return text.match(/\p{Sc}|[^\s\p{Sc}]+/gu) ?? [];
 }
 
@@ -48,7 +48,7 @@ export function readTypedAmount(text: string, locale: string): TypedAmount {
   if (BARE_NUMBER.test(text)) {
     return { ok: true, amount: Number(text.replace(',', '.')), currency: null, currencies: [] };
   }
-  const { group, decimal } = separatorsOf(locale);
+  const { group, decimal } = numberSeparators(locale);
   const notANumber = refuse(`Enter a number, such as 24${decimal === ',' ? ',' : '.'}50`);
   if (text.length > LONGEST) return notANumber;
 
@@ -62,7 +62,7 @@ export function readTypedAmount(text: string, locale: string): TypedAmount {
   const currencies = sharedMeanings(signs);
   const { whole, fraction } = splitAmount(digits, (mark) => mark === group);
   const wellFormed = (/^\d*$/.test(whole) || GROUPED.test(whole)) && /^\d*$/.test(fraction);
-  if (!wellFormed || signs.some((sign) => meaningsOf(sign).length === 0)) return notANumber;
+  if (!wellFormed || signs.some((sign) => possibleCurrencies(sign).length === 0)) return notANumber;
   if (signs.length > 0 && currencies.length === 0) return refuse('Use one currency');
   if (fraction.length > 2) return refuse('Use at most 2 decimals');
 

@@ -1,6 +1,6 @@
-import { indexOf } from '../browse/keys';
+import { indexWishes } from '../browse/keys';
 import { sortEntries } from '../browse/sort';
-import { costOf } from '../wish/cost';
+import { wishCost } from '../wish/cost';
 import { dayNumber } from '../dates/dates';
 import { memoizeWeakly } from '../utils/memoize';
 import { formatBriefly, toCents } from '../money/money';
@@ -24,7 +24,7 @@ export interface Spending {
 export interface Fit {
   /** Highest score first, as are the others. */
   fitting: Wish[];
-  /** Left out because a rival is in budget, or was bought. */
+  /** Left out because an alternative is in budget, or was bought. */
   outranked: Wish[];
   beyond: Wish[];
   /** What the fitting wishes cost together. */
@@ -58,11 +58,15 @@ const countedIn = (listId: string, wishes: readonly Wish[]): Counted =>
   countedByList(wishes).get(listId) ?? { purchased: [], wanted: [] };
 
 /** `wishes` is the whole library, so no search or filter changes what is left. */
-export function spendingOf(listId: string, budget: Money, wishes: readonly Wish[]): Spending {
+export function calculateSpending(
+  listId: string,
+  budget: Money,
+  wishes: readonly Wish[]
+): Spending {
   const uncounted = { noPrice: 0, otherCurrency: 0 };
   let cents = 0;
   for (const wish of countedIn(listId, wishes).purchased) {
-    const paid = costOf(wish, 'all');
+    const paid = wishCost(wish, 'all');
     if (paid === null) uncounted.noPrice += 1;
     else if (paid.currency !== budget.currency) uncounted.otherCurrency += 1;
     else cents += toCents(paid.amount);
@@ -72,9 +76,9 @@ export function spendingOf(listId: string, budget: Money, wishes: readonly Wish[
 
 /**
  * Going down by score, newest first among equals, takes each Wanted wish that still fits, unless a
- * rival of it is taken or was bought.
+ * alternative of it is taken or was bought.
  */
-export function fitOf(
+export function fitToBudget(
   listId: string,
   spending: Spending,
   wishes: readonly Wish[],
@@ -90,7 +94,7 @@ export function fitOf(
     else if (wish.currency !== currency) uncounted.otherCurrency += 1;
     else priced.push(wish);
   }
-  const { ranked } = sortEntries(indexOf(priced), BY_SCORE, dayNumber(today));
+  const { ranked } = sortEntries(indexWishes(priced), BY_SCORE, dayNumber(today));
 
   const settled = new Set<string | null>();
   for (const { rivalGroup } of countedIn(listId, wishes).purchased) {
@@ -104,7 +108,7 @@ export function fitOf(
   for (let at = 0; at < ranked.length; at += 1) {
     const wish = ranked[at] as Wish;
     // Once little is left, the price of one rules out most wishes.
-    const cost = (wish.price as number) > left ? Infinity : (costOf(wish, 'all') as Money).amount;
+    const cost = (wish.price as number) > left ? Infinity : (wishCost(wish, 'all') as Money).amount;
     if (cost > left || settled.has(wish.rivalGroup)) others.push(wish);
     else {
       fitting.push(wish);

@@ -1,5 +1,5 @@
 import { cutAtWord } from '../text/cutAtWord';
-import { addDays, dayNumber, dayOfInstant } from '../dates/dates';
+import { addDays, dayNumber, instantToDay } from '../dates/dates';
 import { groupBy } from '../utils/groupBy';
 import { isDue } from '../wish/status';
 import { singleLine } from '../text/text';
@@ -13,7 +13,7 @@ export const WAITS = [7, 30] as const;
 export type Answer = 'keep' | 'buy' | 'shelve' | (typeof WAITS)[number];
 
 /** After any answer, the wish is no longer due. */
-export function changesOf(answer: Answer, today: Day): WishChanges {
+export function changesForAnswer(answer: Answer, today: Day): WishChanges {
   if (answer === 'buy') return { status: 'purchased' };
   if (typeof answer === 'number') return { decisionDate: addDays(today, answer) };
   return { status: answer === 'keep' ? 'wanted' : 'paused', decisionDate: null };
@@ -41,7 +41,7 @@ const days = (count: number, locale: string): string =>
 
 /** "You added it 31 days ago", or "You paused it 7 days ago". */
 export function describeWait({ createdAt, pausedAt }: Wish, today: Day, locale: string): string {
-  const waited = dayNumber(today) - dayNumber(dayOfInstant(pausedAt ?? createdAt));
+  const waited = dayNumber(today) - dayNumber(instantToDay(pausedAt ?? createdAt));
   const when = waited > 0 ? `${days(waited, locale)} ago` : 'today';
   return `You ${pausedAt === null ? 'added' : 'paused'} it ${when}`;
 }

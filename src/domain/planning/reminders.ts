@@ -1,4 +1,4 @@
-import { dateOf, dayOf } from '../dates/dates';
+import { dayToDate, dateToDay } from '../dates/dates';
 import { groupBy } from '../utils/groupBy';
 import { inSentence } from '../text/text';
 import type { ScheduledReminder, Settings, Wish } from '../types';
@@ -12,9 +12,9 @@ export interface PlannedReminder extends ScheduledReminder {
 }
 
 /** Its id changes with its time and its words, so an id on the device is never out of date. */
-export function reminderOf(wish: Wish, time: string): PlannedReminder | null {
+export function planReminder(wish: Wish, time: string): PlannedReminder | null {
   if (wish.decisionDate === null || wish.status === 'purchased') return null;
-  const fireAt = dateOf(wish.decisionDate, time).toISOString();
+  const fireAt = dayToDate(wish.decisionDate, time).toISOString();
   return {
     wishId: wish.id,
     notificationId: `${wish.id}|${fireAt}|${wish.name}`,
@@ -32,15 +32,15 @@ export function planReminders(
   placesTaken = 0
 ): PlannedReminder[] {
   if (!remindersOn) return [];
-  const today = dayOf(now);
-  const stillToday = dateOf(today, reminderTime) > now;
+  const today = dateToDay(now);
+  const stillToday = dayToDate(today, reminderTime) > now;
   const byDay = groupBy(wishes, ({ decisionDate: day }) =>
     day !== null && (day > today || (day === today && stillToday)) ? day : null
   );
   const planned: PlannedReminder[] = [];
   for (const day of [...byDay.keys()].sort()) {
     for (const wish of byDay.get(day) ?? []) {
-      const reminder = reminderOf(wish, reminderTime);
+      const reminder = planReminder(wish, reminderTime);
       if (planned.length + placesTaken >= MOST_PENDING) return planned;
       if (reminder) planned.push(reminder);
     }

@@ -1,6 +1,6 @@
-import { costOf } from '../wish/cost';
+import { wishCost } from '../wish/cost';
 import { formatMoney, toCents } from '../money/money';
-import { rivalGroups } from './rivals';
+import { alternativeGroups } from './alternatives';
 import { STATUS_NAMES } from '../wish/status';
 import type { Money, Status, Wish } from '../types';
 
@@ -23,8 +23,8 @@ function largestFirst(cents: CentsByCurrency): Money[] {
 }
 
 /**
- * What the wishes `shown` cost, by status and currency. Every purchase counts. Rivals that are
- * still open count once, by the dearest. Paused rivals count once too, and only if the whole group
+ * What the wishes `shown` cost, by status and currency. Every purchase counts. Alternatives that are
+ * still open count once, by the dearest. Paused alternatives count once too, and only if the whole group
  * among `all` is Paused: while one is open or bought, that money has not been saved.
  */
 export function totalsByStatus(
@@ -41,14 +41,14 @@ export function totalsByStatus(
   const allPaused = new Map<string, boolean>();
   const isAllPaused = (group: string): boolean => {
     if (!allPaused.has(group)) {
-      const rivals = rivalGroups(all).get(group) ?? [];
-      allPaused.set(group, !rivals.some(({ status }) => status !== 'paused'));
+      const alternatives = alternativeGroups(all).get(group) ?? [];
+      allPaused.set(group, !alternatives.some(({ status }) => status !== 'paused'));
     }
     return allPaused.get(group) === true;
   };
   for (let at = 0; at < shown.length; at += 1) {
     const wish = shown[at] as Wish;
-    const cost = costOf(wish, 'all');
+    const cost = wishCost(wish, 'all');
     if (cost === null) continue;
     const { status, rivalGroup } = wish;
     if (rivalGroup === null || status === 'purchased') add(cents[status], cost);
@@ -72,8 +72,8 @@ function isDearer(status: Status, cost: Money, other: { status: Status; cost: Mo
   return status === other.status ? cost.currency < other.cost.currency : status === 'wanted';
 }
 
-/** One sum per currency, whatever the status, with rivals counted once. The largest comes first. */
-export function totalOf(wishes: readonly Wish[]): Money[] {
+/** One sum per currency, whatever the status, with alternatives counted once. The largest comes first. */
+export function sumByCurrency(wishes: readonly Wish[]): Money[] {
   const cents: CentsByCurrency = {};
   for (const sum of Object.values(totalsByStatus(wishes, wishes)).flat()) add(cents, sum);
   return largestFirst(cents);

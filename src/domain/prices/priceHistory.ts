@@ -1,4 +1,4 @@
-import { dayOfInstant } from '../dates/dates';
+import { instantToDay } from '../dates/dates';
 import type { Day, PriceHistory, PricePoint, Wish } from '../types';
 
 /** Kept beside the first. */
@@ -14,12 +14,12 @@ export function samePrice(a: Priced | undefined, b: Priced): boolean {
  * Each price that the wish has had, oldest first. Until its price first changes nothing is stored,
  * and its one price dates from the day it was added.
  */
-export function priceHistoryOf(
+export function getPriceHistory(
   wish: Wish,
   stored: PriceHistory | undefined
 ): readonly PricePoint[] {
   const { price, currency, createdAt } = wish;
-  if (!stored) return price === null ? [] : [{ day: dayOfInstant(createdAt), price, currency }];
+  if (!stored) return price === null ? [] : [{ day: instantToDay(createdAt), price, currency }];
   const { points, former } = stored;
   if (former) return samePrice(former, wish) ? former.points : points;
   // Format 2 kept no former state, and a stop there left one point too many.
@@ -31,7 +31,7 @@ export function priceHistoryOf(
 /** The price before the last change, if that change was a fall within one currency. */
 export function droppedFrom(wish: Wish, stored: PriceHistory | undefined): PricePoint | null {
   if (!stored) return null;
-  const [earlier, latest] = priceHistoryOf(wish, stored).slice(-2);
+  const [earlier, latest] = getPriceHistory(wish, stored).slice(-2);
   if (!earlier || !latest || !samePrice(latest, wish)) return null;
   return earlier.currency === latest.currency && earlier.price > latest.price ? earlier : null;
 }

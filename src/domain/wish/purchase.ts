@@ -1,4 +1,4 @@
-import { dateOf, dayOfInstant } from '../dates/dates';
+import { dayToDate, instantToDay } from '../dates/dates';
 import type { Day, Money, Wish } from '../types';
 import type { WishChanges } from './wishes';
 
@@ -9,13 +9,13 @@ export interface PurchaseFacts {
 }
 
 export function purchaseDayOf({ purchasedAt, updatedAt }: Wish): Day {
-  return dayOfInstant(purchasedAt ?? updatedAt);
+  return instantToDay(purchasedAt ?? updatedAt);
 }
 
 /** A day left as it was keeps its time. */
 export function correctedPurchase(wish: Wish, { paid, day }: PurchaseFacts): WishChanges {
   return {
     paid,
-    ...(day !== purchaseDayOf(wish) && { purchasedAt: dateOf(day).toISOString() }),
+    ...(day !== purchaseDayOf(wish) && { purchasedAt: dayToDate(day).toISOString() }),
   };
 }

@@ -1,5 +1,5 @@
-import { fullPriceOf } from './cost';
-import { dayOfInstant } from '../dates/dates';
+import { fullPrice } from './cost';
+import { instantToDay } from '../dates/dates';
 import { isDue, statusStamps } from './status';
 import type { Steps } from '../utils/steps';
 import type { Day, Instant, Wish } from '../types';
@@ -26,7 +26,7 @@ export function newWish(
   fields: Omit<WishFields, 'paid'> & Pick<Wish, 'id' | 'source'> & WishChanges,
   now: Instant
 ): Wish {
-  const { id, paid = fullPriceOf(fields), ...rest } = fields;
+  const { id, paid = fullPrice(fields), ...rest } = fields;
   return {
     id,
     ...UNSET,
@@ -40,16 +40,16 @@ export function newWish(
 
 /**
  * What hangs on a field follows it, unless it is given too: stamps and the amount paid follow the
- * status, rivals the list, "sold out" the link, and the count of tries the picture to fetch. A pause
+ * status, alternatives the list, "sold out" the link, and the count of tries the picture to fetch. A pause
  * answers a decision date that has come, so it drops that date.
  */
 export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
   const changed = Object.assign({ ...wish }, changes);
   if (changed.status !== wish.status) {
     Object.assign(changed, statusStamps(wish, changed.status, now));
-    changed.paid = fullPriceOf(changed);
+    changed.paid = fullPrice(changed);
   }
-  if (changes.status === 'paused' && changed.decisionDate && isDue(changed, dayOfInstant(now))) {
+  if (changes.status === 'paused' && changed.decisionDate && isDue(changed, instantToDay(now))) {
     changed.decisionDate = null;
   }
   if (changed.wishlistId !== wish.wishlistId) changed.rivalGroup = null;
@@ -61,7 +61,7 @@ export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wis
 }
 
 /** A fresh, Wanted wish for the same thing. Each field is named, so a new one must be decided. */
-export function copyOf(wish: Wish, id: string, now: Instant, today: Day): Wish {
+export function copyWish(wish: Wish, id: string, now: Instant, today: Day): Wish {
   const unlessPast = (day: Day | null): Day | null => (day !== null && day < today ? null : day);
   return {
     id,
@@ -111,7 +111,7 @@ export function newestFirst(wishes: readonly Wish[]): readonly Wish[] {
 }
 
 /** Where a wish stands, or would stand, in a newest-first array. */
-function placeOf(wish: Wish, wishes: readonly Wish[]): number {
+function sortedIndex(wish: Wish, wishes: readonly Wish[]): number {
   let low = 0;
   for (let high = wishes.length; low < high;) {
     const middle = (low + high) >> 1;
@@ -135,8 +135,8 @@ export function* withWishes(
     const next = wishes.slice();
     changes.forEach((wish, id) => {
       const before = wishById.get(id);
-      if (before) next.splice(placeOf(before, next), 1);
-      if (wish) next.splice(placeOf(wish, next), 0, wish);
+      if (before) next.splice(sortedIndex(before, next), 1);
+      if (wish) next.splice(sortedIndex(wish, next), 0, wish);
     });
     return next;
   }

@@ -1,4 +1,4 @@
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import { loadPage, type LinkOutcome } from '@/services/metadata/loadPage';
 import type { PageOptions } from '@/services/metadata/source';
 import { useJob } from './useJob';
@@ -14,7 +14,7 @@ export interface LinkLoader {
 export function useLinkLoader(): LinkLoader {
   const { progress: shop, start, cancel } = useJob<string>();
   const load = (url: string, options?: PageOptions): Promise<LinkOutcome | null> =>
-    start(shopOf(url), async (signal) => {
+    start(shopHost(url), async (signal) => {
       const outcome = await loadPage(url, signal, options);
       return signal.aborted ? null : outcome;
     });

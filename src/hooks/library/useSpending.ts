@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { spendingOf, type Spending } from '@/domain/planning/budget';
+import { calculateSpending, type Spending } from '@/domain/planning/budget';
 import type { Wishlist } from '@/domain/types';
 import { useLibraryStore } from '@/stores/library/libraryStore';
 import { useWishesReady } from './useLibrary';
@@ -9,7 +9,7 @@ export function useSpending(list: Wishlist | undefined): Spending | null {
   const ready = useWishesReady();
   const wishes = useLibraryStore((library) => (ready && list?.budget ? library.wishes : null));
   return useMemo(
-    () => (wishes && list?.budget ? spendingOf(list.id, list.budget, wishes) : null),
+    () => (wishes && list?.budget ? calculateSpending(list.id, list.budget, wishes) : null),
     [list, wishes]
   );
 }

@@ -2,7 +2,7 @@ import type { SavedRecords } from '@/domain/library/backup';
 import type { ViewPrefs, Wish } from '@/domain/types';
 import type { SettingRecord } from '@/schemas/records';
 
-/** The tables that a backup and the second copy hold. Drafts and pending reminders stay behind. */
+/** The tables that a backup and the recovery copy hold. Drafts and pending reminders stay behind. */
 export const SAVED_TABLES = ['lists', 'wishes', 'prices', 'settings', 'views'] as const;
 export type SavedTable = (typeof SAVED_TABLES)[number];
 
@@ -32,9 +32,9 @@ export function readPartName(name: string): { folder: Folder; table: SavedTable 
 const NAMED_PICTURE = /"imagePath":"(\w[\w.-]*)"/g;
 
 /** The pictures that damaged wishes still name. */
-export function picturesOfUnreadable({ unreadable }: Contents): string[] {
+export function findPicturesInRawLines({ unreadable }: Contents): string[] {
   return [...unreadable.wishes.join('\n').matchAll(NAMED_PICTURE)].map(([, name]) => name ?? '');
 }
 
-export const picturesOf = (wishes: readonly Wish[]): string[] =>
+export const listPictures = (wishes: readonly Wish[]): string[] =>
   wishes.map((wish) => wish.imagePath).filter((name) => name !== null);

@@ -12,8 +12,8 @@ import {
   type Folder,
   type SavedTable,
 } from './contents';
-import { pausesOf, type Pause } from './pauses';
-import { BackupRefusal, sizeGuard } from './refusals';
+import { createCheckpoint, type Checkpoint } from './checkpoint';
+import { BackupError, sizeGuard } from './errors';
 import { forEachZipped, type ReadLater, type ZippedFile } from './zip';
 
 /** A backup whose every byte has been checked. Its pictures are still in the file. */
@@ -24,19 +24,19 @@ export interface CheckedBackup {
   pictures: ReadonlyMap<string, ReadLater>;
 }
 
-async function jsonOf(zipped: ZippedFile): Promise<unknown> {
+async function readJson(zipped: ZippedFile): Promise<unknown> {
   return parseLine(new TextDecoder().decode(await zipped.read()));
 }
 
 function orAltered<Value>(value: Value | undefined): Value {
-  if (value === undefined) throw new BackupRefusal('altered');
+  if (value === undefined) throw new BackupError('altered');
   return value;
 }
 
 async function refuseAllButZips(file: ReadableFile): Promise<void> {
   const start = await file.read(0, 2);
-  if (!'PK'.startsWith(String.fromCharCode(...start))) throw new BackupRefusal('foreign');
-  if (start.length < 2) throw new BackupRefusal('cut');
+  if (!'PK'.startsWith(String.fromCharCode(...start))) throw new BackupError('foreign');
+  if (start.length < 2) throw new BackupError('cut');
 }
 
 interface Directory {
@@ -46,21 +46,21 @@ interface Directory {
 }
 
 /** Finds the manifest, and holds the zip's directory to it and to the limits. */
-async function readDirectory(file: ReadableFile, pause: Pause): Promise<Directory> {
+async function readDirectory(file: ReadableFile, checkpoint: Checkpoint): Promise<Directory> {
   const listed = new Map<string, Pick<ZippedFile, 'size' | 'crc'>>();
   const manifests: ZippedFile[] = [];
-  await forEachZipped(file, pause, (zipped) => {
+  await forEachZipped(file, checkpoint, (zipped) => {
     const { name, size, crc } = zipped;
-    if (listed.has(name)) throw new BackupRefusal('altered');
+    if (listed.has(name)) throw new BackupError('altered');
     listed.set(name, { size, crc });
     if (`/${name}`.endsWith(`/${MANIFEST}`)) manifests.push(zipped);
   });
   const [found, another] = manifests;
-  if (!found) throw new BackupRefusal('foreign');
-  if (another) throw new BackupRefusal('several');
+  if (!found) throw new BackupError('foreign');
+  if (another) throw new BackupError('several');
 
-  const json = await jsonOf(found);
-  if (orAltered(backupMark.safeParse(json).data).format > FORMAT) throw new BackupRefusal('newer');
+  const json = await readJson(found);
+  if (orAltered(backupMark.safeParse(json).data).format > FORMAT) throw new BackupError('newer');
   const manifest = orAltered(backupManifest.safeParse(json).data);
   const root = found.name.slice(0, -MANIFEST.length);
   const admit = sizeGuard();
@@ -68,7 +68,7 @@ async function readDirectory(file: ReadableFile, pause: Pause): Promise<Director
   for (const [name, crc] of Object.entries(manifest.files)) {
     const entry = orAltered(listed.get(root + name));
     admit(entry.size, !name.startsWith(PICTURES));
-    if (entry.crc !== crc) throw new BackupRefusal('altered');
+    if (entry.crc !== crc) throw new BackupError('altered');
     names.set(root + name, name);
   }
   return { createdAt: manifest.createdAt, names };
@@ -99,26 +99,26 @@ function gather(into: Gathered, name: string, json: unknown): void {
   }
 }
 
-/** Checks the whole file and changes nothing. Rejects with a `BackupRefusal` that names the cause. */
+/** Checks the whole file and changes nothing. Rejects with a `BackupError` that names the cause. */
 export async function readBackup(picked: ReadableFile, job: WatchedJob): Promise<CheckedBackup> {
   const file: ReadableFile = {
     size: picked.size,
     read: (start, length) =>
-      picked.read(start, length).catch(() => Promise.reject(new BackupRefusal('unreadable'))),
+      picked.read(start, length).catch(() => Promise.reject(new BackupError('unreadable'))),
   };
-  const pause = pausesOf(job);
+  const checkpoint = createCheckpoint(job);
   await refuseAllButZips(file);
-  const { createdAt, names } = await readDirectory(file, pause);
+  const { createdAt, names } = await readDirectory(file, checkpoint);
 
   const gathered: Gathered = { records: noItems(), unreadable: noItems() };
   const pictures = new Map<string, ReadLater>();
   let done = 0;
-  await forEachZipped(file, pause, async (zipped) => {
+  await forEachZipped(file, checkpoint, async (zipped) => {
     const name = names.get(zipped.name);
     // Whatever else the zip holds, such as a Mac's `__MACOSX`, is passed over.
     if (name === undefined) return;
     if (name.startsWith(PICTURES)) pictures.set(name.slice(PICTURES.length), await zipped.check());
-    else gather(gathered, name, await jsonOf(zipped));
+    else gather(gathered, name, await readJson(zipped));
     job.onProgress((done += 1), names.size);
   });
 

@@ -1,4 +1,4 @@
-import { dayOf, timeOf } from '@/domain/dates/dates';
+import { dateToDay, dateToTime } from '@/domain/dates/dates';
 import { BACKUP_APP, type BackupManifest } from '@/schemas/backup';
 import { FORMAT } from '@/schemas/formats';
 import { writeOutgoingFile } from '../files/writeOutgoingFile';
@@ -9,13 +9,13 @@ import {
   MANIFEST,
   partName,
   PICTURES,
-  picturesOf,
-  picturesOfUnreadable,
+  listPictures,
+  findPicturesInRawLines,
   SAVED_TABLES,
   type Contents,
 } from './contents';
-import { pausesOf } from './pauses';
-import { BACKUP_LIMITS, BackupRefusal, sizeGuard } from './refusals';
+import { createCheckpoint } from './checkpoint';
+import { BACKUP_LIMITS, BackupError, sizeGuard } from './errors';
 import { beginZip } from './zip';
 
 /** Records come in parts, each of which is parsed without holding the thread. */
@@ -38,7 +38,7 @@ function* inParts<Item>(items: readonly Item[], toLine: (item: Item) => string):
   }
 }
 
-function* partsOf(contents: Contents): Generator<[name: string, text: string]> {
+function* serializeParts(contents: Contents): Generator<[name: string, text: string]> {
   for (const table of SAVED_TABLES) {
     const toLine = tables[table].layout.toLine as (record: unknown) => string;
     const texts = {
@@ -67,23 +67,25 @@ async function fill(
   now: Date,
   job: WatchedJob
 ): Promise<PictureCounts> {
-  const pause = pausesOf(job);
-  const zip = beginZip(file.append, pause);
+  const checkpoint = createCheckpoint(job);
+  const zip = beginZip(file.append, checkpoint);
   const files: BackupManifest['files'] = {};
   const admit = sizeGuard();
   let entries = 0;
   async function add(name: string, bytes: Uint8Array): Promise<void> {
     admit(bytes.length, !name.startsWith(PICTURES));
-    if ((entries += 1) > BACKUP_LIMITS.entries / 2) throw new BackupRefusal('tooMany');
+    if ((entries += 1) > BACKUP_LIMITS.entries / 2) throw new BackupError('tooMany');
     files[name] = await zip.add(name, bytes);
   }
 
-  for (const [name, text] of partsOf(contents)) await add(name, encode(text));
-  const names = [...new Set([...picturesOf(contents.wishes), ...picturesOfUnreadable(contents)])];
+  for (const [name, text] of serializeParts(contents)) await add(name, encode(text));
+  const names = [
+    ...new Set([...listPictures(contents.wishes), ...findPicturesInRawLines(contents)]),
+  ];
   const gone = new Set<string | null>();
   for (const [at, name] of names.entries()) {
     job.onProgress(at, names.length);
-    await pause();
+    await checkpoint();
     const bytes = await imageFiles.read(name);
     if (bytes === null) gone.add(name);
     else await add(PICTURES + name, bytes);
@@ -103,7 +105,7 @@ export async function writeBackup(
   now: Date,
   job: WatchedJob
 ): Promise<WrittenBackup> {
-  const name = `Wishlist backup ${dayOf(now)} ${timeOf(now).replace(':', '')}.zip`;
+  const name = `Wishlist backup ${dateToDay(now)} ${dateToTime(now).replace(':', '')}.zip`;
   const { file, result } = await writeOutgoingFile(name, 'application/zip', (empty) =>
     fill(empty, contents, now, job)
   );

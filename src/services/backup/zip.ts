@@ -1,30 +1,30 @@
 // All that the app asks of zip.js.
 import * as zip from '@zip.js/zip.js/lib/zip-core-custom.js';
 import type { ReadableFile } from '../files/types';
-import type { Pause } from './pauses';
-import { BACKUP_LIMITS, BackupRefusal } from './refusals';
+import type { Checkpoint } from './checkpoint';
+import { BACKUP_LIMITS, BackupError } from './errors';
 
 // Hermes has no workers and no CompressionStream. A browser goes the same way, and so tests it.
 zip.configure({ useWebWorkers: false, useCompressionStream: false });
 
 const STORED_PIECE = { chunkSize: 128 * 1024 };
-/** It may unpack to twenty times its size, with no pause. Only the global setting is heeded. */
+/** It may unpack to twenty times its size, with no checkpoint. Only the global setting is heeded. */
 const PACKED_PIECE = { chunkSize: 2048 };
 
-/** zip.js never yields by itself, so each piece that it reads waits for a pause. */
+/** zip.js never yields by itself, so each piece that it reads waits for a checkpoint. */
 class PausingReader extends zip.Reader<ReadableFile> {
   constructor(
     private readonly file: ReadableFile,
-    private readonly pause: Pause
+    private readonly checkpoint: Checkpoint
   ) {
     super(file);
     this.size = file.size;
   }
 
   override async readUint8Array(start: number, length: number): Promise<Uint8Array<ArrayBuffer>> {
-    await this.pause();
+    await this.checkpoint();
     // The directory is read in one piece, at the length that the file claims for it.
-    if (length > BACKUP_LIMITS.bytesPerFile) throw new BackupRefusal('tooMany');
+    if (length > BACKUP_LIMITS.bytesPerFile) throw new BackupError('tooMany');
     return (await this.file.read(start, length)) as Uint8Array<ArrayBuffer>;
   }
 }
@@ -36,7 +36,7 @@ export interface ZipWriter {
 }
 
 /** Files are stored as they are: pictures do not shrink, and deflating is slow without a JIT. */
-export function beginZip(append: (bytes: Uint8Array) => void, pause: Pause): ZipWriter {
+export function beginZip(append: (bytes: Uint8Array) => void, checkpoint: Checkpoint): ZipWriter {
   zip.configure(STORED_PIECE);
   // Some unzippers, Android's among them, refuse a stored file whose size comes after it.
   const options = { level: 0, dataDescriptor: false, extendedTimestamp: false };
@@ -44,7 +44,10 @@ export function beginZip(append: (bytes: Uint8Array) => void, pause: Pause): Zip
   return {
     async add(name, bytes) {
       const read = async (start: number, length: number) => bytes.subarray(start, start + length);
-      const added = await writer.add(name, new PausingReader({ size: bytes.length, read }, pause));
+      const added = await writer.add(
+        name,
+        new PausingReader({ size: bytes.length, read }, checkpoint)
+      );
       return added.crc32 as number;
     },
     finish: async () => void (await writer.close()),
@@ -64,7 +67,7 @@ export interface ZippedFile {
   check(): Promise<ReadLater>;
 }
 
-const REASONS: Record<string, BackupRefusal['reason']> = {
+const REASONS: Record<string, BackupError['reason']> = {
   [zip.ERR_ENCRYPTED]: 'locked',
   [zip.ERR_UNSUPPORTED_ENCRYPTION]: 'locked',
   [zip.ERR_ENCRYPTED_CENTRAL_DIRECTORY]: 'locked',
@@ -74,8 +77,8 @@ const REASONS: Record<string, BackupRefusal['reason']> = {
 };
 
 function refuse(error: unknown): never {
-  if (error instanceof BackupRefusal) throw error;
-  throw new BackupRefusal(REASONS[(error as Error).message] ?? 'altered');
+  if (error instanceof BackupError) throw error;
+  throw new BackupError(REASONS[(error as Error).message] ?? 'altered');
 }
 
 const STORED = 0;
@@ -86,8 +89,8 @@ function loadInflater(): void {
   require('./inflater');
 }
 
-async function contentOf(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uint8Array> {
-  if (entry.uncompressedSize > BACKUP_LIMITS.bytesPerFile) throw new BackupRefusal('tooLarge');
+async function readEntry(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uint8Array> {
+  if (entry.uncompressedSize > BACKUP_LIMITS.bytesPerFile) throw new BackupError('tooLarge');
   const packed = entry.compressionMethod !== STORED;
   if (packed) loadInflater();
   zip.configure(packed ? PACKED_PIECE : STORED_PIECE);
@@ -102,7 +105,7 @@ async function contentOf(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uin
   return bytes;
 }
 
-const rangeOf =
+const rangeReader =
   (file: ReadableFile, start: number, length: number): ReadLater =>
   () =>
     file.read(start, length);
@@ -111,8 +114,8 @@ const rangeOf =
 function readLater(file: ReadableFile, entry: zip.FileEntry): ReadLater {
   const start = entry.localDirectory?.dataOffset;
   return entry.compressionMethod === STORED && start !== undefined
-    ? rangeOf(file, start, entry.uncompressedSize)
-    : () => contentOf(entry, false);
+    ? rangeReader(file, start, entry.uncompressedSize)
+    : () => readEntry(entry, false);
 }
 
 /**
@@ -121,18 +124,18 @@ function readLater(file: ReadableFile, entry: zip.FileEntry): ReadLater {
  */
 export async function forEachZipped(
   file: ReadableFile,
-  pause: Pause,
+  checkpoint: Checkpoint,
   visit: (zipped: ZippedFile) => void | Promise<void>
 ): Promise<void> {
   let listed = 0;
-  const entries = new zip.ZipReader(new PausingReader(file, pause)).getEntriesGenerator({
+  const entries = new zip.ZipReader(new PausingReader(file, checkpoint)).getEntriesGenerator({
     onprogress: (_done, total) => void (listed = total),
   });
   for (;;) {
     const next = await entries.next().catch(refuse);
     if (next.done) return;
-    if (listed > BACKUP_LIMITS.entries) throw new BackupRefusal('tooMany');
-    await pause();
+    if (listed > BACKUP_LIMITS.entries) throw new BackupError('tooMany');
+    await checkpoint();
     const entry = next.value;
     if (entry.directory) continue;
     await visit({
@@ -140,8 +143,8 @@ export async function forEachZipped(
       name: entry.filename.replaceAll('\\', '/'),
       size: entry.uncompressedSize,
       crc: entry.crc32,
-      read: () => contentOf(entry, true),
-      check: () => contentOf(entry, true).then(() => readLater(file, entry)),
+      read: () => readEntry(entry, true),
+      check: () => readEntry(entry, true).then(() => readLater(file, entry)),
     });
   }
 }

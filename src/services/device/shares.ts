@@ -42,14 +42,14 @@ export function takeShare(): Share | null {
   try {
     const payloads = getSharedPayloads().map(asItIs);
     if (payloads.length === 0) return null;
-    const valuesOf = (type: string): string[] =>
+    const valuesWithType = (type: string): string[] =>
       payloads.flatMap(({ shareType, value }) => (shareType === type ? value.trim() : []));
-    const [image] = valuesOf('image');
+    const [image] = valuesWithType('image');
     const picture = image === undefined ? null : copyToCache(image);
     // A share that cannot be cleared is not handed over, or it would come back on every return.
     clearSharedPayloads();
-    const text = [...new Set(WORDS.flatMap(valuesOf))].join('\n').trim();
-    const file = valuesOf('file').length > 0 ? 'file' : null;
+    const text = [...new Set(WORDS.flatMap(valuesWithType))].join('\n').trim();
+    const file = valuesWithType('file').length > 0 ? 'file' : null;
     return { text, picture, untaken: image !== undefined && picture === null ? 'picture' : file };
   } catch {
     return null;

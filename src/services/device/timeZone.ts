@@ -7,7 +7,7 @@ const startingZone = deviceZone();
 let followedZone = startingZone;
 
 /** Moves the app's days and times to the device's time zone, if that has changed. */
-export function followTimeZone(): void {
+export function syncTimeZone(): void {
   const zone = deviceZone();
   if (zone === followedZone) return;
   followedZone = zone;

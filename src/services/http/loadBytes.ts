@@ -37,7 +37,7 @@ const client = axios.create({
 });
 
 /** How a load failed: by the server's own answer, in the middle of a reply, or with none at all. */
-export function failureOf(error: unknown): 'refused' | 'brokenOff' | 'unanswered' {
+export function classifyFailure(error: unknown): 'refused' | 'brokenOff' | 'unanswered' {
   if (!isAxiosError(error)) return 'unanswered';
   if (error.cause instanceof BrokenOffError) return 'brokenOff';
   return error.response ? 'refused' : 'unanswered';

@@ -1,8 +1,8 @@
 import { isWebLink, NOT_A_WEB_LINK } from '@/domain/links/links';
 import { isOffline, watchOffline } from '@/services/device/network';
-import { failureOf, loadBytes } from '@/services/http/loadBytes';
+import { classifyFailure, loadBytes } from '@/services/http/loadBytes';
 import type { LoadedBytes } from '@/services/http/types';
-import { watchOnScreen } from '@/services/scheduling/timeSlices';
+import { watchForeground } from '@/services/scheduling/timeSlices';
 import { imageFiles } from './files';
 import { PictureTooLargeError, statedSize } from './size';
 import { storePicture } from './store';
@@ -23,13 +23,13 @@ export class CutShortError extends Error {}
 async function loadPicture(url: string, signal: AbortSignal): Promise<LoadedBytes> {
   let interrupted = false;
   const stops = [
-    watchOnScreen((onScreen) => (interrupted ||= !onScreen)),
+    watchForeground((onScreen) => (interrupted ||= !onScreen)),
     watchOffline((offline) => (interrupted ||= offline)),
   ];
   try {
     return await loadBytes(url, { ...REQUEST, signal });
   } catch (cause) {
-    const failure = failureOf(cause);
+    const failure = classifyFailure(cause);
     const cutShort =
       failure === 'unanswered' ? interrupted || (await isOffline()) : failure === 'brokenOff';
     throw cutShort && !signal.aborted

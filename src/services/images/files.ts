@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { extensionOf, newFileName } from './names';
+import { fileExtension, newFileName } from './names';
 import type { ImageFiles } from './types';
 
 const folder = new Directory(Paths.document, 'images');
@@ -40,7 +40,7 @@ export const imageFiles: ImageFiles = {
   loadUri,
   async copy(name) {
     const uri = await loadUri(name);
-    return uri === null ? null : add(uri, extensionOf(name));
+    return uri === null ? null : add(uri, fileExtension(name));
   },
   async read(name) {
     const file = new File(folder, name);

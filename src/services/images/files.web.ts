@@ -1,11 +1,11 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import { extensionOf, newFileName } from './names';
+import { fileExtension, newFileName } from './names';
 import type { ImageFiles } from './types';
 
 const store = createStore('wishlist-images', 'images');
 const objectUrls = new Map<string, string>();
 
-function uriOf(name: string, picture: Blob): string {
+function createObjectUrl(name: string, picture: Blob): string {
   const uri = objectUrls.get(name) ?? URL.createObjectURL(picture);
   objectUrls.set(name, uri);
   return uri;
@@ -15,7 +15,7 @@ async function addBlob(picture: Blob, extension: string): Promise<string> {
   const name = newFileName(extension);
   await set(name, picture, store);
   // Known at once, so that a new picture is drawn without a blank frame.
-  uriOf(name, picture);
+  createObjectUrl(name, picture);
   return name;
 }
 
@@ -26,7 +26,7 @@ export const imageFiles: ImageFiles = {
   },
   async copy(name) {
     const picture = await get<Blob>(name, store);
-    return picture ? addBlob(picture, extensionOf(name)) : null;
+    return picture ? addBlob(picture, fileExtension(name)) : null;
   },
   async read(name) {
     const picture = await get<Blob>(name, store);
@@ -43,6 +43,6 @@ export const imageFiles: ImageFiles = {
   peekUri: (name) => objectUrls.get(name) ?? null,
   async loadUri(name) {
     const picture = await get<Blob>(name, store);
-    return picture ? uriOf(name, picture) : null;
+    return picture ? createObjectUrl(name, picture) : null;
   },
 };

@@ -4,6 +4,6 @@ export function newFileName(extension: string): string {
   return `${uuid.v4()}.${extension}`;
 }
 
-export function extensionOf(name: string): string {
+export function fileExtension(name: string): string {
   return name.slice(name.lastIndexOf('.') + 1);
 }

@@ -1,7 +1,7 @@
 import { checkSize, QUALITY, storedSize, type Size } from './size';
 
 /** An image element knows its upright size once loaded, and decodes nothing until it is drawn. */
-function sizeOf(uri: string): Promise<Size> {
+function loadImageSize(uri: string): Promise<Size> {
   return new Promise((resolve, reject) => {
     const image = new Image();
     image.onload = () => resolve({ width: image.naturalWidth, height: image.naturalHeight });
@@ -12,7 +12,7 @@ function sizeOf(uri: string): Promise<Size> {
 
 /** expo-image-manipulator would hold several canvases of the full size, on the page's own thread. */
 export async function shrinkPicture(uri: string): Promise<{ uri: string; format: string }> {
-  const size = await sizeOf(uri);
+  const size = await loadImageSize(uri);
   checkSize(size);
   const { width, height } = storedSize(size);
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob(), {

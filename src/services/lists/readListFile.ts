@@ -1,7 +1,7 @@
 import { checkLimit, OTHER_FORMAT, textOfFile } from '@/domain/import/intake';
 import type { WorkbookParts } from '@/domain/import/sheets/workbook';
 import { parseText, parseWorkbook } from '@/domain/import/source';
-import { ImportRefusal, type ParsedList } from '@/domain/import/types';
+import { ImportError, type ParsedList } from '@/domain/import/types';
 import { forEachZipped, type ZippedFile } from '../backup/zip';
 import type { ReadableFile } from '../files/types';
 import { runInSlices } from '../scheduling/runInSlices';
@@ -12,7 +12,8 @@ const CELL_PART = /^xl\/(?!(theme|drawings|charts|pivot\w+)\/|calcChain).*\.(xml
 /** Judged by the sizes that the zip states, before anything is unpacked. No part may exceed its own. */
 async function unpack(file: ReadableFile): Promise<WorkbookParts> {
   const slices = timeSlices();
-  const pause = async (): Promise<void> => (slices.due() ? slices.rest() : undefined);
+  const pause = async (): Promise<void> =>
+    slices.shouldYield() ? slices.yieldThread() : undefined;
   const wanted: ZippedFile[] = [];
   let size = 0;
   await forEachZipped(file, pause, (zipped) => {
@@ -25,11 +26,11 @@ async function unpack(file: ReadableFile): Promise<WorkbookParts> {
   return parts;
 }
 
-/** Rejects with an `ImportRefusal` for a file that is neither a workbook nor a text list. */
+/** Rejects with an `ImportError` for a file that is neither a workbook nor a text list. */
 export async function readListFile(file: ReadableFile, name: string): Promise<ParsedList> {
   if (String.fromCharCode(...(await file.read(0, 4))) === 'PK\x03\x04') {
     const parts = await unpack(file).catch((error: unknown) => {
-      throw error instanceof ImportRefusal ? error : new ImportRefusal(OTHER_FORMAT);
+      throw error instanceof ImportError ? error : new ImportError(OTHER_FORMAT);
     });
     return runInSlices(parseWorkbook(parts, name));
   }

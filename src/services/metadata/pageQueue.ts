@@ -1,5 +1,5 @@
 import { groupBy } from '@/domain/utils/groupBy';
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import type { PageFailure } from '@/domain/prices/priceCheck';
 import type { FetchedMetadata } from '@/domain/types';
 import { loadPage } from './loadPage';
@@ -12,7 +12,7 @@ export type PageOutcome =
 
 /** The items of each link of each shop. The shop with most links takes longest, so it is first. */
 function byShop<Item extends { url: string }>(items: readonly Item[]): Map<string, Item[]>[] {
-  const shops = [...groupBy(items, ({ url }) => shopOf(url)).values()];
+  const shops = [...groupBy(items, ({ url }) => shopHost(url)).values()];
   return shops.map((ofShop) => groupBy(ofShop, ({ url }) => url)).sort((a, b) => b.size - a.size);
 }
 

@@ -45,7 +45,7 @@ function pictureOnly(imageUrl: string): FetchedMetadata {
   };
 }
 
-const pageKeyOf = (link: string): string => linkKey(new URL(link).href.replace(/#.*/, ''));
+const toPageKey = (link: string): string => linkKey(new URL(link).href.replace(/#.*/, ''));
 
 async function loadOnce(
   address: string,
@@ -56,7 +56,7 @@ async function loadOnce(
   const { bytes, contentType, url } = await loadBytes(address, { ...PAGE_REQUEST, signal });
   if (contentType === null || PAGE_TYPE.test(contentType)) {
     const details = await readPage({ ...options, bytes, contentType, url, pastedUrl }, signal);
-    return pageKeyOf(url) === pageKeyOf(pastedUrl) ? details : { ...details, redirectedTo: url };
+    return toPageKey(url) === toPageKey(pastedUrl) ? details : { ...details, redirectedTo: url };
   }
   if (PICTURE_TYPE.test(contentType)) return pictureOnly(url);
   throw new MetadataError('failed');

@@ -1,15 +1,15 @@
 // Android restarts a killed app with the tap that first opened it, so taps outlive the process.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { linesOf } from '../storage/lines';
-import { inTurn } from '../storage/queue';
+import { splitLines } from '../storage/lines';
+import { enqueue } from '../storage/queue';
 
 const TAPS_KEY = 'wishlist:taps';
 const MOST_KEPT = 50;
 
 /** Resolves to whether the tap is new. Where storage fails, it counts as new. */
 export function rememberTap(tap: string): Promise<boolean> {
-  return inTurn(async () => {
-    const known = linesOf(await AsyncStorage.getItem(TAPS_KEY));
+  return enqueue(async () => {
+    const known = splitLines(await AsyncStorage.getItem(TAPS_KEY));
     if (known.includes(tap)) return false;
     await AsyncStorage.setItem(TAPS_KEY, [tap, ...known].slice(0, MOST_KEPT).join('\n'));
     return true;

@@ -11,6 +11,6 @@ export async function runInSlices<Result>(
     if (signal?.aborted) throw signal.reason ?? new Error('Aborted');
     const step = steps.next();
     if (step.done) return step.value;
-    if (slices.due()) await slices.rest();
+    if (slices.shouldYield()) await slices.yieldThread();
   }
 }

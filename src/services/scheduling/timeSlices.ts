@@ -1,60 +1,60 @@
 const SLICE_MS = 12;
 
-let onScreen = true;
-const watchers = new Set<(onScreen: boolean) => void>();
-const resting = new Set<() => void>();
+let inForeground = true;
+const watchers = new Set<(inForeground: boolean) => void>();
+const waiting = new Set<() => void>();
 
-/** Android stops all timers while the app is in the background, so work then goes on unrested. */
-export function noteOnScreen(now: boolean): void {
-  onScreen = now;
-  if (!now) resting.forEach((resume) => resume());
+/** Android stops all timers while the app is in the background, so work there never yields. */
+export function setForeground(now: boolean): void {
+  inForeground = now;
+  if (!now) waiting.forEach((resume) => resume());
   watchers.forEach((watcher) => watcher(now));
 }
 
-/** Reports whether the app is on screen, now and later, until the returned function is called. */
-export function watchOnScreen(watcher: (onScreen: boolean) => void): () => void {
+/** Reports whether the app is in the foreground, now and later, until the returned function is called. */
+export function watchForeground(watcher: (inForeground: boolean) => void): () => void {
   watchers.add(watcher);
-  watcher(onScreen);
+  watcher(inForeground);
   return () => void watchers.delete(watcher);
 }
 
-export function untilOnScreen(): Promise<void> {
-  if (onScreen) return Promise.resolve();
+export function untilForeground(): Promise<void> {
+  if (inForeground) return Promise.resolve();
   return new Promise((resolve) => {
-    const stop = watchOnScreen((back) => back && resolve(stop()));
+    const stop = watchForeground((back) => back && resolve(stop()));
   });
 }
 
-function nextTurn(): Promise<void> {
+function nextTask(): Promise<void> {
   return new Promise((resolve) => {
     const resume = (): void => {
-      resting.delete(resume);
+      waiting.delete(resume);
       resolve();
     };
-    resting.add(resume);
+    waiting.add(resume);
     setTimeout(resume, 0);
   });
 }
 
 /**
- * Shares the thread during long work. Call `due` between small steps, and await `rest` when it
+ * Shares the thread during long work. Call `shouldYield` between small steps, and await `yieldThread` when it
  * says so; touches and drawing get their turn meanwhile.
  */
-export function timeSlices(): { due: () => boolean; rest: () => Promise<void> } {
+export function timeSlices(): { shouldYield: () => boolean; yieldThread: () => Promise<void> } {
   let started = Date.now();
   return {
-    due: () => Date.now() - started >= SLICE_MS,
-    rest: async () => {
-      if (onScreen) await nextTurn();
+    shouldYield: () => Date.now() - started >= SLICE_MS,
+    yieldThread: async () => {
+      if (inForeground) await nextTask();
       started = Date.now();
     },
   };
 }
 
-/** Does work that cannot be sliced, and rests afterwards if it took a slice or more. */
-export async function restAfterLongWork<Result>(work: () => Result): Promise<Result> {
+/** Does work that cannot be sliced, and yields the thread afterwards if it took a slice or more. */
+export async function yieldAfterLongWork<Result>(work: () => Result): Promise<Result> {
   const slices = timeSlices();
   const result = work();
-  if (slices.due()) await slices.rest();
+  if (slices.shouldYield()) await slices.yieldThread();
   return result;
 }

@@ -1,9 +1,9 @@
 import type { Change } from '@/domain/library/changes';
 
 /** A refusal to store whose message is meant for the user. */
-export class StorageRefusal extends Error {}
+export class StorageError extends Error {}
 
-export class NewerFormatError extends StorageRefusal {
+export class NewerFormatError extends StorageError {
   constructor() {
     super('Your wishes were saved by a newer version of the app. Update the app to open them.');
   }

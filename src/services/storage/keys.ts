@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeSlices } from '../scheduling/timeSlices';
-import { StorageRefusal } from './errors';
+import { StorageError } from './errors';
 import { claimFormat } from './format';
 
 /** Android cannot read back a value of more than about 2 MB. */
@@ -10,7 +10,7 @@ const KEYS_PER_CALL = 32;
 function refuseOversized(value: string): void {
   if (value.length * 3 <= MOST_BYTES_PER_KEY) return;
   if (new TextEncoder().encode(value).length <= MOST_BYTES_PER_KEY) return;
-  throw new StorageRefusal('There is too much text to store. Shorten it and try again.');
+  throw new StorageError('There is too much text to store. Shorten it and try again.');
 }
 
 /**
@@ -23,7 +23,7 @@ export async function rewriteKeys(
   onStored?: (key: string) => void
 ): Promise<void> {
   const values = await Promise.all(keys.map((key) => AsyncStorage.getItem(key))).catch(() => {
-    throw new StorageRefusal("Couldn't save, because some stored data can't be read.");
+    throw new StorageError("Couldn't save, because some stored data can't be read.");
   });
   const writes: [string, string][] = [];
   const unchanged: string[] = [];
@@ -34,7 +34,7 @@ export async function rewriteKeys(
     refuseOversized(after);
     if (after === before) unchanged.push(key);
     else writes.push([key, after]);
-    if (slices.due()) await slices.rest();
+    if (slices.shouldYield()) await slices.yieldThread();
   }
   for (const key of unchanged) onStored?.(key);
   if (writes.length > 0) await claimFormat();
@@ -50,6 +50,6 @@ export async function rewriteKeys(
       throw error;
     }
     for (const [key] of some) onStored?.(key);
-    if (slices.due()) await slices.rest();
+    if (slices.shouldYield()) await slices.yieldThread();
   }
 }

@@ -1,6 +1,6 @@
 // A stored value is one line of JSON for each record, so that damage to one spares the others.
 
-export const linesOf = (value: string | null): string[] => (value ? value.split('\n') : []);
+export const splitLines = (value: string | null): string[] => (value ? value.split('\n') : []);
 
 export function parseLine(line: string): Record<string, unknown> | null {
   try {

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeSlices } from '../scheduling/timeSlices';
-import { StorageRefusal } from './errors';
+import { StorageError } from './errors';
 import { rewriteKeys } from './keys';
-import { idReader, linesOf, parseLine } from './lines';
+import { idReader, splitLines, parseLine } from './lines';
 
 interface Layout<Item> {
   idField: keyof Item & string;
@@ -54,7 +54,7 @@ export class Table<Item> {
         continue;
       }
       this.unreadableKeys.delete(key);
-      for (const line of linesOf(value.value)) {
+      for (const line of splitLines(value.value)) {
         const record = toRecord(parseLine(line));
         if (!record) {
           this.unreadableLines.add(line);
@@ -65,7 +65,7 @@ export class Table<Item> {
         if (misplaced) this.wrongKeys.set(id, [...(this.wrongKeys.get(id) ?? []), key]);
         if (!misplaced || !records.has(id)) records.set(id, record);
       }
-      if (slices.due()) await slices.rest();
+      if (slices.shouldYield()) await slices.yieldThread();
     }
     return records;
   }
@@ -103,14 +103,14 @@ export class Table<Item> {
   /** Stores lines that could not be read where they came from, unless they are here already. */
   async setAside(lines: readonly string[]): Promise<void> {
     const { keys, toRecord } = this.layout;
-    const fresh = [...new Set(lines.flatMap(linesOf))].filter(
+    const fresh = [...new Set(lines.flatMap(splitLines))].filter(
       (line) => !this.unreadableLines.has(line) && toRecord(parseLine(line)) === undefined
     );
     const keyFor = (at: number): string => keys[at % keys.length] as string;
     const linesFor = (key: string): string[] => fresh.filter((_line, at) => keyFor(at) === key);
     await rewriteKeys(
       keys.slice(0, fresh.length),
-      (key, value) => [...linesOf(value), ...linesFor(key)].join('\n'),
+      (key, value) => [...splitLines(value), ...linesFor(key)].join('\n'),
       (key) => linesFor(key).forEach((line) => this.unreadableLines.add(line))
     );
   }
@@ -118,16 +118,16 @@ export class Table<Item> {
   /** Nothing is stored that the next start would set aside as unreadable. */
   private lineOf(record: Item): string {
     if (this.layout.toRecord(record) !== undefined) return this.layout.toLine(record);
-    throw new StorageRefusal("Couldn't save, because a value is not one that the app can keep.");
+    throw new StorageError("Couldn't save, because a value is not one that the app can keep.");
   }
 
   private async apply(edits: Edits<Item>, onStored?: (key: string) => void): Promise<void> {
     if (edits.size === 0) return;
-    const idOf = idReader(this.layout.idField);
+    const readId = idReader(this.layout.idField);
     const edit = (key: string, value: string): string => {
       const records = edits.get(key) as Map<unknown, Item | null>;
-      const lines = linesOf(value).filter(
-        (line) => !records.has(idOf(line)) || this.unreadableLines.has(line)
+      const lines = splitLines(value).filter(
+        (line) => !records.has(readId(line)) || this.unreadableLines.has(line)
       );
       records.forEach((record) => record !== null && lines.push(this.lineOf(record)));
       return lines.join('\n');

@@ -7,7 +7,7 @@ export function withoutOtherTabs<Result>(
   return task();
 }
 
-export function takeStorageTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+export function withStorageLock<Result>(task: () => Promise<Result>): Promise<Result> {
   return task();
 }
 

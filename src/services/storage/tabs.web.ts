@@ -75,7 +75,7 @@ async function markTurn(): Promise<void> {
 }
 
 /** Runs the task alone, and only once all that other tabs have stored has reached this one. */
-export function takeStorageTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+export function withStorageLock<Result>(task: () => Promise<Result>): Promise<Result> {
   return withoutOtherTabs('storage', async () => {
     await seeEarlierTurns();
     return task().finally(() => markTurn().catch(() => undefined));

@@ -3,13 +3,13 @@ import { PRIORITY_NAMES } from '@/domain/wish/status';
 import { countWishes, inSentence } from '@/domain/text/text';
 import type { Priority, Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
-import { showMessage, tellIfFails } from '../screen/messageStore';
+import { showMessage, showErrorOnFailure } from '../screen/messageStore';
 import { moveToList } from './listActions';
 import { changeStatuses } from './planActions';
-import { makeRivals } from './rivalActions';
+import { makeAlternatives } from './alternativeActions';
 import { stopSelecting, useSelectionStore } from '../screen/selectionStore';
 import { offerUndo, type Offer } from './undo';
-import { changeWishes, deleteWishes, idsOf } from './wishActions';
+import { changeWishes, deleteWishes, toIds } from './wishActions';
 
 const counted = (wishes: readonly Wish[]): string => countWishes(wishes.length, deviceLocale());
 
@@ -25,7 +25,7 @@ function setField<Field extends 'category' | 'priority'>(
   value: Wish[Field],
   describe: Offer['describe']
 ): Promise<void> {
-  const changing = changeWishes(idsOf(wishes), (wish) =>
+  const changing = changeWishes(toIds(wishes), (wish) =>
     wish[field] === value ? null : { [field]: value }
   );
   return onTicked((job) => offerUndo(changing, { describe, verb: 'changed', job }));
@@ -39,8 +39,8 @@ export function moveWishes(wishes: readonly Wish[], listId: string): Promise<voi
   return onTicked((job) => moveToList(wishes, listId, job));
 }
 
-export function setRivals(wishes: readonly Wish[]): Promise<void> {
-  return onTicked((job) => makeRivals(wishes, job));
+export function setAlternatives(wishes: readonly Wish[]): Promise<void> {
+  return onTicked((job) => makeAlternatives(wishes, job));
 }
 
 export function setCategories(wishes: readonly Wish[], category: string | null): Promise<void> {
@@ -55,7 +55,7 @@ export function setPriorities(wishes: readonly Wish[], priority: Priority): Prom
 }
 
 export async function removeWishes(wishes: readonly Wish[]): Promise<void> {
-  if (!(await tellIfFails(deleteWishes(idsOf(wishes)), 'deleted'))) return;
+  if (!(await showErrorOnFailure(deleteWishes(toIds(wishes)), 'deleted'))) return;
   stopSelecting();
   showMessage(`${counted(wishes)} deleted`);
 }

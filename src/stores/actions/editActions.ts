@@ -2,15 +2,15 @@ import { changesOnSave } from '@/domain/draft/draftFields';
 import { emptyDraft, hasUnsavedWork, type Draft } from '@/domain/draft/drafts';
 import type { Instant, Wish } from '@/domain/types';
 import { changedWish, newWish, type WishFields } from '@/domain/wish/wishes';
-import { StorageRefusal } from '@/services/storage/errors';
+import { StorageError } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
-import { letRivalsGo } from './planActions';
+import { letAlternativesGo } from './planActions';
 import { offerUndo } from './undo';
 import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
 import { changeSetting, useSettingsStore } from '../preferences/settingsStore';
 import { dropDrafts, putDraft } from '../edit/draftStorage';
-import { findDraft, noteWork, useDraftStore } from '../library/draftStore';
+import { findDraft, setPendingWork, useDraftStore } from '../library/draftStore';
 import { presetListId } from '../edit/fields';
 
 interface Start {
@@ -73,7 +73,7 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
   await useDraftStore.getState().photos[id];
   const change = await changeLibrary((_library, now) => {
     const draft = findDraft(id);
-    if (!draft) throw new StorageRefusal('This wish is no longer open for editing.');
+    if (!draft) throw new StorageError('This wish is no longer open for editing.');
     return { putWishes: [wishFrom(draft, fields, now)], pricesTyped: true };
   });
   const wish = change.batch.putWishes[0] as Wish;
@@ -82,9 +82,9 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
   if (!before) await changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
   // The wish is stored. A draft that cannot be removed now is seen to be spent at the next start.
   void dropDrafts((draft) => draft.id === id);
-  // The message names the amount paid that has gone, or offers to let a purchase's rivals go.
+  // The message names the amount paid that has gone, or offers to let a purchase's alternatives go.
   const bought = before?.status !== 'purchased' && wish.status === 'purchased';
-  const next = bought ? letRivalsGo([wish]) : [];
+  const next = bought ? letAlternativesGo([wish]) : [];
   if (next.length > 0 || (before?.paid && wish.status !== 'purchased')) {
     const describe = (what: string): string => `Saved ${what}`;
     await offerUndo(Promise.resolve(change), { describe, actions: () => next });
@@ -96,15 +96,15 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
 export function saveEdit(id: string, fields: WishFields): Promise<Wish> {
   const underWay = useDraftStore.getState().saves[id];
   if (underWay) return underWay as Promise<Wish>;
-  const saving = save(id, fields).finally(() => noteWork('saves', id));
-  noteWork('saves', id, saving);
+  const saving = save(id, fields).finally(() => setPendingWork('saves', id));
+  setPendingWork('saves', id, saving);
   return saving;
 }
 
 /** Rejects if the draft cannot leave storage, and it is then offered again. */
 export async function discardEdit(id: string): Promise<void> {
   const isThis = (draft: Draft): boolean => draft.id === id;
-  noteWork('photos', id);
+  setPendingWork('photos', id);
   await dropDrafts(isThis);
   const { drafts, stored } = useDraftStore.getState();
   const left = stored.find(isThis);

@@ -55,7 +55,7 @@ export async function importWishes(
   for (const { id } of putLists) listIds.add(id);
   madeUpNames.clear();
   for (const row of rows) if (row.namedFromLink) madeUpNames.set(idOf(row.key), row.fields.name);
-  return changeLibrary(() => ({ putLists, putWishes }), { broughtIn: true });
+  return changeLibrary(() => ({ putLists, putWishes }), { imported: true });
 }
 
 /** Removes the import's wishes, whatever their pages have added, and the lists made only for them. */

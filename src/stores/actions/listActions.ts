@@ -1,11 +1,11 @@
 import { nextSortIndex } from '@/domain/library/lists';
 import { memoizeWeakly } from '@/domain/utils/memoize';
-import { rivalGroups } from '@/domain/planning/rivals';
+import { alternativeGroups } from '@/domain/planning/alternatives';
 import { inSentence } from '@/domain/text/text';
 import type { Instant, Wish, Wishlist } from '@/domain/types';
 import { changedWish } from '@/domain/wish/wishes';
 import type { ListFields } from '@/schemas/planForms';
-import { StorageRefusal } from '@/services/storage/errors';
+import { StorageError } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
 import type { Change } from '@/domain/library/changes';
 import { changeLibrary } from '../library/changeLibrary';
@@ -16,7 +16,7 @@ import { offerUndo } from './undo';
 
 function requireList(id: string): Wishlist {
   const list = findList(id);
-  if (!list) throw new StorageRefusal('That list no longer exists.');
+  if (!list) throw new StorageError('That list no longer exists.');
   return list;
 }
 
@@ -57,7 +57,7 @@ export function reorderLists(ids: readonly string[]): Promise<Change> {
 /** The new groups that a job has made, so that a second try puts the rest in the same ones. */
 const groupsMadeBy = memoizeWeakly<object, Map<string | null, string>>(() => new Map());
 
-/** Rivals that move together stay rivals, in a group of their own. */
+/** Alternatives that move together stay alternatives, in a group of their own. */
 function movedTogether(
   wishes: readonly Wish[],
   wishlistId: string,
@@ -65,7 +65,7 @@ function movedTogether(
   job: object = {}
 ): Wish[] {
   const renamed = groupsMadeBy(job);
-  rivalGroups(wishes).forEach(({ length }, group) => {
+  alternativeGroups(wishes).forEach(({ length }, group) => {
     if (length < 2 || renamed.has(group)) return;
     const id = newId();
     renamed.set(group, id).set(id, id);

@@ -1,13 +1,13 @@
 import { addDays, currentDay, formatShortDay } from '@/domain/dates/dates';
-import { changesOf, statusChanges, WAITS, type Answer } from '@/domain/planning/decisions';
-import { beatenBy } from '@/domain/planning/rivals';
+import { changesForAnswer, statusChanges, WAITS, type Answer } from '@/domain/planning/decisions';
+import { beatenBy } from '@/domain/planning/alternatives';
 import { isActive, STATUS_NAMES } from '@/domain/wish/status';
 import type { Status, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { allWishes } from '../library/libraryStore';
 import type { MessageAction } from '../screen/messageStore';
 import { offerUndo, type Offer } from './undo';
-import { changeWish, changeWishes, idsOf } from './wishActions';
+import { changeWish, changeWishes, toIds } from './wishActions';
 
 function askAgain(
   ids: readonly string[],
@@ -15,7 +15,7 @@ function askAgain(
   onUndone?: () => void
 ): Promise<boolean> {
   const day = formatShortDay(addDays(currentDay(), days), currentDay(), deviceLocale());
-  return offerUndo(changeWishes(ids, changesOf(days, currentDay())), {
+  return offerUndo(changeWishes(ids, changesForAnswer(days, currentDay())), {
     describe: (what) => `You'll be asked about ${what} on ${day}`,
     onUndone,
   });
@@ -29,7 +29,7 @@ const OUTCOMES = {
 
 /** What a message offers once these wishes have been paused. */
 function coolOffActions(paused: readonly Wish[]): MessageAction[] {
-  const ids = idsOf(paused);
+  const ids = toIds(paused);
   return WAITS.map((days) => ({
     label: `Ask in ${days} days`,
     onPress: () => askAgain(ids, days),
@@ -38,24 +38,26 @@ function coolOffActions(paused: readonly Wish[]): MessageAction[] {
 
 /** Pauses them with no date. */
 export function letGo(wishes: readonly Wish[]): Promise<boolean> {
-  const changing = changeWishes(idsOf(wishes), ({ status }) =>
-    isActive(status) ? changesOf('shelve', currentDay()) : null
+  const changing = changeWishes(toIds(wishes), ({ status }) =>
+    isActive(status) ? changesForAnswer('shelve', currentDay()) : null
   );
   return offerUndo(changing, { describe: (what) => `${what} ${OUTCOMES.shelve}` });
 }
 
 /** What a message offers once these wishes have been bought. */
-export function letRivalsGo(bought: readonly Wish[]): MessageAction[] {
+export function letAlternativesGo(bought: readonly Wish[]): MessageAction[] {
   const beaten = (): Wish[] => beatenBy(bought, allWishes());
   const { length } = beaten();
   const label =
-    length > 1 ? `Let ${length.toLocaleString(deviceLocale())} rivals go` : 'Let its rival go';
+    length > 1
+      ? `Let ${length.toLocaleString(deviceLocale())} alternatives go`
+      : 'Let its alternative go';
   return length > 0 ? [{ label, onPress: () => letGo(beaten()) }] : [];
 }
 
 const NEXT_STEPS: Partial<Record<Status, Offer['actions']>> = {
   paused: coolOffActions,
-  purchased: letRivalsGo,
+  purchased: letAlternativesGo,
 };
 
 /** They may leave the screen, so a message says where they went and offers the way back. */
@@ -65,7 +67,7 @@ export function changeStatuses(
   job?: object
 ): Promise<boolean> {
   const day = currentDay();
-  const changing = changeWishes(idsOf(wishes), (wish) => statusChanges(wish, status, day));
+  const changing = changeWishes(toIds(wishes), (wish) => statusChanges(wish, status, day));
   return offerUndo(changing, {
     describe: (what) => `${what} moved to ${STATUS_NAMES[status]}`,
     verb: 'moved',
@@ -86,9 +88,9 @@ export function answerQuestion(
   onUndone: () => void
 ): Promise<boolean> {
   if (typeof answer === 'number') return askAgain([wish.id], answer, onUndone);
-  return offerUndo(changeWish(wish.id, changesOf(answer, currentDay())), {
+  return offerUndo(changeWish(wish.id, changesForAnswer(answer, currentDay())), {
     describe: (what) => `${what} ${OUTCOMES[answer]}`,
-    actions: (changed) => (answer === 'buy' ? letRivalsGo(changed) : []).concat(actions),
+    actions: (changed) => (answer === 'buy' ? letAlternativesGo(changed) : []).concat(actions),
     onUndone,
   });
 }

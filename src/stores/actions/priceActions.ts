@@ -1,12 +1,12 @@
 import { currentDay } from '@/domain/dates/dates';
 import { formatMoney } from '@/domain/money/money';
 import { notingStock, takingPrice, type PriceCheck } from '@/domain/prices/priceCheck';
-import { priceHistoryOf, samePrice } from '@/domain/prices/priceHistory';
+import { getPriceHistory, samePrice } from '@/domain/prices/priceHistory';
 import type { Money, PricePoint, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { forgetStockSeen } from '../edit';
 import { changeLibrary } from '../library/changeLibrary';
-import { tellIfFails } from '../screen/messageStore';
+import { showErrorOnFailure } from '../screen/messageStore';
 import { offerUndo } from './undo';
 import { changeWishes } from './wishActions';
 
@@ -17,7 +17,7 @@ export async function noteStock(checks: readonly PriceCheck[]): Promise<void> {
   for (const { wish } of telling) forgetStockSeen(wish.id, wish.url);
   const byId = new Map(telling.map((check) => [check.wish.id, check]));
   const today = currentDay();
-  await tellIfFails(
+  await showErrorOnFailure(
     changeWishes([...byId.keys()], (wish) =>
       notingStock(byId.get(wish.id) as PriceCheck, wish, today)
     )
@@ -62,7 +62,7 @@ export function takePrices(taken: readonly TakenPrice[], job?: object): Promise<
 export function removePricePoint(id: string, at: number, point: PricePoint): Promise<boolean> {
   const changing = changeLibrary(({ wishById, histories }) => {
     const wish = wishById.get(id);
-    const points = wish ? priceHistoryOf(wish, histories.get(id)) : [];
+    const points = wish ? getPriceHistory(wish, histories.get(id)) : [];
     const isCurrent = at === points.length - 1 && wish?.price !== null;
     if (isCurrent || points[at]?.day !== point.day || !samePrice(points[at], point)) return {};
     return { putHistories: [{ id, points: points.filter((_point, other) => other !== at) }] };

@@ -1,7 +1,7 @@
 import {
   joinChanges,
   notYetUndone,
-  stillStands,
+  isStillCurrent,
   undoingBatch,
   type Change,
 } from '@/domain/library/changes';
@@ -9,13 +9,13 @@ import { formatMoney } from '@/domain/money/money';
 import { countWishes, quoted } from '@/domain/text/text';
 import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
-import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
-import { noteFilters } from '../preferences/viewFilters';
+import { PartlyStoredError, StorageError } from '@/services/storage/errors';
+import { snapshotFilters } from '../preferences/viewFilters';
 import { changeLibrary, picturesDropped } from '../library/changeLibrary';
 import { useLibraryStore } from '../library/libraryStore';
 import {
   hideMessage,
-  saveFailureText,
+  describeSaveError,
   showMessage,
   useMessageStore,
   type MessageAction,
@@ -23,8 +23,8 @@ import {
 
 export function undo(change: Change): Promise<Change> {
   return changeLibrary((library, now) => {
-    if (stillStands(change, library)) return undoingBatch(change, library, now);
-    throw new StorageRefusal("That has changed since, so it can't be undone.");
+    if (isStillCurrent(change, library)) return undoingBatch(change, library, now);
+    throw new StorageError("That has changed since, so it can't be undone.");
   });
 }
 
@@ -48,7 +48,7 @@ function withEarlierTries(change: Change, job: object | undefined): Change {
   const earlier = job && partlyStored.get(job);
   if (job) partlyStored.delete(job);
   const joined = earlier ? joinChanges(earlier, change) : change;
-  return stillStands(joined, useLibraryStore.getState()) ? joined : change;
+  return isStillCurrent(joined, useLibraryStore.getState()) ? joined : change;
 }
 
 /** An amount paid goes when its wish leaves Purchased, and the user must hear of that. */
@@ -70,8 +70,8 @@ async function takeBack(change: Change, onUndone: Offer['onUndone']): Promise<vo
   try {
     await undo(change);
   } catch (error) {
-    const text = saveFailureText(error, 'undone');
-    if (error instanceof StorageRefusal) return showMessage(text);
+    const text = describeSaveError(error, 'undone');
+    if (error instanceof StorageError) return showMessage(text);
     return showWithUndo(notYetUndone(change, useLibraryStore.getState()), text, { onUndone }, true);
   }
   onUndone?.();
@@ -88,7 +88,7 @@ function showWithUndo(
   const actions = [...next, { label: 'Undo', onPress: () => takeBack(change, offer.onUndone) }];
   useMessageStore.setState({ message: { text, actions, stays } });
   const stopWatching = useLibraryStore.subscribe(
-    (library) => stillStands(change, library) || hideMessage()
+    (library) => isStillCurrent(change, library) || hideMessage()
   );
   const stopWaiting = useMessageStore.subscribe(() => {
     stopWatching();
@@ -102,7 +102,7 @@ function showWithUndo(
  */
 export async function offerUndo(changing: Promise<Change>, offer: Offer): Promise<boolean> {
   const { describe, unchanged = 'Nothing needed to change', verb, job } = offer;
-  const restoreFilters = noteFilters();
+  const restoreFilters = snapshotFilters();
   const onUndone = (): void => {
     restoreFilters();
     offer.onUndone?.();
@@ -111,7 +111,7 @@ export async function offerUndo(changing: Promise<Change>, offer: Offer): Promis
   try {
     change = withEarlierTries(await changing, job);
   } catch (error) {
-    const text = saveFailureText(error, verb);
+    const text = describeSaveError(error, verb);
     if (error instanceof PartlyStoredError) {
       const part = withEarlierTries(error.change, job);
       if (job) partlyStored.set(job, part);

@@ -1,19 +1,19 @@
-import { dayOfInstant } from '@/domain/dates/dates';
+import { instantToDay } from '@/domain/dates/dates';
 import type { Instant, Wish } from '@/domain/types';
-import { changedWish, copyOf, type WishChanges } from '@/domain/wish/wishes';
+import { changedWish, copyWish, type WishChanges } from '@/domain/wish/wishes';
 import { imageFiles } from '@/services/images/files';
-import { StorageRefusal } from '@/services/storage/errors';
+import { StorageError } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
 import type { Change } from '@/domain/library/changes';
 import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
 import { afterOpening } from '../library/loadStore';
 
-export const idsOf = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
+export const toIds = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
 
 function requireWish(id: string): Wish {
   const wish = findWish(id);
-  if (!wish) throw new StorageRefusal('That wish no longer exists.');
+  if (!wish) throw new StorageError('That wish no longer exists.');
   return wish;
 }
 
@@ -49,7 +49,10 @@ export async function duplicateWish(originalId: string): Promise<Wish> {
   const wish = requireWish(originalId);
   const imagePath = wish.imagePath && (await imageFiles.copy(wish.imagePath));
   const id = newId();
-  const copy = (now: Instant): Wish => ({ ...copyOf(wish, id, now, dayOfInstant(now)), imagePath });
+  const copy = (now: Instant): Wish => ({
+    ...copyWish(wish, id, now, instantToDay(now)),
+    imagePath,
+  });
   await changeLibrary((_library, now) => ({ putWishes: [copy(now)] }), {
     newPictures: [imagePath],
   });

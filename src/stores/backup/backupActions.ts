@@ -2,22 +2,22 @@ import { planRestore } from '@/domain/library/backup';
 import type { Settings, Wish } from '@/domain/types';
 import type { SettingRecord } from '@/schemas/records';
 import {
-  picturesOf,
-  picturesOfUnreadable,
+  listPictures,
+  findPicturesInRawLines,
   SAVED_TABLES,
   type Contents,
 } from '@/services/backup/contents';
-import { pausesOf } from '@/services/backup/pauses';
+import { createCheckpoint } from '@/services/backup/checkpoint';
 import type { CheckedBackup } from '@/services/backup/readBackup';
 import type { WatchedJob } from '@/services/files/types';
 import { imageFiles } from '@/services/images/files';
-import { extensionOf, newFileName } from '@/services/images/names';
+import { fileExtension, newFileName } from '@/services/images/names';
 import { notifications } from '@/services/reminders/notifications';
 import { tables } from '@/services/storage/tables';
 import { changeLibrary } from '../library/changeLibrary';
 import { releasePictures } from '../library/pictureCleanup';
 import { allWishes, useLibraryStore } from '../library/libraryStore';
-import { afterOpening, writeInTurn } from '../library/loadStore';
+import { afterOpening, enqueueWrite } from '../library/loadStore';
 import { changeSettings, useSettingsStore } from '../preferences/settingsStore';
 import { allViews, changeView } from '../preferences/viewStore';
 
@@ -42,7 +42,7 @@ const PREFERENCES = (Object.keys(TRAVELS) as (keyof Settings)[]).filter((name) =
 
 /** Everything that a backup holds, once the changes under way are stored. */
 export function currentContents(): Promise<Contents> {
-  return writeInTurn(async () => {
+  return enqueueWrite(async () => {
     const { lists, wishes, histories } = useLibraryStore.getState();
     const settings = useSettingsStore.getState();
     const unreadable = SAVED_TABLES.map((name) => [name, [...tables[name].unreadableLines]]);
@@ -73,27 +73,27 @@ async function restorePictures(
   written: string[],
   job: WatchedJob
 ): Promise<Map<string, string>> {
-  const pause = pausesOf(job);
+  const checkpoint = createCheckpoint(job);
   const present = new Set(await imageFiles.list());
-  const lost = [...picturesOf(allWishes()), ...picturesOfUnreadable(backup.contents)].filter(
+  const lost = [...listPictures(allWishes()), ...findPicturesInRawLines(backup.contents)].filter(
     (name) => !present.has(name)
   );
   const renamed = new Map<string, string>();
-  const needed = new Set([...picturesOf(coming), ...lost]);
+  const needed = new Set([...listPictures(coming), ...lost]);
   const pictures = [...backup.pictures].filter(([name]) => needed.has(name));
   for (const [at, [name, read]] of pictures.entries()) {
     job.onProgress(at, pictures.length);
-    await pause();
+    await checkpoint();
     const bytes = await read();
     const held = present.has(name) ? await imageFiles.read(name) : null;
     if (held && sameBytes(held, bytes)) continue;
-    if (held) renamed.set(name, newFileName(extensionOf(name)));
+    if (held) renamed.set(name, newFileName(fileExtension(name)));
     const storedAs = renamed.get(name) ?? name;
     await imageFiles.write(storedAs, bytes);
     written.push(storedAs);
   }
   job.onProgress(1, 1);
-  await pause();
+  await checkpoint();
   return renamed;
 }
 
@@ -135,9 +135,9 @@ export async function restoreBackup(
         const plan = planRestore(library, contents, replace);
         return { ...plan, putWishes: plan.putWishes.map(withItsPicture) };
       },
-      { broughtIn: true }
+      { imported: true }
     );
-    await writeInTurn(async () => {
+    await enqueueWrite(async () => {
       for (const name of SAVED_TABLES) await tables[name].setAside(contents.unreadable[name]);
     });
     return batch.putWishes.length;

@@ -4,14 +4,14 @@ import { countWishes } from '@/domain/text/text';
 import type { Instant } from '@/domain/types';
 import { SAVED_TABLES } from '@/services/backup/contents';
 import { readBackup, type CheckedBackup } from '@/services/backup/readBackup';
-import { BackupRefusal } from '@/services/backup/refusals';
+import { BackupError } from '@/services/backup/errors';
 import { writeBackup } from '@/services/backup/writeBackup';
 import { deviceLocale } from '@/services/device/locale';
 import { pickFile } from '@/services/files/pickFile';
 import type { OutgoingFile, WatchedJob } from '@/services/files/types';
 import { tables } from '@/services/storage/tables';
 import { currentContents, restoreBackup } from './backupActions';
-import { saveFailureText, showMessage } from '../screen/messageStore';
+import { describeSaveError, showMessage } from '../screen/messageStore';
 import { changeSetting } from '../preferences/settingsStore';
 
 export interface BackupCounts {
@@ -82,7 +82,7 @@ function describeGaps(pictures: number): string {
 const DAY_NOT_NOTED = "The app's storage may be full: it couldn't note the day.";
 
 /** Call it only when the file is known, or said by the user, to have left the app. */
-export async function noteBackupKept(made: MadeBackup, text: string): Promise<void> {
+export async function recordBackupTime(made: MadeBackup, text: string): Promise<void> {
   closeBackupFlow();
   const told = `${text} ${made.gaps}`.trim();
   showMessage(told);
@@ -111,15 +111,15 @@ export async function backUp(): Promise<void> {
     };
     if (file.saveToFolder) return show({ name: 'made', made });
     await file.share();
-    await noteBackupKept(made, "The backup went to your browser's downloads.");
+    await recordBackupTime(made, "The backup went to your browser's downloads.");
   } catch (error) {
-    if (!job.signal.aborted) show({ name: 'notMade', failure: saveFailureText(error) });
+    if (!job.signal.aborted) show({ name: 'notMade', failure: describeSaveError(error) });
   }
 }
 
 export async function saveBackup(made: MadeBackup): Promise<void> {
   try {
-    if (await made.file.saveToFolder?.()) await noteBackupKept(made, 'Backup saved.');
+    if (await made.file.saveToFolder?.()) await recordBackupTime(made, 'Backup saved.');
   } catch {
     const failure = "Couldn't save it there. The folder may be full, or have this file already.";
     show({ name: 'made', made, failure });
@@ -145,7 +145,7 @@ export async function chooseBackup(): Promise<void> {
   const file = await pickFile(() => {
     closeBackupFlow();
     return begin('fetching');
-  }).catch(() => show({ name: 'refused', failure: new BackupRefusal('unreadable').message }));
+  }).catch(() => show({ name: 'refused', failure: new BackupError('unreadable').message }));
   if (!file) return;
   closeBackupFlow();
   dropFile = file.release;
@@ -154,7 +154,7 @@ export async function chooseBackup(): Promise<void> {
     const backup = await readBackup(file, job);
     if (!job.signal.aborted) show({ name: 'checked', backup });
   } catch (error) {
-    const refusal = error instanceof BackupRefusal ? error : new BackupRefusal('altered');
+    const refusal = error instanceof BackupError ? error : new BackupError('altered');
     if (!job.signal.aborted) show({ name: 'refused', failure: refusal.message });
   }
 }
@@ -171,7 +171,7 @@ export async function restore(backup: CheckedBackup, replace: boolean): Promise<
     );
   } catch (error) {
     if (job.signal.aborted) return;
-    const failure = `${saveFailureText(error, 'restored')} Nothing is lost.`;
+    const failure = `${describeSaveError(error, 'restored')} Nothing is lost.`;
     show({ name: 'checked', backup, replace, failure });
   }
 }

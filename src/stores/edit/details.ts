@@ -19,13 +19,13 @@ import { allWishes, findWish } from '../library/libraryStore';
 import { useSettingsStore } from '../preferences/settingsStore';
 import { putDraft } from './draftStorage';
 import { findDraft, useDraftStore } from '../library/draftStore';
-import { draftWith, fieldsOf, savedFieldsOf } from './fields';
+import { draftWith, getFormFields, getSavedFields } from './fields';
 
 /** The draft without what an earlier link's page gave it, and the user has left as it was. */
 function withoutOtherPage(draft: Draft): Draft {
-  if (isLoadedFrom(draft, fieldsOf(draft.id).url)) return draft;
+  if (isLoadedFrom(draft, getFormFields(draft.id).url)) return draft;
   const { currency, ...others } = draft.loaded;
-  const saved = savedFieldsOf(draft.id);
+  const saved = getSavedFields(draft.id);
   const cleared: Partial<WishForm> = fieldsWhere(saved, (_value, field) => field in others);
   // A saved price comes back with its currency. One that the user typed was in the loaded one.
   if (cleared.price || (currency !== undefined && others.price !== undefined))
@@ -99,7 +99,7 @@ export function applyDetails(id: string, details: FetchedMetadata, replace = fal
   const { price, currency, otherPrices, category, imageUrl } = details;
   const locale = deviceLocale();
   const draft = withoutOtherPage(found);
-  const form = shownFields(draft, savedFieldsOf(id), locale);
+  const form = shownFields(draft, getSavedFields(id), locale);
   const categories = category === null ? [] : valuesInUse(allWishes(), 'category');
   const filled = fillFromWebsite(replace ? {} : form, details, locale, categories);
   const changed = draftWith(draft, filled);

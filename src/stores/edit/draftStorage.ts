@@ -5,11 +5,11 @@ import {
   hasUnsavedWork,
   type Draft,
 } from '@/domain/draft/drafts';
-import { mergeBursts } from '@/services/scheduling/mergeBursts';
+import { coalesceCalls } from '@/services/scheduling/coalesceCalls';
 import { tables } from '@/services/storage/tables';
 import { isOnlyTab } from '@/services/storage/tabs';
 import { findWish } from '../library/libraryStore';
-import { writeInTurn } from '../library/loadStore';
+import { enqueueWrite } from '../library/loadStore';
 import { showMessage } from '../screen/messageStore';
 import { releasePictures } from '../library/pictureCleanup';
 import { allDrafts, draftPictures, findDraft, useDraftStore } from '../library/draftStore';
@@ -39,8 +39,8 @@ async function writeDrafts(): Promise<void> {
 }
 
 /** Makes storage agree with memory, and tells whether it could. */
-export const storeDrafts = mergeBursts(() =>
-  writeInTurn(writeDrafts).then(
+export const storeDrafts = coalesceCalls(() =>
+  enqueueWrite(writeDrafts).then(
     () => true,
     () => false
   )

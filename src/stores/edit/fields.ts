@@ -1,5 +1,5 @@
 import { shownFields, withFields } from '@/domain/draft/draftFields';
-import { formOf, type Draft, type WishForm } from '@/domain/draft/drafts';
+import { wishToForm, type Draft, type WishForm } from '@/domain/draft/drafts';
 import { LIMITS } from '@/domain/limits';
 import { memoizeWeakly } from '@/domain/utils/memoize';
 import type { Wish } from '@/domain/types';
@@ -9,10 +9,10 @@ import { useSettingsStore } from '../preferences/settingsStore';
 import { putDraft } from './draftStorage';
 import { allDrafts, findDraft } from '../library/draftStore';
 
-const formOfWish = memoizeWeakly((wish: Wish) => formOf(wish, deviceLocale()));
-const BLANK_FORM = formOf(undefined, 'en');
+const formOfWish = memoizeWeakly((wish: Wish) => wishToForm(wish, deviceLocale()));
+const BLANK_FORM = wishToForm(undefined, 'en');
 
-export function savedFieldsOf(id: string): WishForm {
+export function getSavedFields(id: string): WishForm {
   const wish = findWish(id);
   return wish ? formOfWish(wish) : BLANK_FORM;
 }
@@ -24,8 +24,8 @@ export function presetListId(...listIds: (string | undefined)[]): string {
 }
 
 /** What the editor shows: the wish as it is now, with the draft's changes on top. */
-export function fieldsOf(id: string): WishForm {
-  const saved = savedFieldsOf(id);
+export function getFormFields(id: string): WishForm {
+  const saved = getSavedFields(id);
   const draft = findDraft(id);
   const fields = draft ? shownFields(draft, saved, deviceLocale()) : { ...saved };
   fields.wishlistId = presetListId(fields.wishlistId, saved.wishlistId);
@@ -35,7 +35,7 @@ export function fieldsOf(id: string): WishForm {
 }
 
 export function draftWith(draft: Draft, fields: Partial<WishForm>): Draft {
-  return withFields(draft, fields, savedFieldsOf(draft.id), deviceLocale());
+  return withFields(draft, fields, getSavedFields(draft.id), deviceLocale());
 }
 
 /** Returns false, and changes nothing, for text too long to keep in a draft. */

@@ -9,7 +9,7 @@ export {
 } from './details';
 export { changeDraft, readDrafts, storeDrafts } from './draftStorage';
 export { allDrafts, findDraft, useDraftStore } from '../library/draftStore';
-export { editFields, fieldsOf, moveNewDrafts, presetListId, savedFieldsOf } from './fields';
+export { editFields, getFormFields, moveNewDrafts, presetListId, getSavedFields } from './fields';
 export {
   addPhoto,
   claimPendingPhoto,

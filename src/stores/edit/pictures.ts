@@ -5,15 +5,15 @@ import { findWish } from '../library/libraryStore';
 import { afterOpening } from '../library/loadStore';
 import { showMessage } from '../screen/messageStore';
 import { releasePictures } from '../library/pictureCleanup';
-import { tellPhotoFailure } from '../screen/pictureFailure';
+import { showPhotoError } from '../screen/pictureFailure';
 import { changeDraft } from './draftStorage';
-import { allDrafts, findDraft, noteWork, useDraftStore } from '../library/draftStore';
+import { allDrafts, findDraft, setPendingWork, useDraftStore } from '../library/draftStore';
 
 const OWN_PICTURE = { pendingImageUrl: null, imageFromWebsite: false } as const;
 
 /** The latest choice wins over a photo that is still being stored. */
 function choosePicture(id: string, picture: Partial<Draft>): void {
-  noteWork('photos', id);
+  setPendingWork('photos', id);
   void changeDraft(id, { pendingImageTries: null, pictureRemoved: false, ...picture });
 }
 
@@ -63,11 +63,11 @@ export function storePhoto(id: string, uri: string): Promise<void> {
       },
       (error) => {
         if (!isLatest()) return;
-        noteWork('photos', id);
-        tellPhotoFailure(error);
+        setPendingWork('photos', id);
+        showPhotoError(error);
       }
     );
-  noteWork('photos', id, storing);
+  setPendingWork('photos', id, storing);
   return storing;
 }
 

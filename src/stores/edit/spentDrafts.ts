@@ -7,10 +7,10 @@ import { tables } from '@/services/storage/tables';
 import { findWish } from '../library/libraryStore';
 import { dropDrafts, setDrafts } from './draftStorage';
 import { allDrafts } from '../library/draftStore';
-import { draftWith, fieldsOf } from './fields';
+import { draftWith, getFormFields } from './fields';
 
 function changesNothing(draft: Draft, wish: Wish): boolean {
-  const { data } = wishFormSchema(deviceLocale()).safeParse(fieldsOf(draft.id));
+  const { data } = wishFormSchema(deviceLocale()).safeParse(getFormFields(draft.id));
   if (draft.awaitingPhoto || data === undefined) return false;
   const saved = { ...wish, ...changesOnSave(draft, data, wish) };
   // The count of tries is no work of the user's.

@@ -5,15 +5,15 @@ import {
   type FullBatch,
   type Library,
 } from '@/domain/library/batch';
-import { partOf, reverseBatch, type Change } from '@/domain/library/changes';
+import { filterBatch, reverseBatch, type Change } from '@/domain/library/changes';
 import type { Instant } from '@/domain/types';
 import { runInSlices } from '@/services/scheduling/runInSlices';
-import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
+import { PartlyStoredError, StorageError } from '@/services/storage/errors';
 import type { Table } from '@/services/storage/table';
 import { tables } from '@/services/storage/tables';
-import { restAfterLongWork } from '@/services/scheduling/timeSlices';
+import { yieldAfterLongWork } from '@/services/scheduling/timeSlices';
 import { showStored, useLibraryStore, type StoredChanges } from './libraryStore';
-import { writeInTurn } from './loadStore';
+import { enqueueWrite } from './loadStore';
 import { releasePictures } from './pictureCleanup';
 
 /** Works out a change from the library as it is at its turn. It cannot wait, so it cannot nest. */
@@ -23,7 +23,7 @@ interface Options {
   /** Files made for this change. Those that no record holds afterwards are deleted. */
   newPictures?: readonly (string | null)[];
   /** The records come from a backup or an import, and are not what the user has just set. */
-  broughtIn?: boolean;
+  imported?: boolean;
 }
 
 const listeners = new Set<(change: Change, options: Options) => void>();
@@ -65,12 +65,12 @@ export function picturesDropped({ batch, reverse }: Change): string[] {
 async function makeChange(plan: Plan): Promise<Change> {
   const library = useLibraryStore.getState();
   const now = new Date().toISOString();
-  const planned = await restAfterLongWork(() => plan(library, now));
+  const planned = await yieldAfterLongWork(() => plan(library, now));
   const batch = await runInSlices(completeBatch(planned, library, now));
   if (leavesWishWithoutList(batch, library)) {
-    throw new StorageRefusal('That list no longer exists. Choose another.');
+    throw new StorageError('That list no longer exists. Choose another.');
   }
-  const change = { batch, reverse: await restAfterLongWork(() => reverseBatch(batch, library)) };
+  const change = { batch, reverse: await yieldAfterLongWork(() => reverseBatch(batch, library)) };
 
   const stored: StoredChanges = { lists: new Map(), wishes: new Map(), histories: new Map() };
   try {
@@ -80,7 +80,8 @@ async function makeChange(plan: Plan): Promise<Change> {
     const total = batch.putWishes.length + batch.removeWishes.length;
     const { size } = stored.wishes;
     if (size === total || size + stored.lists.size === 0) throw cause;
-    const part = (whole: FullBatch): FullBatch => partOf(whole, (kind, id) => stored[kind].has(id));
+    const part = (whole: FullBatch): FullBatch =>
+      filterBatch(whole, (kind, id) => stored[kind].has(id));
     const partly = { batch: part(batch), reverse: part(change.reverse) };
     throw new PartlyStoredError(size, total, partly, { cause });
   } finally {
@@ -94,7 +95,7 @@ async function makeChange(plan: Plan): Promise<Change> {
  * what was stored, and it rejects.
  */
 export async function changeLibrary(plan: Plan, options: Options = {}): Promise<Change> {
-  const change = await writeInTurn(() =>
+  const change = await enqueueWrite(() =>
     makeChange(plan).finally(() => releasePictures(options.newPictures ?? []))
   );
   listeners.forEach((listener) => listener(change, options));

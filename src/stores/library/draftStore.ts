@@ -36,6 +36,10 @@ export function draftPictures(): string[] {
 }
 
 /** Notes the work that is under way for a draft, or with none that it has ended. */
-export function noteWork(kind: 'photos' | 'saves', id: string, work?: Promise<unknown>): void {
+export function setPendingWork(
+  kind: 'photos' | 'saves',
+  id: string,
+  work?: Promise<unknown>
+): void {
   useDraftStore.setState((state) => ({ [kind]: { ...state[kind], [id]: work } }));
 }

@@ -5,7 +5,7 @@ import type { PriceHistory, Wish, Wishlist } from '@/domain/types';
 import { newestFirst, withWishes } from '@/domain/wish/wishes';
 import { runInSlices } from '@/services/scheduling/runInSlices';
 import { tables } from '@/services/storage/tables';
-import { restAfterLongWork } from '@/services/scheduling/timeSlices';
+import { yieldAfterLongWork } from '@/services/scheduling/timeSlices';
 
 /** Mirrors storage: a record shows here only once it is stored. Change it with `changeLibrary`. */
 export const useLibraryStore = create<Library>(() => ({
@@ -68,7 +68,7 @@ export async function loadWishes(): Promise<void> {
   const { unreadableKeys, layout } = tables.wishes;
   if (unreadableKeys.size === layout.keys.length) throw new Error('No wishes can be read');
   const histories = await tables.prices.read(await tables.prices.keysInUse());
-  const wishes = await restAfterLongWork(() => newestFirst([...wishById.values()]));
+  const wishes = await yieldAfterLongWork(() => newestFirst([...wishById.values()]));
   useLibraryStore.setState({ wishes, wishById, histories });
 }
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { StorageRefusal } from '@/services/storage/errors';
-import { inTurn } from '@/services/storage/queue';
+import { StorageError } from '@/services/storage/errors';
+import { enqueue } from '@/services/storage/queue';
 
 interface LoadState {
   /** Lists and settings come first, so that the first screen does not wait for every wish. */
@@ -28,10 +28,10 @@ export function catchUpBeforeWrites(read: typeof catchUp): void {
 }
 
 /** For the one writer of each table: writes run in turn, and only after a good load. */
-export function writeInTurn<Result>(write: () => Promise<Result>): Promise<Result> {
-  return inTurn(async () => {
+export function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+  return enqueue(async () => {
     if (!isLibraryOpen()) {
-      throw new StorageRefusal("Your wishes haven't opened, so nothing can be saved yet.");
+      throw new StorageError("Your wishes haven't opened, so nothing can be saved yet.");
     }
     await catchUp?.();
     return write();
@@ -40,5 +40,5 @@ export function writeInTurn<Result>(write: () => Promise<Result>): Promise<Resul
 
 /** Await it before making a picture file, which the start-up sweep would take for a stray. */
 export function afterOpening(): Promise<void> {
-  return writeInTurn(async () => undefined);
+  return enqueueWrite(async () => undefined);
 }

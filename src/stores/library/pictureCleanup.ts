@@ -17,6 +17,6 @@ export async function releasePictures(
   const slices = timeSlices();
   for (const name of unheld) {
     await imageFiles.remove(name as string).catch(() => undefined);
-    if (slices.due()) await slices.rest();
+    if (slices.shouldYield()) await slices.yieldThread();
   }
 }

@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand';
-import { writeInTurn } from '../library/loadStore';
+import { enqueueWrite } from '../library/loadStore';
 
 interface Optimistic<State> {
   loaded(state: State): void;
@@ -23,7 +23,7 @@ export function optimistic<State extends object>(store: StoreApi<State>): Optimi
       waiting.add(changes);
       show();
       try {
-        await writeInTurn(async () => {
+        await enqueueWrite(async () => {
           await write();
           stored = { ...stored, ...changes };
         });

@@ -31,7 +31,7 @@ export function dropLostFilters(): void {
  * Call it before a change to wishes, and its result after that change is undone. The filters that
  * the change cost a view are then back, unless the user has chosen others since.
  */
-export function noteFilters(): () => void {
+export function snapshotFilters(): () => void {
   const before = useViewStore.getState();
   return () => {
     for (const { id, filters } of allViews()) {

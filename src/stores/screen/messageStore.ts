@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { deviceLocale } from '@/services/device/locale';
-import { PartlyStoredError, StorageRefusal } from '@/services/storage/errors';
+import { PartlyStoredError, StorageError } from '@/services/storage/errors';
 
 export interface MessageAction {
   label: string;
@@ -28,21 +28,24 @@ export function hideMessage(): void {
 export const OUT_OF_SPACE = 'The device may be out of space. Free some and try again.';
 
 /** `verb` says what became of the wishes that were stored before the failure. */
-export function saveFailureText(error: unknown, verb = 'saved'): string {
-  if (error instanceof StorageRefusal) return error.message;
+export function describeSaveError(error: unknown, verb = 'saved'): string {
+  if (error instanceof StorageError) return error.message;
   if (!(error instanceof PartlyStoredError)) return `Couldn't save. ${OUT_OF_SPACE}`;
-  if (error.stored === 0) return saveFailureText(error.cause);
+  if (error.stored === 0) return describeSaveError(error.cause);
   const [stored, total] = [error.stored, error.total].map((n) => n.toLocaleString(deviceLocale()));
   return `${stored} of ${total} ${verb}. ${OUT_OF_SPACE}`;
 }
 
 /** Tells the user when a change could not be stored. Resolves to whether it was. */
-export async function tellIfFails(change: Promise<unknown>, verb?: string): Promise<boolean> {
+export async function showErrorOnFailure(
+  change: Promise<unknown>,
+  verb?: string
+): Promise<boolean> {
   try {
     await change;
     return true;
   } catch (error) {
-    showMessage(saveFailureText(error, verb));
+    showMessage(describeSaveError(error, verb));
     return false;
   }
 }

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 export const usePressStore = create<{ presses: number }>(() => ({ presses: 0 }));
 
 /** Wraps a control's `onPress`, so that a double tap acts once. `DoubleTapGuard` sees to that. */
-export function actingOnce<Event>(onPress: (event: Event) => void): (event: Event) => void {
+export function guardDoubleTap<Event>(onPress: (event: Event) => void): (event: Event) => void {
   return (event) => {
     usePressStore.setState(({ presses }) => ({ presses: presses + 1 }));
     onPress(event);

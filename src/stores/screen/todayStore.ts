@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { currentDay, msUntilTomorrow } from '@/domain/dates/dates';
 import type { Day } from '@/domain/types';
-import { followTimeZone } from '@/services/device/timeZone';
+import { syncTimeZone } from '@/services/device/timeZone';
 
 export const useTodayStore = create<{ today: Day }>(() => ({ today: currentDay() }));
 
@@ -9,12 +9,12 @@ export const useTodayStore = create<{ today: Day }>(() => ({ today: currentDay()
 const LONGEST_WAIT_MS = 60_000;
 
 export function refreshToday(): void {
-  followTimeZone();
+  syncTimeZone();
   useTodayStore.setState({ today: currentDay() });
 }
 
 /** Moves the day on at midnight, until the returned function is called. */
-export function followClock(): () => void {
+export function subscribeToClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const tick = (): void => {
     refreshToday();

@@ -3,7 +3,7 @@ import { clearWorkingFiles } from '@/services/files/outgoing';
 import { imageFiles } from '@/services/images/files';
 import { NewerFormatError } from '@/services/storage/errors';
 import { checkFormat } from '@/services/storage/format';
-import { inTurn } from '@/services/storage/queue';
+import { enqueue } from '@/services/storage/queue';
 import { countUnreadable, tables } from '@/services/storage/tables';
 import { isOnlyTab } from '@/services/storage/tabs';
 import { timeSlices } from '@/services/scheduling/timeSlices';
@@ -20,7 +20,7 @@ import { isLibraryOpen, useLoadStore } from '../library/loadStore';
 import { releasePictures } from '../library/pictureCleanup';
 import { downloadPendingPictures } from '../subscriptions/pictureDownloads';
 import { syncReminders } from '../subscriptions/reminderSync';
-import { recoverIfReset } from '../backup/secondCopySync';
+import { recoverIfReset } from '../backup/recoveryCopySync';
 import { changeSettings, readSettings, useSettingsStore } from '../preferences/settingsStore';
 import { readViews } from '../preferences/viewStore';
 
@@ -36,7 +36,7 @@ async function sweepPictures(): Promise<void> {
   const unreadable = tables.wishes.unreadableCount + tables.drafts.unreadableCount;
   if (unreadable > 0 || useLoadStore.getState().foundEmpty) return;
   // The wishes have only just been read, and drawing them comes first.
-  await timeSlices().rest();
+  await timeSlices().yieldThread();
   const spared = new Set(useSettingsStore.getState().sparedPictures);
   await releasePictures((await imageFiles.list()).filter((name) => !spared.has(name)));
 }
@@ -85,17 +85,17 @@ async function dropHistoriesOfDeleted(): Promise<void> {
 
 async function prepareBrowsing(): Promise<void> {
   const slices = timeSlices();
-  await slices.rest();
+  await slices.yieldThread();
   for (const wish of allWishes()) {
     prepareKeys(wish);
-    if (slices.due()) await slices.rest();
+    if (slices.shouldYield()) await slices.yieldThread();
   }
 }
 
 /** Loads everything stored, then does the chores that no screen waits for. Never rejects. */
 export async function openLibrary(): Promise<void> {
   useLoadStore.setState({ phase: 'starting' });
-  const found = await inTurn(() =>
+  const found = await enqueue(() =>
     load().catch((error) =>
       useLoadStore.setState({ phase: error instanceof NewerFormatError ? 'newer' : 'failed' })
     )

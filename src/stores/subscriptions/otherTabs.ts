@@ -1,4 +1,4 @@
-import { mergeBursts } from '@/services/scheduling/mergeBursts';
+import { coalesceCalls } from '@/services/scheduling/coalesceCalls';
 import type { Table } from '@/services/storage/table';
 import { tables } from '@/services/storage/tables';
 import { watchOtherTabs } from '@/services/storage/tabs';
@@ -50,13 +50,13 @@ async function readChangedKeys(): Promise<void> {
 }
 
 /** Every turn begins by catching up, so an empty one does just that. */
-const catchUpSoon = mergeBursts(() => afterOpening().catch(() => undefined));
+const catchUpSoon = coalesceCalls(() => afterOpening().catch(() => undefined));
 
 /**
  * Keeps this browser tab in step with the others, until the returned function is called. No change
  * is planned on records that another tab has changed since.
  */
-export function followOtherTabs(): () => void {
+export function subscribeToOtherTabs(): () => void {
   catchUpBeforeWrites(() => (changedKeys.size > 0 ? readChangedKeys() : undefined));
   return watchOtherTabs((key) => {
     if (!Object.values(tables).some(({ layout }) => layout.keys.includes(key))) return;

@@ -7,13 +7,13 @@ import { isOffline } from '@/services/device/network';
 import { CutShortError, downloadPicture, PICTURES_AT_ONCE } from '@/services/images/download';
 import { imageFiles } from '@/services/images/files';
 import { withoutOtherTabs } from '@/services/storage/tabs';
-import { untilOnScreen } from '@/services/scheduling/timeSlices';
+import { untilForeground } from '@/services/scheduling/timeSlices';
 import { changeLibrary } from '../library/changeLibrary';
 import { allDrafts, changeDraft, finishDraftDownload } from '../edit';
 import { allWishes } from '../library/libraryStore';
 import { afterOpening, isLibraryOpen } from '../library/loadStore';
 import { releasePictures } from '../library/pictureCleanup';
-import { tellDownloadFailure } from '../screen/pictureFailure';
+import { showDownloadError } from '../screen/pictureFailure';
 
 /** A try that was cut short is made again. One that the shop refuses or fails is not. */
 const MOST_TRIES = 3;
@@ -71,7 +71,7 @@ async function handOut(url: string, file: string | null): Promise<void> {
 }
 
 function giveUp(url: string, error: unknown): Promise<void> {
-  tellDownloadFailure(error);
+  showDownloadError(error);
   return handOut(url, null);
 }
 
@@ -92,7 +92,7 @@ async function download(url: string, signal: AbortSignal): Promise<boolean> {
     (error) => {
       if (signal.aborted) return;
       const later = error instanceof CutShortError && tries < MOST_TRIES;
-      return later ? untilOnScreen() : giveUp(url, error);
+      return later ? untilForeground() : giveUp(url, error);
     }
   );
   return true;
@@ -104,7 +104,7 @@ async function run(url: string): Promise<void> {
   const tried = await withoutOtherTabs(url, () => download(url, controller.signal)).catch(
     (error) => {
       stuck.add(url);
-      tellDownloadFailure(error);
+      showDownloadError(error);
       return true;
     }
   );

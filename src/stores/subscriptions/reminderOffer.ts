@@ -1,4 +1,4 @@
-import { reminderOf } from '@/domain/planning/reminders';
+import { planReminder } from '@/domain/planning/reminders';
 import { notifications } from '@/services/reminders/notifications';
 import type { Change } from '@/domain/library/changes';
 import { onStored } from '../library/changeLibrary';
@@ -8,7 +8,7 @@ import { changeSetting, useSettingsStore } from '../preferences/settingsStore';
 function setsDecisionDate({ batch, reverse }: Change, time: string): boolean {
   const before = new Map(reverse.putWishes.map(({ id, decisionDate }) => [id, decisionDate]));
   return batch.putWishes.some((wish) => {
-    const reminder = wish.decisionDate !== before.get(wish.id) && reminderOf(wish, time);
+    const reminder = wish.decisionDate !== before.get(wish.id) && planReminder(wish, time);
     return reminder && new Date(reminder.fireAt) > new Date();
   });
 }
@@ -18,9 +18,9 @@ function setsDecisionDate({ batch, reverse }: Change, time: string): boolean {
  * Returns a way to stop watching.
  */
 export function watchForFirstDecisionDate(offer: () => void): () => void {
-  return onStored((change, { broughtIn }) => {
+  return onStored((change, { imported }) => {
     const { remindersOn, remindersOffered, reminderTime } = useSettingsStore.getState();
-    if (!notifications.supported || remindersOn || remindersOffered || broughtIn) return;
+    if (!notifications.supported || remindersOn || remindersOffered || imported) return;
     if (!setsDecisionDate(change, reminderTime)) return;
     // If this cannot be stored, the offer is made once more.
     changeSetting('remindersOffered', true).catch(() => undefined);

@@ -1,9 +1,9 @@
-import { planReminders, reminderOf } from '@/domain/planning/reminders';
+import { planReminders, planReminder } from '@/domain/planning/reminders';
 import type { ScheduledReminder } from '@/domain/types';
-import { mergeBursts } from '@/services/scheduling/mergeBursts';
+import { coalesceCalls } from '@/services/scheduling/coalesceCalls';
 import { notifications } from '@/services/reminders/notifications';
 import { tables } from '@/services/storage/tables';
-import { isLibraryOpen, writeInTurn } from '../library/loadStore';
+import { isLibraryOpen, enqueueWrite } from '../library/loadStore';
 import { changeSettings, useSettingsStore } from '../preferences/settingsStore';
 import { showMessage } from '../screen/messageStore';
 import { allWishes, findWish } from '../library/libraryStore';
@@ -19,7 +19,7 @@ function isRunningLate({ wishId, notificationId, fireAt }: ScheduledReminder): b
   const overdue = Date.now() - Date.parse(fireAt);
   if (!remindersOn || overdue < 0 || overdue > LATEST_DELIVERY_MS) return false;
   const wish = findWish(wishId);
-  return wish !== undefined && reminderOf(wish, reminderTime)?.notificationId === notificationId;
+  return wish !== undefined && planReminder(wish, reminderTime)?.notificationId === notificationId;
 }
 
 /** Reminders that were asked for are on exactly while the system allows notifications. */
@@ -57,12 +57,12 @@ async function scheduleWanted(): Promise<void> {
   }));
   const recordedIds = recorded.map(({ wishId }) => wishId);
   // The device is in step by now, and the next run writes the records again.
-  await writeInTurn(() => tables.reminders.write(records, recordedIds)).catch(() => undefined);
+  await enqueueWrite(() => tables.reminders.write(records, recordedIds)).catch(() => undefined);
 }
 
 let switching = false;
 
-const sync = mergeBursts(async () => {
+const sync = coalesceCalls(async () => {
   try {
     // Switching them and failing to store that would otherwise ask for another run, for ever.
     switching = true;

@@ -62,7 +62,7 @@ const PAGES_OF_THRESHOLD: Record<keyof typeof PRICE_THRESHOLDS, [Side, Side]> = 
     [`${STALE}${HEADING}${lines(8)}<p class="price">€29</p>`, { price: 29 }],
     [`${STALE}${HEADING}${lines(10)}<p class="price">€29</p>`, { price: 12 }],
   ],
-  rivalWithin: [
+  alternativeWithin: [
     [
       `${HEADING}<p>€29</p>${lines(4)}<p>€35</p>`,
       { otherPrices: [{ price: 35, currency: 'EUR' }] },

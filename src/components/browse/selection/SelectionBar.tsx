@@ -10,8 +10,8 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { FootBar } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { formatTotal, totalOf } from '@/domain/planning/totals';
-import { whyNotRivals } from '@/domain/planning/rivals';
+import { formatTotal, sumByCurrency } from '@/domain/planning/totals';
+import { whyNotAlternatives } from '@/domain/planning/alternatives';
 import { STATUS_NAMES } from '@/domain/wish/status';
 import { countWishes } from '@/domain/text/text';
 import { STATUSES } from '@/domain/types';
@@ -19,7 +19,7 @@ import type { Browsing } from '../useBrowse';
 import { deviceLocale } from '@/services/device/locale';
 import { row, sizes, spacing, tones } from '@/theme';
 import { STATUS_ICONS } from '../statusIcons';
-import { moveWishes, setRivals, setStatuses } from '@/stores/actions/batchActions';
+import { moveWishes, setAlternatives, setStatuses } from '@/stores/actions/batchActions';
 import { CategorySheet } from './CategorySheet';
 import { DeleteSheet } from './DeleteSheet';
 import { useSelected } from './useSelected';
@@ -45,7 +45,7 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
     act();
   };
   const count = countWishes(selected.length, deviceLocale());
-  const sum = useMemo(() => formatTotal(totalOf(selected), deviceLocale()), [selected]);
+  const sum = useMemo(() => formatTotal(sumByCurrency(selected), deviceLocale()), [selected]);
   const inOneList = selected.every(({ wishlistId }) => wishlistId === selected[0]?.wishlistId);
 
   return (
@@ -100,8 +100,8 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
               <Row
                 icon="git-compare-outline"
                 label="Only one of these"
-                hint={whyNotRivals(selected) ?? 'They count once in totals and the budget'}
-                onPress={closing(() => setRivals(selected))}
+                hint={whyNotAlternatives(selected) ?? 'They count once in totals and the budget'}
+                onPress={closing(() => setAlternatives(selected))}
               />
             )}
             <Row icon="refresh-outline" label="Check prices" onPress={() => setStep('prices')} />

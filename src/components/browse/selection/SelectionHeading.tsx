@@ -4,8 +4,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Browsing } from '../useBrowse';
-import { useSheetKeys } from '@/hooks/accessibility/useSheetKeys';
-import { useSpoken } from '@/hooks/accessibility/useSpoken';
+import { useEscapeToDismiss } from '@/hooks/accessibility/useEscapeToDismiss';
+import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { deviceLocale } from '@/services/device/locale';
 import { selectOnly, stopSelecting } from '@/stores/screen/selectionStore';
 import { useSheetStore } from '@/stores/screen/sheetStore';
@@ -29,8 +29,8 @@ export function SelectionHeading({ view, children }: Props): ReactElement {
   const all = selectedHere.length > 0 && selectedHere.length === view.held.length;
   const count = `${selected.length.toLocaleString(deviceLocale())} selected`;
   const toggleLabel = all ? 'Select none' : 'Select all';
-  useSpoken(count);
-  useSheetKeys(stopUnlessCovered);
+  useAnnouncement(count);
+  useEscapeToDismiss(stopUnlessCovered);
   // The last wish may have left the view, and this heading with it.
   useEffect(() => stopSelecting, []);
 

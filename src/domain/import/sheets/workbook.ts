@@ -6,7 +6,7 @@ import { addDays } from '../../dates/dates';
 import type { Steps } from '../../utils/steps';
 import { ambiguousMarkIn } from '../../money/writtenAmount';
 import { checkLimit, OTHER_FORMAT } from '../intake';
-import { ImportRefusal, type ListRow } from '../types';
+import { ImportError, type ListRow } from '../types';
 import { currenciesNamedBy } from '../values/writtenPrice';
 import { REASONS } from './rows';
 
@@ -20,7 +20,7 @@ const BUILT_IN_DATE = /^(1[4-7]|22|2[7-9]|3[016]|5[0-8])$/;
 const LAST_SERIAL = 2_958_465;
 
 function refuse(): never {
-  throw new ImportRefusal(OTHER_FORMAT);
+  throw new ImportError(OTHER_FORMAT);
 }
 
 const decoded = (text = ''): string =>

@@ -1,5 +1,5 @@
 // Cuts Markdown or plain text into its tables and its other lines.
-import { shopOf } from '../../links/links';
+import { shopHost } from '../../links/links';
 import type { Steps } from '../../utils/steps';
 import { checkLimit, LIST_LIMITS } from '../intake';
 import { REASONS } from '../sheets/rows';
@@ -73,7 +73,11 @@ function cellsOf(row: string): string[] {
 }
 
 /** A line's form and depth, and its text without the marks that give them. */
-function formOf(text: string, indent: number, next: string): [NoteLine['form'], number, string] {
+function wishToForm(
+  text: string,
+  indent: number,
+  next: string
+): [NoteLine['form'], number, string] {
   const heading = HEADING.exec(text);
   if (heading) {
     const words = text.slice(heading[0].length).replace(/\s#+$|[=-]{2,40}$|^\d{1,3}[.)]\s+/g, '');
@@ -92,7 +96,7 @@ function formOf(text: string, indent: number, next: string): [NoteLine['form'], 
 function splitAtLinks(whole: NoteLine): NoteLine[] {
   const { form, name, label, links, values, written, line } = whole;
   if (links.length < 2 || form !== 'plain' || label || values.price) return [whole];
-  const areOffers = name !== '' && line > 1 && new Set(links.map(shopOf)).size > 1;
+  const areOffers = name !== '' && line > 1 && new Set(links.map(shopHost)).size > 1;
   if (areOffers || /\]\(|href=/.test(written)) return [whole];
   const notes = [name, ...whole.notes];
   return links.map((link) => ({ ...whole, name: '', links: [link], notes, children: [] }));
@@ -137,7 +141,7 @@ export function* outlineOf(text: string): Steps<NoteOutline> {
       leaveUnread(REASONS.hidden);
       continue;
     }
-    const [form, depth, rest] = formOf(words, margin.replace(/\t/g, '    ').length, next);
+    const [form, depth, rest] = wishToForm(words, margin.replace(/\t/g, '    ').length, next);
     const box = CHECKBOX.exec(rest);
     const parts = readLine(
       rest.slice(box?.[0].length ?? 0),

@@ -1,5 +1,5 @@
 // The first guess at which lines are wishes, which head a group of them, and which only talk.
-import { shopOf } from '../../links/links';
+import { shopHost } from '../../links/links';
 import type { Steps } from '../../utils/steps';
 import { wholeMeaningOf } from '../values/headings';
 import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isLabelledName } from './nesting';
@@ -29,7 +29,7 @@ function hasOwnDetails(line: NoteLine): boolean {
   const links = bareLinksUnder(line);
   return (
     under(line).some((child) => !child.name && hasLinkOrPrice(child)) &&
-    links.length <= (isBullet(line) ? new Set(links.map(shopOf)).size : 1) &&
+    links.length <= (isBullet(line) ? new Set(links.map(shopHost)).size : 1) &&
     !namedUnder(line).some((child) => !isSentence(child.name) && leadsToWish(child))
   );
 }

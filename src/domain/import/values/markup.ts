@@ -1,6 +1,6 @@
 // Markdown and HTML inside one line or cell.
 import { decodeHTMLStrict } from 'entities/decode';
-import { readLink, readLinks, shopOf } from '../../links/links';
+import { readLink, readLinks, shopHost } from '../../links/links';
 import { fold } from '../../text/text';
 import { isPicture, LINK_WITHOUT_SCHEME } from './cells';
 
@@ -44,7 +44,7 @@ function onlyPoints(label: string, url: string, opensLine: boolean): boolean {
   if (/^(https?:|www\.)/i.test(label)) return true;
   if (words.length === 0) return !/\d\d|\p{Sc}/u.test(label);
   if (words.every((word) => POINTING_WORDS.has(word))) return !/\p{Sc}|^It$/u.test(label);
-  const shop = shopOf(url);
+  const shop = shopHost(url);
   const namesShop = [shop, ...shop.split('.')].includes(fold(label).replace(/\s/g, ''));
   // A line that opens with a maker's name and home page wishes for that maker's product.
   return namesShop && (!opensLine || label.includes('.'));

@@ -1,7 +1,7 @@
 import { hasMinorUnits } from '../../money/currencies';
 import { LIMITS } from '../../limits';
 import { memoize } from '../../utils/memoize';
-import { formatMoney, separatorsOf, toCents } from '../../money/money';
+import { formatMoney, numberSeparators, toCents } from '../../money/money';
 import type { Steps } from '../../utils/steps';
 import { ambiguousMarkIn, numberFrom, splitAmount } from '../../money/writtenAmount';
 import type { Ask, ImportChoices } from '../types';
@@ -65,7 +65,7 @@ export function* priceReaderFor(
   }
 
   function groupsThousands(mark: string, price: WrittenPrice, currency: string): boolean {
-    const isUsual = proven.has(OTHER_MARK[mark]) || separatorsOf(choices.locale).group === mark;
+    const isUsual = proven.has(OTHER_MARK[mark]) || numberSeparators(choices.locale).group === mark;
     if (!hasMinorUnits(currency) || (isUsual && !proven.has(mark))) return true;
     const isDecimal = mark === '.' && proven.has('.') && !proven.has(',');
     // Few prices have three decimals, so even a column that allows them does not settle it.

@@ -1,4 +1,4 @@
-import { isWebLink, shopOf } from '@/domain/links/links';
+import { isWebLink, shopHost } from '@/domain/links/links';
 import type { Steps } from '@/domain/utils/steps';
 import { MetadataError, PageMovedError } from '../errors';
 import { STATING_SOURCES } from './choose/order';
@@ -79,7 +79,7 @@ function asksForPassword(page: Page, anchors: Element[], isShort: boolean): bool
 /** Many shops answer for a product that they no longer sell by redirecting to their home page. */
 function isSentHome({ url, pastedUrl = url }: Page): boolean {
   const isHome = pathOf(url) === '' && !url.includes('?');
-  return isHome && pathOf(pastedUrl) !== '' && shopOf(pastedUrl) === shopOf(url);
+  return isHome && pathOf(pastedUrl) !== '' && shopHost(pastedUrl) === shopHost(url);
 }
 
 function isGone(page: Page, titles: string[]): boolean {

@@ -33,7 +33,7 @@ function isTaxTwin(one: WeighedAmount, other: WeighedAmount): boolean {
 
 /** The amounts on show that contradict the chosen price, or give it with tax or in another currency. */
 function* otherPricesOnShow(page: Page, name: string, chosen: ChosenPrice): Steps<PagePrice[]> {
-  const { all, current, rivals } = yield* amountsOnShow(page, name);
+  const { all, current, alternatives } = yield* amountsOnShow(page, name);
   const { price, currency } = chosen.value;
   const own = all.find(({ value, weight }) => value === price && Number.isFinite(weight));
   const [best = own] = current;
@@ -41,7 +41,7 @@ function* otherPricesOnShow(page: Page, name: string, chosen: ChosenPrice): Step
   // Where the page shows the chosen price, one that stands apart from it is for something else.
   const isContradicted = own ? areSideBySide(own, best) : !isInDoubt(best);
   const shown = pricesOf(page, isContradicted ? [best] : [], currency);
-  const beside = rivals.filter((other) => areSideBySide(other, best));
+  const beside = alternatives.filter((other) => areSideBySide(other, best));
   return [
     ...shown.filter((other) => other.price === price || !isPieceOf(other.price, price)),
     ...pricesOf(
@@ -50,7 +50,7 @@ function* otherPricesOnShow(page: Page, name: string, chosen: ChosenPrice): Step
       currency
     ),
     ...pricesOf(page, beside, currency).filter((other) => other.currency !== currency),
-    ...(chosen.source === shownPrice && !chosen.note ? pricesOf(page, rivals, currency) : []),
+    ...(chosen.source === shownPrice && !chosen.note ? pricesOf(page, alternatives, currency) : []),
   ];
 }
 

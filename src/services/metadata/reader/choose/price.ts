@@ -118,12 +118,15 @@ function* backedByScript(page: Page, name: string, best: PagePrice): Steps<Chose
   const amounts = yield* amountsOnShow(page, name);
   const [first] = amounts.current;
   // Scripts often hold the price before a reduction, which then stands beside the reduced one.
-  const unreduced = amounts.rivals.filter(
-    (rival) => first && !(rival.value > first.value && areSideBySide(rival, first))
+  const unreduced = amounts.alternatives.filter(
+    (alternative) =>
+      first && !(alternative.value > first.value && areSideBySide(alternative, first))
   );
-  const rivals = pricesOf(page, unreduced, best.currency);
-  const script = rivals.length > 0 ? yield* statementOf(page, name, scriptData) : null;
-  const backed = rivals.find(({ price }) => price === script?.value.price && price !== best.price);
+  const alternatives = pricesOf(page, unreduced, best.currency);
+  const script = alternatives.length > 0 ? yield* statementOf(page, name, scriptData) : null;
+  const backed = alternatives.find(
+    ({ price }) => price === script?.value.price && price !== best.price
+  );
   return backed
     ? { source: shownPrice, value: backed, note: 'a script has it too', overruled: best }
     : { source: shownPrice, value: best };

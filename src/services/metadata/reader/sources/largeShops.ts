@@ -1,4 +1,4 @@
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import { pageSource } from '../findings';
 import type { Steps } from '@/domain/utils/steps';
 import { firstAttribute, runCount, runText, textOf } from '../page/elements';
@@ -95,7 +95,7 @@ function* firstValues<Value>(
 
 /** The largest shops, whose pages carry few tags and are too crowded for the general rules. */
 export const largeShops = pageSource('large shops', function* (page) {
-  const rule = SHOPS.find(({ host }) => host.test(shopOf(page.url)));
+  const rule = SHOPS.find(({ host }) => host.test(shopHost(page.url)));
   if (!rule) return {};
   const text = (element: Element): string[] => [textOf(page, element)];
   const names = yield* firstValues(page, rule.name, text);

@@ -1,4 +1,4 @@
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import type { Page } from '../page/page';
 
 // Only the places whose currency shares its sign with another.
@@ -40,7 +40,7 @@ const COUNTRY_IN_PATH = /^[^/]*\/\/[^/]*\/(?:[a-z]{2}[-_/])?([a-z]{2})(?:[-_][a-
 
 /** The currencies of the countries that the address and the language point to, surest first. */
 export function regionalCurrencies({ url, locale, title, html }: Page): string[] {
-  const labels = shopOf(url).split('.');
+  const labels = shopHost(url).split('.');
   // ".co" is sold worldwide as a short ".com".
   const domain = labels.at(-1) === 'co' && labels.at(-2) !== 'com' ? '' : labels.at(-1);
   const [language = '', ...subtags] = locale.split('-');

@@ -1,4 +1,4 @@
-import { shopOf } from '@/domain/links/links';
+import { shopHost } from '@/domain/links/links';
 import { isProductType, tagOf, tagsOf, valuePerPage, type Page } from '../page/page';
 import { keyOf, plainText, foldedWordsOf } from './words';
 
@@ -18,7 +18,7 @@ function keyWithoutFiller(text: string): string {
 
 /** What the shop calls itself: its host, and its name in the page's tags. */
 const shopNamesOf = valuePerPage((page) => {
-  const host = shopOf(page.url).replace(/:\d+$/, '');
+  const host = shopHost(page.url).replace(/:\d+$/, '');
   // Some themes fill the site's name with the page's title.
   const isTitle = isProductType(page) && page.siteName === plainText(tagOf(page, 'og:title'));
   const siteName = isTitle && page.siteName.split(' ').length > 3 ? '' : page.siteName;

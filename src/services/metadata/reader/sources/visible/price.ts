@@ -33,7 +33,7 @@ export interface AmountsOnShow {
   /** What the likeliest is reduced from. */
   former: WeighedAmount[];
   /** Others that the page presents nearly as strongly. */
-  rivals: WeighedAmount[];
+  alternatives: WeighedAmount[];
   isSure: boolean;
 }
 
@@ -78,7 +78,7 @@ function isReducedFrom(
   if (
     isPair &&
     !(higher.withTax && lower.withTax !== true) &&
-    lower.weight > higher.weight - LIMIT.rivalWithin
+    lower.weight > higher.weight - LIMIT.alternativeWithin
   )
     return true;
   // "Price 40, you save 11, you pay 29".
@@ -112,7 +112,7 @@ export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<A
   all.sort((a, b) => (a.weight === b.weight ? 0 : b.weight - a.weight));
   const likely = all.filter(({ weight }) => weight >= LIMIT.enough);
   const [heaviest] = likely;
-  if (!heaviest) return { all, current: [], former: [], rivals: [], isSure: false };
+  if (!heaviest) return { all, current: [], former: [], alternatives: [], isSure: false };
 
   const best = likely.find((other) => isReducedFrom(page, other, heaviest, all)) ?? heaviest;
   const rest = likely.filter((other) => other !== best);
@@ -129,7 +129,7 @@ export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<A
         other.value > best.value &&
         areSideBySide(other, best)
     ),
-    rivals: rest.filter(({ weight }) => weight > heaviest.weight - LIMIT.rivalWithin),
+    alternatives: rest.filter(({ weight }) => weight > heaviest.weight - LIMIT.alternativeWithin),
     isSure: heaviest.weight >= LIMIT.sure && !isInDoubt(best),
   };
 });

@@ -7,8 +7,8 @@ export const PRICE_THRESHOLDS = {
   enough: -3.5,
   /** The weight at which it overrules a stated price that the page shows nowhere. */
   sure: 0,
-  /** An amount whose weight is this close to the best one's is its rival. */
-  rivalWithin: 1.5,
+  /** An amount whose weight is this close to the best one's is its alternative. */
+  alternativeWithin: 1.5,
   /** Two amounts at most this many runs apart are shown side by side. */
   sideBySide: 4,
   /** A lower amount is a reduced price only if it is at least this part of the higher. */

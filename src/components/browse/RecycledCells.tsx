@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { WishOrDivider } from '@/domain/browse/sections';
-import { useSlots } from './useSlots';
+import { useRecyclingKeys } from './useRecyclingKeys';
 
 type Draw = (index: number, slot: number) => ReactElement[];
 
@@ -13,8 +13,8 @@ interface Props {
 }
 
 /** Gives each drawn row a slot to key its cell by. */
-export function ReusedCells({ rows, drawn, draw }: Props): ReactElement {
-  const slots = useSlots(drawn.map((index) => (rows[index] as WishOrDivider).id));
+export function RecycledCells({ rows, drawn, draw }: Props): ReactElement {
+  const slots = useRecyclingKeys(drawn.map((index) => (rows[index] as WishOrDivider).id));
   const cells = drawn.map((index, at) => ({ index, slot: slots[at] as number }));
   // A browser reads cells in the order given. A phone goes by position, and moves no view this way.
   if (Platform.OS !== 'web') cells.sort((a, b) => a.slot - b.slot);

@@ -2,7 +2,7 @@
  * For work that makes one thing agree with another. Runs never overlap, and all calls made before a
  * run begins share it, so each call resolves after a run that began later than the call.
  */
-export function mergeBursts<Result>(work: () => Promise<Result>): () => Promise<Result> {
+export function coalesceCalls<Result>(work: () => Promise<Result>): () => Promise<Result> {
   let last: Promise<unknown> = Promise.resolve();
   let waiting: Promise<Result> | undefined;
   return () => {

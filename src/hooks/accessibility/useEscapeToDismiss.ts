@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
 /** Android's back key closes a sheet instead of the screen under it. */
-export function useSheetKeys(onDismiss: () => void): void {
+export function useEscapeToDismiss(onDismiss: () => void): void {
   useEffect(() => {
     const listening = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();

@@ -4,7 +4,7 @@ import { useState } from 'react';
  * A slot for each id, to key its cell by. An id keeps its slot for as long as it is drawn, and a
  * new one takes over a slot that has come free: changing a cell costs far less than making one.
  */
-export function useSlots(ids: readonly string[]): number[] {
+export function useRecyclingKeys(ids: readonly string[]): number[] {
   const [before, setBefore] = useState<ReadonlyMap<string, number>>(new Map());
   const taken = new Set(ids.map((id) => before.get(id)));
   const freed = [...before.values()].filter((slot) => !taken.has(slot));

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { recoverFromSecondCopy, refreshSecondCopy } from '@/services/backup/secondCopy';
+import { restoreRecoveryCopy, refreshRecoveryCopy } from '@/services/backup/recoveryCopy';
 import { useLibraryStore } from '../library/libraryStore';
-import { writeInTurn } from '../library/loadStore';
+import { enqueueWrite } from '../library/loadStore';
 import { useSettingsStore } from '../preferences/settingsStore';
 import { useViewStore } from '../preferences/viewStore';
 
@@ -9,7 +9,7 @@ export const useRecoveryStore = create(() => ({ recovered: false }));
 
 /** The first step of a load. Its failure must fail the load, or pictures would look like strays. */
 export async function recoverIfReset(): Promise<void> {
-  if (await recoverFromSecondCopy()) useRecoveryStore.setState({ recovered: true });
+  if (await restoreRecoveryCopy()) useRecoveryStore.setState({ recovered: true });
 }
 
 // The last run may have been stopped before it could refresh the copy.
@@ -24,9 +24,9 @@ export function watchCopiedRecords(): () => void {
 
 /** For when the app leaves the foreground. After a failure it tries again the next time. */
 export async function refreshCopyIfStale(): Promise<void> {
-  await writeInTurn(async () => {
+  await enqueueWrite(async () => {
     if (!stale) return;
-    await refreshSecondCopy();
+    await refreshRecoveryCopy();
     stale = false;
   }).catch(() => undefined);
 }

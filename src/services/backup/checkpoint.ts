@@ -2,12 +2,12 @@ import type { WatchedJob } from '../files/types';
 import { timeSlices } from '../scheduling/timeSlices';
 
 /** Awaited between small steps. It shares the thread, and throws once the job is cancelled. */
-export type Pause = () => Promise<void>;
+export type Checkpoint = () => Promise<void>;
 
-export function pausesOf({ signal }: WatchedJob): Pause {
+export function createCheckpoint({ signal }: WatchedJob): Checkpoint {
   const slices = timeSlices();
   return async () => {
-    if (slices.due()) await slices.rest();
+    if (slices.shouldYield()) await slices.yieldThread();
     if (signal.aborted) throw new Error('Cancelled');
   };
 }

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 const SIGNS = ['keydown', 'blur', 'focus'];
 
 /** Whether the keyboard has come into play during this watch. It is drawn before the key acts. */
-export function useKeysUsed(watching: boolean): boolean {
+export function useKeyboardInUse(watching: boolean): boolean {
   const [used, setUsed] = useState(false);
   if (used && !watching) setUsed(false);
 

@@ -1,4 +1,4 @@
-import { StorageRefusal } from '../storage/errors';
+import { StorageError } from '../storage/errors';
 
 /** The same for making and restoring, so that no backup is made that could not be restored. */
 export const BACKUP_LIMITS = {
@@ -23,7 +23,7 @@ const REFUSALS = {
   unreadable: "Couldn't read this file. Save it on this device, and choose it again.",
 } as const;
 
-export class BackupRefusal extends StorageRefusal {
+export class BackupError extends StorageError {
   constructor(readonly reason: keyof typeof REFUSALS) {
     super(REFUSALS[reason]);
   }
@@ -41,7 +41,7 @@ export function sizeGuard(): (size: number, isRecords: boolean) => void {
       bytes > BACKUP_LIMITS.bytes ||
       recordBytes > BACKUP_LIMITS.recordBytes
     ) {
-      throw new BackupRefusal('tooLarge');
+      throw new BackupError('tooLarge');
     }
   };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** Escape closes a sheet, and the keyboard's focus then goes back to what opened it. */
-export function useSheetKeys(onDismiss: () => void): void {
+export function useEscapeToDismiss(onDismiss: () => void): void {
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
 
   useEffect(() => {

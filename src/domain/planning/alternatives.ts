@@ -5,42 +5,44 @@ import { memoizeWeakly } from '../utils/memoize';
 import { isActive } from '../wish/status';
 import type { Wish } from '../types';
 
-export const rivalGroups = memoizeWeakly(
+export const alternativeGroups = memoizeWeakly(
   (wishes: readonly Wish[]): ReadonlyMap<string, readonly Wish[]> =>
     groupBy(wishes, ({ rivalGroup }) => rivalGroup)
 );
 
 /** The others of its group among `wishes`. */
-export function rivalsOf({ id, rivalGroup }: Wish, wishes: readonly Wish[]): Wish[] {
+export function findAlternatives({ id, rivalGroup }: Wish, wishes: readonly Wish[]): Wish[] {
   if (rivalGroup === null) return [];
   return (
-    rivalGroups(wishes)
+    alternativeGroups(wishes)
       .get(rivalGroup)
       ?.filter((other) => other.id !== id) ?? []
   );
 }
 
 /** Each wish of each group that one of `some` is in. */
-function inGroupsOf(some: readonly Wish[], wishes: readonly Wish[]): Wish[] {
+function membersOfSameGroups(some: readonly Wish[], wishes: readonly Wish[]): Wish[] {
   const groups = [...groupBy(some, ({ rivalGroup }) => rivalGroup).keys()];
-  return groups.flatMap((group) => rivalGroups(wishes).get(group) ?? []);
+  return groups.flatMap((group) => alternativeGroups(wishes).get(group) ?? []);
 }
 
-/** The rivals that are still Wanted or Considering. */
+/** The alternatives that are still Wanted or Considering. */
 export function beatenBy(bought: readonly Wish[], wishes: readonly Wish[]): Wish[] {
-  return inGroupsOf(bought, wishes).filter(({ status }) => isActive(status));
+  return membersOfSameGroups(bought, wishes).filter(({ status }) => isActive(status));
 }
 
-/** A wish that has rivals already brings them along, so groups merge. */
-export function withTheirRivals(chosen: readonly Wish[], wishes: readonly Wish[]): Wish[] {
-  return inGroupsOf(chosen, wishes).concat(chosen.filter(({ rivalGroup }) => rivalGroup === null));
+/** A wish that has alternatives already brings them along, so groups merge. */
+export function withTheirAlternatives(chosen: readonly Wish[], wishes: readonly Wish[]): Wish[] {
+  return membersOfSameGroups(chosen, wishes).concat(
+    chosen.filter(({ rivalGroup }) => rivalGroup === null)
+  );
 }
 
-export function whyNotRivals(chosen: readonly Wish[]): string | null {
+export function whyNotAlternatives(chosen: readonly Wish[]): string | null {
   const [first, second] = chosen;
   if (!first || !second) return 'Select two wishes or more';
   if (chosen.some(({ wishlistId }) => wishlistId !== first.wishlistId))
-    return 'Rivals must be in one list';
+    return 'Alternatives must be in one list';
   const together = chosen.every(({ rivalGroup }) => rivalGroup === first.rivalGroup);
-  return together && first.rivalGroup !== null ? 'These are rivals already' : null;
+  return together && first.rivalGroup !== null ? 'These are alternatives already' : null;
 }

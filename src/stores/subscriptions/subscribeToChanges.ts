@@ -2,15 +2,15 @@ import { watchOffline } from '@/services/device/network';
 import { dropDraftsOfDeleted, useDraftStore } from '../edit';
 import { useLibraryStore } from '../library/libraryStore';
 import { isLibraryOpen, useLoadStore } from '../library/loadStore';
-import { followOtherTabs } from './otherTabs';
+import { subscribeToOtherTabs } from './otherTabs';
 import { downloadPendingPictures } from './pictureDownloads';
 import { syncReminders } from './reminderSync';
 import { dropLostFilters } from '../preferences/viewFilters';
-import { watchCopiedRecords } from '../backup/secondCopySync';
+import { watchCopiedRecords } from '../backup/recoveryCopySync';
 import { useSettingsStore } from '../preferences/settingsStore';
 
 /** Keeps all that depends on the wishes in step with them, until the returned function is called. */
-export function followChanges(): () => void {
+export function subscribeToChanges(): () => void {
   const stops = [
     useLibraryStore.subscribe((now, before) => {
       if (now.wishes === before.wishes || !isLibraryOpen()) return;
@@ -30,7 +30,7 @@ export function followChanges(): () => void {
       if (now.remindersOn !== before.remindersOn || now.reminderTime !== before.reminderTime)
         void syncReminders();
     }),
-    followOtherTabs(),
+    subscribeToOtherTabs(),
     watchCopiedRecords(),
   ];
   return () => stops.forEach((stop) => stop());

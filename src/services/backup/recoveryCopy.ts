@@ -4,7 +4,7 @@ import { FORMAT } from '@/schemas/formats';
 import { NewerFormatError } from '../storage/errors';
 import { FORMAT_KEY } from '../storage/format';
 import { rewriteKeys } from '../storage/keys';
-import { idReader, linesOf, parseLine } from '../storage/lines';
+import { idReader, splitLines, parseLine } from '../storage/lines';
 import { tables } from '../storage/tables';
 import { SAVED_TABLES } from './contents';
 import { readCopyFile, replaceCopyFile } from './copyFile';
@@ -26,24 +26,24 @@ const toText = (values: Values): string =>
 
 /** One line for each key, so that damage to one spares the others. */
 function fromText(text: string): Values {
-  const pairs = linesOf(text).map((line): unknown => parseLine(line));
+  const pairs = splitLines(text).map((line): unknown => parseLine(line));
   const isPair = (pair: unknown): pair is [string, string] =>
     Array.isArray(pair) && typeof pair[1] === 'string';
   return new Map(pairs.filter(isPair));
 }
 
-const idOf = idReader('id');
+const readId = idReader('id');
 
 /** All of `stored`, and those lines of `copied` that none of its `readable` lines replaces. */
 function withMissingLines(stored: string[], readable: string[], copied: string[]): string {
-  const ids = new Set(readable.map(idOf));
+  const ids = new Set(readable.map(readId));
   const held = new Set(stored);
-  const missing = copied.filter((line) => !held.has(line) && !ids.has(idOf(line)));
+  const missing = copied.filter((line) => !held.has(line) && !ids.has(readId(line)));
   return [...stored, ...missing].join('\n');
 }
 
 /** Run it in turn, after a good load. It takes no rests, since timers stop in the background. */
-export async function refreshSecondCopy(): Promise<void> {
+export async function refreshRecoveryCopy(): Promise<void> {
   const [format, marked, before] = await Promise.all([
     AsyncStorage.getItem(FORMAT_KEY),
     AsyncStorage.getItem(COPIED_KEY),
@@ -57,12 +57,12 @@ export async function refreshSecondCopy(): Promise<void> {
   for (const [at, { key, table }] of COPIED.entries()) {
     const read = stored[at];
     let value = read?.status === 'fulfilled' ? (read.value ?? '') : '';
-    const lines = table.unreadableLines.size > 0 ? linesOf(value) : [];
+    const lines = table.unreadableLines.size > 0 ? splitLines(value) : [];
     const readable = lines.filter((line) => !table.unreadableLines.has(line));
     if (read?.status === 'rejected' || readable.length < lines.length) {
       // What a damaged key has lost may now be in the copy alone.
       copied ??= fromText(before);
-      value = withMissingLines(lines, readable, linesOf(copied.get(key) ?? ''));
+      value = withMissingLines(lines, readable, splitLines(copied.get(key) ?? ''));
     }
     if (value !== '') values.set(key, value);
   }
@@ -76,7 +76,7 @@ export async function refreshSecondCopy(): Promise<void> {
  * Run it in turn, before the load. If the store has been reset, it adds what the copy holds, and
  * resolves to whether that had any list. After a stop or a failure, the next call finishes the job.
  */
-export async function recoverFromSecondCopy(): Promise<boolean> {
+export async function restoreRecoveryCopy(): Promise<boolean> {
   if ((await AsyncStorage.getItem(COPIED_KEY)) !== null) return false;
   const copied = fromText(await readCopyFile());
   const format = copied.get(FORMAT_KEY);
@@ -86,8 +86,8 @@ export async function recoverFromSecondCopy(): Promise<boolean> {
   copied.delete(FORMAT_KEY);
   await rewriteKeys([...copied.keys()], (key, stored) => {
     // A record that was saved since the reset is later than the copy's.
-    const lines = linesOf(stored);
-    return withMissingLines(lines, lines, linesOf(copied.get(key) ?? ''));
+    const lines = splitLines(stored);
+    return withMissingLines(lines, lines, splitLines(copied.get(key) ?? ''));
   });
   await AsyncStorage.setItem(COPIED_KEY, 'yes');
   return tables.lists.layout.keys.some((key) => copied.has(key));

@@ -11,7 +11,13 @@ function openSettings(): void {
 }
 
 /** Explains a refused permission and leads to where it can be given. */
-export function Refusal({ text, children }: { text: string; children?: ReactNode }): ReactElement {
+export function PermissionNotice({
+  text,
+  children,
+}: {
+  text: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <Notice text={text}>
       <Button kind="outlined" label="Open settings" onPress={openSettings} />

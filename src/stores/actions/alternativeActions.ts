@@ -1,31 +1,33 @@
-import { whyNotRivals, withTheirRivals } from '@/domain/planning/rivals';
+import { whyNotAlternatives, withTheirAlternatives } from '@/domain/planning/alternatives';
 import type { Wish } from '@/domain/types';
 import { changedWish } from '@/domain/wish/wishes';
-import { StorageRefusal } from '@/services/storage/errors';
+import { StorageError } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
 import { changeLibrary } from '../library/changeLibrary';
 import { offerUndo } from './undo';
 import { changeWish } from './wishActions';
 
 /** "Only one of these". Resolves to whether it was stored; if not, a message says why. */
-export function makeRivals(chosen: readonly Wish[], job?: object): Promise<boolean> {
+export function makeAlternatives(chosen: readonly Wish[], job?: object): Promise<boolean> {
   const changing = changeLibrary(({ wishes, wishById }, now) => {
     const current = chosen.flatMap(({ id }) => wishById.get(id) ?? []);
-    const refusal = whyNotRivals(current);
-    if (refusal !== null) throw new StorageRefusal(`${refusal}.`);
+    const refusal = whyNotAlternatives(current);
+    if (refusal !== null) throw new StorageError(`${refusal}.`);
     const joined = { rivalGroup: newId() };
     return {
-      putWishes: withTheirRivals(current, wishes).map((wish) => changedWish(wish, joined, now)),
+      putWishes: withTheirAlternatives(current, wishes).map((wish) =>
+        changedWish(wish, joined, now)
+      ),
     };
   });
   return offerUndo(changing, {
-    describe: (what) => `${what} are rivals, and count as one`,
+    describe: (what) => `${what} are alternatives, and count as one`,
     verb: 'changed',
     job,
   });
 }
 
-export function leaveRivals(wish: Wish): Promise<boolean> {
+export function leaveAlternatives(wish: Wish): Promise<boolean> {
   return offerUndo(changeWish(wish.id, { rivalGroup: null }), {
     describe: (what) => `${what} counts on its own`,
   });

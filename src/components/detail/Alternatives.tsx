@@ -2,39 +2,39 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WishLine } from '@/components/planner/WishLine';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { beatenBy, rivalsOf } from '@/domain/planning/rivals';
+import { beatenBy, findAlternatives } from '@/domain/planning/alternatives';
 import type { Wish } from '@/domain/types';
 import { useWishes } from '@/hooks/library/useLibrary';
 import { letGo } from '@/stores/actions/planActions';
-import { leaveRivals } from '@/stores/actions/rivalActions';
+import { leaveAlternatives } from '@/stores/actions/alternativeActions';
 import { spacing } from '@/theme';
 
 const AT_A_TIME = 10;
 
 /** The wishes that this one stands against, if any are left. */
-export function Rivals({ wish }: { wish: Wish }): ReactElement | null {
+export function Alternatives({ wish }: { wish: Wish }): ReactElement | null {
   const wishes = useWishes();
   const [shown, setShown] = useState(AT_A_TIME);
-  const rivals = rivalsOf(wish, wishes);
-  if (rivals.length === 0) return null;
+  const alternatives = findAlternatives(wish, wishes);
+  if (alternatives.length === 0) return null;
 
   const beaten = wish.status === 'purchased' ? beatenBy([wish], wishes) : [];
   return (
     <RowGroup caption="Only one of these">
-      {rivals.slice(0, shown).map((rival) => (
-        <View key={rival.id} style={styles.rival}>
-          <WishLine wish={rival} />
+      {alternatives.slice(0, shown).map((alternative) => (
+        <View key={alternative.id} style={styles.alternative}>
+          <WishLine wish={alternative} />
         </View>
       ))}
-      {shown < rivals.length && (
+      {shown < alternatives.length && (
         <Row icon="chevron-down" label="Show more" onPress={() => setShown(shown + AT_A_TIME)} />
       )}
       {beaten.length > 0 && (
         <Row icon="pause-outline" label="Let the others go" onPress={() => letGo(beaten)} />
       )}
-      <Row icon="exit-outline" label="Leave this group" onPress={() => leaveRivals(wish)} />
+      <Row icon="exit-outline" label="Leave this group" onPress={() => leaveAlternatives(wish)} />
     </RowGroup>
   );
 }
 
-const styles = StyleSheet.create({ rival: { paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({ alternative: { paddingHorizontal: spacing.md } });

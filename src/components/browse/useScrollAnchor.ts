@@ -13,7 +13,7 @@ import {
   type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
-import { indexAt, indexesBetween, topOf, type Grid } from '@/domain/browse/grid';
+import { indexAt, indexesBetween, cellTop, type Grid } from '@/domain/browse/grid';
 import { onceMounted } from '@/services/scheduling/onceMounted';
 
 /** How long the cells in view have the thread to themselves, before those around them are drawn. */
@@ -61,7 +61,7 @@ interface Seen {
   spares: keyof typeof SPARES;
 }
 
-export interface Place {
+export interface ScrollAnchor {
   scrollProps: ScrollViewProps;
   onHeaderLayout: (event: LayoutChangeEvent) => void;
   /** The indexes near enough to the screen to be drawn. */
@@ -76,12 +76,12 @@ export interface Place {
  * Follows a scroll view that holds a header and then `grid`. Every height is known, so the cell on
  * top stays there when the grid changes shape. A new `arrangement` starts at the header instead.
  */
-export function usePlace(
+export function useScrollAnchor(
   scroller: RefObject<ScrollView | null>,
   grid: Grid,
   arrangement: string,
   onScrolled: (offset: number) => void
-): Place {
+): ScrollAnchor {
   const screen = useWindowDimensions().height;
   const shape = `${grid.columns} ${grid.cellHeight}`;
   const [header, setHeader] = useState(0);
@@ -98,12 +98,12 @@ export function usePlace(
   const live = useRef({ offset: 0, settling: false });
   const viewport = Math.min(frame, screen);
 
-  const offsetOf = (index: number): number => header + topOf(grid, index) - grid.gap / 2;
+  const scrollOffsetAt = (index: number): number => header + cellTop(grid, index) - grid.gap / 2;
 
   if (start.arrangement !== arrangement || start.shape !== shape) {
     const kept = start.arrangement === arrangement && grid.count > 0;
     const top = kept && seen.top !== null ? Math.min(seen.top, grid.count - 1) : null;
-    const offset = top === null ? (kept ? null : 0) : offsetOf(top);
+    const offset = top === null ? (kept ? null : 0) : scrollOffsetAt(top);
     setSeen({
       start: { arrangement, shape, offset },
       offset: offset ?? seen.offset,
@@ -148,7 +148,7 @@ export function usePlace(
     setSeen((last) => {
       // Staying on the same cell of a line lets a switch and a switch back end where they began.
       const sameLine =
-        first !== null && last.top !== null && topOf(grid, first) === topOf(grid, last.top);
+        first !== null && last.top !== null && cellTop(grid, first) === cellTop(grid, last.top);
       const top = sameLine ? last.top : first;
       const near = Math.abs(offset - last.offset) < grid.cellHeight / 2;
       const calm = last.spares === 'down' || last.spares === 'up' ? last.spares : 'even';
@@ -185,6 +185,6 @@ export function usePlace(
     drawn: indexesBetween(grid, y - above * viewport, y + (1 + below) * viewport),
     leastHeight,
     reveal: (index, animated) =>
-      void onceMounted(() => scroller.current?.scrollTo({ y: offsetOf(index), animated })),
+      void onceMounted(() => scroller.current?.scrollTo({ y: scrollOffsetAt(index), animated })),
   };
 }
