@@ -18,7 +18,7 @@ const SAME_MOMENT = '2026-06-01T10:00:00.000Z';
 const longPress = (page, name) => control(page, new RegExp(`^${name},`)).click({ delay: 900 });
 const moved = async (page) =>
   (await storedRecords(page))
-    .filter(({ place }) => place)
+    .filter(({ orderKey }) => orderKey)
     .map(({ name }) => name)
     .sort();
 

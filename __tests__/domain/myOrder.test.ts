@@ -6,9 +6,9 @@ import { sampleWish } from '../../scripts/samples/records';
 const inMyOrder = (wishes) =>
   [...wishes].sort((a, b) => (getOrderKey(a) < getOrderKey(b) ? -1 : 1));
 
-/** Moves the wish in place, as its stored record would change. */
+/** Moves the wish in key, as its stored record would change. */
 function move(wishes, moved, side, other) {
-  moved.place = orderKeyBeside(getOrderKey(other), side, wishes.map(getOrderKey));
+  moved.orderKey = orderKeyBeside(getOrderKey(other), side, wishes.map(getOrderKey));
 }
 
 /** Added five at a time, in one millisecond. */
@@ -54,7 +54,7 @@ test.each([
   ['the top', 'above', 0, 0],
   ['right above the second', 'above', 1, 1],
   ['right below the first', 'below', 0, 1],
-])('5,000 moves to %s all land there, and places stay short', (_spot, side, other, lands) => {
+])('5,000 moves to %s all land there, and orderKeys stay short', (_spot, side, other, lands) => {
   let wishes = inMyOrder(added(5));
   for (let turn = 0; turn < 5000; turn += 1) {
     const moved = wishes[4];
@@ -68,16 +68,16 @@ test.each([
 });
 
 test('moves that always split the last gap still land there', () => {
-  const places = inMyOrder(added(2)).map(getOrderKey);
+  const orderKeys = inMyOrder(added(2)).map(getOrderKey);
   for (let turn = 0; turn < 1000; turn += 1) {
-    const place = orderKeyBeside(places[0], 'below', places);
-    expect(places[0] < place && place < places[1]).toBe(true);
-    places[turn % 2] = place;
+    const orderKey = orderKeyBeside(orderKeys[0], 'below', orderKeys);
+    expect(orderKeys[0] < orderKey && orderKey < orderKeys[1]).toBe(true);
+    orderKeys[turn % 2] = orderKey;
   }
-  expect(places[0].length).toBeLessThan(700);
+  expect(orderKeys[0].length).toBeLessThan(700);
 });
 
-test('a place that the app could not have written counts as none', () => {
-  for (const place of ['', 'top', `${getOrderKey(sampleWish(9))}0000`])
-    expect(getOrderKey(sampleWish(0, { place }))).toBe(getOrderKey(sampleWish(0)));
+test('a key that the app could not have written counts as none', () => {
+  for (const orderKey of ['', 'top', `${getOrderKey(sampleWish(9))}0000`])
+    expect(getOrderKey(sampleWish(0, { orderKey }))).toBe(getOrderKey(sampleWish(0)));
 });

@@ -1,3 +1,4 @@
+import { FORMAT } from '@/schemas/formats';
 import { device } from '../support/device';
 import {
   expectExactImages,
@@ -185,7 +186,7 @@ test('nothing is written before the load', async () => {
 });
 
 test('data of a newer format is refused and untouched', async () => {
-  device.storage.set('wishlist:format', '4');
+  device.storage.set('wishlist:format', String(FORMAT + 1));
   device.putImage('held-by-a-newer-table.webp');
   const app = await start();
 
@@ -196,7 +197,7 @@ test('data of a newer format is refused and untouched', async () => {
 
 test('data that a newer release takes over while the app runs is not written to', async () => {
   const app = await start();
-  device.storage.set('wishlist:format', '4');
+  device.storage.set('wishlist:format', String(FORMAT + 1));
 
   await expect(app.deleteWishes([LAMP.id])).rejects.toThrow('newer version');
   expect(device.writes).toEqual([]);

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FORMAT } from '@/schemas/formats';
 import { device } from '../support/device';
+import { inTodaysFields } from '../support/earlierFormats';
 import {
   expectExactImages,
   load,
@@ -37,15 +38,7 @@ const filledFields = (record: object) =>
 
 withHeldClock();
 
-/** An earlier format's wish, as today's fields hold it. */
-function inTodaysFields({ amountPaid, ...wish }: Record<string, unknown>) {
-  if ('quantity' in wish) return wish;
-  const amount = wish.status === 'purchased' ? (amountPaid ?? wish.price) : undefined;
-  const paid = amount === undefined ? null : { amount, currency: wish.currency };
-  return filledFields({ ...wish, quantity: 1, paid });
-}
-
-describe.each([1, 2, 3])('format %d', (format) => {
+describe.each([1, 2, 3, 4])('format %d', (format) => {
   const { stored, recordsOf, install } = sample(format);
   beforeEach(install);
 
@@ -99,8 +92,8 @@ test('the fields that later formats add open as empty', async () => {
   for (const wish of app.allWishes()) {
     expect(wish).toMatchObject({
       pendingImageUrl: null,
-      place: null,
-      rivalGroup: null,
+      orderKey: null,
+      alternativeGroup: null,
       soldOutOn: null,
     });
   }

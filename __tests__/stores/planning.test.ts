@@ -50,7 +50,7 @@ function groups({ allWishes }): string {
 }
 
 describe('alternatives', () => {
-  const [one, two] = [{ rivalGroup: 'one' }, { rivalGroup: 'two' }];
+  const [one, two] = [{ alternativeGroup: 'one' }, { alternativeGroup: 'two' }];
 
   test('groups merge, outlast a restart, and part again with Undo', async () => {
     const desk = await open([one, one, two, two, {}, {}]);

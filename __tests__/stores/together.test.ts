@@ -99,8 +99,8 @@ test("the amounts in an earlier release's draft keep their currency through a ch
 
 describe('Save in the editor', () => {
   test('that buys an alternative offers to let the others go', async () => {
-    const alternative = sampleWish(1, { rivalGroup: 'lamps' });
-    await startOn({ rivalGroup: 'lamps' }, alternative);
+    const alternative = sampleWish(1, { alternativeGroup: 'lamps' });
+    await startOn({ alternativeGroup: 'lamps' }, alternative);
     await app.type(id, { status: 'purchased' });
     await app.save(id);
     await press('Let its alternative go');
@@ -150,7 +150,7 @@ describe('on a disk that fills', () => {
   });
 
   test('alternatives that are moved in two tries stay alternatives', async () => {
-    const alternatives = manyWishes(3, 3).map((wish) => ({ ...wish, rivalGroup: 'sofas' }));
+    const alternatives = manyWishes(3, 3).map((wish) => ({ ...wish, alternativeGroup: 'sofas' }));
     app = await startWith({ lists: [DESK, TRIPS], wishes: alternatives });
     const job = {};
     device.fillDiskAtWrite(3);

@@ -23,6 +23,9 @@ export const NO_DETAILS: FetchedMetadata = {
   size: null,
   category: null,
   otherPrices: [],
+  highestPrice: null,
+  variants: [],
+  linkedVariant: null,
   inStock: null,
   otherImages: [],
 };

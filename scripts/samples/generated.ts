@@ -1,5 +1,5 @@
 import { orderKeyBeside, getOrderKey } from '@/domain/browse/myOrder';
-import { addDays } from '@/domain/dates/dates';
+import { addDays, instantToDay } from '@/domain/dates/dates';
 import { PRIORITIES, type Day, type Status, type Wish } from '@/domain/types';
 import { sampleList, sampleWish } from './records';
 
@@ -54,8 +54,9 @@ export function generateWishes(count: number, today: Day, seed = 1): Wish[] {
   for (const wish of wishes) {
     wish.size = often(20, () => one(SIZES));
     wish.soldOutOn = often(5, () => today);
-    wish.place = often(10, () => orderKeyBeside(getOrderKey(one(wishes)), 'below', []));
+    wish.orderKey = often(10, () => orderKeyBeside(getOrderKey(one(wishes)), 'below', []));
     wish.purchasedAt &&= instant();
+    wish.purchasedOn = wish.purchasedAt && instantToDay(wish.purchasedAt);
   }
   return wishes;
 }

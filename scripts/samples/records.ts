@@ -1,4 +1,5 @@
 // Wishes and lists for tests, benchmarks and screenshots. None of this is in the app.
+import { instantToDay } from '@/domain/dates/dates';
 import { fullPrice } from '@/domain/wish/cost';
 import type { PriceHistory, Settings, Wish, Wishlist } from '@/domain/types';
 import { FORMAT } from '@/schemas/formats';
@@ -38,6 +39,7 @@ export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
     wishlistId: sampleList(0).id,
     name: `Wish ${number}`,
     url: null,
+    pageName: null,
     price: null,
     currency: 'EUR',
     quantity: 1,
@@ -52,10 +54,11 @@ export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
     status: 'wanted',
     pausedAt: fields.status === 'paused' ? createdAt : null,
     purchasedAt: fields.status === 'purchased' ? createdAt : null,
+    purchasedOn: null,
     paid: null,
     soldOutOn: null,
-    place: null,
-    rivalGroup: null,
+    orderKey: null,
+    alternativeGroup: null,
     whyIWantIt: null,
     notes: null,
     imagePath: null,
@@ -67,6 +70,7 @@ export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
     ...fields,
   };
   if (wish.status === 'purchased' && fields.paid === undefined) wish.paid = fullPrice(wish);
+  wish.purchasedOn ??= wish.purchasedAt && instantToDay(wish.purchasedAt);
   return wish;
 }
 

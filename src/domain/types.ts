@@ -11,6 +11,9 @@ export type Sort = (typeof SORTS)[number];
 export const SIGNALS = ['soldOut', 'due', 'dropped', 'underComfort'] as const;
 export type Signal = (typeof SIGNALS)[number];
 
+export const GROUPINGS = ['none', 'category', 'brand', 'shop'] as const;
+export type Grouping = (typeof GROUPINGS)[number];
+
 export type Layout = 'grid' | 'list';
 
 /** A calendar day where the user is, as YYYY-MM-DD. */
@@ -40,6 +43,8 @@ export interface Wish {
   wishlistId: string;
   name: string;
   url: string | null;
+  /** The name that its page last gave, which tells when another product stands at the link. */
+  pageName: string | null;
   /** For one, as is the comfort. Both are in `currency`. */
   price: number | null;
   currency: string;
@@ -55,15 +60,18 @@ export interface Wish {
   priceComfort: number | null;
   status: Status;
   pausedAt: Instant | null;
+  /** Orders the purchases of one day. None where the day is unknown. */
   purchasedAt: Instant | null;
+  /** The day of the purchase, which no change of time zone moves. An import may not know it. */
+  purchasedOn: Day | null;
   /** For all of the quantity, and only while Purchased. None is "not given", never the price. */
   paid: Money | null;
   /** The day on which its page was seen to say so, until one says otherwise. */
   soldOutOn: Day | null;
   /** Where the user has put it in My order, as a key that sorts as text. None until it is moved. */
-  place: string | null;
+  orderKey: string | null;
   /** Shared by the wishes of one list of which only one is to be bought. */
-  rivalGroup: string | null;
+  alternativeGroup: string | null;
   whyIWantIt: string | null;
   notes: string | null;
   /** A file name in the images folder. Never a full path: iOS moves that folder on update. */
@@ -100,6 +108,18 @@ export interface PagePrice {
   price: number;
   /** None when the page names no currency. */
   currency: string | null;
+  /** Only the page's hidden data holds it, and the page shows another. */
+  superseded?: true;
+}
+
+/** One choice that a page lists for its product. Null is what the page does not say. */
+export interface Variant {
+  size: string | null;
+  color: string | null;
+  price: number | null;
+  currency: string | null;
+  inStock: boolean | null;
+  imageUrl: string | null;
 }
 
 export interface FetchedMetadata {
@@ -114,6 +134,12 @@ export interface FetchedMetadata {
   category: string | null;
   /** Up to three more believable prices, where the page disagrees with itself. */
   otherPrices: PagePrice[];
+  /** The upper end, where the page gives a range that begins at `price`. */
+  highestPrice: number | null;
+  /** In the page's order, up to 250. Empty for a product with no choice. */
+  variants: Variant[];
+  /** The index of the variant that the link names. */
+  linkedVariant: number | null;
   /** False only where the page says so of the linked variant, or of every offer. */
   inStock: boolean | null;
   /** Up to eight more pictures of the product, best first. Empty unless the load asked for them. */
@@ -170,5 +196,6 @@ export interface Order {
 export interface ViewPrefs {
   id: string;
   order: Order | null;
+  grouping: Grouping;
   filters: Filters;
 }

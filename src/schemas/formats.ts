@@ -1,7 +1,9 @@
 import type { z } from 'zod';
+import { instantToDay } from '@/domain/dates/dates';
 import { LIMITS } from '@/domain/limits';
 import { longestRaw, withoutPiledMarks } from '@/domain/text/text';
 import { draftRecord } from './draftRecord';
+import { instant } from './fields';
 import {
   priceHistoryRecord,
   reminderRecord,
@@ -13,7 +15,7 @@ import {
 } from './records';
 
 /** The format that this release writes, in storage and in backups. */
-export const FORMAT = 3;
+export const FORMAT = 4;
 
 const SCHEMAS = {
   lists: wishlistRecord,
@@ -54,6 +56,20 @@ function withOrigins(draft: Record<string, unknown>): object {
   return { ...draft, givenIn: currency ? { price: currency } : {}, loadedFrom: url };
 }
 
+/** Format 3 had other names for two fields. */
+function withRenamedFields(wish: Record<string, unknown>): Record<string, unknown> {
+  const { place, rivalGroup } = wish;
+  if (place === undefined && rivalGroup === undefined) return wish;
+  return { ...wish, orderKey: place, alternativeGroup: rivalGroup };
+}
+
+/** Before format 4, a purchase had only its moment. One whose day is unknown has neither. */
+function withPurchaseDay(wish: Record<string, unknown>): Record<string, unknown> {
+  if (wish.purchasedOn || !wish.purchasedAt) return wish;
+  const moment = instant.safeParse(wish.purchasedAt).data;
+  return moment ? { ...wish, purchasedOn: instantToDay(moment) } : wish;
+}
+
 /**
  * By the format that they lead to. Storage is never rewritten just to upgrade it, so records of
  * several formats stand side by side, and a step must leave a later record as it is. A new field
@@ -61,7 +77,8 @@ function withOrigins(draft: Record<string, unknown>): object {
  */
 const UPGRADES: Record<number, Upgrade> = {
   2: { wishes: withDrawableName, drafts: (draft) => ({ pagePrices: [], ...draft }) },
-  3: { drafts: withOrigins, wishes: (wish) => withEveryWishField(withOwnPayment(wish)) },
+  3: { drafts: withOrigins, wishes: withOwnPayment },
+  4: { wishes: (wish) => withEveryWishField(withPurchaseDay(withRenamedFields(wish))) },
 };
 
 const STEPS = Object.values(UPGRADES);

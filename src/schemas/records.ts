@@ -2,6 +2,7 @@
 // open in the next, even if a limit tightens or a currency leaves ISO 4217.
 import { z } from 'zod';
 import {
+  GROUPINGS,
   SIGNALS,
   SORTS,
   type PriceHistory,
@@ -44,6 +45,7 @@ const wish = z.object({
   wishlistId: id,
   name: z.string(),
   url: text,
+  pageName: text,
   price: optional(amount),
   currency,
   quantity: z.int().positive().default(1),
@@ -58,10 +60,11 @@ const wish = z.object({
   status,
   pausedAt: optional(instant),
   purchasedAt: optional(instant),
+  purchasedOn: optional(day),
   paid: optional(money),
   soldOutOn: optional(day),
-  place: text,
-  rivalGroup: optional(id),
+  orderKey: text,
+  alternativeGroup: optional(id),
   whyIWantIt: text,
   notes: text,
   imagePath: optional(fileName),
@@ -119,6 +122,7 @@ export const settingRecord = z.union(
 export const viewRecord: z.ZodType<ViewPrefs> = z.object({
   id,
   order: optional(z.object({ sort, reversed: z.boolean() })),
+  grouping: z.enum(GROUPINGS).default('none'),
   filters: z.object({
     categories: z.array(z.string()),
     statuses: z.array(status),

@@ -140,7 +140,7 @@ const wishFields = fc
     ),
     quantity: fc.integer({ min: 1, max: 999 }),
     soldOutOn: day,
-    rivalGroup: fc.constantFrom(null, 'alternatives'),
+    alternativeGroup: fc.constantFrom(null, 'alternatives'),
     whyIWantIt: note,
     notes: note,
     source: fc.constantFrom('manual', 'link' as const),
@@ -175,9 +175,9 @@ test('an export imports back the same, in any locale', () => {
             wishes[back.findIndex((row) => row.key === key)]?.id ?? 'alternatives',
           listIdFor: (named: string | null) => (named === list.name ? list.id : 'another'),
         };
-        const alone = wishes.filter(({ rivalGroup }) => rivalGroup).length === 1;
+        const alone = wishes.filter(({ alternativeGroup }) => alternativeGroup).length === 1;
         expect(finish(wishesToStore(back, placing))).toEqual(
-          alone ? wishes.map((wish) => ({ ...wish, rivalGroup: null })) : wishes
+          alone ? wishes.map((wish) => ({ ...wish, alternativeGroup: null })) : wishes
         );
         expect([...skipped, ...questions, ...back.flatMap(({ remarks }) => remarks)]).toEqual([]);
       }

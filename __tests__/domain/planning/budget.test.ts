@@ -100,15 +100,15 @@ test('a wish fits only with all of its quantity', () => {
 
 test('of alternatives, the best that fits is in budget, and none once one is bought', () => {
   const sofas: Partial<Wish>[] = [
-    { name: 'Velvet', price: 1400, priority: 3, rivalGroup: 'sofa' },
-    { name: 'Linen', price: 500, priority: 2, rivalGroup: 'sofa' },
-    { name: 'Cord', price: 400, priority: 1, rivalGroup: 'sofa' },
+    { name: 'Velvet', price: 1400, priority: 3, alternativeGroup: 'sofa' },
+    { name: 'Linen', price: 500, priority: 2, alternativeGroup: 'sofa' },
+    { name: 'Cord', price: 400, priority: 1, alternativeGroup: 'sofa' },
   ];
   const names = ({ fit }) =>
     [fit.fitting, fit.outranked, fit.beyond].map((some) => some.map(({ name }) => name).join());
   expect(names(plan(1000, sofas))).toEqual(['Linen', 'Velvet,Cord', '']);
   expect(names(plan(300, sofas))).toEqual(['', '', 'Velvet,Linen,Cord']);
-  const inDollars = bought(5, { currency: 'USD', rivalGroup: 'sofa' });
+  const inDollars = bought(5, { currency: 'USD', alternativeGroup: 'sofa' });
   expect(names(plan(1000, [...sofas, inDollars]))).toEqual(['', 'Velvet,Linen,Cord', '']);
 });
 
@@ -129,7 +129,7 @@ describe('for any wishes', () => {
       currency: fc.constantFrom('EUR', 'EUR', 'EUR', 'USD'),
       price: fc.option(amount(30_000)),
       quantity: fc.constantFrom(1, 1, 2, 6),
-      rivalGroup: fc.constantFrom(null, null, 'a', 'b', 'c'),
+      alternativeGroup: fc.constantFrom(null, null, 'a', 'b', 'c'),
       paid: fc.option(
         fc.record({ amount: amount(30_000), currency: fc.constantFrom('EUR', 'EUR', 'USD') })
       ),
@@ -169,7 +169,7 @@ describe('for any wishes', () => {
         .sort((a, b) => wishScore(b, TODAY) - wishScore(a, TODAY))
         .filter((wish) => {
           const beaten = taken.some(
-            ({ rivalGroup }) => rivalGroup && rivalGroup === wish.rivalGroup
+            ({ alternativeGroup }) => alternativeGroup && alternativeGroup === wish.alternativeGroup
           );
           if (beaten || fullCents(wish) > left) return false;
           left -= fullCents(wish);
@@ -188,7 +188,8 @@ describe('for any wishes', () => {
 
   test('what fits never holds two alternatives, nor the alternative of a purchase', () =>
     holds(({ wishes, fit }) => {
-      const groupsOf = (some: Wish[]) => some.flatMap(({ rivalGroup }) => rivalGroup ?? []);
+      const groupsOf = (some: Wish[]) =>
+        some.flatMap(({ alternativeGroup }) => alternativeGroup ?? []);
       const groups = [...groupsOf(fit.fitting), ...new Set(groupsOf(inRoom(wishes, 'purchased')))];
       expect([...new Set(groups)]).toEqual(groups);
     }));

@@ -7,7 +7,7 @@ const wishesOf = (fields) => fields.map((one, at) => sampleWish(at, one));
 const sofa = (price, status = 'wanted', more = {}) => ({
   price,
   status,
-  rivalGroup: 'sofa',
+  alternativeGroup: 'sofa',
   ...more,
 });
 
@@ -90,7 +90,7 @@ test('no sort changes a total', () => {
     price: fc.constantFrom(null, 10, 20, 20.01),
     currency: fc.constantFrom('EUR', 'USD'),
     quantity: fc.constantFrom(1, 2),
-    rivalGroup: fc.constantFrom(null, 'a', 'b'),
+    alternativeGroup: fc.constantFrom(null, 'a', 'b'),
   });
   fc.assert(
     fc.property(fc.array(anyWish), (fields) => {

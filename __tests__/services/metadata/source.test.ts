@@ -142,6 +142,9 @@ it('gives only the image for a link straight to one', async () => {
     otherPrices: [],
     inStock: null,
     otherImages: [],
+    highestPrice: null,
+    variants: [],
+    linkedVariant: null,
   });
 });
 

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { findAlternatives } from '@/domain/planning/alternatives';
 import { device } from '../../support/device';
+import { inTodaysFields } from '../../support/earlierFormats';
 import { restart, start, startWith, type App } from '../../support/storedApp';
 import { unzip, zipUp } from '../../support/zips';
 import { CHAIR, DESK, TRIPS } from '../library';
@@ -64,9 +65,7 @@ test.each([2, 3])(
   'the sample backup of format %i restores with every record, field and picture',
   async (format) => {
     const zip = sample(format);
-    const wishes = recordsIn(zip, 'wishes').map(({ amountPaid: amount, ...wish }) =>
-      amount === undefined ? wish : { ...wish, paid: { amount, currency: wish.currency } }
-    );
+    const wishes = recordsIn(zip, 'wishes').map(inTodaysFields);
     const pictures = [...unzip(zip)]
       .filter(([name]) => name.startsWith('pictures/'))
       .map(([name, bytes]) => [name.slice(9), Buffer.from(bytes).toString('base64')]);
@@ -114,7 +113,7 @@ describe('a restore that adds one of two alternatives', () => {
 
   test.each([
     ['joins it to the other', chair, ['Chair']],
-    ['leaves it an ordinary wish if the other has left', { ...chair, rivalGroup: null }, []],
+    ['leaves it an ordinary wish if the other has left', { ...chair, alternativeGroup: null }, []],
     ['makes no alternatives of wishes in two lists', { ...chair, wishlistId: TRIPS.id }, []],
   ])('%s', async (_name, own, alternatives) => {
     const app = await startWith({ lists: [DESK, TRIPS], wishes: [own] });

@@ -33,8 +33,8 @@ export const PLANNED: Library = {
     sampleWish(16, { name: 'Kettle', ...bought, paid: { amount: 8400, currency: 'JPY' } }),
     sampleWish(15, { name: 'Gift', ...bought, paid: null }),
     sampleWish(14, { name: 'Mugs', ...bought, paid: { amount: 55.5, currency: 'EUR' } }),
-    sampleWish(13, { name: 'Stool', price: 45, rivalGroup: GROUP, soldOutOn: '2026-12-24' }),
-    { ...CHAIR, price: 120, rivalGroup: GROUP, place: `2xpq8tp76o${LAMP.id} i000i000` },
+    sampleWish(13, { name: 'Stool', price: 45, alternativeGroup: GROUP, soldOutOn: '2026-12-24' }),
+    { ...CHAIR, price: 120, alternativeGroup: GROUP, orderKey: `2xpq8tp76o${LAMP.id} i000i000` },
     { ...LAMP, quantity: 2 },
   ],
   histories: [

@@ -66,7 +66,7 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
   const { close, allowsPress } = swipe;
   useEffect(close, [close, arrangement, swipes]);
 
-  const place = useScrollAnchor(scroller, grid, arrangement, (offset) => {
+  const anchor = useScrollAnchor(scroller, grid, arrangement, (offset) => {
     close();
     onScrolled(offset);
   });
@@ -87,7 +87,7 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
       const side = spacing.md + (size.look === 'row' ? size.margin : 0);
       const onUnfold = (unfolding: boolean): void => {
         setUnfolded(unfolding);
-        if (unfolding) place.reveal(index, !still);
+        if (unfolding) anchor.reveal(index, !still);
       };
       return [
         <View
@@ -111,7 +111,9 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
           mostPressingSignal(row, today, dropped)
         }
         alternatives={
-          row.rivalGroup === null ? 0 : (alternativeGroups(wishes).get(row.rivalGroup)?.length ?? 0)
+          row.alternativeGroup === null
+            ? 0
+            : (alternativeGroups(wishes).get(row.alternativeGroup)?.length ?? 0)
         }
         sortedDate={SORTED_DATES[order.sort]}
         size={size}
@@ -130,21 +132,21 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
   return (
     <ScrollView
       ref={scroller}
-      {...place.scrollProps}
+      {...anchor.scrollProps}
       testID="wishes"
       // A browser would also drop the keyboard when a search scrolls the view to its top.
       keyboardDismissMode={IN_BROWSER ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={[styles.content, { minHeight: place.leastHeight }]}
+      contentContainerStyle={[styles.content, { minHeight: anchor.leastHeight }]}
     >
-      <View onLayout={place.onHeaderLayout} style={size.look === 'row' && styles.overRows}>
+      <View onLayout={anchor.onHeaderLayout} style={size.look === 'row' && styles.overRows}>
         {header}
       </View>
       {rows.length === 0 && <NothingShown view={view} />}
       <GestureDetector gesture={swipe.gesture} touchAction="auto">
         <View collapsable={false} style={{ height: grid.height }}>
-          <RecycledCells rows={rows} drawn={place.drawn} draw={draw} />
+          <RecycledCells rows={rows} drawn={anchor.drawn} draw={draw} />
         </View>
       </GestureDetector>
     </ScrollView>

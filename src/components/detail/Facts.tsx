@@ -22,12 +22,13 @@ type Elsewhere =
   | 'soldOutOn'
   | 'paid'
   | 'purchasedAt'
-  | 'rivalGroup'
+  | 'purchasedOn'
+  | 'alternativeGroup'
   | 'whyIWantIt'
   | 'notes'
   | 'imagePath'
   | 'pendingImageUrl';
-type Unshown = 'id' | 'place' | 'pendingImageTries' | 'source' | 'updatedAt';
+type Unshown = 'id' | 'orderKey' | 'pageName' | 'pendingImageTries' | 'source' | 'updatedAt';
 
 /** The fields that have a value, and no other place on the page. */
 export function Facts({ wish }: { wish: Wish }): ReactElement {

@@ -7,7 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { formatDay } from '@/domain/dates/dates';
 import { amountAsText, formatMoney } from '@/domain/money/money';
-import { correctedPurchase, purchaseDayOf, type PurchaseFacts } from '@/domain/wish/purchase';
+import { correctedPurchase, type PurchaseFacts } from '@/domain/wish/purchase';
 import type { Wish } from '@/domain/types';
 import { useToday } from '@/hooks/device/useToday';
 import { purchaseFormSchema } from '@/schemas/planForms';
@@ -19,7 +19,7 @@ type Part = 'amount' | 'day';
 /** What was paid and when, each a tap from being corrected. */
 export function Purchase({ wish }: { wish: Wish }): ReactElement {
   const [editing, setEditing] = useState<Part | null>(null);
-  const { paid } = wish;
+  const { paid, purchasedOn } = wish;
   return (
     <>
       <RowGroup caption="Purchase">
@@ -32,7 +32,7 @@ export function Purchase({ wish }: { wish: Wish }): ReactElement {
         />
         <Row
           label="Purchased on"
-          value={formatDay(purchaseDayOf(wish), deviceLocale())}
+          value={purchasedOn === null ? 'Not given' : formatDay(purchasedOn, deviceLocale())}
           onPress={() => setEditing('day')}
         />
       </RowGroup>
@@ -50,7 +50,7 @@ interface SheetProps {
 function PurchaseSheet({ wish, first, onClose }: SheetProps): ReactElement {
   const locale = deviceLocale();
   const today = useToday();
-  const day = purchaseDayOf(wish);
+  const day = wish.purchasedOn ?? '';
   const { currency } = wish.paid ?? wish;
   const form = useForm({
     resolver: zodResolver(purchaseFormSchema(locale, day > today ? day : today)),

@@ -97,7 +97,7 @@ function Page({ wish }: { wish: Wish }): ReactElement {
             {wish.status === 'purchased' && <Purchase wish={wish} />}
             <Note caption="Why I want it" text={reasonShown ? null : wish.whyIWantIt} />
             {wish.status !== 'purchased' && <ScoreCard wish={wish} />}
-            {wish.rivalGroup !== null && <Alternatives wish={wish} />}
+            {wish.alternativeGroup !== null && <Alternatives wish={wish} />}
             <PriceHistoryCard wish={wish} />
             <Facts wish={wish} />
             <Note caption="Notes" text={wish.notes} />

@@ -26,9 +26,8 @@ const describeDecision: DateCaption = ({ status, decisionDate }, today, locale) 
 
 /** The day that matters now, and what it is: "Bought 6 Feb", "Decide 13 Jan" or "By 1 Mar". */
 export const describeDate: DateCaption = (wish, today, locale) => {
-  const { status, purchasedAt, targetDate } = wish;
-  if (status === 'purchased')
-    return purchasedAt && `Bought ${nearDay(instantToDay(purchasedAt), today, locale)}`;
+  const { status, purchasedOn, targetDate } = wish;
+  if (status === 'purchased') return purchasedOn && `Bought ${nearDay(purchasedOn, today, locale)}`;
   return (
     describeDecision(wish, today, locale) ??
     (targetDate && `By ${nearDay(targetDate, today, locale)}`)

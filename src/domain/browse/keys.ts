@@ -21,7 +21,7 @@ export interface IndexedWish {
   text: string | undefined;
   shop: string | undefined;
   link: string | undefined;
-  place: string | undefined;
+  orderKey: string | undefined;
 }
 
 const keyed = memoizeWeakly((wish: Wish): IndexedWish => ({
@@ -34,7 +34,7 @@ const keyed = memoizeWeakly((wish: Wish): IndexedWish => ({
   text: undefined,
   shop: undefined,
   link: undefined,
-  place: undefined,
+  orderKey: undefined,
 }));
 
 export function nameKey(entry: IndexedWish): string {
@@ -42,7 +42,7 @@ export function nameKey(entry: IndexedWish): string {
 }
 
 export function cachedOrderKey(entry: IndexedWish): string {
-  return (entry.place ??= getOrderKey(entry.wish));
+  return (entry.orderKey ??= getOrderKey(entry.wish));
 }
 
 function searchText(entry: IndexedWish): string {

@@ -1,4 +1,4 @@
-// My order is the plain text order of places. A place is an anchor and some digits. A wish that was
+// My order is the plain text order of keys. A key is an anchor and some digits. A wish that was
 // never moved stands at its own anchor, which holds its age and id. A moved one takes a neighbour's
 // anchor, so a new wish, whose anchor is younger than any other, starts above them all.
 import type { Wish } from '../types';
@@ -14,20 +14,20 @@ const MIDDLE = BASE / 2;
 /** Repeated moves to one spot step by this. Halving what is left would add a digit every 20. */
 const STEP = 64;
 
-/** The last digit is never 0, so that there is always room before a place. */
+/** The last digit is never 0, so that there is always room before a key. */
 const ORDER_KEY = /^([\da-z]{10}.* )((?:[\da-z]{4})*(?!0000)[\da-z]{4})$/s;
 
 const written = (value: number, width: number): string => value.toString(36).padStart(width, '0');
 
 const HOME = written(MIDDLE, DIGIT_WIDTH);
 
-export function getOrderKey({ place, createdAt, id }: Wish): string {
-  if (place !== null && ORDER_KEY.test(place)) return place;
+export function getOrderKey({ orderKey, createdAt, id }: Wish): string {
+  if (orderKey !== null && ORDER_KEY.test(orderKey)) return orderKey;
   return `${written(END_OF_TIME - Date.parse(createdAt), AGE_WIDTH)}${id} ${HOME}`;
 }
 
-function parseOrderKey(place: string): { anchor: string; digits: number[] } {
-  const [, anchor = '', digits = ''] = ORDER_KEY.exec(place) ?? [];
+function parseOrderKey(orderKey: string): { anchor: string; digits: number[] } {
+  const [, anchor = '', digits = ''] = ORDER_KEY.exec(orderKey) ?? [];
   return { anchor, digits: (digits.match(DIGIT) ?? []).map((digit) => parseInt(digit, 36)) };
 }
 
@@ -54,14 +54,14 @@ function digitsBetween(low: number[], high: number[]): number[] {
 
 export type Side = 'above' | 'below';
 
-/** A place right beside `target`, before the next of `places` on that side. */
-export function orderKeyBeside(target: string, side: Side, places: readonly string[]): string {
+/** A key right beside `target`, before the next of `keys` on that side. */
+export function orderKeyBeside(target: string, side: Side, orderKeys: readonly string[]): string {
   const { anchor, digits } = parseOrderKey(target);
   const isAbove = side === 'above';
   let nearest: string | undefined;
-  for (const place of places) {
-    if (place === target || place < target !== isAbove) continue;
-    if (nearest === undefined || place > nearest === isAbove) nearest = place;
+  for (const orderKey of orderKeys) {
+    if (orderKey === target || orderKey < target !== isAbove) continue;
+    if (nearest === undefined || orderKey > nearest === isAbove) nearest = orderKey;
   }
   const beyond = nearest === undefined ? undefined : parseOrderKey(nearest);
   const bound = beyond?.anchor === anchor ? beyond.digits : [];

@@ -1,7 +1,14 @@
 import type { Wish } from '../types';
 
 /** What means nothing outside the device. A backup holds these. */
-type Omitted = 'id' | 'place' | 'imagePath' | 'pendingImageUrl' | 'pendingImageTries';
+type Omitted =
+  | 'id'
+  | 'orderKey'
+  | 'pageName'
+  | 'purchasedOn'
+  | 'imagePath'
+  | 'pendingImageUrl'
+  | 'pendingImageTries';
 
 /** A new field of a wish needs a heading, or a place among the omitted. */
 export type ExportColumn =
@@ -26,7 +33,7 @@ export const EXPORT_HEADINGS: Record<ExportColumn, string> = {
   decisionDate: 'Decision date',
   whyIWantIt: 'Why I want it',
   notes: 'Notes',
-  rivalGroup: 'Only one of',
+  alternativeGroup: 'Only one of',
   soldOutOn: 'Sold out on',
   amountPaid: 'Amount paid',
   paidCurrency: 'Paid in',

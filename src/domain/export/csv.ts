@@ -36,7 +36,8 @@ export function* writeCsv(
     if (column === 'status') return STATUS_NAMES[wish.status];
     if (column === 'priority') return PRIORITY_NAMES[wish.priority];
     if (column === 'quantity') return String(wish.quantity);
-    if (column === 'rivalGroup') return wish.rivalGroup && nameOfGroup(wish.rivalGroup);
+    if (column === 'alternativeGroup')
+      return wish.alternativeGroup && nameOfGroup(wish.alternativeGroup);
     if (column === 'amountPaid') return wish.paid?.amount;
     return column === 'paidCurrency' ? wish.paid?.currency : wish[column];
   }

@@ -22,8 +22,10 @@ type Private =
   | 'targetDate'
   | 'pausedAt'
   | 'purchasedAt'
-  | 'place'
-  | 'rivalGroup';
+  | 'purchasedOn'
+  | 'orderKey'
+  | 'pageName'
+  | 'alternativeGroup';
 
 /** What nobody needs in order to buy it. The currency goes with the price. */
 type Needless =

@@ -1,3 +1,4 @@
+import { instantToDay } from '../dates/dates';
 import type { Steps } from '../utils/steps';
 import type { Instant, Wish } from '../types';
 import { newWish } from '../wish/wishes';
@@ -19,13 +20,14 @@ export function* wishesToStore(rows: readonly ReadRow[], placing: Placing): Step
   // A day is taken at noon, which may be still to come.
   const past = (moment: Instant | null): Instant | null => (moment && moment > now ? now : moment);
   for (const { key, list, fields } of rows) {
-    const { paid, rivalGroup } = fields;
+    const { paid, alternativeGroup } = fields;
     const [wishlistId, currency] = [listIdFor(list), fields.currency ?? placing.currency];
     const given = paid && { amount: paid.amount, currency: paid.currency ?? currency };
     const wish = newWish({ ...fields, currency, id: idOf(key), wishlistId, paid: given }, now);
-    wish.rivalGroup = rivalGroup && idOf(`${wishlistId} ${rivalGroup}`);
+    wish.alternativeGroup = alternativeGroup && idOf(`${wishlistId} ${alternativeGroup}`);
     wish.pausedAt &&= past(fields.pausedAt) ?? now;
     wish.purchasedAt &&= past(fields.purchasedAt) ?? now;
+    wish.purchasedOn = wish.purchasedAt && instantToDay(wish.purchasedAt);
     // A millisecond apart, so that "newest first" keeps the order of the file.
     wish.createdAt =
       past(fields.createdAt) ?? new Date(Date.parse(now) - wishes.length).toISOString();

@@ -149,7 +149,7 @@ export function* rowReaderFor(
       purchasedAt,
       // Only a file with a column for its currency knows of an amount that is not given.
       paid: paid ?? (places.paidCurrency ? null : undefined),
-      rivalGroup: cells.take('rivalGroup', String),
+      alternativeGroup: cells.take('alternativeGroup', String),
       whyIWantIt: noteOf(cells.every('whyIWantIt', String), remarks),
       notes: null,
       source:

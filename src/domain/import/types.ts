@@ -66,7 +66,15 @@ export interface ImportChoices {
   answers: Record<string, string>;
 }
 
-type NotInLists = 'id' | 'wishlistId' | 'place' | 'updatedAt' | 'imagePath' | `pending${string}`;
+type NotInLists =
+  | 'id'
+  | 'wishlistId'
+  | 'orderKey'
+  | 'pageName'
+  | 'purchasedOn'
+  | 'updatedAt'
+  | 'imagePath'
+  | `pending${string}`;
 
 export interface ReadFields extends Omit<Wish, NotInLists | 'currency' | 'createdAt' | 'paid'> {
   /** None where the text names none. */

@@ -69,8 +69,8 @@ export function compareWithBackup(
 /** The list of each group of alternatives, as told by the device's wishes that stay. */
 function listsOfAlternatives({ wishes }: Library, taken: ReadonlySet<string>): Map<string, string> {
   const lists = new Map<string, string>();
-  for (const { id, rivalGroup, wishlistId } of wishes)
-    if (rivalGroup !== null && !taken.has(id)) lists.set(rivalGroup, wishlistId);
+  for (const { id, alternativeGroup, wishlistId } of wishes)
+    if (alternativeGroup !== null && !taken.has(id)) lists.set(alternativeGroup, wishlistId);
   return lists;
 }
 
@@ -93,12 +93,13 @@ export function planRestore(
   const alternativesList = listsOfAlternatives(device, ids);
 
   function fitted(wish: Wish): Wish {
-    const { rivalGroup, wishlistId, pendingImageUrl } = wish;
-    const alternativesLeft = (alternativesList.get(rivalGroup ?? '') ?? wishlistId) !== wishlistId;
+    const { alternativeGroup, wishlistId, pendingImageUrl } = wish;
+    const alternativesLeft =
+      (alternativesList.get(alternativeGroup ?? '') ?? wishlistId) !== wishlistId;
     if (!alternativesLeft && pendingImageUrl === null) return wish;
     // A picture still to fetch would make the restore lead to a request.
     const withoutFetch = { ...wish, pendingImageUrl: null, pendingImageTries: null };
-    return { ...withoutFetch, rivalGroup: alternativesLeft ? null : rivalGroup };
+    return { ...withoutFetch, alternativeGroup: alternativesLeft ? null : alternativeGroup };
   }
 
   return {

@@ -7,22 +7,22 @@ import type { Wish } from '../types';
 
 export const alternativeGroups = memoizeWeakly(
   (wishes: readonly Wish[]): ReadonlyMap<string, readonly Wish[]> =>
-    groupBy(wishes, ({ rivalGroup }) => rivalGroup)
+    groupBy(wishes, ({ alternativeGroup }) => alternativeGroup)
 );
 
 /** The others of its group among `wishes`. */
-export function findAlternatives({ id, rivalGroup }: Wish, wishes: readonly Wish[]): Wish[] {
-  if (rivalGroup === null) return [];
+export function findAlternatives({ id, alternativeGroup }: Wish, wishes: readonly Wish[]): Wish[] {
+  if (alternativeGroup === null) return [];
   return (
     alternativeGroups(wishes)
-      .get(rivalGroup)
+      .get(alternativeGroup)
       ?.filter((other) => other.id !== id) ?? []
   );
 }
 
 /** Each wish of each group that one of `some` is in. */
 function membersOfSameGroups(some: readonly Wish[], wishes: readonly Wish[]): Wish[] {
-  const groups = [...groupBy(some, ({ rivalGroup }) => rivalGroup).keys()];
+  const groups = [...groupBy(some, ({ alternativeGroup }) => alternativeGroup).keys()];
   return groups.flatMap((group) => alternativeGroups(wishes).get(group) ?? []);
 }
 
@@ -34,7 +34,7 @@ export function beatenBy(bought: readonly Wish[], wishes: readonly Wish[]): Wish
 /** A wish that has alternatives already brings them along, so groups merge. */
 export function withTheirAlternatives(chosen: readonly Wish[], wishes: readonly Wish[]): Wish[] {
   return membersOfSameGroups(chosen, wishes).concat(
-    chosen.filter(({ rivalGroup }) => rivalGroup === null)
+    chosen.filter(({ alternativeGroup }) => alternativeGroup === null)
   );
 }
 
@@ -43,6 +43,8 @@ export function whyNotAlternatives(chosen: readonly Wish[]): string | null {
   if (!first || !second) return 'Select two wishes or more';
   if (chosen.some(({ wishlistId }) => wishlistId !== first.wishlistId))
     return 'Alternatives must be in one list';
-  const together = chosen.every(({ rivalGroup }) => rivalGroup === first.rivalGroup);
-  return together && first.rivalGroup !== null ? 'These are alternatives already' : null;
+  const together = chosen.every(
+    ({ alternativeGroup }) => alternativeGroup === first.alternativeGroup
+  );
+  return together && first.alternativeGroup !== null ? 'These are alternatives already' : null;
 }

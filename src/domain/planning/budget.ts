@@ -97,8 +97,8 @@ export function fitToBudget(
   const { ranked } = sortEntries(indexWishes(priced), BY_SCORE, dayNumber(today));
 
   const settled = new Set<string | null>();
-  for (const { rivalGroup } of countedIn(listId, wishes).purchased) {
-    if (rivalGroup !== null) settled.add(rivalGroup);
+  for (const { alternativeGroup } of countedIn(listId, wishes).purchased) {
+    if (alternativeGroup !== null) settled.add(alternativeGroup);
   }
   const fitting: Wish[] = [];
   const others: Wish[] = [];
@@ -109,19 +109,22 @@ export function fitToBudget(
     const wish = ranked[at] as Wish;
     // Once little is left, the price of one rules out most wishes.
     const cost = (wish.price as number) > left ? Infinity : (wishCost(wish, 'all') as Money).amount;
-    if (cost > left || settled.has(wish.rivalGroup)) others.push(wish);
+    if (cost > left || settled.has(wish.alternativeGroup)) others.push(wish);
     else {
       fitting.push(wish);
       cents += toCents(cost);
       left = (room - cents) / 100;
-      if (wish.rivalGroup !== null) settled.add(wish.rivalGroup);
+      if (wish.alternativeGroup !== null) settled.add(wish.alternativeGroup);
     }
   }
   const outranked: Wish[] = [];
   const beyond: Wish[] = [];
   for (let at = 0; at < others.length; at += 1) {
     const wish = others[at] as Wish;
-    (wish.rivalGroup !== null && settled.has(wish.rivalGroup) ? outranked : beyond).push(wish);
+    (wish.alternativeGroup !== null && settled.has(wish.alternativeGroup)
+      ? outranked
+      : beyond
+    ).push(wish);
   }
   return { fitting, outranked, beyond, total: cents / 100, uncounted };
 }

@@ -50,11 +50,11 @@ export function totalsByStatus(
     const wish = shown[at] as Wish;
     const cost = wishCost(wish, 'all');
     if (cost === null) continue;
-    const { status, rivalGroup } = wish;
-    if (rivalGroup === null || status === 'purchased') add(cents[status], cost);
-    else if (status !== 'paused' || isAllPaused(rivalGroup)) {
-      const other = dearest.get(rivalGroup);
-      if (!other || isDearer(status, cost, other)) dearest.set(rivalGroup, { status, cost });
+    const { status, alternativeGroup } = wish;
+    if (alternativeGroup === null || status === 'purchased') add(cents[status], cost);
+    else if (status !== 'paused' || isAllPaused(alternativeGroup)) {
+      const other = dearest.get(alternativeGroup);
+      if (!other || isDearer(status, cost, other)) dearest.set(alternativeGroup, { status, cost });
     }
   }
   dearest.forEach(({ status, cost }) => add(cents[status], cost));

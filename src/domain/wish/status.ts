@@ -1,3 +1,4 @@
+import { instantToDay } from '../dates/dates';
 import type { Day, Instant, Priority, Status, Wish } from '../types';
 
 export const STATUS_NAMES: Record<Status, string> = {
@@ -18,7 +19,7 @@ export function isDue({ status, decisionDate }: Wish, today: Day): boolean {
   return status !== 'purchased' && decisionDate !== null && decisionDate <= today;
 }
 
-type Stamped = Pick<Wish, 'status' | 'pausedAt' | 'purchasedAt'>;
+type Stamped = Pick<Wish, 'status' | 'pausedAt' | 'purchasedAt' | 'purchasedOn'>;
 
 /** Entering Paused or Purchased stamps it, staying keeps the stamp, and leaving clears it. */
 export function statusStamps(before: Stamped | undefined, status: Status, now: Instant): Stamped {
@@ -27,6 +28,7 @@ export function statusStamps(before: Stamped | undefined, status: Status, now: I
     status,
     pausedAt: status !== 'paused' ? null : stays ? before.pausedAt : now,
     purchasedAt: status !== 'purchased' ? null : stays ? before.purchasedAt : now,
+    purchasedOn: status !== 'purchased' ? null : stays ? before.purchasedOn : instantToDay(now),
   };
 }
 

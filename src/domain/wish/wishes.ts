@@ -6,9 +6,10 @@ import type { Day, Instant, Wish } from '../types';
 
 /** What a wish is without, until something other than the editor's form sets it. */
 const UNSET = {
+  pageName: null,
   soldOutOn: null,
-  place: null,
-  rivalGroup: null,
+  orderKey: null,
+  alternativeGroup: null,
   imagePath: null,
   pendingImageUrl: null,
   pendingImageTries: null,
@@ -16,8 +17,10 @@ const UNSET = {
 
 type Identity = 'id' | 'source' | 'createdAt' | 'updatedAt';
 
+type StatusStamp = 'pausedAt' | 'purchasedAt' | 'purchasedOn';
+
 /** What the editor's form sets. */
-export type WishFields = Omit<Wish, Identity | 'pausedAt' | 'purchasedAt' | keyof typeof UNSET>;
+export type WishFields = Omit<Wish, Identity | StatusStamp | keyof typeof UNSET>;
 
 export type WishChanges = Partial<Omit<Wish, Identity>>;
 
@@ -39,9 +42,9 @@ export function newWish(
 }
 
 /**
- * What hangs on a field follows it, unless it is given too: stamps and the amount paid follow the
- * status, alternatives the list, "sold out" the link, and the count of tries the picture to fetch. A pause
- * answers a decision date that has come, so it drops that date.
+ * Applies the changes, and resets what depends on a changed field unless that is given too. A new
+ * status resets its stamps and the amount paid, a new list the alternatives, a new link what its page
+ * said, and a new picture address the count of tries. Pausing a due wish drops its decision date.
  */
 export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
   const changed = Object.assign({ ...wish }, changes);
@@ -52,8 +55,11 @@ export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wis
   if (changes.status === 'paused' && changed.decisionDate && isDue(changed, instantToDay(now))) {
     changed.decisionDate = null;
   }
-  if (changed.wishlistId !== wish.wishlistId) changed.rivalGroup = null;
-  if (changed.url !== wish.url) changed.soldOutOn = null;
+  if (changed.wishlistId !== wish.wishlistId) changed.alternativeGroup = null;
+  if (changed.url !== wish.url) {
+    changed.pageName = null;
+    changed.soldOutOn = null;
+  }
   if (changed.pendingImageUrl !== wish.pendingImageUrl) changed.pendingImageTries = null;
   Object.assign(changed, changes).updatedAt = now;
   if (changed.status !== 'purchased') changed.paid = null;
@@ -68,6 +74,7 @@ export function copyWish(wish: Wish, id: string, now: Instant, today: Day): Wish
     wishlistId: wish.wishlistId,
     name: wish.name,
     url: wish.url,
+    pageName: wish.pageName,
     price: wish.price,
     currency: wish.currency,
     quantity: wish.quantity,
@@ -82,10 +89,11 @@ export function copyWish(wish: Wish, id: string, now: Instant, today: Day): Wish
     status: 'wanted',
     pausedAt: null,
     purchasedAt: null,
+    purchasedOn: null,
     paid: null,
     soldOutOn: wish.soldOutOn,
-    place: null,
-    rivalGroup: null,
+    orderKey: null,
+    alternativeGroup: null,
     whyIWantIt: wish.whyIWantIt,
     notes: wish.notes,
     imagePath: null,

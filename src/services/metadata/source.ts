@@ -40,6 +40,9 @@ function pictureOnly(imageUrl: string): FetchedMetadata {
     size: null,
     category: null,
     otherPrices: [],
+    highestPrice: null,
+    variants: [],
+    linkedVariant: null,
     inStock: null,
     otherImages: [],
   };

@@ -13,7 +13,7 @@ export function makeAlternatives(chosen: readonly Wish[], job?: object): Promise
     const current = chosen.flatMap(({ id }) => wishById.get(id) ?? []);
     const refusal = whyNotAlternatives(current);
     if (refusal !== null) throw new StorageError(`${refusal}.`);
-    const joined = { rivalGroup: newId() };
+    const joined = { alternativeGroup: newId() };
     return {
       putWishes: withTheirAlternatives(current, wishes).map((wish) =>
         changedWish(wish, joined, now)
@@ -28,7 +28,7 @@ export function makeAlternatives(chosen: readonly Wish[], job?: object): Promise
 }
 
 export function leaveAlternatives(wish: Wish): Promise<boolean> {
-  return offerUndo(changeWish(wish.id, { rivalGroup: null }), {
+  return offerUndo(changeWish(wish.id, { alternativeGroup: null }), {
     describe: (what) => `${what} counts on its own`,
   });
 }

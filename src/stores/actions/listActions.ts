@@ -71,7 +71,11 @@ function movedTogether(
     renamed.set(group, id).set(id, id);
   });
   return wishes.map((wish) =>
-    changedWish(wish, { wishlistId, rivalGroup: renamed.get(wish.rivalGroup) ?? null }, now)
+    changedWish(
+      wish,
+      { wishlistId, alternativeGroup: renamed.get(wish.alternativeGroup) ?? null },
+      now
+    )
   );
 }
 

@@ -12,15 +12,15 @@ const allOrderKeys = (): string[] => indexWishes(allWishes()).map(cachedOrderKey
 export function moveBeside(id: string, side: Side, otherId: string): Promise<Change> {
   return changeWishes([id], () => {
     const other = findWish(otherId);
-    return other ? { place: orderKeyBeside(getOrderKey(other), side, allOrderKeys()) } : null;
+    return other ? { orderKey: orderKeyBeside(getOrderKey(other), side, allOrderKeys()) } : null;
   });
 }
 
 /** Above every wish, so that it is on top in each view. */
 export function moveToTop({ id }: Wish): Promise<boolean> {
   const changing = changeWishes([id], () => {
-    const top = allOrderKeys().reduce((least, place) => (place < least ? place : least));
-    return { place: orderKeyBeside(top, 'above', []) };
+    const top = allOrderKeys().reduce((least, orderKey) => (orderKey < least ? orderKey : least));
+    return { orderKey: orderKeyBeside(top, 'above', []) };
   });
   return offerUndo(changing, { describe: (what) => `${what} moved to the top of My order` });
 }

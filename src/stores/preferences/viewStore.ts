@@ -17,7 +17,14 @@ export async function readViews(): Promise<void> {
 
 /** Shows at once, and is taken back if it cannot be stored. */
 export function changeView(id: string, changes: Partial<ViewPrefs>): Promise<void> {
-  const view = { id, order: null, filters: NO_FILTERS, ...useViewStore.getState()[id], ...changes };
+  const view: ViewPrefs = {
+    id,
+    order: null,
+    grouping: 'none',
+    filters: NO_FILTERS,
+    ...useViewStore.getState()[id],
+    ...changes,
+  };
   return views.change({ [id]: view }, () => tables.views.write([view]));
 }
 

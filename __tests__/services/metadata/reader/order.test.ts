@@ -31,6 +31,9 @@ describe('the order of sources', () => {
       otherPrices: [],
       inStock: null,
       otherImages: [],
+      highestPrice: null,
+      variants: [],
+      linkedVariant: null,
     });
   });
 
