@@ -6,7 +6,7 @@ import { findDelimiter } from './sheets/delimiter';
 import { readRecords } from './sheets/records';
 import { REASONS } from './sheets/rows';
 import { tablesOfGrid } from './sheets/sheet';
-import { sheetsOfWorkbook, type WorkbookParts } from './sheets/workbook';
+import { readWorkbook, type WorkbookParts } from './workbook/workbook';
 import { tableOfNote } from './text/notes';
 import { outlineOf } from './text/outline';
 import { isAside } from './text/wording';
@@ -56,7 +56,7 @@ export function* parseText(written: string, fileName = ''): Steps<ParsedList> {
 }
 
 export function* parseWorkbook(parts: WorkbookParts, fileName: string): Steps<ParsedList> {
-  const sheets = yield* sheetsOfWorkbook(parts);
+  const sheets = yield* readWorkbook(parts);
   const tables: ListTable[] = [];
   for (const [name, grid] of sheets) {
     const list = (sheets.size > 1 && fitted(name, LIMITS.listName)) || undefined;

@@ -1,5 +1,5 @@
 import { checkLimit, OTHER_FORMAT, textOfFile } from '@/domain/import/intake';
-import type { WorkbookParts } from '@/domain/import/sheets/workbook';
+import type { WorkbookParts } from '@/domain/import/workbook/workbook';
 import { parseText, parseWorkbook } from '@/domain/import/source';
 import { ImportError, type ParsedList } from '@/domain/import/types';
 import { forEachZipped, type ZippedFile } from '../backup/zip';

@@ -8,7 +8,7 @@ import { ambiguousMarkIn } from '../../money/writtenAmount';
 import { checkLimit, OTHER_FORMAT } from '../intake';
 import { ImportError, type ListRow } from '../types';
 import { currenciesNamedBy } from '../values/writtenPrice';
-import { REASONS } from './rows';
+import { REASONS } from '../sheets/rows';
 
 /** By their paths in the zip. */
 export type WorkbookParts = Map<string, Uint8Array>;
@@ -85,7 +85,7 @@ function placeOf(address: string): [row: number, column: number] {
 }
 
 /** The rows of each sheet that has any, by its name. A link behind a cell's text is kept with it. */
-export function* sheetsOfWorkbook(parts: WorkbookParts): Steps<Map<string, ListRow[]>> {
+export function* readWorkbook(parts: WorkbookParts): Steps<Map<string, ListRow[]>> {
   if (!parts.has('xl/workbook.xml')) refuse();
   const pathOf = yield* targetsOf(parts, 'xl/workbook.xml');
   const listed = new Map<string, Attributes>();
