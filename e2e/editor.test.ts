@@ -133,16 +133,30 @@ appTest(
   onDesk([{ category: 'Kitchen', brand: 'Pine' }])
 );
 
-appTest('with no list, Save makes one without losing the wish', async ({ page }) => {
+appTest('with no list, Save makes "My wishes"', async ({ page }) => {
   await tap(page, 'Add a wish');
   await tap(page, 'Enter manually');
   await field(page, 'Name').fill('Lamp');
-  await tap(page, 'Save');
+  await control(page, 'List: My wishes').waitFor();
+  assert.deepEqual(await storedRecords(page, 'lists'), []);
+  await save(page);
+  await tap(page, 'Back');
+  await control(page, 'My wishes, 1 wish').waitFor();
+});
+
+appTest('the first list can be named in the editor without losing the wish', async ({ page }) => {
+  await tap(page, 'Add a wish');
+  await tap(page, 'Enter manually');
+  await field(page, 'Name').fill('Lamp');
+  await tap(page, 'List: My wishes');
   await sees(page, 'New list');
   await field(page, 'Name').fill('Desk');
+  await tap(page, 'Save');
+  await control(page, 'List: Desk').waitFor();
   await save(page);
   await tap(page, 'Back');
   await control(page, 'Desk, 1 wish').waitFor();
+  assert.equal((await storedRecords(page, 'lists')).length, 1);
 });
 
 appTest(

@@ -40,6 +40,19 @@ test('a fresh install gets a list and a wish, which outlive a restart', async ()
   expect(device.requests).toEqual([]);
 });
 
+test('with no list, Save makes "My wishes" once', async () => {
+  await launch();
+  await tap('Add a wish');
+  await tap('Enter manually');
+  await write('Name', 'Lamp');
+  await tap('Save and add another');
+  await write('Name', 'Mug');
+  await tap('Save');
+
+  await relaunch();
+  expect(button('My wishes, 2 wishes')).toBeOnTheScreen();
+});
+
 test('a wish that the app was closed on is offered again', async () => {
   await launchIntoNewWish();
   await write('Name', 'Lamp');

@@ -4,6 +4,7 @@ import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { SelectBox } from '@/components/ui/SelectBox';
 import { Text } from '@/components/ui/Text';
+import { FIRST_LIST_NAME } from '@/domain/draft/drafts';
 import { formatMoney } from '@/domain/money/money';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/wish/status';
 import { PRIORITIES, STATUSES } from '@/domain/types';
@@ -22,7 +23,7 @@ export function ListField({ editor }: { editor: Editor }): ReactElement {
     <Field label="List">
       <SelectBox
         label="List"
-        value={list?.name ?? 'Make a list'}
+        value={list?.name ?? FIRST_LIST_NAME}
         onPress={() => setChoosing(true)}
       />
       {choosing && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { FIRST_LIST_NAME } from '@/domain/draft/drafts';
 import { readLink } from '@/domain/links/links';
 import { quoted } from '@/domain/text/text';
 import { useDraft } from './useDraft';
@@ -42,8 +43,6 @@ export function ListGone({ editor }: { editor: Editor }): ReactElement | null {
   const chosen = useList(chosenId ?? '');
   const shown = useList(useFieldValue(editor, 'wishlistId'));
   if (!chosenId || chosen) return null;
-  const next = shown
-    ? `It goes into ${quoted(shown.name)}, unless you choose another.`
-    : 'Save will ask for a new one.';
+  const next = `It goes into ${quoted(shown?.name ?? FIRST_LIST_NAME)}, unless you choose another.`;
   return <Notice text={`The list that you chose for this wish has been deleted. ${next}`} />;
 }

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { wishRoute } from '@/services/navigation';
-import { ListPicker } from '@/components/lists/ListPicker';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { FootBar } from '@/components/ui/Screen';
@@ -12,8 +11,6 @@ import type { WishFields } from '@/domain/wish/wishes';
 import { useSingleRun } from '@/hooks/async/useSingleRun';
 import type { Editor } from './useWishForm';
 import { beginWish, saveEdit } from '@/stores/actions/editActions';
-import { editFields } from '@/stores/edit';
-import { findList } from '@/stores/library/libraryStore';
 import { describeSaveError, showMessage } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';
 
@@ -37,7 +34,6 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
   const [saving, run] = useSingleRun();
   const [saved, setSaved] = useState<{ wish: Wish; next: Next }>();
   const [failure, setFailure] = useState<string>();
-  const [awaitingList, setAwaitingList] = useState<Next>();
 
   // In an effect, so that the leave guard has seen the draft go.
   useEffect(() => {
@@ -45,7 +41,6 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
   }, [saved, isNew]);
 
   const store = async (fields: WishFields, next: Next): Promise<void> => {
-    if (!findList(fields.wishlistId)) return setAwaitingList(next);
     try {
       setSaved({ wish: await saveEdit(id, fields), next });
     } catch (error) {
@@ -72,17 +67,6 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
         )}
         <Button label="Save" busy={saving} onPress={() => save('detail')} style={styles.save} />
       </View>
-      {awaitingList && (
-        <ListPicker
-          title="Save to"
-          reason="A wish lives in a list. Name your first one, and this wish goes into it."
-          onChoose={(wishlistId) => {
-            editFields(id, { wishlistId });
-            save(awaitingList);
-          }}
-          onClose={() => setAwaitingList(undefined)}
-        />
-      )}
     </FootBar>
   );
 }

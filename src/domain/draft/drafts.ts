@@ -3,6 +3,9 @@ import { spellingKey } from '../wish/suggestions';
 import type { Day, FetchedMetadata, Instant, PagePrice, Wish } from '../types';
 import type { WishFields } from '../wish/wishes';
 
+/** The list that Save makes for a wish when there is none. */
+export const FIRST_LIST_NAME = 'My wishes';
+
 type Picked = 'priority' | 'status';
 
 export type TextFieldName =

@@ -1,9 +1,17 @@
 import { changesOnSave } from '@/domain/draft/draftFields';
-import { emptyDraft, hasUnsavedWork, type Draft } from '@/domain/draft/drafts';
+import {
+  emptyDraft,
+  fieldsWhere,
+  FIRST_LIST_NAME,
+  hasUnsavedWork,
+  type Draft,
+  type WishForm,
+} from '@/domain/draft/drafts';
 import type { Instant, Wish } from '@/domain/types';
 import { changedWish, newWish, type WishFields } from '@/domain/wish/wishes';
 import { StorageError } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
+import { newList } from './listActions';
 import { letAlternativesGo } from './planActions';
 import { offerUndo } from './undo';
 import { changeLibrary } from '../library/changeLibrary';
@@ -11,29 +19,22 @@ import { findWish } from '../library/libraryStore';
 import { changeSetting, useSettingsStore } from '../preferences/settingsStore';
 import { dropDrafts, putDraft } from '../edit/draftStorage';
 import { findDraft, setPendingWork, useDraftStore } from '../library/draftStore';
-import { presetListId } from '../edit/fields';
+import { draftWith, presetListId } from '../edit/fields';
 
-interface Start {
+/** Any of the form's fields, as they would be typed. */
+interface Start extends Partial<WishForm> {
   listId?: string;
-  url?: string;
-  name?: string;
-  /** Offered, and not filled in. */
+  /** A name in the words that came with the link. It is offered, and not filled in. */
   sharedName?: string | null;
 }
 
-function newDraft(id: string, { listId, url, name, sharedName = null }: Start): Draft {
-  const { defaultCurrency: currency } = useSettingsStore.getState();
-  return {
-    ...emptyDraft(id, true, new Date().toISOString()),
-    source: url ? 'link' : 'manual',
-    sharedName,
-    changes: {
-      wishlistId: presetListId(listId),
-      currency,
-      ...(url && { url }),
-      ...(name && { name }),
-    },
-  };
+function newDraft(id: string, { listId, sharedName = null, ...fields }: Start): Draft {
+  const draft = draftWith(emptyDraft(id, true, new Date().toISOString()), {
+    wishlistId: presetListId(listId),
+    currency: useSettingsStore.getState().defaultCurrency,
+    ...fieldsWhere(fields, Boolean),
+  });
+  return { ...draft, source: fields.url ? 'link' : 'manual', sharedName };
 }
 
 /** Begins a new wish, and returns its id. */
@@ -71,10 +72,13 @@ function wishFrom(draft: Draft, fields: WishFields, now: Instant): Wish {
 
 async function save(id: string, fields: WishFields): Promise<Wish> {
   await useDraftStore.getState().photos[id];
-  const change = await changeLibrary((_library, now) => {
+  const change = await changeLibrary(({ lists }, now) => {
     const draft = findDraft(id);
     if (!draft) throw new StorageError('This wish is no longer open for editing.');
-    return { putWishes: [wishFrom(draft, fields, now)], pricesTyped: true };
+    const wish = wishFrom(draft, fields, now);
+    if (lists.length > 0) return { putWishes: [wish], pricesTyped: true };
+    const list = newList({ name: FIRST_LIST_NAME, tag: null }, lists, now);
+    return { putLists: [list], putWishes: [{ ...wish, wishlistId: list.id }] };
   });
   const wish = change.batch.putWishes[0] as Wish;
   const [before] = change.reverse.putWishes;
