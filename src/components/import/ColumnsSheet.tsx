@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
 import { EXPORT_COLUMNS, EXPORT_HEADINGS } from '@/domain/export/columns';
 import type { ColumnField, ListColumn, ListTable } from '@/domain/import/types';
-import { fitted } from '@/domain/import/values/cells';
+import { tidyWithin } from '@/domain/import/values/cells';
 import type { ImportPreview } from './useImportPreview';
 
 const FIELD_NAMES: Record<ColumnField, string> = {
@@ -22,9 +22,9 @@ const KEEP_EXTRAS = 'Put columns with no field in the notes';
 const ROWS_FOR_EXAMPLE = 200;
 const SHORT = 40;
 
-const shortened = (text = ''): string => fitted(text.slice(0, 4 * SHORT), SHORT) ?? '';
+const shortened = (text = ''): string => tidyWithin(text.slice(0, 4 * SHORT), SHORT) ?? '';
 
-function columnsOf(tables: ListTable[]) {
+function listColumns(tables: ListTable[]) {
   return tables.flatMap(({ kind, columns, rows }, table) =>
     (kind === 'note' ? [] : columns).flatMap(({ heading, field }, column) => {
       const filled = rows.slice(0, ROWS_FOR_EXAMPLE).find(({ cells }) => cells[column]?.trim());
@@ -37,7 +37,7 @@ function columnsOf(tables: ListTable[]) {
 
 /** "Artikel as Name, Preis as Price, Link". */
 export function describeColumns(tables: ListTable[]): string {
-  const described = columnsOf(tables)
+  const described = listColumns(tables)
     .filter(({ field }) => MAIN.includes(field))
     .map(({ title, field }) => [...new Set([title, FIELD_NAMES[field]])].join(' as '));
   return [...new Set(described)].join(', ');
@@ -55,7 +55,7 @@ export function withField(table: ListTable, chosen: ColumnField, to?: number): L
 export function ColumnsSheet(props: { preview: ImportPreview; onClose: () => void }): ReactElement {
   const { preview, onClose } = props;
   const { tables, choices, choose, setTables } = preview;
-  const columns = columnsOf(tables);
+  const columns = listColumns(tables);
   const [open, setOpen] = useState<(typeof columns)[number] | null>(null);
 
   if (open) {

@@ -36,7 +36,7 @@ export interface ImportPreview extends Outcome {
 }
 
 /** A row is saved already if its link is, or, where it has none, its name. */
-function* outcomeOf(tables: ListTable[], choices: ImportChoices): Steps<Outcome> {
+function* readPreview(tables: ListTable[], choices: ImportChoices): Steps<Outcome> {
   const reading = yield* readRows(tables, choices);
   const [links, names] = [new Set<string>(), new Set<string>()];
   for (const { url, name } of allWishes()) {
@@ -75,7 +75,7 @@ export function useImportPreview(list: ParsedList): ImportPreview {
 
   useEffect(() => {
     const stop = new AbortController();
-    runInSlices(outcomeOf(tables, choices), stop.signal).then(setOutcome, (error: unknown) => {
+    runInSlices(readPreview(tables, choices), stop.signal).then(setOutcome, (error: unknown) => {
       // Thrown while rendering, a fault reaches the error boundary.
       if (!stop.signal.aborted)
         setOutcome(() => {

@@ -1,5 +1,5 @@
 import type { Steps } from '../utils/steps';
-import { rowReaderFor } from './rowReader';
+import { createRowReader } from './rowReader';
 import type { Ask, ImportChoices, ImportQuestion, ListReading, ListTable } from './types';
 
 /** Every row of a list, with its columns as they are set and its questions as they are answered. */
@@ -20,7 +20,7 @@ export function* readRows(tables: ListTable[], choices: ImportChoices): Steps<Li
     const table = found.rowsAsAnswered
       ? { ...found, rows: yield* found.rowsAsAnswered(ask) }
       : found;
-    const read = yield* rowReaderFor(table, choices, ask);
+    const read = yield* createRowReader(table, choices, ask);
     let part = 0;
     for (const row of table.rows) {
       // A line of links holds several wishes.

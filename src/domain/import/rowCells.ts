@@ -2,8 +2,8 @@ import { EXPORT_HEADINGS, withoutGuards, type ExportColumn } from '../export/col
 import { LIMITS } from '../limits';
 import type { ColumnField, ListRow, ListTable } from './types';
 import { isBlank, isLinkCell } from './values/cells';
-import { strengthOf } from './values/headings';
-import { CUT, piecesOf, plainOf } from './values/markup';
+import { headingStrength } from './values/headings';
+import { CUT, splitAtCuts, stripMarkup } from './values/markup';
 import { currenciesInHeading } from './values/prices';
 
 const MARKUP = /[[<*~`]|&#?\w+;|:\/\//;
@@ -21,13 +21,14 @@ type ReadCell<Value> = (text: string, place: ColumnPlace) => Value | undefined |
 /** The columns that feed each field, in the order in which they are tried. */
 type ColumnPlaces = Partial<Record<ColumnField, ColumnPlace[]>>;
 
-export function placesIn({ columns }: ListTable): ColumnPlaces {
+export function columnsByField({ columns }: ListTable): ColumnPlaces {
   const places: ColumnPlaces = {};
   for (const [at, { heading, field }] of columns.entries()) {
     (places[field] ??= []).push({ at, heading, currencies: currenciesInHeading(heading) });
   }
   for (const [field, same] of Object.entries(places)) {
-    if (field !== 'extra') same.sort((a, b) => strengthOf(b.heading) - strengthOf(a.heading));
+    if (field !== 'extra')
+      same.sort((a, b) => headingStrength(b.heading) - headingStrength(a.heading));
   }
   return places;
 }
@@ -64,10 +65,10 @@ export class RowCells {
       !MARKUP.test(cell);
     if (isPlain) return cell;
 
-    const { text, links, struck } = plainOf(cell);
+    const { text, links, struck } = stripMarkup(cell);
     if (field === 'name' || field === 'url') this.links.unshift(...links);
     else this.links.push(...links);
-    const [first = '', ...rest] = text.includes(CUT) ? piecesOf(text) : [text.trim()];
+    const [first = '', ...rest] = text.includes(CUT) ? splitAtCuts(text) : [text.trim()];
     if (field === 'url' && links.length > 0) return '';
     if (field !== 'name') return [first, ...rest].join(' ');
     this.struck ||= struck;

@@ -6,8 +6,8 @@ import { nameFromLink } from '../links/nameFromLink';
 import type { Steps } from '../utils/steps';
 import { toAsciiDigits, withoutPiledMarks } from '../text/text';
 import type { Instant } from '../types';
-import { placesIn, RowCells } from './rowCells';
-import { REASONS, writtenOf } from './sheets/rows';
+import { columnsByField, RowCells } from './rowCells';
+import { REASONS, rowText } from './sheets/rows';
 import { isTitle } from './text/wording';
 import type {
   Ask,
@@ -18,10 +18,10 @@ import type {
   ReadFields,
   ReadRow,
 } from './types';
-import { fitted, isPicture, linkInCell, tidied } from './values/cells';
-import { dateReaderFor } from './values/dates';
-import { priorityNamed, priorityReaderFor, statusInCell, statusNamed } from './values/marks';
-import { priceReaderFor } from './values/prices';
+import { tidyWithin, isPicture, linkInCell, tidyText } from './values/cells';
+import { createDateReader } from './values/dates';
+import { priorityNamed, createPriorityReader, statusInCell, statusNamed } from './values/marks';
+import { createPriceReader } from './values/prices';
 import { currenciesNamedBy } from './values/writtenPrice';
 
 const AMOUNTS: ColumnField[] = ['price', 'priceComfort', 'amountPaid'];
@@ -32,7 +32,7 @@ const QUANTITY = /^[x×]? ?([1-9]\d{0,2})(?:[.,]00?)? ?(?:[x×]|pcs?|stk?)?\.?$/
 const quantityIn = (cell: string): number | null =>
   Number(QUANTITY.exec(toAsciiDigits(cell))?.[1]) || null;
 
-function noteOf(parts: string[], remarks: string[]): string | null {
+function joinNotes(parts: string[], remarks: string[]): string | null {
   if (parts.length === 0) return null;
   const whole = withoutPiledMarks(parts.join('\n'));
   const note = cutAtWord(whole, LIMITS.note);
@@ -44,16 +44,16 @@ function noteOf(parts: string[], remarks: string[]): string | null {
 function meaningOfSection(section: string): Partial<ReadFields> {
   const [status, priority] = [statusNamed(section), priorityNamed(section)];
   if (status || priority || isTitle(section)) return { status, priority };
-  return { category: fitted(section, LIMITS.detail) };
+  return { category: tidyWithin(section, LIMITS.detail) };
 }
 
 /** Looks through the table, then makes a wish of any row. */
-export function* rowReaderFor(
+export function* createRowReader(
   table: ListTable,
   choices: ImportChoices,
   ask: Ask
 ): Steps<(row: ListRow, key: string) => ReadRow> {
-  const places = placesIn(table);
+  const places = columnsByField(table);
   function* cellsOf(fields: ColumnField[]): Steps<string[]> {
     const distinct = new Set<string>();
     for (const { at } of fields.flatMap((field) => places[field] ?? [])) {
@@ -62,14 +62,14 @@ export function* rowReaderFor(
     }
     return [...distinct];
   }
-  const priceIn = yield* priceReaderFor(yield* cellsOf(AMOUNTS), choices, ask);
-  const dayIn = dateReaderFor(yield* cellsOf(DATES), choices.locale, ask);
-  const priorityIn = memoize(priorityReaderFor(yield* cellsOf(['priority']), ask));
+  const priceIn = yield* createPriceReader(yield* cellsOf(AMOUNTS), choices, ask);
+  const dayIn = createDateReader(yield* cellsOf(DATES), choices.locale, ask);
+  const priorityIn = memoize(createPriorityReader(yield* cellsOf(['priority']), ask));
   const statusUnder = memoize((heading: string) =>
     memoize((cell: string) => statusInCell(cell, heading))
   );
-  const detailIn = memoize((cell: string) => fitted(cell, LIMITS.detail));
-  const listIn = memoize((cell: string) => fitted(cell, LIMITS.listName));
+  const detailIn = memoize((cell: string) => tidyWithin(cell, LIMITS.detail));
+  const listIn = memoize((cell: string) => tidyWithin(cell, LIMITS.listName));
   const sectionMeans = memoize(meaningOfSection);
   const noonOf = memoize((day: string) => dayToDate(day).toISOString());
   const isRealDay = memoize(isDay);
@@ -86,7 +86,7 @@ export function* rowReaderFor(
     const cells = new RowCells(row, table.kind, places);
     const { unfit, extras, remarks, links } = cells;
     if (row.remark) remarks.push(row.remark);
-    const ownName = cells.take('name', tidied) || null;
+    const ownName = cells.take('name', tidyText) || null;
     const linked = cells.take('url', linkInCell);
 
     const named = cells.take('currency', currenciesIn);
@@ -121,9 +121,9 @@ export function* rowReaderFor(
     cells.take('extra', () => null);
 
     const url = linked ?? links.find((link) => !isPicture(link)) ?? null;
-    const written = writtenOf(row);
+    const written = rowText(row);
     const wholeName =
-      ownName ?? (url ? nameFromLink(url) : tidied(written.slice(0, LIMITS.typed)) || '?');
+      ownName ?? (url ? nameFromLink(url) : tidyText(written.slice(0, LIMITS.typed)) || '?');
     const name = cutAtWord(wholeName, LIMITS.name);
     if (name !== wholeName) {
       unfit.unshift(wholeName);
@@ -150,7 +150,7 @@ export function* rowReaderFor(
       // Only a file with a column for its currency knows of an amount that is not given.
       paid: paid ?? (places.paidCurrency ? null : undefined),
       alternativeGroup: cells.take('alternativeGroup', String),
-      whyIWantIt: noteOf(cells.every('whyIWantIt', String), remarks),
+      whyIWantIt: joinNotes(cells.every('whyIWantIt', String), remarks),
       notes: null,
       source:
         cells.take('source', (text) => (text === 'link' ? 'link' : 'manual')) ??
@@ -158,7 +158,7 @@ export function* rowReaderFor(
       createdAt: cells.take('createdAt', momentIn),
     };
     unfit.push(...new Set(links.filter((link) => link !== url)));
-    fields.notes = noteOf(notes.concat(unfit, choices.keepExtras ? extras : []), remarks);
+    fields.notes = joinNotes(notes.concat(unfit, choices.keepExtras ? extras : []), remarks);
     const list = cells.take('list', listIn) ?? table.list ?? null;
     const reason = row.reason ?? (ownName || url ? undefined : REASONS.nameless);
     const namedFromLink = ownName === null && url !== null;

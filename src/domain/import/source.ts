@@ -5,19 +5,19 @@ import { checkLimit } from './intake';
 import { findDelimiter } from './sheets/delimiter';
 import { readRecords } from './sheets/records';
 import { REASONS } from './sheets/rows';
-import { tablesOfGrid } from './sheets/sheet';
-import { readWorkbook, type WorkbookParts } from './workbook/workbook';
-import { tableOfNote } from './text/notes';
-import { outlineOf } from './text/outline';
-import { isAside } from './text/wording';
+import { gridToTables } from './sheets/sheet';
+import { noteToTable } from './text/notes';
+import { parseOutline } from './text/outline';
+import { isAboutTheList } from './text/wording';
 import { ImportError, type ListTable, type ParsedList } from './types';
-import { fitted } from './values/cells';
+import { tidyWithin } from './values/cells';
+import { readWorkbook, type WorkbookParts } from './workbook/workbook';
 
 /** Excel's way to name the delimiter, on a line before the table. */
 const NAMED_DELIMITER = /^"?sep=([,;|\t])"?[,;\t]*(?=\n)/i;
 const QUOTED_LINE = /^"(.*)"$/gm;
 
-function listOf(found: ListTable[], fileName: string): ParsedList {
+function toParsedList(found: ListTable[], fileName: string): ParsedList {
   // Tables with the same columns, as under each heading of a Markdown page, are one.
   const alike = groupBy(found, ({ columns, list }) => JSON.stringify([columns, list]));
   const tables = [...alike.values()]
@@ -32,7 +32,7 @@ function listOf(found: ListTable[], fileName: string): ParsedList {
   const name =
     (title && (title.cells[0] ?? title.written)) ??
     fileName.replace(/^.*\/|\.\w+$/g, '').replace(/_/g, ' ');
-  return { tables, name: fitted(name, LIMITS.listName) ?? 'Imported wishes' };
+  return { tables, name: tidyWithin(name, LIMITS.listName) ?? 'Imported wishes' };
 }
 
 /** Finds the rows of a CSV, TSV, Markdown or plain text. The file's name is only a hint. */
@@ -45,23 +45,26 @@ export function* parseText(written: string, fileName = ''): Steps<ParsedList> {
   const namedTable = /\.[ct]sv$/i.test(fileName);
   const delimiter = declared ?? (yield* findDelimiter(text, namedTable));
   if (delimiter !== undefined) {
-    return listOf(yield* tablesOfGrid(yield* readRecords(text, delimiter), delimiter), fileName);
+    return toParsedList(
+      yield* gridToTables(yield* readRecords(text, delimiter), delimiter),
+      fileName
+    );
   }
-  const outline = yield* outlineOf(
+  const outline = yield* parseOutline(
     namedTable ? text.replace(QUOTED_LINE, (_, cell: string) => cell.replace(/""/g, '"')) : text
   );
   const tables: ListTable[] = [];
-  for (const grid of outline.grids) tables.push(...(yield* tablesOfGrid(grid, 'markdown')));
-  return listOf([...tables, yield* tableOfNote(outline)], fileName);
+  for (const grid of outline.grids) tables.push(...(yield* gridToTables(grid, 'markdown')));
+  return toParsedList([...tables, yield* noteToTable(outline)], fileName);
 }
 
 export function* parseWorkbook(parts: WorkbookParts, fileName: string): Steps<ParsedList> {
   const sheets = yield* readWorkbook(parts);
   const tables: ListTable[] = [];
   for (const [name, grid] of sheets) {
-    const list = (sheets.size > 1 && fitted(name, LIMITS.listName)) || undefined;
-    if (list && isAside(list)) for (const row of grid) row.reason = REASONS.aside;
-    for (const table of yield* tablesOfGrid(grid, 'workbook')) tables.push({ ...table, list });
+    const list = (sheets.size > 1 && tidyWithin(name, LIMITS.listName)) || undefined;
+    if (list && isAboutTheList(list)) for (const row of grid) row.reason = REASONS.aside;
+    for (const table of yield* gridToTables(grid, 'workbook')) tables.push({ ...table, list });
   }
-  return listOf(tables, fileName);
+  return toParsedList(tables, fileName);
 }

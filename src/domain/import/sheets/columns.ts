@@ -3,29 +3,29 @@ import { isCurrencyCode } from '../../money/currencies';
 import type { Steps } from '../../utils/steps';
 import { toAsciiDigits } from '../../text/text';
 import type { ListColumn, ColumnField, ListRow } from '../types';
-import { isBlank, cellKindOf, type CellKind } from '../values/cells';
-import { meaningOf, STRENGTHS, strengthOf } from '../values/headings';
-import { hasMarkup, piecesOf, plainOf } from '../values/markup';
+import { isBlank, classifyCell, type CellKind } from '../values/cells';
+import { matchHeading, STRENGTHS, headingStrength } from '../values/headings';
+import { hasMarkup, splitAtCuts, stripMarkup } from '../values/markup';
 import { currenciesInHeading } from '../values/prices';
-import { sampleOf } from './rows';
+import { sampleRows } from './rows';
 
 const MOST_LISTS = 25;
 
-type Profile = ReturnType<typeof profileOf>;
+type Profile = ReturnType<typeof profileColumn>;
 
 /** A cell as it shows: "[Buy](link)" is a link, and "[Lamp](link)" a name. */
 function shown(cell: string): string {
-  if (!hasMarkup(cell) || cellKindOf(cell) !== 'text') return cell;
-  const { text, links } = plainOf(cell);
-  return piecesOf(text).join(' ') || (links[0] ?? '');
+  if (!hasMarkup(cell) || classifyCell(cell) !== 'text') return cell;
+  const { text, links } = stripMarkup(cell);
+  return splitAtCuts(text).join(' ') || (links[0] ?? '');
 }
 
 /** `filled` is a share of all the column's cells, and the other shares are of the filled ones. */
-function profileOf(sample: ListRow[], heading: string, at: number) {
+function profileColumn(sample: ListRow[], heading: string, at: number) {
   const cells = sample
     .map((row) => shown(toAsciiDigits(row.cells[at]?.trim().slice(0, 1000) ?? '')))
     .filter((cell) => !isBlank(cell));
-  const kinds = cells.map(cellKindOf);
+  const kinds = cells.map(classifyCell);
   const distinct = new Set(cells).size;
   const of = (count: number): number => count / (cells.length || 1);
   return {
@@ -52,7 +52,7 @@ const STAND_INS: Partial<Record<ColumnField, number>> = { notes: 2.9, brand: 2 }
 /** How likely a column is to hold the names. Below zero, it cannot. */
 function nameScore(column: Profile): number {
   const { heading, share, shareThat, variety, filled, meanLength, at } = column;
-  const meaning = meaningOf(heading);
+  const meaning = matchHeading(heading);
   const headed = meaning?.field === 'name';
   // Under "Title", 1984 is a name. Under "Item", it is a row's number.
   const mayBeNumbers =
@@ -75,7 +75,7 @@ const isSigned = ({ share, heading }: Profile): boolean =>
 
 function priceScore(column: Profile, hasHeader: boolean): number {
   const { heading, share, shareThat, filled, hasCents, at } = column;
-  const { field, strength = 0 } = meaningOf(heading) ?? {};
+  const { field, strength = 0 } = matchHeading(heading) ?? {};
   const amounts = share('money', 'number');
   const byCells = share('money') + Number(hasCents) / 2 + Math.min(filled, 0.5) - at / 100;
   if (field === 'price' && strength > STRENGTHS.vague && share('link', 'date') <= 0.5)
@@ -92,7 +92,7 @@ function priceScore(column: Profile, hasHeader: boolean): number {
 /** The field of a column that is neither the names' nor the prices'. */
 function otherField(column: Profile): ColumnField {
   const { heading, share, shareThat, isRowNumbers, filled, distinct } = column;
-  const field = meaningOf(heading)?.field;
+  const field = matchHeading(heading)?.field;
   if (share('picture') > 0.5 || field === 'skip') return 'skip';
   if (share('link') > 0.5) return 'url';
   if (field === 'name' || field === 'price') return 'extra';
@@ -105,14 +105,14 @@ function otherField(column: Profile): ColumnField {
 }
 
 export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListColumn[]> {
-  const sample = sampleOf(rows);
+  const sample = sampleRows(rows);
   const profiles: Profile[] = [];
   for (const [at, heading] of headings.entries()) {
-    profiles.push(profileOf(sample, heading, at));
+    profiles.push(profileColumn(sample, heading, at));
     yield;
   }
   // Under headings in a language that is not known here, only the cells can tell.
-  const hasHeader = headings.some((heading) => meaningOf(heading)?.field === 'name');
+  const hasHeader = headings.some((heading) => matchHeading(heading)?.field === 'name');
   const ranked = (score: (column: Profile) => number): Profile[] =>
     profiles
       .map((column) => ({ column, score: score(column) }))
@@ -124,18 +124,18 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
   const hasLinks = profiles.some(({ share }) => share('link') > 0.5);
   // A link makes a better name than a category, a shop or a remark does.
   const hasOwnJob = ({ heading }: Profile): boolean =>
-    strengthOf(heading) >= STRENGTHS.sure && meaningOf(heading)?.field !== 'name';
+    headingStrength(heading) >= STRENGTHS.sure && matchHeading(heading)?.field !== 'name';
   const [name] = ranked(nameScore).filter(
     (column) => column !== best && !(hasLinks && hasOwnJob(column))
   );
   // A total is the price of all, so it must not be multiplied.
-  const isTotal = best !== undefined && strengthOf(best.heading) === STRENGTHS.vague;
+  const isTotal = best !== undefined && headingStrength(best.heading) === STRENGTHS.vague;
   // Where only some rows have a sale price, the others have their usual one.
   const isPrice = (column: Profile): boolean =>
     column === best ||
     (column === second &&
-      meaningOf(second.heading)?.field === 'price' &&
-      strengthOf(second.heading) > STRENGTHS.vague &&
+      matchHeading(second.heading)?.field === 'price' &&
+      headingStrength(second.heading) > STRENGTHS.vague &&
       second.filled > (best?.filled ?? 0));
 
   return profiles.map((column) => {
@@ -145,7 +145,7 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
       return {
         heading,
         field: 'price',
-        inDoubt: strengthOf(heading) <= STRENGTHS.vague && !isPlain,
+        inDoubt: headingStrength(heading) <= STRENGTHS.vague && !isPlain,
       };
     }
     const field = column === name ? 'name' : otherField(column);

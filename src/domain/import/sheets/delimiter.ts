@@ -1,6 +1,6 @@
 import type { Steps } from '../../utils/steps';
 import { BULLET, TABLE_RULE } from '../text/outline';
-import { headingsIn, isValue } from './header';
+import { countHeadings, isValue } from './header';
 import { readRecords } from './records';
 
 /** Among equals the first wins: a comma is the likeliest to be part of a name or a price. */
@@ -22,7 +22,7 @@ function* tableScore(sample: string, delimiter: string, namedTable: boolean): St
   const shareThat = (test: (line: string, cells: string[]) => boolean): number =>
     split.filter(({ cells }) => test(cells.join(delimiter), cells)).length / rows.length;
   const share = split.length / rows.length;
-  const headings = Math.max(0, ...split.slice(0, 10).map(headingsIn));
+  const headings = Math.max(0, ...split.slice(0, 10).map(countHeadings));
   yield;
   const valued = shareThat((line, cells) => !LONE_COMMA.test(line) && cells.some(isValue));
   const isComma = delimiter === ',';

@@ -19,13 +19,13 @@ export const REASONS = {
 export const filledCells = ({ cells }: ListRow): string[] =>
   cells.map((cell) => cell.trim()).filter(Boolean);
 
-export const writtenOf = (row: ListRow): string => row.written ?? filledCells(row).join(', ');
+export const rowText = (row: ListRow): string => row.written ?? filledCells(row).join(', ');
 
 /** Rows from all over the table. */
-export function sampleOf(rows: ListRow[]): ListRow[] {
+export function sampleRows(rows: ListRow[]): ListRow[] {
   const gap = Math.ceil(rows.length / SAMPLE_ROWS);
   return rows.filter((_, at) => at % gap === 0);
 }
 
-export const commonest = <Value>(values: Value[]): Value | undefined =>
+export const mostCommon = <Value>(values: Value[]): Value | undefined =>
   [...groupBy(values, (value) => value)].sort((a, b) => b[1].length - a[1].length)[0]?.[0];

@@ -5,12 +5,12 @@ import { fold } from '../../text/text';
 import { checkLimit, LIST_LIMITS } from '../intake';
 import { isSumLabel, isTitle } from '../text/wording';
 import type { ColumnField, ListRow, ListTable } from '../types';
-import { meaningOf, wholeMeaningOf } from '../values/headings';
-import { piecesOf, plainOf } from '../values/markup';
+import { matchHeading, matchWholeHeading } from '../values/headings';
+import { splitAtCuts, stripMarkup } from '../values/markup';
 import { guessColumns } from './columns';
-import { findHeader, headingsIn, isLaterHeader, isValue } from './header';
-import { realigned } from './realign';
-import { commonest, filledCells, REASONS, sampleOf, writtenOf } from './rows';
+import { findHeader, countHeadings, isLaterHeader, isValue } from './header';
+import { realignCells } from './realign';
+import { mostCommon, filledCells, REASONS, sampleRows, rowText } from './rows';
 
 const COMMENT = /^(# |```)/;
 const TOO_WIDE = 'It has more cells than its table has columns';
@@ -28,14 +28,14 @@ interface Part {
 
 /** A row whose text is for no column. */
 function aside(row: ListRow, reason: string): ListRow {
-  return { line: row.line, cells: [], written: writtenOf(row), reason };
+  return { line: row.line, cells: [], written: rowText(row), reason };
 }
 
 /** The name in a row such as "## Books", "BOOKS", "Books:" or "Room: Hall" that heads those below. */
-function sectionIn(row: ListRow, priceAt: number, byCapitals: boolean): string | undefined {
+function readSectionName(row: ListRow, priceAt: number, byCapitals: boolean): string | undefined {
   const words = row.cells[priceAt]?.trim() === '' && row.cells.find((cell) => /\p{L}/u.test(cell));
   const [, label = '', named] = /^\s*(\p{L}+):\s(.+)/u.exec(words || '') ?? [];
-  if (named && wholeMeaningOf(label)?.field === 'category') return named;
+  if (named && matchWholeHeading(label)?.field === 'category') return named;
   if (row.cells[0] && row.cells[1]) return undefined;
   const [first = '', other] = filledCells(row);
   if (other || first.length > LONGEST_HEADING) return undefined;
@@ -50,37 +50,37 @@ function reasonIfSum({ cells }: ListRow): string | undefined {
 }
 
 /** With no header, an empty heading for each column. */
-function headingsOf({ header, body }: Part): string[] {
+function readHeadings({ header, body }: Part): string[] {
   if (!header) {
-    const widths = sampleOf(body).map(({ cells }) => cells.length);
-    return Array<string>(commonest(widths.filter((width) => width > 1)) ?? 1).fill('');
+    const widths = sampleRows(body).map(({ cells }) => cells.length);
+    return Array<string>(mostCommon(widths.filter((width) => width > 1)) ?? 1).fill('');
   }
   return header.cells
     .map((cell) => cell.trim().slice(0, LONGEST_HEADING))
-    .map((cell) => (/[*[<`]|^_/.test(cell) ? piecesOf(plainOf(cell).text).join(' ') : cell));
+    .map((cell) => (/[*[<`]|^_/.test(cell) ? splitAtCuts(stripMarkup(cell).text).join(' ') : cell));
 }
 
-function* tableOf(part: Part, mayBeRagged: boolean): Steps<ListTable> {
+function* buildTable(part: Part, mayBeRagged: boolean): Steps<ListTable> {
   const { header, body } = part;
-  const headings = headingsOf(part).slice(0, LIST_LIMITS.columns);
+  const headings = readHeadings(part).slice(0, LIST_LIMITS.columns);
   const exported = headings.map((heading) => EXPORTED.get(fold(heading)));
   const isExport = new Set(exported).size > HEADINGS_OF_AN_EXPORT;
 
   // A header of unknown words may be the first wish.
-  const inDoubt = header && (body.length === 0 || headingsIn(header) === 0);
+  const inDoubt = header && (body.length === 0 || countHeadings(header) === 0);
   const rows: ListRow[] = inDoubt ? [{ ...header, reason: REASONS.header }] : [];
-  const priceAt = headings.findIndex((heading) => meaningOf(heading)?.field === 'price');
+  const priceAt = headings.findIndex((heading) => matchHeading(heading)?.field === 'price');
   let section: string | undefined;
   const width = headings.length;
   let widest = width;
   for (const row of body) {
     yield;
-    const cells = mayBeRagged && !isExport ? realigned(row.cells, width, priceAt) : row.cells;
+    const cells = mayBeRagged && !isExport ? realignCells(row.cells, width, priceAt) : row.cells;
     widest = Math.max(widest, Math.min(cells.length, LIST_LIMITS.columns));
     // Capitals mark sections only where the table opens with one.
     const heads = isExport
       ? undefined
-      : sectionIn(row, priceAt, width > 2 && (row === body[0] || !!section));
+      : readSectionName(row, priceAt, width > 2 && (row === body[0] || !!section));
     section = heads ?? section;
     if (row.reason || (isExport && cells[exported.indexOf('name')])) rows.push(row);
     else if (heads !== undefined) rows.push(aside(row, REASONS.heading));
@@ -100,11 +100,11 @@ function* tableOf(part: Part, mayBeRagged: boolean): Steps<ListTable> {
 
 function opensWithTitle([first, second]: ListRow[]): boolean {
   if (!first || filledCells(first)[1] || first.cells.some(isValue)) return false;
-  return (second?.line ?? 0) > first.line + 1 || isTitle(writtenOf(first));
+  return (second?.line ?? 0) > first.line + 1 || isTitle(rowText(first));
 }
 
 /** One table for each header in the grid. `origin` is its delimiter, or the kind of file. */
-export function* tablesOfGrid(grid: ListRow[], origin: string): Steps<ListTable[]> {
+export function* gridToTables(grid: ListRow[], origin: string): Steps<ListTable[]> {
   const opensWithWish = /:\/\/|\p{Sc} ?\d|\d ?\p{Sc}/u.test(grid[0]?.cells.join() ?? '');
   const at = origin === 'markdown' && !opensWithWish ? 0 : findHeader(grid);
   const above = grid.slice(0, at >= 0 ? at : Number(opensWithTitle(grid))).map((row, index) => {
@@ -123,12 +123,12 @@ export function* tablesOfGrid(grid: ListRow[], origin: string): Steps<ListTable[
       // A lone cell above a header is its table's title.
       const last = part.body.at(-1);
       const title = last && !filledCells(last)[1] && part.body.pop();
-      const body = title ? [{ line: title.line, cells: [`${writtenOf(title)}:`] }] : [];
+      const body = title ? [{ line: title.line, cells: [`${rowText(title)}:`] }] : [];
       parts.push((part = { header: row, body }));
     } else part.body.push(row);
   }
   const tables = [];
-  for (const each of parts) tables.push(yield* tableOf(each, origin === ','));
+  for (const each of parts) tables.push(yield* buildTable(each, origin === ','));
   tables[0]?.rows.unshift(...above);
   return tables;
 }

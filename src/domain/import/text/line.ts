@@ -1,6 +1,6 @@
 import type { ColumnField } from '../types';
-import { wholeMeaningOf } from '../values/headings';
-import { CUT, piecesOf, plainOf } from '../values/markup';
+import { matchWholeHeading } from '../values/headings';
+import { CUT, splitAtCuts, stripMarkup } from '../values/markup';
 import { priceAmongWords, priceInCell } from '../values/writtenPrice';
 
 /** One line of running text, taken apart. */
@@ -58,10 +58,10 @@ export const LONGEST_LINE = 12_000;
 /** Takes "Price: 40" or "Title: Dune" off the start. Returns the rest of the line. */
 function takeOpeningLabel(text: string, line: LineParts): string {
   const [whole = '', label = ''] = OPENING_LABEL.exec(text) ?? [];
-  const field = BUYING_LABEL.test(label) ? 'url' : wholeMeaningOf(label)?.field;
+  const field = BUYING_LABEL.test(label) ? 'url' : matchWholeHeading(label)?.field;
   const value = text.slice(whole.length);
   if (field === undefined || field === 'list') return text;
-  const said = piecesOf(value).join(', ');
+  const said = splitAtCuts(value).join(', ');
   // "Books:" heads a group.
   if (said === '' && line.links.length === 0 && !LABELS_OF_LINES_BELOW.includes(field)) return text;
   // In "Colour: Wall paint 30 €" the label is part of a name.
@@ -77,7 +77,7 @@ function takeOpeningLabel(text: string, line: LineParts): string {
 function takeInnerLabels(text: string, line: LineParts): string {
   if (!text.includes(':')) return text;
   return text.replace(INNER_LABEL, (whole, label: string, value: string) => {
-    const field = wholeMeaningOf(label)?.field;
+    const field = matchWholeHeading(label)?.field;
     if (!field || !['price', 'url', ...DETAILS].includes(field) || line.values[field]) return whole;
     if (field === 'url') return CUT + value;
     line.values[field] = value.trim();
@@ -98,7 +98,7 @@ function takePrice(text: string, line: LineParts): string {
 }
 
 export function readLine(written: string, isHeading: boolean): LineParts {
-  const { text: plain, links, struck } = plainOf(written);
+  const { text: plain, links, struck } = stripMarkup(written);
   const line: LineParts = {
     name: '',
     links,
@@ -114,10 +114,10 @@ export function readLine(written: string, isHeading: boolean): LineParts {
     return '';
   });
 
-  const [name = '', ...rest] = piecesOf(text.replace(BEFORE_REMARK, CUT));
+  const [name = '', ...rest] = splitAtCuts(text.replace(BEFORE_REMARK, CUT));
   const apart = line.values.price === undefined ? NUMBER_APART.exec(text) : null;
   if (apart?.[1] && priceInCell(apart[1])) {
-    const [shorter, ...notes] = piecesOf(text.replace(NUMBER_APART, CUT));
+    const [shorter, ...notes] = splitAtCuts(text.replace(NUMBER_APART, CUT));
     if (shorter) line.unsigned = { name: shorter, price: apart[1], notes };
   }
   return { ...line, name, notes: [...rest, ...line.notes] };

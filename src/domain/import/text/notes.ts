@@ -4,7 +4,7 @@ import { REASONS } from '../sheets/rows';
 import type { Ask, ColumnField, ListRow, ListTable } from '../types';
 import { hasLinkOrPrice, hasOwnPrice, nest } from './nesting';
 import type { NoteLine, NoteOutline } from './outline';
-import { rolesOf, standsAlone, type LineRole } from './roles';
+import { assignRoles, isSeparateWish, type LineRole } from './roles';
 import { isTitle } from './wording';
 
 const FIELDS = `name url price priceComfort amountPaid quantity status priority brand size color
@@ -17,8 +17,8 @@ const WITH_CENTS = /[.,]\d\d$/;
 type Indented = keyof typeof INDENTED_ARE;
 
 /** What a line takes from those above it. `parent` opens the name of a variant, such as "Thin". */
-type Heritage = Pick<ListRow, 'section' | 'reason'> & { parent?: string };
-type Found = Heritage & { head: NoteLine; details: NoteLine[] };
+type Inherited = Pick<ListRow, 'section' | 'reason'> & { parent?: string };
+type Found = Inherited & { head: NoteLine; details: NoteLine[] };
 
 const isIndented = (child: NoteLine, parent: NoteLine): boolean =>
   child.name !== '' && parent.form !== 'heading' && child.depth > parent.depth + 1;
@@ -30,7 +30,7 @@ function numbersArePrices(heads: NoteLine[]): boolean {
   return numbers.length > 1 && areUsual && !numbers.every((number) => YEAR.test(number));
 }
 
-function rowOf({ head, details, section, parent, reason }: Found, unsignedToo: boolean): ListRow {
+function toRow({ head, details, section, parent, reason }: Found, unsignedToo: boolean): ListRow {
   const all = [head, ...details];
   const { unsigned } = head;
   const isPriced =
@@ -56,7 +56,7 @@ function rowOf({ head, details, section, parent, reason }: Found, unsignedToo: b
   return { line: head.line, cells, written, section, reason, remark: head.doubt };
 }
 
-export function* tableOfNote(outline: NoteOutline): Steps<ListTable> {
+export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
   const top = yield* nest(outline.lines);
   /** What became of the indented lines. */
   const taken = new Set<Indented>();
@@ -69,7 +69,9 @@ export function* tableOfNote(outline: NoteOutline): Steps<ListTable> {
         yield;
         const isAsked = isIndented(child, parent);
         const isWish =
-          isAsked && indented !== 'mixed' ? indented === 'wishes' : standsAlone(child, wish.head);
+          isAsked && indented !== 'mixed'
+            ? indented === 'wishes'
+            : isSeparateWish(child, wish.head);
         if (isAsked) taken.add(isWish ? 'wishes' : 'details');
         const section = indented === 'wishes' ? wish.head.name : wish.section;
         if (isWish) yield* take(child, { section, reason: wish.reason });
@@ -80,15 +82,15 @@ export function* tableOfNote(outline: NoteOutline): Steps<ListTable> {
       }
     }
 
-    function* take(head: NoteLine, heritage: Heritage): Steps {
-      const wish = { ...heritage, head, details: [] };
+    function* take(head: NoteLine, inherited: Inherited): Steps {
+      const wish = { ...inherited, head, details: [] };
       found.push(wish);
       yield* gather(wish, head.children, head);
     }
 
-    function* visit(siblings: NoteLine[], heritage: Heritage): Steps {
-      const roles = yield* rolesOf(siblings, outline);
-      let own = heritage;
+    function* visit(siblings: NoteLine[], inherited: Inherited): Steps {
+      const roles = yield* assignRoles(siblings, outline);
+      let own = inherited;
       for (const [at, line] of siblings.entries()) {
         yield;
         const { name, form, children } = line;
@@ -107,10 +109,10 @@ export function* tableOfNote(outline: NoteOutline): Steps<ListTable> {
         // What has a box to tick is a thing, and no category.
         const isThing = line.hasCheckbox && indented === 'mixed';
         const isCategory = hasIndented ? !isThing : name.split(' ').length <= WORDS_IN_CATEGORY;
-        const below: Heritage = {
-          section: role === 'heading' && isCategory && !isTitle(name) ? name : heritage.section,
+        const below: Inherited = {
+          section: role === 'heading' && isCategory && !isTitle(name) ? name : inherited.section,
           parent: isThing ? name : undefined,
-          reason: role === 'aside' ? REASONS.aside : heritage.reason,
+          reason: role === 'aside' ? REASONS.aside : inherited.reason,
         };
         // A plain "Books:" heads the plain lines after it.
         if (role === 'heading' && form === 'plain' && children.length === 0) own = below;
@@ -122,7 +124,7 @@ export function* tableOfNote(outline: NoteOutline): Steps<ListTable> {
     const unsignedToo = numbersArePrices(found.flatMap(({ head, reason }) => (reason ? [] : head)));
     const rows = [...outline.unread];
     for (const each of found) {
-      rows.push(rowOf(each, unsignedToo));
+      rows.push(toRow(each, unsignedToo));
       yield;
     }
     return rows;

@@ -65,7 +65,7 @@ function visibleText(text: string): string {
   });
 }
 
-function cellsOf(row: string): string[] {
+function splitTableRow(row: string): string[] {
   return row
     .replace(/^\||\|$/g, '')
     .split(/(?<!\\)\|/)
@@ -73,7 +73,7 @@ function cellsOf(row: string): string[] {
 }
 
 /** A line's form and depth, and its text without the marks that give them. */
-function wishToForm(
+function readLineForm(
   text: string,
   indent: number,
   next: string
@@ -102,7 +102,7 @@ function splitAtLinks(whole: NoteLine): NoteLine[] {
   return links.map((link) => ({ ...whole, name: '', links: [link], notes, children: [] }));
 }
 
-export function* outlineOf(text: string): Steps<NoteOutline> {
+export function* parseOutline(text: string): Steps<NoteOutline> {
   const typed = text.split('\n', LIST_LIMITS.lines + 1);
   checkLimit('lines', typed.length);
   const shown = visibleText(text).split('\n');
@@ -132,7 +132,7 @@ export function* outlineOf(text: string): Steps<NoteOutline> {
       if (heading) heading.headsTable = true;
       if (!grid) outline.grids.push((grid = []));
       if (!TABLE_RULE.test(words))
-        grid.push({ line, cells: cellsOf(words), section: heading?.name });
+        grid.push({ line, cells: splitTableRow(words), section: heading?.name });
       continue;
     }
     grid = undefined;
@@ -141,7 +141,7 @@ export function* outlineOf(text: string): Steps<NoteOutline> {
       leaveUnread(REASONS.hidden);
       continue;
     }
-    const [form, depth, rest] = wishToForm(words, margin.replace(/\t/g, '    ').length, next);
+    const [form, depth, rest] = readLineForm(words, margin.replace(/\t/g, '    ').length, next);
     const box = CHECKBOX.exec(rest);
     const parts = readLine(
       rest.slice(box?.[0].length ?? 0),

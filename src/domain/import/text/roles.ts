@@ -1,10 +1,18 @@
 // The first guess at which lines are wishes, which head a group of them, and which only talk.
 import { shopHost } from '../../links/links';
 import type { Steps } from '../../utils/steps';
-import { wholeMeaningOf } from '../values/headings';
+import { matchWholeHeading } from '../values/headings';
 import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isLabelledName } from './nesting';
 import { STYLED, type NoteLine, type NoteOutline } from './outline';
-import { isAside, isDetail, isRemark, isSentence, isSumLabel, isTalk, isTitle } from './wording';
+import {
+  isAboutTheList,
+  isDetail,
+  isRemark,
+  isSentence,
+  isSumLabel,
+  isCommentary,
+  isTitle,
+} from './wording';
 
 export type LineRole = 'wish' | 'title' | 'heading' | 'aside' | 'remark' | 'nameless';
 
@@ -16,7 +24,7 @@ const WORDS_IN_LONG_SENTENCE = 10;
 const isBullet = ({ form }: NoteLine): boolean => form === 'bullet';
 const under = ({ children }: NoteLine): NoteLine[] => children.slice(0, SAMPLE);
 const namedUnder = (line: NoteLine): NoteLine[] => under(line).filter(({ name }) => name);
-const leadsToWish = (line: NoteLine): boolean =>
+const looksLikeWish = (line: NoteLine): boolean =>
   line.hasCheckbox || hasLinkOrPrice(line) || line.children.some(hasLinkOrPrice);
 
 const bareLinksUnder = (line: NoteLine): string[] =>
@@ -30,7 +38,7 @@ function hasOwnDetails(line: NoteLine): boolean {
   return (
     under(line).some((child) => !child.name && hasLinkOrPrice(child)) &&
     links.length <= (isBullet(line) ? new Set(links.map(shopHost)).size : 1) &&
-    !namedUnder(line).some((child) => !isSentence(child.name) && leadsToWish(child))
+    !namedUnder(line).some((child) => !isSentence(child.name) && looksLikeWish(child))
   );
 }
 
@@ -46,40 +54,40 @@ const describes = ({ name, form }: NoteLine, parent: NoteLine): boolean =>
   isRemark(name);
 
 /** Whether the lines under a bullet or a plain line are wishes, with it as their heading. */
-function headsWishes(line: NoteLine, amongWishes: boolean): boolean {
+function isGroupHeading(line: NoteLine, amongWishes: boolean): boolean {
   const named = namedUnder(line);
   const own = named.filter((child) => !describes(child, line));
   if (hasLinkOrPrice(line) || hasLabelledDetails(line)) return false;
   if (hasOwnDetails(line) && (isBullet(line) || !own.some(isBullet))) return false;
   if (/:\W{0,9}$/.test(line.written) && !line.children.some(({ name }) => !name)) return true;
   if (bareLinksUnder(line).length > 1 && (isBullet(line) || line.line === 1)) return true;
-  if (named.filter(leadsToWish).length > 1 || own.some(leadsToWish)) return true;
+  if (named.filter(looksLikeWish).length > 1 || own.some(looksLikeWish)) return true;
   // Bullets that are not indented are a list, whatever they say.
   const isListed = (child: NoteLine): boolean =>
     child.hasCheckbox || child.depth === line.depth + 1;
-  const isPriced = (child: NoteLine): boolean => hasOwnPrice(child) && standsAlone(child, line);
+  const isPriced = (child: NoteLine): boolean => hasOwnPrice(child) && isSeparateWish(child, line);
   if (named.some(isListed) || named.some(isPriced)) return true;
   const namesGroup = !line.hasCheckbox && !/^an? |\d/i.test(line.name);
   return namesGroup && 2 * own.length > named.length && (own.length > 1 || !amongWishes);
 }
 
 /** Undefined for a heading that says too little by itself, and follows the others of its level. */
-function roleOfHeading(line: NoteLine): LineRole | undefined {
+function guessHeadingRole(line: NoteLine): LineRole | undefined {
   const { name, headsTable, children } = line;
   const isNotes = /^notes?$/i.test(name) && children.some((child) => isSentence(child.name));
   const lists = children.some((child) => child.hasCheckbox || hasOwnPrice(child));
-  if ((isNotes || isAside(name)) && !lists) return 'aside';
+  if ((isNotes || isAboutTheList(name)) && !lists) return 'aside';
   if (headsTable || isTitle(name) || children.some(({ form }) => form === 'heading'))
     return 'heading';
   const named = namedUnder(line).filter((child) => !isSentence(child.name));
   const overWishes = named.some((child) => isBullet(child) && hasLinkOrPrice(child));
   if ((hasLinkOrPrice(line) && !overWishes) || hasLabelledDetails(line)) return 'wish';
-  const onlyTalks = children.every((child) => !isBullet(child) && isSentence(child.name));
-  return onlyTalks || (hasOwnDetails(line) && named.length <= 1) ? undefined : 'heading';
+  const onlyCommentary = children.every((child) => !isBullet(child) && isSentence(child.name));
+  return onlyCommentary || (hasOwnDetails(line) && named.length <= 1) ? undefined : 'heading';
 }
 
 /** The roles of lines that stand side by side. */
-export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<LineRole[]> {
+export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<LineRole[]> {
   const [first, second, third] = outline.lines;
   // A line by itself above a run of lines with prices or links.
   const standsApart =
@@ -91,7 +99,8 @@ export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<Line
   const plain = sample.filter((line) => line.form === 'plain' && !line.children.some(isBullet));
   // Beside headings or tables, plain lines are talk. Elsewhere they may be the list.
   const besideHeadings = siblings.some(({ form }) => form === 'heading');
-  const plainIsTalk = outline.grids[0] || (besideHeadings && (outline.hasBullets || !plain[1]));
+  const plainIsCommentary =
+    outline.grids[0] || (besideHeadings && (outline.hasBullets || !plain[1]));
   // A text that is mostly sentences cannot be all talk.
   const sentences = plain.filter(({ name }) => siblings[0] === first && isSentence(name));
   const isWordy = !outline.hasBullets && 2 * sentences.length > Math.max(2, plain.length);
@@ -99,12 +108,12 @@ export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<Line
     (line) => line.name && (hasLinkOrPrice(line) || !namedUnder(line)[0])
   );
 
-  function roleOf(line: NoteLine, next?: NoteLine): LineRole | undefined {
+  function guessRole(line: NoteLine, next?: NoteLine): LineRole | undefined {
     const { name, written } = line;
     if (!name && !hasOwnLink(line) && !isLabelledName(line)) return 'nameless';
-    if (line.form === 'heading') return roleOfHeading(line);
-    if (isBullet(line)) return headsWishes(line, amongWishes) ? 'heading' : 'wish';
-    if (isTalk(name) || isSumLabel(name)) return 'remark';
+    if (line.form === 'heading') return guessHeadingRole(line);
+    if (isBullet(line)) return isGroupHeading(line, amongWishes) ? 'heading' : 'wish';
+    if (isCommentary(name) || isSumLabel(name)) return 'remark';
     if (hasOwnPrice(line)) return 'wish';
     if (hasOwnLink(line))
       return isSentence(name) && written[0] !== '[' && !isWordy ? 'remark' : 'wish';
@@ -114,38 +123,40 @@ export function* rolesOf(siblings: NoteLine[], outline: NoteOutline): Steps<Line
     if (
       line === first &&
       !line.children[0] &&
-      wholeMeaningOf(name) &&
-      line.notes.every(wholeMeaningOf)
+      matchWholeHeading(name) &&
+      line.notes.every(matchWholeHeading)
     )
       return 'remark';
-    if (hasOwnDetails(line) && !headsWishes(line, amongWishes)) return 'wish';
+    if (hasOwnDetails(line) && !isGroupHeading(line, amongWishes)) return 'wish';
     const leastWords = outline.hasBullets || line === first ? undefined : WORDS_IN_LONG_SENTENCE;
     if (!isWordy && isSentence(name, leastWords)) return 'remark';
     const overPlain = next?.form === 'plain' && !STYLED.test(next.written) && !isRemark(next.name);
-    if ((overPlain && STYLED.test(written)) || headsWishes(line, amongWishes)) return 'heading';
-    const talksOfBullets =
+    if ((overPlain && STYLED.test(written)) || isGroupHeading(line, amongWishes)) return 'heading';
+    const introducesBullets =
       outline.hasBullets && (line === first || /[.!?]$|( \p{Ll}\S*){3}/u.test(name));
-    return (plainIsTalk || talksOfBullets) && line.children.length === 0 ? 'remark' : 'wish';
+    return (plainIsCommentary || introducesBullets) && line.children.length === 0
+      ? 'remark'
+      : 'wish';
   }
 
   const roles: (LineRole | undefined)[] = [];
   let [all, singles, groups] = [0, 0, 0];
   for (const [at, line] of siblings.entries()) {
     yield;
-    const role = roleOf(line, siblings[at + 1]);
+    const role = guessRole(line, siblings[at + 1]);
     const isOnly = line.form === 'heading' && (siblings.length === 1 || isTitle(line.name));
     roles.push(line === first && role !== 'wish' && isOnly ? 'title' : role);
     if (line.form !== 'heading' || role === 'aside') continue;
     all += 1;
     if (role && role !== 'wish') groups += 1;
-    else if (role === 'wish' || line.children.some(leadsToWish)) singles += 1;
+    else if (role === 'wish' || line.children.some(looksLikeWish)) singles += 1;
   }
   const areWishes = singles > groups || (groups === 0 && all > 1 && !outline.hasBullets);
   return roles.map((role) => role ?? (areWishes ? 'wish' : 'heading'));
 }
 
 /** Whether a line under a wish is a wish of its own, such as an accessory with its own price. */
-export function standsAlone(child: NoteLine, wish: NoteLine): boolean {
+export function isSeparateWish(child: NoteLine, wish: NoteLine): boolean {
   if (child.label) return false;
   const bothLink = hasOwnLink(child) && hasOwnLink(wish);
   if (child.name === '') return bothLink && wish.form === 'plain' && child.form === 'plain';

@@ -15,7 +15,7 @@ export const isTitle = matcher('', [
   'вишлист|список (желании|покупок)|[ほ欲]しい(もの|物)|愿望|心愿',
 ]);
 
-export const isTalk = matcher('^', [
+export const isCommentary = matcher('^', [
   "(this is|these are|here is|here are|here's|below|please|feel free|if you|inspired by)( \\S+){3}",
   '(last (updated?|edited|modified)|updated|p\\.?s)\\b',
   '(hi|hello|hey|thanks|thank you)($|[,!.])|(tb[ad]|none|nothing( \\w+)?)\\W*$',
@@ -37,7 +37,7 @@ export const isSumLabel = matcher(
 );
 
 /** The heading of a section about the list, such as its licence. */
-export const isAside = matcher(
+export const isAboutTheList = matcher(
   '^\\W*',
   [
     '(table of )?contents|toc|licen[cs]e|contributing|credits|references|disclaimer|about( me)?',

@@ -1,7 +1,7 @@
 import { cutAtWord } from '../../text/cutAtWord';
 import { readLink } from '../../links/links';
 import { tidyName, withoutPiledMarks } from '../../text/text';
-import { daysMeantBy } from './dates';
+import { possibleDays } from './dates';
 import { priorityNamed, yesOrNo } from './marks';
 import { priceInCell } from './writtenPrice';
 
@@ -23,13 +23,13 @@ export const isPicture = (link: string): boolean => PICTURE.test(link);
 
 export const isLinkCell = (cell: string): boolean => WEB_LINK.test(cell) || SCHEMELESS.test(cell);
 
-export function cellKindOf(written: string): CellKind {
+export function classifyCell(written: string): CellKind {
   const cell = written.trim();
   if (isBlank(cell)) return 'empty';
   if (isPicture(cell)) return 'picture';
   if (isLinkCell(cell)) return 'link';
   if (/\d/.test(cell)) {
-    if (daysMeantBy(cell).length > 0) return 'date';
+    if (possibleDays(cell).length > 0) return 'date';
     const price = priceInCell(cell);
     if (price && price.sign === '') return 'number';
     const words = price && cell.slice(0, price.start) + cell.slice(price.end);
@@ -48,8 +48,8 @@ export function linkInCell(cell: string): string | null {
 }
 
 /** A name or a detail as the editor would store it. */
-export const tidied = (text: string): string => withoutPiledMarks(tidyName(text));
+export const tidyText = (text: string): string => withoutPiledMarks(tidyName(text));
 
 /** The same within a limit, and null where it shows nothing. */
-export const fitted = (text: string, limit: number): string | null =>
-  cutAtWord(tidied(text), limit) || null;
+export const tidyWithin = (text: string, limit: number): string | null =>
+  cutAtWord(tidyText(text), limit) || null;

@@ -20,7 +20,7 @@ const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const LONGEST_DATE = 50;
 
 /** The days that a cell can mean: two for 01/03/2026, the one with the day first leading. */
-export function daysMeantBy(cell: string): Day[] {
+export function possibleDays(cell: string): Day[] {
   const text = cell.length > LONGEST_DATE ? '' : fold(toAsciiDigits(cell));
   const days = FORMS.map((form) => {
     const { year = '', month = '', day = '' } = form.exec(text)?.groups ?? {};
@@ -31,12 +31,12 @@ export function daysMeantBy(cell: string): Day[] {
 }
 
 /** Reads each date of a table by the rest: one 13/02/2026 shows that all put the day first. */
-export function dateReaderFor(
+export function createDateReader(
   cells: string[],
   locale: string,
   ask: Ask
 ): (cell: string) => Day | undefined {
-  const meant = memoize(daysMeantBy);
+  const meant = memoize(possibleDays);
   const isProven = memoize((form: RegExp) =>
     cells.some((cell) => Number(form.exec(cell)?.groups?.day) > MONTHS.length)
   );

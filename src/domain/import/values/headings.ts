@@ -102,14 +102,14 @@ function wordsOf(heading: string): string[] {
 }
 
 /** The meaning of text that is nothing but a known heading, apart from a remark in brackets. */
-export function wholeMeaningOf(heading: string): Meaning | undefined {
+export function matchWholeHeading(heading: string): Meaning | undefined {
   if (heading.length > LONGEST_HEADING) return undefined;
   const key = wordsOf(heading.replace(/[([（][^%]*$/, '')).join('');
   return MEANINGS.get(key) ?? MEANINGS.get(singular(key));
 }
 
-export function meaningOf(heading: string): Meaning | undefined {
-  const whole = wholeMeaningOf(heading);
+export function matchHeading(heading: string): Meaning | undefined {
+  const whole = matchWholeHeading(heading);
   if (whole || heading.length > LONGEST_HEADING) return whole;
   const words = wordsOf(heading).flatMap((word) => [word, singular(word), lastWordIn(word)]);
   const rule = WORDS_IN_HEADINGS.find((each) =>
@@ -118,4 +118,4 @@ export function meaningOf(heading: string): Meaning | undefined {
   return rule && { field: rule[0], strength: STRENGTHS.wordInHeading };
 }
 
-export const strengthOf = (heading: string): number => meaningOf(heading)?.strength ?? 0;
+export const headingStrength = (heading: string): number => matchHeading(heading)?.strength ?? 0;

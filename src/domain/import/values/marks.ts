@@ -2,7 +2,7 @@
 import { fold } from '../../text/text';
 import type { Priority, Status } from '../../types';
 import type { Ask } from '../types';
-import { STRENGTHS, strengthOf } from './headings';
+import { STRENGTHS, headingStrength } from './headings';
 
 /** Folded words, with _ for a space, by what they mean. */
 function vocabulary<Value>(entries: [Value, string][]): (text: string) => Value | undefined {
@@ -38,7 +38,7 @@ export const priorityNamed = vocabulary<Priority>([
 
 /** A yes means Purchased, and so does a count under a heading such as "Owned". */
 export function statusInCell(cell: string, heading: string): Status | undefined {
-  const isCount = /^\d/.test(cell) && strengthOf(heading) < STRENGTHS.sure;
+  const isCount = /^\d/.test(cell) && headingStrength(heading) < STRENGTHS.sure;
   return yesOrNo(cell) ?? (isCount ? 'purchased' : statusNamed(cell));
 }
 
@@ -49,7 +49,7 @@ const LEVELS = 3;
 const starsIn = (cell: string): number | undefined => cell.match(STAR)?.length;
 
 /** Spreads a column's own scale, of stars or numbers, over Low, Medium and High. */
-export function priorityReaderFor(
+export function createPriorityReader(
   cells: string[],
   ask: Ask
 ): (cell: string) => Priority | undefined {

@@ -33,17 +33,17 @@ const EMPHASIS = /\*\*|~~|`|(?<!\w)__|__(?!\w)|(?<![\w*\\])([*_])(?=\S)([^*_]{1,
 const MARKUP = /[[<*_~`&\\]|:\/\/|www\.|\.[a-z]{2,6}\//i;
 
 /** A label made of these words alone says where a link leads, not what the wish is. */
-const POINTING_WORDS = new Set(
+const GENERIC_LABEL_WORDS = new Set(
   'a at on to the it this here click link links url buy purchase order get view see more details info shop store site website web page product item source official option example or alternative hier lien ici enlace aqui ссылка тут リンク 链接 amazon ebay etsy steam bgg com uk us de'.split(
     ' '
   )
 );
 
-function onlyPoints(label: string, url: string, opensLine: boolean): boolean {
+function isGenericLabel(label: string, url: string, opensLine: boolean): boolean {
   const words = fold(label).match(/\p{L}+/gu) ?? [];
   if (/^(https?:|www\.)/i.test(label)) return true;
   if (words.length === 0) return !/\d\d|\p{Sc}/u.test(label);
-  if (words.every((word) => POINTING_WORDS.has(word))) return !/\p{Sc}|^It$/u.test(label);
+  if (words.every((word) => GENERIC_LABEL_WORDS.has(word))) return !/\p{Sc}|^It$/u.test(label);
   const shop = shopHost(url);
   const namesShop = [shop, ...shop.split('.')].includes(fold(label).replace(/\s/g, ''));
   // A line that opens with a maker's name and home page wishes for that maker's product.
@@ -52,7 +52,7 @@ function onlyPoints(label: string, url: string, opensLine: boolean): boolean {
 
 export const hasMarkup = (text: string): boolean => MARKUP.test(text);
 
-export function plainOf(written: string): Plain {
+export function stripMarkup(written: string): Plain {
   if (!hasMarkup(written)) return { text: written, links: [], struck: false };
   const links: string[] = [];
   let text = written.replace(ANCHOR, '[$2]($1)').replace(WIKI_LINK, '$1');
@@ -67,7 +67,7 @@ export function plainOf(written: string): Plain {
     if (isPicture(reading.url)) return label;
     links.push(reading.url);
     const opensLine = !/[\p{L}\d]/u.test(line.slice(0, at));
-    if (onlyPoints(label.replace(/[*_]/g, ''), reading.url, opensLine)) return CUT;
+    if (isGenericLabel(label.replace(/[*_]/g, ''), reading.url, opensLine)) return CUT;
     labelledLater ||= !opensLine;
     return opensLine && AFTER_TITLE.test(line.slice(at + whole.length)) ? label + CUT : label;
   });
@@ -97,7 +97,7 @@ function withoutLooseEnds(piece: string): string {
 }
 
 /** The stretches between cuts, without the dashes and brackets that joined them. */
-export function piecesOf(text: string): string[] {
+export function splitAtCuts(text: string): string[] {
   return text
     .split(CUT)
     .map(withoutLooseEnds)

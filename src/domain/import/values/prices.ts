@@ -28,7 +28,7 @@ function provenDecimal(digits: string): string | undefined {
 }
 
 /** A spreadsheet's formula leaves more than two decimals, which are rounded as on a shop's page. */
-function amountOf({ digits, times }: WrittenPrice, groups: (mark: string) => boolean): number {
+function roundedAmount({ digits, times }: WrittenPrice, groups: (mark: string) => boolean): number {
   return toCents(numberFrom(splitAmount(digits, groups)) * times) / 100;
 }
 
@@ -40,7 +40,7 @@ export function currenciesInHeading(heading: string): readonly string[] {
 }
 
 /** Looks through the amounts of a table, so that each can be read by the rest. */
-export function* priceReaderFor(
+export function* createPriceReader(
   cells: string[],
   choices: ImportChoices,
   ask: Ask
@@ -52,7 +52,7 @@ export function* priceReaderFor(
     yield;
   }
 
-  function currencyOf(price: WrittenPrice, named: readonly string[]): string | null {
+  function resolveCurrency(price: WrittenPrice, named: readonly string[]): string | null {
     const signed = price.currencies;
     const agreed = named.filter((code) => signed.length === 0 || signed.includes(code));
     const possible = agreed.length > 0 ? agreed : signed;
@@ -74,7 +74,7 @@ export function* priceReaderFor(
       options: [!isDecimal, isDecimal].map((groups) => ({
         value: String(groups),
         label: formatMoney(
-          amountOf(price, () => groups),
+          roundedAmount(price, () => groups),
           currency,
           choices.locale
         ),
@@ -86,8 +86,8 @@ export function* priceReaderFor(
   return (cell, named) => {
     const price = written(cell);
     if (!price) return undefined;
-    const currency = currencyOf(price, named);
-    const amount = amountOf(price, (mark) =>
+    const currency = resolveCurrency(price, named);
+    const amount = roundedAmount(price, (mark) =>
       groupsThousands(mark, price, currency ?? choices.currency)
     );
     const saysMore =
