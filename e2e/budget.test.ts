@@ -41,14 +41,23 @@ appTest(
     await audit(page, 'Edit list');
     await field(page, 'Budget (optional)').fill('100');
     await tap(page, 'Save');
-    await tap(page, /^Desk, 41 wishes, 140 EUR spent, 40 EUR over$/);
+    await tap(
+      page,
+      /^Desk, 41 wishes, 140 EUR spent, 400 EUR wanted, 40 EUR over, Buying all would go 440 EUR over$/
+    );
     await page.getByRole('searchbox').fill('Wish 3');
-    await tap(page, 'Budget: 140 EUR spent, 40 EUR over');
+    await tap(
+      page,
+      'Budget: 140 EUR spent, 400 EUR wanted, 40 EUR over, Buying all would go 440 EUR over'
+    );
     await sees(page, 'Nothing is left to spend');
     await tap(page, 'Change budget');
     await field(page, 'Budget (optional)').fill('500');
     await field(page, 'Budget (optional)').press('Enter');
-    await tap(page, 'Budget: 140 EUR spent, 360 EUR left');
+    await tap(
+      page,
+      'Budget: 140 EUR spent, 400 EUR wanted, 360 EUR left, Buying all would go 40 EUR over'
+    );
     await sees(page, 'These 36 fit, and take 360 of the 360 EUR left');
     await audit(page, 'What fits');
     await tap(page, 'Change budget');

@@ -83,10 +83,10 @@ appTest(
 
     // 600 + 120 + 45 + 39.90 + 2 × 35.50 + 6 × 59 + 650 + 1,200 + 899 + 180
     await total(page, 'wanted', 'Wanted 4,158.90 EUR');
-    // Only the dearest sofa and kettle count: less 650, 899 and 39.90.
+    // Only the newest sofa and kettle count: less 650, 1,200 and 45.
     await onlyOne(page, 'Sofa', 3);
     await onlyOne(page, 'Kettle', 2);
-    await total(page, 'wanted', 'Wanted 2,570.00 EUR');
+    await total(page, 'wanted', 'Wanted 2,263.90 EUR');
 
     // The speaker is bought, and the card is charged in dollars: less 180.
     await open(page, 'Speaker');
@@ -99,7 +99,7 @@ appTest(
     await tap(page, 'Save');
     await control(page, 'Amount paid, 199.00 USD').waitFor();
     await back(page);
-    await total(page, 'wanted', 'Wanted 2,390.00 EUR');
+    await total(page, 'wanted', 'Wanted 2,083.90 EUR');
 
     // The shelf is sold out, which changes no sum.
     await open(page, 'Shelf');
@@ -112,17 +112,12 @@ appTest(
     // Left: 2,500 − 700 = 1,800. Taken: 899 + 354 + 71 + 39.90 + 120 = 1,483.90. 600 more is too much.
     await fits(
       page,
-      '700 EUR spent, 1,800 EUR left, 1 purchase not counted',
+      '700 EUR spent, 2,083.90 EUR wanted, 1,800 EUR left, Buying all would go 283.90 EUR over, 1 purchase not counted',
       'These 5 fit, and take 1,483.90 of the 1,800 EUR left',
       [
         ...['In budget · 5', 'Sofa Linen', 'Chair', 'Lamp', 'Kettle at Pine', 'Shelf'],
         ...['Beyond it · 1', 'Rug'],
-        ...[
-          'An alternative is in budget, or bought · 3',
-          'Sofa Velvet',
-          'Sofa Cord',
-          'Kettle at Birch',
-        ],
+        ...['An alternative counts instead · 3', 'Sofa Velvet', 'Sofa Cord', 'Kettle at Birch'],
       ]
     );
 
@@ -139,16 +134,16 @@ appTest(
     await control(page, 'Amount paid, 354.00 EUR').waitFor();
     await back(page);
 
-    // 600 + 120 + 45 + 71
-    await total(page, 'wanted', 'Wanted 836.00 EUR');
+    // 600 + 120 + 39.90 + 71
+    await total(page, 'wanted', 'Wanted 830.90 EUR');
     // Left: 2,500 − 700 − 650 − 354 = 796. Taken: 71 + 39.90 + 120 = 230.90. 600 more is 830.90.
     await fits(
       page,
-      '1,704 EUR spent, 796 EUR left, 1 purchase not counted',
+      '1,704 EUR spent, 830.90 EUR wanted, 796 EUR left, Buying all would go 34.90 EUR over, 1 purchase not counted',
       'These 3 fit, and take 230.90 of the 796 EUR left',
       [
         ...['In budget · 3', 'Lamp', 'Kettle at Pine', 'Shelf', 'Beyond it · 1', 'Rug'],
-        ...['An alternative is in budget, or bought · 1', 'Kettle at Birch'],
+        ...['An alternative counts instead · 1', 'Kettle at Birch'],
       ]
     );
 

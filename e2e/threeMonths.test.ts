@@ -64,7 +64,7 @@ appTest(
     }
     await budgetShows(
       page,
-      '0 EUR spent, 1,200 EUR left',
+      '0 EUR spent, 1,140 EUR wanted, 1,200 EUR left',
       'These 5 fit, and take 1,140 of the 1,200 EUR'
     );
 
@@ -75,7 +75,7 @@ appTest(
     await tap(page, 'Back');
     await budgetShows(
       page,
-      '0 EUR spent, 1,200 EUR left',
+      '0 EUR spent, 960 EUR wanted, 1,200 EUR left',
       'These 4 fit, and take 960 of the 1,200 EUR'
     );
     assert.deepEqual(asked(), ['Chair', 'Desk', 'Lamp', 'Rug', 'Shelf']);
@@ -105,10 +105,10 @@ appTest(
     await tap(page, 'Still want it');
     await tap(page, 'Back to lists');
     await seesNo(page, 'To decide');
-    await tap(page, 'Room, 5 wishes, 379 EUR spent, 821 EUR left');
+    await tap(page, 'Room, 5 wishes, 379 EUR spent, 691 EUR wanted, 821 EUR left');
     await budgetShows(
       page,
-      '379 EUR spent, 821 EUR left',
+      '379 EUR spent, 691 EUR wanted, 821 EUR left',
       'These 4 fit, and take 691 of the 821 EUR left'
     );
     assert.deepEqual(asked(), ['Desk']);
@@ -139,7 +139,7 @@ appTest(
     await tap(page, 'Use 3 new prices');
     await budgetShows(
       page,
-      '379 EUR spent, 821 EUR left',
+      '379 EUR spent, 490.50 EUR wanted, 821 EUR left',
       'These 3 fit, and take 490.50 of the 821 EUR left',
       'Not counted: 1 in another currency.'
     );
@@ -157,12 +157,12 @@ appTest(
     await control(page, 'Purchased on, 4 Apr 2027').waitFor();
 
     await comeBack(page, '2027-04-07');
-    await tap(page, 'Room, 5 wishes, 683.90 EUR spent, 516.10 EUR left');
+    await tap(page, 'Room, 5 wishes, 683.90 EUR spent, 201.50 EUR wanted, 516.10 EUR left');
     await tap(page, 'Purchased, 2', 'tab');
     assert.match(await page.getByTestId('total-purchased').innerText(), /683\.90\sEUR/);
     await budgetShows(
       page,
-      '683.90 EUR spent, 516.10 EUR left',
+      '683.90 EUR spent, 201.50 EUR wanted, 516.10 EUR left',
       'These 2 fit, and take 201.50 of the 516.10 EUR left'
     );
     const stored = (await storedRecords(page)).map((wish) =>

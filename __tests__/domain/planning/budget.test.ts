@@ -7,6 +7,7 @@ import {
   fitToBudget,
   calculateSpending,
 } from '@/domain/planning/budget';
+import { countedByStatus } from '@/domain/planning/totals';
 import { addDays } from '@/domain/dates/dates';
 import { wishScore } from '@/domain/wish/score';
 import { STATUSES, type Wish } from '@/domain/types';
@@ -17,10 +18,12 @@ const [ROOM, OTHER] = [sampleList(0).id, sampleList(1).id];
 
 function plan(amount: number, fields: Partial<Wish>[], locale = 'en-US') {
   const wishes = fields.map((one, at) => sampleWish(at, one));
-  const spending = calculateSpending(ROOM, { amount, currency: 'EUR' }, wishes);
+  const spending = calculateSpending(ROOM, { amount, currency: 'EUR' }, wishes, TODAY);
   const fit = fitToBudget(ROOM, spending, wishes, TODAY);
+  const { spent, left } = describeSpending(spending, locale);
   const words = [
-    ...describeSpending(spending, locale),
+    spent,
+    left,
     describeFit(fit, spending, locale),
     describeUncounted(fit.uncounted, locale),
   ];
@@ -98,7 +101,7 @@ test('a wish fits only with all of its quantity', () => {
   expect(plan(353.99, chairs).fit.fitting).toEqual([]);
 });
 
-test('of alternatives, the best that fits is in budget, and none once one is bought', () => {
+test('of alternatives, only the one that counts can be in budget, and none once one is bought', () => {
   const sofas: Partial<Wish>[] = [
     { name: 'Velvet', price: 1400, priority: 3, alternativeGroup: 'sofa' },
     { name: 'Linen', price: 500, priority: 2, alternativeGroup: 'sofa' },
@@ -106,10 +109,27 @@ test('of alternatives, the best that fits is in budget, and none once one is bou
   ];
   const names = ({ fit }) =>
     [fit.fitting, fit.outranked, fit.beyond].map((some) => some.map(({ name }) => name).join());
-  expect(names(plan(1000, sofas))).toEqual(['Linen', 'Velvet,Cord', '']);
-  expect(names(plan(300, sofas))).toEqual(['', '', 'Velvet,Linen,Cord']);
+  expect(names(plan(1000, sofas))).toEqual(['', 'Linen,Cord', 'Velvet']);
+  expect(names(plan(3000, sofas))).toEqual(['Velvet', 'Linen,Cord', '']);
   const inDollars = bought(5, { currency: 'USD', alternativeGroup: 'sofa' });
   expect(names(plan(1000, [...sofas, inDollars]))).toEqual(['', 'Velvet,Linen,Cord', '']);
+});
+
+test.each([
+  [3000, [{ price: 4548 }], '4,548 EUR wanted', 'Buying all would go 1,548 EUR over'],
+  [100, [bought(40), { price: 30, quantity: 2 }], '60 EUR wanted', null],
+  [100, [bought(140), { price: 0.1 }], '0.10 EUR wanted', 'Buying all would go 40.10 EUR over'],
+  [
+    100,
+    [bought(140), { price: 5, currency: 'USD' }, { price: 5, status: 'considering' }],
+    null,
+    null,
+  ],
+])('the bar of a budget of %d says what is wanted of %j', (amount, fields, wanted, shortfall) => {
+  expect(describeSpending(plan(amount, fields).spending, 'en-US')).toMatchObject({
+    wanted,
+    shortfall,
+  });
 });
 
 test('the bar says which purchases it leaves out', () => {
@@ -162,18 +182,14 @@ describe('for any wishes', () => {
   test('going down by score, a Wanted wish is in budget exactly when it still fits', () =>
     holds(({ wishes, spending, fit }) => {
       let left = cents(spending.left);
-      const taken = inRoom(wishes, 'purchased');
-      const expected = inRoom(wishes, 'wanted')
+      const expected = inRoom(countedByStatus(wishes, wishes, TODAY).wanted, 'wanted')
         .filter(({ price, currency }) => price !== null && currency === 'EUR')
         .reverse()
         .sort((a, b) => wishScore(b, TODAY) - wishScore(a, TODAY))
         .filter((wish) => {
-          const beaten = taken.some(
-            ({ alternativeGroup }) => alternativeGroup && alternativeGroup === wish.alternativeGroup
-          );
-          if (beaten || fullCents(wish) > left) return false;
+          if (fullCents(wish) > left) return false;
           left -= fullCents(wish);
-          return taken.push(wish);
+          return true;
         });
       expect(fit.fitting).toEqual(expected);
       expect(cents(fit.total)).toBe(cents(spending.left) - left);

@@ -1,9 +1,15 @@
 import fc from 'fast-check';
-import { sumByCurrency, totalsByStatus } from '@/domain/planning/totals';
+import { countedByStatus, sumSelection, totalsByStatus } from '@/domain/planning/totals';
+import { NO_FILTERS } from '@/domain/browse/filters';
+import { addUp, countedInTab, find } from '@/domain/browse/pipeline';
+import { calculateSpending, fitToBudget } from '@/domain/planning/budget';
+import { wishScore } from '@/domain/wish/score';
 import { STATUSES } from '@/domain/types';
-import { sampleWish } from '../../../scripts/samples/records';
+import { sampleList, sampleWish } from '../../../scripts/samples/records';
 
-const wishesOf = (fields) => fields.map((one, at) => sampleWish(at, one));
+const TODAY = '2027-03-01';
+
+const makeWishes = (fields) => fields.map((one, at) => sampleWish(at, one));
 const sofa = (price, status = 'wanted', more = {}) => ({
   price,
   status,
@@ -12,7 +18,7 @@ const sofa = (price, status = 'wanted', more = {}) => ({
 });
 
 function sums(wishes, shown = wishes) {
-  const totals = Object.entries(totalsByStatus(shown, wishes));
+  const totals = Object.entries(totalsByStatus(countedByStatus(shown, wishes, TODAY)));
   return totals.flatMap(([status, all]) =>
     all.map((one) => `${status} ${one.amount} ${one.currency}`)
   );
@@ -28,9 +34,19 @@ test.each([
     ['wanted 354.3 EUR'],
   ],
   [
-    'alternatives, by the dearest',
-    [sofa(700), sofa(900), sofa(null), { price: 5 }],
-    ['wanted 905 EUR'],
+    'alternatives, by the highest score',
+    [sofa(700, 'wanted', { priority: 3 }), sofa(900), sofa(null), { price: 5 }],
+    ['wanted 705 EUR'],
+  ],
+  [
+    'alternatives of one score, by the first in My order',
+    [sofa(900), sofa(700)],
+    ['wanted 700 EUR'],
+  ],
+  [
+    'an alternative that was moved to the top of My order',
+    [sofa(900, 'wanted', { orderKey: '0000000000 i000' }), sofa(700)],
+    ['wanted 900 EUR'],
   ],
   [
     'alternatives, by all of their quantity',
@@ -38,9 +54,25 @@ test.each([
     ['wanted 800 EUR'],
   ],
   [
-    'alternatives across two statuses',
-    [sofa(700), sofa(900, 'considering')],
-    ['considering 900 EUR'],
+    'alternatives, Wanted before Considering',
+    [sofa(700), sofa(900, 'considering', { priority: 3 })],
+    ['wanted 700 EUR'],
+  ],
+  [
+    'alternatives in two currencies, whatever their amounts',
+    [sofa(90_000, 'wanted', { currency: 'JPY' }), sofa(900)],
+    ['wanted 900 EUR'],
+  ],
+  [
+    'a Wanted alternative of a purchase',
+    [sofa(700, 'purchased'), sofa(900)],
+    ['purchased 700 EUR'],
+  ],
+  ['a wish paused for 30 days', [{ price: 5, status: 'paused', decisionDate: '2027-03-31' }], []],
+  [
+    'an alternative that was let go while another waits',
+    [sofa(700, 'paused', { decisionDate: '2027-09-01' }), sofa(900, 'paused')],
+    [],
   ],
   ['a paused alternative of an open wish', [sofa(700), sofa(900, 'paused')], ['wanted 700 EUR']],
   [
@@ -69,19 +101,20 @@ test.each([
     ['purchased 8 USD'],
   ],
 ])('%s', (_name, fields, expected) => {
-  expect(sums(wishesOf(fields))).toEqual(expected);
+  expect(sums(makeWishes(fields))).toEqual(expected);
 });
 
-test('alternatives count by the dearest that is shown, and a hidden purchase still saves nothing', () => {
-  const open = wishesOf([sofa(700), sofa(900, 'considering')]);
+test('a filter chooses among the alternatives that it leaves, and a hidden purchase still saves nothing', () => {
+  const open = makeWishes([sofa(700), sofa(900, 'considering')]);
   expect(sums(open, open.slice(0, 1))).toEqual(['wanted 700 EUR']);
-  const settled = wishesOf([sofa(700, 'paused'), sofa(900, 'purchased')]);
+  expect(sums(open, open.slice(1))).toEqual(['considering 900 EUR']);
+  const settled = makeWishes([sofa(700, 'paused'), sofa(900, 'purchased')]);
   expect(sums(settled, settled.slice(0, 1))).toEqual([]);
 });
 
 test('a selection sums every status, with alternatives once', () => {
-  const wishes = wishesOf([sofa(700), sofa(900, 'paused'), { price: 5, status: 'purchased' }]);
-  expect(sumByCurrency(wishes)).toEqual([{ amount: 705, currency: 'EUR' }]);
+  const wishes = makeWishes([sofa(700), sofa(900, 'paused'), { price: 5, status: 'purchased' }]);
+  expect(sumSelection(wishes, TODAY)).toEqual([{ amount: 705, currency: 'EUR' }]);
 });
 
 test('no sort changes a total', () => {
@@ -94,9 +127,61 @@ test('no sort changes a total', () => {
   });
   fc.assert(
     fc.property(fc.array(anyWish), (fields) => {
-      const wishes = wishesOf(fields);
+      const wishes = makeWishes(fields);
       expect(sums([...wishes].reverse()).sort()).toEqual(sums(wishes).sort());
     }),
     { seed: 21, numRuns: 300 }
+  );
+});
+
+test('the All tab, the status tabs, the budget bar and What fits count the same alternative', () => {
+  const anyWish = fc.record({
+    status: fc.constantFrom('wanted', 'wanted', 'considering', ...STATUSES),
+    price: fc.integer({ min: 1, max: 900 }),
+    priceComfort: fc.option(fc.integer({ min: 1, max: 900 })),
+    currency: fc.constantFrom('EUR', 'EUR', 'JPY'),
+    priority: fc.constantFrom(1, 2, 3),
+    decisionDate: fc.constantFrom(null, TODAY, '2027-04-01'),
+    alternativeGroup: fc.constantFrom(null, 'a', 'b', 'c', 'd'),
+  });
+  const ids = (wishes) => wishes.map(({ id }) => id).sort();
+  const rank = ({ status }) => ['purchased', 'wanted', 'considering', 'paused'].indexOf(status);
+  const query = { search: '', filters: NO_FILTERS, today: TODAY, histories: new Map() };
+  const listId = sampleList(0).id;
+  fc.assert(
+    fc.property(
+      fc.array(anyWish, { maxLength: 16, size: 'max' }),
+      fc.nat(3000),
+      (fields, amount) => {
+        const wishes = makeWishes(fields);
+        const bestFirst = [...wishes]
+          .reverse()
+          .sort((a, b) => rank(a) - rank(b) || wishScore(b, TODAY) - wishScore(a, TODAY));
+        const expected = wishes.filter(
+          (wish) =>
+            wish.alternativeGroup === null ||
+            wish === bestFirst.find((other) => other.alternativeGroup === wish.alternativeGroup)
+        );
+        const found = find(wishes, query);
+        const counted = (tab) => countedInTab(found, { ...query, tab }, wishes);
+        const totals = (tab) => addUp(found, { ...query, tab }, wishes);
+        for (const status of ['wanted', 'considering']) {
+          expect(ids(counted('all')[status])).toEqual(
+            ids(expected.filter((wish) => wish.status === status))
+          );
+        }
+        for (const status of STATUSES) {
+          expect(counted(status)[status]).toEqual(counted('all')[status]);
+          expect(totals(status)[status]).toEqual(totals('all')[status]);
+        }
+
+        const inEuros = ({ currency }) => currency === 'EUR';
+        const spending = calculateSpending(listId, { amount, currency: 'EUR' }, wishes, TODAY);
+        const { fitting, beyond } = fitToBudget(listId, spending, wishes, TODAY);
+        expect(ids([...fitting, ...beyond])).toEqual(ids(counted('all').wanted.filter(inEuros)));
+        expect(spending.wanted).toBe(totals('all').wanted.find(inEuros)?.amount ?? 0);
+      }
+    ),
+    { seed: 30, numRuns: 400 }
   );
 });

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { describeMonth } from '@/domain/browse/captions';
 import type { Divider } from '@/domain/browse/sections';
-import { formatTotal, sumByCurrency } from '@/domain/planning/totals';
+import { formatTotal, sumCosts } from '@/domain/planning/totals';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, radius, row, sizes, spacing } from '@/theme';
 import { FACT_SCALE } from './cellSize';
@@ -26,7 +26,7 @@ export const DividerRow = memo(function DividerRow({ divider, onUnfold }: Props)
           {describeMonth(divider.firstDay, locale)}
         </Text>
         <Text variant="small" numberOfLines={3} maxFontSizeMultiplier={1.1} style={styles.paid}>
-          {formatTotal(sumByCurrency(divider.purchases), locale)}
+          {formatTotal(sumCosts(divider.purchases), locale)}
         </Text>
       </View>
     );

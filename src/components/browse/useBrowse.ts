@@ -57,8 +57,8 @@ export function useBrowse(viewId: string): Browsing {
     [wishes, search, filters, today, histories]
   );
   const totals = useMemo(
-    () => addUp(found, { tab, filters }, wishes),
-    [found, tab, filters, wishes]
+    () => addUp(found, { tab, filters, today }, wishes),
+    [found, tab, filters, today, wishes]
   );
   const sorted = useMemo(
     () => rank(found, ranking, reversed, today),

@@ -9,10 +9,9 @@ import { colors, row, sizes, spacing, tones } from '@/theme';
 
 /** What the meter shows, for the spoken name of the control that holds it. */
 export function spokenSpending(spending: Spending): string {
-  const locale = deviceLocale();
-  return describeSpending(spending, locale)
-    .concat(describeLeftOut(spending, locale) ?? [])
-    .join(', ');
+  const { spent, wanted, left, shortfall } = describeSpending(spending, deviceLocale());
+  const leftOut = describeLeftOut(spending, deviceLocale());
+  return [spent, wanted, left, shortfall, leftOut].filter(Boolean).join(', ');
 }
 
 interface Props {
@@ -21,19 +20,29 @@ interface Props {
   opens?: boolean;
 }
 
-/** Spent and left, on a plain bar. */
+/** What is spent and what is wanted, on a bar that stands for the whole budget. */
 export function BudgetMeter({ spending, opens }: Props): ReactElement {
   const variant = opens ? 'small' : 'caption';
-  const [spent, left] = describeSpending(spending, deviceLocale());
-  const leftOut = describeLeftOut(spending, deviceLocale());
+  const { spent, wanted, left, shortfall } = describeSpending(spending, deviceLocale());
+  const warnings = [shortfall, describeLeftOut(spending, deviceLocale())].filter(Boolean);
   const color = spending.left < 0 ? tones.red.text : colors.ink;
+  const budget = spending.budget.amount;
   return (
     <View style={styles.meter}>
-      <Meter share={spending.spent / spending.budget.amount} color={color} />
-      <View style={styles.words}>
+      <Meter
+        share={spending.spent / budget}
+        plannedShare={(spending.spent + spending.wanted) / budget}
+        color={color}
+      />
+      <View style={styles.amounts}>
         <Text variant={variant} quiet>
           {spent}
         </Text>
+        {wanted !== null && (
+          <Text variant={variant} style={styles.wanted}>
+            {wanted}
+          </Text>
+        )}
         <View style={styles.left}>
           <Text variant={variant} style={[styles.amount, { color }]}>
             {left}
@@ -41,19 +50,20 @@ export function BudgetMeter({ spending, opens }: Props): ReactElement {
           {opens && <Icon name="chevron-forward" size={sizes.smallIcon} />}
         </View>
       </View>
-      {leftOut !== null && (
-        <Text variant="caption" style={styles.leftOut}>
-          {leftOut}
+      {warnings.map((warning) => (
+        <Text key={warning} variant="caption" style={styles.warning}>
+          {warning}
         </Text>
-      )}
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   meter: { gap: spacing.xs },
+  amounts: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  wanted: { color: tones.blue.text },
   left: { ...row, flexShrink: 1, gap: spacing.xs },
   amount: { flexShrink: 1 },
-  leftOut: { color: tones.amber.text },
-  words: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  warning: { color: tones.amber.text },
 });

@@ -46,7 +46,7 @@ export function InBudgetSheet({ listId, spending, onEdit, onClose }: Props): Rea
       groups={[
         ['In budget', fit.fitting],
         ['Beyond it', fit.beyond],
-        ['An alternative is in budget, or bought', fit.outranked],
+        ['An alternative counts instead', fit.outranked],
       ]}
       keyOf={({ id }) => id}
       renderItem={(wish) => <WishLine wish={wish} />}

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes } from '@/theme';
+import { colors, radius, sizes, tones } from '@/theme';
 
 interface Props {
-  /** From 0 to 1, as is the mark. */
+  /** From 0 to 1, as are the others. */
   share: number;
+  /** How far the bar would reach with what is only planned. It is drawn in blue behind the fill. */
+  plannedShare?: number;
   /** A line across the bar, at what it is measured against. */
   mark?: number;
   color?: string;
@@ -13,9 +15,12 @@ interface Props {
 const percent = (share: number) => `${100 * Math.min(1, Math.max(0, share || 0))}%` as const;
 
 /** A plain bar. Decoration: the words beside it carry the figures. */
-export function Meter({ share, mark, color = colors.ink }: Props): ReactElement {
+export function Meter({ share, plannedShare, mark, color = colors.ink }: Props): ReactElement {
   return (
     <View style={styles.track}>
+      {plannedShare !== undefined && (
+        <View style={[styles.fill, styles.planned, { width: percent(plannedShare) }]} />
+      )}
       <View style={[styles.fill, { width: percent(share), backgroundColor: color }]} />
       {mark !== undefined && <View style={[styles.mark, { left: percent(mark) }]} />}
     </View>
@@ -25,6 +30,7 @@ export function Meter({ share, mark, color = colors.ink }: Props): ReactElement 
 const styles = StyleSheet.create({
   track: { borderRadius: radius.pill, backgroundColor: colors.hairline },
   fill: { height: sizes.dot, borderRadius: radius.pill },
+  planned: { position: 'absolute', backgroundColor: tones.blue.dot },
   mark: {
     position: 'absolute',
     top: -3,

@@ -24,7 +24,7 @@ export interface IndexedWish {
   orderKey: string | undefined;
 }
 
-const keyed = memoizeWeakly((wish: Wish): IndexedWish => ({
+export const indexWish = memoizeWeakly((wish: Wish): IndexedWish => ({
   wish,
   basis: scoreBasis(wish),
   cost: wishCost(wish, 'one'),
@@ -90,7 +90,7 @@ export function matchesWord(word: string): (entry: IndexedWish) => boolean {
 
 /** Builds every key of a wish ahead of need. */
 export function prepareKeys(wish: Wish): void {
-  const entry = keyed(wish);
+  const entry = indexWish(wish);
   nameKey(entry);
   searchText(entry);
   shopText(entry);
@@ -100,5 +100,5 @@ export function prepareKeys(wish: Wish): void {
 
 /** The wishes with their keys, newest first. */
 export const indexWishes = memoizeWeakly((wishes: readonly Wish[]): readonly IndexedWish[] =>
-  newestFirst(wishes).map(keyed)
+  newestFirst(wishes).map(indexWish)
 );

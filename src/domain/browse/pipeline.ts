@@ -1,7 +1,7 @@
 import { dayNumber } from '../dates/dates';
 import { memoizeWeakly } from '../utils/memoize';
 import { fold } from '../text/text';
-import { totalsByStatus } from '../planning/totals';
+import { countedByStatus, totalsByStatus } from '../planning/totals';
 import { STATUSES } from '../types';
 import type { Day, Filters, Money, Order, Status, Wish } from '../types';
 import { passing, type Histories } from './filters';
@@ -72,17 +72,34 @@ function kept<Result>(found: Found, key: string, work: () => Result): Result {
   return results(found).get(key) as Result;
 }
 
-/** `wishes` are those that it was found among, as a wish's alternatives may be hidden. */
+/**
+ * The wishes that count in the tab's totals. `wishes` is the whole view, because a wish's
+ * alternatives may be hidden. The search and the filters decide which alternative counts, but the
+ * tab does not, so that all tabs count the same one.
+ */
+export function countedInTab(
+  found: Found,
+  query: Pick<Query, 'tab' | 'filters' | 'today'>,
+  wishes: readonly Wish[]
+): Record<Status, Wish[]> {
+  const { tab, today } = query;
+  const statuses = tab === 'all' ? statusesShown(query) : STATUSES;
+  const counted = kept(found, `counted ${statuses.join()} ${today}`, () => {
+    const candidates = statuses.map((status) => found.withStatus[status]);
+    return countedByStatus(([] as Wish[]).concat(...candidates), wishes, today);
+  });
+  if (tab === 'all') return counted;
+  return { wanted: [], considering: [], purchased: [], paused: [], [tab]: counted[tab] };
+}
+
 export function addUp(
   found: Found,
-  query: Pick<Query, 'tab' | 'filters'>,
+  query: Pick<Query, 'tab' | 'filters' | 'today'>,
   wishes: readonly Wish[]
 ): Browsed['totals'] {
-  const statuses = statusesShown(query);
-  return kept(found, statuses.join(), () => {
-    const shown = statuses.map((status) => found.withStatus[status]);
-    return totalsByStatus(([] as Wish[]).concat(...shown), wishes);
-  });
+  return kept(found, `totals ${query.tab} ${query.today}`, () =>
+    totalsByStatus(countedInTab(found, query, wishes))
+  );
 }
 
 export function rank(found: Found, sort: Ranking, reversed: boolean, today: Day): Sorted {

@@ -1,9 +1,12 @@
 // Wishes of one list of which only one is to be bought. A wish alone in its group is an ordinary
 // one, so a wish that leaves or is deleted changes no other.
+import { cachedOrderKey, indexWish } from '../browse/keys';
+import { dayNumber } from '../dates/dates';
 import { groupBy } from '../utils/groupBy';
 import { memoizeWeakly } from '../utils/memoize';
+import { scoreOn } from '../wish/score';
 import { isActive } from '../wish/status';
-import type { Wish } from '../types';
+import type { Day, Status, Wish } from '../types';
 
 export const alternativeGroups = memoizeWeakly(
   (wishes: readonly Wish[]): ReadonlyMap<string, readonly Wish[]> =>
@@ -18,6 +21,43 @@ export function findAlternatives({ id, alternativeGroup }: Wish, wishes: readonl
       .get(alternativeGroup)
       ?.filter((other) => other.id !== id) ?? []
   );
+}
+
+const STATUS_RANKS: Record<Status, number> = { purchased: 0, wanted: 1, considering: 2, paused: 3 };
+
+/** `today` is a day number. Amounts decide nothing, so currencies are never compared. */
+function countsBefore(wish: Wish, other: Wish, today: number): boolean {
+  if (wish.status !== other.status) return STATUS_RANKS[wish.status] < STATUS_RANKS[other.status];
+  const entry = indexWish(wish);
+  const otherEntry = indexWish(other);
+  const lead = scoreOn(entry.basis, today) - scoreOn(otherEntry.basis, today);
+  return lead === 0 ? cachedOrderKey(entry) < cachedOrderKey(otherEntry) : lead > 0;
+}
+
+/**
+ * By group, the one of `wishes` that counts in totals and budgets: the one that was bought; else
+ * Wanted before Considering, then the highest score, then the first in My order.
+ */
+export function countedAlternatives(
+  wishes: readonly Wish[],
+  today: Day
+): ReadonlyMap<string, Wish> {
+  const day = dayNumber(today);
+  const counted = new Map<string, Wish>();
+  for (let at = 0; at < wishes.length; at += 1) {
+    const wish = wishes[at] as Wish;
+    const group = wish.alternativeGroup;
+    if (group === null) continue;
+    const best = counted.get(group);
+    if (best === undefined || countsBefore(wish, best, day)) counted.set(group, wish);
+  }
+  return counted;
+}
+
+/** A second purchase in one group counts too, because that money is spent. */
+export function isCounted(wish: Wish, counted: ReadonlyMap<string, Wish>): boolean {
+  const group = wish.alternativeGroup;
+  return group === null || wish.status === 'purchased' || counted.get(group) === wish;
 }
 
 /** Each wish of each group that one of `some` is in. */

@@ -2,8 +2,9 @@ import { indexWishes } from '../browse/keys';
 import { sortEntries } from '../browse/sort';
 import { wishCost } from '../wish/cost';
 import { dayNumber } from '../dates/dates';
-import { memoizeWeakly } from '../utils/memoize';
+import { memoize, memoizeWeakly } from '../utils/memoize';
 import { formatBriefly, toCents } from '../money/money';
+import { countedAlternatives, isCounted } from './alternatives';
 import type { Day, Money, Order, Wish } from '../types';
 
 /** Wishes that a budget leaves out, by why. */
@@ -17,67 +18,91 @@ export interface Spending {
   spent: number;
   /** Below 0 once the budget is overspent. */
   left: number;
+  /** What the Wanted wishes that count would cost together. */
+  wanted: number;
   /** Of the purchases. */
   uncounted: Uncounted;
 }
 
 export interface Fit {
-  /** Highest score first, as are the others. */
+  /** Highest score first, as are those beyond the budget. */
   fitting: Wish[];
-  /** Left out because an alternative is in budget, or was bought. */
-  outranked: Wish[];
   beyond: Wish[];
+  /** Wanted wishes that are left out because one of their alternatives counts instead. */
+  outranked: Wish[];
   /** What the fitting wishes cost together. */
   total: number;
-  /** The purchases and the Wanted wishes together. */
+  /** Of the purchases and the Wanted wishes together. */
   uncounted: Uncounted;
 }
 
 const BY_SCORE: Order = { sort: 'score', reversed: false };
 
-interface Counted {
+/** The wishes of one list that bear on its budget. */
+interface BudgetWishes {
   purchased: Wish[];
   wanted: Wish[];
+  outranked: Wish[];
 }
 
-/** The wishes that budgets count, by list. One pass over the library serves every list. */
-const countedByList = memoizeWeakly((wishes: readonly Wish[]): Map<string, Counted> => {
-  const byList = new Map<string, Counted>();
-  for (let at = 0; at < wishes.length; at += 1) {
-    const wish = wishes[at] as Wish;
-    const { status } = wish;
-    if (status !== 'wanted' && status !== 'purchased') continue;
-    let counted = byList.get(wish.wishlistId);
-    if (!counted) byList.set(wish.wishlistId, (counted = { purchased: [], wanted: [] }));
-    (status === 'wanted' ? counted.wanted : counted.purchased).push(wish);
-  }
-  return byList;
-});
+const noWishes = (): BudgetWishes => ({ purchased: [], wanted: [], outranked: [] });
 
-const countedIn = (listId: string, wishes: readonly Wish[]): Counted =>
-  countedByList(wishes).get(listId) ?? { purchased: [], wanted: [] };
+/** One pass over the library serves every list. */
+const budgetWishesByList = memoizeWeakly((wishes: readonly Wish[]) =>
+  memoize((today: Day): Map<string, BudgetWishes> => {
+    const alternatives = countedAlternatives(wishes, today);
+    const byList = new Map<string, BudgetWishes>();
+    for (let at = 0; at < wishes.length; at += 1) {
+      const wish = wishes[at] as Wish;
+      const { status } = wish;
+      if (status !== 'wanted' && status !== 'purchased') continue;
+      let list = byList.get(wish.wishlistId);
+      if (!list) byList.set(wish.wishlistId, (list = noWishes()));
+      if (status === 'purchased') list.purchased.push(wish);
+      else (isCounted(wish, alternatives) ? list.wanted : list.outranked).push(wish);
+    }
+    return byList;
+  })
+);
+
+function getBudgetWishes(listId: string, wishes: readonly Wish[], today: Day): BudgetWishes {
+  return budgetWishesByList(wishes)(today).get(listId) ?? noWishes();
+}
+
+function sumInCurrency(
+  wishes: readonly Wish[],
+  currency: string
+): { cents: number; uncounted: Uncounted } {
+  const uncounted = { noPrice: 0, otherCurrency: 0 };
+  let cents = 0;
+  for (let at = 0; at < wishes.length; at += 1) {
+    const cost = wishCost(wishes[at] as Wish, 'all');
+    if (cost === null) uncounted.noPrice += 1;
+    else if (cost.currency !== currency) uncounted.otherCurrency += 1;
+    else cents += toCents(cost.amount);
+  }
+  return { cents, uncounted };
+}
 
 /** `wishes` is the whole library, so no search or filter changes what is left. */
 export function calculateSpending(
   listId: string,
   budget: Money,
-  wishes: readonly Wish[]
+  wishes: readonly Wish[],
+  today: Day
 ): Spending {
-  const uncounted = { noPrice: 0, otherCurrency: 0 };
-  let cents = 0;
-  for (const wish of countedIn(listId, wishes).purchased) {
-    const paid = wishCost(wish, 'all');
-    if (paid === null) uncounted.noPrice += 1;
-    else if (paid.currency !== budget.currency) uncounted.otherCurrency += 1;
-    else cents += toCents(paid.amount);
-  }
-  return { budget, spent: cents / 100, left: (toCents(budget.amount) - cents) / 100, uncounted };
+  const { purchased, wanted } = getBudgetWishes(listId, wishes, today);
+  const { cents, uncounted } = sumInCurrency(purchased, budget.currency);
+  return {
+    budget,
+    spent: cents / 100,
+    left: (toCents(budget.amount) - cents) / 100,
+    wanted: sumInCurrency(wanted, budget.currency).cents / 100,
+    uncounted,
+  };
 }
 
-/**
- * Going down by score, newest first among equals, takes each Wanted wish that still fits, unless a
- * alternative of it is taken or was bought.
- */
+/** Going down by score, newest first among equals, takes each Wanted wish that counts and still fits. */
 export function fitToBudget(
   listId: string,
   spending: Spending,
@@ -87,7 +112,7 @@ export function fitToBudget(
   const uncounted = { ...spending.uncounted };
   const { currency } = spending.budget;
   const priced: Wish[] = [];
-  const { wanted } = countedIn(listId, wishes);
+  const { wanted, outranked } = getBudgetWishes(listId, wishes, today);
   for (let at = 0; at < wanted.length; at += 1) {
     const wish = wanted[at] as Wish;
     if (wish.price === null) uncounted.noPrice += 1;
@@ -96,46 +121,48 @@ export function fitToBudget(
   }
   const { ranked } = sortEntries(indexWishes(priced), BY_SCORE, dayNumber(today));
 
-  const settled = new Set<string | null>();
-  for (const { alternativeGroup } of countedIn(listId, wishes).purchased) {
-    if (alternativeGroup !== null) settled.add(alternativeGroup);
-  }
   const fitting: Wish[] = [];
-  const others: Wish[] = [];
-  const room = toCents(spending.left);
+  const beyond: Wish[] = [];
+  const available = toCents(spending.left);
   let cents = 0;
   let left = spending.left;
   for (let at = 0; at < ranked.length; at += 1) {
     const wish = ranked[at] as Wish;
-    // Once little is left, the price of one rules out most wishes.
+    // Once little is left, the price of one item rules out most wishes, which saves a call for each.
     const cost = (wish.price as number) > left ? Infinity : (wishCost(wish, 'all') as Money).amount;
-    if (cost > left || settled.has(wish.alternativeGroup)) others.push(wish);
+    if (cost > left) beyond.push(wish);
     else {
       fitting.push(wish);
       cents += toCents(cost);
-      left = (room - cents) / 100;
-      if (wish.alternativeGroup !== null) settled.add(wish.alternativeGroup);
+      left = (available - cents) / 100;
     }
-  }
-  const outranked: Wish[] = [];
-  const beyond: Wish[] = [];
-  for (let at = 0; at < others.length; at += 1) {
-    const wish = others[at] as Wish;
-    (wish.alternativeGroup !== null && settled.has(wish.alternativeGroup)
-      ? outranked
-      : beyond
-    ).push(wish);
   }
   return { fitting, outranked, beyond, total: cents / 100, uncounted };
 }
 
-/** "379 EUR spent" and "821 EUR left", or "40 EUR over". */
+export interface SpendingLabels {
+  /** "379 EUR spent". */
+  spent: string;
+  /** "4,548 EUR wanted". */
+  wanted: string | null;
+  /** "821 EUR left", or "40 EUR over". */
+  left: string;
+  /** "Buying all would go 3,727 EUR over", if buying all that is wanted would pass the budget. */
+  shortfall: string | null;
+}
+
 export function describeSpending(
-  { budget, spent, left }: Spending,
+  { budget, spent, left, wanted }: Spending,
   locale: string
-): [spent: string, left: string] {
+): SpendingLabels {
   const sum = (amount: number): string => `${formatBriefly(amount, locale)} ${budget.currency}`;
-  return [`${sum(spent)} spent`, left < 0 ? `${sum(-left)} over` : `${sum(left)} left`];
+  const shortfall = (toCents(wanted) - toCents(left)) / 100;
+  return {
+    spent: `${sum(spent)} spent`,
+    wanted: wanted > 0 ? `${sum(wanted)} wanted` : null,
+    left: left < 0 ? `${sum(-left)} over` : `${sum(left)} left`,
+    shortfall: wanted > 0 && shortfall > 0 ? `Buying all would go ${sum(shortfall)} over` : null,
+  };
 }
 
 /** "1 purchase not counted". What is left may then be less than the bar says. */

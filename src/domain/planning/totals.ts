@@ -1,8 +1,8 @@
 import { wishCost } from '../wish/cost';
 import { formatMoney, toCents } from '../money/money';
-import { alternativeGroups } from './alternatives';
-import { STATUS_NAMES } from '../wish/status';
-import type { Money, Status, Wish } from '../types';
+import { alternativeGroups, countedAlternatives, isCounted } from './alternatives';
+import { isLetGo, STATUS_NAMES } from '../wish/status';
+import type { Day, Money, Status, Wish } from '../types';
 
 export const TOTAL_NAMES: Record<Status, string> = {
   ...STATUS_NAMES,
@@ -10,73 +10,59 @@ export const TOTAL_NAMES: Record<Status, string> = {
   paused: 'Not spent',
 };
 
-type CentsByCurrency = Record<string, number>;
-
-function add(cents: CentsByCurrency, { amount, currency }: Money): void {
-  cents[currency] = (cents[currency] ?? 0) + toCents(amount);
+/**
+ * Those of `shown` that count in a total, by status. Every purchase counts, and otherwise one of
+ * each group of alternatives. A Paused wish counts as not spent only if it was let go, along with
+ * all its alternatives in `all`: until then, that money may still be spent.
+ */
+export function countedByStatus(
+  shown: readonly Wish[],
+  all: readonly Wish[],
+  today: Day
+): Record<Status, Wish[]> {
+  const alternatives = countedAlternatives(shown, today);
+  const wanted: Wish[] = [];
+  const considering: Wish[] = [];
+  const purchased: Wish[] = [];
+  const paused: Wish[] = [];
+  for (let at = 0; at < shown.length; at += 1) {
+    const wish = shown[at] as Wish;
+    const { status, alternativeGroup: group } = wish;
+    if (group !== null && !isCounted(wish, alternatives)) continue;
+    if (status === 'wanted') wanted.push(wish);
+    else if (status === 'considering') considering.push(wish);
+    else if (status === 'purchased') purchased.push(wish);
+    else if (group === null ? isLetGo(wish) : alternativeGroups(all).get(group)?.every(isLetGo))
+      paused.push(wish);
+  }
+  return { wanted, considering, purchased, paused };
 }
 
-function largestFirst(cents: CentsByCurrency): Money[] {
+/** What all of these cost, with one sum for each currency. The largest comes first. */
+export function sumCosts(wishes: readonly Wish[]): Money[] {
+  const cents: Record<string, number> = {};
+  for (let at = 0; at < wishes.length; at += 1) {
+    const cost = wishCost(wishes[at] as Wish, 'all');
+    if (cost !== null) cents[cost.currency] = (cents[cost.currency] ?? 0) + toCents(cost.amount);
+  }
   return Object.entries(cents)
     .map(([currency, sum]) => ({ currency, amount: sum / 100 }))
     .sort((a, b) => b.amount - a.amount);
 }
 
-/**
- * What the wishes `shown` cost, by status and currency. Every purchase counts. Alternatives that are
- * still open count once, by the dearest. Paused alternatives count once too, and only if the whole group
- * among `all` is Paused: while one is open or bought, that money has not been saved.
- */
-export function totalsByStatus(
-  shown: readonly Wish[],
-  all: readonly Wish[]
-): Record<Status, Money[]> {
-  const cents: Record<Status, CentsByCurrency> = {
-    wanted: {},
-    considering: {},
-    purchased: {},
-    paused: {},
-  };
-  const dearest = new Map<string, { status: Status; cost: Money }>();
-  const allPaused = new Map<string, boolean>();
-  const isAllPaused = (group: string): boolean => {
-    if (!allPaused.has(group)) {
-      const alternatives = alternativeGroups(all).get(group) ?? [];
-      allPaused.set(group, !alternatives.some(({ status }) => status !== 'paused'));
-    }
-    return allPaused.get(group) === true;
-  };
-  for (let at = 0; at < shown.length; at += 1) {
-    const wish = shown[at] as Wish;
-    const cost = wishCost(wish, 'all');
-    if (cost === null) continue;
-    const { status, alternativeGroup } = wish;
-    if (alternativeGroup === null || status === 'purchased') add(cents[status], cost);
-    else if (status !== 'paused' || isAllPaused(alternativeGroup)) {
-      const other = dearest.get(alternativeGroup);
-      if (!other || isDearer(status, cost, other)) dearest.set(alternativeGroup, { status, cost });
-    }
-  }
-  dearest.forEach(({ status, cost }) => add(cents[status], cost));
+export function totalsByStatus(counted: Record<Status, readonly Wish[]>): Record<Status, Money[]> {
   return {
-    wanted: largestFirst(cents.wanted),
-    considering: largestFirst(cents.considering),
-    purchased: largestFirst(cents.purchased),
-    paused: largestFirst(cents.paused),
+    wanted: sumCosts(counted.wanted),
+    considering: sumCosts(counted.considering),
+    purchased: sumCosts(counted.purchased),
+    paused: sumCosts(counted.paused),
   };
 }
 
-/** By the bare amount, as the Price sort has it. No tie depends on the order of the wishes. */
-function isDearer(status: Status, cost: Money, other: { status: Status; cost: Money }): boolean {
-  if (cost.amount !== other.cost.amount) return cost.amount > other.cost.amount;
-  return status === other.status ? cost.currency < other.cost.currency : status === 'wanted';
-}
-
-/** One sum per currency, whatever the status, with alternatives counted once. The largest comes first. */
-export function sumByCurrency(wishes: readonly Wish[]): Money[] {
-  const cents: CentsByCurrency = {};
-  for (const sum of Object.values(totalsByStatus(wishes, wishes)).flat()) add(cents, sum);
-  return largestFirst(cents);
+/** What selected wishes cost, whatever their status, with each group of alternatives counted once. */
+export function sumSelection(selected: readonly Wish[], today: Day): Money[] {
+  const alternatives = countedAlternatives(selected, today);
+  return sumCosts(selected.filter((wish) => isCounted(wish, alternatives)));
 }
 
 /** "30.00 EUR + 5.00 GBP". A line breaks only at the `gap` before a plus. */

@@ -19,6 +19,11 @@ export function isDue({ status, decisionDate }: Wish, today: Day): boolean {
   return status !== 'purchased' && decisionDate !== null && decisionDate <= today;
 }
 
+/** Paused with no decision date. A Paused wish that has a date is only waiting. */
+export function isLetGo({ status, decisionDate }: Wish): boolean {
+  return status === 'paused' && decisionDate === null;
+}
+
 type Stamped = Pick<Wish, 'status' | 'pausedAt' | 'purchasedAt' | 'purchasedOn'>;
 
 /** Entering Paused or Purchased stamps it, staying keeps the stamp, and leaving clears it. */

@@ -10,12 +10,13 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { FootBar } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { formatTotal, sumByCurrency } from '@/domain/planning/totals';
+import { formatTotal, sumSelection } from '@/domain/planning/totals';
 import { whyNotAlternatives } from '@/domain/planning/alternatives';
 import { STATUS_NAMES } from '@/domain/wish/status';
 import { countWishes } from '@/domain/text/text';
 import { STATUSES } from '@/domain/types';
 import type { Browsing } from '../useBrowse';
+import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { row, sizes, spacing, tones } from '@/theme';
 import { STATUS_ICONS } from '../statusIcons';
@@ -45,7 +46,11 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
     act();
   };
   const count = countWishes(selected.length, deviceLocale());
-  const sum = useMemo(() => formatTotal(sumByCurrency(selected), deviceLocale()), [selected]);
+  const today = useToday();
+  const sum = useMemo(
+    () => formatTotal(sumSelection(selected, today), deviceLocale()),
+    [selected, today]
+  );
   const inOneList = selected.every(({ wishlistId }) => wishlistId === selected[0]?.wishlistId);
 
   return (
