@@ -55,3 +55,33 @@ export function workbookOf(sheets: Record<string, Cell[][]>): Buffer {
     `<sst>${strings.map((text) => `<si><t>${escaped(text)}</t><rPh><t>ヨミ</t></rPh></si>`).join('')}</sst>`;
   return zipUp(Object.entries(parts).map(([path, xml]) => [path, Buffer.from(xml)]));
 }
+
+/** A workbook of one sheet, from the XML of its rows and links. `parts` adds or replaces files. */
+export function workbookFromXml(
+  rows: string,
+  { links = [], parts = {} }: { links?: [range: string, url: string][]; parts?: object } = {}
+): Buffer {
+  const hyperlinks = links.map(([range], at) => `<hyperlink ref="${range}" r:id="rId${at}"/>`);
+  const files = {
+    'xl/workbook.xml': '<workbook><sheets><sheet name="A" r:id="rId0"/></sheets></workbook>',
+    'xl/_rels/workbook.xml.rels': relations(['worksheets/a.xml']),
+    'xl/worksheets/a.xml': `<worksheet><sheetData>${rows}</sheetData><hyperlinks>${hyperlinks.join('')}</hyperlinks></worksheet>`,
+    'xl/worksheets/_rels/a.xml.rels': relations(links.map(([, url]) => url)),
+    ...parts,
+  };
+  const present = Object.entries(files).filter(([, xml]) => xml !== undefined);
+  return zipUp(present.map(([path, xml]) => [path, Buffer.from(xml)]));
+}
+
+export const textCell = (text: string): string =>
+  `<c t="inlineStr"><is><t>${escaped(text)}</t></is></c>`;
+
+export const textRow = (...texts: string[]): string => `<row>${texts.map(textCell).join('')}</row>`;
+
+/** A styles part whose style 0 has this pattern, or this built-in format. */
+export function stylesWithFormat(format: string | number): string {
+  const isCustom = typeof format === 'string';
+  const custom = isCustom ? `<numFmt numFmtId="164" formatCode="${escaped(format)}"/>` : '';
+  return `<styleSheet><numFmts>${custom}</numFmts><cellXfs><xf numFmtId="${isCustom ? 164 : format}"/></cellXfs>
+<dxfs><dxf><numFmt numFmtId="164" formatCode="0%"/></dxf></dxfs></styleSheet>`;
+}

@@ -114,6 +114,6 @@ test.each<[string, Uint8Array, string]>([
     zipUp([['xl/workbook.xml', Buffer.from(`<a ${'b'.repeat(200_000)}`)]]),
     '100,000 characters',
   ],
-  ['is not XML', zipUp([['xl/workbook.xml', Buffer.from('<a></b>')]]), "isn't an .xlsx"],
+  ['is not XML', zipUp([['xl/workbook.xml', Buffer.from('<a></b>')]]), 'damaged'],
   ['is empty', workbookOf({ A: [] }), 'No wishes'],
 ])('a zip that %s is refused', (_, bytes, advice) => expect(open(bytes)).rejects.toThrow(advice));

@@ -4,6 +4,7 @@ import { ImportError } from './types';
 export const LIST_LIMITS = {
   bytes: 10_000_000,
   unpackedBytes: 20_000_000,
+  characters: 10_000_000,
   wishes: 20_000,
   lines: 100_000,
   columns: 100,
@@ -13,6 +14,7 @@ export const LIST_LIMITS = {
 const EXCESSES: Record<keyof typeof LIST_LIMITS, string> = {
   bytes: 'is larger than 10 MB',
   unpackedBytes: 'unpacks to more than 20 MB',
+  characters: 'has more than 10 million characters',
   wishes: 'has more than 20,000 wishes',
   lines: 'has more than 100,000 lines',
   columns: 'has more than 100 columns',

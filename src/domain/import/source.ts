@@ -11,7 +11,8 @@ import { parseOutline } from './text/outline';
 import { isAboutTheList } from './text/wording';
 import { ImportError, type ListTable, type ParsedList } from './types';
 import { tidyWithin } from './values/cells';
-import { readWorkbook, type WorkbookParts } from './workbook/workbook';
+import type { WorkbookParts } from './workbook/parts';
+import { readWorkbook } from './workbook/workbook';
 
 /** Excel's way to name the delimiter, on a line before the table. */
 const NAMED_DELIMITER = /^"?sep=([,;|\t])"?[,;\t]*(?=\n)/i;

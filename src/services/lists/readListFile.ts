@@ -1,5 +1,5 @@
 import { checkLimit, OTHER_FORMAT, textOfFile } from '@/domain/import/intake';
-import type { WorkbookParts } from '@/domain/import/workbook/workbook';
+import type { WorkbookParts } from '@/domain/import/workbook/parts';
 import { parseText, parseWorkbook } from '@/domain/import/source';
 import { ImportError, type ParsedList } from '@/domain/import/types';
 import { forEachZipped, type ZippedFile } from '../backup/zip';
@@ -7,10 +7,10 @@ import type { ReadableFile } from '../files/types';
 import { runInSlices } from '../scheduling/runInSlices';
 import { timeSlices } from '../scheduling/timeSlices';
 
-const CELL_PART = /^xl\/(?!(theme|drawings|charts|pivot\w+)\/|calcChain).*\.(xml|rels)$/;
+const CELL_PART = /^xl\/(?!(theme|drawings|charts|pivot\w+)\/|calcChain).*\.(xml|rels)$/i;
 
-/** Judged by the sizes that the zip states, before anything is unpacked. No part may exceed its own. */
-async function unpack(file: ReadableFile): Promise<WorkbookParts> {
+/** Checks the sizes that the zip states before unpacking anything. A part that exceeds its size fails. */
+export async function unpackWorkbook(file: ReadableFile): Promise<WorkbookParts> {
   const slices = timeSlices();
   const pause = async (): Promise<void> =>
     slices.shouldYield() ? slices.yieldThread() : undefined;
@@ -22,14 +22,14 @@ async function unpack(file: ReadableFile): Promise<WorkbookParts> {
     wanted.push(zipped);
   });
   const parts: WorkbookParts = new Map();
-  for (const zipped of wanted) parts.set(zipped.name, await zipped.read());
+  for (const zipped of wanted) parts.set(zipped.name.toLowerCase(), await zipped.read());
   return parts;
 }
 
 /** Rejects with an `ImportError` for a file that is neither a workbook nor a text list. */
 export async function readListFile(file: ReadableFile, name: string): Promise<ParsedList> {
   if (String.fromCharCode(...(await file.read(0, 4))) === 'PK\x03\x04') {
-    const parts = await unpack(file).catch((error: unknown) => {
+    const parts = await unpackWorkbook(file).catch((error: unknown) => {
       throw error instanceof ImportError ? error : new ImportError(OTHER_FORMAT);
     });
     return runInSlices(parseWorkbook(parts, name));
