@@ -8,10 +8,19 @@ const LEFT_OUT = [
   { from: 'expo-router', asked: /^expo-symbols$/ },
   // Messages in 50 other languages, and converting schemas to and from JSON.
   { from: 'zod', asked: /\/(locales\/index|from-json-schema|(de)?serialize)\.js$/ },
-  // FadeIn, ZoomOut and the other presets for `entering` and `exiting`.
-  { from: 'react-native-reanimated', asked: /^\.\/defaultAnimations(\/index\.js)?$/ },
+  // FadeIn, LinearTransition and the other presets for `entering`, `exiting` and `layout`.
+  { from: 'react-native-reanimated', asked: /^\.\/default(Animations|Transitions)(\/index\.js)?$/ },
   // The former way of handling gestures in a browser, which is off.
   { from: 'react-native-gesture-handler', asked: /\/web_hammer\// },
+  // Its ready-made controls. The app uses React Native's, and its own gestures.
+  {
+    from: 'react-native-gesture-handler',
+    asked: /^\.\/components\/(DrawerLayout|Pressable|Swipeable|touchables)$/,
+  },
+  // A toolbar above the keyboard, and a scroll view for chats.
+  { from: 'react-native-keyboard-controller', asked: /^\.\/Keyboard(Toolbar|ChatScrollView)$/ },
+  // Everything but the Tokenizer.
+  { from: 'htmlparser2', asked: /^(\.\/Parser\.js|domhandler|domutils)$/ },
 ];
 
 const config = getDefaultConfig(__dirname);
