@@ -6,7 +6,7 @@ import { sampleWish } from '../../scripts/samples/records';
 const inMyOrder = (wishes) =>
   [...wishes].sort((a, b) => (getOrderKey(a) < getOrderKey(b) ? -1 : 1));
 
-/** Moves the wish in key, as its stored record would change. */
+/** Moves the wish in place, as its stored record would change. */
 function move(wishes, moved, side, other) {
   moved.orderKey = orderKeyBeside(getOrderKey(other), side, wishes.map(getOrderKey));
 }
@@ -54,7 +54,7 @@ test.each([
   ['the top', 'above', 0, 0],
   ['right above the second', 'above', 1, 1],
   ['right below the first', 'below', 0, 1],
-])('5,000 moves to %s all land there, and orderKeys stay short', (_spot, side, other, lands) => {
+])('5,000 moves to %s all land there, and stored keys stay short', (_spot, side, other, lands) => {
   let wishes = inMyOrder(added(5));
   for (let turn = 0; turn < 5000; turn += 1) {
     const moved = wishes[4];
@@ -62,7 +62,7 @@ test.each([
     wishes = inMyOrder(wishes);
     if (wishes[lands] !== moved) throw new Error(`Move ${turn} missed`);
   }
-  expect(Math.max(...wishes.map((wish) => getOrderKey(wish).length))).toBeLessThan(60);
+  expect(Math.max(...wishes.map((wish) => wish.orderKey?.length ?? 0))).toBeLessThan(60);
   const fresh = sampleWish(1);
   expect(inMyOrder([...wishes, fresh])[0]).toBe(fresh);
 });
@@ -80,4 +80,17 @@ test('moves that always split the last gap still land there', () => {
 test('a key that the app could not have written counts as none', () => {
   for (const orderKey of ['', 'top', `${getOrderKey(sampleWish(9))}0000`])
     expect(getOrderKey(sampleWish(0, { orderKey }))).toBe(getOrderKey(sampleWish(0)));
+});
+
+test.each(['above', 'below'])('a wish lands %s one of two whose stored keys are equal', (side) => {
+  const wishes = inMyOrder(added(5));
+  const [a, b, c, d, e] = wishes;
+  move(wishes, e, 'above', a);
+  // As when E is deleted before this move, and restored from a backup after it.
+  move([a, b, c, d], d, 'above', a);
+  expect(d.orderKey).toBe(e.orderKey);
+  expect(inMyOrder(wishes)).toEqual([d, e, a, b, c]);
+
+  move(wishes, c, side, side === 'above' ? e : d);
+  expect(inMyOrder(wishes)).toEqual([d, c, e, a, b]);
 });
