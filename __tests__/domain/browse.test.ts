@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { countFilters, filtersInUse, NO_FILTERS, offerCategories } from '@/domain/browse/filters';
+import {
+  countFilters,
+  filtersInUse,
+  NO_FILTERS,
+  offerCategories,
+  signalsInUse,
+} from '@/domain/browse/filters';
 import { getOrderKey } from '@/domain/browse/myOrder';
 import { browse } from '@/domain/browse/pipeline';
 import { addDays } from '@/domain/dates/dates';
@@ -141,7 +147,9 @@ test.each([
   ["mum's", true],
   ['kitchen gift', true],
   ['sister brother', false],
-  ['teal', false],
+  ['teal', true],
+  ['750ML teal', true],
+  ['navy', false],
   ['.*', false],
 ])('searching %j finds the wish: %s', (search, found) => {
   const wishes = made({
@@ -150,6 +158,7 @@ test.each([
     category: 'Kitchen',
     notes: 'gift for sister',
     whyIWantIt: 'Like mum’s in the Hauptstraße',
+    size: '750ml',
     color: 'teal',
   });
   expect(run(wishes, { search }).counts.all).toBe(found ? 1 : 0);
@@ -160,6 +169,11 @@ test.each([
   ['wi–fi', 'Wi-Fi plug'],
   ["l'eau", 'Lʼeau'],
   ['mum’s', "Mum's jug"],
+  ['9780156027601', 'Solaris 978-0-15-602760-1'],
+  ['978–0–15-602760-1', 'Solaris 9780156027601'],
+  ['978-0156', 'Solaris 978-0-15-602760-1'],
+  ['978-0-', 'Solaris 978-0-15-602760-1'],
+  ['3-seater', '3-seater sofa'],
 ])('searching %j finds %j', (search, name) => {
   expect(lines(made({ name }), { search })).toEqual([name]);
 });
@@ -252,6 +266,13 @@ describe('filters by price and signal', () => {
     const filters = { ...NO_FILTERS, ...chosen };
     expect(lines(wishes, { filters, histories, order: order('name') })).toEqual(names);
     expect(countFilters(filters)).toBe(Object.values(chosen).flat().length);
+  });
+
+  test('a signal is in use only if filtering by it would find a wish', () => {
+    const [six, dear, dollars, unpriced, bargain] = wishes;
+    expect(signalsInUse([six], TODAY, histories)).toEqual(['soldOut', 'underComfort']);
+    expect(signalsInUse([dollars, dear], TODAY, histories)).toEqual(['due', 'dropped']);
+    expect(signalsInUse([unpriced, bargain], TODAY, histories)).toEqual([]);
   });
 });
 

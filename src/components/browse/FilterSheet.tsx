@@ -1,19 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { currenciesInUse, NO_FILTERS, offerCategories } from '@/domain/browse/filters';
+import {
+  currenciesInUse,
+  NO_FILTERS,
+  offerCategories,
+  signalsInUse,
+} from '@/domain/browse/filters';
 import { SIGNAL_NAMES } from '@/domain/browse/signals';
 import { amountAsText } from '@/domain/money/money';
 import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/wish/status';
-import { PRIORITIES, SIGNALS, STATUSES, type Filters, type Wish } from '@/domain/types';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
+import {
+  PRIORITIES,
+  SIGNALS,
+  STATUSES,
+  type Filters,
+  type Signal,
+  type Wish,
+} from '@/domain/types';
+import { useToday } from '@/hooks/device/useToday';
+import { usePriceHistories } from '@/hooks/library/useLibrary';
 import { priceLimitSchema } from '@/schemas/filterForm';
 import { deviceLocale } from '@/services/device/locale';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
@@ -29,6 +42,7 @@ interface Props {
 
 export function FilterSheet({ wishes, filters, onApply, onClose }: Props): ReactElement {
   const [chosen, setChosen] = useState(filters);
+  const offeredSignals = useOfferedSignals(wishes, filters.signals);
   const locale = deviceLocale();
   const defaultCurrency = useSettingsStore((settings) => settings.defaultCurrency);
   const currencies = [
@@ -49,7 +63,6 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
     void limit.handleSubmit((priceUpTo) => apply({ ...chosen, priceUpTo }))();
   return (
     <Sheet
-      tall
       title="Filters"
       onClose={onClose}
       footer={
@@ -64,47 +77,50 @@ export function FilterSheet({ wishes, filters, onApply, onClose }: Props): React
         </>
       }
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
-        <PriceLimit form={limit} currencies={currencies} onSubmit={applyChosen} />
-        <AnyOf
+      <Categories
+        wishes={wishes}
+        chosen={chosen.categories}
+        onChange={(categories) => setChosen({ ...chosen, categories })}
+      />
+      <MultiSelect
+        label="Status"
+        options={STATUSES.map((key) => ({ key, name: STATUS_NAMES[key] }))}
+        chosen={chosen.statuses}
+        onChange={(statuses) => setChosen({ ...chosen, statuses })}
+      />
+      <MultiSelect
+        label="Priority"
+        options={PRIORITIES.map((key) => ({ key, name: PRIORITY_NAMES[key] }))}
+        chosen={chosen.priorities}
+        onChange={(priorities) => setChosen({ ...chosen, priorities })}
+      />
+      <PriceLimit form={limit} currencies={currencies} onSubmit={applyChosen} />
+      {offeredSignals.length > 0 && (
+        <MultiSelect
           label="Marked as"
-          options={SIGNALS.map((key) => ({ key, name: SIGNAL_NAMES[key] }))}
+          options={offeredSignals.map((key) => ({ key, name: SIGNAL_NAMES[key] }))}
           chosen={chosen.signals}
           onChange={(signals) => setChosen({ ...chosen, signals })}
         />
-        <AfterPaint>
-          <AnyOf
-            label="Priority"
-            options={PRIORITIES.map((key) => ({ key, name: PRIORITY_NAMES[key] }))}
-            chosen={chosen.priorities}
-            onChange={(priorities) => setChosen({ ...chosen, priorities })}
-          />
-          <AnyOf
-            label="Status"
-            options={STATUSES.map((key) => ({ key, name: STATUS_NAMES[key] }))}
-            chosen={chosen.statuses}
-            onChange={(statuses) => setChosen({ ...chosen, statuses })}
-          />
-          <Categories
-            wishes={wishes}
-            chosen={chosen.categories}
-            onChange={(keys) => setChosen({ ...chosen, categories: keys })}
-          />
-        </AfterPaint>
-      </ScrollView>
+      )}
     </Sheet>
   );
 }
 
-function AfterPaint({ children }: { children: ReactNode }): ReactNode {
-  return useAfterPaint() && children;
+/** An applied signal is offered even if no wish has it, so that it can be turned off. */
+function useOfferedSignals(wishes: readonly Wish[], applied: readonly Signal[]): Signal[] {
+  const today = useToday();
+  const histories = usePriceHistories();
+  const inUse = useMemo(() => signalsInUse(wishes, today, histories), [wishes, today, histories]);
+  return SIGNALS.filter((signal) => inUse.includes(signal) || applied.includes(signal));
 }
 
 const FIRST_CATEGORIES = 12;
 
-type CategoriesProps = Pick<Props, 'wishes'> & Pick<AnyOfProps<string>, 'chosen' | 'onChange'>;
+type CategoriesProps = Pick<Props, 'wishes'> &
+  Pick<MultiSelectProps<string>, 'chosen' | 'onChange'>;
 
-/** Where there are many, the most used come first and the rest are a search or a tap away. */
+/** With many categories, it shows the most used, a search box and a button for more. */
 function Categories({ wishes, chosen, onChange }: CategoriesProps): ReactElement {
   const [typed, setTyped] = useState('');
   const [most, setMost] = useState(FIRST_CATEGORIES);
@@ -112,7 +128,7 @@ function Categories({ wishes, chosen, onChange }: CategoriesProps): ReactElement
   const [many] = useState(more);
   return (
     <>
-      <AnyOf label="Category" options={offered} chosen={chosen} onChange={onChange}>
+      <MultiSelect label="Category" options={offered} chosen={chosen} onChange={onChange}>
         {many && (
           <SearchBox
             label="Find a category"
@@ -124,7 +140,7 @@ function Categories({ wishes, chosen, onChange }: CategoriesProps): ReactElement
         {offered.length === 0 && (
           <Text quiet>{many ? 'No category has that name.' : 'No wish here has one yet.'}</Text>
         )}
-      </AnyOf>
+      </MultiSelect>
       {more && (
         <Button
           kind="plain"
@@ -136,22 +152,22 @@ function Categories({ wishes, chosen, onChange }: CategoriesProps): ReactElement
   );
 }
 
-interface AnyOfProps<Key> {
+interface MultiSelectProps<Key> {
   label: string;
   options: { key: Key; name: string }[];
   chosen: Key[];
   onChange: (chosen: Key[]) => void;
-  /** Stands above the options. */
+  /** Rendered above the options. */
   children?: ReactNode;
 }
 
-function AnyOf<Key extends string | number>({
+function MultiSelect<Key extends string | number>({
   label,
   options,
   chosen,
   onChange,
   children,
-}: AnyOfProps<Key>): ReactElement {
+}: MultiSelectProps<Key>): ReactElement {
   return (
     <Field label={label}>
       {children}
@@ -176,6 +192,5 @@ function AnyOf<Key extends string | number>({
 
 const styles = StyleSheet.create({
   button: { flex: 1 },
-  groups: { gap: spacing.md },
   search: { marginBottom: spacing.xs },
 });

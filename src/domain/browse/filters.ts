@@ -3,7 +3,14 @@ import { memoizeWeakly } from '../utils/memoize';
 import { droppedFrom } from '../prices/priceHistory';
 import { spellingKey, valuesInUse } from '../wish/suggestions';
 import { fold } from '../text/text';
-import type { Day, Filters, PriceHistory, Wish } from '../types';
+import {
+  SIGNALS,
+  type Day,
+  type Filters,
+  type PriceHistory,
+  type Signal,
+  type Wish,
+} from '../types';
 import { indexWishes, type IndexedWish } from './keys';
 import { readingOrderKey } from './readingOrder';
 import { mostPressingSignal } from './signals';
@@ -59,6 +66,19 @@ export const currenciesInUse = memoizeWeakly((wishes: readonly Wish[]): string[]
   return [...byCurrency].sort((a, b) => b[1].length - a[1].length).map(([currency]) => currency);
 });
 
+/** The signals that at least one of the wishes has. */
+export function signalsInUse(wishes: readonly Wish[], today: Day, histories: Histories): Signal[] {
+  let unseen: readonly Signal[] = SIGNALS;
+  for (let at = 0; at < wishes.length && unseen.length > 0;) {
+    const wish = wishes[at] as Wish;
+    const signal = mostPressingSignal(wish, today, hasDropped(wish, histories), unseen);
+    // A wish can have several signals, so it is asked again until it has no new one.
+    if (signal === null) at += 1;
+    else unseen = unseen.filter((other) => other !== signal);
+  }
+  return SIGNALS.filter((signal) => !unseen.includes(signal));
+}
+
 export interface Category {
   key: string;
   name: string;
@@ -93,8 +113,11 @@ export function offerCategories(
  */
 export function filtersInUse(filters: Filters, wishes: readonly Wish[]): Filters {
   if (wishes.length === 0 && countFilters(filters) > 0) return NO_FILTERS;
-  if (filters.categories.length === 0) return filters;
-  const inUse = new Set(valuesInUse(wishes, 'category').map(spellingKey));
-  const categories = filters.categories.filter((key) => inUse.has(key));
-  return categories.length === filters.categories.length ? filters : { ...filters, categories };
+  const unused = new Set(filters.categories);
+  for (let at = 0; at < wishes.length && unused.size > 0; at += 1) {
+    const { category } = wishes[at] as Wish;
+    if (category !== null) unused.delete(spellingKey(category));
+  }
+  if (unused.size === 0) return filters;
+  return { ...filters, categories: filters.categories.filter((key) => !unused.has(key)) };
 }

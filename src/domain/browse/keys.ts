@@ -45,9 +45,17 @@ export function cachedOrderKey(entry: IndexedWish): string {
   return (entry.orderKey ??= getOrderKey(entry.wish));
 }
 
+/** Search ignores the dashes in a number such as an ISBN, also while it is half typed. */
+const DASH_IN_NUMBER = /(\d)-(?=\d|$)/g;
+
+const withoutNumberDashes = (text: string): string =>
+  text.includes('-') ? text.replace(DASH_IN_NUMBER, '$1') : text;
+
 function searchText(entry: IndexedWish): string {
-  const { name, brand, category, notes, whyIWantIt } = entry.wish;
-  return (entry.text ??= fold([name, brand, category, notes, whyIWantIt].join('\n')));
+  const { name, brand, size, color, category, notes, whyIWantIt } = entry.wish;
+  return (entry.text ??= withoutNumberDashes(
+    fold([name, brand, size, color, category, notes, whyIWantIt].join('\n'))
+  ));
 }
 
 const HOST_ENDING = /(?:\.(?:com?|org?|net?|ac|edu|gov)(?=\.[a-z]{2}(?::|$)))?\.[^.]*$/;
@@ -80,10 +88,11 @@ function linkStartIn(word: string): string | null {
 
 /** Whether a folded word occurs in a wish's text, or begins the name of its shop or its link. */
 export function matchesWord(word: string): (entry: IndexedWish) => boolean {
+  const searched = withoutNumberDashes(word);
   const lineStart = `\n${word}`;
   const linkStart = linkStartIn(word);
   return (entry) =>
-    (entry.text ?? searchText(entry)).includes(word) ||
+    (entry.text ?? searchText(entry)).includes(searched) ||
     (entry.shop ?? shopText(entry)).includes(lineStart) ||
     (linkStart !== null && (entry.link ?? linkText(entry)).startsWith(linkStart));
 }
