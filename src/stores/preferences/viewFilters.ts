@@ -1,7 +1,7 @@
 import { countFilters, filtersInUse } from '@/domain/browse/filters';
 import { groupBy } from '@/domain/utils/groupBy';
 import { ALL_WISHES } from '@/domain/library/lists';
-import type { Filters } from '@/domain/types';
+import type { Filters, Wish } from '@/domain/types';
 import { allWishes } from '../library/libraryStore';
 import { allViews, changeView, useViewStore } from './viewStore';
 
@@ -12,11 +12,24 @@ const formerFilters = new WeakMap<Filters, Filters>();
 const storeFilters = (id: string, filters: Filters): void =>
   void changeView(id, { filters }).catch(() => undefined);
 
-/** Takes out of each view's stored filters what its wishes have lost, whether or not it is open. */
-export function dropLostFilters(): void {
+/** True after most changes, such as a move in My order, and far cheaper than checking each view. */
+function haveSameListsAndCategories(before: readonly Wish[], after: readonly Wish[]): boolean {
+  if (before.length !== after.length) return false;
+  for (let at = 0; at < after.length; at += 1) {
+    const old = before[at] as Wish;
+    const wish = after[at] as Wish;
+    if (old === wish) continue;
+    if (old.wishlistId !== wish.wishlistId || old.category !== wish.category) return false;
+  }
+  return true;
+}
+
+/** Removes the stored filters that no wish in their view can match, whether or not it is open. */
+export function dropLostFilters(previousWishes?: readonly Wish[]): void {
   const filtered = allViews().filter(({ filters }) => countFilters(filters) > 0);
   if (filtered.length === 0) return;
   const wishes = allWishes();
+  if (previousWishes && haveSameListsAndCategories(previousWishes, wishes)) return;
   const byList = groupBy(wishes, ({ wishlistId }) => wishlistId);
   for (const { id, filters } of filtered) {
     const inUse = filtersInUse(filters, id === ALL_WISHES ? wishes : (byList.get(id) ?? []));

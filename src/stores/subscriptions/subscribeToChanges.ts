@@ -15,7 +15,7 @@ export function subscribeToChanges(): () => void {
     useLibraryStore.subscribe((now, before) => {
       if (now.wishes === before.wishes || !isLibraryOpen()) return;
       dropDraftsOfDeleted(before.wishes);
-      dropLostFilters();
+      dropLostFilters(before.wishes);
       downloadPendingPictures();
       if (useSettingsStore.getState().remindersOn) void syncReminders();
     }),
