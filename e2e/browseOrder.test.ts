@@ -10,6 +10,7 @@ import {
   settles,
   shownNames,
   shows,
+  sortBy,
   storedRecords,
   tap,
 } from './support/steps';
@@ -21,6 +22,18 @@ const moved = async (page) =>
     .filter(({ orderKey }) => orderKey)
     .map(({ name }) => name)
     .sort();
+
+/** The reorder sheet's rows that lie within its scrolling part. */
+const rowsInSight = (page) =>
+  page.getByRole('radiogroup').evaluate((list) => {
+    const { top, bottom } = list.getBoundingClientRect();
+    return [...list.querySelectorAll('[role=radio]')]
+      .filter((row) => {
+        const box = row.getBoundingClientRect();
+        return box.top >= top && box.bottom <= bottom;
+      })
+      .map((row) => row.ariaLabel);
+  });
 
 appTest(
   'My order holds through a filter, a reversal, a new wish and a restart',
@@ -79,10 +92,52 @@ appTest(
     assert.ok((await page.getByRole('radio').count()) < 60);
     await control(page, 'Wish 0', 'radio').hover();
     await tap(page, 'To top');
+    await settles(async () => (await rowsInSight(page)).slice(0, 2), ['Wish 0', 'Wish 2999']);
     await tap(page, 'Close');
     await settles(async () => (await shownNames(page)).slice(0, 2), ['Wish 0', 'Wish 2999']);
   },
   onDesk(Array.from({ length: 3000 }, (_, at) => ({ priority: at === 0 ? 3 : 2 })))
+);
+
+for (const count of [7, 14, 40]) {
+  appTest(
+    `the reorder sheet opens on the last of ${count} wishes with no gap above it`,
+    async ({ page }) => {
+      await longPress(page, 'Wish 0');
+      await tap(page, 'Reorder');
+      const lastSeven = [6, 5, 4, 3, 2, 1, 0].map((number) => `Wish ${number}`);
+      await settles(async () => (await rowsInSight(page)).slice(-7), lastSeven);
+    },
+    onDesk(Array.from({ length: count }, (_, at) => ({ priority: at === 0 ? 3 : 2 })))
+  );
+}
+
+appTest(
+  'a view keeps its sort until a move is made, and gets it back with Undo',
+  async ({ page }) => {
+    const byPrice = control(page, 'Sort: Price, low to high');
+    await sortBy(page, 'Price');
+    await longPress(page, 'Mat');
+    await tap(page, 'Move to top');
+    await shows(page, ['Mat', 'Rug', 'Lamp']);
+    await tap(page, 'Undo');
+    await byPrice.waitFor();
+
+    await longPress(page, 'Mat');
+    await tap(page, 'Reorder');
+    await settles(() => rowsInSight(page), ['Rug', 'Mat', 'Lamp']);
+    await tap(page, 'Close');
+    await page.reload();
+    await byPrice.waitFor();
+
+    await longPress(page, 'Mat');
+    await tap(page, 'Reorder');
+    await tap(page, 'Down');
+    await tap(page, 'Close');
+    await control(page, 'Sort: My order, as arranged').waitFor();
+    await shows(page, ['Rug', 'Lamp', 'Mat']);
+  },
+  onDesk(['Lamp', 'Mat', 'Rug'].map((name, price) => ({ name, price })))
 );
 
 appTest(

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import { AddFromSearchButton } from '@/components/capture/AddFromSearchButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NO_FILTERS } from '@/domain/browse/filters';
+import { find } from '@/domain/browse/pipeline';
 import type { Status } from '@/domain/types';
 import type { Browsing } from './useBrowse';
 import { STATUS_ICONS } from './statusIcons';
@@ -23,7 +26,7 @@ const EMPTY_TABS: Record<Status, { title: string; text: string }> = {
   },
 };
 
-/** Blames the search and the filters only where they hide something. */
+/** A view's empty state. It mentions the search and the filters only if they hide a wish. */
 export function NothingShown({ view }: { view: Browsing }): ReactElement {
   const { tab } = view.query;
   if (tab !== 'all' && view.entries.length === view.wishes.length) {
@@ -36,13 +39,24 @@ export function NothingShown({ view }: { view: Browsing }): ReactElement {
       />
     );
   }
+  const search = view.query.search.trim();
   return (
     <EmptyState
       icon="search"
       title="No wishes match"
       text="Try other words, another tab or fewer filters."
       action="Clear filters"
-      onPress={view.clear}
-    />
+      onPress={() => clearUntilSomethingMatches(view)}
+    >
+      {search !== '' && <AddFromSearchButton search={search} listId={view.viewId} />}
+    </EmptyState>
   );
+}
+
+/** Clears the search. The filters and the tab are reset only if there is still nothing to show. */
+function clearUntilSomethingMatches(view: Browsing): void {
+  view.setSearch('');
+  if (find(view.wishes, { ...view.query, search: '' }).counts[view.query.tab] > 0) return;
+  view.setFilters(NO_FILTERS);
+  view.setTab('all');
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { OrderSheet } from '@/components/lists/OrderSheet';
 import { PrioritySheet } from '@/components/planner/PrioritySheet';
@@ -6,6 +6,7 @@ import { Picture } from '@/components/ui/Picture';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { describeVariant } from '@/domain/browse/captions';
+import { sortByMyOrder } from '@/domain/browse/sort';
 import { PRIORITY_NAMES, quickSteps } from '@/domain/wish/status';
 import type { Wish } from '@/domain/types';
 import type { Browsing } from './useBrowse';
@@ -35,26 +36,9 @@ export function WishMenu({ wish, view, onClose }: Props): ReactElement {
     onClose();
     act();
   };
-  const showMyOrder = (): void => {
-    const { sort, reversed } = view.query.order;
-    if (sort !== 'myOrder' || reversed) view.setOrder({ sort: 'myOrder', reversed: false });
-  };
 
   if (step === 'priority') return <PrioritySheet wishes={[wish]} onClose={onClose} />;
-  if (step === 'reorder') {
-    return (
-      <OrderSheet
-        title="My order"
-        noun="wish"
-        items={view.held}
-        firstId={wish.id}
-        getLabel={getLabel}
-        leadingOf={renderThumbnail}
-        store={({ moved, side, other }) => moveBeside(moved.id, side, other.id)}
-        onClose={onClose}
-      />
-    );
-  }
+  if (step === 'reorder') return <MyOrderSheet wish={wish} view={view} onClose={onClose} />;
   return (
     <Sheet title={wish.name} onClose={onClose}>
       <RowGroup>
@@ -77,20 +61,10 @@ export function WishMenu({ wish, view, onClose }: Props): ReactElement {
         <Row
           label="Move to top"
           icon="push-outline"
-          onPress={closing(() => {
-            void moveToTop(wish);
-            showMyOrder();
-          })}
+          onPress={closing(() => moveToTop(wish, view.viewId))}
         />
         {view.held.length > 1 && (
-          <Row
-            label="Reorder"
-            icon="swap-vertical"
-            onPress={() => {
-              showMyOrder();
-              setStep('reorder');
-            }}
-          />
+          <Row label="Reorder" icon="swap-vertical" onPress={() => setStep('reorder')} />
         )}
         <Row
           label="Select"
@@ -99,6 +73,23 @@ export function WishMenu({ wish, view, onClose }: Props): ReactElement {
         />
       </RowGroup>
     </Sheet>
+  );
+}
+
+/** Lists the view's wishes in My order, whatever the view is sorted or grouped by. */
+function MyOrderSheet({ wish, view: { held, viewId }, onClose }: Props): ReactElement {
+  const wishes = useMemo(() => sortByMyOrder(held), [held]);
+  return (
+    <OrderSheet
+      title="My order"
+      noun="wish"
+      items={wishes}
+      firstId={wish.id}
+      getLabel={getLabel}
+      leadingOf={renderThumbnail}
+      store={({ moved, side, other }) => moveBeside(moved.id, side, other.id, viewId)}
+      onClose={onClose}
+    />
   );
 }
 

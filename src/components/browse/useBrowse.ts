@@ -16,6 +16,8 @@ const PREPARE_EVERY_MS = 20;
 
 /** Its setters stay the same for as long as the view does. */
 export interface Browsing extends Browsed {
+  /** A list's id, or `ALL_WISHES`. */
+  viewId: string;
   /** All that the view holds, before any search or filter. */
   wishes: readonly Wish[];
   query: Query;
@@ -26,7 +28,6 @@ export interface Browsing extends Browsed {
   setOrder: (order: Order | null) => void;
   setFilters: (filters: Filters) => void;
   setUnfolded: (unfolded: boolean) => void;
-  clear: () => void;
   /** Works out, one at a time, the orders that the sort sheet offers. Returns what stops it. */
   prepareOrders: () => () => void;
 }
@@ -76,11 +77,6 @@ export function useBrowse(viewId: string): Browsing {
       setFilters,
       setOrder: (next: Order | null) =>
         void showErrorOnFailure(changeView(viewId, { order: next })),
-      clear: () => {
-        setSearch('');
-        setTab('all');
-        setFilters(NO_FILTERS);
-      },
     };
   }, [viewId]);
   const prepareOrders = useCallback(() => {
@@ -98,5 +94,15 @@ export function useBrowse(viewId: string): Browsing {
   }, [found, sort, reversed, tab, today]);
 
   const ownOrder = Boolean(prefs?.order);
-  return { ...found, ...arranged, ...actions, totals, wishes, query, ownOrder, prepareOrders };
+  return {
+    ...found,
+    ...arranged,
+    ...actions,
+    viewId,
+    totals,
+    wishes,
+    query,
+    ownOrder,
+    prepareOrders,
+  };
 }

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { BarButton } from '@/components/ui/BarButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +12,7 @@ import { ORDER_ROW_HEIGHT, OrderRow, type OrderRowProps } from './OrderRow';
 
 /** As many as fit on a small phone. */
 const MOST_UNSCROLLED = 6;
+const ROWS_ABOVE_CHOSEN = 3;
 
 /** `moved` has passed `other` last, and stands on that `side` of it in the new `order`. */
 interface Move<Item> {
@@ -60,10 +61,17 @@ function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
   const scroller = useRef<FlatList<Item>>(null);
   const items = unstored ?? stored;
   const at = items.findIndex(({ id }) => id === chosenId);
-  const [firstAt] = useState(at);
+  const rowsPerScreen = Math.ceil(useWindowDimensions().height / ORDER_ROW_HEIGHT);
+  // While `initialScrollIndex` is set, an unscrolled FlatList draws no row above it. So it is set
+  // only for a list that is sure to scroll, and only until that list has scrolled.
+  const [initialIndex, setInitialIndex] = useState(
+    at < rowsPerScreen ? undefined : at - ROWS_ABOVE_CHOSEN
+  );
   const chosen = items[at];
   useAnnouncement(unstored && chosen && `${getLabel(chosen)}, ${at + 1} of ${items.length}`);
 
+  const scrollToRow = (index: number): void =>
+    scroller.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   const keep = async (order: readonly Item[], from: number, to: number): Promise<void> => {
     const [moved, other] = [order[to], order[to + Math.sign(from - to)]];
     if (from !== to && moved && other)
@@ -76,7 +84,7 @@ function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
     const index = order.findIndex(({ id }) => id === chosenId);
     setUnstored(order);
     void keep(order, at, index);
-    scroller.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    scrollToRow(index);
   };
   const onDrag = (pageY: number): void => {
     if (drag === null) return;
@@ -104,7 +112,9 @@ function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
         alwaysBounceVertical={false}
         initialNumToRender={12}
         windowSize={3}
-        initialScrollIndex={firstAt < MOST_UNSCROLLED ? undefined : firstAt - 3}
+        initialScrollIndex={initialIndex}
+        onScroll={() => setInitialIndex(undefined)}
+        onLayout={() => initialIndex === undefined && at >= MOST_UNSCROLLED && scrollToRow(at)}
         getItemLayout={layoutAt}
         renderItem={({ item, index }) => (
           <OrderRow

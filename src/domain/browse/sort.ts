@@ -1,6 +1,6 @@
 import { scoreOn } from '../wish/score';
 import type { Wish } from '../types';
-import { nameKey, cachedOrderKey, type IndexedWish } from './keys';
+import { nameKey, cachedOrderKey, indexWish, type IndexedWish } from './keys';
 import type { Ranking } from './orders';
 import { boughtAt } from './sections';
 
@@ -69,4 +69,10 @@ export function sortEntries(
   keys.sort();
   if ((first === 'highest') !== order.reversed) keys.reverse();
   return { ranked: wishesWith(keys), unranked };
+}
+
+export function sortByMyOrder(wishes: readonly Wish[]): Wish[] {
+  const byKey = new Map<string, Wish>();
+  wishes.forEach((wish) => byKey.set(cachedOrderKey(indexWish(wish)), wish));
+  return [...byKey.keys()].sort().map((key) => byKey.get(key) as Wish);
 }

@@ -1,26 +1,75 @@
 import { indexWishes, cachedOrderKey } from '@/domain/browse/keys';
 import { orderKeyBeside, getOrderKey, type Side } from '@/domain/browse/myOrder';
 import type { Change } from '@/domain/library/changes';
-import type { Wish } from '@/domain/types';
-import { allWishes, findWish } from '../library/libraryStore';
+import type { Order, Wish } from '@/domain/types';
+import { allWishes, findWish, useLibraryStore } from '../library/libraryStore';
+import { changeView, useViewStore } from '../preferences/viewStore';
+import { useSettingsStore } from '../preferences/settingsStore';
+import { showErrorOnFailure } from '../screen/messageStore';
 import { offerUndo } from './undo';
 import { changeWishes } from './wishActions';
 
-const allOrderKeys = (): string[] => indexWishes(allWishes()).map(cachedOrderKey);
-
-/** Puts a wish right above or below another in My order. Only the moved one is written. */
-export function moveBeside(id: string, side: Side, otherId: string): Promise<Change> {
-  return changeWishes([id], () => {
-    const other = findWish(otherId);
-    return other ? { orderKey: orderKeyBeside(getOrderKey(other), side, allOrderKeys()) } : null;
-  });
+function firstOrderKey(): string {
+  let first = '';
+  for (const entry of indexWishes(allWishes())) {
+    const key = cachedOrderKey(entry);
+    if (first === '' || key < first) first = key;
+  }
+  return first;
 }
 
-/** Above every wish, so that it is on top in each view. */
-export function moveToTop({ id }: Wish): Promise<boolean> {
+/** Switches a view to My order. Returns what switches it back, unless it has been sorted since. */
+function showMyOrder(viewId: string): (() => void) | undefined {
+  const getOrder = (): Order | null => useViewStore.getState()[viewId]?.order ?? null;
+  const setOrder = (order: Order | null): void =>
+    void showErrorOnFailure(changeView(viewId, { order }));
+  const previous = getOrder();
+  const { sort = useSettingsStore.getState().defaultSort, reversed = false } = previous ?? {};
+  if (sort === 'myOrder' && !reversed) return undefined;
+  const myOrder: Order = { sort: 'myOrder', reversed: false };
+  setOrder(myOrder);
+  return () => getOrder() === myOrder && setOrder(previous);
+}
+
+interface Move {
+  changing: Promise<Change>;
+  restoreSort: () => void;
+}
+
+/** Stores a wish's new key. The view switches to My order in the render that shows the move. */
+function move(id: string, viewId: string, newKey: () => string | undefined): Move {
+  let switchBack: (() => void) | undefined;
+  let unsubscribe: (() => void) | undefined;
   const changing = changeWishes([id], () => {
-    const top = allOrderKeys().reduce((least, orderKey) => (orderKey < least ? orderKey : least));
-    return { orderKey: orderKeyBeside(top, 'above', []) };
+    const orderKey = newKey();
+    if (orderKey === undefined) return null;
+    unsubscribe = useLibraryStore.subscribe(() => (switchBack ??= showMyOrder(viewId)));
+    return { orderKey };
+  }).finally(() => unsubscribe?.());
+  return { changing, restoreSort: () => switchBack?.() };
+}
+
+/** Puts a wish right above or below another in My order. Only the moved one is written. */
+export function moveBeside(
+  id: string,
+  side: Side,
+  otherId: string,
+  viewId: string
+): Promise<Change> {
+  return move(id, viewId, () => {
+    const other = findWish(otherId);
+    const orderKeys = indexWishes(allWishes()).map(cachedOrderKey);
+    return other && orderKeyBeside(getOrderKey(other), side, orderKeys);
+  }).changing;
+}
+
+/** Puts a wish above every other, so that it is on top in each view. Undo also restores the sort. */
+export function moveToTop({ id }: Wish, viewId: string): Promise<boolean> {
+  const { changing, restoreSort } = move(id, viewId, () =>
+    orderKeyBeside(firstOrderKey(), 'above', [])
+  );
+  return offerUndo(changing, {
+    describe: (what) => `${what} moved to the top of My order`,
+    onUndone: restoreSort,
   });
-  return offerUndo(changing, { describe: (what) => `${what} moved to the top of My order` });
 }

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { quoted } from '@/domain/text/text';
+import { openEditor } from '@/services/navigation';
+import { showMessage } from '@/stores/screen/messageStore';
+import { beginFromWords, TOO_LONG_FOR_A_WISH } from './beginFromWords';
+
+interface Props {
+  search: string;
+  listId: string;
+}
+
+/** Turns a search that found nothing into a new wish. */
+export function AddFromSearchButton({ search, listId }: Props): ReactElement {
+  const add = (): void => {
+    const id = beginFromWords(search, listId);
+    if (id === null) showMessage(TOO_LONG_FOR_A_WISH);
+    else openEditor(id, true);
+  };
+  return <Button kind="outlined" icon="add" label={`Add ${quoted(search)}`} onPress={add} />;
+}
