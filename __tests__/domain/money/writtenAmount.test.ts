@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   ambiguousMarkIn,
+  findNumbers,
   inPlainCharacters,
   numberFrom,
   splitAmount,
@@ -50,4 +51,21 @@ test('an amount with its cents reads back, however a locale writes it', () => {
     }),
     { seed: 1 }
   );
+});
+
+test.each([
+  ['24€95', ['24,95']],
+  ['1.299€95', ['1.299,95']],
+  ['$20$30', ['20', '30']],
+  ['PS5$99', ['5', '99']],
+  ['-,79 €', ['0,79']],
+  ['$.50', ['.50']],
+  ['Rs.49', ['49']],
+  ['Lamp...49', ['49']],
+  ["1'299.50", ["1'299.50"]],
+  ['CHF1 299', ['1 299']],
+  ['S24 799', ['24', '799']],
+])('the numbers in %s are %j', (text, digits) => {
+  const numbers = findNumbers(text, (letters) => letters === 'CHF');
+  expect(numbers.map((number) => number.digits)).toEqual(digits);
 });

@@ -17,12 +17,18 @@ export const CURRENCIES: readonly Currency[] = table
 
 const BY_CODE = new Map(CURRENCIES.map((currency) => [currency.code, currency]));
 
+const THREE_DECIMALS = new Set(table.filter(({ digits }) => digits === 3).map(({ code }) => code));
+
 export function isCurrencyCode(code: string): boolean {
   return BY_CODE.has(code);
 }
 
 export function hasMinorUnits(code: string): boolean {
   return BY_CODE.get(code)?.hasMinorUnits ?? true;
+}
+
+export function hasThreeDecimals(code: string): boolean {
+  return THREE_DECIMALS.has(code);
 }
 
 /** Currencies whose code or name matches: code matches first, and among equals the user's `own`. */

@@ -1,9 +1,13 @@
-import { hasMinorUnits } from '../../money/currencies';
 import { LIMITS } from '../../limits';
 import { memoize } from '../../utils/memoize';
-import { formatMoney, numberSeparators, toCents } from '../../money/money';
+import { formatMoney, numberSeparators } from '../../money/money';
 import type { Steps } from '../../utils/steps';
-import { ambiguousMarkIn, numberFrom, splitAmount } from '../../money/writtenAmount';
+import {
+  ambiguousMarkIn,
+  groupsInCurrency,
+  parseAmount,
+  splitAmount,
+} from '../../money/writtenAmount';
 import type { Ask, ImportChoices } from '../types';
 import { currenciesNamedBy, priceInCell, type WrittenPrice } from './writtenPrice';
 
@@ -25,11 +29,6 @@ function provenDecimal(digits: string): string | undefined {
   if (ambiguousMarkIn(digits)) return undefined;
   const { whole, fraction } = splitAmount(digits, () => true);
   return fraction ? digits[whole.length] : OTHER_MARK[/[.,]/.exec(whole)?.[0] ?? ''];
-}
-
-/** A spreadsheet's formula leaves more than two decimals, which are rounded as on a shop's page. */
-function roundedAmount({ digits, times }: WrittenPrice, groups: (mark: string) => boolean): number {
-  return toCents(numberFrom(splitAmount(digits, groups)) * times) / 100;
 }
 
 /** The currency in a heading such as "Preis (EUR)", "price_usd" or "Cost in £". */
@@ -65,8 +64,12 @@ export function* createPriceReader(
   }
 
   function groupsThousands(mark: string, price: WrittenPrice, currency: string): boolean {
-    const isUsual = proven.has(OTHER_MARK[mark]) || numberSeparators(choices.locale).group === mark;
-    if (!hasMinorUnits(currency) || (isUsual && !proven.has(mark))) return true;
+    const byCurrency = groupsInCurrency(currency);
+    const isUsual =
+      proven.has(OTHER_MARK[mark]) ||
+      (byCurrency === undefined && numberSeparators(choices.locale).group === mark);
+    if (isUsual && !proven.has(mark)) return true;
+    if (byCurrency !== undefined) return byCurrency;
     const isDecimal = mark === '.' && proven.has('.') && !proven.has(',');
     // Few prices have three decimals, so even a column that allows them does not settle it.
     const answer = ask(`mark ${mark}`, () => ({
@@ -74,7 +77,7 @@ export function* createPriceReader(
       options: [!isDecimal, isDecimal].map((groups) => ({
         value: String(groups),
         label: formatMoney(
-          roundedAmount(price, () => groups),
+          parseAmount(price.digits, () => groups, price.times),
           currency,
           choices.locale
         ),
@@ -87,9 +90,9 @@ export function* createPriceReader(
     const price = written(cell);
     if (!price) return undefined;
     const currency = resolveCurrency(price, named);
-    const amount = roundedAmount(price, (mark) =>
-      groupsThousands(mark, price, currency ?? choices.currency)
-    );
+    const groups = (mark: string): boolean =>
+      groupsThousands(mark, price, currency ?? choices.currency);
+    const amount = parseAmount(price.digits, groups, price.times);
     const saysMore =
       price.isRange || (price.end - price.start < cell.length - 1 && /\d/.test(cell));
     return amount <= LIMITS.price ? { amount, currency, saysMore } : undefined;

@@ -1,6 +1,6 @@
 import { memoize } from '../../utils/memoize';
 import { readTypedAmount } from '../../money/typedAmount';
-import { inPlainCharacters } from '../../money/writtenAmount';
+import { findNumbers, inPlainCharacters, type WrittenNumber } from '../../money/writtenAmount';
 
 /** A price as it stands in a text, before its column says what its marks mean. */
 export interface WrittenPrice {
@@ -18,16 +18,11 @@ export interface WrittenPrice {
   doubt?: string;
 }
 
-const NUMBER =
-  "(?:(?<![A-Za-z])\\d{1,3}(?: \\d{3}(?!\\d))+(?:[.,]\\d+)?|\\d(?:[\\d.,']*\\d)?|(?<![A-Za-z])\\.\\d+)";
 const SYMBOLS = '$£¥֏؋৳฿៛\\u20a0-\\u20c0';
 const LETTERS = 'A-Za-zÀ-žА-я\\u0590-\\u06ff\\u0e00-\\u0e7f';
 const SIGN = `(?:[A-Z]{2,3} ?|[A-Za-z]{1,3})?[${SYMBOLS}](?: ?[A-Z]{2,3}\\b|[Ss])?|[円元원]|S/\\.?|[${LETTERS}]{1,8}\\.?`;
-const AMOUNT = new RegExp(`(${NUMBER})([kK]\\b)?(?:[.,][-–]{1,2}|\\+)?`, 'g');
-const UPPER_END = new RegExp(
-  `(\\s?(?:[-–—~]|to|bis)\\s?)([${SYMBOLS}]?)(${NUMBER})([kK]\\b)?\\+?`,
-  'y'
-);
+const SUFFIX = /^([kK]\b)?\+?/;
+const RANGE_JOINT = new RegExp(`^(\\s?(?:[-–—~]|to|bis)\\s?)([${SYMBOLS}]?)$`);
 const SIGN_BEFORE = new RegExp(`(?:^|[^${LETTERS}\\d])((?:${SIGN})\\s{0,4})$`);
 const SIGN_AFTER = new RegExp(`\\s?(?:${SIGN})(?![${LETTERS}\\d])`, 'y');
 const SIGN_REACH = 12;
@@ -35,6 +30,8 @@ const AROUND_SYMBOL = new RegExp(`^.*([${SYMBOLS}]\\s*)$|^(\\s?[${SYMBOLS}]).*$`
 /** Among other words, "AMD 5600", "6 ft" and "Type R 2" are no prices. These signs always are. */
 const SURE_SIGN =
   /\p{Sc}|^(USD|EUR|GBP|CAD|AUD|NZD|CHF|SEK|NOK|DKK|PLN|CZK|HUF|RUB|UAH|INR|JPY|CNY|RMB|BRL|MXN|SGD|HKD|KRW|ZAR|euros?|dollars?|kr|zł|zl|kč|lei|руб|рублей|грн|лв|rs|rp|yen|円|元|원)\.?$/iu;
+/** "Fr. 12.3." is a Friday, and "2 FR" a country. Francs are "Fr. 89", "Fr. 89.-" or "89.50 Fr.". */
+const FRANCS = /^S?Fr\.? ?[\d']+(?:\.\d\d|\.[-–—]+)?(?![\d.:]| Uhr)|^[\d'.–—-]+ ?S?Fr\b/;
 /** Signs that are a unit or part of a name more often than money, even between two dashes. */
 const UNLIKELY = /^(ft|r|all|amd|bob|cup|gel|mad|mop|pen|php|sos|top|try)$/i;
 /** What may stand beside a number with no sign, for it to be a price. */
@@ -54,47 +51,58 @@ function signIn(beside = ''): string {
 
 const wholePartOf = (digits: string): number => Number(digits.replace(/[.,]\d\d?$|\D/g, ''));
 
-/** The rest of a range that the amount opens. "PS5 - $499" and "$20 - 2 colours" hold none. */
-function upperEndAfter(
+/** A number with the "k" of "2k" or the "+" of "50+". */
+interface SuffixedNumber extends WrittenNumber {
+  inThousands: boolean;
+}
+
+function findSuffixedNumbers(text: string): SuffixedNumber[] {
+  return findNumbers(text, (letters) => SURE_SIGN.test(letters)).map((number) => {
+    const [suffix = '', k] = SUFFIX.exec(text.slice(number.end, number.end + 2)) ?? [];
+    return { ...number, end: number.end + suffix.length, inThousands: k !== undefined };
+  });
+}
+
+/** Whether two numbers are the ends of a range. "PS5 - $499" and "$20 - 2 colours" hold none. */
+function isRange(
   text: string,
-  amount: RegExpExecArray,
+  low: SuffixedNumber,
+  high: SuffixedNumber,
   signed: boolean
-): RegExpExecArray | null {
-  UPPER_END.lastIndex = amount.index + amount[0].length;
-  const upper = UPPER_END.exec(text);
-  if (!upper) return null;
-  const [, dash = '', symbol, digits = '', thousands] = upper;
-  const before = text.slice(Math.max(0, amount.index - 2), amount.index);
+): boolean {
+  const [, dash, symbol] = RANGE_JOINT.exec(text.slice(low.end, high.start)) ?? [];
+  if (!dash) return false;
+  const before = text.slice(Math.max(0, low.start - 2), low.start);
   const endsName = (dash.length > 1 ? /\p{L} ?$/u : /\p{L}$/u).test(before);
-  const rises = thousands !== undefined || wholePartOf(digits) >= wholePartOf(amount[1] ?? '');
-  return rises && (signed || !(symbol || endsName)) ? upper : null;
+  const rises = high.inThousands || wholePartOf(high.digits) >= wholePartOf(low.digits);
+  return rises && (signed || !(symbol || endsName));
 }
 
 /** Each number of the text, with the signs beside it. */
 function amountsIn(text: string): WrittenPrice[] {
   const amounts: WrittenPrice[] = [];
-  AMOUNT.lastIndex = 0;
-  for (let match = AMOUNT.exec(text); match; match = AMOUNT.exec(text)) {
-    const [whole, digits = '', thousands] = match;
-    const at = match.index;
+  const numbers = findSuffixedNumbers(text);
+  for (let number = numbers.shift(); number; number = numbers.shift()) {
+    const { digits, innerSign, inThousands, start: at } = number;
     const before =
       at > 0 ? signIn(SIGN_BEFORE.exec(text.slice(Math.max(0, at - SIGN_REACH), at))?.[1]) : '';
-    const upper = upperEndAfter(text, match, before !== '');
-    const end = at + whole.length + (upper?.[0].length ?? 0);
-    AMOUNT.lastIndex = SIGN_AFTER.lastIndex = end;
+    const [next] = numbers;
+    const upper = next && isRange(text, number, next, before !== '') ? numbers.shift() : undefined;
+    const { end } = upper ?? number;
+    SIGN_AFTER.lastIndex = end;
     let after = end < text.length ? signIn(SIGN_AFTER.exec(text)?.[0]) : '';
     // In "Lamp 2 $40" the sign is the next number's, and in "$40 all" the word is no sign.
     const isNext =
       !before && after.startsWith(' ') && /^\s?\d/.test(text.slice(end + after.length));
     const both = `${before.trim()} ${after.trim()}`.trim();
     if (isNext || !currenciesNamedBy(both)[0]) after = '';
-    const sign = after ? both : before.trim();
+    const sign = innerSign || (after ? both : before.trim());
     amounts.push({
       digits,
-      times: thousands || (upper?.[4] && digits.length < 3) ? 1000 : 1,
+      times: inThousands || (upper?.inThousands && digits.length < 3) ? 1000 : 1,
       sign,
       currencies: currenciesNamedBy(sign),
-      isRange: upper !== null,
+      isRange: upper !== undefined,
       start: at - before.length,
       end: end + after.length,
     });
@@ -110,7 +118,11 @@ export function priceAmongWords(written: string): WrittenPrice | undefined {
     const standsApart =
       /(^|[-–—:(,|])\s*$/.test(text.slice(Math.max(0, each.start - 3), each.start)) &&
       /^\s*($|[-–—),|])/.test(text.slice(each.end, each.end + 3));
-    return SURE_SIGN.test(each.sign) || (each.sign && standsApart && !UNLIKELY.test(each.sign));
+    return (
+      SURE_SIGN.test(each.sign) ||
+      FRANCS.test(text.slice(each.start, each.end + 4)) ||
+      (each.sign && standsApart && !UNLIKELY.test(each.sign))
+    );
   });
   if (!price) return undefined;
   const [before, rest] = [text.slice(0, price.start), text.slice(price.start)];

@@ -1,6 +1,6 @@
 import { isCurrencyCode } from '@/domain/money/currencies';
 import { currenciesOfSign } from '@/domain/money/currencySigns';
-import { inPlainCharacters, numberFrom, splitAmount } from '@/domain/money/writtenAmount';
+import { findNumbers, inPlainCharacters } from '@/domain/money/writtenAmount';
 
 /** A number in a line of text, with the currency sign or code beside it, if any. */
 export interface Figure {
@@ -10,8 +10,9 @@ export interface Figure {
   after: string;
 }
 
-const NUMBER = /\d{1,3}(?:[ ']\d{3}(?!\d))+(?:[.,]\d{1,2})?|\d+(?:[.,]\d+)*|[.]\d\d(?!\d)/g;
-const NO_CENTS = /^(?:[.,:] ?[-–—]{1,2}|\/-)/;
+// A page may draw the parts of "24€95" and "89,-" apart.
+const GAP_BEFORE_INNER_SIGN = /^([^€$]*\d) (?=[€$]\d\d(?![\d.,]))/;
+const GAP_BEFORE_DASH = /(\d[.,:]) (?=[-–—])/g;
 // "118, 99 TL", alone or after its label. In a sentence the same comma would part two numbers.
 const GAP_BEFORE_CENTS = /^((?:\D{0,4}|\D*: ?\D{0,4})\d[\d.,]*?) ?([.,]) ?(\d\d)(?=\D*$)/;
 const TWO_LETTERS = /[a-zà-ɏа-я]{2}/i;
@@ -52,19 +53,14 @@ export function figuresIn(line: string): Figure[] {
   const text = inPlainCharacters(line)
     .replace(/ {2,}/g, ' ')
     .replace(GAP_BEFORE_CENTS, '$1$2$3')
-    .replace(
-      /(\d) ?([€$])(\d\d)(?![\d.,])/,
-      (all, units, sign, cents, at: number, whole: string) =>
-        /[€$]/.test(whole.slice(0, at)) ? all : `${units},${cents} ${sign}`
-    )
-    .replace(/([a-zа-я])\.(?=\d)/gi, '$1. ');
-  const matches = [...text.matchAll(NUMBER)];
+    .replace(GAP_BEFORE_INNER_SIGN, '$1')
+    .replace(GAP_BEFORE_DASH, '$1');
+  const numbers = findNumbers(text, isSign);
   let taken = 0;
-  return matches.map((match, index) => {
-    const end = match.index + match[0].length;
-    const left = text.slice(taken, match.index).trimEnd();
-    const next = matches[index + 1]?.index ?? text.length;
-    const right = text.slice(end, next).replace(NO_CENTS, '').trimStart();
+  return numbers.map(({ digits, innerSign, start, end }, index) => {
+    const left = text.slice(taken, start).trimEnd();
+    const next = numbers[index + 1]?.start ?? text.length;
+    const right = innerSign + text.slice(end, next).trimStart();
     const leading = signEnding(left);
     const trailing = signStarting(right);
     // In "$20 $30" the second sign is the next number's, but in "$20 CAD" the code is this one's.
@@ -73,18 +69,10 @@ export function figuresIn(line: string): Figure[] {
     const before = left.slice(0, left.length - leading.length).trimEnd();
     const code = /(?:^| )([A-Z]{3})$/.exec(before)?.[1] ?? '';
     return {
-      digits: match[0],
+      digits,
       sign: own || (leading && isSign(code) ? code : leading),
       before,
       after: right.slice(own.length).trim(),
     };
   });
-}
-
-/**
- * The value of digits with separators. A lone dot or comma before three digits can be read both
- * ways, so `groups` says whether that mark separates thousands.
- */
-export function numberOf(digits: string, groups: (mark: string) => boolean = () => true): number {
-  return numberFrom(splitAmount(digits, groups));
 }

@@ -1,31 +1,25 @@
-import { hasMinorUnits } from '@/domain/money/currencies';
+import { groupsInCurrency, parseAmount, roundToCents } from '@/domain/money/writtenAmount';
 import { LIMITS } from '@/domain/limits';
 import type { PagePrice } from '@/domain/types';
 import type { Quote } from '../findings';
 import type { Page } from '../page/page';
 import { certainCurrency, currencyOf, isUnknownCode, taggedCurrency } from './currency';
-import { figuresIn, numberOf, type Figure } from './money';
+import { figuresIn, type Figure } from './money';
 import { groupsWithDot } from './region';
 import { plainText } from './words';
 
 const LONGEST_QUOTE = 80;
-const THREE_DECIMALS = ['BHD', 'JOD', 'KWD', 'OMR', 'TND', 'LYD'];
-const CENTS_UNUSED = ['IDR', 'COP', 'HUF', 'ARS'];
 const PADDED_CENTS = /^\d{2,3}\.\d\d0$/;
 const DOT_IS_DECIMAL = ['USD', 'GBP', 'CAD', 'AUD', 'NZD', 'INR'];
 
 function separatesThousands(page: Page, mark: string, figure: Figure, currency: string): boolean {
-  if (THREE_DECIMALS.includes(currency)) return false;
-  if (mark === ',' || !hasMinorUnits(currency) || CENTS_UNUSED.includes(currency)) return true;
+  const byCurrency = groupsInCurrency(currency);
+  if (byCurrency !== undefined) return byCurrency;
+  if (mark === ',') return true;
   if (figure.sign !== '') return groupsWithDot(page) || !DOT_IS_DECIMAL.includes(currency);
   // A bare number is written for machines, and by the standards its dot is a decimal point. Yet
   // shops also put "1.299" there as they show it.
   return groupsWithDot(page) && !(currency === 'EUR' && PADDED_CENTS.test(figure.digits));
-}
-
-/** Rounds in decimal, where 1.005 × 100 would fall short of 100.5. */
-function rounded(value: number): number {
-  return Math.round(Number(`${value}e2`)) / 100;
 }
 
 function figureOf(written: string): Figure | undefined {
@@ -46,17 +40,15 @@ export function priceOf(page: Page, quote: Quote, known: string | null = null): 
   const code = stated || /^[A-Z]{3}$/.exec(figure?.after || figure?.before || '')?.[0];
   if (!figure?.sign && isUnknownCode(code ?? taggedCurrency(page))) return null;
   const currency = certainCurrency(stated) ?? currencyOf(page, figure?.sign || stated, known);
-  const price = rounded(
-    figure
-      ? numberOf(figure.digits, (mark) => separatesThousands(page, mark, figure, currency ?? ''))
-      : Number(typeof quote.amount === 'number' && quote.amount)
-  );
+  const price = figure
+    ? parseAmount(figure.digits, (mark) => separatesThousands(page, mark, figure, currency ?? ''))
+    : roundToCents(typeof quote.amount === 'number' ? quote.amount : 0);
   return price > 0 && price <= LIMITS.price ? { price, currency } : null;
 }
 
 /** Whether a price written for machines is the one on show with its point in another place. */
 export function hasMisplacedPoint(written: number, shown: number): boolean {
-  return [100, 1000, 0.001].some((factor) => rounded(shown * factor) === written);
+  return [100, 1000, 0.001].some((factor) => roundToCents(shown * factor) === written);
 }
 
 /** Whether an amount on show is a stated price drawn in pieces: its units, its cents, or both run together. */

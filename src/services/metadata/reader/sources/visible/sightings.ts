@@ -1,8 +1,8 @@
+import { parseAmount } from '@/domain/money/writtenAmount';
 import type { Steps } from '@/domain/utils/steps';
 import { contains, hasHint, hintsOf, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
-import { numberOf } from '../../values/money';
 import { paddedWords } from '../../values/words';
 import { figuresOf, shareSmallElement, type ShownFigure } from './figures';
 import { PRICE_THRESHOLDS as LIMIT } from './priceThresholds';
@@ -90,7 +90,7 @@ export function* candidatesNear(page: Page, anchors: Element[]): Steps<Candidate
       const figures = figuresOf(page, next, Math.min(end, next + RUNS_PER_STEP));
       next = Math.max(next + RUNS_PER_STEP, (figures.at(-1)?.lastRun ?? 0) + 1);
       for (const figure of figures.filter((each) => looksLikePrice(page, each))) {
-        const value = numberOf(figure.digits);
+        const value = parseAmount(figure.digits);
         const distance = distanceTo(anchors, figure.firstRun);
         if (value > 0) candidates.push({ ...figure, value, distance });
       }
