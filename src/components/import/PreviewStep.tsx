@@ -10,7 +10,7 @@ import type { Wish } from '@/domain/types';
 import { ALREADY_SAVED, useImportPreview } from './useImportPreview';
 import { useLists } from '@/hooks/library/useLibrary';
 import { useSingleRun } from '@/hooks/async/useSingleRun';
-import { importWishes, newImportRun } from '@/stores/actions/importActions';
+import { importWishes, newImportRun, takeImportBack } from '@/stores/actions/importActions';
 import { offerUndo } from '@/stores/actions/undo';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { column, row as inRow, spacing } from '@/theme';
@@ -45,7 +45,12 @@ export function PreviewStep({ list, imported, onImported }: Props): ReactElement
   const store = async (): Promise<void> => {
     const importing = importWishes(ticked, target, currency, run);
     const onUndone = (): unknown => run.listIds.size > 0 && leaveMadeList();
-    const offer = { describe: () => `Imported ${count}`, verb: 'imported', job: run, onUndone };
+    const offer = {
+      describe: () => `Imported ${count}`,
+      verb: 'imported',
+      undoWith: () => takeImportBack(run),
+      onUndone,
+    };
     if (!(await offerUndo(importing, offer))) return;
     const wishes = (await importing).batch.putWishes;
     usePastedListStore.setState(({ typed, read }) => ({ typed: typed === read ? '' : typed }));

@@ -97,7 +97,7 @@ export function CheckedPrices(props: Props): ReactElement {
   };
   const take = form.handleSubmit(async ({ amount: comfort }) => {
     const taken = [...ticked].map(([{ wish }, price]) => ({ wish, price, comfort }));
-    if (await takePrices(taken, checks)) onClose();
+    if (await takePrices(taken)) onClose();
   });
 
   const summary = summarizeChecks(groups, props, locale);

@@ -55,34 +55,6 @@ export function filterBatch(
   };
 }
 
-/** Both batches. Where they name the same record, `ruling` decides. */
-function overlaid(ruling: FullBatch, other: FullBatch): FullBatch {
-  const ids = (put: readonly { id: string }[], remove: readonly string[]): Set<string> =>
-    new Set([...put.map(({ id }) => id), ...remove]);
-  const ruled = {
-    lists: ids(ruling.putLists, ruling.removeLists),
-    wishes: ids(ruling.putWishes, ruling.removeWishes),
-    histories: ids(ruling.putHistories, ruling.removeHistories),
-  };
-  const rest = filterBatch(other, (kind, id) => !ruled[kind].has(id));
-  return {
-    putLists: [...ruling.putLists, ...rest.putLists],
-    removeLists: [...ruling.removeLists, ...rest.removeLists],
-    putWishes: [...ruling.putWishes, ...rest.putWishes],
-    removeWishes: [...ruling.removeWishes, ...rest.removeWishes],
-    putHistories: [...ruling.putHistories, ...rest.putHistories],
-    removeHistories: [...ruling.removeHistories, ...rest.removeHistories],
-  };
-}
-
-/** Two changes as one, which a single Undo takes back. */
-export function joinChanges(first: Change, second: Change): Change {
-  return {
-    batch: overlaid(second.batch, first.batch),
-    reverse: overlaid(first.reverse, second.reverse),
-  };
-}
-
 /** What a download sets when it ends. */
 function downloaded({ imagePath, pendingImageUrl, pendingImageTries }: Wish): Partial<Wish> {
   return { imagePath, pendingImageUrl, pendingImageTries };

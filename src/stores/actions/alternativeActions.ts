@@ -8,7 +8,7 @@ import { offerUndo } from './undo';
 import { changeWish } from './wishActions';
 
 /** "Only one of these". Resolves to whether it was stored; if not, a message says why. */
-export function makeAlternatives(chosen: readonly Wish[], job?: object): Promise<boolean> {
+export function makeAlternatives(chosen: readonly Wish[]): Promise<boolean> {
   const changing = changeLibrary(({ wishes, wishById }, now) => {
     const current = chosen.flatMap(({ id }) => wishById.get(id) ?? []);
     const refusal = whyNotAlternatives(current);
@@ -23,7 +23,6 @@ export function makeAlternatives(chosen: readonly Wish[], job?: object): Promise
   return offerUndo(changing, {
     describe: (what) => `${what} are alternatives, and count as one`,
     verb: 'changed',
-    job,
   });
 }
 

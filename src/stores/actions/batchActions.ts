@@ -13,9 +13,9 @@ import { changeWishes, deleteWishes, toIds } from './wishActions';
 
 const counted = (wishes: readonly Wish[]): string => countWishes(wishes.length, deviceLocale());
 
-/** If it fails, the ticks stay for another try, and one Undo takes back both. */
-async function onTicked(act: (job: object | undefined) => Promise<boolean>): Promise<void> {
-  if (await act(useSelectionStore.getState().ticked ?? undefined)) stopSelecting();
+/** After a failure the selection stays, for another try. */
+async function endSelectionAfter(storing: Promise<boolean>): Promise<void> {
+  if (await storing) stopSelecting();
 }
 
 /** Leaves alone the wishes that have the value already. */
@@ -28,19 +28,20 @@ function setField<Field extends 'category' | 'priority'>(
   const changing = changeWishes(toIds(wishes), (wish) =>
     wish[field] === value ? null : { [field]: value }
   );
-  return onTicked((job) => offerUndo(changing, { describe, verb: 'changed', job }));
+  return endSelectionAfter(offerUndo(changing, { describe, verb: 'changed' }));
 }
 
 export function setStatuses(wishes: readonly Wish[], status: Status): Promise<void> {
-  return onTicked((job) => changeStatuses(wishes, status, job));
+  return endSelectionAfter(changeStatuses(wishes, status));
 }
 
 export function moveWishes(wishes: readonly Wish[], listId: string): Promise<void> {
-  return onTicked((job) => moveToList(wishes, listId, job));
+  const selection = useSelectionStore.getState().ticked ?? undefined;
+  return endSelectionAfter(moveToList(wishes, listId, selection));
 }
 
 export function setAlternatives(wishes: readonly Wish[]): Promise<void> {
-  return onTicked((job) => makeAlternatives(wishes, job));
+  return endSelectionAfter(makeAlternatives(wishes));
 }
 
 export function setCategories(wishes: readonly Wish[], category: string | null): Promise<void> {

@@ -92,7 +92,7 @@ export function moveToList(
   });
   const describe = (what: string): string =>
     `${what} moved to ${inSentence(findList(listId)?.name ?? '')}`;
-  return offerUndo(changing, { describe, verb: 'moved', job });
+  return offerUndo(changing, { describe, verb: 'moved' });
 }
 
 /** Moves the list's wishes, unsaved new ones too, to `moveTo`. With none it deletes them. */

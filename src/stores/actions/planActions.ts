@@ -61,18 +61,13 @@ const NEXT_STEPS: Partial<Record<Status, Offer['actions']>> = {
 };
 
 /** They may leave the screen, so a message says where they went and offers the way back. */
-export function changeStatuses(
-  wishes: readonly Wish[],
-  status: Status,
-  job?: object
-): Promise<boolean> {
+export function changeStatuses(wishes: readonly Wish[], status: Status): Promise<boolean> {
   const day = currentDay();
   const changing = changeWishes(toIds(wishes), (wish) => statusChanges(wish, status, day));
   return offerUndo(changing, {
     describe: (what) => `${what} moved to ${STATUS_NAMES[status]}`,
     verb: 'moved',
     actions: NEXT_STEPS[status],
-    job,
   });
 }
 

@@ -37,8 +37,8 @@ function describeTaken(what: string, [first, second]: readonly Wish[]): string {
   return `${what} is now ${formatMoney(first.price ?? 0, first.currency, deviceLocale())}`;
 }
 
-/** One batch, with one Undo for all tries at the `job`. Resolves to whether it was stored. */
-export function takePrices(taken: readonly TakenPrice[], job?: object): Promise<boolean> {
+/** One batch, with one Undo. Resolves to whether it was stored. */
+export function takePrices(taken: readonly TakenPrice[]): Promise<boolean> {
   const byId = new Map(taken.map((one) => [one.wish.id, one]));
   const changing = changeWishes([...byId.keys()], (wish) => {
     const { wish: checked, price, comfort } = byId.get(wish.id) as TakenPrice;
@@ -54,7 +54,6 @@ export function takePrices(taken: readonly TakenPrice[], job?: object): Promise<
     describe: describeTaken,
     unchanged: 'No price was taken: what was checked has changed since.',
     verb: 'changed',
-    job,
   });
 }
 

@@ -1,10 +1,4 @@
-import {
-  joinChanges,
-  notYetUndone,
-  isStillCurrent,
-  undoingBatch,
-  type Change,
-} from '@/domain/library/changes';
+import { notYetUndone, isStillCurrent, undoingBatch, type Change } from '@/domain/library/changes';
 import { formatMoney } from '@/domain/money/money';
 import { countWishes, quoted } from '@/domain/text/text';
 import type { Wish } from '@/domain/types';
@@ -37,18 +31,9 @@ export interface Offer {
   verb?: string;
   /** Shown before Undo, and withdrawn with it. */
   actions?: (changed: readonly Wish[]) => readonly MessageAction[];
-  /** The same for each try at one job, so that Undo also takes back what a failed try stored. */
-  job?: object;
+  /** Takes the place of the change's own reverse, where Undo has more to take back. */
+  undoWith?: () => Promise<unknown>;
   onUndone?: () => void;
-}
-
-const partlyStored = new WeakMap<object, Change>();
-
-function withEarlierTries(change: Change, job: object | undefined): Change {
-  const earlier = job && partlyStored.get(job);
-  if (job) partlyStored.delete(job);
-  const joined = earlier ? joinChanges(earlier, change) : change;
-  return isStillCurrent(joined, useLibraryStore.getState()) ? joined : change;
 }
 
 /** An amount paid goes when its wish leaves Purchased, and the user must hear of that. */
@@ -65,14 +50,19 @@ function withLostPayments(text: string, { batch, reverse }: Change): string {
   return `${text.replace(/\.$/, '')}. ${payments} is removed.`;
 }
 
-/** After a failure that freeing space can mend, the rest is offered again. */
-async function takeBack(change: Change, onUndone: Offer['onUndone']): Promise<void> {
+/** If the disk is full, Undo is offered again for whatever has not been undone yet. */
+async function runUndo(change: Change, { undoWith, onUndone }: Partial<Offer>): Promise<void> {
   try {
-    await undo(change);
+    await (undoWith ? undoWith() : undo(change));
   } catch (error) {
     const text = describeSaveError(error, 'undone');
     if (error instanceof StorageError) return showMessage(text);
-    return showWithUndo(notYetUndone(change, useLibraryStore.getState()), text, { onUndone }, true);
+    return showWithUndo(
+      notYetUndone(change, useLibraryStore.getState()),
+      text,
+      { undoWith, onUndone },
+      true
+    );
   }
   onUndone?.();
 }
@@ -85,7 +75,7 @@ function showWithUndo(
 ): void {
   const next = offer.actions?.(change.batch.putWishes) ?? [];
   if (picturesDropped(change).length > 0) return showMessage(text, ...next);
-  const actions = [...next, { label: 'Undo', onPress: () => takeBack(change, offer.onUndone) }];
+  const actions = [...next, { label: 'Undo', onPress: () => runUndo(change, offer) }];
   useMessageStore.setState({ message: { text, actions, stays } });
   const stopWatching = useLibraryStore.subscribe(
     (library) => isStillCurrent(change, library) || hideMessage()
@@ -101,7 +91,7 @@ function showWithUndo(
  * If it fails, says that instead. Resolves to whether it was stored.
  */
 export async function offerUndo(changing: Promise<Change>, offer: Offer): Promise<boolean> {
-  const { describe, unchanged = 'Nothing needed to change', verb, job } = offer;
+  const { describe, unchanged = 'Nothing needed to change', verb, undoWith } = offer;
   const restoreFilters = snapshotFilters();
   const onUndone = (): void => {
     restoreFilters();
@@ -109,13 +99,12 @@ export async function offerUndo(changing: Promise<Change>, offer: Offer): Promis
   };
   let change: Change;
   try {
-    change = withEarlierTries(await changing, job);
+    change = await changing;
   } catch (error) {
     const text = describeSaveError(error, verb);
     if (error instanceof PartlyStoredError) {
-      const part = withEarlierTries(error.change, job);
-      if (job) partlyStored.set(job, part);
-      showWithUndo(part, withLostPayments(text, part), { onUndone: restoreFilters });
+      const part = error.change;
+      showWithUndo(part, withLostPayments(text, part), { undoWith, onUndone: restoreFilters });
     } else showMessage(text);
     return false;
   }
