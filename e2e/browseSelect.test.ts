@@ -43,7 +43,7 @@ for (const layout of ['grid', 'list'] as const) {
       const before = await stored(page, 'status');
       await tap(page, 'Status');
       await tap(page, 'Purchased');
-      await sees(page, '2 wishes moved to Purchased');
+      await sees(page, '2 wishes marked as Purchased');
       await control(page, 'Add wish').waitFor();
       const after = { ...before, Lamp: 'purchased', Mat: 'purchased' };
       assert.deepEqual(await stored(page, 'status'), after);

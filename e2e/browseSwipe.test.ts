@@ -117,11 +117,12 @@ appTest(
 );
 
 appTest(
-  "a Purchased wish's quick action says where it goes",
+  "a Purchased wish's quick action says where it goes, and asks first",
   async ({ page }) => {
     await tap(page, /^Purchased/, 'tab');
     await swipe(page, 'Mat');
-    await tap(page, 'Move to Wanted');
+    await tap(page, 'Mark wanted');
+    await tap(page, 'Remove the purchase');
     await settles(() => withStatus(page, 'wanted'), ['Mat']);
   },
   onDesk([{ name: 'Mat', status: 'purchased' }], { layout: 'list' })

@@ -20,6 +20,9 @@ appTest(
     await tap(page, 'Close');
 
     await tap(page, 'Wanted', 'radio');
+    await sees(page, /^You bought “Wish 0” for 449.00 EUR on Jan 1, 2026/);
+    await audit(page, 'the question before a purchase is removed');
+    await tap(page, 'Remove the purchase');
     await settles(() => stored(page, 'paid', 'purchasedAt'), [[null, null]]);
     await tap(page, 'Undo');
     await control(page, 'Amount paid, 449.00 EUR').waitFor();

@@ -126,7 +126,7 @@ appTest(
     await control(page, 'Sofa Velvet, 1,200.00 EUR').waitFor();
     await audit(page, 'alternatives');
     await tap(page, 'Purchased', 'radio');
-    await tap(page, 'Let 2 alternatives go');
+    await tap(page, 'Pause the other 2');
     await control(page, 'Sofa Velvet, 1,200.00 EUR, Paused').waitFor();
     await back(page);
     await open(page, 'Chair');

@@ -110,7 +110,8 @@ appTest(
     const before = await place();
     for (const status of ['Considering', 'Paused', 'Wanted', 'Purchased']) {
       await tap(page, status, 'radio');
-      await sees(page, new RegExp(`^“Wish 0” moved to ${status}`));
+      if (status === 'Considering') await tap(page, 'Remove the purchase');
+      await sees(page, new RegExp(`^“Wish 0” marked as ${status}`));
       assert.deepEqual(await place(), before);
     }
   },

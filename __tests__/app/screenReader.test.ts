@@ -31,9 +31,9 @@ function perform(label: string, on: string | RegExp): Promise<void> {
 test('a list card offers Rename and Delete', async () => {
   storeDesk();
   await launch();
-  expect(labelsOf('Desk, 0 wishes')).toEqual(['Rename', 'Delete']);
+  expect(labelsOf('Desk, 0 wishes')).toEqual(['Rename or set budget', 'Delete']);
 
-  await perform('Rename', 'Desk, 0 wishes');
+  await perform('Rename or set budget', 'Desk, 0 wishes');
   await write('Name', 'Study');
   await tap('Save');
   await perform('Delete', 'Study, 0 wishes');
@@ -62,9 +62,9 @@ test.each(['grid', 'list'] as const)(
     ]);
 
     await perform('Mark purchased', /^Lamp, /);
-    expect(labelsOf(/^Lamp, .*Purchased/)).toEqual(['Move to Wanted', 'Select', 'More actions']);
+    expect(labelsOf(/^Lamp, .*Purchased/)).toEqual(['Mark wanted', 'Select', 'More actions']);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      '“Lamp” moved to Purchased'
+      '“Lamp” marked as Purchased'
     );
   }
 );
@@ -85,7 +85,7 @@ test('a sheet hides the screen under it until the escape gesture closes it', asy
   await tap('Options for Desk');
   expect(heading('Wishlists')).toBeNull();
 
-  await fire(screen.getByText('Rename'), 'accessibilityEscape');
+  await fire(screen.getByText('Rename or set budget'), 'accessibilityEscape');
   expect(heading('Wishlists')).toBeOnTheScreen();
 });
 

@@ -74,7 +74,7 @@ test('a message counts only the wishes that changed', async () => {
   await launch(DESK_ROUTE);
   for (const step of ['List options', 'Select wishes', 'Select all', 'Status', 'Paused'])
     await tap(step);
-  expect(screen.getByText('“Wish 3” moved to Paused')).toBeOnTheScreen();
+  expect(screen.getByText('“Wish 3” marked as Paused')).toBeOnTheScreen();
 });
 
 test('a selection sets a priority with one Undo', async () => {

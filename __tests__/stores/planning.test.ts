@@ -100,7 +100,7 @@ describe('alternatives', () => {
     expect(groups(desk)).toBe('ABCD EF');
   });
 
-  test('buying one offers to let the open ones go, with one Undo', async () => {
+  test('buying one offers to pause the others and clear their dates, with one Undo', async () => {
     const later = { ...one, decisionDate: '2027-04-01' };
     const desk = await open([
       one,
@@ -110,13 +110,30 @@ describe('alternatives', () => {
       two,
     ]);
     await desk.changeStatus(desk.wishes[0], 'purchased');
-    await desk.press('Let 2 alternatives go');
+    await desk.press('Pause the other 3');
     expect(desk.now('status')).toEqual(['purchased', 'paused', 'paused', 'paused', 'wanted']);
-    expect(desk.now('decisionDate')).toEqual([null, null, null, '2027-04-01', null]);
+    expect(desk.now('decisionDate')).toEqual([null, null, null, null, null]);
+    expect(desk.message().text).toBe(
+      '2 wishes marked as Paused. The decision date of 2 wishes is removed.'
+    );
     await desk.press('Undo');
     expect(desk.now('status')).toEqual(['purchased', 'wanted', 'considering', 'paused', 'wanted']);
     expect(desk.now('decisionDate')[1]).toBe('2027-04-01');
   });
+});
+
+const DUE = { decisionDate: '2027-02-01' };
+const PAUSED_AND_DUE = { ...DUE, status: 'paused' };
+
+test.each([
+  [[{}, {}, PAUSED_AND_DUE], '2 wishes marked as Paused. The decision date of “C” is removed.'],
+  [[{ status: 'paused' }, PAUSED_AND_DUE], 'The decision date of “B” is removed.'],
+  [[DUE], '“A” marked as Paused. Its decision date is removed.'],
+  [[{ decisionDate: '2027-04-01' }], '“A” marked as Paused'],
+])('pausing %j says: %s', async (fields, text) => {
+  const desk = await open(fields);
+  await desk.changeStatuses(desk.wishes, 'paused');
+  expect(desk.message().text).toBe(text);
 });
 
 describe('checked prices', () => {

@@ -98,12 +98,12 @@ test("the amounts in an earlier release's draft keep their currency through a ch
 });
 
 describe('Save in the editor', () => {
-  test('that buys an alternative offers to let the others go', async () => {
+  test('that buys an alternative offers to pause the others', async () => {
     const alternative = sampleWish(1, { alternativeGroup: 'lamps' });
     await startOn({ alternativeGroup: 'lamps' }, alternative);
     await app.type(id, { status: 'purchased' });
     await app.save(id);
-    await press('Let its alternative go');
+    await press('Pause the other one');
 
     expect(app.findWish(alternative.id)?.status).toBe('paused');
   });
@@ -164,10 +164,12 @@ describe('on a disk that fills', () => {
   test('the message of a part that was stored says which payments went with it', async () => {
     app = await startWith({ lists: [DESK], wishes });
     device.fillDiskAtWrite(3);
-    await actions().changeStatuses(wishes, 'wanted');
+    const changing = actions().changeStatuses(wishes, 'wanted');
+    require('@/stores/screen/purchaseQuestionStore').answerPurchaseQuestion(true);
+    await changing;
 
     expect(message()?.text).toMatch(
-      /^2 of 6 moved\..*again\. What you paid for 2 wishes is removed\.$/
+      /^2 of 6 changed\..*again\. What you paid for 2 wishes is removed\.$/
     );
   });
 });

@@ -7,6 +7,7 @@ import { useLibraryStore } from '@/stores/library/libraryStore';
 import { useLoadStore } from '@/stores/library/loadStore';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { useMessageStore } from '@/stores/screen/messageStore';
+import { usePurchaseQuestionStore } from '@/stores/screen/purchaseQuestionStore';
 import { useShareStore } from '@/stores/screen/shareStore';
 import { useViewStore } from '@/stores/preferences/viewStore';
 import { asStored, sampleList } from '../../scripts/samples/records';
@@ -35,6 +36,7 @@ const STORES = [
   useSettingsStore,
   useShareStore,
   useMessageStore,
+  usePurchaseQuestionStore,
   useViewStore,
 ];
 

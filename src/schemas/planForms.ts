@@ -47,11 +47,7 @@ export function purchaseFormSchema(
   locale: string,
   latest: Day
 ): z.ZodType<PurchaseFacts, MoneyFields & { day: string }> {
-  const day = daySchema.pipe(
-    z
-      .string('Enter the day you bought it')
-      .refine((day) => day <= latest, "That day hasn't come yet")
-  );
+  const day = daySchema.refine((day) => day === null || day <= latest, "That day hasn't come yet");
   return z
     .object({ ...MONEY_FIELDS, day })
     .superRefine(checkingMoney(locale, 'payment'), AT_ONCE)

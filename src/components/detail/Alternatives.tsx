@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WishLine } from '@/components/planner/WishLine';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { beatenBy, findAlternatives } from '@/domain/planning/alternatives';
+import { openAlternatives, findAlternatives } from '@/domain/planning/alternatives';
 import type { Wish } from '@/domain/types';
 import { useWishes } from '@/hooks/library/useLibrary';
-import { letGo } from '@/stores/actions/planActions';
+import { pauseAlternatives } from '@/stores/actions/planActions';
 import { leaveAlternatives } from '@/stores/actions/alternativeActions';
 import { spacing } from '@/theme';
 
@@ -18,7 +18,7 @@ export function Alternatives({ wish }: { wish: Wish }): ReactElement | null {
   const alternatives = findAlternatives(wish, wishes);
   if (alternatives.length === 0) return null;
 
-  const beaten = wish.status === 'purchased' ? beatenBy([wish], wishes) : [];
+  const beaten = wish.status === 'purchased' ? openAlternatives([wish], wishes) : [];
   return (
     <RowGroup caption="Only one of these">
       {alternatives.slice(0, shown).map((alternative) => (
@@ -30,7 +30,11 @@ export function Alternatives({ wish }: { wish: Wish }): ReactElement | null {
         <Row icon="chevron-down" label="Show more" onPress={() => setShown(shown + AT_A_TIME)} />
       )}
       {beaten.length > 0 && (
-        <Row icon="pause-outline" label="Let the others go" onPress={() => letGo(beaten)} />
+        <Row
+          icon="pause-outline"
+          label="Pause the others"
+          onPress={() => pauseAlternatives([wish])}
+        />
       )}
       <Row icon="exit-outline" label="Leave this group" onPress={() => leaveAlternatives(wish)} />
     </RowGroup>

@@ -26,7 +26,7 @@ const ANSWERS: (readonly [Answer, string])[][] = [
   [
     ['keep', 'Still want it'],
     ['buy', 'Bought it'],
-    ['shelve', 'Let it go'],
+    ['letGo', 'Let it go'],
   ],
   WAITS.map((days) => [days, `Wait ${days} days`]),
 ];

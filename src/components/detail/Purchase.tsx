@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { MoneyFormSheet } from '@/components/planner/MoneyFormSheet';
+import { Button } from '@/components/ui/Button';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Field } from '@/components/ui/Field';
 import { Row, RowGroup } from '@/components/ui/Rows';
@@ -80,10 +81,17 @@ function PurchaseSheet({ wish, first, onClose }: SheetProps): ReactElement {
                   ref={field.ref}
                   mode="date"
                   label="Purchased on"
-                  placeholder="The day you bought it"
+                  placeholder="Not given"
                   value={field.value || null}
                   onChange={(chosen) => field.onChange(chosen ?? '')}
                 />
+                {field.value !== '' && (
+                  <Button
+                    kind="plain"
+                    label="I don't know the day"
+                    onPress={() => field.onChange('')}
+                  />
+                )}
               </Field>
             )}
           />

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
+import { PurchaseQuestion } from '@/components/planner/PurchaseQuestion';
 import { ReminderOffer } from '@/components/planner/ReminderOffer';
 import { BackupSheet } from '@/components/backup/BackupSheet';
 import { NotesQuestion } from '@/components/send/NotesQuestion';
@@ -45,6 +46,7 @@ export function AppFrame(): ReactElement | null {
             <ReminderOffer />
             <BackupSheet />
             <NotesQuestion />
+            <PurchaseQuestion />
             <MessageBar />
           </PaperProvider>
         </DoubleTapGuard>

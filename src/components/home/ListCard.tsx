@@ -15,7 +15,7 @@ import type { ListStep } from '@/components/lists/ListMenu';
 import { ListTag } from '@/components/lists/ListTag';
 
 const SPOKEN_ACTIONS = [
-  { name: 'rename', label: 'Rename' },
+  { name: 'rename', label: 'Rename or set budget' },
   { name: 'delete', label: 'Delete' },
 ];
 

@@ -51,8 +51,7 @@ export function ListMenu(props: Props): ReactElement {
         <RowGroup>
           <Row
             icon="create-outline"
-            label="Rename"
-            hint="Name, tag and budget"
+            label="Rename or set budget"
             onPress={() => setStep('rename')}
           />
           {several && (

@@ -5,7 +5,7 @@ import { dayNumber } from '../dates/dates';
 import { groupBy } from '../utils/groupBy';
 import { memoizeWeakly } from '../utils/memoize';
 import { scoreOn } from '../wish/score';
-import { isActive } from '../wish/status';
+import { isLetGo } from '../wish/status';
 import type { Day, Status, Wish } from '../types';
 
 export const alternativeGroups = memoizeWeakly(
@@ -66,9 +66,11 @@ function membersOfSameGroups(some: readonly Wish[], wishes: readonly Wish[]): Wi
   return groups.flatMap((group) => alternativeGroups(wishes).get(group) ?? []);
 }
 
-/** The alternatives that are still Wanted or Considering. */
-export function beatenBy(bought: readonly Wish[], wishes: readonly Wish[]): Wish[] {
-  return membersOfSameGroups(bought, wishes).filter(({ status }) => isActive(status));
+/** The alternatives of these purchases that are still open, or wait for a decision date. */
+export function openAlternatives(bought: readonly Wish[], wishes: readonly Wish[]): Wish[] {
+  return membersOfSameGroups(bought, wishes).filter(
+    (wish) => wish.status !== 'purchased' && !isLetGo(wish)
+  );
 }
 
 /** A wish that has alternatives already brings them along, so groups merge. */

@@ -9,8 +9,8 @@ import type { WishChanges } from '../wish/wishes';
 /** The waits that a pause and a due wish offer, in days. */
 export const WAITS = [7, 30] as const;
 
-/** A number is that many days' wait. `shelve` lets the wish go without deleting it. */
-export type Answer = 'keep' | 'buy' | 'shelve' | (typeof WAITS)[number];
+/** A number is that many days' wait. `letGo` pauses the wish and clears its date. */
+export type Answer = 'keep' | 'buy' | 'letGo' | (typeof WAITS)[number];
 
 /** After any answer, the wish is no longer due. */
 export function changesForAnswer(answer: Answer, today: Day): WishChanges {

@@ -44,7 +44,7 @@ export interface StatusStep {
 
 /** The changes that a swipe or a long press offers. */
 export function quickSteps(status: Status): StatusStep[] {
-  if (status === 'purchased') return [{ label: 'Move to Wanted', to: 'wanted' }];
+  if (status === 'purchased') return [{ label: 'Mark wanted', to: 'wanted' }];
   return [
     isActive(status) ? { label: 'Pause', to: 'paused' } : { label: 'Resume', to: 'wanted' },
     { label: 'Mark purchased', to: 'purchased' },

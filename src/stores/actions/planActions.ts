@@ -1,13 +1,17 @@
 import { addDays, currentDay, formatShortDay } from '@/domain/dates/dates';
+import { openAlternatives } from '@/domain/planning/alternatives';
 import { changesForAnswer, statusChanges, WAITS, type Answer } from '@/domain/planning/decisions';
-import { beatenBy } from '@/domain/planning/alternatives';
-import { isActive, STATUS_NAMES } from '@/domain/wish/status';
 import type { Status, Wish } from '@/domain/types';
+import { describeStatusChange } from '@/domain/wish/statusMessages';
 import { deviceLocale } from '@/services/device/locale';
 import { allWishes } from '../library/libraryStore';
 import type { MessageAction } from '../screen/messageStore';
+import { confirmLeavingPurchased } from '../screen/purchaseQuestionStore';
 import { offerUndo, type Offer } from './undo';
 import { changeWish, changeWishes, toIds } from './wishActions';
+
+const describeStatus: Offer['describe'] = (_what, after, before) =>
+  describeStatusChange(before, after, deviceLocale());
 
 function askAgain(
   ids: readonly string[],
@@ -21,14 +25,8 @@ function askAgain(
   });
 }
 
-const OUTCOMES = {
-  keep: 'is still wanted',
-  shelve: 'let go, and kept under Paused',
-  buy: 'moved to Purchased',
-};
-
-/** What a message offers once these wishes have been paused. */
-function coolOffActions(paused: readonly Wish[]): MessageAction[] {
+/** "Ask in 7 days" and "Ask in 30 days", for wishes that have been paused. */
+export function askAgainActions(paused: readonly Wish[]): MessageAction[] {
   const ids = toIds(paused);
   return WAITS.map((days) => ({
     label: `Ask in ${days} days`,
@@ -36,37 +34,37 @@ function coolOffActions(paused: readonly Wish[]): MessageAction[] {
   }));
 }
 
-/** Pauses them with no date. */
-export function letGo(wishes: readonly Wish[]): Promise<boolean> {
-  const changing = changeWishes(toIds(wishes), ({ status }) =>
-    isActive(status) ? changesForAnswer('shelve', currentDay()) : null
+/** Clears their decision dates too, so that none of them comes back to be decided. */
+export function pauseAlternatives(bought: readonly Wish[]): Promise<boolean> {
+  const changing = changeWishes(toIds(openAlternatives(bought, allWishes())), ({ status }) =>
+    status === 'purchased' ? null : changesForAnswer('letGo', currentDay())
   );
-  return offerUndo(changing, { describe: (what) => `${what} ${OUTCOMES.shelve}` });
+  return offerUndo(changing, { describe: describeStatus, verb: 'paused' });
 }
 
-/** What a message offers once these wishes have been bought. */
+/** "Pause the other 2", if these purchases have alternatives that are still open. */
 export function letAlternativesGo(bought: readonly Wish[]): MessageAction[] {
-  const beaten = (): Wish[] => beatenBy(bought, allWishes());
-  const { length } = beaten();
-  const label =
-    length > 1
-      ? `Let ${length.toLocaleString(deviceLocale())} alternatives go`
-      : 'Let its alternative go';
-  return length > 0 ? [{ label, onPress: () => letGo(beaten()) }] : [];
+  const { length } = openAlternatives(bought, allWishes());
+  const label = `Pause the other ${length > 1 ? length.toLocaleString(deviceLocale()) : 'one'}`;
+  return length > 0 ? [{ label, onPress: () => pauseAlternatives(bought) }] : [];
 }
 
 const NEXT_STEPS: Partial<Record<Status, Offer['actions']>> = {
-  paused: coolOffActions,
+  paused: askAgainActions,
   purchased: letAlternativesGo,
 };
 
-/** They may leave the screen, so a message says where they went and offers the way back. */
-export function changeStatuses(wishes: readonly Wish[], status: Status): Promise<boolean> {
+/**
+ * Every change of status outside the editor comes through here. It asks first where a purchase would
+ * be lost, and offers Undo. Resolves to whether the change was stored.
+ */
+export async function changeStatuses(wishes: readonly Wish[], status: Status): Promise<boolean> {
+  if (status !== 'purchased' && !(await confirmLeavingPurchased(wishes))) return false;
   const day = currentDay();
   const changing = changeWishes(toIds(wishes), (wish) => statusChanges(wish, status, day));
   return offerUndo(changing, {
-    describe: (what) => `${what} moved to ${STATUS_NAMES[status]}`,
-    verb: 'moved',
+    describe: describeStatus,
+    verb: 'changed',
     actions: NEXT_STEPS[status],
   });
 }
@@ -74,6 +72,12 @@ export function changeStatuses(wishes: readonly Wish[], status: Status): Promise
 export function changeStatus(wish: Wish, status: Status): Promise<boolean> {
   return changeStatuses([wish], status);
 }
+
+const OUTCOMES = {
+  keep: 'is still wanted',
+  letGo: 'let go, and kept under Paused',
+  buy: 'marked as Purchased',
+};
 
 /** Resolves to whether the answer was stored. */
 export function answerQuestion(

@@ -1,6 +1,7 @@
 import { notYetUndone, isStillCurrent, undoingBatch, type Change } from '@/domain/library/changes';
 import { formatMoney } from '@/domain/money/money';
-import { countWishes, quoted } from '@/domain/text/text';
+import { countWishes } from '@/domain/text/text';
+import { nameOrCount } from '@/domain/wish/statusMessages';
 import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { PartlyStoredError, StorageError } from '@/services/storage/errors';
@@ -24,7 +25,7 @@ export function undo(change: Change): Promise<Change> {
 
 export interface Offer {
   /** `what` is the one wish's name in quotes, or "3 wishes". It counts only those that changed. */
-  describe: (what: string, changed: readonly Wish[]) => string;
+  describe: (what: string, changed: readonly Wish[], before: readonly Wish[]) => string;
   /** Said if nothing changed. */
   unchanged?: string;
   /** For a failure midway: "10 of 40 moved". */
@@ -109,14 +110,16 @@ export async function offerUndo(changing: Promise<Change>, offer: Offer): Promis
     return false;
   }
   const { putWishes, putLists, putHistories, removeWishes } = change.batch;
-  const [first, second] = putWishes;
-  const what =
-    first && !second ? quoted(first.name) : countWishes(putWishes.length, deviceLocale());
+  const what = nameOrCount(putWishes, deviceLocale());
   if ([putWishes, putLists, putHistories, removeWishes].some(({ length }) => length > 0)) {
-    showWithUndo(change, withLostPayments(describe(what, putWishes), change), {
-      ...offer,
-      onUndone,
-    });
+    showWithUndo(
+      change,
+      withLostPayments(describe(what, putWishes, change.reverse.putWishes), change),
+      {
+        ...offer,
+        onUndone,
+      }
+    );
   } else showMessage(unchanged);
   return true;
 }
