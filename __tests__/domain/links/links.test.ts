@@ -1,3 +1,4 @@
+import { URL as PhoneUrl } from 'expo/src/winter/url';
 import fc from 'fast-check';
 import {
   findByLink,
@@ -154,6 +155,33 @@ test.each([')', '(', '）', '.', '（', '_', '?a', ',https://a.test/', 'https://
 test('closing brackets after a link do not count towards its length', () => {
   const url = 'https://pine.test/p';
   expect(readLink(`see ${url}${')'.repeat(1e6)}`)).toEqual({ ok: true, url });
+});
+
+test.each([
+  ["a browser's", URL],
+  ["a phone's", PhoneUrl],
+])('a web link is exactly what %s URL parser takes', (_, Parser) => {
+  const piece = fc.constantFrom(...'a shop.test . .test - xn-- 0x 9 : @ / ? # % \\ [ ä'.split(' '));
+  const parses = (link) => {
+    try {
+      return new Parser(link).hostname !== '';
+    } catch {
+      return false;
+    }
+  };
+  const original = URL;
+  globalThis.URL = Parser;
+  try {
+    fc.assert(
+      fc.property(fc.array(piece, { minLength: 1, maxLength: 6 }), (pieces) => {
+        const link = `https://${pieces.join('')}`;
+        expect(isWebLink(link)).toBe(pieces[0] !== '/' && parses(link));
+      }),
+      { seed: 1, numRuns: 3000 }
+    );
+  } finally {
+    globalThis.URL = original;
+  }
 });
 
 test('names the shop', () => {

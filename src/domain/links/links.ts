@@ -47,8 +47,13 @@ const BARE_ADDRESS =
 const TRACKER =
   /^(utm_\w*|fbclid|gclid|gclsrc|gad_source|gad_campaignid|gbraid|wbraid|dclid|msclkid|yclid|ysclid|ttclid|twclid|igshid|igsh|srsltid|mc_cid|mc_eid|mkt_tok|_hsenc|_hsmi|_ga|_gl|li_fat_id|epik|irclickid)(=|$)/i;
 
+/** A host that every URL parser accepts: ASCII labels, with no punycode, number, port or user. */
+const PLAIN_HOST = /^https?:\/\/(?:(?!xn--)[a-z\d-]{1,63}\.){1,8}[a-z]{2,24}(?:[/?#]|$)/i;
+
 export function isWebLink(text: string): boolean {
   if (!/^https?:\/\/[^\s/]\S*$/i.test(text)) return false;
+  // Only its host can make a link invalid, and a phone's `URL` is too slow for an import's thousands.
+  if (PLAIN_HOST.test(text)) return true;
   try {
     return new URL(text).hostname !== '';
   } catch {
