@@ -12,13 +12,13 @@ import { subscribeToClock, refreshToday } from '@/stores/screen/todayStore';
 export function useAppLifecycle(): void {
   useEffect(() => {
     void openLibrary();
-    receiveShare();
+    void receiveShare();
     const stops = [subscribeToChanges(), subscribeToClock()];
     const switching = AppState.addEventListener('change', (state) => {
       setForeground(state !== 'background');
       // On iOS an app that is closed from the switcher is only ever inactive.
       if (state !== 'active') return void refreshCopyIfStale();
-      receiveShare();
+      void receiveShare();
       refreshToday();
       void syncReminders();
     });

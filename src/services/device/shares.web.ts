@@ -1,6 +1,6 @@
 import type { Share } from './shares.types';
 
 /** Other apps cannot share to a web page. */
-export function takeShare(): Share | null {
+export async function takeShare(): Promise<Share | null> {
   return null;
 }

@@ -1,19 +1,13 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
-import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { newFileName } from '../images/names';
 import { discardTemporary } from '../images/temporary';
+import { copyExternalFile } from './copyExternalFile';
 import { inbox } from './folders';
 import type { PickedFile, WatchedJob } from './types';
 
 const PROGRESS_EVERY_MS = 200;
-
-/** `copy` takes a provider that only streams for an empty file. `copyAsync` holds up Expo's other calls. */
-async function copyWhole(uri: string, copy: File): Promise<void> {
-  await new File(uri).copy(copy);
-  if (copy.size === 0) await copyAsync({ from: uri, to: copy.uri });
-}
 
 /** A drive may still have to download the file, and the copy cannot be stopped, only given up. */
 async function copyFromProvider(
@@ -21,7 +15,7 @@ async function copyFromProvider(
   copy: File,
   job: WatchedJob | undefined
 ): Promise<void> {
-  const copying = copyWhole(uri, copy);
+  const copying = copyExternalFile(uri, copy);
   const givenUp = new Promise((resolve) => job?.signal.addEventListener('abort', resolve));
   const watch = setInterval(() => size && job?.onProgress(copy.size, size), PROGRESS_EVERY_MS);
   await Promise.race([copying, givenUp]).finally(() => clearInterval(watch));

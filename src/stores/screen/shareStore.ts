@@ -2,23 +2,24 @@ import { create } from 'zustand';
 import { takeShare } from '@/services/device/shares';
 import type { Share } from '@/services/device/shares.types';
 import { discardTemporary } from '@/services/images/temporary';
+import { coalesceCalls } from '@/services/scheduling/coalesceCalls';
 
 /** What other apps have shared, until it has become a wish or the user has put it away. */
 export const useShareStore = create<{ share: Share | null }>(() => ({ share: null }));
 
 /**
- * Takes a share from the system, which hands each over once, so it is safe to call at any time.
- * One that comes while another still waits joins it, and a wish has room for the later picture.
+ * Takes a share from the system, if there is one. It is safe to call at any time. A share that
+ * arrives while another is waiting is merged with it: both texts are kept, and the later picture.
  */
-export function receiveShare(): void {
-  const share = takeShare();
+export const receiveShare = coalesceCalls(async (): Promise<void> => {
+  const share = await takeShare();
   if (share === null) return;
   const waiting = useShareStore.getState().share ?? share;
   const picture = share.picture ?? waiting.picture;
   if (waiting.picture !== null && waiting.picture !== picture) discardTemporary(waiting.picture);
   const text = [...new Set([waiting.text, share.text])].join('\n').trim();
   useShareStore.setState({ share: { ...share, text, picture } });
-}
+});
 
 /** Ends the share, and hands its picture to the caller. */
 export function claimShare(): string | null {
