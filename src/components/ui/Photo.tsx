@@ -17,6 +17,8 @@ export function Photo({ uri, alt, onError }: PhotoProps): ReactElement {
       recyclingKey={uri}
       contentFit="contain"
       cachePolicy="memory"
+      // Without this, iOS decodes all 1,200 pixels for a small cell.
+      enforceEarlyResizing
       accessible={alt !== ''}
       accessibilityLabel={alt}
       onError={onError}

@@ -3,6 +3,8 @@ import { fileExtension, newFileName } from './names';
 import type { ImageFiles } from './types';
 
 const folder = new Directory(Paths.document, 'images');
+// `Paths.join` parses a URL, which is too slow for every cell. Stored names need no escaping.
+const folderUri = folder.uri.replace(/\/?$/, '/');
 
 async function remove(name: string): Promise<void> {
   const file = new File(folder, name);
@@ -55,5 +57,5 @@ export const imageFiles: ImageFiles = {
       file.rename(name);
     }),
   list: async () => (folder.exists ? folder.list().map((file) => file.name) : []),
-  peekUri: (name) => Paths.join(folder, name),
+  peekUri: (name) => folderUri + name,
 };
