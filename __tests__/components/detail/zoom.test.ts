@@ -1,4 +1,4 @@
-import { fittedSize, MOST_ZOOM, movedBy, scaledBy, UNZOOMED } from '@/components/detail/zoom';
+import { fittedSize, MAX_SCALE, movedBy, scaledBy, UNZOOMED } from '@/components/detail/zoom';
 
 const FRAME = { width: 400, height: 800 };
 const SQUARE = fittedSize(FRAME, 1);
@@ -18,6 +18,6 @@ test('a picture moves only so far as it overhangs the screen', () => {
 
 test('zooming ends at the most, and at the whole picture in the middle', () => {
   const near = scaledBy(UNZOOMED, 99, { x: -150, y: -150 }, FRAME, SQUARE);
-  expect(near.scale).toBe(MOST_ZOOM);
+  expect(near.scale).toBe(MAX_SCALE);
   expect(scaledBy(near, 0, { x: 0, y: 0 }, FRAME, SQUARE)).toEqual(UNZOOMED);
 });

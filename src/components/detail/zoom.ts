@@ -1,3 +1,5 @@
+// The gestures call the worklets here on the UI thread.
+
 /** Measured from the middle of the frame. */
 export interface Point {
   x: number;
@@ -15,25 +17,28 @@ export interface Frame {
 }
 
 export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
-export const MOST_ZOOM = 5;
+export const MAX_SCALE = 5;
 
-const within = (value: number, least: number, most: number): number =>
-  Math.min(Math.max(value, least), most);
+function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
 
-/** A picture that is shown whole in its frame. `ratio` is its width over its height. */
+/** The size of a picture that is shown whole in its frame. `ratio` is its width over its height. */
 export function fittedSize(frame: Frame, ratio: number): Frame {
   const width = Math.min(frame.width, frame.height * ratio);
   return { width, height: width / ratio };
 }
 
-/** Moved so far as the picture overhangs its frame, and no further. */
+/** Moves the picture, but only as far as it overhangs its frame. */
 export function movedBy({ scale, x, y }: Zoom, by: Point, frame: Frame, picture: Frame): Zoom {
+  'worklet';
   const reachX = Math.max(0, picture.width * scale - frame.width) / 2;
   const reachY = Math.max(0, picture.height * scale - frame.height) / 2;
-  return { scale, x: within(x + by.x, -reachX, reachX), y: within(y + by.y, -reachY, reachY) };
+  return { scale, x: clamp(x + by.x, -reachX, reachX), y: clamp(y + by.y, -reachY, reachY) };
 }
 
-/** Scaled by a factor, with the spot under `focus` staying there. */
+/** Scales the picture, keeping the spot under `focus` in place. */
 export function scaledBy(
   zoom: Zoom,
   factor: number,
@@ -41,7 +46,8 @@ export function scaledBy(
   frame: Frame,
   picture: Frame
 ): Zoom {
-  const scale = within(zoom.scale * factor, 1, MOST_ZOOM);
+  'worklet';
+  const scale = clamp(zoom.scale * factor, 1, MAX_SCALE);
   const growth = scale / zoom.scale - 1;
   const by = { x: (zoom.x - focus.x) * growth, y: (zoom.y - focus.y) * growth };
   return movedBy({ ...zoom, scale }, by, frame, picture);
