@@ -4,27 +4,22 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Progress } from '@/components/ui/Progress';
 import { FootBar } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { shopHost } from '@/domain/links/links';
 import { hasLink } from '@/domain/prices/priceCheck';
-import { CHECK_FAILURES } from '@/domain/prices/priceCheckWords';
-import { countWishes, quoted } from '@/domain/text/text';
+import { countWishes } from '@/domain/text/text';
 import type { Wish } from '@/domain/types';
 import { useJob } from '@/hooks/async/useJob';
 import { useOffline } from '@/hooks/device/useOffline';
 import { deviceLocale } from '@/services/device/locale';
+import { takeImportBack, type ImportRun } from '@/stores/actions/importActions';
 import {
+  acceptPage,
   loadImportedDetails,
-  takeImportBack,
-  type ImportRun,
-  type LoadedDetails,
-} from '@/stores/actions/importActions';
+  type DetailsOutcome,
+} from '@/stores/actions/importDetailsActions';
 import { hideMessage, showMessage, showErrorOnFailure } from '@/stores/screen/messageStore';
 import { column, spacing } from '@/theme';
+import { DetailsReport } from './DetailsReport';
 import { useLeaveImport } from './useLeaveImport';
-
-const MOST_NAMED = 200;
-const FAILURES = { ...CHECK_FAILURES, empty: 'The page shows no product' };
 
 interface Props {
   wishes: readonly Wish[];
@@ -37,20 +32,33 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
   const { show } = useLeaveImport();
   const offline = useOffline();
   const { progress, start, cancel } = useJob<number>();
-  const [result, setResult] = useState<LoadedDetails | null>(null);
+  // By wish id. Null until the first load has ended.
+  const [outcomeById, setOutcomeById] = useState<Map<string, DetailsOutcome> | null>(null);
   // The message's Undo would not outlast the first page that loads.
   useEffect(hideMessage, []);
 
   const locale = deviceLocale();
   const linked = wishes.filter(hasLink);
-  const total = countWishes(linked.length, locale);
-  const outOfAll = (count: number): string => `${count.toLocaleString(locale)} of ${total}`;
+  const outcomes = linked.flatMap(({ id }) => outcomeById?.get(id) ?? []);
+  const loaded = outcomes.filter(({ status }) => status === 'loaded').length;
+  const remaining = linked.filter(
+    ({ id }) => (outcomeById?.get(id)?.status ?? 'failed') === 'failed'
+  );
+  const countOutOf = (count: number, all: readonly Wish[]): string =>
+    `${count.toLocaleString(locale)} of ${countWishes(all.length, locale)}`;
+
+  const record = (latest: DetailsOutcome[] | null): void =>
+    setOutcomeById((earlier) => {
+      const merged = new Map(earlier);
+      latest?.forEach((outcome) => merged.set(outcome.wish.id, outcome));
+      return merged;
+    });
   const load = (): unknown =>
     offline
       ? showMessage("You're offline. Try again once you are connected.")
       : showErrorOnFailure(
-          start(0, (signal, report) => loadImportedDetails(linked, run, signal, report)).then(
-            setResult
+          start(0, (signal, report) => loadImportedDetails(remaining, run, signal, report)).then(
+            record
           )
         );
   const undo = (): unknown => showErrorOnFailure(takeImportBack(run).then(onUndone), 'undone');
@@ -59,9 +67,9 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
     return (
       <View style={styles.middle}>
         <Progress
-          label={`Loading details: ${outOfAll(progress)}`}
+          label={`Loading details: ${countOutOf(progress, remaining)}`}
           done={progress}
-          total={linked.length}
+          total={remaining.length}
           onCancel={cancel}
         />
       </View>
@@ -69,23 +77,24 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
   }
   return (
     <>
-      {result ? (
+      {outcomeById ? (
         <EmptyState
-          icon="checkmark"
-          title={`Loaded details for ${result.loaded === linked.length ? total : outOfAll(result.loaded)}`}
+          icon={loaded > 0 ? 'checkmark' : 'images-outline'}
+          title={`Loaded details for ${loaded === linked.length ? countWishes(loaded, locale) : countOutOf(loaded, linked)}`}
           text={
-            result.failed[0]
-              ? `${countWishes(result.failed.length, locale)} could not be loaded.`
+            remaining.length > 0
+              ? `${countWishes(remaining.length, locale)} did not load.`
               : 'What you wrote stays.'
           }
           action="Done"
           onPress={() => show(wishes)}
         >
-          {result.failed.slice(0, MOST_NAMED).map(({ wish, failure }) => (
-            <Text key={wish.id} variant="small" style={styles.failure}>
-              {quoted(wish.name)} at {shopHost(wish.url)}: {FAILURES[failure]}
-            </Text>
-          ))}
+          <DetailsReport
+            outcomes={outcomes}
+            onAccept={(held) =>
+              showErrorOnFailure(acceptPage(held, run).then((outcome) => record([outcome])))
+            }
+          />
         </EmptyState>
       ) : (
         <EmptyState
@@ -97,14 +106,17 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
         />
       )}
       <FootBar>
-        <View style={styles.ways}>
-          <Button kind="plain" label="Undo import" onPress={undo} style={styles.way} />
-          {!result && (
+        <View style={styles.buttons}>
+          <Button kind="plain" label="Undo import" onPress={undo} style={styles.button} />
+          {outcomeById && remaining.length > 0 && (
+            <Button kind="outlined" label="Try the rest" onPress={load} style={styles.button} />
+          )}
+          {!outcomeById && (
             <Button
               kind="outlined"
               label="Not now"
               onPress={() => show(wishes)}
-              style={styles.way}
+              style={styles.button}
             />
           )}
         </View>
@@ -115,7 +127,6 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   middle: { ...column, flexGrow: 1, justifyContent: 'center', padding: spacing.md },
-  failure: { textAlign: 'center' },
-  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  way: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 });

@@ -7,6 +7,12 @@ export function spellingKey(value: string): string {
   return value.toLowerCase();
 }
 
+/** The user's own spelling of a value, or null if it is none of their `values`. */
+export function findSpelling(values: readonly string[], value: string | null): string | null {
+  const key = value && spellingKey(value);
+  return values.find((own) => spellingKey(own) === key) ?? null;
+}
+
 type Field = 'category' | 'brand' | 'currency';
 
 function gatherValues(wishes: readonly Wish[], field: Field): string[] {

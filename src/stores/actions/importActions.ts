@@ -1,20 +1,14 @@
 import type { Change } from '@/domain/library/changes';
-import { currentDay } from '@/domain/dates/dates';
 import { wishesToStore } from '@/domain/import/batch';
-import { changesFromPage } from '@/domain/import/loadedDetails';
 import type { ReadRow } from '@/domain/import/types';
 import { listNamed } from '@/domain/library/lists';
 import { memoize } from '@/domain/utils/memoize';
-import type { Linked, PageFailure } from '@/domain/prices/priceCheck';
-import { valuesInUse } from '@/domain/wish/suggestions';
 import type { Wishlist } from '@/domain/types';
-import { loadPages } from '@/services/metadata/pageQueue';
 import { runInSlices } from '@/services/scheduling/runInSlices';
 import { newId } from '@/services/storage/ids';
 import { changeLibrary } from '../library/changeLibrary';
-import { allLists, allWishes } from '../library/libraryStore';
+import { allLists } from '../library/libraryStore';
 import { newList } from './listActions';
-import { changeWishes } from './wishActions';
 
 /** A list of the user's, or the name for a new one. */
 export type ImportTarget = Pick<Wishlist, 'name'> & { id?: string };
@@ -68,41 +62,4 @@ export function takeImportBack({ idsByKey, listIds }: ImportRun): Promise<Change
       removeLists: lists.map(({ id }) => id).filter((id) => listIds.has(id) && !inUse.has(id)),
     };
   });
-}
-
-export interface LoadedDetails {
-  loaded: number;
-  failed: { wish: Linked; failure: PageFailure }[];
-}
-
-/**
- * Stores each page's details as it arrives, so that a stop keeps what came before. Rejects, and
- * asks for no more pages, once something cannot be stored.
- */
-export async function loadImportedDetails(
-  wishes: readonly Linked[],
-  { madeUpNames }: ImportRun,
-  signal: AbortSignal,
-  onProgress: (asked: number) => void
-): Promise<LoadedDetails> {
-  const known = { categories: valuesInUse(allWishes(), 'category'), today: currentDay() };
-  const stop = new AbortController();
-  signal.addEventListener('abort', () => stop.abort());
-  const saves: Promise<unknown>[] = [];
-  const failed: LoadedDetails['failed'] = [];
-  await loadPages(wishes, stop.signal, (wish, outcome) => {
-    const { details } = outcome;
-    if (details === null) failed.push({ wish, failure: outcome.failure });
-    else {
-      const own = { ...known, madeUpName: madeUpNames.get(wish.id) };
-      const save = changeWishes([wish.id], (now) =>
-        now.url === wish.url ? changesFromPage(now, details, own) : null
-      );
-      save.catch(() => stop.abort());
-      saves.push(save);
-    }
-    onProgress(saves.length + failed.length);
-  });
-  await Promise.all(saves);
-  return { loaded: saves.length, failed };
 }
