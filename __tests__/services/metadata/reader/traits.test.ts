@@ -15,7 +15,7 @@ const VARIATIONS = JSON.stringify([
   { attributes: { attribute_pa_color: 'navy-blue', attribute_size: '' }, display_price: 26 },
 ]).replace(/"/g, '&quot;');
 const WOO = `${priceTags('20', 'EUR')}<form data-product_variations="${VARIATIONS}">
-  <select><option value="navy-blue">Navy blue</option></select></form>`;
+  <select name="attribute_pa_color"><option value="navy-blue">Navy blue</option></select></form>`;
 
 describe('colour and size', () => {
   it.each([

@@ -21,6 +21,33 @@ export interface Stock {
   linked?: boolean;
 }
 
+/** One thing to choose, such as the size. */
+export interface VariantOption {
+  /** What the page calls it. Empty if that is not known. */
+  label: string;
+  /** One for each variant, in the order of `VariantList.entries`. */
+  values: string[];
+}
+
+export interface VariantEntry {
+  /** Its id and SKU, by which another source may know it. */
+  ids: string[];
+  /** Several where it is offered in several currencies. */
+  prices: Quote[];
+  inStock?: boolean;
+  image?: string;
+  /** How many parts of the link point to it. */
+  linkMatches: number;
+}
+
+/** A product's variants as one source writes them. */
+export interface VariantList {
+  options: VariantOption[];
+  entries: VariantEntry[];
+}
+
+export const MAX_VARIANTS = 250;
+
 /** What one source says about the product, as written and best first. Choosing checks each value. */
 export interface Findings {
   names?: string[];
@@ -33,6 +60,7 @@ export interface Findings {
   sizes?: string[];
   categories?: string[];
   stock?: Stock;
+  variants?: VariantList;
   /** Fields that have no right value if this source found none, so that no later one is asked. */
   closes?: PageField[];
 }

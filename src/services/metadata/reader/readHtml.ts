@@ -56,9 +56,9 @@ function detailsOf(page: Page, product: Product): FetchedMetadata {
     size: product.size?.value ?? null,
     category: product.category?.value ?? null,
     otherPrices: product.otherPrices,
-    highestPrice: null,
-    variants: [],
-    linkedVariant: null,
+    highestPrice: product.highestPrice,
+    variants: product.variants,
+    linkedVariant: product.linkedVariant,
     inStock: product.inStock?.value ?? null,
     otherImages: [],
   };

@@ -5,7 +5,7 @@ import { microdata } from '../sources/microdata';
 import { scriptBrand } from '../sources/scriptBrand';
 import { scriptData } from '../sources/scriptData';
 import { scriptPrice } from '../sources/scriptPrice';
-import { shopify, shopifyStock } from '../sources/shopify';
+import { shopify } from '../sources/shopify';
 import { largeShops } from '../sources/largeShops';
 import { brandByHeading, brandLink, brandRow, ownBrand } from '../sources/visible/brand';
 import { breadcrumbs, detailRows } from '../sources/visible/details';
@@ -27,14 +27,10 @@ export const STATING_SOURCES = [
 ];
 
 /** The sources that state whether the product can be ordered. */
-export const STOCK_SOURCES = [
-  wooCommerce,
-  jsonLd,
-  largeShops,
-  microdata,
-  productTags,
-  shopifyStock,
-];
+export const STOCK_SOURCES = [wooCommerce, jsonLd, largeShops, microdata, productTags, shopify];
+
+/** The sources that list variants. A shop system's own data has the words that shoppers see. */
+export const VARIANT_SOURCES = [wooCommerce, shopify, jsonLd, microdata];
 
 /** Each field's sources, in order of trust. */
 export const SOURCES_OF: Record<PageField, PageSource[]> = {

@@ -7,6 +7,7 @@ import {
   amountsOnShow,
   areSideBySide,
   isInDoubt,
+  isShownAnywhere,
   shownPrice,
   type WeighedAmount,
 } from '../sources/visible/price';
@@ -62,7 +63,7 @@ export function* otherPricesOf(
 ): Steps<PagePrice[]> {
   if (!chosen) return [];
   const { value, source, overruled } = chosen;
-  if (source === largeShops) return overruled ? [overruled] : [];
+  if (source === largeShops) return overruled ? [{ ...overruled, superseded: true }] : [];
   const stating = source === shownPrice ? [...STATING_SOURCES, scriptData] : STATING_SOURCES;
   const amounts = yield* amountsOnShow(page, name);
   // The product's other variants and its former prices are no disagreement.
@@ -78,15 +79,18 @@ export function* otherPricesOf(
   }
 
   const others: PagePrice[] = [];
+  const showsPrice = amounts.current.length > 0;
   const shown = yield* otherPricesOnShow(page, name, chosen);
   for (const other of [...shown, ...(overruled ? [overruled] : []), ...stated]) {
     const currency = other.currency ?? value.currency;
     const isKnown = [value, ...others].some(
       (each) => each.price === other.price && each.currency === currency
     );
-    if (!isKnown && !(currency === value.currency && includesPrice(explained, other))) {
-      others.push({ price: other.price, currency });
-    }
+    if (isKnown || (currency === value.currency && includesPrice(explained, other))) continue;
+    const offered = { price: other.price, currency };
+    const isHidden =
+      showsPrice && !shown.includes(other) && !(yield* isShownAnywhere(page, offered));
+    others.push(isHidden ? { ...offered, superseded: true } : offered);
   }
   return others.slice(0, MOST_OTHER_PRICES);
 }

@@ -1,5 +1,5 @@
 import type { Steps } from '@/domain/utils/steps';
-import type { PagePrice } from '@/domain/types';
+import type { PagePrice, Variant } from '@/domain/types';
 import { slugOf, tagOf, type Page } from '../page/page';
 import { openGraph, productTags, twitterCard } from '../sources/metaTags';
 import { brandRow, shopSpellings } from '../sources/visible/brand';
@@ -12,7 +12,9 @@ import { firstValid, type Chosen } from './firstValid';
 import { areTagsOfShop, chooseName } from './name';
 import { otherPricesOf } from './otherPrices';
 import { choosePrice, type ChosenPrice } from './price';
+import { findHighestPrice } from './priceRange';
 import { chooseStock } from './stock';
+import { withVariants } from './withVariants';
 
 /** The fields that nearly every product page has. */
 export interface Essentials {
@@ -27,7 +29,10 @@ export interface Product extends Essentials {
   size: Chosen<string> | null;
   category: Chosen<string> | null;
   otherPrices: PagePrice[];
+  highestPrice: number | null;
   inStock: Chosen<boolean> | null;
+  variants: Variant[];
+  linkedVariant: number | null;
 }
 
 const SHARING_SOURCES = [openGraph, productTags, twitterCard];
@@ -88,14 +93,20 @@ export function* chooseEssentials(page: Page): Steps<Essentials> {
 export function* completeProduct(page: Page, essentials: Essentials): Steps<Product> {
   const name = essentials.name?.value ?? '';
   const brand = essentials.brand?.value ?? '';
-  return {
-    ...essentials,
+  const fields = yield* withVariants(page, name, {
+    price: essentials.price,
+    image: essentials.image,
     color: yield* firstValid(page, 'colors', name, colorOf),
     size: yield* firstValid(page, 'sizes', name, sizeOf),
+    inStock: yield* chooseStock(page, name),
+  });
+  return {
+    ...essentials,
+    ...fields,
     category: yield* firstValid(page, 'categories', name, (written) =>
       categoryOf(page, written, name, brand)
     ),
-    otherPrices: yield* otherPricesOf(page, name, essentials.price),
-    inStock: yield* chooseStock(page, name),
+    otherPrices: yield* otherPricesOf(page, name, fields.price),
+    highestPrice: fields.price && (yield* findHighestPrice(page, name, fields.price.value)),
   };
 }

@@ -63,3 +63,7 @@ export function textsOf(values: Json[], inner: string[]): string[] {
 export function textAt(node: Json, ...keys: string[]): string {
   return textsAt(node, keys)[0] ?? '';
 }
+
+export function booleanAt(node: Json, key: string): boolean | undefined {
+  return valuesAt(node, key).find((value) => typeof value === 'boolean');
+}

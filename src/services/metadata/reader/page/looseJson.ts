@@ -13,6 +13,10 @@ const TOKEN = /[{}[\]"':,]|\/[/*]|[\w$.+-]{1,200}/g;
 const AFTER_STRING =
   /\s{0,200}(?:[:}\]);+.]|,\s{0,200}(?:["'{}[\]/\d-]|[\w$]{1,60}\s?:)|["']|\/[/*]|$)/y;
 const ESCAPE = /\\(?:u([\da-f]{4})|x([\da-f]{2})|([\s\S]))/gi;
+const BOOLEANS = new Map([
+  ['true', true],
+  ['false', false],
+]);
 
 export function isObject(value: Json): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -73,7 +77,7 @@ export function* parseLoosely(text: string, mostRoots = Infinity): Steps<Json[]>
       const end = text.indexOf(token === '//' ? '\n' : '*/', position);
       position = end < 0 ? text.length : end + 1;
     } else {
-      let value: Json = /^-?\d/.test(token) ? Number(token) : null;
+      let value: Json = /^-?\d/.test(token) ? Number(token) : (BOOLEANS.get(token) ?? null);
       let word = token;
       if (token === '"' || token === "'") {
         let end = text.indexOf(token, position);
@@ -106,4 +110,10 @@ export function* parseJson(text: string): Steps<Json> {
     }
   }
   return yield* parseLoosely(text.slice(0, LONGEST_JSON));
+}
+
+/** The JSON that starts at `from` inside an attribute, with its quotes restored. */
+export function jsonInAttribute(html: string, from: number): string {
+  const [written = ''] = html.slice(from, from + 2 * LONGEST_JSON).split('"', 1);
+  return written.split('&quot;').join('"');
 }

@@ -1,52 +1,152 @@
-import { pageSource } from '../findings';
-import { listOf, textAt, valuesAt } from '../page/json';
-import { isObject, LONGEST_JSON, parseJson, type Json } from '../page/looseJson';
+import type { Steps } from '@/domain/utils/steps';
+import { MAX_VARIANTS, pageSource, type VariantEntry } from '../findings';
+import { booleanAt, listOf, textAt, textsAt, valuesAt } from '../page/json';
+import {
+  isObject,
+  jsonInAttribute,
+  parseJson,
+  type Json,
+  type JsonObject,
+} from '../page/looseJson';
+import type { Page } from '../page/page';
+import { elementsMentioning, offsetsOf } from '../page/search';
 import { findingsOfRows } from '../values/labels';
 import { stockAmong } from '../values/stock';
 import { choicesIn, sharedBy } from '../values/variant';
+import { readControlLabel, readMenu } from './optionControls';
+import { anchorsOf } from './visible/heading';
+import { branchOf, isElsewhere } from './visible/surroundings';
+
+/** One option of the form, such as `attribute_pa_color`. */
+interface Attribute {
+  key: string;
+  label: string;
+  /** The menu's texts by value, such as "Navy blue" for "navy-blue". */
+  menu: Map<string, string>;
+}
+
+interface Combination extends VariantEntry {
+  /** One for each attribute. */
+  values: string[];
+}
 
 const VARIATIONS = 'data-product_variations="';
-const OPTION_PREFIX = /^attribute_(?:pa_)?/;
-const MOST_OPTIONS = 6;
+const KEY_PREFIX = /^attribute_(?:pa_)?/;
+const MAX_ATTRIBUTES = 6;
+const MAX_FORMS = 20;
+const TAG_REACH = 1000;
 
-/** An option that a variation leaves empty may have any value. */
-function optionOf(variation: Json, key: string): string {
-  const [options] = valuesAt(variation, 'attributes');
-  const value = isObject(options) ? options[key] : '';
-  return typeof value === 'string' ? value.slice(0, 100) : '';
+/** Where the product's own variations start. Related products and add-ons have such forms too. */
+function* findOwnForm(page: Page, name: string): Steps<number | undefined> {
+  const { html } = page;
+  const forms = offsetsOf(html, VARIATIONS, MAX_FORMS);
+  if (forms.length === 0) return undefined;
+  const pageId = /[" ]postid-(\d+)/.exec(html)?.[1];
+  const anchors = yield* anchorsOf(page, name);
+  return forms.find((at) => {
+    const before = html.slice(Math.max(0, at - TAG_REACH), at);
+    const formId = /data-product_id="(\d+)"[^<>]*$/.exec(before)?.[1];
+    if (pageId && formId) return pageId === formId;
+    const [form] = elementsMentioning(page, VARIATIONS, at, at + VARIATIONS.length);
+    const isParsed = form !== undefined && at - form.offset < TAG_REACH;
+    return isParsed && !isElsewhere(page, branchOf(form, anchors));
+  });
 }
 
-/** "navy-blue" as the page's own menu spells it, or nothing if the menu lacks it. */
-function spelledOut(html: string, value: string): string {
-  const at = html.indexOf(`<option value="${value}"`);
-  return at < 0 ? '' : (/^[^>]*>([^<]+)/.exec(html.slice(at, at + 400))?.[1] ?? '');
+function getAttributes(variation: Json): JsonObject {
+  return valuesAt(variation, 'attributes').find(isObject) ?? {};
 }
 
-const stockOf = (variation: Json): boolean | undefined =>
-  valuesAt(variation, 'isinstock').find((value) => typeof value === 'boolean');
+function decodeSlug(slug: string): string {
+  try {
+    return decodeURIComponent(slug);
+  } catch {
+    return slug;
+  }
+}
 
-/** The variation that a link such as `?attribute_pa_color=red` names in a WooCommerce shop. */
-export const wooCommerce = pageSource('WooCommerce', function* (page) {
+function* readAttributes(html: string, variation: Json, from: number): Steps<Attribute[]> {
+  const attributes = [];
+  for (const key of Object.keys(getAttributes(variation)).slice(0, MAX_ATTRIBUTES)) {
+    const label = readControlLabel(html, key.replace('attribute_', ''), from).trim();
+    const menu = readMenu(html, key, from);
+    attributes.push({ key, label: label || decodeSlug(key.replace(KEY_PREFIX, '')), menu });
+    yield;
+  }
+  return attributes;
+}
+
+/** A variation that leaves an attribute empty stands for every value of that menu. */
+function expandValues(variation: Json, attributes: Attribute[]): string[][] {
+  let rows: string[][] = [[]];
+  for (const { key, menu } of attributes) {
+    const own = String(getAttributes(variation)[key] ?? '').slice(0, 200);
+    const values = own === '' && menu.size > 0 ? [...menu.keys()] : [own];
+    rows = rows
+      .slice(0, Math.ceil(MAX_VARIANTS / values.length))
+      .flatMap((row) => values.map((value) => [...row, value]));
+  }
+  return rows;
+}
+
+function* readCombinations(
+  variations: Json[],
+  attributes: Attribute[],
+  choices: string[]
+): Steps<Combination[]> {
+  const combinations: Combination[] = [];
+  for (const variation of variations) {
+    if (booleanAt(variation, 'variationisactive') === false) continue;
+    for (const values of expandValues(variation, attributes)) {
+      if (combinations.length === MAX_VARIANTS) return combinations;
+      const pairs = attributes.map(({ key }, at) => decodeSlug(`${key}=${values[at]}`));
+      combinations.push({
+        values,
+        ids: textsAt(variation, ['variationid']),
+        prices: [{ amount: Number(textAt(variation, 'displayprice')) }],
+        inStock: booleanAt(variation, 'isinstock'),
+        image: textsAt(variation, ['image'], ['url', 'fullsrc', 'src'])[0],
+        linkMatches: pairs.filter((pair) => choices.includes(pair.toLowerCase())).length,
+      });
+      yield;
+    }
+  }
+  return combinations;
+}
+
+/** The variations in a WooCommerce form, and the one that a link's `?attribute_pa_color=red` names. */
+export const wooCommerce = pageSource('WooCommerce', function* (page, name) {
+  const start = yield* findOwnForm(page, name);
+  if (start === undefined) return {};
+  const json = jsonInAttribute(page.html, start + VARIATIONS.length);
+  yield;
+  const variations = listOf(yield* parseJson(json));
+  const attributes = yield* readAttributes(page.html, variations[0], start);
   const choices = choicesIn(page)
-    .filter((choice) => OPTION_PREFIX.test(choice))
-    .slice(0, MOST_OPTIONS)
-    .map((choice) => choice.split('=') as [string, string]);
-  const start = choices.length > 0 ? page.html.indexOf(VARIATIONS) : -1;
-  if (start < 0) return {};
-  const from = start + VARIATIONS.length;
-  const [written = ''] = page.html.slice(from, from + LONGEST_JSON).split('"', 1);
-  const linked = listOf(yield* parseJson(written.split('&quot;').join('"'))).filter((variation) =>
-    choices.every(([key, value]) => [value, ''].includes(optionOf(variation, key).toLowerCase()))
-  );
-  if (linked.length === 0) return {};
+    .filter((choice) => KEY_PREFIX.test(choice))
+    .map((choice) => decodeSlug(choice).toLowerCase());
+  const entries = yield* readCombinations(variations, attributes, choices);
+  const options = attributes.map(({ label, menu }, at) => ({
+    label,
+    values: entries.map(({ values }) => menu.get(values[at] ?? '') ?? decodeSlug(values[at] ?? '')),
+  }));
+
+  const variants = { options, entries };
+  const linked = entries.filter(({ linkMatches }) => linkMatches === choices.length);
+  if (choices.length === 0 || linked.length === 0) return { variants };
+  const amount = Number(sharedBy(linked, ({ prices }) => String(prices[0]?.amount)));
   return {
     ...findingsOfRows(
-      choices.map(([key, value]) => [
-        key.replace(OPTION_PREFIX, ''),
-        spelledOut(page.html, optionOf(linked[0], key) || value),
+      options.map(({ label, values }) => [
+        label,
+        sharedBy(linked, (entry) => values[entries.indexOf(entry)] ?? ''),
       ])
     ),
-    prices: [{ amount: sharedBy(linked, (each) => textAt(each, 'displayprice')), linked: true }],
-    stock: stockAmong(linked.map(stockOf), true),
+    variants,
+    prices: [{ amount, linked: true }],
+    stock: stockAmong(
+      linked.map(({ inStock }) => inStock),
+      true
+    ),
   };
 });

@@ -42,3 +42,9 @@ export function namesOtherChoice(choices: string[], address: string): boolean {
   const keys = choices.map(keyOfPair).filter(Boolean);
   return pairsOf(address).some((pair) => keys.includes(keyOfPair(pair)) && !choices.includes(pair));
 }
+
+/** The variants that the link may mean: those that it matches best, which may be all. */
+export function bestMatches<Entry extends { linkMatches: number }>(entries: Entry[]): Entry[] {
+  const most = Math.max(...entries.map(({ linkMatches }) => linkMatches));
+  return entries.filter(({ linkMatches }) => linkMatches === most);
+}

@@ -37,6 +37,10 @@ export function availabilityOf(node: Json): boolean | undefined {
   return stockAmong(textsAt(node, ['availability'], ['@id', '@value']).map(stockInTerm))?.inStock;
 }
 
+export function isUsed(node: Json): boolean {
+  return /used|refurb|damaged/i.test(textAt(node, 'itemcondition').slice(-40));
+}
+
 /** The price of an Offer, an AggregateOffer or a product that states its own. */
 export function offerOf(node: Json, owners: Json[], inStock?: boolean): SchemaOffer | undefined {
   const specifications = valuesAt(node, 'pricespecification')
@@ -70,8 +74,6 @@ export function offerOf(node: Json, owners: Json[], inStock?: boolean): SchemaOf
       discontinued: /discontinued/i.test(availability),
     },
     formerPrices: former.flatMap(quotesOf),
-    drawbacks:
-      Number(inStock === false) +
-      2 * Number(/used|refurb|damaged/i.test(textAt(node, 'itemcondition').slice(-40))),
+    drawbacks: Number(inStock === false) + 2 * Number(isUsed(node)),
   };
 }

@@ -7,6 +7,7 @@ import { absolute, pathOf, tagOf, type Page } from '../../page/page';
 import { keyOf, plainText, shareIn } from '../../values/words';
 import { graphOf, type Graph } from './graph';
 import { propertiesOf, traitsOf } from './traits';
+import { readVariantList } from './variantList';
 import { offersOf } from './variants';
 
 const MOST_DESCRIPTIONS = 8;
@@ -78,6 +79,7 @@ export function* readSchema(page: Page, roots: Json[], syntax: Syntax): Steps<Fi
     images: texts('image', ['contenturl', 'url', 'image', 'src']),
     prices: offers.map(({ quote, linked }) => ({ ...quote, linked })),
     stock,
+    variants: yield* readVariantList(page, products, graph),
     formerPrices: offers[0]?.formerPrices,
     brands: [
       ...texts('brand', ['name', '@value']),

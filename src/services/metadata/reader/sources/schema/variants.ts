@@ -26,7 +26,7 @@ export interface RankedOffer extends SchemaOffer, Pick<Listing, 'subjects' | 'or
 }
 
 const MOST_OFFERS = 300;
-const ID_KEYS = ['sku', 'productid', 'mpn', 'gtin', 'gtin13', 'gtin12', 'color', 'size'];
+export const ID_KEYS = ['sku', 'productid', 'mpn', 'gtin', 'gtin13', 'gtin12', 'color', 'size'];
 
 /** Each node that may state a price for the product, with the offer and the variant that hold it. */
 function* priceHolders(product: Json, { resolve }: Graph): Generator<[Json, Json, Json]> {

@@ -1,0 +1,41 @@
+// Reads the menus and radio buttons with which a shopper picks a variant. It searches the page's
+// text, because the parser skips menus and may stop before the form.
+import { offsetsOf } from '../page/search';
+import { isOptionLabel } from '../values/options';
+
+const MAX_MENTIONS = 4;
+const MAX_MENU_LENGTH = 40_000;
+const TAG_REACH = 600;
+const MENU_ITEM = /<option\s[^<>]{0,300}?value=["']([^"']{1,200})["'][^<>]{0,300}>([^<]{1,400})/g;
+const NAMING_ATTRIBUTE =
+  /\s(?:name|aria-label|data-(?:option-)?(?:name|label)|data-option)=["']([^"']{1,40})["']/g;
+const CAPTION = /<(?:legend|label)\b[^<>]*>\s*(?:<\w[^<>]*>\s*){0,2}([^<>\s][^<>\n]{0,30})/g;
+
+/** The values of the `<select>` with this name, each with the text that a shopper sees. */
+export function readMenu(html: string, name: string, from: number): Map<string, string> {
+  const start = html.indexOf(` name="${name}"`, from);
+  if (start < 0) return new Map();
+  const [menu = ''] = html.slice(start, start + MAX_MENU_LENGTH).split(/<\/?select/, 1);
+  return new Map([...menu.matchAll(MENU_ITEM)].map(([, value = '', text = '']) => [value, text]));
+}
+
+/** The text of the `<label>` for the control with this id. */
+export function readControlLabel(html: string, id: string, from: number): string {
+  const at = html.indexOf(`for="${id}"`, from);
+  return at < 0 ? '' : (/^[^>]*>([^<]+)/.exec(html.slice(at, at + TAG_REACH))?.[1] ?? '');
+}
+
+/** The colour or size label of the control whose first choice is `value`, or else "". */
+export function findLabelByValue(html: string, value: string): string {
+  for (const at of offsetsOf(html, `value="${value}"`, MAX_MENTIONS)) {
+    const before = html.slice(Math.max(0, at - TAG_REACH), at);
+    const control = Math.max(before.lastIndexOf('<select'), before.lastIndexOf('<input'));
+    if (control < 0) continue;
+    const [after = ''] = html.slice(at, at + TAG_REACH).split('>', 1);
+    const names = [...(before.slice(control) + after).matchAll(NAMING_ATTRIBUTE)];
+    const caption = [...before.slice(0, control).matchAll(CAPTION)].slice(-1);
+    const label = [...names, ...caption].map(([, text = '']) => text).find(isOptionLabel);
+    if (label) return label;
+  }
+  return '';
+}
