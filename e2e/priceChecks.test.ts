@@ -88,9 +88,9 @@ appTest(
 
     await sees(
       page,
-      'Stopped after 3 of 5 wishes. 1 fell, 1 in doubt, 1 stayed. Left out: 1 bought or with no link.'
+      'Stopped after 3 of 5 wishes. 1 fell, 1 in doubt, 1 unchanged. Left out: 1 bought or with no link.'
     );
-    await sees(page, 'Stayed · 1');
+    await sees(page, 'Unchanged · 1');
     await sees(page, /^Changed by more than half/);
     assert.equal(await control(page, /^Wish 3, /, 'checkbox').isChecked(), false);
     await audit(page, 'prices checked');
@@ -137,7 +137,7 @@ appTest(
     await linkTo(page, shop.origin);
     await tap(page, 'List options');
     await tap(page, 'Check prices');
-    await sees(page, '3 in doubt, 1 stayed.');
+    await sees(page, '3 in doubt, 1 unchanged.');
     await sees(page, /: Pine Stool$/);
     await sees(page, '119.00 EUR, the same as on Jan 1, 2026');
     await control(page, /^Wish 0, 110\.00 EUR, was 119/, 'checkbox').waitFor();

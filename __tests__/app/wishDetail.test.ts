@@ -99,6 +99,43 @@ describe('a check', () => {
     expect(lamp().soldOutOn).toBeNull();
   });
 
+  test('asks which variant is meant, and knows it the next time', async () => {
+    const variant = (color, price, inStock) => ({
+      size: null,
+      color,
+      price,
+      inStock,
+      currency: 'EUR',
+      imageUrl: null,
+    });
+    const variants = [variant('Black', 150, false), variant('Brass', 180, true)];
+    await openLamp({}, { title: 'Arc Lamp', price: 150, variants });
+    await tap('Check price');
+    await tap('Choose size or colour');
+    await tap('Black, Sold out, 150.00 EUR');
+    expect(lamp()).toMatchObject({ color: 'Black', soldOutOn: '2027-03-01', pageName: 'Arc Lamp' });
+    await tap('Undo');
+    expect(lamp()).toMatchObject({ color: null, soldOutOn: null });
+
+    await tap('Choose size or colour');
+    await tap('Brass, 180.00 EUR');
+    await tap('Keep as it is');
+    expect(lamp()).toMatchObject({ color: 'Brass', price: 200 });
+    await tap('Check price');
+    sees('Brass');
+    await tap('Use new price');
+    expect(lamp().price).toBe(180);
+  });
+
+  test("keeps another product's name only once its price is taken", async () => {
+    await openLamp({ pageName: 'Arc Lamp' }, { title: 'Bogenleuchte', price: 180 });
+    await tap('Check price');
+    expect(lamp().pageName).toBe('Arc Lamp');
+    await choose('180.00 EUR, was 200.00 on Jan 1, 2026', 'checkbox');
+    await tap('Use new price');
+    expect(lamp()).toMatchObject({ price: 180, pageName: 'Bogenleuchte' });
+  });
+
   test('says that a slow page took too long', async () => {
     await openLamp({}, 'timeout');
     await tap('Check price');

@@ -1,4 +1,4 @@
-import { checkOf } from '@/domain/prices/priceCheck';
+import { checkPage } from '@/domain/prices/priceCheck';
 import { getPriceHistory } from '@/domain/prices/priceHistory';
 import { findAlternatives } from '@/domain/planning/alternatives';
 import { sampleWish } from '../../scripts/samples/records';
@@ -146,8 +146,8 @@ describe('checked prices', () => {
     await desk.changeWish(a.id, { url: 'https://pine.test/other' });
     await desk.changeWish(b.id, { currency: 'USD' });
     await desk.changeWish(c.id, { price: 70 });
-    await desk.noteStock(
-      desk.wishes.map((wish) => checkOf(wish, { ...NO_DETAILS, inStock: false }))
+    await desk.recordChecks(
+      desk.wishes.map((wish) => checkPage(wish, { ...NO_DETAILS, inStock: false }))
     );
     await desk.takePrices(at90(desk.wishes));
     expect(desk.now('price')).toEqual([100, 100, 70, 90]);

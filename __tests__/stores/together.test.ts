@@ -1,6 +1,6 @@
 // Where one feature meets another.
 import { LIMITS } from '@/domain/limits';
-import { checkOf } from '@/domain/prices/priceCheck';
+import { checkPage } from '@/domain/prices/priceCheck';
 import { findAlternatives } from '@/domain/planning/alternatives';
 import type { Wish } from '@/domain/types';
 import { sampleWish } from '../../scripts/samples/records';
@@ -67,8 +67,8 @@ test.each([
     await app.type(id, { notes: 'Soon' });
     app.applyDetails(id, { ...NO_DETAILS, inStock: loaded });
     app = await restart(app);
-    const details = { ...NO_DETAILS, price: 300, inStock: checked };
-    await actions().noteStock([checkOf(app.findWish(id), details)]);
+    const details = { ...NO_DETAILS, inStock: checked };
+    await actions().recordChecks([checkPage(app.findWish(id), details)]);
 
     expect((await app.save(id)).soldOutOn).toBe(expected);
   }

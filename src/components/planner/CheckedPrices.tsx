@@ -9,12 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetList } from '@/components/ui/SheetList';
 import { Text } from '@/components/ui/Text';
 import { groupBy } from '@/domain/utils/groupBy';
-import {
-  strandedComfort,
-  surePrice,
-  type PriceCheck,
-  type Verdict,
-} from '@/domain/prices/priceCheck';
+import { comfortLostBy, type PriceCheck, type Verdict } from '@/domain/prices/priceCheck';
 import { VERDICT_NAMES } from '@/domain/prices/priceCheckWords';
 import { countWishes } from '@/domain/text/text';
 import type { Money } from '@/domain/types';
@@ -26,6 +21,8 @@ import { takePrices } from '@/stores/actions/priceActions';
 import { spacing } from '@/theme';
 import { CheckedRow } from './CheckedRow';
 import { openWishLink } from './openWishLink';
+import { PickVariantSheet } from './PickVariantSheet';
+import { useCheckResults, type CheckResult } from './useCheckResults';
 
 interface Props {
   checks: readonly PriceCheck[];
@@ -36,10 +33,10 @@ interface Props {
   onClose: () => void;
 }
 
-type Group = [name: string, checks: PriceCheck[]];
+type Group = [name: string, results: CheckResult[]];
 
-function grouped(checks: readonly PriceCheck[]): Group[] {
-  const byVerdict = groupBy(checks, ({ verdict }) => verdict);
+function groupByVerdict(results: readonly CheckResult[]): Group[] {
+  const byVerdict = groupBy(results, ({ check }) => check.verdict);
   return (Object.keys(VERDICT_NAMES) as Verdict[])
     .map((verdict): Group => [VERDICT_NAMES[verdict], byVerdict.get(verdict) ?? []])
     .filter(([, some]) => some.length > 0);
@@ -62,50 +59,53 @@ function summarizeChecks(
     .join(' ');
 }
 
-function sureTicks(checks: readonly PriceCheck[]): Map<PriceCheck, Money> {
-  return new Map(
-    checks.flatMap((check) => {
-      const price = surePrice(check);
-      return price ? [[check, price]] : [];
-    })
-  );
-}
-
 /** What the pages said. The ticked prices are taken in one batch. */
 export function CheckedPrices(props: Props): ReactElement {
   const { checks, asked, leftOut, onClose } = props;
   const locale = deviceLocale();
-  const groups = useMemo(() => grouped(checks), [checks]);
-  const [ticked, setTicked] = useState(() => sureTicks(checks));
+  const { results, toggle, pickVariant } = useCheckResults(checks);
+  const groups = useMemo(() => groupByVerdict(results), [results]);
+  const [picking, setPicking] = useState<CheckResult | null>(null);
   const [saving, run] = useSingleRun();
 
   // Only a wish checked alone has room to be asked for its comfort in the new currency.
-  const alone = asked + leftOut === 1 ? checks[0] : undefined;
-  const chosen = alone && ticked.get(alone);
-  const newCurrency = chosen && strandedComfort(alone.wish, chosen) ? chosen.currency : null;
+  const alone = asked + leftOut === 1 ? results[0] : undefined;
+  const newCurrency =
+    alone?.ticked && comfortLostBy(alone.check.wish, alone.ticked) ? alone.ticked.currency : null;
   const form = useForm({
     resolver: zodResolver(comfortFormSchema(locale, newCurrency ?? '')),
     defaultValues: { amount: '' },
   });
 
-  const toggle = (check: PriceCheck, price: Money): void => {
-    const after = new Map(ticked);
-    if (after.get(check) === price) after.delete(check);
-    else after.set(check, price);
-    setTicked(after);
-    if (after.get(check)?.currency !== newCurrency) form.reset();
+  const togglePrice = (result: CheckResult, price: Money): void => {
+    toggle(result, price);
+    if (price === result.ticked || price.currency !== newCurrency) form.reset();
   };
+  const taken = results.flatMap(({ check, ticked }) =>
+    ticked ? { wish: check.wish, price: ticked, pageName: check.title } : []
+  );
   const take = form.handleSubmit(async ({ amount: comfort }) => {
-    const taken = [...ticked].map(([{ wish }, price]) => ({ wish, price, comfort }));
-    if (await takePrices(taken)) onClose();
+    if (await takePrices(taken.map((one) => ({ ...one, comfort })))) onClose();
   });
 
   const summary = summarizeChecks(groups, props, locale);
   useAnnouncement(alone ? undefined : summary);
-  const draw = (check: PriceCheck): ReactElement => (
-    <CheckedRow check={check} alone={!!alone} ticked={ticked.get(check)} onToggle={toggle} />
+
+  if (picking) {
+    const stopPicking = (): void => setPicking(null);
+    return (
+      <PickVariantSheet
+        result={picking}
+        onPick={(variant) => run(() => pickVariant(picking, variant).then(stopPicking))}
+        onClose={stopPicking}
+      />
+    );
+  }
+
+  const renderResult = (result: CheckResult): ReactElement => (
+    <CheckedRow result={result} alone={!!alone} onToggle={togglePrice} onPickVariant={setPicking} />
   );
-  const { size } = ticked;
+  const size = taken.length;
   const prices = alone
     ? 'new price'
     : `${size.toLocaleString(locale)} new price${size > 1 ? 's' : ''}`;
@@ -121,7 +121,7 @@ export function CheckedPrices(props: Props): ReactElement {
   if (alone) {
     return (
       <Sheet title="Check price" footer={footer} onClose={onClose}>
-        {draw(alone)}
+        {renderResult(alone)}
         {newCurrency !== null && (
           <FormField
             control={form.control}
@@ -133,12 +133,12 @@ export function CheckedPrices(props: Props): ReactElement {
             trailing={<CurrencyCode code={newCurrency} />}
           />
         )}
-        {alone.verdict !== 'stayed' && size === 0 && alone.failure !== 'offline' && (
+        {alone.check.verdict !== 'unchanged' && size === 0 && alone.check.failure !== 'offline' && (
           <Button
             kind="plain"
             icon="open-outline"
             label="Open link"
-            onPress={() => openWishLink(alone.wish)}
+            onPress={() => openWishLink(alone.check.wish)}
           />
         )}
       </Sheet>
@@ -154,8 +154,8 @@ export function CheckedPrices(props: Props): ReactElement {
         </Text>
       }
       groups={groups}
-      keyOf={({ wish }) => wish.id}
-      renderItem={draw}
+      keyOf={({ check }) => check.wish.id}
+      renderItem={renderResult}
       footer={footer}
       onClose={onClose}
     />

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { checkOf, failedCheck, type Linked, type PriceCheck } from '@/domain/prices/priceCheck';
+import { checkPage, failedCheck, type Linked, type PriceCheck } from '@/domain/prices/priceCheck';
 import { loadPages } from '@/services/metadata/pageQueue';
-import { noteStock } from '@/stores/actions/priceActions';
+import { recordChecks } from '@/stores/actions/priceActions';
 import { useJob } from '@/hooks/async/useJob';
 
 export interface PriceChecks {
@@ -22,11 +22,11 @@ export function usePriceChecks(given: readonly Linked[]): PriceChecks {
     void start(0, async (signal, report) => {
       const found = new Map<Linked, PriceCheck>();
       await loadPages(wishes, signal, (wish, { details, failure }) => {
-        found.set(wish, details ? checkOf(wish, details) : failedCheck(wish, failure));
+        found.set(wish, details ? checkPage(wish, details) : failedCheck(wish, failure));
         report(found.size);
       });
       const inOrder = wishes.flatMap((wish) => found.get(wish) ?? []);
-      await noteStock(inOrder);
+      await recordChecks(inOrder);
       return inOrder;
     }).then(setChecks);
   }, [wishes, start]);

@@ -1,9 +1,9 @@
 // The one way from a page to a wish. The editor, an import and a price check present its answer.
 import { toCents } from '../money/money';
-import type { FetchedMetadata, Money, PagePrice, Wish } from '../types';
+import type { FetchedMetadata, Money, PagePrice, Variant, Wish } from '../types';
 import { buildOffer, variantPrice, type PageOffer } from './offer';
 import { isSameProduct, type ReadPurpose } from './sameProduct';
-import { matchVariant, type VariantMatch } from './variants';
+import { matchVariant, varyingFields, type VariantMatch } from './variants';
 
 /** A saved wish, or what the editor's form holds so far. `url` is the link that was read. */
 export type WishToMatch = Pick<
@@ -28,6 +28,8 @@ export interface PageMatch extends VariantMatch {
   /** If not, nothing of the offer may be taken without the user's tick. */
   sameProduct: boolean;
   offer: PageOffer;
+  /** The price depends on a variant that the wish does not name, so only the user can say. */
+  needsVariant: boolean;
   /** The saved price is still among those that could be this wish's. */
   holdsSavedPrice: boolean;
   /** The other prices that could be this wish's, each once, with those in its currency first. */
@@ -42,13 +44,16 @@ function rangeEnd({ highestPrice, currency, variants }: FetchedMetadata): PagePr
   return { price: highestPrice, currency };
 }
 
+function differInPrice(variants: readonly Variant[]): boolean {
+  return variants.some(({ price }) => price !== variants[0]?.price);
+}
+
 function possiblePrices(page: FetchedMetadata, match: VariantMatch, offer: PageOffer): PagePrice[] {
   const ofVariants = match.candidates.map((variant) => variantPrice(variant, page));
-  const variantsDiffer = ofVariants.some((one) => one?.price !== ofVariants[0]?.price);
   const end = match.unlisted.length > 0 ? null : rangeEnd(page);
   return [
     ...(offer.price ? [offer.price, ...offer.otherPrices] : []),
-    ...(variantsDiffer ? ofVariants : []),
+    ...(differInPrice(match.candidates) ? ofVariants : []),
     ...(end ? [variantPrice(page, page), end] : []),
   ].filter((price) => price !== null);
 }
@@ -112,8 +117,15 @@ export function matchPage(
   if (sameProduct && offer.soldOut) doubts.push('soldOut');
   if (sameProduct && match.unlisted.length > 0 && offer.price === null)
     doubts.push('unlistedVariant');
-  const aboutPrice = saved.length > 0 ? 'supersededPrice' : doubtAboutChange(newPrices, wish);
+  // One variant's price is not sure where another, which could be meant too, has none.
+  const aboutChange = differInPrice(match.candidates)
+    ? 'severalPrices'
+    : doubtAboutChange(newPrices, wish);
+  const aboutPrice = saved.length > 0 ? 'supersededPrice' : aboutChange;
   if (aboutPrice && !holdsSavedPrice) doubts.push(aboutPrice);
 
-  return { ...match, sameProduct, offer, holdsSavedPrice, newPrices, doubts };
+  const needsVariant =
+    doubts.includes('unlistedVariant') ||
+    (sameProduct && differInPrice(match.candidates) && varyingFields(match.candidates).length > 0);
+  return { ...match, sameProduct, offer, needsVariant, holdsSavedPrice, newPrices, doubts };
 }

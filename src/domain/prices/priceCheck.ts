@@ -1,8 +1,7 @@
-// What a loaded page says of a wish. One rule serves a single check and a list of them.
-import { toCents } from '../money/money';
-import { soldOutSeen } from '../page/stock';
-import { fold } from '../text/text';
-import type { Day, FetchedMetadata, Money, Wish } from '../types';
+// Sorts what `matchPage` says of a wish into the result of a price check.
+import { matchPage, type Doubt } from '../page/matchPage';
+import { varyingFields, type VariantChoice } from '../page/variants';
+import type { Day, FetchedMetadata, Money, Variant, Wish } from '../types';
 import type { WishChanges } from '../wish/wishes';
 
 /** Why a page gave nothing. `skipped` was never asked for, as its shop had refused twice. */
@@ -10,26 +9,26 @@ export type PageFailure = 'offline' | 'refused' | 'timeout' | 'failed' | 'empty'
 
 export type Linked = Wish & { url: string };
 
-/** Why a page's price may not be this wish's new price. */
-export type Doubt = 'otherProduct' | 'soldOut' | 'severalPrices' | 'otherCurrency' | 'largeChange';
-
 export type Verdict =
-  'fell' | 'rose' | 'first' | 'backInStock' | 'soldOut' | 'inDoubt' | 'stayed' | 'failed';
+  'fell' | 'rose' | 'first' | 'backInStock' | 'soldOut' | 'inDoubt' | 'unchanged' | 'failed';
 
 export interface PriceCheck {
   /** As it was when its page was loaded. */
   wish: Linked;
+  page: FetchedMetadata | null;
   verdict: Verdict;
   /** The product's name, as read. */
   title: string | null;
-  /** The page's prices, each once, but for the saved one. */
+  /** The size and colour that the result is for, where the page lists several. */
+  variant: VariantChoice | null;
+  /** The variants for the user to pick from, where the price depends on which is meant. */
+  choices: readonly Variant[];
+  /** The page's prices other than the saved one. None while a variant is still to be picked. */
   newPrices: Money[];
   holdsSaved: boolean;
   doubts: Doubt[];
-  /** What the page says of this wish's product, if anything. */
-  inStock: boolean | null;
-  /** The news in that: `back` is said only of a wish that was sold out. */
-  stock: 'soldOut' | 'back' | null;
+  /** True marks the wish as sold out, false ends that mark, and null leaves it as it is. */
+  soldOut: boolean | null;
   /** Why there is no price at all. */
   failure: PageFailure | null;
 }
@@ -45,94 +44,98 @@ export function worthChecking(wishes: readonly Wish[]): Linked[] {
   return open.length > 0 ? open : linked;
 }
 
-/** Those in the wish's currency come first. A price that names none is taken to be in that one. */
-function pricesOn(details: FetchedMetadata, { currency }: Wish): Money[] {
-  if (details.price === null) return [];
-  const distinct = new Map<string, Money>();
-  for (const one of [{ ...details, price: details.price }, ...details.otherPrices]) {
-    const money = { amount: one.price, currency: one.currency ?? currency };
-    distinct.set(`${money.amount} ${money.currency}`, money);
-  }
-  const isForeign = (money: Money): number => Number(money.currency !== currency);
-  return [...distinct.values()].sort((a, b) => isForeign(a) - isForeign(b));
+/** `back` is said only of a wish that was marked as sold out. */
+export function stockNews({
+  wish,
+  soldOut,
+}: Pick<PriceCheck, 'wish' | 'soldOut'>): 'soldOut' | 'back' | null {
+  if (soldOut) return 'soldOut';
+  return soldOut === false && wish.soldOutOn !== null ? 'back' : null;
 }
 
-const wordsOf = (name: string): string => fold(name).replace(/[^\p{L}\p{M}\p{N}+]/gu, '');
-
-/** One word more makes another product, as in "Aero 2" and "Aero 2 Pro". */
-function isOtherProduct({ redirectedTo, title }: FetchedMetadata, { name }: Wish): boolean {
-  return redirectedTo !== undefined && (title === null || wordsOf(title) !== wordsOf(name));
-}
-
-function stockNews(inStock: boolean | null, { soldOutOn }: Wish): PriceCheck['stock'] {
-  if (inStock === false) return 'soldOut';
-  return inStock && soldOutOn !== null ? 'back' : null;
-}
-
-function doubtsAbout([found, another]: Money[], { price, currency }: Wish): Doubt[] {
-  if (!found) return [];
-  if (another) return ['severalPrices'];
-  if (found.currency !== currency) return ['otherCurrency'];
-  if (price === null) return [];
-  return 2 * Math.abs(toCents(found.amount) - toCents(price)) > toCents(price)
-    ? ['largeChange']
-    : [];
-}
-
-function verdictOf(check: Omit<PriceCheck, 'verdict'>): Verdict {
-  const { wish, newPrices, holdsSaved, doubts, stock } = check;
+function chooseVerdict(check: Omit<PriceCheck, 'verdict'>): Verdict {
+  const { wish, newPrices, holdsSaved, doubts, soldOut } = check;
   const [found] = newPrices;
-  if (stock === 'soldOut') return 'soldOut';
+  if (soldOut) return 'soldOut';
   if (doubts.length > 0) return 'inDoubt';
-  if (holdsSaved || !found)
-    return stock !== null ? 'backInStock' : holdsSaved ? 'stayed' : 'failed';
-  return wish.price === null ? 'first' : found.amount < wish.price ? 'fell' : 'rose';
+  if (found && !holdsSaved) {
+    if (wish.price === null) return 'first';
+    return found.amount < wish.price ? 'fell' : 'rose';
+  }
+  if (stockNews(check) === 'back') return 'backInStock';
+  return holdsSaved ? 'unchanged' : 'failed';
 }
 
 export function failedCheck(wish: Linked, failure: PageFailure): PriceCheck {
-  const nothing = { title: null, newPrices: [], holdsSaved: false, doubts: [], stock: null };
-  return { ...nothing, wish, inStock: null, verdict: 'failed', failure };
+  return {
+    wish,
+    page: null,
+    verdict: 'failed',
+    title: null,
+    variant: null,
+    choices: [],
+    newPrices: [],
+    holdsSaved: false,
+    doubts: [],
+    soldOut: null,
+    failure,
+  };
 }
 
-export function checkOf(wish: Linked, details: FetchedMetadata): PriceCheck {
-  const prices = pricesOn(details, wish);
-  const newPrices = prices.filter(
-    ({ amount, currency }) => amount !== wish.price || currency !== wish.currency
-  );
-  const holdsSaved = newPrices.length < prices.length;
-  const otherProduct = isOtherProduct(details, wish);
-  // Another product's shelf says nothing of this one.
-  const inStock = otherProduct ? null : details.inStock;
-  const stock = stockNews(inStock, wish);
-  const doubts: Doubt[] = holdsSaved ? [] : doubtsAbout(newPrices, wish);
-  if (stock === 'soldOut') doubts.unshift('soldOut');
-  if (otherProduct) doubts.unshift('otherProduct');
-  const failure = prices.length === 0 ? ('empty' as const) : null;
-  const { title } = details;
-  const check = { wish, title, newPrices, holdsSaved, doubts, inStock, stock, failure };
-  return { ...check, verdict: verdictOf(check) };
+/** `variantPicked` says that the user has just picked one, and is not to be asked again. */
+export function checkPage(wish: Linked, page: FetchedMetadata, variantPicked = false): PriceCheck {
+  const match = matchPage(wish, page, 'priceCheck');
+  const { sameProduct, offer, candidates, newPrices, holdsSavedPrice, doubts } = match;
+  const asks = match.needsVariant && !variantPicked;
+  const isNarrowed =
+    sameProduct && candidates.length > 0 && candidates.length < page.variants.length;
+  const variantsToPick = candidates.length > 0 ? candidates : page.variants;
+  const check = {
+    wish,
+    page,
+    title: offer.name,
+    variant: isNarrowed ? { size: offer.size, color: offer.color } : null,
+    choices: asks ? variantsToPick : [],
+    newPrices: asks ? [] : newPrices,
+    holdsSaved: holdsSavedPrice,
+    doubts,
+    soldOut: sameProduct ? offer.soldOut : null,
+    failure: asks || holdsSavedPrice || newPrices.length > 0 ? null : ('empty' as const),
+  };
+  return { ...check, verdict: chooseVerdict(check) };
+}
+
+/** The check once the wish is for this variant. Only the fields in which variants differ are set. */
+export function checkVariant(wish: Linked, page: FetchedMetadata, variant: Variant): PriceCheck {
+  const picked = { ...wish };
+  for (const field of varyingFields(page.variants)) picked[field] = variant[field];
+  return checkPage(picked, page, true);
 }
 
 /** The price that starts ticked. Any other waits for the user's own tick. */
-export function surePrice({ newPrices, holdsSaved, doubts }: PriceCheck): Money | null {
+export function preselectedPrice({ newPrices, holdsSaved, doubts }: PriceCheck): Money | null {
   return holdsSaved || doubts.length > 0 ? null : (newPrices[0] ?? null);
 }
 
-/** All that a check changes by itself. `wish` is as it is now. */
-export function notingStock(check: PriceCheck, wish: Wish, today: Day): WishChanges | null {
-  const soldOutOn = check.wish.url === wish.url ? soldOutSeen(check.inStock, today) : undefined;
-  return soldOutOn === undefined || soldOutOn === wish.soldOutOn ? null : { soldOutOn };
+/** What a check stores without asking: the sold-out mark and the page's name. `wish` is as it is now. */
+export function changesFromCheck(check: PriceCheck, wish: Wish, today: Day): WishChanges | null {
+  if (check.wish.url !== wish.url || check.doubts.includes('otherProduct')) return null;
+  const changes: WishChanges = {};
+  const soldOutOn = check.soldOut ? today : null;
+  if (check.soldOut !== null && soldOutOn !== wish.soldOutOn) changes.soldOutOn = soldOutOn;
+  if (check.title !== null && check.title !== wish.pageName) changes.pageName = check.title;
+  return Object.keys(changes).length > 0 ? changes : null;
 }
 
-/** The comfort that taking this price would leave behind in the old currency. */
-export function strandedComfort({ priceComfort, currency }: Wish, found: Money): Money | null {
+/** The price comfort that taking this price would clear, because its currency differs. */
+export function comfortLostBy({ priceComfort, currency }: Wish, found: Money): Money | null {
   return priceComfort === null || found.currency === currency
     ? null
     : { amount: priceComfort, currency };
 }
 
 /** No amount is carried into another currency. */
-export function takingPrice(wish: Wish, found: Money, newComfort: number | null): WishChanges {
+export function changesForPrice(wish: Wish, found: Money, newComfort: number | null): WishChanges {
   return {
     price: found.amount,
     currency: found.currency,

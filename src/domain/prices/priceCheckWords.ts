@@ -1,6 +1,9 @@
+import { shopHost } from '../links/links';
 import { formatAmount, formatGap, formatMoney, gapBetween } from '../money/money';
-import type { Doubt, PageFailure, PriceCheck, Verdict } from './priceCheck';
-import { countWishes, quoted } from '../text/text';
+import type { Doubt } from '../page/matchPage';
+import type { VariantChoice } from '../page/variants';
+import type { PageFailure, PriceCheck, Verdict } from './priceCheck';
+import { countWishes, fold, inSentence, quoted } from '../text/text';
 import type { Money, Wish } from '../types';
 
 export const CHECK_FAILURES: Record<PageFailure, string> = {
@@ -20,26 +23,41 @@ export const VERDICT_NAMES: Record<Verdict, string> = {
   backInStock: 'Back in stock',
   soldOut: 'Sold out',
   inDoubt: 'In doubt',
-  stayed: 'Stayed',
+  unchanged: 'Unchanged',
   failed: 'Failed',
 };
 
-export const STOCK_NAMES: Record<NonNullable<PriceCheck['stock']>, string> = {
+export const STOCK_NAMES = {
   soldOut: 'Sold out',
   back: 'Back in stock',
 };
 
-const DOUBTS: Record<Doubt, string | null> = {
-  otherProduct: 'The link leads on to a page of another name: is it the same product?',
-  // The stock's own badge says it.
-  soldOut: null,
-  severalPrices: 'The page shows several prices. Tick the one that applies to you.',
-  otherCurrency: 'The price is in another currency, and nothing is converted.',
-  largeChange: 'Changed by more than half: is it the same product?',
-};
+/** "39, Red". Empty where it has neither. */
+export function nameVariant({ size, color }: VariantChoice): string {
+  return [size, color].filter(Boolean).join(', ');
+}
 
-export function describeDoubts({ doubts }: PriceCheck): string[] {
-  return doubts.flatMap((doubt) => DOUBTS[doubt] ?? []);
+/** The shop, with the page's name for the product where that is not the wish's name. */
+export function describeSource({ wish, title }: PriceCheck): string {
+  const shop = shopHost(wish.url);
+  return title === null || fold(title) === fold(wish.name) ? shop : `${shop}: ${inSentence(title)}`;
+}
+
+export function describeDoubts({ wish, doubts, choices }: PriceCheck): string[] {
+  const sentences: Record<Doubt, string | null> = {
+    otherProduct: 'The page has another name now: is it the same product?',
+    // A badge says it.
+    soldOut: null,
+    unlistedVariant: `The page does not list ${quoted(nameVariant(wish))}.`,
+    supersededPrice: 'The page shows a new price, but its hidden data still has the saved one.',
+    severalPrices:
+      choices.length > 0
+        ? 'The price depends on which one you want.'
+        : 'The page shows several prices. Tick the one that applies to you.',
+    otherCurrency: 'The price is in another currency, and nothing is converted.',
+    largeChange: 'Changed by more than half: is it the same product?',
+  };
+  return doubts.flatMap((doubt) => sentences[doubt] ?? []);
 }
 
 /** "449.00 EUR, the same as on 6 Jan". `since` is the day of the saved price, as it is written. */
@@ -64,7 +82,7 @@ export function describeFound(
 }
 
 /** "70.00 EUR (16%) lower", only for a price that surely fell or rose. */
-export function describeMove(
+export function describePriceChange(
   { wish, verdict, newPrices }: PriceCheck,
   locale: string
 ): string | null {

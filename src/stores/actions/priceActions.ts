@@ -1,7 +1,9 @@
 import { currentDay } from '@/domain/dates/dates';
 import { formatMoney } from '@/domain/money/money';
-import { notingStock, takingPrice, type PriceCheck } from '@/domain/prices/priceCheck';
+import { changesForPrice, changesFromCheck, type PriceCheck } from '@/domain/prices/priceCheck';
+import { nameVariant } from '@/domain/prices/priceCheckWords';
 import { getPriceHistory, samePrice } from '@/domain/prices/priceHistory';
+import { inSentence } from '@/domain/text/text';
 import type { Money, PricePoint, Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { forgetStockSeen } from '../edit';
@@ -10,18 +12,32 @@ import { showErrorOnFailure } from '../screen/messageStore';
 import { offerUndo } from './undo';
 import { changeWishes } from './wishActions';
 
-/** Stores which wishes were seen sold out, and which no longer are. */
-export async function noteStock(checks: readonly PriceCheck[]): Promise<void> {
-  const telling = checks.filter(({ inStock }) => inStock !== null);
-  if (telling.length === 0) return;
-  for (const { wish } of telling) forgetStockSeen(wish.id, wish.url);
-  const byId = new Map(telling.map((check) => [check.wish.id, check]));
+/** Stores what the checks found without asking: each page's name, and whether it is sold out. */
+export async function recordChecks(checks: readonly PriceCheck[]): Promise<void> {
+  for (const { wish, soldOut } of checks) if (soldOut !== null) forgetStockSeen(wish.id, wish.url);
+  const byId = new Map(checks.map((check) => [check.wish.id, check]));
   const today = currentDay();
   await showErrorOnFailure(
     changeWishes([...byId.keys()], (wish) =>
-      notingStock(byId.get(wish.id) as PriceCheck, wish, today)
+      changesFromCheck(byId.get(wish.id) as PriceCheck, wish, today)
     )
   );
+}
+
+/** Stores the size and colour that the user picked in a check, and that variant's stock. */
+export function saveVariant(check: PriceCheck, onUndone: () => void): Promise<boolean> {
+  const { id, url, size, color } = check.wish;
+  if (check.soldOut !== null) forgetStockSeen(id, url);
+  const changing = changeWishes([id], (wish) => ({
+    size,
+    color,
+    ...changesFromCheck(check, wish, currentDay()),
+  }));
+  const name = nameVariant(check.wish) || 'Your choice';
+  return offerUndo(changing, {
+    describe: (what) => `${inSentence(name)} saved for ${what}`,
+    onUndone,
+  });
 }
 
 export interface TakenPrice {
@@ -30,6 +46,8 @@ export interface TakenPrice {
   price: Money;
   /** In the new currency, if there is one. */
   comfort: number | null;
+  /** Taking a page's price confirms that it is the same product, so its name is kept too. */
+  pageName: string | null;
 }
 
 function describeTaken(what: string, [first, second]: readonly Wish[]): string {
@@ -41,14 +59,15 @@ function describeTaken(what: string, [first, second]: readonly Wish[]): string {
 export function takePrices(taken: readonly TakenPrice[]): Promise<boolean> {
   const byId = new Map(taken.map((one) => [one.wish.id, one]));
   const changing = changeWishes([...byId.keys()], (wish) => {
-    const { wish: checked, price, comfort } = byId.get(wish.id) as TakenPrice;
+    const { wish: checked, price, comfort, pageName } = byId.get(wish.id) as TakenPrice;
     // Another browser tab may have changed the wish since, and the user has not seen that.
     const asChecked =
       checked.url === wish.url &&
       checked.price === wish.price &&
       checked.currency === wish.currency &&
       (price.currency === wish.currency || checked.priceComfort === wish.priceComfort);
-    return asChecked ? takingPrice(wish, price, comfort) : null;
+    if (!asChecked) return null;
+    return { ...changesForPrice(wish, price, comfort), pageName: pageName ?? wish.pageName };
   });
   return offerUndo(changing, {
     describe: describeTaken,
