@@ -30,7 +30,7 @@ appTest(
   async ({ page, shop }) => {
     const link = shop.route('/slow', () => undefined);
     await tap(page, 'Add wish');
-    await field(page, 'Link').fill(link);
+    await field(page, 'Link or name').fill(link);
 
     // Cancel appears under this end of the button.
     await doubleTap(page, 'Load details', { x: 300, y: 24 });

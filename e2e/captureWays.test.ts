@@ -32,7 +32,7 @@ appTest(
       `Check out this Alder Oak Side Table! ${link}`
     );
     await tap(page, 'Paste from clipboard');
-    await settles(() => field(page, 'Link').inputValue(), link);
+    await settles(() => field(page, 'Link or name').inputValue(), link);
     await tap(page, 'Load details');
     await control(page, 'Open page').waitFor();
     await audit(page);
@@ -53,7 +53,7 @@ appTest(
   'plain words in Add wish become the name',
   async ({ page }) => {
     await tap(page, 'Add wish');
-    await field(page, 'Link').fill(' Dr.Alder kettle ');
+    await field(page, 'Link or name').fill(' Dr.Alder kettle ');
     await tap(page, 'Enter manually');
     await save(page);
     const [{ name, url, source }] = await storedRecords(page);

@@ -206,7 +206,7 @@ appTest(
   'several links pasted into Add wish can be imported together',
   async ({ page }) => {
     await tap(page, 'Add wish');
-    await field(page, 'Link').fill('https://a.test/oak-bench https://b.test/rug');
+    await field(page, 'Link or name').fill('https://a.test/oak-bench https://b.test/rug');
     await tap(page, 'Import them all');
     await tap(page, 'Import 2 wishes');
     await tap(page, 'Not now');

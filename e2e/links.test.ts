@@ -32,7 +32,7 @@ appTest(
       `Look (${link}&utm_source=x)!`
     );
     await tap(page, 'Paste from clipboard');
-    await settles(() => field(page, 'Link').inputValue(), link);
+    await settles(() => field(page, 'Link or name').inputValue(), link);
     await tap(page, 'Load details');
     await pictureSize(page, "The wish's picture");
     await save(page);
@@ -148,7 +148,7 @@ appTest(
   'a link already saved says so and leads to that wish',
   async ({ page }) => {
     await tap(page, 'Add wish');
-    await field(page, 'Link').fill('https://pine.test/stool?utm_medium=mail');
+    await field(page, 'Link or name').fill('https://pine.test/stool?utm_medium=mail');
     await sees(page, /already saved as “Stool” in Desk/);
     await tap(page, 'Open that wish');
     await control(page, 'Stool', 'heading').waitFor();

@@ -26,7 +26,7 @@ async function main(): Promise<void> {
     await tap(page, /^Show as list/);
     await shoot(page, 'list');
     await tap(page, /^Add wish/);
-    await page.getByRole('textbox', { name: 'Link' }).fill(sampleUrl);
+    await page.getByRole('textbox', { name: 'Link or name' }).fill(sampleUrl);
     await tap(page, /^Load details/);
     await shoot(page, 'editor');
   } finally {

@@ -86,7 +86,7 @@ export async function addByHand(page: Page): Promise<void> {
 
 export async function loadLink(page: Page, link: string): Promise<void> {
   await tap(page, 'Add wish');
-  await field(page, 'Link').fill(link);
+  await field(page, 'Link or name').fill(link);
   await tap(page, 'Load details');
 }
 

@@ -36,6 +36,27 @@ test.each([
   expect(nameToOffer(text)).toBe(name);
 });
 
+test.each([
+  ['linen-table-runner-88213.html', 'Linen table runner'],
+  ['88213-linen-table-runner.html', 'Linen table runner'],
+  ['linen-table-runner-p-88213', 'Linen table runner'],
+  ['linen-table-runner-p04387251.html', 'Linen table runner'],
+  ['linen-table-runner-s49123456/', 'Linen table runner'],
+  ['Linen-Table-Runner-i.1234567.7654321', 'Linen Table Runner'],
+  ['linen-table-runner-5f3a9c1e', 'Linen table runner'],
+  ['linen-table-runner-x7Kp2Qa', 'Linen table runner'],
+  ['linen-table-runner-3f2b8c1a-9d4e-4f6a-8b7c-1a2b3c4d5e6f', 'Linen table runner'],
+  ['linen-table-runner/dp/B0CXK7M2QP', 'Linen table runner'],
+  ['heron-wh-1000xm5-headphones', 'Heron wh 1000xm5 headphones'],
+  ['Heron-SMS46KI01E-Dishwasher-4471902', 'Heron SMS46KI01E Dishwasher'],
+  ['cordless-drill-dhp484z', 'Cordless drill dhp484z'],
+  ['power-bank-20000mAh', 'Power bank 20000mAh'],
+  ['bricks-75192-star-freighter', 'Bricks 75192 star freighter'],
+  ['graphics-card-4070', 'Graphics card 4070'],
+])('the path %s keeps its model number, and loses its article number', (path, name) => {
+  expect(nameToOffer(`https://pine.test/${path}`)).toBe(name);
+});
+
 test('whatever is offered is a name that Save takes as it is', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 300 }), fc.webPath(), (words, path) => {

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { quoted } from '@/domain/text/text';
 import { openEditor } from '@/services/navigation';
 import { showMessage } from '@/stores/screen/messageStore';
-import { beginFromWords, TOO_LONG_FOR_A_WISH } from './beginFromWords';
+import { beginFromText, TOO_LONG_FOR_A_WISH } from './beginFromText';
 
 interface Props {
   search: string;
@@ -13,7 +13,7 @@ interface Props {
 /** Turns a search that found nothing into a new wish. */
 export function AddFromSearchButton({ search, listId }: Props): ReactElement {
   const add = (): void => {
-    const id = beginFromWords(search, listId);
+    const id = beginFromText(search, { listId });
     if (id === null) showMessage(TOO_LONG_FOR_A_WISH);
     else openEditor(id, true);
   };

@@ -10,7 +10,7 @@ import { TextBox } from '@/components/ui/TextBox';
 import { findByLink, readLinks } from '@/domain/links/links';
 import { allWishes } from '@/stores/library/libraryStore';
 import { row, spacing } from '@/theme';
-import { AlreadySaved, LINK_KEYBOARD, LinkCompletion } from './LinkHelp';
+import { AlreadySaved, LinkCompletion } from './LinkHelp';
 import { LoadingLine } from '@/components/ui/LoadingLine';
 import { useCapture } from './useCapture';
 
@@ -32,42 +32,45 @@ export function AddWishSheet(props: Props): ReactElement {
       staysOpen={props.shared !== undefined}
       onClose={props.onClose}
     >
-      <Methods {...props} onHoldsText={setHoldsText} />
+      <AddWishForm {...props} onHoldsText={setHoldsText} />
     </Sheet>
   );
 }
 
-function needsQuestion(shared: string): boolean {
+/** A shared text with several links, or with one that is already saved, waits for the user. */
+function needsConfirmation(shared: string): boolean {
   const [first, second] = readLinks(shared);
   return (
     second !== undefined || (first !== undefined && findByLink(allWishes(), first.url).length > 0)
   );
 }
 
-function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): ReactElement {
+function AddWishForm(props: Props & { onHoldsText: (holds: boolean) => void }): ReactElement {
   const { listId, shared, onBegun, onClose, onHoldsText } = props;
-  const capture = useCapture({ listId, firstText: shared, onBegun, onLeave: onClose });
-  const { text, error, loader, load } = capture;
+  const capture = useCapture({ listId, initialText: shared, onBegun, onLeave: onClose });
+  const { text, holdsName, error, loader, load } = capture;
 
-  const links = useMemo(() => readLinks(text).length, [text]);
+  const linkCount = useMemo(() => readLinks(text).length, [text]);
   const holdsText = text.trim() !== '';
   useEffect(() => onHoldsText(holdsText), [holdsText, onHoldsText]);
 
-  const loadShared = useEffectEvent(() => shared && !needsQuestion(shared) && load(shared));
+  const loadShared = useEffectEvent(() => shared && !needsConfirmation(shared) && load(shared));
   useEffect(() => void loadShared(), []);
 
   return (
     <>
-      <Field label="Paste link" error={error}>
+      <Field label="Link or name" hint="Paste a shop link, or type “Wool socks 12€”." error={error}>
         <View style={styles.linkLine}>
           <TextBox
-            {...LINK_KEYBOARD}
-            label="Link"
+            label="Link or name"
+            autoFocus={shared === undefined}
+            autoComplete="off"
+            autoCorrect={false}
             returnKeyType="go"
             invalid={error !== undefined}
             value={text}
             onChangeText={capture.change}
-            onSubmitEditing={() => load(text)}
+            onSubmitEditing={holdsName ? capture.enterManually : () => load(text)}
             style={styles.link}
           />
           <Button
@@ -86,13 +89,20 @@ function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): Reac
           openWish(id);
         }}
       />
-      {links > 1 && (
-        <Notice tone="blue" text={`This text holds ${links} links. Load details takes the first.`}>
+      {linkCount > 1 && (
+        <Notice
+          tone="blue"
+          text={`This text holds ${linkCount} links. Load details takes the first.`}
+        >
           <Button kind="outlined" label="Import them all" onPress={capture.importList} />
         </Notice>
       )}
       {loader.shop === null ? (
-        <Button label="Load details" onPress={() => load(text)} />
+        <Button
+          kind={holdsName ? 'outlined' : 'main'}
+          label="Load details"
+          onPress={() => load(text)}
+        />
       ) : (
         <LoadingLine shop={loader.shop} onCancel={loader.cancel} />
       )}
@@ -100,12 +110,12 @@ function Methods(props: Props & { onHoldsText: (holds: boolean) => void }): Reac
         or
       </Text>
       <Button
-        kind="outlined"
+        kind={holdsName ? 'main' : 'outlined'}
         icon="create-outline"
         label="Enter manually"
         onPress={capture.enterManually}
       />
-      {links < 2 && (
+      {linkCount < 2 && (
         <Button
           kind="plain"
           label="Import a list"

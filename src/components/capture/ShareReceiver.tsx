@@ -7,7 +7,7 @@ import { storePhoto } from '@/stores/edit';
 import { showMessage } from '@/stores/screen/messageStore';
 import { claimShare, endShare, useShareStore } from '@/stores/screen/shareStore';
 import { AddWishSheet } from './AddWishSheet';
-import { beginFromWords, TOO_LONG_FOR_A_WISH } from './beginFromWords';
+import { beginFromText, TOO_LONG_FOR_A_WISH } from './beginFromText';
 
 const holdsLink = (text: string): boolean => /https?:\/\//i.test(text);
 
@@ -31,7 +31,7 @@ function handOver(id: string): void {
 function beginWithoutLink({ text, picture, untaken }: Share): void {
   // The words beside a file are its title.
   if (picture === null && (text === '' || untaken === 'file')) return endShare();
-  const id = beginFromWords(text);
+  const id = beginFromText(text);
   if (id === null) {
     endShare();
     return showMessage(TOO_LONG_FOR_A_WISH);

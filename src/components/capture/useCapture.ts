@@ -1,17 +1,20 @@
 import { useRef, useState } from 'react';
 import { openEditor } from '@/services/navigation';
 import { openImport } from '@/components/import/openImport';
-import { readLink, readLinks } from '@/domain/links/links';
+import { isMeantAsLink } from '@/domain/capture/typedWish';
+import { readLink, readLinks, type LinkReading } from '@/domain/links/links';
 import { nameToOffer } from '@/domain/links/offeredName';
 import { useLinkLoader, type LinkLoader } from '@/hooks/async/useLinkLoader';
 import { readClipboardText } from '@/services/device/clipboard';
 import type { LinkOutcome } from '@/services/metadata/loadPage';
 import { beginWish } from '@/stores/actions/editActions';
 import { applyDetails } from '@/stores/edit';
-import { beginFromWords, TOO_LONG_FOR_A_WISH } from './beginFromWords';
+import { beginFromText, TOO_LONG_FOR_A_WISH } from './beginFromText';
 
 export interface Capture {
   text: string;
+  /** The field holds words and no link, so Enter manually is the next step. */
+  holdsName: boolean;
   error?: string;
   loader: LinkLoader;
   change: (text: string) => void;
@@ -23,48 +26,42 @@ export interface Capture {
 
 interface Options {
   listId?: string;
-  firstText?: string;
+  initialText?: string;
   onBegun?: (id: string) => void;
   /** Called as the editor or the import opens. */
   onLeave: () => void;
 }
 
-/** An address that is no web link is no name either, but "Dr.Martens boots" is one. */
-const ADDRESS = /:\/\/|\bwww\.|\w\.[a-z]{2,24}\//i;
-
-/** The way from some text, pasted or shared, to the editor of a new wish. */
-export function useCapture({ listId, firstText = '', onBegun, onLeave }: Options): Capture {
-  const [text, setText] = useState(firstText);
+/** Add wish's state and actions, which lead from typed, pasted or shared text to the editor. */
+export function useCapture({ listId, initialText = '', onBegun, onLeave }: Options): Capture {
+  const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
   const loader = useLinkLoader();
-  /** With all its lines and words, where the field shows only the link among them. */
-  const wholeText = useRef('');
+  /** The text as it was pasted, while the field shows only its link, or its lines as one. */
+  const originalText = useRef('');
 
   const change = (next: string): void => {
     loader.cancel();
-    wholeText.current = '';
+    originalText.current = '';
     setText(next);
     setError(undefined);
   };
 
-  /** Shows just the link, unless the text holds more of them, which can still be imported. */
-  const take = (typed: string): string | null => {
+  /** Reduces the field to the text's link, unless there are several, which can still be imported. */
+  const extractLink = (typed: string): LinkReading => {
     const reading = readLink(typed);
-    const whole = (typed === text && wholeText.current) || typed;
+    const original = (typed === text && originalText.current) || typed;
     change(reading.ok && readLinks(typed).length === 1 ? reading.url : typed);
-    wholeText.current = whole;
-    if (!reading.ok) setError(reading.message);
-    return reading.ok ? reading.url : null;
+    originalText.current = original;
+    return reading;
   };
 
   const paste = async (): Promise<void> => {
     const pasted = (await readClipboardText()).trim();
     if (pasted === '') return setError('Nothing to paste. Copy a link first, or allow pasting.');
-    take(pasted);
+    const reading = extractLink(pasted);
+    if (!reading.ok && isMeantAsLink(pasted)) setError(reading.message);
   };
-
-  const beginFromLink = (url: string): string =>
-    beginWish({ listId, url, sharedName: nameToOffer(wholeText.current || text) });
 
   const open = (id: string, outcome?: LinkOutcome): void => {
     onBegun?.(id);
@@ -75,24 +72,24 @@ export function useCapture({ listId, firstText = '', onBegun, onLeave }: Options
 
   const load = async (typed: string): Promise<void> => {
     if (typed.trim() === '') return setError('Paste or type a link first');
-    const url = take(typed);
-    const outcome = url === null ? null : await loader.load(url);
-    if (url === null || outcome === null) return;
-    open(beginFromLink(url), outcome);
+    const reading = extractLink(typed);
+    if (!reading.ok) return setError(reading.message);
+    const sharedName = nameToOffer(originalText.current);
+    const outcome = await loader.load(reading.url);
+    if (outcome !== null) open(beginWish({ listId, url: reading.url, sharedName }), outcome);
   };
 
   const enterManually = (): void => {
-    const reading = readLink(text);
-    const words = ADDRESS.test(text) ? '' : text.trim();
-    const id = reading.ok ? beginFromLink(reading.url) : beginFromWords(words, listId);
+    const id = beginFromText(text, { listId, sharedName: nameToOffer(originalText.current) });
     if (id === null) setError(TOO_LONG_FOR_A_WISH);
     else open(id);
   };
 
   const importList = (): void => {
     onLeave();
-    openImport({ listId, text: wholeText.current || text.trim() || undefined });
+    openImport({ listId, text: originalText.current || text.trim() || undefined });
   };
 
-  return { text, error, loader, change, paste, load, enterManually, importList };
+  const holdsName = text.trim() !== '' && !isMeantAsLink(text);
+  return { text, holdsName, error, loader, change, paste, load, enterManually, importList };
 }

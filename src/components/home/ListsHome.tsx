@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BackupSuggestion, RecoveryNotice } from '@/components/backup/BackupNotices';
 import { RestoreButton } from '@/components/backup/RestoreButton';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
+import { openImport } from '@/components/import/openImport';
 import { openView } from '@/services/navigation';
 import { DecideStrip } from './DecideStrip';
 import { Button } from '@/components/ui/Button';
@@ -135,11 +136,19 @@ function FirstList({ onCreate }: { onCreate: () => void }): ReactElement {
     <EmptyState
       icon="gift-outline"
       title="No wishlists yet"
-      text="Make one for a birthday, a room or a hobby. It stays on this device."
+      text="Tap Add a wish and paste a shop link, or create a list first. It all stays on this device."
       action="Create"
       onPress={onCreate}
     >
-      <RestoreButton />
+      <View style={styles.otherWays}>
+        <Button
+          kind="plain"
+          label="Import"
+          spokenLabel="Import wishes"
+          onPress={() => openImport()}
+        />
+        <RestoreButton />
+      </View>
     </EmptyState>
   );
 }
@@ -149,5 +158,6 @@ const styles = StyleSheet.create({
   top: { gap: spacing.md, padding: spacing.sm },
   all: { ...cardBox, ...cardShadow, ...row, gap: spacing.sm, padding: spacing.md },
   allWords: { ...row, flex: 1, flexWrap: 'wrap', justifyContent: 'space-between' },
+  otherWays: { ...row, flexWrap: 'wrap', justifyContent: 'center' },
   cell: { padding: spacing.sm },
 });

@@ -1,7 +1,7 @@
 // A name for a wish whose page could not be read: from the words shared with its link, or else from
 // the link. No name is better than a shop's greeting or a short link's code.
 import { readLinks, shopHost } from './links';
-import { asName, nameInPath } from './nameFromLink';
+import { toWishName, nameInPath } from './nameFromLink';
 import { fold } from '../text/text';
 
 /** Only this much of the words around a link can be a name. */
@@ -60,7 +60,7 @@ function nameInLine(line: string, url: string): string | null {
     else break;
   }
   name = QUOTED.exec(name)?.[1] ?? name;
-  return /\p{L}{2}/u.test(name) ? asName(name) : null;
+  return /\p{L}{2}/u.test(name) ? toWishName(name) : null;
 }
 
 function nameInLink(url: string): string | null {

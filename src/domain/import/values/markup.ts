@@ -21,6 +21,8 @@ const LABEL = '\\[((?:[^[\\]]|\\[[^[\\]]*\\]){0,500})\\]';
 const PICTURE = new RegExp(`!${LABEL}${TARGET}|<img\\b[^<>]*>`, 'gi');
 const LINK = new RegExp(`${LABEL} ?${TARGET}`, 'g');
 const SCHEMELESS = new RegExp(`(^|[\\s(])(?=${LINK_WITHOUT_SCHEME})`, 'g');
+/** In "Lamp from pine.test/lamp", the name is "Lamp". */
+const LEADS_TO_LINK = / (?:from|at|via) $/;
 const ANCHOR = /<a\s[^<>]*?href=["']([^"'<>]*)["'][^<>]*>(.{0,500}?)<\/a>/gi;
 const WIKI_LINK = /\[\[([^[\]]*)\]\]/g;
 const TAG =
@@ -75,7 +77,7 @@ export function stripMarkup(written: string): Plain {
   text = text.replace(/<(https?:[^\s<>]+)>/gi, ' $1 ').replace(SCHEMELESS, '$1https://');
   const bare = text.includes('://') ? readLinks(text) : [];
   for (const { start, end } of [...bare].reverse())
-    text = text.slice(0, start) + CUT + text.slice(end);
+    text = text.slice(0, start).replace(LEADS_TO_LINK, '') + CUT + text.slice(end);
   links.push(...bare.map(({ url }) => url).filter((url) => !isPicture(url)));
 
   if (!labelledLater) text = text.replace(BOLD_TITLE, `$2${CUT}`);

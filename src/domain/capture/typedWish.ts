@@ -1,0 +1,62 @@
+import type { WishForm } from '../draft/drafts';
+import { LONGEST_LINE } from '../import/text/line';
+import { readSingleLine } from '../import/text/singleLine';
+import type { ImportChoices } from '../import/types';
+import { LIMITS } from '../limits';
+import { readLinks } from '../links/links';
+import { toWishName } from '../links/nameFromLink';
+import { amountAsText } from '../money/money';
+import { fitsWithin, singleLine } from '../text/text';
+
+type Context = Pick<ImportChoices, 'locale' | 'currency' | 'today'>;
+
+const ADDRESS = /^(?:[a-z][a-z\d+.-]*:\/\/|www\.|[^\s/]+\.[a-z]{2,24}\/)\S*$/i;
+
+/** Whether the text holds a web link, or is one address of any kind. "Dr.Martens boots" is not. */
+export function isMeantAsLink(text: string): boolean {
+  return /https?:\/\//i.test(text) || ADDRESS.test(text.trim());
+}
+
+function readFields(line: string, context: Context): Partial<WishForm> {
+  const choices = { ...context, keepExtras: true, answers: {} };
+  const { fields, hasName, unclearPrice } = readSingleLine(line, choices);
+  return {
+    name: hasName ? fields.name : '',
+    url: fields.url ?? '',
+    // The editor's price field asks its own questions, such as which dollar "$" means.
+    price: unclearPrice ?? amountAsText(fields.price, context.locale),
+    currency: unclearPrice ? '' : (fields.currency ?? ''),
+    priceComfort: amountAsText(fields.priceComfort, context.locale),
+    quantity: String(fields.quantity),
+    brand: fields.brand ?? '',
+    size: fields.size ?? '',
+    color: fields.color ?? '',
+    category: fields.category ?? '',
+    priority: fields.priority,
+    status: fields.status,
+    targetDate: fields.targetDate ?? '',
+    decisionDate: fields.decisionDate ?? '',
+    whyIWantIt: fields.whyIWantIt ?? '',
+    notes: fields.notes ?? '',
+  };
+}
+
+/**
+ * The editor's fields for a typed or shared text such as "2x Mug 12€", which is read as one line of
+ * an imported note. Words that are too many for a name are kept whole in the notes.
+ */
+export function parseTypedWish(typed: string, context: Context): Partial<WishForm> {
+  const text = typed.trim();
+  const [link] = readLinks(text);
+  const url = link?.url ?? '';
+  const words = singleLine(link ? `${text.slice(0, link.start)} ${text.slice(link.end)}` : text);
+  const name = toWishName(words);
+  if (name === null) return { url };
+  if (text.length > LONGEST_LINE) return { url, name, notes: text };
+
+  const fields = readFields(singleLine(text), context);
+  // The importer passes over a link to a picture, which the user may still mean.
+  if (link) fields.url = url;
+  if (!fields.url && ADDRESS.test(text)) return { notes: text };
+  return fitsWithin(words, LIMITS.name) ? fields : { ...fields, notes: text };
+}

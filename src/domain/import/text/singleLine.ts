@@ -1,0 +1,36 @@
+import { runSteps } from '../../utils/steps';
+import { readRows } from '../reading';
+import type { ImportChoices, ReadFields, ReadRow } from '../types';
+import { readLine } from './line';
+import { noteToTable } from './notes';
+import type { NoteLine } from './outline';
+
+interface LineReading {
+  fields: ReadFields;
+  /** False for a bare link or price, for which an import makes up a name. */
+  hasName: boolean;
+  /** The price as it was written, if an import would ask what it means. */
+  unclearPrice: string | undefined;
+}
+
+/** Reads a line as the only item of an imported note. It must not exceed `LONGEST_LINE`. */
+export function readSingleLine(written: string, choices: ImportChoices): LineReading {
+  const item: NoteLine = {
+    ...readLine(written, false),
+    written,
+    line: 1,
+    form: 'bullet',
+    depth: 0,
+    paragraph: 0,
+    hasCheckbox: false,
+    children: [],
+  };
+  const table = runSteps(noteToTable({ lines: [item], grids: [], unread: [], hasBullets: true }));
+  const { rows, questions } = runSteps(readRows([table], choices));
+  const { fields, namedFromLink } = rows[0] as ReadRow;
+  return {
+    fields,
+    hasName: !namedFromLink && (item.name !== '' || fields.price === null),
+    unclearPrice: questions.length > 0 ? item.values.price : undefined,
+  };
+}
