@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { RELAY_PATH } from '@/services/http/relayProtocol';
+import { checkMainJob } from './mainJob';
+import type { Platform } from './phone/state';
+import { readBundle, type Bundle } from './readBundle';
 import { runExpo } from './runExpo';
-import { checkStart } from './start';
+import { startShop } from './shop';
 
-const PLATFORMS = ['ios', 'android'];
+const PLATFORMS: Platform[] = ['ios', 'android'];
 const NOT_FOR_PHONES = /^\/?(scripts|e2e|__tests__)\/|^\/?(app|src)\/.*\.web\.tsx?$/;
 const UNUSED =
   /react-native-paper\/(lib\/module|src)\/index\.|zod\/v4\/locales\/(?!en\.)|\/Material(Community|Symbols)\w*\.ttf/;
@@ -33,26 +35,31 @@ async function compile(bundles: string[]): Promise<void> {
   );
 }
 
+function checkContents({ platform, sources, code }: Bundle): void {
+  assert.ok(
+    sources.some((source) => /^\/?src\/services\/http\/transport\.ts$/.test(source)),
+    `The ${platform} bundle lacks the phone's own transport`
+  );
+  const strays = sources.filter((source) => NOT_FOR_PHONES.test(source) || UNUSED.test(source));
+  assert.ok(strays.length === 0, `The ${platform} bundle holds ${strays.join(', ')}`);
+  assert.ok(!code.includes(RELAY_PATH), `The ${platform} bundle names the relay`);
+}
+
 /** Exports both phone bundles, which also catches imports that only a browser accepts. */
 export async function checkBundles(folder: string): Promise<void> {
   const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // Plain text can be searched.
+  // Node can search and run plain JavaScript, but not bytecode.
   runExpo('export', ...platforms, '--no-bytecode', '--source-maps', '--output-dir', folder);
+  const bundles = PLATFORMS.map((platform) => readBundle(folder, platform));
 
-  const read = (path: string) => readFileSync(join(folder, path), 'utf8');
-  const { fileMetadata } = JSON.parse(read('metadata.json'));
-
-  for (const platform of PLATFORMS) {
-    const bundle: string = fileMetadata[platform].bundle;
-    const sources: string[] = JSON.parse(read(`${bundle}.map`)).sources;
-    assert.ok(
-      sources.some((source) => /^\/?src\/services\/http\/transport\.ts$/.test(source)),
-      `The ${platform} bundle lacks the phone's own transport`
-    );
-    const strays = sources.filter((source) => NOT_FOR_PHONES.test(source) || UNUSED.test(source));
-    assert.ok(strays.length === 0, `The ${platform} bundle holds ${strays.join(', ')}`);
-    assert.ok(!read(bundle).includes(RELAY_PATH), `The ${platform} bundle names the relay`);
-    await checkStart(platform, join(folder, bundle));
+  const shop = await startShop();
+  try {
+    for (const bundle of bundles) {
+      checkContents(bundle);
+      await checkMainJob(bundle, shop.origin);
+    }
+  } finally {
+    await shop.close();
   }
-  await compile(PLATFORMS.map((platform) => join(folder, fileMetadata[platform].bundle)));
+  await compile(bundles.map(({ path }) => path));
 }
