@@ -141,7 +141,7 @@ appTest(
 );
 
 appTest(
-  "a sold-out page says so, and a second link that fails takes the first page's details away",
+  "a sold-out page says so, and a second link that fails leaves the first page's details",
   async ({ page, shop }) => {
     const offers = {
       price: 120,
@@ -155,7 +155,8 @@ appTest(
     await seesNo(page, 'The page says that this is sold out.');
     await tap(page, 'Load details');
     await sees(page, "Couldn't load details.");
-    assert.equal(await field(page, 'Name').inputValue(), '');
+    assert.equal(await field(page, 'Name').inputValue(), 'Oak Chair');
+    assert.equal(await field(page, 'Price').inputValue(), '120');
   },
   onDesk()
 );

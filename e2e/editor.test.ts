@@ -1,12 +1,17 @@
 import assert from 'node:assert/strict';
 import { appTest } from './support/appTest';
+import { audit } from './support/audit';
 import {
   addByHand,
   control,
+  doubleTap,
   field,
+  loadLink,
   onDesk,
+  productPage,
   save,
   sees,
+  seesNo,
   settles,
   storedRecords,
   tap,
@@ -128,7 +133,7 @@ appTest(
     await tap(page, 'Use Kitchen');
     await tap(page, 'Use Pine');
     assert.equal(await field(page, 'Category').inputValue(), 'Kitchen');
-    assert.equal(await field(page, 'Brand').inputValue(), 'Pine');
+    assert.equal(await field(page, 'Brand or author').inputValue(), 'Pine');
   },
   onDesk([{ category: 'Kitchen', brand: 'Pine' }])
 );
@@ -189,6 +194,86 @@ appTest(
     await tap(page, 'Clear the day to decide');
     await save(page);
     assert.equal((await storedRecords(page))[0].decisionDate, undefined);
+  },
+  onDesk()
+);
+
+appTest(
+  'size, colour, brand and category stand before Your plan, two to a row',
+  async ({ page }) => {
+    await addByHand(page);
+    const top = async (locator) => (await locator.boundingBox()).y;
+    const [size, color, brand, category] = await Promise.all(
+      ['Size', 'Colour', 'Brand or author', 'Category'].map((name) => top(field(page, name)))
+    );
+    assert.deepEqual([size, brand], [color, category]);
+    assert.ok(size < brand && brand < (await top(control(page, 'Your plan', 'heading'))));
+  },
+  onDesk()
+);
+
+appTest(
+  'a new wish whose name is already saved says so, and can still be saved',
+  async ({ page }) => {
+    await addByHand(page);
+    await field(page, 'Name').fill(' cafe TABLE');
+    await sees(page, '“Café table” is already saved in Desk, as Paused. You can add it again.');
+    await audit(page, 'a name that is already saved');
+    await tap(page, 'Open that wish');
+    await control(page, 'Café table', 'heading').waitFor();
+    await tap(page, 'Back');
+    await save(page);
+    assert.equal((await storedRecords(page)).length, 2);
+
+    await tap(page, 'Edit');
+    await sees(page, 'Edit wish');
+    await seesNo(page, /already saved/);
+  },
+  onDesk([{ name: 'Café table', status: 'paused' }])
+);
+
+appTest(
+  'a double tap on a chip that vanishes does not reach the field that moves up',
+  async ({ page }) => {
+    await addByHand(page);
+    await field(page, 'Link').fill('https://pine.test/p/alder-stool');
+    await doubleTap(page, 'Use "Alder stool"', { x: 40, y: 40 });
+    assert.equal(await field(page, 'Name').inputValue(), 'Alder stool');
+    assert.notEqual(await page.evaluate(() => document.activeElement.ariaLabel), 'Price');
+  },
+  onDesk()
+);
+
+appTest(
+  'the offer to replace goes with the editor',
+  async ({ page, shop }) => {
+    await tap(page, /^Stool,/);
+    await tap(page, 'Edit');
+    await field(page, 'Link').fill(shop.page('/chair', productPage({ image: '' })));
+    await tap(page, 'Load details');
+    await control(page, 'Replace').waitFor();
+    await save(page);
+    await control(page, 'Replace').waitFor({ state: 'hidden', timeout: 3000 });
+  },
+  onDesk([{ name: 'Stool' }])
+);
+
+appTest(
+  "another product's page fills nothing until the user accepts it",
+  async ({ page, shop }) => {
+    await loadLink(page, shop.page('/p', productPage({ image: '', price: '' })));
+    await save(page);
+    shop.page('/p', productPage({ title: 'Steel Kettle', image: '' }));
+    await tap(page, 'Edit');
+    await tap(page, 'Load details');
+    await sees(page, /another product, “Steel Kettle”\. Nothing was filled in\./);
+    assert.equal(await field(page, 'Price').inputValue(), '');
+    await audit(page, "another product's page");
+
+    await tap(page, 'Use this page');
+    await save(page);
+    const [{ name, price, pageName }] = await storedRecords(page);
+    assert.deepEqual([name, price, pageName], ['Oak Chair', 120, 'Steel Kettle']);
   },
   onDesk()
 );

@@ -44,7 +44,7 @@ appTest(
 );
 
 appTest(
-  'what was paid can be in any currency, and a Save that drops it says so',
+  'what was paid can be in any currency, and a Save that drops it asks first',
   async ({ page }) => {
     await tap(page, /^Lamp,/);
     await tap(page, 'Edit');
@@ -58,7 +58,11 @@ appTest(
     await tap(page, 'Edit');
     await tap(page, 'Wanted', 'radio');
     await sees(page, 'Saving removes the 70.00 GBP you paid.');
-    await save(page);
+    await tap(page, 'Save');
+    await tap(page, 'Cancel');
+    assert.equal((await storedRecords(page))[0].status, 'purchased');
+    await tap(page, 'Save');
+    await tap(page, 'Remove the purchase');
     await sees(page, /^Saved “Lamp”.*70\.00 GBP you paid/);
   },
   onDesk([{ name: 'Lamp', price: 40, currency: 'EUR', quantity: 2 }])

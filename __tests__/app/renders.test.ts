@@ -33,7 +33,7 @@ async function redrawnBy(change: () => Promise<unknown>, within: Element = scree
 
 test.each([
   ['Name', 'La', 'Lam', ['Name']],
-  ['Price', '4', '40', ['Price', 'Wish score 52']],
+  ['Price', '4', '40', ['Price']],
   ['Notes', 'Br', 'Bra', ['Notes']],
 ])('a keystroke in %s redraws no other field, nor the form', async (label, from, to, texts) => {
   await launchIntoNewWish();

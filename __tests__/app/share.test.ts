@@ -9,6 +9,7 @@ import {
   currentPath,
   DESK_ROUTE,
   field,
+  fire,
   heading,
   launch,
   onFreshPhone,
@@ -60,6 +61,35 @@ test('from a cold start, a link among words is one Save from being a wish, and o
 
   expect(currentPath()).toBe('/');
   expect(shop.requests).toEqual([LINK]);
+});
+
+test('a shared link is a wish in the right colour and size after three taps', async () => {
+  const variants = Object.entries({ Black: 120, Red: 140 }).flatMap(([color, price]) =>
+    ['39', '40'].map((size) => ({
+      color,
+      size,
+      price,
+      currency: 'EUR',
+      inStock: true,
+      imageUrl: `${LINK}/${color}.jpg`,
+    }))
+  );
+  shop.replyWith({ title: 'Trail shoe', price: 120, currency: 'EUR', variants });
+  await launch();
+  await shareWhileRunning(LINK);
+  // So that the picture waits, and is not requested.
+  device.offline = true;
+
+  await fire(screen.getByRole('radio', { name: 'Red' }), 'press');
+  await fire(screen.getByRole('radio', { name: '40' }), 'press');
+  await tap('Save');
+
+  expect(allWishes()[0]).toMatchObject({
+    color: 'Red',
+    size: '40',
+    price: 140,
+    pendingImageUrl: `${LINK}/Red.jpg`,
+  });
 });
 
 test('a share whose address never arrives is found on return', async () => {

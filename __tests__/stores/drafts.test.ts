@@ -77,6 +77,22 @@ test('saving an edit keeps what was changed elsewhere meanwhile', async () => {
   expect((await Promise.all(saving))[1]).toMatchObject({ name: 'Tall lamp', status: 'paused' });
 });
 
+test('a wish that is moved to another list leaves its alternatives', async () => {
+  await app.changeWishes([LAMP.id, CHAIR.id], { alternativeGroup: 'seats' });
+  await app.type(CHAIR.id, { notes: 'Stays' });
+  await app.type(LAMP.id, { wishlistId: TRIPS.id });
+
+  expect((await app.save(CHAIR.id)).alternativeGroup).toBe('seats');
+  expect((await app.save(LAMP.id)).alternativeGroup).toBeNull();
+});
+
+test('a due wish that is set to Paused keeps the date that the form shows', async () => {
+  await app.changeWish(LAMP.id, { decisionDate: '2027-02-20' });
+  await app.type(LAMP.id, { status: 'paused' });
+
+  expect(await app.save(LAMP.id)).toMatchObject({ status: 'paused', decisionDate: '2027-02-20' });
+});
+
 describe("when a draft's list is deleted", () => {
   let home: string;
   beforeEach(async () => {
@@ -169,7 +185,7 @@ describe('on a full disk', () => {
     device.diskFull = true;
     app.removePicture(NEW_ID);
 
-    expect(subjectOf((await restart(app)).findDraft(NEW_ID)?.imagePath)).toBe('mug');
+    expect(subjectOf((await restart(app)).draftPicture(NEW_ID).imagePath)).toBe('mug');
   });
 
   test.each<[string, string, () => Promise<void>]>([

@@ -29,26 +29,26 @@ async function removeLampPicture(app: App): Promise<void> {
 /** The counts are pinned, so that no point of failure can drop out of the test unnoticed. */
 const ACTIONS: [name: string, writes: number, writesThatNeedRoom: number, steps: Step[]][] = [
   ['add', 5, 5, [typeNew, saveNew]],
-  ['add with a picture', 12, 10, [typeNew, (app) => app.choosePhoto(NEW_ID, 'mug'), saveNew]],
+  ['add with a picture', 11, 9, [typeNew, (app) => app.choosePhoto(NEW_ID, 'mug'), saveNew]],
   ['edit', 5, 5, [(app) => app.type(LAMP.id, { name: 'Tall lamp', price: '45.5' }), saveLamp]],
   [
     'replace a picture',
-    18,
-    12,
+    16,
+    10,
     [(app) => app.choosePhoto(LAMP.id, 'blurred'), newLampPhoto, saveLamp],
   ],
   ['remove a picture', 4, 3, [removeLampPicture, saveLamp]],
-  ['discard a new picture', 9, 6, [newLampPhoto, (app) => app.discardEdit(LAMP.id)]],
+  ['discard a new picture', 8, 5, [newLampPhoto, (app) => app.discardEdit(LAMP.id)]],
   ['duplicate', 3, 3, [(app) => app.duplicateWish(LAMP.id)]],
   ['move', 1, 1, [(app) => app.changeWish(LAMP.id, { wishlistId: TRIPS.id })]],
   ['change status', 2, 2, [(app) => app.changeWish(LAMP.id, { status: 'purchased' })]],
-  ['delete a wish that has a draft', 12, 8, [newLampPhoto, (app) => app.deleteWishes([LAMP.id])]],
+  ['delete a wish that has a draft', 11, 7, [newLampPhoto, (app) => app.deleteWishes([LAMP.id])]],
   ['change a price', 2, 2, [(app) => app.changeWish(LAMP.id, { price: 35 })]],
   ['reorder lists', 1, 1, [(app) => app.reorderLists([TRIPS.id, DESK.id])]],
   ['create a list', 1, 1, [(app) => app.createList({ name: 'Gifts', tag: '🎁' })]],
   ['rename a list', 1, 1, [(app) => app.editList(DESK.id, { name: 'Office', tag: null })]],
   ['delete a list, moving its wishes', 5, 5, [(app) => app.deleteList(DESK.id, TRIPS.id)]],
-  ['delete a list and its wishes', 17, 12, [newLampPhoto, (app) => app.deleteList(DESK.id, null)]],
+  ['delete a list and its wishes', 16, 11, [newLampPhoto, (app) => app.deleteList(DESK.id, null)]],
 ];
 
 async function begin(): Promise<App> {

@@ -1,6 +1,7 @@
 // Each sample is what a release stores. None may ever be edited to make this pass.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { currentOffer, pricesToOffer, suggestedCategory } from '@/domain/draft/draftView';
 import { FORMAT } from '@/schemas/formats';
 import { device } from '../support/device';
 import { inTodaysFields } from '../support/earlierFormats';
@@ -36,6 +37,25 @@ function sample(format: number) {
 const filledFields = (record: object) =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null));
 
+/** Before format 4, a draft stored what the editor showed. */
+function expectShownAsStored(app: App, old): void {
+  const { id, isNew, source, updatedAt, sharedName = null, pagePrices = [] } = old;
+  const view = app.getDraftView(id);
+  expect(view.draft).toMatchObject({ isNew, source, updatedAt, sharedName });
+  expect(view.form).toMatchObject(old.changes);
+  expect(view.hasPageLink ? view.fromPage : {}).toEqual(old.loaded);
+  expect(view.picture).toEqual({
+    imagePath: 'imagePath' in old ? old.imagePath : (view.wish?.imagePath ?? null),
+    pendingImageUrl: old.pendingImageUrl ?? null,
+    pendingImageTries: old.pendingImageTries ?? null,
+    fromWebsite: old.imageFromWebsite,
+  });
+  expect(view.soldOutOn).toBe(old.soldOutOn);
+  expect(currentOffer(view)?.imageUrl ?? null).toBe(old.websiteImageUrl);
+  expect(pricesToOffer(view)).toEqual(pagePrices.slice(1));
+  expect(suggestedCategory(view)).toBe(old.suggestedCategory ?? null);
+}
+
 withHeldClock();
 
 describe.each([1, 2, 3, 4])('format %d', (format) => {
@@ -49,7 +69,10 @@ describe.each([1, 2, 3, 4])('format %d', (format) => {
     expect(app.allLists()).toMatchObject(recordsOf('lists'));
     expect(app.allWishes().map(filledFields)).toEqual(recordsOf('wishes').map(inTodaysFields));
     expect([...app.useLibraryStore.getState().histories.values()]).toEqual(recordsOf('prices'));
-    expect(app.allDrafts()).toMatchObject(recordsOf('drafts').reverse());
+    const drafts = recordsOf('drafts').reverse();
+    expect(app.allDrafts().map(({ id }) => id)).toEqual(drafts.map(({ id }) => id));
+    if (format === FORMAT) expect(app.allDrafts()).toEqual(drafts);
+    else for (const draft of drafts) expectShownAsStored(app, draft);
     expect(Object.values(app.useViewStore.getState())).toMatchObject(recordsOf('views'));
     expect(app.useSettingsStore.getState()).toMatchObject(
       Object.fromEntries(recordsOf('settings').map(({ id, value }) => [id, value]))

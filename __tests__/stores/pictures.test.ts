@@ -39,7 +39,8 @@ async function beginFromLink(): Promise<{ id: string; response: ServerResponse }
 
 /** Waits until no picture is on its way. */
 async function arrival(): Promise<void> {
-  const waiting = () => [...app.allWishes(), ...app.allDrafts()].some((one) => one.pendingImageUrl);
+  const waiting = () =>
+    [...app.allWishes(), ...app.draftsAwaitingPictures()].some((one) => one.pendingImageUrl);
   for (let tries = 0; waiting(); tries += 1) {
     if (tries === 500) throw new Error('A picture is still on its way');
     await new Promise((resolve) => setTimeout(resolve, 10));
@@ -108,7 +109,7 @@ describe("while the website's picture is loading", () => {
 
     await restartAndAnswer();
 
-    const holder = saved ? app.findWish(id) : app.findDraft(id);
+    const holder = saved ? app.findWish(id) : app.draftPicture(id);
     expect(subjectOf(holder?.imagePath)).toBe('from the shop');
     expectExactImages(app);
   });
@@ -145,7 +146,7 @@ describe("while the website's picture is loading", () => {
       response.write(PICTURE.subarray(0, 10), () => response.destroy());
       await arrival();
 
-      expect(subjectOf(app.findDraft(id)?.imagePath)).toBe('from the shop');
+      expect(subjectOf(app.draftPicture(id).imagePath)).toBe('from the shop');
     });
 
     test("by the app's closing is given up after three tries", async () => {
@@ -232,7 +233,7 @@ describe("while the website's picture is loading", () => {
     response.end(PICTURE);
     await arrival();
 
-    expect(subjectOf(app.findDraft(id)?.imagePath)).toBe('from the shop');
+    expect(subjectOf(app.draftPicture(id).imagePath)).toBe('from the shop');
   });
 
   test('deleting the saved wish leaves no file, and does not bring it back', async () => {
@@ -265,7 +266,7 @@ describe("while the website's picture is loading", () => {
     app.applyDetails(id, { ...NO_DETAILS, imageUrl: `${shop.origin}/ash.jpg` });
     await Promise.all([once(response, 'close'), arrival()]);
 
-    expect(subjectOf(app.findDraft(id)?.imagePath)).toBe('second');
+    expect(subjectOf(app.draftPicture(id).imagePath)).toBe('second');
     expectExactImages(app);
   });
 
@@ -290,29 +291,71 @@ describe("while the website's picture is loading", () => {
   });
 });
 
-describe.each<[string, () => Promise<unknown>, string]>([
-  ['Save', () => app.save(LAMP.id), 'new lamp'],
-  ['Discard', () => app.discardEdit(LAMP.id), 'lamp.webp'],
-])('%s', (_name, finish, expected) => {
-  test('at any moment while a photo is being stored ends with the right files', async () => {
-    let steps = 0;
-    for (let inTime = true; inTime; steps += 1) {
-      app = await startWith(LIBRARY);
-      await app.type(LAMP.id, {});
-      device.nextPhoto = { width: 800, height: 600, subject: 'new lamp' };
-      await app.addPhoto(LAMP.id, 'library');
-      for (let step = 0; step < steps; step += 1) await undefined;
-      inTime = app.useDraftStore.getState().photos[LAMP.id] !== undefined;
+type Stage = 'before it is shrunk' | 'before its file is written' | 'after its file is written';
 
-      await finish();
+/** Chooses a photo for the lamp, and holds it at that stage until the returned function is called. */
+async function choosePhotoHeld(stage: Stage): Promise<() => void> {
+  const gate = new EventEmitter();
+  const reached = once(gate, 'reached');
+  const pass = async (at: Stage) => {
+    if (at === stage) await Promise.all([once(gate, 'released'), gate.emit('reached')]);
+  };
+  const shrinking = require('@/services/images/shrink');
+  const { imageFiles } = require('@/services/images/files');
+  const [shrink, add] = [shrinking.shrinkPicture, imageFiles.add];
+  jest.spyOn(shrinking, 'shrinkPicture').mockImplementation(async (...given) => {
+    await pass('before it is shrunk');
+    return shrink(...given);
+  });
+  jest.spyOn(imageFiles, 'add').mockImplementation(async (...given) => {
+    await pass('before its file is written');
+    const name = await add(...given);
+    await pass('after its file is written');
+    return name;
+  });
+
+  await app.type(LAMP.id, {});
+  device.nextPhoto = { width: 800, height: 600, subject: 'new lamp' };
+  await Promise.all([app.addPhoto(LAMP.id, 'library'), reached]);
+  expect(app.useDraftStore.getState().photos[LAMP.id]).toBeDefined();
+  return () => gate.emit('released');
+}
+
+describe.each<Stage>([
+  'before it is shrunk',
+  'before its file is written',
+  'after its file is written',
+])('with a photo held %s', (stage) => {
+  describe.each([true, false])('for long: %s', (forLong) => {
+    test.each<[string, () => Promise<unknown>, string]>([
+      ['Save', () => app.save(LAMP.id), 'new lamp'],
+      ['Discard', () => app.discardEdit(LAMP.id), 'lamp.webp'],
+    ])('%s ends with the right files', async (_name, finish, expected) => {
+      const release = await choosePhotoHeld(stage);
+
+      const finishing = finish();
+      if (forLong) await app.settle();
+      release();
+      await finishing;
       await arrival();
 
       expect(pictureOfWish(LAMP.id)).toBe(expected);
       expect(app.allDrafts()).toEqual([]);
       expect(device.storage.get('wishlist:drafts')).toBe('');
       expectExactImages(app);
-    }
-    expect(steps).toBeGreaterThan(10);
+    });
+  });
+
+  test('a kill after Save is told of at the next start, and what was typed is there', async () => {
+    await choosePhotoHeld(stage);
+    await app.type(LAMP.id, { name: 'Tall lamp' });
+    void app.save(LAMP.id);
+
+    app = await restart(app);
+
+    expect(app.messages).toEqual([expect.stringContaining('add the photo again')]);
+    expect(app.getFormFields(LAMP.id).name).toBe('Tall lamp');
+    expect((await restart(app)).messages).toEqual([]);
   });
 });
 
@@ -326,7 +369,7 @@ test('a picture asked for while the wishes are still opening escapes the sweep',
   response.end(PICTURE);
   await Promise.all([opening, arrival()]);
 
-  expect(subjectOf(app.findDraft(id)?.imagePath)).toBe('from the shop');
+  expect(subjectOf(app.draftPicture(id).imagePath)).toBe('from the shop');
 });
 
 test('a copy has a file of its own, which outlasts the original', async () => {
@@ -363,7 +406,7 @@ describe('after Android killed the app behind the camera', () => {
     app = await restart(app);
 
     expect(app.allDrafts()).toMatchObject([{ id: LAMP.id, awaitingPhoto: false }]);
-    expect(subjectOf(app.findDraft(LAMP.id)?.imagePath)).toBe('new lamp');
+    expect(subjectOf(app.draftPicture(LAMP.id).imagePath)).toBe('new lamp');
     expect(pictureOfWish(LAMP.id)).toBe('lamp.webp');
   });
 

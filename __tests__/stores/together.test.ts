@@ -114,7 +114,7 @@ describe('Save in the editor', () => {
   ])('that is undone %s its new picture arrives leaves a picture', async (_when, arrived, left) => {
     await startOn({ ...BOUGHT, imagePath: 'old.webp' });
     await app.type(id, { status: 'wanted' });
-    await app.changeDraft(id, { pendingImageUrl: 'https://pine.test/new.jpg' });
+    app.takeWebsitePicture(id, 'https://pine.test/new.jpg');
     await app.save(id);
     if (arrived) {
       device.putImage('new.webp', { width: 800, height: 600, subject: 'arrived' });

@@ -1,4 +1,5 @@
 // The real stores and services on the fake phone, without screens. Each start loads them afresh.
+import { draftFiles } from '@/domain/draft/draftPicture';
 import type { WishForm } from '@/domain/draft/drafts';
 import { getPriceHistory } from '@/domain/prices/priceHistory';
 import type { Wish } from '@/domain/types';
@@ -64,8 +65,12 @@ export function load() {
     await settle();
   }
 
+  const getFormFields = (id: string): WishForm => stores.getDraftView(id).form;
+  /** The picture that Save would give the wish. */
+  const draftPicture = (id: string) => stores.getDraftView(id).picture;
+
   function save(id: string): Promise<Wish> {
-    return stores.saveEdit(id, stores.wishFormSchema('en-US').parse(stores.getFormFields(id)));
+    return stores.saveEdit(id, stores.wishFormSchema('en-US').parse(getFormFields(id)));
   }
 
   function pointsOf(id: string) {
@@ -73,7 +78,17 @@ export function load() {
     return getPriceHistory(wishById.get(id) as Wish, histories.get(id));
   }
 
-  return { ...stores, pointsOf, messages, settle, type, choosePhoto, save };
+  return {
+    ...stores,
+    getFormFields,
+    draftPicture,
+    pointsOf,
+    messages,
+    settle,
+    type,
+    choosePhoto,
+    save,
+  };
 }
 
 export async function start(): Promise<App> {
@@ -122,7 +137,10 @@ export function subjectOf(imagePath: string | null | undefined): string | null {
 
 /** Every picture that a wish or a draft names has its file, and there is no other file. */
 export function expectExactImages(app: App): void {
-  const held = [...app.allWishes(), ...app.allDrafts()].flatMap((one) => one.imagePath ?? []);
+  const held = [
+    ...app.allWishes().flatMap((wish) => wish.imagePath ?? []),
+    ...app.allDrafts().flatMap(draftFiles),
+  ];
   expect(device.imageNames().sort()).toEqual([...new Set(held)].sort());
 }
 

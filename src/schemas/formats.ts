@@ -3,6 +3,7 @@ import { instantToDay } from '@/domain/dates/dates';
 import { LIMITS } from '@/domain/limits';
 import { longestRaw, withoutPiledMarks } from '@/domain/text/text';
 import { draftRecord } from './draftRecord';
+import { withLoadedPage } from './draftUpgrade';
 import { instant } from './fields';
 import {
   priceHistoryRecord,
@@ -78,7 +79,10 @@ function withPurchaseDay(wish: Record<string, unknown>): Record<string, unknown>
 const UPGRADES: Record<number, Upgrade> = {
   2: { wishes: withDrawableName, drafts: (draft) => ({ pagePrices: [], ...draft }) },
   3: { drafts: withOrigins, wishes: withOwnPayment },
-  4: { wishes: (wish) => withEveryWishField(withPurchaseDay(withRenamedFields(wish))) },
+  4: {
+    drafts: withLoadedPage,
+    wishes: (wish) => withEveryWishField(withPurchaseDay(withRenamedFields(wish))),
+  },
 };
 
 const STEPS = Object.values(UPGRADES);

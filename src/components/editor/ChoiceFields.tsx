@@ -6,14 +6,13 @@ import { SelectBox } from '@/components/ui/SelectBox';
 import { Text } from '@/components/ui/Text';
 import { FIRST_LIST_NAME } from '@/domain/draft/drafts';
 import { formatMoney } from '@/domain/money/money';
-import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/wish/status';
 import { PRIORITIES, STATUSES } from '@/domain/types';
+import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/wish/status';
 import { useList, useWish } from '@/hooks/library/useLibrary';
-import type { Editor } from './useWishForm';
 import { deviceLocale } from '@/services/device/locale';
 import { editFields } from '@/stores/edit';
 import { MoneyField } from './MoneyField';
-import { useFieldValue } from './useFieldValue';
+import { useFieldValue, type Editor } from './useEditor';
 
 export function ListField({ editor }: { editor: Editor }): ReactElement {
   const value = useFieldValue(editor, 'wishlistId');

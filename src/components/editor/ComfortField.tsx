@@ -5,13 +5,12 @@ import { ComfortText } from '@/components/ui/ComfortText';
 import { CurrencyCode } from '@/components/ui/CurrencyCode';
 import { amountIn } from '@/domain/draft/draftFields';
 import { amountAsText, formatMoney } from '@/domain/money/money';
-import type { Editor } from './useWishForm';
 import { parseAmountField } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
 import { editFields } from '@/stores/edit';
 import { spacing } from '@/theme';
 import { DraftField } from './DraftField';
-import { useFieldValue } from './useFieldValue';
+import { useFieldValue, type Editor } from './useEditor';
 
 /** An amount in the wish's currency. After that changes, the user says what becomes of it. */
 export function ComfortField({ editor }: { editor: Editor }): ReactElement {

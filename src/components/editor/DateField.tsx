@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { DateTimeInput } from '@/components/ui/DateTimeInput';
 import { Field } from '@/components/ui/Field';
 import { addDays } from '@/domain/dates/dates';
 import { useToday } from '@/hooks/device/useToday';
-import type { Editor } from './useWishForm';
 import { editFields } from '@/stores/edit';
 import { spacing } from '@/theme';
+import { useInput, type Editor } from './useEditor';
 
 const DATES = {
   decisionDate: {
@@ -31,19 +30,16 @@ interface Props {
 }
 
 export function DateField({ editor, name }: Props): ReactElement {
-  const {
-    field: { ref, value },
-    fieldState,
-  } = useController({ control: editor.form.control, name });
+  const { value, error, register } = useInput(editor, name);
   const today = useToday();
   const { label, hint, verb, shortcuts } = DATES[name];
   const offered = Object.entries<number>(shortcuts);
   const setDay = (day: string): boolean => editFields(editor.id, { [name]: day });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} error={error}>
       <View style={styles.parts}>
         <DateTimeInput
-          ref={ref}
+          ref={register}
           mode="date"
           label={label}
           placeholder={`When to ${verb} by`}

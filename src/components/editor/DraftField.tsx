@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { FormField, type FormFieldProps } from '@/components/ui/FormField';
+import { TextField, type FormFieldProps } from '@/components/ui/FormField';
 import type { TextFieldName } from '@/domain/draft/drafts';
-import { usePageOf } from './useDraft';
-import type { Editor } from './useWishForm';
+import { isFromWebsite } from '@/domain/draft/draftView';
 import { editFields } from '@/stores/edit';
+import { useDraftView, useInput, type Editor } from './useEditor';
 
 export interface DraftFieldProps extends FormFieldProps {
   editor: Editor;
@@ -13,7 +13,7 @@ export interface DraftFieldProps extends FormFieldProps {
   onLeave?: () => void;
 }
 
-function tooLongToTake(limit: number | undefined): string {
+function describeTooLong(limit: number | undefined): string {
   const advice =
     limit === undefined ? '' : ` Use at most ${limit.toLocaleString('en')} characters.`;
   return `That text is too long to add.${advice}`;
@@ -22,27 +22,29 @@ function tooLongToTake(limit: number | undefined): string {
 /** A text field whose value lives in the draft. */
 export function DraftField(props: DraftFieldProps): ReactElement {
   const { editor, next, onChangeText, onLeave, ...field } = props;
-  const { id, form } = editor;
   const { name, limit } = field;
-  const fromWebsite = usePageOf(id, (draft) => name in draft.loaded);
+  const fromWebsite = useDraftView(editor, (view) => isFromWebsite(view, name));
+  const { value, error, register } = useInput(editor, name);
   return (
-    <FormField
-      control={form.control}
+    <TextField
+      ref={register}
+      value={value}
+      error={error}
       fromWebsite={fromWebsite}
       onChangeText={(text) => {
-        if (editFields(id, { [name]: text })) onChangeText?.(text);
-        else form.setError(name, { message: tooLongToTake(limit) });
+        if (editFields(editor.id, { [name]: text })) onChangeText?.(text);
+        else editor.showError(name, describeTooLong(limit));
       }}
       onBlur={() => {
         onLeave?.();
-        if (form.getValues(name) !== '') void form.trigger(name);
+        if (value !== '') editor.validate(name);
       }}
       {...(next && {
         returnKeyType: 'next',
         submitBehavior: 'submit',
         // A browser goes by this instead, and submits a field that wraps only when it is set.
         blurOnSubmit: field.wraps === true,
-        onSubmitEditing: () => form.setFocus(next),
+        onSubmitEditing: () => editor.focus(next),
       })}
       {...field}
     />

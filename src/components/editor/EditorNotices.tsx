@@ -4,21 +4,19 @@ import { Notice } from '@/components/ui/Notice';
 import { FIRST_LIST_NAME } from '@/domain/draft/drafts';
 import { readLink } from '@/domain/links/links';
 import { quoted } from '@/domain/text/text';
-import { useDraft } from './useDraft';
 import { useList } from '@/hooks/library/useLibrary';
-import type { Editor } from './useWishForm';
 import { openWebLink } from '@/services/device/system';
 import { METADATA_MESSAGES } from '@/services/metadata/errors';
 import { showMessage } from '@/stores/screen/messageStore';
-import { useFieldValue } from './useFieldValue';
+import { useDraftView, useFieldValue, type Editor } from './useEditor';
 
 interface FailureProps {
   editor: Editor;
-  /** One of the reasons why a load fails. An address can put anything here. */
+  /** Why the load failed. It comes from the route, so it may be any text. */
   failure: string;
 }
 
-/** A shop that turns the app away still shows its page in a browser. */
+/** Offers to open the page, since a shop that refuses the app still shows it in a browser. */
 export function LoadFailure({ editor, failure }: FailureProps): ReactElement | null {
   const link = readLink(useFieldValue(editor, 'url'));
   const message = Object.entries(METADATA_MESSAGES).find(([reason]) => reason === failure)?.[1];
@@ -38,8 +36,8 @@ export function LoadFailure({ editor, failure }: FailureProps): ReactElement | n
 }
 
 /** Stays until the user picks a list. */
-export function ListGone({ editor }: { editor: Editor }): ReactElement | null {
-  const chosenId = useDraft(editor.id, ({ changes }) => changes.wishlistId);
+export function DeletedListNotice({ editor }: { editor: Editor }): ReactElement | null {
+  const chosenId = useDraftView(editor, ({ draft }) => draft.changes.wishlistId);
   const chosen = useList(chosenId ?? '');
   const shown = useList(useFieldValue(editor, 'wishlistId'));
   if (!chosenId || chosen) return null;

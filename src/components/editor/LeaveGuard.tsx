@@ -1,24 +1,26 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { hasUnsavedWork } from '@/domain/draft/drafts';
+import { hasUnsavedWork } from '@/domain/draft/draftView';
 import { useBrowserBack } from '@/hooks/device/useBrowserBack';
-import { useDraft, usePhotoComing } from './useDraft';
-import type { Editor } from './useWishForm';
 import { discardEdit } from '@/stores/actions/editActions';
+import { useDraftStore } from '@/stores/edit';
 import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { DiscardSheet } from './DiscardSheet';
+import { useDraftView, usePhotoComing, type Editor } from './useEditor';
 
 /** Asks before the button, the back key or a swipe leaves an editor that holds changes. */
-export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): ReactElement {
+export function LeaveGuard({ editor }: { editor: Editor }): ReactElement {
+  const { id, isNew } = editor;
   const navigation = useNavigation();
-  const changed = useDraft(id, hasUnsavedWork);
+  const changed = useDraftView(editor, hasUnsavedWork);
+  const hasDraft = useDraftStore(({ drafts }) => drafts.some((draft) => draft.id === id));
   const photoComing = usePhotoComing(id);
   const [asked, setAsked] = useState<NavigationAction | null>(null);
   const [allowed, setAllowed] = useState<NavigationAction | null>(null);
 
   // Saving removes the draft, which lifts the guard.
-  const guarded = changed !== undefined && (changed || photoComing) && allowed === null;
+  const guarded = hasDraft && (changed || photoComing) && allowed === null;
   useBrowserBack(
     useIsFocused() && guarded,
     useCallback(() => setAsked({ type: 'GO_BACK' }), [])
@@ -30,7 +32,7 @@ export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): React
 
   return (
     <>
-      {guarded && <HoldScreen onAsked={setAsked} />}
+      {guarded && <PreventRemove onAsked={setAsked} />}
       {asked && (
         <DiscardSheet
           isNew={isNew}
@@ -43,7 +45,7 @@ export function LeaveGuard({ editor: { id, isNew } }: { editor: Editor }): React
 }
 
 /** Mounted only while needed, since the hook redraws the navigators even to say "no". */
-function HoldScreen({ onAsked }: { onAsked: (action: NavigationAction) => void }): null {
+function PreventRemove({ onAsked }: { onAsked: (action: NavigationAction) => void }): null {
   usePreventRemove(true, ({ data }) => onAsked(data.action));
   return null;
 }

@@ -10,9 +10,9 @@ import { ownCurrencies } from '@/stores/preferences/ownCurrencies';
 import { sizes, spacing } from '@/theme';
 import { DraftField, type DraftFieldProps } from './DraftField';
 import { Offers } from './Offers';
-import { useFieldValue } from './useFieldValue';
+import { useFieldValue } from './useEditor';
 
-const MOST_OFFERED = 3;
+const MAX_OFFERED = 3;
 
 const CURRENCY_FIELDS = {
   price: { field: 'currency', label: 'Currency' },
@@ -54,7 +54,7 @@ export function MoneyField({ neighbour, ...props }: Props): ReactElement {
           {sortByLikelihood(meant, currency).map((code) => (
             <Chip key={code} label={code} onPress={() => choose(code)} />
           ))}
-          {meant.length > MOST_OFFERED && <Chip label="Other" onPress={() => setChoosing(true)} />}
+          {meant.length > MAX_OFFERED && <Chip label="Other" onPress={() => setChoosing(true)} />}
         </Offers>
       )}
       {choosing && (
@@ -73,7 +73,7 @@ export function MoneyField({ neighbour, ...props }: Props): ReactElement {
 function sortByLikelihood(meant: string[], current: string): string[] {
   if (meant.length === 1) return [...meant, current];
   const own = ownCurrencies().filter((code) => meant.includes(code));
-  return [...new Set([...own, ...meant])].slice(0, MOST_OFFERED);
+  return [...new Set([...own, ...meant])].slice(0, MAX_OFFERED);
 }
 
 const styles = StyleSheet.create({

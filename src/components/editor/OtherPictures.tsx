@@ -4,8 +4,8 @@ import { ErrorText } from '@/components/ui/Field';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePagePictures } from './usePagePictures';
 import { centered, colors, outline, radius, spacing } from '@/theme';
+import { usePagePictures } from './usePagePictures';
 
 interface Props {
   urls: readonly string[];

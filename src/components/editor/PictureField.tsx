@@ -5,31 +5,24 @@ import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { hasPicture, pictureAfter } from '@/domain/draft/drafts';
-import { useWish } from '@/hooks/library/useLibrary';
-import { useDraft, usePageOf, usePhotoComing } from './useDraft';
-import type { Editor } from './useWishForm';
 import { cardBox, centered, colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { PictureSheet } from './PictureSheet';
+import { useDraftView, usePhotoComing, type Editor } from './useEditor';
 
 const ON_ITS_WAY = 'On its way. You can save meanwhile.';
 
 export function PictureField({ editor }: { editor: Editor }): ReactElement {
-  const { id } = editor;
-  const wish = useWish(id);
-  const picture = pictureAfter(
-    {
-      imagePath: useDraft(id, (draft) => draft.imagePath),
-      pendingImageUrl: useDraft(id, (draft) => draft.pendingImageUrl) ?? null,
-    },
-    wish
+  const imagePath = useDraftView(editor, ({ picture }) => picture.imagePath);
+  const downloading = useDraftView(editor, ({ picture }) => picture.pendingImageUrl !== null);
+  const fromWebsite = useDraftView(
+    editor,
+    ({ picture, draft, hasPageLink }) => picture.fromWebsite && (hasPageLink || !draft.page)
   );
-  const { imagePath } = picture;
-  const fromWebsite = usePageOf(id, (draft) => draft.imageFromWebsite);
-  const coming = usePhotoComing(id) || picture.pendingImageUrl !== null;
+  const savedName = useDraftView(editor, ({ saved }) => saved.name);
+  const coming = usePhotoComing(editor.id) || downloading;
   const [open, setOpen] = useState(false);
-  const has = coming || hasPicture(picture);
-  const label = has ? 'Change picture' : 'Add picture';
+  const hasPicture = coming || imagePath !== null;
+  const label = hasPicture ? 'Change picture' : 'Add picture';
   const remark = coming ? ON_ITS_WAY : fromWebsite && FROM_WEBSITE;
 
   return (
@@ -42,7 +35,7 @@ export function PictureField({ editor }: { editor: Editor }): ReactElement {
         {imagePath !== null && !coming ? (
           <Picture
             imagePath={imagePath}
-            name={wish?.name ?? ''}
+            name={savedName}
             alt="The wish's picture"
             style={styles.frame}
           />
@@ -66,7 +59,9 @@ export function PictureField({ editor }: { editor: Editor }): ReactElement {
           )}
         </View>
       </Touchable>
-      {open && <PictureSheet editor={editor} removable={has} onClose={() => setOpen(false)} />}
+      {open && (
+        <PictureSheet editor={editor} removable={hasPicture} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }

@@ -1,27 +1,30 @@
 import { useState, type ReactElement } from 'react';
-import { LoadingLine } from '@/components/ui/LoadingLine';
 import { ErrorText } from '@/components/ui/Field';
+import { LoadingLine } from '@/components/ui/LoadingLine';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
+import { isSameProduct } from '@/domain/draft/draftEdits';
+import { currentOffer } from '@/domain/draft/draftView';
+import { matchChoice } from '@/domain/draft/pageFields';
 import { readLink } from '@/domain/links/links';
 import type { FetchedMetadata } from '@/domain/types';
-import { useCameraAllowed } from '@/hooks/device/useCameraAllowed';
 import { useLinkLoader } from '@/hooks/async/useLinkLoader';
-import type { Editor } from './useWishForm';
+import { useCameraAllowed } from '@/hooks/device/useCameraAllowed';
 import type { PhotoSource } from '@/services/images/picker';
 import { METADATA_MESSAGES } from '@/services/metadata/errors';
 import type { PageOptions } from '@/services/metadata/source';
 import {
   addPhoto,
-  findDraft,
+  getDraftView,
   removePicture,
   takeOtherPicture,
   takeWebsitePicture,
 } from '@/stores/edit';
 import { OtherPictures } from './OtherPictures';
+import { useDraftView, type Editor } from './useEditor';
 
-const REFUSALS: Record<PhotoSource, string> = {
+const PERMISSION_MESSAGES: Record<PhotoSource, string> = {
   camera:
     "This app isn't allowed to use the camera. Allow it in settings, or choose a photo instead.",
   library:
@@ -34,13 +37,16 @@ interface Props {
   onClose: () => void;
 }
 
-export function PictureSheet({ editor: { id, form }, removable, onClose }: Props): ReactElement {
+export function PictureSheet({ editor, removable, onClose }: Props): ReactElement {
+  const { id } = editor;
+  const form = useDraftView(editor, (view) => view.form);
+  const knownUrl = useDraftView(editor, (view) => currentOffer(view)?.imageUrl);
   const [refused, setRefused] = useState<PhotoSource>();
   const [problem, setProblem] = useState<string>();
   const [others, setOthers] = useState<readonly string[]>();
   useCameraAllowed(() => setRefused(undefined));
   const loader = useLinkLoader();
-  const link = readLink(form.getValues('url'));
+  const link = readLink(form.url);
 
   const pick = async (source: PhotoSource): Promise<void> => {
     if ((await addPhoto(id, source)) === 'refused') setRefused(source);
@@ -52,20 +58,24 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
     onClose();
   };
 
-  /** Null once it has said why there are none, or was cancelled. */
+  /** Returns null if the load was cancelled, or after showing why it gave nothing. */
   const loadDetails = async (options?: PageOptions): Promise<FetchedMetadata | null> => {
     setProblem(link.ok ? undefined : "Add the shop's link to this wish first.");
     const outcome = link.ok ? await loader.load(link.url, options) : null;
     if (outcome?.failure) setProblem(METADATA_MESSAGES[outcome.failure]);
-    return outcome?.details ?? null;
+    if (!outcome?.details) return null;
+    if (isSameProduct(getDraftView(id), outcome.details)) return outcome.details;
+    setProblem('The link seems to lead to another product. Tap Load details to see which.');
+    return null;
   };
 
   const takeFromWebsite = async (): Promise<void> => {
-    const known = findDraft(id)?.websiteImageUrl;
-    if (known) return take(known);
+    if (knownUrl) return take(knownUrl);
     const details = await loadDetails();
-    if (details?.imageUrl) take(details.imageUrl);
-    else if (details) setProblem('That page offers no picture.');
+    if (!details) return;
+    const { imageUrl } = matchChoice(details, form).offer;
+    if (imageUrl) take(imageUrl);
+    else setProblem('That page offers no picture.');
   };
 
   const showOthers = async (): Promise<void> => {
@@ -92,7 +102,7 @@ export function PictureSheet({ editor: { id, form }, removable, onClose }: Props
   }
   return (
     <Sheet title="Picture" onClose={onClose}>
-      {refused && <PermissionNotice text={REFUSALS[refused]} />}
+      {refused && <PermissionNotice text={PERMISSION_MESSAGES[refused]} />}
       <RowGroup>
         <Row icon="camera-outline" label="Take photo" onPress={() => pick('camera')} />
         <Row icon="images-outline" label="Choose photo" onPress={() => pick('library')} />

@@ -4,11 +4,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { LIMITS } from '@/domain/limits';
 import { readQuantity } from '@/domain/wish/quantity';
-import type { Editor } from './useWishForm';
 import { editFields } from '@/stores/edit';
 import { centered, colors, outline, sizes } from '@/theme';
 import { DraftField } from './DraftField';
-import { useFieldValue } from './useFieldValue';
+import { useFieldValue, type Editor } from './useEditor';
 
 /** A stepper that can also be typed in. A step from text that is no quantity goes to 1. */
 export const QuantityField = memo(function QuantityField({
@@ -43,7 +42,7 @@ export const QuantityField = memo(function QuantityField({
         label="Quantity"
         inputMode="numeric"
         selectTextOnFocus
-        next="whyIWantIt"
+        next="size"
         leading={stepper(-1)}
         trailing={stepper(1)}
       />

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { wishRoute } from '@/services/navigation';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { FootBar } from '@/components/ui/Screen';
@@ -9,10 +8,13 @@ import { quoted } from '@/domain/text/text';
 import type { Wish } from '@/domain/types';
 import type { WishFields } from '@/domain/wish/wishes';
 import { useSingleRun } from '@/hooks/async/useSingleRun';
-import type { Editor } from './useWishForm';
+import { wishRoute } from '@/services/navigation';
 import { beginWish, saveEdit } from '@/stores/actions/editActions';
+import { findWish } from '@/stores/library/libraryStore';
 import { describeSaveError, showMessage } from '@/stores/screen/messageStore';
+import { confirmLeavingPurchased } from '@/stores/screen/purchaseQuestionStore';
 import { spacing } from '@/theme';
+import type { Editor } from './useEditor';
 
 /** Where Save leads. */
 type Next = 'detail' | 'another';
@@ -30,7 +32,7 @@ function leave(wish: Wish, next: Next, isNew: boolean): void {
 }
 
 export function SaveBar({ editor }: { editor: Editor }): ReactElement {
-  const { id, isNew, form } = editor;
+  const { id, isNew } = editor;
   const [saving, run] = useSingleRun();
   const [saved, setSaved] = useState<{ wish: Wish; next: Next }>();
   const [failure, setFailure] = useState<string>();
@@ -41,6 +43,9 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
   }, [saved, isNew]);
 
   const store = async (fields: WishFields, next: Next): Promise<void> => {
+    const before = findWish(id);
+    if (before && fields.status !== 'purchased' && !(await confirmLeavingPurchased([before])))
+      return;
     try {
       setSaved({ wish: await saveEdit(id, fields), next });
     } catch (error) {
@@ -50,7 +55,8 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
 
   const save = (next: Next): void => {
     setFailure(undefined);
-    if (!saved) run(form.handleSubmit((fields) => store(fields, next)));
+    const fields = saved ? null : editor.submit();
+    if (fields) run(() => store(fields, next));
   };
 
   return (

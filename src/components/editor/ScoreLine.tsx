@@ -1,34 +1,36 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Text } from '@/components/ui/Text';
 import { isDay } from '@/domain/dates/dates';
 import { amountIn } from '@/domain/draft/draftFields';
+import type { DraftView } from '@/domain/draft/draftView';
+import type { Day } from '@/domain/types';
 import { wishScore } from '@/domain/wish/score';
 import { useToday } from '@/hooks/device/useToday';
-import type { Editor } from './useWishForm';
-import { deviceLocale } from '@/services/device/locale';
+import { useDraftView, type Editor } from './useEditor';
 
 const dayOrNone = (text: string): string | null => (isDay(text) ? text : null);
 
-/** The score as it is typed. An amount in another currency counts as none. */
-export function ScoreLine({ editor }: { editor: Editor }): ReactElement | null {
-  const [priority, status, currency, price, comfort, decisionDate, targetDate] = useWatch({
-    control: editor.form.control,
-    name: ['priority', 'status', 'currency', 'price', 'priceComfort', 'decisionDate', 'targetDate'],
-    exact: true,
-  });
-  const today = useToday();
-  if (status === 'purchased') return null;
+/** An amount in another currency counts as none. A purchase has no score. */
+function typedScore({ form, locale }: DraftView, today: Day): number | null {
+  if (form.status === 'purchased') return null;
   const plan = {
-    priority,
-    price: amountIn(currency, price, deviceLocale()),
-    priceComfort: amountIn(currency, comfort, deviceLocale()),
-    decisionDate: dayOrNone(decisionDate),
-    targetDate: dayOrNone(targetDate),
+    priority: form.priority,
+    price: amountIn(form.currency, form.price, locale),
+    priceComfort: amountIn(form.currency, form.priceComfort, locale),
+    decisionDate: dayOrNone(form.decisionDate),
+    targetDate: dayOrNone(form.targetDate),
   };
+  return wishScore(plan, today);
+}
+
+/** The wish score, as the form is filled in. */
+export function ScoreLine({ editor }: { editor: Editor }): ReactElement | null {
+  const today = useToday();
+  const score = useDraftView(editor, (view) => typedScore(view, today));
+  if (score === null) return null;
   return (
     <Text variant="small" quiet>
-      {`Wish score ${wishScore(plan, today)}`}
+      {`Wish score ${score}`}
     </Text>
   );
 }

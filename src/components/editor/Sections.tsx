@@ -2,42 +2,39 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/domain/limits';
-import type { Editor } from './useWishForm';
 import { spacing } from '@/theme';
 import { ListField, PriorityField, StatusField } from './ChoiceFields';
 import { ComfortField } from './ComfortField';
 import { DateField } from './DateField';
+import { DraftField } from './DraftField';
 import { LinkField } from './LinkField';
 import { NameField } from './NameField';
 import { PictureField } from './PictureField';
 import { PriceField } from './PriceField';
 import { ScoreLine } from './ScoreLine';
 import { SuggestingField } from './SuggestingField';
-import { DraftField } from './DraftField';
+import type { Editor } from './useEditor';
 
 /** Every field, in the order that people think of them. Save moves to the first error in it. */
-export function Sections({ editor, whole }: { editor: Editor; whole: boolean }): ReactElement {
+export function Sections({ editor }: { editor: Editor }): ReactElement {
+  const detail = { editor, limit: LIMITS.detail };
   return (
     <>
       <Section>
         <PictureField editor={editor} />
         <NameField editor={editor} />
-        {whole && (
-          <>
-            <PriceField editor={editor} />
-            <ListField editor={editor} />
-            <PriorityField editor={editor} />
-          </>
-        )}
+        <PriceField editor={editor} />
+        <Pair>
+          <DraftField {...detail} name="size" label="Size" next="color" />
+          <DraftField {...detail} name="color" label="Colour" next="brand" />
+        </Pair>
+        <Pair>
+          <SuggestingField {...detail} name="brand" label="Brand or author" next="category" />
+          <SuggestingField {...detail} name="category" label="Category" next="whyIWantIt" />
+        </Pair>
+        <ListField editor={editor} />
+        <PriorityField editor={editor} />
       </Section>
-      {whole && <LaterSections editor={editor} />}
-    </>
-  );
-}
-
-function LaterSections({ editor }: { editor: Editor }): ReactElement {
-  return (
-    <>
       <Section title="Your plan" aside={<ScoreLine editor={editor} />}>
         <DraftField
           multiline
@@ -53,31 +50,18 @@ function LaterSections({ editor }: { editor: Editor }): ReactElement {
       </Section>
       <Section title="Details">
         <LinkField editor={editor} />
-        <SuggestingField editor={editor} name="brand" label="Brand" next="size" />
-        <View style={styles.pair}>
-          <View style={styles.half}>
-            <DraftField
-              editor={editor}
-              name="size"
-              label="Size"
-              limit={LIMITS.detail}
-              next="color"
-            />
-          </View>
-          <View style={styles.half}>
-            <DraftField
-              editor={editor}
-              name="color"
-              label="Colour"
-              limit={LIMITS.detail}
-              next="category"
-            />
-          </View>
-        </View>
-        <SuggestingField editor={editor} name="category" label="Category" next="notes" />
         <DraftField multiline editor={editor} name="notes" label="Notes" limit={LIMITS.note} />
       </Section>
     </>
+  );
+}
+
+function Pair({ children }: { children: [ReactElement, ReactElement] }): ReactElement {
+  return (
+    <View style={styles.pair}>
+      <View style={styles.half}>{children[0]}</View>
+      <View style={styles.half}>{children[1]}</View>
+    </View>
   );
 }
 

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { usePageOf } from './useDraft';
-import { useWish } from '@/hooks/library/useLibrary';
+import type { DraftView } from '@/domain/draft/draftView';
 import { markInStock } from '@/stores/edit';
+import { useDraftView, type Editor } from './useEditor';
+
+function describeSoldOut({ soldOutOn, wish, draft }: DraftView): string | null {
+  if (soldOutOn !== undefined) return soldOutOn && 'The page says that this is sold out.';
+  // Saving another link ends the mark.
+  return wish?.soldOutOn && !('url' in draft.changes) ? 'This is marked sold out.' : null;
+}
 
 /** Shows while saving would leave the wish marked sold out. The user may know better. */
-export function SoldOutNotice({ id }: { id: string }): ReactElement | null {
-  const saved = useWish(id)?.soldOutOn;
-  const text = usePageOf(id, ({ soldOutOn, changes }) => {
-    if (soldOutOn !== undefined) return soldOutOn && 'The page says that this is sold out.';
-    // Another link ends the mark by itself.
-    return saved && !('url' in changes) ? 'This is marked sold out.' : null;
-  });
-  if (!text) return null;
+export function SoldOutNotice({ editor }: { editor: Editor }): ReactElement | null {
+  const text = useDraftView(editor, describeSoldOut);
+  if (text === null) return null;
   return (
     <Notice text={text}>
-      <Button kind="outlined" label="It's in stock" onPress={() => markInStock(id)} />
+      <Button kind="outlined" label="It's in stock" onPress={() => markInStock(editor.id)} />
     </Notice>
   );
 }

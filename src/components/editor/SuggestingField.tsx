@@ -1,16 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { LIMITS } from '@/domain/limits';
+import { suggestedCategory } from '@/domain/draft/draftView';
 import { suggest, valuesInUse } from '@/domain/wish/suggestions';
-import { usePageOf } from './useDraft';
 import { editFields } from '@/stores/edit';
 import { allWishes } from '@/stores/library/libraryStore';
 import { spacing } from '@/theme';
 import { DraftField, type DraftFieldProps } from './DraftField';
-import { useFieldValue } from './useFieldValue';
+import { useDraftView, useFieldValue } from './useEditor';
 
-const MOST_SUGGESTIONS = 6;
+const MAX_SUGGESTIONS = 6;
 
 /** A text field that offers what the user has put in it before, after the shop's category. */
 export function SuggestingField(
@@ -19,13 +18,17 @@ export function SuggestingField(
   const { editor, name } = props;
   const typed = useFieldValue(editor, name);
   const known = useMemo(() => valuesInUse(allWishes(), name), [name]);
-  const shops = usePageOf(editor.id, (draft) =>
-    name === 'category' ? draft.suggestedCategory : null
+  const fromShop = useDraftView(editor, (view) =>
+    name === 'category' ? suggestedCategory(view) : null
   );
-  const offered = suggest(shops ? [...new Set([shops, ...known])] : known, typed, MOST_SUGGESTIONS);
+  const offered = suggest(
+    fromShop ? [...new Set([fromShop, ...known])] : known,
+    typed,
+    MAX_SUGGESTIONS
+  );
   return (
     <View style={styles.field}>
-      <DraftField limit={LIMITS.detail} autoCapitalize="words" {...props} />
+      <DraftField autoCapitalize="words" {...props} />
       {offered.length > 0 && (
         <ScrollView
           horizontal

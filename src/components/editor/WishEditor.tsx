@@ -1,24 +1,23 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { goBack } from '@/services/navigation';
-import { NotFound } from '@/components/ui/NotFound';
 import { IconButton } from '@/components/ui/IconButton';
 import { KeyboardPage } from '@/components/ui/KeyboardPage';
+import { NotFound } from '@/components/ui/NotFound';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
-import { useCloseWithWish } from './useCloseWithWish';
 import { useWishesReady } from '@/hooks/library/useLibrary';
-import { useWishForm, type Editor } from './useWishForm';
+import { goBack } from '@/services/navigation';
 import { isId } from '@/services/storage/ids';
 import { findDraft } from '@/stores/edit';
 import { findWish } from '@/stores/library/libraryStore';
 import { column, sizes, spacing } from '@/theme';
-import { ListGone, LoadFailure } from './EditorNotices';
+import { DeletedListNotice, LoadFailure } from './EditorNotices';
 import { LeaveGuard } from './LeaveGuard';
 import { SaveBar } from './SaveBar';
 import { Sections } from './Sections';
+import { useCloseWithWish } from './useCloseWithWish';
+import { useEditor, type Editor } from './useEditor';
 
 interface Props {
   id: string;
@@ -40,7 +39,7 @@ export function WishEditor({ id, mayBeNew, failure }: Props): ReactElement {
 
 function OpenEditor({ id, failure }: Props): ReactElement {
   useCloseWithWish(id);
-  return <EditorPage editor={useWishForm(id)} failure={failure} />;
+  return <EditorPage editor={useEditor(id)} failure={failure} />;
 }
 
 // The Save bar, and under the focused field room for its error or its suggestions.
@@ -53,9 +52,6 @@ const EditorPage = memo(function EditorPage({
   editor: Editor;
   failure?: string;
 }): ReactElement {
-  // A tap is answered with the top of the form, and the rest follows. A loaded link shows it all.
-  const [fromLink] = useState(() => editor.isNew && editor.form.getValues('url') !== '');
-  const whole = useAfterPaint() || fromLink;
   return (
     <Screen>
       <TopBar>
@@ -67,12 +63,12 @@ const EditorPage = memo(function EditorPage({
       <KeyboardPage
         clearance={KEYBOARD_CLEARANCE}
         contentStyle={styles.form}
-        foot={whole && <SaveBar editor={editor} />}
+        foot={<SaveBar editor={editor} />}
       >
         {failure !== undefined && <LoadFailure editor={editor} failure={failure} />}
-        <ListGone editor={editor} />
+        <DeletedListNotice editor={editor} />
         {editor.resumed && <Notice tone="blue" text="Your unsaved changes are back." />}
-        <Sections editor={editor} whole={whole} />
+        <Sections editor={editor} />
       </KeyboardPage>
       <LeaveGuard editor={editor} />
     </Screen>

@@ -4,14 +4,13 @@ import { DiscardSheet } from '@/components/editor/DiscardSheet';
 import { openEditor } from '@/services/navigation';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { hasUnsavedWork, type Draft } from '@/domain/draft/drafts';
+import { hasUnsavedWork, type DraftView } from '@/domain/draft/draftView';
 import { quoted } from '@/domain/text/text';
 import { discardEdit } from '@/stores/actions/editActions';
-import { useDraftStore } from '@/stores/edit';
+import { toView, useDraftStore } from '@/stores/edit';
 import { useLoadStore } from '@/stores/library/loadStore';
 import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
 import { showErrorOnFailure } from '@/stores/screen/messageStore';
-import { findWish } from '@/stores/library/libraryStore';
 
 export function UnreadableNotice(): ReactElement | null {
   const count = useLoadStore((state) => state.unreadable);
@@ -39,16 +38,20 @@ export function DraftNotices(): ReactElement {
   const drafts = useDraftStore((state) => (focused ? state.drafts : undefined));
   return (
     <>
-      {drafts?.filter(hasUnsavedWork).map((draft) => (
-        <DraftNotice key={draft.id} draft={draft} />
-      ))}
+      {drafts
+        ?.map(toView)
+        .filter(hasUnsavedWork)
+        .map((view) => (
+          <DraftNotice key={view.draft.id} view={view} />
+        ))}
     </>
   );
 }
 
-function DraftNotice({ draft: { id, isNew, changes } }: { draft: Draft }): ReactElement {
+function DraftNotice({ view }: { view: DraftView }): ReactElement {
+  const { id, isNew } = view.draft;
   const [asking, setAsking] = useState(false);
-  const name = (changes.name ?? findWish(id)?.name ?? '').trim();
+  const name = view.form.name.trim();
   const subject = name === '' ? 'a wish' : quoted(name);
   return (
     <Notice

@@ -9,21 +9,31 @@ interface Props {
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   chosen?: boolean;
+  /** Says under the label why this choice is a poor one, such as "sold out". */
+  note?: string;
   spokenLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 // Paper's own Chip is 32 high and cannot tell a browser that it is checked.
 export function Chip(props: Props): ReactElement {
-  const { label, onPress, role = 'button', chosen, spokenLabel = label, style } = props;
+  const { label, onPress, role = 'button', chosen, note, style } = props;
+  const { spokenLabel = note ? `${label}, ${note}` : label } = props;
   return (
     <Touchable
-      repeats
+      // A button may vanish as it acts, and a second tap would hit what moves into its place.
+      repeats={role !== 'button'}
       role={role}
       aria-checked={chosen}
       aria-label={spokenLabel}
       onPress={onPress}
-      style={[styles.chip, role === 'button' && styles.offer, chosen && styles.chosen, style]}
+      style={[
+        styles.chip,
+        role === 'button' && styles.offer,
+        note !== undefined && styles.noted,
+        chosen && styles.chosen,
+        style,
+      ]}
     >
       <Text
         variant="small"
@@ -32,6 +42,11 @@ export function Chip(props: Props): ReactElement {
       >
         {label}
       </Text>
+      {note !== undefined && (
+        <Text variant="caption" quiet style={chosen && styles.chosenText}>
+          {note}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -60,6 +75,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   offer: { borderColor: colors.wash, backgroundColor: colors.wash },
+  noted: { borderStyle: 'dashed' },
   chosen: { backgroundColor: colors.ink },
   chosenText: { color: colors.card },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -16,19 +16,27 @@ interface Props<Form extends FieldValues, Read> extends FormFieldProps {
   name: Path<Form>;
 }
 
-/** A form's text field, with its label and error. A given `onChangeText` must set the value. */
+/** A text field of a react-hook-form form. A given `onChangeText` must set the value. */
 export function FormField<Form extends FieldValues, Read>(props: Props<Form, Read>): ReactElement {
-  const { control, name, limit, below, aside, fromWebsite, hint, ...box } = props;
+  const { control, name, ...rest } = props;
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
   return (
+    <TextField ref={ref} value={value} error={error?.message} onChangeText={onChange} {...rest} />
+  );
+}
+
+/** A text box with its label, counter and error. */
+export function TextField(props: FormFieldProps & Pick<FieldProps, 'error'>): ReactElement {
+  const { value = '', error, limit, below, aside, fromWebsite, hint, ...box } = props;
+  return (
     <Field
       label={box.label}
       fromWebsite={fromWebsite}
       hint={hint}
-      error={error?.message}
+      error={error}
       aside={
         limit !== undefined && mayBeNear(value, limit) ? (
           <Counter text={value} limit={limit} />
@@ -37,14 +45,7 @@ export function FormField<Form extends FieldValues, Read>(props: Props<Form, Rea
         )
       }
     >
-      <TextBox
-        ref={ref}
-        value={value}
-        invalid={error !== undefined}
-        autoComplete="off"
-        onChangeText={onChange}
-        {...box}
-      />
+      <TextBox value={value} invalid={error !== undefined} autoComplete="off" {...box} />
       {below?.(value)}
     </Field>
   );

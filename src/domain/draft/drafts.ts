@@ -1,18 +1,17 @@
 import { amountAsText } from '../money/money';
-import { spellingKey } from '../wish/suggestions';
 import type { Day, FetchedMetadata, Instant, PagePrice, Wish } from '../types';
 import type { WishFields } from '../wish/wishes';
 
 /** The list that Save makes for a wish when there is none. */
 export const FIRST_LIST_NAME = 'My wishes';
 
-type Picked = 'priority' | 'status';
+type ChoiceField = 'priority' | 'status';
 
 export type TextFieldName =
-  Exclude<keyof WishFields, Picked | 'paid'> | 'amountPaid' | 'paidCurrency';
+  Exclude<keyof WishFields, ChoiceField | 'paid'> | 'amountPaid' | 'paidCurrency';
 
 /** The editor's fields as they are typed, right or wrong. Empty text is no value. */
-export type WishForm = Record<TextFieldName, string> & Pick<WishFields, Picked>;
+export type WishForm = Record<TextFieldName, string> & Pick<WishFields, ChoiceField>;
 
 const BLANK_TEXT: Record<TextFieldName, string> = {
   wishlistId: '',
@@ -41,39 +40,89 @@ export const PRICED_FIELDS = ['price', 'priceComfort'] as const;
 
 export type PricedField = (typeof PRICED_FIELDS)[number];
 
-/** An editor's unsaved work. Its id is the id of the wish that it edits or will become. */
+/** The text fields that a page can fill. A price brings its currency. */
+export const PAGE_TEXT_FIELDS = ['name', 'brand', 'color', 'size', 'category', 'price'] as const;
+
+export const PAGE_FIELDS = [...PAGE_TEXT_FIELDS, 'picture'] as const;
+
+export type PageTextField = (typeof PAGE_TEXT_FIELDS)[number];
+export type PageField = (typeof PAGE_FIELDS)[number];
+
+/** A page as it was read. It never changes: another load replaces it. */
+export interface LoadedPage {
+  /** Null stands for the saved wish's link, in a draft from before format 3. */
+  link: string | null;
+  readOn: Day;
+  details: FetchedMetadata;
+}
+
+/** What the user has decided about the loaded page. */
+export interface PageChoices {
+  /** False for another product's page, which gives nothing until the user accepts it. */
+  accepted: boolean;
+  /** The fields in which the page's value replaces a saved one. */
+  replaced: PageField[];
+  /** One of the page's other prices, picked instead of its first. */
+  price: PagePrice | null;
+  /** A correction of the currency of the page's prices. */
+  currency: string | null;
+}
+
+/** A picture that the user chose, or removed. */
+export interface PictureChoice {
+  /** A stored file, or null for no picture. If absent, the wish's own stays until `url` arrives. */
+  imagePath?: string | null;
+  /** The address of a picture that takes the place of `imagePath` once it is downloaded. */
+  url?: string;
+  /** Whether the file at `imagePath` came from the page. */
+  fromWebsite?: boolean;
+}
+
+/** The latest download of a picture for a draft. */
+export interface PictureDownload {
+  url: string;
+  tries: number;
+  /** The stored file, null if the download failed, and absent while it is unfinished. */
+  imagePath?: string | null;
+}
+
+/**
+ * An editor's unsaved work. Its id is that of the wish that it edits or will become. The form is
+ * three layers: the saved wish, what the page offers, and the user's changes. See `viewDraft`.
+ */
 export interface Draft {
   id: string;
   isNew: boolean;
   source: Wish['source'];
-  /** Only what differs from the saved wish, so a change made elsewhere meanwhile is not undone. */
+  /** A name in the words that came with the link. */
+  sharedName: string | null;
+
+  page: LoadedPage | null;
+
+  /** Only what the user set, so that Save does not undo a change made elsewhere meanwhile. */
   changes: Partial<WishForm>;
   /** The currency in which each changed amount was given. The wish's may have changed since. */
   givenIn: Partial<Record<PricedField, string>>;
-  /** What the website gave. A field is marked "from website" while it still holds that. */
-  loaded: Partial<WishForm>;
-  /** The link whose page was read. What it gave says nothing about another link. */
-  loadedFrom: string | null;
-  /** The day that page said "sold out", null if it ends the wish's mark, and absent for no news. */
-  soldOutOn?: Day | null;
-  /** A name in the words that came with the link. */
-  sharedName: string | null;
-  /** A new picture's file, null when removed, and absent when the wish's own stays. */
-  imagePath?: string | null;
-  /** The address of a new picture that is still to fetch. */
-  pendingImageUrl: string | null;
-  pendingImageTries: number | null;
-  imageFromWebsite: boolean;
-  /** By the user, so that reading the page again does not bring one back. */
-  pictureRemoved: boolean;
-  websiteImageUrl: string | null;
-  /** The page's believable prices, unless it has only the one that it filled in. */
-  pagePrices: PagePrice[];
-  /** The shop's category, where the user has no such category yet. */
-  suggestedCategory: string | null;
-  /** Set while the camera or the photo library is open, when Android may kill the app. */
+  choices: PageChoices;
+  picture: PictureChoice | null;
+  /** What decides the sold-out mark: the page, the saved wish, or the user's "It's in stock". */
+  stock: 'page' | 'saved' | 'inStock';
+
+  download: PictureDownload | null;
+  /** Set from opening the camera or the photo library until the photo is stored. */
   awaitingPhoto: boolean;
   updatedAt: Instant;
+}
+
+/** What a draft is read against. */
+export interface DraftContext {
+  /** The draft's wish as it is saved now. None for a new one. */
+  wish: Wish | undefined;
+  /** That wish as a form, or the blank form. */
+  saved: WishForm;
+  /** All saved wishes, whose categories a page may fill in. */
+  wishes: readonly Wish[];
+  locale: string;
 }
 
 export function wishToForm(wish: Wish | undefined, locale: string): WishForm {
@@ -93,23 +142,26 @@ export function wishToForm(wish: Wish | undefined, locale: string): WishForm {
   };
 }
 
+export const NO_CHOICES: PageChoices = {
+  accepted: true,
+  replaced: [],
+  price: null,
+  currency: null,
+};
+
 export function emptyDraft(id: string, isNew: boolean, now: Instant): Draft {
   return {
     id,
     isNew,
     source: 'manual',
+    sharedName: null,
+    page: null,
     changes: {},
     givenIn: {},
-    loaded: {},
-    loadedFrom: null,
-    sharedName: null,
-    pendingImageUrl: null,
-    pendingImageTries: null,
-    imageFromWebsite: false,
-    pictureRemoved: false,
-    websiteImageUrl: null,
-    pagePrices: [],
-    suggestedCategory: null,
+    choices: NO_CHOICES,
+    picture: null,
+    stock: 'page',
+    download: null,
     awaitingPhoto: false,
     updatedAt: now,
   };
@@ -128,57 +180,4 @@ export function differences(fields: Partial<WishForm>, base: Partial<WishForm>):
   return fieldsWhere(fields, (value, field) => value !== base[field]);
 }
 
-/** A new wish's list and currency are preset, so they alone are nothing to lose. */
-export function hasUnsavedWork(draft: Draft): boolean {
-  const { isNew, changes, imagePath, pendingImageUrl, soldOutOn } = draft;
-  if (pendingImageUrl !== null) return true;
-  const fields = Object.keys(changes);
-  return isNew
-    ? Boolean(imagePath) || fields.some((field) => field !== 'wishlistId' && field !== 'currency')
-    : imagePath !== undefined || soldOutOn !== undefined || fields.length > 0;
-}
-
-export function priceFields({ price, currency }: PagePrice, locale: string): Partial<WishForm> {
-  return { price: amountAsText(price, locale), ...(currency !== null && { currency }) };
-}
-
-/**
- * The loaded details that fit into empty fields. A price brings its currency, and a category is
- * taken only if it is one of the user's `categories`, in their spelling.
- */
-export function fillFromWebsite(
-  form: Partial<WishForm>,
-  details: FetchedMetadata,
-  locale: string,
-  categories: readonly string[] = []
-): Partial<WishForm> {
-  const { title, price, currency, brand, color, size } = details;
-  const shopCategory = details.category && spellingKey(details.category);
-  const category = categories.find((own) => spellingKey(own) === shopCategory) ?? null;
-  const filled: Partial<WishForm> = {};
-  for (const [name, value] of Object.entries({ name: title, brand, color, size, category })) {
-    const field = name as TextFieldName;
-    if (value !== null && !form[field]?.trim()) filled[field] = value;
-  }
-  return price === null || form.price?.trim()
-    ? filled
-    : { ...filled, ...priceFields({ price, currency }, locale) };
-}
-
-type Pictured = Pick<Wish, 'imagePath' | 'pendingImageUrl'>;
-
-/** The picture that saving would give the wish. An old one stays until a new one has arrived. */
-export function pictureAfter(
-  { imagePath, pendingImageUrl }: Pick<Draft, 'imagePath' | 'pendingImageUrl'>,
-  wish: Wish | undefined
-): Pictured {
-  if (imagePath !== undefined) return { imagePath, pendingImageUrl };
-  return {
-    imagePath: wish?.imagePath ?? null,
-    pendingImageUrl: pendingImageUrl ?? wish?.pendingImageUrl ?? null,
-  };
-}
-
-export function hasPicture({ imagePath, pendingImageUrl }: Pictured): boolean {
-  return imagePath !== null || pendingImageUrl !== null;
-}
+export const isBlank = (text: string | undefined): boolean => !text?.trim();

@@ -1,5 +1,5 @@
 import { memoizeWeakly } from '../utils/memoize';
-import { fold } from '../text/text';
+import { fold, tidyName } from '../text/text';
 import type { Wish } from '../types';
 
 /** Spellings that differ only in case are one category, brand or currency. */
@@ -44,4 +44,12 @@ export function suggest(values: readonly string[], typed: string, most: number):
     if (found.length === most) break;
   }
   return found;
+}
+
+/** The wishes that have this name, whatever its case or accents. */
+export function findByName(wishes: readonly Wish[], typed: string): Wish[] {
+  const name = tidyName(typed);
+  const key = fold(name);
+  // This runs at each keystroke, and the length rules out most names far faster than folding does.
+  return wishes.filter((wish) => wish.name.length === name.length && fold(wish.name) === key);
 }

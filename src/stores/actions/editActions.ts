@@ -1,9 +1,9 @@
-import { changesOnSave } from '@/domain/draft/draftFields';
+import { withFields } from '@/domain/draft/draftEdits';
+import { changesOnSave, hasUnsavedWork, type DraftView } from '@/domain/draft/draftView';
 import {
   emptyDraft,
   fieldsWhere,
   FIRST_LIST_NAME,
-  hasUnsavedWork,
   type Draft,
   type WishForm,
 } from '@/domain/draft/drafts';
@@ -19,7 +19,7 @@ import { findWish } from '../library/libraryStore';
 import { changeSetting, useSettingsStore } from '../preferences/settingsStore';
 import { dropDrafts, putDraft } from '../edit/draftStorage';
 import { findDraft, setPendingWork, useDraftStore } from '../library/draftStore';
-import { draftWith, presetListId } from '../edit/fields';
+import { presetListId, toView } from '../edit/views';
 
 /** Any of the form's fields, as they would be typed. */
 interface Start extends Partial<WishForm> {
@@ -29,7 +29,7 @@ interface Start extends Partial<WishForm> {
 }
 
 function newDraft(id: string, { listId, sharedName = null, ...fields }: Start): Draft {
-  const draft = draftWith(emptyDraft(id, true, new Date().toISOString()), {
+  const draft = withFields(toView(emptyDraft(id, true, new Date().toISOString())), {
     wishlistId: presetListId(listId),
     currency: useSettingsStore.getState().defaultCurrency,
     ...fieldsWhere(fields, Boolean),
@@ -57,16 +57,15 @@ export function openEdit(id: string): () => void {
     const stillOpen = open.filter((_id, at) => at !== open.indexOf(id));
     useDraftStore.setState({ open: stillOpen });
     if (stillOpen.includes(id) || photos[id]) return;
-    void dropDrafts((draft) => draft.id === id && !hasUnsavedWork(draft));
+    void dropDrafts((draft) => draft.id === id && !hasUnsavedWork(toView(draft)));
   };
 }
 
-function wishFrom(draft: Draft, fields: WishFields, now: Instant): Wish {
-  const { id, source } = draft;
-  const before = findWish(id);
-  const changes = changesOnSave(draft, fields, before);
-  return before
-    ? changedWish(before, changes, now)
+function buildWish(view: DraftView, fields: WishFields, now: Instant): Wish {
+  const { id, source } = view.draft;
+  const changes = changesOnSave(view, fields);
+  return view.wish
+    ? changedWish(view.wish, changes, now)
     : newWish({ ...fields, ...changes, id, source }, now);
 }
 
@@ -75,8 +74,9 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
   const change = await changeLibrary(({ lists }, now) => {
     const draft = findDraft(id);
     if (!draft) throw new StorageError('This wish is no longer open for editing.');
-    const wish = wishFrom(draft, fields, now);
-    if (lists.length > 0) return { putWishes: [wish], pricesTyped: true };
+    const view = toView(draft);
+    const wish = buildWish(view, fields, now);
+    if (lists.length > 0) return { putWishes: [wish], pricesTyped: !view.fromPage.price };
     const list = newList({ name: FIRST_LIST_NAME, tag: null }, lists, now);
     return { putLists: [list], putWishes: [{ ...wish, wishlistId: list.id }] };
   });

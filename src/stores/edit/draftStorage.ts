@@ -1,10 +1,5 @@
-import {
-  differences,
-  emptyDraft,
-  fieldsWhere,
-  hasUnsavedWork,
-  type Draft,
-} from '@/domain/draft/drafts';
+import { differences, emptyDraft, fieldsWhere, type Draft } from '@/domain/draft/drafts';
+import { hasUnsavedWork, type DraftView } from '@/domain/draft/draftView';
 import { coalesceCalls } from '@/services/scheduling/coalesceCalls';
 import { tables } from '@/services/storage/tables';
 import { isOnlyTab } from '@/services/storage/tabs';
@@ -13,8 +8,10 @@ import { enqueueWrite } from '../library/loadStore';
 import { showMessage } from '../screen/messageStore';
 import { releasePictures } from '../library/pictureCleanup';
 import { allDrafts, draftPictures, findDraft, useDraftStore } from '../library/draftStore';
+import { toView } from './views';
 
-const worthStoring = (draft: Draft): boolean => hasUnsavedWork(draft) || draft.awaitingPhoto;
+const worthStoring = (draft: Draft): boolean =>
+  draft.awaitingPhoto || hasUnsavedWork(toView(draft));
 
 /** The pictures that drafts have held since the last write. */
 let heldPictures: string[] = [];
@@ -65,18 +62,27 @@ export async function putDraft(draft: Draft): Promise<void> {
   warned = !done;
 }
 
-export async function changeDraft(id: string, changes: Partial<Draft>): Promise<void> {
+/** Does nothing if the edit has ended. */
+export async function updateDraft(id: string, update: (view: DraftView) => Draft): Promise<void> {
   const draft = findDraft(id);
-  if (draft) await putDraft({ ...draft, ...changes });
+  if (draft) await putDraft(update(toView(draft)));
 }
 
-/** They leave memory at once. Resolves to whether they have left storage too. */
+export function changeDraft(id: string, changes: Partial<Draft>): Promise<void> {
+  return updateDraft(id, ({ draft }) => ({ ...draft, ...changes }));
+}
+
+/** The drafts leave memory at once. Resolves to whether they have left storage too. */
 export function dropDrafts(isDropped: (draft: Draft) => boolean): Promise<boolean> {
   return setDrafts(allDrafts().filter((draft) => !isDropped(draft)));
 }
 
-/** What becomes of a draft here, given how it was `stored` when last seen and how it is `now`. */
-function follow(own: Draft, stored: Draft | undefined, now: Draft | undefined): Draft | undefined {
+/** Merges this tab's draft with storage, given how that was `stored` when last seen and is `now`. */
+function mergeWithStored(
+  own: Draft,
+  stored: Draft | undefined,
+  now: Draft | undefined
+): Draft | undefined {
   if (JSON.stringify(stored) === JSON.stringify(now)) return own === stored ? now : own;
   const unstored = differences(own.changes, stored?.changes ?? {});
   const withUnstored = (draft: Draft): Draft => ({
@@ -98,11 +104,11 @@ export async function readDrafts(): Promise<void> {
   const read = await tables.drafts.read();
   const { drafts, stored } = useDraftStore.getState();
   const lastSeen = new Map(stored.map((draft) => [draft.id, draft]));
-  const followed = drafts.flatMap(
-    (own) => follow(own, lastSeen.get(own.id), read.get(own.id)) ?? []
+  const merged = drafts.flatMap(
+    (own) => mergeWithStored(own, lastSeen.get(own.id), read.get(own.id)) ?? []
   );
   // A write puts its record last, so this is newest first whatever the clock has done.
   const newestFirst = [...read.values()].reverse();
   const unseen = newestFirst.filter(({ id }) => !findDraft(id) && !lastSeen.has(id));
-  useDraftStore.setState({ drafts: [...followed, ...unseen], stored: newestFirst });
+  useDraftStore.setState({ drafts: [...merged, ...unseen], stored: newestFirst });
 }

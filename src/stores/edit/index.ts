@@ -1,18 +1,22 @@
-// An edit, from its first keystroke to Save or Discard. Its draft is the only truth: the editor's
-// form shows it, storage copies it, and every change to it goes through these functions.
+// An edit, from its first keystroke to Save or Discard. The editor shows a view of the draft,
+// storage copies it, and every change to it goes through these functions.
+export { allDrafts, findDraft, useDraftStore } from '../library/draftStore';
 export {
+  acceptPage,
   applyDetails,
-  dropOtherPage,
+  chooseOption,
   forgetStockSeen,
   markInStock,
+  replaceFromPage,
   takePagePrice,
 } from './details';
-export { changeDraft, readDrafts, storeDrafts } from './draftStorage';
-export { allDrafts, findDraft, useDraftStore } from '../library/draftStore';
-export { editFields, getFormFields, moveNewDrafts, presetListId, getSavedFields } from './fields';
+export { readDrafts, storeDrafts } from './draftStorage';
+export { editFields, moveNewDrafts } from './fields';
 export {
   addPhoto,
   claimPendingPhoto,
+  countDraftTry,
+  draftsAwaitingPictures,
   finishDraftDownload,
   removePicture,
   storePhoto,
@@ -20,3 +24,4 @@ export {
   takeWebsitePicture,
 } from './pictures';
 export { dropDraftsOfDeleted, dropSpentDrafts, pinDraftCurrencies } from './spentDrafts';
+export { getDraftView, presetListId, toView } from './views';

@@ -1,4 +1,5 @@
-import { changesOnSave } from '@/domain/draft/draftFields';
+import { withFields } from '@/domain/draft/draftEdits';
+import { changesOnSave } from '@/domain/draft/draftView';
 import { PRICED_FIELDS, type Draft } from '@/domain/draft/drafts';
 import type { Wish } from '@/domain/types';
 import { wishFormSchema } from '@/schemas/forms';
@@ -7,12 +8,13 @@ import { tables } from '@/services/storage/tables';
 import { findWish } from '../library/libraryStore';
 import { dropDrafts, setDrafts } from './draftStorage';
 import { allDrafts } from '../library/draftStore';
-import { draftWith, getFormFields } from './fields';
+import { toView } from './views';
 
 function changesNothing(draft: Draft, wish: Wish): boolean {
-  const { data } = wishFormSchema(deviceLocale()).safeParse(getFormFields(draft.id));
+  const view = toView(draft);
+  const { data } = wishFormSchema(deviceLocale()).safeParse(view.form);
   if (draft.awaitingPhoto || data === undefined) return false;
-  const saved = { ...wish, ...changesOnSave(draft, data, wish) };
+  const saved = { ...wish, ...changesOnSave(view, data) };
   // The count of tries is no work of the user's.
   return (
     JSON.stringify({ ...saved, pendingImageTries: wish.pendingImageTries }) === JSON.stringify(wish)
@@ -26,7 +28,7 @@ function isSpent(draft: Draft): boolean {
   return !draft.isNew && tables.wishes.unreadableCount === 0;
 }
 
-/** For the start: a stop may come between a wish's write and its draft's removal. */
+/** Run at start-up, since the app may have stopped between saving a wish and removing its draft. */
 export function dropSpentDrafts(): void {
   void dropDrafts(isSpent);
 }
@@ -37,11 +39,13 @@ function hasBareAmount({ id, changes, givenIn }: Draft): boolean {
   return PRICED_FIELDS.some((field) => changes[field] && !givenIn[field]);
 }
 
-/** For the start: before format 3, a draft's amounts were in whatever currency its wish had. */
+/** Run at start-up. Before format 3, a draft's amounts were in whatever currency its wish had. */
 export function pinDraftCurrencies(): void {
   if (!allDrafts().some(hasBareAmount)) return;
   // All are written anew, which keeps their order.
-  void setDrafts(allDrafts().map((one) => (hasBareAmount(one) ? draftWith(one, {}) : { ...one })));
+  void setDrafts(
+    allDrafts().map((one) => (hasBareAmount(one) ? withFields(toView(one), {}) : { ...one }))
+  );
 }
 
 /** `before` is the wishes as they were before the change. */

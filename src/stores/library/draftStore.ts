@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { draftFiles } from '@/domain/draft/draftPicture';
 import type { Draft } from '@/domain/draft/drafts';
 
 type ById<Value> = Readonly<Record<string, Value | undefined>>;
@@ -32,10 +33,10 @@ export function findDraft(id: string): Draft | undefined {
 /** The files of the drafts in memory, and of those that a restart would bring back. */
 export function draftPictures(): string[] {
   const { drafts, stored } = useDraftStore.getState();
-  return [...drafts, ...stored].flatMap(({ imagePath }) => imagePath ?? []);
+  return [...drafts, ...stored].flatMap(draftFiles);
 }
 
-/** Notes the work that is under way for a draft, or with none that it has ended. */
+/** Records work that is under way for a draft. Call it without `work` when that has ended. */
 export function setPendingWork(
   kind: 'photos' | 'saves',
   id: string,

@@ -9,14 +9,14 @@ import { imageFiles } from '@/services/images/files';
 import { withoutOtherTabs } from '@/services/storage/tabs';
 import { untilForeground } from '@/services/scheduling/timeSlices';
 import { changeLibrary } from '../library/changeLibrary';
-import { allDrafts, changeDraft, finishDraftDownload } from '../edit';
+import { countDraftTry, draftsAwaitingPictures, finishDraftDownload } from '../edit';
 import { allWishes } from '../library/libraryStore';
 import { afterOpening, isLibraryOpen } from '../library/loadStore';
 import { releasePictures } from '../library/pictureCleanup';
 import { showDownloadError } from '../screen/pictureFailure';
 
 /** A try that was cut short is made again. One that the shop refuses or fails is not. */
-const MOST_TRIES = 3;
+const MAX_TRIES = 3;
 
 const running = new Map<string, AbortController>();
 /** Addresses whose outcome could not be stored. They wait for the next start, and never loop. */
@@ -26,7 +26,7 @@ const waitingWishes = memoizeWeakly((wishes: readonly Wish[]) =>
   wishes.filter(({ pendingImageUrl }) => pendingImageUrl !== null)
 );
 
-const allWaiting = () => [...allDrafts(), ...waitingWishes(allWishes())];
+const allWaiting = () => [...draftsAwaitingPictures(), ...waitingWishes(allWishes())];
 
 const waitingFor = (url: string) => allWaiting().filter((one) => one.pendingImageUrl === url);
 
@@ -34,9 +34,7 @@ const idsWaitingFor = (url: string): string[] => [...new Set(waitingFor(url).map
 
 /** Stored before the request, since a try that ends with the app cannot be counted afterwards. */
 async function countTry(url: string, pendingImageTries: number): Promise<void> {
-  for (const { id, pendingImageUrl } of allDrafts()) {
-    if (pendingImageUrl === url) void changeDraft(id, { pendingImageTries });
-  }
+  countDraftTry(url, pendingImageTries);
   if (!waitingWishes(allWishes()).some(({ pendingImageUrl }) => pendingImageUrl === url)) return;
   await changeLibrary(({ wishes }) => ({
     putWishes: waitingWishes(wishes).flatMap((wish) =>
@@ -59,8 +57,8 @@ async function finishWaiting(id: string, url: string, file: string | null): Prom
   );
 }
 
-/** Each gets a file of its own. */
-async function handOut(url: string, file: string | null): Promise<void> {
+/** Every wish and draft that waits for this address gets a file of its own. */
+async function distribute(url: string, file: string | null): Promise<void> {
   try {
     const [first, ...others] = idsWaitingFor(url);
     for (const id of others) await finishWaiting(id, url, file && (await imageFiles.copy(file)));
@@ -72,7 +70,7 @@ async function handOut(url: string, file: string | null): Promise<void> {
 
 function giveUp(url: string, error: unknown): Promise<void> {
   showDownloadError(error);
-  return handOut(url, null);
+  return distribute(url, null);
 }
 
 /** Resolves to false if the device is offline, and nothing was tried. */
@@ -82,16 +80,16 @@ async function download(url: string, signal: AbortSignal): Promise<boolean> {
   const waiting = waitingFor(url);
   if (signal.aborted || waiting.length === 0) return true;
   const tries = Math.min(...waiting.map(({ pendingImageTries }) => pendingImageTries ?? 0)) + 1;
-  if (tries > MOST_TRIES) {
+  if (tries > MAX_TRIES) {
     await giveUp(url, new CutShortError());
     return true;
   }
   await countTry(url, tries);
   await downloadPicture(url, signal).then(
-    (file) => handOut(url, file),
+    (file) => distribute(url, file),
     (error) => {
       if (signal.aborted) return;
-      const later = error instanceof CutShortError && tries < MOST_TRIES;
+      const later = error instanceof CutShortError && tries < MAX_TRIES;
       return later ? untilForeground() : giveUp(url, error);
     }
   );

@@ -1,0 +1,156 @@
+import { pricesToOffer } from '@/domain/draft/draftView';
+import { variantOptions } from '@/domain/draft/variantOptions';
+import type { FetchedMetadata } from '@/domain/types';
+import { device } from '../support/device';
+import { NO_DETAILS } from '../support/localMetadataSource';
+import { restart, startWith, subjectOf, withHeldClock, type App } from '../support/storedApp';
+import { DESK, LAMP, NEW_ID } from './library';
+
+const LINK = 'https://pine.test/shoe';
+const picture = (color: string) => `https://pine.test/${color}.jpg`;
+const variant = (color: string, size: string, price: number, inStock = true) => ({
+  ...{ color, size, price, inStock },
+  currency: 'EUR',
+  imageUrl: picture(color),
+});
+const SHOE: FetchedMetadata = {
+  ...NO_DETAILS,
+  title: 'Trail shoe',
+  price: 120,
+  currency: 'EUR',
+  imageUrl: picture('Black'),
+  variants: [
+    variant('Black', '39', 120),
+    variant('Black', '40', 125),
+    variant('Red', '39', 140, false),
+    variant('Red', '40', 140),
+    variant('Blue', '42', 90),
+  ],
+};
+
+withHeldClock();
+
+let app: App;
+beforeEach(async () => {
+  app = await startWith({ lists: [DESK], wishes: [{ ...LAMP, url: LINK }] });
+  device.offline = true;
+});
+
+async function load(id = NEW_ID, page: Partial<FetchedMetadata> = {}): Promise<void> {
+  await app.type(id, { url: LINK });
+  app.applyDetails(id, { ...SHOE, ...page });
+}
+const choose = (field: 'size' | 'color', value: string, id = NEW_ID) =>
+  app.chooseOption(id, field, value);
+const form = () => app.getFormFields(NEW_ID);
+
+test('choosing is not required', async () => {
+  await load();
+  expect(await app.save(NEW_ID)).toMatchObject({ size: null, color: null, price: 120 });
+});
+
+test('a choice sets price, stock and picture together, and outlives a restart', async () => {
+  await load();
+  choose('color', 'Red');
+  app = await restart(app);
+  choose('size', '39');
+
+  expect(await app.save(NEW_ID)).toMatchObject({
+    ...{ url: LINK, color: 'Red', size: '39', price: 140, currency: 'EUR' },
+    soldOutOn: '2027-03-01',
+    pendingImageUrl: picture('Red'),
+  });
+});
+
+test("a colour whose sizes differ in price has none yet, and keeps the shop's currency", async () => {
+  await load();
+  choose('color', 'Black');
+  expect(form()).toMatchObject({ price: '', currency: 'EUR' });
+
+  choose('size', '40');
+  expect(form().price).toBe('125');
+});
+
+test("a choice leaves a typed price and the user's own photo", async () => {
+  await load();
+  await app.type(NEW_ID, { price: '120' });
+  await app.choosePhoto(NEW_ID, 'own');
+  choose('color', 'Red');
+
+  expect(pricesToOffer(app.getDraftView(NEW_ID))).toEqual([{ price: 140, currency: 'EUR' }]);
+  const wish = await app.save(NEW_ID);
+  expect(wish).toMatchObject({ price: 120, currency: 'EUR', pendingImageUrl: null });
+  expect(subjectOf(wish.imagePath)).toBe('own');
+});
+
+test('a typed size and colour name a variant too, and one that is not listed has no price', async () => {
+  await load();
+  await app.type(NEW_ID, { color: ' red', size: '40' });
+  expect(form().price).toBe('140');
+
+  await app.type(NEW_ID, { size: '47' });
+  expect(await app.save(NEW_ID)).toMatchObject({ size: '47', price: null, soldOutOn: null });
+});
+
+test("the link's colour stays when another size is chosen", async () => {
+  await load(NEW_ID, { linkedVariant: 2 });
+  expect(form()).toMatchObject({ color: 'Red', size: '39' });
+
+  choose('size', '40');
+  expect(await app.save(NEW_ID)).toMatchObject({ color: 'Red', size: '40', soldOutOn: null });
+});
+
+test("a colour's only size comes and goes with it", async () => {
+  await load();
+  choose('color', 'Blue');
+  expect(form()).toMatchObject({ size: '42', price: '90' });
+
+  choose('color', 'Red');
+  expect(form()).toMatchObject({ size: '', price: '140' });
+});
+
+test('a corrected currency holds for every variant', async () => {
+  await load();
+  await app.type(NEW_ID, { currency: 'CHF' });
+  choose('color', 'Red');
+
+  expect(form()).toMatchObject({ price: '140', currency: 'CHF' });
+});
+
+test(`"It's in stock" is not said of the next choice`, async () => {
+  await load(NEW_ID, { variants: SHOE.variants.map((one) => ({ ...one, inStock: false })) });
+  choose('color', 'Red');
+  app.markInStock(NEW_ID);
+  choose('color', 'Blue');
+
+  expect((await app.save(NEW_ID)).soldOutOn).toBe('2027-03-01');
+});
+
+test('a saved wish keeps its price until a tap, and its own photo after it', async () => {
+  await load(LAMP.id);
+  await app.type(LAMP.id, { color: 'Blue' });
+  expect(app.getFormFields(LAMP.id).price).toBe('40');
+  choose('color', 'Red', LAMP.id);
+
+  expect(await app.save(LAMP.id)).toMatchObject({
+    price: 140,
+    imagePath: LAMP.imagePath,
+    pendingImageUrl: null,
+  });
+});
+
+test.each([
+  ['size', null, '39 available, 40 available, 42 available'],
+  ['size', 'RED', '39 soldOut, 40 available, 42 unlisted'],
+  ['size', 'Green', '39 available, 40 available, 42 available'],
+  ['color', '39', 'Black available, Red soldOut, Blue unlisted'],
+] as const)('the options of %s beside %s are %s', (field, other, expected) => {
+  const options = variantOptions(SHOE.variants, field, other);
+  expect(options.map(({ value, availability }) => `${value} ${availability}`).join(', ')).toBe(
+    expected
+  );
+});
+
+test('a field in which the variants do not differ has no options', () => {
+  expect(variantOptions(SHOE.variants.slice(0, 2), 'color', null)).toEqual([]);
+});

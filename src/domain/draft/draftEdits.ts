@@ -1,0 +1,124 @@
+// What the user can do to a draft. Each function takes the draft's view and returns the next draft.
+import { isSameLink } from '../links/links';
+import { matchPage } from '../page/matchPage';
+import { VARIANT_FIELDS, type VariantField } from '../page/variants';
+import type { Day, FetchedMetadata, PagePrice } from '../types';
+import { addChanges } from './draftFields';
+import { withoutFailedDownload } from './draftPicture';
+import {
+  fieldsWhere,
+  isBlank,
+  NO_CHOICES,
+  PAGE_TEXT_FIELDS,
+  type Draft,
+  type PageField,
+  type WishForm,
+} from './drafts';
+import { currentOffer, type DraftView } from './draftView';
+import { matchDraft, offeredText } from './pageFields';
+import { heldChoice, OTHER_FIELD } from './variantOptions';
+
+/** Adds the page's values that must stay as they are when the user sets these fields. */
+function withCompanions(view: DraftView, fields: Partial<WishForm>): Partial<WishForm> {
+  const { fromPage } = view;
+  const all = { ...fields };
+  if ('price' in fields && fromPage.currency) all.currency ??= fromPage.currency;
+  for (const field of VARIANT_FIELDS) {
+    const held = OTHER_FIELD[field] in fields && field in fromPage && heldChoice(view)[field];
+    if (held) all[field] ??= held;
+  }
+  return all;
+}
+
+/** The user sets these fields, which are theirs from then on. */
+export function withFields(view: DraftView, typed: Partial<WishForm>): Draft {
+  const { draft, saved, form: shown, fromPage, locale } = view;
+  const fields = withCompanions(view, typed);
+  const choices = {
+    ...draft.choices,
+    replaced: draft.choices.replaced.filter((field) => !(field in fields)),
+  };
+  // A currency picked beside the page's price corrects that of every variant.
+  if (fields.currency && 'price' in fromPage && !('price' in fields)) {
+    choices.currency = fields.currency;
+    delete fields.currency;
+  }
+
+  const { changes, givenIn } = addChanges(draft, fields, { saved, shown }, locale);
+  // An emptied field must stay a change, or the page would fill it again at once.
+  for (const field of draft.page ? PAGE_TEXT_FIELDS : []) {
+    if ((fields[field] ?? draft.changes[field]) === '') changes[field] = '';
+  }
+  const sharedName = isSameLink(fields.url ?? shown.url, shown.url) ? draft.sharedName : null;
+  return { ...draft, changes, givenIn, choices, sharedName };
+}
+
+/** Hands these fields to the page, whatever was typed or saved in them. */
+export function withReplaced(draft: Draft, fields: readonly PageField[]): Draft {
+  const stays = (_value: unknown, field: string): boolean => !fields.includes(field as PageField);
+  return {
+    ...draft,
+    changes: fieldsWhere(draft.changes, stays),
+    givenIn: fieldsWhere(draft.givenIn, stays),
+    choices: { ...draft.choices, replaced: [...new Set([...draft.choices.replaced, ...fields])] },
+    picture: fields.includes('picture') ? null : draft.picture,
+  };
+}
+
+/** The user picks one of the page's prices, in the currency that it is offered in. */
+export function withPagePrice({ draft, form }: DraftView, price: PagePrice): Draft {
+  const currency = price.currency === null ? form.currency : null;
+  return withReplaced({ ...draft, choices: { ...draft.choices, price, currency } }, ['price']);
+}
+
+/** The user taps a size or a colour. Price, stock and picture follow, unless they are the user's. */
+export function withOption(view: DraftView, field: VariantField, value: string): Draft {
+  const draft: Draft = { ...withFields(view, { [field]: value }), stock: 'page' };
+  const followers: PageField[] = [];
+  if (isBlank(draft.changes.price)) followers.push('price');
+  const imageUrl = matchDraft(draft, view.saved)?.offer.imageUrl;
+  if (view.picture.fromWebsite && imageUrl !== view.match?.offer.imageUrl)
+    followers.push('picture');
+  return withReplaced(draft, followers);
+}
+
+/** Whether a page that was just read from the form's link shows this wish's product. */
+export function isSameProduct(view: DraftView, details: FetchedMetadata): boolean {
+  const { draft, wish, saved, form } = view;
+  const savedPageName = wish && isSameLink(saved.url, form.url) ? wish.pageName : null;
+  const pageName = currentOffer(view)?.name ?? savedPageName;
+  // A name that another link's page gave says nothing about this one.
+  const name = draft.changes.name ?? saved.name;
+  return matchPage({ ...form, name, pageName, price: null }, details, 'details').sameProduct;
+}
+
+/** What the user decided about one link's page does not hold for another's. */
+function withoutPageChoices(draft: Draft, details: FetchedMetadata): Draft {
+  const { picture } = draft;
+  const fresh: Draft = { ...draft, choices: NO_CHOICES, stock: 'page' };
+  if (picture?.imagePath === null && details.imageUrl !== null)
+    return withReplaced(fresh, ['picture']);
+  const isOwn = picture?.imagePath !== undefined && !picture.fromWebsite;
+  return { ...fresh, picture: isOwn ? { imagePath: picture.imagePath } : null };
+}
+
+/** The page of the form's link has been read. It takes the place of any earlier one. */
+export function withPage(view: DraftView, details: FetchedMetadata, readOn: Day): Draft {
+  const isOtherLink = view.draft.page !== null && !view.hasPageLink;
+  const before = isOtherLink ? withoutPageChoices(view.draft, details) : view.draft;
+  const draft: Draft = {
+    ...withoutFailedDownload(before),
+    source: 'link',
+    page: { link: view.form.url, readOn, details },
+    choices: { ...before.choices, accepted: isSameProduct(view, details) },
+  };
+  const offer = matchDraft(draft, view.saved)?.offer;
+  if (!offer) return draft;
+
+  // A load also fills the fields that the user has emptied.
+  const offered = offeredText(draft, offer, view);
+  const emptied = PAGE_TEXT_FIELDS.filter(
+    (field) => field in draft.changes && isBlank(draft.changes[field]) && offered[field] !== null
+  );
+  return withReplaced(offer.soldOut === null ? draft : { ...draft, stock: 'page' }, emptied);
+}

@@ -1,0 +1,58 @@
+import type { Wish } from '../types';
+import type { Draft, PictureChoice } from './drafts';
+
+export type WishPicture = Pick<Wish, 'imagePath' | 'pendingImageUrl' | 'pendingImageTries'>;
+
+export interface DraftPicture extends WishPicture {
+  /** This edit took it from the page. */
+  fromWebsite: boolean;
+}
+
+export function hasPicture(picture: WishPicture | undefined): boolean {
+  return picture !== undefined && (picture.imagePath !== null || picture.pendingImageUrl !== null);
+}
+
+/** The address that the user chose, or else the page's if the wish has room for its picture. */
+function wantedUrl(draft: Draft, wish: Wish | undefined, offeredUrl: string | null): string | null {
+  if (draft.picture) return draft.picture.url ?? null;
+  return !hasPicture(wish) || draft.choices.replaced.includes('picture') ? offeredUrl : null;
+}
+
+/** The picture that Save would give the wish. An old one stays until a new one has arrived. */
+export function draftPicture(
+  draft: Draft,
+  wish: Wish | undefined,
+  offeredUrl: string | null
+): DraftPicture {
+  const { picture, download } = draft;
+  const kept = picture?.imagePath === undefined ? wish : undefined;
+  const standing = {
+    imagePath: picture?.imagePath ?? kept?.imagePath ?? null,
+    pendingImageUrl: kept?.pendingImageUrl ?? null,
+    pendingImageTries: kept?.pendingImageTries ?? null,
+    fromWebsite: picture?.fromWebsite === true,
+  };
+  const url = wantedUrl(draft, wish, offeredUrl);
+  if (url === null || url === standing.pendingImageUrl) return standing;
+
+  const { tries = null, imagePath } = download?.url === url ? download : {};
+  if (imagePath === null) return standing;
+  return imagePath === undefined
+    ? { ...standing, pendingImageUrl: url, pendingImageTries: tries, fromWebsite: true }
+    : { imagePath, pendingImageUrl: null, pendingImageTries: null, fromWebsite: true };
+}
+
+/** Forgets a download that failed, for when the user asks for the picture again. */
+export function withoutFailedDownload(draft: Draft): Draft {
+  return draft.download?.imagePath === null ? { ...draft, download: null } : draft;
+}
+
+export function withPicture(draft: Draft, picture: PictureChoice): Draft {
+  const download = draft.download?.url === picture.url ? draft.download : null;
+  return withoutFailedDownload({ ...draft, picture, download });
+}
+
+/** The files that a draft holds, which must not be deleted. */
+export function draftFiles({ picture, download }: Draft): string[] {
+  return [picture, download].flatMap((holder) => holder?.imagePath ?? []);
+}

@@ -1,0 +1,96 @@
+// The page's layer of a draft's form: `matchPage`'s offer, put into the fields that are free for it.
+import { amountAsText } from '../money/money';
+import { matchPage, type PageMatch } from '../page/matchPage';
+import type { PageOffer } from '../page/offer';
+import type { VariantChoice, VariantField } from '../page/variants';
+import type { FetchedMetadata, PagePrice } from '../types';
+import { memoize, memoizeWeakly } from '../utils/memoize';
+import { findSpelling, valuesInUse } from '../wish/suggestions';
+import {
+  PAGE_TEXT_FIELDS,
+  type Draft,
+  type DraftContext,
+  type PageTextField,
+  type WishForm,
+} from './drafts';
+
+export type DraftMatch = Pick<PageMatch, 'variant' | 'candidates' | 'unlisted' | 'offer'>;
+
+/** Whether it is the same product is settled at the load, and the editor compares no prices. */
+const ANY_WISH = { name: '', pageName: null, url: '', price: null, currency: '' };
+
+// Kept by size and colour, so that a keystroke in another field does not go through the variants.
+const cachedMatch = memoizeWeakly((details: FetchedMetadata) =>
+  memoize((size: string | null) =>
+    memoize((color: string | null) => matchPage({ ...ANY_WISH, size, color }, details, 'details'))
+  )
+);
+
+export function matchChoice(details: FetchedMetadata, { size, color }: VariantChoice): DraftMatch {
+  return cachedMatch(details)(size)(color);
+}
+
+/** The size and the colour that the user chose, typed or saved. */
+export function ownChoice({ changes, choices }: Draft, saved: WishForm): VariantChoice {
+  const own = (field: VariantField): string =>
+    changes[field] ?? (choices.replaced.includes(field) ? '' : saved[field]);
+  return { size: own('size'), color: own('color') };
+}
+
+/** Null with no page, and for another product's page that the user has not accepted. */
+export function matchDraft(draft: Draft, saved: WishForm): DraftMatch | null {
+  if (!draft.page || !draft.choices.accepted) return null;
+  return matchChoice(draft.page.details, ownChoice(draft, saved));
+}
+
+export function offeredPrices({ price, otherPrices }: PageOffer): PagePrice[] {
+  return price ? [price, ...otherPrices] : otherPrices;
+}
+
+/** A picked price holds only while the page offers it for the chosen variant. */
+function chosenPrice({ choices: { price: picked } }: Draft, offer: PageOffer): PagePrice | null {
+  const isPicked = ({ price, currency }: PagePrice): boolean =>
+    price === picked?.price && currency === picked.currency;
+  return offeredPrices(offer).find(isPicked) ?? offer.price;
+}
+
+/** The shop's category is filled only if the user has it already, and then in their spelling. */
+export function knownCategory(category: string | null, { wishes }: DraftContext): string | null {
+  return category && findSpelling(valuesInUse(wishes, 'category'), category);
+}
+
+/** What the page has for each text field, as the form would hold it. */
+export function offeredText(
+  draft: Draft,
+  offer: PageOffer,
+  context: DraftContext
+): Record<PageTextField, string | null> {
+  const { name, brand, color, size } = offer;
+  const chosen = chosenPrice(draft, offer);
+  const price = chosen && amountAsText(chosen.price, context.locale);
+  return { name, brand, color, size, category: knownCategory(offer.category, context), price };
+}
+
+/** The page fills a field that the user has not set, if it is empty or they asked to replace it. */
+export function fieldsFromPage(
+  draft: Draft,
+  offer: PageOffer,
+  context: DraftContext
+): Partial<WishForm> {
+  const { changes, choices, page } = draft;
+  const { saved } = context;
+  const offered = offeredText(draft, offer, context);
+  const fields: Partial<WishForm> = {};
+  for (const field of PAGE_TEXT_FIELDS) {
+    const isFree = !(field in changes) && (saved[field] === '' || choices.replaced.includes(field));
+    if (isFree && offered[field] !== null) fields[field] = offered[field];
+  }
+
+  // A choice that leaves the price open keeps the shop's currency, so that it does not jump about.
+  const anyPriced = page?.details.variants.find(({ price }) => price !== null);
+  if (anyPriced && !('price' in changes) && saved.price === '') fields.price ??= '';
+  if (fields.price === undefined) return fields;
+  const stated = (chosenPrice(draft, offer) ?? anyPriced)?.currency ?? page?.details.currency;
+  const currency = choices.currency ?? stated;
+  return currency ? { ...fields, currency } : fields;
+}
