@@ -106,7 +106,13 @@ appTest(
   async ({ page }) => {
     const fieldsOfStored = async () =>
       (await storedRecords(page))
-        .map((wish) => ({ ...wish, id: '', wishlistId: '', updatedAt: '' }))
+        .map((wish) => ({
+          ...wish,
+          id: '',
+          wishlistId: '',
+          updatedAt: '',
+          purchasedAt: Boolean(wish.purchasedAt),
+        }))
         .sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
     await tap(page, 'List options');
     const before = await fieldsOfStored();
@@ -211,6 +217,49 @@ appTest(
     await tap(page, 'Import 2 wishes');
     await tap(page, 'Not now');
     await shows(page, ['Oak bench', 'Rug']);
+  },
+  onDesk()
+);
+
+appTest(
+  'the user says what a status means and what prices are for, and no purchase is invented',
+  async ({ page }) => {
+    await paste(page, 'Item;Qty;Cost;Status\nTuoli;6;354;ostettu\nMatto;1;40;');
+    await sees(page, /add up to 2,164.00\sUSD/);
+    await audit(page, 'a preview with a question');
+    await tap(page, 'For all', 'radio');
+    await sees(page, /add up to 394.00\sUSD/);
+    await tap(page, /^Columns.*What does “ostettu” mean/);
+    await control(page, 'ostettu, Goes to notes').waitFor();
+    await audit(page, 'the values of a column');
+    await tap(page, 'ostettu, Goes to notes');
+    await audit(page, 'the meanings of a value');
+    await tap(page, 'Purchased', 'radio');
+    await tap(page, 'Close');
+    await sees(page, 'What did you pay for the purchased wishes?');
+    await tap(page, 'Import 2 wishes');
+    await sees(page, 'Imported 2 wishes');
+    const chairs = (await storedRecords(page)).find(({ name }) => name === 'Tuoli');
+    const { status, price, quantity, paid = null, purchasedOn = null } = chairs;
+    assert.deepEqual(
+      [status, price, quantity, paid, purchasedOn],
+      ['purchased', 59, 6, null, null]
+    );
+  },
+  onDesk()
+);
+
+appTest(
+  'a link that was joined to the line above becomes its own wish',
+  async ({ page }) => {
+    await paste(page, 'Desk lamp, 40 €\nWool socks\nhttps://a.test/stool');
+    await tap(page, /^Correct Wool socks, a.test/);
+    await tap(page, 'https://a.test/stool', 'checkbox');
+    await audit(page, 'a correction with a joined line');
+    await tap(page, 'Save');
+    await tap(page, 'Import 3 wishes');
+    await tap(page, 'Not now');
+    await shows(page, ['Desk lamp', 'Wool socks', 'Stool']);
   },
   onDesk()
 );

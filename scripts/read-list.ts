@@ -1,6 +1,7 @@
 // Reads lists with the app's own importer and its first guesses, and prints one JSON line for each.
 import { open } from 'node:fs/promises';
 import { dateToDay } from '../src/domain/dates/dates';
+import { amountPaid } from '../src/domain/import/batch';
 import { readRows } from '../src/domain/import/reading';
 import { ImportError, type ImportChoices, type ParsedList } from '../src/domain/import/types';
 import { readListFile } from '../src/services/lists/readListFile';
@@ -31,14 +32,18 @@ async function describe(path: string): Promise<object> {
     const { rows, questions } = await runInSlices(readRows((await parse(path)).tables, CHOICES));
     const wishes = rows
       .filter(({ reason }) => !reason)
-      .map(({ fields: { paid, ...fields }, line, list, remarks }) => ({
-        ...fields,
-        amountPaid: paid?.amount ?? null,
-        paidCurrency: paid?.currency ?? null,
-        line,
-        list,
-        remarks,
-      }));
+      .map(({ fields, line, list, remarks }) => {
+        const paid = fields.paid === 'price' ? amountPaid(fields, CHOICES.currency) : fields.paid;
+        return {
+          ...fields,
+          paid: undefined,
+          amountPaid: paid?.amount ?? null,
+          paidCurrency: paid?.currency ?? null,
+          line,
+          list,
+          remarks: remarks.map(({ text }) => text),
+        };
+      });
     const skipped = rows.flatMap(({ line, written: text, reason }) =>
       reason ? { line, text, reason } : []
     );

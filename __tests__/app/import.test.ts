@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { openImport } from '@/components/import/openImport';
+import { endImportEdits } from '@/stores/screen/importEditsStore';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { allLists, allWishes } from '@/stores/library/libraryStore';
 import { changeWish } from '@/stores/actions/wishActions';
@@ -24,7 +25,10 @@ import {
 } from '../support/phoneApp';
 
 onFreshPhone();
-beforeEach(() => usePastedListStore.setState(usePastedListStore.getInitialState()));
+beforeEach(() => {
+  usePastedListStore.setState(usePastedListStore.getInitialState());
+  endImportEdits();
+});
 
 const BOX = 'Or type one wish on each line';
 const names = (): string[] => allWishes().map(({ name }) => name);
@@ -258,4 +262,62 @@ test('a sign with several meanings is asked about, and answered from the currenc
   await settle();
   await tap('Import 2 wishes');
   expect(allWishes().map(({ currency }) => currency)).toEqual(['NOK', 'NOK']);
+});
+
+test('text with only commas is a note until the user reads it as a table', async () => {
+  storeDesk();
+  await openOn('Kettle,Pine,20.00\nWhisk,Alder,6.00');
+  expect(tickBox(/^Kettle,Pine, 20.00 USD/)).toBeChecked();
+  await fire(tickBox(/^Whisk/), 'press');
+  await choose('Table');
+  await settle();
+  await tap('Import 1 wish');
+  expect(allWishes()).toMatchObject([{ name: 'Kettle', price: 20, notes: 'Pine' }]);
+});
+
+test('a text that cannot be a table says why, and stays a note', async () => {
+  storeDesk();
+  await openOn(`Seeds${',a'.repeat(101)}\nTrowel`);
+  await choose('Table');
+  await settle();
+  expect(screen.getByText(/more than 100 columns/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Note' })).toBeChecked();
+});
+
+test('the sum follows the ticks, and an answer that a sum row gave can be overruled', async () => {
+  storeDesk();
+  await openOn('Part,Qty,Cost\nHinges,4,18\nMotor,1,42\nTotal,,60');
+  expect(screen.getByText(/add up to 60.00\sUSD/)).toBeOnTheScreen();
+  await tap(/^Columns/);
+  await choose('For one');
+  await tap('Close');
+  await fire(tickBox(/^Motor/), 'press');
+  expect(screen.getByText(/add up to 72.00\sUSD/)).toBeOnTheScreen();
+});
+
+test('a correction holds only its own field, through a change of column and a step Back', async () => {
+  storeDesk();
+  await launch('/import');
+  await write(BOX, 'Item;Price;Offer\nLmap;40;35');
+  await tap('Preview');
+  await tap(/^Correct Lmap/);
+  await write('Name', 'Lamp');
+  await write('Link', 'ftp://a.test/lamp');
+  await tap('Save');
+  expect(screen.getByText('Only web links are supported')).toBeOnTheScreen();
+  await write('Link', 'https://a.test/lamp');
+  await tap('Save');
+  await tap(/^Columns/);
+  await tap(/^Offer/);
+  await choose('Price');
+  await tap('Close');
+
+  await tap('Back');
+  await write(BOX, 'Item;Price;Offer\nRug;30;25\nLmap;40;35');
+  await tap('Preview');
+  await tap('Import 2 wishes');
+  expect(allWishes()).toMatchObject([
+    { name: 'Rug', price: 25, url: null },
+    { name: 'Lamp', price: 35, url: 'https://a.test/lamp' },
+  ]);
 });

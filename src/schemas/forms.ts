@@ -49,7 +49,7 @@ export const quantitySchema = z
       readQuantity(typed) ?? refuse(context, `Enter a whole number from 1 to ${LIMITS.quantity}`)
   );
 
-const linkSchema = z.string().transform((value, context) => {
+export const linkSchema = z.string().transform((value, context) => {
   if (value.trim() === '') return null;
   const reading = readLink(value);
   return reading.ok ? reading.url : refuse(context, reading.message);

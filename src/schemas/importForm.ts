@@ -1,17 +1,17 @@
 import { z } from 'zod';
+import type { Correction } from '@/domain/import/corrections';
 import { readTypedAmount } from '@/domain/money/typedAmount';
-import type { Wish } from '@/domain/types';
-import { amountError, parseAmountField, nameSchema, quantitySchema } from './forms';
+import { amountError, linkSchema, parseAmountField, nameSchema, quantitySchema } from './forms';
 
-/** The currency is given only where the typed price names another. */
-export type Correction = Pick<Wish, 'name' | 'price' | 'quantity'> & { currency?: string };
-
-/** `isFixed` is a currency that another amount of the row is in, which nothing may re-label. */
+/**
+ * Gives a currency only where the typed price names another. `isFixed` forbids that, because another
+ * amount of the row is in the same currency.
+ */
 export function correctionSchema(
   locale: string,
   currency: string,
   isFixed: boolean
-): z.ZodType<Correction, Record<'name' | 'price' | 'quantity', string>> {
+): z.ZodType<Correction, Record<'name' | 'url' | 'price' | 'quantity', string>> {
   const currencyOf = (price: string): string => {
     const typed = readTypedAmount(price, locale);
     return (typed.ok && !isFixed && typed.currency) || currency;
@@ -20,9 +20,11 @@ export function correctionSchema(
     const message = amountError(typed, currencyOf(typed), locale);
     if (message) context.addIssue({ code: 'custom', message });
   });
-  return z.object({ name: nameSchema, price, quantity: quantitySchema }).transform((form) => ({
-    ...form,
-    price: parseAmountField(form.price, locale),
-    ...(currencyOf(form.price) !== currency && { currency: currencyOf(form.price) }),
-  }));
+  return z
+    .object({ name: nameSchema, url: linkSchema, price, quantity: quantitySchema })
+    .transform((form) => ({
+      ...form,
+      price: parseAmountField(form.price, locale),
+      ...(currencyOf(form.price) !== currency && { currency: currencyOf(form.price) }),
+    }));
 }

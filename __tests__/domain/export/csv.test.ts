@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { CURRENCIES } from '@/domain/money/currencies';
-import { addDays } from '@/domain/dates/dates';
+import { addDays, dayToDate, instantToDay } from '@/domain/dates/dates';
 import { writeCsv } from '@/domain/export/csv';
 import { wishesToStore } from '@/domain/import/batch';
 import { textOfFile } from '@/domain/import/intake';
@@ -68,6 +68,46 @@ test('an export of release 1.1 imports whole, and its purchase with no amount ta
   ]);
 });
 
+test('an export of release 1.2 imports whole, with the moment of each purchase', () => {
+  const purchasedAt = '2026-11-05T09:30:00.000Z';
+  const bought = { status: 'purchased', purchasedAt, purchasedOn: instantToDay(purchasedAt) };
+  const wishes = importOf(textOfFile(readFileSync('__tests__/fixtures/export-1.2.csv')));
+  expect(wishes).toMatchObject([
+    {
+      name: '+1 sword',
+      price: 1299.5,
+      quantity: 3,
+      soldOutOn: '2026-12-01',
+      notes: '| Shop | Price |\n|---|---|\n| Pine | 12 |',
+    },
+    { name: 'Shield', status: 'considering', alternativeGroup: expect.stringContaining('Group 1') },
+    {
+      name: 'Théière',
+      price: 8400,
+      currency: 'JPY',
+      paid: { amount: 50, currency: 'EUR' },
+      ...bought,
+    },
+    { name: 'Total', price: 35, paid: null, ...bought },
+    { name: 'Books:', status: 'paused', pausedAt: purchasedAt },
+  ]);
+  expect(wishes[0].alternativeGroup).toBe(wishes[1].alternativeGroup);
+});
+
+test('"Purchased on" is the calendar day, and empty where that is unknown', () => {
+  const days = ['2026-11-05', null, '2027-01-07'];
+  const wishes = days.map((purchasedOn, at) =>
+    sampleWish(at, { status: 'purchased', purchasedOn, purchasedAt: null })
+  );
+  const csv = csvOf(wishes, [sampleList(0)], 'en-US');
+  const [headings, ...rows] = csv
+    .trim()
+    .split('\r\n')
+    .map((line) => line.split(','));
+  expect(rows.map((cells) => cells[headings.indexOf('Purchased on')] || null)).toEqual(days);
+  expect(importOf(csv).map(({ purchasedOn }) => purchasedOn)).toEqual(days);
+});
+
 test('an export is known with its columns moved and one added', () => {
   const wishes = ['+1 sword', 'Total', '# 1'].map((name, at) => sampleWish(at, { name }));
   const lines = csvOf(wishes, [sampleList(0)], 'en-US')
@@ -89,6 +129,7 @@ const piece = fc.oneof(
     '**a**',
     '[a](https://a.test)',
     '&amp;',
+    '\n| Name | Price |\n|---|---|\n| a | 1 |\n',
     '$5',
     '="1"',
     'https://b.test/c'
@@ -131,7 +172,7 @@ const wishFields = fc
     priceComfort: amount,
     status: fc.constantFrom(...STATUSES),
     pausedAt: moment,
-    purchasedAt: moment,
+    purchasedOn: fc.option(moment.map(instantToDay)),
     paid: fc.option(
       fc.record({
         amount: fc.nat(500_000).map((cents) => cents / 100),
@@ -148,8 +189,9 @@ const wishFields = fc
   })
   .map((wish) => ({
     ...wish,
+    purchasedAt: wish.purchasedOn && dayToDate(wish.purchasedOn).toISOString(),
     ...(wish.status !== 'paused' && { pausedAt: null }),
-    ...(wish.status !== 'purchased' && { purchasedAt: null, paid: null }),
+    ...(wish.status !== 'purchased' && { purchasedOn: null, purchasedAt: null, paid: null }),
   }));
 
 test('an export imports back the same, in any locale', () => {

@@ -33,7 +33,8 @@ test.each([
 });
 
 test('the most wishes fit under a title', () => {
-  const text = `Gifts\n\nItem,Price\n${'Lamp,4\n'.repeat(LIST_LIMITS.wishes)}`;
+  const rows = Array.from({ length: LIST_LIMITS.wishes }, (_, at) => `Lamp ${at},4`);
+  const text = `Gifts\n\nItem,Price\n${rows.join('\n')}`;
   expect(read(text).wishes).toHaveLength(LIST_LIMITS.wishes);
 });
 
@@ -91,7 +92,7 @@ test('any text gives a refusal, or wishes that the editor and the store accept',
   const placing = {
     now: '2027-01-06T12:00:00.000Z',
     currency: 'EUR',
-    idOf: (key: string) => key.replace(/ /g, '-'),
+    idOf: (key: string) => key.replace(/\W/g, '-'),
     listIdFor: () => 'list',
   };
   fc.assert(

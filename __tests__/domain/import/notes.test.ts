@@ -22,11 +22,21 @@ test.each<[string, string]>([
   ['Lamp: 20 - 30 €', 'Lamp | 20 EUR'],
   ['Lamp 2 $40', 'Lamp 2 | 40 USD'],
   ['Console 349.99', 'Console | 349.99'],
+  ['15€ Socks', 'Socks | 15 EUR'],
+  ['Emma (paperback, £7)', 'Emma | 7 GBP'],
+  ['~~The Hobbit~~ (thanks Mum!)', 'The Hobbit'],
+  ['Kettle (RRP £30)', 'Kettle | 30 GBP'],
+  ['Kettle,https://a.test/k,20.50', 'Kettle | 20.5 | a.test/k'],
+  ['Set https://a.test/set,1031', 'Set | a.test/set,1031'],
+  ['[12/03/2026, 10:16] Ann: Desk lamp 40€', 'Desk lamp | 40 EUR'],
   ['A $50 gift card', 'A $50 gift card | 50 USD'],
   ...[
     'Lamp 2000',
     'Socks, size 42',
     'AMD 5600',
+    'Puzzle 500 pieces',
+    'Nokia X2',
+    '4 Seasons print',
     'Cable - 6 ft',
     'Dune - 1965',
     'Pine - Low Tide',
@@ -256,6 +266,24 @@ test.each<[string, string, string[]]>([
     'Herbst\n\nLampe, 18,75 €\nBuch, 12,50 €',
     ['Lampe | 18.75 EUR', 'Buch | 12.5 EUR'],
   ],
+  ['headings in capitals', 'KITCHEN\nkettle\n\nGARDEN\ntrowel', ['kettle', 'trowel']],
+  [
+    'names in capitals',
+    'Kettle\nLEGO\nSocks\nNERF\nHat',
+    ['Kettle', 'LEGO', 'Socks', 'NERF', 'Hat'],
+  ],
+  [
+    'dots that lead to prices, and a sum under a rule',
+    'Tent ...... 199\nStove ..... 35\n-----\nTotal ..... 234',
+    ['Tent | 199', 'Stove | 35'],
+  ],
+  ['a sum after a wish with no price', '- Lamp 40 €\n- Rug\nTotal: 40 €', ['Lamp | 40 EUR', 'Rug']],
+  [
+    'rules between blocks',
+    'Item: Lamp\nCost: $40\n-----\nItem: Rug\nCost: $30\n-----',
+    ['Lamp | 40 USD', 'Rug | 30 USD'],
+  ],
+  ['a name that could be a label', 'Lamp: $40\nBooks: $25', ['Lamp | 40 USD', 'Books | 25 USD']],
   ['a first wish that stands apart', 'Kettle\n\nSocks\nHat', ['Kettle', 'Socks', 'Hat']],
 ])('reads a note with %s', (_, text, expected) => {
   expect(briefs(text)).toEqual(expected);
@@ -306,5 +334,48 @@ test('a count is the quantity, but a model’s x is not', () => {
     { name: 'Chair', quantity: 6, price: 59 },
     { name: 'Socks', quantity: 2, price: 9.5 },
     { name: 'ThinkPad x1', quantity: 1 },
+  ]);
+});
+
+test.each([
+  ['[ 10 ] Tulip bulbs', 'Tulip bulbs', 10, null],
+  ['3 pcs Hooks', 'Hooks', 3, null],
+  ['Mugs (x4)', 'Mugs', 4, null],
+  ['Socks x3', 'Socks', 3, null],
+  ['Носки 3 шт', 'Носки', 3, null],
+  ['Mug - Price: $12 each - Qty: 2', 'Mug', 2, 12],
+  ['4 chairs 59€ each', 'chairs', 4, 59],
+  ['2 x Pillow @ £8', 'Pillow', 2, 8],
+  ['Candles, 4 for $10', 'Candles', 4, 2.5],
+  ['6x Chair, 354 € total', 'Chair', 6, 59],
+])('%s is %s, %i at %s', (line, name, quantity, price) => {
+  const { wishes, questions } = read(`- ${line}`);
+  expect([wishes, questions]).toMatchObject([[{ fields: { name, quantity, price } }], []]);
+});
+
+test.each([
+  ['Rain jacket was $180 now $129', 'Rain jacket', 129, 'was $180'],
+  ['Stiefel statt 140 € nur 99 €', 'Stiefel', 99, 'statt 140 €'],
+  ['Scarf £20 (was £35)', 'Scarf', 20, 'was £35'],
+  ['Reader $160 -> $125', 'Reader', 125, 'was $160'],
+  ['Mouse ~~$99~~ $79', 'Mouse', 79, 'was $99'],
+  ['Skillet, $20 off, $45', 'Skillet', 45, '$20 off'],
+  ['Tent 300 €, now 240 €', 'Tent', 240, 'was 300 €'],
+])('%s is %s at %i, and keeps the other amount', (line, name, price, notes) => {
+  expect(getFormFields(line)).toMatchObject([{ name, price, notes }]);
+});
+
+test('numbers that only end most names are prices once the user says so', () => {
+  const text = 'laptop 1200\nmouse 25\nmat';
+  expect(briefs(text)).toEqual(['laptop 1200', 'mouse 25', 'mat']);
+  expect(read(text).questions).toMatchObject([{ id: 'numbers', answer: 'names' }]);
+  expect(briefs(text, '', { answers: { numbers: 'prices' } })).toEqual([
+    'laptop | 1200',
+    'mouse | 25',
+    'mat',
+  ]);
+  expect(briefs('Saga - 4\nSaga - 5', '', { answers: { numbers: 'names' } })).toEqual([
+    'Saga - 4',
+    'Saga - 5',
   ]);
 });

@@ -18,11 +18,15 @@ export function readingOf({ tables }: ParsedList, choices: Partial<ImportChoices
     keepExtras: true,
     answers: {},
   };
-  const { rows, questions } = finish(readRows(tables, { ...usual, ...choices }));
+  const reading = finish(readRows(tables, { ...usual, ...choices }));
+  const rows = reading.rows.map((row) => ({
+    ...row,
+    remarks: row.remarks.map(({ text }) => text),
+  }));
   const skipped = rows.flatMap(({ line, written: text, reason }) =>
     reason ? { line, text, reason } : []
   );
-  return { rows, wishes: rows.filter(({ reason }) => !reason), skipped, questions };
+  return { ...reading, rows, wishes: rows.filter(({ reason }) => !reason), skipped };
 }
 
 export const read = (text: string, fileName = '', choices: Partial<ImportChoices> = {}) =>

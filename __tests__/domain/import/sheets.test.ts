@@ -131,6 +131,28 @@ test.each<[string, string, string[]]>([
     'Item,Price\nLamp,12,50\nRug,30\nPot,4,99',
     ['Lamp | 12.5', 'Rug | 30', 'Pot | 4.99'],
   ],
+  [
+    'a first wish with no price yet',
+    'Bike stand,TBD\nPump,35.00\nTool,14.50',
+    ['Bike stand', 'Pump | 35', 'Tool | 14.5'],
+  ],
+  [
+    'links in formulas',
+    'Name;Price\n"=HYPERLINK(""https://a.test/s"";""The """"Low"""" stool"")";449\n=HYPERLINK("https://a.test/desk-lamp");40',
+    ['The "Low" stool | 449 | a.test/s', 'Desk lamp | 40 | a.test/desk-lamp'],
+  ],
+  [
+    'spaces after its commas, and none in its prices',
+    'Lampe, 18,75 €\nSocken, 9,99 €\nBuch, 12 €',
+    ['Lampe | 18.75 EUR', 'Socken | 9.99 EUR', 'Buch | 12 EUR'],
+  ],
+  ['a former price in a cell', 'Item,Price\nJacket,was $180 now $129', ['Jacket | 129 USD']],
+  ['two offers for one wish', 'Item,Price,,Shop,Price\nLamp,20,,Pine,22', ['Lamp | 20']],
+  [
+    'Finnish headings',
+    'Kauppa;Tuote;Hinta;Linkki\nPine Oy;Lamppu;20;a.test/1',
+    ['Lamppu | 20 | a.test/1'],
+  ],
   ['a named delimiter', 'sep=;\nItem;Price\nLamp, tall;20', ['Lamp, tall | 20']],
   [
     'a description beside a shop',
@@ -174,7 +196,7 @@ test('a shop’s export fills every field that it has, and the rest goes to the 
     '2026-02-14',
     '2026-03-02',
   ]);
-  expect(questions).toEqual([]);
+  expect(questions.map(({ id }) => id)).toEqual(['prices paid']);
   expect(getFormFields(SHELF, '', { keepExtras: false })[0].notes).toBeNull();
 });
 
@@ -247,7 +269,7 @@ test.each<[string, string, object[]]>([
   [
     'a total as its only price',
     'Item,Qty,Total\nGlass,7,17.50',
-    [{ quantity: 1, price: 17.5, notes: 'Qty: 7' }],
+    [{ quantity: 7, price: 2.5, notes: null }],
   ],
   [
     'wide digits',
@@ -262,7 +284,11 @@ test.each<[string, string, object[]]>([
       { status: 'paused', notes: 'Amount paid: 20' },
     ],
   ],
-  ['a photo as its only address', 'Item,Link\nRing,https://a.test/ring.HEIC', [{ url: null }]],
+  [
+    'a photo as its only address',
+    'Item,Link\nRing,https://a.test/ring.HEIC',
+    [{ url: null, notes: 'Picture: https://a.test/ring.HEIC' }],
+  ],
   [
     'a day that no calendar has',
     'Item,Added\nLamp,2026-02-30T10:00:00.000Z',
@@ -277,6 +303,37 @@ test.each<[string, string, object[]]>([
     'a fence around it',
     '```csv\nXR7;Pine;370.00\nMug;Oak;10.00\n```',
     [{ name: 'XR7' }, { name: 'Mug' }],
+  ],
+  [
+    'two lists side by side',
+    'Kitchen,Price,,Garden,Price\nKettle,20,,Trowel,5\n,,,Hose,24',
+    [
+      { name: 'Kettle', price: 20, category: 'Kitchen' },
+      { name: 'Trowel', price: 5, category: 'Garden' },
+      { name: 'Hose', price: 24, category: 'Garden' },
+    ],
+  ],
+  [
+    'two lists under their titles, with no gap',
+    'Kitchen,,Garden,\nItem,Cost,Item,Cost\nKettle,20,Trowel,5',
+    [
+      { name: 'Kettle', category: 'Kitchen' },
+      { name: 'Trowel', category: 'Garden' },
+    ],
+  ],
+  [
+    'words and a second link in its Link cells',
+    'Name,Link\nLamp,"https://a.test/l (blue, not red)"\nChair,"https://a.test/c\nhttps://b.test/c"\nRug,https://a.test/r;https://b.test/r',
+    [
+      { url: 'https://a.test/l', notes: 'blue, not red' },
+      { url: 'https://a.test/c', notes: 'https://b.test/c' },
+      { url: 'https://a.test/r', notes: 'https://b.test/r' },
+    ],
+  ],
+  [
+    'a size too long for its field',
+    `Item,Size\nRug,${'wide '.repeat(30)}end`,
+    [{ size: null, notes: `Size: ${'wide '.repeat(30)}end` }],
   ],
   ['a title like a section', 'Nr,Item,Price\n,Room: A Novel,9', [{ name: 'Room: A Novel' }]],
 ])('reads the fields of a sheet with %s', (_, text, expected) => {

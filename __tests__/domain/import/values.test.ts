@@ -70,9 +70,21 @@ test.each([
   '14 March 2026',
   '14. März 2026',
   'Added Mar 14th, 2026',
+  '14 de marzo de 2026',
+  '14 mrt 2026',
+  '46095',
 ])('%s is 14 March', (cell) =>
   expect(getFormFields(column('Due', cell))[0].targetDate).toBe('2026-03-14')
 );
+
+test.each([
+  ['1er août 2026', '2026-08-01'],
+  ['3 juillet 2026', '2026-07-03'],
+  ['24. Dez. 2026', '2026-12-24'],
+  ['5 maggio 2026', '2026-05-05'],
+  ['6 de enero de 2026', '2026-01-06'],
+  ['12-out-26', '2026-10-12'],
+])('%s is %s', (cell, day) => expect(getFormFields(column('Due', cell))[0].targetDate).toBe(day));
 
 test('the rest of its column settles 01/03/2026, and otherwise it is asked', () => {
   const first = (text: string, choices = {}) => getFormFields(text, '', choices)[0].targetDate;
@@ -94,6 +106,7 @@ test('a column’s own scale of priorities is spread over the three', () => {
     getFormFields(column('Priority', ...cells)).map(({ priority }) => priority);
   expect(priorities('low', 'Mittel', 'Must have', '')).toEqual([1, 2, 3, 2]);
   expect(priorities('⭐', '⭐⭐⭐', '⭐⭐⭐⭐⭐')).toEqual([1, 2, 3]);
+  expect(priorities('1/5', '5/5', 'Need it now!')).toEqual([1, 3, 2]);
   expect(priorities('1', '3', '5')).toEqual([3, 2, 1]);
   expect(read(column('Priority', '1')).questions[0].text).toBe('Which priority is 1?');
 });
@@ -105,7 +118,8 @@ test('a yes or a count under Owned makes a wish Purchased, whatever its status s
     'to-read\t1',
     '\t✅',
     'On hold\tno',
-    'maybe\t'
+    'maybe\t',
+    '\t:x:'
   );
   expect(getFormFields(text).map(({ status }) => status)).toEqual([
     'wanted',
@@ -113,5 +127,23 @@ test('a yes or a count under Owned makes a wish Purchased, whatever its status s
     'purchased',
     'paused',
     'considering',
+    'wanted',
+  ]);
+});
+
+test('each distinct status and priority is listed with what it became, and can be changed', () => {
+  const text = column('Status\tPriority', 'Ostettu\tkiire', 'ostettu\tlow', 'done\t');
+  const values = [...read(text).columnValues.values()].flatMap((each) => [...each.values()]);
+  expect(values.map(({ text, meaning }) => [text, meaning])).toEqual([
+    ['Ostettu', null],
+    ['done', 'purchased'],
+    ['kiire', null],
+    ['low', 1],
+  ]);
+  const meanings = { [values[0].id]: 'purchased', [values[1].id]: null, [values[2].id]: 3 };
+  expect(getFormFields(text, '', { meanings })).toMatchObject([
+    { status: 'purchased', priority: 3, notes: null },
+    { status: 'purchased', priority: 1 },
+    { status: 'wanted', notes: 'Status: done' },
   ]);
 });

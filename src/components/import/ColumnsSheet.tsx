@@ -3,108 +3,129 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
-import { EXPORT_COLUMNS, EXPORT_HEADINGS } from '@/domain/export/columns';
-import type { ColumnField, ListColumn, ListTable } from '@/domain/import/types';
-import { tidyWithin } from '@/domain/import/values/cells';
+import { EXPORT_COLUMNS } from '@/domain/export/columns';
+import { FIELD_NAMES, withField } from '@/domain/import/columnFields';
+import type { ColumnField, ListTable } from '@/domain/import/types';
+import type { ColumnValue, Meaning } from '@/domain/import/valueMeanings';
+import { PRIORITIES, STATUSES } from '@/domain/types';
+import { PRIORITY_NAMES, STATUS_NAMES } from '@/domain/wish/status';
+import { Question } from './Question';
+import { listColumns, MAIN_FIELDS, shorten, type ShownColumn } from './shownColumns';
 import type { ImportPreview } from './useImportPreview';
 
-const FIELD_NAMES: Record<ColumnField, string> = {
-  ...EXPORT_HEADINGS,
-  extra: 'No field',
-  skip: 'Left out',
-};
-const MAIN: ColumnField[] = ['name', 'price', 'url', 'quantity'];
-const CHOICES = [...new Set([...MAIN, 'notes', 'extra', 'skip', ...EXPORT_COLUMNS])].filter(
-  (field) => field !== 'updatedAt' && field !== 'source'
-) as ColumnField[];
-const SHARED: ColumnField[] = ['url', 'notes', 'status', 'extra', 'skip'];
-const KEEP_EXTRAS = 'Put columns with no field in the notes';
-const ROWS_FOR_EXAMPLE = 200;
-const SHORT = 40;
+const FIELDS = [
+  ...new Set([...MAIN_FIELDS, 'status', 'priority', 'extra', 'skip', ...EXPORT_COLUMNS]),
+].filter((field) => field !== 'updatedAt' && field !== 'source') as ColumnField[];
+const KEEP_EXTRAS = 'Keep other columns in the notes';
 
-const shortened = (text = ''): string => tidyWithin(text.slice(0, 4 * SHORT), SHORT) ?? '';
+interface OptionsProps<Value> {
+  values: readonly Value[];
+  value: Value;
+  name: (value: Value) => string;
+  onPick: (value: Value) => void;
+}
 
-function listColumns(tables: ListTable[]) {
-  return tables.flatMap(({ kind, columns, rows }, table) =>
-    (kind === 'note' ? [] : columns).flatMap(({ heading, field }, column) => {
-      const filled = rows.slice(0, ROWS_FOR_EXAMPLE).find(({ cells }) => cells[column]?.trim());
-      const title = shortened(heading) || `Column ${column + 1}`;
-      const example = shortened(filled?.cells[column]);
-      return heading || example ? { table, column, field, title, example } : [];
-    })
+function ReadAsOptions<Value>({ values, value, name, onPick }: OptionsProps<Value>): ReactElement {
+  return (
+    <RowGroup>
+      {values.map((each) => (
+        <Row
+          key={String(each)}
+          label={name(each)}
+          chosen={each === value}
+          onPress={() => onPick(each)}
+        />
+      ))}
+    </RowGroup>
   );
 }
 
-/** "Artikel as Name, Preis as Price, Link". */
-export function describeColumns(tables: ListTable[]): string {
-  const described = listColumns(tables)
-    .filter(({ field }) => MAIN.includes(field))
-    .map(({ title, field }) => [...new Set([title, FIELD_NAMES[field]])].join(' as '));
-  return [...new Set(described)].join(', ');
-}
-
-/** Gives the field to the column at `to`, or to none. The one that had it is left with no field. */
-export function withField(table: ListTable, chosen: ColumnField, to?: number): ListTable {
-  const columns = table.columns.map(({ heading, field }, at): ListColumn => {
-    const loses = field === chosen && !SHARED.includes(field);
-    return { heading, field: at === to ? chosen : loses ? 'extra' : field };
-  });
-  return { ...table, columns };
-}
-
+/** Which field each column became, and what each value of a status or priority column means. */
 export function ColumnsSheet(props: { preview: ImportPreview; onClose: () => void }): ReactElement {
   const { preview, onClose } = props;
-  const { tables, choices, choose, setTables } = preview;
-  const columns = listColumns(tables);
-  const [open, setOpen] = useState<(typeof columns)[number] | null>(null);
+  const { tables, choices, choose, setColumns } = preview;
+  const { keepExtras, meanings = {} } = choices;
+  const columns = listColumns(preview);
+  const [open, setOpen] = useState<{ column: ShownColumn; value?: ColumnValue } | null>(null);
+
+  const fieldName = (field: ColumnField): string =>
+    FIELD_NAMES[field === 'extra' && !keepExtras ? 'skip' : field];
+  const meaningName = (meaning: Meaning): string =>
+    meaning === null ? fieldName('extra') : { ...STATUS_NAMES, ...PRIORITY_NAMES }[meaning];
+  // The user's answer shows at once, before a long list has been read again.
+  const currentMeaning = ({ id, meaning }: ColumnValue): Meaning =>
+    id in meanings ? (meanings[id] ?? null) : meaning;
 
   if (open) {
-    const pick = (chosen: ColumnField): void => {
-      setOpen(null);
-      setTables(
-        tables.map((table, at) =>
-          at === open.table ? withField(table, chosen, open.column) : table
-        )
-      );
-    };
+    const { column, value } = open;
+    const close = (): void => setOpen(null);
     return (
-      <Sheet key="field" title={`Read “${open.title}” as`} onClose={() => setOpen(null)}>
-        <RowGroup>
-          {CHOICES.map((field) => (
-            <Row
-              key={field}
-              label={FIELD_NAMES[field]}
-              chosen={field === open.field}
-              onPress={() => pick(field)}
-            />
-          ))}
-        </RowGroup>
+      <Sheet
+        key="options"
+        title={`Read “${value ? shorten(value.text) : column.title}” as`}
+        onClose={close}
+      >
+        {value ? (
+          <ReadAsOptions<Meaning>
+            values={[...(column.field === 'status' ? STATUSES : PRIORITIES), null]}
+            value={currentMeaning(value)}
+            name={meaningName}
+            onPick={(meaning) => {
+              close();
+              choose({ meanings: { ...meanings, [value.id]: meaning } });
+            }}
+          />
+        ) : (
+          <ReadAsOptions
+            values={FIELDS}
+            value={column.field}
+            name={(field) => FIELD_NAMES[field]}
+            onPick={(field) => {
+              close();
+              setColumns(
+                column.table,
+                withField(tables[column.table] as ListTable, field, column.at)
+              );
+            }}
+          />
+        )}
       </Sheet>
     );
   }
-  const keepExtras = (
-    <TickRow
-      label={KEEP_EXTRAS}
-      ticked={choices.keepExtras}
-      onToggle={() => choose({ keepExtras: !choices.keepExtras })}
-    >
-      <Text>{KEEP_EXTRAS}</Text>
-    </TickRow>
-  );
   return (
     <Sheet title="Columns" onClose={onClose}>
       <RowGroup>
-        {columns.map((each) => (
+        {columns.flatMap((column) => [
           <Row
-            key={`${each.table} ${each.column}`}
-            label={each.title}
-            hint={each.example}
-            value={FIELD_NAMES[each.field]}
-            onPress={() => setOpen(each)}
-          />
-        ))}
+            key={`${column.table} ${column.at}`}
+            label={column.title}
+            hint={column.hint}
+            value={fieldName(column.field)}
+            onPress={() => setOpen({ column })}
+          />,
+          ...column.values.map((value) => (
+            <Row
+              key={`${column.table} ${column.at} ${value.id}`}
+              icon="return-down-forward"
+              label={shorten(value.text)}
+              value={meaningName(currentMeaning(value))}
+              onPress={() => setOpen({ column, value })}
+            />
+          )),
+        ])}
       </RowGroup>
-      {columns.some(({ field }) => field === 'extra') && keepExtras}
+      {preview.settledQuestions.map((question) => (
+        <Question key={question.id} question={question} preview={preview} />
+      ))}
+      {(!keepExtras || columns.some(({ field }) => field === 'extra')) && (
+        <TickRow
+          label={KEEP_EXTRAS}
+          ticked={keepExtras}
+          onToggle={() => choose({ keepExtras: !keepExtras })}
+        >
+          <Text>{KEEP_EXTRAS}</Text>
+        </TickRow>
+      )}
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import { useWishesReady } from '@/hooks/library/useLibrary';
 import { useSingleRun } from '@/hooks/async/useSingleRun';
 import { goBack } from '@/services/navigation';
 import { runInSlices } from '@/services/scheduling/runInSlices';
+import { beginImportEdits } from '@/stores/screen/importEditsStore';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { PreviewStep } from './PreviewStep';
 import { TextStep, type GetList } from './TextStep';
@@ -33,7 +34,9 @@ export function ImportScreen(): ReactElement {
         const given = await getList();
         const isText = typeof given === 'string';
         usePastedListStore.setState({ read: isText ? given : null });
-        setList(isText ? await runInSlices(parseText(given)) : given);
+        const parsed = isText ? await runInSlices(parseText(given)) : given;
+        if (parsed) beginImportEdits(parsed);
+        setList(parsed);
       } catch (error) {
         setFailure(error instanceof ImportError ? error.message : UNREADABLE);
       }

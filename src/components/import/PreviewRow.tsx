@@ -32,9 +32,9 @@ export const PreviewRow = memo(function PreviewRow(props: Props): ReactElement {
     url !== null && shopHost(url),
     status !== 'wanted' && STATUS_NAMES[status],
     priority !== 2 && `${PRIORITY_NAMES[priority]} priority`,
-    ...[brand, size, color, category, notes && singleLine(notes.slice(0, 120))],
+    ...[brand, size, color, category, ...(notes?.slice(0, 120).split('\n').map(singleLine) ?? [])],
   ].filter(Boolean);
-  const remarks = ticked ? [...new Set(row.remarks)] : [];
+  const remarks = ticked ? [...new Set(row.remarks.map(({ text }) => text))] : [];
   const label = [name, ...facts, ...remarks].join(', ');
   return (
     <View style={styles.row}>

@@ -1,19 +1,24 @@
-import { Fragment, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { Choices } from '@/components/ui/Choices';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
+import { ErrorText } from '@/components/ui/Field';
 import { Row, RowGroup } from '@/components/ui/Rows';
+import { withField } from '@/domain/import/columnFields';
 import type { ReadRow } from '@/domain/import/types';
-import type { ImportPreview } from './useImportPreview';
 import { useLists } from '@/hooks/library/useLibrary';
 import { listNamed } from '@/domain/library/lists';
 import type { ImportTarget } from '@/stores/actions/importActions';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
-import { ColumnsSheet, describeColumns, withField } from './ColumnsSheet';
+import { ColumnsSheet } from './ColumnsSheet';
+import { Question } from './Question';
+import { describeColumns } from './shownColumns';
+import type { ImportPreview } from './useImportPreview';
+import type { ReadAs } from './useReadAs';
 
 const LISTS_NAMED = 3;
-/** Only a currency's sign has more meanings. */
-const MOST_CHIPS = 3;
+const TEXT_FORMS = { note: 'Note', table: 'Table' };
 
 const hasBarePrice = ({ fields }: ReadRow): boolean =>
   fields.price !== null && fields.currency === null;
@@ -21,10 +26,11 @@ const hasBarePrice = ({ fields }: ReadRow): boolean =>
 /** Where the wishes go and how the text was read, each a tap from being changed. */
 export function PreviewSettings(props: {
   preview: ImportPreview;
+  readAs: ReadAs;
   target: ImportTarget;
 }): ReactElement {
-  const { preview, target } = props;
-  const { tables, choices, rows, choose, setTables } = preview;
+  const { preview, readAs, target } = props;
+  const { tables, choices, rows, choose, setColumns } = preview;
   const lists = useLists();
   const [sheet, setSheet] = useState<string | null>(null);
   const close = (): void => setSheet(null);
@@ -40,8 +46,9 @@ export function PreviewSettings(props: {
 
   const chooseList = (listId: string): void => {
     usePastedListStore.setState({ listId });
-    if (usesOwnLists)
-      setTables(tables.map((table) => ({ ...withField(table, 'list'), list: undefined })));
+    if (!usesOwnLists) return;
+    choose({ oneList: true });
+    tables.forEach((table, at) => setColumns(at, withField(table, 'list')));
   };
 
   return (
@@ -56,10 +63,27 @@ export function PreviewSettings(props: {
           }
           onPress={() => setSheet('list')}
         />
+        {readAs.form && (
+          <Row
+            label="Read as"
+            trailing={
+              <View style={styles.switch}>
+                <Choices
+                  hideLabel
+                  label="Read as"
+                  values={['note', 'table']}
+                  names={TEXT_FORMS}
+                  value={readAs.form}
+                  onChange={readAs.setForm}
+                />
+              </View>
+            }
+          />
+        )}
         {tables.some(({ kind }) => kind !== 'note') && (
           <Row
             label="Columns"
-            hint={describeColumns(tables)}
+            hint={describeColumns(preview)}
             value=""
             onPress={() => setSheet('columns')}
           />
@@ -73,31 +97,10 @@ export function PreviewSettings(props: {
           />
         )}
       </RowGroup>
-      {preview.questions.map(({ id, text, options, answer }) => {
-        const value = choices.answers[id] ?? answer;
-        const pick = (picked: string): void =>
-          choose({ answers: { ...choices.answers, [id]: picked } });
-        const names = Object.fromEntries(options.map((each) => [each.value, each.label]));
-        return options.length <= MOST_CHIPS ? (
-          <Choices
-            key={id}
-            label={text}
-            values={Object.keys(names)}
-            names={names}
-            value={value}
-            onChange={pick}
-          />
-        ) : (
-          <Fragment key={id}>
-            <RowGroup>
-              <Row label={text} value={value} onPress={() => setSheet(id)} />
-            </RowGroup>
-            {sheet === id && (
-              <CurrencySheet title={text} value={value} onChoose={pick} onClose={close} />
-            )}
-          </Fragment>
-        );
-      })}
+      <ErrorText>{readAs.failure}</ErrorText>
+      {preview.questions.map((question) => (
+        <Question key={question.id} question={question} preview={preview} />
+      ))}
       {sheet === 'list' && (
         <ListPicker
           title="Import to"
@@ -118,3 +121,5 @@ export function PreviewSettings(props: {
     </>
   );
 }
+
+const styles = StyleSheet.create({ switch: { flex: 1 } });

@@ -4,21 +4,25 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/Field';
 import { FootBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { isWishRow } from '@/domain/import/duplicates';
 import type { ParsedList, ReadRow } from '@/domain/import/types';
 import { countWishes } from '@/domain/text/text';
 import type { Wish } from '@/domain/types';
-import { ALREADY_SAVED, useImportPreview } from './useImportPreview';
 import { useLists } from '@/hooks/library/useLibrary';
 import { useSingleRun } from '@/hooks/async/useSingleRun';
 import { importWishes, newImportRun, takeImportBack } from '@/stores/actions/importActions';
 import { offerUndo } from '@/stores/actions/undo';
+import { endImportEdits } from '@/stores/screen/importEditsStore';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { column, row as inRow, spacing } from '@/theme';
 import { CorrectionSheet } from './CorrectionSheet';
 import { DetailsStep } from './DetailsStep';
 import { PreviewRow } from './PreviewRow';
 import { PreviewSettings } from './PreviewSettings';
+import { TickedSum } from './TickedSum';
+import { useImportPreview } from './useImportPreview';
 import { useLeaveImport } from './useLeaveImport';
+import { useReadAs } from './useReadAs';
 
 interface Props {
   list: ParsedList;
@@ -28,11 +32,13 @@ interface Props {
 }
 
 export function PreviewStep({ list, imported, onImported }: Props): ReactElement {
-  const preview = useImportPreview(list);
-  const { rows, fresh, ticked, isTicked, setTicked } = preview;
+  const readAs = useReadAs(list);
+  const preview = useImportPreview(readAs.list);
+  const upToDate = preview.upToDate && !readAs.switching;
+  const { rows, ticked, isTicked, setTicked } = preview;
   const { currency, locale } = preview.choices;
   const listId = usePastedListStore((state) => state.listId);
-  const target = useLists().find(({ id }) => id === listId) ?? { name: list.name };
+  const target = useLists().find(({ id }) => id === listId) ?? { name: readAs.list.name };
   const { show, leaveMadeList } = useLeaveImport();
   const [storing, once] = useSingleRun();
   const [run] = useState(newImportRun);
@@ -53,20 +59,21 @@ export function PreviewStep({ list, imported, onImported }: Props): ReactElement
     };
     if (!(await offerUndo(importing, offer))) return;
     const wishes = (await importing).batch.putWishes;
+    endImportEdits();
     usePastedListStore.setState(({ typed, read }) => ({ typed: typed === read ? '' : typed }));
     if (wishes.some(({ url }) => url)) onImported(wishes);
     else show(wishes);
   };
   const press = (): void => {
-    setRefused(fresh && ticked.length === 0);
-    if (fresh && ticked.length > 0) once(store);
+    setRefused(upToDate && ticked.length === 0);
+    if (upToDate && ticked.length > 0) once(store);
   };
 
-  const wishes = rows.filter(({ reason = ALREADY_SAVED }) => reason === ALREADY_SAVED);
+  const wishes = rows.filter(isWishRow);
   const all = wishes.every(isTicked);
   const header = (
     <View style={styles.header}>
-      <PreviewSettings preview={preview} target={target} />
+      <PreviewSettings preview={preview} readAs={readAs} target={target} />
       {rows.length > 0 && (
         <View style={styles.countLine}>
           <Text variant="subheading" role="heading" style={styles.fill}>
@@ -102,10 +109,11 @@ export function PreviewStep({ list, imported, onImported }: Props): ReactElement
         contentContainerStyle={styles.content}
       />
       <FootBar>
+        <TickedSum preview={preview} />
         <ErrorText>{refused && ticked.length === 0 ? 'Tick at least one wish.' : null}</ErrorText>
         <Button
-          label={fresh ? `Import ${count}` : 'Reading…'}
-          busy={storing || !fresh}
+          label={upToDate ? `Import ${count}` : 'Reading…'}
+          busy={storing || !upToDate}
           onPress={press}
         />
       </FootBar>

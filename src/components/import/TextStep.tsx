@@ -23,7 +23,7 @@ interface Props {
 
 /** A text box is slow with more, so a longer paste goes straight to its preview. */
 const LONGEST_IN_BOX = 20_000;
-const EXAMPLE = 'Desk lamp, 40 €\nWool socks\nhttps://shop.example/stool';
+const EXAMPLE = 'https://shop.example/stool\nDesk lamp, 40 €\n2x Wool socks';
 
 function unlessEmpty(text: string, advice: string): string {
   if (text.trim() === '') throw new ImportError(advice);

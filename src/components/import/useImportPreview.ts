@@ -1,84 +1,98 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { currentDay } from '@/domain/dates/dates';
+import { tableId } from '@/domain/import/columnFields';
+import { applyCorrection, changedFields, type Correction } from '@/domain/import/corrections';
+import { untickSaved } from '@/domain/import/duplicates';
 import { readRows } from '@/domain/import/reading';
 import type {
   ImportChoices,
+  ListColumn,
   ListReading,
   ListTable,
   ParsedList,
   ReadRow,
 } from '@/domain/import/types';
-import { linkKey } from '@/domain/links/links';
 import type { Steps } from '@/domain/utils/steps';
-import { fold } from '@/domain/text/text';
-import type { Correction } from '@/schemas/importForm';
 import { deviceLocale } from '@/services/device/locale';
 import { runInSlices } from '@/services/scheduling/runInSlices';
 import { allWishes } from '@/stores/library/libraryStore';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
+import { useImportEditsStore } from '@/stores/screen/importEditsStore';
 
-export const ALREADY_SAVED = 'Already saved';
-
-interface Outcome extends ListReading {
+interface Reading extends ListReading {
   tables: ListTable[];
   choices: ImportChoices;
 }
 
-export interface ImportPreview extends Outcome {
+export interface ImportPreview extends Reading {
   /** After a change the rows stay the old ones until this is true. */
-  fresh: boolean;
+  upToDate: boolean;
   ticked: ReadRow[];
   isTicked: (row: ReadRow) => boolean;
   setTicked: (rows: ReadRow[], ticked: boolean) => void;
-  correct: (row: ReadRow, correction: Correction) => void;
+  correct: (row: ReadRow, typed: Correction) => void;
   choose: (changes: Partial<ImportChoices>) => void;
-  setTables: (tables: ListTable[]) => void;
+  setColumns: (table: number, columns: ListColumn[]) => void;
 }
 
-/** A row is saved already if its link is, or, where it has none, its name. */
-function* readPreview(tables: ListTable[], choices: ImportChoices): Steps<Outcome> {
+function* readPreview(tables: ListTable[], choices: ImportChoices): Steps<Reading> {
   const reading = yield* readRows(tables, choices);
-  const [links, names] = [new Set<string>(), new Set<string>()];
-  for (const { url, name } of allWishes()) {
-    if (url !== null) links.add(linkKey(url));
-    names.add(fold(name));
-    yield;
-  }
-  for (const row of names.size > 0 ? reading.rows : []) {
-    const { url, name } = row.fields;
-    if (url === null ? names.has(fold(name)) : links.has(linkKey(url)))
-      row.reason ??= ALREADY_SAVED;
-    yield;
-  }
+  yield* untickSaved(reading.rows, allWishes());
   return { ...reading, tables, choices };
 }
 
-function corrected(row: ReadRow, correction?: Correction): ReadRow {
-  if (!correction) return row;
-  const namedFromLink = row.namedFromLink && correction.name === row.fields.name;
-  return { ...row, fields: { ...row.fields, ...correction }, namedFromLink, remarks: [] };
+function setTicked(rows: ReadRow[], ticked: boolean): void {
+  useImportEditsStore.setState(({ ticks }) => ({
+    ticks: rows.reduce((next, { key }) => next.set(key, ticked), new Map(ticks)),
+  }));
+}
+
+function correct(row: ReadRow, typed: Correction): void {
+  useImportEditsStore.setState(({ corrections }) => {
+    const correction = { ...corrections.get(row.key), ...changedFields(row, typed) };
+    return { corrections: new Map(corrections).set(row.key, correction) };
+  });
+  setTicked([row], true);
+}
+
+function choose(changes: Partial<ImportChoices>): void {
+  useImportEditsStore.setState(({ choices }) => ({ choices: { ...choices, ...changes } }));
 }
 
 /** Reads the list again, in slices, whenever the user changes a column or answers a question. */
 export function useImportPreview(list: ParsedList): ImportPreview {
-  const [tables, setTables] = useState(list.tables);
-  const [choices, setChoices] = useState<ImportChoices>(() => ({
-    locale: deviceLocale(),
-    today: currentDay(),
-    currency: useSettingsStore.getState().defaultCurrency,
-    keepExtras: true,
-    answers: {},
+  const { columns, choices: chosen, ticks, corrections } = useImportEditsStore();
+  const tables = useMemo(
+    () =>
+      list.tables.map((table) => ({ ...table, columns: columns[tableId(table)] ?? table.columns })),
+    [list, columns]
+  );
+  const choices = useMemo(
+    (): ImportChoices => ({
+      locale: deviceLocale(),
+      today: currentDay(),
+      currency: useSettingsStore.getState().defaultCurrency,
+      keepExtras: true,
+      answers: {},
+      ...chosen,
+    }),
+    [chosen]
+  );
+  const [reading, setReading] = useState<Reading>(() => ({
+    rows: [],
+    questions: [],
+    settledQuestions: [],
+    columnValues: new Map(),
+    tables: [],
+    choices,
   }));
-  const [outcome, setOutcome] = useState<Outcome>({ rows: [], questions: [], tables: [], choices });
-  const [ticks, setTicks] = useState<ReadonlyMap<string, boolean>>(new Map());
-  const [corrections, setCorrections] = useState<Record<string, Correction>>({});
 
   useEffect(() => {
     const stop = new AbortController();
-    runInSlices(readPreview(tables, choices), stop.signal).then(setOutcome, (error: unknown) => {
-      // Thrown while rendering, a fault reaches the error boundary.
+    runInSlices(readPreview(tables, choices), stop.signal).then(setReading, (error: unknown) => {
+      // Throwing inside the updater hands the error to the error boundary.
       if (!stop.signal.aborted)
-        setOutcome(() => {
+        setReading(() => {
           throw error;
         });
     });
@@ -86,28 +100,25 @@ export function useImportPreview(list: ParsedList): ImportPreview {
   }, [tables, choices]);
 
   const rows = useMemo(
-    () => outcome.rows.map((row) => corrected(row, corrections[row.key])),
-    [outcome, corrections]
+    () => reading.rows.map((row) => applyCorrection(row, corrections.get(row.key))),
+    [reading, corrections]
   );
   const isTicked = useCallback(({ key, reason }: ReadRow) => ticks.get(key) ?? !reason, [ticks]);
-  const setTicked = useCallback((some: ReadRow[], ticked: boolean) => {
-    setTicks((before) => some.reduce((next, { key }) => next.set(key, ticked), new Map(before)));
-  }, []);
 
   return {
+    ...reading,
     tables,
     choices,
     rows,
-    questions: outcome.questions,
-    fresh: outcome.tables === tables && outcome.choices === choices,
+    upToDate: reading.tables === tables && reading.choices === choices,
     ticked: useMemo(() => rows.filter(isTicked), [rows, isTicked]),
     isTicked,
     setTicked,
-    correct: (row, correction) => {
-      setCorrections((before) => ({ ...before, [row.key]: { ...before[row.key], ...correction } }));
-      setTicked([row], true);
-    },
-    choose: (changes) => setChoices((before) => ({ ...before, ...changes })),
-    setTables,
+    correct,
+    choose,
+    setColumns: (at, changed) =>
+      useImportEditsStore.setState((before) => ({
+        columns: { ...before.columns, [tableId(list.tables[at] as ListTable)]: changed },
+      })),
   };
 }

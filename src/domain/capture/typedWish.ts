@@ -54,8 +54,9 @@ export function parseTypedWish(typed: string, context: Context): Partial<WishFor
   if (name === null) return { url };
   if (text.length > LONGEST_LINE) return { url, name, notes: text };
 
-  const fields = readFields(singleLine(text), context);
+  let fields = readFields(singleLine(text), context);
   // The importer passes over a link to a picture, which the user may still mean.
+  if (link && !fields.url) fields = readFields(words, context);
   if (link) fields.url = url;
   if (!fields.url && ADDRESS.test(text)) return { notes: text };
   return fitsWithin(words, LIMITS.name) ? fields : { ...fields, notes: text };

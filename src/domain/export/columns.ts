@@ -5,7 +5,7 @@ type Omitted =
   | 'id'
   | 'orderKey'
   | 'pageName'
-  | 'purchasedOn'
+  | 'purchasedAt'
   | 'imagePath'
   | 'pendingImageUrl'
   | 'pendingImageTries';
@@ -37,7 +37,7 @@ export const EXPORT_HEADINGS: Record<ExportColumn, string> = {
   soldOutOn: 'Sold out on',
   amountPaid: 'Amount paid',
   paidCurrency: 'Paid in',
-  purchasedAt: 'Purchased on',
+  purchasedOn: 'Purchased on',
   pausedAt: 'Paused on',
   createdAt: 'Added on',
   updatedAt: 'Changed on',

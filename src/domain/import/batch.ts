@@ -1,8 +1,8 @@
-import { instantToDay } from '../dates/dates';
 import type { Steps } from '../utils/steps';
-import type { Instant, Wish } from '../types';
+import type { Instant, Money, Wish } from '../types';
+import { fullPrice } from '../wish/cost';
 import { newWish } from '../wish/wishes';
-import type { ReadRow } from './types';
+import type { ReadFields, ReadRow } from './types';
 
 export interface Placing {
   now: Instant;
@@ -14,20 +14,28 @@ export interface Placing {
   listIdFor: (name: string | null) => string;
 }
 
+/** What a row says was paid. `defaultCurrency` is for amounts that name none. */
+export function amountPaid(fields: ReadFields, defaultCurrency: string): Money | null {
+  const { paid, price, quantity } = fields;
+  const currency = fields.currency ?? defaultCurrency;
+  if (paid === 'price') return fullPrice({ price, quantity, currency });
+  return paid && { amount: paid.amount, currency: paid.currency ?? currency };
+}
+
 export function* wishesToStore(rows: readonly ReadRow[], placing: Placing): Steps<Wish[]> {
   const { now, idOf, listIdFor } = placing;
   const wishes: Wish[] = [];
   // A day is taken at noon, which may be still to come.
   const past = (moment: Instant | null): Instant | null => (moment && moment > now ? now : moment);
   for (const { key, list, fields } of rows) {
-    const { paid, alternativeGroup } = fields;
+    const { alternativeGroup } = fields;
     const [wishlistId, currency] = [listIdFor(list), fields.currency ?? placing.currency];
-    const given = paid && { amount: paid.amount, currency: paid.currency ?? currency };
-    const wish = newWish({ ...fields, currency, id: idOf(key), wishlistId, paid: given }, now);
+    const paid = amountPaid(fields, currency);
+    const wish = newWish({ ...fields, currency, id: idOf(key), wishlistId, paid }, now);
     wish.alternativeGroup = alternativeGroup && idOf(`${wishlistId} ${alternativeGroup}`);
     wish.pausedAt &&= past(fields.pausedAt) ?? now;
-    wish.purchasedAt &&= past(fields.purchasedAt) ?? now;
-    wish.purchasedOn = wish.purchasedAt && instantToDay(wish.purchasedAt);
+    wish.purchasedAt = past(fields.purchasedAt);
+    wish.purchasedOn = fields.purchasedOn;
     // A millisecond apart, so that "newest first" keeps the order of the file.
     wish.createdAt =
       past(fields.createdAt) ?? new Date(Date.parse(now) - wishes.length).toISOString();

@@ -1,35 +1,59 @@
 import type { Steps } from '../utils/steps';
+import { untickRepeated } from './duplicates';
 import { createRowReader } from './rowReader';
 import type { Ask, ImportChoices, ImportQuestion, ListReading, ListTable } from './types';
+import { ValueMeanings } from './valueMeanings';
+
+/** What differs between a line read as a note and the same line read as a table's row. */
+const SEPARATORS = /[\s,;|"]+/g;
+
+/** Keys rows by their text, so that a row keeps its key when lines are added above it. */
+function createKeyMaker(): (written: string) => string {
+  const counts = new Map<string, number>();
+  return (written) => {
+    const text = written.replace(SEPARATORS, ' ').trim();
+    const count = (counts.get(text) ?? 0) + 1;
+    counts.set(text, count);
+    return `${count} ${text}`;
+  };
+}
 
 /** Every row of a list, with its columns as they are set and its questions as they are answered. */
 export function* readRows(tables: ListTable[], choices: ImportChoices): Steps<ListReading> {
   const questions = new Map<string, ImportQuestion>();
-  const ask: Ask = (id, word) => {
+  const ask: Ask = (id, describe) => {
     let question = questions.get(id);
     if (!question) {
-      const { text, options } = word();
-      question = { id, text, options, answer: choices.answers[id] ?? options[0]?.value ?? '' };
+      const described = describe();
+      const answer = choices.answers[id] ?? described.options[0]?.value ?? '';
+      question = { id, ...described, answer };
       questions.set(id, question);
     }
     return question.answer;
   };
+  const meanings = new ValueMeanings(choices.meanings);
+  const context = { choices, ask, meanings, createKey: createKeyMaker() };
 
   const rows: ListReading['rows'] = [];
-  for (const [at, found] of tables.entries()) {
-    const table = found.rowsAsAnswered
-      ? { ...found, rows: yield* found.rowsAsAnswered(ask) }
+  for (const found of tables) {
+    const table = found.rowsAsChosen
+      ? { ...found, rows: yield* found.rowsAsChosen(context) }
       : found;
-    const read = yield* createRowReader(table, choices, ask);
-    let part = 0;
+    const read = yield* createRowReader(table, context);
     for (const row of table.rows) {
-      // A line of links holds several wishes.
-      part = row.line === rows.at(-1)?.line ? part + 1 : 0;
-      rows.push(read(row, `${at} ${row.line} ${part}`));
+      rows.push(read(row));
       yield;
     }
   }
   // Each sheet of a workbook counts its rows afresh.
   if (!tables[0]?.list) rows.sort((a, b) => a.line - b.line);
-  return { rows, questions: [...questions.values()] };
+  // Two equal wishes in an export were two in the app, and come back so.
+  if (tables.some(({ kind }) => kind !== 'export')) yield* untickRepeated(rows);
+  const all = [...questions.values()];
+  return {
+    rows,
+    questions: all.filter(({ settled }) => !settled),
+    settledQuestions: all.filter(({ settled }) => settled),
+    columnValues: meanings.columns,
+  };
 }

@@ -1,15 +1,18 @@
-import { EXPORT_HEADINGS, withoutGuards, type ExportColumn } from '../export/columns';
+import { withoutGuards } from '../export/columns';
 import { LIMITS } from '../limits';
-import type { ColumnField, ListRow, ListTable } from './types';
+import { FIELD_NAMES } from './columnFields';
+import type { ColumnField, ListRow, ListTable, Remark } from './types';
 import { isBlank, isLinkCell } from './values/cells';
 import { headingStrength } from './values/headings';
 import { CUT, splitAtCuts, stripMarkup } from './values/markup';
 import { currenciesInHeading } from './values/prices';
+import { currenciesNamedBy } from './values/writtenPrice';
 
-const MARKUP = /[[<*~`]|&#?\w+;|:\/\//;
+const MARKUP = /[[<*~`]|&#?\w+;|:\/\/|^=HYPERLINK/i;
+const MORE_THAN_A_LINK = /\s|.[,;|]https?:/i;
 const UNREMARKED: ColumnField[] = ['extra', 'status', 'priority'];
 
-interface ColumnPlace {
+export interface ColumnPlace {
   at: number;
   heading: string;
   /** What the heading's sign or code can mean. */
@@ -19,7 +22,7 @@ interface ColumnPlace {
 type ReadCell<Value> = (text: string, place: ColumnPlace) => Value | undefined | null;
 
 /** The columns that feed each field, in the order in which they are tried. */
-type ColumnPlaces = Partial<Record<ColumnField, ColumnPlace[]>>;
+export type ColumnPlaces = Partial<Record<ColumnField, ColumnPlace[]>>;
 
 export function columnsByField({ columns }: ListTable): ColumnPlaces {
   const places: ColumnPlaces = {};
@@ -33,13 +36,21 @@ export function columnsByField({ columns }: ListTable): ColumnPlaces {
   return places;
 }
 
+type Headed = Pick<ColumnPlace, 'heading'>;
+
+const withHeading = (text: string, { heading }: Headed): string =>
+  heading ? `${heading}: ${text}` : text;
+
+const currenciesInCell = (cell: string): readonly string[] | null =>
+  currenciesNamedBy(cell)[0] ? currenciesNamedBy(cell) : null;
+
 /** Hands out a row's cells by field, and gathers what no field could take, so that nothing is lost. */
 export class RowCells {
   /** Text that did not fit its field. */
   readonly unfit: string[] = [];
   /** Text that has no field, or whose field was already filled. */
   readonly extras: string[] = [];
-  readonly remarks: string[] = [];
+  readonly remarks: Remark[] = [];
   /** Links from inside cells, the likeliest to be the wish's first. */
   readonly links: string[] = [];
   struck = false;
@@ -50,8 +61,8 @@ export class RowCells {
     private readonly places: ColumnPlaces
   ) {}
 
-  private textAt(at: number, field: ColumnField): string {
-    const written = this.row.cells[at];
+  private textAt(place: ColumnPlace, field: ColumnField): string {
+    const written = this.row.cells[place.at];
     if (!written) return '';
     const cell = written.trim();
     if (this.kind === 'export') return withoutGuards(cell);
@@ -61,16 +72,21 @@ export class RowCells {
     const isPlain =
       this.kind === 'note' ||
       cell.length > LIMITS.link ||
-      (field === 'url' && isLinkCell(cell) && !cell.includes(' ')) ||
+      (field === 'url' && isLinkCell(cell) && !MORE_THAN_A_LINK.test(cell)) ||
       !MARKUP.test(cell);
     if (isPlain) return cell;
 
-    const { text, links, struck } = stripMarkup(cell);
+    const { text, links, asides, struck } = stripMarkup(cell);
+    this.extras.push(...asides);
     if (field === 'name' || field === 'url') this.links.unshift(...links);
     else this.links.push(...links);
     const [first = '', ...rest] = text.includes(CUT) ? splitAtCuts(text) : [text.trim()];
-    if (field === 'url' && links.length > 0) return '';
-    if (field !== 'name') return [first, ...rest].join(' ');
+    const words = [first, ...rest].join(' ');
+    if (field === 'url' && links.length > 0) {
+      if (words) this.unfit.push(words);
+      return '';
+    }
+    if (field !== 'name') return words;
     this.struck ||= struck;
     this.unfit.push(...rest);
     return first;
@@ -80,15 +96,16 @@ export class RowCells {
   every<Value>(field: ColumnField, read: ReadCell<Value>, most = Infinity): Value[] {
     const values: Value[] = [];
     for (const place of this.places[field] ?? []) {
-      const text = this.textAt(place.at, field);
+      const text = this.textAt(place, field);
       if (text === '') continue;
       const value = values.length < most ? read(text, place) : undefined;
       if (value !== undefined && value !== null) values.push(value);
-      else if (values.length > 0 || UNREMARKED.includes(field)) this.keep(this.extras, text, place);
+      else if (values.length > 0 || UNREMARKED.includes(field))
+        this.extras.push(withHeading(text, place));
       else {
-        this.keep(this.unfit, text, place);
-        const label = place.heading || EXPORT_HEADINGS[field as ExportColumn];
-        this.remarks.push(`“${label}” doesn't fit its field, and goes to the notes`);
+        this.keep(text, place);
+        const label = place.heading || FIELD_NAMES[field];
+        this.remark(field, `“${label}” doesn't fit its field, and goes to the notes`);
       }
     }
     return values;
@@ -98,7 +115,17 @@ export class RowCells {
     return this.places[field] ? (this.every(field, read, 1)[0] ?? null) : null;
   }
 
-  keep(among: string[], text: string, { heading }: ColumnPlace): void {
-    among.push(heading ? `${heading}: ${text}` : text);
+  /** What the row's cell for a currency can mean. */
+  takeCurrencies(field: 'currency' | 'paidCurrency'): readonly string[] | null {
+    return this.take(field, currenciesInCell);
+  }
+
+  /** Puts a cell's text in the notes. */
+  keep(text: string, column: Headed): void {
+    this.unfit.push(withHeading(text, column));
+  }
+
+  remark(field: ColumnField, text: string): void {
+    this.remarks.push({ field, text });
   }
 }

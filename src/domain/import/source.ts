@@ -1,6 +1,7 @@
 import { groupBy } from '../utils/groupBy';
 import { LIMITS } from '../limits';
 import type { Steps } from '../utils/steps';
+import { tableId } from './columnFields';
 import { checkLimit } from './intake';
 import { findDelimiter } from './sheets/delimiter';
 import { readRecords } from './sheets/records';
@@ -9,7 +10,7 @@ import { gridToTables } from './sheets/sheet';
 import { noteToTable } from './text/notes';
 import { parseOutline } from './text/outline';
 import { isAboutTheList } from './text/wording';
-import { ImportError, type ListTable, type ParsedList } from './types';
+import { ImportError, type ListTable, type ParsedList, type TextForm } from './types';
 import { tidyWithin } from './values/cells';
 import type { WorkbookParts } from './workbook/parts';
 import { readWorkbook } from './workbook/workbook';
@@ -20,7 +21,7 @@ const QUOTED_LINE = /^"(.*)"$/gm;
 
 function toParsedList(found: ListTable[], fileName: string): ParsedList {
   // Tables with the same columns, as under each heading of a Markdown page, are one.
-  const alike = groupBy(found, ({ columns, list }) => JSON.stringify([columns, list]));
+  const alike = groupBy(found, tableId);
   const tables = [...alike.values()]
     .map((same) => ({ ...(same[0] as ListTable), rows: same.flatMap(({ rows }) => rows) }))
     .filter(({ rows }) => rows.length > 0);
@@ -36,27 +37,39 @@ function toParsedList(found: ListTable[], fileName: string): ParsedList {
   return { tables, name: tidyWithin(name, LIMITS.listName) ?? 'Imported wishes' };
 }
 
-/** Finds the rows of a CSV, TSV, Markdown or plain text. The file's name is only a hint. */
-export function* parseText(written: string, fileName = ''): Steps<ParsedList> {
+function* parseNote(text: string, isCsvFile: boolean): Steps<ListTable[]> {
+  // A CSV of one column quotes the lines that hold a comma.
+  const outline = yield* parseOutline(
+    isCsvFile ? text.replace(QUOTED_LINE, (_, cell: string) => cell.replace(/""/g, '"')) : text
+  );
+  const tables: ListTable[] = [];
+  for (const grid of outline.grids) tables.push(...(yield* gridToTables(grid, 'markdown')));
+  return [...tables, yield* noteToTable(outline)];
+}
+
+/** Finds the rows of a CSV, TSV, Markdown or plain text. `chosen` is the user's "Read as". */
+export function* parseText(written: string, fileName = '', chosen?: TextForm): Steps<ParsedList> {
   checkLimit('bytes', written.length);
   const unified = written.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
   const [declaration = '', declared] = NAMED_DELIMITER.exec(unified) ?? [];
   const text = unified.slice(declaration.length);
   yield;
-  const namedTable = /\.[ct]sv$/i.test(fileName);
-  const delimiter = declared ?? (yield* findDelimiter(text, namedTable));
-  if (delimiter !== undefined) {
-    return toParsedList(
-      yield* gridToTables(yield* readRecords(text, delimiter), delimiter),
-      fileName
-    );
-  }
-  const outline = yield* parseOutline(
-    namedTable ? text.replace(QUOTED_LINE, (_, cell: string) => cell.replace(/""/g, '"')) : text
-  );
-  const tables: ListTable[] = [];
-  for (const grid of outline.grids) tables.push(...(yield* gridToTables(grid, 'markdown')));
-  return toParsedList([...tables, yield* noteToTable(outline)], fileName);
+  const isCsvFile = /\.[ct]sv$/i.test(fileName);
+  const delimiter = declared
+    ? { character: declared, isTable: true }
+    : yield* findDelimiter(text, isCsvFile);
+  if (!delimiter) return toParsedList(yield* parseNote(text, isCsvFile), fileName);
+
+  const { character, isTable } = delimiter;
+  const readAs = chosen ?? (isTable ? 'table' : 'note');
+  const tables =
+    readAs === 'table'
+      ? yield* gridToTables(yield* readRecords(text, character), character)
+      : yield* parseNote(text, isCsvFile);
+  const list = toParsedList(tables, fileName);
+  return tables[0]?.kind === 'export'
+    ? list
+    : { ...list, source: { text: written, fileName, readAs } };
 }
 
 export function* parseWorkbook(parts: WorkbookParts, fileName: string): Steps<ParsedList> {

@@ -1,4 +1,4 @@
-import { wishCost } from '../wish/cost';
+import { wishCost, type Costed } from '../wish/cost';
 import { formatMoney, toCents } from '../money/money';
 import { alternativeGroups, countedAlternatives, isCounted } from './alternatives';
 import { isLetGo, STATUS_NAMES } from '../wish/status';
@@ -39,10 +39,10 @@ export function countedByStatus(
 }
 
 /** What all of these cost, with one sum for each currency. The largest comes first. */
-export function sumCosts(wishes: readonly Wish[]): Money[] {
+export function sumCosts(wishes: readonly Costed[]): Money[] {
   const cents: Record<string, number> = {};
   for (let at = 0; at < wishes.length; at += 1) {
-    const cost = wishCost(wishes[at] as Wish, 'all');
+    const cost = wishCost(wishes[at] as Costed, 'all');
     if (cost !== null) cents[cost.currency] = (cents[cost.currency] ?? 0) + toCents(cost.amount);
   }
   return Object.entries(cents)

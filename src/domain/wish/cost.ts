@@ -2,7 +2,7 @@ import { LIMITS } from '../limits';
 import { toCents } from '../money/money';
 import type { Money, Wish } from '../types';
 
-type Costed = Pick<Wish, 'status' | 'paid' | 'price' | 'currency' | 'quantity'>;
+export type Costed = Pick<Wish, 'status' | 'paid' | 'price' | 'currency' | 'quantity'>;
 
 /**
  * What a wish costs: for `one`, as cells, sorts and filters take it, or for `all` of its quantity,

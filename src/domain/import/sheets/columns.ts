@@ -4,12 +4,15 @@ import type { Steps } from '../../utils/steps';
 import { toAsciiDigits } from '../../text/text';
 import type { ListColumn, ColumnField, ListRow } from '../types';
 import { isBlank, classifyCell, type CellKind } from '../values/cells';
-import { matchHeading, STRENGTHS, headingStrength } from '../values/headings';
+import { basisInHeading, matchHeading, STRENGTHS, headingStrength } from '../values/headings';
 import { hasMarkup, splitAtCuts, stripMarkup } from '../values/markup';
+import { countInCell } from '../values/numbers';
 import { currenciesInHeading } from '../values/prices';
+import { findLineTotals, totalsFollowPrices, type LineTotals } from './lineTotals';
 import { sampleRows } from './rows';
 
 const MOST_LISTS = 25;
+const MOST_NUMBER_COLUMNS = 8;
 
 type Profile = ReturnType<typeof profileColumn>;
 
@@ -73,6 +76,8 @@ const NO_PRICE = /^(\d|10|(19[5-9]|20[0-3])\d|0\d+|\d{3,}\D?\d{3}(\.0)?|.*E\+0?[
 const isSigned = ({ share, heading }: Profile): boolean =>
   share('money') > 0.5 || currenciesInHeading(heading).length > 0;
 
+const isTotal = ({ heading }: Profile): boolean => basisInHeading(heading) === 'all';
+
 function priceScore(column: Profile, hasHeader: boolean): number {
   const { heading, share, shareThat, filled, hasCents, at } = column;
   const { field, strength = 0 } = matchHeading(heading) ?? {};
@@ -93,15 +98,52 @@ function priceScore(column: Profile, hasHeader: boolean): number {
 function otherField(column: Profile): ColumnField {
   const { heading, share, shareThat, isRowNumbers, filled, distinct } = column;
   const field = matchHeading(heading)?.field;
-  if (share('picture') > 0.5 || field === 'skip') return 'skip';
+  if (field === 'skip') return 'skip';
+  // Under "Link", a picture may be all that shows which thing is meant.
+  if (share('picture') > 0.5) return field === 'url' ? 'extra' : 'skip';
   if (share('link') > 0.5) return 'url';
+  // Beside a price, an "Amount" of 2 is a count.
+  if (/^amount$/i.test(heading) && shareThat((cell) => /^\d{1,3}$/.test(cell)) === 1)
+    return 'quantity';
   if (field === 'name' || field === 'price') return 'extra';
+  if (field === 'status' && share('date') > 0.5) return 'purchasedOn';
+  if (field === 'status' && share('money') > 0.5) return 'amountPaid';
   if (field === 'amountPaid' && share('mark') > 0.5) return 'status';
   // A list's id is no name for it.
   if (field === 'list' && (share('number') > 0.5 || distinct > MOST_LISTS)) return 'extra';
   if (field) return field;
   if (isRowNumbers && filled > 0) return 'skip';
   return shareThat(isCurrencyCode) > 0.8 ? 'currency' : 'extra';
+}
+
+/** The quantity, unit price and line total, where they multiply out and are about money. */
+function guessLineTotals(
+  sample: ListRow[],
+  profiles: Profile[],
+  price?: Profile
+): LineTotals | undefined {
+  const headedAs = ({ heading }: Profile): ColumnField | undefined => matchHeading(heading)?.field;
+  const numeric = profiles
+    .filter((column) => column.share('money', 'number') > 0.5)
+    .filter((column) => (headedAs(column) ?? 'price') === 'price')
+    .slice(0, MOST_NUMBER_COLUMNS);
+  const headed = profiles.filter((column) => headedAs(column) === 'quantity');
+  // Of two columns of whole numbers, the counts are the shorter ones.
+  const unheaded = numeric
+    .filter((column) => !column.hasCents && column.shareThat(countInCell) > 0.8)
+    .filter(({ heading }) => headingStrength(heading) <= STRENGTHS.vague)
+    .sort((a, b) => a.meanLength - b.meanLength);
+  const indexes = (columns: Profile[]): number[] => columns.map(({ at }) => at);
+  const quantities = indexes(headed[0] ? headed : unheaded).slice(0, 2);
+  // Weights multiply too, so a column that is headed as the price must take part.
+  const sure = price && headingStrength(price.heading) > STRENGTHS.vague ? price.at : undefined;
+  const exact = findLineTotals(sample, quantities, indexes(numeric), headed[0] ? 1 : 2).find(
+    ({ each, all }) => sure === undefined || sure === each || sure === all
+  );
+  const total = numeric.find((column) => column !== price && isTotal(column));
+  if (exact || !headed[0] || !price || !total || isTotal(price)) return exact;
+  const byHeadings = { quantity: headed[0].at, each: price.at, all: total.at };
+  return totalsFollowPrices(sample, byHeadings) ? byHeadings : undefined;
 }
 
 export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListColumn[]> {
@@ -120,7 +162,11 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
       .sort((a, b) => b.score - a.score)
       .map(({ column }) => column);
 
-  const [best, second] = ranked((column) => priceScore(column, hasHeader));
+  const prices = ranked((column) => priceScore(column, hasHeader));
+  const totals = guessLineTotals(sample, profiles, prices[0]);
+  yield;
+  const best = totals ? profiles[totals.each] : prices[0];
+  const second = prices.find((column) => column !== best && column.at !== totals?.all);
   const hasLinks = profiles.some(({ share }) => share('link') > 0.5);
   // A link makes a better name than a category, a shop or a remark does.
   const hasOwnJob = ({ heading }: Profile): boolean =>
@@ -128,20 +174,21 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
   const [name] = ranked(nameScore).filter(
     (column) => column !== best && !(hasLinks && hasOwnJob(column))
   );
-  // A total is the price of all, so it must not be multiplied.
-  const isTotal = best !== undefined && headingStrength(best.heading) === STRENGTHS.vague;
   // Where only some rows have a sale price, the others have their usual one.
   const isPrice = (column: Profile): boolean =>
     column === best ||
     (column === second &&
       matchHeading(second.heading)?.field === 'price' &&
       headingStrength(second.heading) > STRENGTHS.vague &&
+      !isTotal(second) &&
       second.filled > (best?.filled ?? 0));
 
   return profiles.map((column) => {
     const { heading, hasCents } = column;
+    if (column.at === totals?.quantity) return { heading, field: 'quantity' };
+    if (column.at === totals?.all) return { heading, field: 'lineTotal' };
     if (isPrice(column)) {
-      const isPlain = !second && (isSigned(column) || hasCents);
+      const isPlain = totals || (!second && (isSigned(column) || hasCents || isTotal(column)));
       return {
         heading,
         field: 'price',
@@ -149,6 +196,6 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
       };
     }
     const field = column === name ? 'name' : otherField(column);
-    return { heading, field: field === 'quantity' && isTotal ? 'extra' : field };
+    return { heading, field: field === 'quantity' && totals ? 'extra' : field };
   });
 }

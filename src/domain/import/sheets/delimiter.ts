@@ -1,57 +1,57 @@
 import type { Steps } from '../../utils/steps';
 import { BULLET, TABLE_RULE } from '../text/outline';
-import { countHeadings, isValue } from './header';
+import { countHeadings } from './header';
 import { readRecords } from './records';
 
 /** Among equals the first wins: a comma is the likeliest to be part of a name or a price. */
 const DELIMITERS = ['\t', ';', '|', ','];
-const SAMPLE_LINES = 40;
-const SAMPLE_CHARACTERS = 30_000;
-/** As in "Lampe, 18,75 €": where one comma is part of a price, the line is a note's. */
-const COMMA_IN_PRICE = /, [^\d,]{0,4}[\d.]+,\d{2,3}\b|\d,\d{2,3} ?\p{Sc}(?!\d)/u;
+const SAMPLE_CHARACTERS = 16_000;
+const SAMPLE_ROWS = 40;
+const FIRST_ROWS = 10;
 
-/** The one comma of "Lamp - $1,299" or of a link separates nothing. */
-const LONE_COMMA = /^[^,]*\d,\d{2,3}\b[^,]*$|^http[^,]*,[^\s,]+$/;
-
-/** How well the sample falls into columns at this delimiter. Zero where it is no table. */
-function* tableScore(sample: string, delimiter: string, namedTable: boolean): Steps<number> {
-  const rows = yield* readRecords(sample, delimiter);
-  const split = rows.filter(
-    ({ cells }) => cells.length > 1 && (namedTable || cells.slice(0, -1).join('').trim() !== '')
-  );
-  const shareThat = (test: (line: string, cells: string[]) => boolean): number =>
-    split.filter(({ cells }) => test(cells.join(delimiter), cells)).length / rows.length;
-  const share = split.length / rows.length;
-  const headings = Math.max(0, ...split.slice(0, 10).map(countHeadings));
-  yield;
-  const valued = shareThat((line, cells) => !LONE_COMMA.test(line) && cells.some(isValue));
-  const isComma = delimiter === ',';
-  const score = Math.min(headings, 4) + 2 * share + valued / 2 + (isComma ? 0 : 0.6);
-  if (headings >= 2 && share >= 0.4) return score;
-
-  const withCents = shareThat((line, cells) => cells.length < 5 && COMMA_IN_PRICE.test(line));
-  if (isComma && withCents > 0.5 && !sample.includes('"')) return 0;
-  const isNamed = namedTable && (share >= 0.5 || (headings > 0 && split[0] === rows[0]));
-  // Prose has commas too, so those need a price or a link between them.
-  return isNamed || (rows.length > 1 && share >= 0.75 && (!isComma || valued >= 0.6)) ? score : 0;
+export interface Delimiter {
+  character: string;
+  /** Whether the text is read as a table until the user says otherwise. */
+  isTable: boolean;
 }
 
-/** The character between a table's cells, or none for running text and Markdown. */
-export function* findDelimiter(text: string, namedTable: boolean): Steps<string | undefined> {
-  const lines = text
-    .slice(0, SAMPLE_CHARACTERS)
-    .split('\n')
-    .filter((line) => line.trim() !== '')
-    .slice(0, SAMPLE_LINES)
-    .map((line) => line.slice(0, SAMPLE_CHARACTERS / 10));
-  if (lines.some((line) => TABLE_RULE.test(line))) return undefined;
-  const marked = lines.filter((line) => BULLET.test(line.trim()) || /^#+ /.test(line)).length;
-  if (!namedTable && marked > lines.length / 3) return undefined;
+interface Candidate extends Delimiter {
+  score: number;
+  hasMarkdownTable: boolean;
+}
 
-  let best = { delimiter: undefined as string | undefined, score: 0 };
-  for (const delimiter of DELIMITERS) {
-    const score = yield* tableScore(lines.join('\n'), delimiter, namedTable);
-    if (score > best.score) best = { delimiter, score };
+function* tryDelimiter(sample: string, character: string, isCsvFile: boolean): Steps<Candidate> {
+  // Records are judged, not lines, because a quoted cell may hold bullets or a Markdown table.
+  const rows = (yield* readRecords(sample, character)).slice(0, SAMPLE_ROWS);
+  const lines = rows.map(({ cells }) => cells.join(character).trim().slice(0, 1000));
+  // A tab that only indents a line does not split it.
+  const split = rows.filter(
+    ({ cells }) => cells.length > 1 && (isCsvFile || cells.slice(0, -1).join('').trim() !== '')
+  );
+  const share = split.length / (rows.length || 1);
+  const headings = Math.max(0, ...split.slice(0, FIRST_ROWS).map(countHeadings));
+  const hasHeader = headings >= 2 && share >= 0.4;
+  const isComma = character === ',';
+
+  const hasMarkdownTable =
+    lines.some((line) => TABLE_RULE.test(line)) && (character === '|' || !hasHeader);
+  const isOutline =
+    lines.filter((line) => BULLET.test(line) || /^#+ /.test(line)).length > lines.length / 3 &&
+    !(hasHeader && split[0] === rows[0]);
+  const isTable = isCsvFile
+    ? hasHeader || share >= 0.5 || (headings > 0 && split[0] === rows[0])
+    : !isOutline && (hasHeader || (!isComma && rows.length > 1 && share > 0.5));
+  const score = share && Math.min(headings, 4) + 2 * share + (isComma ? 0 : 0.6);
+  return { character, isTable: isTable && !hasMarkdownTable, score, hasMarkdownTable };
+}
+
+/** The character between the text's cells. None if no line splits, or its tables are Markdown. */
+export function* findDelimiter(text: string, isCsvFile: boolean): Steps<Delimiter | undefined> {
+  const sample = text.slice(0, SAMPLE_CHARACTERS);
+  const candidates: Candidate[] = [];
+  for (const character of DELIMITERS) {
+    candidates.push(yield* tryDelimiter(sample, character, isCsvFile));
   }
-  return best.delimiter;
+  const [best] = candidates.sort((a, b) => +b.isTable - +a.isTable || b.score - a.score);
+  return best && best.score > 0 && !best.hasMarkdownTable ? best : undefined;
 }

@@ -4,6 +4,16 @@ import { classifyCell } from '../values/cells';
 const SPLIT_AMOUNT = /^\D{0,5}[\d.,]+,(?:\d{3}(?:\.\d\d?)?|\d\d)\D{0,5}$/;
 const MOST_SURPLUS = 8;
 
+/** In "Lampe, 18,75 €" a space follows each comma between cells, and none follows the price's own. */
+export function joinSplitPrice(cells: string[]): string[] {
+  if (cells[1]?.[0] !== ' ') return cells;
+  const at = cells.findIndex((cell, index) => index > 0 && cell[0] !== ' ');
+  const pair = `${cells[at - 1]},${cells[at]}`;
+  return at > 0 && SPLIT_AMOUNT.test(pair)
+    ? [...cells.slice(0, at - 1), pair, ...cells.slice(at + 1)]
+    : cells;
+}
+
 /** Joins the cells that read as one, the surest pair first, until the row fits. */
 export function realignCells(cells: string[], width: number, priceAt: number): string[] {
   if (cells.length <= width || cells.length > width + MOST_SURPLUS) return cells;

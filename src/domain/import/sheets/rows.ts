@@ -12,6 +12,8 @@ export const REASONS = {
   aside: 'In a section about the list',
   sum: 'A sum',
   nameless: 'No name or link',
+  repeated: 'Earlier in this list',
+  saved: 'Already saved',
   hidden: 'Markup, or hidden',
   long: 'Longer than 12,000 characters',
 };

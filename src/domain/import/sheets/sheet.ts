@@ -9,8 +9,9 @@ import { matchHeading, matchWholeHeading } from '../values/headings';
 import { splitAtCuts, stripMarkup } from '../values/markup';
 import { guessColumns } from './columns';
 import { findHeader, countHeadings, isLaterHeader, isValue } from './header';
-import { realignCells } from './realign';
+import { joinSplitPrice, realignCells } from './realign';
 import { mostCommon, filledCells, REASONS, sampleRows, rowText } from './rows';
+import { splitSideBySide } from './sideBySide';
 
 const COMMENT = /^(# |```)/;
 const TOO_WIDE = 'It has more cells than its table has columns';
@@ -61,8 +62,13 @@ function readHeadings({ header, body }: Part): string[] {
 }
 
 function* buildTable(part: Part, mayBeRagged: boolean): Steps<ListTable> {
-  const { header, body } = part;
-  const headings = readHeadings(part).slice(0, LIST_LIMITS.columns);
+  const { header } = part;
+  // With no header the rows give the width, so a split price must be joined before that is counted.
+  const body =
+    mayBeRagged && !header
+      ? part.body.map((row) => ({ ...row, cells: joinSplitPrice(row.cells) }))
+      : part.body;
+  const headings = readHeadings({ header, body }).slice(0, LIST_LIMITS.columns);
   const exported = headings.map((heading) => EXPORTED.get(fold(heading)));
   const isExport = new Set(exported).size > HEADINGS_OF_AN_EXPORT;
 
@@ -86,7 +92,8 @@ function* buildTable(part: Part, mayBeRagged: boolean): Steps<ListTable> {
     else if (heads !== undefined) rows.push(aside(row, REASONS.heading));
     else {
       const reason = COMMENT.test(cells[0] ?? '') ? REASONS.remark : reasonIfSum(row);
-      const remark = row.cells.length > width && row.cells.at(-1) ? TOO_WIDE : undefined;
+      const isTooWide = (header || mayBeRagged) && row.cells.length > width && row.cells.at(-1);
+      const remark = isTooWide ? TOO_WIDE : undefined;
       rows.push({ line: row.line, cells, section: section ?? row.section, reason, remark });
     }
   }
@@ -103,12 +110,11 @@ function opensWithTitle([first, second]: ListRow[]): boolean {
   return (second?.line ?? 0) > first.line + 1 || isTitle(rowText(first));
 }
 
-/** One table for each header in the grid. `origin` is its delimiter, or the kind of file. */
-export function* gridToTables(grid: ListRow[], origin: string): Steps<ListTable[]> {
-  const opensWithWish = /:\/\/|\p{Sc} ?\d|\d ?\p{Sc}/u.test(grid[0]?.cells.join() ?? '');
-  const at = origin === 'markdown' && !opensWithWish ? 0 : findHeader(grid);
+/** One table for each header from the one at index `at` down. */
+function* stackedTables(grid: ListRow[], at: number, origin: string): Steps<ListTable[]> {
   const above = grid.slice(0, at >= 0 ? at : Number(opensWithTitle(grid))).map((row, index) => {
     const isAlone = index === 0 && !filledCells(row)[1] && !COMMENT.test(row.cells[0] ?? '');
+    if (row.section === rowText(row)) return aside(row, REASONS.heading);
     return aside(row, isAlone ? REASONS.title : REASONS.remark);
   });
 
@@ -130,5 +136,21 @@ export function* gridToTables(grid: ListRow[], origin: string): Steps<ListTable[
   const tables = [];
   for (const each of parts) tables.push(yield* buildTable(each, origin === ','));
   tables[0]?.rows.unshift(...above);
+  return tables;
+}
+
+/** The tables of a grid. `origin` is its delimiter, or the kind of file. */
+export function* gridToTables(grid: ListRow[], origin: string): Steps<ListTable[]> {
+  const opensWithWish = /:\/\/|\p{Sc} ?\d|\d ?\p{Sc}/u.test(grid[0]?.cells.join() ?? '');
+  const at = origin === 'markdown' && !opensWithWish ? 0 : findHeader(grid);
+  const header = grid[at];
+  const isNarrow = header && header.cells.length <= LIST_LIMITS.columns;
+  const sides = isNarrow ? splitSideBySide(grid, header) : [];
+  if (sides.length === 0) return yield* stackedTables(grid, at, origin);
+  const tables: ListTable[] = [];
+  for (const side of sides) {
+    const headerAt = side.findIndex(({ line }) => line === header?.line);
+    tables.push(...(yield* stackedTables(side, headerAt, origin)));
+  }
   return tables;
 }

@@ -1,7 +1,16 @@
-import type { ColumnField } from '../types';
+import type { ColumnField, PriceBasis } from '../types';
 import { matchWholeHeading } from '../values/headings';
 import { CUT, splitAtCuts, stripMarkup } from '../values/markup';
+import { COUNT_UNITS } from '../values/numbers';
+import { takeSidePrices } from '../values/sidePrices';
 import { priceAmongWords, priceInCell } from '../values/writtenPrice';
+import { isSumLabel } from './wording';
+
+export interface UnsignedPrice {
+  name: string;
+  price: string;
+  notes: string[];
+}
 
 /** One line of running text, taken apart. */
 export interface LineParts {
@@ -17,8 +26,12 @@ export interface LineParts {
   labelled?: string;
   done: boolean;
   doubt?: string;
+  /** Set where words such as "each" say what the price is for. */
+  basis?: PriceBasis;
   /** The line as it reads if a number that stands apart, with no sign, is its price. */
-  unsigned?: { name: string; price: string; notes: string[] };
+  unsigned?: UnsignedPrice;
+  /** The same for a number that only ends the name, as in "mouse 25" and "Phone 15". */
+  trailing?: UnsignedPrice;
 }
 
 const OPENING_LABEL = new RegExp(
@@ -33,10 +46,23 @@ const DETAILS: ColumnField[] = ['size', 'color', 'brand', 'category', 'priority'
 const LABELS_OF_LINES_BELOW: ColumnField[] = ['url', 'price', 'notes', 'whyIWantIt'];
 const BUYING_LABEL = /^(buy|buy here|where to buy|amazon)$/i;
 const HEDGE_BEFORE_PRICE =
-  /(?:^|[\s(])(?:for|at|about|around|approx\.?|ca\.?|from|under|only|costs?|price|für|ab|за|от)\s*$/i;
+  /(?:(?:^|[\s(])(?:for|at|about|around|approx\.?|ca\.?|from|under|only|now|currently|on sale|costs?|price|für|ab|nur|jetzt|aktuell|за|от)){1,3}\s*$/i;
+const BASIS_WORDS: [PriceBasis, before: RegExp, after: RegExp][] = [
+  [
+    'one',
+    /(?:\s(?:je|à|each|по)|@)\s*$/i,
+    /^ ?(?:each|ea|apiece|(?:per |pro |\/ ?)(?:piece|item|unit|pc|ea|stück|stk))(?!\p{L})\.?/iu,
+  ],
+  [
+    'all',
+    /(?<=\S)[\s(]+(?:in total|total:?|together|zusammen|insgesamt)\s*$/i,
+    /^ (?:total|in total|for all|for both|together|zusammen|insgesamt)\b/i,
+  ],
+];
 const NUMBER_APART = new RegExp(
-  `(?:\\s[-–—=]+\\s|[:,;|]\\s|${CUT}| (?=\\d\\d+[.,]\\d\\d$))\\s*(~?\\d[\\d.,]*)\\s*(?=$|${CUT}|[-–—|]\\s|,\\s*${CUT})`
+  `(?:\\s[-–—=]+\\s|[:,;|]\\s|(?<=\\D)[,;]|${CUT}| (?=\\d\\d+[.,]\\d\\d$))\\s*(~?\\d(?:[\\d.,]*\\d)?)\\.?\\s*(?=$|${CUT}|[-–—|]\\s|,\\s*${CUT})`
 );
+const NUMBER_AT_END = new RegExp(` (\\d(?:[\\d.,]*\\d)?)\\s*(?=$|${CUT})`, 'u');
 const DONE =
   /^(?:✅|✔|✓|☑|☒)\ufe0f?|(?:✅|✔|✓|☑)\ufe0f?\s*$|[([](?:bought|purchased|owned|got it|done|gekauft)!?[)\]]/i;
 const OPEN = /^(?:☐|⬜|◻|□)\ufe0f?/;
@@ -45,13 +71,39 @@ const BEFORE_REMARK = new RegExp(
   `(?:\\s[-–—]+\\s|:\\s|\\s\\()(?=(?:I\\b|\\p{Ll})[^\\s${CUT}]*(?: [^\\s${CUT}]+){2}|\\S+(?: \\p{Ll}[^\\s${CUT}]*){4})`,
   'u'
 );
-const COUNT = new RegExp(
-  `^(\\d{1,3}) ?[x×] (?=\\p{L})|(?<=\\p{L}) (?:× ?(\\d{1,3})|([2-9])[x×])(?=\\s*(?:$|[-–(,${CUT}]))`,
-  'u'
-);
+const NUMBER = '([1-9]\\d{0,2})';
+const UNIT = `(?:${COUNT_UNITS})\\.?`;
+const NAME_ENDS = `(?=\\s*(?:$|[-–—(,:@${CUT}]))`;
+/** "ThinkPad x1" and "Puzzle 500 pieces" hold no count. */
+const COUNTS = [
+  `^(?:${NUMBER} ?(?:[x×]|${UNIT})|\\[ ?${NUMBER} ?[x×]? ?\\]|\\(${NUMBER} ?[x×]\\)) (?:of )?(?=\\S*\\p{L})`,
+  ` ?[([](?:[x×] ?${NUMBER}|${NUMBER} ?(?:[x×]|pcs?|stk|stück)\\.?|qty\\.? ${NUMBER})[)\\]]`,
+  `(?:,| [-–—]) (?:[x×] ?${NUMBER}|${NUMBER} ?(?:[x×]|pcs?|stk|stück)\\.?|qty\\.? ${NUMBER})${NAME_ENDS}`,
+]
+  .map((pattern) => new RegExp(pattern, 'iu'))
+  .concat(
+    new RegExp(
+      `(?<=[\\p{L})]) (?:× ?${NUMBER}|([2-9])[x×]|x ?([2-9]|1[02])|([2-9]) ?${UNIT})${NAME_ENDS}`,
+      'u'
+    )
+  );
+/** "Candles, 3 for $10". Without the comma it could be "Switch 2 for $449". */
+const BUNDLE = /(?:[,:(]| [-–—]) ?([2-9]|[1-9]\d) (?:for|für) $/;
+/** "4 chairs" is a count only beside "each": "4 Seasons" is a name. */
+const BARE_COUNT = /^([1-9]\d?) (?=\p{L})/u;
 /** "Under $25" and "$25 - $100" head groups, and are no wish's price. */
 const BUDGET = /(under|over|less than|up to|[<>])\W*\d|budget\W*(\d|$)|^[^\p{L}]+[-–+][^\p{L}]*$/iu;
-const COLUMN_GAP = /\t+| {3,}| \| /g;
+const COLUMN_GAP = /\t+| {3,}| \| |\.{3,}(?= ?\D?\d)/g;
+const VOUCHER = /gift ?card|voucher|credit|gutschein|guthaben/i;
+/** How a chat's export opens each message: "[12/03/2026, 10:15] Ann: ". */
+const CHAT_STAMP =
+  /^\[?\d\d?[./]\d\d?[./]\d{2,4},? \d\d?:\d\d[^\]:-]{0,3}(?::\d\d[^\]-]{0,3})?(?:\]| -) [^:]{1,40}: /;
+/** In "https://pine.test/k,Kettle,20" the link ends at its first comma. */
+const CELL_AFTER_LINK =
+  /(https?:\/\/[^\s,@]+),(?=(?:\p{Lu}\p{Ll}[^/,.=]*|\p{Sc}?\d{1,4}(?:\.\d\d)?)(?:,|$))/u;
+const LINK_AMONG_CELLS = /,https?:\/\/\S*,|^https?:\/\/[^\s,?]+,\p{Lu}\p{Ll}[^/,]*,/u;
+/** A bracket that closes only after the price: "Emma (paperback, £7)". */
+const BRACKET_OVER_CUT = new RegExp(`(?<=\\S) \\((?=[^()${CUT}]*${CUT})`);
 /** No wish takes a longer line, and the patterns here would be slow on one. */
 export const LONGEST_LINE = 12_000;
 
@@ -60,12 +112,15 @@ function takeOpeningLabel(text: string, line: LineParts): string {
   const [whole = '', label = ''] = OPENING_LABEL.exec(text) ?? [];
   const field = BUYING_LABEL.test(label) ? 'url' : matchWholeHeading(label)?.field;
   const value = text.slice(whole.length);
-  if (field === undefined || field === 'list') return text;
-  const said = splitAtCuts(value).join(', ');
+  if (field === undefined || field === 'list' || isSumLabel(label)) return text;
+  const said = splitAtCuts(value).join(', ') || (field === 'priority' ? value.trim() : '');
   // "Books:" heads a group.
   if (said === '' && line.links.length === 0 && !LABELS_OF_LINES_BELOW.includes(field)) return text;
   // In "Colour: Wall paint 30 €" the label is part of a name.
   if (DETAILS.includes(field) && priceAmongWords(said)) return text;
+  // So it is in "Books: $25".
+  if (field === 'name' && priceAmongWords(said)?.start === 0 && !/\p{L}{4}/u.test(said))
+    return text;
   line.label = field;
   line.labelled = `${label}: ${said}`;
   if (field === 'name') return value;
@@ -85,20 +140,69 @@ function takeInnerLabels(text: string, line: LineParts): string {
   });
 }
 
-function takePrice(text: string, line: LineParts): string {
-  const price = line.values.price === undefined ? priceAmongWords(text) : undefined;
-  if (!price) return text;
-  const [before, after] = [text.slice(0, price.start), text.slice(price.end)];
+function takePrice(written: string, line: LineParts): string {
+  if (line.values.price !== undefined) {
+    const [, forOne] = /^(.*) each$/.exec(line.values.price) ?? [];
+    if (forOne) [line.values.price, line.basis] = [forOne, 'one'];
+    return written;
+  }
+  const { text, taken } = takeSidePrices(written, CUT);
+  const price = priceAmongWords(text);
+  if (!price) return written;
+  line.notes.push(...taken);
+  let [before, after] = [text.slice(0, price.start), text.slice(price.end)];
   line.values.price = `${price.digits}${price.times > 1 ? 'k' : ''} ${price.sign}`;
   line.doubt = price.doubt;
   if (price.isRange) line.notes.push(text.slice(price.start, price.end));
   // "A $50 gift card" needs its amount.
-  if (/^ \p{L}/u.test(after) && /^(an? )?$/i.test(before)) return text;
-  return before.replace(HEDGE_BEFORE_PRICE, '') + CUT + after.replace(/^ each\b/, '');
+  if (/^ \p{L}/u.test(after) && (/^an? $/i.test(before) || (!before && VOUCHER.test(after))))
+    return text;
+  for (const [basis, wordsBefore, wordsAfter] of BASIS_WORDS) {
+    const isSaid = wordsBefore.test(before.slice(-20)) || wordsAfter.test(after);
+    if (!isSaid || isSumLabel(before)) continue;
+    line.basis = basis;
+    [before, after] = [before.replace(wordsBefore, ''), after.replace(wordsAfter, '')];
+  }
+  // "Socks 2x 9.50" is a multiplication.
+  if (/\d ?[x×] ?$/.test(before.slice(-4))) line.basis = 'one';
+  const [bundle, count] = BUNDLE.exec(before) ?? [];
+  if (bundle) {
+    [line.values.quantity, line.basis] = [count, 'all'];
+    before = before.slice(0, -bundle.length);
+  }
+  return before.replace(HEDGE_BEFORE_PRICE, '') + CUT + after;
+}
+
+function takeCount(text: string, line: LineParts): string {
+  if (line.values.quantity || !/\d/.test(text)) return text;
+  for (const pattern of line.basis ? [...COUNTS, BARE_COUNT] : COUNTS) {
+    const count = pattern.exec(text)?.slice(1).find(Boolean);
+    if (count === undefined) continue;
+    line.values.quantity = count;
+    return text.replace(pattern, '');
+  }
+  return text;
+}
+
+function readUnsignedPrice(
+  text: string,
+  pattern: RegExp,
+  asides: string[]
+): UnsignedPrice | undefined {
+  const price = pattern.exec(text)?.[1];
+  if (!price || !priceInCell(price)) return undefined;
+  const [name, ...notes] = splitAtCuts(text.replace(pattern, CUT));
+  return name
+    ? { name: name.replace(/ (?:ca|approx)\.$/, ''), price, notes: [...notes, ...asides] }
+    : undefined;
 }
 
 export function readLine(written: string, isHeading: boolean): LineParts {
-  const { text: plain, links, struck } = stripMarkup(written);
+  const [stamp = ''] = CHAT_STAMP.exec(written) ?? [];
+  let message = written.slice(stamp.length);
+  if (LINK_AMONG_CELLS.test(message)) message = message.replace(CELL_AFTER_LINK, '$1 ');
+  const { text: plain, links, asides, struck } = stripMarkup(message);
+  if (stamp) asides.push(stamp.slice(0, -2));
   const line: LineParts = {
     name: '',
     links,
@@ -109,16 +213,13 @@ export function readLine(written: string, isHeading: boolean): LineParts {
   let text = plain.replace(DONE, '').replace(OPEN, '').trim().replace(COLUMN_GAP, CUT);
   text = takeInnerLabels(takeOpeningLabel(text, line), line);
   if (!isHeading || !BUDGET.test(text)) text = takePrice(text, line);
-  text = text.replace(COUNT, (_, before?: string, after?: string, last?: string) => {
-    line.values.quantity = before ?? after ?? last;
-    return '';
-  });
+  text = takeCount(text, line);
 
+  text = text.replace(BRACKET_OVER_CUT, CUT);
   const [name = '', ...rest] = splitAtCuts(text.replace(BEFORE_REMARK, CUT));
-  const apart = line.values.price === undefined ? NUMBER_APART.exec(text) : null;
-  if (apart?.[1] && priceInCell(apart[1])) {
-    const [shorter, ...notes] = splitAtCuts(text.replace(NUMBER_APART, CUT));
-    if (shorter) line.unsigned = { name: shorter, price: apart[1], notes };
+  if (line.values.price === undefined) {
+    line.unsigned = readUnsignedPrice(text, NUMBER_APART, asides);
+    line.trailing = readUnsignedPrice(text, NUMBER_AT_END, asides);
   }
-  return { ...line, name, notes: [...rest, ...line.notes] };
+  return { ...line, name, notes: [...rest, ...line.notes, ...asides] };
 }

@@ -1,40 +1,68 @@
 // Turns the outline of a text into a table, in which every line is a row or part of one.
+import { quoted } from '../../text/text';
 import type { Steps } from '../../utils/steps';
 import { REASONS } from '../sheets/rows';
-import type { Ask, ColumnField, ListRow, ListTable } from '../types';
-import { hasLinkOrPrice, hasOwnPrice, nest } from './nesting';
+import type { Ask, ColumnField, JoinedLine, ListRow, ListTable, ReadContext } from '../types';
+import type { UnsignedPrice } from './line';
+import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, nest } from './nesting';
 import type { NoteLine, NoteOutline } from './outline';
 import { assignRoles, isSeparateWish, type LineRole } from './roles';
 import { isTitle } from './wording';
 
 const FIELDS = `name url price priceComfort amountPaid quantity status priority brand size color
-  category targetDate createdAt whyIWantIt notes`.split(/\s+/) as ColumnField[];
+  category targetDate decisionDate purchasedOn createdAt whyIWantIt notes`.split(
+  /\s+/
+) as ColumnField[];
 const INDENTED_ARE = { details: 'Details', wishes: 'Wishes', mixed: 'Some of each' };
+const NUMBERS_ARE = [
+  { value: 'prices', label: 'Prices' },
+  { value: 'names', label: 'Part of the name' },
+];
 const WORDS_IN_CATEGORY = 3;
 const YEAR = /^(19|20)\d\d$/;
 const WITH_CENTS = /[.,]\d\d$/;
 
+type ReadUnsigned = (line: NoteLine) => UnsignedPrice | undefined;
 type Indented = keyof typeof INDENTED_ARE;
 
 /** What a line takes from those above it. `parent` opens the name of a variant, such as "Thin". */
 type Inherited = Pick<ListRow, 'section' | 'reason'> & { parent?: string };
-type Found = Inherited & { head: NoteLine; details: NoteLine[] };
+type Found = Inherited & { head: NoteLine; details: NoteLine[]; joinedLines?: JoinedLine[] };
 
 const isIndented = (child: NoteLine, parent: NoteLine): boolean =>
   child.name !== '' && parent.form !== 'heading' && child.depth > parent.depth + 1;
 
-/** "Lamp - 45" has a price where most lines end so, but "Dune - 1965" has a year. */
-function numbersArePrices(heads: NoteLine[]): boolean {
-  const numbers = heads.flatMap(({ unsigned }) => unsigned?.price ?? []);
+/** "Lamp - 45" may have a price where most lines end so, but "Dune - 1965" has a year. */
+function usualNumbers(heads: NoteLine[], read: ReadUnsigned): UnsignedPrice[] {
+  const numbers = heads.flatMap((head) => read(head) ?? []);
   const areUsual = 2 * (numbers.length + heads.filter(hasOwnPrice).length) > heads.length;
-  return numbers.length > 1 && areUsual && !numbers.every((number) => YEAR.test(number));
+  const areYears = numbers.every(({ price }) => YEAR.test(price));
+  return numbers.length > 1 && areUsual && !areYears ? numbers : [];
 }
 
-function toRow({ head, details, section, parent, reason }: Found, unsignedToo: boolean): ListRow {
+const withCents: ReadUnsigned = ({ unsigned }) =>
+  unsigned && WITH_CENTS.test(unsigned.price) ? unsigned : undefined;
+const setApart: ReadUnsigned = ({ unsigned }) => unsigned;
+const atEnd: ReadUnsigned = ({ unsigned, trailing }) => unsigned ?? trailing;
+
+/** Which numbers with no sign are prices. Those that only end a name are not, until the user says so. */
+function chooseUnsigned(heads: NoteLine[], ask?: Ask): ReadUnsigned {
+  const read = usualNumbers(heads, setApart)[0] ? setApart : atEnd;
+  const example = usualNumbers(heads, read).find(({ price }) => !WITH_CENTS.test(price));
+  if (!example) return withCents;
+  const options = read === setApart ? NUMBERS_ARE : [...NUMBERS_ARE].reverse();
+  const answer = ask?.('numbers', () => ({
+    text: `What are numbers like the ${example.price} after ${quoted(example.name)}?`,
+    options,
+  }));
+  return (answer ?? options[0]?.value) === 'prices' ? read : withCents;
+}
+
+function toRow(found: Found, readUnsigned: ReadUnsigned): ListRow {
+  const { head, details, section, parent, reason, joinedLines } = found;
   const all = [head, ...details];
-  const { unsigned } = head;
-  const isPriced =
-    unsigned && !all.some(hasOwnPrice) && (unsignedToo || WITH_CENTS.test(unsigned.price));
+  const unsigned = readUnsigned(head);
+  const isPriced = unsigned && !all.some(hasOwnPrice);
   const own = isPriced ? unsigned : head;
   const [url, ...otherLinks] = new Set(all.flatMap(({ links }) => links));
   const name = own.name || (url ? '' : head.labelled);
@@ -53,7 +81,9 @@ function toRow({ head, details, section, parent, reason }: Found, unsignedToo: b
   values.notes = [...notes, ...otherLinks].filter(Boolean).join('\n');
   const written = all.map((line) => line.written).join('\n');
   const cells = FIELDS.map((field) => values[field] ?? '');
-  return { line: head.line, cells, written, section, reason, remark: head.doubt };
+  const { doubt: remark, basis } = all.find(hasOwnPrice) ?? head;
+  const { line, written: firstLine } = head;
+  return { line, cells, written, firstLine, joinedLines, section, reason, remark, basis };
 }
 
 export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
@@ -61,7 +91,7 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
   /** What became of the indented lines. */
   const taken = new Set<Indented>();
 
-  function* rowsWith(indented: Indented): Steps<ListRow[]> {
+  function* findWishes(indented: Indented, separated: string[] = []): Steps<Found[]> {
     const found: Found[] = [];
 
     function* gather(wish: Found, children: NoteLine[], parent: NoteLine): Steps {
@@ -74,7 +104,10 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
             : isSeparateWish(child, wish.head);
         if (isAsked) taken.add(isWish ? 'wishes' : 'details');
         const section = indented === 'wishes' ? wish.head.name : wish.section;
-        if (isWish) yield* take(child, { section, reason: wish.reason });
+        const joined = { id: `${wish.head.written}\n${child.written}`, written: child.written };
+        if (!isWish && (child.name || hasOwnLink(child))) (wish.joinedLines ??= []).push(joined);
+        if (isWish || separated.includes(joined.id))
+          yield* take(child, { section, reason: wish.reason });
         else {
           wish.details.push(child);
           yield* gather(wish, child.children, child);
@@ -121,25 +154,38 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
     }
 
     yield* visit(top, {});
-    const unsignedToo = numbersArePrices(found.flatMap(({ head, reason }) => (reason ? [] : head)));
+    return found;
+  }
+
+  function* toRows(found: Found[], readUnsigned: ReadUnsigned): Steps<ListRow[]> {
     const rows = [...outline.unread];
     for (const each of found) {
-      rows.push(toRow(each, unsignedToo));
+      rows.push(toRow(each, readUnsigned));
       yield;
     }
     return rows;
   }
 
-  const rows = yield* rowsWith('mixed');
+  const guessed = yield* findWishes('mixed');
+  const heads = guessed.flatMap(({ head, reason }) => (reason ? [] : head));
+  const guessedUnsigned = chooseUnsigned(heads);
+  const rows = yield* toRows(guessed, guessedUnsigned);
   const [guess] = taken.size > 1 ? ['mixed' as const] : taken;
-  function* rowsAsAnswered(ask: Ask): Steps<ListRow[]> {
+  function* rowsAsChosen({ ask, choices }: ReadContext): Steps<ListRow[]> {
     const values = [...new Set([guess as Indented, 'details', 'wishes'] as const)];
-    const answer = ask('indented', () => ({
-      text: 'Are indented lines details of the line above, or wishes?',
-      options: values.map((value) => ({ value, label: INDENTED_ARE[value] })),
-    }));
-    return answer === guess ? rows : yield* rowsWith(answer as Indented);
+    const answer =
+      guess &&
+      ask('indented', () => ({
+        text: 'Are indented lines details of the line above, or wishes?',
+        options: values.map((value) => ({ value, label: INDENTED_ARE[value] })),
+      }));
+    const { separatedLines = [] } = choices;
+    const readUnsigned = chooseUnsigned(heads, ask);
+    if (answer === guess && separatedLines.length === 0 && readUnsigned === guessedUnsigned)
+      return rows;
+    const indented = answer === guess ? 'mixed' : (answer as Indented);
+    return yield* toRows(yield* findWishes(indented, separatedLines), readUnsigned);
   }
   const columns = FIELDS.map((field) => ({ heading: '', field }));
-  return { kind: 'note', columns, rows, rowsAsAnswered: guess && rowsAsAnswered };
+  return { kind: 'note', columns, rows, rowsAsChosen };
 }

@@ -5,6 +5,7 @@ import { checkLimit, LIST_LIMITS } from '../intake';
 import { REASONS } from '../sheets/rows';
 import type { ListRow } from '../types';
 import { LONGEST_LINE, readLine, type LineParts } from './line';
+import { mentionsSum } from './wording';
 
 export interface NoteLine extends LineParts {
   line: number;
@@ -141,7 +142,16 @@ export function* parseOutline(text: string): Steps<NoteOutline> {
       leaveUnread(REASONS.hidden);
       continue;
     }
-    const [form, depth, rest] = readLineForm(words, margin.replace(/\t/g, '    ').length, next);
+    // A rule that closes a block of labelled lines, or stands above a sum, underlines no heading.
+    const closesBlock =
+      UNDERLINE.test(next) &&
+      ((words.includes(': ') && Boolean(shown[at - 1]?.trim())) ||
+        (/\d/.test(words) && mentionsSum(shown[at + 2] ?? '')));
+    const [form, depth, rest] = readLineForm(
+      words,
+      margin.replace(/\t/g, '    ').length,
+      closesBlock ? '' : next
+    );
     const box = CHECKBOX.exec(rest);
     const parts = readLine(
       rest.slice(box?.[0].length ?? 0),

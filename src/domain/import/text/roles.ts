@@ -14,7 +14,7 @@ import {
   isTitle,
 } from './wording';
 
-export type LineRole = 'wish' | 'title' | 'heading' | 'aside' | 'remark' | 'nameless';
+export type LineRole = 'wish' | 'title' | 'heading' | 'aside' | 'remark' | 'sum' | 'nameless';
 
 /** A line is judged by this many of those under it. */
 const SAMPLE = 50;
@@ -22,6 +22,9 @@ const SAMPLE = 50;
 const WORDS_IN_LONG_SENTENCE = 10;
 
 const isBullet = ({ form }: NoteLine): boolean => form === 'bullet';
+const isSum = (line: NoteLine): boolean =>
+  !hasOwnLink(line) && isSumLabel(line.unsigned?.name ?? line.name);
+const isInCapitals = ({ written }: NoteLine): boolean => /^[\p{Lu} &/]{4,}$/u.test(written);
 const under = ({ children }: NoteLine): NoteLine[] => children.slice(0, SAMPLE);
 const namedUnder = (line: NoteLine): NoteLine[] => under(line).filter(({ name }) => name);
 const looksLikeWish = (line: NoteLine): boolean =>
@@ -108,12 +111,19 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
     (line) => line.name && (hasLinkOrPrice(line) || !namedUnder(line)[0])
   );
 
+  // Capitals head groups only where the other lines are written otherwise.
+  const capitals = plain.filter(isInCapitals);
+  const capitalsHead =
+    capitals.length > 1 &&
+    capitals.every((line) => plain[plain.indexOf(line) - 1]?.paragraph !== line.paragraph);
+
   function guessRole(line: NoteLine, next?: NoteLine): LineRole | undefined {
     const { name, written } = line;
     if (!name && !hasOwnLink(line) && !isLabelledName(line)) return 'nameless';
+    if (isSum(line)) return 'sum';
     if (line.form === 'heading') return guessHeadingRole(line);
     if (isBullet(line)) return isGroupHeading(line, amongWishes) ? 'heading' : 'wish';
-    if (isCommentary(name) || isSumLabel(name)) return 'remark';
+    if (isCommentary(name)) return 'remark';
     if (hasOwnPrice(line)) return 'wish';
     if (hasOwnLink(line))
       return isSentence(name) && written[0] !== '[' && !isWordy ? 'remark' : 'wish';
@@ -131,7 +141,10 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
     const leastWords = outline.hasBullets || line === first ? undefined : WORDS_IN_LONG_SENTENCE;
     if (!isWordy && isSentence(name, leastWords)) return 'remark';
     const overPlain = next?.form === 'plain' && !STYLED.test(next.written) && !isRemark(next.name);
-    if ((overPlain && STYLED.test(written)) || isGroupHeading(line, amongWishes)) return 'heading';
+    const isStyled =
+      STYLED.test(written) ||
+      (capitalsHead && isInCapitals(line) && next?.paragraph === line.paragraph);
+    if ((overPlain && isStyled) || isGroupHeading(line, amongWishes)) return 'heading';
     const introducesBullets =
       outline.hasBullets && (line === first || /[.!?]$|( \p{Ll}\S*){3}/u.test(name));
     return (plainIsCommentary || introducesBullets) && line.children.length === 0
@@ -144,7 +157,13 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
   for (const [at, line] of siblings.entries()) {
     yield;
     const role = guessRole(line, siblings[at + 1]);
-    const isOnly = line.form === 'heading' && (siblings.length === 1 || isTitle(line.name));
+    const isOnly =
+      line.form === 'heading'
+        ? siblings.length === 1 || isTitle(line.name)
+        : role === 'heading' &&
+          siblings.length === 1 &&
+          first?.paragraph !== second?.paragraph &&
+          !isBullet(line);
     roles.push(line === first && role !== 'wish' && isOnly ? 'title' : role);
     if (line.form !== 'heading' || role === 'aside') continue;
     all += 1;
@@ -157,7 +176,7 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
 
 /** Whether a line under a wish is a wish of its own, such as an accessory with its own price. */
 export function isSeparateWish(child: NoteLine, wish: NoteLine): boolean {
-  if (child.label) return false;
+  if (child.label || isSum(child)) return false;
   const bothLink = hasOwnLink(child) && hasOwnLink(wish);
   if (child.name === '') return bothLink && wish.form === 'plain' && child.form === 'plain';
   if (hasOwnPrice(child)) {

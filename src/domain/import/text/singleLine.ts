@@ -1,5 +1,6 @@
 import { runSteps } from '../../utils/steps';
 import { readRows } from '../reading';
+import { PRICES_PAID } from '../rowReader';
 import type { ImportChoices, ReadFields, ReadRow } from '../types';
 import { readLine } from './line';
 import { noteToTable } from './notes';
@@ -15,8 +16,11 @@ interface LineReading {
 
 /** Reads a line as the only item of an imported note. It must not exceed `LONGEST_LINE`. */
 export function readSingleLine(written: string, choices: ImportChoices): LineReading {
+  const parts = readLine(written, false);
   const item: NoteLine = {
-    ...readLine(written, false),
+    ...parts,
+    // Nothing needs asking: the editor shows the price beside the quantity.
+    basis: parts.basis ?? 'one',
     written,
     line: 1,
     form: 'bullet',
@@ -31,6 +35,6 @@ export function readSingleLine(written: string, choices: ImportChoices): LineRea
   return {
     fields,
     hasName: !namedFromLink && (item.name !== '' || fields.price === null),
-    unclearPrice: questions.length > 0 ? item.values.price : undefined,
+    unclearPrice: questions.some(({ id }) => id !== PRICES_PAID) ? item.values.price : undefined,
   };
 }

@@ -10,14 +10,14 @@ function matcher(before: string, patterns: string[], after = ''): (text: string)
 export const isTitle = matcher('', [
   'wish ?-?list|wishes|want ?list|wants$|^to buy$|(things|stuff) (i|to|we)\\b',
   '(shopping|gift|birthday|christmas|xmas) (list|ideas)',
-  'wunsch(liste|zettel)|wunsche|verlanglijst',
+  'wunsch(liste|zettel)|wunsche|verlanglijst|onske(lista|liste|seddel)',
   "list[ae] (de (souhaits|cadeaux|noel|desej?os)|d'envies|dei desideri)",
   'вишлист|список (желании|покупок)|[ほ欲]しい(もの|物)|愿望|心愿',
 ]);
 
 export const isCommentary = matcher('^', [
   "(this is|these are|here is|here are|here's|below|please|feel free|if you|inspired by)( \\S+){3}",
-  '(last (updated?|edited|modified)|updated|p\\.?s)\\b',
+  '(last (updated?|edited|modified)|updated|see also|in no particular|p\\.?s)\\b',
   '(hi|hello|hey|thanks|thank you)($|[,!.])|(tb[ad]|none|nothing( \\w+)?)\\W*$',
 ]);
 
@@ -31,10 +31,14 @@ export const isDetail = matcher(
 );
 
 export const isSumLabel = matcher(
-  '^[^\\w\\u0400-\\u9fff]*(?:(?:grand|sub|sous|estimated|zwischen|ins) ?-?)?',
+  '^[^\\w\\u0400-\\u9fff]*(?:(?:grand|sub|running|final|overall|est\\.?|sous|estimated|zwischen|ins) ?-?)?',
   ['tota+l[est]?|sum(me|m?a)?|somme|gesamt\\w*|razem|toplam|итого|всего|[合小总][計计]'],
-  '(?: (?:cost|price|amount|value))?[^\\w\\u0400-\\u9fff]*(?:\\(.*\\))?$'
+  '(?: estimated| project)?(?: (?:costs?|price|amount|value|items|spent|general))?[^\\w\\u0400-\\u9fff]*(?:\\(.*\\)|(?:in )?(?:usd|eur|gbp|cad|aud|inr)|(?:incl?|excl?|with|w/|without|before|after)\\b.{0,30}(?:tax|vat|shipping))?[\\s*_:]*$'
 );
+
+export const mentionsSum = matcher('', [
+  'tota+l|\\bsum|\\boverall|altogether|somme|gesamt|zusammen|razem|итого|всего|[合小总][計计]',
+]);
 
 /** The heading of a section about the list, such as its licence. */
 export const isAboutTheList = matcher(

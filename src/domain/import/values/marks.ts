@@ -7,7 +7,11 @@ import { STRENGTHS, headingStrength } from './headings';
 /** Folded words, with _ for a space, by what they mean. */
 function vocabulary<Value>(entries: [Value, string][]): (text: string) => Value | undefined {
   const meanings = new Map(
-    entries.flatMap(([value, words]) => words.split(' ').map((word) => [word, value] as const))
+    entries.flatMap(([value, words]) =>
+      fold(words)
+        .split(/\s+/)
+        .map((word) => [word, value] as const)
+    )
   );
   return (text) => {
     const key = fold(text).replace(/\ufe0f/g, '');
@@ -18,35 +22,65 @@ function vocabulary<Value>(entries: [Value, string][]): (text: string) => Value 
 export const statusNamed = vocabulary<Status>([
   [
     'purchased',
-    'purchased bought owned own have got got_it received acquired ordered done gifted already_have already_own already_bought gekauft achete comprado куплено',
+    `purchased bought owned own have got got_it received acquired obtained ordered done gifted
+    fulfilled already_have already_own already_owned already_bought already_purchased gekauft
+    erledigt erhalten achete comprado comprato acquistato gekocht kopt куплено 購入済 已购`,
   ],
-  ['considering', 'considering maybe vielleicht'],
-  ['paused', 'paused on_hold later someday'],
-  ['wanted', 'wanted want wish wishlist need needed to_buy to_read open pending available offen'],
+  [
+    'considering',
+    'considering maybe thinking undecided researching vielleicht peut_etre quizas forse talvez',
+  ],
+  ['paused', 'paused on_hold hold later someday postponed pausiert'],
+  [
+    'wanted',
+    `wanted want wish wishlist wishlisted need needed to_buy to_read todo open pending planned
+    available not_owned not_bought not_purchased unpurchased offen`,
+  ],
 ]);
 
 export const yesOrNo = vocabulary<Status>([
-  ['purchased', 'yes y x true wahr vrai verdadero ja oui si sim да ✓ ✔ ✅ ☑'],
-  ['wanted', 'no n false falsch faux falso nein nee non nao нет 0 ✗ ❌ ☐'],
+  ['purchased', 'yes y x true wahr vrai verdadero ja oui si sim tak да はい 是 ✓ ✔ ✅ ☑'],
+  ['wanted', 'no n false falsch faux falso nein nee nej non nao nie нет いいえ 否 0 ✗ ✘ ❌ ☐ ⬜'],
 ]);
 
 export const priorityNamed = vocabulary<Priority>([
-  [3, 'high highest very_high high_priority top_priority urgent must_have hoch haute alta 高'],
-  [2, 'medium med mid normal medium_priority mittel moyenne media 中'],
-  [1, 'low lowest very_low low_priority nice_to_have niedrig basse baja bassa baixa 低'],
+  [
+    3,
+    `high highest very_high high_priority top top_priority urgent must must_have must_haves
+    essential h hoch haute alta alto hoog hog высокий 高 🔴`,
+  ],
+  [
+    2,
+    'medium med mid middle normal moderate medium_priority m mittel moyenne media medio средний 中 🟡',
+  ],
+  [
+    1,
+    `low lowest very_low low_priority nice_to_have optional l niedrig gering basse baja bajo bassa
+    baixa laag lag низкий 低 🟢`,
+  ],
+]);
+
+const MARKDOWN_MARKS = new Map([
+  ['[ ]', '☐'],
+  [':x:', '❌'],
+  [':white_check_mark:', '✅'],
+  [':heavy_check_mark:', '✔'],
 ]);
 
 /** A yes means Purchased, and so does a count under a heading such as "Owned". */
 export function statusInCell(cell: string, heading: string): Status | undefined {
   const isCount = /^\d/.test(cell) && headingStrength(heading) < STRENGTHS.sure;
-  return yesOrNo(cell) ?? (isCount ? 'purchased' : statusNamed(cell));
+  if (isCount) return /^0+(?:[.,]0+)?$/.test(cell) ? 'wanted' : 'purchased';
+  return yesOrNo(MARKDOWN_MARKS.get(cell) ?? cell) ?? statusNamed(cell);
 }
 
-const STAR = /[★⭐❤♥🔥*!]/gu;
-const RANK = /^p?(\d{1,4})(?:\.0)?$/i;
+const STARS = /^(?:[★⭐❤♥🔥*!☆♡\s]|\ufe0f)+$/u;
+const FULL_STAR = /[★⭐❤♥🔥*!]/gu;
+const RANK = /^p?(\d{1,4})(?:[.,]0+)?(?: ?\/ ?(\d+))?$/i;
 const LEVELS = 3;
 
-const starsIn = (cell: string): number | undefined => cell.match(STAR)?.length;
+const starsIn = (cell: string): number | undefined =>
+  STARS.test(cell) ? (cell.match(FULL_STAR)?.length ?? 0) : undefined;
 
 /** Spreads a column's own scale, of stars or numbers, over Low, Medium and High. */
 export function createPriorityReader(
@@ -67,7 +101,11 @@ export function createPriorityReader(
   return (cell) => {
     const [named, rank] = [priorityNamed(cell), rankIn(cell)];
     if (named || Number.isNaN(rank)) return named;
-    const share = (!starsIn(cell) && oneIsHigh() ? highest - rank : rank - 1) / (highest - 1);
+    // In "4/5" and in stars, more is higher.
+    const outOf = Number(RANK.exec(cell)?.[2]);
+    const top = Math.max(2, outOf || highest);
+    const falls = !outOf && starsIn(cell) === undefined && oneIsHigh();
+    const share = (falls ? top - rank : rank - 1) / (top - 1);
     return share >= 0.75 ? 3 : share >= 0.25 ? 2 : 1;
   };
 }

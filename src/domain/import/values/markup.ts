@@ -11,12 +11,14 @@ interface Plain {
   /** With no markup, and with cuts. */
   text: string;
   links: string[];
+  /** What is no part of the text and is kept for the notes: pictures' addresses and links' titles. */
+  asides: string[];
   /** Struck out from its start. */
   struck: boolean;
 }
 
 const TARGET =
-  '\\(\\s*<?((?:[^\\s()<>]|\\([^\\s()]*\\)){0,9000})>?(?:\\s+["\'][^\\n]{0,200}?["\'])?\\s*\\)';
+  '\\(\\s*<?((?:[^\\s()<>]|\\([^\\s()]*\\)){0,9000})>?(?:\\s+["\']([^\\n]{0,200}?)["\'])?\\s*\\)';
 const LABEL = '\\[((?:[^[\\]]|\\[[^[\\]]*\\]){0,500})\\]';
 const PICTURE = new RegExp(`!${LABEL}${TARGET}|<img\\b[^<>]*>`, 'gi');
 const LINK = new RegExp(`${LABEL} ?${TARGET}`, 'g');
@@ -24,12 +26,13 @@ const SCHEMELESS = new RegExp(`(^|[\\s(])(?=${LINK_WITHOUT_SCHEME})`, 'g');
 /** In "Lamp from pine.test/lamp", the name is "Lamp". */
 const LEADS_TO_LINK = / (?:from|at|via) $/;
 const ANCHOR = /<a\s[^<>]*?href=["']([^"'<>]*)["'][^<>]*>(.{0,500}?)<\/a>/gi;
+const HYPERLINK = /^=HYPERLINK\(\s*"([^"]*)"\s*(?:[,;]\s*"(.*)"\s*)?\)$/i;
 const WIKI_LINK = /\[\[([^[\]]*)\]\]/g;
 const TAG =
   /<\/?(?:a|b|i|u|s|p|br|hr|em|del|ins|strike|strong|span|div|small|su[bp]|li|[uo]l|h\d|details|summary|center|font|kbd|code|mark)\b[^<>]*>/gi;
 const STRUCK = /^[\s*_[]*(?:~~|<(?:s|del|strike)>)(?!\W{0,3}\d[\d.,]*\W{0,2}~~)/i;
-const STRUCK_PRICE = /~~\D{0,4}\d[\d.,]*\D{0,4}~~(?=\s*\D{0,4}\d)/g;
-const BOLD_TITLE = /^(\*\*|__)(.+?)\1(?=\s*(?:[-–—:|(,]|by\s|$))/;
+const STRUCK_PRICE = /~~(\D{0,4}\d[\d.,]*\D{0,4})~~(?=\s*\D{0,4}\d)/g;
+const BOLD_TITLE = /^(\*\*|__|~~)(.+?)\1(?=\s*(?:[-–—:|(,]|by\s|$))/;
 const AFTER_TITLE = /^[*_~\s]*(?:[-–—:|(,.@]|(?:by|from|von|par|de)\s|$)/;
 const EMPHASIS = /\*\*|~~|`|(?<!\w)__|__(?!\w)|(?<![\w*\\])([*_])(?=\S)([^*_]{1,300})\1(?![\w*])/g;
 const MARKUP = /[[<*_~`&\\]|:\/\/|www\.|\.[a-z]{2,6}\//i;
@@ -55,30 +58,54 @@ function isGenericLabel(label: string, url: string, opensLine: boolean): boolean
 export const hasMarkup = (text: string): boolean => MARKUP.test(text);
 
 export function stripMarkup(written: string): Plain {
-  if (!hasMarkup(written)) return { text: written, links: [], struck: false };
+  if (!hasMarkup(written)) return { text: written, links: [], asides: [], struck: false };
   const links: string[] = [];
-  let text = written.replace(ANCHOR, '[$2]($1)').replace(WIKI_LINK, '$1');
-  text = text.replace(PICTURE, '').replace(STRUCK_PRICE, '').trim();
+  const asides: string[] = [];
+  const setAside = (words: string): string => {
+    asides.push(words);
+    return '';
+  };
+  const keepPicture = (address = '', label?: string): string =>
+    /^https?:/i.test(address) ? setAside(`${label || 'Picture'}: ${address}`) : '';
+  let text = written
+    .replace(
+      HYPERLINK,
+      (_, url: string, label = '') => `[${label.replace(/""/g, '"')}](${url.replace(/ /g, '%20')})`
+    )
+    .replace(ANCHOR, '[$2]($1)')
+    .replace(WIKI_LINK, '$1')
+    .replace(PICTURE, (whole, label?: string, target?: string) =>
+      keepPicture(target ?? /src=["']?([^"'\s>]+)/i.exec(whole)?.[1], label)
+    )
+    .replace(STRUCK_PRICE, (_, price: string) => setAside(`was ${price}`))
+    .trim();
 
   let labelledLater = false;
-  text = text.replace(LINK, (whole, label: string, target: string, at: number, line: string) => {
-    const reading = readLink(target.replace(/^www\./, 'https://www.'));
-    // "Dune [Blu-ray] (2021)" holds no link.
-    if (!reading.ok)
-      return /^$|[/#]|\.[a-z]/.test(target) && !whole.includes('] (') ? label : whole;
-    if (isPicture(reading.url)) return label;
-    links.push(reading.url);
-    const opensLine = !/[\p{L}\d]/u.test(line.slice(0, at));
-    if (isGenericLabel(label.replace(/[*_]/g, ''), reading.url, opensLine)) return CUT;
-    labelledLater ||= !opensLine;
-    return opensLine && AFTER_TITLE.test(line.slice(at + whole.length)) ? label + CUT : label;
-  });
+  text = text.replace(
+    LINK,
+    (whole, label: string, target: string, title, at: number, line: string) => {
+      const reading = readLink(target.replace(/^www\./, 'https://www.'));
+      // "Dune [Blu-ray] (2021)" holds no link.
+      if (!reading.ok)
+        return /^$|[/#]|\.[a-z]/.test(target) && !whole.includes('] (') ? label : whole;
+      if (title && title !== label) setAside(title);
+      if (isPicture(reading.url)) return label + keepPicture(reading.url);
+      links.push(reading.url);
+      const opensLine = !/[\p{L}\d]/u.test(line.slice(0, at));
+      if (isGenericLabel(label.replace(/[*_]/g, ''), reading.url, opensLine)) return CUT;
+      labelledLater ||= !opensLine;
+      return opensLine && AFTER_TITLE.test(line.slice(at + whole.length)) ? label + CUT : label;
+    }
+  );
 
   text = text.replace(/<(https?:[^\s<>]+)>/gi, ' $1 ').replace(SCHEMELESS, '$1https://');
   const bare = text.includes('://') ? readLinks(text) : [];
   for (const { start, end } of [...bare].reverse())
     text = text.slice(0, start).replace(LEADS_TO_LINK, '') + CUT + text.slice(end);
-  links.push(...bare.map(({ url }) => url).filter((url) => !isPicture(url)));
+  for (const { url } of bare) {
+    if (isPicture(url)) keepPicture(url);
+    else links.push(url);
+  }
 
   if (!labelledLater) text = text.replace(BOLD_TITLE, `$2${CUT}`);
   text = text
@@ -86,16 +113,16 @@ export function stripMarkup(written: string): Plain {
     .replace(TAG, ' ')
     .replace(EMPHASIS, '$2')
     .replace(/\\([^\w\s])/g, '$1');
-  return { text: decodeHTMLStrict(text), links, struck: STRUCK.test(written) };
+  return { text: decodeHTMLStrict(text), links, asides, struck: STRUCK.test(written) };
 }
 
-const LOOSE_START = /^(?:[\s\-–—:|,;/=>→)\]]|[.#](?!\w))+/;
-const LOOSE_END = /(?:[\s\-–—:|,;/=>→@~≈([]|\s#)$/;
+const LOOSE_START = /^(?:[\s\-–—:|,;/=>→)）\]]|[.#](?!\w))+/;
+const LOOSE_END = /(?:[\s\-–—:|,;/=>→@~≈(（[]|\s#)$/;
 
 function withoutLooseEnds(piece: string): string {
   let text = piece.replace(LOOSE_START, '');
   while (LOOSE_END.test(text.slice(-2))) text = text.slice(0, -1);
-  return text.includes('(') ? text : text.replace(/\)$/, '');
+  return /[(（]/.test(text) ? text.replace(/^\(([^()]*)\)$/, '$1') : text.replace(/[)）]$/, '');
 }
 
 /** The stretches between cuts, without the dashes and brackets that joined them. */

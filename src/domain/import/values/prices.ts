@@ -9,6 +9,7 @@ import {
   splitAmount,
 } from '../../money/writtenAmount';
 import type { Ask, ImportChoices } from '../types';
+import { takeSidePrices } from './sidePrices';
 import { currenciesNamedBy, priceInCell, type WrittenPrice } from './writtenPrice';
 
 interface ReadPrice {
@@ -20,7 +21,7 @@ interface ReadPrice {
 }
 
 /** `named` is what the row's currency cell or the column's heading can mean. */
-type PriceReader = (cell: string, named: readonly string[]) => ReadPrice | undefined;
+export type PriceReader = (cell: string, named: readonly string[]) => ReadPrice | undefined;
 
 const OTHER_MARK: Record<string, string> = { '.': ',', ',': '.' };
 
@@ -30,6 +31,9 @@ function provenDecimal(digits: string): string | undefined {
   const { whole, fraction } = splitAmount(digits, () => true);
   return fraction ? digits[whole.length] : OTHER_MARK[/[.,]/.exec(whole)?.[0] ?? ''];
 }
+
+const currentPriceInCell = (cell: string): WrittenPrice | undefined =>
+  priceInCell(takeSidePrices(cell, ' ').text);
 
 /** The currency in a heading such as "Preis (EUR)", "price_usd" or "Cost in £". */
 export function currenciesInHeading(heading: string): readonly string[] {
@@ -44,7 +48,7 @@ export function* createPriceReader(
   choices: ImportChoices,
   ask: Ask
 ): Steps<PriceReader> {
-  const written = memoize(priceInCell);
+  const written = memoize(currentPriceInCell);
   const proven = new Set<string | undefined>();
   for (const cell of cells) {
     proven.add(provenDecimal(written(cell)?.digits ?? ''));

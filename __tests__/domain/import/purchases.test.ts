@@ -1,0 +1,32 @@
+import { wishesToStore } from '@/domain/import/batch';
+import { finish, read } from './read';
+
+const PLACING = {
+  now: '2027-01-06T08:00:00.000Z',
+  currency: 'EUR',
+  idOf: String,
+  listIdFor: String,
+};
+const stored = (text, answers = {}) =>
+  finish(wishesToStore(read(text, '', { answers }).wishes, PLACING));
+
+test.each([
+  'Title,Price,Owned\nTides,12,yes',
+  '- [x] Tides, 12 €',
+  '## Bought\n- Tides, 12 €\n## Other\n',
+])('a purchase has no day and no amount unless the file gives them: %j', (text) => {
+  const unknown = { status: 'purchased', price: 12, purchasedOn: null, purchasedAt: null };
+  expect(stored(text)).toMatchObject([{ ...unknown, paid: null }]);
+  expect(stored(text, { 'prices paid': 'yes' })).toMatchObject([
+    { ...unknown, paid: { amount: 12, currency: 'EUR' } },
+  ]);
+});
+
+test('the day and the amount that the file gives are kept, and nothing is asked', () => {
+  const text = 'Item,Price,Paid,Bought\nLamp,40,£35,2024-03-02\nRug,30,,';
+  expect(stored(text)).toMatchObject([
+    { status: 'purchased', purchasedOn: '2024-03-02', paid: { amount: 35, currency: 'GBP' } },
+    { status: 'wanted', purchasedOn: null, paid: null },
+  ]);
+  expect(read(text).questions).toEqual([]);
+});
