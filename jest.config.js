@@ -8,6 +8,7 @@ const UNBUILT = [
   '@exodus',
   '@zip.js',
   'htmlparser2',
+  'encoding-sniffer',
   'entities',
   'saxen',
   'image-dimensions',

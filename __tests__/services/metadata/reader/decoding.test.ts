@@ -28,6 +28,14 @@ it('reads UTF-8 by default, also where a letter spans two steps of the decoder',
   expect((await read(html, { contentType: null })).title).toBe('木の椅子');
 });
 
+it('puts a byte order mark before the header, and a meta tag before an unknown charset', async () => {
+  const marked = { contentType: 'text/html; charset=windows-1252' };
+  expect((await read('\ufeff<title>Théière</title>', marked)).title).toBe('Théière');
+
+  const bytes = Buffer.from('<meta charset="windows-1252"><title>Théière</title>', 'latin1');
+  expect((await read('', { bytes, contentType: 'text/html; charset=none' })).title).toBe('Théière');
+});
+
 it('takes no charset from a fragment far down the page', async () => {
   const html = `<title>Théière</title>${' '.repeat(30_000)}<meta charset="iso-8859-1">`;
   expect((await read(html)).title).toBe('Théière');
