@@ -78,6 +78,29 @@ describe('on a phone that has the same wishes in other versions', () => {
   });
 });
 
+describe('a move is no edit', () => {
+  const before = {
+    lists: [{ ...DESK, updatedAt: EARLIER }, TRIPS],
+    wishes: [TENT, { ...PEN, name: 'Old pen', updatedAt: EARLIER }],
+  };
+
+  test.each([
+    ['kept', false],
+    ['undone', true],
+  ])('an edit made elsewhere is still the later version when the move is %s', async (_, undone) => {
+    const app = await startWith(before);
+    await require('@/stores/actions/orderActions').moveToTop(PEN, DESK.id);
+    if (undone) await app.useMessageStore.getState().message.actions.at(-1).onPress();
+    const reordering = await app.reorderLists([TRIPS.id]);
+    if (undone) await app.undo(reordering);
+    expect(app.findWish(PEN.id).orderKey === null).toBe(undone);
+    expect(app.findWish(PEN.id).updatedAt).toBe(EARLIER);
+
+    await restoreAndReplace(zip);
+    expect([app.findWish(PEN.id), app.findList(DESK.id)]).toEqual([PEN, BUDGETED]);
+  });
+});
+
 test('an install with a list but no wishes takes the settings', async () => {
   const app = await startWith({ lists: OWN.lists });
   await restore(zip);

@@ -79,17 +79,24 @@ export function isStillCurrent({ batch, reverse }: Change, library: Library): bo
   );
 }
 
-/** Stamped afresh, or a backup made meanwhile would count as the later one. */
-export function undoingBatch({ reverse }: Change, library: Library, updatedAt: Instant): Batch {
+/**
+ * The batch that undoes a change. Undoing an edit is itself an edit, or a backup made in between
+ * would count as the later version. Undoing a move, which left `updatedAt` alone, leaves it too.
+ */
+export function undoingBatch({ reverse }: Change, library: Library, now: Instant): Batch {
   return {
     ...reverse,
-    putLists: reverse.putLists.map((list) => ({ ...list, updatedAt })),
+    putLists: reverse.putLists.map((list) => {
+      const current = library.lists.find(({ id }) => id === list.id) ?? list;
+      return current.sortIndex === list.sortIndex ? { ...list, updatedAt: now } : list;
+    }),
     putWishes: reverse.putWishes.map((wish) => {
-      const now = library.wishById.get(wish.id) ?? wish;
-      // The arrival of a picture has deleted the one that it replaced.
-      const replaced = wish.imagePath !== null && now.imagePath !== wish.imagePath;
+      const current = library.wishById.get(wish.id) ?? wish;
+      const updatedAt = current.orderKey === wish.orderKey ? now : current.updatedAt;
+      // A picture that has been downloaded since has deleted the one that it replaced.
+      const replaced = wish.imagePath !== null && current.imagePath !== wish.imagePath;
       const keepsPicture = replaced || wish.pendingImageUrl !== null;
-      return { ...wish, ...(keepsPicture && downloaded(now)), updatedAt };
+      return { ...wish, ...(keepsPicture && downloaded(current)), updatedAt };
     }),
   };
 }

@@ -45,6 +45,7 @@ export function newWish(
  * Applies the changes, and resets what depends on a changed field unless that is given too. A new
  * status resets its stamps and the amount paid, a new list the alternatives, a new link what its page
  * said, and a new picture address the count of tries. Pausing a due wish drops its decision date.
+ * A move in My order is not an edit, so it leaves `updatedAt` as it is.
  */
 export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
   const changed = Object.assign({ ...wish }, changes);
@@ -61,7 +62,9 @@ export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wis
     changed.soldOutOn = null;
   }
   if (changed.pendingImageUrl !== wish.pendingImageUrl) changed.pendingImageTries = null;
-  Object.assign(changed, changes).updatedAt = now;
+  Object.assign(changed, changes);
+  const isMove = 'orderKey' in changes && Object.keys(changes).length === 1;
+  if (!isMove) changed.updatedAt = now;
   if (changed.status !== 'purchased') changed.paid = null;
   return changed;
 }

@@ -42,13 +42,13 @@ export function editList(id: string, changes: Partial<ListFields>): Promise<Wish
   })).then(listPutBy);
 }
 
-/** Lists that are not named keep their order, after those that are. */
+/** Lists that are not named keep their order, after those that are. A move is not an edit. */
 export function reorderLists(ids: readonly string[]): Promise<Change> {
-  return changeLibrary(({ lists }, updatedAt) => {
+  return changeLibrary(({ lists }) => {
     const ordered = new Set([...ids.flatMap((id) => findList(id) ?? []), ...lists]);
     return {
       putLists: [...ordered].flatMap((list, sortIndex) =>
-        list.sortIndex === sortIndex ? [] : { ...list, sortIndex, updatedAt }
+        list.sortIndex === sortIndex ? [] : { ...list, sortIndex }
       ),
     };
   });
