@@ -101,6 +101,7 @@ appTest(
     const chair = async () =>
       JSON.parse((await everything(page)).lines.find((line) => line.includes('chair"'))).name;
     await choose(page, await readFile(SAMPLE));
+    await sees(page, '“My chair”, which becomes “Oak chair”');
     await audit(page, 'the offer to replace');
     await tap(page, 'Restore');
     await sees(page, 'Restored 3 wishes.');
@@ -125,6 +126,36 @@ appTest(
       wishes: [sampleWish(1, { name: 'My chair' })],
     }),
   }
+);
+
+appTest(
+  'a restored list is told apart from another of its name, once',
+  async ({ page }) => {
+    const sample = await readFile(SAMPLE);
+    const [{ name }] = JSON.parse(unzip(sample).get('records/lists-1.json').toString());
+    const stored = asStored({ lists: [sampleList(9, { name })] });
+    await page.evaluate((values) => void Object.assign(localStorage, values), stored);
+    await page.reload();
+
+    await choose(page, sample);
+    await sees(
+      page,
+      `Another list here is called “${name}”, so the backup's becomes “${name} (restored)”.`
+    );
+    await audit(page, 'a list that gets a new name');
+    await tap(page, 'Restore');
+    await sees(page, 'Restored 4 wishes.');
+    const once = await everything(page);
+
+    await choose(page, sample);
+    await tap(page, 'Restore');
+    await sees(page, /had every wish in the backup already/);
+    assert.deepEqual(await everything(page), once);
+    await page.goto('/');
+    await sees(page, name);
+    await sees(page, `${name} (restored)`);
+  },
+  { ...SMALL_PHONE, path: '/settings' }
 );
 
 appTest(

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { isBackupDue, planRestore } from '@/domain/library/backup';
 import { sampleList, sampleWish } from '../../../scripts/samples/records';
 
@@ -87,5 +88,46 @@ describe('a restore', () => {
   test('takes one record for an id that the backup has twice', () => {
     const twice = [wish(7, 'b', '2027-01-02'), wish(7, 'a', '2027-01-01')];
     expect(planRestore(device, { ...backup, wishes: twice }, false).putWishes).toEqual([twice[0]]);
+  });
+});
+
+describe('a restored list whose name another list has', () => {
+  function restored(own, saved, replace = false) {
+    const device = { lists: own, wishes: [], wishById: new Map(), histories: new Map() };
+    const { putLists } = planRestore(device, { lists: saved, wishes: [], prices: [] }, replace);
+    return [...new Map([...own, ...putLists].map((list) => [list.id, list])).values()];
+  }
+  const named = (first: number, names: string[]) =>
+    names.map((name, number) => sampleList(first + number, { name }));
+  const names = (lists) => lists.map(({ name }) => name);
+
+  test.each([
+    [['desk'], ['Desk', 'Shed'], ['Desk (restored)', 'Shed']],
+    [['Desk', 'Desk (restored)'], ['Desk'], ['Desk (restored 2)']],
+    [['Desk'], ['Desk', 'Desk (restored)'], ['Desk (restored 2)', 'Desk (restored)']],
+    [['x'.repeat(60)], ['x'.repeat(60)], [`${'x'.repeat(49)} (restored)`]],
+    [[], ['Desk', 'Desk'], ['Desk', 'Desk']],
+  ])('beside %j, %j come back as %j', (own, saved, expected) => {
+    expect(names(restored(named(0, own), named(10, saved)))).toEqual([...own, ...expected]);
+  });
+
+  test('can be told apart, and restoring twice equals restoring once', () => {
+    const lists = fc
+      .tuple(
+        fc.shuffledSubarray([0, 1, 2, 3, 4, 5], { minLength: 4 }),
+        fc.shuffledSubarray(['Desk', 'Shed', 'Desk (restored)', 'Desk (restored 2)']),
+        fc.array(fc.constantFrom('2027-01-01', '2027-02-01'), { minLength: 4 })
+      )
+      .map(([ids, chosen, days]) =>
+        chosen.map((name, index) => sampleList(ids[index], { name, updatedAt: at(days[index]) }))
+      );
+    fc.assert(
+      fc.property(lists, lists, fc.boolean(), (own, saved, replace) => {
+        const once = restored(own, saved, replace);
+        expect(new Set(names(once)).size).toBe(once.length);
+        expect(restored(once, saved, replace)).toEqual(once);
+      }),
+      { seed: 31, numRuns: 500 }
+    );
   });
 });

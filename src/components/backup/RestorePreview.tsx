@@ -1,14 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ExpandableList } from '@/components/ui/ExpandableList';
 import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
-import { compareWithBackup } from '@/domain/library/backup';
-import { countWishes } from '@/domain/text/text';
+import { compareWithBackup, renameClashingLists } from '@/domain/library/backup';
+import { countWishes, quoted } from '@/domain/text/text';
 import type { CheckedBackup } from '@/services/backup/readBackup';
 import { deviceLocale } from '@/services/device/locale';
 import { restore } from '@/stores/backup/backupFlow';
 import { useLibraryStore } from '@/stores/library/libraryStore';
 import { BackupSummary } from './BackupSummary';
+import { LaterVersions } from './LaterVersions';
 
 const WHAT_GOES = "This device's versions go, with their pictures, prices and budgets.";
 
@@ -40,6 +42,7 @@ export function RestorePreview({ backup, replaceAtFirst = false }: Props): React
   const added = countBoth(wishes.added, lists.added);
   const later = countBoth(wishes.later, lists.later);
   const replace = ticked && later !== '';
+  const newNames = renameClashingLists(library.lists, lists, replace);
   const offer = `Replace ${later} that the backup has in a later version`;
   return (
     <>
@@ -54,17 +57,29 @@ export function RestorePreview({ backup, replaceAtFirst = false }: Props): React
         {later === '' && ' Nothing on this device is deleted.'}
       </Text>
       {later !== '' && (
-        <TickRow
-          label={`${offer}. ${WHAT_GOES}`}
-          ticked={ticked}
-          onToggle={() => setTicked(!ticked)}
-        >
-          <Text>{offer}</Text>
-          <Text variant="small" quiet>
-            {WHAT_GOES}
-          </Text>
-        </TickRow>
+        <>
+          <TickRow
+            label={`${offer}. ${WHAT_GOES}`}
+            ticked={ticked}
+            onToggle={() => setTicked(!ticked)}
+          >
+            <Text>{offer}</Text>
+            <Text variant="small" quiet>
+              {WHAT_GOES}
+            </Text>
+          </TickRow>
+          <LaterVersions wishes={wishes.later} lists={lists.later} />
+        </>
       )}
+      <ExpandableList
+        items={[...newNames]}
+        renderItem={([list, newName]) => (
+          <Text key={list.id} variant="small">
+            Another list here is called {quoted(list.name)}, so the backup's becomes{' '}
+            {quoted(newName)}.
+          </Text>
+        )}
+      />
       <Button
         label={replace ? 'Restore and replace' : 'Restore'}
         onPress={() => restore(backup, replace)}

@@ -1,6 +1,9 @@
 import type { FullBatch, Library } from './batch';
 import { isStandIn } from './lists';
+import { LIMITS } from '../limits';
+import { cutAtWord } from '../text/cutAtWord';
 import type { Instant, PriceHistory, Settings, Wish, Wishlist } from '../types';
+import { spellingKey } from '../wish/suggestions';
 
 const CHANGES_BEFORE_SUGGESTING = 10;
 const QUIET_MS = 30 * 86_400_000;
@@ -66,6 +69,42 @@ export function compareWithBackup(
   };
 }
 
+const takeRecords = <Item>({ added, later }: Difference<Item>, replace: boolean): Item[] =>
+  replace ? added.concat(later) : added;
+
+/** The first of "Desk (restored)", "Desk (restored 2)" and so on that is not taken. */
+function findFreeName(name: string, taken: ReadonlySet<string>): string {
+  for (let count = 1; ; count += 1) {
+    const suffix = count === 1 ? ' (restored)' : ` (restored ${count})`;
+    const candidate = cutAtWord(name, LIMITS.listName - suffix.length) + suffix;
+    if (!taken.has(spellingKey(candidate))) return candidate;
+  }
+}
+
+/** New names for the lists that a restore would give the name of another list on the device. */
+export function renameClashingLists(
+  deviceLists: readonly Wishlist[],
+  difference: Difference<Wishlist>,
+  replace: boolean
+): Map<Wishlist, string> {
+  const incoming = takeRecords(difference, replace);
+  const incomingIds = new Set(incoming.map(({ id }) => id));
+  const nameKey = ({ name }: Wishlist): string => spellingKey(name);
+  const currentNames = new Map(deviceLists.map((list) => [list.id, nameKey(list)]));
+  const staying = new Set(deviceLists.filter(({ id }) => !incomingIds.has(id)).map(nameKey));
+  const taken = new Set([...staying, ...incoming.map(nameKey)]);
+
+  const newNames = new Map<Wishlist, string>();
+  for (const list of incoming) {
+    // The user may have given two lists one name, and a restore leaves those as they are.
+    if (!staying.has(nameKey(list)) || currentNames.get(list.id) === nameKey(list)) continue;
+    const name = findFreeName(list.name, taken);
+    taken.add(spellingKey(name));
+    newNames.set(list, name);
+  }
+  return newNames;
+}
+
 /** The list of each group of alternatives, as told by the device's wishes that stay. */
 function listsOfAlternatives({ wishes }: Library, taken: ReadonlySet<string>): Map<string, string> {
   const lists = new Map<string, string>();
@@ -83,10 +122,9 @@ export function planRestore(
   backup: SavedRecords,
   replace: boolean
 ): Pick<FullBatch, 'putLists' | 'putWishes' | 'putHistories' | 'removeHistories'> {
-  const take = <Item>({ added, later }: Difference<Item>): Item[] =>
-    replace ? added.concat(later) : added;
   const difference = compareWithBackup(device, backup);
-  const wishes = take(difference.wishes);
+  const newNames = renameClashingLists(device.lists, difference.lists, replace);
+  const wishes = takeRecords(difference.wishes, replace);
   const ids = new Set(wishes.map(({ id }) => id));
   const putHistories = backup.prices.filter(({ id }) => ids.has(id));
   const withHistory = new Set(putHistories.map(({ id }) => id));
@@ -103,7 +141,11 @@ export function planRestore(
   }
 
   return {
-    putLists: take(difference.lists),
+    // A renamed list keeps its `updatedAt`, so that the new name never counts as a later version.
+    putLists: takeRecords(difference.lists, replace).map((list) => ({
+      ...list,
+      name: newNames.get(list) ?? list.name,
+    })),
     putWishes: wishes.map(fitted),
     putHistories,
     removeHistories: [...ids].filter(
