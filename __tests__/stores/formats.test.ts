@@ -140,6 +140,46 @@ test('a format 2 purchase with no amount takes its price, once', async () => {
   expect((await restart(app)).findWish(id)?.paid).toBeNull();
 });
 
+describe.each([1, 2, 3])('a purchase of format %d', (format) => {
+  async function openIn(timeZone: string, onLoad = () => {}) {
+    const app = load();
+    require('@/domain/dates/timeZone').setTimeZone(timeZone);
+    onLoad();
+    await app.openLibrary();
+    await app.settle();
+    expect(app.messages).toEqual([]);
+    return app.allWishes().filter(({ status }) => status === 'purchased');
+  }
+  // These two are 25 hours apart, so no moment has the same day in both.
+  const [EAST, WEST] = ['Pacific/Kiritimati', 'Pacific/Pago_Pago'];
+
+  beforeEach(() => {
+    sample(format).install();
+    device.storage.delete('wishlist:drafts');
+  });
+
+  test('keeps the day of its first opening in any time zone, and is not edited by that', async () => {
+    const purchases = await openIn(EAST);
+    const written = sample(format)
+      .recordsOf('wishes')
+      .find(({ id }) => id === purchases[0].id);
+    device.writes.length = 0;
+
+    expect(await openIn(WEST)).toEqual(purchases);
+    expect(purchases[0].updatedAt).toBe(written.updatedAt);
+    expect(device.writes.filter(({ target }) => target.includes(':wishes:'))).toEqual([]);
+  });
+
+  test('opens on a full disk, and gets its day for good at the next start', async () => {
+    const onFullDisk = await openIn(EAST, () => device.fillDiskAtWrite(1));
+    device.freeDisk();
+    const purchases = await openIn(WEST);
+
+    expect(purchases[0].purchasedOn < onFullDisk[0].purchasedOn).toBe(true);
+    expect(await openIn(EAST)).toEqual(purchases);
+  });
+});
+
 test.each(['stopAtWrite', 'fillDiskAtWrite'] as const)(
   'format 1 opens whole after %s at any point of its first use',
   async (fault) => {

@@ -64,9 +64,13 @@ function withRenamedFields(wish: Record<string, unknown>): Record<string, unknow
   return { ...wish, orderKey: place, alternativeGroup: rivalGroup };
 }
 
-/** Before format 4, a purchase had only its moment. One whose day is unknown has neither. */
+/** Before format 4, a purchase had a timestamp but no day. One whose day is unknown has neither. */
+export function lacksPurchaseDay(wish: Record<string, unknown>): boolean {
+  return Boolean(wish.purchasedAt) && !wish.purchasedOn;
+}
+
 function withPurchaseDay(wish: Record<string, unknown>): Record<string, unknown> {
-  if (wish.purchasedOn || !wish.purchasedAt) return wish;
+  if (!lacksPurchaseDay(wish)) return wish;
   const moment = instant.safeParse(wish.purchasedAt).data;
   return moment ? { ...wish, purchasedOn: instantToDay(moment) } : wish;
 }

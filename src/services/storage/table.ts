@@ -10,6 +10,8 @@ interface Layout<Item> {
   keyOf: (id: string) => string;
   toRecord: (raw: unknown) => Item | undefined;
   toLine: (record: Item) => string;
+  /** Whether a stored record's upgrade could come out differently the next time it is read. */
+  needsRewrite?: (raw: Record<string, unknown>) => boolean;
 }
 
 /** By key, then by id. Null removes the record. */
@@ -28,6 +30,8 @@ export class Table<Item> {
   readonly unreadableLines = new Set<string>();
   /** Keys that the device failed to read. */
   readonly unreadableKeys = new Set<string>();
+  /** The records that `needsRewrite` picked out when they were read. */
+  readonly idsToRewrite = new Set<string>();
   /** For a record found under a key that its id does not lead to: those keys. */
   private readonly wrongKeys = new Map<string, string[]>();
 
@@ -43,7 +47,7 @@ export class Table<Item> {
    * and the rest is returned.
    */
   async read(keys: readonly string[] = this.layout.keys): Promise<Map<string, Item>> {
-    const { idField, keyOf, toRecord } = this.layout;
+    const { idField, keyOf, toRecord, needsRewrite } = this.layout;
     const values = await Promise.allSettled(keys.map((key) => AsyncStorage.getItem(key)));
     const records = new Map<string, Item>();
     const slices = timeSlices();
@@ -55,12 +59,14 @@ export class Table<Item> {
       }
       this.unreadableKeys.delete(key);
       for (const line of splitLines(value.value)) {
-        const record = toRecord(parseLine(line));
-        if (!record) {
+        const raw = parseLine(line);
+        const record = toRecord(raw);
+        if (!raw || !record) {
           this.unreadableLines.add(line);
           continue;
         }
         const id = record[idField] as string;
+        if (needsRewrite?.(raw)) this.idsToRewrite.add(id);
         const misplaced = keyOf(id) !== key;
         if (misplaced) this.wrongKeys.set(id, [...(this.wrongKeys.get(id) ?? []), key]);
         if (!misplaced || !records.has(id)) records.set(id, record);

@@ -1,4 +1,4 @@
-import { readRecord, type RecordKind, type RecordOf } from '@/schemas/formats';
+import { lacksPurchaseDay, readRecord, type RecordKind, type RecordOf } from '@/schemas/formats';
 import { Table } from './table';
 
 function underOneKey<Kind extends RecordKind>(
@@ -36,6 +36,7 @@ function spreadOverKeys<Kind extends 'wishes' | 'prices'>(kind: Kind): Table<Rec
     keyOf: (id) => keys[parseInt(id.slice(0, 2), 16)] ?? (keys[0] as string),
     toRecord: (raw) => readRecord(kind, raw),
     toLine: withoutEmptyFields,
+    needsRewrite: kind === 'wishes' ? lacksPurchaseDay : undefined,
   });
 }
 

@@ -83,6 +83,19 @@ async function dropHistoriesOfDeleted(): Promise<void> {
   }));
 }
 
+/**
+ * A purchase from before format 4 gets its day from the time zone in which it is read. Storing the
+ * day keeps it from moving when the user travels. After a failure, the next start tries again.
+ */
+async function storePurchaseDays(): Promise<void> {
+  const ids = [...tables.wishes.idsToRewrite];
+  if (ids.length === 0) return;
+  tables.wishes.idsToRewrite.clear();
+  await changeLibrary(({ wishById }) => ({
+    putWishes: ids.flatMap((id) => wishById.get(id) ?? []),
+  }));
+}
+
 async function prepareBrowsing(): Promise<void> {
   const slices = timeSlices();
   await slices.yieldThread();
@@ -106,6 +119,7 @@ export async function openLibrary(): Promise<void> {
     found.firstStart && storeFirstSettings(),
     found.alone && claimPendingPhoto(),
     dropHistoriesOfDeleted(),
+    storePurchaseDays(),
     clearWorkingFiles(),
     syncReminders(),
     prepareBrowsing(),
