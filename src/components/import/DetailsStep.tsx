@@ -21,6 +21,15 @@ import { column, spacing } from '@/theme';
 import { DetailsReport } from './DetailsReport';
 import { useLeaveImport } from './useLeaveImport';
 
+function describeResult(notLoaded: number, otherProducts: number): string {
+  const locale = deviceLocale();
+  const sentences = [
+    notLoaded > 0 && `${countWishes(notLoaded, locale)} did not load.`,
+    otherProducts > 0 && `${countWishes(otherProducts, locale)} may link to another product.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || 'What you wrote stays.';
+}
+
 interface Props {
   wishes: readonly Wish[];
   run: ImportRun;
@@ -81,11 +90,7 @@ export function DetailsStep({ wishes, run, onUndone }: Props): ReactElement {
         <EmptyState
           icon={loaded > 0 ? 'checkmark' : 'images-outline'}
           title={`Loaded details for ${loaded === linked.length ? countWishes(loaded, locale) : countOutOf(loaded, linked)}`}
-          text={
-            remaining.length > 0
-              ? `${countWishes(remaining.length, locale)} did not load.`
-              : 'What you wrote stays.'
-          }
+          text={describeResult(remaining.length, linked.length - loaded - remaining.length)}
           action="Done"
           onPress={() => show(wishes)}
         >

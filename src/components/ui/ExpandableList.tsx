@@ -13,7 +13,9 @@ interface Props<Item> {
 
 /** A list of any length inside a scroll view. It draws its first few items, and more on request. */
 export function ExpandableList<Item>({ items, renderItem }: Props<Item>): ReactElement {
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
+  // One last item takes less room than the button would.
+  const shown = items.length === limit + 1 ? items.length : limit;
   const more = Math.min(items.length - shown, SHOWN_PER_TAP);
   return (
     <>
@@ -22,7 +24,7 @@ export function ExpandableList<Item>({ items, renderItem }: Props<Item>): ReactE
         <Button
           kind="plain"
           label={`Show ${more.toLocaleString(deviceLocale())} more`}
-          onPress={() => setShown(shown + more)}
+          onPress={() => setLimit(shown + more)}
         />
       )}
     </>
