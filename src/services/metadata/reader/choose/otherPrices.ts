@@ -92,5 +92,8 @@ export function* otherPricesOf(
       showsPrice && !shown.includes(other) && !(yield* isShownAnywhere(page, offered));
     others.push(isHidden ? { ...offered, superseded: true } : offered);
   }
+  for (const listed of chosen.listed?.slice(0, MOST_OTHER_PRICES) ?? []) {
+    if (!includesPrice(others, listed)) others.push({ ...listed, superseded: true });
+  }
   return others.slice(0, MOST_OTHER_PRICES);
 }

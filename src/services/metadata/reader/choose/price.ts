@@ -1,5 +1,6 @@
 import type { Steps } from '@/domain/utils/steps';
 import type { PagePrice } from '@/domain/types';
+import type { PageSource } from '../findings';
 import type { Page } from '../page/page';
 import { jsonLd } from '../sources/jsonLd';
 import { largeShops } from '../sources/largeShops';
@@ -22,6 +23,8 @@ import { includesPrice, isInRange, pricesOf, statementOf, type Statement } from 
 export interface ChosenPrice extends Chosen<PagePrice> {
   /** A price that it overruled, and that may still be right. */
   overruled?: PagePrice;
+  /** The variants' listed prices, where it is a sale price and nothing says which variants it is for. */
+  listed?: PagePrice[];
 }
 
 function* firstStatement(page: Page, name: string): Steps<Statement | null> {
@@ -47,6 +50,12 @@ function* isStated(page: Page, name: string, shown: PagePrice): Steps<boolean> {
     if (stated && includesPrice([stated.value, ...stated.alternatives], shown)) return true;
   }
   return false;
+}
+
+/** The distinct prices of the variants that a source lists. */
+function* listVariantPrices(page: Page, name: string, source: PageSource): Steps<Set<number>> {
+  const { variants } = yield* source.read(page, name);
+  return new Set(variants?.entries.map(({ prices }) => Number(prices[0]?.amount)).filter(Boolean));
 }
 
 /** A stated price, unless the page itself says that another applies. */
@@ -78,9 +87,15 @@ function* checkedAgainstPage(
     const isSame = amounts.current[0]?.value === value.price;
     return isSame ? kept : { source, value: shown, note: 'with its point where the page shows it' };
   }
-  if (quote.linked) return kept;
+  const isStruckOut = includesPrice(pricesOf(page, amounts.former, value.currency), value);
+  if (quote.linked) {
+    // A page as served often shows its first variant, whichever one the link names.
+    const listed = yield* listVariantPrices(page, name, source);
+    const isReduced = shown && isStruckOut && listed.size > 0 && !listed.has(shown.price);
+    if (listed.size !== 1 && !isReduced) return kept;
+  }
 
-  if (shown && includesPrice(pricesOf(page, amounts.former, value.currency), value)) {
+  if (shown && isStruckOut) {
     return { source: shownPrice, value: shown, note: `the page strikes out ${value.price}` };
   }
   const data = source === openGraph ? yield* statementOf(page, name, jsonLd) : null;
@@ -141,13 +156,11 @@ export function* choosePrice(page: Page, name: string): Steps<ChosenPrice | null
 
   const linked = first.quote.linked ? null : yield* linkedStatement(page, name);
   if (!linked) return yield* checkedAgainstPage(page, name, first);
-  if (linked.value.price === value.price) {
-    return yield* checkedAgainstPage(page, name, { ...first, quote: linked.quote });
-  }
-  const currency = linked.value.currency ?? value.currency;
-  return {
-    source: linked.source,
+  const isSame = linked.value.price === value.price;
+  const currency = (isSame ? value.currency : null) ?? linked.value.currency ?? value.currency;
+  const chosen = yield* checkedAgainstPage(page, name, {
+    ...linked,
     value: { ...linked.value, currency },
-    note: "the link's variant",
-  };
+  });
+  return chosen && { note: "the link's variant", ...chosen };
 }

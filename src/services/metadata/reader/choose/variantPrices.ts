@@ -61,3 +61,12 @@ export function* replaceSupersededPrices(
       : { ...variant, price: null, currency: null }
   );
 }
+
+/** The listed prices, if no variant could be given the one on show. Any of them may still hold. */
+export function findUnsettledPrices(listed: Variant[], replaced: Variant[]): PagePrice[] {
+  if (replaced.length === 0 || replaced.some(({ price }) => price !== null)) return [];
+  const prices = listed.flatMap(({ price, currency }) =>
+    price === null ? [] : { price, currency }
+  );
+  return [...new Map(prices.map((each) => [each.price, each])).values()];
+}

@@ -16,6 +16,7 @@ import { stockAmong } from '../values/stock';
 import { bestMatches } from '../values/variant';
 import { stripProductName } from '../values/variantNames';
 import { plainText } from '../values/words';
+import { completeVariantList } from './completeVariantList';
 import { VARIANT_SOURCES } from './order';
 
 export interface ChosenVariants {
@@ -31,37 +32,24 @@ interface Row {
 }
 
 const NO_VALUE =
-  /^(?:default(?: title)?|title|(?:please )?(?:select|choose)\b.*|#[\da-f]{3,8})$|https?:|[<>{}]/i;
+  /^(?:default(?: title)?|title|(?:please )?(?:select|choose)\b.*|#[\da-f]{3,8})$|https?:|[{}]/i;
 const USED_COPY =
   /(?:^|[/(-] ?)(?:used|pre-?owned|refurbished|open box|second[- ]hand|gebraucht)\b/i;
 
-/** Fills in the stock, pictures and labels that only JSON-LD has for a shop system's variants. */
-function completeList({ options, entries }: VariantList, schema: VariantList): VariantList {
-  const byId = groupBy(
-    schema.entries.flatMap(({ ids }, at) => [...new Set(ids)].map((id) => ({ id, at }))),
-    ({ id }) => id
+/** The option's values as plain text, without the product's name if each of them repeats it. */
+function* cleanOption({ label, values }: VariantOption, name: string): Steps<VariantOption> {
+  const cleaned = new Map<string, { whole: string; short: string }>();
+  for (const written of new Set(values)) {
+    const text = plainText(written);
+    const whole = NO_VALUE.test(text) ? '' : text;
+    cleaned.set(written, { whole, short: stripProductName(whole, name) });
+    yield;
+  }
+  const repeatsName = [...cleaned.values()].every(
+    ({ whole, short }) => short !== whole && (short !== '' || cleaned.size === 1)
   );
-  const twins = entries.map(
-    ({ ids }) => ids.map((id) => byId.get(id)).find((found) => found?.length === 1)?.[0]?.at ?? -1
-  );
-  const first = twins.findIndex((twin) => twin >= 0);
-  const findLabel = ({ values }: VariantOption): string | undefined =>
-    schema.options.find((other) => other.values[twins[first] ?? -1] === (values[first] ?? ''))
-      ?.label;
-  return {
-    options: options.map((option) => ({
-      ...option,
-      label: option.label || (findLabel(option) ?? ''),
-    })),
-    entries: entries.map((entry, at) => {
-      const twin = schema.entries[twins[at] ?? -1];
-      return {
-        ...entry,
-        inStock: entry.inStock ?? twin?.inStock,
-        image: entry.image ?? twin?.image,
-      };
-    }),
-  };
+  const form = repeatsName ? 'short' : 'whole';
+  return { label, values: values.map((written) => cleaned.get(written)?.[form] ?? '') };
 }
 
 /** Checks each value of the list. `currency` is that of the page's own price. */
@@ -73,16 +61,16 @@ function* readRows(
 ): Steps<Row[]> {
   const isSku = ({ values }: VariantOption): boolean =>
     values.every((value, at) => value.length > 4 && entries[at]?.ids.includes(value));
-  const colors = options.filter(isColorOption);
-  const sizes = options.filter((option) => !colors.includes(option) && !isSku(option));
-  // Variants share most of their values, so each is checked once.
-  const cleanValue = memoize((written: string) => {
-    const value = stripProductName(plainText(written), name);
-    return NO_VALUE.test(value) ? '' : value;
-  });
+  const colors: VariantOption[] = [];
+  const sizes: VariantOption[] = [];
+  for (const option of options) {
+    const isColor = isColorOption(option);
+    if (isColor || !isSku(option))
+      (isColor ? colors : sizes).push(yield* cleanOption(option, name));
+  }
   const cleanImage = memoize((written: string) => enlarged(imageOf(page, written, name) ?? ''));
   const joinValues = (some: VariantOption[], at: number): string | null => {
-    const values = some.map((option) => cleanValue(option.values[at] ?? '')).filter(Boolean);
+    const values = some.map((option) => option.values[at]).filter(Boolean);
     return cutAtWord(values.join(' / '), LIMITS.detail) || null;
   };
 
@@ -144,7 +132,8 @@ export function* chooseVariants(
   for (const source of VARIANT_SOURCES) {
     const { variants } = yield* source.read(page, name);
     if (!variants || variants.entries.length < 2) continue;
-    const list = schema && schema !== variants ? completeList(variants, schema) : variants;
+    const list =
+      schema && schema !== variants ? yield* completeVariantList(variants, schema) : variants;
     const rows = limitRows(mergeDuplicates(yield* readRows(page, name, list, currency)));
     if (rows.length < 2) continue;
     const toVariant = ({ variant }: Row): Variant => variant;

@@ -7,7 +7,11 @@ import { stockAmong } from '../values/stock';
 import type { Chosen } from './firstValid';
 import type { ChosenPrice } from './price';
 import type { Product } from './product';
-import { areVariantPricesCurrent, replaceSupersededPrices } from './variantPrices';
+import {
+  areVariantPricesCurrent,
+  findUnsettledPrices,
+  replaceSupersededPrices,
+} from './variantPrices';
 import { chooseVariants, type ChosenVariants } from './variants';
 
 /** The fields on which a product and its variants must agree. */
@@ -79,7 +83,9 @@ export function* withVariants(
   );
   const [only, another] = linked;
   return {
-    price: isSuperseded ? price : reconcilePrice(price, chosen),
+    price: isSuperseded
+      ? { ...price, listed: findUnsettledPrices(all, priced) }
+      : reconcilePrice(price, chosen),
     image: reconcileImage(product.image, chosen),
     color: reconcileOption(product.color, 'color', chosen),
     size: reconcileOption(product.size, 'size', chosen),

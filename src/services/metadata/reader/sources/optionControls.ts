@@ -10,6 +10,7 @@ const MENU_ITEM = /<option\s[^<>]{0,300}?value=["']([^"']{1,200})["'][^<>]{0,300
 const NAMING_ATTRIBUTE =
   /\s(?:name|aria-label|data-(?:option-)?(?:name|label)|data-option)=["']([^"']{1,40})["']/g;
 const CAPTION = /<(?:legend|label)\b[^<>]*>\s*(?:<\w[^<>]*>\s*){0,2}([^<>\s][^<>\n]{0,30})/g;
+const NAME_BEFORE_VALUES = /"name":"([^"]{1,40})",(?:"position":\d,)?"$/;
 
 /** The values of the `<select>` with this name, each with the text that a shopper sees. */
 export function readMenu(html: string, name: string, from: number): Map<string, string> {
@@ -25,11 +26,19 @@ export function readControlLabel(html: string, id: string, from: number): string
   return at < 0 ? '' : (/^[^>]*>([^<]+)/.exec(html.slice(at, at + TAG_REACH))?.[1] ?? '');
 }
 
-/** The colour or size label of the control whose first choice is `value`, or else "". */
+/** The label in JSON such as `{"name":"Color","position":1,"values":["Red",…`. */
+function findLabelInJson(html: string, value: string): string {
+  const at = html.indexOf(`values":["${value}"`);
+  return at < 0 ? '' : (NAME_BEFORE_VALUES.exec(html.slice(Math.max(0, at - 100), at))?.[1] ?? '');
+}
+
+/** What the page calls the option whose first choice is `value`. Empty if that is not found. */
 export function findLabelByValue(html: string, value: string): string {
   for (const at of offsetsOf(html, `value="${value}"`, MAX_MENTIONS)) {
-    const before = html.slice(Math.max(0, at - TAG_REACH), at);
-    const control = Math.max(before.lastIndexOf('<select'), before.lastIndexOf('<input'));
+    const around = html.slice(Math.max(0, at - 2 * TAG_REACH), at);
+    const before = around.split(/<\/(?:select|fieldset)/).at(-1) ?? '';
+    const tag = before.lastIndexOf('<');
+    const control = before.startsWith('<option', tag) ? before.lastIndexOf('<select') : tag;
     if (control < 0) continue;
     const [after = ''] = html.slice(at, at + TAG_REACH).split('>', 1);
     const names = [...(before.slice(control) + after).matchAll(NAMING_ATTRIBUTE)];
@@ -37,5 +46,5 @@ export function findLabelByValue(html: string, value: string): string {
     const label = [...names, ...caption].map(([, text = '']) => text).find(isOptionLabel);
     if (label) return label;
   }
-  return '';
+  return findLabelInJson(html, value);
 }

@@ -1,5 +1,6 @@
 import type { Steps } from '@/domain/utils/steps';
 import { MAX_VARIANTS, pageSource, type VariantEntry } from '../findings';
+import { firstAttribute } from '../page/elements';
 import { booleanAt, listOf, textAt, textsAt, valuesAt } from '../page/json';
 import {
   isObject,
@@ -34,6 +35,7 @@ const VARIATIONS = 'data-product_variations="';
 const KEY_PREFIX = /^attribute_(?:pa_)?/;
 const MAX_ATTRIBUTES = 6;
 const MAX_FORMS = 20;
+const MAX_HEAD_ELEMENTS = 1000;
 const TAG_REACH = 1000;
 
 /** Where the product's own variations start. Related products and add-ons have such forms too. */
@@ -41,7 +43,8 @@ function* findOwnForm(page: Page, name: string): Steps<number | undefined> {
   const { html } = page;
   const forms = offsetsOf(html, VARIATIONS, MAX_FORMS);
   if (forms.length === 0) return undefined;
-  const pageId = /[" ]postid-(\d+)/.exec(html)?.[1];
+  const body = page.elements.slice(0, MAX_HEAD_ELEMENTS).find(({ tag }) => tag === 'body');
+  const pageId = body && /\bpostid-(\d+)/.exec(firstAttribute(page, body, ['class']))?.[1];
   const anchors = yield* anchorsOf(page, name);
   return forms.find((at) => {
     const before = html.slice(Math.max(0, at - TAG_REACH), at);
@@ -63,6 +66,15 @@ function decodeSlug(slug: string): string {
   } catch {
     return slug;
   }
+}
+
+/** A value in the menu's words. Without a menu, a slug such as "navy-blue" becomes "Navy blue". */
+function spellValue({ key, menu }: Attribute, value: string): string {
+  const text = menu.get(value);
+  if (text !== undefined || !key.startsWith('attribute_pa_')) return text ?? value;
+  return decodeSlug(value)
+    .replace(/-(?!\d)|(?<!\d)-/g, ' ')
+    .replace(/^\d?x*[sl]$|^./, (start) => start.toUpperCase());
 }
 
 function* readAttributes(html: string, variation: Json, from: number): Steps<Attribute[]> {
@@ -102,7 +114,7 @@ function* readCombinations(
       const pairs = attributes.map(({ key }, at) => decodeSlug(`${key}=${values[at]}`));
       combinations.push({
         values,
-        ids: textsAt(variation, ['variationid']),
+        ids: textsAt(variation, ['variationid', 'sku']),
         prices: [{ amount: Number(textAt(variation, 'displayprice')) }],
         inStock: booleanAt(variation, 'isinstock'),
         image: textsAt(variation, ['image'], ['url', 'fullsrc', 'src'])[0],
@@ -126,9 +138,9 @@ export const wooCommerce = pageSource('WooCommerce', function* (page, name) {
     .filter((choice) => KEY_PREFIX.test(choice))
     .map((choice) => decodeSlug(choice).toLowerCase());
   const entries = yield* readCombinations(variations, attributes, choices);
-  const options = attributes.map(({ label, menu }, at) => ({
-    label,
-    values: entries.map(({ values }) => menu.get(values[at] ?? '') ?? decodeSlug(values[at] ?? '')),
+  const options = attributes.map((attribute, at) => ({
+    label: attribute.label,
+    values: entries.map(({ values }) => spellValue(attribute, values[at] ?? '')),
   }));
 
   const variants = { options, entries };

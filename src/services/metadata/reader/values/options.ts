@@ -3,7 +3,7 @@ import type { VariantOption } from '../findings';
 import { anyWord, keyOf, paddedWords } from './words';
 
 const COLOR_LABEL = anyWord(
-  ...DETAIL_WORDS.color.map(keyOf),
+  ...[...DETAIL_WORDS.color, 'szín', 'culoare', 'χρώμα', 'warna', '색상', 'צבע'].map(keyOf),
   'colou?rs|colou?rways?|shade|farben|couleurs|colores|colori|teinte|[a-z]+(?:farbe|kleur|colou?r)'
 );
 const SIZE_LABEL = anyWord(...DETAIL_WORDS.size.map(keyOf));
@@ -14,6 +14,7 @@ const COLOR_NAME = anyWord(
   'negr[oa]|roj[oa]|azul|verde|amarillo|rosa|marron|ner[oa]|bianc[oa]|ross[oa]|blu|grigio|pret[oa]|branc[oa]',
   'zwart|wit|grijs|rood|blauw|groen|svart|hvid|vit|czarny|bialy|черныи|белыи|серыи|красныи|синии'
 );
+const VAGUE_LABEL = /^(?:title|options?|variante?s?|variations?)?$/i;
 const MAX_SAMPLES = 12;
 
 /** Whether a label such as "Frame colour" or "options[Size]" names a colour or a size. */
@@ -24,7 +25,7 @@ export function isOptionLabel(label: string): boolean {
 
 /** Goes by the option's label. Without one, half of its values must hold a colour's name. */
 export function isColorOption({ label, values }: VariantOption): boolean {
-  if (label !== '') return isOptionLabel(label) && COLOR_LABEL.test(paddedWords(label));
+  if (!VAGUE_LABEL.test(label)) return isOptionLabel(label) && COLOR_LABEL.test(paddedWords(label));
   const samples = [...new Set(values)].slice(0, MAX_SAMPLES).map(paddedWords);
   const colors = samples.filter((words) => COLOR_NAME.test(words) && !/\d/.test(words));
   return 2 * colors.length >= samples.length;

@@ -16,7 +16,7 @@ const MAX_OFFERS_PER_VARIANT = 8;
 const MAX_PRODUCTS = 4;
 /** What an offer is called that differs in its terms, and not in what it sells. */
 const TERMS_OF_SALE = anyWord(
-  'price|pricing|sale|offer|rrp|msrp|members?|subscri[a-z]*|one time|rent(?:al)?|financ[a-z]*',
+  'price|pricing|(?<!final )sale|offer|rrp|msrp|members?|subscri[a-z]*|one time|rent(?:al)?|financ[a-z]*',
   'warranty|shipping|delivery|pick ?up|[a-z]*preis|angebot|prix|precio|prezzo'
 );
 
@@ -137,13 +137,25 @@ function* findVariantNodes(page: Page, products: Json[], graph: Graph): Steps<Va
   return findSiblings(products, graph);
 }
 
+/** Offers without names are no choice, but they have the stock of a shop system's variants. */
+function findUnnamedOffers(products: Json[], graph: Graph): VariantNodes[] {
+  const offers = products.slice(0, MAX_PRODUCTS).map((product) => listOffers(product, graph));
+  return (offers.find(({ length }) => length > 1) ?? []).map((offer) => ({
+    own: [offer],
+    parents: [],
+    offers: [offer],
+  }));
+}
+
 /** The variants of the page's product: a group's members, or offers with names of their own. */
 export function* readVariantList(
   page: Page,
   products: Json[],
   graph: Graph
 ): Steps<VariantList | undefined> {
-  const variants = (yield* findVariantNodes(page, products, graph))
+  const named = yield* findVariantNodes(page, products, graph);
+  const isChoice = named.length > 1;
+  const variants = (isChoice ? named : findUnnamedOffers(products, graph))
     .slice(0, MAX_NODES)
     .filter(({ own, offers }) => !isUsed(own[0]) && !(offers.length > 0 && offers.every(isUsed)));
   if (variants.length < 2) return undefined;
@@ -153,5 +165,5 @@ export function* readVariantList(
     entries.push(toEntry(page, variant, graph, choices));
     yield;
   }
-  return { options: yield* readOptions(page, variants), entries };
+  return { options: isChoice ? yield* readOptions(page, variants) : [], entries };
 }
