@@ -248,3 +248,20 @@ describe('other prices', () => {
     });
   });
 });
+
+it.each(['Precio habitual', 'Regular price', 'Usually'])(
+  'a price on show that is labelled "%s" does not supersede the stated sale price',
+  async (label) => {
+    const html = `${priceTags('99', 'EUR')}${HEADING}<p>${label} <span class="price">129,00 €</span></p>`;
+    expect((await read(html)).price).toBe(99);
+  }
+);
+
+it.each(['', priceTags('25.20', 'USD')])(
+  'a one-time price goes before a selected subscription, in case %#',
+  async (stated) => {
+    const form = `<label><input type="radio" checked> Subscribe and save <span class="price">$25.20</span></label>
+    <label><input type="radio"> One-time purchase <span class="price">$28.00</span></label>`;
+    expect((await read(stated + HEADING + form)).price).toBe(28);
+  }
+);

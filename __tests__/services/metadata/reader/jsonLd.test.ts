@@ -122,3 +122,12 @@ describe('variants', () => {
     expect((await read(`${variants}${HEADING}<p class="price">€26</p>`)).price).toBe(26);
   });
 });
+
+it.each([
+  [{ '@type': 'Book', author: { name: 'Ada Reed' }, brand: 'Alder Press' }, 'Ada Reed'],
+  [{ '@type': 'MusicAlbum', byArtist: { name: 'The Alders' } }, 'The Alders'],
+  [{ author: { name: 'Site admin' } }, null],
+  [{ brand: 'OEM' }, null],
+])('the brand in %j is %s', async (members, brand) => {
+  expect((await read(jsonLd(product({ ...members, offers: offer(8) })))).brand).toBe(brand);
+});

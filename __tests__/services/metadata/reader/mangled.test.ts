@@ -84,7 +84,20 @@ const oddProduct = fc
     size: anyValue,
     category: anyValue,
     additionalProperty: anyValue,
-    hasVariant: anyValue,
+    variesBy: anyValue,
+    hasVariant: fc.oneof(
+      anyValue,
+      fc.array(
+        fc.record({
+          name: anyValue,
+          color: anyValue,
+          size: anyValue,
+          image: anyValue,
+          offers: fc.record({ price: anyValue, url: anyValue }),
+        }),
+        { maxLength: 3 }
+      )
+    ),
     offers: fc.record({ price: anyValue, priceCurrency: anyValue, priceSpecification: anyValue }),
   })
   .map((members) => Buffer.from(jsonLd(product(members))));
@@ -116,6 +129,12 @@ async function expectAcceptable(bytes: Uint8Array): Promise<void> {
     brand: isLine(brand, LIMITS.detail),
     siteName: isLine(siteName, LIMITS.detail),
     traits: [color, size, category].every((text) => isLine(text, LIMITS.detail)),
+    variants: details.variants.every(
+      (variant) =>
+        [variant.size, variant.color].every((text) => isLine(text, LIMITS.detail)) &&
+        (variant.price === null || isPrice(variant.price)) &&
+        (variant.imageUrl === null || isWebLink(variant.imageUrl))
+    ),
     otherPrices:
       details.otherPrices.length <= 3 &&
       details.otherPrices.every(
@@ -130,6 +149,7 @@ async function expectAcceptable(bytes: Uint8Array): Promise<void> {
     brand: true,
     siteName: true,
     traits: true,
+    variants: true,
     otherPrices: true,
     imageUrl: true,
     price: true,

@@ -164,3 +164,11 @@ describe('a title that is written for search engines', () => {
     expect((await read(html)).title).toBe(title);
   });
 });
+
+it.each([
+  '<h1><a href="/shop/alder-lane">Alder Lane Woodworks</a></h1>',
+  '<header class="seller"><h1>Alder Lane Woodworks</h1></header>',
+])("a seller's name in %s is not the product's", async (heading) => {
+  const html = `<title>Oak stool - Alder Lane Woodworks</title>${heading}<h2 class="product-name">Oak stool</h2>`;
+  expect((await read(html)).title).toBe('Oak stool');
+});

@@ -24,6 +24,12 @@ const PAGE_OF_CLUE: Record<string, [string, number | null]> = {
     '<label><input type="checkbox"> Oil <b>€9</b></label>',
     null,
   ],
+  'for a subscription': [
+    '<label><input type="radio" checked><b>€25</b> Autoship</label>' +
+      lines(5) +
+      '<label><input type="radio"> Buy once <b>€29</b></label>',
+    29,
+  ],
   'an instalment of another amount': [`<p>12 taksit €9</p>${lines(2)}<p>€108</p>`, 108],
   'for a used copy': [`<p>Used from €12</p>${lines(2)}<p>€29</p>`, 29],
   'far from the name': [`<p>€29</p>${lines(30)}<p class="price">€9</p>`, 29],

@@ -174,3 +174,12 @@ test.each([
   const page = `<html lang="zh">${HEADING}<p class="price">294元</p><button>${button}</button>`;
   expect(await read(page)).toMatchObject({ price: 294, currency });
 });
+
+it.each([
+  ['', 89],
+  ['<h3>Ash bench</h3>', null],
+  ['<a href="/p/bench">Ash bench</a>', null],
+])('a "product card" with "%s" and a buy button gives %s', async (name, price) => {
+  const card = `<div class="product-card">${name}<span class="price">€89</span><button>Add to cart</button></div>`;
+  expect((await read(HEADING + card)).price).toBe(price);
+});

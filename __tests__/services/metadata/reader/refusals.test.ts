@@ -83,3 +83,12 @@ describe('a product that only sounds like one', () => {
     expect((await read(html)).title).toBe(title);
   });
 });
+
+it('a page is gone if the block around its first heading is called "not found"', async () => {
+  const head =
+    '<meta property="og:title" content="Home goods"><meta property="og:image" content="/a.jpg">';
+  const block = '<div class="page-not-found"><h2>Oops!</h2></div>';
+  await expect(read(head + block)).rejects.toMatchObject({ reason: 'failed' });
+  expect((await read(`${head}<div hidden>${block}</div>`)).title).toBe('Home goods');
+  expect((await read(`${head}${block}<h1>Home goods</h1>`)).title).toBe('Home goods');
+});

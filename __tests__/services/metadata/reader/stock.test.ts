@@ -55,6 +55,17 @@ describe('stock in the data', () => {
   });
 
   it.each([
+    ['<p>Out of stock</p><button disabled>Add to cart</button>', false],
+    ['<button class="add-to-cart" disabled>Sold out</button>', false],
+    ['<p>Out of stock</p><button>Add to cart</button>', true],
+    ['<p>Out of stock</p>', true],
+    ['<button disabled>Add to cart</button>', true],
+  ])('that says "in stock" beside %s is %s', async (html, inStock) => {
+    expect(await stockOf(offers(at('InStock')) + html)).toBe(inStock);
+    expect(await stockOf(offers(at('OutOfStock'), at('InStock')) + html)).toBe(true);
+  });
+
+  it.each([
     ['', false],
     ['<button>Add to cart</button>', null],
   ])('in markup gives way to a buy button: "%s"', async (button, inStock) => {

@@ -11,6 +11,7 @@ import { jsonLd } from './sources/jsonLd';
 import { openGraph } from './sources/metaTags';
 import { microdata } from './sources/microdata';
 import { anchorsOf } from './sources/visible/heading';
+import { branchOf, isElsewhere, isHidden } from './sources/visible/surroundings';
 import { anyWord, shareIn, paddedWords } from './values/words';
 
 const SOONEST_SECONDS = 5;
@@ -84,11 +85,16 @@ function isSentHome({ url, pastedUrl = url }: Page): boolean {
 
 function isGone(page: Page, titles: string[]): boolean {
   const body = page.elements.slice(0, MOST_TAGS * 3).filter(({ tag }) => tag === 'body');
+  // A search box has a hidden "not found" too, so only a block around the first heading counts.
+  const heading = page.byTag.h1[0] ?? page.byTag.h2[0];
+  const wrappers = heading ? branchOf(heading, []) : [];
+  const blocks =
+    isHidden(page, wrappers) || isElsewhere(page, wrappers) ? body : [...body, ...wrappers];
   return (
     titles.some((title) => /^ 404 | 404 $/.test(paddedWords(title))) ||
     /^404$/.test(tagOf(page, 'prerender-status-code')) ||
     [page.url, tagOf(page, 'link:canonical')].some((url) => GONE_ADDRESS.test(pathOf(url))) ||
-    body.some((element) => GONE_HINT.test(hintsOf(page, element)))
+    blocks.some((element) => GONE_HINT.test(hintsOf(page, element)))
   );
 }
 

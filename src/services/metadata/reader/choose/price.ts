@@ -103,6 +103,11 @@ function* checkedAgainstPage(
     return { source: jsonLd, value: data.value, note: `the data strikes out ${value.price}` };
   }
   if (!shown) return kept;
+  const [best] = amounts.current;
+  const subscriptions = amounts.all.filter(({ plan }) => plan === 'subscription');
+  if (best?.plan === 'oneTime' && includesPrice(pricesOf(page, subscriptions, currency), value)) {
+    return { source: shownPrice, value: shown, note: `${value.price} is for a subscription` };
+  }
   const variant = alternatives.find(({ price }) => price === shown.price);
   if (variant) {
     const picked = { ...variant, currency: variant.currency ?? currency };
@@ -114,6 +119,9 @@ function* checkedAgainstPage(
     return { source: shownPrice, value: shown, note: 'of its range, the price on show' };
   }
   if (isOnShow || isPieceOf(shown.price, value.price)) return kept;
+  // A script may have yet to draw the sale price beside the usual one.
+  if (!shops && best?.isRegular && shown.currency === currency && shown.price > value.price)
+    return kept;
   // Where a script has yet to draw the price, the nearest amount may be an accessory's. A stated
   // number that the page shows in another currency is only mislabelled.
   const isFarLower =

@@ -1,10 +1,23 @@
 import type { Steps } from '@/domain/utils/steps';
 import type { Page } from '../page/page';
 import { microdata } from '../sources/microdata';
-import { isPlainlyForSale, mayBeBought, shownStock } from '../sources/visible/stock';
+import {
+  isPlainlyForSale,
+  isPlainlySoldOut,
+  mayBeBought,
+  shownStock,
+} from '../sources/visible/stock';
 import { choicesIn } from '../values/variant';
 import type { Chosen } from './firstValid';
-import { STOCK_SOURCES } from './order';
+import { STOCK_SOURCES, VARIANT_SOURCES } from './order';
+
+/** Where there are variants, "Sold out" on show may be about the selected one only. */
+function* isInStockStale(page: Page, name: string): Steps<boolean> {
+  for (const source of VARIANT_SOURCES) {
+    if (((yield* source.read(page, name)).variants?.entries.length ?? 0) > 1) return false;
+  }
+  return yield* isPlainlySoldOut(page, name);
+}
 
 /** What is said of the link's variant decides. Otherwise a product is sold out only if no source differs. */
 export function* chooseStock(page: Page, name: string): Steps<Chosen<boolean> | null> {
@@ -15,7 +28,10 @@ export function* chooseStock(page: Page, name: string): Steps<Chosen<boolean> | 
   let soldOut: Chosen<boolean> | null = null;
   for (const source of [...STOCK_SOURCES, shownStock]) {
     const { stock } = yield* source.read(page, name);
-    if (stock?.inStock) return soldOut ? null : { value: true, source };
+    if (stock?.inStock) {
+      if (yield* isInStockStale(page, name)) return { value: false, source: shownStock };
+      return soldOut ? null : { value: true, source };
+    }
     if (stock) soldOut ??= { value: false, source };
   }
   if (!soldOut) return null;

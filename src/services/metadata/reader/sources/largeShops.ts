@@ -49,7 +49,13 @@ const SHOPS: ShopRule[] = [
       '#buybox .kindle-price',
       '#tmmSwatches .selected',
     ],
-    brand: ['.po-brand .a-span9', '#bylineInfo', '#brand'],
+    brand: [
+      '.po-brand .a-span9',
+      '#bylineInfo',
+      '#bylineInfo .contributorNameID',
+      '#bylineInfo .author .a-link-normal',
+      '#brand',
+    ],
     color: [
       '#inline-twister-expanded-dimension-text-color_name',
       '#variation_color_name .selection',

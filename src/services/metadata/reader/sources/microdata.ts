@@ -23,7 +23,7 @@ const LONGEST_TERM = 100;
 const OPEN_GRAPH = /^(?:og|product|twitter|fb):/;
 const LINKS = /^(?:image|url|contenturl|availability|itemcondition)$/;
 const TEXTS =
-  /^(?:name|brand|manufacturer|sku|pricecurrency|currency|pricetype|color|size|material|pattern|variesby|category|value)$/;
+  /^(?:name|brand|manufacturer|author|byartist|isbn|sku|pricecurrency|currency|pricetype|color|size|material|pattern|variesby|category|value)$/;
 const PRICES = /^(?:low|high)?price$/;
 
 /** "http://schema.org/Product" and "schema:Product" are both "product". */

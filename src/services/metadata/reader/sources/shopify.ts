@@ -7,11 +7,14 @@ import { bestMatches, choicesIn, choicesMatched, sharedBy } from '../values/vari
 import { findLabelByValue } from './optionControls';
 import { findAnalyticsProduct, findThemeProduct } from './shopifyData';
 
+/** Shopify allows no more. */
+const MAX_OPTIONS = 3;
+
 /** `rows` holds each variant's values, such as ["Red", "M"]. */
 function* toOptions(html: string, rows: string[][], labels: string[]): Steps<VariantOption[]> {
   const [first = []] = rows;
   // A value that holds " / " itself makes a title split unevenly.
-  if (rows.some((row) => row.length !== first.length)) {
+  if (first.length > MAX_OPTIONS || rows.some((row) => row.length !== first.length)) {
     return [{ label: '', values: rows.map((row) => row.join(' / ')) }];
   }
   const options = [];

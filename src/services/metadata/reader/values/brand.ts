@@ -21,7 +21,7 @@ const WRAPPERS = [
   /^(?:by|(?:shop|view|see) (?:all|more)(?: from| by)?|more (?:from|by)) (.+)$/i,
 ];
 const NO_BRAND =
-  /^(?:\d*|na|brands?|nobrand|noname|unbranded|unknown|generic|generique|generico|generisch|default|other|notset|notspecified|mystore|true|false|nomarca|sinmarca|sansmarque|markenlos|doesnotapply|нетбренда|безбренда)$/;
+  /^(?:\d*|na|brands?|nobrand|noname|oem|nonbranded|unbranded|unknown|generic|generique|generico|generisch|default|other|notset|notspecified|mystore|true|false|nomarca|sinmarca|sansmarque|markenlos|senzamarca|semmarca|merkloos|bezmarki|doesnotapply|нетбренда|безбренда)$/;
 // An address, a title, or a variable that a template left unfilled.
 const NOT_A_NAME = /^(?:https?:)?\/|^#| \| |^[$%[][a-z_.]{4,}[%\]]?$/;
 

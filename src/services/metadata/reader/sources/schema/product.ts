@@ -1,7 +1,7 @@
 import type { Steps } from '@/domain/utils/steps';
 import type { Findings } from '../../findings';
 import { textOf } from '../../page/elements';
-import { textAt, textsOf, valuesAt } from '../../page/json';
+import { textAt, textsAt, textsOf, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
 import { absolute, pathOf, tagOf, type Page } from '../../page/page';
 import { keyOf, plainText, shareIn } from '../../values/words';
@@ -60,6 +60,14 @@ function crumbsOf({ breadcrumbs: [trail] }: Graph): string[] {
     .reverse();
 }
 
+/** On any other product, `author` is whoever wrote the page or a review. */
+function isBook(product: Json): boolean {
+  return (
+    textsAt(product, ['@type']).some((type) => /book$/i.test(type)) ||
+    textAt(product, 'isbn') !== ''
+  );
+}
+
 /** Reads schema.org data, from JSON-LD or from markup. */
 export function* readSchema(page: Page, roots: Json[], syntax: Syntax): Steps<Findings> {
   const graph = yield* graphOf(roots);
@@ -82,6 +90,8 @@ export function* readSchema(page: Page, roots: Json[], syntax: Syntax): Steps<Fi
     variants: yield* readVariantList(page, products, graph),
     formerPrices: offers[0]?.formerPrices,
     brands: [
+      ...(described.some(isBook) ? texts('author', ['name', '@value']) : []),
+      ...texts('byartist', ['name', '@value']),
       ...texts('brand', ['name', '@value']),
       ...texts('manufacturer', ['name']),
       ...(propertiesOf(described[0]).brands ?? []),

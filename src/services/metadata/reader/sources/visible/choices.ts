@@ -1,9 +1,9 @@
-import { attribute, firstAttribute, hintsOf, runCount, runText } from '../../page/elements';
+import { attribute, firstAttribute, hintsOf, runCount, runText, textOf } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
-import { anyWord } from '../../values/words';
+import { anyWord, paddedWords } from '../../values/words';
 import { figuresWithin } from './figures';
-import { isPriceLabel, PRICE_HINT } from './priceWords';
+import { isPriceLabel, ONE_TIME_LABEL, PRICE_HINT, SUBSCRIPTION_LABEL } from './priceWords';
 
 const MOST_RUNS_OF_A_CHOICE = 12;
 const MOST_ELEMENTS_OF_A_CHOICE = 30;
@@ -102,6 +102,27 @@ export function isInUnselectedChoice(page: Page, branch: Element[]): boolean {
     !holdsSelection(choice) &&
     !around.some((each) => isSelected(page, each))
   );
+}
+
+/** The way of buying that the branch is an option for, where the shopper can choose one. */
+export function findPurchasePlan(page: Page, branch: Element[]): 'oneTime' | 'subscription' | null {
+  for (const element of smallAncestors(page, branch)) {
+    const boxes = partsOf(page, element).filter(
+      (part) => (part.tag === 'input' || part === element) && isTickBox(page, part)
+    );
+    if (boxes.length === 0) continue;
+    const words = paddedWords(textOf(page, element).slice(0, 200));
+    const [isOneTime, isSubscription] = [
+      ONE_TIME_LABEL.test(words),
+      SUBSCRIPTION_LABEL.test(words),
+    ];
+    // A tick box that adds a subscription may stand in one block with the product's own price.
+    const isOption =
+      element.tag === 'label' || boxes.some((box) => attribute(page, box, 'type') !== 'checkbox');
+    if (isOneTime === isSubscription || !isOption) return null;
+    return isOneTime ? 'oneTime' : 'subscription';
+  }
+  return null;
 }
 
 /** Whether the branch is in any option, as a size's own "Sold out" is. */

@@ -1,6 +1,6 @@
 import type { Steps } from '@/domain/utils/steps';
 import { pageSource } from '../../findings';
-import { ancestry, hasHint, runCount, untrimmedText } from '../../page/elements';
+import { ancestry, firstAttribute, hasHint, runCount, untrimmedText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import { oncePerPage, slugOf, tagOf, type Page } from '../../page/page';
 import { plainestPart, runsMentioning } from '../../page/search';
@@ -38,6 +38,8 @@ const RESEMBLES = 0.6;
 const FURNITURE = anyWord('nav|footer|logo|modal|dialog|popup|cookies?|newsletter|breadcrumbs?');
 const NAMED_AS_HEADING = /^ h[23] | (?:product|prod|item|page|pdp|goods) ?(?:name|title)| name $/;
 const NAMED_AS_PRODUCT = / (?:product|prod|item|pdp|goods) ?(?:name|title)/;
+const SELLER_HINT = /(?<! best| top) (?:seller|merchant) /;
+const SELLER_LINK = /\/(?:sellers?|shops?|stores?|vendors?|users?)\/[^/]+\/?$/i;
 const ITEM_NUMBER = /^(?:#|[^\s:#№]+(?: [^\s:#№]+)? ?[:#№] ?)\S*\d\S*$/;
 
 const titlesOf = oncePerPage(function* (page): Steps<Titles> {
@@ -75,11 +77,33 @@ function headingOf(page: Page, element: Element, titles: string): Heading {
   return { element, text: withoutPitch(page, kept.join(' ')) };
 }
 
+/** On a marketplace the seller's name may be the main heading, and stand in the title too. */
+function isSellerName(page: Page, { element, text }: Heading): boolean {
+  const around = ancestry(
+    element,
+    3,
+    (each) => runCount(page, each) <= runCount(page, element) + 2
+  );
+  const inner = ancestry(page.runs[element.firstRun]?.parent ?? element, 3);
+  const linksToSeller =
+    runCount(page, element) === 1 &&
+    leadsAway(page, inner) &&
+    inner.some((each) => SELLER_LINK.test(firstAttribute(page, each, ['href'])));
+  return (
+    (linksToSeller || hasHint(page, around, SELLER_HINT)) && shareIn(text, slugOf(page.url)) < 0.5
+  );
+}
+
 function* headingsAmong(page: Page, elements: Element[], titles: string): Steps<Heading[]> {
   const headings = [];
   for (const element of elements.slice(0, MOST_HEADINGS)) {
     const heading = headingOf(page, element, titles);
-    if (keyOf(heading.text) !== '' && !isShopName(page, heading.text)) headings.push(heading);
+    if (
+      keyOf(heading.text) !== '' &&
+      !isShopName(page, heading.text) &&
+      !isSellerName(page, heading)
+    )
+      headings.push(heading);
     yield;
   }
   return headings;
@@ -140,15 +164,20 @@ function* holdersOf(page: Page, name: string): Steps<Element[]> {
 const isNamedAsHeading = (page: Page, element: Element): boolean =>
   hasHint(page, ancestry(element, 2), NAMED_AS_HEADING);
 
-/** For a page whose name is in no `h1`: a lesser heading that says most of a title. */
+/** For a page whose name is in no `h1`: a lesser heading that has the name in a title. */
 function* lesserHeadings(page: Page, titles: Titles): Steps<Heading[]> {
   const [name] = titles.names;
   if (name === undefined) return [];
   const holders = (yield* holdersOf(page, name)).filter((each) => isNamedAsHeading(page, each));
   const subheadings = page.byTag.h2.slice(0, MOST_HEADINGS).filter((h2) => !isLinkAway(page, h2));
   const elements = [...new Set([...holders, ...subheadings])];
-  return (yield* headingsMostLike(page, elements, titles)).filter(({ text }) =>
-    titles.names.some((each) => shareIn(each, text) > 0.5 && shareIn(text, each) >= 0.9)
+  const isNameIn = (title: string, { element, text }: Heading): boolean =>
+    shareIn(text, title) >= 0.9 &&
+    (shareIn(title, text) > 0.5 ||
+      shareIn(slugOf(page.url), text) >= 0.9 ||
+      (title.startsWith(text) && hasHint(page, [element], NAMED_AS_PRODUCT)));
+  return (yield* headingsMostLike(page, elements, titles)).filter((heading) =>
+    titles.names.some((title) => isNameIn(title, heading))
   );
 }
 

@@ -22,6 +22,7 @@ export interface WeighedAmount extends Candidate {
   clues: Clue[];
   withTax: boolean | undefined;
   isRegular: boolean;
+  plan: Sighting['plan'];
 }
 
 /** The amounts near the product's name, by what they seem to be. */
@@ -51,7 +52,7 @@ function weighed(amount: Candidate, sighting: Sighting): WeighedAmount {
     if (weight === -Infinity) break;
   }
   const isRegular = isNamedOrLabelled(sighting, REGULAR, sighting.label);
-  return { ...amount, weight, clues, withTax: sighting.withTax, isRegular };
+  return { ...amount, weight, clues, withTax: sighting.withTax, isRegular, plan: sighting.plan };
 }
 
 export const isInDoubt = ({ clues }: WeighedAmount): boolean =>

@@ -122,7 +122,14 @@ export const PRICE_CLUES: Clue[] = [
     name: 'in a choice that is not selected',
     weight: RULES_OUT,
     reason: 'It is what another size, a plan or an extra would cost.',
-    holds: ({ page, branch }) => isInUnselectedChoice(page, branch),
+    holds: ({ page, branch, plan }) => plan !== 'oneTime' && isInUnselectedChoice(page, branch),
+  },
+  {
+    name: 'for a subscription',
+    weight: RULES_OUT,
+    reason: 'A wish is bought once, even where the shop has selected its subscription.',
+    holds: ({ plan, value, believableValues }) =>
+      plan === 'subscription' && believableValues().some((other) => other > value),
   },
   {
     name: 'an instalment of another amount',

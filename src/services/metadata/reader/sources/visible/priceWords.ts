@@ -11,7 +11,9 @@ export const CURRENT_HINT = anyWord(
   'sales?|current|final|now|special|our|actual|new|discounted|reduced|offer|ins|main|selling|(?:sale|our|final)price'
 );
 /** What a price is called that is the former one only if a lower stands beside it. Also its label. */
-export const REGULAR = anyWord('reg|regular[a-z]*|normal[a-z]*|standard');
+export const REGULAR = anyWord(
+  'reg|regular[a-z]*|regulier|normal[a-z]*|standard|usual(?:ly)?|habitu[ae]l|abituale|ordinari[eo]|обычная'
+);
 const FORMER_HINT = anyWord(
   'del|s|strike[a-z]*|struck|line ?through|crossed(?:out)?|slashed|old|was|compare[a-z]*|before|previous',
   'rrp|msrp|uvp|(?:old|was)price|priceold|barred?|streich[a-z]*|tachado'
@@ -63,6 +65,12 @@ export const WITH_TAX = anyWord(
 export const COUNT_BEFORE = /(?:^|[^\d.,])(\d\d?)\D{0,24}$/;
 export const USED_LABEL = anyWord(
   'used|pre owned|refurbished|renewed|open box|second hand|gebraucht|b ware|occasion|reconditionne|usados?|usato|tweedehands'
+);
+export const SUBSCRIPTION_LABEL = anyWord(
+  'subscri[a-z]*|auto ?(?:ship|deliver[a-z]*)|repeat delivery|(?:spar)?abo|ab+onn?[aei][a-z]*|suscri[a-z]*|assinatura'
+);
+export const ONE_TIME_LABEL = anyWord(
+  'one ?(?:time|off)|buy once|single purchase|einmal[a-z]*|achat (?:unique|ponctuel)|compra unica|acquisto singolo|eenmalige?'
 );
 export const TAX_NOTE = /^\W*in[ck]l.*/i;
 const CURRENT_LABEL = anyWord(

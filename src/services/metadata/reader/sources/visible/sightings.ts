@@ -4,6 +4,7 @@ import { contains, hasHint, hintsOf, runCount, runText } from '../../page/elemen
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { paddedWords } from '../../values/words';
+import { findPurchasePlan } from './choices';
 import { figuresOf, shareSmallElement, type ShownFigure } from './figures';
 import { PRICE_THRESHOLDS as LIMIT } from './priceThresholds';
 import {
@@ -39,6 +40,7 @@ export interface Sighting extends Candidate {
   believableValues: () => number[];
   /** Whether the page says that it includes tax. */
   withTax: boolean | undefined;
+  plan: ReturnType<typeof findPurchasePlan>;
 }
 
 const RUNS_PER_STEP = 8;
@@ -143,6 +145,7 @@ export function sightingOf(
       : following,
     isUndercut: others.some((other) => other.value < value),
     believableValues: () => [],
+    plan: findPurchasePlan(page, branch),
     withTax: taxOf(page, own, label, after || (isBeforeAmount ? '' : following)),
   };
 }

@@ -1,8 +1,9 @@
 import type { Steps } from '@/domain/utils/steps';
 import { pageSource } from '../../findings';
-import { ancestry, attribute, firstAttribute, hintsOf, runText } from '../../page/elements';
+import { ancestry, attribute, firstAttribute, hintsOf, runText, textOf } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import { oncePerPage, type Page } from '../../page/page';
+import { elementsMentioning } from '../../page/search';
 import { stockInLine } from '../../values/stock';
 import { anyWord, paddedWords } from '../../values/words';
 import { isInChoice } from './choices';
@@ -15,6 +16,7 @@ const RUNS_BEFORE = 20;
 const RUNS_AFTER = 60;
 const LONGEST_LINE = 120;
 const MOST_ELEMENTS = 3000;
+const MOST_DISABLED = 20;
 const BUY_HINT =
   /add ?(?:to|2) ?(?:cart|bag|basket)| atc | buy (?:now|button|btn) | product form submit /;
 const ORDER_AHEAD = anyWord('(?:pre|back) ?order|vorbestellen|precommander');
@@ -90,6 +92,26 @@ const stockLines = oncePerPage(function* (page, name: string) {
 
 export function* mayBeBought(page: Page, name: string): Steps<boolean> {
   return (yield* buyButtons(page, yield* anchorsOf(page, name))).length > 0;
+}
+
+/** Whether the page says "Sold out" and has switched its buy button off. */
+export function* isPlainlySoldOut(page: Page, name: string): Steps<boolean> {
+  const anchors = yield* anchorsOf(page, name);
+  const [anchor] = anchors;
+  if (!anchor) return false;
+  const end = page.runs[anchor.firstRun + RUNS_AFTER]?.start;
+  const hasDisabledButton = elementsMentioning(page, 'disabled', anchor.offset, end)
+    .filter(({ tag }) => tag === 'button' || tag === 'input')
+    .slice(0, MOST_DISABLED)
+    .some((control) => {
+      const text = (textOf(page, control) || firstAttribute(page, control, ['value'])).slice(
+        0,
+        LONGEST_LINE
+      );
+      const buys = BUY_BUTTON.test(paddedWords(text)) || stockInLine(text) === false;
+      return buys && !isUsable(page, control) && !isElsewhere(page, branchOf(control, anchors));
+    });
+  return hasDisabledButton && (yield* shownStock.read(page, name)).stock?.inStock === false;
 }
 
 /** Whether a button on show takes an order ahead, or any order where no line says "Sold out". */

@@ -10,8 +10,11 @@ const ELSEWHERE = anyWord(
   'footer|nav|navigation|menu|megamenu|breadcrumbs?|mini ?(?:cart|basket)|cart (?:drawer|items?|summary)',
   'related[a-z]*|recommend[a-z]*|recs|similar|(?:up|cross) ?sell[a-z]*|also|recently|viewed|sponsored',
   'suggest[a-z]*|accessor(?:y|ies)|bought together|complete the look|complementary|best ?sellers?',
-  'announcement|newsletter|cookies?|usps?|product (?:card|tile|list|grid item)|products grid'
+  'announcement|newsletter|cookies?|usps?|product (?:tile|list|grid item)|products grid'
 );
+const PRODUCT_CARD = / product card /;
+const NAME_HINT = /^ (?:h\d|img) | (?:name|title) /;
+const MOST_ELEMENTS_OF_A_CARD = 100;
 const OTHER_PRODUCTS = anyWord(
   'also (?:like|love|bought|viewed|need)|(?:related|similar|recommended) (?:products|items)|recently viewed',
   'pairs? well|bought together|ahnliche|auch gefallen|kauften auch|aimerez|similaires|relacionados|correlati',
@@ -40,10 +43,24 @@ function isHeadedAsOtherProducts(page: Page, element: Element): boolean {
   );
 }
 
+/** A theme may call the product's own buy box a card. Another product's card has a link or a name. */
+function isOtherProductCard(page: Page, branch: Element[]): boolean {
+  const card = branch.filter((element) => PRODUCT_CARD.test(hintsOf(page, element))).at(-1);
+  if (!card) return false;
+  const end = Math.min(card.endElement, card.index + MOST_ELEMENTS_OF_A_CARD);
+  const parts = page.elements.slice(card.index, end);
+  return (
+    !parts.some(({ tag }) => tag === 'button' || tag === 'input') ||
+    parts.some((part) => leadsAway(page, [part]) || NAME_HINT.test(hintsOf(page, part)))
+  );
+}
+
 /** Whether the branch is in a menu, a basket or a row of other products. */
 export function isElsewhere(page: Page, branch: Element[]): boolean {
-  return branch.some(
-    (element) => ELSEWHERE.test(hintsOf(page, element)) || isHeadedAsOtherProducts(page, element)
+  return (
+    branch.some(
+      (element) => ELSEWHERE.test(hintsOf(page, element)) || isHeadedAsOtherProducts(page, element)
+    ) || isOtherProductCard(page, branch)
   );
 }
 
