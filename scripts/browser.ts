@@ -6,9 +6,9 @@ import {
   type BrowserContextOptions,
   type Page,
 } from 'playwright-core';
-import { RELAY_PATH, type RelayOrder } from '@/services/http/relayProtocol';
+import { RELAY_PATH, type RelayRequest } from '@/services/http/relayProtocol';
 import { findChromium } from './findChromium';
-import { settingsFrom, startPreview, type Preview } from './preview/server';
+import { readPreviewSettings, startPreview, type Preview } from './preview/server';
 
 /** Playwright's own options pass through: viewport, hasTouch, locale, timezoneId, reducedMotion… */
 export interface AppOptions extends BrowserContextOptions {
@@ -64,14 +64,14 @@ async function fillStorage(context: BrowserContext, entries: [string, string][])
     await page.goto('/');
     return page;
   };
-  const [writer, witness] = await Promise.all([openBlank(), openBlank()]);
+  const [writer, reader] = await Promise.all([openBlank(), openBlank()]);
   await writer.evaluate((json) => {
     for (const [key, value] of JSON.parse(json)) localStorage.setItem(key, value);
   }, JSON.stringify(entries));
-  await witness.waitForFunction((count) => localStorage.length === count, entries.length, {
+  await reader.waitForFunction((count) => localStorage.length === count, entries.length, {
     polling: 10,
   });
-  await Promise.all([writer.close(), witness.close()]);
+  await Promise.all([writer.close(), reader.close()]);
 }
 
 async function openApp(browser: Browser, preview: Preview, options: AppOptions): Promise<App> {
@@ -95,7 +95,7 @@ async function openApp(browser: Browser, preview: Preview, options: AppOptions):
     page.on('request', (request) => {
       const url = request.url();
       if (!/^(blob|data):/.test(url)) requests.push(url);
-      if (url === origin + RELAY_PATH) relayed.push((request.postDataJSON() as RelayOrder).url);
+      if (url === origin + RELAY_PATH) relayed.push((request.postDataJSON() as RelayRequest).url);
     });
     await beforeLoad?.(page);
     await page.goto(route);
@@ -104,8 +104,11 @@ async function openApp(browser: Browser, preview: Preview, options: AppOptions):
 
   async function close(): Promise<void> {
     await context.close();
-    const strays = requests.filter((url) => new URL(url).origin !== origin);
-    assert.ok(strays.length === 0, `The app contacted another host:\n${strays.join('\n')}`);
+    const foreignRequests = requests.filter((url) => new URL(url).origin !== origin);
+    assert.ok(
+      foreignRequests.length === 0,
+      `The app contacted another host:\n${foreignRequests.join('\n')}`
+    );
     assert.ok(errors.length === 0, `The app threw:\n${errors.join('\n')}`);
   }
 
@@ -113,7 +116,9 @@ async function openApp(browser: Browser, preview: Preview, options: AppOptions):
 }
 
 /** Starts the preview on a free port, and a Chromium. Neither can reach any host but loopback. */
-export async function startBrowser(dist = settingsFrom(process.env).dist): Promise<AppBrowser> {
+export async function startBrowser(
+  dist = readPreviewSettings(process.env).dist
+): Promise<AppBrowser> {
   const executablePath = findChromium(process.env);
   const preview = await startPreview({ dist, port: 0, loopbackOnly: true });
   const browser = await chromium

@@ -7,7 +7,7 @@ import { drawPictures, showcase } from './samples/showcase';
 
 const tap = (page: Page, name: RegExp): Promise<void> => page.getByRole('button', { name }).click();
 
-async function shoot(page: Page, name: string): Promise<void> {
+async function takeScreenshot(page: Page, name: string): Promise<void> {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(1000);
   await page.screenshot({ path: `docs/images/${name}.png` });
@@ -20,15 +20,15 @@ async function main(): Promise<void> {
     const { page, sampleUrl } = await browser.openApp({ localStorage, deviceScaleFactor: 1.5 });
     await page.getByText('Home office').waitFor();
     await drawPictures(page);
-    await shoot(page, 'lists');
+    await takeScreenshot(page, 'lists');
     await tap(page, /^All wishes/);
-    await shoot(page, 'grid');
+    await takeScreenshot(page, 'grid');
     await tap(page, /^Show as list/);
-    await shoot(page, 'list');
+    await takeScreenshot(page, 'list');
     await tap(page, /^Add wish/);
     await page.getByRole('textbox', { name: 'Link or name' }).fill(sampleUrl);
     await tap(page, /^Load details/);
-    await shoot(page, 'editor');
+    await takeScreenshot(page, 'editor');
   } finally {
     await browser.close();
   }

@@ -5,7 +5,7 @@ import { Picture } from '@/components/ui/Picture';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { changeWish } from '@/stores/actions/wishActions';
-import { idOf, sampleWish } from '../../scripts/samples/records';
+import { sampleId, sampleWish } from '../../scripts/samples/records';
 import {
   DESK_ROUTE,
   storeDesk,
@@ -55,7 +55,7 @@ test.each(['grid', 'list'] as const)(
     await launch(DESK_ROUTE);
     expect(screen.getAllByRole('button', { name: /^Wish \d, / })).toHaveLength(6);
 
-    const reprice = () => act(() => changeWish(idOf(3), { price: 40 }));
+    const reprice = () => act(() => changeWish(sampleId(3), { price: 40 }));
     const redrawn = await redrawnBy(reprice, screen.getByTestId('wishes'));
     expect(redrawn(Picture, 'name')).toEqual(['Wish 3']);
   }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { readPage } from '@/services/metadata/reader';
-import { settingsFrom, startPreview, type Preview } from '../../scripts/preview/server';
+import { readPreviewSettings, startPreview, type Preview } from '../../scripts/preview/server';
 import { settingsOnLoopback } from './previewSettings';
 
 let preview: Preview;
@@ -63,8 +63,10 @@ it('says what to run when there is no build', () =>
   expect(startPreview({ ...settingsOnLoopback, dist: __dirname })).rejects.toThrow('build:web'));
 
 it('takes its settings from the environment', () => {
-  expect(settingsFrom({})).toEqual({ dist: 'dist', port: 8080, loopbackOnly: false });
-  expect(settingsFrom({ PREVIEW_DIST: 'dist-b', PORT: '0', PREVIEW_LOOPBACK_ONLY: '1' })).toEqual({
+  expect(readPreviewSettings({})).toEqual({ dist: 'dist', port: 8080, loopbackOnly: false });
+  expect(
+    readPreviewSettings({ PREVIEW_DIST: 'dist-b', PORT: '0', PREVIEW_LOOPBACK_ONLY: '1' })
+  ).toEqual({
     dist: 'dist-b',
     port: 0,
     loopbackOnly: true,

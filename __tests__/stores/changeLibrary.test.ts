@@ -1,4 +1,4 @@
-import { idOf, sampleList, sampleWish } from '../../scripts/samples/records';
+import { sampleId, sampleList, sampleWish } from '../../scripts/samples/records';
 import { device } from '../support/device';
 import {
   expectEveryWishListed,
@@ -53,7 +53,7 @@ test('a change asked for inside another waits its turn', async () => {
 });
 
 test.each([
-  ['puts a wish in no list', { putWishes: [{ ...LAMP, wishlistId: idOf(77) }] }],
+  ['puts a wish in no list', { putWishes: [{ ...LAMP, wishlistId: sampleId(77) }] }],
   ['removes a list that holds a wish', { removeLists: [TRIPS.id] }],
 ])('a batch that %s is refused whole', async (_name, batch) => {
   await expect(app.changeLibrary(() => batch)).rejects.toThrow('list no longer exists');

@@ -1,5 +1,5 @@
 import { tables } from '@/services/storage/tables';
-import { idOf, sampleList, sampleWish, type Library } from '../../scripts/samples/records';
+import { sampleId, sampleList, sampleWish, type Library } from '../../scripts/samples/records';
 
 export const DESK = sampleList(0, { name: 'Desk' });
 export const TRIPS = sampleList(1, { name: 'Trips' });
@@ -14,7 +14,7 @@ export const CHAIR = sampleWish(2, { name: 'Chair', imagePath: 'chair.webp' });
 export const PEN = sampleWish(3, { name: 'Pen', notes: 'Two\nlines' });
 /** Stored under the same key as the lamp. */
 export const TENT = sampleWish(4, {
-  id: LAMP.id.slice(0, 2) + idOf(4).slice(2),
+  id: LAMP.id.slice(0, 2) + sampleId(4).slice(2),
   name: 'Tent',
   wishlistId: TRIPS.id,
   imagePath: 'tent.webp',
@@ -24,12 +24,12 @@ export const WISHES = [TENT, PEN, CHAIR, LAMP];
 export const LIBRARY: Library = { lists: [DESK, TRIPS], wishes: WISHES };
 
 /** For a wish that is still to be added. */
-export const NEW_ID = idOf(5);
+export const NEW_ID = sampleId(5);
 export const LAMP_KEY = tables.wishes.layout.keyOf(LAMP.id);
 
 /** As many wishes in Desk, under just so many keys. */
 export function manyWishes(count: number, keys: number) {
   return Array.from({ length: count }, (_, at) =>
-    sampleWish(at, { id: (at % keys).toString(16).padStart(2, '0') + idOf(at).slice(2) })
+    sampleWish(at, { id: (at % keys).toString(16).padStart(2, '0') + sampleId(at).slice(2) })
   );
 }

@@ -118,7 +118,7 @@ const anyStep = fc.oneof(
       return app.deleteList(id, move && other ? other.id : null);
     })
   ),
-  step('switch', [fc.boolean()], (app, wanted) => app.switchReminders(wanted)),
+  step('switch', [fc.boolean()], (app, wanted) => app.setRemindersEnabled(wanted)),
   step('time', [fc.constantFrom('00:00', '09:00', '12:00', '23:59')], (app, time) =>
     app.changeSetting('reminderTime', time)
   ),

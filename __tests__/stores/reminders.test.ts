@@ -32,10 +32,10 @@ test('reminders start off, and follow the switch', async () => {
   app = await startWith({ lists: [DESK], wishes: [LAMP] });
   expect(await pending()).toEqual([]);
 
-  await app.switchReminders(true);
+  await app.setRemindersEnabled(true);
   expect(await pending()).toEqual([LAMP_REMINDER]);
 
-  await app.switchReminders(false);
+  await app.setRemindersEnabled(false);
   expect(await pending()).toEqual([]);
 });
 
@@ -142,7 +142,7 @@ test('one whose time passes while it is scheduled does not hold up the rest', as
   const notifee = require('@notifee/react-native').default;
   jest.spyOn(notifee, 'createChannel').mockImplementation(() => jest.setSystemTime(inMarch(2)));
 
-  await app.switchReminders(true);
+  await app.setRemindersEnabled(true);
 
   expect(await pending()).toEqual([LAMP_REMINDER]);
 });
@@ -165,7 +165,7 @@ test('a refusal leaves the switch off', async () => {
   await open([LAMP], { remindersOn: false });
   device.permissions.notifications = false;
 
-  expect(await app.switchReminders(true)).toBe(false);
+  expect(await app.setRemindersEnabled(true)).toBe(false);
   expect(remindersOn()).toBe(false);
   expect(await pending()).toEqual([]);
 });

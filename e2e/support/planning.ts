@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import type { Wish } from '@/domain/types';
 import type { AppOptions } from '../../scripts/browser';
-import { idOf } from '../../scripts/samples/records';
+import { sampleId } from '../../scripts/samples/records';
 import { onDesk, productPage, storedRecords } from './steps';
 
 export const TODAY = '2027-03-01';
@@ -14,7 +14,7 @@ export function inMarch(wishes: Partial<Wish>[], options: AppOptions = {}): AppO
   };
 }
 
-export const FIRST_WISH = { path: `/wish/${idOf(0)}` };
+export const FIRST_WISH = { path: `/wish/${sampleId(0)}` };
 export const SMALL_PHONE = {
   viewport: { width: 320, height: 568 },
   reducedMotion: 'reduce',

@@ -12,7 +12,7 @@ const STORAGE_SOURCE =
   'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java';
 
 // Notifee's prebuilt core adds more at build time: docs/phone-build.md lists them.
-const USED = [
+const EXPECTED_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'CAMERA',
   'INTERNET',
@@ -38,7 +38,7 @@ async function checkPermissions(appManifest: string): Promise<void> {
   const removed = all.filter((permission) => permission.removed).map(({ name }) => name);
   const kept = all.map(({ name }) => name).filter((name) => !removed.includes(name));
 
-  assert.deepEqual([...new Set(kept)].sort(), USED);
+  assert.deepEqual([...new Set(kept)].sort(), EXPECTED_PERMISSIONS);
   assert.ok(removed.includes('SCHEDULE_EXACT_ALARM'), "Notifee's exact alarm permission is kept");
 }
 

@@ -40,8 +40,8 @@ function checkContents({ platform, sources, code }: Bundle): void {
     sources.some((source) => /^\/?src\/services\/http\/transport\.ts$/.test(source)),
     `The ${platform} bundle lacks the phone's own transport`
   );
-  const strays = sources.filter((source) => NOT_FOR_PHONES.test(source) || UNUSED.test(source));
-  assert.ok(strays.length === 0, `The ${platform} bundle holds ${strays.join(', ')}`);
+  const unwanted = sources.filter((source) => NOT_FOR_PHONES.test(source) || UNUSED.test(source));
+  assert.ok(unwanted.length === 0, `The ${platform} bundle holds ${unwanted.join(', ')}`);
   assert.ok(!code.includes(RELAY_PATH), `The ${platform} bundle names the relay`);
 }
 

@@ -6,7 +6,7 @@ import { IOSConfig } from 'expo/config-plugins';
 import { expo } from '../../app.json';
 
 // A build phase of expo-dev-client takes the local network one out of release builds.
-const USED = [
+const EXPECTED_PERMISSIONS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSPhotoLibraryUsageDescription',
@@ -89,7 +89,7 @@ export function checkIos(project: string): void {
     Object.keys(info)
       .filter((key) => key.endsWith('UsageDescription'))
       .sort(),
-    USED
+    EXPECTED_PERMISSIONS
   );
   assert.equal(info.RCTAsyncStorageExcludeFromBackup, true, 'Wishes go into backups');
   assert.match(

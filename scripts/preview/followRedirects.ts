@@ -1,4 +1,4 @@
-const MOST_REDIRECTS = 20;
+const MAX_REDIRECTS = 20;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
 /** A GET that follows redirects by hand, so that `mayLoad` sees each address before it is used. */
@@ -8,7 +8,7 @@ export async function followRedirects(
   mayLoad: (url: URL) => boolean
 ): Promise<Response> {
   let url = new URL(address);
-  for (let hops = 0; hops <= MOST_REDIRECTS; hops += 1) {
+  for (let hops = 0; hops <= MAX_REDIRECTS; hops += 1) {
     if (!/^https?:$/.test(url.protocol) || !mayLoad(url)) throw new Error(`Refused ${url}`);
     const response = await fetch(url, { ...init, redirect: 'manual' });
     const location = response.headers.get('location');

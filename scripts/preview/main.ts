@@ -1,6 +1,6 @@
-import { settingsFrom, startPreview } from './server';
+import { readPreviewSettings, startPreview } from './server';
 
-startPreview(settingsFrom(process.env)).then(
+startPreview(readPreviewSettings(process.env)).then(
   ({ origin, sampleUrl }) => {
     console.log(`\nWishlist is running at  ${origin}`);
     console.log(`A shop link to paste:   ${sampleUrl}\n`);

@@ -2,24 +2,24 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { z } from 'zod';
 import { readUpTo } from '@/services/http/readUpTo';
-import { RELAY_HEADERS, type RelayOrder } from '@/services/http/relayProtocol';
+import { RELAY_HEADERS, type RelayRequest } from '@/services/http/relayProtocol';
 import { withDeadline } from '@/services/http/withDeadline';
 import { followRedirects } from './followRedirects';
 import { isLoopback, postedByOwnPage } from './guards';
 
 // The app states its own limits with each order. These only bound what an order may ask for.
-const MOST_BYTES = 32 * 1024 * 1024;
-const MOST_MS = 60_000;
+const MAX_BYTES = 32 * 1024 * 1024;
+const MAX_TIMEOUT_MS = 60_000;
 
-const orderSchema: z.ZodType<RelayOrder> = z.object({
+const relayRequestSchema: z.ZodType<RelayRequest> = z.object({
   url: z.string(),
   headers: z.object({
     'User-Agent': z.string(),
     Accept: z.string(),
     'Accept-Language': z.string(),
   }),
-  maxBytes: z.int().positive().max(MOST_BYTES),
-  timeoutMs: z.number().positive().max(MOST_MS),
+  maxBytes: z.int().positive().max(MAX_BYTES),
+  timeoutMs: z.number().positive().max(MAX_TIMEOUT_MS),
 });
 
 // A shop's page must never run as if it were the app's own.
@@ -45,18 +45,18 @@ export async function relay(
   const pageLeft = new AbortController();
   response.on('close', () => pageLeft.abort());
 
-  const { data: order } = orderSchema.safeParse(await json(request).catch(() => null));
-  if (!order) return refuse(400, 'Not a relay order');
+  const { data: load } = relayRequestSchema.safeParse(await json(request).catch(() => null));
+  if (!load) return refuse(400, 'Not a relay request');
 
   try {
-    const { site, bytes } = await withDeadline(order.timeoutMs, pageLeft.signal, async (signal) => {
+    const { site, bytes } = await withDeadline(load.timeoutMs, pageLeft.signal, async (signal) => {
       const site = await followRedirects(
-        order.url,
-        { headers: order.headers, signal },
+        load.url,
+        { headers: load.headers, signal },
         (url) => !loopbackOnly || isLoopback(url)
       );
       // The byte past the limit lets the app see that the body was cut.
-      return { site, bytes: await readUpTo(site.ok ? site.body : null, order.maxBytes + 1) };
+      return { site, bytes: await readUpTo(site.ok ? site.body : null, load.maxBytes + 1) };
     });
     const contentType = site.headers.get('content-type');
     response.writeHead(200, {

@@ -18,7 +18,7 @@ export interface Preview extends Listening {
   sampleUrl: string;
 }
 
-export function settingsFrom(env: Record<string, string | undefined>): PreviewSettings {
+export function readPreviewSettings(env: Record<string, string | undefined>): PreviewSettings {
   return {
     dist: env.PREVIEW_DIST || 'dist',
     port: Number(env.PORT || 8080),

@@ -20,41 +20,43 @@ const STATUS_MIX = words('wanted wanted wanted considering paused purchased') as
 /** Varied wishes in lists 0 to 2, the same for the same seed, in no particular order. */
 export function generateWishes(count: number, today: Day, seed = 1): Wish[] {
   let state = seed;
-  const below = (limit: number): number => {
+  const randomInt = (limit: number): number => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
     return Math.floor((state / 2 ** 32) * limit);
   };
-  const one = <Value>(values: readonly Value[]): Value => values[below(values.length)] as Value;
-  const often = <Value>(percent: number, make: () => Value): Value | null =>
-    below(100) < percent ? make() : null;
-  const prose = (): string => Array.from({ length: 3 + below(20) }, () => one(PROSE)).join(' ');
-  const day = (): Day => addDays(today, below(200) - 20);
-  const amount = (): number => below(90_000) / 100;
-  const instant = (): string => new Date(Date.parse(today) - below(3e10)).toISOString();
+  const pick = <Value>(values: readonly Value[]): Value =>
+    values[randomInt(values.length)] as Value;
+  const withChance = <Value>(percent: number, make: () => Value): Value | null =>
+    randomInt(100) < percent ? make() : null;
+  const prose = (): string =>
+    Array.from({ length: 3 + randomInt(20) }, () => pick(PROSE)).join(' ');
+  const day = (): Day => addDays(today, randomInt(200) - 20);
+  const amount = (): number => randomInt(90_000) / 100;
+  const instant = (): string => new Date(Date.parse(today) - randomInt(3e10)).toISOString();
 
   const wishes = Array.from({ length: count }, (_, number) =>
     sampleWish(number, {
-      wishlistId: sampleList(below(3)).id,
-      name: `${one(TRAITS)} ${one(KINDS)} ${below(500)}`,
-      url: often(60, () => `https://shop.test/p/${below(1e9)}`),
-      price: often(85, amount),
-      currency: one(CURRENCIES),
-      brand: often(60, () => one(BRANDS)),
-      category: often(70, () => one(CATEGORIES)),
-      targetDate: often(20, day),
-      decisionDate: often(50, day),
-      priority: one(PRIORITIES),
-      priceComfort: often(50, amount),
-      status: one(STATUS_MIX),
-      whyIWantIt: often(50, prose),
-      notes: often(25, prose),
+      wishlistId: sampleList(randomInt(3)).id,
+      name: `${pick(TRAITS)} ${pick(KINDS)} ${randomInt(500)}`,
+      url: withChance(60, () => `https://shop.test/p/${randomInt(1e9)}`),
+      price: withChance(85, amount),
+      currency: pick(CURRENCIES),
+      brand: withChance(60, () => pick(BRANDS)),
+      category: withChance(70, () => pick(CATEGORIES)),
+      targetDate: withChance(20, day),
+      decisionDate: withChance(50, day),
+      priority: pick(PRIORITIES),
+      priceComfort: withChance(50, amount),
+      status: pick(STATUS_MIX),
+      whyIWantIt: withChance(50, prose),
+      notes: withChance(25, prose),
       createdAt: instant(),
     })
   );
   for (const wish of wishes) {
-    wish.size = often(20, () => one(SIZES));
-    wish.soldOutOn = often(5, () => today);
-    wish.orderKey = often(10, () => orderKeyBeside(getOrderKey(one(wishes)), 'below', []));
+    wish.size = withChance(20, () => pick(SIZES));
+    wish.soldOutOn = withChance(5, () => today);
+    wish.orderKey = withChance(10, () => orderKeyBeside(getOrderKey(pick(wishes)), 'below', []));
     wish.purchasedAt &&= instant();
     wish.purchasedOn = wish.purchasedAt && instantToDay(wish.purchasedAt);
   }

@@ -11,14 +11,14 @@ import { tables } from '@/services/storage/tables';
 const START = Date.UTC(2026, 0, 1);
 
 /** A UUID that is the same for the same number, and spreads over the storage keys. */
-export function idOf(number: number): string {
+export function sampleId(number: number): string {
   const head = (Math.imul(number + 1, 2654435761) >>> 0).toString(16).padStart(8, '0');
   return `${head}-0000-4000-8000-${String(number).padStart(12, '0')}`;
 }
 
 export function sampleList(number: number, fields: Partial<Wishlist> = {}): Wishlist {
   const createdAt = new Date(START).toISOString();
-  const id = idOf(900_000 + number);
+  const id = sampleId(900_000 + number);
   return {
     id,
     name: `List ${number}`,
@@ -35,7 +35,7 @@ export function sampleList(number: number, fields: Partial<Wishlist> = {}): Wish
 export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
   const createdAt = new Date(START + number * 60_000).toISOString();
   const wish: Wish = {
-    id: idOf(number),
+    id: sampleId(number),
     wishlistId: sampleList(0).id,
     name: `Wish ${number}`,
     url: null,

@@ -37,7 +37,7 @@ test("on iOS a picture is copied before clearing deletes the extension's file", 
 
   const share = await takeShare();
 
-  expect(share).toMatchObject({ text: 'https://pine.test/p', untaken: null });
+  expect(share).toMatchObject({ text: 'https://pine.test/p', skipped: null });
   expect([...device.files]).toEqual([[share?.picture, SHOT]]);
 });
 
@@ -62,10 +62,10 @@ test.each([
   ['text', 'content://files/list.txt', 'file'],
   ['image', 'content://media/gone', 'picture'],
   ['image', 'https://pine.test/a.jpg', 'file'],
-] as const)('a share typed %s at %s is told of, and cleared', async (shareType, value, untaken) => {
+] as const)('a share typed %s at %s is told of, and cleared', async (shareType, value, skipped) => {
   device.incomingShare = [{ shareType, value }];
 
-  expect(await takeShare()).toEqual({ text: '', picture: null, untaken });
+  expect(await takeShare()).toEqual({ text: '', picture: null, skipped });
   expect([device.incomingShare, device.requests]).toEqual([[], []]);
 });
 

@@ -1,5 +1,5 @@
 import { safeFileName } from '@/services/files/names';
-import { beginOutgoingFile } from '@/services/files/outgoing';
+import { createOutgoingFile } from '@/services/files/outgoing';
 import { shareTextFile } from '@/services/files/shareTextFile';
 import { device } from '../../support/device';
 
@@ -8,7 +8,7 @@ const FOLDER = 'file:///drive/Backups';
 beforeEach(device.reset);
 
 function written() {
-  const file = beginOutgoingFile('a.zip', 'application/zip');
+  const file = createOutgoingFile('a.zip', 'application/zip');
   file.append(Uint8Array.of(1, 2));
   file.append(Uint8Array.of(3));
   file.close();

@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib';
 import type { ViewPrefs } from '@/domain/types';
 import type { WatchedJob } from '@/services/files/types';
-import { idOf, sampleList, sampleWish, type Library } from '../../../scripts/samples/records';
+import { sampleId, sampleList, sampleWish, type Library } from '../../../scripts/samples/records';
 import { device } from '../../support/device';
 import { start, type App } from '../../support/storedApp';
 import { asReadable, unzip, type Files } from '../../support/zips';
@@ -24,7 +24,7 @@ export const SAVED: Library = {
   histories: [LAMP_HISTORY],
   settings: { defaultCurrency: 'EUR', layout: 'list' },
 };
-const GROUP = idOf(500);
+const GROUP = sampleId(500);
 const bought = { status: 'purchased', price: 20, quantity: 3 } as const;
 /** Each thing that format 3 added. */
 export const PLANNED: Library = {

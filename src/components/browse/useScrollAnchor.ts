@@ -14,7 +14,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { indexAt, indexesBetween, cellTop, type Grid } from '@/domain/browse/grid';
-import { onceMounted } from '@/services/scheduling/onceMounted';
+import { afterNativeMount } from '@/services/scheduling/afterNativeMount';
 
 /** How long the cells in view have the thread to themselves, before those around them are drawn. */
 const SPARES_AFTER_MS = 150;
@@ -125,7 +125,7 @@ export function useScrollAnchor(
     goTo(offset);
     if (Platform.OS === 'web' || offset === 0) return;
     live.current.settling = true;
-    return onceMounted(() => {
+    return afterNativeMount(() => {
       live.current.settling = false;
       goTo(live.current.offset);
     });
@@ -185,6 +185,8 @@ export function useScrollAnchor(
     drawn: indexesBetween(grid, y - above * viewport, y + (1 + below) * viewport),
     leastHeight,
     reveal: (index, animated) =>
-      void onceMounted(() => scroller.current?.scrollTo({ y: scrollOffsetAt(index), animated })),
+      void afterNativeMount(() =>
+        scroller.current?.scrollTo({ y: scrollOffsetAt(index), animated })
+      ),
   };
 }

@@ -11,10 +11,10 @@ import { beginFromText, TOO_LONG_FOR_A_WISH } from './beginFromText';
 
 const holdsLink = (text: string): boolean => /https?:\/\//i.test(text);
 
-function tellUntaken({ untaken }: Share): void {
-  if (untaken === 'picture')
+function showSkippedMessage({ skipped }: Share): void {
+  if (skipped === 'picture')
     showMessage("Couldn't read the shared picture, or it is larger than 100 MB.");
-  if (untaken === 'file') {
+  if (skipped === 'file') {
     showMessage('To add the wishes in a file, choose it in Import.', {
       label: 'Import',
       onPress: () => openImport(),
@@ -28,9 +28,9 @@ function handOver(id: string): void {
   if (picture !== null) void storePhoto(id, picture);
 }
 
-function beginWithoutLink({ text, picture, untaken }: Share): void {
+function beginWithoutLink({ text, picture, skipped }: Share): void {
   // The words beside a file are its title.
-  if (picture === null && (text === '' || untaken === 'file')) return endShare();
+  if (picture === null && (text === '' || skipped === 'file')) return endShare();
   const id = beginFromText(text);
   if (id === null) {
     endShare();
@@ -47,7 +47,7 @@ export function ShareReceiver(): ReactElement | null {
 
   useEffect(() => {
     if (share === null) return;
-    tellUntaken(share);
+    showSkippedMessage(share);
     if (!holdsLink(share.text)) beginWithoutLink(share);
   }, [share]);
 

@@ -24,11 +24,11 @@ import { MessageBar } from './MessageBar';
 
 void SplashScreen.preventAutoHideAsync();
 
-const FACES = { [fonts.heading]: overlockBlack, [fonts.body]: shanti, ...ICON_FONT };
+const FONTS = { [fonts.heading]: overlockBlack, [fonts.body]: shanti, ...ICON_FONT };
 
 export function AppFrame(): ReactElement | null {
   useAppLifecycle();
-  const [loaded, error] = useFonts(FACES);
+  const [loaded, error] = useFonts(FONTS);
   const fontsSettled = loaded || error !== null;
 
   useEffect(() => {

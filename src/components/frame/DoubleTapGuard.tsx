@@ -29,25 +29,25 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
   const touch = useRef<{ spot: Spot; acted: boolean }>(null);
   const [spot, setSpot] = useState<Spot | null>(null);
 
-  const raise = useCallback(() => {
+  const coverSpot = useCallback(() => {
     if (!touch.current) return;
     touch.current.acted = true;
     setSpot({ ...touch.current.spot });
   }, []);
 
-  const noteTouch = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean => {
+  const onTouchStart = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean => {
     touch.current = { spot: { left: pageX, top: pageY }, acted: false };
     return false;
   };
 
   // A long press opens its sheet before the finger lifts, and a browser may then send a click.
-  const noteLift = (): void => {
-    if (touch.current?.acted) raise();
+  const onTouchEnd = (): void => {
+    if (touch.current?.acted) coverSpot();
   };
 
-  useLayoutEffect(raise, [raise, path]);
-  useEffect(() => useSheetStore.subscribe(raise), [raise]);
-  useEffect(() => usePressStore.subscribe(raise), [raise]);
+  useLayoutEffect(coverSpot, [coverSpot, path]);
+  useEffect(() => useSheetStore.subscribe(coverSpot), [coverSpot]);
+  useEffect(() => usePressStore.subscribe(coverSpot), [coverSpot]);
   useEffect(() => {
     if (!spot) return;
     const timer = setTimeout(() => setSpot(null), DOUBLE_TAP_MS);
@@ -55,7 +55,11 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
   }, [spot]);
 
   return (
-    <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch} onTouchEnd={noteLift}>
+    <View
+      style={styles.fill}
+      onStartShouldSetResponderCapture={onTouchStart}
+      onTouchEnd={onTouchEnd}
+    >
       {children}
       <View style={styles.clip}>
         {spot && <View collapsable={false} style={[styles.cover, spot]} />}

@@ -12,7 +12,7 @@ import { openLibrary } from '@/stores/startup/openLibrary';
 import { openWish } from '@/services/navigation';
 import { PlainStack } from './PlainStack';
 
-const REFUSALS = {
+const LOAD_ERRORS = {
   failed: {
     title: "Couldn't open your wishes",
     text: "The device's storage didn't answer. Nothing has been changed or lost.",
@@ -36,7 +36,7 @@ export function RootStack(): ReactElement {
       <Screen>
         <EmptyState
           icon="lock-closed-outline"
-          {...REFUSALS[phase]}
+          {...LOAD_ERRORS[phase]}
           action="Try again"
           onPress={openLibrary}
         />

@@ -13,8 +13,8 @@ export function useAppLifecycle(): void {
   useEffect(() => {
     void openLibrary();
     void receiveShare();
-    const stops = [subscribeToChanges(), subscribeToClock()];
-    const switching = AppState.addEventListener('change', (state) => {
+    const unsubscribes = [subscribeToChanges(), subscribeToClock()];
+    const subscription = AppState.addEventListener('change', (state) => {
       setForeground(state !== 'background');
       // On iOS an app that is closed from the switcher is only ever inactive.
       if (state !== 'active') return void refreshCopyIfStale();
@@ -23,8 +23,8 @@ export function useAppLifecycle(): void {
       void syncReminders();
     });
     return () => {
-      switching.remove();
-      stops.forEach((stop) => stop());
+      subscription.remove();
+      unsubscribes.forEach((unsubscribe) => unsubscribe());
     };
   }, []);
 }

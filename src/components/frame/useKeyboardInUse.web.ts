@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** Tab also comes into a page from the browser's own controls, where no key of it is heard. */
-const SIGNS = ['keydown', 'blur', 'focus'];
+const EVENTS = ['keydown', 'blur', 'focus'];
 
 /** Whether the keyboard has come into play during this watch. It is drawn before the key acts. */
 export function useKeyboardInUse(watching: boolean): boolean {
@@ -10,12 +10,13 @@ export function useKeyboardInUse(watching: boolean): boolean {
 
   useEffect(() => {
     if (!watching) return;
-    const note = ({ type, target }: Event): void => {
+    const onEvent = ({ type, target }: Event): void => {
       if (type === 'keydown' || target === window) setUsed(true);
     };
     // Text fields stop key events from bubbling.
-    for (const sign of SIGNS) window.addEventListener(sign, note, { capture: true });
-    return () => SIGNS.forEach((sign) => window.removeEventListener(sign, note, { capture: true }));
+    for (const name of EVENTS) window.addEventListener(name, onEvent, { capture: true });
+    return () =>
+      EVENTS.forEach((name) => window.removeEventListener(name, onEvent, { capture: true }));
   }, [watching]);
 
   return used;

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
-import { onceMounted } from '@/services/scheduling/onceMounted';
+import { afterNativeMount } from '@/services/scheduling/afterNativeMount';
 import { useLibraryStore } from '@/stores/library/libraryStore';
 import { isLibraryOpen } from '@/stores/library/loadStore';
 
@@ -25,6 +25,6 @@ export function useShowingNewList(
   return (_width, height) => {
     if (Date.now() >= until.current) return;
     until.current = Date.now() + SETTLES_MS;
-    onceMounted(() => scroller.current?.scrollToOffset({ offset: height, animated: false }));
+    afterNativeMount(() => scroller.current?.scrollToOffset({ offset: height, animated: false }));
   };
 }

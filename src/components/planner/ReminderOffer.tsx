@@ -7,7 +7,7 @@ import { formatTime } from '@/domain/dates/dates';
 import { deviceLocale } from '@/services/device/locale';
 import { showMessage, showErrorOnFailure } from '@/stores/screen/messageStore';
 import { watchForFirstDecisionDate } from '@/stores/subscriptions/reminderOffer';
-import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/subscriptions/reminderSync';
+import { NOTIFICATIONS_REFUSED, setRemindersEnabled } from '@/stores/subscriptions/reminderSync';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 
 /** Offers reminders once, after the first decision date that is set while they are off. */
@@ -22,7 +22,7 @@ export function ReminderOffer(): ReactElement | null {
   const close = (): void => setOpen(false);
   const turnOn = async (): Promise<void> => {
     close();
-    showMessage((await switchReminders(true)) ? 'Reminders are on' : NOTIFICATIONS_REFUSED);
+    showMessage((await setRemindersEnabled(true)) ? 'Reminders are on' : NOTIFICATIONS_REFUSED);
   };
   return (
     <Sheet key={path} title="Remind you on the day?" onClose={close}>

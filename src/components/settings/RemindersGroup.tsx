@@ -7,7 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { notifications } from '@/services/reminders/notifications';
-import { NOTIFICATIONS_REFUSED, switchReminders } from '@/stores/subscriptions/reminderSync';
+import { NOTIFICATIONS_REFUSED, setRemindersEnabled } from '@/stores/subscriptions/reminderSync';
 import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
 import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { spacing } from '@/theme';
@@ -27,7 +27,7 @@ export function RemindersGroup(): ReactElement {
       </RowGroup>
     );
   }
-  const toggle = (on: boolean): void => void showErrorOnFailure(switchReminders(on));
+  const toggle = (on: boolean): void => void showErrorOnFailure(setRemindersEnabled(on));
   return (
     <>
       <RowGroup caption="Reminders">

@@ -7,7 +7,7 @@ import { Text } from './Text';
 const SHOWN_FROM = 0.8;
 
 /** False for most text, which then needs no counter and no room for one. */
-export const mayBeNear = (text: string, limit: number): boolean =>
+export const mayBeNearLimit = (text: string, limit: number): boolean =>
   text.length >= limit * SHOWN_FROM;
 
 /** Appears near the limit. Text past it is kept for the user to shorten, never cut. */

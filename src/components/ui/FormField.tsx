@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { Counter, mayBeNear } from './Counter';
+import { Counter, mayBeNearLimit } from './Counter';
 import { Field, type FieldProps } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -38,7 +38,7 @@ export function TextField(props: FormFieldProps & Pick<FieldProps, 'error'>): Re
       hint={hint}
       error={error}
       aside={
-        limit !== undefined && mayBeNear(value, limit) ? (
+        limit !== undefined && mayBeNearLimit(value, limit) ? (
           <Counter text={value} limit={limit} />
         ) : (
           aside

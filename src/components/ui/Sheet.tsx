@@ -46,8 +46,8 @@ const Stage = Platform.OS === 'web' ? View : KeyboardAvoidingView;
 export function Sheet(props: Props): ReactElement {
   const { title, onClose, children, footer, tall, unscrolled, holdsWork, staysOpen } = props;
   const insets = useSafeAreaInsets();
-  const still = useReducedMotion();
-  const [shown] = useState(() => new Animated.Value(still ? 1 : 0));
+  const reducedMotion = useReducedMotion();
+  const [shown] = useState(() => new Animated.Value(reducedMotion ? 1 : 0));
   const [rise] = useState(() => shown.interpolate({ inputRange: [0, 1], outputRange: [RISE, 0] }));
 
   // A tapped reminder opens its wish on the stack, which is under the sheet.
@@ -61,10 +61,10 @@ export function Sheet(props: Props): ReactElement {
   useEffect(registerOpenSheet, []);
   useEffect(() => {
     Keyboard.dismiss();
-    if (still) return;
+    if (reducedMotion) return;
     const useNativeDriver = Platform.OS !== 'web';
     Animated.timing(shown, { toValue: 1, duration: 160, useNativeDriver }).start();
-  }, [shown, still]);
+  }, [shown, reducedMotion]);
 
   const content = [styles.content, !!footer && styles.aboveFooter];
   return (

@@ -20,8 +20,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 export function Touchable(props: TouchableProps): ReactElement {
   const { style, shrinks, repeats, onPress, ...rest } = props;
-  const still = useReducedMotion();
-  const feedback = shrinks && !still ? styles.shrunk : styles.dimmed;
+  const reducedMotion = useReducedMotion();
+  const feedback = shrinks && !reducedMotion ? styles.shrunk : styles.dimmed;
   return (
     <Pressable
       role="button"

@@ -4,10 +4,10 @@ import { BackHandler } from 'react-native';
 /** Android's back key closes a sheet instead of the screen under it. */
 export function useEscapeToDismiss(onDismiss: () => void): void {
   useEffect(() => {
-    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();
       return true;
     });
-    return () => listening.remove();
+    return () => subscription.remove();
   }, [onDismiss]);
 }

@@ -29,15 +29,15 @@ export function useJob<Progress>(): Job<Progress> {
   );
 
   const start: Job<Progress>['start'] = useCallback(
-    async (first, work) => {
+    async (initialProgress, work) => {
       cancel();
-      const own = (current.current = new AbortController());
-      const report = (now: Progress | null): void => {
-        if (current.current === own) setProgress(now);
+      const controller = (current.current = new AbortController());
+      const report = (latest: Progress | null): void => {
+        if (current.current === controller) setProgress(latest);
       };
-      report(first);
-      const result = await work(own.signal, report).finally(() => report(null));
-      return current.current === own ? result : null;
+      report(initialProgress);
+      const result = await work(controller.signal, report).finally(() => report(null));
+      return current.current === controller ? result : null;
     },
     [cancel]
   );

@@ -6,9 +6,9 @@ import { hasCameraAccess } from '@/services/images/cameraAccess';
 export function useCameraAllowed(onAllowed: () => void): void {
   const report = useEffectEvent(onAllowed);
   useEffect(() => {
-    const returning = AppState.addEventListener('change', async (state) => {
+    const subscription = AppState.addEventListener('change', async (state) => {
       if (state === 'active' && (await hasCameraAccess().catch(() => false))) report();
     });
-    return () => returning.remove();
+    return () => subscription.remove();
   }, []);
 }

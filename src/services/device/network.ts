@@ -4,14 +4,14 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 // `isConnected` is null while unknown, and with the polling off `isInternetReachable` means nothing.
-const saysOffline = (state: NetInfoState): boolean => state.isConnected === false;
+const isDisconnected = (state: NetInfoState): boolean => state.isConnected === false;
 
 /** Asks the system afresh, as iOS tells an app in the background of no changes. */
 export function isOffline(): Promise<boolean> {
-  return NetInfo.refresh().then(saysOffline, () => false);
+  return NetInfo.refresh().then(isDisconnected, () => false);
 }
 
 /** Reports the present state and every later one, until the returned function is called. */
 export function watchOffline(listener: (offline: boolean) => void): () => void {
-  return NetInfo.addEventListener((state) => listener(saysOffline(state)));
+  return NetInfo.addEventListener((state) => listener(isDisconnected(state)));
 }

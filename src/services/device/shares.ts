@@ -43,7 +43,7 @@ async function readShare(payloads: SharePayload[]): Promise<Share> {
   const picture = image === undefined ? null : await copyToCache(image);
   const text = [...new Set(TEXT_TYPES.flatMap(valuesWithType))].join('\n').trim();
   const file = valuesWithType('file').length > 0 ? 'file' : null;
-  return { text, picture, untaken: image !== undefined && picture === null ? 'picture' : file };
+  return { text, picture, skipped: image !== undefined && picture === null ? 'picture' : file };
 }
 
 /**

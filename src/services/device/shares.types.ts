@@ -4,5 +4,5 @@ export interface Share {
   /** A temporary copy of its picture, for the taker to store or discard. */
   picture: string | null;
   /** What else came: a picture that could not be read, or another kind of file. */
-  untaken: 'picture' | 'file' | null;
+  skipped: 'picture' | 'file' | null;
 }

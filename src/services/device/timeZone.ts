@@ -4,13 +4,13 @@ import { setTimeZone } from '@/domain/dates/timeZone';
 const deviceZone = (): string | null => getCalendars()[0].timeZone;
 
 const startingZone = deviceZone();
-let followedZone = startingZone;
+let currentZone = startingZone;
 
 /** Moves the app's days and times to the device's time zone, if that has changed. */
 export function syncTimeZone(): void {
   const zone = deviceZone();
-  if (zone === followedZone) return;
-  followedZone = zone;
+  if (zone === currentZone) return;
+  currentZone = zone;
   try {
     setTimeZone(zone === startingZone ? null : zone);
   } catch {

@@ -1,5 +1,5 @@
 /** With four bytes to a character, this and an extension fit the 255 that file systems allow. */
-const LONGEST_STEM = 60;
+const MAX_STEM_LENGTH = 60;
 
 /** A name that every system takes for a file's, and none for a path or an address. */
 export function safeFileName(wanted: string): string {
@@ -8,5 +8,5 @@ export function safeFileName(wanted: string): string {
     .slice(0, dot)
     .replace(/[\p{Cc}\s/\\:*?"<>|#%^`[\]{}]+/gu, ' ')
     .replace(/^[ .]+/, '');
-  return `${[...stem].slice(0, LONGEST_STEM).join('').trimEnd() || 'Wishlist'}${wanted.slice(dot)}`;
+  return `${[...stem].slice(0, MAX_STEM_LENGTH).join('').trimEnd() || 'Wishlist'}${wanted.slice(dot)}`;
 }

@@ -6,30 +6,30 @@ import { safeFileName } from './names';
 import type { OutgoingFile } from './types';
 
 /** iOS's code and Android's. */
-const NO_FOLDER_CHOSEN = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+const PICKER_CANCELLED_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
 async function saveToFolder(file: File): Promise<boolean> {
   const folder = await Directory.pickDirectoryAsync().catch((error) => {
-    if (NO_FOLDER_CHOSEN.includes(error?.code)) return null;
+    if (PICKER_CANCELLED_CODES.includes(error?.code)) return null;
     throw error;
   });
   if (!folder) return false;
   // On Android an entry's `name` is a document id, which ends in the file's name.
-  const namesakes = () => folder.list().filter(({ name }) => name.endsWith(file.name));
-  const taken = namesakes().length > 0;
+  const filesWithSameName = () => folder.list().filter(({ name }) => name.endsWith(file.name));
+  const nameWasTaken = filesWithSameName().length > 0;
   try {
     // Rejects, and overwrites nothing, where the name is taken.
     await file.copy(folder);
     return true;
   } catch (error) {
     // A copy that runs out of space leaves part of the file, which would pass for a backup.
-    if (!taken) namesakes().forEach((part) => part.delete());
+    if (!nameWasTaken) filesWithSameName().forEach((part) => part.delete());
     throw error;
   }
 }
 
 /** Begins an empty file in the cache, in place of the one that went out last. */
-export function beginOutgoingFile(wantedName: string, mimeType: string): OutgoingFile {
+export function createOutgoingFile(wantedName: string, mimeType: string): OutgoingFile {
   if (outbox.exists) outbox.delete();
   outbox.create();
   const name = safeFileName(wantedName);

@@ -5,27 +5,27 @@ const BYTES_PER_PART = 4_000_000;
 
 let lastDownload = '';
 
-export function beginOutgoingFile(wantedName: string, mimeType: string): OutgoingFile {
+export function createOutgoingFile(wantedName: string, mimeType: string): OutgoingFile {
   const name = safeFileName(wantedName);
   // The browser keeps a Blob outside the page's memory, and on disk once it is large.
   let parts: Blob[] = [];
-  let loose: Uint8Array<ArrayBuffer>[] = [];
-  let looseBytes = 0;
+  let buffered: Uint8Array<ArrayBuffer>[] = [];
+  let bufferedBytes = 0;
 
-  function gather(): void {
-    parts.push(new Blob(loose));
-    loose = [];
-    looseBytes = 0;
+  function flush(): void {
+    parts.push(new Blob(buffered));
+    buffered = [];
+    bufferedBytes = 0;
   }
 
   return {
     name,
     append(bytes) {
-      loose.push(bytes.slice());
-      looseBytes += bytes.length;
-      if (looseBytes >= BYTES_PER_PART) gather();
+      buffered.push(bytes.slice());
+      bufferedBytes += bytes.length;
+      if (bufferedBytes >= BYTES_PER_PART) flush();
     },
-    close: gather,
+    close: flush,
     async share() {
       URL.revokeObjectURL(lastDownload);
       lastDownload = URL.createObjectURL(new Blob(parts, { type: mimeType }));
@@ -33,7 +33,7 @@ export function beginOutgoingFile(wantedName: string, mimeType: string): Outgoin
     },
     discard() {
       parts = [];
-      loose = [];
+      buffered = [];
     },
   };
 }

@@ -7,7 +7,7 @@ import { copyExternalFile } from './copyExternalFile';
 import { inbox } from './folders';
 import type { PickedFile, WatchedJob } from './types';
 
-const PROGRESS_EVERY_MS = 200;
+const PROGRESS_INTERVAL_MS = 200;
 
 /** A drive may still have to download the file, and the copy cannot be stopped, only given up. */
 async function copyFromProvider(
@@ -16,9 +16,12 @@ async function copyFromProvider(
   job: WatchedJob | undefined
 ): Promise<void> {
   const copying = copyExternalFile(uri, copy);
-  const givenUp = new Promise((resolve) => job?.signal.addEventListener('abort', resolve));
-  const watch = setInterval(() => size && job?.onProgress(copy.size, size), PROGRESS_EVERY_MS);
-  await Promise.race([copying, givenUp]).finally(() => clearInterval(watch));
+  const aborted = new Promise((resolve) => job?.signal.addEventListener('abort', resolve));
+  const progressTimer = setInterval(
+    () => size && job?.onProgress(copy.size, size),
+    PROGRESS_INTERVAL_MS
+  );
+  await Promise.race([copying, aborted]).finally(() => clearInterval(progressTimer));
   const discard = (): void => discardTemporary(copy.uri);
   if (job?.signal.aborted) void copying.then(discard, discard);
 }

@@ -1,4 +1,4 @@
-import { beginOutgoingFile } from './outgoing';
+import { createOutgoingFile } from './outgoing';
 import type { OutgoingFile } from './types';
 
 /** Resolves to a file that is ready to hand over, and what `fill` gave. A failure leaves no file. */
@@ -7,7 +7,7 @@ export async function writeOutgoingFile<Result>(
   mimeType: string,
   fill: (file: OutgoingFile) => Result | Promise<Result>
 ): Promise<{ file: OutgoingFile; result: Result }> {
-  const file = beginOutgoingFile(name, mimeType);
+  const file = createOutgoingFile(name, mimeType);
   try {
     const result = await fill(file);
     file.close();

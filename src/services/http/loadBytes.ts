@@ -11,7 +11,7 @@ export interface LoadOptions extends LoadLimits {
 }
 
 /** The reply had begun, and its connection broke before the end. */
-class BrokenOffError extends Error {}
+class ConnectionLostError extends Error {}
 
 const FINAL_URL = 'x-final-url';
 
@@ -23,7 +23,7 @@ async function boundedFetch(_input: unknown, init?: RequestInit): Promise<Respon
   const { load } = init as { load: TransportRequest };
   const { status, url, contentType, body } = await send(load);
   const bytes = await readUpTo(status < 300 ? body : null, load.maxBytes + 1).catch((cause) => {
-    throw new BrokenOffError('The reply broke off', { cause });
+    throw new ConnectionLostError('The reply broke off', { cause });
   });
   const headers = { [FINAL_URL]: url, 'content-type': contentType ?? '' };
   return new Response(bytes.buffer, { status, headers });
@@ -37,10 +37,10 @@ const client = axios.create({
 });
 
 /** How a load failed: by the server's own answer, in the middle of a reply, or with none at all. */
-export function classifyFailure(error: unknown): 'refused' | 'brokenOff' | 'unanswered' {
-  if (!isAxiosError(error)) return 'unanswered';
-  if (error.cause instanceof BrokenOffError) return 'brokenOff';
-  return error.response ? 'refused' : 'unanswered';
+export function classifyFailure(error: unknown): 'httpError' | 'connectionLost' | 'noResponse' {
+  if (!isAxiosError(error)) return 'noResponse';
+  if (error.cause instanceof ConnectionLostError) return 'connectionLost';
+  return error.response ? 'httpError' : 'noResponse';
 }
 
 /** One GET with no cookies. Rejects on an HTTP error, at the deadline, and on Cancel. */

@@ -1,6 +1,6 @@
 import type { LoadLimits } from './types';
 
-/** Where the browser build posts a `RelayOrder`, as browsers may not read other sites' pages. */
+/** Where the browser build posts a `RelayRequest`, as browsers may not read other sites' pages. */
 export const RELAY_PATH = '/__relay';
 
 /** The reply's body is the site's. These headers say what it is and where it came from. */
@@ -10,7 +10,7 @@ export const RELAY_HEADERS = {
   contentType: 'x-relay-content-type',
 } as const;
 
-export interface RelayOrder extends LoadLimits {
+export interface RelayRequest extends LoadLimits {
   url: string;
   headers: Record<string, string>;
 }

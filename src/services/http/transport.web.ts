@@ -1,12 +1,12 @@
 import { browserHeaders } from './browserHeaders';
-import { RELAY_HEADERS, RELAY_PATH, type RelayOrder } from './relayProtocol';
+import { RELAY_HEADERS, RELAY_PATH, type RelayRequest } from './relayProtocol';
 import type { TransportReply, TransportRequest } from './types';
 
 export async function send({ accept, signal, ...load }: TransportRequest): Promise<TransportReply> {
-  const order: RelayOrder = { ...load, headers: browserHeaders(accept) };
+  const request: RelayRequest = { ...load, headers: browserHeaders(accept) };
   const { ok, headers, body } = await fetch(RELAY_PATH, {
     method: 'POST',
-    body: JSON.stringify(order),
+    body: JSON.stringify(request),
     credentials: 'omit',
     signal,
   });

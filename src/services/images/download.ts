@@ -4,7 +4,7 @@ import { classifyFailure, loadBytes } from '@/services/http/loadBytes';
 import type { LoadedBytes } from '@/services/http/types';
 import { watchForeground } from '@/services/scheduling/timeSlices';
 import { imageFiles } from './files';
-import { PictureTooLargeError, statedSize } from './size';
+import { PictureTooLargeError, readHeaderSize } from './size';
 import { storePicture } from './store';
 import { writeTemporary } from './temporary';
 
@@ -22,8 +22,8 @@ export class CutShortError extends Error {}
 
 async function loadPicture(url: string, signal: AbortSignal): Promise<LoadedBytes> {
   let interrupted = false;
-  const stops = [
-    watchForeground((onScreen) => (interrupted ||= !onScreen)),
+  const unsubscribes = [
+    watchForeground((inForeground) => (interrupted ||= !inForeground)),
     watchOffline((offline) => (interrupted ||= offline)),
   ];
   try {
@@ -31,12 +31,12 @@ async function loadPicture(url: string, signal: AbortSignal): Promise<LoadedByte
   } catch (cause) {
     const failure = classifyFailure(cause);
     const cutShort =
-      failure === 'unanswered' ? interrupted || (await isOffline()) : failure === 'brokenOff';
+      failure === 'noResponse' ? interrupted || (await isOffline()) : failure === 'connectionLost';
     throw cutShort && !signal.aborted
       ? new CutShortError('The download was cut short', { cause })
       : cause;
   } finally {
-    stops.forEach((stop) => stop());
+    unsubscribes.forEach((unsubscribe) => unsubscribe());
   }
 }
 
@@ -46,7 +46,7 @@ export async function downloadPicture(url: string, signal: AbortSignal): Promise
   const { bytes, truncated } = await loadPicture(url, signal);
   if (truncated) throw new PictureTooLargeError('That picture is larger than 10 MB.');
   // A file from a stranger is decoded only if its size can be checked first. That rules out SVG.
-  if (!statedSize(bytes)) throw new Error('The file is not a picture');
+  if (!readHeaderSize(bytes)) throw new Error('The file is not a picture');
 
   const name = await storePicture(writeTemporary(bytes));
   if (signal.aborted) {

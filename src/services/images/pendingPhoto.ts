@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { getPendingResultAsync } from 'expo-image-picker';
 import { newFileName } from './names';
 
-const kept = new Directory(Paths.cache, 'pending-photo');
+const pendingFolder = new Directory(Paths.cache, 'pending-photo');
 
 // The library hears of the photo only once the new activity has resumed.
 const RESUME_MS = 500;
@@ -16,7 +16,7 @@ async function move(photo: File, folder: Directory): Promise<string> {
   return moved.uri;
 }
 
-async function photoHeldByAndroid(): Promise<string | null> {
+async function getPendingPickerUri(): Promise<string | null> {
   const result = await getPendingResultAsync().catch(() => null);
   return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
 }
@@ -27,16 +27,16 @@ async function photoHeldByAndroid(): Promise<string | null> {
  */
 async function reloadKeepingPhoto(): Promise<never> {
   await new Promise((resolve) => setTimeout(resolve, RESUME_MS));
-  const uri = await photoHeldByAndroid();
-  if (uri !== null) await move(new File(uri), kept).catch(() => undefined);
+  const uri = await getPendingPickerUri();
+  if (uri !== null) await move(new File(uri), pendingFolder).catch(() => undefined);
   await reloadAppAsync();
   // The code that is about to end must not go on as if there had been no photo.
   return new Promise(() => undefined);
 }
 
 /** `unanswered` says that this same run of the code opened a picker that never came back. */
-export async function recoverPhoto(unanswered: boolean): Promise<string | null> {
-  if (unanswered) return reloadKeepingPhoto();
-  const [photo] = kept.exists ? kept.list() : [];
-  return photo ? move(new File(photo.uri), Paths.cache) : photoHeldByAndroid();
+export async function recoverPhoto(pickerIsStuck: boolean): Promise<string | null> {
+  if (pickerIsStuck) return reloadKeepingPhoto();
+  const [photo] = pendingFolder.exists ? pendingFolder.list() : [];
+  return photo ? move(new File(photo.uri), Paths.cache) : getPendingPickerUri();
 }

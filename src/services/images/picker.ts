@@ -16,7 +16,7 @@ const LAUNCH = { camera: launchCameraAsync, library: launchImageLibraryAsync };
 let openPickers = 0;
 
 /** Android 9 and older also ask for storage as the camera opens, and reject when it is refused. */
-function isRefusal(error: unknown): boolean {
+function isPermissionError(error: unknown): boolean {
   return (error as { code?: string } | null)?.code === 'ERR_USER_REJECTED_PERMISSIONS';
 }
 
@@ -27,7 +27,7 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoPick> {
     const uri = (await LAUNCH[source](OPTIONS)).assets?.[0]?.uri;
     return uri ? { outcome: 'picked', uri } : { outcome: 'cancelled' };
   } catch (error) {
-    if (isRefusal(error)) return { outcome: 'refused' };
+    if (isPermissionError(error)) return { outcome: 'refused' };
     throw error;
   } finally {
     openPickers -= 1;

@@ -1,18 +1,18 @@
 import { File, FileMode } from 'expo-file-system';
 import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { checkSize, LONG_SIDE, QUALITY, statedSize, storedSize, type Size } from './size';
+import { checkSize, LONG_SIDE, QUALITY, readHeaderSize, storedSize, type Size } from './size';
 
 /** A camera's JPEG may put previews and a depth map before its size. */
 const HEADER_BYTES = 1024 * 1024;
 // Up to here a picture is decoded whole, in 24 MB. That way takes animated ones too, which
 // expo-image on Android gives in a form that the manipulator refuses.
-const MOST_PIXELS_WHOLE = 6e6;
+const MAX_FULL_DECODE_PIXELS = 6e6;
 
-function sizeOfFile(uri: string): Size | undefined {
+function readPictureSize(uri: string): Size | undefined {
   const handle = new File(uri).open(FileMode.ReadOnly);
   try {
-    return statedSize(handle.readBytes(HEADER_BYTES));
+    return readHeaderSize(handle.readBytes(HEADER_BYTES));
   } finally {
     handle.close();
   }
@@ -20,25 +20,25 @@ function sizeOfFile(uri: string): Size | undefined {
 
 async function encode(source: string | ImageRef): Promise<{ uri: string; format: string }> {
   const context = ImageManipulator.manipulate(source);
-  const held: { release(): void }[] = [context];
+  const toRelease: { release(): void }[] = [context];
   try {
     const upright = await context.renderAsync();
-    held.push(upright);
+    toRelease.push(upright);
     const image = await context.resize(storedSize(upright)).renderAsync();
-    held.push(image);
+    toRelease.push(image);
     // WebP keeps transparency, which JPEG would turn black.
     const format = SaveFormat.WEBP;
     return { uri: (await image.saveAsync({ format, compress: QUALITY })).uri, format };
   } finally {
-    held.forEach((shared) => shared.release());
+    toRelease.forEach((shared) => shared.release());
   }
 }
 
 /** Writes a small, upright copy of a picture to a temporary file. */
 export async function shrinkPicture(uri: string): Promise<{ uri: string; format: string }> {
-  const size = sizeOfFile(uri);
+  const size = readPictureSize(uri);
   if (size) checkSize(size);
-  if (size && size.width * size.height <= MOST_PIXELS_WHOLE) return encode(uri);
+  if (size && size.width * size.height <= MAX_FULL_DECODE_PIXELS) return encode(uri);
 
   const small = await Image.loadAsync(uri, { maxWidth: LONG_SIDE, maxHeight: LONG_SIDE });
   try {

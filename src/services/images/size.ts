@@ -6,7 +6,7 @@ export interface Size {
 }
 
 /** The largest phone cameras take 200 megapixels. */
-const MOST_MEGAPIXELS = 250;
+const MAX_MEGAPIXELS = 250;
 
 /** A stored picture's longer side. */
 export const LONG_SIDE = 1200;
@@ -19,14 +19,14 @@ export class NoPictureError extends Error {}
 export class PictureTooLargeError extends Error {}
 
 /** The size that a PNG, JPEG, GIF, WebP, AVIF or HEIF file states, with nothing decoded. */
-export function statedSize(bytes: Uint8Array): Size | undefined {
+export function readHeaderSize(bytes: Uint8Array): Size | undefined {
   return imageDimensionsFromData(bytes);
 }
 
 export function checkSize({ width, height }: Size): void {
   if (width * height <= 1) throw new NoPictureError('The picture is a single pixel');
-  if (width * height > MOST_MEGAPIXELS * 1e6) {
-    throw new PictureTooLargeError(`That picture has more than ${MOST_MEGAPIXELS} megapixels.`);
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new PictureTooLargeError(`That picture has more than ${MAX_MEGAPIXELS} megapixels.`);
   }
 }
 

@@ -16,28 +16,28 @@ const CHANNEL = { id: 'decisions', name: 'Decision reminders', sound: 'default' 
 
 const listeners = new Set<(wishId: string) => void>();
 const seenTaps = new Set<string>();
-let unheardWishId: string | null = null;
+let pendingWishId: string | null = null;
 
 function deliverTap(): void {
-  const wishId = unheardWishId;
+  const wishId = pendingWishId;
   if (wishId === null || listeners.size === 0) return;
-  unheardWishId = null;
+  pendingWishId = null;
   listeners.forEach((listener) => listener(wishId));
 }
 
 /** One tap can arrive both as an event and as the notification that opened the app. */
-async function noteTap(notification: Notification | undefined): Promise<void> {
+async function handleTap(notification: Notification | undefined): Promise<void> {
   const { wishId, fireAt } = notification?.data ?? {};
   const tap = `${wishId} ${fireAt}`;
   if (typeof wishId !== 'string' || seenTaps.has(tap)) return;
   seenTaps.add(tap);
   if (!(await rememberTap(tap))) return;
-  unheardWishId = wishId;
+  pendingWishId = wishId;
   deliverTap();
 }
 
 async function onEvent({ type, detail }: Event): Promise<void> {
-  if (type === EventType.PRESS) await noteTap(detail.notification);
+  if (type === EventType.PRESS) await handleTap(detail.notification);
 }
 
 // notifee drops events that have no handler, and a tap can come before the first screen.
@@ -94,7 +94,7 @@ export const notifications: Notifications = {
     listeners.add(listener);
     deliverTap();
     notifee.getInitialNotification().then(
-      (initial) => noteTap(initial?.notification),
+      (initial) => handleTap(initial?.notification),
       // The app then opens on its first screen, as it does from its icon.
       () => undefined
     );

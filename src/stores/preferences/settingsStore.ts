@@ -5,7 +5,7 @@ import { regionCurrency } from '@/services/device/locale';
 import { tables } from '@/services/storage/tables';
 import { optimistic } from './optimistic';
 
-const firstSettings = (): Settings => ({
+const defaultSettings = (): Settings => ({
   defaultCurrency: regionCurrency(),
   defaultSort: 'score',
   layout: 'grid',
@@ -21,7 +21,7 @@ const firstSettings = (): Settings => ({
   sparedPictures: [],
 });
 
-export const useSettingsStore = create<Settings>(firstSettings);
+export const useSettingsStore = create<Settings>(defaultSettings);
 
 const settings = optimistic(useSettingsStore);
 
@@ -29,7 +29,7 @@ const settings = optimistic(useSettingsStore);
 export async function readSettings(): Promise<Partial<Settings>> {
   const records = [...(await tables.settings.read()).values()];
   const stored = Object.fromEntries(records.map(({ id, value }) => [id, value]));
-  settings.loaded({ ...firstSettings(), ...stored });
+  settings.loaded({ ...defaultSettings(), ...stored });
   return stored;
 }
 

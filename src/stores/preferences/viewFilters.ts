@@ -25,7 +25,7 @@ function haveSameListsAndCategories(before: readonly Wish[], after: readonly Wis
 }
 
 /** Removes the stored filters that no wish in their view can match, whether or not it is open. */
-export function dropLostFilters(previousWishes?: readonly Wish[]): void {
+export function removeStaleFilters(previousWishes?: readonly Wish[]): void {
   const filtered = allViews().filter(({ filters }) => countFilters(filters) > 0);
   if (filtered.length === 0) return;
   const wishes = allWishes();

@@ -6,7 +6,7 @@ import { syncTimeZone } from '@/services/device/timeZone';
 export const useTodayStore = create<{ today: Day }>(() => ({ today: currentDay() }));
 
 // The clock or the time zone may be changed while a timer waits.
-const LONGEST_WAIT_MS = 60_000;
+const MAX_WAIT_MS = 60_000;
 
 export function refreshToday(): void {
   syncTimeZone();
@@ -18,7 +18,7 @@ export function subscribeToClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const tick = (): void => {
     refreshToday();
-    timer = setTimeout(tick, Math.min(msUntilTomorrow(new Date()), LONGEST_WAIT_MS));
+    timer = setTimeout(tick, Math.min(msUntilTomorrow(new Date()), MAX_WAIT_MS));
   };
   tick();
   return () => clearTimeout(timer);

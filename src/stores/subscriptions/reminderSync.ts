@@ -11,19 +11,19 @@ import { allWishes, findWish } from '../library/libraryStore';
 export const NOTIFICATIONS_REFUSED =
   'Reminders are off because notifications are not allowed for this app.';
 
-const LATEST_DELIVERY_MS = 86_400_000;
+const MAX_DELIVERY_DELAY_MS = 86_400_000;
 
 /** Android delivers inexactly, so a reminder that is just past its time may be still to come. */
 function isRunningLate({ wishId, notificationId, fireAt }: ScheduledReminder): boolean {
   const { remindersOn, reminderTime } = useSettingsStore.getState();
   const overdue = Date.now() - Date.parse(fireAt);
-  if (!remindersOn || overdue < 0 || overdue > LATEST_DELIVERY_MS) return false;
+  if (!remindersOn || overdue < 0 || overdue > MAX_DELIVERY_DELAY_MS) return false;
   const wish = findWish(wishId);
   return wish !== undefined && planReminder(wish, reminderTime)?.notificationId === notificationId;
 }
 
 /** Reminders that were asked for are on exactly while the system allows notifications. */
-async function followPermission(): Promise<void> {
+async function syncWithPermission(): Promise<void> {
   const permitted = await notifications.isPermitted();
   const { remindersOn, remindersRefused } = useSettingsStore.getState();
   if (!(permitted ? remindersRefused : remindersOn)) return;
@@ -32,25 +32,27 @@ async function followPermission(): Promise<void> {
 }
 
 /** A forced stop clears Android's alarms and leaves them listed, so each process sets its own. */
-let setByThisProcess: string[] = [];
+let scheduledByThisProcess: string[] = [];
 
-async function scheduleWanted(): Promise<void> {
+async function updateSchedule(): Promise<void> {
   const recorded = [...(await tables.reminders.read()).values()];
   const pending = await notifications.pendingIds();
-  const late = recorded.filter((one) => pending.includes(one.notificationId) && isRunningLate(one));
+  const late = recorded.filter(
+    (reminder) => pending.includes(reminder.notificationId) && isRunningLate(reminder)
+  );
   const planned = planReminders(allWishes(), useSettingsStore.getState(), new Date(), late.length);
 
-  const wanted = [...late, ...planned];
-  const wantedIds = wanted.map(({ notificationId }) => notificationId);
-  await notifications.cancel(pending.filter((id) => !wantedIds.includes(id)));
+  const desired = [...late, ...planned];
+  const desiredIds = desired.map(({ notificationId }) => notificationId);
+  await notifications.cancel(pending.filter((id) => !desiredIds.includes(id)));
   const missing = planned.filter(
-    ({ notificationId: id }) => !pending.includes(id) || !setByThisProcess.includes(id)
+    ({ notificationId: id }) => !pending.includes(id) || !scheduledByThisProcess.includes(id)
   );
   // Together, so that one whose time passes this very moment does not hold up the rest.
   await Promise.all(missing.map(notifications.schedule));
-  setByThisProcess = wantedIds;
+  scheduledByThisProcess = desiredIds;
 
-  const records = wanted.map(({ wishId, notificationId, fireAt }) => ({
+  const records = desired.map(({ wishId, notificationId, fireAt }) => ({
     wishId,
     notificationId,
     fireAt,
@@ -60,14 +62,14 @@ async function scheduleWanted(): Promise<void> {
   await enqueueWrite(() => tables.reminders.write(records, recordedIds)).catch(() => undefined);
 }
 
-let switching = false;
+let syncingPermission = false;
 
 const sync = coalesceCalls(async () => {
   try {
     // Switching them and failing to store that would otherwise ask for another run, for ever.
-    switching = true;
-    await followPermission().finally(() => (switching = false));
-    await scheduleWanted();
+    syncingPermission = true;
+    await syncWithPermission().finally(() => (syncingPermission = false));
+    await updateSchedule();
   } catch {
     showMessage("Couldn't update your reminders.");
   }
@@ -76,11 +78,11 @@ const sync = coalesceCalls(async () => {
 /** Works out which reminders should exist and makes the device agree. */
 export async function syncReminders(): Promise<void> {
   // Before the wishes have loaded, every pending reminder would look unwanted.
-  if (isLibraryOpen() && notifications.supported && !switching) await sync();
+  if (isLibraryOpen() && notifications.supported && !syncingPermission) await sync();
 }
 
 /** Resolves to false, and leaves reminders off for now, when the system refuses notifications. */
-export async function switchReminders(on: boolean): Promise<boolean> {
+export async function setRemindersEnabled(on: boolean): Promise<boolean> {
   const allowed = !on || (await notifications.requestPermission());
   await changeSettings({
     remindersOn: on && allowed,

@@ -5,22 +5,22 @@ import { isLibraryOpen, useLoadStore } from '../library/loadStore';
 import { subscribeToOtherTabs } from './otherTabs';
 import { downloadPendingPictures } from './pictureDownloads';
 import { syncReminders } from './reminderSync';
-import { dropLostFilters } from '../preferences/viewFilters';
+import { removeStaleFilters } from '../preferences/viewFilters';
 import { watchCopiedRecords } from '../backup/recoveryCopySync';
 import { useSettingsStore } from '../preferences/settingsStore';
 
 /** Keeps all that depends on the wishes in step with them, until the returned function is called. */
 export function subscribeToChanges(): () => void {
-  const stops = [
+  const unsubscribes = [
     useLibraryStore.subscribe((now, before) => {
       if (now.wishes === before.wishes || !isLibraryOpen()) return;
       dropDraftsOfDeleted(before.wishes);
-      dropLostFilters(before.wishes);
+      removeStaleFilters(before.wishes);
       downloadPendingPictures();
       if (useSettingsStore.getState().remindersOn) void syncReminders();
     }),
     useLoadStore.subscribe((now, before) => {
-      if (now.phase === 'ready' && before.phase !== 'ready') dropLostFilters();
+      if (now.phase === 'ready' && before.phase !== 'ready') removeStaleFilters();
     }),
     useDraftStore.subscribe((now, before) => {
       if (now.drafts !== before.drafts) downloadPendingPictures();
@@ -33,5 +33,5 @@ export function subscribeToChanges(): () => void {
     subscribeToOtherTabs(),
     watchCopiedRecords(),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 }
