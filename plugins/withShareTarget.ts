@@ -38,8 +38,8 @@ const ON_CREATE = `\
     listSharedParts(intent)`;
 
 /**
- * Of a single share, expo-sharing reads only the text if it is typed as plain text, and otherwise
- * only the file. Of a multiple one it passes on every address, so the words travel as one of those.
+ * For a single share, expo-sharing reads either the text or the file, never both. For a multiple
+ * share it passes on every URI, so this adds the text as a `data:` URI beside the file.
  */
 const MEMBERS = `\
   override fun onNewIntent(intent: android.content.Intent) {
@@ -78,7 +78,7 @@ const withShareIntents: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** What expo-sharing's own plugin leaves undone. */
+/** Completes expo-sharing's own plugin, on both platforms. */
 const withShareTarget: ConfigPlugin = (config) => withShareIntents(withExtensionListing(config));
 
 export default withShareTarget;

@@ -7,7 +7,7 @@ import { withDeadline } from '@/services/http/withDeadline';
 import { followRedirects } from './followRedirects';
 import { isLoopback, postedByOwnPage } from './guards';
 
-// The app states its own limits with each order. These only bound what an order may ask for.
+// The app sends its own limits with each request. These bound what a request may ask for.
 const MAX_BYTES = 32 * 1024 * 1024;
 const MAX_TIMEOUT_MS = 60_000;
 

@@ -31,7 +31,10 @@ export function sampleList(number: number, fields: Partial<Wishlist> = {}): Wish
   };
 }
 
-/** In list 0, and bought at its full price if bought, unless told otherwise. A higher number is newer. */
+/**
+ * A higher number is newer. By default it is in list 0, and a purchased one was bought at full
+ * price.
+ */
 export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
   const createdAt = new Date(START + number * 60_000).toISOString();
   const wish: Wish = {

@@ -3,7 +3,7 @@ import { addDays } from '@/domain/dates/dates';
 import type { Day, Wish } from '@/domain/types';
 import { sampleList, sampleWish, type Library } from './records';
 
-// File name: the emoji that stands in for a photo, its ground, and its width and height.
+// By file name: the emoji that stands in for a photo, its background colour, width and height.
 const PICTURES: Record<string, [string, string, number, number]> = {
   'chair.png': ['🪑', '#FFFFFF', 500, 700],
   'headphones.png': ['🎧', '#E4ECF2', 600, 600],
@@ -14,7 +14,7 @@ const PICTURES: Record<string, [string, string, number, number]> = {
   'camera.png': ['📷', '#F1EEE6', 600, 600],
 };
 
-/** A small library that looks lived in. Its pictures come from `drawPictures`. */
+/** A small, realistic library for screenshots. Its pictures come from `drawPictures`. */
 export function showcase(today: Day): Required<Omit<Library, 'histories'>> {
   const [office, birthday, outdoors] = [
     sampleList(0, { name: 'Home office', tag: '💻' }),

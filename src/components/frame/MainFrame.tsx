@@ -27,7 +27,7 @@ function BottomBar(): ReactElement | null {
   const path = usePathname();
   const [adding, setAdding] = useState<'list' | 'wish' | null>(null);
   const close = (): void => setAdding(null);
-  // The view puts the selection's actions in its place.
+  // While wishes are being selected, the selection bar replaces this one.
   if (selecting) return null;
   return (
     <FootBar>

@@ -43,8 +43,8 @@ export function RootStack(): ReactElement {
       </Screen>
     );
   }
-  // `inert` keeps a browser's Tab key inside the sheet. It restyles every screen, coming and going,
-  // so it waits for a key: a finger is held off by the sheet's scrim.
+  // `inert` keeps a browser's Tab key inside the sheet. Changing it restyles every screen, so it is
+  // set only once the keyboard is used. The sheet's scrim already blocks touches.
   const underSheet = { 'aria-hidden': covered, inert: keysUsed };
   return (
     <View {...underSheet} collapsable={false} style={styles.fill}>

@@ -1,4 +1,4 @@
-// How a screen is laid over another. A phone's own way is right.
+// How one screen covers another. Phones use the router's defaults.
 
 export const presentation = 'card';
 

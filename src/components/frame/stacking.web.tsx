@@ -1,5 +1,5 @@
-// In a browser the router takes a covered screen out of the layout, and a long list then measures
-// itself as empty and loses its place. Under a transparent modal it stays, and is hidden here.
+// In a browser the router takes a covered screen out of the layout, so a long list loses its scroll
+// position. A screen under a transparent modal keeps its layout, and is hidden here instead.
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 

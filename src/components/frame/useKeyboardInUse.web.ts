@@ -1,9 +1,12 @@
 import { useEffect, useState } from 'react';
 
-/** Tab also comes into a page from the browser's own controls, where no key of it is heard. */
+/** Tabbing in from the browser's own controls sends a focus event, but no key event. */
 const EVENTS = ['keydown', 'blur', 'focus'];
 
-/** Whether the keyboard has come into play during this watch. It is drawn before the key acts. */
+/**
+ * Whether the keyboard has been used since `watching` became true. It renders before Tab moves the
+ * focus.
+ */
 export function useKeyboardInUse(watching: boolean): boolean {
   const [used, setUsed] = useState(false);
   if (used && !watching) setUsed(false);

@@ -6,7 +6,7 @@ import { useNotesQuestionStore } from '@/stores/screen/notesQuestionStore';
 
 const close = (): void => useNotesQuestionStore.setState({ share: null });
 
-/** Asks whether notes go along, before wishes that have some are shared as text. */
+/** Asks whether to include notes when wishes are shared as text. */
 export function NotesQuestion(): ReactElement | null {
   const share = useNotesQuestionStore((question) => question.share);
   if (!share) return null;

@@ -6,7 +6,7 @@ import { useLists, useWishes } from '@/hooks/library/useLibrary';
 import { exportWishes, shareWishes } from './send';
 
 interface Props {
-  /** With none, the row is for all wishes. */
+  /** Without a list, the row acts on all wishes. */
   list?: Wishlist;
   /** Closes the menu that holds the row. */
   onDone?: () => void;

@@ -14,7 +14,7 @@ interface Props {
   kind?: keyof typeof kinds;
   icon?: IconName;
   busy?: boolean;
-  /** Where the label alone would not say what it acts on. */
+  /** The accessible name, for when the label alone does not say what the button acts on. */
   spokenLabel?: string;
   style?: StyleProp<ViewStyle>;
 }

@@ -10,7 +10,7 @@ const ROOM_FOR_FOUR = 300;
 
 interface Props<Value> {
   label: string;
-  /** For where the values say what they are. Screen readers still hear it. */
+  /** Hides the label when the values explain themselves. Screen readers still read it. */
   hideLabel?: boolean;
   values: readonly Value[];
   names: Record<Value & PropertyKey, string>;
@@ -18,7 +18,7 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
-/** One of a few values, in one row. Only text too large for that row wraps, so none is cut. */
+/** A choice among a few values in one row. The row wraps with large text, so no value is cut off. */
 export function Choices<Value extends string | number>(props: Props<Value>): ReactElement {
   const { label, hideLabel, values, names, value, onChange } = props;
   const { width, fontScale } = useWindowDimensions();

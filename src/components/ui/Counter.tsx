@@ -6,11 +6,11 @@ import { Text } from './Text';
 
 const SHOWN_FROM = 0.8;
 
-/** False for most text, which then needs no counter and no room for one. */
+/** A quick test of whether a text may need a counter. */
 export const mayBeNearLimit = (text: string, limit: number): boolean =>
   text.length >= limit * SHOWN_FROM;
 
-/** Appears near the limit. Text past it is kept for the user to shorten, never cut. */
+/** A character count that appears near the limit. Longer text is kept for the user to shorten. */
 export function Counter({ text, limit }: { text: string; limit: number }): ReactElement | null {
   // Counting a pasted megabyte by characters would hold up every key press.
   const count = text.length > longestRaw(limit) ? text.length : countCharacters(text.trim());

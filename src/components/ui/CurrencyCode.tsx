@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** The currency at the end of an amount's box, where it is given. */
+/** A fixed currency code at the end of an amount field. */
 export function CurrencyCode({ code }: { code: string }): ReactElement {
   return (
     <Text quiet maxFontSizeMultiplier={1.6} style={styles.code}>
@@ -20,7 +20,7 @@ interface ButtonProps {
   onOpen: (open: true) => void;
 }
 
-/** The same, where it can be chosen. */
+/** A currency code that opens the currency picker. */
 export const CurrencyButton = memo(function CurrencyButton({ label, code, onOpen }: ButtonProps) {
   return (
     <Touchable aria-label={`${label}: ${code}`} onPress={() => onOpen(true)} style={styles.button}>

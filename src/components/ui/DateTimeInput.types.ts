@@ -2,12 +2,12 @@ import type { Ref } from 'react';
 
 export interface DateTimeInputProps {
   mode: 'date' | 'time';
-  /** YYYY-MM-DD or HH:mm, where the user is. */
+  /** YYYY-MM-DD or HH:mm, in the user's time zone. */
   value: string | null;
   onChange: (value: string | null) => void;
   /** The name that a screen reader says. */
   label: string;
   placeholder: string;
-  /** Set in a browser only, where a date can be typed wrongly and so need the focus. */
+  /** Set only in a browser, where a form may need to focus a mistyped date. */
   ref?: Ref<{ focus: () => void }>;
 }

@@ -12,7 +12,7 @@ import type { DateTimeInputProps } from './DateTimeInput.types';
 
 const YEARS = { min: '1900-01-01', max: '9999-12-31' };
 
-/** Handed on in place of a date that is not whole, so that the form refuses it. */
+/** Reported in place of an incomplete date, so that validation fails. */
 const HALF_TYPED = 'half-typed';
 
 /** The input is uncontrolled, because setting its value wipes the parts typed so far. */

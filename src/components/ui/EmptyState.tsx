@@ -11,7 +11,7 @@ interface Props {
   text: string;
   action: string;
   onPress: () => void;
-  /** A second way on, under the button. */
+  /** A secondary action, under the button. */
   children?: ReactNode;
 }
 

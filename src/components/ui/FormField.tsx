@@ -5,9 +5,9 @@ import { Field, type FieldProps } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 export interface FormFieldProps extends TextBoxProps, Omit<FieldProps, 'error'> {
-  /** In characters. A counter shows near it. */
+  /** The maximum length in characters. A counter appears close to it. */
   limit?: number;
-  /** Stands under the box, for the text that it holds. */
+  /** Renders content under the input, given its current text. */
   below?: (text: string) => ReactNode;
 }
 

@@ -14,8 +14,8 @@ interface Props {
 }
 
 /**
- * Decoration: the control around an icon carries the name. It is plain text in the icon font, which
- * is loaded before any screen. The library's component would look that up again for every icon.
+ * A decorative icon: give the accessible name to the control around it. It is plain text in the
+ * icon font, because the library's component checks for each icon whether that font has loaded.
  */
 export function Icon({ name, size = sizes.icon, color = colors.ink }: Props): ReactElement {
   return (

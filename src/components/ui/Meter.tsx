@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, tones } from '@/theme';
 
 interface Props {
-  /** From 0 to 1, as are the others. */
+  /** The filled part. This, `plannedShare` and `mark` run from 0 to 1. */
   share: number;
   /** How far the bar would reach with what is only planned. It is drawn in blue behind the fill. */
   plannedShare?: number;
-  /** A line across the bar, at what it is measured against. */
+  /** Where to draw a line across the bar, such as a limit. */
   mark?: number;
   color?: string;
 }
 
 const percent = (share: number) => `${100 * Math.min(1, Math.max(0, share || 0))}%` as const;
 
-/** A plain bar. Decoration: the words beside it carry the figures. */
+/** A decorative bar. The text beside it must give the figures. */
 export function Meter({ share, plannedShare, mark, color = colors.ink }: Props): ReactElement {
   return (
     <View style={styles.track}>

@@ -5,7 +5,10 @@ import { Skeleton } from './Skeleton';
 import { useWishesReady } from '@/hooks/library/useLibrary';
 import { goHome } from '@/services/navigation';
 
-/** Stands in for a screen whose subject is missing. Until the wishes have loaded, it may not be. */
+/**
+ * Shown when a wish, list or page does not exist. It waits for the wishes to load before it says
+ * so.
+ */
 export function NotFound({ what }: { what: 'Wish' | 'List' | 'Page' }): ReactElement {
   const ready = useWishesReady();
   return (

@@ -11,7 +11,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A message that stays in place for as long as it holds. */
+/** An inline message, which is also announced to screen readers. */
 export function Notice({ text, tone = 'amber', children }: Props): ReactElement {
   useAnnouncement(text);
   return (

@@ -7,7 +7,7 @@ import { placeholderBackground, Placeholder } from './Placeholder';
 
 interface Props {
   imagePath: string | null;
-  /** What it is a picture of. The placeholder is drawn from this. */
+  /** The name of the wish or list, from which the placeholder is drawn. */
   name: string;
   small?: boolean;
   /** For screen readers, where nothing beside the picture says what it is. */

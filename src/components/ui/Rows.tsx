@@ -35,14 +35,16 @@ export function RowGroup({
   );
 }
 
-/** Past this size of text, a value stands under its label: side by side, their words would break. */
+/**
+ * Above this font scale a value goes under its label, because side by side their words would break.
+ */
 const STACKS_PAST = 1.5;
 
 interface RowProps {
   label: string;
   hint?: string;
   value?: string;
-  /** Shown like a value, but read after the row's name and no part of it. */
+  /** Shown like a value, but not part of the row's accessible name. */
   note?: string;
   icon?: IconName;
   leading?: ReactNode;

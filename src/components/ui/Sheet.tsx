@@ -32,11 +32,11 @@ interface Props {
   unscrolled?: boolean;
   /** Holds typed text, which a stray tap outside must not throw away. */
   holdsWork?: boolean;
-  /** Belongs to no screen, so a change of route leaves it open. */
+  /** Keeps the sheet open when the route changes. */
   staysOpen?: boolean;
 }
 
-// A browser would move it by script, and on a busy thread jump it from under a finger.
+// No slide in a browser, where a busy thread would make the sheet jump from under a finger.
 const RISE = Platform.OS === 'web' ? 0 : spacing.xxl;
 
 // A browser makes room for its keyboard by itself.
@@ -50,7 +50,7 @@ export function Sheet(props: Props): ReactElement {
   const [shown] = useState(() => new Animated.Value(reducedMotion ? 1 : 0));
   const [rise] = useState(() => shown.interpolate({ inputRange: [0, 1], outputRange: [RISE, 0] }));
 
-  // A tapped reminder opens its wish on the stack, which is under the sheet.
+  // Closes when the route changes underneath, as when the user taps a reminder.
   const path = usePathname();
   const [openedOn] = useState(path);
   useEffect(() => {

@@ -20,7 +20,7 @@ interface Props<Item> {
   onClose: () => void;
 }
 
-/** A sheet of rows under counted captions, quick to open however many there are. */
+/** A sheet of grouped rows, with a count in each caption. A long list is virtualized. */
 export function SheetList<Item extends object>(props: Props<Item>): ReactElement {
   const { header, groups, keyOf, renderItem, ...sheet } = props;
   const rows = ([] as (Item | string)[]).concat(
@@ -45,7 +45,7 @@ export function SheetList<Item extends object>(props: Props<Item>): ReactElement
           initialNumToRender={FEW_ROWS}
           windowSize={5}
           ListHeaderComponent={<View>{header}</View>}
-          // Rows that only inform hold no control, and a keyboard must still be able to scroll them.
+          // Lets a keyboard scroll the list even when its rows hold no controls.
           tabIndex={0}
         />
       ) : (

@@ -4,7 +4,7 @@ import { colors, radius, sizes, spacing } from '@/theme';
 
 const BLOCKS = [0, 1, 2, 3];
 
-/** Holds a screen's place while the wishes load. */
+/** A placeholder for a screen while the wishes load. */
 export function Skeleton(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.page}>

@@ -18,7 +18,8 @@ interface Props extends TextProps {
 export function Text(props: Props): ReactElement {
   const { variant = 'body', quiet, style, maxFontSizeMultiplier: most = 2, ...rest } = props;
   const styled = [variants[variant], quiet ? styles.quiet : styles.ink, style];
-  // Android caps the letters, but not the line's height. Past the cap, both are scaled here.
+  // Android applies `maxFontSizeMultiplier` to the font size but not to the line height, so above
+  // that limit both are scaled here.
   if (
     Platform.OS === 'android' &&
     rest.allowFontScaling !== false &&

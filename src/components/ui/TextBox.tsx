@@ -82,14 +82,14 @@ const styles = StyleSheet.create({
     color: colors.ink,
     fontFamily: type.body.fontFamily,
     fontSize: type.body.fontSize,
-    // The ring shows the focus.
+    // The box draws its own focus ring.
     ...Platform.select({ web: { outlineStyle: 'none' } as unknown as TextStyle }),
   },
   lines: {
     maxHeight: 5 * sizes.field,
     paddingVertical: (INNER_HEIGHT - type.small.lineHeight) / 2,
     textAlignVertical: 'top',
-    // A phone's field grows with its text unasked.
+    // Grows with its text, as a phone's field does by default.
     ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
   },
   paragraph: { minHeight: 2 * sizes.field },

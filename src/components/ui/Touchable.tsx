@@ -14,7 +14,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** Cards shrink a little under the finger; everything else dims. */
   shrinks?: boolean;
-  /** Meant to be tapped in quick succession. Any other takes a double tap as one. */
+  /** Lets every tap count, as on a stepper. By default a double tap acts once. */
   repeats?: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a phone's screen reader say a message as it appears. A browser goes by its role instead. */
+/** Announces a message to a phone's screen reader. A browser uses the element's ARIA role instead. */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);

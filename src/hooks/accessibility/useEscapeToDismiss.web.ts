@@ -8,7 +8,7 @@ export function useEscapeToDismiss(onDismiss: () => void): void {
     const isCovered = (): boolean => Boolean(opener?.closest('[aria-hidden=true]'));
     opener?.blur();
     return () => {
-      // Once the screen under the sheet can take the focus again, unless the next sheet covers it.
+      // Waits until the screen can take the focus again. Another sheet may have covered it by then.
       setTimeout(() => {
         if (document.activeElement === document.body && !isCovered())
           opener?.focus({ preventScroll: true });

@@ -4,8 +4,8 @@ export interface Job<Progress> {
   /** What the work last reported, or null while none runs. */
   progress: Progress | null;
   /**
-   * Ends any work before it. `work` is to resolve soon after its signal is aborted. Resolves to
-   * its result, or to null if the screen has gone or other work has begun.
+   * Cancels any earlier work. `work` should resolve soon after its signal aborts. Resolves to its
+   * result, or to null if the component has unmounted or newer work has begun.
    */
   start: <Result>(
     progress: Progress,
@@ -14,7 +14,7 @@ export interface Job<Progress> {
   cancel: () => void;
 }
 
-/** Long work that shows how far it is, can be cancelled, and ends with its screen. */
+/** Runs long work that reports progress and can be cancelled. Unmounting cancels it. */
 export function useJob<Progress>(): Job<Progress> {
   const [progress, setProgress] = useState<Progress | null>(null);
   const current = useRef<AbortController>(null);

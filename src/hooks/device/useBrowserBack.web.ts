@@ -10,12 +10,12 @@ window.addEventListener('popstate', (event) => {
   if (!leaving && !returning) return;
   event.stopImmediatePropagation();
   returning = leaving;
-  // Only once the browser is back, or a quick answer would move it while it is still on its way.
+  // Undoes the Back first, so that `onBack` cannot navigate while the browser is still moving.
   if (leaving) history.forward();
   else guard?.onBack();
 });
 
-/** While `held`, the browser's Back button, which the router does not guard, calls `onBack`. */
+/** While `enabled`, the browser's Back button calls `onBack` instead of leaving the screen. */
 export function useBrowserBack(enabled: boolean, onBack: () => void): void {
   const path = usePathname();
   useEffect(() => {

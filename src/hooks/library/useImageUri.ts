@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { imageFiles } from '@/services/images/files';
 
-/** Undefined while it is looked up, and null when there is no picture. Never another's address. */
+/** A stored picture's address. Undefined while it is looked up, and null when there is no picture. */
 export function useImageUri(name: string | null): string | null | undefined {
   const [found, setFound] = useState<{ name: string; uri: string | null }>();
   const known = name === null ? null : (imageFiles.peekUri(name) ?? undefined);

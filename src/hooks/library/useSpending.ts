@@ -5,7 +5,7 @@ import { useLibraryStore } from '@/stores/library/libraryStore';
 import { useToday } from '../device/useToday';
 import { useWishesReady } from './useLibrary';
 
-/** None without a budget, and until the wishes have loaded. Without one, no save redraws the caller. */
+/** Null until the wishes have loaded, and for a list with no budget, which then never re-renders. */
 export function useSpending(list: Wishlist | undefined): Spending | null {
   const today = useToday();
   const ready = useWishesReady();

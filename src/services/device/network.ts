@@ -6,7 +6,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 // `isConnected` is null while unknown, and with the polling off `isInternetReachable` means nothing.
 const isDisconnected = (state: NetInfoState): boolean => state.isConnected === false;
 
-/** Asks the system afresh, as iOS tells an app in the background of no changes. */
+/** Asks the system each time, because iOS reports no changes to an app in the background. */
 export function isOffline(): Promise<boolean> {
   return NetInfo.refresh().then(isDisconnected, () => false);
 }

@@ -1,7 +1,7 @@
 import { isWebLink, NOT_A_WEB_LINK } from '@/domain/links/links';
 import { encodeOnce } from '@/services/http/encodeOnce';
 
-/** The same web link in plain ASCII; anything else throws. */
+/** Escapes a web link to plain ASCII. Throws if it is not a web link. */
 export function toOpenableLink(url: string): string {
   if (!isWebLink(url)) throw new Error(NOT_A_WEB_LINK);
   return encodeOnce(url)

@@ -4,7 +4,7 @@ export async function shareText(title: string, text: string): Promise<boolean> {
     return true;
   }
   await navigator.share({ title, text }).catch((error: Error) => {
-    // Closing the sheet is no failure.
+    // The user closed the share sheet, which is not an error.
     if (error.name !== 'AbortError') throw error;
   });
   return false;

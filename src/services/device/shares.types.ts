@@ -1,8 +1,8 @@
 export interface Share {
-  /** Its link and words. Empty with none. */
+  /** The shared link and words, or an empty string. */
   text: string;
-  /** A temporary copy of its picture, for the taker to store or discard. */
+  /** A temporary copy of the shared picture. The caller stores or discards it. */
   picture: string | null;
-  /** What else came: a picture that could not be read, or another kind of file. */
+  /** Set if a part was left out: a picture that could not be read, or another kind of file. */
   skipped: 'picture' | 'file' | null;
 }

@@ -14,6 +14,6 @@ export function syncTimeZone(): void {
   try {
     setTimeZone(zone === startingZone ? null : zone);
   } catch {
-    // A zone that Intl does not know is taken up at the next start.
+    // A zone that Intl does not know takes effect at the next start.
   }
 }

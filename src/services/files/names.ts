@@ -1,7 +1,7 @@
 /** With four bytes to a character, this and an extension fit the 255 that file systems allow. */
 const MAX_STEM_LENGTH = 60;
 
-/** A name that every system takes for a file's, and none for a path or an address. */
+/** Removes the characters that a system could refuse, or read as part of a path or a URL. */
 export function safeFileName(wanted: string): string {
   const dot = wanted.lastIndexOf('.');
   const stem = wanted

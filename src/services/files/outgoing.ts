@@ -28,7 +28,7 @@ async function saveToFolder(file: File): Promise<boolean> {
   }
 }
 
-/** Begins an empty file in the cache, in place of the one that went out last. */
+/** Creates an empty file in the cache, and deletes the previous outgoing file. */
 export function createOutgoingFile(wantedName: string, mimeType: string): OutgoingFile {
   if (outbox.exists) outbox.delete();
   outbox.create();
@@ -55,7 +55,7 @@ export function createOutgoingFile(wantedName: string, mimeType: string): Outgoi
   };
 }
 
-/** Deletes the working copies that an earlier run of the app handed out or took in. */
+/** Deletes the temporary copies that an earlier run of the app left behind. */
 export async function clearWorkingFiles(): Promise<void> {
   for (const folder of [outbox, inbox]) if (folder.exists) folder.delete();
 }

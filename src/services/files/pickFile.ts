@@ -9,7 +9,10 @@ import type { PickedFile, WatchedJob } from './types';
 
 const PROGRESS_INTERVAL_MS = 200;
 
-/** A drive may still have to download the file, and the copy cannot be stopped, only given up. */
+/**
+ * This can be slow, because a cloud drive may have to download the file. The copy cannot be
+ * stopped, so Cancel stops waiting for it and deletes it later.
+ */
 async function copyFromProvider(
   { uri, size }: DocumentPickerAsset,
   copy: File,

@@ -36,7 +36,7 @@ const client = axios.create({
   env: { fetch: boundedFetch },
 });
 
-/** How a load failed: by the server's own answer, in the middle of a reply, or with none at all. */
+/** Tells an HTTP error status from a reply that broke off, and from no reply at all. */
 export function classifyFailure(error: unknown): 'httpError' | 'connectionLost' | 'noResponse' {
   if (!isAxiosError(error)) return 'noResponse';
   if (error.cause instanceof ConnectionLostError) return 'connectionLost';

@@ -1,5 +1,5 @@
-// The status is live. Asking for it at the tap could outlast the gesture that a file chooser needs,
-// so AppFrame loads this module at the start.
+// The status object updates itself. A browser opens a file chooser only right after a tap, so there
+// is no time to ask then. AppFrame loads this module at the start.
 let permission: PermissionStatus | undefined;
 navigator.permissions?.query({ name: 'camera' }).then(
   (status) => (permission = status),

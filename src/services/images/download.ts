@@ -17,7 +17,7 @@ const REQUEST = {
 
 export const PICTURES_AT_ONCE = 3;
 
-/** The app was suspended or the connection lost, so the shop has neither refused nor failed. */
+/** The app was suspended or the connection was lost, so the download may be tried again. */
 export class CutShortError extends Error {}
 
 async function loadPicture(url: string, signal: AbortSignal): Promise<LoadedBytes> {

@@ -48,7 +48,7 @@ export const imageFiles: ImageFiles = {
     const file = new File(folder, name);
     return file.exists ? file.bytes() : null;
   },
-  // A wish may name the file already, so a stop must not leave part of it under that name.
+  // Writes under a temporary name first, so that a crash leaves no wish with half a picture.
   write: (name, bytes) =>
     create(newFileName('part'), (file) => {
       file.write(bytes);

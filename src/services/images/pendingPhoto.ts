@@ -30,11 +30,11 @@ async function reloadKeepingPhoto(): Promise<never> {
   const uri = await getPendingPickerUri();
   if (uri !== null) await move(new File(uri), pendingFolder).catch(() => undefined);
   await reloadAppAsync();
-  // The code that is about to end must not go on as if there had been no photo.
+  // Never resolves, so that the caller does not continue without the photo before the reload.
   return new Promise(() => undefined);
 }
 
-/** `unanswered` says that this same run of the code opened a picker that never came back. */
+/** `pickerIsStuck` means that this run of the app opened a picker that never returned. */
 export async function recoverPhoto(pickerIsStuck: boolean): Promise<string | null> {
   if (pickerIsStuck) return reloadKeepingPhoto();
   const [photo] = pendingFolder.exists ? pendingFolder.list() : [];

@@ -1,4 +1,4 @@
-/** A browser kills no page behind its file chooser. */
+/** A browser keeps the page alive while its file chooser is open, so no photo is lost. */
 export async function recoverPhoto(): Promise<string | null> {
   return null;
 }

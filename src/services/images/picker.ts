@@ -35,8 +35,8 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoPick> {
 }
 
 /**
- * The photo that was being picked when Android killed the app or its activity, handed over once.
- * Call it whenever the app's root mounts, as it also puts a picker that was cut off back in order.
+ * Returns, once, the photo that was being picked when Android killed the app or its activity. Call
+ * it whenever the root component mounts, because it also resets a stuck picker.
  */
 export function takePendingPhoto(): Promise<string | null> {
   return recoverPhoto(openPickers > 0).catch(() => null);

@@ -5,8 +5,8 @@ import { checkSize, LONG_SIDE, QUALITY, readHeaderSize, storedSize, type Size } 
 
 /** A camera's JPEG may put previews and a depth map before its size. */
 const HEADER_BYTES = 1024 * 1024;
-// Up to here a picture is decoded whole, in 24 MB. That way takes animated ones too, which
-// expo-image on Android gives in a form that the manipulator refuses.
+// A picture up to this size is decoded in full, which takes 24 MB. That also works for animated
+// pictures, which expo-image on Android returns in a form that the manipulator refuses.
 const MAX_FULL_DECODE_PIXELS = 6e6;
 
 function readPictureSize(uri: string): Size | undefined {

@@ -12,10 +12,10 @@ const MAX_MEGAPIXELS = 250;
 export const LONG_SIDE = 1200;
 export const QUALITY = 0.8;
 
-/** A single pixel, which shops send in place of a picture or to count visits. It is no failure. */
+/** The picture is a single pixel, as shops send to count visits. The user is not told. */
 export class NoPictureError extends Error {}
 
-/** Its message is fit to show. */
+/** Its message can be shown to the user. */
 export class PictureTooLargeError extends Error {}
 
 /** The size that a PNG, JPEG, GIF, WebP, AVIF or HEIF file states, with nothing decoded. */

@@ -11,7 +11,7 @@ export function discardTemporary(uri: string): void {
   }
 }
 
-/** Both phones decode a picture by its content, so the extension says nothing. */
+/** Both phones decode a picture by its content, so the extension does not matter. */
 export function writeTemporary(bytes: Uint8Array): string {
   const file = new File(Paths.cache, newFileName('tmp'));
   try {

@@ -1,4 +1,4 @@
-// Android restarts a killed app with the tap that first opened it, so taps outlive the process.
+// Android restarts a killed app with the tap that first opened it, so handled taps are stored.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { splitLines } from '../storage/lines';
 import { enqueue } from '../storage/queue';

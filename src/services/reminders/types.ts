@@ -16,6 +16,6 @@ export interface Notifications {
   /** Replaces a pending notification of the same id. Rejects a time that has passed. */
   schedule(reminder: ReminderNotification): Promise<void>;
   cancel(ids: string[]): Promise<void>;
-  /** Reports each tap once ever, also one from before anything listened. Returns a way to stop. */
+  /** Reports each tap exactly once, even one from before the call. Returns an unsubscribe function. */
   onOpen(listener: (wishId: string) => void): () => void;
 }

@@ -1,6 +1,6 @@
 /**
- * For work that makes one thing agree with another. Runs never overlap, and all calls made before a
- * run begins share it, so each call resolves after a run that began later than the call.
+ * Wraps `work` so that its runs never overlap. All calls made before a run begins share that run,
+ * so each call resolves after a run that began later than the call.
  */
 export function coalesceCalls<Result>(work: () => Promise<Result>): () => Promise<Result> {
   let last: Promise<unknown> = Promise.resolve();

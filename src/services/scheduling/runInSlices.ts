@@ -1,7 +1,7 @@
 import type { Steps } from '@/domain/utils/steps';
 import { timeSlices } from './timeSlices';
 
-/** Runs the steps without holding the thread, and gives up once `signal` aborts. */
+/** Runs the steps in time slices, and rejects once `signal` aborts. */
 export async function runInSlices<Result>(
   steps: Steps<Result>,
   signal?: AbortSignal

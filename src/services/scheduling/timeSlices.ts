@@ -37,8 +37,8 @@ function nextTask(): Promise<void> {
 }
 
 /**
- * Shares the thread during long work. Call `shouldYield` between small steps, and await `yieldThread` when it
- * says so; touches and drawing get their turn meanwhile.
+ * Keeps touches and drawing responsive during long work. Call `shouldYield` between small steps,
+ * and await `yieldThread` when it returns true.
  */
 export function timeSlices(): { shouldYield: () => boolean; yieldThread: () => Promise<void> } {
   let started = Date.now();

@@ -7,8 +7,8 @@ interface Optimistic<State> {
 }
 
 /**
- * Makes a store show what is stored with the waiting changes on top, so that it ends equal to
- * storage however failures and reloads fall between them.
+ * Optimistic updates for a store. It shows the stored state with the pending changes on top, so it
+ * ends up equal to storage whichever writes fail and whenever it is reloaded.
  */
 export function optimistic<State extends object>(store: StoreApi<State>): Optimistic<State> {
   let stored = store.getState();

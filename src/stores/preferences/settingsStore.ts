@@ -25,7 +25,7 @@ export const useSettingsStore = create<Settings>(defaultSettings);
 
 const settings = optimistic(useSettingsStore);
 
-/** Resolves to those that are stored. */
+/** Loads the settings. Resolves to the stored ones, without the defaults. */
 export async function readSettings(): Promise<Partial<Settings>> {
   const records = [...(await tables.settings.read()).values()];
   const stored = Object.fromEntries(records.map(({ id, value }) => [id, value]));
@@ -33,7 +33,7 @@ export async function readSettings(): Promise<Partial<Settings>> {
   return stored;
 }
 
-/** They show at once, are stored together, and are taken back if they cannot be. */
+/** The changes show at once and are written together. They are rolled back if that fails. */
 export function changeSettings(changes: Partial<Settings>): Promise<void> {
   const records = Object.entries(changes).map(([id, value]) => ({ id, value }) as SettingRecord);
   return settings.change(changes, () => tables.settings.write(records));

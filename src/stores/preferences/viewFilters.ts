@@ -5,10 +5,10 @@ import type { Filters, Wish } from '@/domain/types';
 import { allWishes } from '../library/libraryStore';
 import { allViews, changeView, useViewStore } from './viewStore';
 
-/** From filters that have lost something to what they were before. */
+/** Maps filters that `removeStaleFilters` has reduced to what they were before. */
 const formerFilters = new WeakMap<Filters, Filters>();
 
-// A view hides a filter that has nothing left to find, so a failure here waits for the next change.
+// A view ignores stale filters anyway, so a failed write can wait for the next change.
 const storeFilters = (id: string, filters: Filters): void =>
   void changeView(id, { filters }).catch(() => undefined);
 
@@ -41,8 +41,8 @@ export function removeStaleFilters(previousWishes?: readonly Wish[]): void {
 }
 
 /**
- * Call it before a change to wishes, and its result after that change is undone. The filters that
- * the change cost a view are then back, unless the user has chosen others since.
+ * Call this before a change to wishes, and call its result after undoing that change. It restores
+ * the filters that the change made stale, unless the user has chosen others since.
  */
 export function snapshotFilters(): () => void {
   const before = useViewStore.getState();

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 
 interface FootBarState {
-  /** Of the bar at the foot of the screen on show. A message stands on it. */
+  /** The height of the current screen's bottom bar. A message is shown just above it. */
   height: number;
-  /** What that bar keeps free above itself for the message, which so covers nothing. */
+  /** The space that the bar reserves above itself, so that a message covers no content. */
   messageRoom: number;
 }
 

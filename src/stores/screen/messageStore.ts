@@ -10,7 +10,7 @@ export interface MessageAction {
 export interface Message {
   text: string;
   actions: readonly MessageAction[];
-  /** Until the user dismisses it, as after a change to many wishes. */
+  /** Shows until the user dismisses it, as after a change to many wishes. */
   stays?: boolean;
 }
 

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** A share that waits to hear whether the wishes' notes go along. */
+/** A share that waits for the user to choose whether to include notes. */
 export const useNotesQuestionStore = create<{ share: ((withNotes: boolean) => void) | null }>(
   () => ({ share: null })
 );

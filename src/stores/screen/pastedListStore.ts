@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 
 interface PastedList {
-  /** What stands in the text box. It outlasts the screen, so leaving loses nothing typed. */
+  /** The text in the box. It is kept here so that leaving the screen does not lose it. */
   typed: string;
-  /** Text handed over by another screen, to preview at once. An address cannot set it. */
+  /**
+   * Text from another screen, to preview at once. It is not a route param, so no deep link can set
+   * it.
+   */
   handed: string | null;
-  /** The text of the preview. Once that is imported, it leaves the box. */
+  /** The text that the preview was made from. Importing it clears the box. */
   read: string | null;
   /** The list that the user came from or chose. */
   listId: string | null;

@@ -5,7 +5,7 @@ export function showPhotoError(error: unknown): void {
   showMessage(error instanceof PictureTooLargeError ? error.message : "Couldn't use that photo.");
 }
 
-/** A single pixel is no picture, and so no failure. */
+/** Shows nothing for a tracking pixel, since the page then has no picture to lose. */
 export function showDownloadError(error: unknown): void {
   if (error instanceof NoPictureError) return;
   const tooLarge = error instanceof PictureTooLargeError;

@@ -4,7 +4,7 @@ import type { Share } from '@/services/device/shares.types';
 import { discardTemporary } from '@/services/images/temporary';
 import { coalesceCalls } from '@/services/scheduling/coalesceCalls';
 
-/** What other apps have shared, until it has become a wish or the user has put it away. */
+/** What other apps have shared, until it becomes a wish or the user dismisses it. */
 export const useShareStore = create<{ share: Share | null }>(() => ({ share: null }));
 
 /**

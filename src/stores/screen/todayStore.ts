@@ -13,7 +13,7 @@ export function refreshToday(): void {
   useTodayStore.setState({ today: currentDay() });
 }
 
-/** Moves the day on at midnight, until the returned function is called. */
+/** Updates `today` at midnight, until the returned function is called. */
 export function subscribeToClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const tick = (): void => {

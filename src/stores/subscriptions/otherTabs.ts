@@ -10,7 +10,7 @@ import { readViews } from '../preferences/viewStore';
 
 const changedKeys = new Set<string>();
 
-/** The records under the changed keys that differ from memory. Null is one that has gone. */
+/** The records under the changed keys that differ from memory. Null marks a deleted record. */
 async function readChanges<Item>(
   table: Table<Item>,
   known: ReadonlyMap<string, Item>,
@@ -45,11 +45,11 @@ async function readChangedKeys(): Promise<void> {
     histories: await readChanges(tables.prices, histories, changed),
   });
   recoverLists();
-  // After the wishes, which tell a draft that was saved from one that was discarded.
+  // Drafts are read after the wishes, which show whether a missing draft was saved or discarded.
   if (touches(tables.drafts)) await readDrafts();
 }
 
-/** Every turn begins by catching up, so an empty one does just that. */
+/** The write queue reads other tabs' changes before each task, so an empty task is enough. */
 const catchUpSoon = coalesceCalls(() => afterOpening().catch(() => undefined));
 
 /**

@@ -22,7 +22,7 @@ function isRunningLate({ wishId, notificationId, fireAt }: ScheduledReminder): b
   return wish !== undefined && planReminder(wish, reminderTime)?.notificationId === notificationId;
 }
 
-/** Reminders that were asked for are on exactly while the system allows notifications. */
+/** Turns reminders off when the system refuses notifications, and on again once it allows them. */
 async function syncWithPermission(): Promise<void> {
   const permitted = await notifications.isPermitted();
   const { remindersOn, remindersRefused } = useSettingsStore.getState();
@@ -31,7 +31,9 @@ async function syncWithPermission(): Promise<void> {
   if (!permitted) showMessage(NOTIFICATIONS_REFUSED);
 }
 
-/** A forced stop clears Android's alarms and leaves them listed, so each process sets its own. */
+/**
+ * A forced stop clears Android's alarms but leaves them listed, so each start schedules them again.
+ */
 let scheduledByThisProcess: string[] = [];
 
 async function updateSchedule(): Promise<void> {
@@ -58,7 +60,7 @@ async function updateSchedule(): Promise<void> {
     fireAt,
   }));
   const recordedIds = recorded.map(({ wishId }) => wishId);
-  // The device is in step by now, and the next run writes the records again.
+  // A failed write is harmless: the reminders are scheduled, and the next run writes these again.
   await enqueueWrite(() => tables.reminders.write(records, recordedIds)).catch(() => undefined);
 }
 
@@ -66,7 +68,8 @@ let syncingPermission = false;
 
 const sync = coalesceCalls(async () => {
   try {
-    // Switching them and failing to store that would otherwise ask for another run, for ever.
+    // A change of the setting starts another sync, so a write that keeps failing would loop
+    // forever.
     syncingPermission = true;
     await syncWithPermission().finally(() => (syncingPermission = false));
     await updateSchedule();
@@ -75,7 +78,7 @@ const sync = coalesceCalls(async () => {
   }
 });
 
-/** Works out which reminders should exist and makes the device agree. */
+/** Schedules the reminders that should exist, and cancels the others. */
 export async function syncReminders(): Promise<void> {
   // Before the wishes have loaded, every pending reminder would look unwanted.
   if (isLibraryOpen() && notifications.supported && !syncingPermission) await sync();
