@@ -36,6 +36,26 @@ test('a slip that is corrected on the same day leaves no trace', async () => {
   expect(pricesOf(LAMP.id)).toEqual([40]);
 });
 
+test.each([
+  ['cleared', () => typePrice(PEN.id, '')],
+  ['corrected', () => typePrice(PEN.id, '12')],
+])('a price that is %s on the same day is nowhere in storage', async (_name, change) => {
+  await typePrice(PEN.id, '1234.56');
+  await change();
+  await app.settle();
+
+  expect([...device.storage.values()].join()).not.toContain('1234.56');
+});
+
+test('a correction can be undone, and an undone price is nowhere in storage', async () => {
+  await typePrice(LAMP.id, '35');
+  const putWishes = [{ ...app.findWish(LAMP.id), price: 1234.56 }];
+  await app.undo(await app.changeLibrary(() => ({ putWishes, pricesTyped: true })));
+
+  expect(pricesOf(LAMP.id)).toEqual([40, 35]);
+  expect([...device.storage.values()].join()).not.toContain('1234.56');
+});
+
 test.each([Infinity, 2])('it goes with its wish (stop at write %d)', async (at) => {
   await app.changeWish(LAMP.id, { price: 35 });
   device.stopAtWrite(at);

@@ -74,7 +74,7 @@ export function isStillCurrent({ batch, reverse }: Change, library: Library): bo
   return (
     batch.putWishes.every((wish) => isAsLeft(wish, library.wishById.get(wish.id))) &&
     batch.putLists.every((list) => library.lists.includes(list)) &&
-    batch.putHistories.every((history) => library.histories.get(history.id) === history) &&
+    batch.putHistories.every(({ id, points }) => library.histories.get(id)?.points === points) &&
     !leavesWishWithoutList(reverse, library)
   );
 }

@@ -50,3 +50,15 @@ export function withPrice(
   points.splice(1, points.length - 1 - LATEST_KEPT);
   return points;
 }
+
+/**
+ * `former` is needed only until the wish is stored. Where it holds a point of today that was
+ * corrected or undone, this is the history to store after that, so that it leaves no trace.
+ */
+export function withoutCorrectedPoint(
+  { id, points, former }: PriceHistory,
+  today: Day
+): PriceHistory | null {
+  const latest = former?.points[former.points.length - 1];
+  return latest?.day === today && !points.includes(latest) ? { id, points } : null;
+}

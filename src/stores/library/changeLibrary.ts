@@ -5,7 +5,9 @@ import {
   type FullBatch,
   type Library,
 } from '@/domain/library/batch';
+import { currentDay } from '@/domain/dates/dates';
 import { filterBatch, reverseBatch, type Change } from '@/domain/library/changes';
+import { withoutCorrectedPoint } from '@/domain/prices/priceHistory';
 import type { Instant } from '@/domain/types';
 import { runInSlices } from '@/services/scheduling/runInSlices';
 import { PartlyStoredError, StorageError } from '@/services/storage/errors';
@@ -51,7 +53,13 @@ async function writeInOrder(batch: FullBatch, stored: StoredChanges): Promise<vo
   await write(tables.wishes, stored.wishes, batch.putWishes, batch.removeWishes);
   await write(tables.lists, stored.lists, [], batch.removeLists);
   // The change is made by now. A history left without its wish goes at the next start.
-  await write(tables.prices, stored.histories, [], batch.removeHistories).catch(() => undefined);
+  const today = currentDay();
+  const cleaned = batch.putHistories.flatMap(
+    (history) => withoutCorrectedPoint(history, today) ?? []
+  );
+  await write(tables.prices, stored.histories, cleaned, batch.removeHistories).catch(
+    () => undefined
+  );
 }
 
 /** The pictures that the wishes had before the change, and no longer have after it. */
