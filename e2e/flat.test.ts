@@ -123,11 +123,11 @@ appTest(
 
     // The cord sofa is bought, and the other two are let go. So are the six chairs bought.
     await open(page, 'Sofa Cord');
-    await control(page, 'Sofa Velvet, 1,200.00 EUR').waitFor();
+    await control(page, 'Sofa Velvet, 1,200.00 EUR, 550.00 EUR more').waitFor();
     await audit(page, 'alternatives');
     await tap(page, 'Purchased', 'radio');
-    await tap(page, 'Pause the other 2');
-    await control(page, 'Sofa Velvet, 1,200.00 EUR, Paused').waitFor();
+    await page.getByRole('status').getByRole('button', { name: 'Pause the other 2' }).click();
+    await control(page, 'Sofa Velvet, 1,200.00 EUR, Paused, 550.00 EUR more').waitFor();
     await back(page);
     await open(page, 'Chair');
     await tap(page, 'Purchased', 'radio');

@@ -20,7 +20,7 @@ appTest(
     const asks = (name: string) => control(page, name, 'heading').waitFor();
     await sees(page, '5 wishes');
     await audit(page, 'the strip');
-    await tap(page, 'Decide on Wish 1, 4 days overdue');
+    await tap(page, 'Wish 1, Ready to decide');
     await audit(page, 'the question');
     await tap(page, 'Wait 7 days');
     await asks('Wish 2');
@@ -48,7 +48,7 @@ appTest(
     await tap(page, 'Undo');
     await control(page, 'Still want it').waitFor();
     await tap(page, 'Back');
-    await control(page, 'Decide on Wish 0, 5 days overdue').waitFor();
+    await control(page, 'Wish 0, Ready to decide').waitFor();
   },
   inMarch(
     [
@@ -84,7 +84,7 @@ appTest(
     }
     await sees(page, 'Time to decide');
     await tap(page, 'Back');
-    await control(page, 'Decide on Wish 0, Due today').waitFor();
+    await control(page, 'Wish 0, Ready to decide').waitFor();
   },
   inMarch([{ priority: 1, price: 50, priceComfort: 60, decisionDate: '2027-03-04' }], FIRST_WISH)
 );
@@ -240,4 +240,47 @@ appTest(
     await page.getByAltText('Picture of Wish 0').waitFor();
   },
   { ...onDesk([{}]), ...FIRST_WISH }
+);
+
+const isCut = (text) =>
+  text.evaluate(
+    (one) =>
+      one.scrollWidth > one.clientWidth ||
+      one.scrollHeight > one.clientHeight + 2 ||
+      one.getBoundingClientRect().right > innerWidth
+  );
+
+appTest(
+  'a long name in To decide, a long colour and a long word in a message all wrap',
+  async ({ page }) => {
+    assert.equal(await isCut(page.getByText('Oak standing desk with motors')), false);
+    await tap(page, /^Donau.*, Ready to decide$/);
+    assert.equal(await isCut(page.getByText(/^Colour: /)), false);
+    await tap(page, 'Still want it');
+    await areFree(page, ['Undo']);
+    assert.equal(await isCut(page.getByText(/is still wanted$/)), false);
+  },
+  inMarch(
+    [
+      { name: 'Oak standing desk with motors', decisionDate: TODAY },
+      {
+        name: 'Donaudampfschifffahrtsgesellschaftskapitänsmützenhalter',
+        color: 'Heather grey melange with burnt orange piping and off-white stitching',
+        decisionDate: TODAY,
+      },
+    ],
+    { path: '/', ...SMALL_PHONE }
+  )
+);
+
+appTest(
+  'after deleting a wish that was opened twice, Back leads to the list',
+  async ({ page }) => {
+    for (const name of [/^Wish 0,/, /^Wish 1,/, /^Wish 0,/, 'More', 'Delete', 'Delete wish'])
+      await tap(page, name);
+    await control(page, 'Wish 1', 'heading').waitFor();
+    await page.goBack();
+    await control(page, 'List options').waitFor();
+  },
+  inMarch([{ alternativeGroup: 'sofas' }, { alternativeGroup: 'sofas' }])
 );

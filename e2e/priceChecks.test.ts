@@ -149,3 +149,36 @@ appTest(
   },
   inMarch([119, 119, 119, null].map((price, at) => ({ url: `${SHOP}/${at}`, price })))
 );
+
+appTest(
+  "another colour's price is no sale, and the colour that is picked is kept",
+  async ({ page, shop }) => {
+    const pair = (color: string, price: number, availability: string) => ({
+      '@type': 'Product',
+      name: `Trail shoe ${color}`,
+      size: '39',
+      color,
+      offers: { '@type': 'Offer', price, priceCurrency: 'EUR', availability },
+    });
+    const hasVariant = [pair('Black', 120, 'InStock'), pair('Red', 140, 'OutOfStock')];
+    const data = JSON.stringify({ '@type': 'ProductGroup', name: 'Trail shoe', hasVariant });
+    shop.page('/shoe', `<script type="application/ld+json">${data}</script>`);
+    await linkTo(page, shop.origin);
+    await tap(page, 'Check price');
+    await sees(page, '140.00 EUR, the same as on Jan 1, 2026');
+    assert.equal(await page.getByRole('checkbox').count(), 0);
+    await tap(page, 'Choose size or colour');
+    await audit(page, 'the variants');
+    await tap(page, '39, Red, Sold out, 140.00 EUR');
+    await sees(page, 'The page shows 140.00 EUR');
+    await sees(page, '39, Red');
+    await audit(page, 'a check of one variant');
+    assert.deepEqual(await stored(page, 'color', 'price', 'soldOutOn'), [
+      ['Red', 140, '2027-03-01'],
+    ]);
+  },
+  inMarch([{ name: 'Trail shoe', url: `${SHOP}/shoe`, price: 140 }], {
+    ...FIRST_WISH,
+    ...SMALL_PHONE,
+  })
+);

@@ -86,8 +86,8 @@ appTest(
     // 6 February: both are overdue, and the desk has become cheaper.
     sell('Desk', 379);
     await comeBack(page, '2027-02-06');
-    await control(page, 'Decide on Rug, 1 day overdue').waitFor();
-    await tap(page, 'Decide on Desk, 1 day overdue');
+    await control(page, 'Rug, Ready to decide').waitFor();
+    await tap(page, 'Desk, Ready to decide');
     await sees(page, /^You added it 31 days ago/);
     await sees(page, 'My back hurts at the kitchen table');
     await sees(page, '49.00 EUR (12%) over comfort');

@@ -35,7 +35,7 @@ describe('the offer to turn reminders on', () => {
     await launch(LAMP_ROUTE);
     await choose('Paused');
     expect(heading(OFFER)).toBeNull();
-    await tap('Ask in 7 days');
+    await fire(screen.getByLabelText('Ask in 7 days'), 'press');
     await tap('Turn on reminders');
 
     expect(findWish(LAMP.id)).toMatchObject({ status: 'paused', decisionDate: '2027-03-08' });

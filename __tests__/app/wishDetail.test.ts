@@ -184,9 +184,9 @@ describe('a check', () => {
   });
 });
 
-test('"Pause instead" settles a due wish, and only then do the status buttons show', async () => {
+test('"Pause instead" settles a due wish, which keeps its status row', async () => {
   await openLamp({ decisionDate: '2027-02-20' });
-  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.getByRole('radio', { name: 'Wanted' })).toBeChecked();
   await tap('More');
   await tap('Delete');
   await tap('Pause instead');
@@ -205,9 +205,29 @@ test('a copy of a purchase whose decision date is past is a fresh wish', async (
 
 test('the priority changes without the editor', async () => {
   await openLamp();
-  await tap('More');
+  await tap('Priority, Medium');
   await choose('High');
   sees('40 of 40');
+});
+
+test('brand, reason and notes come before the score', async () => {
+  await openLamp({ brand: 'Lumo', whyIWantIt: 'To read by', notes: 'Brass' });
+  const texts = screen.getAllByText(/^(Lumo|To read by|Brass|Wish score)/);
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    'Lumo',
+    'To read by',
+    'Brass',
+    'Wish score 52',
+  ]);
+});
+
+test('a Paused wish offers to ask again until it has a date', async () => {
+  await openLamp({ status: 'paused' });
+  expect(button('Ask in 7 days, Mar 8')).toBeOnTheScreen();
+  await tap('Ask in 30 days, Mar 31');
+  await tap('No thanks');
+  expect(lamp()).toMatchObject({ status: 'paused', decisionDate: '2027-03-31' });
+  expect(screen.queryByText('Ask in 7 days')).toBeNull();
 });
 
 test('notes are shared only when asked for', async () => {

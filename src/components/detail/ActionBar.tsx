@@ -6,12 +6,21 @@ import { FootBar } from '@/components/ui/Screen';
 import type { Wish } from '@/domain/types';
 import { openEditor } from '@/services/navigation';
 import { row } from '@/theme';
+import { DecisionBar } from './DecisionBar';
 import { MoreSheet } from './MoreSheet';
 
-export function ActionBar({ wish, onDelete }: { wish: Wish; onDelete: () => void }): ReactElement {
+interface Props {
+  wish: Wish;
+  /** Whether to show the question for a due wish. */
+  deciding: boolean;
+  onDelete: () => void;
+}
+
+export function ActionBar({ wish, deciding, onDelete }: Props): ReactElement {
   const [more, setMore] = useState(false);
   return (
     <FootBar>
+      {deciding && <DecisionBar wish={wish} />}
       <View style={styles.bar}>
         <BarButton icon="create-outline" label="Edit" onPress={() => openEditor(wish.id, false)} />
         <BarButton icon="share-outline" label="Share" onPress={() => shareWishes([wish])} />

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { PrioritySheet } from '@/components/planner/PrioritySheet';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { instantToDay, formatDay } from '@/domain/dates/dates';
 import { formatMoney } from '@/domain/money/money';
@@ -10,8 +11,10 @@ import { deviceLocale } from '@/services/device/locale';
 const day = (value: Day | null): string | null => value && formatDay(value, deviceLocale());
 const moment = (value: Instant | null): string | null => value && day(instantToDay(value));
 
-type Elsewhere =
+type ShownElsewhere =
   | 'name'
+  | 'brand'
+  | 'priority'
   | 'url'
   | 'price'
   | 'currency'
@@ -28,13 +31,13 @@ type Elsewhere =
   | 'notes'
   | 'imagePath'
   | 'pendingImageUrl';
-type Unshown = 'id' | 'orderKey' | 'pageName' | 'pendingImageTries' | 'source' | 'updatedAt';
+type NeverShown = 'id' | 'orderKey' | 'pageName' | 'pendingImageTries' | 'source' | 'updatedAt';
 
-/** The fields that have a value, and no other place on the page. */
+/** The priority, which a tap changes, and the filled fields that are shown nowhere else. */
 export function Facts({ wish }: { wish: Wish }): ReactElement {
+  const [choosingPriority, setChoosingPriority] = useState(false);
   const { priceComfort, currency } = wish;
-  const facts: Record<Exclude<keyof Wish, Elsewhere | Unshown>, [string, string | null]> = {
-    priority: ['Priority', PRIORITY_NAMES[wish.priority]],
+  const facts: Record<Exclude<keyof Wish, ShownElsewhere | NeverShown>, [string, string | null]> = {
     wishlistId: ['List', useList(wish.wishlistId)?.name ?? null],
     priceComfort: [
       'Price comfort',
@@ -42,16 +45,25 @@ export function Facts({ wish }: { wish: Wish }): ReactElement {
     ],
     decisionDate: ['Decision date', day(wish.decisionDate)],
     targetDate: ['Target date', day(wish.targetDate)],
-    brand: ['Brand', wish.brand],
     category: ['Category', wish.category],
     createdAt: ['Added', moment(wish.createdAt)],
     pausedAt: ['Paused on', moment(wish.pausedAt)],
   };
   return (
-    <RowGroup>
-      {Object.values(facts).map(([label, value]) =>
-        value ? <Row key={label} label={label} value={value} /> : null
+    <>
+      <RowGroup>
+        <Row
+          label="Priority"
+          value={PRIORITY_NAMES[wish.priority]}
+          onPress={() => setChoosingPriority(true)}
+        />
+        {Object.values(facts).map(([label, value]) =>
+          value ? <Row key={label} label={label} value={value} /> : null
+        )}
+      </RowGroup>
+      {choosingPriority && (
+        <PrioritySheet wishes={[wish]} onClose={() => setChoosingPriority(false)} />
       )}
-    </RowGroup>
+    </>
   );
 }

@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ListPicker } from '@/components/lists/ListPicker';
-import { Choices } from '@/components/ui/Choices';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { statusChanges } from '@/domain/planning/decisions';
-import { PRIORITY_NAMES } from '@/domain/wish/status';
-import { PRIORITIES, type Priority, type Wish } from '@/domain/types';
+import type { Wish } from '@/domain/types';
 import { useSingleRun } from '@/hooks/async/useSingleRun';
 import { useToday } from '@/hooks/device/useToday';
 import { wishRoute } from '@/services/navigation';
-import { setPriorities } from '@/stores/actions/batchActions';
 import { moveToList } from '@/stores/actions/listActions';
 import { changeStatus } from '@/stores/actions/planActions';
 import { duplicateWish } from '@/stores/actions/wishActions';
@@ -29,10 +26,6 @@ export function MoreSheet({ wish, onDelete, onClose }: Props): ReactElement {
   const [, runOnce] = useSingleRun();
   const canPause = statusChanges(wish, 'paused', useToday()) !== null;
 
-  const rank = (priority: Priority): void => {
-    onClose();
-    if (priority !== wish.priority) void setPriorities([wish], priority);
-  };
   const move = (wishlistId: string): void => {
     if (wishlistId !== wish.wishlistId) void moveToList([wish], wishlistId);
   };
@@ -54,13 +47,6 @@ export function MoreSheet({ wish, onDelete, onClose }: Props): ReactElement {
   }
   return (
     <Sheet title={wish.name} onClose={onClose}>
-      <Choices
-        label="Priority"
-        values={PRIORITIES}
-        names={PRIORITY_NAMES}
-        value={wish.priority}
-        onChange={rank}
-      />
       <RowGroup>
         <Row icon="albums-outline" label="Move to list" onPress={() => setStep('move')} />
         <Row

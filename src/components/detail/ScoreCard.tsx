@@ -5,6 +5,7 @@ import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { describeDue } from '@/domain/dates/dates';
 import { SCORE_MAXIMUMS, scoreParts, wishScore } from '@/domain/wish/score';
+import { isDue } from '@/domain/wish/status';
 import type { Wish } from '@/domain/types';
 import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
@@ -28,7 +29,13 @@ export function ScoreCard({ wish }: { wish: Wish }): ReactElement {
         </Text>
         {wish.decisionDate !== null && (
           <View>
-            <Badge label={`Decide: ${describeDue(wish.decisionDate, today, deviceLocale())}`} />
+            <Badge
+              label={
+                isDue(wish, today)
+                  ? 'Ready to decide'
+                  : `Decide: ${describeDue(wish.decisionDate, today, deviceLocale())}`
+              }
+            />
           </View>
         )}
       </View>

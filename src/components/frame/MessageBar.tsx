@@ -126,7 +126,14 @@ const styles = StyleSheet.create({
     borderColor: colors.quiet,
   },
   passive: { pointerEvents: 'none' },
-  text: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, color: colors.card },
+  // Without `minWidth`, a browser lets a long word push the buttons out of the bar.
+  text: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    color: colors.card,
+  },
   action: { ...centered, paddingHorizontal: spacing.md },
   dismiss: centered,
   actionText: { color: tones.amber.tint },

@@ -4,9 +4,9 @@ import { openWish } from '@/services/navigation';
 import { Badge } from '@/components/ui/Badge';
 import { CaptionedCard } from '@/components/ui/CaptionedCard';
 import { Text } from '@/components/ui/Text';
-import { describeLateness, dueWishes } from '@/domain/planning/decisions';
+import { dueWishes } from '@/domain/planning/decisions';
 import { countWishes } from '@/domain/text/text';
-import type { Day, Wish } from '@/domain/types';
+import type { Wish } from '@/domain/types';
 import { useWishes } from '@/hooks/library/useLibrary';
 import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
@@ -15,7 +15,8 @@ import { colors, row, sizes, spacing, tones } from '@/theme';
 /** Narrower than a list's card, so that the next one shows at the edge. */
 const CARD_WIDTH = sizes.tile - spacing.xl;
 /** Large text widens a card up to this, so that its name still tells what it is. */
-const MOST_WIDENED = 1.5;
+const MAX_WIDTH_SCALE = 1.5;
+const NAME_LINES = 3;
 
 /** The wishes that are due, if any. It runs to the edges of a page that is padded by `spacing.md`. */
 export const DecideStrip = memo(function DecideStrip(): ReactElement | null {
@@ -36,9 +37,8 @@ export const DecideStrip = memo(function DecideStrip(): ReactElement | null {
       <FlatList
         horizontal
         data={due}
-        extraData={today}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <DueCard wish={item} today={today} />}
+        renderItem={({ item }) => <DueCard wish={item} />}
         initialNumToRender={3}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
@@ -49,24 +49,23 @@ export const DecideStrip = memo(function DecideStrip(): ReactElement | null {
   );
 });
 
-function DueCard({ wish, today }: { wish: Wish; today: Day }): ReactElement {
-  const lateness = describeLateness(wish.decisionDate ?? today, today, deviceLocale());
+function DueCard({ wish }: { wish: Wish }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const width = CARD_WIDTH * Math.min(Math.max(1, fontScale), MOST_WIDENED);
+  const width = CARD_WIDTH * Math.min(Math.max(1, fontScale), MAX_WIDTH_SCALE);
   return (
     <View style={[styles.card, { width }]}>
       <CaptionedCard
         name={wish.name}
         imagePath={wish.imagePath}
-        aria-label={`Decide on ${wish.name}, ${lateness}`}
+        aria-label={`${wish.name}, Ready to decide`}
         onPress={() => openWish(wish.id)}
       >
         <View>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={NAME_LINES}>
             {wish.name}
           </Text>
-          <Text variant="caption" style={styles.lateness}>
-            {lateness}
+          <Text variant="caption" style={styles.ready}>
+            Ready to decide
           </Text>
         </View>
       </CaptionedCard>
@@ -86,5 +85,5 @@ const styles = StyleSheet.create({
   // The room below is for the cards' shadow.
   cards: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   card: { flexGrow: 1, marginHorizontal: spacing.sm },
-  lateness: { color: tones.amber.text },
+  ready: { color: tones.amber.text },
 });

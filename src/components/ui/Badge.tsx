@@ -26,7 +26,6 @@ export function Badge({ label, tone, outlined = !tone, dot }: Props): ReactEleme
       {dot && <View style={[styles.dot, { backgroundColor: shades?.dot }]} />}
       <Text
         variant="caption"
-        numberOfLines={1}
         maxFontSizeMultiplier={1.4}
         style={[styles.label, shades && { color: shades.text }]}
       >
@@ -74,7 +73,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs / 2,
-    borderRadius: radius.pill,
+    borderRadius: radius.md,
   },
   outlined: { ...outline, paddingVertical: spacing.xs / 4, backgroundColor: colors.card },
   dot: { width: sizes.dot, height: sizes.dot, borderRadius: radius.pill },

@@ -91,11 +91,9 @@ export function formatTime(time: string, locale: string): string {
 
 const COUNTED_DAYS = 30;
 
-/** A day still to come: "Today", "In 3 days", "Overdue", or its date when it is far off. */
+/** A day still to come: "Tomorrow", "In 3 days", or its date when it is far off. */
 export function describeDue(day: Day, today: Day, locale: string): string {
   const days = dayNumber(day) - dayNumber(today);
-  if (days < 0) return 'Overdue';
-  if (days === 0) return 'Today';
   if (days === 1) return 'Tomorrow';
   return days <= COUNTED_DAYS ? `In ${days} days` : formatDay(day, locale);
 }

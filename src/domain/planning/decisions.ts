@@ -1,8 +1,6 @@
-import { cutAtWord } from '../text/cutAtWord';
 import { addDays, dayNumber, instantToDay } from '../dates/dates';
 import { groupBy } from '../utils/groupBy';
 import { isDue } from '../wish/status';
-import { singleLine } from '../text/text';
 import type { Day, Status, Wish } from '../types';
 import type { WishChanges } from '../wish/wishes';
 
@@ -24,13 +22,13 @@ export function statusChanges(wish: Wish, status: Status, today: Day): WishChang
   return wish.status !== status || (status === 'paused' && isDue(wish, today)) ? { status } : null;
 }
 
-/** Longest overdue first. `wishes` is newest first, and those of one day stay so. */
+/** Earliest decision date first. Wishes of one date keep the order of `wishes`. */
 export function dueWishes(wishes: readonly Wish[], today: Day): Wish[] {
   const byDay = groupBy(wishes, (wish) => (isDue(wish, today) ? wish.decisionDate : null));
   return ([] as Wish[]).concat(...[...byDay.keys()].sort().map((day) => byDay.get(day) ?? []));
 }
 
-/** The one after this wish, going round to any that were passed over. */
+/** The due wish after this one. After the last it starts again, to reach any that were skipped. */
 export function nextDue(due: readonly Wish[], id: string): Wish | undefined {
   const next = due[(due.findIndex((wish) => wish.id === id) + 1) % due.length];
   return next?.id === id ? undefined : next;
@@ -44,21 +42,4 @@ export function describeWait({ createdAt, pausedAt }: Wish, today: Day, locale: 
   const waited = dayNumber(today) - dayNumber(instantToDay(pausedAt ?? createdAt));
   const when = waited > 0 ? `${days(waited, locale)} ago` : 'today';
   return `You ${pausedAt === null ? 'added' : 'paused'} it ${when}`;
-}
-
-/** About three lines on a phone. */
-const BRIEF_REASON = 100;
-
-/** As much of the reason as leaves the answers in view. */
-export function briefReason({ whyIWantIt }: Wish): string | null {
-  if (whyIWantIt === null) return null;
-  const line = singleLine(whyIWantIt);
-  const brief = cutAtWord(line, BRIEF_REASON);
-  return brief === line ? line : `${brief}…`;
-}
-
-/** "Due today", "3 days overdue". */
-export function describeLateness(due: Day, today: Day, locale: string): string {
-  const late = dayNumber(today) - dayNumber(due);
-  return late > 0 ? `${days(late, locale)} overdue` : 'Due today';
 }

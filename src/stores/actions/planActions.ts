@@ -13,7 +13,7 @@ import { changeWish, changeWishes, toIds } from './wishActions';
 const describeStatus: Offer['describe'] = (_what, after, before) =>
   describeStatusChange(before, after, deviceLocale());
 
-function askAgain(
+export function askAgain(
   ids: readonly string[],
   days: (typeof WAITS)[number],
   onUndone?: () => void
@@ -26,7 +26,7 @@ function askAgain(
 }
 
 /** "Ask in 7 days" and "Ask in 30 days", for wishes that have been paused. */
-export function askAgainActions(paused: readonly Wish[]): MessageAction[] {
+function askAgainActions(paused: readonly Wish[]): MessageAction[] {
   const ids = toIds(paused);
   return WAITS.map((days) => ({
     label: `Ask in ${days} days`,

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { sampleWish } from '../../scripts/samples/records';
+import {
+  button,
+  currentPath,
+  DESK_ROUTE,
+  fire,
+  launch,
+  onFreshPhone,
+  storeDesk,
+  tap,
+} from '../support/phoneApp';
+
+onFreshPhone();
+
+const SOFAS = [
+  { name: 'Cord', price: 650, size: '180 cm' },
+  { name: 'Velvet', price: 1200, size: '220 cm', priority: 3 },
+  { name: 'Futon', price: 90_000, currency: 'JPY', status: 'considering' },
+].map((fields, at) => sampleWish(at, { ...fields, alternativeGroup: 'sofas' }));
+const [CORD, VELVET] = SOFAS;
+
+const choose = (name) => fire(screen.getByRole('radio', { name }), 'press');
+const sees = (words) => expect(screen.getByText(words)).toBeOnTheScreen();
+
+test('a wish shows its whole group, the differences, and why one counts', async () => {
+  storeDesk(SOFAS);
+  await launch(`/wish/${CORD.id}`);
+  sees('This wish');
+  expect(
+    button('Velvet, 1,200.00 EUR, 220 cm, 550.00 EUR more, Counts: Wanted, highest score')
+  ).toBeOnTheScreen();
+  expect(button('Futon, 90,000 JPY, Considering')).toBeOnTheScreen();
+
+  await tap('Priority, Medium');
+  await choose('High');
+  expect(button(/^Velvet, .*Counts: same score, first in My order$/)).toBeOnTheScreen();
+  await choose('Considering');
+  expect(button(/^Velvet, .*Counts: the only one marked Wanted$/)).toBeOnTheScreen();
+  await choose('Purchased');
+  sees('Counts: you bought it');
+  expect(button('Velvet, 1,200.00 EUR, 220 cm, 550.00 EUR more')).toBeOnTheScreen();
+});
+
+test('a wish that is open twice leaves no screen behind when it is deleted', async () => {
+  storeDesk(SOFAS);
+  await launch(DESK_ROUTE);
+  for (const step of [/^Cord, /, /^Velvet, /, /^Cord, /, 'More', 'Delete', 'Delete wish'])
+    await tap(step);
+  expect(currentPath()).toBe(`/wish/${VELVET.id}`);
+  await tap('Back');
+  expect(currentPath()).toBe(DESK_ROUTE);
+});
