@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { MetadataError } from '../src/services/metadata/errors';
 import { readPage } from '../src/services/metadata/reader';
-import { explainPage } from '../src/services/metadata/reader/explain';
+import { explainPage } from './explainPage';
 
 async function describe(read: typeof readPage, file: string, url: string): Promise<object> {
   try {

@@ -1,5 +1,14 @@
-import { explainPage } from '@/services/metadata/reader/explain';
-import { HEADING, jsonLd, offer, priceTags, product, read, STOOL_URL, tags } from './pages';
+import { explainPage } from '../../scripts/explainPage';
+import {
+  HEADING,
+  jsonLd,
+  offer,
+  priceTags,
+  product,
+  read,
+  STOOL_URL,
+  tags,
+} from '../services/metadata/reader/pages';
 
 const HTML = `${tags({ 'og:image': '/logo.png', 'twitter:title': 'Seat' })}${priceTags('40', 'EUR')}${HEADING}
   ${jsonLd(product({ image: '/a.jpg', offers: offer(40) }))}<s>€40</s> <b class="price">€29</b>`;

@@ -1,20 +1,20 @@
-import type { Steps } from '@/domain/utils/steps';
-import type { FetchedMetadata } from '@/domain/types';
-import { runInSlices } from '../../scheduling/runInSlices';
-import { MOST_TRIES, type Chosen } from './choose/firstValid';
-import { SOURCES_OF } from './choose/order';
-import type { PageField, Quote } from './findings';
-import { htmlOf, type LoadedPage } from './index';
-import type { Page } from './page/page';
-import { readProduct } from './readHtml';
-import { amountText } from './sources/visible/figures';
-import { amountsOnShow } from './sources/visible/price';
-import { brandOf } from './values/brand';
-import { categoryOf, colorOf, sizeOf } from './values/details';
-import { imageOf } from './values/image';
-import { bareName } from './values/name';
-import { priceOf } from './values/price';
-import { plainText } from './values/words';
+import type { Steps } from '../src/domain/utils/steps';
+import type { FetchedMetadata } from '../src/domain/types';
+import { runInSlices } from '../src/services/scheduling/runInSlices';
+import { MOST_TRIES, type Chosen } from '../src/services/metadata/reader/choose/firstValid';
+import { SOURCES_OF } from '../src/services/metadata/reader/choose/order';
+import type { PageField, Quote } from '../src/services/metadata/reader/findings';
+import { htmlOf, type LoadedPage } from '../src/services/metadata/reader';
+import type { Page } from '../src/services/metadata/reader/page/page';
+import { readProduct } from '../src/services/metadata/reader/readHtml';
+import { amountText } from '../src/services/metadata/reader/sources/visible/figures';
+import { amountsOnShow } from '../src/services/metadata/reader/sources/visible/price';
+import { brandOf } from '../src/services/metadata/reader/values/brand';
+import { categoryOf, colorOf, sizeOf } from '../src/services/metadata/reader/values/details';
+import { imageOf } from '../src/services/metadata/reader/values/image';
+import { bareName } from '../src/services/metadata/reader/values/name';
+import { priceOf } from '../src/services/metadata/reader/values/price';
+import { plainText } from '../src/services/metadata/reader/values/words';
 
 interface Loser {
   source: string;
@@ -94,7 +94,7 @@ function* explain(loaded: LoadedPage): Steps<FetchedMetadata & { explanation: Ex
   return { ...details, explanation: { fields, amountsOnShow: amounts } };
 }
 
-/** `readPage`, with each field's source and the candidates that lost. It is no part of the app. */
+/** `readPage`, with each field's source and the candidates that lost. */
 export function explainPage(
   page: LoadedPage
 ): Promise<FetchedMetadata & { explanation: Explanation }> {
