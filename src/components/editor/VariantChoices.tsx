@@ -125,4 +125,4 @@ function OptionRow({ editor, field, variants }: RowProps): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: spacing.md, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ rows: { gap: spacing.md, paddingVertical: spacing.sm } });

@@ -35,11 +35,7 @@ export function Chip(props: Props): ReactElement {
         style,
       ]}
     >
-      <Text
-        variant="small"
-        numberOfLines={role === 'button' ? 2 : 1}
-        style={chosen && styles.chosenText}
-      >
+      <Text variant="small" numberOfLines={2} style={chosen && styles.chosenText}>
         {label}
       </Text>
       {note !== undefined && (
