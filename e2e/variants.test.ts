@@ -110,6 +110,7 @@ appTest(
     await tap(page, 'Load details');
     await sees(page, /You can choose a size and colour under the price/);
     await tap(page, 'Blue', 'radio');
+    await showsPicture(page, 90);
     await save(page);
     await sees(page, '90.00 EUR');
   },

@@ -139,6 +139,19 @@ test('a saved wish keeps its price until a tap, and its own photo after it', asy
   });
 });
 
+test("a saved picture from the website follows a choice, until the user's photo replaces it", async () => {
+  await app.changeWish(LAMP.id, { imageFromWebsite: true });
+  await load(LAMP.id);
+  choose('color', 'Red', LAMP.id);
+  expect(app.draftPicture(LAMP.id).pendingImageUrl).toBe(picture('Red'));
+
+  await app.choosePhoto(LAMP.id, 'own');
+  await app.save(LAMP.id);
+  await load(LAMP.id);
+  choose('color', 'Blue', LAMP.id);
+  expect(app.draftPicture(LAMP.id).pendingImageUrl).toBeNull();
+});
+
 test.each([
   ['size', null, '39 available, 40 available, 42 available'],
   ['size', 'RED', '39 soldOut, 40 available, 42 unlisted'],

@@ -65,6 +65,7 @@ export function sampleWish(number: number, fields: Partial<Wish> = {}): Wish {
     whyIWantIt: null,
     notes: null,
     imagePath: null,
+    imageFromWebsite: null,
     pendingImageUrl: null,
     pendingImageTries: null,
     source: 'manual',

@@ -76,6 +76,8 @@ export interface Wish {
   notes: string | null;
   /** A file name in the images folder. Never a full path: iOS moves that folder on update. */
   imagePath: string | null;
+  /** That file came from the wish's page, so another variant's picture may replace it. */
+  imageFromWebsite: true | null;
   /** The address of a picture still to fetch, which then takes the place of `imagePath`. */
   pendingImageUrl: string | null;
   /** How many fetches of that picture have been begun and not finished. None is 0. */

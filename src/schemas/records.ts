@@ -68,6 +68,7 @@ const wish = z.object({
   whyIWantIt: text,
   notes: text,
   imagePath: optional(fileName),
+  imageFromWebsite: optional(z.literal(true)),
   pendingImageUrl: text,
   pendingImageTries: optional(z.int()),
   source,

@@ -31,7 +31,14 @@ type ShownElsewhere =
   | 'notes'
   | 'imagePath'
   | 'pendingImageUrl';
-type NeverShown = 'id' | 'orderKey' | 'pageName' | 'pendingImageTries' | 'source' | 'updatedAt';
+type NeverShown =
+  | 'id'
+  | 'orderKey'
+  | 'pageName'
+  | 'imageFromWebsite'
+  | 'pendingImageTries'
+  | 'source'
+  | 'updatedAt';
 
 /** The priority, which a tap changes, and the filled fields that are shown nowhere else. */
 export function Facts({ wish }: { wish: Wish }): ReactElement {

@@ -71,14 +71,22 @@ export function withPagePrice({ draft, form }: DraftView, price: PagePrice): Dra
   return withReplaced({ ...draft, choices: { ...draft.choices, price, currency } }, ['price']);
 }
 
+/** A picture from the website gives way to a choice that has a picture of its own. */
+function pictureFollows(before: DraftView, chosen: Draft, field: VariantField): boolean {
+  const { fromWebsite, imageFromWebsite, imagePath, pendingImageUrl } = before.picture;
+  const awaitsFirst = imagePath === null && pendingImageUrl !== null;
+  const match = matchDraft(chosen, before.saved);
+  if (!match || !(fromWebsite || imageFromWebsite || awaitsFirst)) return false;
+  if (match.offer.imageUrl !== before.match?.offer.imageUrl) return true;
+  return field === 'color' && match.candidates.some(({ imageUrl }) => imageUrl !== null);
+}
+
 /** The user taps a size or a colour. Price, stock and picture follow, unless they are the user's. */
 export function withOption(view: DraftView, field: VariantField, value: string): Draft {
   const draft: Draft = { ...withFields(view, { [field]: value }), stock: 'page' };
   const followers: PageField[] = [];
   if (isBlank(draft.changes.price)) followers.push('price');
-  const imageUrl = matchDraft(draft, view.saved)?.offer.imageUrl;
-  if (view.picture.fromWebsite && imageUrl !== view.match?.offer.imageUrl)
-    followers.push('picture');
+  if (pictureFollows(view, draft, field)) followers.push('picture');
   return withReplaced(draft, followers);
 }
 

@@ -1,10 +1,13 @@
 import type { Wish } from '../types';
 import type { Draft, PictureChoice } from './drafts';
 
-export type WishPicture = Pick<Wish, 'imagePath' | 'pendingImageUrl' | 'pendingImageTries'>;
+export type WishPicture = Pick<
+  Wish,
+  'imagePath' | 'imageFromWebsite' | 'pendingImageUrl' | 'pendingImageTries'
+>;
 
 export interface DraftPicture extends WishPicture {
-  /** This edit took it from the page. */
+  /** This edit took it from the page, or is downloading it from there. */
   fromWebsite: boolean;
 }
 
@@ -26,20 +29,27 @@ export function draftPicture(
 ): DraftPicture {
   const { picture, download } = draft;
   const kept = picture?.imagePath === undefined ? wish : undefined;
-  const standing = {
+  const current: DraftPicture = {
     imagePath: picture?.imagePath ?? kept?.imagePath ?? null,
+    imageFromWebsite: (kept ? kept.imageFromWebsite : picture?.fromWebsite) || null,
     pendingImageUrl: kept?.pendingImageUrl ?? null,
     pendingImageTries: kept?.pendingImageTries ?? null,
     fromWebsite: picture?.fromWebsite === true,
   };
   const url = wantedUrl(draft, wish, offeredUrl);
-  if (url === null || url === standing.pendingImageUrl) return standing;
+  if (url === null || url === current.pendingImageUrl) return current;
 
   const { tries = null, imagePath } = download?.url === url ? download : {};
-  if (imagePath === null) return standing;
+  if (imagePath === null) return current;
   return imagePath === undefined
-    ? { ...standing, pendingImageUrl: url, pendingImageTries: tries, fromWebsite: true }
-    : { imagePath, pendingImageUrl: null, pendingImageTries: null, fromWebsite: true };
+    ? { ...current, pendingImageUrl: url, pendingImageTries: tries, fromWebsite: true }
+    : {
+        imagePath,
+        imageFromWebsite: true,
+        pendingImageUrl: null,
+        pendingImageTries: null,
+        fromWebsite: true,
+      };
 }
 
 /** Forgets a download that failed, for when the user asks for the picture again. */

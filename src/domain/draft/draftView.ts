@@ -151,7 +151,7 @@ function touchedFields({ draft, fromPage }: DraftView): Set<string> {
  */
 export function changesOnSave(view: DraftView, { paid, ...fields }: WishFields): WishChanges {
   const { draft, wish, soldOutOn } = view;
-  const { imagePath, pendingImageUrl, pendingImageTries } = view.picture;
+  const { imagePath, imageFromWebsite, pendingImageUrl, pendingImageTries } = view.picture;
   const touched = touchedFields(view);
   const setsPayment = wish?.status !== 'purchased' || 'amountPaid' in draft.changes;
   const pageName = currentOffer(view)?.name;
@@ -161,6 +161,7 @@ export function changesOnSave(view: DraftView, { paid, ...fields }: WishFields):
     ...(soldOutOn !== undefined && { soldOutOn }),
     ...(pageName && { pageName }),
     imagePath,
+    imageFromWebsite,
     pendingImageUrl,
     pendingImageTries,
   };

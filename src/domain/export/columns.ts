@@ -8,6 +8,7 @@ type Omitted =
   | 'purchasedAt'
   | 'imagePath'
   | 'pendingImageUrl'
+  | 'imageFromWebsite'
   | 'pendingImageTries';
 
 /** A new field of a wish needs a heading, or a place among the omitted. */

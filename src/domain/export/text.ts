@@ -37,6 +37,7 @@ type Needless =
   | 'soldOutOn'
   | 'imagePath'
   | 'pendingImageUrl'
+  | 'imageFromWebsite'
   | 'pendingImageTries'
   | 'source'
   | 'createdAt'

@@ -106,7 +106,13 @@ export interface ReadContext {
 }
 
 type NotInLists =
-  'id' | 'wishlistId' | 'orderKey' | 'pageName' | 'updatedAt' | 'imagePath' | `pending${string}`;
+  | 'id'
+  | 'wishlistId'
+  | 'orderKey'
+  | 'pageName'
+  | 'updatedAt'
+  | `image${string}`
+  | `pending${string}`;
 
 export interface ReadFields extends Omit<Wish, NotInLists | 'currency' | 'createdAt' | 'paid'> {
   /** None where the text names none. */

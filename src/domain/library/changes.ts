@@ -56,8 +56,9 @@ export function filterBatch(
 }
 
 /** What a download sets when it ends. */
-function downloaded({ imagePath, pendingImageUrl, pendingImageTries }: Wish): Partial<Wish> {
-  return { imagePath, pendingImageUrl, pendingImageTries };
+function downloaded(wish: Wish): Partial<Wish> {
+  const { imagePath, imageFromWebsite, pendingImageUrl, pendingImageTries } = wish;
+  return { imagePath, imageFromWebsite, pendingImageUrl, pendingImageTries };
 }
 
 /** A picture that was on its way may have arrived since, which is no change of the user's. */

@@ -11,6 +11,7 @@ const UNSET = {
   orderKey: null,
   alternativeGroup: null,
   imagePath: null,
+  imageFromWebsite: null,
   pendingImageUrl: null,
   pendingImageTries: null,
 } satisfies Partial<Wish>;
@@ -100,6 +101,7 @@ export function copyWish(wish: Wish, id: string, now: Instant, today: Day): Wish
     whyIWantIt: wish.whyIWantIt,
     notes: wish.notes,
     imagePath: null,
+    imageFromWebsite: wish.imageFromWebsite,
     pendingImageUrl: wish.pendingImageUrl,
     pendingImageTries: null,
     source: wish.source,

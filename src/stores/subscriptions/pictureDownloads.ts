@@ -2,7 +2,7 @@
 // follows from `pendingImageUrl`, so it outlasts a restart, a Save and a Duplicate alike.
 import { memoizeWeakly } from '@/domain/utils/memoize';
 import type { Wish } from '@/domain/types';
-import { changedWish } from '@/domain/wish/wishes';
+import { changedWish, type WishChanges } from '@/domain/wish/wishes';
 import { isOffline } from '@/services/device/network';
 import { CutShortError, downloadPicture, PICTURES_AT_ONCE } from '@/services/images/download';
 import { imageFiles } from '@/services/images/files';
@@ -50,8 +50,8 @@ async function finishWaiting(id: string, url: string, file: string | null): Prom
     ({ wishById }, now) => {
       const wish = wishById.get(id);
       if (wish?.pendingImageUrl !== url) return {};
-      const picture = { imagePath: file ?? wish.imagePath, pendingImageUrl: null };
-      return { putWishes: [changedWish(wish, picture, now)] };
+      const picture: WishChanges = file === null ? {} : { imagePath: file, imageFromWebsite: true };
+      return { putWishes: [changedWish(wish, { ...picture, pendingImageUrl: null }, now)] };
     },
     { newPictures: [file] }
   );
