@@ -19,7 +19,7 @@ beforeEach(async () => {
 afterEach(() => Promise.all(shops.map((shop) => shop.close())));
 
 /** Each link's price or failure, in the order given; undefined where nothing was reported. */
-async function outcomesOf(urls: string[], signal = new AbortController().signal) {
+async function loadOutcomes(urls: string[], signal = new AbortController().signal) {
   const outcomes = urls.map(() => undefined);
   await loadPages(
     urls.map((url, at) => ({ url, at })),
@@ -51,7 +51,7 @@ test('four shops are asked at once, each for one page at a time, and for no pict
     )
   );
 
-  expect(await outcomesOf(urls)).toEqual(urls.map(() => 120));
+  expect(await loadOutcomes(urls)).toEqual(urls.map(() => 120));
   expect({ most, overlapped }).toEqual({ most: 4, overlapped: false });
   expect(shops.map(({ requests }) => requests.length)).toEqual([3, 3, 3, 3, 3, 3]);
 });
@@ -63,7 +63,7 @@ test('a shop that has refused twice is left alone, but pages that are gone are n
     ...answering(tidy, [404, 410, 200]),
   ];
 
-  expect(await outcomesOf(urls)).toEqual([
+  expect(await loadOutcomes(urls)).toEqual([
     ...['refused', 120, 'refused', 'skipped', 'skipped'],
     ...['failed', 'failed', 120],
   ]);
@@ -74,14 +74,14 @@ test('pages that take too long are no refusal, and their shop is asked for the r
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   const [shop] = shops;
   const slow = ['/a', '/b'].map((path) => shop.route(path, () => jest.advanceTimersByTime(11_000)));
-  const outcomes = outcomesOf([...slow, ...answering(shop, [200])]);
+  const outcomes = loadOutcomes([...slow, ...answering(shop, [200])]);
 
   expect(await outcomes.finally(jest.useRealTimers)).toEqual(['timeout', 'timeout', 120]);
 });
 
 test('a link that two wishes share is loaded once', async () => {
   const [url] = answering(shops[0], [200]);
-  expect(await outcomesOf([url, url])).toEqual([120, 120]);
+  expect(await loadOutcomes([url, url])).toEqual([120, 120]);
   expect(shops[0].requests).toHaveLength(1);
 });
 
@@ -91,7 +91,7 @@ test('Cancel hangs up, asks for nothing more, and reports nothing more', async (
   const [first, last] = answering(shop, [200, 200]);
   const hanging = shop.route('/hang', () => cancel.abort());
 
-  expect(await outcomesOf([first, hanging, last], cancel.signal)).toEqual([
+  expect(await loadOutcomes([first, hanging, last], cancel.signal)).toEqual([
     120,
     undefined,
     undefined,
@@ -102,7 +102,7 @@ test('Cancel hangs up, asks for nothing more, and reports nothing more', async (
 
 test('once the device is offline, the rest fail without a request', async () => {
   jest.mocked(isOffline).mockResolvedValueOnce(false).mockResolvedValueOnce(true);
-  expect(await outcomesOf(answering(shops[0], [200, 200, 200]))).toEqual([
+  expect(await loadOutcomes(answering(shops[0], [200, 200, 200]))).toEqual([
     120,
     'offline',
     'offline',

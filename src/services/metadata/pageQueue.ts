@@ -5,7 +5,7 @@ import type { FetchedMetadata } from '@/domain/types';
 import { loadPage } from './loadPage';
 
 const AT_ONCE = 4;
-const MOST_REFUSALS = 2;
+const MAX_REFUSALS = 2;
 
 export type PageOutcome =
   { details: FetchedMetadata; failure?: undefined } | { details: null; failure: PageFailure };
@@ -13,7 +13,9 @@ export type PageOutcome =
 /** The items of each link of each shop. The shop with most links takes longest, so it is first. */
 function byShop<Item extends { url: string }>(items: readonly Item[]): Map<string, Item[]>[] {
   const shops = [...groupBy(items, ({ url }) => shopHost(url)).values()];
-  return shops.map((ofShop) => groupBy(ofShop, ({ url }) => url)).sort((a, b) => b.size - a.size);
+  return shops
+    .map((shopItems) => groupBy(shopItems, ({ url }) => url))
+    .sort((a, b) => b.size - a.size);
 }
 
 /**
@@ -31,16 +33,16 @@ export async function loadPages<Item extends { url: string }>(
 
   async function visit(links: Map<string, Item[]>): Promise<void> {
     let refusals = 0;
-    for (const [url, sharers] of links) {
+    for (const [url, itemsWithUrl] of links) {
       if (signal.aborted) return;
       const outcome: PageOutcome =
-        offline || refusals >= MOST_REFUSALS
+        offline || refusals >= MAX_REFUSALS
           ? { details: null, failure: offline ? 'offline' : 'skipped' }
           : await loadPage(url, signal);
       if (signal.aborted) return;
       if (outcome.failure === 'refused') refusals += 1;
       if (outcome.failure === 'offline') offline = true;
-      for (const item of sharers) onOutcome(item, outcome);
+      for (const item of itemsWithUrl) onOutcome(item, outcome);
     }
   }
 

@@ -23,7 +23,7 @@ const PAGE_REQUEST = {
   accept: 'text/html,application/xhtml+xml,application/xml;q=0.9,*/*;q=0.8',
 };
 
-const MOST_REFRESHES = 2;
+const MAX_REFRESHES = 2;
 const REFUSING_STATUSES = [401, 403, 429, 503];
 const PAGE_TYPE = /^\s*(text\/html|application\/xhtml\+xml)/i;
 const PICTURE_TYPE = /^\s*image\/(?!svg)/i;
@@ -80,7 +80,7 @@ async function loadFollowingRefreshes(
     try {
       return await loadOnce(address, pastedUrl, signal, options);
     } catch (error) {
-      if (!(error instanceof PageMovedError) || refreshes === MOST_REFRESHES) {
+      if (!(error instanceof PageMovedError) || refreshes === MAX_REFRESHES) {
         throw asMetadataError(error);
       }
       address = error.target;

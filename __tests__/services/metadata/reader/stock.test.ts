@@ -3,7 +3,7 @@ import { HEADING, jsonLd, offer, product, read, STOOL_URL, tags } from './pages'
 const at = (availability: string, members = {}): object =>
   offer(29, { availability: `https://schema.org/${availability}`, ...members });
 const offers = (...list: object[]): string => jsonLd(product({ offers: list }));
-const stockOf = async (html: string, query = ''): Promise<boolean | null> =>
+const readStock = async (html: string, query = ''): Promise<boolean | null> =>
   (await read(HEADING + html, { url: STOOL_URL + query })).inStock;
 
 describe('stock in the data', () => {
@@ -16,7 +16,7 @@ describe('stock in the data', () => {
     ['Discontinued', false],
     ['Whatever', null],
   ])('%s is %s', async (term, inStock) => {
-    expect(await stockOf(offers(at(term)))).toBe(inStock);
+    expect(await readStock(offers(at(term)))).toBe(inStock);
   });
 
   it('leaves a sold-out product its price', async () => {
@@ -38,7 +38,7 @@ describe('stock in the data', () => {
     ['a tag differs', offers(at('OutOfStock')) + tags({ 'og:availability': 'instock' }), null],
     ['the page differs', `${offers(at('OutOfStock'))}<p>In stock</p>`, null],
   ])('where "sold out": %s', async (_, html, inStock) => {
-    expect(await stockOf(html)).toBe(inStock);
+    expect(await readStock(html)).toBe(inStock);
   });
 
   it.each([
@@ -51,7 +51,7 @@ describe('stock in the data', () => {
     ['<div hidden><button>Pre-order</button></div>', false],
     ['<a href="#help">How to pre-order</a>', false],
   ])('that says "sold out" beside %s is %s', async (html, inStock) => {
-    expect(await stockOf(offers(at('OutOfStock')) + html)).toBe(inStock);
+    expect(await readStock(offers(at('OutOfStock')) + html)).toBe(inStock);
   });
 
   it.each([
@@ -61,8 +61,8 @@ describe('stock in the data', () => {
     ['<p>Out of stock</p>', true],
     ['<button disabled>Add to cart</button>', true],
   ])('that says "in stock" beside %s is %s', async (html, inStock) => {
-    expect(await stockOf(offers(at('InStock')) + html)).toBe(inStock);
-    expect(await stockOf(offers(at('OutOfStock'), at('InStock')) + html)).toBe(true);
+    expect(await readStock(offers(at('InStock')) + html)).toBe(inStock);
+    expect(await readStock(offers(at('OutOfStock'), at('InStock')) + html)).toBe(true);
   });
 
   it.each([
@@ -71,7 +71,7 @@ describe('stock in the data', () => {
   ])('in markup gives way to a buy button: "%s"', async (button, inStock) => {
     const html = `<div itemscope itemtype="https://schema.org/Product"><b itemprop="name">Oak stool</b>
       <link itemprop="availability" href="https://schema.org/OutOfStock">${button}</div>`;
-    expect(await stockOf(html)).toBe(inStock);
+    expect(await readStock(html)).toBe(inStock);
   });
 });
 
@@ -89,15 +89,15 @@ describe("the link's variant", () => {
     ['Shopify', SHOPIFY, 'variant'],
     ['WooCommerce', WOO + offers(at('InStock')), 'attribute_size'],
   ])('decides in %s', async (_, html, key) => {
-    expect(await stockOf(html, `?${key}=1`)).toBe(false);
-    expect(await stockOf(html, `?${key}=2`)).toBe(true);
-    expect(await stockOf(html)).toBe(true);
+    expect(await readStock(html, `?${key}=1`)).toBe(false);
+    expect(await readStock(html, `?${key}=2`)).toBe(true);
+    expect(await readStock(html)).toBe(true);
   });
 
   it('is not sold out because another is', async () => {
     const first = offers(at('OutOfStock', { url: `${STOOL_URL}?variant=1` }));
-    expect(await stockOf(first, '?variant=2')).toBeNull();
-    expect(await stockOf(first + SHOPIFY)).toBeNull();
+    expect(await readStock(first, '?variant=2')).toBeNull();
+    expect(await readStock(first + SHOPIFY)).toBeNull();
   });
 });
 
@@ -127,7 +127,7 @@ describe('stock on show', () => {
     ['<p>The first batch sold out in a day</p>', null],
     ['<button>Add to cart</button>', null],
   ])('in %s is %s', async (html, inStock) => {
-    expect(await stockOf(html)).toBe(inStock);
+    expect(await readStock(html)).toBe(inStock);
   });
 
   it.each([

@@ -8,7 +8,7 @@ const BYTES_PER_STEP = 2048;
 const CHARSET_REACH = 16_384;
 const BOM_LENGTH = 3;
 // The decoder is 300 times slower on these encodings' four-byte letters, which real pages barely use.
-const MOST_MS: Record<string, number> = { GBK: 300, gb18030: 300 };
+const MAX_MS: Record<string, number> = { GBK: 300, gb18030: 300 };
 const CHARSET = /;\s*charset\s*=\s*["']?([^\s;"']+)/i;
 
 /** The page's text, or its start where the rest would take too long. */
@@ -25,7 +25,7 @@ export function* decode(bytes: Uint8Array, contentType: string | null): Steps<st
 
   const decoder = new TextDecoder(encoding);
   const parts = [];
-  let msLeft = MOST_MS[encoding] ?? Infinity;
+  let msLeft = MAX_MS[encoding] ?? Infinity;
   for (let start = 0; start < bytes.length && msLeft > 0; start += BYTES_PER_STEP) {
     const began = Date.now();
     parts.push(decoder.decode(bytes.subarray(start, start + BYTES_PER_STEP), { stream: true }));

@@ -1,5 +1,5 @@
 import { SEPARATOR } from './values/name';
-import { foldedWordsOf } from './values/words';
+import { toFoldedWords } from './values/words';
 
 const REFUSING = [
   'robot check|robot or human|are you (?:a )?(?:robot|human)|(?:human|bot) verification|(?:re|h)?captcha(?: \\w+)?',
@@ -38,6 +38,6 @@ export function failureInTitle(title: string): 'refused' | 'failed' | undefined 
   const parts = title
     .slice(0, 200)
     .split(SEPARATOR)
-    .map((part) => foldedWordsOf(part).join(' ').normalize('NFC'));
+    .map((part) => toFoldedWords(part).join(' ').normalize('NFC'));
   return ERROR_TITLES.find(([, pattern]) => parts.some((part) => pattern.test(part)))?.[0];
 }

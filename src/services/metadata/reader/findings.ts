@@ -2,7 +2,7 @@ import type { Steps } from '@/domain/utils/steps';
 import { oncePerPage, type Page } from './page/page';
 
 /** A price as the page writes it. */
-export interface Quote {
+export interface RawPrice {
   amount: string | number;
   /** A code or a sign. It may also stand inside `amount`. */
   currency?: string;
@@ -33,7 +33,7 @@ export interface VariantEntry {
   /** Its id and SKU, by which another source may know it. */
   ids: string[];
   /** Several where it is offered in several currencies. */
-  prices: Quote[];
+  prices: RawPrice[];
   inStock?: boolean;
   image?: string;
   /** How many parts of the link point to it. */
@@ -52,9 +52,9 @@ export const MAX_VARIANTS = 250;
 export interface Findings {
   names?: string[];
   images?: string[];
-  prices?: Quote[];
+  prices?: RawPrice[];
   /** What the product cost before the first of `prices`. */
-  formerPrices?: Quote[];
+  formerPrices?: RawPrice[];
   brands?: string[];
   colors?: string[];
   sizes?: string[];
@@ -62,7 +62,7 @@ export interface Findings {
   stock?: Stock;
   variants?: VariantList;
   /** Fields that have no right value if this source found none, so that no later one is asked. */
-  closes?: PageField[];
+  exhausted?: PageField[];
 }
 
 export type PageTextField = 'names' | 'images' | 'brands' | 'colors' | 'sizes' | 'categories';

@@ -11,12 +11,12 @@ export interface LoadedPage extends PageRequest {
   contentType: string | null;
 }
 
-export function htmlOf(page: LoadedPage): Steps<string> {
+export function decodePage(page: LoadedPage): Steps<string> {
   return decode(page.bytes.subarray(0, PAGE_BYTE_LIMIT), page.contentType);
 }
 
 function* decodeAndRead(page: LoadedPage): Steps<FetchedMetadata> {
-  return yield* readHtml(yield* htmlOf(page), page);
+  return yield* readHtml(yield* decodePage(page), page);
 }
 
 /**

@@ -2,20 +2,20 @@ import { cutAtWord } from '@/domain/text/cutAtWord';
 import { LIMITS } from '@/domain/limits';
 import type { Steps } from '@/domain/utils/steps';
 import type { FetchedMetadata } from '@/domain/types';
-import { otherImagesOf } from './choose/otherImages';
+import { findOtherImages } from './choose/otherImages';
 import { chooseEssentials, completeProduct, type Product } from './choose/product';
-import { earlyStop, type PageWithEssentials } from './earlyStop';
-import { whyNotAProduct } from './notAProduct';
-import { describePage, type Address, type Page } from './page/page';
-import { pageParser, type PageParser } from './page/parse';
+import { createEarlyStop, type PageWithEssentials } from './earlyStop';
+import { detectNonProductPage } from './notAProduct';
+import { describePage, type PageUrls, type Page } from './page/page';
+import { createPageParser, type PageParser } from './page/parse';
 
-export interface PageRequest extends Address {
+export interface PageRequest extends PageUrls {
   /** Whether to find the product's other pictures too, which takes longer. */
   otherImages?: boolean;
 }
 
-function* parseAndChoose(parser: PageParser, address: Address): Steps<PageWithEssentials> {
-  const settle = earlyStop(parser.outline, address);
+function* parseAndChoose(parser: PageParser, address: PageUrls): Steps<PageWithEssentials> {
+  const settle = createEarlyStop(parser.outline, address);
   while (parser.step()) {
     const reading = yield* settle();
     if (reading) return reading;
@@ -30,21 +30,21 @@ export function* readProduct(
   html: string,
   request: PageRequest
 ): Steps<{ page: Page; product: Product; details: FetchedMetadata }> {
-  const parser = pageParser(html);
+  const parser = createPageParser(html);
   const { page, essentials } = yield* parseAndChoose(parser, request);
-  const failure = yield* whyNotAProduct(page, essentials);
+  const failure = yield* detectNonProductPage(page, essentials);
   if (failure) throw failure;
   const product = yield* completeProduct(page, essentials);
-  const details = detailsOf(page, product);
+  const details = toMetadata(page, product);
   if (request.otherImages) {
     // Only after the rest is chosen, so that asking for pictures changes no other field.
     while (parser.step()) yield;
-    details.otherImages = yield* otherImagesOf(page, details.title ?? '', details.imageUrl);
+    details.otherImages = yield* findOtherImages(page, details.title ?? '', details.imageUrl);
   }
   return { page, product, details };
 }
 
-function detailsOf(page: Page, product: Product): FetchedMetadata {
+function toMetadata(page: Page, product: Product): FetchedMetadata {
   return {
     title: product.name?.value ?? null,
     imageUrl: product.image?.value ?? null,

@@ -1,7 +1,7 @@
 import { groupBy } from '@/domain/utils/groupBy';
 import type { Steps } from '@/domain/utils/steps';
 import type { VariantList, VariantOption } from '../findings';
-import { keyOf } from '../values/words';
+import { toKey } from '../values/words';
 
 /** For each entry of `list`, the index of the one entry of `other` that shares an id, or -1. */
 function matchEntries(list: VariantList, other: VariantList): number[] {
@@ -21,9 +21,9 @@ export function* completeVariantList(list: VariantList, schema: VariantList): St
   yield;
   const sample = matches.findIndex((match) => match >= 0);
   function findLabel({ values }: VariantOption): string {
-    const key = keyOf(values[sample] ?? '');
+    const key = toKey(values[sample] ?? '');
     const same = schema.options.find(
-      (other) => keyOf(other.values[matches[sample] ?? -1] ?? '') === key
+      (other) => toKey(other.values[matches[sample] ?? -1] ?? '') === key
     );
     return key && same ? same.label : '';
   }

@@ -1,9 +1,9 @@
 import type { Steps } from '@/domain/utils/steps';
 import type { PageSource, PageTextField } from '../findings';
 import type { Page } from '../page/page';
-import { SOURCES_OF } from './order';
+import { SOURCES_BY_FIELD } from './order';
 
-export const MOST_TRIES = 12;
+export const MAX_TRIES = 12;
 
 export interface Chosen<Value> {
   value: Value;
@@ -18,16 +18,16 @@ export function* firstValid(
   field: PageTextField,
   productName: string,
   check: (written: string, source: PageSource) => string | null,
-  sources = SOURCES_OF[field]
+  sources = SOURCES_BY_FIELD[field]
 ): Steps<Chosen<string> | null> {
   for (const source of sources) {
     const findings = yield* source.read(page, productName);
-    for (const written of (findings[field] ?? []).slice(0, MOST_TRIES)) {
+    for (const written of (findings[field] ?? []).slice(0, MAX_TRIES)) {
       const value = check(written, source);
       if (value !== null) return { value, source };
       yield;
     }
-    if (findings.closes?.includes(field)) break;
+    if (findings.exhausted?.includes(field)) break;
   }
   return null;
 }

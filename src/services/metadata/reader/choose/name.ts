@@ -1,7 +1,7 @@
 import { cutAtWord } from '@/domain/text/cutAtWord';
 import { LIMITS } from '@/domain/limits';
 import type { Steps } from '@/domain/utils/steps';
-import { isProductType, oncePerPage, pathOf, slugOf, tagOf, type Page } from '../page/page';
+import { isProductType, oncePerPage, getPath, getSlug, getMetaTag, type Page } from '../page/page';
 import { jsonLd } from '../sources/jsonLd';
 import { documentTitle, openGraph, twitterCard } from '../sources/metaTags';
 import { microdata } from '../sources/microdata';
@@ -10,13 +10,13 @@ import {
   bareName,
   startsLikeCutTitle,
   CUT_SHORT,
-  isCoreOf,
+  isTitleCore,
   isRewording,
   SEPARATOR,
-  trimmedTo,
+  trimToStatedName,
 } from '../values/name';
 import { isShopName } from '../values/shop';
-import { keyOf, plainText, shareIn } from '../values/words';
+import { toKey, plainText, wordOverlap } from '../values/words';
 import { firstValid, type Chosen } from './firstValid';
 
 /** These are written for search engines and link previews, and the others for shoppers. */
@@ -24,18 +24,18 @@ const TITLE_SOURCES = [openGraph, twitterCard, documentTitle];
 const KEYWORDS = /^(?:[^,]{2,40},){2}/;
 
 /** Whether the page's Open Graph tags say that they are about the whole shop. */
-export function areTagsOfShop(page: Page): boolean {
-  const url = tagOf(page, 'og:url');
-  const isHome = url !== '' && pathOf(url) === '' && pathOf(page.url) !== '';
-  return !isProductType(page) && (isHome || /^website$/i.test(tagOf(page, 'og:type')));
+export function hasSiteWideTags(page: Page): boolean {
+  const url = getMetaTag(page, 'og:url');
+  const isHome = url !== '' && getPath(url) === '' && getPath(page.url) !== '';
+  return !isProductType(page) && (isHome || /^website$/i.test(getMetaTag(page, 'og:type')));
 }
 
 /** "Pine – furniture for life" or "stool, seat, oak", on a page whose heading and other titles name a product. */
 function isSlogan(page: Page, title: string, name: string): boolean {
   return (
     name !== '' &&
-    shareIn(name, title) < 0.2 &&
-    (areTagsOfShop(page) ||
+    wordOverlap(name, title) < 0.2 &&
+    (hasSiteWideTags(page) ||
       KEYWORDS.test(title) ||
       isShopName(page, title.split(SEPARATOR)[0] ?? ''))
   );
@@ -52,19 +52,19 @@ function isBetterSpelling(
   if (heading === '' || CUT_SHORT.test(heading)) return false;
   // The heading may be only the title's category, where the address or the data backs the rest.
   const isCategory =
-    shareIn(heading, bare) < 0.3 && shareIn(bare, `${slugOf(page.url)} ${stated}`) > 0.6;
-  if (isCoreOf(title, heading) && !isCategory) return true;
+    wordOverlap(heading, bare) < 0.3 && wordOverlap(bare, `${getSlug(page.url)} ${stated}`) > 0.6;
+  if (isTitleCore(title, heading) && !isCategory) return true;
   if (
-    keyOf(heading).startsWith(keyOf(bare)) &&
+    toKey(heading).startsWith(toKey(bare)) &&
     (CUT_SHORT.test(bare) || startsLikeCutTitle(heading, bare))
   ) {
     return true;
   }
   // A title for search engines is often reworded too, unless the product's data has the same words.
-  if (keyOf(bare) === keyOf(stated)) return false;
-  if (keyOf(heading) === keyOf(stated) && keyOf(page.title).startsWith(keyOf(bare))) return true;
+  if (toKey(bare) === toKey(stated)) return false;
+  if (toKey(heading) === toKey(stated) && toKey(page.title).startsWith(toKey(bare))) return true;
   if (bare === title && title !== page.title) return false;
-  return isRewording(heading, bare) || (heading.includes(' ') && shareIn(heading, bare) >= 0.7);
+  return isRewording(heading, bare) || (heading.includes(' ') && wordOverlap(heading, bare) >= 0.7);
 }
 
 /** The first source's name, with the page's heading or data to show where its padding starts. */
@@ -84,13 +84,14 @@ export const chooseName = oncePerPage(function* (page): Steps<Chosen<string> | n
     if (source === headingSource) return title;
     // Product data keeps the brand apart, where the heading has it in front of the name.
     const addsBrand =
-      !isTitle && keyOf(heading).endsWith(keyOf(title)) && shareIn(heading, title) > 0.5;
+      !isTitle && toKey(heading).endsWith(toKey(title)) && wordOverlap(heading, title) > 0.5;
     if (addsBrand || isBetterSpelling(page, heading, title, bare, isTitle ? stated : title)) {
       if (heading !== bare) note = 'as the heading spells it';
       return heading;
     }
     if (!isTitle || stated === '') return bare;
-    const trimmed = isCoreOf(title, stated) && !heading ? stated : trimmedTo(bare, stated);
+    const trimmed =
+      isTitleCore(title, stated) && !heading ? stated : trimToStatedName(bare, stated);
     if (trimmed !== bare) note = "as the product's data spells it";
     return trimmed;
   });

@@ -15,7 +15,7 @@ import { shownPrice } from '../sources/visible/price';
 import { wooCommerce } from '../sources/wooCommerce';
 
 /** The sources that state details outright. The specification names the first two, in this order. */
-export const STATING_SOURCES = [
+export const STRUCTURED_SOURCES = [
   openGraph,
   jsonLd,
   largeShops,
@@ -33,12 +33,12 @@ export const STOCK_SOURCES = [wooCommerce, jsonLd, largeShops, microdata, produc
 export const VARIANT_SOURCES = [wooCommerce, shopify, jsonLd, microdata];
 
 /** Each field's sources, in order of trust. */
-export const SOURCES_OF: Record<PageField, PageSource[]> = {
+export const SOURCES_BY_FIELD: Record<PageField, PageSource[]> = {
   names: [openGraph, jsonLd, largeShops, microdata, heading, twitterCard, documentTitle],
-  images: [...STATING_SOURCES, shownPicture, scriptData],
-  prices: [...STATING_SOURCES, shownPrice, scriptData, scriptPrice],
+  images: [...STRUCTURED_SOURCES, shownPicture, scriptData],
+  prices: [...STRUCTURED_SOURCES, shownPrice, scriptData, scriptPrice],
   brands: [
-    ...STATING_SOURCES,
+    ...STRUCTURED_SOURCES,
     brandByHeading,
     brandRow,
     scriptData,

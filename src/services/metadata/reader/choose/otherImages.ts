@@ -5,18 +5,18 @@ import { largeShopGallery } from '../sources/largeShops';
 import { openGraph } from '../sources/metaTags';
 import { microdata } from '../sources/microdata';
 import { scriptData } from '../sources/scriptData';
-import { galleryOf } from '../sources/visible/gallery';
-import { addressesIn, imageOf, looksSiteWide } from '../values/image';
-import { enlarged, isThumbnail, pictureKeyOf, widthInAddress } from '../values/imageSizes';
+import { findGalleryImages } from '../sources/visible/gallery';
+import { splitUrlList, parseImageUrl, looksSiteWide } from '../values/image';
+import { toFullSizeUrl, isThumbnail, toImageKey, widthInUrl } from '../values/imageSizes';
 import { isShopName } from '../values/shop';
 
-const MOST_OTHER_IMAGES = 8;
-const MOST_PER_SOURCE = 30;
+const MAX_OTHER_IMAGES = 8;
+const MAX_PER_SOURCE = 30;
 // A video's poster, or a banner that the shop shows among every product's pictures.
 const OTHER_MEDIA = /ytimg|vimeocdn|preview_images|[/_]videos?[/\d]|\/(?:banners?|badges?)\//i;
 
 /** The product's pictures but for `main`: those that its data lists, then those of its gallery. */
-export function* otherImagesOf(page: Page, name: string, main: string | null): Steps<string[]> {
+export function* findOtherImages(page: Page, name: string, main: string | null): Steps<string[]> {
   const pictures: { keys: string[]; address: string }[] = [];
   const pictureWith = (keys: string[]): (typeof pictures)[number] | undefined =>
     pictures.find((picture) => picture.keys.some((key) => keys.includes(key)));
@@ -24,14 +24,14 @@ export function* otherImagesOf(page: Page, name: string, main: string | null): S
   /** Takes one picture by the addresses of its sizes, and keeps the widest that it has seen. */
   function add(written: string[]): void {
     const addresses = written
-      .flatMap((each) => imageOf(page, each, name) ?? [])
+      .flatMap((each) => parseImageUrl(page, each, name) ?? [])
       .filter(
         (address) => !looksSiteWide(page, address, name, false) && !OTHER_MEDIA.test(address)
       );
-    const keys = addresses.map(pictureKeyOf);
+    const keys = addresses.map(toImageKey);
     const known = pictureWith(keys);
     const [address] = [...(known ? [known.address] : []), ...addresses].sort(
-      (a, b) => widthInAddress(b) - widthInAddress(a)
+      (a, b) => widthInUrl(b) - widthInUrl(a)
     );
     if (address === undefined) return;
     if (known) Object.assign(known, { keys: [...new Set([...known.keys, ...keys])], address });
@@ -39,33 +39,33 @@ export function* otherImagesOf(page: Page, name: string, main: string | null): S
   }
 
   function isKnown(written: string): boolean {
-    const address = imageOf(page, written, name);
-    return address !== null && pictureWith([pictureKeyOf(address)]) !== undefined;
+    const address = parseImageUrl(page, written, name);
+    return address !== null && pictureWith([toImageKey(address)]) !== undefined;
   }
 
-  if (main) pictures.push({ keys: [pictureKeyOf(main)], address: main });
+  if (main) pictures.push({ keys: [toImageKey(main)], address: main });
   const shops = yield* largeShopGallery(page);
   for (const sizes of shops) add(sizes);
   for (const source of shops.length > 0 ? [] : [jsonLd, microdata, openGraph]) {
     const { images = [] } = yield* source.read(page, name);
-    for (const written of images.flatMap(addressesIn).slice(0, MOST_PER_SOURCE)) {
+    for (const written of images.flatMap(splitUrlList).slice(0, MAX_PER_SOURCE)) {
       add([written]);
       yield;
     }
   }
-  for (const sizes of shops.length > 0 ? [] : yield* galleryOf(page, name, isKnown)) {
+  for (const sizes of shops.length > 0 ? [] : yield* findGalleryImages(page, name, isKnown)) {
     add(sizes);
     yield;
   }
   // A page that a script will draw has its gallery only there.
   if (pictures.length <= 1) {
     const { images = [] } = yield* scriptData.read(page, name);
-    for (const written of images.slice(0, MOST_PER_SOURCE)) add([written]);
+    for (const written of images.slice(0, MAX_PER_SOURCE)) add([written]);
   }
   return pictures
     .slice(main ? 1 : 0)
     .filter(({ keys }) => !keys.some((key) => isShopName(page, key)))
-    .map(({ address }) => enlarged(address))
+    .map(({ address }) => toFullSizeUrl(address))
     .filter((address) => !isThumbnail(address))
-    .slice(0, MOST_OTHER_IMAGES);
+    .slice(0, MAX_OTHER_IMAGES);
 }

@@ -4,29 +4,29 @@ import type { Page } from '../page/page';
 import { largeShops } from '../sources/largeShops';
 import { scriptData } from '../sources/scriptData';
 import {
-  amountsOnShow,
+  weighVisibleAmounts,
   areSideBySide,
   isInDoubt,
   isShownAnywhere,
   shownPrice,
   type WeighedAmount,
 } from '../sources/visible/price';
-import { hasMisplacedPoint, isPieceOf } from '../values/price';
-import { STATING_SOURCES } from './order';
+import { hasMisplacedPoint, isPriceFragment } from '../values/price';
+import { STRUCTURED_SOURCES } from './order';
 import type { ChosenPrice } from './price';
-import { includesPrice, isInRange, pricesOf, statementOf } from './statement';
+import { includesPrice, isInRange, toPrices, readSourcePrice } from './sourcePrice';
 
-const MOST_OTHER_PRICES = 3;
+const MAX_OTHER_PRICES = 3;
 // No country's sales tax is above 27%.
-const MOST_WITH_TAX = 1.28;
+const MAX_TAX_FACTOR = 1.28;
 
 /** The same price with tax or without it, where one of two amounts side by side says which it is. */
-function isTaxTwin(one: WeighedAmount, other: WeighedAmount): boolean {
+function differsByTax(one: WeighedAmount, other: WeighedAmount): boolean {
   const [net, gross] = one.value < other.value ? [one, other] : [other, one];
   return (
     Number.isFinite(other.weight) &&
     areSideBySide(one, other) &&
-    gross.value <= net.value * MOST_WITH_TAX &&
+    gross.value <= net.value * MAX_TAX_FACTOR &&
     net.withTax !== gross.withTax &&
     (gross.withTax === true || net.withTax === false)
   );
@@ -34,29 +34,29 @@ function isTaxTwin(one: WeighedAmount, other: WeighedAmount): boolean {
 
 /** The amounts on show that contradict the chosen price, or give it with tax or in another currency. */
 function* otherPricesOnShow(page: Page, name: string, chosen: ChosenPrice): Steps<PagePrice[]> {
-  const { all, current, alternatives } = yield* amountsOnShow(page, name);
+  const { all, current, alternatives } = yield* weighVisibleAmounts(page, name);
   const { price, currency } = chosen.value;
   const own = all.find(({ value, weight }) => value === price && Number.isFinite(weight));
   const [best = own] = current;
   if (!best) return [];
   // Where the page shows the chosen price, one that stands apart from it is for something else.
   const isContradicted = own ? areSideBySide(own, best) : !isInDoubt(best);
-  const shown = pricesOf(page, isContradicted ? [best] : [], currency);
+  const shown = toPrices(page, isContradicted ? [best] : [], currency);
   const beside = alternatives.filter((other) => areSideBySide(other, best));
   return [
-    ...shown.filter((other) => other.price === price || !isPieceOf(other.price, price)),
-    ...pricesOf(
+    ...shown.filter((other) => other.price === price || !isPriceFragment(other.price, price)),
+    ...toPrices(
       page,
-      all.filter((other) => isTaxTwin(own ?? best, other)),
+      all.filter((other) => differsByTax(own ?? best, other)),
       currency
     ),
-    ...pricesOf(page, beside, currency).filter((other) => other.currency !== currency),
-    ...(chosen.source === shownPrice && !chosen.note ? pricesOf(page, alternatives, currency) : []),
+    ...toPrices(page, beside, currency).filter((other) => other.currency !== currency),
+    ...(chosen.source === shownPrice && !chosen.note ? toPrices(page, alternatives, currency) : []),
   ];
 }
 
 /** Other believable prices, where the page disagrees with itself. */
-export function* otherPricesOf(
+export function* findOtherPrices(
   page: Page,
   name: string,
   chosen: ChosenPrice | null
@@ -64,18 +64,19 @@ export function* otherPricesOf(
   if (!chosen) return [];
   const { value, source, overruled } = chosen;
   if (source === largeShops) return overruled ? [{ ...overruled, superseded: true }] : [];
-  const stating = source === shownPrice ? [...STATING_SOURCES, scriptData] : STATING_SOURCES;
-  const amounts = yield* amountsOnShow(page, name);
+  const stating = source === shownPrice ? [...STRUCTURED_SOURCES, scriptData] : STRUCTURED_SOURCES;
+  const amounts = yield* weighVisibleAmounts(page, name);
   // The product's other variants and its former prices are no disagreement.
-  const explained = pricesOf(page, amounts.former, value.currency);
+  const explained = toPrices(page, amounts.former, value.currency);
   const stated = [];
   for (const each of stating) {
-    const statement = yield* statementOf(page, name, each);
-    if (!statement) continue;
-    const all = [statement.value, ...statement.alternatives];
-    if (includesPrice(all, value) || isInRange(statement, value))
-      explained.push(...all, ...statement.former);
-    else if (!hasMisplacedPoint(statement.value.price, value.price)) stated.push(statement.value);
+    const sourcePrice = yield* readSourcePrice(page, name, each);
+    if (!sourcePrice) continue;
+    const all = [sourcePrice.value, ...sourcePrice.alternatives];
+    if (includesPrice(all, value) || isInRange(sourcePrice, value))
+      explained.push(...all, ...sourcePrice.former);
+    else if (!hasMisplacedPoint(sourcePrice.value.price, value.price))
+      stated.push(sourcePrice.value);
   }
 
   const others: PagePrice[] = [];
@@ -92,8 +93,8 @@ export function* otherPricesOf(
       showsPrice && !shown.includes(other) && !(yield* isShownAnywhere(page, offered));
     others.push(isHidden ? { ...offered, superseded: true } : offered);
   }
-  for (const listed of chosen.listed?.slice(0, MOST_OTHER_PRICES) ?? []) {
+  for (const listed of chosen.listed?.slice(0, MAX_OTHER_PRICES) ?? []) {
     if (!includesPrice(others, listed)) others.push({ ...listed, superseded: true });
   }
-  return others.slice(0, MOST_OTHER_PRICES);
+  return others.slice(0, MAX_OTHER_PRICES);
 }

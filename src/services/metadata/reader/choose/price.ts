@@ -8,17 +8,23 @@ import { openGraph } from '../sources/metaTags';
 import { microdata } from '../sources/microdata';
 import { scriptData } from '../sources/scriptData';
 import {
-  amountsOnShow,
+  weighVisibleAmounts,
   areSideBySide,
   isShownAnywhere,
   shownPrice,
 } from '../sources/visible/price';
 import { PRICE_THRESHOLDS } from '../sources/visible/priceThresholds';
-import { hasMisplacedPoint, isPieceOf, isSamePrice } from '../values/price';
-import { choicesIn } from '../values/variant';
+import { hasMisplacedPoint, isPriceFragment, isSamePrice } from '../values/price';
+import { getLinkParams } from '../values/linkParams';
 import type { Chosen } from './firstValid';
-import { SOURCES_OF, STATING_SOURCES } from './order';
-import { includesPrice, isInRange, pricesOf, statementOf, type Statement } from './statement';
+import { SOURCES_BY_FIELD, STRUCTURED_SOURCES } from './order';
+import {
+  includesPrice,
+  isInRange,
+  toPrices,
+  readSourcePrice,
+  type SourcePrice,
+} from './sourcePrice';
 
 export interface ChosenPrice extends Chosen<PagePrice> {
   /** A price that it overruled, and that may still be right. */
@@ -27,18 +33,19 @@ export interface ChosenPrice extends Chosen<PagePrice> {
   listed?: PagePrice[];
 }
 
-function* firstStatement(page: Page, name: string): Steps<Statement | null> {
-  for (const source of SOURCES_OF.prices) {
-    const statement = yield* statementOf(page, name, source);
-    if (statement || (yield* source.read(page, name)).closes?.includes('prices')) return statement;
+function* findFirstPrice(page: Page, name: string): Steps<SourcePrice | null> {
+  for (const source of SOURCES_BY_FIELD.prices) {
+    const sourcePrice = yield* readSourcePrice(page, name, source);
+    if (sourcePrice || (yield* source.read(page, name)).exhausted?.includes('prices'))
+      return sourcePrice;
   }
   return null;
 }
 
-function* linkedStatement(page: Page, name: string): Steps<Statement | null> {
-  for (const source of choicesIn(page).length > 0 ? STATING_SOURCES : []) {
-    const statement = yield* statementOf(page, name, source);
-    if (statement?.quote.linked) return statement;
+function* findLinkedPrice(page: Page, name: string): Steps<SourcePrice | null> {
+  for (const source of getLinkParams(page).length > 0 ? STRUCTURED_SOURCES : []) {
+    const sourcePrice = yield* readSourcePrice(page, name, source);
+    if (sourcePrice?.rawPrice.linked) return sourcePrice;
   }
   return null;
 }
@@ -46,7 +53,7 @@ function* linkedStatement(page: Page, name: string): Steps<Statement | null> {
 /** Whether the page's data or scripts give this price too. */
 function* isStated(page: Page, name: string, shown: PagePrice): Steps<boolean> {
   for (const source of [jsonLd, microdata, scriptData]) {
-    const stated = yield* statementOf(page, name, source);
+    const stated = yield* readSourcePrice(page, name, source);
     if (stated && includesPrice([stated.value, ...stated.alternatives], shown)) return true;
   }
   return false;
@@ -59,20 +66,20 @@ function* listVariantPrices(page: Page, name: string, source: PageSource): Steps
 }
 
 /** A stated price, unless the page itself says that another applies. */
-function* checkedAgainstPage(
+function* checkAgainstPage(
   page: Page,
   name: string,
-  stated: Statement
+  stated: SourcePrice
 ): Steps<ChosenPrice | null> {
-  const { source, quote, value, alternatives } = stated;
-  const amounts = yield* amountsOnShow(page, name);
-  const onShow = pricesOf(page, amounts.all, value.currency);
+  const { source, rawPrice, value, alternatives } = stated;
+  const amounts = yield* weighVisibleAmounts(page, name);
+  const onShow = toPrices(page, amounts.all, value.currency);
   yield;
-  const shops = yield* statementOf(page, name, largeShops);
-  const shown = shops?.value ?? pricesOf(page, amounts.current.slice(0, 1), value.currency)[0];
+  const shops = yield* readSourcePrice(page, name, largeShops);
+  const shown = shops?.value ?? toPrices(page, amounts.current.slice(0, 1), value.currency)[0];
   const isOnShow = onShow.some((each) => isSamePrice(each, value));
 
-  if (!isOnShow && quote.discontinued && !shown) return null;
+  if (!isOnShow && rawPrice.discontinued && !shown) return null;
   const currency = value.currency ?? shown?.currency ?? null;
   const kept = { source, value: { ...value, currency } };
   if (shown?.price === value.price) return kept;
@@ -87,8 +94,8 @@ function* checkedAgainstPage(
     const isSame = amounts.current[0]?.value === value.price;
     return isSame ? kept : { source, value: shown, note: 'with its point where the page shows it' };
   }
-  const isStruckOut = includesPrice(pricesOf(page, amounts.former, value.currency), value);
-  if (quote.linked) {
+  const isStruckOut = includesPrice(toPrices(page, amounts.former, value.currency), value);
+  if (rawPrice.linked) {
     // A page as served often shows its first variant, whichever one the link names.
     const listed = yield* listVariantPrices(page, name, source);
     const isReduced = shown && isStruckOut && listed.size > 0 && !listed.has(shown.price);
@@ -98,14 +105,14 @@ function* checkedAgainstPage(
   if (shown && isStruckOut) {
     return { source: shownPrice, value: shown, note: `the page strikes out ${value.price}` };
   }
-  const data = source === openGraph ? yield* statementOf(page, name, jsonLd) : null;
+  const data = source === openGraph ? yield* readSourcePrice(page, name, jsonLd) : null;
   if (data && includesPrice(data.former, value) && data.value.price < value.price) {
     return { source: jsonLd, value: data.value, note: `the data strikes out ${value.price}` };
   }
   if (!shown) return kept;
   const [best] = amounts.current;
   const subscriptions = amounts.all.filter(({ plan }) => plan === 'subscription');
-  if (best?.plan === 'oneTime' && includesPrice(pricesOf(page, subscriptions, currency), value)) {
+  if (best?.plan === 'oneTime' && includesPrice(toPrices(page, subscriptions, currency), value)) {
     return { source: shownPrice, value: shown, note: `${value.price} is for a subscription` };
   }
   const variant = alternatives.find(({ price }) => price === shown.price);
@@ -114,11 +121,11 @@ function* checkedAgainstPage(
     return { source, value: picked, note: 'of its several prices, the one on show' };
   }
   // The lowest of a range may be a used copy's or a spare part's.
-  const isLowestOnShow = includesPrice(pricesOf(page, amounts.current, value.currency), value);
+  const isLowestOnShow = includesPrice(toPrices(page, amounts.current, value.currency), value);
   if (amounts.isSure && !isLowestOnShow && isInRange(stated, shown)) {
     return { source: shownPrice, value: shown, note: 'of its range, the price on show' };
   }
-  if (isOnShow || isPieceOf(shown.price, value.price)) return kept;
+  if (isOnShow || isPriceFragment(shown.price, value.price)) return kept;
   // A script may have yet to draw the sale price beside the usual one.
   if (!shops && best?.isRegular && shown.currency === currency && shown.price > value.price)
     return kept;
@@ -129,7 +136,7 @@ function* checkedAgainstPage(
     shown.price < value.price * PRICE_THRESHOLDS.deepestCut &&
     !includesPrice(onShow, value);
   // A sold-out page often drops its price, and shows what to buy in its place.
-  const isClear = amounts.isSure && !isFarLower && !quote.soldOut;
+  const isClear = amounts.isSure && !isFarLower && !rawPrice.soldOut;
   const isSure = shops !== null || isClear || (yield* isStated(page, name, shown));
   if (!isSure || (yield* isShownAnywhere(page, value))) return kept;
   const note = `the page nowhere shows ${value.price}`;
@@ -137,16 +144,16 @@ function* checkedAgainstPage(
 }
 
 /** Of amounts that the page presents about equally, the one that its scripts give for the product. */
-function* backedByScript(page: Page, name: string, best: PagePrice): Steps<ChosenPrice> {
-  const amounts = yield* amountsOnShow(page, name);
+function* preferPriceInScript(page: Page, name: string, best: PagePrice): Steps<ChosenPrice> {
+  const amounts = yield* weighVisibleAmounts(page, name);
   const [first] = amounts.current;
   // Scripts often hold the price before a reduction, which then stands beside the reduced one.
   const unreduced = amounts.alternatives.filter(
     (alternative) =>
       first && !(alternative.value > first.value && areSideBySide(alternative, first))
   );
-  const alternatives = pricesOf(page, unreduced, best.currency);
-  const script = alternatives.length > 0 ? yield* statementOf(page, name, scriptData) : null;
+  const alternatives = toPrices(page, unreduced, best.currency);
+  const script = alternatives.length > 0 ? yield* readSourcePrice(page, name, scriptData) : null;
   const backed = alternatives.find(
     ({ price }) => price === script?.value.price && price !== best.price
   );
@@ -156,17 +163,17 @@ function* backedByScript(page: Page, name: string, best: PagePrice): Steps<Chose
 }
 
 export function* choosePrice(page: Page, name: string): Steps<ChosenPrice | null> {
-  const first = yield* firstStatement(page, name);
+  const first = yield* findFirstPrice(page, name);
   if (!first) return null;
   const { source, value } = first;
   if (source === largeShops) return { source, value };
-  if (source === shownPrice) return yield* backedByScript(page, name, value);
+  if (source === shownPrice) return yield* preferPriceInScript(page, name, value);
 
-  const linked = first.quote.linked ? null : yield* linkedStatement(page, name);
-  if (!linked) return yield* checkedAgainstPage(page, name, first);
+  const linked = first.rawPrice.linked ? null : yield* findLinkedPrice(page, name);
+  if (!linked) return yield* checkAgainstPage(page, name, first);
   const isSame = linked.value.price === value.price;
   const currency = (isSame ? value.currency : null) ?? linked.value.currency ?? value.currency;
-  const chosen = yield* checkedAgainstPage(page, name, {
+  const chosen = yield* checkAgainstPage(page, name, {
     ...linked,
     value: { ...linked.value, currency },
   });

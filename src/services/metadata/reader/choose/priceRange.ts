@@ -4,9 +4,9 @@ import { runText } from '../page/elements';
 import type { Page } from '../page/page';
 import { jsonLd } from '../sources/jsonLd';
 import { microdata } from '../sources/microdata';
-import { amountsOnShow, areSideBySide, type WeighedAmount } from '../sources/visible/price';
+import { weighVisibleAmounts, areSideBySide, type WeighedAmount } from '../sources/visible/price';
 import { isSamePrice } from '../values/price';
-import { includesPrice, pricesOf, statementOf } from './statement';
+import { includesPrice, toPrices, readSourcePrice } from './sourcePrice';
 
 const RANGE_JOINT = /^(?:[-–—~〜]|to|bis|à|a|tot|до)$/i;
 
@@ -27,20 +27,20 @@ export function* findHighestPrice(
   name: string,
   chosen: PagePrice
 ): Steps<number | null> {
-  const { all } = yield* amountsOnShow(page, name);
+  const { all } = yield* weighVisibleAmounts(page, name);
   const former = all.filter(({ clues }) => clues.some(({ marksFormer }) => marksFormer));
   const lows = all.filter(({ value, weight }) => value === chosen.price && Number.isFinite(weight));
   const highs = all.filter(
     (high) => !former.includes(high) && lows.some((low) => isRange(page, low, high))
   );
-  const [shown] = pricesOf(page, highs, chosen.currency);
+  const [shown] = toPrices(page, highs, chosen.currency);
   if (shown?.currency === chosen.currency) return shown.price;
 
   for (const source of [jsonLd, microdata]) {
-    const stated = yield* statementOf(page, name, source);
+    const stated = yield* readSourcePrice(page, name, source);
     if (!stated?.highest || !isSamePrice(chosen, stated.value)) continue;
     // Some shops state a sale as a range from the new price to the old one.
-    const isFormer = includesPrice(pricesOf(page, former, chosen.currency), stated.highest);
+    const isFormer = includesPrice(toPrices(page, former, chosen.currency), stated.highest);
     if (stated.highest.price > chosen.price && !isFormer) return stated.highest.price;
   }
   return null;

@@ -1,16 +1,16 @@
 import type { Steps } from '@/domain/utils/steps';
 import type { PagePrice, Variant } from '@/domain/types';
-import { slugOf, tagOf, type Page } from '../page/page';
+import { getSlug, getMetaTag, type Page } from '../page/page';
 import { openGraph, productTags, twitterCard } from '../sources/metaTags';
 import { brandRow, shopSpellings } from '../sources/visible/brand';
-import { brandOf, isMentioned } from '../values/brand';
-import { categoryOf, colorOf, sizeOf } from '../values/details';
-import { imageOf, looksSiteWide } from '../values/image';
+import { parseBrand, isMentioned } from '../values/brand';
+import { parseCategory, parseColor, parseSize } from '../values/details';
+import { parseImageUrl, looksSiteWide } from '../values/image';
 import { isShopName, mentionsShop } from '../values/shop';
 import { paddedWords } from '../values/words';
 import { firstValid, type Chosen } from './firstValid';
-import { areTagsOfShop, chooseName } from './name';
-import { otherPricesOf } from './otherPrices';
+import { hasSiteWideTags, chooseName } from './name';
+import { findOtherPrices } from './otherPrices';
 import { choosePrice, type ChosenPrice } from './price';
 import { findHighestPrice } from './priceRange';
 import { chooseStock } from './stock';
@@ -41,10 +41,10 @@ const SHARING_SOURCES = [openGraph, productTags, twitterCard];
 function* chooseImage(page: Page, name: Chosen<string> | null): Steps<Chosen<string> | null> {
   const title = name?.value ?? '';
   const areTagsSiteWide =
-    areTagsOfShop(page) && tagOf(page, 'og:title') !== '' && name?.source !== openGraph;
+    hasSiteWideTags(page) && getMetaTag(page, 'og:title') !== '' && name?.source !== openGraph;
   let passedOver: Chosen<string> | null = null;
   const own = yield* firstValid(page, 'images', title, (written, source) => {
-    const value = imageOf(page, written, title);
+    const value = parseImageUrl(page, written, title);
     if (!value || !SHARING_SOURCES.includes(source)) return value;
     if (!looksSiteWide(page, value, title, areTagsSiteWide)) return value;
     passedOver ??= { value, source, note: "it may be the whole shop's, but there is no other" };
@@ -69,11 +69,11 @@ function withoutAccountName(page: Page, brand: Chosen<string>): Chosen<string> {
  * maker's own shop that row names a factory or a company, which no title of the product has.
  */
 export function* chooseBrand(page: Page, name: string): Steps<Chosen<string> | null> {
-  const stated = yield* firstValid(page, 'brands', name, brandOf);
+  const stated = yield* firstValid(page, 'brands', name, parseBrand);
   const brand = stated && withoutAccountName(page, stated);
   if (!brand || !isShopName(page, brand.value)) return brand;
-  const row = yield* firstValid(page, 'brands', name, brandOf, [brandRow]);
-  const titles = paddedWords(`${name} ${page.title} ${slugOf(page.url)}`);
+  const row = yield* firstValid(page, 'brands', name, parseBrand, [brandRow]);
+  const titles = paddedWords(`${name} ${page.title} ${getSlug(page.url)}`);
   return row && !mentionsShop(page, row.value) && titles.includes(paddedWords(row.value))
     ? { ...row, note: "the stated brand is the shop's name" }
     : brand;
@@ -96,17 +96,17 @@ export function* completeProduct(page: Page, essentials: Essentials): Steps<Prod
   const fields = yield* withVariants(page, name, {
     price: essentials.price,
     image: essentials.image,
-    color: yield* firstValid(page, 'colors', name, colorOf),
-    size: yield* firstValid(page, 'sizes', name, sizeOf),
+    color: yield* firstValid(page, 'colors', name, parseColor),
+    size: yield* firstValid(page, 'sizes', name, parseSize),
     inStock: yield* chooseStock(page, name),
   });
   return {
     ...essentials,
     ...fields,
     category: yield* firstValid(page, 'categories', name, (written) =>
-      categoryOf(page, written, name, brand)
+      parseCategory(page, written, name, brand)
     ),
-    otherPrices: yield* otherPricesOf(page, name, fields.price),
+    otherPrices: yield* findOtherPrices(page, name, fields.price),
     highestPrice: fields.price && (yield* findHighestPrice(page, name, fields.price.value)),
   };
 }

@@ -7,7 +7,7 @@ import {
   mayBeBought,
   shownStock,
 } from '../sources/visible/stock';
-import { choicesIn } from '../values/variant';
+import { getLinkParams } from '../values/linkParams';
 import type { Chosen } from './firstValid';
 import { STOCK_SOURCES, VARIANT_SOURCES } from './order';
 
@@ -21,7 +21,7 @@ function* isInStockStale(page: Page, name: string): Steps<boolean> {
 
 /** What is said of the link's variant decides. Otherwise a product is sold out only if no source differs. */
 export function* chooseStock(page: Page, name: string): Steps<Chosen<boolean> | null> {
-  for (const source of choicesIn(page).length > 0 ? STOCK_SOURCES : []) {
+  for (const source of getLinkParams(page).length > 0 ? STOCK_SOURCES : []) {
     const { stock } = yield* source.read(page, name);
     if (stock?.linked) return { value: stock.inStock, source };
   }

@@ -2,10 +2,10 @@ import { sharedValue } from '@/domain/page/variants';
 import type { PagePrice, Variant } from '@/domain/types';
 import type { Steps } from '@/domain/utils/steps';
 import type { Page } from '../page/page';
-import { amountsOnShow } from '../sources/visible/price';
+import { weighVisibleAmounts } from '../sources/visible/price';
 import { hasMisplacedPoint } from '../values/price';
 import type { ChosenPrice } from './price';
-import { pricesOf } from './statement';
+import { toPrices } from './sourcePrice';
 import type { ChosenVariants } from './variants';
 
 const costs = (variant: Variant, { price, currency }: PagePrice): boolean =>
@@ -18,8 +18,8 @@ export function* areVariantPricesCurrent(
   variants: Variant[],
   chosen: ChosenPrice
 ): Steps<boolean> {
-  const { current } = yield* amountsOnShow(page, name);
-  const shown = pricesOf(page, current.slice(0, 1), chosen.value.currency);
+  const { current } = yield* weighVisibleAmounts(page, name);
+  const shown = toPrices(page, current.slice(0, 1), chosen.value.currency);
   return (
     variants.every(({ price }) => price === null) ||
     [chosen.value, ...shown].some((price) => variants.some((variant) => costs(variant, price)))
@@ -37,9 +37,9 @@ export function* replaceSupersededPrices(
   { all, linked }: ChosenVariants,
   { value, overruled }: ChosenPrice
 ): Steps<Variant[]> {
-  const amounts = yield* amountsOnShow(page, name);
+  const amounts = yield* weighVisibleAmounts(page, name);
   const clues = [
-    ...pricesOf(page, amounts.former, value.currency),
+    ...toPrices(page, amounts.former, value.currency),
     ...(overruled ? [overruled] : []),
   ];
   const listed = sharedValue(linked, 'price');

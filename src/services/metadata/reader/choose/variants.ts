@@ -8,12 +8,12 @@ import type { Steps } from '@/domain/utils/steps';
 import { MAX_VARIANTS, type PageSource, type VariantList, type VariantOption } from '../findings';
 import type { Page } from '../page/page';
 import { jsonLd } from '../sources/jsonLd';
-import { imageOf } from '../values/image';
-import { enlarged } from '../values/imageSizes';
+import { parseImageUrl } from '../values/image';
+import { toFullSizeUrl } from '../values/imageSizes';
 import { isColorOption } from '../values/options';
-import { priceOf } from '../values/price';
+import { parsePrice } from '../values/price';
 import { stockAmong } from '../values/stock';
-import { bestMatches } from '../values/variant';
+import { bestMatches } from '../values/linkParams';
 import { stripProductName } from '../values/variantNames';
 import { plainText } from '../values/words';
 import { completeVariantList } from './completeVariantList';
@@ -68,7 +68,9 @@ function* readRows(
     if (isColor || !isSku(option))
       (isColor ? colors : sizes).push(yield* cleanOption(option, name));
   }
-  const cleanImage = memoize((written: string) => enlarged(imageOf(page, written, name) ?? ''));
+  const cleanImage = memoize((written: string) =>
+    toFullSizeUrl(parseImageUrl(page, written, name) ?? '')
+  );
   const joinValues = (some: VariantOption[], at: number): string | null => {
     const values = some.map((option) => option.values[at]).filter(Boolean);
     return cutAtWord(values.join(' / '), LIMITS.detail) || null;
@@ -79,7 +81,7 @@ function* readRows(
     yield;
     const [size, color] = [joinValues(sizes, at), joinValues(colors, at)];
     if ((size ?? color) === null || USED_COPY.test(size ?? '')) continue;
-    const valid = prices.flatMap((quote) => priceOf(page, quote, currency) ?? []);
+    const valid = prices.flatMap((rawPrice) => parsePrice(page, rawPrice, currency) ?? []);
     const price: PagePrice | undefined =
       valid.find((each) => each.currency === currency) ?? valid[0];
     const variant = {

@@ -2,7 +2,7 @@ import { sharedValue } from '@/domain/page/variants';
 import type { Variant } from '@/domain/types';
 import type { Steps } from '@/domain/utils/steps';
 import type { Page } from '../page/page';
-import { pictureKeyOf } from '../values/imageSizes';
+import { toImageKey } from '../values/imageSizes';
 import { stockAmong } from '../values/stock';
 import type { Chosen } from './firstValid';
 import type { ChosenPrice } from './price';
@@ -34,7 +34,7 @@ function reconcileImage(
 ): Chosen<string> | null {
   const value = sharedValue(linked, 'imageUrl');
   if (value === null || sharedValue(all, 'imageUrl') !== null) return own;
-  if (own && pictureKeyOf(own.value) === pictureKeyOf(value)) return own;
+  if (own && toImageKey(own.value) === toImageKey(value)) return own;
   return { source, value, note: "the link's variant" };
 }
 

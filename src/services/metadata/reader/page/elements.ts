@@ -4,11 +4,11 @@ import { singleLine } from '@/domain/text/text';
 import { TEXT_JOINT, type Element, type PageOutline, type RawText, type Run } from './outline';
 
 // One more than a link may have, so that a longer one is refused and not cut short.
-const LONGEST_VALUE = LIMITS.link + 1;
-const LONGEST_TEXT = 1000;
-const LONGEST_RUN = 4000;
-const MOST_RUNS = 40;
-const LONGEST_HINT = 300;
+const MAX_VALUE_LENGTH = LIMITS.link + 1;
+const MAX_TEXT_LENGTH = 1000;
+const MAX_RUN_LENGTH = 4000;
+const MAX_RUNS = 40;
+const MAX_HINT_LENGTH = 300;
 
 function rawAttribute(
   { html, attributes }: PageOutline,
@@ -20,7 +20,7 @@ function rawAttribute(
     if (attributes[at + 1] !== start + name.length) continue;
     if (html.slice(start, start + name.length).toLowerCase() !== name) continue;
     const valueStart = attributes[at + 2] ?? 0;
-    return html.slice(valueStart, Math.min(attributes[at + 3] ?? 0, valueStart + LONGEST_VALUE));
+    return html.slice(valueStart, Math.min(attributes[at + 3] ?? 0, valueStart + MAX_VALUE_LENGTH));
   }
   return null;
 }
@@ -42,8 +42,8 @@ export function firstAttribute(outline: PageOutline, element: Element, names: st
 
 /** The text as written, entities decoded. A space at either end stays. */
 export function untrimmedText(html: string, { start, end }: RawText): string {
-  const written = html.slice(start, Math.min(end, start + LONGEST_RUN));
-  const text = written.split(TEXT_JOINT).join('').replace(/\s+/g, ' ').slice(0, LONGEST_TEXT);
+  const written = html.slice(start, Math.min(end, start + MAX_RUN_LENGTH));
+  const text = written.split(TEXT_JOINT).join('').replace(/\s+/g, ' ').slice(0, MAX_TEXT_LENGTH);
   return text.includes('&') ? decodeHTML(text) : text;
 }
 
@@ -52,14 +52,14 @@ export function runText({ html }: PageOutline, run: Run | undefined): string {
 }
 
 /** The start of the element's visible text, on one line. */
-export function textOf({ html, runs }: PageOutline, element: Element): string {
+export function getText({ html, runs }: PageOutline, element: Element): string {
   let text = '';
-  const end = Math.min(element.endRun, element.firstRun + MOST_RUNS);
+  const end = Math.min(element.endRun, element.firstRun + MAX_RUNS);
   for (const run of runs.slice(element.firstRun, end)) {
     text += (run.spaced ? ' ' : '') + untrimmedText(html, run);
-    if (text.length > LONGEST_TEXT) break;
+    if (text.length > MAX_TEXT_LENGTH) break;
   }
-  return singleLine(text.slice(0, LONGEST_TEXT));
+  return singleLine(text.slice(0, MAX_TEXT_LENGTH));
 }
 
 const NAMING_ATTRIBUTES = new Set(
@@ -72,15 +72,15 @@ const NAMING_ATTRIBUTES = new Set(
  * What the page's author called the element, as lower-case words with a space on either side:
  * `<s class="oldPrice__2">` gives " s old price 2 ".
  */
-export function hintsOf(outline: PageOutline, element: Element): string {
+export function getHints(outline: PageOutline, element: Element): string {
   if (element.hints === null) {
-    let written = element.tag.slice(0, LONGEST_HINT);
+    let written = element.tag.slice(0, MAX_HINT_LENGTH);
     const { html, attributes } = outline;
     for (let at = element.firstAttribute; at < element.endAttribute; at += 4) {
       if (!NAMING_ATTRIBUTES.has(html.slice(attributes[at], attributes[at + 1]).toLowerCase()))
         continue;
       const start = attributes[at + 2] ?? 0;
-      written += ` ${html.slice(start, Math.min(attributes[at + 3] ?? 0, start + LONGEST_HINT))}`;
+      written += ` ${html.slice(start, Math.min(attributes[at + 3] ?? 0, start + MAX_HINT_LENGTH))}`;
     }
     // "hover:line-through" applies only some of the time, and "top-[var(--nav)]" is no name.
     written = written.replace(/ [^ :[]*[:[][^ ]*/g, '');
@@ -91,7 +91,7 @@ export function hintsOf(outline: PageOutline, element: Element): string {
 }
 
 export function hasHint(outline: PageOutline, elements: Element[], hint: RegExp): boolean {
-  return elements.some((element) => hint.test(hintsOf(outline, element)));
+  return elements.some((element) => hint.test(getHints(outline, element)));
 }
 
 export function contains(outer: Element, inner: Element): boolean {
@@ -103,7 +103,7 @@ export function runCount({ runs }: PageOutline, element: Element): number {
 }
 
 /** The element and its ancestors, innermost first, for as long as `belongs` holds. */
-export function ancestry(
+export function getAncestors(
   element: Element,
   most: number,
   belongs: (ancestor: Element) => boolean = () => true

@@ -1,25 +1,25 @@
 import { isObject, type Json, type JsonObject } from './looseJson';
 
-const MOST_ITEMS = 500;
-const MOST_KEYS = 200;
-const MOST_TEXTS = 10;
+const MAX_ITEMS = 500;
+const MAX_KEYS = 200;
+const MAX_TEXTS = 10;
 
 /** A value that may be one or many, as many. */
-export function listOf(value: Json): Json[] {
+export function toArray(value: Json): Json[] {
   // Some themes wrap a list in another.
   if (Array.isArray(value))
-    return (value.length === 1 && Array.isArray(value[0]) ? value[0] : value).slice(0, MOST_ITEMS);
+    return (value.length === 1 && Array.isArray(value[0]) ? value[0] : value).slice(0, MAX_ITEMS);
   return value === undefined || value === null ? [] : [value];
 }
 
 const lowerCased = new WeakMap<JsonObject, Map<string, Json>>();
 
 /** The object's members by lower-case name, without underscores or a prefix such as "schema:". */
-export function membersOf(node: JsonObject): Map<string, Json> {
+export function getMembers(node: JsonObject): Map<string, Json> {
   let members = lowerCased.get(node);
   if (!members) {
     members = new Map();
-    for (const key of Object.keys(node).slice(0, MOST_KEYS)) {
+    for (const key of Object.keys(node).slice(0, MAX_KEYS)) {
       members.set(
         key
           .slice(key.lastIndexOf(':') + 1)
@@ -36,9 +36,9 @@ export function membersOf(node: JsonObject): Map<string, Json> {
 /** The values under these lower-case keys, whatever case the page wrote them in. */
 export function valuesAt(node: Json, ...keys: string[]): Json[] {
   if (!isObject(node)) return [];
-  const members = membersOf(node);
+  const members = getMembers(node);
   let values: Json[] = [];
-  for (const key of keys) if (members.has(key)) values = values.concat(listOf(members.get(key)));
+  for (const key of keys) if (members.has(key)) values = values.concat(toArray(members.get(key)));
   return values;
 }
 
@@ -48,13 +48,13 @@ export function isScalar(value: Json): value is string | number {
 
 /** The texts under these keys. An object there stands for the text under one of its `inner` keys. */
 export function textsAt(node: Json, keys: string[], inner: string[] = ['@value']): string[] {
-  return textsOf(valuesAt(node, ...keys), inner);
+  return toTexts(valuesAt(node, ...keys), inner);
 }
 
 /** The first few of these values as texts, in the same way. */
-export function textsOf(values: Json[], inner: string[]): string[] {
+export function toTexts(values: Json[], inner: string[]): string[] {
   return values
-    .slice(0, MOST_TEXTS)
+    .slice(0, MAX_TEXTS)
     .map((value) => (isObject(value) ? valuesAt(value, ...inner)[0] : value))
     .filter(isScalar)
     .map((value) => String(value).slice(0, 10_000));

@@ -4,10 +4,10 @@ export type Json = unknown;
 export type JsonObject = Record<string, Json>;
 
 const TOKENS_PER_STEP = 500;
-const LONGEST_STRING = 10_000;
-const DEEPEST = 100;
+const MAX_STRING_LENGTH = 10_000;
+const MAX_DEPTH = 100;
 /** Of a longer text only the start is read. */
-export const LONGEST_JSON = 300_000;
+export const MAX_JSON_LENGTH = 300_000;
 const TOKEN = /[{}[\]"':,]|\/[/*]|[\w$.+-]{1,200}/g;
 // Shops leave inch marks and quotations unescaped, so a quote ends a string only before these.
 const AFTER_STRING =
@@ -22,7 +22,7 @@ export function isObject(value: Json): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-export function unescaped(text: string): string {
+export function unescapeString(text: string): string {
   if (!text.includes('\\')) return text;
   return text.replace(ESCAPE, (_, long?: string, short?: string, letter: string = '') => {
     const hex = long ?? short;
@@ -42,7 +42,7 @@ function endsString(text: string, at: number): boolean {
  * Reads the objects and arrays in `text` as far as they make sense. It takes what shops write and
  * `JSON.parse` refuses: comments, raw newlines, stray commas, single quotes, bare keys, a cut end.
  */
-export function* parseLoosely(text: string, mostRoots = Infinity): Steps<Json[]> {
+export function* parseLoosely(text: string, maxRoots = Infinity): Steps<Json[]> {
   const roots: Json[] = [];
   const stack: (Json[] | JsonObject)[] = [];
   let key: string | null = null;
@@ -56,7 +56,7 @@ export function* parseLoosely(text: string, mostRoots = Infinity): Steps<Json[]>
     key = null;
   }
 
-  while (stack.length > 0 || roots.length < mostRoots) {
+  while (stack.length > 0 || roots.length < maxRoots) {
     if (++work % TOKENS_PER_STEP === 0) yield;
     TOKEN.lastIndex = position;
     const token = TOKEN.exec(text)?.[0];
@@ -64,7 +64,7 @@ export function* parseLoosely(text: string, mostRoots = Infinity): Steps<Json[]>
     position = TOKEN.lastIndex;
 
     if (token === '{' || token === '[') {
-      if (stack.length === DEEPEST) break;
+      if (stack.length === MAX_DEPTH) break;
       const container = token === '{' ? {} : [];
       add(container);
       stack.push(container);
@@ -86,7 +86,9 @@ export function* parseLoosely(text: string, mostRoots = Infinity): Steps<Json[]>
           end = text.indexOf(token, end + 1);
         }
         if (end < 0) break;
-        value = word = unescaped(text.slice(position, Math.min(end, position + LONGEST_STRING)));
+        value = word = unescapeString(
+          text.slice(position, Math.min(end, position + MAX_STRING_LENGTH))
+        );
         if (end - position > TOKENS_PER_STEP) yield;
         position = end + 1;
       } else if (position === text.length) {
@@ -102,18 +104,18 @@ export function* parseLoosely(text: string, mostRoots = Infinity): Steps<Json[]>
 
 /** Valid JSON of a modest size goes to the engine's parser, which is fast but cannot yield. */
 export function* parseJson(text: string): Steps<Json> {
-  if (text.length < LONGEST_JSON) {
+  if (text.length < MAX_JSON_LENGTH) {
     try {
       return JSON.parse(text);
     } catch {
       yield;
     }
   }
-  return yield* parseLoosely(text.slice(0, LONGEST_JSON));
+  return yield* parseLoosely(text.slice(0, MAX_JSON_LENGTH));
 }
 
 /** The JSON that starts at `from` inside an attribute, with its quotes restored. */
 export function jsonInAttribute(html: string, from: number): string {
-  const [written = ''] = html.slice(from, from + 2 * LONGEST_JSON).split('"', 1);
+  const [written = ''] = html.slice(from, from + 2 * MAX_JSON_LENGTH).split('"', 1);
   return written.split('&quot;').join('"');
 }

@@ -12,7 +12,7 @@ export interface Element {
   /** Its text is `PageOutline.runs` from `firstRun` up to `endRun`. */
   firstRun: number;
   endRun: number;
-  /** Kept by `hintsOf`. */
+  /** Kept by `getHints`. */
   hints: string | null;
 }
 

@@ -3,11 +3,11 @@ import { plainText } from '../values/words';
 import { attribute, firstAttribute, untrimmedText } from './elements';
 import type { PageOutline } from './outline';
 
-const MOST_METAS = 1000;
-const MOST_LINKS = 300;
+const MAX_METAS = 1000;
+const MAX_LINKS = 300;
 const LINKS_KEPT = /^(?:canonical|image_src|(?:shortcut |apple-touch-)?icon)$/;
 
-export interface Address {
+export interface PageUrls {
   /** After redirects. */
   url: string;
   /** As pasted, which may choose a variant. */
@@ -15,7 +15,7 @@ export interface Address {
 }
 
 /** The outline, with what every source needs to know about the page as a whole. */
-export interface Page extends PageOutline, Address {
+export interface Page extends PageOutline, PageUrls {
   /** What relative addresses start from. */
   base: string;
   /** In lower case, such as "de-ch", or empty. */
@@ -26,7 +26,7 @@ export interface Page extends PageOutline, Address {
   tags: Map<string, string[]>;
 }
 
-export function absolute(address: string, base: string): string | null {
+export function toAbsoluteUrl(address: string, base: string): string | null {
   try {
     return new URL(address, base).href;
   } catch {
@@ -35,31 +35,31 @@ export function absolute(address: string, base: string): string | null {
 }
 
 /** The address's path, without a closing slash. The home page's is empty. */
-export function pathOf(url: string): string {
+export function getPath(url: string): string {
   return (url.split(/[?#]/)[0] ?? '').replace(/^[^/]*\/\/[^/]*|\/$/g, '');
 }
 
 /** The longest step of the address's path, which is mostly made from the product's name. */
-export function slugOf(url: string): string {
-  const [longest = ''] = pathOf(url.slice(0, 500))
+export function getSlug(url: string): string {
+  const [longest = ''] = getPath(url.slice(0, 500))
     .split('/')
     .sort((a, b) => b.length - a.length);
   return longest;
 }
 
 /** The contents of all of these tags. */
-export function tagsOf({ tags }: Pick<Page, 'tags'>, ...keys: string[]): string[] {
+export function getMetaTags({ tags }: Pick<Page, 'tags'>, ...keys: string[]): string[] {
   return keys.flatMap((key) => tags.get(key) ?? []);
 }
 
 /** The content of the first of these tags that the page has. */
-export function tagOf(page: Pick<Page, 'tags'>, ...keys: string[]): string {
-  return tagsOf(page, ...keys)[0] ?? '';
+export function getMetaTag(page: Pick<Page, 'tags'>, ...keys: string[]): string {
+  return getMetaTags(page, ...keys)[0] ?? '';
 }
 
 /** Whether the page's Open Graph type says that it is about a product. */
 export function isProductType(page: Page): boolean {
-  return /product|book/i.test(tagOf(page, 'og:type'));
+  return /product|book/i.test(getMetaTag(page, 'og:type'));
 }
 
 function* collectTags(outline: PageOutline): Steps<Page['tags']> {
@@ -70,38 +70,39 @@ function* collectTags(outline: PageOutline): Steps<Page['tags']> {
     const contents = tags.get(name) ?? [];
     if (contents.length < 8) tags.set(name, [...contents, content.trim()]);
   }
-  for (const meta of outline.byTag.meta.slice(0, MOST_METAS)) {
+  for (const meta of outline.byTag.meta.slice(0, MAX_METAS)) {
     const content = firstAttribute(outline, meta, ['content', 'value']);
     add(attribute(outline, meta, 'property'), content);
     add(attribute(outline, meta, 'name'), content);
     yield;
   }
-  for (const link of outline.byTag.link.slice(0, MOST_LINKS)) {
+  for (const link of outline.byTag.link.slice(0, MAX_LINKS)) {
     const rel = attribute(outline, link, 'rel');
     if (rel && LINKS_KEPT.test(rel)) add(`link:${rel}`, firstAttribute(outline, link, ['href']));
   }
   return tags;
 }
 
-export function* describePage(outline: PageOutline, address: Address): Steps<Page> {
+export function* describePage(outline: PageOutline, address: PageUrls): Steps<Page> {
   const tags = yield* collectTags(outline);
   const [root] = outline.byTag.html;
   const [base] = outline.byTag.base;
   const language = root ? firstAttribute(outline, root, ['lang', 'xml:lang']) : '';
-  const locale = language.length > 2 ? language : tagOf({ tags }, 'og:locale');
+  const locale = language.length > 2 ? language : getMetaTag({ tags }, 'og:locale');
   return {
     ...outline,
     url: address.url,
     pastedUrl: address.pastedUrl,
     tags,
-    base: (base && absolute(firstAttribute(outline, base, ['href']), address.url)) ?? address.url,
+    base:
+      (base && toAbsoluteUrl(firstAttribute(outline, base, ['href']), address.url)) ?? address.url,
     locale: (locale.startsWith(language) ? locale || language : language)
       .toLowerCase()
       .replace('_', '-'),
     title: outline.titleText
       ? plainText(untrimmedText(outline.html, outline.titleText).trim())
       : '',
-    siteName: plainText(tagOf({ tags }, 'og:site_name', 'application-name')),
+    siteName: plainText(getMetaTag({ tags }, 'og:site_name', 'application-name')),
   };
 }
 

@@ -7,17 +7,17 @@ import {
   type RawText,
   type Run,
 } from './outline';
-import { tagKindOf, type TagKind } from './tags';
-import { unreadElements, type Unread } from './unread';
+import { createTagKind, type TagKind } from './tagKinds';
+import { createSkipFinder, type SkippedElement } from './skippedElements';
 
 const CHARACTERS_PER_STEP = 8192;
 // In characters, so that a flood of short scripts is also read in steps.
-const COST_OF_A_SKIP = 40;
-const MOST_ATTRIBUTE_OFFSETS = 64 * 4;
+const SKIP_COST = 40;
+const MAX_ATTRIBUTE_OFFSETS = 64 * 4;
 // Browsers also stop nesting at some depth, and it bounds every walk towards the root.
-const DEEPEST = 400;
+const MAX_DEPTH = 400;
 // Real pages of 2 MB have a tenth of this.
-const MOST_ELEMENTS = 150_000;
+const MAX_ELEMENTS = 150_000;
 const ANNOTATIONS = new Set(['itemprop', 'itemtype', 'property', 'typeof']);
 
 export interface PageParser {
@@ -33,31 +33,33 @@ function ignore(): void {}
  * The one pass over the page. It uses htmlparser2's tokenizer and not its parser, which builds a
  * string for every name, value and text, and whose stack makes deep nesting quadratic.
  */
-export function pageParser(html: string): PageParser {
+export function createPageParser(html: string): PageParser {
   const outline = emptyOutline(html);
   const { elements, runs, attributes, byTag } = outline;
-  const kinds = new Map(Object.entries(byTag).map(([tag, list]) => [tag, tagKindOf(tag, list)]));
+  const kinds = new Map(
+    Object.entries(byTag).map(([tag, list]) => [tag, createTagKind(tag, list)])
+  );
   const svg = kindAt('svg');
   const openKinds: TagKind[] = [];
   let current = nextElement(outline, '', null, 0);
   let opening = current;
   let openingKind = svg;
   let raw: RawText | null = null;
-  let silenced = 0;
+  let invisibleDepth = 0;
   let spaced = true;
   let lastRun: Run | null = null;
   let valueSlot = -1;
   let position = 0;
   // The tokenizer starts afresh after an unread element, and counts from there.
   let base = 0;
-  let unread: Unread | null = null;
-  const unreadAt = unreadElements(html);
+  let skipped: SkippedElement | null = null;
+  const findSkipped = createSkipFinder(html);
 
   function kindAt(written: string): TagKind {
     let kind = kinds.get(written);
     if (kind === undefined) {
       const name = written.toLowerCase();
-      kind = kinds.get(name) ?? tagKindOf(name, undefined);
+      kind = kinds.get(name) ?? createTagKind(name, undefined);
       kinds.set(name, kind).set(written, kind);
     }
     return kind;
@@ -67,7 +69,7 @@ export function pageParser(html: string): PageParser {
     const kind = openKinds.pop();
     if (kind === undefined) return undefined;
     kind.open -= 1;
-    if (kind.isSilent) silenced -= 1;
+    if (kind.hasNoVisibleText) invisibleDepth -= 1;
     if (!kind.isInline) spaced = true;
     current.endElement = elements.length;
     current.endRun = runs.length;
@@ -82,7 +84,7 @@ export function pageParser(html: string): PageParser {
     elements.push(opening);
     kind.list?.push(opening);
     if (!kind.isInline) spaced = true;
-    if (kind.isVoid || (openKinds.length >= DEEPEST && !kind.isSilent)) {
+    if (kind.isVoid || (openKinds.length >= MAX_DEPTH && !kind.hasNoVisibleText)) {
       opening.endElement = elements.length;
       opening.endRun = runs.length;
       return;
@@ -90,8 +92,8 @@ export function pageParser(html: string): PageParser {
     current = opening;
     openKinds.push(kind);
     kind.open += 1;
-    if (!kind.isSilent) return;
-    silenced += 1;
+    if (!kind.hasNoVisibleText) return;
+    invisibleDepth += 1;
     if (svg.open === 0 && kind.name === 'title' && outline.titleText === null) {
       raw = outline.titleText = { start: base + end + 1, end: base + end + 1 };
     }
@@ -104,14 +106,14 @@ export function pageParser(html: string): PageParser {
         const written = html.slice(base + start, base + end);
         openingKind = kindAt(written);
         while (openingKind.ends?.includes(current.tag)) close();
-        if (openKinds.length > DEEPEST) close();
+        if (openKinds.length > MAX_DEPTH) close();
         opening = nextElement(outline, openingKind.name, current, base + start);
-        unread = unreadAt(written, base + end);
-        if (unread !== null) tokenizer.pause();
+        skipped = findSkipped(written, base + end);
+        if (skipped !== null) tokenizer.pause();
       },
       onattribname(start, end) {
         valueSlot = -1;
-        if (attributes.length - opening.firstAttribute >= MOST_ATTRIBUTE_OFFSETS) return;
+        if (attributes.length - opening.firstAttribute >= MAX_ATTRIBUTE_OFFSETS) return;
         valueSlot = attributes.push(base + start, base + end, 0, 0) - 2;
         const length = end - start;
         if (
@@ -140,7 +142,7 @@ export function pageParser(html: string): PageParser {
       ontext(from, to) {
         const start = base + from;
         const end = base + to;
-        if (silenced > 0) {
+        if (invisibleDepth > 0) {
           if (raw !== null) raw.end = end;
         } else if (lastRun !== null && lastRun.end === start) {
           lastRun.end = end;
@@ -171,13 +173,13 @@ export function pageParser(html: string): PageParser {
   );
 
   /** Records the element that is opening as empty, and goes on at its end tag. */
-  function skip({ end, isMenu }: Unread): void {
+  function skip({ end, isMenu }: SkippedElement): void {
     // The tokenizer has opened it already where its name is all of its start tag.
     if (elements.at(-1) !== opening) open(0);
     if (isMenu) outline.hasLargeMenu = true;
     tokenizer.reset();
     base = position = end;
-    unread = null;
+    skipped = null;
   }
 
   return {
@@ -186,11 +188,11 @@ export function pageParser(html: string): PageParser {
       for (let left = CHARACTERS_PER_STEP; left > 0 && position < html.length;) {
         const from = position;
         tokenizer.write(html.slice(from, (position += left)));
-        if (unread === null) break;
-        left -= Math.max(opening.offset - from, 0) + COST_OF_A_SKIP;
-        skip(unread);
+        if (skipped === null) break;
+        left -= Math.max(opening.offset - from, 0) + SKIP_COST;
+        skip(skipped);
       }
-      return position < html.length && elements.length < MOST_ELEMENTS;
+      return position < html.length && elements.length < MAX_ELEMENTS;
     },
   };
 }

@@ -1,10 +1,10 @@
 import { attribute, contains } from './elements';
 import type { Element, PageOutline, Run } from './outline';
 
-const MOST_MENTIONS = 200;
+const MAX_MENTIONS = 200;
 
 /** Where `needle` is written in `text`, up to `most` times. */
-export function offsetsOf(text: string, needle: string, most: number): number[] {
+export function findOffsets(text: string, needle: string, most: number): number[] {
   const offsets = [];
   let at = needle === '' ? -1 : text.indexOf(needle);
   while (at >= 0 && offsets.push(at) < most) at = text.indexOf(needle, at + needle.length);
@@ -12,7 +12,7 @@ export function offsetsOf(text: string, needle: string, most: number): number[] 
 }
 
 /** The longest part of a name that markup and scripts would write without escapes. */
-export function plainestPart(name: string): string {
+export function longestUnescapedPart(name: string): string {
   const [part = ''] = name.split(/["'’&<>/\\®™]/).sort((a, b) => b.length - a.length);
   return part.trim().slice(0, 40);
 }
@@ -21,12 +21,12 @@ export function plainestPart(name: string): string {
 function lastStartingBy<Item>(
   items: Item[],
   offset: number,
-  startOf: (item: Item) => number
+  getStart: (item: Item) => number
 ): number {
   let [low, high] = [0, items.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (startOf(items[middle] as Item) <= offset) low = middle + 1;
+    if (getStart(items[middle] as Item) <= offset) low = middle + 1;
     else high = middle;
   }
   return low - 1;
@@ -39,7 +39,7 @@ export function elementsMentioning(
   from = 0,
   to = html.length
 ): Element[] {
-  const mentioning = offsetsOf(html.slice(from, to), needle, MOST_MENTIONS).flatMap(
+  const mentioning = findOffsets(html.slice(from, to), needle, MAX_MENTIONS).flatMap(
     (at) => elements[lastStartingBy(elements, from + at, ({ offset }) => offset)] ?? []
   );
   return [...new Set(mentioning)];
@@ -47,7 +47,7 @@ export function elementsMentioning(
 
 /** The runs of visible text that hold `needle`. */
 export function runsMentioning({ html, runs }: PageOutline, needle: string): Run[] {
-  const mentioning = offsetsOf(html, needle, MOST_MENTIONS).flatMap((at) => {
+  const mentioning = findOffsets(html, needle, MAX_MENTIONS).flatMap((at) => {
     const run = runs[lastStartingBy(runs, at, ({ start }) => start)];
     return run && at < run.end ? run : [];
   });

@@ -1,12 +1,12 @@
 import { decodeHTML } from 'entities/decode';
 import { pageSource } from '../findings';
-import { LONGEST_JSON, parseJson, type Json } from '../page/looseJson';
-import { offsetsOf } from '../page/search';
+import { MAX_JSON_LENGTH, parseJson, type Json } from '../page/looseJson';
+import { findOffsets } from '../page/search';
 import { readSchema } from './schema/product';
 
-const MOST_MENTIONS = 200;
-const MOST_ESCAPED = 50_000;
-const MOST_CHARACTERS = 2 * LONGEST_JSON;
+const MAX_MENTIONS = 200;
+const MAX_ESCAPED = 50_000;
+const MAX_CHARACTERS = 2 * MAX_JSON_LENGTH;
 // A script this short is still read when long ones have used up the rest.
 const SHORT_SCRIPT = 3000;
 const TAG_REACH = 400;
@@ -28,14 +28,14 @@ function scriptAt(html: string, at: number, longest: number): string | null {
 /** It searches the page's text, so that it does not wait for the parser to reach a late script. */
 export const jsonLd = pageSource('JSON-LD', function* (page) {
   const roots: Json[] = [];
-  let left = MOST_CHARACTERS;
-  for (const at of TYPES.flatMap((type) => offsetsOf(page.html, type, MOST_MENTIONS))) {
-    const text = scriptAt(page.html, at, Math.max(SHORT_SCRIPT, Math.min(left, LONGEST_JSON)));
+  let left = MAX_CHARACTERS;
+  for (const at of TYPES.flatMap((type) => findOffsets(page.html, type, MAX_MENTIONS))) {
+    const text = scriptAt(page.html, at, Math.max(SHORT_SCRIPT, Math.min(left, MAX_JSON_LENGTH)));
     if (text === null) continue;
     left -= text.length;
-    if (left < -LONGEST_JSON) break;
+    if (left < -MAX_JSON_LENGTH) break;
     const isEscaped = /^[^"]{0,200}&(?:quot|#34);/.test(text);
-    roots.push(yield* parseJson(isEscaped ? decodeHTML(text.slice(0, MOST_ESCAPED)) : text));
+    roots.push(yield* parseJson(isEscaped ? decodeHTML(text.slice(0, MAX_ESCAPED)) : text));
     yield;
   }
   return yield* readSchema(page, roots, 'script');

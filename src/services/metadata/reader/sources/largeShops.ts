@@ -1,14 +1,14 @@
 import { shopHost } from '@/domain/links/links';
 import { pageSource } from '../findings';
 import type { Steps } from '@/domain/utils/steps';
-import { firstAttribute, runCount, runText, textOf } from '../page/elements';
+import { firstAttribute, runCount, runText, getText } from '../page/elements';
 import { textsAt, valuesAt } from '../page/json';
 import { parseLoosely } from '../page/looseJson';
 import type { Element } from '../page/outline';
 import type { Page } from '../page/page';
 import { select } from '../page/search';
 import { stockAmong, stockInLine } from '../values/stock';
-import { figuresWithin, amountText } from './visible/figures';
+import { findAmountsInElement, amountText } from './visible/amounts';
 
 /** Where a shop keeps each detail, as selectors in order of trust. */
 interface ShopRule {
@@ -82,17 +82,17 @@ const SHOPS: ShopRule[] = [
 ];
 
 const GALLERY_DATA = /colorImages['"]: ?\{ ?['"]initial/;
-const LONGEST_GALLERY = 30_000;
-const MOST_PICTURES = 12;
+const MAX_GALLERY_LENGTH = 30_000;
+const MAX_PICTURES = 12;
 
 function* firstValues<Value>(
   page: Page,
   selectors: string[],
-  valuesOf: (element: Element) => Value[]
+  getValues: (element: Element) => Value[]
 ): Steps<Value[]> {
   for (const selector of selectors) {
     const element = select(page, selector);
-    const values = element ? valuesOf(element).filter(Boolean) : [];
+    const values = element ? getValues(element).filter(Boolean) : [];
     if (values.length > 0) return values;
     yield;
   }
@@ -103,7 +103,7 @@ function* firstValues<Value>(
 export const largeShops = pageSource('large shops', function* (page) {
   const rule = SHOPS.find(({ host }) => host.test(shopHost(page.url)));
   if (!rule) return {};
-  const text = (element: Element): string[] => [textOf(page, element)];
+  const text = (element: Element): string[] => [getText(page, element)];
   const names = yield* firstValues(page, rule.name, text);
   const [stock] = yield* firstValues(page, rule.stock, (element) => [
     stockAmong(
@@ -119,7 +119,7 @@ export const largeShops = pageSource('large shops', function* (page) {
       firstAttribute(page, element, ['src']),
     ]),
     prices: yield* firstValues(page, rule.price, (element) =>
-      figuresWithin(page, element)
+      findAmountsInElement(page, element)
         .filter(({ sign }) => sign !== '')
         .map((figure) => ({ amount: amountText(figure) }))
     ),
@@ -130,7 +130,7 @@ export const largeShops = pageSource('large shops', function* (page) {
     colors: yield* firstValues(page, rule.color, text),
     sizes: yield* firstValues(page, rule.size, text),
     stock: isBackOrder ? { inStock: true } : stock,
-    closes: names.length > 0 ? ['prices'] : [],
+    exhausted: names.length > 0 ? ['prices'] : [],
   };
 });
 
@@ -138,8 +138,8 @@ export const largeShops = pageSource('large shops', function* (page) {
 export function* largeShopGallery(page: Page): Steps<string[][]> {
   const at = page.html.search(GALLERY_DATA);
   if (at < 0) return [];
-  const [gallery] = yield* parseLoosely(page.html.slice(at, at + LONGEST_GALLERY), 1);
+  const [gallery] = yield* parseLoosely(page.html.slice(at, at + MAX_GALLERY_LENGTH), 1);
   return valuesAt(gallery, 'initial')
-    .slice(0, MOST_PICTURES)
+    .slice(0, MAX_PICTURES)
     .map((picture) => textsAt(picture, ['hires', 'large']));
 }

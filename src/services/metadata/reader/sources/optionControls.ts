@@ -1,6 +1,6 @@
 // Reads the menus and radio buttons with which a shopper picks a variant. It searches the page's
 // text, because the parser skips menus and may stop before the form.
-import { offsetsOf } from '../page/search';
+import { findOffsets } from '../page/search';
 import { isOptionLabel } from '../values/options';
 
 const MAX_MENTIONS = 4;
@@ -34,7 +34,7 @@ function findLabelInJson(html: string, value: string): string {
 
 /** What the page calls the option whose first choice is `value`. Empty if that is not found. */
 export function findLabelByValue(html: string, value: string): string {
-  for (const at of offsetsOf(html, `value="${value}"`, MAX_MENTIONS)) {
+  for (const at of findOffsets(html, `value="${value}"`, MAX_MENTIONS)) {
     const around = html.slice(Math.max(0, at - 2 * TAG_REACH), at);
     const before = around.split(/<\/(?:select|fieldset)/).at(-1) ?? '';
     const tag = before.lastIndexOf('<');

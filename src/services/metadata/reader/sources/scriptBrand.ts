@@ -1,11 +1,11 @@
 import { pageSource } from '../findings';
-import { unescaped } from '../page/looseJson';
-import { offsetsOf } from '../page/search';
+import { unescapeString } from '../page/looseJson';
+import { findOffsets } from '../page/search';
 import { isMentioned } from '../values/brand';
 import { isShopName } from '../values/shop';
-import { keyOf, plainText, paddedWords } from '../values/words';
+import { toKey, plainText, paddedWords } from '../values/words';
 
-const MOST_MENTIONS = 150;
+const MAX_MENTIONS = 150;
 // Without their first letters, which may be capitals.
 const KEYS = ['rand', 'anufacturer', 'endor'];
 // Follows "brand" in `"brand":"Pine"`, `brandName: 'Pine'`, `data-brand="Pine"`,
@@ -24,19 +24,19 @@ export const scriptBrand = pageSource('brand in a script', function* (page, name
   const brands = new Map<string, string>();
   let isOfProduct = false;
   for (const key of KEYS) {
-    for (const at of offsetsOf(page.html, key, MOST_MENTIONS)) {
+    for (const at of findOffsets(page.html, key, MAX_MENTIONS)) {
       if (!/[bmv]/i.test(page.html.charAt(at - 1))) continue;
       const after = at + key.length;
       const written = STATED.exec(page.html.slice(after, after + 170))?.[2];
       if (written === undefined) continue;
-      const brand = plainText(unescaped(written));
-      if (keyOf(brand) && words !== paddedWords(brand) && words.includes(paddedWords(brand))) {
+      const brand = plainText(unescapeString(written));
+      if (toKey(brand) && words !== paddedWords(brand) && words.includes(paddedWords(brand))) {
         return { brands: [brand] };
       }
       yield;
       // Code and settings are in lower case.
       if (key !== 'rand' || !/^[A-Z].{2}/.test(brand)) continue;
-      brands.set(keyOf(brand), brand);
+      brands.set(toKey(brand), brand);
       isOfProduct ||= OF_PRODUCT.test(page.html.slice(Math.max(0, at - 9), at));
     }
   }

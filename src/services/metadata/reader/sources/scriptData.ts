@@ -1,13 +1,19 @@
 import { decodeHTML } from 'entities/decode';
 import { hasMinorUnits } from '@/domain/money/currencies';
-import { pageSource, type Quote } from '../findings';
+import { pageSource, type RawPrice } from '../findings';
 import type { Steps } from '@/domain/utils/steps';
 import { isScalar, textAt, textsAt, valuesAt } from '../page/json';
-import { isObject, parseLoosely, unescaped, type Json, type JsonObject } from '../page/looseJson';
+import {
+  isObject,
+  parseLoosely,
+  unescapeString,
+  type Json,
+  type JsonObject,
+} from '../page/looseJson';
 import type { Page } from '../page/page';
-import { offsetsOf, plainestPart } from '../page/search';
-import { currencyOf } from '../values/currency';
-import { plainText, shareIn } from '../values/words';
+import { findOffsets, longestUnescapedPart } from '../page/search';
+import { resolveCurrency } from '../values/currency';
+import { plainText, wordOverlap } from '../values/words';
 
 const keys = (...lists: string[]): string[] => lists.join(' ').split(' ');
 
@@ -30,14 +36,14 @@ const AMOUNT = /^\D{0,5}[0., ]{0,5}[1-9][\d., ]{0,20}\D{0,5}$/;
 
 const NAME_KEY_BEFORE =
   /(?:name|title)(\\?["']|&quot;|&#34;)?\s*:\s*\[?(\\?["']|&quot;|&#34;)[^"<>]{0,160}$/i;
-const MOST_MENTIONS = 60;
-const MOST_OBJECTS = 5;
-const REACH_BACK = 4000;
-const REACH_ON = 10_000;
+const MAX_MENTIONS = 60;
+const MAX_OBJECTS = 5;
+const LOOK_BACK = 4000;
+const LOOK_AHEAD = 10_000;
 
 /** How to find the name in a script, which may spell letters beyond ASCII as `\u` escapes. */
-function needlesFor(name: string): string[] {
-  const plain = plainestPart(name);
+function toSearchStrings(name: string): string[] {
+  const plain = longestUnescapedPart(name);
   const escaped = plain.replace(
     /[^ -~]/g,
     (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`
@@ -46,7 +52,7 @@ function needlesFor(name: string): string[] {
 }
 
 function openingBrace(html: string, at: number): number {
-  const from = Math.max(0, at - REACH_BACK);
+  const from = Math.max(0, at - LOOK_BACK);
   let depth = 0;
   for (const brace of [...html.slice(from, at).matchAll(/[{}]/g)].reverse()) {
     depth += brace[0] === '}' ? 1 : -1;
@@ -56,29 +62,35 @@ function openingBrace(html: string, at: number): number {
 }
 
 /** The objects that carry the product's name, found by that name so that no whole store is parsed. */
-function* objectsNamed({ html }: Page, name: string): Steps<JsonObject[]> {
+function* findObjectsByName({ html }: Page, name: string): Steps<JsonObject[]> {
   const objects: JsonObject[] = [];
   let tries = 0;
-  for (const at of needlesFor(name).flatMap((needle) => offsetsOf(html, needle, MOST_MENTIONS))) {
+  for (const at of toSearchStrings(name).flatMap((needle) =>
+    findOffsets(html, needle, MAX_MENTIONS)
+  )) {
     const quote = NAME_KEY_BEFORE.exec(html.slice(Math.max(0, at - 180), at))?.[2];
     const start = quote ? openingBrace(html, at) : -1;
     yield;
     if (!quote || start < 0) continue;
-    const written = html.slice(start, at + REACH_ON);
+    const written = html.slice(start, at + LOOK_AHEAD);
     // Data may sit in an attribute, or in a string inside a script.
     const text =
-      quote[0] === '&' ? decodeHTML(written) : quote[0] === '\\' ? unescaped(written) : written;
+      quote[0] === '&'
+        ? decodeHTML(written)
+        : quote[0] === '\\'
+          ? unescapeString(written)
+          : written;
     const [object] = yield* parseLoosely(text, 1);
     const found = plainText(textAt(object, ...NAME_KEYS));
-    if (isObject(object) && shareIn(found, name) > 0.7) objects.push(object);
-    if (++tries === MOST_OBJECTS) break;
+    if (isObject(object) && wordOverlap(found, name) > 0.7) objects.push(object);
+    if (++tries === MAX_OBJECTS) break;
   }
   return objects;
 }
 
 function isWritten(html: string, spellings: string[]): boolean {
   return spellings.some((number) =>
-    offsetsOf(html, number, MOST_MENTIONS).some(
+    findOffsets(html, number, MAX_MENTIONS).some(
       (at) => !/[\d.,]/.test(html.charAt(at - 1)) && !/\d/.test(html.charAt(at + number.length))
     )
   );
@@ -87,20 +99,21 @@ function isWritten(html: string, spellings: string[]): boolean {
 /** A whole number may count cents, so a large one needs the page to spell it out one way or the other. */
 function inUnits(page: Page, amount: string | number, currency: string): string | number | null {
   const digits = String(amount);
-  if (!/^\d{3,}$/.test(digits) || !hasMinorUnits(currencyOf(page, currency) ?? '')) return amount;
+  if (!/^\d{3,}$/.test(digits) || !hasMinorUnits(resolveCurrency(page, currency) ?? ''))
+    return amount;
   const split = (at: number, marks: string): string[] =>
     [...marks].map((mark) => digits.slice(0, -at) + mark + digits.slice(-at));
   if (isWritten(page.html, split(2, '.,'))) return Number(amount) / 100;
   return digits.length === 3 || isWritten(page.html, split(3, '., \u00a0')) ? amount : null;
 }
 
-function* quoteIn(
+function* findPrice(
   page: Page,
   node: Json,
   names: string[],
   outerCurrency = '',
   depth = 3
-): Steps<Quote | undefined> {
+): Steps<RawPrice | undefined> {
   const currency = textAt(node, ...CURRENCY_KEYS) || outerCurrency;
   for (const key of names) {
     const [value] = valuesAt(node, key);
@@ -112,7 +125,7 @@ function* quoteIn(
     const inner =
       isObject(value) &&
       depth > 0 &&
-      (yield* quoteIn(page, value, INNER_PRICE_KEYS, currency, depth - 1));
+      (yield* findPrice(page, value, INNER_PRICE_KEYS, currency, depth - 1));
     if (inner) return inner;
   }
   return undefined;
@@ -120,13 +133,13 @@ function* quoteIn(
 
 /** Analytics data layers, and the state that Next, Nuxt and their like hand to the browser. */
 export const scriptData = pageSource('script data', function* (page, name) {
-  const objects = yield* objectsNamed(page, name);
+  const objects = yield* findObjectsByName(page, name);
   const prices = [];
   for (const object of objects) {
     const [variant] = valuesAt(object, 'variants');
-    const quote =
-      (yield* quoteIn(page, object, PRICE_KEYS)) ?? (yield* quoteIn(page, variant, PRICE_KEYS));
-    if (quote) prices.push(quote);
+    const price =
+      (yield* findPrice(page, object, PRICE_KEYS)) ?? (yield* findPrice(page, variant, PRICE_KEYS));
+    if (price) prices.push(price);
   }
   return {
     prices,

@@ -1,9 +1,9 @@
 import { pageSource } from '../findings';
 import { isProductType } from '../page/page';
-import { offsetsOf } from '../page/search';
+import { findOffsets } from '../page/search';
 import { jsonLd } from './jsonLd';
 
-const MOST_MENTIONS = 400;
+const MAX_MENTIONS = 400;
 const KEY_START = /(?:["'\s{,]|&quot;)(?:(?:product|current|final|sales?|selling)_?)?p$/i;
 const ADVERT_KEY = 'ecomm_totalvalue';
 // Only an amount with its cents, since a whole number may count them.
@@ -15,10 +15,10 @@ export const scriptPrice = pageSource('price in a script', function* (page) {
   if (!isProductType(page) && !(yield* jsonLd.read(page, '')).names?.length) return {};
   const { html } = page;
   const ends = [
-    ...offsetsOf(html, 'rice', MOST_MENTIONS)
+    ...findOffsets(html, 'rice', MAX_MENTIONS)
       .filter((at) => KEY_START.test(html.slice(Math.max(0, at - 16), at)))
       .map((at) => at + 'rice'.length),
-    ...offsetsOf(html, ADVERT_KEY, MOST_MENTIONS).map((at) => at + ADVERT_KEY.length),
+    ...findOffsets(html, ADVERT_KEY, MAX_MENTIONS).map((at) => at + ADVERT_KEY.length),
   ];
   yield;
   const stated = ends

@@ -1,9 +1,9 @@
 import type { Steps } from '@/domain/utils/steps';
 import { MAX_VARIANTS, pageSource, type VariantEntry, type VariantOption } from '../findings';
 import { booleanAt, textAt, textsAt, valuesAt } from '../page/json';
-import { findingsOfRows } from '../values/labels';
+import { rowsToFindings } from '../values/labels';
 import { stockAmong } from '../values/stock';
-import { bestMatches, choicesIn, choicesMatched, sharedBy } from '../values/variant';
+import { bestMatches, getLinkParams, matchLinkParams, commonValue } from '../values/linkParams';
 import { findLabelByValue } from './optionControls';
 import { findAnalyticsProduct, findThemeProduct } from './shopifyData';
 
@@ -32,7 +32,7 @@ export const shopify = pageSource('Shopify', function* (page) {
   const theme = yield* findThemeProduct(page, product);
   const themeVariants = new Map(theme.variants.map((variant) => [textAt(variant, 'id'), variant]));
   const variants = product ? valuesAt(product, 'variants') : theme.variants;
-  const choices = choicesIn(page);
+  const choices = getLinkParams(page);
 
   const entries: VariantEntry[] = [];
   const rows = [];
@@ -49,7 +49,7 @@ export const shopify = pageSource('Shopify', function* (page) {
         : [],
       inStock: booleanAt(inTheme, 'available'),
       image: textsAt(inTheme, ['featuredimage'], ['src'])[0],
-      linkMatches: choicesMatched(choices, [], [id]).length,
+      linkMatches: matchLinkParams(choices, [], [id]).length,
     });
     yield;
   }
@@ -59,10 +59,10 @@ export const shopify = pageSource('Shopify', function* (page) {
   const linked = meant.some(({ linkMatches }) => linkMatches > 0);
   const stock = meant.map(({ inStock }) => inStock);
   return {
-    ...findingsOfRows(
+    ...rowsToFindings(
       options.map(({ label, values }) => [
         label,
-        sharedBy(meant, (entry) => values[entries.indexOf(entry)] ?? ''),
+        commonValue(meant, (entry) => values[entries.indexOf(entry)] ?? ''),
       ])
     ),
     variants: { options, entries },

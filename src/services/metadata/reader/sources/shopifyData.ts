@@ -1,9 +1,9 @@
 // Finds the page's own product among the many that a Shopify storefront writes as JSON.
 import type { Steps } from '@/domain/utils/steps';
-import { listOf, textAt, textsOf, valuesAt } from '../page/json';
-import { jsonInAttribute, LONGEST_JSON, parseLoosely, type Json } from '../page/looseJson';
-import { pathOf, type Page } from '../page/page';
-import { offsetsOf } from '../page/search';
+import { toArray, textAt, toTexts, valuesAt } from '../page/json';
+import { jsonInAttribute, MAX_JSON_LENGTH, parseLoosely, type Json } from '../page/looseJson';
+import { getPath, type Page } from '../page/page';
+import { findOffsets } from '../page/search';
 
 /** The theme's copy of the product. Only it has stock, pictures and the options' labels. */
 export interface ThemeProduct {
@@ -25,14 +25,14 @@ function* parseAt(html: string, start: number): Steps<Json> {
   const isInAttribute = /^[[{\s]*&quot;/.test(html.slice(start, start + LOOK_BACK));
   const text = isInAttribute
     ? jsonInAttribute(html, start)
-    : html.slice(start, start + LONGEST_JSON);
+    : html.slice(start, start + MAX_JSON_LENGTH);
   return (yield* parseLoosely(text, 1))[0];
 }
 
 /** Where the JSON values start that hold `needle` right after the text that `opening` matches. */
 function* findStarts(html: string, needle: string, opening: RegExp): Steps<number[]> {
   const starts = [];
-  for (const at of offsetsOf(html, needle, MAX_MENTIONS)) {
+  for (const at of findOffsets(html, needle, MAX_MENTIONS)) {
     const match = opening.exec(html.slice(Math.max(0, at - LOOK_BACK), at));
     if (match) starts.push(at - match[0].length);
     yield;
@@ -48,7 +48,7 @@ export function* findAnalyticsProduct({ html }: Page): Steps<Json> {
 
 /** Found by the handle in the page's address, or else by the id of its first variant. */
 export function* findThemeProduct({ html, url }: Page, analytics: Json): Steps<ThemeProduct> {
-  const handle = /\/products\/([^/]+)$/.exec(pathOf(url))?.[1] ?? '';
+  const handle = /\/products\/([^/]+)$/.exec(getPath(url))?.[1] ?? '';
   const products = yield* findStarts(html, handle, PRODUCT_UP_TO_HANDLE);
   const hasHandle = (start: number): boolean =>
     ['"', '&'].some((end) => html.slice(start, start + 2 * LOOK_BACK).includes(handle + end));
@@ -56,7 +56,7 @@ export function* findThemeProduct({ html, url }: Page, analytics: Json): Steps<T
     const product = yield* parseAt(html, start);
     const variants = valuesAt(product, 'variants');
     if (textAt(product, 'handle') === handle && textAt(variants[0], 'option1')) {
-      return { variants, labels: textsOf(valuesAt(product, 'options'), ['name']) };
+      return { variants, labels: toTexts(valuesAt(product, 'options'), ['name']) };
     }
   }
 
@@ -64,5 +64,5 @@ export function* findThemeProduct({ html, url }: Page, analytics: Json): Steps<T
   const start = (yield* findStarts(html, firstId, LIST_UP_TO_FIRST_ID)).find((at) =>
     /^[^}]*(?:option1|available)\b/.test(html.slice(at, at + 2 * LOOK_BACK))
   );
-  return { variants: start === undefined ? [] : listOf(yield* parseAt(html, start)), labels: [] };
+  return { variants: start === undefined ? [] : toArray(yield* parseAt(html, start)), labels: [] };
 }

@@ -1,7 +1,7 @@
 import type { Steps } from '@/domain/utils/steps';
 import { MAX_VARIANTS, pageSource, type VariantEntry } from '../findings';
 import { firstAttribute } from '../page/elements';
-import { booleanAt, listOf, textAt, textsAt, valuesAt } from '../page/json';
+import { booleanAt, toArray, textAt, textsAt, valuesAt } from '../page/json';
 import {
   isObject,
   jsonInAttribute,
@@ -10,13 +10,13 @@ import {
   type JsonObject,
 } from '../page/looseJson';
 import type { Page } from '../page/page';
-import { elementsMentioning, offsetsOf } from '../page/search';
-import { findingsOfRows } from '../values/labels';
+import { elementsMentioning, findOffsets } from '../page/search';
+import { rowsToFindings } from '../values/labels';
 import { stockAmong } from '../values/stock';
-import { choicesIn, sharedBy } from '../values/variant';
+import { getLinkParams, commonValue } from '../values/linkParams';
 import { readControlLabel, readMenu } from './optionControls';
-import { anchorsOf } from './visible/heading';
-import { branchOf, isElsewhere } from './visible/surroundings';
+import { findNameElements } from './visible/heading';
+import { getBranch, isOutsideProduct } from './visible/surroundings';
 
 /** One option of the form, such as `attribute_pa_color`. */
 interface Attribute {
@@ -41,18 +41,18 @@ const TAG_REACH = 1000;
 /** Where the product's own variations start. Related products and add-ons have such forms too. */
 function* findOwnForm(page: Page, name: string): Steps<number | undefined> {
   const { html } = page;
-  const forms = offsetsOf(html, VARIATIONS, MAX_FORMS);
+  const forms = findOffsets(html, VARIATIONS, MAX_FORMS);
   if (forms.length === 0) return undefined;
   const body = page.elements.slice(0, MAX_HEAD_ELEMENTS).find(({ tag }) => tag === 'body');
   const pageId = body && /\bpostid-(\d+)/.exec(firstAttribute(page, body, ['class']))?.[1];
-  const anchors = yield* anchorsOf(page, name);
+  const nameElements = yield* findNameElements(page, name);
   return forms.find((at) => {
     const before = html.slice(Math.max(0, at - TAG_REACH), at);
     const formId = /data-product_id="(\d+)"[^<>]*$/.exec(before)?.[1];
     if (pageId && formId) return pageId === formId;
     const [form] = elementsMentioning(page, VARIATIONS, at, at + VARIATIONS.length);
     const isParsed = form !== undefined && at - form.offset < TAG_REACH;
-    return isParsed && !isElsewhere(page, branchOf(form, anchors));
+    return isParsed && !isOutsideProduct(page, getBranch(form, nameElements));
   });
 }
 
@@ -132,9 +132,9 @@ export const wooCommerce = pageSource('WooCommerce', function* (page, name) {
   if (start === undefined) return {};
   const json = jsonInAttribute(page.html, start + VARIATIONS.length);
   yield;
-  const variations = listOf(yield* parseJson(json));
+  const variations = toArray(yield* parseJson(json));
   const attributes = yield* readAttributes(page.html, variations[0], start);
-  const choices = choicesIn(page)
+  const choices = getLinkParams(page)
     .filter((choice) => KEY_PREFIX.test(choice))
     .map((choice) => decodeSlug(choice).toLowerCase());
   const entries = yield* readCombinations(variations, attributes, choices);
@@ -146,12 +146,12 @@ export const wooCommerce = pageSource('WooCommerce', function* (page, name) {
   const variants = { options, entries };
   const linked = entries.filter(({ linkMatches }) => linkMatches === choices.length);
   if (choices.length === 0 || linked.length === 0) return { variants };
-  const amount = Number(sharedBy(linked, ({ prices }) => String(prices[0]?.amount)));
+  const amount = Number(commonValue(linked, ({ prices }) => String(prices[0]?.amount)));
   return {
-    ...findingsOfRows(
+    ...rowsToFindings(
       options.map(({ label, values }) => [
         label,
-        sharedBy(linked, (entry) => values[entries.indexOf(entry)] ?? ''),
+        commonValue(linked, (entry) => values[entries.indexOf(entry)] ?? ''),
       ])
     ),
     variants,

@@ -1,9 +1,9 @@
 import { LIMITS } from '@/domain/limits';
 import { fitsWithin } from '@/domain/text/text';
-import { slugOf, tagOf, type Page } from '../page/page';
+import { getSlug, getMetaTag, type Page } from '../page/page';
 import { runsMentioning } from '../page/search';
-import { fieldOfLabel } from './labels';
-import { keyOf, paddedWords, plainText } from './words';
+import { fieldForLabel } from './labels';
+import { toKey, paddedWords, plainText } from './words';
 
 export const BRAND_FOLDERS = 'brand designer manufacturer marke marque marca merken vendor'.split(
   ' '
@@ -25,15 +25,17 @@ const NO_BRAND =
 // An address, a title, or a variable that a template left unfilled.
 const NOT_A_NAME = /^(?:https?:)?\/|^#| \| |^[$%[][a-z_.]{4,}[%\]]?$/;
 
-export function brandOf(written: string): string | null {
+export function parseBrand(written: string): string | null {
   const text = plainText(written);
-  if (NOT_A_NAME.test(text) || fieldOfLabel(text)) return null;
+  if (NOT_A_NAME.test(text) || fieldForLabel(text)) return null;
   const brand = WRAPPERS.map((wrapper) => wrapper.exec(text)?.[1]).find(Boolean) ?? text;
-  return NO_BRAND.test(keyOf(brand)) || !fitsWithin(brand, LIMITS.detail) ? null : brand;
+  return NO_BRAND.test(toKey(brand)) || !fitsWithin(brand, LIMITS.detail) ? null : brand;
 }
 
 /** Whether shoppers can read the brand anywhere: in the page's title, summary, address or text. */
 export function isMentioned(page: Page, brand: string): boolean {
-  const titles = paddedWords(`${page.title} ${tagOf(page, 'description')} ${slugOf(page.url)}`);
+  const titles = paddedWords(
+    `${page.title} ${getMetaTag(page, 'description')} ${getSlug(page.url)}`
+  );
   return titles.includes(paddedWords(brand)) || runsMentioning(page, brand).length > 0;
 }

@@ -1,7 +1,7 @@
 import { isCurrencyCode } from '@/domain/money/currencies';
 import { currenciesOfSign } from '@/domain/money/currencySigns';
-import { tagOf, valuePerPage, type Page } from '../page/page';
-import { offsetsOf } from '../page/search';
+import { getMetaTag, valuePerPage, type Page } from '../page/page';
+import { findOffsets } from '../page/search';
 import { regionalCurrencies } from './region';
 
 const CURRENCY_TAGS = [
@@ -13,12 +13,12 @@ const CURRENCY_TAGS = [
 // and `itemprop="priceCurrency" content="EUR"`, also where the quotes are escaped.
 const STATED =
   /^(?:_?(?:iso)?_?code|_?iso)?(?:\\*["']|&quot;)?\s*(?:[:=]|content=)\s*(?:\{\\*"(?:active|code|iso_code)\\*":)?(?:\\*["']|&quot;)([a-z]{3})(?:\\*["']|&quot;)/i;
-const MOST_MENTIONS = 150;
+const MAX_MENTIONS = 150;
 
 /** The codes that the page's tags and scripts name as their currency, the most named first. */
 const statedCurrencies = valuePerPage((page): string[] => {
   const counts = new Map<string, number>();
-  for (const at of offsetsOf(page.html, 'urrency', MOST_MENTIONS)) {
+  for (const at of findOffsets(page.html, 'urrency', MAX_MENTIONS)) {
     const code = STATED.exec(page.html.slice(at + 7, at + 60))?.[1]?.toUpperCase();
     if (code) counts.set(code, (counts.get(code) ?? 0) + 1);
   }
@@ -35,7 +35,7 @@ export function isUnknownCode(written: string): boolean {
 
 /** The currency as the page's tags write it, for an amount that names none itself. */
 export function taggedCurrency(page: Page): string {
-  return tagOf(page, ...CURRENCY_TAGS);
+  return getMetaTag(page, ...CURRENCY_TAGS);
 }
 
 /** The one currency that a code or a sign stands for wherever it is written, if any. */
@@ -50,7 +50,7 @@ export function certainCurrency(written: string): string | null {
  * The ISO code for a code or sign on this page. With neither, it is the one that the page states.
  * The currency of another price of the product, if one is `known`, is the surest clue.
  */
-export function currencyOf(
+export function resolveCurrency(
   page: Page,
   written: string,
   known: string | null = null

@@ -1,8 +1,8 @@
 import type { Page } from '../page/page';
 import { isShopName } from './shop';
-import { keyOf, plainText, shareIn, paddedWords } from './words';
+import { toKey, plainText, wordOverlap, paddedWords } from './words';
 
-const LONGEST = 50;
+const MAX_LENGTH = 50;
 const NOT_WORDS = /https?:|^#|^[\w-]*_[\w-]*$|[<>{}]/;
 // "Red, Blue" and "S/M/L" are what there is to choose from. "Black/White" and "10,5" are one value.
 const SEVERAL = /\D,|,\D|[|;]|\/.*\//;
@@ -17,33 +17,35 @@ const NO_CATEGORY =
 
 function shortText(written: string): string | null {
   const text = plainText(written);
-  return text.length <= LONGEST && !NOT_WORDS.test(text) && !UNSET.test(keyOf(text)) ? text : null;
+  return text.length <= MAX_LENGTH && !NOT_WORDS.test(text) && !UNSET.test(toKey(text))
+    ? text
+    : null;
 }
 
 /** One size, or null for a list, a code or a prompt. */
-export function sizeOf(written: string): string | null {
+export function parseSize(written: string): string | null {
   const size = shortText(written);
   return size && !SEVERAL.test(size) ? size : null;
 }
 
 /** One colour by its name, or null. */
-export function colorOf(written: string): string | null {
-  const color = sizeOf(written);
+export function parseColor(written: string): string | null {
+  const color = parseSize(written);
   return color && COLOR_NAME.test(color) && !/^[\da-f]{6}$/i.test(color) ? color : null;
 }
 
 /** The last step of a path such as "Home > Seating > Stools", unless it names no kind of product. */
-export function categoryOf(
+export function parseCategory(
   page: Page,
   written: string,
   name: string,
   brand: string
 ): string | null {
   const path = plainText(written);
-  const isProduct = shareIn(name, path) > (shareIn(path, name) > 0.8 ? 0.4 : 0.7);
+  const isProduct = wordOverlap(name, path) > (wordOverlap(path, name) > 0.8 ? 0.4 : 0.7);
   if (isProduct || /^https?:/.test(path)) return null;
   const last = path.split(PATH_JOINT).filter(Boolean).at(-1) ?? '';
   const category = shortText(last.replace(VIEW_ALL, ''));
-  if (!category || NO_CATEGORY.test(keyOf(category)) || isShopName(page, category)) return null;
+  if (!category || NO_CATEGORY.test(toKey(category)) || isShopName(page, category)) return null;
   return brand !== '' && paddedWords(category).includes(paddedWords(brand)) ? null : category;
 }

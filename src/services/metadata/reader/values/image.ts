@@ -1,19 +1,19 @@
 import { LIMITS } from '@/domain/limits';
 import { isWebLink } from '@/domain/links/links';
-import { absolute, tagsOf, type Page } from '../page/page';
+import { toAbsoluteUrl, getMetaTags, type Page } from '../page/page';
 import { isShopName, mentionsShop } from './shop';
-import { anyWord, keyOf, paddedWords, foldedWordsOf } from './words';
+import { anyWord, toKey, paddedWords, toFoldedWords } from './words';
 
-const MOST_IN_A_LIST = 20;
-const UNDRAWABLE = /\.(?:svgz?|ico|mp4|webm|html?)$/i;
+const MAX_LIST_URLS = 20;
+const UNSUPPORTED_FORMAT = /\.(?:svgz?|ico|mp4|webm|html?)$/i;
 const NOT_THE_PRODUCT = anyWord(
   '[a-z]*logo(?:s|type|tipo)?\\d*|favicon|apple touch icon|android chrome|mstile|icon \\d+x\\d+|sprites?|spinner|loader|loading|spacer',
   'placeholder|no ?(?:image|photo|picture|img)|image not (?:found|available)|coming soon|1x1',
   '(?:transparent|grey) pixel|(?:og|social|share|facebook|fb) (?:default|shar(?:e|ing))|default (?:og|share|social)'
 );
-const STAND_IN_FOLDER = /\/(?:logos?|placeholders?|favicons?)\//i;
+const PLACEHOLDER_FOLDER = /\/(?:logos?|placeholders?|favicons?)\//i;
 const ICON_LINKS = ['link:icon', 'link:shortcut icon', 'link:apple-touch-icon'];
-const STAND_IN = /^ (?:blank|pixel|transparent|clear|empty|undefined|null) $/;
+const PLACEHOLDER_FILE = /^ (?:blank|pixel|transparent|clear|empty|undefined|null) $/;
 
 const FOR_SHARING = anyWord(
   'shar(?:e|ing)|social|facebook|fb|open ?graph|ogp|og ?image|default|banner|homepage'
@@ -22,7 +22,7 @@ const STARTS_WITH_ID = /^[a-z]{0,3}\d{2}/i;
 export const PRODUCT_FOLDER = /\/(?:product|goods|item|sku)[\w-]{0,8}\//i;
 const THEME_FOLDER = /\/(?:themes?|skins?|templates?|icons?)\//i;
 
-function fileOf(pathname: string): string {
+function getFileName(pathname: string): string {
   return pathname
     .slice(pathname.lastIndexOf('/') + 1)
     .replace(/\.\w{3,4}$/, '')
@@ -31,39 +31,39 @@ function fileOf(pathname: string): string {
 
 /** A "Crest T-shirt" may well have a picture called crest-logo-front.jpg. */
 function isNamedAfter(page: Page, file: string, name: string): boolean {
-  const words = foldedWordsOf(name || page.title);
-  return foldedWordsOf(file).some(
+  const words = toFoldedWords(name || page.title);
+  return toFoldedWords(file).some(
     (word) => word.length > 3 && words.includes(word) && !mentionsShop(page, word)
   );
 }
 
 /** The addresses in a value that is meant to hold one, and may hold a list. */
-export function addressesIn(written: string): string[] {
+export function splitUrlList(written: string): string[] {
   if (!/^\s*\[|,\s*https?:/.test(written)) return [written];
   return written
     .replace(/\\\//g, '/')
-    .split(/^\s*\[\s*["']?|["']?\s*\]\s*$|["']\s*,\s*["']|,\s*(?=https?:)/, MOST_IN_A_LIST)
+    .split(/^\s*\[\s*["']?|["']?\s*\]\s*$|["']\s*,\s*["']|,\s*(?=https?:)/, MAX_LIST_URLS)
     .filter(Boolean);
 }
 
 /** The address of a picture that a phone can draw and that may be of the product, or null. */
-export function imageOf(page: Page, written: string, name: string): string | null {
-  const address = (addressesIn(written)[0] ?? '').trim().replace(/&amp;/g, '&');
+export function parseImageUrl(page: Page, written: string, name: string): string | null {
+  const address = (splitUrlList(written)[0] ?? '').trim().replace(/&amp;/g, '&');
   // A template may print the name of an object, which would pass for a relative address.
   if (!/[/?]|\.(?:jpe?g|png|webp|avif|gif)$/i.test(address)) return null;
   if (address.length > LIMITS.link || /\{\{|\$\{|^#/.test(address)) return null;
-  const url = absolute(address.replace(/^https?:(?=https?:)/, ''), page.base);
+  const url = toAbsoluteUrl(address.replace(/^https?:(?=https?:)/, ''), page.base);
   if (!url || url.length > LIMITS.link || !isWebLink(url) || url === page.url) return null;
 
   const { pathname, search } = new URL(url);
-  if (UNDRAWABLE.test(pathname) || (pathname === '/' && search === '')) return null;
-  const file = fileOf(pathname);
-  const isStandIn =
-    STAND_IN_FOLDER.test(pathname) ||
-    STAND_IN.test(paddedWords(file)) ||
-    (isShopName(page, file) && !keyOf(name).includes(keyOf(file))) ||
+  if (UNSUPPORTED_FORMAT.test(pathname) || (pathname === '/' && search === '')) return null;
+  const file = getFileName(pathname);
+  const isPlaceholder =
+    PLACEHOLDER_FOLDER.test(pathname) ||
+    PLACEHOLDER_FILE.test(paddedWords(file)) ||
+    (isShopName(page, file) && !toKey(name).includes(toKey(file))) ||
     (NOT_THE_PRODUCT.test(paddedWords(file)) && !isNamedAfter(page, file, name));
-  return isStandIn ? null : url;
+  return isPlaceholder ? null : url;
 }
 
 /**
@@ -72,12 +72,12 @@ export function imageOf(page: Page, written: string, name: string): string | nul
  */
 export function looksSiteWide(page: Page, url: string, name: string, inShopTags: boolean): boolean {
   const { pathname } = new URL(url);
-  const file = fileOf(pathname);
+  const file = getFileName(pathname);
   if (isNamedAfter(page, file, name) || PRODUCT_FOLDER.test(pathname)) return false;
   return (
     inShopTags ||
     (FOR_SHARING.test(paddedWords(file)) && !STARTS_WITH_ID.test(file)) ||
     THEME_FOLDER.test(pathname) ||
-    tagsOf(page, ...ICON_LINKS).some((icon) => absolute(icon, page.base) === url)
+    getMetaTags(page, ...ICON_LINKS).some((icon) => toAbsoluteUrl(icon, page.base) === url)
   );
 }

@@ -18,7 +18,7 @@ const SIZE_PARAMETER = /^(?:w|wid|width|sw|imwidth|odnwidth|size)$/i;
 const WIDTH_IN_ADDRESS =
   /[?&,/](?:w|wid|width|sw|imwidth|odnwidth)[=_](\d+)|(?:[-_/.]|images)(\d{2,4})x(?:\d+|n|\b|_)|\/(\d{2,4})w\/|s-l(\d+)\.|\._\w*?(?:s[lxys]|u[slxy]|sr)(\d+)/i;
 const NAMED_SMALL = /[-_/.](?:pico|icon|thumb(?:nail)?s?|tn|small|compact)\b/i;
-const LENGTH_OF_A_UNIQUE_NAME = 7;
+const MIN_UNIQUE_NAME_LENGTH = 7;
 const UNKNOWN_WIDTH = 800;
 const SMALL_WIDTH = 150;
 const WIDE_ENOUGH = 400;
@@ -26,7 +26,7 @@ const RESIZING_PLATFORM =
   /\/cdn\/shop\/|\/\/cdn\.shopify\.com\/|\/stencil\/|\/wp-content\/uploads\//;
 
 /** The same for two addresses of one picture, whatever their sizes, formats and servers. */
-export function pictureKeyOf(address: string): string {
+export function toImageKey(address: string): string {
   const { pathname, searchParams } = new URL(address);
   const parameters = [...searchParams].filter(([key]) => !SIZE_PARAMETER.test(key));
   // A resizing service has the picture's own address in a parameter.
@@ -39,7 +39,7 @@ export function pictureKeyOf(address: string): string {
   const file = (steps[at] ?? '').replace(EXTENSION, '').replace(SIZE_IN_FILE, '');
   if (/\.(?:php|as[hp]x|jsp)$|^(?:image|img)$/.test(file) && named < 0)
     return pathname + parameters.join();
-  if (file.length >= LENGTH_OF_A_UNIQUE_NAME) return file;
+  if (file.length >= MIN_UNIQUE_NAME_LENGTH) return file;
   const folder = steps
     .slice(0, at)
     .filter((step) => !SIZE_FOLDER.test(step))
@@ -48,18 +48,18 @@ export function pictureKeyOf(address: string): string {
 }
 
 /** The picture's width as far as its address tells, to choose between two sizes of it. */
-export function widthInAddress(address: string): number {
+export function widthInUrl(address: string): number {
   const written = WIDTH_IN_ADDRESS.exec(address)?.slice(1).find(Boolean);
   return written ? Number(written) : NAMED_SMALL.test(address) ? SMALL_WIDTH : UNKNOWN_WIDTH;
 }
 
 /** The full picture for a thumbnail, on Shopify, BigCommerce and WordPress, whose addresses allow that. */
-export function enlarged(address: string): string {
-  if (widthInAddress(address) >= WIDE_ENOUGH || !RESIZING_PLATFORM.test(address)) return address;
+export function toFullSizeUrl(address: string): string {
+  if (widthInUrl(address) >= WIDE_ENOUGH || !RESIZING_PLATFORM.test(address)) return address;
   return address
     .replace(/\/stencil\/\d+[wx]\d*\//, '/stencil/1280x1280/')
     .replace(/[-_](?:\d+x\d*|pico|icon|thumb|small|compact)(?:_crop_[a-z]+)?(?=\.\w+(?:$|\?))/, '')
     .replace(/([?&](?:width|height)=)\d+/g, `$1${UNKNOWN_WIDTH}`);
 }
 
-export const isThumbnail = (address: string): boolean => widthInAddress(address) < SMALL_WIDTH;
+export const isThumbnail = (address: string): boolean => widthInUrl(address) < SMALL_WIDTH;

@@ -1,12 +1,12 @@
 import { DETAIL_WORDS } from '@/domain/text/detailWords';
 import type { VariantOption } from '../findings';
-import { anyWord, keyOf, paddedWords } from './words';
+import { anyWord, toKey, paddedWords } from './words';
 
 const COLOR_LABEL = anyWord(
-  ...[...DETAIL_WORDS.color, 'szín', 'culoare', 'χρώμα', 'warna', '색상', 'צבע'].map(keyOf),
+  ...[...DETAIL_WORDS.color, 'szín', 'culoare', 'χρώμα', 'warna', '색상', 'צבע'].map(toKey),
   'colou?rs|colou?rways?|shade|farben|couleurs|colores|colori|teinte|[a-z]+(?:farbe|kleur|colou?r)'
 );
-const SIZE_LABEL = anyWord(...DETAIL_WORDS.size.map(keyOf));
+const SIZE_LABEL = anyWord(...DETAIL_WORDS.size.map(toKey));
 const COLOR_NAME = anyWord(
   'black|white|gr[ae]y|red|blue|green|yellow|pink|purple|brown|beige|navy|olive|khaki|ivory|charcoal',
   'burgundy|teal|tan|taupe|turquoise|silver|gold|ecru|indigo|lilac|maroon|violet|anthracite',

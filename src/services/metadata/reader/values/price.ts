@@ -1,18 +1,23 @@
 import { groupsInCurrency, parseAmount, roundToCents } from '@/domain/money/writtenAmount';
 import { LIMITS } from '@/domain/limits';
 import type { PagePrice } from '@/domain/types';
-import type { Quote } from '../findings';
+import type { RawPrice } from '../findings';
 import type { Page } from '../page/page';
-import { certainCurrency, currencyOf, isUnknownCode, taggedCurrency } from './currency';
-import { figuresIn, type Figure } from './money';
+import { certainCurrency, resolveCurrency, isUnknownCode, taggedCurrency } from './currency';
+import { findAmountsInLine, type TextAmount } from './amounts';
 import { groupsWithDot } from './region';
 import { plainText } from './words';
 
-const LONGEST_QUOTE = 80;
+const MAX_PRICE_LENGTH = 80;
 const PADDED_CENTS = /^\d{2,3}\.\d\d0$/;
 const DOT_IS_DECIMAL = ['USD', 'GBP', 'CAD', 'AUD', 'NZD', 'INR'];
 
-function separatesThousands(page: Page, mark: string, figure: Figure, currency: string): boolean {
+function separatesThousands(
+  page: Page,
+  mark: string,
+  figure: TextAmount,
+  currency: string
+): boolean {
   const byCurrency = groupsInCurrency(currency);
   if (byCurrency !== undefined) return byCurrency;
   if (mark === ',') return true;
@@ -22,10 +27,10 @@ function separatesThousands(page: Page, mark: string, figure: Figure, currency: 
   return groupsWithDot(page) && !(currency === 'EUR' && PADDED_CENTS.test(figure.digits));
 }
 
-function figureOf(written: string): Figure | undefined {
-  const text = plainText(written).slice(0, LONGEST_QUOTE);
+function findMainAmount(written: string): TextAmount | undefined {
+  const text = plainText(written).slice(0, MAX_PRICE_LENGTH);
   if (/^-|\de[+-]?\d/i.test(text)) return undefined;
-  const figures = figuresIn(text);
+  const figures = findAmountsInLine(text);
   return figures.find(({ sign }) => sign !== '') ?? figures[0];
 }
 
@@ -33,16 +38,20 @@ function figureOf(written: string): Figure | undefined {
  * The quote as a price that the editor accepts, or null. A price of 0 stands for "not known", and
  * one in a currency that the app lacks would pass for one in the user's own.
  */
-export function priceOf(page: Page, quote: Quote, known: string | null = null): PagePrice | null {
-  const figure = typeof quote.amount === 'string' ? figureOf(quote.amount) : undefined;
-  if (figure ? !/[1-9]/.test(figure.digits) : !(Number(quote.amount) > 0)) return null;
-  const stated = plainText(quote.currency ?? '');
+export function parsePrice(
+  page: Page,
+  rawPrice: RawPrice,
+  known: string | null = null
+): PagePrice | null {
+  const figure = typeof rawPrice.amount === 'string' ? findMainAmount(rawPrice.amount) : undefined;
+  if (figure ? !/[1-9]/.test(figure.digits) : !(Number(rawPrice.amount) > 0)) return null;
+  const stated = plainText(rawPrice.currency ?? '');
   const code = stated || /^[A-Z]{3}$/.exec(figure?.after || figure?.before || '')?.[0];
   if (!figure?.sign && isUnknownCode(code ?? taggedCurrency(page))) return null;
-  const currency = certainCurrency(stated) ?? currencyOf(page, figure?.sign || stated, known);
+  const currency = certainCurrency(stated) ?? resolveCurrency(page, figure?.sign || stated, known);
   const price = figure
     ? parseAmount(figure.digits, (mark) => separatesThousands(page, mark, figure, currency ?? ''))
-    : roundToCents(typeof quote.amount === 'number' ? quote.amount : 0);
+    : roundToCents(typeof rawPrice.amount === 'number' ? rawPrice.amount : 0);
   return price > 0 && price <= LIMITS.price ? { price, currency } : null;
 }
 
@@ -52,7 +61,7 @@ export function hasMisplacedPoint(written: number, shown: number): boolean {
 }
 
 /** Whether an amount on show is a stated price drawn in pieces: its units, its cents, or both run together. */
-export function isPieceOf(shown: number, stated: number): boolean {
+export function isPriceFragment(shown: number, stated: number): boolean {
   const [units = '', cents = ''] = stated.toFixed(2).split('.');
   return [units, cents, units + cents, `${units.slice(-3)}.${cents}`].map(Number).includes(shown);
 }

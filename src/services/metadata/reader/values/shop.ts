@@ -1,6 +1,6 @@
 import { shopHost } from '@/domain/links/links';
-import { isProductType, tagOf, tagsOf, valuePerPage, type Page } from '../page/page';
-import { keyOf, plainText, foldedWordsOf } from './words';
+import { isProductType, getMetaTag, getMetaTags, valuePerPage, type Page } from '../page/page';
+import { toKey, plainText, toFoldedWords } from './words';
 
 const FILLER = new Set(
   `www com co org net the and official site website online shop store onlineshop webshop boutique
@@ -11,31 +11,31 @@ const FILLER = new Set(
 );
 
 function keyWithoutFiller(text: string): string {
-  return foldedWordsOf(text)
+  return toFoldedWords(text)
     .filter((word) => !FILLER.has(word))
     .join('');
 }
 
 /** What the shop calls itself: its host, and its name in the page's tags. */
-const shopNamesOf = valuePerPage((page) => {
+const getShopNames = valuePerPage((page) => {
   const host = shopHost(page.url).replace(/:\d+$/, '');
   // Some themes fill the site's name with the page's title.
-  const isTitle = isProductType(page) && page.siteName === plainText(tagOf(page, 'og:title'));
+  const isTitle = isProductType(page) && page.siteName === plainText(getMetaTag(page, 'og:title'));
   const siteName = isTitle && page.siteName.split(' ').length > 3 ? '' : page.siteName;
   return [host, ...host.split('.').slice(0, -1), siteName, siteName.split(/ [|–-] /)[0] ?? '']
     .filter((name) => name !== '')
-    .map((name) => ({ key: keyOf(name), core: keyWithoutFiller(name) }));
+    .map((name) => ({ key: toKey(name), core: keyWithoutFiller(name) }));
 });
 
 /** Whether the text is only the shop's name: "Pine", "Pine.test" or "The Pine Online Store". */
 export function isShopName(page: Page, text: string): boolean {
-  const [key, core] = [keyOf(text), keyWithoutFiller(text)];
-  return shopNamesOf(page).some((name) => name.key === key || (core !== '' && name.core === core));
+  const [key, core] = [toKey(text), keyWithoutFiller(text)];
+  return getShopNames(page).some((name) => name.key === key || (core !== '' && name.core === core));
 }
 
 /** The same for the end of a title, where the name of the shop's account or app counts too. */
 export function isShopSignature(page: Page, text: string): boolean {
-  const aliases = tagsOf(page, 'twitter:site', 'al:ios:app_name').map((tag) =>
+  const aliases = getMetaTags(page, 'twitter:site', 'al:ios:app_name').map((tag) =>
     keyWithoutFiller(plainText(tag))
   );
   return (
@@ -46,8 +46,8 @@ export function isShopSignature(page: Page, text: string): boolean {
 
 /** Whether the shop's name is among the words of the text. */
 export function mentionsShop(page: Page, text: string): boolean {
-  const key = keyOf(text);
-  return shopNamesOf(page).some(({ core }) => core.length > 2 && key.includes(core));
+  const key = toKey(text);
+  return getShopNames(page).some(({ core }) => core.length > 2 && key.includes(core));
 }
 
 /** "The Pine Online Store" as "Pine". */
@@ -55,6 +55,6 @@ export function withoutFiller(shopName: string): string {
   return shopName
     .replace(/[®™]|\.\w+$/g, '')
     .split(' ')
-    .filter((word) => !FILLER.has(keyOf(word)))
+    .filter((word) => !FILLER.has(toKey(word)))
     .join(' ');
 }

@@ -1,5 +1,5 @@
 import type { Stock } from '../findings';
-import { keyOf, paddedWords } from './words';
+import { toKey, paddedWords } from './words';
 
 const SOLD_OUT_TERM = /(?:outofstock|soldout|discontinued|^oos|^(?:un|not)available)$/;
 const ORDERABLE_TERM =
@@ -31,7 +31,7 @@ const IN_STOCK_LINE = wholeLine(IN_STOCK_PHRASES);
 
 /** What a term for machines, such as "https://schema.org/InStock" or "oos", says. */
 export function stockInTerm(term: string): boolean | undefined {
-  const key = keyOf(term.slice(-60));
+  const key = toKey(term.slice(-60));
   if (SOLD_OUT_TERM.test(key)) return false;
   return ORDERABLE_TERM.test(key) || undefined;
 }

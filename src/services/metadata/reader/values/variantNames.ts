@@ -1,6 +1,6 @@
 import type { VariantOption } from '../findings';
 import { isColorOption } from './options';
-import { shareIn } from './words';
+import { wordOverlap } from './words';
 
 const SEPARATORS = [' / ', ' | ', ', ', ' - ', ' – ', '/'];
 const MAX_OPTIONS = 5;
@@ -57,7 +57,7 @@ export function splitVariantNames(
   const shared = findSharedName(names);
   const isReworded =
     stripProductName(names[0] ?? '', productName) === names[0] &&
-    (productName === '' || shareIn(shared, productName) > 0.5);
+    (productName === '' || wordOverlap(shared, productName) > 0.5);
   const texts = names.map((name) => stripProductName(name, isReworded ? shared : productName));
   if (texts.includes('') || new Set(texts).size < 2) return [];
 
@@ -66,7 +66,7 @@ export function splitVariantNames(
     new Set(option.values).size === 1 &&
     !isColorOption(option) &&
     (option.values[0] ?? '').length > 3 &&
-    shareIn(option.values[0] ?? '', productName) === 1;
+    wordOverlap(option.values[0] ?? '', productName) === 1;
   const options = columns
     .map((values) => toOption(values, findLabel))
     .filter((option) => !repeatsName(option));

@@ -1,7 +1,7 @@
 import { decodeHTML } from 'entities/decode';
 import { fold, tidyName, withoutPiledMarks } from '@/domain/text/text';
 
-const LONGEST_TEXT = 500;
+const MAX_TEXT_LENGTH = 500;
 const MARKUP = /<\/?(?:a|b|br|div|em|font|h\d|i|p|small|span|strong|su[bp])(?:\s[^<>]*)?\/?>/gi;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\ufeff\ufffd]/g;
 const BROKEN_PAIR = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
@@ -15,7 +15,7 @@ const UNFILLED = /\{\{|\$\{|^(?:undefined|null|none|n\/a|\[object object\])$/i;
 
 /** One clean line from text that may hold entities, escaped twice over, and tags. */
 export function plainText(written: string): string {
-  let text = written.slice(0, LONGEST_TEXT);
+  let text = written.slice(0, MAX_TEXT_LENGTH);
   for (let round = 0; round < 2 && /&#?\w+;/.test(text); round += 1) {
     text = text.replace(/&#?\w+;/g, (entity) => decodeHTML(entity));
   }
@@ -25,22 +25,22 @@ export function plainText(written: string): string {
 }
 
 /** Folded words, for comparing two spellings of a name. */
-export function foldedWordsOf(text: string): string[] {
+export function toFoldedWords(text: string): string[] {
   // Most text is ASCII, which needs no folding but for its case.
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase().match(ASCII_WORD) ?? [];
   return fold(text.replace(/[®™©]/g, '')).split(PUNCTUATION).filter(Boolean);
 }
 
 /** The letters and digits alone. */
-export function keyOf(text: string): string {
-  return foldedWordsOf(text).join('');
+export function toKey(text: string): string {
+  return toFoldedWords(text).join('');
 }
 
 /** How much of `text`, from 0 to 1, is made of words that `other` has too. */
-export function shareIn(text: string, other: string): number {
+export function wordOverlap(text: string, other: string): number {
   // Chinese and Japanese set no spaces, so pairs of letters stand in for their words.
-  const words = foldedWordsOf(UNSPACED.test(text) ? text.replace(UNSPACED_PAIR, ' $& ') : text);
-  const key = keyOf(other);
+  const words = toFoldedWords(UNSPACED.test(text) ? text.replace(UNSPACED_PAIR, ' $& ') : text);
+  const key = toKey(other);
   const length = (some: string[]): number => some.join('').length;
   return length(words.filter((word) => key.includes(word))) / (length(words) || 1);
 }
@@ -52,5 +52,5 @@ export function anyWord(...lists: string[]): RegExp {
 
 /** Folded words in the form that `anyWord` patterns expect. */
 export function paddedWords(text: string): string {
-  return ` ${foldedWordsOf(text).join(' ')} `;
+  return ` ${toFoldedWords(text).join(' ')} `;
 }

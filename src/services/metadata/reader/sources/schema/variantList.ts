@@ -1,15 +1,15 @@
 import type { Steps } from '@/domain/utils/steps';
 import type { VariantEntry, VariantList } from '../../findings';
-import { textAt, textsAt, textsOf, valuesAt } from '../../page/json';
+import { textAt, textsAt, toTexts, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
-import { pathOf, type Page } from '../../page/page';
+import { getPath, type Page } from '../../page/page';
 import { stockAmong } from '../../values/stock';
-import { choicesIn, choicesMatched } from '../../values/variant';
-import { anyWord, paddedWords, shareIn } from '../../values/words';
+import { getLinkParams, matchLinkParams } from '../../values/linkParams';
+import { anyWord, paddedWords, wordOverlap } from '../../values/words';
 import type { Graph } from './graph';
-import { availabilityOf, isUsed, offerOf } from './offers';
+import { readAvailability, isUsed, readOffer } from './offers';
 import { readOptions, type VariantNodes } from './variantOptions';
-import { ID_KEYS } from './variants';
+import { ID_KEYS } from './rankOffers';
 
 const MAX_NODES = 300;
 const MAX_OFFERS_PER_VARIANT = 8;
@@ -31,8 +31,8 @@ const getItem = (offer: Json, { resolve }: Graph): Json =>
   resolve(valuesAt(offer, 'itemoffered')[0]);
 
 function isOnOtherPage(page: Page, node: Json): boolean {
-  const path = pathOf(textAt(node, 'url'));
-  return path !== '' && !pathOf(page.url).endsWith(path.slice(path.lastIndexOf('/')));
+  const path = getPath(textAt(node, 'url'));
+  return path !== '' && !getPath(page.url).endsWith(path.slice(path.lastIndexOf('/')));
 }
 
 /** A product's offers as variants, if each names a thing of its own. */
@@ -48,7 +48,7 @@ function* findNamedOffers(page: Page, product: Json, graph: Graph): Steps<Varian
     const words = own.flatMap((node) => textsAt(node, ['name', 'color', 'size'], ['name']));
     const name = words.join(' ').slice(0, 300);
     if (name === '' || TERMS_OF_SALE.test(paddedWords(name.replace(productName, '')))) continue;
-    if (isOnOtherPage(page, offer) && shareIn(productName, name) < 0.8) continue;
+    if (isOnOtherPage(page, offer) && wordOverlap(productName, name) < 0.8) continue;
     names.add(name);
     sellers.add(textsAt(offer, ['seller'], ['name'])[0]);
     variants.push({ own, parents: [product], offers: [offer] });
@@ -116,11 +116,11 @@ function toEntry(
       ...links.flatMap((link) => /[?&]variant=(\d+)/.exec(link)?.[1] ?? []),
       ...own.flatMap((node) => textsAt(node, ['sku'])),
     ],
-    prices: newOffers.flatMap((offer) => offerOf(offer, owners)?.quote ?? []),
-    inStock: stockAmong(newOffers.map(availabilityOf))?.inStock,
-    image: textsOf(pictures, ['contenturl', 'url'])[0],
+    prices: newOffers.flatMap((offer) => readOffer(offer, owners)?.rawPrice ?? []),
+    inStock: stockAmong(newOffers.map(readAvailability))?.inStock,
+    image: toTexts(pictures, ['contenturl', 'url'])[0],
     // A query is more exact than a path, which often stays that of the first colour.
-    linkMatches: 2 * choicesMatched(choices, links, codes).length + Number(isAtThisPath),
+    linkMatches: 2 * matchLinkParams(choices, links, codes).length + Number(isAtThisPath),
   };
 }
 
@@ -159,7 +159,7 @@ export function* readVariantList(
     .slice(0, MAX_NODES)
     .filter(({ own, offers }) => !isUsed(own[0]) && !(offers.length > 0 && offers.every(isUsed)));
   if (variants.length < 2) return undefined;
-  const choices = choicesIn(page);
+  const choices = getLinkParams(page);
   const entries = [];
   for (const variant of variants) {
     entries.push(toEntry(page, variant, graph, choices));

@@ -5,7 +5,7 @@ import type { Json } from '../../page/looseJson';
 import type { Page } from '../../page/page';
 import { isColorOption, isOptionLabel } from '../../values/options';
 import { splitVariantNames } from '../../values/variantNames';
-import { keyOf, plainText } from '../../values/words';
+import { toKey, plainText } from '../../values/words';
 import { findLabelByValue } from '../optionControls';
 
 /** The schema.org nodes that describe one variant. */
@@ -84,12 +84,12 @@ function combineOptions(stated: VariantOption[], named: VariantOption[]): Varian
 /** What tells the variants apart: their stated options, then their names, then other properties. */
 export function* readOptions(page: Page, variants: VariantNodes[]): Steps<VariantOption[]> {
   const variesBy = textsAt(variants[0]?.parents.at(-1), ['variesby']).map((term) =>
-    keyOf(term.slice(term.lastIndexOf('/') + 1).slice(0, 40))
+    toKey(term.slice(term.lastIndexOf('/') + 1).slice(0, 40))
   );
   const properties = yield* readStatedOptions(variants, variesBy);
   const stated = properties.filter(
     (option) =>
-      ['color', 'size', ...variesBy].includes(keyOf(option.label)) ||
+      ['color', 'size', ...variesBy].includes(toKey(option.label)) ||
       (isOptionLabel(option.label) &&
         varies(option) &&
         !properties.some(({ label }) => label === (isColorOption(option) ? 'color' : 'size')))
@@ -109,6 +109,8 @@ export function* readOptions(page: Page, variants: VariantNodes[]): Steps<Varian
   const others = properties.filter(
     (option) => !stated.includes(option) && varies(option) && !NOT_AN_OPTION.test(option.label)
   );
-  const telling = others.find((option) => countDistinct([...stated, option]) === variants.length);
-  return telling ? [...stated, telling] : stated;
+  const distinguishing = others.find(
+    (option) => countDistinct([...stated, option]) === variants.length
+  );
+  return distinguishing ? [...stated, distinguishing] : stated;
 }

@@ -1,14 +1,21 @@
-import { attribute, firstAttribute, hintsOf, runCount, runText, textOf } from '../../page/elements';
+import {
+  attribute,
+  firstAttribute,
+  getHints,
+  runCount,
+  runText,
+  getText,
+} from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { anyWord, paddedWords } from '../../values/words';
-import { figuresWithin } from './figures';
+import { findAmountsInElement } from './amounts';
 import { isPriceLabel, ONE_TIME_LABEL, PRICE_HINT, SUBSCRIPTION_LABEL } from './priceWords';
 
-const MOST_RUNS_OF_A_CHOICE = 12;
-const MOST_ELEMENTS_OF_A_CHOICE = 30;
-const MOST_SIBLINGS = 20;
-const MOST_LEVELS = 6;
+const MAX_CHOICE_RUNS = 12;
+const MAX_CHOICE_ELEMENTS = 30;
+const MAX_SIBLINGS = 20;
+const MAX_LEVELS = 6;
 const SELECTED_STATES = [
   'aria-checked',
   'aria-selected',
@@ -24,7 +31,7 @@ function isSelected(page: Page, element: Element): boolean {
   return element.tag === 'input'
     ? attribute(page, element, 'checked') !== null
     : firstAttribute(page, element, SELECTED_STATES) === 'true' ||
-        SELECTED_HINT.test(hintsOf(page, element));
+        SELECTED_HINT.test(getHints(page, element));
 }
 
 function isTickBox(page: Page, element: Element): boolean {
@@ -34,18 +41,18 @@ function isTickBox(page: Page, element: Element): boolean {
 }
 
 /** The element with what it holds. A label's box may also stand just before or after it. */
-function partsOf({ elements }: Page, { tag, index, endElement }: Element): Element[] {
-  const inside = elements.slice(index, Math.min(endElement, index + MOST_ELEMENTS_OF_A_CHOICE));
+function getParts({ elements }: Page, { tag, index, endElement }: Element): Element[] {
+  const inside = elements.slice(index, Math.min(endElement, index + MAX_CHOICE_ELEMENTS));
   const box = [elements[index - 1], elements[endElement]].find((each) => each?.tag === 'input');
   return tag === 'label' && box && !inside.some((each) => each.tag === 'input')
     ? [...inside, box]
     : inside;
 }
 
-function siblingsOf({ elements }: Page, element: Element): Element[] {
+function getSiblings({ elements }: Page, element: Element): Element[] {
   const siblings = [];
   let next = element.parent ? elements[element.parent.index + 1] : undefined;
-  while (next?.parent === element.parent && siblings.length < MOST_SIBLINGS) {
+  while (next?.parent === element.parent && siblings.length < MAX_SIBLINGS) {
     siblings.push(next);
     next = elements[next.endElement];
   }
@@ -57,7 +64,7 @@ function isLabelOfChoice(page: Page, element: Element): boolean {
   return (
     element.tag === 'label' &&
     runCount(page, element) > 1 &&
-    !PRICE_HINT.test(hintsOf(page, element)) &&
+    !PRICE_HINT.test(getHints(page, element)) &&
     /\p{L}{3}/u.test(runText(page, page.runs[element.firstRun])) &&
     !isPriceLabel(runText(page, page.runs[element.firstRun]))
   );
@@ -69,31 +76,30 @@ function isLikeChoice(page: Page, element: Element, sibling: Element): boolean {
     (each) => firstAttribute(page, each, ['class']).split(' ')[0]
   );
   return (
-    runCount(page, sibling) <= MOST_RUNS_OF_A_CHOICE &&
-    ((one !== '' && one === other) || figuresWithin(page, sibling).some(({ sign }) => sign !== ''))
+    runCount(page, sibling) <= MAX_CHOICE_RUNS &&
+    ((one !== '' && one === other) ||
+      findAmountsInElement(page, sibling).some(({ sign }) => sign !== ''))
   );
 }
 
 /** The small elements around a branch's start, any of which may be one of several choices. */
 function smallAncestors(page: Page, branch: Element[]): Element[] {
-  return branch
-    .slice(0, MOST_LEVELS)
-    .filter((each) => runCount(page, each) <= MOST_RUNS_OF_A_CHOICE);
+  return branch.slice(0, MAX_LEVELS).filter((each) => runCount(page, each) <= MAX_CHOICE_RUNS);
 }
 
 /** Whether the branch is in an option or an extra that is not selected, such as another size. */
 export function isInUnselectedChoice(page: Page, branch: Element[]): boolean {
   const around = smallAncestors(page, branch);
   const holdsSelection = (element: Element): boolean =>
-    partsOf(page, element).some((part) => isSelected(page, part));
+    getParts(page, element).some((part) => isSelected(page, part));
   const choice = around.find(
     (element) =>
       isLabelOfChoice(page, element) ||
-      (element.tag === 'label' ? partsOf(page, element) : [element]).some((part) =>
+      (element.tag === 'label' ? getParts(page, element) : [element]).some((part) =>
         isTickBox(page, part)
       ) ||
-      (CHOICE_HINT.test(hintsOf(page, element)) &&
-        siblingsOf(page, element).some(
+      (CHOICE_HINT.test(getHints(page, element)) &&
+        getSiblings(page, element).some(
           (sibling) => holdsSelection(sibling) && isLikeChoice(page, element, sibling)
         ))
   );
@@ -107,11 +113,11 @@ export function isInUnselectedChoice(page: Page, branch: Element[]): boolean {
 /** The way of buying that the branch is an option for, where the shopper can choose one. */
 export function findPurchasePlan(page: Page, branch: Element[]): 'oneTime' | 'subscription' | null {
   for (const element of smallAncestors(page, branch)) {
-    const boxes = partsOf(page, element).filter(
+    const boxes = getParts(page, element).filter(
       (part) => (part.tag === 'input' || part === element) && isTickBox(page, part)
     );
     if (boxes.length === 0) continue;
-    const words = paddedWords(textOf(page, element).slice(0, 200));
+    const words = paddedWords(getText(page, element).slice(0, 200));
     const [isOneTime, isSubscription] = [
       ONE_TIME_LABEL.test(words),
       SUBSCRIPTION_LABEL.test(words),
@@ -133,7 +139,7 @@ export function isInChoice(page: Page, branch: Element[]): boolean {
       (/^(?:li|button)$/.test(element.tag) && runCount(page, element) > 1) ||
       isTickBox(page, element) ||
       / (?:swatch|size|colou?r|option|variant|store|pickup|delivery|shipping)[a-z]* /.test(
-        hintsOf(page, element)
+        getHints(page, element)
       )
   );
 }

@@ -1,25 +1,32 @@
 import { pageSource } from '../../findings';
-import { ancestry, attribute, contains, hintsOf, runCount, runText } from '../../page/elements';
+import {
+  getAncestors,
+  attribute,
+  contains,
+  getHints,
+  runCount,
+  runText,
+} from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { elementsMentioning } from '../../page/search';
-import { findingsOfRows } from '../../values/labels';
-import { anchorsOf } from './heading';
-import { branchOf, isElsewhere } from './surroundings';
+import { rowsToFindings } from '../../values/labels';
+import { findNameElements } from './heading';
+import { getBranch, isOutsideProduct } from './surroundings';
 import { PRICE_THRESHOLDS } from './priceThresholds';
 
-const MOST_RUNS_OF_A_TRAIL = 24;
+const MAX_TRAIL_RUNS = 24;
 const CHOOSERS = ['select', 'input', 'button', 'a', 'img'];
 const SIZE = /\d|^(?:x*[sl]|m|small|medium|large|one size)$/i;
 
-const cellOf = (element: Element, tags: string[]): Element | undefined =>
-  ancestry(element, 3).find(({ tag }) => tags.includes(tag));
+const findCell = (element: Element, tags: string[]): Element | undefined =>
+  getAncestors(element, 3).find(({ tag }) => tags.includes(tag));
 
 /** The label and the value of a row of two cells that starts at this run, where nothing is to choose. */
 function rowAt(page: Page, index: number): [string, string] | null {
   const [label, value] = [page.runs[index], page.runs[index + 1]];
-  const first = label && cellOf(label.parent, ['th', 'td', 'dt']);
-  const second = first && value && cellOf(value.parent, ['td', 'dd']);
+  const first = label && findCell(label.parent, ['th', 'td', 'dt']);
+  const second = first && value && findCell(value.parent, ['td', 'dd']);
   if (!second || second.index !== first.endElement || runCount(page, second) !== 1) return null;
   if (second.tag === 'td' && (!second.parent || runCount(page, second.parent) !== 2)) return null;
   const inside = page.elements.slice(second.index, Math.min(second.endElement, second.index + 20));
@@ -29,19 +36,20 @@ function rowAt(page: Page, index: number): [string, string] | null {
 
 /** The colour and the size in the table of details that follows the heading. */
 export const detailRows = pageSource('table of details', function* (page, name) {
-  const anchors = yield* anchorsOf(page, name);
-  const start = anchors[0]?.firstRun ?? Infinity;
+  const nameElements = yield* findNameElements(page, name);
+  const start = nameElements[0]?.firstRun ?? Infinity;
   const end = Math.min(page.runs.length, start + PRICE_THRESHOLDS.runsAfter);
   const rows = [];
   for (let index = start; index < end; index += 1) {
     const row = rowAt(page, index);
     const holder = page.runs[index]?.parent;
     if (!row || !holder) continue;
-    const { colors, sizes } = findingsOfRows([row]);
-    if ((colors || sizes) && !isElsewhere(page, branchOf(holder, anchors))) rows.push(row);
+    const { colors, sizes } = rowsToFindings([row]);
+    if ((colors || sizes) && !isOutsideProduct(page, getBranch(holder, nameElements)))
+      rows.push(row);
     yield;
   }
-  const { colors, sizes } = findingsOfRows(rows);
+  const { colors, sizes } = rowsToFindings(rows);
   return { colors, sizes: sizes?.filter((size) => SIZE.test(size)) };
 });
 
@@ -57,14 +65,14 @@ export const breadcrumbs = pageSource('breadcrumbs', (page) => {
   const trail = elementsMentioning(page, 'readcrumb').find(
     (element) =>
       runCount(page, element) > 1 &&
-      runCount(page, element) <= MOST_RUNS_OF_A_TRAIL &&
-      hintsOf(page, element).includes('breadcrumb')
+      runCount(page, element) <= MAX_TRAIL_RUNS &&
+      getHints(page, element).includes('breadcrumb')
   );
   const links = page.runs
     .slice(trail?.firstRun, trail?.endRun ?? 0)
-    .slice(0, MOST_RUNS_OF_A_TRAIL)
+    .slice(0, MAX_TRAIL_RUNS)
     .filter(({ parent }) =>
-      ancestry(parent, 3).some(
+      getAncestors(parent, 3).some(
         (each) => trail && contains(trail, each) && isLinkToSection(page, each)
       )
     );

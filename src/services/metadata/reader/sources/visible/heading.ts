@@ -1,20 +1,26 @@
 import type { Steps } from '@/domain/utils/steps';
 import { pageSource } from '../../findings';
-import { ancestry, firstAttribute, hasHint, runCount, untrimmedText } from '../../page/elements';
+import {
+  getAncestors,
+  firstAttribute,
+  hasHint,
+  runCount,
+  untrimmedText,
+} from '../../page/elements';
 import type { Element } from '../../page/outline';
-import { oncePerPage, slugOf, tagOf, type Page } from '../../page/page';
-import { plainestPart, runsMentioning } from '../../page/search';
+import { oncePerPage, getSlug, getMetaTag, type Page } from '../../page/page';
+import { longestUnescapedPart, runsMentioning } from '../../page/search';
 import {
   bareName,
   startsLikeCutTitle,
   isPriceTag,
   isRewording,
-  withoutPitch,
+  stripSalesWords,
 } from '../../values/name';
 import { isShopName } from '../../values/shop';
-import { anyWord, keyOf, plainText, shareIn, foldedWordsOf } from '../../values/words';
+import { anyWord, toKey, plainText, wordOverlap, toFoldedWords } from '../../values/words';
 import { jsonLd } from '../jsonLd';
-import { leadsAway } from './surroundings';
+import { linksToOtherPage } from './surroundings';
 
 export interface Heading {
   element: Element;
@@ -30,21 +36,21 @@ interface Titles {
   names: string[];
 }
 
-const MOST_HEADINGS = 20;
-const MOST_PARTS = 8;
-const MOST_ANCHORS = 3;
-const LONGEST_PART = 300;
-const RESEMBLES = 0.6;
-const FURNITURE = anyWord('nav|footer|logo|modal|dialog|popup|cookies?|newsletter|breadcrumbs?');
+const MAX_HEADINGS = 20;
+const MAX_PARTS = 8;
+const MAX_NAME_ELEMENTS = 3;
+const MAX_PART_LENGTH = 300;
+const MIN_SIMILARITY = 0.6;
+const SITE_CHROME = anyWord('nav|footer|logo|modal|dialog|popup|cookies?|newsletter|breadcrumbs?');
 const NAMED_AS_HEADING = /^ h[23] | (?:product|prod|item|page|pdp|goods) ?(?:name|title)| name $/;
 const NAMED_AS_PRODUCT = / (?:product|prod|item|pdp|goods) ?(?:name|title)/;
 const SELLER_HINT = /(?<! best| top) (?:seller|merchant) /;
 const SELLER_LINK = /\/(?:sellers?|shops?|stores?|vendors?|users?)\/[^/]+\/?$/i;
 const ITEM_NUMBER = /^(?:#|[^\s:#№]+(?: [^\s:#№]+)? ?[:#№] ?)\S*\d\S*$/;
 
-const titlesOf = oncePerPage(function* (page): Steps<Titles> {
+const getTitles = oncePerPage(function* (page): Steps<Titles> {
   const { names: [stated = ''] = [] } = yield* jsonLd.read(page, '');
-  const titles = [...new Set([tagOf(page, 'og:title'), page.title, stated].map(plainText))];
+  const titles = [...new Set([getMetaTag(page, 'og:title'), page.title, stated].map(plainText))];
   return {
     words: titles.join(' '),
     names: titles.flatMap((title) => bareName(page, title) ?? []),
@@ -52,10 +58,10 @@ const titlesOf = oncePerPage(function* (page): Steps<Titles> {
 });
 
 /** A heading's pieces of text. Two that touch are one, as in "H₂O", unless a new word starts. */
-function partsOf(page: Page, { firstRun, endRun }: Element): string[] {
+function getParts(page: Page, { firstRun, endRun }: Element): string[] {
   const parts: string[] = [];
-  for (const run of page.runs.slice(firstRun, Math.min(endRun, firstRun + MOST_PARTS))) {
-    const text = untrimmedText(page.html, run).slice(0, LONGEST_PART);
+  for (const run of page.runs.slice(firstRun, Math.min(endRun, firstRun + MAX_PARTS))) {
+    const text = untrimmedText(page.html, run).slice(0, MAX_PART_LENGTH);
     const last = parts.at(-1) ?? ' ';
     const isApart = run.spaced || /\s$/.test(last) || /^\s/.test(text);
     const startsWord = last.length > 2 && /^[\p{Lu}\d#$€£].{2}/u.test(text) && !/[-(/]$/.test(last);
@@ -65,41 +71,42 @@ function partsOf(page: Page, { firstRun, endRun }: Element): string[] {
 }
 
 /** The heading's parts, from the first to the last that the titles have too. */
-function headingOf(page: Page, element: Element, titles: string): Heading {
-  const all = partsOf(page, element);
+function readHeading(page: Page, element: Element, titles: string): Heading {
+  const all = getParts(page, element);
   const parts = all.filter(
     (part, index) => index === 0 || !(ITEM_NUMBER.test(part) || isPriceTag(part))
   );
-  const known = parts.map((part) => parts.length > 1 && shareIn(part, titles) >= 0.5);
+  const known = parts.map((part) => parts.length > 1 && wordOverlap(part, titles) >= 0.5);
   const kept = known.includes(true)
     ? parts.slice(known.indexOf(true), known.lastIndexOf(true) + 1)
     : parts;
-  return { element, text: withoutPitch(page, kept.join(' ')) };
+  return { element, text: stripSalesWords(page, kept.join(' ')) };
 }
 
 /** On a marketplace the seller's name may be the main heading, and stand in the title too. */
 function isSellerName(page: Page, { element, text }: Heading): boolean {
-  const around = ancestry(
+  const around = getAncestors(
     element,
     3,
     (each) => runCount(page, each) <= runCount(page, element) + 2
   );
-  const inner = ancestry(page.runs[element.firstRun]?.parent ?? element, 3);
+  const inner = getAncestors(page.runs[element.firstRun]?.parent ?? element, 3);
   const linksToSeller =
     runCount(page, element) === 1 &&
-    leadsAway(page, inner) &&
+    linksToOtherPage(page, inner) &&
     inner.some((each) => SELLER_LINK.test(firstAttribute(page, each, ['href'])));
   return (
-    (linksToSeller || hasHint(page, around, SELLER_HINT)) && shareIn(text, slugOf(page.url)) < 0.5
+    (linksToSeller || hasHint(page, around, SELLER_HINT)) &&
+    wordOverlap(text, getSlug(page.url)) < 0.5
   );
 }
 
 function* headingsAmong(page: Page, elements: Element[], titles: string): Steps<Heading[]> {
   const headings = [];
-  for (const element of elements.slice(0, MOST_HEADINGS)) {
-    const heading = headingOf(page, element, titles);
+  for (const element of elements.slice(0, MAX_HEADINGS)) {
+    const heading = readHeading(page, element, titles);
     if (
-      keyOf(heading.text) !== '' &&
+      toKey(heading.text) !== '' &&
       !isShopName(page, heading.text) &&
       !isSellerName(page, heading)
     )
@@ -109,11 +116,11 @@ function* headingsAmong(page: Page, elements: Element[], titles: string): Steps<
   return headings;
 }
 
-function isFurniture(page: Page, element: Element): boolean {
+function isSiteChrome(page: Page, element: Element): boolean {
   return hasHint(
     page,
-    ancestry(element, 4, ({ tag }) => tag !== 'body'),
-    FURNITURE
+    getAncestors(element, 4, ({ tag }) => tag !== 'body'),
+    SITE_CHROME
   );
 }
 
@@ -126,12 +133,12 @@ function* headingsMostLike(
   const scored = [];
   for (const heading of yield* headingsAmong(page, elements, words)) {
     const { text } = heading;
-    const share = shareIn(text, `${words} ${slugOf(page.url)}`);
+    const share = wordOverlap(text, `${words} ${getSlug(page.url)}`);
     const resembles =
-      share >= RESEMBLES ||
+      share >= MIN_SIMILARITY ||
       names.some((name) => startsLikeCutTitle(text, name) || isRewording(text, name));
     // Words that the titles lack count against it, and a word that it repeats counts once.
-    const length = [...new Set(foldedWordsOf(text))].join('').length;
+    const length = [...new Set(toFoldedWords(text))].join('').length;
     scored.push({ heading, matched: resembles ? share ** 2 * length : 0 });
     yield;
   }
@@ -140,19 +147,23 @@ function* headingsMostLike(
 }
 
 /** Whether the element is, or mainly holds, a link to another page, as a tile's name does. */
-function isLinkAway(page: Page, element: Element): boolean {
+function holdsLinkToOtherPage(page: Page, element: Element): boolean {
   const last = page.runs[Math.min(element.endRun, page.runs.length) - 1];
-  return last !== undefined && leadsAway(page, ancestry(last.parent, 5));
+  return last !== undefined && linksToOtherPage(page, getAncestors(last.parent, 5));
 }
 
 /** Small elements that show the name's first words, or those after a brand that stands apart. */
-function* holdersOf(page: Page, name: string): Steps<Element[]> {
-  const words = plainestPart(name).split(' ');
+function* findElementsShowing(page: Page, name: string): Steps<Element[]> {
+  const words = longestUnescapedPart(name).split(' ');
   const holders = new Set<Element>();
   for (const start of words.length > 3 ? [0, 2] : [0]) {
     const runs = runsMentioning(page, words.slice(start, start + 2).join(' '));
-    for (const { parent } of runs.slice(0, MOST_HEADINGS)) {
-      if (runCount(page, parent) <= 3 && !isLinkAway(page, parent) && !isFurniture(page, parent)) {
+    for (const { parent } of runs.slice(0, MAX_HEADINGS)) {
+      if (
+        runCount(page, parent) <= 3 &&
+        !holdsLinkToOtherPage(page, parent) &&
+        !isSiteChrome(page, parent)
+      ) {
         holders.add(parent);
       }
       yield;
@@ -162,19 +173,23 @@ function* holdersOf(page: Page, name: string): Steps<Element[]> {
 }
 
 const isNamedAsHeading = (page: Page, element: Element): boolean =>
-  hasHint(page, ancestry(element, 2), NAMED_AS_HEADING);
+  hasHint(page, getAncestors(element, 2), NAMED_AS_HEADING);
 
 /** For a page whose name is in no `h1`: a lesser heading that has the name in a title. */
 function* lesserHeadings(page: Page, titles: Titles): Steps<Heading[]> {
   const [name] = titles.names;
   if (name === undefined) return [];
-  const holders = (yield* holdersOf(page, name)).filter((each) => isNamedAsHeading(page, each));
-  const subheadings = page.byTag.h2.slice(0, MOST_HEADINGS).filter((h2) => !isLinkAway(page, h2));
+  const holders = (yield* findElementsShowing(page, name)).filter((each) =>
+    isNamedAsHeading(page, each)
+  );
+  const subheadings = page.byTag.h2
+    .slice(0, MAX_HEADINGS)
+    .filter((h2) => !holdsLinkToOtherPage(page, h2));
   const elements = [...new Set([...holders, ...subheadings])];
   const isNameIn = (title: string, { element, text }: Heading): boolean =>
-    shareIn(text, title) >= 0.9 &&
-    (shareIn(title, text) > 0.5 ||
-      shareIn(slugOf(page.url), text) >= 0.9 ||
+    wordOverlap(text, title) >= 0.9 &&
+    (wordOverlap(title, text) > 0.5 ||
+      wordOverlap(getSlug(page.url), text) >= 0.9 ||
       (title.startsWith(text) && hasHint(page, [element], NAMED_AS_PRODUCT)));
   return (yield* headingsMostLike(page, elements, titles)).filter((heading) =>
     titles.names.some((title) => isNameIn(title, heading))
@@ -183,46 +198,53 @@ function* lesserHeadings(page: Page, titles: Titles): Steps<Heading[]> {
 
 /** The `h1` elements that name the page's subject, going by its titles and data. */
 export const mainHeadings = oncePerPage(function* (page) {
-  return yield* headingsMostLike(page, page.byTag.h1, yield* titlesOf(page));
+  return yield* headingsMostLike(page, page.byTag.h1, yield* getTitles(page));
 });
 
 /** The headings of any rank that do. */
 export const productHeadings = oncePerPage(function* (page) {
   const main = yield* mainHeadings(page);
-  return main.length > 0 ? main : yield* lesserHeadings(page, yield* titlesOf(page));
+  return main.length > 0 ? main : yield* lesserHeadings(page, yield* getTitles(page));
 });
 
 /** For a page whose titles do not help: its first `h1`, or the one `h2` that is called the product's name. */
 function* firstHeading(page: Page): Steps<Heading[]> {
-  const isOwn = ({ element }: Heading): boolean => !isFurniture(page, element);
+  const isOwn = ({ element }: Heading): boolean => !isSiteChrome(page, element);
   const [first] = (yield* headingsAmong(page, page.byTag.h1, '')).filter(isOwn);
   if (first) return [first];
   const named = page.byTag.h2
-    .slice(0, MOST_HEADINGS)
-    .filter((h2) => hasHint(page, ancestry(h2, 2), NAMED_AS_PRODUCT) && !isLinkAway(page, h2));
+    .slice(0, MAX_HEADINGS)
+    .filter(
+      (h2) =>
+        hasHint(page, getAncestors(h2, 2), NAMED_AS_PRODUCT) && !holdsLinkToOtherPage(page, h2)
+    );
   return named.length === 1 ? (yield* headingsAmong(page, named, '')).filter(isOwn) : [];
 }
 
 /** Where the page shows the product's name: its details are what stands near. */
-export const anchorsOf = oncePerPage(function* (page, name: string): Steps<Element[]> {
+export const findNameElements = oncePerPage(function* (page, name: string): Steps<Element[]> {
   const titles = { words: name, names: [name] };
   let headings = yield* productHeadings(page);
   if (headings.length === 0) headings = yield* headingsMostLike(page, page.byTag.h1, titles);
   if (headings.length === 0) {
-    headings = (yield* headingsMostLike(page, yield* holdersOf(page, name), titles)).filter(
-      ({ text }) => isRewording(text, name)
-    );
+    headings = (yield* headingsMostLike(
+      page,
+      yield* findElementsShowing(page, name),
+      titles
+    )).filter(({ text }) => isRewording(text, name));
   }
   if (headings.length === 0) headings = yield* firstHeading(page);
-  return headings.slice(0, MOST_ANCHORS).map(({ element }) => element);
+  return headings.slice(0, MAX_NAME_ELEMENTS).map(({ element }) => element);
 });
 
 /** A heading that no title backs. One that a title does back is used to mend that title instead. */
 export const heading = pageSource('heading', function* (page) {
-  const { names } = yield* titlesOf(page);
+  const { names } = yield* getTitles(page);
   const [backed] = yield* productHeadings(page);
   if (backed)
-    return { names: names.some((name) => shareIn(backed.text, name) > 0.3) ? [] : [backed.text] };
+    return {
+      names: names.some((name) => wordOverlap(backed.text, name) > 0.3) ? [] : [backed.text],
+    };
   // Among several, a heading that shares nothing with a real title is a banner or a section's name.
   if (names.length > 0 && page.byTag.h1.length !== 1) return {};
   return { names: (yield* firstHeading(page)).map(({ text }) => text) };

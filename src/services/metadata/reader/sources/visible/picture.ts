@@ -1,17 +1,17 @@
 import { pageSource } from '../../findings';
-import { ancestry, attribute, firstAttribute, hintsOf } from '../../page/elements';
+import { getAncestors, attribute, firstAttribute, getHints } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
-import { elementsMentioning, plainestPart } from '../../page/search';
+import { elementsMentioning, longestUnescapedPart } from '../../page/search';
 import { PRODUCT_FOLDER } from '../../values/image';
-import { anyWord, shareIn } from '../../values/words';
-import { anchorsOf } from './heading';
-import { branchOf, isElsewhere, leadsAway } from './surroundings';
+import { anyWord, wordOverlap } from '../../values/words';
+import { findNameElements } from './heading';
+import { getBranch, isOutsideProduct, linksToOtherPage } from './surroundings';
 
-const MOST_IMAGES = 2000;
-const MOST_WEIGHED = 40;
-const MOST_DESCRIBED = 5;
-const ENOUGH = 2;
+const MAX_IMAGES = 2000;
+const MAX_WEIGHED = 40;
+const MAX_DESCRIBED = 5;
+const MIN_WEIGHT = 2;
 const LAZY_SOURCES = [
   'data-zoom-image',
   'data-large_image',
@@ -40,7 +40,7 @@ function widestInSrcset(srcset: string): string {
   return parts[best]?.trim() ?? '';
 }
 
-export function addressesOf(page: Page, image: Element): string[] {
+export function getImageUrls(page: Page, image: Element): string[] {
   const before = page.elements[image.index - 1];
   return [
     firstAttribute(page, image, LAZY_SOURCES).replace(/\{width\}|%7Bwidth%7D/, '1024'),
@@ -55,60 +55,61 @@ export function addressesOf(page: Page, image: Element): string[] {
 function weigh(
   page: Page,
   image: Element,
-  anchors: Element[],
+  nameElements: Element[],
   name: string,
   distance: number
 ): number {
-  const branch = branchOf(image, anchors);
+  const branch = getBranch(image, nameElements);
   const close = branch
     .slice(0, 2)
-    .map((element) => hintsOf(page, element))
+    .map((element) => getHints(page, element))
     .join('');
   const width = Number(attribute(page, image, 'width')?.replace('px', '')) || 0;
   const label =
-    ancestry(image, 3)
+    getAncestors(image, 3)
       .map((element) => firstAttribute(page, element, ['alt', 'title']))
       .find(Boolean)
       ?.slice(0, 300) ?? '';
   const id = /\d{5,}/.exec(page.url)?.[0];
-  const [address = ''] = addressesOf(page, image);
+  const [address = ''] = getImageUrls(page, image);
   return (
-    3 * Number(label !== '' && shareIn(name, label) > 0.6) +
-    3 * Number(ancestry(image, 6).some((element) => GALLERY_HINT.test(hintsOf(page, element)))) +
+    3 * Number(label !== '' && wordOverlap(name, label) > 0.6) +
+    3 *
+      Number(getAncestors(image, 6).some((element) => GALLERY_HINT.test(getHints(page, element)))) +
     2 * Number(PRODUCT_FOLDER.test(address) || (!!id && address.includes(id))) +
     (width === 0 ? 0 : width >= 300 ? 1.5 : width < 120 ? -4 : 0) +
     (2.5 - Math.log2(1 + distance / 10)) -
     2 * Number(THUMBNAIL_HINT.test(close)) -
     3 * Number(/\.gif\b/i.test(address)) -
     5 * Number(DECORATION_HINT.test(close)) -
-    3 * Number(isElsewhere(page, branch)) -
-    4 * Number(leadsAway(page, branch))
+    3 * Number(isOutsideProduct(page, branch)) -
+    4 * Number(linksToOtherPage(page, branch))
   );
 }
 
 /** The main picture: near the name, described by it, large, or in a gallery. */
 export const shownPicture = pageSource('picture on show', function* (page, name) {
-  const anchors = yield* anchorsOf(page, name);
-  const from = anchors[0]?.firstRun ?? 0;
-  const distanceOf = (image: Element): number => Math.abs(image.firstRun - from);
+  const nameElements = yield* findNameElements(page, name);
+  const from = nameElements[0]?.firstRun ?? 0;
+  const distanceFromName = (image: Element): number => Math.abs(image.firstRun - from);
   const nearest = page.byTag.img
-    .slice(0, MOST_IMAGES)
-    .sort((a, b) => distanceOf(a) - distanceOf(b))
-    .slice(0, MOST_WEIGHED);
+    .slice(0, MAX_IMAGES)
+    .sort((a, b) => distanceFromName(a) - distanceFromName(b))
+    .slice(0, MAX_WEIGHED);
   // Reviews with pictures of their own may stand between the gallery and the name.
-  const described = elementsMentioning(page, plainestPart(name))
+  const described = elementsMentioning(page, longestUnescapedPart(name))
     .filter(({ tag }) => tag === 'img')
-    .slice(0, MOST_DESCRIBED);
+    .slice(0, MAX_DESCRIBED);
   const weighed = [];
   for (const image of new Set([...nearest, ...described])) {
     yield;
     weighed.push({
       image,
-      weight: Math.round(weigh(page, image, anchors, name, distanceOf(image))),
+      weight: Math.round(weigh(page, image, nameElements, name, distanceFromName(image))),
     });
   }
   const best = weighed
-    .filter(({ weight }) => weight >= ENOUGH)
+    .filter(({ weight }) => weight >= MIN_WEIGHT)
     .sort((a, b) => b.weight - a.weight || a.image.index - b.image.index);
-  return { images: best.slice(0, 4).flatMap(({ image }) => addressesOf(page, image)) };
+  return { images: best.slice(0, 4).flatMap(({ image }) => getImageUrls(page, image)) };
 });

@@ -1,32 +1,32 @@
 import type { Steps } from '@/domain/utils/steps';
 import type { PagePrice } from '@/domain/types';
-import { pageSource, type Quote } from '../../findings';
+import { pageSource, type RawPrice } from '../../findings';
 import { oncePerPage, type Page } from '../../page/page';
-import { isSamePrice, priceOf } from '../../values/price';
-import { amountText, figuresOf, shareSmallElement, type ShownFigure } from './figures';
-import { anchorsOf } from './heading';
+import { isSamePrice, parsePrice } from '../../values/price';
+import { amountText, findAmountsInRuns, shareSmallElement, type VisibleAmount } from './amounts';
+import { findNameElements } from './heading';
 import { isNamedOrLabelled, PRICE_CLUES, type Clue } from './priceClues';
 import { PRICE_THRESHOLDS as LIMIT } from './priceThresholds';
 import { REGULAR } from './priceWords';
 import {
-  candidatesNear,
-  RUNS_OF_A_BLOCK,
-  sightingOf,
-  type Candidate,
-  type Sighting,
-} from './sightings';
+  findPriceCandidates,
+  BLOCK_RUNS,
+  addContext,
+  type PriceCandidate,
+  type AmountInContext,
+} from './priceCandidates';
 
-export interface WeighedAmount extends Candidate {
+export interface WeighedAmount extends PriceCandidate {
   weight: number;
   /** Those that hold for it, up to the first that rules it out. */
   clues: Clue[];
   withTax: boolean | undefined;
   isRegular: boolean;
-  plan: Sighting['plan'];
+  plan: AmountInContext['plan'];
 }
 
 /** The amounts near the product's name, by what they seem to be. */
-export interface AmountsOnShow {
+export interface VisibleAmounts {
   /** Every one, the heaviest first. */
   all: WeighedAmount[];
   /** Those that may be the price, the likeliest first. */
@@ -38,31 +38,31 @@ export interface AmountsOnShow {
   isSure: boolean;
 }
 
-const MOST_RUNS = 10_000;
-const MOST_MENTIONS = 200;
+const MAX_RUNS = 10_000;
+const MAX_MENTIONS = 200;
 
-function weighed(amount: Candidate, sighting: Sighting): WeighedAmount {
+function weighAmount(amount: PriceCandidate, context: AmountInContext): WeighedAmount {
   let weight = 0;
   const clues = [];
   for (const clue of PRICE_CLUES) {
-    const times = Number(clue.holds(sighting));
+    const times = Number(clue.holds(context));
     if (times === 0) continue;
     clues.push(clue);
     weight += clue.weight * times;
     if (weight === -Infinity) break;
   }
-  const isRegular = isNamedOrLabelled(sighting, REGULAR, sighting.label);
-  return { ...amount, weight, clues, withTax: sighting.withTax, isRegular, plan: sighting.plan };
+  const isRegular = isNamedOrLabelled(context, REGULAR, context.label);
+  return { ...amount, weight, clues, withTax: context.withTax, isRegular, plan: context.plan };
 }
 
 export const isInDoubt = ({ clues }: WeighedAmount): boolean =>
   clues.some((clue) => clue.marksDoubt);
 
-export function areSideBySide(one: ShownFigure, other: ShownFigure): boolean {
+export function areSideBySide(one: VisibleAmount, other: VisibleAmount): boolean {
   return Math.max(one.firstRun - other.lastRun, other.firstRun - one.lastRun) <= LIMIT.sideBySide;
 }
 
-const mayBeReducedFrom = (lower: Candidate, higher: Candidate): boolean =>
+const mayBeReducedFrom = (lower: PriceCandidate, higher: PriceCandidate): boolean =>
   lower.value < higher.value && lower.value >= higher.value * LIMIT.deepestCut;
 
 /** Whether `lower` is the reduced price, and `higher` is struck out only by a style sheet. */
@@ -70,7 +70,7 @@ function isReducedFrom(
   page: Page,
   lower: WeighedAmount,
   higher: WeighedAmount,
-  all: Candidate[]
+  all: PriceCandidate[]
 ): boolean {
   if (!mayBeReducedFrom(lower, higher) || lower.sign !== higher.sign || isInDoubt(lower))
     return false;
@@ -85,7 +85,7 @@ function isReducedFrom(
   // "Price 40, you save 11, you pay 29".
   const saving = higher.value - lower.value;
   return (
-    lower.firstRun - higher.firstRun <= RUNS_OF_A_BLOCK &&
+    lower.firstRun - higher.firstRun <= BLOCK_RUNS &&
     all.some(
       ({ value, firstRun }) =>
         higher.firstRun < firstRun && firstRun < lower.firstRun && Math.abs(value - saving) < 0.005
@@ -93,21 +93,25 @@ function isReducedFrom(
   );
 }
 
-export const amountsOnShow = oncePerPage(function* (page, name: string): Steps<AmountsOnShow> {
-  const anchors = yield* anchorsOf(page, name);
-  const candidates = yield* candidatesNear(page, anchors);
+export const weighVisibleAmounts = oncePerPage(function* (
+  page,
+  name: string
+): Steps<VisibleAmounts> {
+  const nameElements = yield* findNameElements(page, name);
+  const candidates = yield* findPriceCandidates(page, nameElements);
   // Few amounts ask for these, so the others are weighed a second time only then.
   let believable: number[] | undefined;
   const believableValues = (): number[] =>
     (believable ??= candidates
       .filter(
-        (each) => weighed(each, sightingOf(page, anchors, each, candidates)).weight > -Infinity
+        (each) =>
+          weighAmount(each, addContext(page, nameElements, each, candidates)).weight > -Infinity
       )
       .map(({ value }) => value));
   const all: WeighedAmount[] = [];
   for (const candidate of candidates) {
-    const sighting = sightingOf(page, anchors, candidate, candidates);
-    all.push(weighed(candidate, { ...sighting, believableValues }));
+    const context = addContext(page, nameElements, candidate, candidates);
+    all.push(weighAmount(candidate, { ...context, believableValues }));
     yield;
   }
   all.sort((a, b) => (a.weight === b.weight ? 0 : b.weight - a.weight));
@@ -140,23 +144,23 @@ export function* isShownAnywhere(page: Page, stated: PagePrice): Steps<boolean> 
   // However its thousands are grouped, the last three digits of its units stand together.
   const digits = String(Math.floor(stated.price)).slice(-3);
   let mentions = 0;
-  for (const [at, { start, end }] of page.runs.slice(0, MOST_RUNS).entries()) {
+  for (const [at, { start, end }] of page.runs.slice(0, MAX_RUNS).entries()) {
     if (at % 100 === 0) yield;
     if (!page.html.slice(start, end).includes(digits)) continue;
-    if (++mentions > MOST_MENTIONS) break;
-    const shown = figuresOf(page, at, at + 1)
+    if (++mentions > MAX_MENTIONS) break;
+    const shown = findAmountsInRuns(page, at, at + 1)
       .filter(({ sign }) => sign !== '')
-      .map((figure) => priceOf(page, quoteOf(figure), stated.currency));
+      .map((figure) => parsePrice(page, toRawPrice(figure), stated.currency));
     if (shown.some((each) => each && isSamePrice(each, stated))) return true;
     yield;
   }
   return false;
 }
 
-export const quoteOf = (amount: ShownFigure): Quote => ({ amount: amountText(amount) });
+export const toRawPrice = (amount: VisibleAmount): RawPrice => ({ amount: amountText(amount) });
 
 /** The price that the page shows beside the product's name. */
 export const shownPrice = pageSource('price on show', function* (page, name) {
-  const { current, former } = yield* amountsOnShow(page, name);
-  return { prices: current.map(quoteOf), formerPrices: former.map(quoteOf) };
+  const { current, former } = yield* weighVisibleAmounts(page, name);
+  return { prices: current.map(toRawPrice), formerPrices: former.map(toRawPrice) };
 });

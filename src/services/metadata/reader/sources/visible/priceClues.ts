@@ -1,16 +1,16 @@
-import { ancestry, hasHint, runText } from '../../page/elements';
+import { getAncestors, hasHint, runText } from '../../page/elements';
 import { stockInLine } from '../../values/stock';
-import { paddedWords, foldedWordsOf } from '../../values/words';
+import { paddedWords, toFoldedWords } from '../../values/words';
 import { isInUnselectedChoice } from './choices';
 import * as words from './priceWords';
-import { isAmongWords, isInstalment, type Sighting } from './sightings';
+import { isAmongWords, isInstalment, type AmountInContext } from './priceCandidates';
 import {
   followsLink,
   followsLinkedName,
-  isElsewhere,
+  isOutsideProduct,
   isHidden,
   isInTile,
-  leadsAway,
+  linksToOtherPage,
 } from './surroundings';
 
 export interface Clue {
@@ -18,7 +18,7 @@ export interface Clue {
   weight: number;
   reason: string;
   /** Whether it holds, or how many times over. */
-  holds: (amount: Sighting) => boolean | number;
+  holds: (amount: AmountInContext) => boolean | number;
   /** What it rules out is what the product used to cost. */
   marksFormer?: boolean;
   /** It leaves the amount for want of any other price, but not to overrule or be offered beside one. */
@@ -35,7 +35,7 @@ function lastWords(label: string): string {
 
 /** Whether the amount's class names, or these words beside it, match the pattern. */
 export function isNamedOrLabelled(
-  { page, own }: Sighting,
+  { page, own }: AmountInContext,
   pattern: RegExp,
   beside: string
 ): boolean {
@@ -94,13 +94,13 @@ export const PRICE_CLUES: Clue[] = [
     name: 'in another part of the page',
     weight: RULES_OUT,
     reason: 'Menus, the basket and rows of related products have prices of their own.',
-    holds: ({ page, branch }) => isElsewhere(page, branch),
+    holds: ({ page, branch }) => isOutsideProduct(page, branch),
   },
   {
     name: 'links away',
     weight: RULES_OUT,
     reason: "A price that is a link to another page is that page's.",
-    holds: ({ page, branch }) => leadsAway(page, branch),
+    holds: ({ page, branch }) => linksToOtherPage(page, branch),
   },
   {
     name: 'under a linked name',
@@ -156,7 +156,7 @@ export const PRICE_CLUES: Clue[] = [
     name: 'named as a price',
     weight: 2,
     reason: 'Nearly every theme has "price" in a class name around it.',
-    holds: ({ page, holder }) => hasHint(page, ancestry(holder, 4), words.PRICE_HINT),
+    holds: ({ page, holder }) => hasHint(page, getAncestors(holder, 4), words.PRICE_HINT),
   },
   {
     name: 'called current',
@@ -216,6 +216,6 @@ export const PRICE_CLUES: Clue[] = [
     weight: -5,
     reason: 'Descriptions and reviews mention amounts. A price stands nearly alone.',
     holds: ({ before, after }) =>
-      foldedWordsOf(`${before} ${after.replace(words.TAX_NOTE, '')}`).length > 4,
+      toFoldedWords(`${before} ${after.replace(words.TAX_NOTE, '')}`).length > 4,
   },
 ];

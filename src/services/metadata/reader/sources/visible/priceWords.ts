@@ -1,9 +1,9 @@
-import { ancestry, attribute, hintsOf, runCount } from '../../page/elements';
+import { getAncestors, attribute, getHints, runCount } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { anyWord, paddedWords } from '../../values/words';
 
-// What authors call an element, matched against `hintsOf`.
+// What authors call an element, matched against `getHints`.
 
 export const PRICE_HINT =
   /price|pricing|preis|prix|precio|prezzo|prijs|preco|cena| pris | amount | money /;
@@ -89,15 +89,15 @@ export function isPriceLabel(label: string): boolean {
 }
 
 /** What the element is called, without what it only has: "price--with-savings" names no saving. */
-function ownNamesOf(page: Page, element: Element): string {
-  return hintsOf(page, element)
+function getOwnHints(page: Page, element: Element): string {
+  return getHints(page, element)
     .replace(/ (?:has|with|no|show) \w+/g, '')
     .replace(/(?!^) s(?= )/g, '');
 }
 
 export function isNamedAs(page: Page, elements: Element[], hint: RegExp): boolean {
   return elements.some(
-    (element) => hint.test(hintsOf(page, element)) && hint.test(ownNamesOf(page, element))
+    (element) => hint.test(getHints(page, element)) && hint.test(getOwnHints(page, element))
   );
 }
 
@@ -111,7 +111,7 @@ export function isStruck(page: Page, element: Element): boolean {
 /** Whether the element is, or sits closely in, one that is struck out or called an old price. */
 export function isFormerPrice(page: Page, element: Element): boolean {
   const size = runCount(page, element);
-  return ancestry(element, 3, (each) => size > 0 && runCount(page, each) <= size + 1).some(
+  return getAncestors(element, 3, (each) => size > 0 && runCount(page, each) <= size + 1).some(
     (each) => isStruck(page, each) || isNamedAs(page, [each], LIST_HINT)
   );
 }

@@ -1,12 +1,19 @@
-import { ancestry, attribute, contains, hintsOf, runCount, runText } from '../../page/elements';
+import {
+  getAncestors,
+  attribute,
+  contains,
+  getHints,
+  runCount,
+  runText,
+} from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { BRAND_LINK } from '../../values/brand';
 import { anyWord, paddedWords } from '../../values/words';
 
-const MOST_LEVELS = 25;
-const MOST_RUNS_OF_A_TILE = 14;
-const ELSEWHERE = anyWord(
+const MAX_LEVELS = 25;
+const MAX_TILE_RUNS = 14;
+const OUTSIDE_PRODUCT = anyWord(
   'footer|nav|navigation|menu|megamenu|breadcrumbs?|mini ?(?:cart|basket)|cart (?:drawer|items?|summary)',
   'related[a-z]*|recommend[a-z]*|recs|similar|(?:up|cross) ?sell[a-z]*|also|recently|viewed|sponsored',
   'suggest[a-z]*|accessor(?:y|ies)|bought together|complete the look|complementary|best ?sellers?',
@@ -14,7 +21,7 @@ const ELSEWHERE = anyWord(
 );
 const PRODUCT_CARD = / product card /;
 const NAME_HINT = /^ (?:h\d|img) | (?:name|title) /;
-const MOST_ELEMENTS_OF_A_CARD = 100;
+const MAX_CARD_ELEMENTS = 100;
 const OTHER_PRODUCTS = anyWord(
   'also (?:like|love|bought|viewed|need)|(?:related|similar|recommended) (?:products|items)|recently viewed',
   'pairs? well|bought together|ahnliche|auch gefallen|kauften auch|aimerez|similaires|relacionados|correlati',
@@ -26,11 +33,13 @@ const HIDDEN = anyWord('hidden|hide|d none|invisible|template|modal|popup|dialog
 const FOR_SCREEN_READERS = / (?:visually|overflow(?: [xy])?|aria) hidden/g;
 
 /** The element's ancestors, short of the first that also holds the product's name. */
-export function branchOf(element: Element, anchors: Element[]): Element[] {
-  return ancestry(
+export function getBranch(element: Element, nameElements: Element[]): Element[] {
+  return getAncestors(
     element,
-    MOST_LEVELS,
-    (ancestor) => ancestor.tag !== 'body' && !anchors.some((anchor) => contains(ancestor, anchor))
+    MAX_LEVELS,
+    (ancestor) =>
+      ancestor.tag !== 'body' &&
+      !nameElements.some((nameElement) => contains(ancestor, nameElement))
   );
 }
 
@@ -38,28 +47,29 @@ function isHeadedAsOtherProducts(page: Page, element: Element): boolean {
   const run = runCount(page, element) > 1 ? page.runs[element.firstRun] : undefined;
   return (
     run !== undefined &&
-    ancestry(run.parent, 2).some(({ tag }) => /^h[2-5]$/.test(tag)) &&
+    getAncestors(run.parent, 2).some(({ tag }) => /^h[2-5]$/.test(tag)) &&
     OTHER_PRODUCTS.test(paddedWords(runText(page, run)))
   );
 }
 
 /** A theme may call the product's own buy box a card. Another product's card has a link or a name. */
 function isOtherProductCard(page: Page, branch: Element[]): boolean {
-  const card = branch.filter((element) => PRODUCT_CARD.test(hintsOf(page, element))).at(-1);
+  const card = branch.filter((element) => PRODUCT_CARD.test(getHints(page, element))).at(-1);
   if (!card) return false;
-  const end = Math.min(card.endElement, card.index + MOST_ELEMENTS_OF_A_CARD);
+  const end = Math.min(card.endElement, card.index + MAX_CARD_ELEMENTS);
   const parts = page.elements.slice(card.index, end);
   return (
     !parts.some(({ tag }) => tag === 'button' || tag === 'input') ||
-    parts.some((part) => leadsAway(page, [part]) || NAME_HINT.test(hintsOf(page, part)))
+    parts.some((part) => linksToOtherPage(page, [part]) || NAME_HINT.test(getHints(page, part)))
   );
 }
 
 /** Whether the branch is in a menu, a basket or a row of other products. */
-export function isElsewhere(page: Page, branch: Element[]): boolean {
+export function isOutsideProduct(page: Page, branch: Element[]): boolean {
   return (
     branch.some(
-      (element) => ELSEWHERE.test(hintsOf(page, element)) || isHeadedAsOtherProducts(page, element)
+      (element) =>
+        OUTSIDE_PRODUCT.test(getHints(page, element)) || isHeadedAsOtherProducts(page, element)
     ) || isOtherProductCard(page, branch)
   );
 }
@@ -67,14 +77,14 @@ export function isElsewhere(page: Page, branch: Element[]): boolean {
 export function isHidden(page: Page, branch: Element[]): boolean {
   return branch.some(
     (element) =>
-      HIDDEN.test(hintsOf(page, element).replace(FOR_SCREEN_READERS, '')) ||
+      HIDDEN.test(getHints(page, element).replace(FOR_SCREEN_READERS, '')) ||
       attribute(page, element, 'hidden') !== null ||
       /display: ?none/.test(attribute(page, element, 'style') ?? '')
   );
 }
 
 /** Whether the branch is inside a link to another page. */
-export function leadsAway(page: Page, branch: Element[]): boolean {
+export function linksToOtherPage(page: Page, branch: Element[]): boolean {
   const link = branch.find(({ tag }) => tag === 'a');
   const target = (link && attribute(page, link, 'href')?.split(/[?#]/)[0]) ?? '';
   return (
@@ -86,7 +96,7 @@ export function leadsAway(page: Page, branch: Element[]): boolean {
 
 /** The largest block around the branch's start that is small enough for a tile, with what it holds. */
 function tileAround(page: Page, branch: Element[]): Element[] {
-  const block = branch.filter((element) => runCount(page, element) <= MOST_RUNS_OF_A_TILE).at(-1);
+  const block = branch.filter((element) => runCount(page, element) <= MAX_TILE_RUNS).at(-1);
   return block
     ? page.elements.slice(block.index, Math.min(block.endElement, block.index + 100))
     : [];
@@ -97,7 +107,7 @@ function linksBefore(page: Page, tile: Element[], run: number): Element[] {
     (each) =>
       each.tag === 'a' &&
       each.firstRun <= run &&
-      leadsAway(page, [each]) &&
+      linksToOtherPage(page, [each]) &&
       ![BRAND_LINK, LINK_ABOUT_PRODUCT].some((link) =>
         link.test(attribute(page, each, 'href') ?? '')
       )
@@ -107,7 +117,7 @@ function linksBefore(page: Page, tile: Element[], run: number): Element[] {
 /** Whether the branch is in a small block with a picture that links away: another product's tile. */
 export function isInTile(page: Page, branch: Element[]): boolean {
   return tileAround(page, branch).some(
-    (element) => element.tag === 'img' && leadsAway(page, ancestry(element, 5))
+    (element) => element.tag === 'img' && linksToOtherPage(page, getAncestors(element, 5))
   );
 }
 
@@ -134,9 +144,9 @@ export function followsLinkedName(page: Page, branch: Element[], run: number): b
 }
 
 /** How many runs of text lie between this one and the name. What stands above it counts as farther. */
-export function distanceTo(anchors: Element[], run: number): number {
+export function distanceTo(nameElements: Element[], run: number): number {
   return Math.min(
-    ...anchors.map(({ firstRun, endRun }) =>
+    ...nameElements.map(({ firstRun, endRun }) =>
       run >= firstRun ? Math.max(0, run - Math.min(endRun, firstRun + 8)) : 3 * (firstRun - run)
     )
   );

@@ -2,21 +2,21 @@ import type { Steps } from '@/domain/utils/steps';
 import type { Findings } from '../../findings';
 import { textAt, textsAt, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
-import { findingsOfRows, type LabelledField } from '../../values/labels';
+import { rowsToFindings, type LabelledField } from '../../values/labels';
 import type { Graph } from './graph';
-import type { RankedOffer } from './variants';
+import type { RankedOffer } from './rankOffers';
 
-type Trait = 'colors' | 'sizes';
+type OptionField = 'colors' | 'sizes';
 
-const KEY_OF_TRAIT: Record<Trait, string> = { colors: 'color', sizes: 'size' };
-const MOST_VARIANTS = 300;
-const MOST_PROPERTIES = 30;
+const PROPERTY_BY_FIELD: Record<OptionField, string> = { colors: 'color', sizes: 'size' };
+const MAX_VARIANTS = 300;
+const MAX_PROPERTIES = 30;
 
 /** What a node says in rows of its own naming, such as `{ name: "Colour", value: "Red" }`. */
-export function propertiesOf(node: Json): Pick<Findings, LabelledField> {
-  return findingsOfRows(
+export function readProperties(node: Json): Pick<Findings, LabelledField> {
+  return rowsToFindings(
     valuesAt(node, 'additionalproperty')
-      .slice(0, MOST_PROPERTIES)
+      .slice(0, MAX_PROPERTIES)
       .map((row) => [textAt(row, 'name'), textAt(row, 'value')])
   );
 }
@@ -27,19 +27,19 @@ function variantsMeant(products: Json[], offers: RankedOffer[], graph: Graph): J
   if (linked.length > 0) return linked.map(({ subjects }) => subjects);
   const variants = products.flatMap((product) => valuesAt(product, 'hasvariant'));
   return variants.length > 0
-    ? variants.slice(0, MOST_VARIANTS).map((variant) => [graph.resolve(variant)])
+    ? variants.slice(0, MAX_VARIANTS).map((variant) => [graph.resolve(variant)])
     : offers.map(({ subjects }) => subjects.filter((node) => !products.includes(node)));
 }
 
 /** The values that the variants have, until two differ. One that has none gives "". */
-function* valuesAmong(variants: Json[][], trait: Trait): Steps<string[]> {
+function* valuesAmong(variants: Json[][], field: OptionField): Steps<string[]> {
   const values = new Set<string>();
   // Many offers share one product, which is asked about once.
   const known = new Map<Json, string[]>();
   function statedBy(node: Json): string[] {
     const texts = known.get(node) ?? [
-      ...textsAt(node, [KEY_OF_TRAIT[trait]], ['name', '@value']),
-      ...(propertiesOf(node)[trait] ?? []),
+      ...textsAt(node, [PROPERTY_BY_FIELD[field]], ['name', '@value']),
+      ...(readProperties(node)[field] ?? []),
     ];
     known.set(node, texts);
     return texts;
@@ -57,18 +57,22 @@ function* valuesAmong(variants: Json[][], trait: Trait): Steps<string[]> {
  * The colour and the size that hold for the link's variant, or for every variant. One that differs
  * among them closes its field.
  */
-export function* traitsOf(products: Json[], offers: RankedOffer[], graph: Graph): Steps<Findings> {
+export function* readColorAndSize(
+  products: Json[],
+  offers: RankedOffer[],
+  graph: Graph
+): Steps<Findings> {
   const variants = variantsMeant(products, offers, graph);
-  const findings: Findings = { closes: [] };
-  for (const trait of ['colors', 'sizes'] as const) {
-    let values = yield* valuesAmong(variants, trait);
+  const findings: Findings = { exhausted: [] };
+  for (const field of ['colors', 'sizes'] as const) {
+    let values = yield* valuesAmong(variants, field);
     // A product's several offers are mostly its sizes, so its own size is then only the first's.
-    if (!values.some(Boolean) && (trait === 'colors' || variants.length <= 1)) {
+    if (!values.some(Boolean) && (field === 'colors' || variants.length <= 1)) {
       const each = products.map((product) => [product]);
-      values = (yield* valuesAmong(each, trait)).filter(Boolean);
+      values = (yield* valuesAmong(each, field)).filter(Boolean);
     }
-    if (values.length > 1) findings.closes?.push(trait);
-    else findings[trait] = values;
+    if (values.length > 1) findings.exhausted?.push(field);
+    else findings[field] = values;
   }
   return findings;
 }

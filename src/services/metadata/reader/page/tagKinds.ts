@@ -6,7 +6,7 @@ export interface TagKind {
   isVoid: boolean;
   isInline: boolean;
   /** Its text is not part of what people read on the page. */
-  isSilent: boolean;
+  hasNoVisibleText: boolean;
   /** The open elements that its start tag ends. */
   ends: readonly string[] | undefined;
   list: Element[] | undefined;
@@ -17,7 +17,7 @@ const names = (list: string): Set<string> => new Set(list.split(' '));
 
 const VOID = names('area base br col embed hr img input link meta param source track wbr');
 const INLINE = names('a abbr b bdi bdo del em font i ins mark s small span strong sub sup u wbr');
-const SILENT = names('script style title svg textarea iframe noembed noframes select');
+const NO_VISIBLE_TEXT = names('script style title svg textarea iframe noembed noframes select');
 
 const CELLS = ['td', 'th'];
 const TERMS = ['dd', 'dt'];
@@ -32,12 +32,12 @@ const ENDS = new Map<string, readonly string[]>([
   ['body', ['head']],
 ]);
 
-export function tagKindOf(name: string, list: Element[] | undefined): TagKind {
+export function createTagKind(name: string, list: Element[] | undefined): TagKind {
   return {
     name,
     isVoid: VOID.has(name),
     isInline: INLINE.has(name),
-    isSilent: SILENT.has(name),
+    hasNoVisibleText: NO_VISIBLE_TEXT.has(name),
     ends: ENDS.get(name),
     list,
     open: 0,

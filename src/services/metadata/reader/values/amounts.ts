@@ -3,7 +3,7 @@ import { currenciesOfSign } from '@/domain/money/currencySigns';
 import { findNumbers, inPlainCharacters } from '@/domain/money/writtenAmount';
 
 /** A number in a line of text, with the currency sign or code beside it, if any. */
-export interface Figure {
+export interface TextAmount {
   digits: string;
   sign: string;
   before: string;
@@ -16,7 +16,7 @@ const GAP_BEFORE_DASH = /(\d[.,:]) (?=[-–—])/g;
 // "118, 99 TL", alone or after its label. In a sentence the same comma would part two numbers.
 const GAP_BEFORE_CENTS = /^((?:\D{0,4}|\D*: ?\D{0,4})\d[\d.,]*?) ?([.,]) ?(\d\d)(?=\D*$)/;
 const TWO_LETTERS = /[a-zà-ɏа-я]{2}/i;
-const LONGEST_SIGN = 6;
+const MAX_SIGN_LENGTH = 6;
 // Currency codes that are far more often an English word or a maker's name.
 const WORDS = new Set(['ALL', 'AMD', 'CUP', 'GEL', 'MAD', 'MOP', 'PEN', 'SOS', 'TOP', 'BOB']);
 
@@ -31,7 +31,7 @@ export function isSign(text: string): boolean {
 }
 
 export function signEnding(text: string): string {
-  for (let length = Math.min(LONGEST_SIGN, text.length); length > 0; length -= 1) {
+  for (let length = Math.min(MAX_SIGN_LENGTH, text.length); length > 0; length -= 1) {
     const sign = text.slice(-length);
     const inWord = TWO_LETTERS.test(text.charAt(text.length - length - 1) + sign.charAt(0));
     if (!inWord && sign[0] !== ' ' && isSign(sign)) return sign;
@@ -40,7 +40,7 @@ export function signEnding(text: string): string {
 }
 
 export function signStarting(text: string): string {
-  for (let length = Math.min(LONGEST_SIGN, text.length); length > 0; length -= 1) {
+  for (let length = Math.min(MAX_SIGN_LENGTH, text.length); length > 0; length -= 1) {
     const sign = text.slice(0, length);
     const inWord = TWO_LETTERS.test(text.slice(length - 1, length + 1));
     if (!inWord && sign !== 'R' && isSign(sign)) return sign;
@@ -49,7 +49,7 @@ export function signStarting(text: string): string {
 }
 
 /** The numbers in a short line, such as "Was 40 €, now 29 €". */
-export function figuresIn(line: string): Figure[] {
+export function findAmountsInLine(line: string): TextAmount[] {
   const text = inPlainCharacters(line)
     .replace(/ {2,}/g, ' ')
     .replace(GAP_BEFORE_CENTS, '$1$2$3')

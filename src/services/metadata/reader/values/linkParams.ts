@@ -1,29 +1,29 @@
-import type { Address } from '../page/page';
+import type { PageUrls } from '../page/page';
 
-const LONGEST_LINK = 1000;
-const NOT_A_CHOICE = /^(?:utm_|_)|^(?:ref|page|q|qty|quantity|lang|locale|country|currency)$/;
+const MAX_LINK_LENGTH = 1000;
+const IGNORED_PARAM = /^(?:utm_|_)|^(?:ref|page|q|qty|quantity|lang|locale|country|currency)$/;
 
 /** The `key=value` pairs of a link's query and fragment. A bare fragment has an empty key. */
-function pairsOf(link: string): string[] {
+function getParams(link: string): string[] {
   const [, ...parts] = link
-    .slice(0, LONGEST_LINK)
+    .slice(0, MAX_LINK_LENGTH)
     .toLowerCase()
     .replace(/&amp;/g, '&')
     .replace(/\+|%20/g, ' ')
     .split(/[?#&]/, 30);
   return parts
     .map((part) => (part.includes('=') ? part : `=${part}`))
-    .filter((pair) => !pair.endsWith('=') && !NOT_A_CHOICE.test(pair.split('=')[0] ?? ''));
+    .filter((pair) => !pair.endsWith('=') && !IGNORED_PARAM.test(pair.split('=')[0] ?? ''));
 }
 
 /** What the link says about which variant is meant. */
-export function choicesIn({ url, pastedUrl = '' }: Address): string[] {
-  return [...new Set([...pairsOf(pastedUrl), ...pairsOf(url)])];
+export function getLinkParams({ url, pastedUrl = '' }: PageUrls): string[] {
+  return [...new Set([...getParams(pastedUrl), ...getParams(url)])];
 }
 
 /** Those of the link's choices that a variant with these addresses and ids answers to. */
-export function choicesMatched(choices: string[], links: string[], ids: string[]): string[] {
-  const pairs = links.flatMap(pairsOf);
+export function matchLinkParams(choices: string[], links: string[], ids: string[]): string[] {
+  const pairs = links.flatMap(getParams);
   const values = ids.map((id) => id.toLowerCase());
   return choices.filter(
     (choice) => pairs.includes(choice) || values.includes(choice.slice(choice.indexOf('=') + 1))
@@ -31,16 +31,21 @@ export function choicesMatched(choices: string[], links: string[], ids: string[]
 }
 
 /** The one value that all of these variants have, if they agree. */
-export function sharedBy<Variant>(variants: Variant[], valueOf: (one: Variant) => string): string {
-  const [only = '', other] = new Set(variants.map(valueOf));
+export function commonValue<Variant>(
+  variants: Variant[],
+  getValue: (one: Variant) => string
+): string {
+  const [only = '', other] = new Set(variants.map(getValue));
   return other === undefined ? only : '';
 }
 
 /** Whether the address makes one of the link's choices differently, as `?variant=1` and `?variant=2` do. */
-export function namesOtherChoice(choices: string[], address: string): boolean {
-  const keyOfPair = (pair: string): string => pair.slice(0, pair.indexOf('='));
-  const keys = choices.map(keyOfPair).filter(Boolean);
-  return pairsOf(address).some((pair) => keys.includes(keyOfPair(pair)) && !choices.includes(pair));
+export function namesOtherVariant(choices: string[], address: string): boolean {
+  const getParamName = (pair: string): string => pair.slice(0, pair.indexOf('='));
+  const keys = choices.map(getParamName).filter(Boolean);
+  return getParams(address).some(
+    (pair) => keys.includes(getParamName(pair)) && !choices.includes(pair)
+  );
 }
 
 /** The variants that the link may mean: those that it matches best, which may be all. */

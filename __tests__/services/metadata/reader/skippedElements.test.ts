@@ -1,11 +1,11 @@
 import { runText } from '@/services/metadata/reader/page/elements';
-import { pageParser } from '@/services/metadata/reader/page/parse';
+import { createPageParser } from '@/services/metadata/reader/page/parse';
 import { read } from './pages';
 
 const LINKS = '<li><a href="/c">Chairs</a></li>'.repeat(30);
 
 function textsIn(html: string): string[] {
-  const parser = pageParser(html);
+  const parser = createPageParser(html);
   while (parser.step());
   return [...new Set(parser.outline.runs.map((run) => runText(parser.outline, run)))];
 }
@@ -21,9 +21,9 @@ it.each([
   '<select><option>a</select>',
   '<link rel="stylesheet" href="/a.css">',
   '<!-- <nav> -->',
-])('what follows case %# is read, wherever a step of the parser ends', (unread) => {
+])('what follows case %# is read, wherever a step of the parser ends', (skipped) => {
   for (let padding = 8176; padding < 8196; padding += 1) {
-    const html = `${' '.repeat(padding)}${unread}<h1>Stool</h1><script></script><svg></svg><p>Oak`;
+    const html = `${' '.repeat(padding)}${skipped}<h1>Stool</h1><script></script><svg></svg><p>Oak`;
     expect(textsIn(html)).toEqual(['Stool', 'Oak']);
   }
 });
@@ -38,7 +38,7 @@ it.each([
   expect(textsIn(html)).toEqual(['Chairs', 'Stool']);
 });
 
-it('a menu that is passed over still tells of brands, and that the page is no wall', async () => {
+it('a skipped menu still gives brands, and shows that the page is no block page', async () => {
   const html = `<title>Alder seat</title><script src="/recaptcha.js"></script>
     <nav>${LINKS}<a href="/brands/alder">Alder</a></nav><h1>Alder seat</h1>`;
   expect((await read(html)).brand).toBe('Alder');

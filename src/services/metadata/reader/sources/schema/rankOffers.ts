@@ -4,9 +4,9 @@ import { textAt, textsAt, valuesAt } from '../../page/json';
 import type { Json } from '../../page/looseJson';
 import { type Page } from '../../page/page';
 import { stockAmong } from '../../values/stock';
-import { choicesIn, choicesMatched, namesOtherChoice } from '../../values/variant';
+import { getLinkParams, matchLinkParams, namesOtherVariant } from '../../values/linkParams';
 import type { Graph } from './graph';
-import { availabilityOf, offerOf, type SchemaOffer } from './offers';
+import { readAvailability, readOffer, type SchemaOffer } from './offers';
 
 /** An offer's place among the others. One that is sold out often has no price. */
 interface Listing {
@@ -25,7 +25,7 @@ export interface RankedOffer extends SchemaOffer, Pick<Listing, 'subjects' | 'or
   linked: boolean;
 }
 
-const MOST_OFFERS = 300;
+const MAX_OFFERS = 300;
 export const ID_KEYS = ['sku', 'productid', 'mpn', 'gtin', 'gtin13', 'gtin12', 'color', 'size'];
 
 /** Each node that may state a price for the product, with the offer and the variant that hold it. */
@@ -41,33 +41,33 @@ function* priceHolders(product: Json, { resolve }: Graph): Generator<[Json, Json
   }
 }
 
-function* listingsOf(page: Page, products: Json[], graph: Graph): Steps<Listing[]> {
-  const choices = choicesIn(page);
+function* readListings(page: Page, products: Json[], graph: Graph): Steps<Listing[]> {
+  const choices = getLinkParams(page);
   // Many offers share one product, which is asked about once.
-  const matchesOfNode = new Map<Json, string[]>();
-  function matchesOf(node: Json): string[] {
+  const matchesByNode = new Map<Json, string[]>();
+  function getMatches(node: Json): string[] {
     const matches =
-      matchesOfNode.get(node) ??
-      choicesMatched(
+      matchesByNode.get(node) ??
+      matchLinkParams(
         choices,
         textsAt(node, ['url', '@id']),
         ID_KEYS.map((key) => textAt(node, key))
       );
-    matchesOfNode.set(node, matches);
+    matchesByNode.set(node, matches);
     return matches;
   }
 
   const listings: Listing[] = [];
-  let left = MOST_OFFERS;
+  let left = MAX_OFFERS;
   for (const [order, product] of products.entries()) {
     for (const [node, outer, variant] of priceHolders(product, graph)) {
       if (left-- <= 0) break;
       yield;
-      const inStock = availabilityOf(node);
-      const offer = offerOf(node, [outer, variant], inStock);
+      const inStock = readAvailability(node);
+      const offer = readOffer(node, [outer, variant], inStock);
       if (!offer && inStock === undefined) continue;
       const subjects = [...new Set([valuesAt(node, 'itemoffered')[0], node, outer, variant])];
-      const matches = choices.length > 0 ? new Set(subjects.flatMap(matchesOf)).size : 0;
+      const matches = choices.length > 0 ? new Set(subjects.flatMap(getMatches)).size : 0;
       listings.push({ node, subjects, order, matches, inStock, offer });
     }
   }
@@ -80,32 +80,33 @@ function isSummary({ node, inStock }: Listing): boolean {
   return inStock === undefined && valuesAt(node, 'offers', 'hasvariant').length > 0;
 }
 
-function stockOf(page: Page, listings: Listing[]): Stock | undefined {
+function readStock(page: Page, listings: Listing[]): Stock | undefined {
   const most = Math.max(...listings.map(({ matches }) => matches));
   const linked = listings.some(({ matches }) => matches < most);
   const meant = listings.filter((each) => each.matches === most && !isSummary(each));
   // A second description of the product, as a review widget adds, mostly leaves the stock out.
-  const telling = new Set(
+  const productsWithStock = new Set(
     meant.filter((each) => each.inStock !== undefined).map((each) => each.order)
   );
-  const told = meant.filter(({ order }) => telling.has(order));
+  const withStock = meant.filter(({ order }) => productsWithStock.has(order));
   const isOfOtherVariant =
-    told.length === 1 && namesOtherChoice(choicesIn(page), textAt(told[0]?.node, 'url'));
+    withStock.length === 1 &&
+    namesOtherVariant(getLinkParams(page), textAt(withStock[0]?.node, 'url'));
   return isOfOtherVariant
     ? undefined
     : stockAmong(
-        told.map(({ inStock }) => inStock),
+        withStock.map(({ inStock }) => inStock),
         linked
       );
 }
 
 /** The offers, best first: the link's variant, then the first product's, then new goods in stock. */
-export function* offersOf(
+export function* rankOffers(
   page: Page,
   products: Json[],
   graph: Graph
 ): Steps<{ offers: RankedOffer[]; stock?: Stock }> {
-  const listings = yield* listingsOf(page, products, graph);
+  const listings = yield* readListings(page, products, graph);
   const priced = listings.flatMap(({ offer, ...listing }) =>
     offer ? { ...offer, ...listing } : []
   );
@@ -113,5 +114,5 @@ export function* offersOf(
   const offers = priced
     .map((offer) => ({ ...offer, linked: offer.matches > fewestMatches }))
     .sort((a, b) => b.matches - a.matches || a.order - b.order || a.drawbacks - b.drawbacks);
-  return { offers, stock: stockOf(page, listings) };
+  return { offers, stock: readStock(page, listings) };
 }

@@ -1,18 +1,24 @@
-import { ancestry, hintsOf, runCount, runText } from '../../page/elements';
+import { getAncestors, getHints, runCount, runText } from '../../page/elements';
 import type { Element, PageOutline, Run } from '../../page/outline';
-import { figuresIn, isSign, signEnding, signStarting, type Figure } from '../../values/money';
+import {
+  findAmountsInLine,
+  isSign,
+  signEnding,
+  signStarting,
+  type TextAmount,
+} from '../../values/amounts';
 
 /** A number as people see it on the page, however many elements it is drawn with. */
-export interface ShownFigure extends Figure {
+export interface VisibleAmount extends TextAmount {
   holder: Element;
   firstRun: number;
   lastRun: number;
 }
 
-const LONGEST_LINE = 90;
-const LONGEST_WRITTEN = 4000;
-const MOST_IN_A_LINE = 4;
-const MOST_RUNS_OF_A_PRICE = 12;
+const MAX_LINE_LENGTH = 90;
+const MAX_WRITTEN_LENGTH = 4000;
+const MAX_AMOUNTS_PER_LINE = 4;
+const MAX_PRICE_RUNS = 12;
 const DIGIT = /[\d٠-٩۰-۹０-９]/;
 const WHOLE_NUMBER_END = /(?:^|[^\d.,])\d+(?:[., ]\d{3})*([.,]?)$/;
 const ONLY_NUMBER = /^(?:.*: ?)?[\d., ]+$/;
@@ -23,23 +29,23 @@ const CENTS = /^([^\d\s.,]{0,3}) ?[.,]? ?(\d\d|[-–]{1,2})(?: ?(\D{1,4}))?$/;
 export function shareSmallElement(outline: PageOutline, first: number, second: number): boolean {
   const parent = outline.runs[first]?.parent;
   if (!parent || !outline.runs[second]) return false;
-  const common = ancestry(parent, 4).find(
+  const common = getAncestors(parent, 4).find(
     ({ firstRun, endRun }) => firstRun <= second && second < endRun
   );
   return common !== undefined && (common === parent || runCount(outline, common) <= 8);
 }
 
 function mayBeCents(outline: PageOutline, run: Run | undefined): boolean {
-  return run !== undefined && (!run.spaced || CENTS_HINT.test(hintsOf(outline, run.parent)));
+  return run !== undefined && (!run.spaced || CENTS_HINT.test(getHints(outline, run.parent)));
 }
 
 /** `line` with the next run joined on, if that goes on with the same number. */
-function joinedWithNext(line: string, next: string, takesCents: boolean): string | null {
+function joinWithNext(line: string, next: string, takesCents: boolean): string | null {
   const whole = WHOLE_NUMBER_END.exec(line);
   if (whole && /^[.,]$/.test(next)) return whole[1] ? line : line + next;
   if (whole && /^[.,]?\d{3}(?:[.,]\d\d)?$/.test(next) && /^[.,]/.test(whole[1] + next))
     return line + next;
-  const isSigned = (): boolean => !!figuresIn(line).at(-1)?.sign;
+  const isSigned = (): boolean => !!findAmountsInLine(line).at(-1)?.sign;
   const [, lead = '', cents, trail = ''] = CENTS.exec(next) ?? [];
   const sign = lead || trail.replace('*', '');
   // After "Size 42", a "€95" or a "95 €" is a price of its own.
@@ -55,8 +61,8 @@ function joinedWithNext(line: string, next: string, takesCents: boolean): string
 }
 
 /** The numbers in the runs from `from` up to `to`. */
-export function figuresOf(outline: PageOutline, from: number, to: number): ShownFigure[] {
-  const figures: ShownFigure[] = [];
+export function findAmountsInRuns(outline: PageOutline, from: number, to: number): VisibleAmount[] {
+  const figures: VisibleAmount[] = [];
   const textAt = (index: number): string => runText(outline, outline.runs[index]);
   let free = Math.max(0, from - 1);
   for (let index = from; index < to; index += 1) {
@@ -65,13 +71,13 @@ export function figuresOf(outline: PageOutline, from: number, to: number): Shown
     if (
       !run ||
       !DIGIT.test(
-        run.text ?? outline.html.slice(run.start, Math.min(run.end, run.start + LONGEST_WRITTEN))
+        run.text ?? outline.html.slice(run.start, Math.min(run.end, run.start + MAX_WRITTEN_LENGTH))
       )
     )
       continue;
     const holder = run.parent;
     let line = textAt(index);
-    if (line.length > LONGEST_LINE || !DIGIT.test(line)) continue;
+    if (line.length > MAX_LINE_LENGTH || !DIGIT.test(line)) continue;
 
     const firstRun = index;
     if (
@@ -79,11 +85,11 @@ export function figuresOf(outline: PageOutline, from: number, to: number): Shown
       DIGIT.test(line.charAt(0)) &&
       shareSmallElement(outline, index, index - 1)
     ) {
-      const lead = textAt(index - 1).slice(-LONGEST_LINE);
+      const lead = textAt(index - 1).slice(-MAX_LINE_LENGTH);
       if (!DIGIT.test(lead) && signEnding(lead)) line = `${lead} ${line}`;
     }
     while (index < firstRun + 4 && shareSmallElement(outline, firstRun, index + 1)) {
-      const longer = joinedWithNext(
+      const longer = joinWithNext(
         line,
         textAt(index + 1),
         mayBeCents(outline, outline.runs[index + 1])
@@ -93,17 +99,20 @@ export function figuresOf(outline: PageOutline, from: number, to: number): Shown
       index += 1;
     }
     free = index + 1;
-    for (const figure of figuresIn(line).slice(0, MOST_IN_A_LINE))
+    for (const figure of findAmountsInLine(line).slice(0, MAX_AMOUNTS_PER_LINE))
       figures.push({ ...figure, holder, firstRun, lastRun: index });
   }
   return figures;
 }
 
 /** The numbers at the start of an element. */
-export function figuresWithin(outline: PageOutline, { firstRun, endRun }: Element): ShownFigure[] {
-  return figuresOf(outline, firstRun, Math.min(endRun, firstRun + MOST_RUNS_OF_A_PRICE));
+export function findAmountsInElement(
+  outline: PageOutline,
+  { firstRun, endRun }: Element
+): VisibleAmount[] {
+  return findAmountsInRuns(outline, firstRun, Math.min(endRun, firstRun + MAX_PRICE_RUNS));
 }
 
-export function amountText({ sign, digits }: Figure): string {
+export function amountText({ sign, digits }: TextAmount): string {
   return `${sign} ${digits}`;
 }

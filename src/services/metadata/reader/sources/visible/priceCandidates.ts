@@ -1,11 +1,11 @@
 import { parseAmount } from '@/domain/money/writtenAmount';
 import type { Steps } from '@/domain/utils/steps';
-import { contains, hasHint, hintsOf, runCount, runText } from '../../page/elements';
+import { contains, hasHint, getHints, runCount, runText } from '../../page/elements';
 import type { Element } from '../../page/outline';
 import type { Page } from '../../page/page';
 import { paddedWords } from '../../values/words';
 import { findPurchasePlan } from './choices';
-import { figuresOf, shareSmallElement, type ShownFigure } from './figures';
+import { findAmountsInRuns, shareSmallElement, type VisibleAmount } from './amounts';
 import { PRICE_THRESHOLDS as LIMIT } from './priceThresholds';
 import {
   COUNT_BEFORE,
@@ -16,16 +16,16 @@ import {
   WITHOUT_TAX,
   WORD,
 } from './priceWords';
-import { branchOf, distanceTo } from './surroundings';
+import { getBranch, distanceTo } from './surroundings';
 
-export interface Candidate extends ShownFigure {
+export interface PriceCandidate extends VisibleAmount {
   value: number;
   /** In runs of text from the name. */
   distance: number;
 }
 
 /** An amount near the product's name, with what stands around it. */
-export interface Sighting extends Candidate {
+export interface AmountInContext extends PriceCandidate {
   page: Page;
   /** Its ancestors, short of the first that also holds the name. */
   branch: Element[];
@@ -44,9 +44,9 @@ export interface Sighting extends Candidate {
 }
 
 const RUNS_PER_STEP = 8;
-const MOST_CANDIDATES = 30;
-const MOST_FIGURES = 300;
-export const RUNS_OF_A_BLOCK = 12;
+const MAX_CANDIDATES = 30;
+const MAX_AMOUNTS = 300;
+export const BLOCK_RUNS = 12;
 
 /** Whether padded words say that an amount includes tax. Of two such notes the first counts. */
 function taxIn(words: string): boolean | undefined {
@@ -56,10 +56,15 @@ function taxIn(words: string): boolean | undefined {
 }
 
 /** A note between two amounts is the second's if it ends in a colon, and otherwise the first's. */
-function taxOf(page: Page, own: Element[], label: string, following: string): boolean | undefined {
+function readTaxNote(
+  page: Page,
+  own: Element[],
+  label: string,
+  following: string
+): boolean | undefined {
   const leads = (note: string): boolean => /[:：]$/.test(note);
   const notes = leads(label) ? [label, following] : leads(following) ? [label] : [following, label];
-  const names = own.map((element) => hintsOf(page, element));
+  const names = own.map((element) => getHints(page, element));
   return taxIn([...notes.filter(Boolean).map(paddedWords), ...names].join('|'));
 }
 
@@ -69,7 +74,7 @@ function labelAt(page: Page, run: number, beside: number): string {
   return text.length <= 60 && !SELF_CONTAINED.test(text) ? text : '';
 }
 
-function looksLikePrice(page: Page, figure: ShownFigure): boolean {
+function looksLikePrice(page: Page, figure: VisibleAmount): boolean {
   const { sign, before, after, holder, lastRun } = figure;
   if (sign !== '') return !after.startsWith('%');
   if (/[.,]\d\d$/.test(figure.digits) && taxIn(paddedWords(after.slice(0, 20))) !== undefined)
@@ -82,36 +87,36 @@ function looksLikePrice(page: Page, figure: ShownFigure): boolean {
   );
 }
 
-export function* candidatesNear(page: Page, anchors: Element[]): Steps<Candidate[]> {
-  const candidates: Candidate[] = [];
+export function* findPriceCandidates(page: Page, nameElements: Element[]): Steps<PriceCandidate[]> {
+  const candidates: PriceCandidate[] = [];
   let next = 0;
-  for (const { firstRun } of anchors) {
+  for (const { firstRun } of nameElements) {
     next = Math.max(next, firstRun - LIMIT.runsBefore);
     const end = Math.min(page.runs.length, firstRun + LIMIT.runsAfter);
-    while (next < end && candidates.length < MOST_FIGURES) {
-      const figures = figuresOf(page, next, Math.min(end, next + RUNS_PER_STEP));
+    while (next < end && candidates.length < MAX_AMOUNTS) {
+      const figures = findAmountsInRuns(page, next, Math.min(end, next + RUNS_PER_STEP));
       next = Math.max(next + RUNS_PER_STEP, (figures.at(-1)?.lastRun ?? 0) + 1);
       for (const figure of figures.filter((each) => looksLikePrice(page, each))) {
         const value = parseAmount(figure.digits);
-        const distance = distanceTo(anchors, figure.firstRun);
+        const distance = distanceTo(nameElements, figure.firstRun);
         if (value > 0) candidates.push({ ...figure, value, distance });
       }
       yield;
     }
   }
-  return candidates.sort((a, b) => a.distance - b.distance).slice(0, MOST_CANDIDATES);
+  return candidates.sort((a, b) => a.distance - b.distance).slice(0, MAX_CANDIDATES);
 }
 
-export function sightingOf(
+export function addContext(
   page: Page,
-  anchors: Element[],
-  amount: Candidate,
-  all: Candidate[]
-): Sighting {
+  nameElements: Element[],
+  amount: PriceCandidate,
+  all: PriceCandidate[]
+): AmountInContext {
   const { holder, firstRun, lastRun, before, after, value } = amount;
-  const branch = branchOf(holder, anchors);
+  const branch = getBranch(holder, nameElements);
   const others = all.filter(
-    (other) => other.value !== value && Math.abs(other.firstRun - firstRun) < RUNS_OF_A_BLOCK
+    (other) => other.value !== value && Math.abs(other.firstRun - firstRun) < BLOCK_RUNS
   );
   // A name on an element that also holds another amount says nothing about which is which.
   const own = branch
@@ -129,7 +134,7 @@ export function sightingOf(
   // Neither another amount nor the name, which may be "Gift card holder", is this one's label.
   const hasNoLabel =
     all.some((other) => other.lastRun === start - 1) ||
-    anchors.some(({ endRun }) => endRun === start);
+    nameElements.some(({ endRun }) => endRun === start);
   const isBeforeAmount = all.some((other) => other.firstRun === lastRun + 1);
   const following = after || labelAt(page, lastRun, lastRun + 1);
   const label = before || (hasNoLabel ? '' : labelAt(page, start, start - 1));
@@ -146,7 +151,7 @@ export function sightingOf(
     isUndercut: others.some((other) => other.value < value),
     believableValues: () => [],
     plan: findPurchasePlan(page, branch),
-    withTax: taxOf(page, own, label, after || (isBeforeAmount ? '' : following)),
+    withTax: readTaxNote(page, own, label, after || (isBeforeAmount ? '' : following)),
   };
 }
 
@@ -157,7 +162,7 @@ export function isInstalment({
   label,
   value,
   believableValues,
-}: Sighting): boolean {
+}: AmountInContext): boolean {
   const line = runText(page, page.runs[firstRun]);
   const lead = `${label} ${line.slice(0, Math.max(0, line.lastIndexOf(digits)))}`;
   const count = Number(COUNT_BEFORE.exec(lead)?.[1]);
@@ -167,7 +172,7 @@ export function isInstalment({
 }
 
 /** Whether its own line says more than "Now" or "incl. VAT". Words in an element apart do not count. */
-export function isAmongWords(amount: Sighting): boolean {
+export function isAmongWords(amount: AmountInContext): boolean {
   const { page, holder, firstRun, lastRun, before, after, withTax } = amount;
   const [lead = '', trail = ''] = [page.runs[firstRun - 1], page.runs[lastRun + 1]].map((run) =>
     run && run.parent !== holder && contains(run.parent, holder) ? runText(page, run) : ''

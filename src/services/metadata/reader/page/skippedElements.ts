@@ -1,7 +1,7 @@
-import { offsetsOf } from './search';
+import { findOffsets } from './search';
 
 /** An element whose markup no source reads. */
-export interface Unread {
+export interface SkippedElement {
   /** Where its end tag starts, or where it ends if it has none. */
   end: number;
   isMenu: boolean;
@@ -15,12 +15,12 @@ const NAMED_AS_MENU = /(?<!(?:has|with|no)[-_]+)(?:menu|nav)(?![-_]*(?:is[-_])?(
 const NOT_IN_A_MENU = ['<h1', '<main', 'readcrumb'];
 const LOADING_LINK = /^[^>]*?rel="(?:stylesheet|alternate|[a-z-]*pre[a-z]+)"[^<>]*>/;
 // With fewer it costs little, and may be a strip of pictures or the product's own tabs.
-const LINKS_OF_A_MENU = 25;
-const MOST_NESTED = 3000;
+const MIN_MENU_LINKS = 25;
+const MAX_NESTED = 3000;
 const TAG_REACH = 300;
 
 /** Where the end tag of an element starts, counting those of its kind inside it, or -1. */
-function endOf(html: string, tag: string, from: number): number {
+function findEndTag(html: string, tag: string, from: number): number {
   const [start, end] = [`<${tag}`, `</${tag}`];
   // In code, a start tag is only text. An end tag in capitals is left to the tokenizer.
   if (tag === 'script' || tag === 'style') {
@@ -28,10 +28,10 @@ function endOf(html: string, tag: string, from: number): number {
     return close < 0 || html.slice(from, close).includes(`${tag.toUpperCase()}>`) ? -1 : close;
   }
   let [at, open] = [from, 1];
-  for (let nested = 0; nested < MOST_NESTED;) {
+  for (let nested = 0; nested < MAX_NESTED;) {
     const close = html.indexOf(end, at);
     if (close < 0) break;
-    const opened = offsetsOf(html.slice(at, close), start, MOST_NESTED).length;
+    const opened = findOffsets(html.slice(at, close), start, MAX_NESTED).length;
     nested += opened;
     open += opened - 1;
     if (open === 0) return close;
@@ -46,7 +46,9 @@ function endOf(html: string, tag: string, from: number): number {
  * menus. Without a JIT, searching for its end costs far less than tokenizing it, and menus are most
  * of what stands before the product.
  */
-export function unreadElements(html: string): (tag: string, from: number) => Unread | null {
+export function createSkipFinder(
+  html: string
+): (tag: string, from: number) => SkippedElement | null {
   const heading = html.indexOf('<h1');
   const beforeHeading = html.slice(0, Math.max(0, heading));
   // Searches that spare nothing get one more pass over the page in all, which keeps the whole linear.
@@ -67,11 +69,11 @@ export function unreadElements(html: string): (tag: string, from: number) => Unr
     const isMenu = !WITHOUT_WORDS.has(tag);
     if (searchLeft < 0 || (isMenu && !mayBeMenu(tag, from))) return null;
     const text = isMenu && from < heading ? beforeHeading : html;
-    const end = endOf(text, tag, from);
+    const end = findEndTag(text, tag, from);
     const inner = isMenu && end >= 0 ? html.slice(from, end) : '';
     const isRead =
       isMenu &&
-      (offsetsOf(inner, '<a ', LINKS_OF_A_MENU).length < LINKS_OF_A_MENU ||
+      (findOffsets(inner, '<a ', MIN_MENU_LINKS).length < MIN_MENU_LINKS ||
         NOT_IN_A_MENU.some((mark) => inner.includes(mark)));
     if (end >= 0 && !isRead) return { end, isMenu };
     searchLeft -= (end < 0 ? text.length : end) - from;
