@@ -52,7 +52,7 @@ function* explainField<Written extends string | RawPrice>(
   for (const source of SOURCES_BY_FIELD[field]) {
     const candidates = ((yield* source.read(page, name))[field] ?? []) as Written[];
     const values = candidates.slice(0, MAX_TRIES).map(getValue);
-    // The winner may have been mended since, as a name is by the heading.
+    // The chosen value may differ from the source's text, as when the heading corrects a name.
     const winner =
       source === chosen?.source ? (values.find(isChosen) ?? values.find(Boolean)) : undefined;
     for (const [index, value] of values.entries()) {

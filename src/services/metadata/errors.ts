@@ -2,7 +2,7 @@ const NOT_LOADED = "Couldn't load details.";
 
 export const METADATA_MESSAGES = {
   offline: "You're offline — enter details manually.",
-  /** The shop turned the app away: a wall, a queue, a sign-in page, or such a status. */
+  /** The shop answered with a block page, a queue, a sign-in page, or a status such as 403. */
   refused: NOT_LOADED,
   /** Loading and reading the page took longer than the deadline. */
   timeout: NOT_LOADED,
@@ -24,7 +24,7 @@ export class MetadataError extends Error {
   }
 }
 
-/** The page has no product and sends the browser on. It is a failure unless `target` is loaded. */
+/** The page has no product, only a meta refresh. The load fails unless `target` is loaded next. */
 export class PageMovedError extends MetadataError {
   constructor(readonly target: string) {
     super('failed');

@@ -5,7 +5,7 @@ import { metadataSource, type PageOptions } from './source';
 export type LinkOutcome =
   { details: FetchedMetadata; failure?: undefined } | { details: null; failure: MetadataFailure };
 
-/** One page, with no picture. Never rejects, so check `signal.aborted` first. */
+/** Loads one page without its picture. It never rejects, so check `signal.aborted` first. */
 export function loadPage(
   url: string,
   signal: AbortSignal,

@@ -10,7 +10,10 @@ const MAX_REFUSALS = 2;
 export type PageOutcome =
   { details: FetchedMetadata; failure?: undefined } | { details: null; failure: PageFailure };
 
-/** The items of each link of each shop. The shop with most links takes longest, so it is first. */
+/**
+ * Groups the items by shop and then by link. The shop with the most links is first, as it takes
+ * longest.
+ */
 function byShop<Item extends { url: string }>(items: readonly Item[]): Map<string, Item[]>[] {
   const shops = [...groupBy(items, ({ url }) => shopHost(url)).values()];
   return shops
@@ -19,9 +22,9 @@ function byShop<Item extends { url: string }>(items: readonly Item[]): Map<strin
 }
 
 /**
- * Loads many pages without pressing any shop: four at once, one per shop, each link once, and no
- * more from a shop that has refused twice. Every item gets one outcome, unless the signal is
- * aborted: then requests stop, nothing more is reported, and the promise resolves.
+ * Loads many pages politely: four at a time, one per shop, and each link once. A shop that has
+ * refused twice is not asked again. Every item gets one outcome. If the signal is aborted, requests
+ * stop, nothing more is reported, and the promise resolves.
  */
 export async function loadPages<Item extends { url: string }>(
   items: readonly Item[],

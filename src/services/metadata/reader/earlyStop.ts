@@ -34,7 +34,7 @@ function hasLateTag(outline: PageOutline): boolean {
   );
 }
 
-/** Whether the rest seems to show this price, which must then not give way to another. */
+/** Whether the unparsed rest of the page seems to show this price. If so, it is not superseded. */
 function mayShowLater(outline: PageOutline, { price }: PagePrice): boolean {
   const rest = unparsedPart(outline);
   const [units = '', cents] = price.toFixed(2).slice(-6).split('.');
@@ -49,7 +49,7 @@ function mayShowLater(outline: PageOutline, { price }: PagePrice): boolean {
 function* chooseIfComplete(page: Page): Steps<Essentials | null> {
   if (hasLateTag(page) || (yield* largeShops.read(page, '')).names) return null;
   const name = (yield* chooseName(page))?.value ?? '';
-  // The brand is what pages most often lack, and asking for it first spares the rest of the work.
+  // The brand is missing most often, so checking it first saves the other work.
   if (!(yield* chooseBrand(page, name))) return null;
   const essentials = yield* chooseEssentials(page);
   const { image, price, brand } = essentials;
@@ -63,8 +63,9 @@ function* chooseIfComplete(page: Page): Steps<Essentials | null> {
 }
 
 /**
- * Returns a check to run between the parser's steps. It may give the reading once the product's
- * heading and the text after it are parsed, as reviews, other products and the footer follow.
+ * Returns a check to run between the parser's steps. The check gives the essentials once the
+ * heading and the buy box are parsed, so that reviews, related products and the footer can be
+ * skipped.
  */
 export function createEarlyStop(
   outline: PageOutline,

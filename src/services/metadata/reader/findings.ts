@@ -48,7 +48,7 @@ export interface VariantList {
 
 export const MAX_VARIANTS = 250;
 
-/** What one source says about the product, as written and best first. Choosing checks each value. */
+/** What one source says about the product, as written and best first. `choose/` validates it. */
 export interface Findings {
   names?: string[];
   images?: string[];
@@ -61,7 +61,7 @@ export interface Findings {
   categories?: string[];
   stock?: Stock;
   variants?: VariantList;
-  /** Fields that have no right value if this source found none, so that no later one is asked. */
+  /** Fields for which later sources are not asked, even if this one has no valid value. */
   exhausted?: PageField[];
 }
 

@@ -20,8 +20,8 @@ function* decodeAndRead(page: LoadedPage): Steps<FetchedMetadata> {
 }
 
 /**
- * Reads a product's details from its page. Throws a `MetadataError` where the page is a wall, is
- * gone, has moved or tells nothing.
+ * Reads a product's details from its page. Throws a `MetadataError` for a block page, a not-found
+ * page, a meta refresh, or a page with no details.
  */
 export function readPage(page: LoadedPage, signal?: AbortSignal): Promise<FetchedMetadata> {
   return runInSlices(decodeAndRead(page), signal);

@@ -28,8 +28,8 @@ const MAX_TAGS = 300;
 const MARKER_REACH = 100_000;
 const REFRESH = /^\s*(\d{1,6})[\d.]*\s*(?:[;,]\s*(?:url\s*=\s*)?["']?([^"']+))?/i;
 
-// What the scripts, forms and frames of walls, queues and consent pages are called. Shops also load
-// them on real pages, which have a product or far more text.
+// Names in the scripts, forms and frames of bot checks, queues and consent pages. Real pages load
+// these too, so they count only on a short page with no product.
 const BLOCK_PAGE_MARKERS = new RegExp(
   [
     'captcha|altcha|/anubis/|perimeterx|datadome|sucuri|challenge(?!-platform/scripts/jsd)|turnstile|proof[-_]?of[-_]?work|anti-?bot|bot[-_]?check',
@@ -38,7 +38,7 @@ const BLOCK_PAGE_MARKERS = new RegExp(
   ].join('|'),
   'i'
 );
-// What a block page gives its visitor to quote to the shop.
+// A block page often shows an incident number or the visitor's IP address.
 const INCIDENT =
   /\b(?:ray|incident|request|support|reference) ?(?:id|#)|\bIP\b\D{0,24}\d+\.\d+\.\d+\.\d+/i;
 const BLOCK_PAGE_URL =
@@ -63,14 +63,16 @@ function findMetaRefresh(page: Page): Refresh | null {
   return { element, seconds: Number(seconds), target };
 }
 
-/** The whole of the page's text, or null where there is more than a wall has. */
+/** All of the page's text, or null if it is too long for a block page. */
 function getTextIfShort(page: Page): string | null {
   if (page.hasLargeMenu || page.runs.length > SHORT_PAGE.runs) return null;
   const text = page.runs.map((run) => runText(page, run)).join(' ');
   return text.length <= SHORT_PAGE.characters ? text : null;
 }
 
-/** A shop's every page may hold a sign-in form in its menu. On a sign-in page it follows the heading. */
+/**
+ * Any page may have a sign-in form in its menu, so on a long page the form must follow the heading.
+ */
 function asksForPassword(page: Page, nameElements: Element[], isShort: boolean): boolean {
   return page.byTag.input
     .slice(0, MAX_TAGS)
@@ -108,7 +110,7 @@ function isNotFoundPage(page: Page, titles: string[]): boolean {
   );
 }
 
-/** Tells a wall, a queue, a sign-in page or a consent page by its shape, whatever its language. */
+/** Recognises a bot check, a queue, a sign-in page or a consent page in any language. */
 function* isBlockPage(
   page: Page,
   { name, image }: Essentials,
@@ -116,7 +118,7 @@ function* isBlockPage(
 ): Steps<boolean> {
   const text = getTextIfShort(page);
   if (BLOCK_PAGE_URL.test(page.url)) return true;
-  // A page that a script will draw has little text too, but it tells link previews what it shows.
+  // A page that is rendered in the browser is short too, but it has Open Graph tags.
   const isShort = text !== null && !(name?.source === openGraph && image);
   if (asksForPassword(page, yield* findNameElements(page, name?.value ?? ''), isShort)) return true;
   const isInAddress = name !== null && wordOverlap(name.value, getSlug(page.url)) >= 0.5;
@@ -155,7 +157,7 @@ export function* detectNonProductPage(
     if (!(isFallback && name && image)) return new PageMovedError(refresh.target);
   }
 
-  // Among several headings, "Something went wrong" is a dialog that waits hidden.
+  // If there are several headings, "Something went wrong" is likely a hidden dialog.
   const headings = page.byTag.h1.length === 1 ? page.byTag.h1 : [];
   const titles = [page.title, ...headings.map((heading) => getText(page, heading))];
   const announced = titles.map(failureInTitle).find(Boolean);

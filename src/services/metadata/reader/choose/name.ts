@@ -19,7 +19,7 @@ import { isShopName } from '../values/shop';
 import { toKey, plainText, wordOverlap } from '../values/words';
 import { firstValid, type Chosen } from './firstValid';
 
-/** These are written for search engines and link previews, and the others for shoppers. */
+/** Shops write these for search engines and link previews, so they often hold extra words. */
 const TITLE_SOURCES = [openGraph, twitterCard, documentTitle];
 const KEYWORDS = /^(?:[^,]{2,40},){2}/;
 
@@ -30,7 +30,10 @@ export function hasSiteWideTags(page: Page): boolean {
   return !isProductType(page) && (isHome || /^website$/i.test(getMetaTag(page, 'og:type')));
 }
 
-/** "Pine – furniture for life" or "stool, seat, oak", on a page whose heading and other titles name a product. */
+/**
+ * Whether the title is a slogan ("Pine – furniture for life") or a list of keywords, and not the
+ * name.
+ */
 function isSlogan(page: Page, title: string, name: string): boolean {
   return (
     name !== '' &&
@@ -50,7 +53,8 @@ function isBetterSpelling(
   stated: string
 ): boolean {
   if (heading === '' || CUT_SHORT.test(heading)) return false;
-  // The heading may be only the title's category, where the address or the data backs the rest.
+  // A heading that matches little of the title may be a category, if the URL or the data has the
+  // rest.
   const isCategory =
     wordOverlap(heading, bare) < 0.3 && wordOverlap(bare, `${getSlug(page.url)} ${stated}`) > 0.6;
   if (isTitleCore(title, heading) && !isCategory) return true;
@@ -60,14 +64,14 @@ function isBetterSpelling(
   ) {
     return true;
   }
-  // A title for search engines is often reworded too, unless the product's data has the same words.
+  // A title that equals the name in the product's data is already right.
   if (toKey(bare) === toKey(stated)) return false;
   if (toKey(heading) === toKey(stated) && toKey(page.title).startsWith(toKey(bare))) return true;
   if (bare === title && title !== page.title) return false;
   return isRewording(heading, bare) || (heading.includes(' ') && wordOverlap(heading, bare) >= 0.7);
 }
 
-/** The first source's name, with the page's heading or data to show where its padding starts. */
+/** Takes the first source's name, and uses the heading or the product's data to trim it. */
 export const chooseName = oncePerPage(function* (page): Steps<Chosen<string> | null> {
   const heading = (yield* productHeadings(page))[0]?.text ?? '';
   const data = yield* jsonLd.read(page, '');
@@ -82,7 +86,7 @@ export const chooseName = oncePerPage(function* (page): Steps<Chosen<string> | n
     const isTitle = TITLE_SOURCES.includes(source);
     if (bare === null || (isTitle && isSlogan(page, title, heading || stated))) return null;
     if (source === headingSource) return title;
-    // Product data keeps the brand apart, where the heading has it in front of the name.
+    // Product data has the brand in its own field, while the heading may have it before the name.
     const addsBrand =
       !isTitle && toKey(heading).endsWith(toKey(title)) && wordOverlap(heading, title) > 0.5;
     if (addsBrand || isBetterSpelling(page, heading, title, bare, isTitle ? stated : title)) {

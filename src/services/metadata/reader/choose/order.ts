@@ -14,7 +14,7 @@ import { shownPicture } from '../sources/visible/picture';
 import { shownPrice } from '../sources/visible/price';
 import { wooCommerce } from '../sources/wooCommerce';
 
-/** The sources that state details outright. The specification names the first two, in this order. */
+/** Sources that mark each detail explicitly. Open Graph and JSON-LD always come first. */
 export const STRUCTURED_SOURCES = [
   openGraph,
   jsonLd,

@@ -15,13 +15,13 @@ const MAX_PER_SOURCE = 30;
 // A video's poster, or a banner that the shop shows among every product's pictures.
 const OTHER_MEDIA = /ytimg|vimeocdn|preview_images|[/_]videos?[/\d]|\/(?:banners?|badges?)\//i;
 
-/** The product's pictures but for `main`: those that its data lists, then those of its gallery. */
+/** The product's pictures other than `main`: first from its data, then from its gallery. */
 export function* findOtherImages(page: Page, name: string, main: string | null): Steps<string[]> {
   const pictures: { keys: string[]; address: string }[] = [];
   const pictureWith = (keys: string[]): (typeof pictures)[number] | undefined =>
     pictures.find((picture) => picture.keys.some((key) => keys.includes(key)));
 
-  /** Takes one picture by the addresses of its sizes, and keeps the widest that it has seen. */
+  /** Adds one picture, given the URLs of its sizes, and keeps the widest. */
   function add(written: string[]): void {
     const addresses = written
       .flatMap((each) => parseImageUrl(page, each, name) ?? [])
@@ -57,7 +57,7 @@ export function* findOtherImages(page: Page, name: string, main: string | null):
     add(sizes);
     yield;
   }
-  // A page that a script will draw has its gallery only there.
+  // A page that is rendered in the browser has its gallery only in script data.
   if (pictures.length <= 1) {
     const { images = [] } = yield* scriptData.read(page, name);
     for (const written of images.slice(0, MAX_PER_SOURCE)) add([written]);

@@ -20,7 +20,7 @@ const MAX_OTHER_PRICES = 3;
 // No country's sales tax is above 27%.
 const MAX_TAX_FACTOR = 1.28;
 
-/** The same price with tax or without it, where one of two amounts side by side says which it is. */
+/** Whether two adjacent amounts are one price with and without tax. One of them must say so. */
 function differsByTax(one: WeighedAmount, other: WeighedAmount): boolean {
   const [net, gross] = one.value < other.value ? [one, other] : [other, one];
   return (
@@ -39,7 +39,7 @@ function* otherPricesOnShow(page: Page, name: string, chosen: ChosenPrice): Step
   const own = all.find(({ value, weight }) => value === price && Number.isFinite(weight));
   const [best = own] = current;
   if (!best) return [];
-  // Where the page shows the chosen price, one that stands apart from it is for something else.
+  // If the chosen price is visible, an amount far from it belongs to something else.
   const isContradicted = own ? areSideBySide(own, best) : !isInDoubt(best);
   const shown = toPrices(page, isContradicted ? [best] : [], currency);
   const beside = alternatives.filter((other) => areSideBySide(other, best));
@@ -66,7 +66,7 @@ export function* findOtherPrices(
   if (source === largeShops) return overruled ? [{ ...overruled, superseded: true }] : [];
   const stating = source === shownPrice ? [...STRUCTURED_SOURCES, scriptData] : STRUCTURED_SOURCES;
   const amounts = yield* weighVisibleAmounts(page, name);
-  // The product's other variants and its former prices are no disagreement.
+  // Other variants' prices and former prices are expected to differ, so they are not offered.
   const explained = toPrices(page, amounts.former, value.currency);
   const stated = [];
   for (const each of stating) {

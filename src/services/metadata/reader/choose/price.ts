@@ -65,7 +65,7 @@ function* listVariantPrices(page: Page, name: string, source: PageSource): Steps
   return new Set(variants?.entries.map(({ prices }) => Number(prices[0]?.amount)).filter(Boolean));
 }
 
-/** A stated price, unless the page itself says that another applies. */
+/** Keeps a price from tags or data, unless the visible page shows that another one applies. */
 function* checkAgainstPage(
   page: Page,
   name: string,
@@ -129,8 +129,8 @@ function* checkAgainstPage(
   // A script may have yet to draw the sale price beside the usual one.
   if (!shops && best?.isRegular && shown.currency === currency && shown.price > value.price)
     return kept;
-  // Where a script has yet to draw the price, the nearest amount may be an accessory's. A stated
-  // number that the page shows in another currency is only mislabelled.
+  // If a script has not rendered the price yet, a far lower amount may be an accessory's. That does
+  // not apply if the stated number is visible with another currency's sign.
   const isFarLower =
     shown.currency === currency &&
     shown.price < value.price * PRICE_THRESHOLDS.deepestCut &&
@@ -143,7 +143,7 @@ function* checkAgainstPage(
   return { source: shops?.source ?? shownPrice, value: shown, note, overruled: kept.value };
 }
 
-/** Of amounts that the page presents about equally, the one that its scripts give for the product. */
+/** Chooses among equally likely visible amounts, preferring the one that script data has too. */
 function* preferPriceInScript(page: Page, name: string, best: PagePrice): Steps<ChosenPrice> {
   const amounts = yield* weighVisibleAmounts(page, name);
   const [first] = amounts.current;

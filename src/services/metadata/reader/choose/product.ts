@@ -37,7 +37,7 @@ export interface Product extends Essentials {
 
 const SHARING_SOURCES = [openGraph, productTags, twitterCard];
 
-/** A picture that the shop may share for all of its pages is taken only for want of any other. */
+/** A picture that looks site-wide is used only if the page has no other. */
 function* chooseImage(page: Page, name: Chosen<string> | null): Steps<Chosen<string> | null> {
   const title = name?.value ?? '';
   const areTagsSiteWide =
@@ -53,7 +53,7 @@ function* chooseImage(page: Page, name: Chosen<string> | null): Steps<Chosen<str
   return own ?? passedOver;
 }
 
-/** A maker's shop may state its account's name, such as "pine-dev" or "Pine Ltd", which it shows nowhere. */
+/** Replaces an account name that shoppers never see, such as "pine-dev", with the shop's name. */
 function withoutAccountName(page: Page, brand: Chosen<string>): Chosen<string> {
   const words = paddedWords(brand.value);
   const shop = mentionsShop(page, brand.value)
@@ -65,8 +65,8 @@ function withoutAccountName(page: Page, brand: Chosen<string>): Chosen<string> {
 }
 
 /**
- * Shops that sell many brands often state their own name for all, and the true one in a row. In a
- * maker's own shop that row names a factory or a company, which no title of the product has.
+ * A shop that sells many brands often puts its own name in the data, and the real brand in a table
+ * row. The row wins only if a title or the URL has it too, since it may also name a factory.
  */
 export function* chooseBrand(page: Page, name: string): Steps<Chosen<string> | null> {
   const stated = yield* firstValid(page, 'brands', name, parseBrand);
@@ -79,7 +79,7 @@ export function* chooseBrand(page: Page, name: string): Steps<Chosen<string> | n
     : brand;
 }
 
-/** The name comes first, since the rest are found by it. */
+/** The name is chosen first, because the other fields are searched for near it. */
 export function* chooseEssentials(page: Page): Steps<Essentials> {
   const name = yield* chooseName(page);
   return {

@@ -60,7 +60,7 @@ export function* readSourcePrice(
   };
 }
 
-/** Prices on show, where a shared sign such as "$" takes the currency that is already `known`. */
+/** Converts visible amounts to prices. An ambiguous sign such as "$" takes the `known` currency. */
 export function toPrices(page: Page, amounts: WeighedAmount[], known: string | null): PagePrice[] {
   return amounts.flatMap((amount) => parsePrice(page, toRawPrice(amount), known) ?? []);
 }

@@ -19,7 +19,7 @@ function* isInStockStale(page: Page, name: string): Steps<boolean> {
   return yield* isPlainlySoldOut(page, name);
 }
 
-/** What is said of the link's variant decides. Otherwise a product is sold out only if no source differs. */
+/** The linked variant's stock decides. Otherwise, sources that disagree give null. */
 export function* chooseStock(page: Page, name: string): Steps<Chosen<boolean> | null> {
   for (const source of getLinkParams(page).length > 0 ? STOCK_SOURCES : []) {
     const { stock } = yield* source.read(page, name);
@@ -35,7 +35,7 @@ export function* chooseStock(page: Page, name: string): Steps<Chosen<boolean> | 
     if (stock) soldOut ??= { value: false, source };
   }
   if (!soldOut) return null;
-  // Data may count a back order as sold out, and markup is often left as the theme has it.
+  // Data may call a back order sold out, and a theme's microdata is often a fixed value.
   const isContradicted = soldOut.source === microdata ? mayBeBought : isPlainlyForSale;
   return (yield* isContradicted(page, name)) ? null : soldOut;
 }

@@ -69,8 +69,8 @@ const NAMING_ATTRIBUTES = new Set(
 );
 
 /**
- * What the page's author called the element, as lower-case words with a space on either side:
- * `<s class="oldPrice__2">` gives " s old price 2 ".
+ * The element's tag, classes and ids as lower-case words, with a space on either side: `<s
+ * class="oldPrice__2">` gives " s old price 2 ".
  */
 export function getHints(outline: PageOutline, element: Element): string {
   if (element.hints === null) {

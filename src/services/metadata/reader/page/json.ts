@@ -4,7 +4,7 @@ const MAX_ITEMS = 500;
 const MAX_KEYS = 200;
 const MAX_TEXTS = 10;
 
-/** A value that may be one or many, as many. */
+/** Wraps a single value in an array, and cuts a long array short. */
 export function toArray(value: Json): Json[] {
   // Some themes wrap a list in another.
   if (Array.isArray(value))

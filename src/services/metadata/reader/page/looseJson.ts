@@ -39,8 +39,8 @@ function endsString(text: string, at: number): boolean {
 }
 
 /**
- * Reads the objects and arrays in `text` as far as they make sense. It takes what shops write and
- * `JSON.parse` refuses: comments, raw newlines, stray commas, single quotes, bare keys, a cut end.
+ * A tolerant JSON parser. Unlike `JSON.parse`, it accepts comments, raw newlines, stray commas,
+ * single quotes, bare keys and text that is cut off.
  */
 export function* parseLoosely(text: string, maxRoots = Infinity): Steps<Json[]> {
   const roots: Json[] = [];

@@ -12,7 +12,7 @@ export interface Element {
   /** Its text is `PageOutline.runs` from `firstRun` up to `endRun`. */
   firstRun: number;
   endRun: number;
-  /** Kept by `getHints`. */
+  /** Cached by `getHints`. */
   hints: string | null;
 }
 
@@ -21,9 +21,9 @@ export interface Run {
   start: number;
   end: number;
   parent: Element;
-  /** Whether white space or the edge of a block parts it from the run before. */
+  /** Whether white space or a block boundary separates it from the previous run. */
   spaced: boolean;
-  /** Kept by `runText`. */
+  /** Cached by `runText`. */
   text: string | null;
 }
 
@@ -36,7 +36,7 @@ export interface RawText {
 /** The end of an element that is still open. */
 const OPEN = 0x3fffffff;
 
-/** The one comment that a run may hold. */
+/** React writes this comment between the parts of one text, so it does not end a run. */
 export const TEXT_JOINT = '<!-- -->';
 
 export interface PageOutline {
@@ -46,7 +46,7 @@ export interface PageOutline {
   /** Four offsets for each attribute: the start and end of its name, then of its value. */
   attributes: number[];
   titleText: RawText | null;
-  /** Such a menu's own elements and text are left out. */
+  /** The parser skipped a menu with many links, whose elements and text are not recorded. */
   hasLargeMenu: boolean;
   /** Elements with a microdata or RDFa attribute. */
   annotated: Element[];

@@ -39,7 +39,7 @@ export function getPath(url: string): string {
   return (url.split(/[?#]/)[0] ?? '').replace(/^[^/]*\/\/[^/]*|\/$/g, '');
 }
 
-/** The longest step of the address's path, which is mostly made from the product's name. */
+/** The longest segment of the URL's path, which is usually made from the product's name. */
 export function getSlug(url: string): string {
   const [longest = ''] = getPath(url.slice(0, 500))
     .split('/')
@@ -106,7 +106,7 @@ export function* describePage(outline: PageOutline, address: PageUrls): Steps<Pa
   };
 }
 
-/** Works out something about a page once, however many ask. Later calls' `rest` is ignored. */
+/** Caches a generator's result per page. The other arguments of later calls are ignored. */
 export function oncePerPage<Rest extends unknown[], Value>(
   work: (page: Page, ...rest: Rest) => Steps<Value>
 ): (page: Page, ...rest: Rest) => Steps<Value> {
@@ -118,7 +118,7 @@ export function oncePerPage<Rest extends unknown[], Value>(
   };
 }
 
-/** The same, for work that is too short to need steps. */
+/** Caches a plain function's result per page. */
 export function valuePerPage<Value>(work: (page: Page) => Value): (page: Page) => Value {
   const known = new WeakMap<Page, Value>();
   return (page) => known.get(page) ?? (known.set(page, work(page)).get(page) as Value);

@@ -11,10 +11,11 @@ import { createTagKind, type TagKind } from './tagKinds';
 import { createSkipFinder, type SkippedElement } from './skippedElements';
 
 const CHARACTERS_PER_STEP = 8192;
-// In characters, so that a flood of short scripts is also read in steps.
+// A skipped element counts as this many characters, so that thousands of them still take many
+// steps.
 const SKIP_COST = 40;
 const MAX_ATTRIBUTE_OFFSETS = 64 * 4;
-// Browsers also stop nesting at some depth, and it bounds every walk towards the root.
+// Browsers limit nesting too. The limit also bounds every walk up to the root.
 const MAX_DEPTH = 400;
 // Real pages of 2 MB have a tenth of this.
 const MAX_ELEMENTS = 150_000;
@@ -50,7 +51,7 @@ export function createPageParser(html: string): PageParser {
   let lastRun: Run | null = null;
   let valueSlot = -1;
   let position = 0;
-  // The tokenizer starts afresh after an unread element, and counts from there.
+  // The tokenizer is reset after a skipped element, and its offsets then start from here.
   let base = 0;
   let skipped: SkippedElement | null = null;
   const findSkipped = createSkipFinder(html);
@@ -174,7 +175,7 @@ export function createPageParser(html: string): PageParser {
 
   /** Records the element that is opening as empty, and goes on at its end tag. */
   function skip({ end, isMenu }: SkippedElement): void {
-    // The tokenizer has opened it already where its name is all of its start tag.
+    // The tokenizer has already opened an element that has no attributes.
     if (elements.at(-1) !== opening) open(0);
     if (isMenu) outline.hasLargeMenu = true;
     tokenizer.reset();

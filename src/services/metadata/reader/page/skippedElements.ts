@@ -1,6 +1,6 @@
 import { findOffsets } from './search';
 
-/** An element whose markup no source reads. */
+/** An element whose contents the parser skips. */
 export interface SkippedElement {
   /** Where its end tag starts, or where it ends if it has none. */
   end: number;
@@ -10,11 +10,11 @@ export interface SkippedElement {
 const WITHOUT_WORDS = new Set(['script', 'style', 'svg', 'select']);
 const MENU_TAGS = new Set(['nav', 'footer']);
 const MENU_TAGS_BEFORE_HEADING = new Set(['header', 'div', 'ul']);
-// Not a wrapper of the whole page, which says what its menu is like.
+// Classes such as "has-menu" and "nav-open" are on a wrapper of the whole page, not on the menu.
 const NAMED_AS_MENU = /(?<!(?:has|with|no)[-_]+)(?:menu|nav)(?![-_]*(?:is[-_])?(?:open|close))/i;
 const NOT_IN_A_MENU = ['<h1', '<main', 'readcrumb'];
 const LOADING_LINK = /^[^>]*?rel="(?:stylesheet|alternate|[a-z-]*pre[a-z]+)"[^<>]*>/;
-// With fewer it costs little, and may be a strip of pictures or the product's own tabs.
+// A smaller menu is cheap to parse, and may really be a strip of pictures or the product's tabs.
 const MIN_MENU_LINKS = 25;
 const MAX_NESTED = 3000;
 const TAG_REACH = 300;
@@ -41,17 +41,16 @@ function findEndTag(html: string, tag: string, from: number): number {
 }
 
 /**
- * Returns a function that tells, from a start tag's name and where that ends, whether the element
- * can be passed over: code, a drawing, a link to a resource, a list of options or one of the shop's
- * menus. Without a JIT, searching for its end costs far less than tokenizing it, and menus are most
- * of what stands before the product.
+ * Returns a function that says whether the element at a start tag can be skipped: a script, a
+ * style, an SVG, a resource link, a `<select>` or a large menu. Without a JIT, searching for the
+ * end tag is much faster than tokenizing, and menus are most of the markup before the product.
  */
 export function createSkipFinder(
   html: string
 ): (tag: string, from: number) => SkippedElement | null {
   const heading = html.indexOf('<h1');
   const beforeHeading = html.slice(0, Math.max(0, heading));
-  // Searches that spare nothing get one more pass over the page in all, which keeps the whole linear.
+  // Failed searches may cover the page's length once in total, which keeps parsing linear.
   let searchLeft = html.length;
 
   function mayBeMenu(tag: string, from: number): boolean {

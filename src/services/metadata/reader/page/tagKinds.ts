@@ -5,7 +5,7 @@ export interface TagKind {
   name: string;
   isVoid: boolean;
   isInline: boolean;
-  /** Its text is not part of what people read on the page. */
+  /** Shoppers do not read its text as part of the page. */
   hasNoVisibleText: boolean;
   /** The open elements that its start tag ends. */
   ends: readonly string[] | undefined;

@@ -10,7 +10,8 @@ const MAX_CHARACTERS = 2 * MAX_JSON_LENGTH;
 // A script this short is still read when long ones have used up the rest.
 const SHORT_SCRIPT = 3000;
 const TAG_REACH = 400;
-// The end of "ld+json", whose plus some templates write as an entity. A rare first letter is found fastest.
+// Some templates write the plus of "ld+json" as an entity. A search is fastest from a rare
+// character.
 const TYPES = ['+json', '&#x2B;json', '+JSON'];
 
 /** The text of the script whose start tag holds this offset, unless it is commented out. */
@@ -25,7 +26,7 @@ function scriptAt(html: string, at: number, longest: number): string | null {
   return start === 0 ? null : end < 0 ? text : text.slice(0, end);
 }
 
-/** It searches the page's text, so that it does not wait for the parser to reach a late script. */
+/** Searches the raw HTML, so that it finds scripts that the parser has not reached. */
 export const jsonLd = pageSource('JSON-LD', function* (page) {
   const roots: Json[] = [];
   let left = MAX_CHARACTERS;

@@ -20,7 +20,7 @@ interface ShopRule {
   color: string[];
   size: string[];
   stock: string[];
-  /** With it, "Temporarily out of stock" is a back order. */
+  /** If this button exists, "Temporarily out of stock" means a back order. */
   buyButton?: string;
 }
 
@@ -123,7 +123,7 @@ export const largeShops = pageSource('large shops', function* (page) {
         .filter(({ sign }) => sign !== '')
         .map((figure) => ({ amount: amountText(figure) }))
     ),
-    // A book's byline is a long row of authors and links.
+    // A book's byline lists authors, formats and links, so a later selector picks the author.
     brands: yield* firstValues(page, rule.brand, (element) =>
       element.endRun - element.firstRun <= 2 ? text(element) : []
     ),

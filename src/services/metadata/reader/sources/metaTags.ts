@@ -34,7 +34,7 @@ export const openGraph = pageSource('Open Graph', (page) => ({
   prices: withSale(page, readPriceTags(page, 'product:price')),
 }));
 
-/** A tag that is repeated lists what there is to choose from. */
+/** A repeated tag lists the available options, so it gives no single value. */
 function onlyTag(page: Page, key: string): string[] {
   const contents = [...new Set(getMetaTags(page, key))];
   return contents.length === 1 ? contents : [];

@@ -86,7 +86,8 @@ function* readItems(page: Page, stray: Item): Steps<Item[]> {
 export const microdata = pageSource('microdata', function* (page) {
   const stray = createItem('product');
   const findings = yield* readSchema(page, yield* readItems(page, stray), 'markup');
-  // Some themes mark a price or a brand but not the product. One such can only be the page's own.
+  // Some themes mark a price or a brand without a product around it. A single one is the page's
+  // own.
   const loose = yield* readSchema(page, [{ ...stray, name: [] }], 'markup');
   const strayPrices = (stray.offers?.length ?? 0) + (stray.price?.length ?? 0);
   return {

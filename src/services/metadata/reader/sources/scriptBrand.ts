@@ -6,7 +6,7 @@ import { isShopName } from '../values/shop';
 import { toKey, plainText, paddedWords } from '../values/words';
 
 const MAX_MENTIONS = 150;
-// Without their first letters, which may be capitals.
+// "brand", "manufacturer" and "vendor" without their first letters, which may be capitals.
 const KEYS = ['rand', 'anufacturer', 'endor'];
 // Follows "brand" in `"brand":"Pine"`, `brandName: 'Pine'`, `data-brand="Pine"`,
 // `"brand":{"name":"Pine"}` and `"name":"Brand","value":"Pine"`, also where the quotes are escaped.

@@ -96,7 +96,10 @@ function isWritten(html: string, spellings: string[]): boolean {
   );
 }
 
-/** A whole number may count cents, so a large one needs the page to spell it out one way or the other. */
+/**
+ * A large whole number may be in cents. It is used only if the page also writes it with a
+ * separator.
+ */
 function inUnits(page: Page, amount: string | number, currency: string): string | number | null {
   const digits = String(amount);
   if (!/^\d{3,}$/.test(digits) || !hasMinorUnits(resolveCurrency(page, currency) ?? ''))

@@ -47,8 +47,8 @@ export function certainCurrency(written: string): string | null {
 }
 
 /**
- * The ISO code for a code or sign on this page. With neither, it is the one that the page states.
- * The currency of another price of the product, if one is `known`, is the surest clue.
+ * Resolves a code or a sign to an ISO code. Without either, it returns the page's stated currency.
+ * `known` is the currency of another of the product's prices, and is the strongest clue.
  */
 export function resolveCurrency(
   page: Page,

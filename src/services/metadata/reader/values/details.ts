@@ -4,7 +4,7 @@ import { toKey, plainText, wordOverlap, paddedWords } from './words';
 
 const MAX_LENGTH = 50;
 const NOT_WORDS = /https?:|^#|^[\w-]*_[\w-]*$|[<>{}]/;
-// "Red, Blue" and "S/M/L" are what there is to choose from. "Black/White" and "10,5" are one value.
+// "Red, Blue" and "S/M/L" are lists of options. "Black/White" and "10,5" are single values.
 const SEVERAL = /\D,|,\D|[|;]|\/.*\//;
 const UNSET =
   /^(?:|na|none|no(?:colou?r|size)|default(?:title)?|title|(?:please)?(?:select|choose).*|as(?:shown|picture)d?)$/;

@@ -67,8 +67,8 @@ export function parseImageUrl(page: Page, written: string, name: string): string
 }
 
 /**
- * Whether a valid picture is likely the one that the shop shares for all of its pages, by its own
- * address or because the tags around it are the whole shop's.
+ * Whether a picture is likely the shop's default for all pages, going by its URL or by
+ * `inShopTags`.
  */
 export function looksSiteWide(page: Page, url: string, name: string, inShopTags: boolean): boolean {
   const { pathname } = new URL(url);

@@ -25,7 +25,7 @@ const WIDE_ENOUGH = 400;
 const RESIZING_PLATFORM =
   /\/cdn\/shop\/|\/\/cdn\.shopify\.com\/|\/stencil\/|\/wp-content\/uploads\//;
 
-/** The same for two addresses of one picture, whatever their sizes, formats and servers. */
+/** A key that is equal for two URLs of one picture, whatever their size, format or server. */
 export function toImageKey(address: string): string {
   const { pathname, searchParams } = new URL(address);
   const parameters = [...searchParams].filter(([key]) => !SIZE_PARAMETER.test(key));

@@ -16,12 +16,12 @@ function getParams(link: string): string[] {
     .filter((pair) => !pair.endsWith('=') && !IGNORED_PARAM.test(pair.split('=')[0] ?? ''));
 }
 
-/** What the link says about which variant is meant. */
+/** The link's parameters, any of which may select a variant. */
 export function getLinkParams({ url, pastedUrl = '' }: PageUrls): string[] {
   return [...new Set([...getParams(pastedUrl), ...getParams(url)])];
 }
 
-/** Those of the link's choices that a variant with these addresses and ids answers to. */
+/** The link's parameters that match a variant with these URLs and ids. */
 export function matchLinkParams(choices: string[], links: string[], ids: string[]): string[] {
   const pairs = links.flatMap(getParams);
   const values = ids.map((id) => id.toLowerCase());
@@ -39,7 +39,7 @@ export function commonValue<Variant>(
   return other === undefined ? only : '';
 }
 
-/** Whether the address makes one of the link's choices differently, as `?variant=1` and `?variant=2` do. */
+/** Whether the URL has another value for one of the link's parameters. */
 export function namesOtherVariant(choices: string[], address: string): boolean {
   const getParamName = (pair: string): string => pair.slice(0, pair.indexOf('='));
   const keys = choices.map(getParamName).filter(Boolean);

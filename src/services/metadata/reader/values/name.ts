@@ -47,7 +47,10 @@ function withoutShop(page: Page, title: string): string {
   return (end < 0 ? parts : parts.slice(0, end - 1)).join('');
 }
 
-/** What follows a bar is a category or a slogan, unless the address spells it or a brand came first. */
+/**
+ * Text after a bar is usually a category or a slogan. It is kept if the URL has it, or a brand is
+ * first.
+ */
 function nameAmongBars(page: Page, title: string): string {
   const [first = '', second = '', ...rest] = title.split(BAR);
   const slug = getSlug(page.url);
@@ -84,7 +87,7 @@ export function startsLikeCutTitle(heading: string, title: string): boolean {
   return start.length === MIN_CUT_TITLE_LENGTH && toKey(title).startsWith(start);
 }
 
-/** Whether `heading` is what is left of `title` without padding, in whatever language that is. */
+/** Whether `heading` is the title without its extra words. This works in any language. */
 export function isTitleCore(title: string, heading: string): boolean {
   if (wordOverlap(heading, title) < 1) return false;
   const key = toKey(heading);
@@ -97,13 +100,16 @@ export function isTitleCore(title: string, heading: string): boolean {
     : key.length >= segment.length * 0.35;
 }
 
-/** Whether two texts are wordings of one name: most of either is in the other, and neither is a scrap. */
+/**
+ * Whether two texts word the same name: most of one is in the other, and neither is a small
+ * fragment.
+ */
 export function isRewording(one: string, other: string): boolean {
   const shares = [wordOverlap(one, other), wordOverlap(other, one)];
   return Math.max(...shares) >= 0.6 && Math.min(...shares) >= 0.35;
 }
 
-/** `name` without what a separator adds to the name that the page's data states. */
+/** Cuts `name` at a separator, if the part before it is the name in the product's data. */
 export function trimToStatedName(name: string, stated: string): string {
   const key = toKey(plainText(stated));
   const parts = name.split(SEPARATOR);

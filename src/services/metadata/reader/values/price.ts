@@ -35,8 +35,8 @@ function findMainAmount(written: string): TextAmount | undefined {
 }
 
 /**
- * The quote as a price that the editor accepts, or null. A price of 0 stands for "not known", and
- * one in a currency that the app lacks would pass for one in the user's own.
+ * Converts a raw price to one that the editor accepts, or null. Shops write 0 for "not known". A
+ * price in an unsupported currency is dropped, since it would be saved in the user's own.
  */
 export function parsePrice(
   page: Page,
@@ -60,7 +60,10 @@ export function hasMisplacedPoint(written: number, shown: number): boolean {
   return [100, 1000, 0.001].some((factor) => roundToCents(shown * factor) === written);
 }
 
-/** Whether an amount on show is a stated price drawn in pieces: its units, its cents, or both run together. */
+/**
+ * Whether a visible amount is part of a stated price: its units, its cents, or both without the
+ * point.
+ */
 export function isPriceFragment(shown: number, stated: number): boolean {
   const [units = '', cents = ''] = stated.toFixed(2).split('.');
   return [units, cents, units + cents, `${units.slice(-3)}.${cents}`].map(Number).includes(shown);

@@ -33,7 +33,7 @@ export function isShopName(page: Page, text: string): boolean {
   return getShopNames(page).some((name) => name.key === key || (core !== '' && name.core === core));
 }
 
-/** The same for the end of a title, where the name of the shop's account or app counts too. */
+/** Like `isShopName`, but the shop's Twitter handle and app name count too. */
 export function isShopSignature(page: Page, text: string): boolean {
   const aliases = getMetaTags(page, 'twitter:site', 'al:ios:app_name').map((tag) =>
     keyWithoutFiller(plainText(tag))

@@ -29,14 +29,14 @@ function wholeLine(phrases: string[]): RegExp {
 const SOLD_OUT_LINE = wholeLine(SOLD_OUT_PHRASES);
 const IN_STOCK_LINE = wholeLine(IN_STOCK_PHRASES);
 
-/** What a term for machines, such as "https://schema.org/InStock" or "oos", says. */
+/** Reads an availability term such as "https://schema.org/InStock" or "oos". */
 export function stockInTerm(term: string): boolean | undefined {
   const key = toKey(term.slice(-60));
   if (SOLD_OUT_TERM.test(key)) return false;
   return ORDERABLE_TERM.test(key) || undefined;
 }
 
-/** What a line for shoppers says, if that is all that its first sentence says. */
+/** Reads a line such as "Sold out", if its first sentence says nothing else. */
 export function stockInLine(line: string): boolean | undefined {
   const words = paddedWords(line.split(/[.!。] /, 1)[0] ?? '');
   if (SOLD_OUT_LINE.test(words)) return false;

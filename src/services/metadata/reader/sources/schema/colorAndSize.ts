@@ -12,7 +12,7 @@ const PROPERTY_BY_FIELD: Record<OptionField, string> = { colors: 'color', sizes:
 const MAX_VARIANTS = 300;
 const MAX_PROPERTIES = 30;
 
-/** What a node says in rows of its own naming, such as `{ name: "Colour", value: "Red" }`. */
+/** Reads `additionalProperty` rows, such as `{ name: "Colour", value: "Red" }`. */
 export function readProperties(node: Json): Pick<Findings, LabelledField> {
   return rowsToFindings(
     valuesAt(node, 'additionalproperty')
@@ -34,7 +34,7 @@ function variantsMeant(products: Json[], offers: RankedOffer[], graph: Graph): J
 /** The values that the variants have, until two differ. One that has none gives "". */
 function* valuesAmong(variants: Json[][], field: OptionField): Steps<string[]> {
   const values = new Set<string>();
-  // Many offers share one product, which is asked about once.
+  // Many offers share one product node, so its result is cached.
   const known = new Map<Json, string[]>();
   function statedBy(node: Json): string[] {
     const texts = known.get(node) ?? [
@@ -54,8 +54,8 @@ function* valuesAmong(variants: Json[][], field: OptionField): Steps<string[]> {
 }
 
 /**
- * The colour and the size that hold for the link's variant, or for every variant. One that differs
- * among them closes its field.
+ * The colour and size of the linked variant, or those that all variants share. If the variants
+ * differ in one, later sources are not asked for it.
  */
 export function* readColorAndSize(
   products: Json[],
@@ -66,7 +66,7 @@ export function* readColorAndSize(
   const findings: Findings = { exhausted: [] };
   for (const field of ['colors', 'sizes'] as const) {
     let values = yield* valuesAmong(variants, field);
-    // A product's several offers are mostly its sizes, so its own size is then only the first's.
+    // Several offers are usually sizes, and the product's own size is then only the first one's.
     if (!values.some(Boolean) && (field === 'colors' || variants.length <= 1)) {
       const each = products.map((product) => [product]);
       values = (yield* valuesAmong(each, field)).filter(Boolean);

@@ -16,7 +16,9 @@ const MAX_CRUMBS = 12;
 const MIN_SIMILARITY = 0.5;
 const SAME = 0.9;
 
-/** Markup is also put on the tiles of other products, and a script seldom is. */
+/**
+ * Microdata is also found on related products' tiles, so it is checked more strictly than JSON-LD.
+ */
 type Syntax = 'script' | 'markup';
 
 function isAtPage(page: Page, product: Json): boolean {
@@ -24,7 +26,10 @@ function isAtPage(page: Page, product: Json): boolean {
   return path !== '' && path === getPath(page.url);
 }
 
-/** The page's own product first, then its other descriptions, as themes and widgets each add one. */
+/**
+ * The nodes that describe the page's own product, best first. A theme and a widget may each add
+ * one.
+ */
 function* findOwnProducts(page: Page, graph: Graph, syntax: Syntax): Steps<Json[]> {
   if (graph.products.length === 0) return [];
   const heading = page.byTag.h1.length === 1 ? page.byTag.h1 : [];
@@ -59,7 +64,7 @@ function* findOwnProducts(page: Page, graph: Graph, syntax: Syntax): Steps<Json[
     .map(({ product }) => product);
 }
 
-/** The steps of the page's trail, the last first. The first step is the shop's home. */
+/** The names in the breadcrumb list, the last first. */
 function readBreadcrumbs({ breadcrumbs: [trail] }: Graph): string[] {
   return valuesAt(trail, 'itemlistelement')
     .slice(0, MAX_CRUMBS)

@@ -8,14 +8,14 @@ import { getLinkParams, matchLinkParams, namesOtherVariant } from '../../values/
 import type { Graph } from './graph';
 import { readAvailability, readOffer, type SchemaOffer } from './offers';
 
-/** An offer's place among the others. One that is sold out often has no price. */
+/** One offer with what is needed to rank it. A sold-out offer often has no price. */
 interface Listing {
   node: Json;
   /** The nodes that describe what it sells, the most exact first. */
   subjects: Json[];
-  /** The place of its product among the page's own. */
+  /** The index of its product among the page's own. */
   order: number;
-  /** How many of the link's choices it answers to. */
+  /** How many of the link's parameters match it. */
   matches: number;
   inStock?: boolean;
   offer?: SchemaOffer;
@@ -43,7 +43,7 @@ function* priceHolders(product: Json, { resolve }: Graph): Generator<[Json, Json
 
 function* readListings(page: Page, products: Json[], graph: Graph): Steps<Listing[]> {
   const choices = getLinkParams(page);
-  // Many offers share one product, which is asked about once.
+  // Many offers share one product node, so its result is cached.
   const matchesByNode = new Map<Json, string[]>();
   function getMatches(node: Json): string[] {
     const matches =
@@ -75,7 +75,7 @@ function* readListings(page: Page, products: Json[], graph: Graph): Steps<Listin
   return left < 0 ? [...listings, { node: null, subjects: [], order: 0, matches: 0 }] : listings;
 }
 
-/** A range or a product that holds other offers speaks through them. */
+/** Whether the node only groups other offers, which have the stock. */
 function isSummary({ node, inStock }: Listing): boolean {
   return inStock === undefined && valuesAt(node, 'offers', 'hasvariant').length > 0;
 }
@@ -84,7 +84,7 @@ function readStock(page: Page, listings: Listing[]): Stock | undefined {
   const most = Math.max(...listings.map(({ matches }) => matches));
   const linked = listings.some(({ matches }) => matches < most);
   const meant = listings.filter((each) => each.matches === most && !isSummary(each));
-  // A second description of the product, as a review widget adds, mostly leaves the stock out.
+  // A review widget often adds a second product node without stock, which is ignored.
   const productsWithStock = new Set(
     meant.filter((each) => each.inStock !== undefined).map((each) => each.order)
   );

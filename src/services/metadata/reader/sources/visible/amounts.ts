@@ -8,7 +8,7 @@ import {
   type TextAmount,
 } from '../../values/amounts';
 
-/** A number as people see it on the page, however many elements it is drawn with. */
+/** A visible number, which may be split over several elements. */
 export interface VisibleAmount extends TextAmount {
   holder: Element;
   firstRun: number;
@@ -39,7 +39,7 @@ function mayBeCents(outline: PageOutline, run: Run | undefined): boolean {
   return run !== undefined && (!run.spaced || CENTS_HINT.test(getHints(outline, run.parent)));
 }
 
-/** `line` with the next run joined on, if that goes on with the same number. */
+/** Joins the next run to `line` if it continues the same number, or returns null. */
 function joinWithNext(line: string, next: string, takesCents: boolean): string | null {
   const whole = WHOLE_NUMBER_END.exec(line);
   if (whole && /^[.,]$/.test(next)) return whole[1] ? line : line + next;

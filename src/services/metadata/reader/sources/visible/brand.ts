@@ -31,7 +31,7 @@ const LINK_TEXT = /^([^"'\s>]+)[^<>]*>\s*(?:<(?:span|b|div)[^>]*>\s*)?([^<]+)/;
 const MAX_BRAND_LENGTH = 40;
 const BRAND_HINT = anyWord('brand(?:name)?|vendor|manufacturer|designer');
 const SHOP_HINT = anyWord('navbar|site|logo|header|btn|button|color|text brand|bg brand');
-// A part of a brand's range, whose link is called "Stools" and not "Alder".
+// A link to one category of a brand, whose text is "Stools" and not the brand.
 const BRAND_SECTION = new RegExp(`${BRAND_LINK.source}[^/?]*[a-z]{2}[^/?]*/[a-z-]{3,}/?$`, 'i');
 
 function isPlausible(brand: string, name: string): boolean {
@@ -89,7 +89,7 @@ function isMarkedAsBrand(page: Page, inner: Element): boolean {
 /** Shops link the brand at the start of the heading, or next to it where the name starts with it. */
 function isLinkedByHeading(page: Page, run: Run, nameElement: Element, name: string): boolean {
   const text = runText(page, run);
-  // Above the heading a link must open their common block, or it may be a step of the trail.
+  // A link above the heading must be the first text of their block, or it may be a breadcrumb.
   const block = getAncestors(run.parent, 5).find((each) => contains(each, nameElement));
   const isNext = run.start > nameElement.offset || block?.firstRun === nameElement.firstRun - 1;
   return (
@@ -167,7 +167,7 @@ export function shopSpellings(page: Page): string[] {
   return [...new Set(spellings)].filter(Boolean);
 }
 
-/** A shop that puts its own name in front of a product's, anywhere on the page, makes that product. */
+/** If a shop writes its own name before the product's, the shop is the brand. */
 export const ownBrand = pageSource("the shop's own brand", (page, name) => {
   const words = name.split(' ');
   const starts = [1, 2, 3].map((count) => words.slice(0, count).join(' '));

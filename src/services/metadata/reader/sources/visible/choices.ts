@@ -40,7 +40,7 @@ function isTickBox(page: Page, element: Element): boolean {
   );
 }
 
-/** The element with what it holds. A label's box may also stand just before or after it. */
+/** The element and its descendants. For a label, also an input just before or after it. */
 function getParts({ elements }: Page, { tag, index, endElement }: Element): Element[] {
   const inside = elements.slice(index, Math.min(endElement, index + MAX_CHOICE_ELEMENTS));
   const box = [elements[index - 1], elements[endElement]].find((each) => each?.tag === 'input');

@@ -53,14 +53,14 @@ export const detailRows = pageSource('table of details', function* (page, name) 
   return { colors, sizes: sizes?.filter((size) => SIZE.test(size)) };
 });
 
-/** Not "Back", "Home" or the product itself, in whatever language. */
+/** Leaves out "Back" and "Home" links by their targets, which works in any language. */
 function isLinkToSection(page: Page, element: Element): boolean {
   return (
     element.tag === 'a' && !/^(?:javascript:|#|\/$)/.test(attribute(page, element, 'href') ?? '')
   );
 }
 
-/** The links of the trail that leads to the product, the last first. */
+/** The breadcrumb links, the last first. */
 export const breadcrumbs = pageSource('breadcrumbs', (page) => {
   const trail = elementsMentioning(page, 'readcrumb').find(
     (element) =>

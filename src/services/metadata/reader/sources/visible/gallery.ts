@@ -52,7 +52,10 @@ function mayShowProduct(page: Page, image: Element, nameElements: Element[]): bo
   );
 }
 
-/** The largest block around the picture that has next to no words, or few and is called a gallery. */
+/**
+ * The largest block around the picture with almost no text. A block named as a gallery may have
+ * more.
+ */
 function galleryAround(page: Page, image: Element, nameElements: Element[]): Element | undefined {
   return getBranch(image, nameElements)
     .filter((block) => {
@@ -63,8 +66,8 @@ function galleryAround(page: Page, image: Element, nameElements: Element[]): Ele
 }
 
 /**
- * The pictures that stand with one that is the product's, by its address, its description or its place.
- * Each comes as the addresses of its sizes.
+ * Finds pictures that are surely the product's, by URL, alt text or position, and adds the others
+ * in their gallery. Each picture is a list of URLs, one per size.
  */
 export function* findGalleryImages(
   page: Page,
@@ -90,7 +93,7 @@ export function* findGalleryImages(
     pictures.push({ image, addresses, isOwn });
     if (pictures.length === MAX_GALLERY_IMAGES) break;
   }
-  // Pictures that load late all show one stand-in until then.
+  // Lazy-loaded pictures all share one placeholder URL.
   const isPlaceholder = (address: string): boolean => {
     const itemsWithUrl = pictures.filter(({ addresses }) => addresses.includes(address));
     return new Set(itemsWithUrl.map(({ addresses }) => addresses[0])).size > MAX_SIZES;

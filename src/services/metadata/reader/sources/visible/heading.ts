@@ -32,7 +32,7 @@ export interface Heading {
 interface Titles {
   /** All of them, as one text. */
   words: string;
-  /** Each without its padding. */
+  /** Each title without the shop's name and sales words. */
   names: string[];
 }
 
@@ -124,7 +124,9 @@ function isSiteChrome(page: Page, element: Element): boolean {
   );
 }
 
-/** The headings that say the most of the titles and the address. Pages may have one per screen size. */
+/**
+ * The headings that best match the titles and the URL. A page may have one for each screen size.
+ */
 function* headingsMostLike(
   page: Page,
   elements: Element[],
@@ -201,7 +203,7 @@ export const mainHeadings = oncePerPage(function* (page) {
   return yield* headingsMostLike(page, page.byTag.h1, yield* getTitles(page));
 });
 
-/** The headings of any rank that do. */
+/** The main headings, or lesser ones if no `h1` names the product. */
 export const productHeadings = oncePerPage(function* (page) {
   const main = yield* mainHeadings(page);
   return main.length > 0 ? main : yield* lesserHeadings(page, yield* getTitles(page));
@@ -221,7 +223,7 @@ function* firstHeading(page: Page): Steps<Heading[]> {
   return named.length === 1 ? (yield* headingsAmong(page, named, '')).filter(isOwn) : [];
 }
 
-/** Where the page shows the product's name: its details are what stands near. */
+/** The elements that show the product's name. Its other details are searched for near them. */
 export const findNameElements = oncePerPage(function* (page, name: string): Steps<Element[]> {
   const titles = { words: name, names: [name] };
   let headings = yield* productHeadings(page);
@@ -237,7 +239,10 @@ export const findNameElements = oncePerPage(function* (page, name: string): Step
   return headings.slice(0, MAX_NAME_ELEMENTS).map(({ element }) => element);
 });
 
-/** A heading that no title backs. One that a title does back is used to mend that title instead. */
+/**
+ * Gives a heading that matches no title. A heading that does match is used by `chooseName` to trim
+ * it.
+ */
 export const heading = pageSource('heading', function* (page) {
   const { names } = yield* getTitles(page);
   const [backed] = yield* productHeadings(page);
@@ -245,7 +250,7 @@ export const heading = pageSource('heading', function* (page) {
     return {
       names: names.some((name) => wordOverlap(backed.text, name) > 0.3) ? [] : [backed.text],
     };
-  // Among several, a heading that shares nothing with a real title is a banner or a section's name.
+  // If there are several headings, one that matches no title is a banner or a section's name.
   if (names.length > 0 && page.byTag.h1.length !== 1) return {};
   return { names: (yield* firstHeading(page)).map(({ text }) => text) };
 });

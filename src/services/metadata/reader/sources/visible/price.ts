@@ -18,7 +18,7 @@ import {
 
 export interface WeighedAmount extends PriceCandidate {
   weight: number;
-  /** Those that hold for it, up to the first that rules it out. */
+  /** The clues that apply, up to the first that rules the amount out. */
   clues: Clue[];
   withTax: boolean | undefined;
   isRegular: boolean;
@@ -27,11 +27,11 @@ export interface WeighedAmount extends PriceCandidate {
 
 /** The amounts near the product's name, by what they seem to be. */
 export interface VisibleAmounts {
-  /** Every one, the heaviest first. */
+  /** All the amounts, by descending weight. */
   all: WeighedAmount[];
   /** Those that may be the price, the likeliest first. */
   current: WeighedAmount[];
-  /** What the likeliest is reduced from. */
+  /** Higher prices beside the likeliest one that no longer apply. */
   former: WeighedAmount[];
   /** Others that the page presents nearly as strongly. */
   alternatives: WeighedAmount[];
@@ -99,7 +99,7 @@ export const weighVisibleAmounts = oncePerPage(function* (
 ): Steps<VisibleAmounts> {
   const nameElements = yield* findNameElements(page, name);
   const candidates = yield* findPriceCandidates(page, nameElements);
-  // Few amounts ask for these, so the others are weighed a second time only then.
+  // Computing these weighs every amount again, so it is done only when a clue asks.
   let believable: number[] | undefined;
   const believableValues = (): number[] =>
     (believable ??= candidates

@@ -29,7 +29,7 @@ export interface AmountInContext extends PriceCandidate {
   page: Page;
   /** Its ancestors, short of the first that also holds the name. */
   branch: Element[];
-  /** Those that hold no other amount. */
+  /** Its closest ancestors that hold no other amount. */
   own: Element[];
   /** The words before and after it, also where they stand in an element of their own. */
   label: string;
@@ -55,7 +55,10 @@ function taxIn(words: string): boolean | undefined {
   return excluded < 0 || (included >= 0 && included < excluded);
 }
 
-/** A note between two amounts is the second's if it ends in a colon, and otherwise the first's. */
+/**
+ * A tax note between two amounts belongs to the second if it ends in a colon, and else to the
+ * first.
+ */
 function readTaxNote(
   page: Page,
   own: Element[],
@@ -118,7 +121,7 @@ export function addContext(
   const others = all.filter(
     (other) => other.value !== value && Math.abs(other.firstRun - firstRun) < BLOCK_RUNS
   );
-  // A name on an element that also holds another amount says nothing about which is which.
+  // A class on an element that holds two amounts does not tell which of them it describes.
   const own = branch
     .slice(0, 5)
     .filter(

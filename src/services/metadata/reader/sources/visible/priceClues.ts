@@ -17,17 +17,20 @@ export interface Clue {
   name: string;
   weight: number;
   reason: string;
-  /** Whether it holds, or how many times over. */
+  /** Whether the clue applies. A number multiplies its weight. */
   holds: (amount: AmountInContext) => boolean | number;
-  /** What it rules out is what the product used to cost. */
+  /** An amount that it rules out is a former price. */
   marksFormer?: boolean;
-  /** It leaves the amount for want of any other price, but not to overrule or be offered beside one. */
+  /**
+   * The amount may fill an empty price, but it never overrules another and is not offered beside
+   * one.
+   */
   marksDoubt?: boolean;
 }
 
 const RULES_OUT = -Infinity;
 
-/** The end of a label, which is what speaks of the amount after it. */
+/** The last words of a label, since only those describe the amount after it. */
 function lastWords(label: string): string {
   const last = ` ${paddedWords(label).split(' ').slice(-6).join(' ')}`;
   return words.CURRENT_ENDING.test(last) ? '' : last;

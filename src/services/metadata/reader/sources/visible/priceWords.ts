@@ -10,7 +10,10 @@ export const PRICE_HINT =
 export const CURRENT_HINT = anyWord(
   'sales?|current|final|now|special|our|actual|new|discounted|reduced|offer|ins|main|selling|(?:sale|our|final)price'
 );
-/** What a price is called that is the former one only if a lower stands beside it. Also its label. */
+/**
+ * A class or a label for the usual price. That is the former price only if a lower one is beside
+ * it.
+ */
 export const REGULAR = anyWord(
   'reg|regular[a-z]*|regulier|normal[a-z]*|standard|usual(?:ly)?|habitu[ae]l|abituale|ordinari[eo]|обычная'
 );
@@ -33,7 +36,7 @@ export const FORMER_LABEL = anyWord(
   'statt|vorher|ursprunglich[a-z]*|avant|au lieu de|conseille|antes|pvpr|anziche|adviesprijs|старая'
 );
 export const LIST_LABEL = anyWord('list|retail|original|mrp|m r p|pvp|listino');
-/** A label that ends so is a price's, whatever words came before. */
+/** A label with this ending marks the current price, whatever words come before. */
 export const CURRENT_ENDING = / (?:now|you pay|(?:discount(?:ed)?|sale|special|our|your) price) $/;
 export const OTHER_AMOUNT_BEFORE = anyWord(
   'valued?|worth|lowest|najnizsza|najnizsi|niedrigster|piu basso|mas bajo|plus bas|laagste|lagsta',
@@ -50,7 +53,7 @@ export const OTHER_AMOUNT_AFTER = new RegExp(
   '^ (?:off|discount|savings?|rabatt|de (?:reduction|remise|descuento)|shipping|delivery|versand|value|credit' +
     '|cash ?back|or more|gift|coupon|reward|bonus|monthly|mtl|monatlich|в месяц|with (?:affirm|klarna|afterpay)) '
 );
-/** "Free shipping" and "Save 25%" say all that they mean, so they label no amount beside them. */
+/** "Free shipping" and "Save 25%" are complete phrases, and not labels of the next amount. */
 export const SELF_CONTAINED =
   /\d[.,]\d|%\W*$|^(?:free|gratis|kostenlose?r?) (?!.*\b(?:over|above|from|orders?|spend|of|ab|vanaf)\b)/i;
 export const PER_UNIT =
@@ -88,7 +91,7 @@ export function isPriceLabel(label: string): boolean {
   return CURRENT_LABEL.test(paddedWords(label)) || CURRENT_LABEL_WITHIN.test(label);
 }
 
-/** What the element is called, without what it only has: "price--with-savings" names no saving. */
+/** The element's hints without modifiers: "price--with-savings" is a price, not a saving. */
 function getOwnHints(page: Page, element: Element): string {
   return getHints(page, element)
     .replace(/ (?:has|with|no|show) \w+/g, '')

@@ -32,7 +32,7 @@ const PROMPT = anyWord('(?:select|choose) (?:a |an |your )?(?:size|colou?r|optio
 const PICKUP = anyWord('pick ?up|collect|in store');
 
 interface BuyButton {
-  /** It is a button on show that says so, and not only a text or an element named like one. */
+  /** It is a visible button with words such as "Add to cart", and not just named like one. */
   isPlain: boolean;
   ordersAhead: boolean;
 }
@@ -134,8 +134,8 @@ export function* isPlainlyForSale(page: Page, name: string): Steps<boolean> {
 }
 
 /**
- * Themes keep "In stock" and "Sold out" ready and hide one by a style sheet, so "Sold out" counts
- * only where nothing says otherwise and nothing can be bought.
+ * Themes often include both "In stock" and "Sold out", and hide one with CSS. So "Sold out" counts
+ * only if no other line disagrees and no buy button works.
  */
 export const shownStock = pageSource('stock on show', function* (page, name) {
   const own = (yield* stockLines(page, name)).filter(({ applies }) => applies);

@@ -32,7 +32,10 @@ const LINK_ABOUT_PRODUCT =
 const HIDDEN = anyWord('hidden|hide|d none|invisible|template|modal|popup|dialog|tooltip|popover');
 const FOR_SCREEN_READERS = / (?:visually|overflow(?: [xy])?|aria) hidden/g;
 
-/** The element's ancestors, short of the first that also holds the product's name. */
+/**
+ * An element's branch is itself and its ancestors, up to the first that also holds the product's
+ * name.
+ */
 export function getBranch(element: Element, nameElements: Element[]): Element[] {
   return getAncestors(
     element,
@@ -127,8 +130,8 @@ export function followsLink(page: Page, branch: Element[], run: number): boolean
 }
 
 /**
- * Whether a link to another page names what this run is about. Other links stand by the product's
- * own price too, so it needs a heading above it, or a picture that leads there too.
+ * Whether the run is under another product's linked name. A product's own price may follow a link
+ * too, so the link needs a heading above it, or a picture with the same target.
  */
 export function followsLinkedName(page: Page, branch: Element[], run: number): boolean {
   const tile = tileAround(page, branch);
