@@ -40,7 +40,7 @@ appTest(
 
     await sortBy(page, 'Price');
     await shows(page, ['Écru rug', 'Lamp 10', 'Lamp 2']);
-    await control(page, 'No price', 'heading').waitFor();
+    await control(page, 'No price, 1 wish', 'heading').waitFor();
     await sees(page, /Currencies are not converted/);
     await sees(page, 'low to high');
     await reverse();
@@ -49,7 +49,7 @@ appTest(
 
     await sortBy(page, 'Decision date');
     await shows(page, ['Lamp 2', 'Écru rug', 'Lamp 10']);
-    await sees(page, 'Due to decide');
+    await sees(page, 'Ready to decide');
     await sees(page, 'Decide Mar 4');
 
     await sortBy(page, 'Name');
@@ -166,7 +166,7 @@ for (const layout of ['grid', 'list'] as const) {
         assert.match(words(await control(page, name).innerText()), expected);
       await reads(/^Lamp, 40/, /Lamp 40.00 EUR Wanted .*Score 67 Under comfort pine.test$/);
       await reads(/^Lamp, 45/, layout === 'list' ? /Decide 13 Jan heron.test/ : /heron.test/);
-      await reads(/^Desk, 3/, /^(?!.*Under comfort).*Due to decide/);
+      await reads(/^Desk, 3/, /^(?!.*Under comfort).*Ready to decide/);
       await reads(/^Rug,/, /By 1 Mar/);
       assert.equal(words(await total(page, 'wanted')), 'Wanted 385.00 EUR');
       assert.equal(words(await total(page, 'considering')), 'Considering 80.00 EUR');

@@ -21,8 +21,8 @@ appTest(
     await control(page, /^Oak chair,/).click({ delay: 900 });
     await auditSheet('Reorder');
     await tap(page, 'List options');
-    await tap(page, 'Small tiles', 'switch');
-    await audit(page, 'small tiles');
+    await tap(page, 'Compact', 'switch');
+    await audit(page, 'compact tiles');
     await tap(page, 'List options');
     await tap(page, 'Select wishes');
     await tap(page, 'Select all');

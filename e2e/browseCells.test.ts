@@ -43,13 +43,13 @@ for (const width of [390, 340, 320]) {
         );
       };
       for (const next of ['Show as list', 'List options']) {
-        await holds(/^Shirt, 6/, ['6 × 59.00 EUR', 'Considering', 'M · Blue', 'Under comfort']);
-        await holds(/^Shirt, 59/, ['Considering', 'L · Blue', 'Sold out', 'pine.test']);
+        await holds(/^Shirt, M/, ['6 × 59.00 EUR', 'Considering', 'M', '· Blue', 'Under comfort']);
+        await holds(/^Shirt, L/, ['Considering', 'L', '· Blue', 'Sold out', 'pine.test']);
         await tap(page, next);
       }
-      await tap(page, 'Small tiles', 'switch');
-      await holds(/^Shirt, 6/, ['Shirt', '6 × 59.00 EUR', 'Considering']);
-      await audit(page, 'small tiles');
+      await tap(page, 'Compact', 'switch');
+      await holds(/^Shirt, M/, ['Shirt', '6 × 59.00 EUR', 'Considering']);
+      await audit(page, 'compact tiles');
     },
     { ...onDesk(ALIKE), viewport: { width, height: 700 } }
   );
@@ -80,8 +80,11 @@ appTest(
     await tap(page, /^Purchased/, 'tab');
     await control(page, 'Sort: By month, latest first').waitFor();
     await shows(page, ['Mat', 'Rug', 'Lamp']);
-    const months = await page.getByTestId('month').allInnerTexts();
-    assert.deepEqual(months.map(words), ['June 2026 17.50 EUR', 'March 2026 80.00 EUR']);
+    const months = await page.getByTestId('section').allInnerTexts();
+    assert.deepEqual(
+      months.map((month) => words(month).replace(/\W+$/, '')),
+      ['June 2026 2 wishes 17.50 EUR', 'March 2026 1 wish 80.00 EUR']
+    );
     await sortBy(page, 'Decision date');
     await sees(page, /^Decision May 9/);
   },

@@ -43,9 +43,11 @@ function switchLayout(page) {
     button.click();
     await new Promise(requestAnimationFrame);
     const frame = document.querySelector('[data-testid=wishes]').getBoundingClientRect();
+    const heading = document.querySelector('[data-testid=section]')?.getBoundingClientRect();
+    const uncovered = heading?.top === frame.top ? heading.bottom : frame.top;
     const seen = [...document.querySelectorAll(cells)]
       .map((cell) => ({ box: cell.getBoundingClientRect(), at: +/\d+/.exec(cell.ariaLabel) }))
-      .filter(({ box }) => box.bottom > frame.top + 1 && box.top < frame.bottom);
+      .filter(({ box }) => box.bottom > uncovered + 1 && box.top < frame.bottom);
     return {
       topLine: seen.filter(({ box }) => box.top === seen[0].box.top).map(({ at }) => at),
       offTop: seen[0].box.top - frame.top,
@@ -228,11 +230,11 @@ appTest(
 );
 
 appTest(
-  'small tiles put nine whole wishes on the first screen, and a switch keeps the place',
+  'compact tiles put nine whole wishes on the first screen, and a switch keeps the place',
   async ({ page }) => {
     const toggle = async () => {
       await tap(page, 'List options');
-      await tap(page, 'Small tiles', 'switch');
+      await tap(page, 'Compact', 'switch');
     };
     const wholeTiles = () =>
       page.locator(CELLS).evaluateAll((tiles) => {

@@ -22,7 +22,9 @@ const scrolled = (y) => ({ nativeEvent: { contentOffset: { y } } });
 
 test('a switch of layout keeps the top wish where the first scroll stops at the old height', async () => {
   const { width, fontScale } = Dimensions.get('window');
-  const [row, tile] = (['row', 'tile'] as const).map((look) => measureCell(look, width, fontScale));
+  const [row, tile] = (['list', 'grid'] as const).map((layout) =>
+    measureCell(layout, false, width, fontScale)
+  );
   storeDesk(wishes(200), { layout: 'list' });
   await launch(DESK_ROUTE);
   await fire(screen.getByTestId('wishes'), 'scroll', scrolled(180 * row.cellHeight));

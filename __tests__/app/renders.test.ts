@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import type { ElementType } from 'react';
 import { ScrollView } from 'react-native';
-import { Picture } from '@/components/ui/Picture';
+import { CellTexts } from '@/components/browse/CellTexts';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { changeWish } from '@/stores/actions/wishActions';
@@ -57,6 +57,6 @@ test.each(['grid', 'list'] as const)(
 
     const reprice = () => act(() => changeWish(sampleId(3), { price: 40 }));
     const redrawn = await redrawnBy(reprice, screen.getByTestId('wishes'));
-    expect(redrawn(Picture, 'name')).toEqual(['Wish 3']);
+    expect(redrawn(CellTexts, 'wish')).toMatchObject([{ name: 'Wish 3' }]);
   }
 );

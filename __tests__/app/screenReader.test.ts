@@ -79,6 +79,33 @@ test.each(['grid', 'list'] as const)('wishes in the %s are selected and ticked',
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 selected');
 });
 
+test("a reused cell neither offers nor obeys its former wish's actions", async () => {
+  storeDesk([sampleWish(1, { name: 'Lamp' }), sampleWish(2, { name: 'Mat', status: 'purchased' })]);
+  await launch(DESK_ROUTE);
+  await fire(screen.getByLabelText('Purchased, 1'), 'press');
+  await fire(button(/^Mat, /), 'accessibilityAction', { nativeEvent: { actionName: 'paused' } });
+  expect(labelsOf(/^Mat, .*Purchased/)).toEqual(['Mark wanted', 'Select', 'More actions']);
+
+  // Android keeps a view's actions unless it is given others, if only an empty list.
+  await perform('Select', /^Mat, /);
+  expect(screen.getByRole('checkbox', { name: /^Mat, / }).props.accessibilityActions).toEqual([]);
+});
+
+test('the fast scroll steps from section to section', async () => {
+  storeDesk(Array.from({ length: 200 }, (_, at) => sampleWish(at, { brand: `Brand ${at % 50}` })));
+  await launch(DESK_ROUTE);
+  await tap(/^Sort:/);
+  await fire(screen.getByRole('radio', { name: 'Brand' }), 'press');
+  const thumb = () => screen.getByRole('adjustable', { name: 'Fast scroll' });
+  const heard = [];
+  for (const actionName of [...Array(20).fill('increment'), 'decrement']) {
+    await fire(thumb(), 'accessibilityAction', { nativeEvent: { actionName } });
+    heard.push(thumb().props['aria-valuetext']);
+  }
+  expect(heard).toEqual([...Array.from({ length: 20 }, (_, at) => `Brand ${at + 1}`), 'Brand 19']);
+  expect(button('Brand 19, 4 wishes')).toBeExpanded();
+});
+
 test('a sheet hides the screen under it until the escape gesture closes it', async () => {
   storeDesk();
   await launch();

@@ -8,6 +8,7 @@ import {
 } from '@/domain/browse/filters';
 import { getOrderKey } from '@/domain/browse/myOrder';
 import { browse } from '@/domain/browse/pipeline';
+import { isSection, nameSection } from '@/domain/browse/sections';
 import { addDays } from '@/domain/dates/dates';
 import { wishScore } from '@/domain/wish/score';
 import { PRIORITIES, SORTS, STATUSES } from '@/domain/types';
@@ -15,19 +16,23 @@ import { sampleWish } from '../../scripts/samples/records';
 
 const TODAY = '2027-01-06';
 const order = (sort, reversed = false) => ({ sort, reversed });
-const run = (wishes, query = {}) =>
-  browse(wishes, {
-    search: '',
-    filters: NO_FILTERS,
-    tab: 'all',
-    order: order('score'),
-    unfolded: false,
-    today: TODAY,
-    histories: new Map(),
-    ...query,
-  });
+const run = (wishes, { unfolded = false, ...query } = {}) =>
+  browse(
+    wishes,
+    {
+      search: '',
+      filters: NO_FILTERS,
+      tab: 'all',
+      order: order('score'),
+      grouping: 'none',
+      today: TODAY,
+      histories: new Map(),
+      ...query,
+    },
+    unfolded ? () => false : undefined
+  );
 const lines = (wishes, query) =>
-  run(wishes, query).rows.map((row) => row.name ?? `[${row.text ?? row.firstDay}]`);
+  run(wishes, query).rows.map((row) => row.name ?? `[${nameSection(row, 'en')}]`);
 const made = (...all) => all.map((fields, at) => sampleWish(at, fields));
 
 describe('the Active sort', () => {
@@ -231,16 +236,16 @@ test("the Purchased tab falls into the device's months, the latest first", () =>
     { name: 'Wanted' }
   );
   const months = [
-    ['[2027-01-01]', 'New year'],
-    ['[2026-12-01]', 'Eve', 'Advent'],
-    ['[2025-12-01]', 'A year before'],
+    ['[January 2027]', 'New year'],
+    ['[December 2026]', 'Eve', 'Advent'],
+    ['[December 2025]', 'A year before'],
   ];
   expect(lines(wishes, { tab: 'purchased' })).toEqual(months.flat());
   expect(lines(wishes, { tab: 'purchased', order: order('score', true) })).toEqual(
     months.reverse().flatMap(([heading, ...names]) => [heading, ...names.reverse()])
   );
-  const { rows, dividers } = run(wishes, { tab: 'purchased' });
-  expect(dividers.map((at) => rows[at].purchases.length)).toEqual([1, 2, 1]);
+  const { rows, headings } = run(wishes, { tab: 'purchased' });
+  expect(headings.map((at) => rows[at].wishes.length)).toEqual([1, 2, 1]);
 });
 
 describe('filters by price and signal', () => {
@@ -371,11 +376,11 @@ describe('against a plain reference', () => {
           fc.constantFrom('all', 'all', ...STATUSES),
           (wishes, reversed, tab) => {
             const query = { order: order(sort, reversed), tab, unfolded: true };
-            const ids = (all) => all.filter((row) => !('divider' in row)).map(({ id }) => id);
+            const ids = (all) => all.filter((row) => !isSection(row)).map(({ id }) => id);
             const expected = ids(reference(wishes, query.order, tab));
-            const { rows, counts, held, dividers } = run(wishes, query);
+            const { rows, counts, held, headings } = run(wishes, query);
             expect(ids(held)).toEqual(expected);
-            expect(dividers).toEqual(rows.flatMap((row, at) => ('divider' in row ? at : [])));
+            expect(headings).toEqual(rows.flatMap((row, at) => (isSection(row) ? at : [])));
             expect(ids(rows)).toEqual(expected);
             expect(ids(run([...wishes].reverse(), query).rows)).toEqual(expected);
             expect(counts[tab]).toBe(expected.length);

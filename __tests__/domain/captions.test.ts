@@ -24,6 +24,8 @@ test.each([
   [{ decisionDate: '2027-01-13', targetDate: '2027-01-08' }, 'Decide 13 Jan'],
   [{ decisionDate: TODAY }, 'Decide today'],
   [{ decisionDate: '2028-01-13' }, 'Decide 13 Jan 2028'],
+  [{ status: 'paused', decisionDate: '2027-02-05' }, 'Until 5 Feb'],
+  [{ status: 'paused', decisionDate: '2027-01-05' }, 'Decide 5 Jan'],
   [{ targetDate: '2027-03-01' }, 'By 1 Mar'],
   [{ targetDate: '2027-01-07' }, 'By tomorrow'],
   [{ status: 'purchased', purchasedAt: boughtAt, decisionDate: '2027-01-13' }, 'Bought 6 Feb'],
@@ -41,7 +43,8 @@ test.each([
   [{ price: 59, quantity: 6 }, '6 × 59.00 EUR'],
   [{ price: 59, quantity: 6, status: 'purchased' }, '354.00 EUR'],
   [{ price: 59, status: 'purchased', paid: null }, 'Paid: not given'],
-  [{ quantity: 6 }, 'No price'],
+  [{}, 'No price'],
+  [{ quantity: 6 }, '6 × no price'],
 ])('the cost of %j reads %j', (fields, text) => {
   expect(describeCost(sampleWish(0, fields), 'en-GB')).toBe(text);
 });

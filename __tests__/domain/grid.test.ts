@@ -3,30 +3,30 @@ import { cellColumn, indexAt, indexesBetween, layOut, cellTop } from '@/domain/b
 
 const grids = fc
   .record({
-    /** Whether each row is a divider. */
+    /** Whether each row is a heading. */
     rows: fc.array(fc.constantFrom(false, false, false, true), { maxLength: 60, size: 'max' }),
     columns: fc.integer({ min: 1, max: 7 }),
     cellHeight: fc.integer({ min: 50, max: 300 }),
     gap: fc.constantFrom(0, 8, 16),
-    dividerHeight: fc.constant(68),
+    headingHeight: fc.constant(68),
   })
   .map(({ rows, ...shape }) => ({
     rows,
     ...layOut(
       shape,
       rows.length,
-      rows.flatMap((divides, at) => (divides ? at : []))
+      rows.flatMap((isHeading, at) => (isHeading ? at : []))
     ),
   }));
 
 /** Lays the cells out one after another, as text is set. */
-function flow({ count, columns, cellHeight, gap, rows, dividerHeight }) {
+function flow({ count, columns, cellHeight, gap, rows, headingHeight }) {
   const boxes = [];
   for (let at = 0; at < count; at += 1) {
     const last = boxes.at(-1);
     const follows = last && !rows[at] && !rows[at - 1] && last.column + 1 < columns;
     const top = follows ? last.top : (last?.bottom ?? 0);
-    const bottom = top + (rows[at] ? dividerHeight : cellHeight + gap);
+    const bottom = top + (rows[at] ? headingHeight : cellHeight + gap);
     boxes.push({ at, top, bottom, column: follows ? last.column + 1 : 0 });
   }
   return boxes;

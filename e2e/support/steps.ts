@@ -68,7 +68,11 @@ export const CELLS = '[data-testid=wish-tile], [data-testid=wish-row]';
 /** The names of the wishes in or below the visible part of the list, as the eye reads them. */
 export function shownNames(page: Page): Promise<string[]> {
   return page.locator(CELLS).evaluateAll((cells) => {
-    const top = document.querySelector('[data-testid=wishes]')?.getBoundingClientRect().top ?? 0;
+    const edge = document.querySelector('[data-testid=wishes]')?.getBoundingClientRect().top ?? 0;
+    const stuckHeading = [...document.querySelectorAll('[data-testid=section]')]
+      .map((heading) => heading.getBoundingClientRect())
+      .find((box) => box.top === edge);
+    const top = stuckHeading?.bottom ?? edge;
     return cells
       .map((cell) => ({ box: cell.getBoundingClientRect(), name: cell.ariaLabel.split(', ')[0] }))
       .filter(({ box }) => box.height > 0 && box.bottom > top + 1)

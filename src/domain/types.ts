@@ -154,7 +154,7 @@ export interface Settings {
   defaultCurrency: string;
   defaultSort: Sort;
   layout: Layout;
-  /** The grid has more columns, of little but pictures. */
+  /** "Compact", for tiles and rows alike. It is stored under its earlier name. */
   smallTiles: boolean;
   remindersOn: boolean;
   /** HH:mm on the device's clock. */
@@ -198,6 +198,8 @@ export interface Order {
 export interface ViewPrefs {
   id: string;
   order: Order | null;
+  /** The direction of By month, which only the Purchased tab has. */
+  monthsReversed: boolean;
   grouping: Grouping;
   filters: Filters;
 }

@@ -123,6 +123,7 @@ export const settingRecord = z.union(
 export const viewRecord: z.ZodType<ViewPrefs> = z.object({
   id,
   order: optional(z.object({ sort, reversed: z.boolean() })),
+  monthsReversed: z.boolean().default(false),
   grouping: z.enum(GROUPINGS).default('none'),
   filters: z.object({
     categories: z.array(z.string()),

@@ -50,13 +50,14 @@ export const sizes = {
   icon: 22,
   smallIcon: 16,
   thumbnail: 72,
+  smallThumbnail: 36,
   editorPicture: 96,
   detailPicture: 280,
   banner: 50,
   /** The least width of a tile in a grid of more than two columns. */
   tile: 160,
-  /** The same for small tiles, beyond three columns. */
-  smallTile: 104,
+  /** The same for compact tiles, beyond three columns. */
+  compactTile: 104,
   sheet: 480,
   column: 640,
 } as const;

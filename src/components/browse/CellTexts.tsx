@@ -1,46 +1,156 @@
-// These are the same on a tile and in a row, so a switch between them leaves them alone.
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StatusBadge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import type { Signal } from '@/domain/types';
-import { sizes } from '@/theme';
-import { FACT_SCALE, NAME_SCALE } from './cellSize';
-import { SIGNAL_STYLES, styles } from './cellStyles';
+import type { CellContent, Fact } from '@/domain/browse/cellContent';
+import { wishCost } from '@/domain/wish/cost';
+import { STATUS_NAMES } from '@/domain/wish/status';
+import type { Wish } from '@/domain/types';
+import { colors, row, spacing, tones, type } from '@/theme';
+import { FACT_SCALE, type CellSize } from './cellSize';
+import { allotLines, FACT_GAP, fitDetails, fitPrice, type FittedDetail } from './textFit';
 
-interface NameProps {
-  name: string;
-  small: boolean;
-  besideTick: boolean;
+interface Props {
+  wish: Wish;
+  content: CellContent;
+  size: CellSize;
+  /** False where the cover bears the name. */
+  showsName: boolean;
+  style: ViewStyle;
 }
 
-export const Name = memo(function Name({ name, small, besideTick }: NameProps): ReactElement {
-  return (
+const isCompactRow = ({ layout, compact }: CellSize): boolean => compact && layout === 'list';
+
+/** A cell's name for screen readers: its visible words, in the order in which they are drawn. */
+export function getCellLabel(wish: Wish, content: CellContent, size: CellSize): string {
+  const { details, cost, shop } = content;
+  const price = [cost, STATUS_NAMES[wish.status]];
+  const facts = content.facts.map(({ text }) => text).concat(shop ?? []);
+  const rest = isCompactRow(size) ? facts.concat(price) : price.concat(facts);
+  return [wish.name].concat(details, rest).join(', ');
+}
+
+export function CellTexts({ wish, content, size, showsName, style }: Props): ReactElement {
+  const { layout, compact, stacked, textScale } = size;
+  const isTile = layout === 'grid';
+  const small = compact && isTile;
+  const lines = allotLines(content, size);
+
+  const name = showsName && (
     <Text
       variant={small ? 'label' : 'strong'}
-      numberOfLines={small ? 1 : 2}
-      maxFontSizeMultiplier={small ? FACT_SCALE : NAME_SCALE}
-      style={[styles.name, besideTick && { paddingEnd: small ? sizes.smallIcon : sizes.icon }]}
+      numberOfLines={lines.name}
+      maxFontSizeMultiplier={size.maxNameScale}
+      style={styles.name}
     >
+      {wish.name}
+    </Text>
+  );
+  const details = fitDetails(content.details, size).map((line, lineAt) => (
+    <View key={lineAt} style={[styles.details, isCompactRow(size) && styles.shrinking]}>
+      {line.map((detail, at) => (
+        <Detail key={at} {...detail} />
+      ))}
+    </View>
+  ));
+  const price = (
+    <Text
+      variant={small ? 'caption' : 'small'}
+      quiet={wishCost(wish, 'one') === null}
+      numberOfLines={1}
+      maxFontSizeMultiplier={FACT_SCALE}
+      style={fitPrice(content.cost, size)}
+    >
+      {content.cost}
+    </Text>
+  );
+  const status = <StatusBadge status={wish.status} compact={compact || isTile} />;
+  const facts = content.facts.map((fact, at) => <FactText key={at} {...fact} />);
+
+  if (isCompactRow(size)) {
+    return (
+      <View style={[style, !stacked && styles.columns]}>
+        <View style={!stacked && styles.firstColumn}>
+          {name}
+          <View style={styles.columns}>
+            {details}
+            {facts}
+          </View>
+        </View>
+        <View style={stacked ? styles.priceLine : styles.priceColumn}>
+          {price}
+          {status}
+        </View>
+      </View>
+    );
+  }
+  const factsHeight = Math.ceil(lines.facts * type.caption.lineHeight * textScale);
+  return (
+    <View style={style}>
       {name}
+      {details}
+      <View style={styles.priceLine}>
+        {price}
+        {status}
+      </View>
+      <View style={[styles.facts, { maxHeight: factsHeight }]}>
+        {facts}
+        {content.shop !== null && <FactText text={content.shop} />}
+      </View>
+    </View>
+  );
+}
+
+const Detail = memo(function Detail({ text, shrink }: FittedDetail): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      numberOfLines={1}
+      maxFontSizeMultiplier={FACT_SCALE}
+      style={{ flexShrink: shrink }}
+    >
+      {text}
     </Text>
   );
 });
 
-interface FactProps {
-  text: string;
-  /** The signal that the text names, if any. */
-  signal: Signal | null;
-}
-
-export const Fact = memo(function Fact({ text, signal }: FactProps): ReactElement {
+const FactText = memo(function FactText({ text, emphasis }: Fact): ReactElement {
   return (
     <Text
       variant="caption"
       quiet
       numberOfLines={1}
       maxFontSizeMultiplier={FACT_SCALE}
-      style={[styles.fact, signal && SIGNAL_STYLES[signal]]}
+      style={[styles.whole, emphasis && EMPHASES[emphasis]]}
     >
       {text}
     </Text>
   );
+});
+
+const EMPHASES = StyleSheet.create({
+  soldOut: { color: tones.red.text },
+  due: { color: tones.red.text },
+  dropped: { color: tones.green.text },
+  underComfort: { color: tones.green.text },
+  high: { color: colors.ink },
+});
+
+const styles = StyleSheet.create({
+  name: { alignSelf: 'flex-start', maxWidth: '100%' },
+  details: { ...row, gap: spacing.xs, overflow: 'hidden' },
+  shrinking: { flexShrink: 1 },
+  whole: { flexShrink: 0, maxWidth: '100%' },
+  priceLine: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.xs },
+  // A fact that does not fit whole wraps to a line that is clipped, so no word is cut.
+  facts: {
+    ...row,
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    overflow: 'hidden',
+    columnGap: FACT_GAP,
+  },
+  columns: { ...row, gap: FACT_GAP, overflow: 'hidden' },
+  firstColumn: { flex: 1 },
+  priceColumn: { alignItems: 'flex-end' },
 });

@@ -16,10 +16,12 @@ interface Props {
   swipe: Swipe;
   /** Where the row stands. */
   over: ViewStyle;
+  /** A compact row has room for the words only. */
+  compact: boolean;
 }
 
 /** A row's quick status changes. They slide in over its end, so that its name stays in view. */
-export function SwipeActions({ wish, swipe, over }: Props): ReactElement {
+export function SwipeActions({ wish, swipe, over, compact }: Props): ReactElement {
   const steps = quickSteps(wish.status);
   const width = steps.length * ACTION_WIDTH;
   const translateX = swipe.reach.interpolate({ inputRange: [0, width], outputRange: [width, 0] });
@@ -39,7 +41,7 @@ export function SwipeActions({ wish, swipe, over }: Props): ReactElement {
                   void changeStatus(wish, to);
                 }}
               >
-                <Icon name={STATUS_ICONS[to]} color={text} />
+                {!compact && <Icon name={STATUS_ICONS[to]} color={text} />}
                 <Text
                   variant="caption"
                   maxFontSizeMultiplier={1.15}

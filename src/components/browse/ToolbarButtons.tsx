@@ -9,24 +9,20 @@ import { countFilters } from '@/domain/browse/filters';
 import { nameDirection, nameOrder } from '@/domain/browse/orders';
 import type { Filters, Wishlist } from '@/domain/types';
 import type { Browsing } from './useBrowse';
-import {
-  changeSetting,
-  changeSettings,
-  useSettingsStore,
-} from '@/stores/preferences/settingsStore';
+import { changeSetting, useSettingsStore } from '@/stores/preferences/settingsStore';
 import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { selectOnly } from '@/stores/screen/selectionStore';
 import { centered, colors, fieldBox, radius, sizes, spacing } from '@/theme';
-import { useLook } from './cellSize';
+import { useCompact } from './cellSize';
 import { FilterSheet } from './FilterSheet';
 import { SortSheet } from './SortSheet';
 
 export function SortButton({ view }: { view: Browsing }): ReactElement {
   const [open, setOpen] = useState(false);
   const { query, prepareOrders } = view;
-  const { order, tab } = query;
+  const { order, tab, grouping } = query;
   useEffect(() => (open ? prepareOrders() : undefined), [open, prepareOrders]);
-  const [name, direction] = [nameOrder(order, tab), nameDirection(order, tab)];
+  const [name, direction] = [nameOrder(order, tab, grouping), nameDirection(order, tab)];
   return (
     <>
       <Touchable
@@ -48,6 +44,8 @@ export function SortButton({ view }: { view: Browsing }): ReactElement {
           order={order}
           tab={tab}
           onChoose={view.setOrder}
+          grouping={grouping}
+          onGroup={view.setGrouping}
           onFollowDefault={view.ownOrder ? () => view.setOrder(null) : undefined}
           onClose={() => setOpen(false)}
         />
@@ -99,14 +97,13 @@ export const LayoutButton = memo(function LayoutButton(): ReactElement {
   );
 });
 
-/** From the list, turning it on also shows the grid, or nothing would seem to happen. */
-function SmallTilesRow({ onDone }: { onDone: () => void }): ReactElement {
-  const on = useLook() === 'smallTile';
+function CompactSwitch({ onDone }: { onDone: () => void }): ReactElement {
+  const compact = useCompact();
   const toggle = (): void => {
     onDone();
-    void showErrorOnFailure(changeSettings({ layout: 'grid', smallTiles: !on }));
+    void showErrorOnFailure(changeSetting('smallTiles', !compact));
   };
-  return <Row icon="apps-outline" label="Small tiles" switchedOn={on} onPress={toggle} />;
+  return <Row icon="apps-outline" label="Compact" switchedOn={compact} onPress={toggle} />;
 }
 
 export function MenuButton({ list, view }: { list?: Wishlist; view: Browsing }): ReactElement {
@@ -122,7 +119,7 @@ export function MenuButton({ list, view }: { list?: Wishlist; view: Browsing }):
       <IconButton icon="ellipsis-vertical" label="List options" onPress={show} />
       {open && (
         <ListMenu list={list} wishes={view.wishes} shown={view.held} onClose={close}>
-          <SmallTilesRow onDone={close} />
+          <CompactSwitch onDone={close} />
           <Row icon="checkmark-circle-outline" label="Select wishes" onPress={select} />
         </ListMenu>
       )}

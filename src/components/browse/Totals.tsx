@@ -6,8 +6,8 @@ import { formatTotal, TOTAL_NAMES } from '@/domain/planning/totals';
 import { STATUSES } from '@/domain/types';
 import type { Browsing } from './useBrowse';
 import { deviceLocale } from '@/services/device/locale';
-import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { spacing } from '@/theme';
+import { useCompact } from './cellSize';
 
 interface Props {
   totals: Browsing['totals'];
@@ -17,8 +17,7 @@ interface Props {
 
 /** What the wishes shown add up to, a status at a time. */
 export const Totals = memo(function Totals({ totals, narrowed }: Props): ReactElement | null {
-  // A line for each status leaves small tiles their third line.
-  const brief = useSettingsStore(({ layout, smallTiles }) => layout === 'grid' && smallTiles);
+  const brief = useCompact();
   const summed = STATUSES.filter(
     (status) => totals[status].length > 0 && (narrowed || isActive(status))
   );

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import type { Tab } from '@/domain/browse/orders';
+import { namesStatuses } from '@/domain/browse/pipeline';
 import { ALL_WISHES } from '@/domain/library/lists';
 import type { Wish, Wishlist } from '@/domain/types';
 import { useBrowse } from './useBrowse';
@@ -107,7 +108,7 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
               />
               <SortButton view={view} />
             </View>
-            <Totals totals={view.totals} narrowed={tab !== 'all' || filters.statuses.length > 0} />
+            <Totals totals={view.totals} narrowed={namesStatuses(query)} />
             {query.order.sort === 'price' && <CurrencyNote totals={view.totals} />}
             <BudgetBar listId={viewId} />
           </View>

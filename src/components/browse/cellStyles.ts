@@ -1,64 +1,55 @@
 import { StyleSheet } from 'react-native';
-import { cardBox, cardShadow, colors, outline, radius, row, sizes, spacing, tones } from '@/theme';
-import type { Look } from './cellSize';
+import { cardBox, cardShadow, colors, outline, radius, row, sizes, spacing } from '@/theme';
+import { ROW_GAP, type CellSize } from './cellSize';
 
-/** What does not fit whole wraps to a line that is clipped, so no word is cut. */
-const wrapping = {
-  ...row,
-  flexWrap: 'wrap',
-  alignContent: 'flex-start',
-  overflow: 'hidden',
-} as const;
-
-export const styles = StyleSheet.create({
-  // What a short name leaves stays under it, so that prices line up from tile to tile.
-  name: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: 'auto' },
-  line: { ...wrapping, justifyContent: 'space-between' },
-  whole: { width: '100%' },
-  facts: { ...wrapping, columnGap: spacing.sm + spacing.xs },
-  fact: { maxWidth: '100%' },
-});
-
-export const SIGNAL_STYLES = StyleSheet.create({
-  soldOut: { color: tones.red.text },
-  due: { color: tones.red.text },
-  dropped: { color: tones.green.text },
-  underComfort: { color: tones.green.text },
-});
-
-const tileStyle = (corner: number, padding: number) =>
-  ({
+const tileStyles = (corner: number, padding: number) =>
+  StyleSheet.create({
     cell: { ...cardBox, ...cardShadow, position: 'absolute', borderRadius: corner },
     ticked: { backgroundColor: colors.wash, boxShadow: `0 0 0 2px ${colors.ink}` },
-    picture: { aspectRatio: 1, borderTopLeftRadius: corner - 1, borderTopRightRadius: corner - 1 },
-    words: { flex: 1, padding, borderTopWidth: 1, borderColor: colors.ink },
-    tick: { position: 'absolute', top: padding, end: padding },
-  }) as const;
+    // It takes the height that the text leaves, so no tile has a blank line.
+    picture: { flex: 1, margin: spacing.xs, borderRadius: corner - spacing.xs - 1 },
+    text: { padding, paddingTop: padding - spacing.xs },
+    tick: {
+      position: 'absolute',
+      top: 0,
+      end: 0,
+      zIndex: 1,
+      padding: spacing.xs,
+      borderRadius: corner - 1,
+      backgroundColor: colors.card,
+    },
+  });
 
-const tile = StyleSheet.create({
-  ...tileStyle(radius.card, spacing.sm),
-  line: { rowGap: spacing.xs / 2, marginBottom: spacing.xs / 2 },
-});
+const rowStyles = (picture: number, corner: number) =>
+  StyleSheet.create({
+    cell: {
+      ...row,
+      position: 'absolute',
+      gap: ROW_GAP,
+      paddingHorizontal: spacing.md,
+      borderBottomWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: colors.card,
+    },
+    ticked: { backgroundColor: colors.wash },
+    picture: { ...outline, width: picture, height: picture, borderRadius: corner },
+    text: { flex: 1 },
+    tick: {},
+  });
 
-const smallTile = StyleSheet.create({
-  ...tileStyle(radius.md, spacing.xs),
-  line: { columnGap: spacing.xs },
-});
-
-const listRow = StyleSheet.create({
-  cell: {
-    ...row,
-    position: 'absolute',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    borderBottomWidth: 1,
-    borderColor: colors.hairline,
+const CELL_STYLES = {
+  grid: {
+    regular: tileStyles(radius.card, spacing.sm),
+    compact: tileStyles(radius.md, spacing.xs),
   },
-  ticked: { backgroundColor: colors.wash },
-  picture: { ...outline, width: sizes.thumbnail, height: sizes.thumbnail, borderRadius: radius.md },
-  words: { flex: 1 },
-  tick: { position: 'absolute', top: 0, end: 0 },
-  line: { marginVertical: spacing.xs / 2 },
-});
+  list: {
+    regular: rowStyles(sizes.thumbnail, radius.md),
+    compact: rowStyles(sizes.smallThumbnail, radius.sm),
+  },
+};
 
-export const LOOKS = { tile, smallTile, row: listRow } satisfies Record<Look, unknown>;
+type CellStyles = ReturnType<typeof tileStyles | typeof rowStyles>;
+
+export function getCellStyles({ layout, compact }: CellSize): CellStyles {
+  return CELL_STYLES[layout][compact ? 'compact' : 'regular'];
+}

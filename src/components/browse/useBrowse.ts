@@ -1,21 +1,30 @@
 import { useCallback, useMemo, useState } from 'react';
 import { filtersInUse, NO_FILTERS } from '@/domain/browse/filters';
-import { getRanking, type Tab } from '@/domain/browse/orders';
-import { addUp, arrange, find, rank, type Browsed, type Query } from '@/domain/browse/pipeline';
+import { getRanking, getTabOrder, orderChanges, type Tab } from '@/domain/browse/orders';
+import {
+  addUp,
+  arrange,
+  find,
+  rank,
+  sumSection,
+  type Browsed,
+  type Query,
+} from '@/domain/browse/pipeline';
+import { listRows, listWishes } from '@/domain/browse/sections';
 import { wishesIn } from '@/domain/library/lists';
-import { SORTS, type Filters, type Order, type Wish } from '@/domain/types';
+import { SORTS, type Filters, type Grouping, type Order, type Wish } from '@/domain/types';
 import { useSettingsStore } from '@/stores/preferences/settingsStore';
 import { changeView, useViewStore } from '@/stores/preferences/viewStore';
 import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { usePriceHistories, useWishes } from '@/hooks/library/useLibrary';
 import { useToday } from '@/hooks/device/useToday';
+import { useFolds, type Folds } from './useFolds';
 
-/** The sheet has the thread until it stands, and a touch can come between any two sorts. */
+/** Sorting ahead waits until the sheet has opened, and leaves gaps in which a touch is handled. */
 const PREPARE_AFTER_MS = 160;
 const PREPARE_EVERY_MS = 20;
 
-/** Its setters stay the same for as long as the view does. */
-export interface Browsing extends Browsed {
+export interface Browsing extends Browsed, Folds {
   /** A list's id, or `ALL_WISHES`. */
   viewId: string;
   /** All that the view holds, before any search or filter. */
@@ -27,7 +36,7 @@ export interface Browsing extends Browsed {
   setTab: (tab: Tab) => void;
   setOrder: (order: Order | null) => void;
   setFilters: (filters: Filters) => void;
-  setUnfolded: (unfolded: boolean) => void;
+  setGrouping: (grouping: Grouping) => void;
   /** Works out, one at a time, the orders that the sort sheet offers. Returns what stops it. */
   prepareOrders: () => () => void;
 }
@@ -41,17 +50,17 @@ export function useBrowse(viewId: string): Browsing {
   const today = useToday();
   const [search, setSearch] = useState('');
   const [tab, setTab] = useState<Tab>('all');
-  const [unfolded, setUnfolded] = useState(false);
 
   const wishes = useMemo(() => wishesIn(everyWish, viewId), [everyWish, viewId]);
   const storedFilters = prefs?.filters ?? NO_FILTERS;
   const filters = useMemo(() => filtersInUse(storedFilters, wishes), [storedFilters, wishes]);
 
-  const { sort = defaultSort, reversed = false } = prefs?.order ?? {};
+  const { sort, reversed } = getTabOrder(prefs, defaultSort, tab);
+  const grouping = prefs?.grouping ?? 'none';
   const ranking = getRanking(sort, tab);
   const query = useMemo(
-    (): Query => ({ search, filters, tab, order: { sort, reversed }, unfolded, today, histories }),
-    [search, filters, tab, sort, reversed, unfolded, today, histories]
+    (): Query => ({ search, filters, tab, order: { sort, reversed }, grouping, today, histories }),
+    [search, filters, tab, sort, reversed, grouping, today, histories]
   );
   const found = useMemo(
     () => find(wishes, { search, filters, today, histories }),
@@ -66,6 +75,13 @@ export function useBrowse(viewId: string): Browsing {
     [found, ranking, reversed, today]
   );
   const arranged = useMemo(() => arrange(sorted, query), [sorted, query]);
+  const held = useMemo(() => listWishes(arranged), [arranged]);
+  const { isFolded, setFolded } = useFolds(query);
+  const rows = useMemo(() => listRows(arranged, isFolded), [arranged, isFolded]);
+  const getSectionSum = useCallback<Browsed['sumSection']>(
+    (section) => sumSection(section, found, { tab, filters, today }, wishes),
+    [found, tab, filters, today, wishes]
+  );
 
   const actions = useMemo(() => {
     const setFilters = (next: Filters): void =>
@@ -73,10 +89,9 @@ export function useBrowse(viewId: string): Browsing {
     return {
       setSearch,
       setTab,
-      setUnfolded,
       setFilters,
-      setOrder: (next: Order | null) =>
-        void showErrorOnFailure(changeView(viewId, { order: next })),
+      setGrouping: (next: Grouping) =>
+        void showErrorOnFailure(changeView(viewId, { grouping: next })),
     };
   }, [viewId]);
   const prepareOrders = useCallback(() => {
@@ -93,16 +108,21 @@ export function useBrowse(viewId: string): Browsing {
     return () => timers.forEach(clearTimeout);
   }, [found, sort, reversed, tab, today]);
 
-  const ownOrder = Boolean(prefs?.order);
   return {
     ...found,
-    ...arranged,
+    ...rows,
     ...actions,
     viewId,
+    sections: arranged.sections,
+    held,
     totals,
+    sumSection: getSectionSum,
     wishes,
     query,
-    ownOrder,
+    isFolded,
+    setFolded,
+    ownOrder: Boolean(prefs?.order),
+    setOrder: (next) => void showErrorOnFailure(changeView(viewId, orderChanges(next, sort, tab))),
     prepareOrders,
   };
 }

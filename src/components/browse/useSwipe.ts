@@ -89,8 +89,11 @@ function trackSwipes(onOpen: (wish: Wish | null) => void): Swiping {
   };
 }
 
-/** One gesture serves every row, so only one can be open, and a row costs nothing to swipe. */
-export function useSwipe(enabled: boolean, wishAt: WishAt): Swipe {
+/**
+ * One gesture serves every row, so only one can be open, and a row costs nothing to swipe. Drags
+ * that begin within `topInset` of the top are left to the search field.
+ */
+export function useSwipe(enabled: boolean, topInset: number, wishAt: WishAt): Swipe {
   const [wish, setWish] = useState<Wish | null>(null);
   const [swiping] = useState(() => trackSwipes(setWish));
   const still = useReducedMotion();
@@ -103,8 +106,9 @@ export function useSwipe(enabled: boolean, wishAt: WishAt): Swipe {
       swiping
         .pan(still)
         .enabled(enabled)
+        .hitSlop({ top: -topInset })
         .activeOffsetX(open ? [-SLOP, SLOP] : -SLOP),
-    [swiping, still, enabled, open]
+    [swiping, still, enabled, topInset, open]
   );
   return { ...swiping, gesture, wish };
 }

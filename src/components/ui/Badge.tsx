@@ -48,20 +48,29 @@ interface StatusProps {
   compact?: boolean;
 }
 
+/** Nearly every wish is Wanted, so that status has no tint, and the others stand out. */
 export const StatusBadge = memo(function StatusBadge({
   status,
   compact,
 }: StatusProps): ReactElement {
-  const tone = STATUS_TONES[status];
-  if (!compact) return <Badge dot tone={tone} label={STATUS_NAMES[status]} />;
-  return (
+  const { dot, tint, text } = tones[STATUS_TONES[status]];
+  const quiet = status === 'wanted';
+  const word = (
     <Text
       variant="caption"
+      quiet
       maxFontSizeMultiplier={1.4}
-      style={[styles.compact, { color: tones[tone].text, backgroundColor: tones[tone].tint }]}
+      style={!quiet && [{ color: text }, compact && [styles.compact, { backgroundColor: tint }]]}
     >
       {STATUS_NAMES[status]}
     </Text>
+  );
+  if (compact) return word;
+  return (
+    <View style={[styles.badge, quiet ? styles.bare : { backgroundColor: tint }]}>
+      <View style={[styles.dot, { backgroundColor: dot }]} />
+      {word}
+    </View>
   );
 });
 
@@ -77,6 +86,7 @@ const styles = StyleSheet.create({
   },
   outlined: { ...outline, paddingVertical: spacing.xs / 4, backgroundColor: colors.card },
   dot: { width: sizes.dot, height: sizes.dot, borderRadius: radius.pill },
+  bare: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
   compact: { overflow: 'hidden', paddingHorizontal: spacing.xs, borderRadius: radius.sm },
 });

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { cardShadow, colors, outline, pastels, radius, sizes, spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Monogram } from './Monogram';
 
 const CHARMS: IconName[] = [
   'heart-outline',
@@ -21,28 +22,35 @@ const GROUNDS = pastels.map(
   (backgroundColor) => StyleSheet.create({ ground: { backgroundColor } }).ground
 );
 
-/** The colour that a name's tag lies on. */
+/** The pastel behind a name's placeholder. */
 export function placeholderBackground(name: string): ViewStyle {
   return GROUNDS[hashName(name) % GROUNDS.length] as ViewStyle;
 }
 
-const Face = memo(function Face({ name }: { name: string }): ReactElement {
-  return (
-    <>
-      <View style={[styles.hole, placeholderBackground(name)]} />
-      <Icon name={CHARMS[hashName(name) % CHARMS.length] as IconName} size={spacing.xl} />
-    </>
-  );
-});
+const INITIAL = /[\p{L}\p{N}]\p{M}{0,2}/u;
 
-/** A gift tag with a charm. The same name always gets the same charm and colour. */
-export function Placeholder({ name, small }: { name: string; small?: boolean }): ReactElement {
+interface Props {
+  name: string;
+  small?: boolean;
+}
+
+/**
+ * A gift tag with a charm, which is always the same for the same name. A thumbnail shows the name's
+ * initial instead, which tells one row from the next.
+ */
+export const Placeholder = memo(function Placeholder({ name, small }: Props): ReactElement {
+  const charm = CHARMS[hashName(name) % CHARMS.length] as IconName;
+  if (small) {
+    const initial = INITIAL.exec(name)?.[0].toUpperCase();
+    return initial === undefined ? <Icon name={charm} /> : <Monogram letter={initial} />;
+  }
   return (
-    <View aria-hidden style={[styles.tag, small && styles.small]}>
-      <Face name={name} />
+    <View aria-hidden style={styles.tag}>
+      <View style={[styles.hole, placeholderBackground(name)]} />
+      <Icon name={charm} size={spacing.xl} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {
@@ -60,6 +68,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     transform: [{ rotate: '-8deg' }, { scale: 0.85 }],
   },
-  small: { transform: [{ rotate: '-8deg' }, { scale: 0.6 }] },
   hole: { ...outline, width: sizes.dot, height: sizes.dot, borderRadius: radius.pill },
 });

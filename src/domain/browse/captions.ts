@@ -17,14 +17,17 @@ function nearDay(day: Day, today: Day, locale: string): string {
 
 type DateCaption = (wish: Wish, today: Day, locale: string) => string | null;
 
-export const describeAdded: DateCaption = ({ createdAt }, today, locale) =>
+const describeAdded: DateCaption = ({ createdAt }, today, locale) =>
   `Added ${nearDay(instantToDay(createdAt), today, locale)}`;
 
-const describeDecision: DateCaption = ({ status, decisionDate }, today, locale) =>
-  decisionDate &&
-  `${status === 'purchased' ? 'Decision' : 'Decide'} ${nearDay(decisionDate, today, locale)}`;
+const describeDecision: DateCaption = ({ status, decisionDate }, today, locale) => {
+  if (decisionDate === null) return null;
+  const isWaiting = status === 'paused' && decisionDate > today;
+  const word = isWaiting ? 'Until' : status === 'purchased' ? 'Decision' : 'Decide';
+  return `${word} ${nearDay(decisionDate, today, locale)}`;
+};
 
-/** The day that matters now, and what it is: "Bought 6 Feb", "Decide 13 Jan" or "By 1 Mar". */
+/** The day that matters now: "Bought 6 Feb", "Decide 13 Jan", "Until 5 Feb" or "By 1 Mar". */
 export const describeDate: DateCaption = (wish, today, locale) => {
   const { status, purchasedOn, targetDate } = wish;
   if (status === 'purchased') return purchasedOn && `Bought ${nearDay(purchasedOn, today, locale)}`;
@@ -48,7 +51,8 @@ export const SORTED_DATES: Record<Sort, DateCaption | null> = {
 export function describeCost(wish: Wish, locale: string): string {
   const cost = wishCost(wish, 'one');
   const purchased = wish.status === 'purchased';
-  if (cost === null) return purchased ? 'Paid: not given' : 'No price';
+  if (cost === null && purchased) return 'Paid: not given';
+  if (cost === null) return wish.quantity === 1 ? 'No price' : `${wish.quantity} × no price`;
   const money = formatMoney(cost.amount, cost.currency, locale);
   return purchased || wish.quantity === 1 ? money : `${wish.quantity} × ${money}`;
 }
@@ -63,7 +67,7 @@ const monthFormat = memoize(
     new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'long', timeZone: 'UTC' })
 );
 
-/** "March 2027", for any day of it. */
+/** "March 2027", for "2027-03" or any day of it. */
 export function describeMonth(day: Day, locale: string): string {
   return monthFormat(locale).format(Date.parse(day));
 }

@@ -9,6 +9,7 @@ import type { Money, Wish } from '../types';
 import { newestFirst } from '../wish/wishes';
 import { getOrderKey } from './myOrder';
 import { readingOrderKey } from './readingOrder';
+import { getSectionKeys } from './sections';
 
 /** A wish with all that browsing compares, worked out once. The text keys wait for first use. */
 export interface IndexedWish {
@@ -105,6 +106,7 @@ export function prepareKeys(wish: Wish): void {
   shopText(entry);
   linkText(entry);
   cachedOrderKey(entry);
+  getSectionKeys(wish);
 }
 
 /** The wishes with their keys, newest first. */

@@ -1,4 +1,4 @@
-import type { Order, Sort, Status } from '../types';
+import type { Grouping, Order, Sort, Status, ViewPrefs } from '../types';
 
 export type Tab = 'all' | Status;
 
@@ -60,6 +60,31 @@ export function nameDirection({ sort, reversed }: Order, tab: Tab): string {
   return SORT_WORDS[getRanking(sort, tab)].direction[reversed ? 1 : 0];
 }
 
-export function nameOrder({ sort, reversed }: Order, tab: Tab): string {
-  return sort === 'newest' && reversed ? 'Oldest' : SORT_WORDS[getRanking(sort, tab)].name;
+export function nameSort(sort: Sort, tab: Tab, grouping: Grouping): string {
+  const ranking = getRanking(sort, tab);
+  // A grouping takes the place of the months.
+  return ranking === 'bought' && grouping !== 'none' ? 'Purchase date' : SORT_WORDS[ranking].name;
+}
+
+export function nameOrder({ sort, reversed }: Order, tab: Tab, grouping: Grouping): string {
+  return sort === 'newest' && reversed ? 'Oldest' : nameSort(sort, tab, grouping);
+}
+
+type OrderPrefs = Partial<Pick<ViewPrefs, 'order' | 'monthsReversed'>>;
+
+/** A tab's order. By month is the view's Active sort, but has a direction of its own. */
+export function getTabOrder(prefs: OrderPrefs | undefined, defaultSort: Sort, tab: Tab): Order {
+  const { sort = defaultSort, reversed = false } = prefs?.order ?? {};
+  const byMonth = getRanking(sort, tab) === 'bought';
+  return { sort, reversed: byMonth ? (prefs?.monthsReversed ?? false) : reversed };
+}
+
+/** What a view stores when an order is chosen in a tab. With none, it follows the default sort. */
+export function orderChanges(chosen: Order | null, currentSort: Sort, tab: Tab): OrderPrefs {
+  if (chosen === null) return { order: null, monthsReversed: false };
+  const { sort, reversed } = chosen;
+  if (getRanking(sort, tab) !== 'bought') return { order: chosen };
+  return sort === currentSort
+    ? { monthsReversed: reversed }
+    : { monthsReversed: reversed, order: { sort, reversed: false } };
 }

@@ -1,13 +1,24 @@
 import { dayNumber } from '../dates/dates';
 import { memoizeWeakly } from '../utils/memoize';
 import { fold } from '../text/text';
-import { countedByStatus, totalsByStatus } from '../planning/totals';
+import { isActive } from '../wish/status';
+import { countedByStatus, sumCosts, totalsByStatus } from '../planning/totals';
 import { STATUSES } from '../types';
-import type { Day, Filters, Money, Order, Status, Wish } from '../types';
-import { passing, type Histories } from './filters';
+import type { Day, Filters, Grouping, Money, Order, Status, Wish } from '../types';
+import { countFilters, passing, type Histories } from './filters';
 import { indexWishes, matchesWord, type IndexedWish } from './keys';
 import { getRanking, type Ranking, type Tab } from './orders';
-import { activeFirst, byMonth, inTwoSections, type Arranged } from './sections';
+import {
+  listRows,
+  listWishes,
+  missingSection,
+  sectionsByField,
+  sectionsByMonth,
+  splitOffInactive,
+  type Section,
+  type SectionedWishes,
+  type ViewRows,
+} from './sections';
 import { sortEntries, type Sorted } from './sort';
 
 export interface Query {
@@ -15,8 +26,7 @@ export interface Query {
   filters: Filters;
   tab: Tab;
   order: Order;
-  /** Whether the user has unfolded the Paused and Purchased wishes under the Active sort. */
-  unfolded: boolean;
+  grouping: Grouping;
   today: Day;
   histories: Histories;
 }
@@ -28,8 +38,12 @@ export interface Found {
   counts: Record<Tab, number>;
 }
 
-export interface Browsed extends Found, Arranged {
+export interface Browsed extends Found, ViewRows {
+  sections: Section[];
+  /** The tab's wishes in order, with those that are folded away. */
+  held: Wish[];
   totals: Record<Status, Money[]>;
+  sumSection: (section: Section) => Money[];
 }
 
 const searchWords = (search: string): string[] => [...new Set(fold(search).match(/\S+/g))];
@@ -67,7 +81,7 @@ function statusesShown({ tab, filters }: Pick<Query, 'tab' | 'filters'>): readon
 const results = memoizeWeakly<Found, Map<string, unknown>>(() => new Map());
 
 /** Keeps a result for as long as `found` is, so going back to a tab or an order costs nothing. */
-function kept<Result>(found: Found, key: string, work: () => Result): Result {
+function cached<Result>(found: Found, key: string, work: () => Result): Result {
   if (!results(found).has(key)) results(found).set(key, work());
   return results(found).get(key) as Result;
 }
@@ -84,7 +98,7 @@ export function countedInTab(
 ): Record<Status, Wish[]> {
   const { tab, today } = query;
   const statuses = tab === 'all' ? statusesShown(query) : STATUSES;
-  const counted = kept(found, `counted ${statuses.join()} ${today}`, () => {
+  const counted = cached(found, `counted ${statuses.join()} ${today}`, () => {
     const candidates = statuses.map((status) => found.withStatus[status]);
     return countedByStatus(([] as Wish[]).concat(...candidates), wishes, today);
   });
@@ -97,53 +111,92 @@ export function addUp(
   query: Pick<Query, 'tab' | 'filters' | 'today'>,
   wishes: readonly Wish[]
 ): Browsed['totals'] {
-  return kept(found, `totals ${query.tab} ${query.today}`, () =>
+  return cached(found, `totals ${query.tab} ${query.today}`, () =>
     totalsByStatus(countedInTab(found, query, wishes))
   );
 }
 
 export function rank(found: Found, sort: Ranking, reversed: boolean, today: Day): Sorted {
-  return kept(found, `${sort} ${reversed} ${today}`, () =>
+  return cached(found, `${sort} ${reversed} ${today}`, () =>
     sortEntries(found.entries, { sort, reversed }, dayNumber(today))
   );
 }
 
-type Arranger = (ranked: Wish[], unranked: Wish[], query: Query) => Arranged;
+/** Whether the tab or the filters name the statuses. If not, the sums hold only what is still to buy. */
+export function namesStatuses({ tab, filters }: Pick<Query, 'tab' | 'filters'>): boolean {
+  return tab !== 'all' || filters.statuses.length > 0;
+}
 
-const inOneSection: Arranger = (ranked, unranked) => inTwoSections(ranked, null, unranked);
+/** A section's part of the tab's totals. Alternatives count once, in whichever section that is. */
+export function sumSection(
+  section: Section,
+  found: Found,
+  query: Pick<Query, 'tab' | 'filters' | 'today'>,
+  wishes: readonly Wish[]
+): Money[] {
+  const summed = cached(found, `summed ${query.tab} ${query.today}`, () => {
+    const counted = countedInTab(found, query, wishes);
+    const statuses = namesStatuses(query) ? STATUSES : STATUSES.filter(isActive);
+    return new Set(([] as Wish[]).concat(...statuses.map((status) => counted[status])));
+  });
+  return sumCosts(section.wishes.filter((wish) => summed.has(wish)));
+}
 
-const withRestUnder =
-  (text: string): Arranger =>
-  (ranked, unranked) =>
-    inTwoSections(ranked, { id: 'unranked', divider: 'heading', text }, unranked);
-
-const ARRANGERS: Record<Ranking, Arranger> = {
-  score(ranked, unranked, query) {
-    if (query.tab !== 'all') return inOneSection(ranked, unranked, query);
-    const sought = query.filters.statuses.length > 0 || searchWords(query.search).length > 0;
-    const folding = query.unfolded ? 'unfolded' : 'folded';
-    return activeFirst(ranked, unranked, sought ? 'heading' : folding);
-  },
-  bought: byMonth,
-  newest: inOneSection,
-  price: withRestUnder('No price'),
-  decisionDate: withRestUnder('No decision date'),
-  name: inOneSection,
-  myOrder: inOneSection,
+/** The heading over the wishes that lack what a sort goes by. */
+const UNRANKED_NAMES: Partial<Record<Ranking, string>> = {
+  bought: 'Day not known',
+  price: 'No price',
+  decisionDate: 'No decision date',
 };
 
-/** Picks one tab's rows from the sorted wishes. */
-export function arrange({ ranked, unranked }: Sorted, query: Query): Arranged {
+/** Picks one tab's wishes from the sorted ones, and cuts them into sections. */
+export function arrange(sorted: Sorted, query: Query): SectionedWishes {
+  const { tab, grouping } = query;
+  const ranking = getRanking(query.order.sort, tab);
   const statuses = statusesShown(query);
   const inTab = (wishes: Wish[]): Wish[] =>
     statuses === STATUSES ? wishes : wishes.filter(({ status }) => statuses.includes(status));
-  return ARRANGERS[getRanking(query.order.sort, query.tab)](inTab(ranked), inTab(unranked), query);
+  const [ranked, unranked] = [inTab(sorted.ranked), inTab(sorted.unranked)];
+  const grouped = (wishes: Wish[], last: Section[] = []): SectionedWishes =>
+    grouping === 'none'
+      ? { leading: wishes, sections: last }
+      : { leading: [], sections: sectionsByField(wishes, grouping).concat(last) };
+
+  if (ranking === 'score' && tab === 'all') {
+    const { leading, sections } = splitOffInactive(ranked, unranked);
+    return grouped(leading, sections);
+  }
+  const unrankedName = UNRANKED_NAMES[ranking];
+  if (grouping !== 'none' || unrankedName === undefined) return grouped(ranked.concat(unranked));
+  const last = missingSection(unrankedName, unranked);
+  return ranking === 'bought'
+    ? { leading: [], sections: sectionsByMonth(ranked).concat(last) }
+    : { leading: ranked, sections: last };
+}
+
+/** Only Paused and Purchased start folded, and not while the user searches or filters. */
+export function startsFolded(
+  { kind }: Section,
+  { search, filters }: Pick<Query, 'search' | 'filters'>
+): boolean {
+  return kind === 'inactive' && countFilters(filters) === 0 && search.trim() === '';
 }
 
 /** All the steps at once. A screen keeps each step's result, and redoes only those that change. */
-export function browse(wishes: readonly Wish[], query: Query): Browsed {
+export function browse(
+  wishes: readonly Wish[],
+  query: Query,
+  isFolded = (section: Section): boolean => startsFolded(section, query)
+): Browsed {
   const { order, tab, today } = query;
   const found = find(wishes, query);
-  const sorted = rank(found, getRanking(order.sort, tab), order.reversed, today);
-  return { ...found, ...arrange(sorted, query), totals: addUp(found, query, wishes) };
+  const arranged = arrange(rank(found, getRanking(order.sort, tab), order.reversed, today), query);
+  return {
+    ...found,
+    ...listRows(arranged, isFolded),
+    sections: arranged.sections,
+    held: listWishes(arranged),
+    totals: addUp(found, query, wishes),
+    sumSection: (section) => sumSection(section, found, query, wishes),
+  };
 }

@@ -38,3 +38,10 @@ export function readingOrderKey(name: string): string {
     .replace(OPENING_MARKS, '')
     .replace(FIGURE, figureKey);
 }
+
+const LETTER = /^\p{L}/u;
+
+/** The letter that a name is sorted under, or "#" if it begins with anything else. */
+export function indexLetter(name: string): string {
+  return LETTER.exec(readingOrderKey(name))?.[0].toUpperCase() ?? '#';
+}

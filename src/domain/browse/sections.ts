@@ -1,85 +1,145 @@
-// How one tab's sorted wishes fall into sections.
-import { dayToDate, instantToDay } from '../dates/dates';
-import type { Day, Wish } from '../types';
+// How one tab's sorted wishes are cut into sections, and how those become the rows of a view.
+import { shopHost } from '../links/links';
+import { groupBy } from '../utils/groupBy';
+import { memoize, memoizeWeakly } from '../utils/memoize';
+import { spellingKey, valuesInUse } from '../wish/suggestions';
+import type { Grouping, Wish } from '../types';
+import { describeMonth } from './captions';
+import { readingOrderKey } from './readingOrder';
 
-/** A line across the layout, over the wishes of its section. */
-export type Divider = { id: string } & (
-  | { divider: 'heading' | 'folded' | 'unfolded'; text: string }
-  | { divider: 'month'; firstDay: Day; purchases: Wish[] }
+export type GroupField = Exclude<Grouping, 'none'>;
+
+export const GROUPING_NAMES: Record<Grouping, string> = {
+  none: 'None',
+  category: 'Category',
+  brand: 'Brand',
+  shop: 'Shop',
+};
+
+/** Wishes under one heading. It is never empty. */
+export interface Section {
+  /** Stays the same while wishes come and go. */
+  id: string;
+  /**
+   * What its wishes share. A `missing` section holds those that lack the value grouped or sorted
+   * by, and its id is its name. The `inactive` one holds Paused and Purchased under the Active sort.
+   */
+  kind: GroupField | 'month' | 'missing' | 'inactive';
+  wishes: Wish[];
+}
+
+export interface SectionedWishes {
+  /** These come first, under no heading. */
+  leading: Wish[];
+  sections: Section[];
+}
+
+/** A wish's cell, or a section's heading. */
+export type ViewRow = Wish | Section;
+
+export const isSection = (row: ViewRow): row is Section => 'wishes' in row;
+
+/** The last section, such as "No price". There is none without wishes. */
+export function missingSection(name: string, wishes: Wish[]): Section[] {
+  return wishes.length > 0 ? [{ id: name, kind: 'missing', wishes }] : [];
+}
+
+/** Sorts as the name is read. Only names that differ in nothing but case share a key. */
+const sectionKey = memoize((name: string) => `${readingOrderKey(name)}\0\0${spellingKey(name)}`);
+
+const NO_KEY = '';
+
+export const getSectionKeys = memoizeWeakly(
+  ({ category, brand, url }: Wish): Record<GroupField, string> => ({
+    category: category === null ? NO_KEY : sectionKey(category),
+    brand: brand === null ? NO_KEY : sectionKey(brand),
+    shop: url === null ? NO_KEY : sectionKey(shopHost(url)),
+  })
 );
 
-export type WishOrDivider = Wish | Divider;
-
-export interface Arranged {
-  rows: WishOrDivider[];
-  /** Where the dividers stand among the rows. */
-  dividers: number[];
-  /** The tab's wishes in order, with those that are folded away. */
-  held: Wish[];
+/** Sections go by name, and the wishes keep their order inside each. */
+export function sectionsByField(sorted: Wish[], field: GroupField): Section[] {
+  const groups = groupBy(sorted, (wish) => getSectionKeys(wish)[field]);
+  const lacking = groups.get(NO_KEY) ?? [];
+  groups.delete(NO_KEY);
+  return [...groups.keys()]
+    .sort()
+    .map((id): Section => ({ id, kind: field, wishes: groups.get(id) as Wish[] }))
+    .concat(missingSection(`No ${field}`, lacking));
 }
 
-/** The divider stands only if there are wishes `after` it. */
-export function inTwoSections(before: Wish[], divider: Divider | null, after: Wish[]): Arranged {
-  const held = before.concat(after);
-  if (divider === null || after.length === 0) return { rows: held, dividers: [], held };
-  const below = divider.divider === 'folded' ? [] : after;
-  const rows = (before as WishOrDivider[]).concat([divider], below);
-  return { rows, dividers: [before.length], held };
+/** `purchases` is sorted by day, in either direction, and the months follow that. */
+export function sectionsByMonth(purchases: Wish[]): Section[] {
+  const months = groupBy(purchases, ({ purchasedOn }) => purchasedOn && purchasedOn.slice(0, 7));
+  return Array.from(months, ([id, wishes]) => ({ id, kind: 'month', wishes }));
 }
 
-/** Wanted and Considering by score, then Paused and Purchased behind one row. */
-export function activeFirst(
-  scored: Wish[],
-  purchased: Wish[],
-  divider: 'heading' | 'folded' | 'unfolded'
-): Arranged {
+/** Takes the Paused wishes out of `scored`, and puts them in one section with the purchases. */
+export function splitOffInactive(scored: Wish[], purchased: Wish[]): SectionedWishes {
   const active: Wish[] = [];
   const paused: Wish[] = [];
   for (let at = 0; at < scored.length; at += 1) {
     const wish = scored[at] as Wish;
     (wish.status === 'paused' ? paused : active).push(wish);
   }
-  const text = Object.entries({ paused, purchased })
-    .flatMap(([status, { length }]) => (length > 0 ? `${length} ${status}` : []))
-    .join(', ');
-  return inTwoSections(active, { id: 'resting', divider, text }, paused.concat(purchased));
+  const wishes = paused.concat(purchased);
+  return {
+    leading: active,
+    sections: wishes.length > 0 ? [{ id: 'inactive', kind: 'inactive', wishes }] : [],
+  };
 }
 
-export const boughtAt = ({ purchasedAt, updatedAt }: Wish): string => purchasedAt ?? updatedAt;
+const countStatuses = memoizeWeakly((wishes: Wish[]): string[] =>
+  Array.from(
+    groupBy(wishes, ({ status }) => status),
+    ([status, { length }]) => `${length} ${status}`
+  )
+);
 
-/** The device's month around an instant. Its ends are instants, which compare as text. */
-function monthAround(instant: string): { firstDay: Day; from: string; until: string } {
-  const firstDay = `${instantToDay(instant).slice(0, 8)}01`;
-  const next = new Date(firstDay);
-  next.setUTCMonth(next.getUTCMonth() + 1);
-  const startOf = (day: Day): string => dayToDate(day, '00:00').toISOString();
-  // No day can be written after the year 9999.
-  const until = next.getUTCFullYear() > 9999 ? '~' : startOf(next.toISOString().slice(0, 10));
-  return { firstDay, from: startOf(firstDay), until };
-}
-
-/** `held` is in order of purchase, either way. */
-export function byMonth(held: Wish[]): Arranged {
-  const rows: WishOrDivider[] = [];
-  const dividers: number[] = [];
-  let month: ReturnType<typeof monthAround> | undefined;
-  let purchases: Wish[] = [];
-  for (let at = 0; at < held.length; at += 1) {
-    const wish = held[at] as Wish;
-    const instant = boughtAt(wish);
-    if (month === undefined || instant < month.from || instant >= month.until) {
-      month = monthAround(instant);
-      purchases = [];
-      dividers.push(rows.length);
-      rows.push({
-        id: `month of ${wish.id}`,
-        divider: 'month',
-        firstDay: month.firstDay,
-        purchases,
-      });
-    }
-    purchases.push(wish);
-    rows.push(wish);
+/** Names are worked out only for the sections on screen, as a view can have thousands. */
+export function nameSection({ id, kind, wishes }: Section, locale: string): string {
+  switch (kind) {
+    case 'category':
+    case 'brand':
+      return valuesInUse(wishes, kind)[0] as string;
+    case 'shop':
+      return shopHost(wishes[0]?.url as string);
+    case 'month':
+      return describeMonth(id, locale);
+    case 'missing':
+      return id;
+    case 'inactive':
+      return countStatuses(wishes).join(', ');
   }
-  return { rows, dividers, held };
+}
+
+/** Every wish in the order shown, whether or not its section is folded. */
+export function listWishes({ leading, sections }: SectionedWishes): Wish[] {
+  const all = leading.slice();
+  sections.forEach(({ wishes }) => append(all, wishes));
+  return all;
+}
+
+export interface ViewRows {
+  rows: ViewRow[];
+  /** The indexes of the headings among the rows. */
+  headings: number[];
+}
+
+export function listRows(
+  { leading, sections }: SectionedWishes,
+  isFolded: (section: Section) => boolean
+): ViewRows {
+  const rows: ViewRow[] = leading.slice();
+  const headings = sections.map((section) => {
+    const index = rows.push(section) - 1;
+    if (!isFolded(section)) append(rows, section.wishes);
+    return index;
+  });
+  return { rows, headings };
+}
+
+/** Spreading thousands of arguments into `push` can overflow the stack. */
+function append<Item>(target: Item[], items: readonly Item[]): void {
+  for (let at = 0; at < items.length; at += 1) target.push(items[at] as Item);
 }

@@ -3,7 +3,7 @@ import { SIGNALS, type Day, type Signal, type Wish } from '../types';
 
 export const SIGNAL_NAMES: Record<Signal, string> = {
   soldOut: 'Sold out',
-  due: 'Due to decide',
+  due: 'Ready to decide',
   dropped: 'Price dropped',
   underComfort: 'Under comfort',
 };
@@ -29,4 +29,18 @@ export function mostPressingSignal(
     if (HOLDS[signal](wish, today, priceDropped)) return signal;
   }
   return null;
+}
+
+/** The signal that a cell was filtered by, or else its most pressing. A compact cell adds only Sold out. */
+export function chooseCellSignal(
+  wish: Wish,
+  today: Day,
+  priceDropped: boolean,
+  filteredBy: readonly Signal[],
+  compact: boolean
+): Signal | null {
+  return (
+    mostPressingSignal(wish, today, priceDropped, filteredBy) ??
+    mostPressingSignal(wish, today, priceDropped, compact ? ['soldOut'] : SIGNALS)
+  );
 }

@@ -2,7 +2,6 @@ import { scoreOn } from '../wish/score';
 import type { Wish } from '../types';
 import { nameKey, cachedOrderKey, indexWish, type IndexedWish } from './keys';
 import type { Ranking } from './orders';
-import { boughtAt } from './sections';
 
 type Key = number | string | null;
 
@@ -18,7 +17,7 @@ const RULES: Record<Ranking, Rule> = {
     first: 'highest',
   },
   bought: {
-    keyOf: ({ wish }) => (wish.status === 'purchased' ? boughtAt(wish) : null),
+    keyOf: ({ wish }) => wish.purchasedOn && wish.purchasedOn + (wish.purchasedAt ?? ''),
     first: 'highest',
   },
   newest: { keyOf: (entry) => entry.wish.createdAt, first: 'highest' },

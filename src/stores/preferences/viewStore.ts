@@ -20,6 +20,7 @@ export function changeView(id: string, changes: Partial<ViewPrefs>): Promise<voi
   const view: ViewPrefs = {
     id,
     order: null,
+    monthsReversed: false,
     grouping: 'none',
     filters: NO_FILTERS,
     ...useViewStore.getState()[id],

@@ -9,9 +9,12 @@ export function selectOnly(ids: Iterable<string>): void {
   useSelectionStore.setState({ ticked: new Set(ids) });
 }
 
-export function toggleTick(id: string): void {
+export function setTicks(wishes: readonly { id: string }[], on: boolean): void {
   const ticked = new Set(useSelectionStore.getState().ticked);
-  if (!ticked.delete(id)) ticked.add(id);
+  for (const { id } of wishes) {
+    if (on) ticked.add(id);
+    else ticked.delete(id);
+  }
   useSelectionStore.setState({ ticked });
 }
 

@@ -37,7 +37,7 @@ export function SelectionHeading({ view, children }: Props): ReactElement {
   const toggleAll = (): void => {
     selectOnly(all ? [] : selected.concat(view.held).map(({ id }) => id));
     // What is ticked should not be out of sight.
-    if (!all) view.setUnfolded(true);
+    if (!all) view.setFolded(view.sections, false);
   };
 
   return (

@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { placeholderBackground } from '@/components/ui/Placeholder';
+import { Text } from '@/components/ui/Text';
+import { spacing, type } from '@/theme';
+import type { CellSize } from './cellSize';
+import { fitCoverName } from './textFit';
+
+/** The share of a tile's height that the longest caption still leaves for the name. */
+const NAME_SHARE = 0.42;
+
+interface Props {
+  name: string;
+  size: CellSize;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Stands in for a tile's picture, and bears the name as a book's cover does. */
+export const Cover = memo(function Cover({ name, size, style }: Props): ReactElement {
+  const { compact, width, cellHeight, textScale } = size;
+  const padding = compact ? spacing.xs : spacing.sm;
+  const box = {
+    width: width - 2 * (padding + spacing.xs),
+    height: cellHeight * NAME_SHARE,
+  };
+  const largest = (compact ? type.subheading : type.title).fontSize * textScale;
+  const { lines, ...font } = fitCoverName(name, box, largest);
+  return (
+    <View
+      style={[style, styles.cover, { paddingHorizontal: padding }, placeholderBackground(name)]}
+    >
+      <Text
+        variant="title"
+        allowFontScaling={false}
+        numberOfLines={lines}
+        style={[styles.name, font]}
+      >
+        {name}
+      </Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cover: { justifyContent: 'center', overflow: 'hidden' },
+  name: { textAlign: 'center' },
+});
