@@ -84,10 +84,10 @@ function MyOrderSheet({ wish, view: { held, viewId }, onClose }: Props): ReactEl
       title="My order"
       noun="wish"
       items={wishes}
-      firstId={wish.id}
+      initialId={wish.id}
       getLabel={getLabel}
-      leadingOf={renderThumbnail}
-      store={({ moved, side, other }) => moveBeside(moved.id, side, other.id, viewId)}
+      renderLeading={renderThumbnail}
+      onMove={({ moved, side, other }) => moveBeside(moved.id, side, other.id, viewId)}
       onClose={onClose}
     />
   );

@@ -23,7 +23,7 @@ function showSkippedMessage({ skipped }: Share): void {
 }
 
 /** Gives the share's picture to the wish that it has become. */
-function handOver(id: string): void {
+function attachSharedPicture(id: string): void {
   const picture = claimShare();
   if (picture !== null) void storePhoto(id, picture);
 }
@@ -36,7 +36,7 @@ function beginWithoutLink({ text, picture, skipped }: Share): void {
     endShare();
     return showMessage(TOO_LONG_FOR_A_WISH);
   }
-  handOver(id);
+  attachSharedPicture(id);
   openEditor(id, true);
 }
 
@@ -53,6 +53,11 @@ export function ShareReceiver(): ReactElement | null {
 
   if (share === null || !holdsLink(share.text)) return null;
   return (
-    <AddWishSheet key={share.text} shared={share.text} onBegun={handOver} onClose={endShare} />
+    <AddWishSheet
+      key={share.text}
+      shared={share.text}
+      onBegun={attachSharedPicture}
+      onClose={endShare}
+    />
   );
 }

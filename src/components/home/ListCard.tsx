@@ -21,21 +21,21 @@ const SPOKEN_ACTIONS = [
 
 interface Props {
   list: Wishlist;
-  /** None while the wishes load. */
+  /** Null while the wishes load. */
   count: number | null;
   imagePath: string | null;
   /** The card's width, in points of unscaled text. */
-  room: number;
+  cardWidth: number;
   onMenu: (list: Wishlist, firstStep: ListStep) => void;
 }
 
-/** About, as a share of the heading font's size. */
+/** The approximate width of a letter, as a share of the font size. */
 const LETTER_WIDTH = 0.5;
 
 /** A name with a long word is set smaller. A word too long even so is broken. */
-function sizeToFit({ name, tag }: Wishlist, room: number): TextStyle | undefined {
+function sizeToFit({ name, tag }: Wishlist, cardWidth: number): TextStyle | undefined {
   const longest = Math.max(...name.split(/[\s-]/).map(({ length }) => length));
-  const line = room - 2 * spacing.sm - (tag === null ? 0 : spacing.lg);
+  const line = cardWidth - 2 * spacing.sm - (tag === null ? 0 : spacing.lg);
   const fontSize = line / (longest * LETTER_WIDTH);
   return fontSize < type.strong.fontSize
     ? { fontSize: Math.max(fontSize, type.caption.fontSize) }
@@ -44,15 +44,15 @@ function sizeToFit({ name, tag }: Wishlist, room: number): TextStyle | undefined
 
 /** The name is never cut: two lists may differ only in their last word. */
 export const ListCard = memo(function ListCard(props: Props): ReactElement {
-  const { list, count, imagePath, room, onMenu } = props;
-  const held = count === null ? '…' : countWishes(count, deviceLocale());
+  const { list, count, imagePath, cardWidth, onMenu } = props;
+  const countText = count === null ? '…' : countWishes(count, deviceLocale());
   const spending = useSpending(list);
   return (
     <>
       <CaptionedCard
         name={list.name}
         imagePath={imagePath}
-        aria-label={[list.name, held, spending && spokenSpending(spending)]
+        aria-label={[list.name, countText, spending && spokenSpending(spending)]
           .filter(Boolean)
           .join(', ')}
         onPress={() => openView(list.id)}
@@ -64,13 +64,13 @@ export const ListCard = memo(function ListCard(props: Props): ReactElement {
       >
         <View style={styles.title}>
           <ListTag tag={list.tag} />
-          <Text variant="strong" style={[styles.name, sizeToFit(list, room)]}>
+          <Text variant="strong" style={[styles.name, sizeToFit(list, cardWidth)]}>
             {list.name}
           </Text>
         </View>
         <View style={styles.facts}>
           <Text variant="small" quiet>
-            {held}
+            {countText}
           </Text>
           {spending && <BudgetMeter spending={spending} />}
         </View>

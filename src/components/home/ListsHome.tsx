@@ -27,7 +27,7 @@ import { useShowingNewList } from './useShowingNewList';
 import { ListEditor } from '@/components/lists/ListEditor';
 import { ListMenu, type ListStep } from '@/components/lists/ListMenu';
 
-/** Stands after the lists, for the card that makes another. */
+/** The last item, which is rendered as the New list card. */
 const NEW_LIST = { id: 'new' } as const;
 
 export function ListsHome(): ReactElement {
@@ -37,9 +37,9 @@ export function ListsHome(): ReactElement {
   const wishes = useWishes();
   const { width, fontScale } = useWindowDimensions();
   const columns = columnsIn(width);
-  const room = ((width - spacing.md) / columns - spacing.md) / fontScale;
+  const cardWidth = ((width - spacing.md) / columns - spacing.md) / fontScale;
   const scroller = useRef<FlatList>(null);
-  const onGrown = useShowingNewList(scroller);
+  const onContentSizeChange = useShowingNewList(scroller);
   const summaries = useMemo(() => (ready ? summarizeLists(wishes) : null), [ready, wishes]);
   const cards = useMemo(() => (lists.length > 0 ? [...lists, NEW_LIST] : []), [lists]);
   const [creating, setCreating] = useState(false);
@@ -62,14 +62,14 @@ export function ListsHome(): ReactElement {
       <FlatList
         ref={scroller}
         key={columns}
-        onContentSizeChange={onGrown}
+        onContentSizeChange={onContentSizeChange}
         data={cards}
         numColumns={columns}
         initialNumToRender={3}
         windowSize={3}
         contentContainerStyle={styles.page}
-        ListHeaderComponent={<Top count={ready ? wishes.length : null} />}
-        ListEmptyComponent={ready ? <FirstList onCreate={create} /> : null}
+        ListHeaderComponent={<HomeHeader count={ready ? wishes.length : null} />}
+        ListEmptyComponent={ready ? <EmptyHome onCreate={create} /> : null}
         ListFooterComponent={<BackupSuggestion />}
         ListFooterComponentStyle={styles.cell}
         renderItem={({ item }) => (
@@ -79,7 +79,7 @@ export function ListsHome(): ReactElement {
                 list={item}
                 count={summaries && (summaries.get(item.id)?.count ?? 0)}
                 imagePath={summaries?.get(item.id)?.imagePath ?? null}
-                room={room}
+                cardWidth={cardWidth}
                 onMenu={onMenu}
               />
             ) : (
@@ -97,10 +97,10 @@ export function ListsHome(): ReactElement {
   );
 }
 
-/** All that stands above the cards. There is no `count` while the wishes load. */
-function Top({ count }: { count: number | null }): ReactElement {
+/** Everything above the cards. There is no `count` while the wishes load. */
+function HomeHeader({ count }: { count: number | null }): ReactElement {
   const [adding, setAdding] = useState(false);
-  const held = count === null ? '…' : countWishes(count, deviceLocale());
+  const countText = count === null ? '…' : countWishes(count, deviceLocale());
   return (
     <View style={styles.top}>
       <Text variant="display" role="heading">
@@ -111,7 +111,7 @@ function Top({ count }: { count: number | null }): ReactElement {
       {count !== null && <DraftNotices />}
       <Touchable
         shrinks
-        aria-label={`All wishes, ${held}`}
+        aria-label={`All wishes, ${countText}`}
         onPress={() => openView(ALL_WISHES)}
         style={styles.all}
       >
@@ -119,7 +119,7 @@ function Top({ count }: { count: number | null }): ReactElement {
         <View style={styles.allWords}>
           <Text variant="subheading">All wishes</Text>
           <Text variant="small" quiet>
-            {held}
+            {countText}
           </Text>
         </View>
         <Icon name="chevron-forward" size={sizes.smallIcon} />
@@ -131,7 +131,7 @@ function Top({ count }: { count: number | null }): ReactElement {
   );
 }
 
-function FirstList({ onCreate }: { onCreate: () => void }): ReactElement {
+function EmptyHome({ onCreate }: { onCreate: () => void }): ReactElement {
   return (
     <EmptyState
       icon="gift-outline"

@@ -11,10 +11,10 @@ export interface OrderRowProps<Item> {
   item: Item;
   chosen: boolean;
   getLabel: (item: Item) => string;
-  /** What stands before the name. */
-  leadingOf: (item: Item) => ReactNode;
+  /** Renders the picture or tag before the name. */
+  renderLeading: (item: Item) => ReactNode;
   onChoose: (id: string) => void;
-  /** Each is given the finger's height on the screen. */
+  /** Each is given the finger's vertical position on the screen. */
   onGrab: (pageY: number) => void;
   onDrag: (pageY: number) => void;
   onDrop: () => void;
@@ -25,7 +25,7 @@ type ChoiceProps<Item> = Omit<OrderRowProps<Item>, 'onGrab' | 'onDrag' | 'onDrop
 const Choice = memo(function Choice<Item extends { id: string }>(
   props: ChoiceProps<Item>
 ): ReactElement {
-  const { item, chosen, getLabel, leadingOf, onChoose } = props;
+  const { item, chosen, getLabel, renderLeading, onChoose } = props;
   const name = getLabel(item);
   return (
     <Touchable
@@ -35,7 +35,7 @@ const Choice = memo(function Choice<Item extends { id: string }>(
       onPress={() => onChoose(item.id)}
       style={styles.item}
     >
-      {leadingOf(item)}
+      {renderLeading(item)}
       <Text numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.name}>
         {name}
       </Text>

@@ -10,11 +10,11 @@ import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { row } from '@/theme';
 import { ORDER_ROW_HEIGHT, OrderRow, type OrderRowProps } from './OrderRow';
 
-/** As many as fit on a small phone. */
-const MOST_UNSCROLLED = 6;
+/** This many rows fit on a small phone. */
+const MAX_ROWS_WITHOUT_SCROLL = 6;
 const ROWS_ABOVE_CHOSEN = 3;
 
-/** `moved` has passed `other` last, and stands on that `side` of it in the new `order`. */
+/** In the new `order`, `moved` is right beside `other`, on that `side` of it. */
 interface Move<Item> {
   order: readonly Item[];
   moved: Item;
@@ -22,14 +22,14 @@ interface Move<Item> {
   other: Item;
 }
 
-interface Props<Item> extends Pick<OrderRowProps<Item>, 'getLabel' | 'leadingOf'> {
+interface Props<Item> extends Pick<OrderRowProps<Item>, 'getLabel' | 'renderLeading'> {
   title: string;
   noun: string;
   /** In their stored order. */
   items: readonly Item[];
-  /** The one that the arrows move at first. */
-  firstId: string;
-  store: (move: Move<Item>) => Promise<unknown>;
+  /** The item that is selected when the sheet opens. */
+  initialId: string;
+  onMove: (move: Move<Item>) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -37,29 +37,29 @@ interface Props<Item> extends Pick<OrderRowProps<Item>, 'getLabel' | 'leadingOf'
 export function OrderSheet<Item extends { id: string }>(props: Props<Item>): ReactElement {
   const { title, noun, items, onClose } = props;
   return (
-    <Sheet unscrolled tall={items.length > MOST_UNSCROLLED} title={title} onClose={onClose}>
+    <Sheet unscrolled tall={items.length > MAX_ROWS_WITHOUT_SCROLL} title={title} onClose={onClose}>
       <Text variant="small" quiet>
         {`Drag a ${noun} by its handle, or choose one and use the arrows.`}
       </Text>
-      <Order {...props} />
+      <ReorderableList {...props} />
     </Sheet>
   );
 }
 
-const layoutAt = (_items: unknown, index: number) => ({
+const getItemLayout = (_items: unknown, index: number) => ({
   index,
   length: ORDER_ROW_HEIGHT,
   offset: index * ORDER_ROW_HEIGHT,
 });
 
-/** An item moves by its handle, or by arrows that stay under the finger while it travels. */
-function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { noun, items: stored, firstId, getLabel, leadingOf, store } = props;
-  const [unstored, setUnstored] = useState<readonly Item[] | null>(null);
-  const [chosenId, setChosenId] = useState(firstId);
+/** An item is dragged by its handle, or moved by the buttons under the list. */
+function ReorderableList<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const { noun, items: stored, initialId, getLabel, renderLeading, onMove } = props;
+  const [optimisticItems, setOptimisticItems] = useState<readonly Item[] | null>(null);
+  const [chosenId, setChosenId] = useState(initialId);
   const [drag, setDrag] = useState<{ from: number; pageY: number } | null>(null);
-  const scroller = useRef<FlatList<Item>>(null);
-  const items = unstored ?? stored;
+  const listRef = useRef<FlatList<Item>>(null);
+  const items = optimisticItems ?? stored;
   const at = items.findIndex(({ id }) => id === chosenId);
   const rowsPerScreen = Math.ceil(useWindowDimensions().height / ORDER_ROW_HEIGHT);
   // While `initialScrollIndex` is set, an unscrolled FlatList draws no row above it. So it is set
@@ -68,22 +68,24 @@ function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
     at < rowsPerScreen ? undefined : at - ROWS_ABOVE_CHOSEN
   );
   const chosen = items[at];
-  useAnnouncement(unstored && chosen && `${getLabel(chosen)}, ${at + 1} of ${items.length}`);
+  useAnnouncement(optimisticItems && chosen && `${getLabel(chosen)}, ${at + 1} of ${items.length}`);
 
   const scrollToRow = (index: number): void =>
-    scroller.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  const keep = async (order: readonly Item[], from: number, to: number): Promise<void> => {
+    listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  const saveMove = async (order: readonly Item[], from: number, to: number): Promise<void> => {
     const [moved, other] = [order[to], order[to + Math.sign(from - to)]];
     if (from !== to && moved && other)
-      await showErrorOnFailure(store({ order, moved, side: to < from ? 'above' : 'below', other }));
-    setUnstored((latest) => (latest === order ? null : latest));
+      await showErrorOnFailure(
+        onMove({ order, moved, side: to < from ? 'above' : 'below', other })
+      );
+    setOptimisticItems((latest) => (latest === order ? null : latest));
   };
   const moveTo = (wanted: number): void => {
     const order = movedTo(items, at, wanted);
     if (order === items) return;
     const index = order.findIndex(({ id }) => id === chosenId);
-    setUnstored(order);
-    void keep(order, at, index);
+    setOptimisticItems(order);
+    void saveMove(order, at, index);
     scrollToRow(index);
   };
   const onDrag = (pageY: number): void => {
@@ -93,17 +95,17 @@ function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
       at,
       drag.from + Math.round((pageY - drag.pageY) / ORDER_ROW_HEIGHT)
     );
-    if (order !== items) setUnstored(order);
+    if (order !== items) setOptimisticItems(order);
   };
   const onDrop = (): void => {
     setDrag(null);
-    if (drag !== null) void keep(items, drag.from, at);
+    if (drag !== null) void saveMove(items, drag.from, at);
   };
 
   return (
     <>
       <FlatList
-        ref={scroller}
+        ref={listRef}
         role="radiogroup"
         aria-label={`The ${noun} to move`}
         data={items}
@@ -114,14 +116,16 @@ function Order<Item extends { id: string }>(props: Props<Item>): ReactElement {
         windowSize={3}
         initialScrollIndex={initialIndex}
         onScroll={() => setInitialIndex(undefined)}
-        onLayout={() => initialIndex === undefined && at >= MOST_UNSCROLLED && scrollToRow(at)}
-        getItemLayout={layoutAt}
+        onLayout={() =>
+          initialIndex === undefined && at >= MAX_ROWS_WITHOUT_SCROLL && scrollToRow(at)
+        }
+        getItemLayout={getItemLayout}
         renderItem={({ item, index }) => (
           <OrderRow
             item={item}
             chosen={item.id === chosenId}
             getLabel={getLabel}
-            leadingOf={leadingOf}
+            renderLeading={renderLeading}
             onChoose={setChosenId}
             onGrab={(pageY) => {
               setChosenId(item.id);

@@ -20,10 +20,10 @@ export function ReorderSheet({ listId, onClose }: Props): ReactElement {
       title="Reorder lists"
       noun="list"
       items={useLists()}
-      firstId={listId}
+      initialId={listId}
       getLabel={getLabel}
-      leadingOf={renderTag}
-      store={({ order }) => reorderLists(order.map(({ id }) => id))}
+      renderLeading={renderTag}
+      onMove={({ order }) => reorderLists(order.map(({ id }) => id))}
       onClose={onClose}
     />
   );

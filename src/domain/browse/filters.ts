@@ -60,7 +60,7 @@ export function passing(
   return Object.values(tests).reduce((left, test) => (test ? left.filter(test) : left), entries);
 }
 
-/** Of the prices and the amounts paid, most used first. */
+/** The currencies of the prices and the amounts paid, most used first. */
 export const currenciesInUse = memoizeWeakly((wishes: readonly Wish[]): string[] => {
   const byCurrency = groupBy(indexWishes(wishes), ({ cost }) => cost?.currency ?? null);
   return [...byCurrency].sort((a, b) => b[1].length - a[1].length).map(([currency]) => currency);
@@ -98,8 +98,8 @@ export function offerCategories(
   most: number
 ): CategoryOffer {
   const inUse = valuesInUse(wishes, 'category');
-  const sought = fold(typed.trim());
-  const matching = sought === '' ? inUse : inUse.filter((name) => fold(name).includes(sought));
+  const query = fold(typed.trim());
+  const matching = query === '' ? inUse : inUse.filter((name) => fold(name).includes(query));
   const kept = chosen.length > 0 ? inUse.filter((name) => chosen.includes(spellingKey(name))) : [];
   const offered = [...new Set([...kept, ...matching.slice(0, most)])]
     .map((name) => ({ key: spellingKey(name), name, order: readingOrderKey(name) }))
@@ -108,8 +108,8 @@ export function offerCategories(
 }
 
 /**
- * Without the categories that none of a view's wishes has, and none at all in an empty view, which
- * shows no filter button. The same object if nothing goes.
+ * Removes the categories that none of a view's wishes has. An empty view loses all its filters,
+ * since it shows no filter button. Returns the same object if nothing is removed.
  */
 export function filtersInUse(filters: Filters, wishes: readonly Wish[]): Filters {
   if (wishes.length === 0 && countFilters(filters) > 0) return NO_FILTERS;

@@ -13,33 +13,33 @@ export type LinkReading =
       suggestion: string | null;
     };
 
-/** A link, and the stretch of the text that it was read from. */
-export interface PlacedLink {
+/** A link, and where it starts and ends in the text. */
+export interface LinkInText {
   url: string;
   start: number;
   end: number;
 }
 
-const GAPS = '\\s\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2060-\\u2069';
+const WHITESPACE = '\\s\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2060-\\u2069';
 const EMOJI = '[\\d#*]\\ufe0f?\\u20e3|[‼⁉〰〽㊗㊙\\u2190-\\u2bff\\ud83c-\\ud83e]|\\ufe0f';
 const CHAT_MARK = `${EMOJI}|[\`،。，、；！？「」『』【】]`;
-const OPENER_OF: Record<string, string> = { ')': '(', ']': '[', '}': '{', '）': '（' };
+const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{', '）': '（' };
 const SENTENCE_MARKS = ".,;:!?'’*";
 const EMPHASIS_MARKS = ['_', '~', '|'];
 /** How far before a link its emphasis may have been opened. */
-const EMPHASIS_REACH = 200;
+const EMPHASIS_LOOKBEHIND = 200;
 
 /** A link may be this long with its trackers still on it. */
-const LONGEST_STRETCH = 2 * LIMITS.link;
+const MAX_CANDIDATE_LENGTH = 2 * LIMITS.link;
 
-const WORD = new RegExp(`[^${GAPS}]+`, 'g');
+const WORD = new RegExp(`[^${WHITESPACE}]+`, 'g');
 const SCHEME = /https?:\/\/(?=\S)/gi;
 // A bracket, the next link of a list, or a mark that a link among words ends at.
 const BOUNDARY = new RegExp(
-  `([([{（])|([)\\]}）])|([,;|]https?://)|[${GAPS}<>"“”«»—]|${CHAT_MARK}`,
+  `([([{（])|([)\\]}）])|([,;|]https?://)|[${WHITESPACE}<>"“”«»—]|${CHAT_MARK}`,
   'gi'
 );
-const CHAT_ON_END = new RegExp(`${CHAT_MARK}|[!-~]（`);
+const CHAT_SUFFIX = new RegExp(`${CHAT_MARK}|[!-~]（`);
 const SECOND_LINK = new RegExp(`^[^?]*?[,;|(]https?://|(?:${CHAT_MARK})https?://`, 'i');
 const RUN_ON_SENTENCE = /\.\.\.|…|[!?]{2}|（[^（]*）$/;
 const BARE_ADDRESS =
@@ -61,8 +61,8 @@ export function isWebLink(text: string): boolean {
   }
 }
 
-/** Where a link's last path segment or value begins. Only there can words have stuck to it. */
-function lastPartAt(link: string): number {
+/** The start of a link's last path segment or query value, where following text may be attached. */
+function lastPartIndex(link: string): number {
   return Math.max(link.lastIndexOf('/'), link.lastIndexOf('=')) + 1;
 }
 
@@ -71,20 +71,20 @@ function isWholeLink(word: string): boolean {
   return (
     /^https?:\/\/[^/?#]+[/?#]/i.test(word) &&
     !SECOND_LINK.test(word) &&
-    (word.endsWith('#') || !CHAT_ON_END.test(word.slice(lastPartAt(word))))
+    (word.endsWith('#') || !CHAT_SUFFIX.test(word.slice(lastPartIndex(word))))
   );
 }
 
 /** Where a link among words stops: at a mark of prose, or a bracket that it did not open. */
-function boundaryAfter(text: string, start: number): number {
+function findLinkEnd(text: string, start: number): number {
   const open: Record<string, number> = {};
   let inQuery = false;
   let seen = start;
   BOUNDARY.lastIndex = start;
   for (let mark = BOUNDARY.exec(text); mark; mark = BOUNDARY.exec(text)) {
-    if (mark.index - start > LONGEST_STRETCH) return mark.index;
+    if (mark.index - start > MAX_CANDIDATE_LENGTH) return mark.index;
     const [, opener, closer, nextLink] = mark;
-    const closed = OPENER_OF[closer ?? ''] ?? '';
+    const closed = OPENING_BRACKETS[closer ?? ''] ?? '';
     inQuery ||= text.slice(seen, mark.index).includes('?');
     seen = mark.index;
     if (opener) open[opener] = (open[opener] ?? 0) + 1;
@@ -94,31 +94,31 @@ function boundaryAfter(text: string, start: number): number {
   return text.length;
 }
 
-/** Drops what the words around a link left on its end. */
+/** Drops the punctuation or emphasis marks of the surrounding sentence from a link's end. */
 function withoutSentenceEnd(link: string, before: string): string {
   const opened = EMPHASIS_MARKS.filter(
     (mark) => ` ${before}`.includes(` ${mark}`) || before.endsWith(mark)
   );
   const strays = SENTENCE_MARKS + opened.join('');
-  const lastPart = lastPartAt(link);
+  const lastPart = lastPartIndex(link);
   const runOn = link.slice(lastPart).search(RUN_ON_SENTENCE);
   let end = runOn < 0 ? link.length : lastPart + runOn;
   while (strays.includes(link.charAt(end - 1))) end -= 1;
   return link.slice(0, end);
 }
 
-/** Each stretch of the text that begins like a link, without the words that stick to it. */
-function* stretchesIn(text: string): Generator<{ written: string; start: number }> {
+/** Each part of the text that starts with http:// or https://, up to where the link ends. */
+function* findCandidates(text: string): Generator<{ written: string; start: number }> {
   const [first, second] = text.matchAll(WORD);
   if (first && !second && isWholeLink(first[0]))
     return yield { written: first[0], start: first.index };
   let boundary = 0;
   for (const { index: start } of text.matchAll(SCHEME)) {
     if (start < boundary) continue;
-    boundary = boundaryAfter(text, start);
+    boundary = findLinkEnd(text, start);
     const before =
       text
-        .slice(Math.max(0, start - EMPHASIS_REACH), start)
+        .slice(Math.max(0, start - EMPHASIS_LOOKBEHIND), start)
         .split('\n')
         .pop() ?? '';
     yield { written: withoutSentenceEnd(text.slice(start, boundary), before), start };
@@ -131,12 +131,12 @@ function withoutTrackers(link: string): string {
   const kept = pairs.filter((pair) => !TRACKER.test(pair));
   if (kept.length === pairs.length) return link;
   const clean = `${base}${kept.length > 0 ? `?${kept.join('&')}` : ''}${fragment}`;
-  // "/⭐?utm_x=1" would leave an ending that a second reading takes for chat.
-  return CHAT_ON_END.test(clean.slice(lastPartAt(clean))) ? `${clean}#` : clean;
+  // Without its query, "/⭐?utm_x=1" would lose the emoji when it is read again. A "#" protects it.
+  return CHAT_SUFFIX.test(clean.slice(lastPartIndex(clean))) ? `${clean}#` : clean;
 }
 
-function readStretch(written: string): LinkReading {
-  const url = written.length > LONGEST_STRETCH ? written : withoutTrackers(written);
+function readCandidate(written: string): LinkReading {
+  const url = written.length > MAX_CANDIDATE_LENGTH ? written : withoutTrackers(written);
   if (url.length > LIMITS.link) return { ok: false, message: LINK_TOO_LONG, suggestion: null };
   return isWebLink(url)
     ? { ok: true, url }
@@ -148,18 +148,18 @@ function readStretch(written: string): LinkReading {
  * text that is one link and nothing else keeps its ending too.
  */
 export function readLink(text: string): LinkReading {
-  const [first] = stretchesIn(text);
-  if (first) return readStretch(first.written);
+  const [first] = findCandidates(text);
+  if (first) return readCandidate(first.written);
   const [bare] =
-    text.length > LIMITS.link ? [] : stretchesIn(text.replace(BARE_ADDRESS, '$1https://'));
-  const completed = bare && readStretch(bare.written);
+    text.length > LIMITS.link ? [] : findCandidates(text.replace(BARE_ADDRESS, '$1https://'));
+  const completed = bare && readCandidate(bare.written);
   return { ok: false, message: NOT_A_WEB_LINK, suggestion: completed?.ok ? completed.url : null };
 }
 
 /** Every web link in a text, in order, each as `readLink` would give it. */
-export function readLinks(text: string): PlacedLink[] {
-  return [...stretchesIn(text)].flatMap(({ written, start }) => {
-    const reading = readStretch(written);
+export function readLinks(text: string): LinkInText[] {
+  return [...findCandidates(text)].flatMap(({ written, start }) => {
+    const reading = readCandidate(written);
     return reading.ok ? [{ url: reading.url, start, end: start + written.length }] : [];
   });
 }

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { shopHost } from './links';
 import { tidyName, withoutPiledMarks } from '../text/text';
 
-const NO_NAME =
+const GENERIC_SEGMENT =
   /^(p|d|dp|gp|ip|pd|itm|item|items|product|products|produkt|listing|index|detail|details|shop|store|app|catalog|view|watch|[a-z]{2}([ ][a-z]{2})?)$/i;
 /** An id wherever it stands: six digits in a row, a hash, an Amazon ASIN or a long token. */
 const ID = /\d{6}|^(?=.*\d)(?:[\da-f]{8,}|b0[\da-z]{8}|[!-~]{15,})$/i;
@@ -16,7 +16,7 @@ const ID_ALONE = /^(?=.*\d)[!-~]{5,}$/;
 const ID_LABEL = /^(?:p|id|pid|sku|ref|item)$/i;
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi;
 
-function decoded(segment: string): string {
+function decodeSegment(segment: string): string {
   try {
     return decodeURIComponent(segment);
   } catch {
@@ -26,7 +26,7 @@ function decoded(segment: string): string {
 
 /** The words of a path segment, with model numbers but without the shop's article numbers. */
 function wordsInSegment(segment: string): string[] {
-  const words = decoded(segment)
+  const words = decodeSegment(segment)
     .replace(/\.(html?|php|aspx?)$/i, '')
     .replace(UUID, '')
     .split(/[-_+\s]+/)
@@ -56,7 +56,11 @@ export function nameInPath(url: string): string | null {
     if (segment.includes('=')) continue;
     const words = wordsInSegment(segment);
     const text = words.join(' ');
-    if (/\p{L}{2}/u.test(text) && !NO_NAME.test(text) && words.length >= Math.min(best.length, 2))
+    if (
+      /\p{L}{2}/u.test(text) &&
+      !GENERIC_SEGMENT.test(text) &&
+      words.length >= Math.min(best.length, 2)
+    )
       best = words;
   }
   return toWishName(best.join(' ').replace(/^\p{Ll}/u, (first) => first.toUpperCase()));

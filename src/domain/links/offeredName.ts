@@ -1,11 +1,11 @@
-// A name for a wish whose page could not be read: from the words shared with its link, or else from
-// the link. No name is better than a shop's greeting or a short link's code.
+// Suggests a name for a wish whose page could not be read, from the words shared with its link or
+// else from the link. It suggests nothing rather than a shop's greeting or a short link's code.
 import { readLinks, shopHost } from './links';
 import { toWishName, nameInPath } from './nameFromLink';
 import { fold } from '../text/text';
 
 /** Only this much of the words around a link can be a name. */
-const REACH = 600;
+const MAX_CONTEXT_LENGTH = 600;
 
 const LEAD_IN =
   /^(?:(?:hey|hi|wow|omg)[\s,!]+)?(?:(?:check (?:out|this out|it out)|(?:take a |have a )?look(?: at| what i (?:just )?found)?(?=\s+(?:this|these|the|what|on|at)\b|\s*[:!,]|\s*$)|see what i found|i (?:just )?found|i(?:'d| would)? (?:want|love|like)|i (?:thought|think) you(?:'d| would| might| will)? (?:like|love)|what i found|(?:schau|sieh|guck)(?: dir| mal)+|ich habe|regarde[sz]?|découvre[sz]?|mira(?: lo que encontré)?|echa un vistazo a|guarda|dai un'occhiata a|kijk eens naar|bekijk|confira|olha)(?![\p{L}\d])[\s,:!]*)+(?:(?:this|these|the|that|das|dies(?:e[nrs]?)?|ce(?:t|tte|s)?|est[aeo]|quest[aeo]|dit|deze)(?![\p{L}\d])[\s,:!]*)?(?:(?:great |cool )?(?:product|item|listing|deal|find|artikel|produkt|article|produit|producto|artículo)(?: i(?:'ve)? found)?(?=\s*(?:$|[:!.,]|(?:on|at|from|bei|auf|sur|en)\s))[\s,:!.]*)?/iu;
@@ -15,7 +15,8 @@ const CHATTER =
 const QUOTED = /^["“„«']\s*(.+?)\s*["”“»']$/;
 const PRICE =
   /(?:^|\s)(?:(?:for|only|für|pour|por|at) )*(?:(?:US ?)?\p{Sc} ?\d[\d.,]*|\d[\d.,]* ?(?:\p{Sc}|EUR|USD|GBP))(?=[\s!.]*$)/u;
-const PLACE = /(?:^|\s)(?:on|at|from|via|bei|auf|sur|chez|en|su|op|na) ((?:[^\s!:,]+ ?){1,3})$/i;
+const SHOP_SUFFIX =
+  /(?:^|\s)(?:on|at|from|via|bei|auf|sur|chez|en|su|op|na) ((?:[^\s!:,]+ ?){1,3})$/i;
 /** Between the parts of a title or the sentences of a message. */
 const BREAK = /\s+[|·•–—-]\s+|[:!?]\s+|(?<=\p{Ll}{3})\.\s+(?=\p{Lu})/gu;
 const EDGE_MARKS = /^[\s:;,.!?|·•–—_*)\]>-]+|[\s:;,.!?|·•–—_*([<-]+$/g;
@@ -28,7 +29,7 @@ const PLAIN_WORD = /^(?=.*[aeiouy\u00c0-\uffff])\p{L}[\p{Ll}\p{Lo}]{2,}$/u;
 const onlyLetters = (text: string): string => fold(text).replace(/[^\p{L}\d]/gu, '');
 
 /** "Pine", "Pine.test" and "Pine app" for pine.test, and "Amazon" for its short links' amzn.eu. */
-function isShop(words: string, url: string): boolean {
+function isShopName(words: string, url: string): boolean {
   const name = onlyLetters(words.replace(/^the | app$|\.[a-z.]{2,7}$/gi, ''));
   const labels = shopHost(url).split('.').slice(0, -1).map(onlyLetters);
   const shortens = (label: string): boolean =>
@@ -36,24 +37,24 @@ function isShop(words: string, url: string): boolean {
   return name !== '' && (labels.includes(name) || (labels.length === 1 && labels.some(shortens)));
 }
 
-/** What is left of one sentence, or one part of a title, without what is said around a name. */
-function namePart(part: string, url: string): string {
+/** Removes the greeting, the price and the shop's name from one sentence or part of a title. */
+function stripChatter(part: string, url: string): string {
   const bare = part.replace(/’/g, "'").replace(EDGE_MARKS, '');
   const lead = LEAD_IN.exec(bare)?.[0] ?? '';
   let name = part.replace(EDGE_MARKS, '').slice(lead.length);
   if (/^(?:schau|sieh|guck|ich)/i.test(lead)) name = name.replace(GERMAN_ENDING, '');
   name = name.replace(PRICE, '');
-  const [place = '', shop] = PLACE.exec(name) ?? [];
-  if (shop && isShop(shop, url)) name = name.slice(0, -place.length);
+  const [suffix = '', shop] = SHOP_SUFFIX.exec(name) ?? [];
+  if (shop && isShopName(shop, url)) name = name.slice(0, -suffix.length);
   name = name.replace(PRICE, '').replace(EDGE_MARKS, '');
-  return isShop(name, url) || CHATTER.test(name) ? '' : name;
+  return isShopName(name, url) || CHATTER.test(name) ? '' : name;
 }
 
 function nameInLine(line: string, url: string): string | null {
   const breaks = line.match(BREAK) ?? [];
   let name = '';
   for (const [at, part] of line.split(BREAK).entries()) {
-    const kept = namePart(part, url);
+    const kept = stripChatter(part, url);
     if (name === '') name = kept;
     // A title goes on after a dash or a colon, and a message does after its sentence.
     else if (kept !== '' && !/[.!?|]/.test(breaks[at - 1] ?? '')) name += breaks[at - 1] + kept;
@@ -65,7 +66,7 @@ function nameInLine(line: string, url: string): string | null {
 
 function nameInLink(url: string): string | null {
   const name = nameInPath(url);
-  if (name === null || isShop(name, url)) return null;
+  if (name === null || isShopName(name, url)) return null;
   return name.includes(' ') || (PLAIN_WORD.test(name) && !NO_PRODUCT_WORD.test(name)) ? name : null;
 }
 
@@ -74,8 +75,8 @@ export function nameToOffer(text: string): string | null {
   const [first, second] = readLinks(text);
   if (!first) return null;
   const { url, start, end } = first;
-  const before = text.slice(0, start).slice(-REACH);
-  const after = text.slice(end, second?.start).slice(0, REACH);
+  const before = text.slice(0, start).slice(-MAX_CONTEXT_LENGTH);
+  const after = text.slice(end, second?.start).slice(0, MAX_CONTEXT_LENGTH);
   for (const line of `${before}\n${after}`.replace(EMOJI, ' ').split('\n')) {
     const name = nameInLine(line.replace(/\s+/g, ' '), url);
     if (name !== null) return name;

@@ -8,7 +8,7 @@ import { allViews, changeView, useViewStore } from './viewStore';
 /** Maps filters that `removeStaleFilters` has reduced to what they were before. */
 const formerFilters = new WeakMap<Filters, Filters>();
 
-// A view ignores stale filters anyway, so a failed write can wait for the next change.
+// A view ignores stale filters anyway, so a failed write can wait for the next check.
 const storeFilters = (id: string, filters: Filters): void =>
   void changeView(id, { filters }).catch(() => undefined);
 
