@@ -36,6 +36,7 @@ appTest(
     await tap(page, 'Load details');
     await control(page, 'Open page').waitFor();
     await audit(page);
+    await control(page, 'Use "Alder stool"').waitFor();
     await tap(page, 'Use "Alder Oak Side Table"');
     await save(page);
     await control(page, 'Alder Oak Side Table', 'heading').waitFor();

@@ -18,6 +18,8 @@ test.each([
   ['2x Mug $9.50', { name: 'Mug', quantity: '2', price: '9.50', currency: 'USD' }],
   ['Boots, size: 42, colour: tan', { name: 'Boots', size: '42', color: 'tan' }],
   ['Kettle £30 for mum', { name: 'Kettle', price: '30', currency: 'GBP', notes: 'for mum' }],
+  ['Lamp 39.90', { name: 'Lamp', price: '39.90' }],
+  ['Candles, 3 for $12', { name: 'Candles', quantity: '3', price: '4', currency: 'USD' }],
   ['12€', { price: '12', currency: 'EUR' }],
   [LINK, { url: LINK }],
   ['https://pine.test/Acme_Inc.', { url: 'https://pine.test/Acme_Inc.' }],
@@ -58,7 +60,9 @@ test('a price is written as the device writes numbers', () => {
 
 test('a price that can be read two ways reaches the editor as it was written', () => {
   expect(filled('Lamp $40', { currency: 'EUR' })).toEqual({ name: 'Lamp', price: '40 $' });
-  expect(filled('Sofa 1.299 €')).toEqual({ name: 'Sofa', price: '1.299 €' });
+  expect(filled('Sofa 1.299 €')).toEqual({ name: 'Sofa', price: '1.299', currency: 'EUR' });
+  expect(filled('Candles, 3 for $12', { currency: 'EUR' })).toMatchObject({ price: '4 $' });
+  expect(filled('Bike $2k', { currency: 'EUR' })).toMatchObject({ price: '2000 $' });
 });
 
 test.each([10, 200, 1000])('a text of %i sentences is whole in the notes', (count) => {

@@ -1,11 +1,13 @@
 import type { WishForm } from '../draft/drafts';
 import { LONGEST_LINE } from '../import/text/line';
 import { readSingleLine } from '../import/text/singleLine';
-import type { ImportChoices } from '../import/types';
+import type { ImportChoices, ReadFields } from '../import/types';
+import type { WrittenPrice } from '../import/values/writtenPrice';
 import { LIMITS } from '../limits';
 import { readLinks } from '../links/links';
 import { toWishName } from '../links/nameFromLink';
 import { amountAsText } from '../money/money';
+import { readTypedAmount } from '../money/typedAmount';
 import { fitsWithin, singleLine } from '../text/text';
 
 type Context = Pick<ImportChoices, 'locale' | 'currency' | 'today'>;
@@ -17,15 +19,31 @@ export function isMeantAsLink(text: string): boolean {
   return /https?:\/\//i.test(text) || ADDRESS.test(text.trim());
 }
 
+/**
+ * Where an import would ask what "1.299" or "$" means, the digits or the sign stay as they were
+ * written. The editor's price field then asks.
+ */
+function priceFields(
+  { price, currency }: ReadFields,
+  written: WrittenPrice | undefined,
+  { locale, currency: defaultCurrency }: Context
+): Partial<WishForm> {
+  if (price === null) return {};
+  const { digits = '', sign = '', currencies = [] } = written ?? {};
+  const amount = readTypedAmount(digits, locale).ok ? amountAsText(price, locale) : digits;
+  const isSignUnclear = currencies.length > 1 && !currencies.includes(defaultCurrency);
+  return isSignUnclear
+    ? { price: `${amount} ${sign}` }
+    : { price: amount, currency: currency ?? '' };
+}
+
 function readFields(line: string, context: Context): Partial<WishForm> {
   const choices = { ...context, keepExtras: true, answers: {} };
-  const { fields, hasName, unclearPrice } = readSingleLine(line, choices);
+  const { fields, hasName, writtenPrice } = readSingleLine(line, choices);
   return {
     name: hasName ? fields.name : '',
     url: fields.url ?? '',
-    // The editor's price field asks its own questions, such as which dollar "$" means.
-    price: unclearPrice ?? amountAsText(fields.price, context.locale),
-    currency: unclearPrice ? '' : (fields.currency ?? ''),
+    ...priceFields(fields, writtenPrice, context),
     priceComfort: amountAsText(fields.priceComfort, context.locale),
     quantity: String(fields.quantity),
     brand: fields.brand ?? '',

@@ -1,7 +1,7 @@
 import { runSteps } from '../../utils/steps';
 import { readRows } from '../reading';
-import { PRICES_PAID } from '../rowReader';
 import type { ImportChoices, ReadFields, ReadRow } from '../types';
+import { priceInCell, type WrittenPrice } from '../values/writtenPrice';
 import { readLine } from './line';
 import { noteToTable } from './notes';
 import type { NoteLine } from './outline';
@@ -10,8 +10,7 @@ interface LineReading {
   fields: ReadFields;
   /** False for a bare link or price, for which an import makes up a name. */
   hasName: boolean;
-  /** The price as it was written, if an import would ask what it means. */
-  unclearPrice: string | undefined;
+  writtenPrice: WrittenPrice | undefined;
 }
 
 /** Reads a line as the only item of an imported note. It must not exceed `LONGEST_LINE`. */
@@ -30,11 +29,11 @@ export function readSingleLine(written: string, choices: ImportChoices): LineRea
     children: [],
   };
   const table = runSteps(noteToTable({ lines: [item], grids: [], unread: [], hasBullets: true }));
-  const { rows, questions } = runSteps(readRows([table], choices));
+  const { rows } = runSteps(readRows([table], choices));
   const { fields, namedFromLink } = rows[0] as ReadRow;
   return {
     fields,
     hasName: !namedFromLink && (item.name !== '' || fields.price === null),
-    unclearPrice: questions.some(({ id }) => id !== PRICES_PAID) ? item.values.price : undefined,
+    writtenPrice: priceInCell(item.values.price ?? ''),
   };
 }
