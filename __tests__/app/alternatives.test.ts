@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { allWishes } from '@/stores/library/libraryStore';
 import { sampleWish } from '../../scripts/samples/records';
 import {
   button,
@@ -7,8 +8,10 @@ import {
   fire,
   launch,
   onFreshPhone,
+  readLinksLocally,
   storeDesk,
   tap,
+  write,
 } from '../support/phoneApp';
 
 onFreshPhone();
@@ -50,4 +53,33 @@ test('a wish that is open twice leaves no screen behind when it is deleted', asy
   expect(currentPath()).toBe(`/wish/${VELVET.id}`);
   await tap('Back');
   expect(currentPath()).toBe(DESK_ROUTE);
+});
+
+test('"Add an alternative" makes a group on Save, also after a restart', async () => {
+  storeDesk([{ ...CORD, alternativeGroup: null }]);
+  await launch(`/wish/${CORD.id}`);
+  for (const step of ['More', 'Add an alternative', 'Enter manually']) await tap(step);
+  await write('Name', 'Linen');
+  const editor = currentPath();
+  screen.unmount();
+  await launch(editor);
+  sees('This will be an alternative to “Cord”.');
+  expect(allWishes()).toMatchObject([{ alternativeGroup: null }]);
+
+  await tap('Save');
+  expect(button('Cord, 650.00 EUR, 180 cm')).toBeOnTheScreen();
+});
+
+test('an alternative from a link joins the group that there is', async () => {
+  storeDesk(SOFAS);
+  readLinksLocally().replyWith({ title: 'Linen', price: 899, currency: 'EUR' });
+  await launch(`/wish/${CORD.id}`);
+  await tap('More');
+  await tap('Add an alternative');
+  await write('Link or name', 'https://pine.test/linen');
+  await tap('Load details');
+  await tap('Save');
+  expect(allWishes().map(({ alternativeGroup }) => alternativeGroup)).toEqual(
+    Array(4).fill('sofas')
+  );
 });

@@ -89,6 +89,17 @@ describe('alternatives', () => {
     expect(groups(desk)).toBe('BC');
   });
 
+  test.each([
+    ['is put in another list', (desk, id) => desk.type(id, { wishlistId: TRIPS.id })],
+    ['outlives the other wish', (desk) => desk.deleteWishes([desk.wishes[0].id])],
+  ])('a new alternative that %s is an ordinary wish', async (_name, meanwhile) => {
+    const desk = await open([one, one]);
+    const id = desk.beginWish({ listId: DESK.id, name: 'C' });
+    await desk.changeDraft(id, { alternativeTo: desk.wishes[0].id });
+    await meanwhile(desk, id);
+    expect((await desk.save(id)).alternativeGroup).toBeNull();
+  });
+
   test('those that move together stay alternatives of each other only', async () => {
     const desk = await open([one, one, one, one, two, two]);
     const [a, b, , , e] = desk.wishes;

@@ -79,6 +79,7 @@ export const draftRecord: z.ZodType<Draft> = z.object({
   isNew: z.boolean(),
   source,
   sharedName: text,
+  alternativeTo: optional(id),
   page: pageCheckedOnce.nullable(),
   changes: typedFields,
   givenIn,

@@ -93,6 +93,7 @@ export function withLoadedPage(record: object): object {
     isNew,
     source,
     sharedName,
+    alternativeTo: null,
     page: hadPage(old) ? { link: old.loadedFrom, readOn, details: rebuildDetails(old) } : null,
     changes,
     givenIn,

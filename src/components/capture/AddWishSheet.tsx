@@ -15,6 +15,7 @@ import { LoadingLine } from '@/components/ui/LoadingLine';
 import { useCapture } from './useCapture';
 
 interface Props {
+  title?: string;
   listId?: string;
   /** Text from another app. Its link loads at once, unless there is something to ask first. */
   shared?: string;
@@ -27,7 +28,7 @@ export function AddWishSheet(props: Props): ReactElement {
   const [holdsText, setHoldsText] = useState(false);
   return (
     <Sheet
-      title="Add wish"
+      title={props.title ?? 'Add wish'}
       holdsWork={holdsText}
       staysOpen={props.shared !== undefined}
       onClose={props.onClose}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { AddWishSheet } from '@/components/capture/AddWishSheet';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,6 +12,7 @@ import { wishRoute } from '@/services/navigation';
 import { moveToList } from '@/stores/actions/listActions';
 import { changeStatus } from '@/stores/actions/planActions';
 import { duplicateWish } from '@/stores/actions/wishActions';
+import { changeDraft } from '@/stores/edit';
 import { showMessage, showErrorOnFailure } from '@/stores/screen/messageStore';
 import { DeleteWishSheet } from './DeleteWishSheet';
 
@@ -22,7 +24,7 @@ interface Props {
 
 /** What is done with a wish less often, one sheet at a time. */
 export function MoreSheet({ wish, onDelete, onClose }: Props): ReactElement {
-  const [step, setStep] = useState<'menu' | 'move' | 'delete'>('menu');
+  const [step, setStep] = useState<'menu' | 'alternative' | 'move' | 'delete'>('menu');
   const [, runOnce] = useSingleRun();
   const canPause = statusChanges(wish, 'paused', useToday()) !== null;
 
@@ -36,6 +38,16 @@ export function MoreSheet({ wish, onDelete, onClose }: Props): ReactElement {
     showMessage('Duplicated. This is the copy.');
   };
 
+  if (step === 'alternative') {
+    return (
+      <AddWishSheet
+        title="Add an alternative"
+        listId={wish.wishlistId}
+        onBegun={(id) => changeDraft(id, { alternativeTo: wish.id })}
+        onClose={onClose}
+      />
+    );
+  }
   if (step === 'move') {
     return (
       <ListPicker title="Move to list" value={wish.wishlistId} onChoose={move} onClose={onClose} />
@@ -48,6 +60,11 @@ export function MoreSheet({ wish, onDelete, onClose }: Props): ReactElement {
   return (
     <Sheet title={wish.name} onClose={onClose}>
       <RowGroup>
+        <Row
+          icon="git-compare-outline"
+          label="Add an alternative"
+          onPress={() => setStep('alternative')}
+        />
         <Row icon="albums-outline" label="Move to list" onPress={() => setStep('move')} />
         <Row
           icon="copy-outline"

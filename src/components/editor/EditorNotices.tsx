@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { FIRST_LIST_NAME } from '@/domain/draft/drafts';
 import { readLink } from '@/domain/links/links';
 import { quoted } from '@/domain/text/text';
-import { useList } from '@/hooks/library/useLibrary';
+import { useList, useWish } from '@/hooks/library/useLibrary';
 import { openWebLink } from '@/services/device/system';
 import { METADATA_MESSAGES } from '@/services/metadata/errors';
 import { showMessage } from '@/stores/screen/messageStore';
@@ -43,4 +43,12 @@ export function DeletedListNotice({ editor }: { editor: Editor }): ReactElement 
   if (!chosenId || chosen) return null;
   const next = `It goes into ${quoted(shown?.name ?? FIRST_LIST_NAME)}, unless you choose another.`;
   return <Notice text={`The list that you chose for this wish has been deleted. ${next}`} />;
+}
+
+/** Alternatives are in one list, so this goes when the user chooses another. */
+export function AlternativeNotice({ editor }: { editor: Editor }): ReactElement | null {
+  const other = useWish(useDraftView(editor, ({ draft }) => draft.alternativeTo) ?? '');
+  const listId = useFieldValue(editor, 'wishlistId');
+  if (other?.wishlistId !== listId) return null;
+  return <Notice tone="blue" text={`This will be an alternative to ${quoted(other.name)}.`} />;
 }

@@ -12,7 +12,7 @@ import { isId } from '@/services/storage/ids';
 import { findDraft } from '@/stores/edit';
 import { findWish } from '@/stores/library/libraryStore';
 import { column, sizes, spacing } from '@/theme';
-import { DeletedListNotice, LoadFailure } from './EditorNotices';
+import { AlternativeNotice, DeletedListNotice, LoadFailure } from './EditorNotices';
 import { LeaveGuard } from './LeaveGuard';
 import { SaveBar } from './SaveBar';
 import { Sections } from './Sections';
@@ -67,6 +67,7 @@ const EditorPage = memo(function EditorPage({
       >
         {failure !== undefined && <LoadFailure editor={editor} failure={failure} />}
         <DeletedListNotice editor={editor} />
+        <AlternativeNotice editor={editor} />
         {editor.resumed && <Notice tone="blue" text="Your unsaved changes are back." />}
         <Sections editor={editor} />
       </KeyboardPage>

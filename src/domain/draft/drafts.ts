@@ -96,6 +96,8 @@ export interface Draft {
   source: Wish['source'];
   /** A name in the words that came with the link. */
   sharedName: string | null;
+  /** The id of a wish whose alternative this one becomes on Save. */
+  alternativeTo: string | null;
 
   page: LoadedPage | null;
 
@@ -155,6 +157,7 @@ export function emptyDraft(id: string, isNew: boolean, now: Instant): Draft {
     isNew,
     source: 'manual',
     sharedName: null,
+    alternativeTo: null,
     page: null,
     changes: {},
     givenIn: {},

@@ -6,7 +6,8 @@ import { groupBy } from '../utils/groupBy';
 import { memoizeWeakly } from '../utils/memoize';
 import { scoreOn } from '../wish/score';
 import { isLetGo } from '../wish/status';
-import type { Day, Status, Wish } from '../types';
+import { changedWish } from '../wish/wishes';
+import type { Day, Instant, Status, Wish } from '../types';
 
 export const alternativeGroups = memoizeWeakly(
   (wishes: readonly Wish[]): ReadonlyMap<string, readonly Wish[]> =>
@@ -78,6 +79,16 @@ export function withTheirAlternatives(chosen: readonly Wish[], wishes: readonly 
   return membersOfSameGroups(chosen, wishes).concat(
     chosen.filter(({ alternativeGroup }) => alternativeGroup === null)
   );
+}
+
+/** The wishes to store so that `added` is an alternative of `other`, if both are in one list. */
+export function addAlternative(added: Wish, other: Wish, newGroup: string, now: Instant): Wish[] {
+  if (added.wishlistId !== other.wishlistId) return [added];
+  const alternativeGroup = other.alternativeGroup ?? newGroup;
+  const joined = { ...added, alternativeGroup };
+  return other.alternativeGroup
+    ? [joined]
+    : [joined, changedWish(other, { alternativeGroup }, now)];
 }
 
 export function whyNotAlternatives(chosen: readonly Wish[]): string | null {

@@ -7,6 +7,7 @@ import {
   type Draft,
   type WishForm,
 } from '@/domain/draft/drafts';
+import { addAlternative } from '@/domain/planning/alternatives';
 import type { Instant, Wish } from '@/domain/types';
 import { changedWish, newWish, type WishFields } from '@/domain/wish/wishes';
 import { StorageError } from '@/services/storage/errors';
@@ -71,12 +72,14 @@ function buildWish(view: DraftView, fields: WishFields, now: Instant): Wish {
 
 async function save(id: string, fields: WishFields): Promise<Wish> {
   await useDraftStore.getState().photos[id];
-  const change = await changeLibrary(({ lists }, now) => {
+  const change = await changeLibrary(({ lists, wishById }, now) => {
     const draft = findDraft(id);
     if (!draft) throw new StorageError('This wish is no longer open for editing.');
     const view = toView(draft);
     const wish = buildWish(view, fields, now);
-    if (lists.length > 0) return { putWishes: [wish], pricesTyped: !view.fromPage.price };
+    const other = wishById.get(draft.alternativeTo ?? '');
+    const putWishes = other ? addAlternative(wish, other, newId(), now) : [wish];
+    if (lists.length > 0) return { putWishes, pricesTyped: !view.fromPage.price };
     const list = newList({ name: FIRST_LIST_NAME, tag: null }, lists, now);
     return { putLists: [list], putWishes: [{ ...wish, wishlistId: list.id }] };
   });

@@ -10,7 +10,7 @@ export {
   replaceFromPage,
   takePagePrice,
 } from './details';
-export { readDrafts, storeDrafts } from './draftStorage';
+export { changeDraft, readDrafts, storeDrafts } from './draftStorage';
 export { editFields, moveNewDrafts } from './fields';
 export {
   addPhoto,
