@@ -1,10 +1,9 @@
 import type { z } from 'zod';
-import { instantToDay } from '@/domain/dates/dates';
+import { dateToDay } from '@/domain/dates/dates';
 import { LIMITS } from '@/domain/limits';
 import { longestRaw, withoutPiledMarks } from '@/domain/text/text';
 import { draftRecord } from './draftRecord';
 import { withLoadedPage } from './draftUpgrade';
-import { instant } from './fields';
 import {
   priceHistoryRecord,
   reminderRecord,
@@ -57,22 +56,22 @@ function withOrigins(draft: Record<string, unknown>): object {
   return { ...draft, givenIn: currency ? { price: currency } : {}, loadedFrom: url };
 }
 
-/** Format 3 had other names for two fields. */
-function withRenamedFields(wish: Record<string, unknown>): Record<string, unknown> {
-  const { place, rivalGroup } = wish;
-  if (place === undefined && rivalGroup === undefined) return wish;
-  return { ...wish, orderKey: place, alternativeGroup: rivalGroup };
-}
-
 /** Before format 4, a purchase had a timestamp but no day. One whose day is unknown has neither. */
 export function lacksPurchaseDay(wish: Record<string, unknown>): boolean {
   return Boolean(wish.purchasedAt) && !wish.purchasedOn;
 }
 
-function withPurchaseDay(wish: Record<string, unknown>): Record<string, unknown> {
-  if (!lacksPurchaseDay(wish)) return wish;
-  const moment = instant.safeParse(wish.purchasedAt).data;
-  return moment ? { ...wish, purchasedOn: instantToDay(moment) } : wish;
+/** This runs on every wish at every start, so it makes one copy and changes that in place. */
+function toFormat4Wish(stored: Record<string, unknown>): object {
+  const wish = withEveryWishField(stored);
+  wish.orderKey ??= wish.place;
+  wish.alternativeGroup ??= wish.rivalGroup;
+  if (lacksPurchaseDay(wish) && typeof wish.purchasedAt === 'string') {
+    const purchasedAt = new Date(wish.purchasedAt);
+    // The schema refuses a damaged timestamp afterwards.
+    if (Math.abs(purchasedAt.getUTCFullYear()) < 10_000) wish.purchasedOn = dateToDay(purchasedAt);
+  }
+  return wish;
 }
 
 /**
@@ -85,7 +84,7 @@ const UPGRADES: Record<number, Upgrade> = {
   3: { drafts: withOrigins, wishes: withOwnPayment },
   4: {
     drafts: withLoadedPage,
-    wishes: (wish) => withEveryWishField(withPurchaseDay(withRenamedFields(wish))),
+    wishes: toFormat4Wish,
   },
 };
 

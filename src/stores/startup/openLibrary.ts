@@ -119,9 +119,8 @@ export async function openLibrary(): Promise<void> {
     found.firstStart && storeFirstSettings(),
     found.alone && claimPendingPhoto(),
     dropHistoriesOfDeleted(),
-    storePurchaseDays(),
     clearWorkingFiles(),
     syncReminders(),
-    prepareBrowsing(),
+    prepareBrowsing().then(storePurchaseDays),
   ]);
 }
