@@ -25,7 +25,7 @@ export const LIBRARY: Library = { lists: [DESK, TRIPS], wishes: WISHES };
 
 /** For a wish that is still to be added. */
 export const NEW_ID = sampleId(5);
-export const LAMP_KEY = tables.wishes.layout.keyOf(LAMP.id);
+export const LAMP_KEY = tables.wishes.layout.getKey(LAMP.id);
 
 /** As many wishes in Desk, under just so many keys. */
 export function manyWishes(count: number, keys: number) {

@@ -91,7 +91,7 @@ export function asStored(library: Library): Record<string, string> {
   const stored: Record<string, string> = { [FORMAT_KEY]: String(FORMAT) };
   const add = <Item extends { id: string }>({ layout }: Table<Item>, records: Item[]): void => {
     for (const record of records) {
-      const key = layout.keyOf(record.id);
+      const key = layout.getKey(record.id);
       stored[key] = [stored[key], layout.toLine(record)].filter(Boolean).join('\n');
     }
   };

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { dateToDay } from '@/domain/dates/dates';
 import { LIMITS } from '@/domain/limits';
-import { longestRaw, withoutPiledMarks } from '@/domain/text/text';
+import { maxCodeUnits, capCombiningMarks } from '@/domain/text/text';
 import { draftRecord } from './draftRecord';
 import { withLoadedPage } from './draftUpgrade';
 import {
@@ -28,22 +28,22 @@ const SCHEMAS = {
 };
 
 export type RecordKind = keyof typeof SCHEMAS;
-export type RecordOf<Kind extends RecordKind> = z.infer<(typeof SCHEMAS)[Kind]>;
+export type StoredRecord<Kind extends RecordKind> = z.infer<(typeof SCHEMAS)[Kind]>;
 
 type Upgrade = Partial<Record<RecordKind, (record: Record<string, unknown>) => object>>;
 
 /** Format 1 took names with any number of accents on one letter, which take seconds to draw. */
-function withDrawableName(wish: { name?: unknown }): object {
+function withCappedName(wish: { name?: unknown }): object {
   const { name } = wish;
-  const piled = typeof name === 'string' && name.length > longestRaw(LIMITS.name);
-  return piled ? { ...wish, name: withoutPiledMarks(name) } : wish;
+  const isOverlong = typeof name === 'string' && name.length > maxCodeUnits(LIMITS.name);
+  return isOverlong ? { ...wish, name: capCombiningMarks(name) } : wish;
 }
 
 /**
  * Before format 3, a purchase had a bare amount in the wish's currency, or else cost its price.
  * Every wish written since has a quantity, which tells the two apart.
  */
-function withOwnPayment(wish: Record<string, unknown>): object {
+function withAmountPaid(wish: Record<string, unknown>): object {
   if (wish.status !== 'purchased' || 'quantity' in wish) return wish;
   const amount = wish.amountPaid ?? wish.price ?? null;
   return { ...wish, paid: amount === null ? null : { amount, currency: wish.currency } };
@@ -80,8 +80,8 @@ function toFormat4Wish(stored: Record<string, unknown>): object {
  * that may be empty needs no step.
  */
 const UPGRADES: Record<number, Upgrade> = {
-  2: { wishes: withDrawableName, drafts: (draft) => ({ pagePrices: [], ...draft }) },
-  3: { drafts: withOrigins, wishes: withOwnPayment },
+  2: { wishes: withCappedName, drafts: (draft) => ({ pagePrices: [], ...draft }) },
+  3: { drafts: withOrigins, wishes: withAmountPaid },
   4: {
     drafts: withLoadedPage,
     wishes: toFormat4Wish,
@@ -94,10 +94,10 @@ const STEPS = Object.values(UPGRADES);
 export function readRecord<Kind extends RecordKind>(
   kind: Kind,
   raw: unknown
-): RecordOf<Kind> | undefined {
+): StoredRecord<Kind> | undefined {
   if (typeof raw !== 'object' || raw === null) return undefined;
   let record = raw;
   for (let at = 0; at < STEPS.length; at += 1)
     record = STEPS[at]?.[kind]?.(record as Record<string, unknown>) ?? record;
-  return SCHEMAS[kind].safeParse(record).data as RecordOf<Kind> | undefined;
+  return SCHEMAS[kind].safeParse(record).data as StoredRecord<Kind> | undefined;
 }

@@ -6,7 +6,7 @@ import { LIMITS } from '@/domain/limits';
 import { readLink } from '@/domain/links/links';
 import { memoize } from '@/domain/utils/memoize';
 import { readQuantity } from '@/domain/wish/quantity';
-import { fitsWithin, longestRaw, tidyName, withoutPiledMarks } from '@/domain/text/text';
+import { fitsWithin, maxCodeUnits, tidyName, capCombiningMarks } from '@/domain/text/text';
 import { readTypedAmount } from '@/domain/money/typedAmount';
 import { PRIORITIES, STATUSES } from '@/domain/types';
 import type { WishFields } from '@/domain/wish/wishes';
@@ -18,10 +18,10 @@ const tooLong = (limit: number): string => `Use at most ${limit.toLocaleString('
 const text = (limit: number, tidy: (text: string) => string) =>
   z
     .string()
-    .max(longestRaw(limit), tooLong(limit))
+    .max(maxCodeUnits(limit), tooLong(limit))
     .transform(tidy)
     .refine((value) => fitsWithin(value, limit), tooLong(limit))
-    .refine((value) => withoutPiledMarks(value) === value, 'One letter has too many accents');
+    .refine((value) => capCombiningMarks(value) === value, 'One letter has too many accents');
 
 const name = (limit: number) => text(limit, tidyName).refine(Boolean, 'Enter a name');
 

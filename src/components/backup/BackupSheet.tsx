@@ -54,7 +54,7 @@ export function BackupSheet(): ReactElement | null {
 function StepContent({ step }: { step: BackupStep }): ReactElement {
   switch (step.name) {
     case 'made':
-      return <HandOver made={step.made} />;
+      return <SaveOrShare made={step.made} />;
     case 'shared':
       return <AskIfKept made={step.made} />;
     case 'checked':
@@ -80,7 +80,7 @@ function StepContent({ step }: { step: BackupStep }): ReactElement {
   }
 }
 
-function HandOver({ made }: { made: MadeBackup }): ReactElement {
+function SaveOrShare({ made }: { made: MadeBackup }): ReactElement {
   const [busy, run] = useSingleRun();
   return (
     <>

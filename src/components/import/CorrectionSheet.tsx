@@ -9,7 +9,7 @@ import { TickRow } from '@/components/ui/TickRow';
 import type { ReadRow } from '@/domain/import/types';
 import { LIMITS } from '@/domain/limits';
 import { amountAsText } from '@/domain/money/money';
-import { withoutPiledMarks } from '@/domain/text/text';
+import { capCombiningMarks } from '@/domain/text/text';
 import type { ImportPreview } from './useImportPreview';
 import { correctionSchema } from '@/schemas/importForm';
 
@@ -21,7 +21,7 @@ interface Props {
 
 const MOST_JOINED_LINES = 30;
 
-const excerpt = (text: string): string => withoutPiledMarks(text.slice(0, LIMITS.note));
+const excerpt = (text: string): string => capCombiningMarks(text.slice(0, LIMITS.note));
 
 export function CorrectionSheet({ row, preview, onClose }: Props): ReactElement {
   const { locale } = preview.choices;

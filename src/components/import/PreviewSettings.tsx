@@ -8,7 +8,7 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { withField } from '@/domain/import/columnFields';
 import type { ReadRow } from '@/domain/import/types';
 import { useLists } from '@/hooks/library/useLibrary';
-import { listNamed } from '@/domain/library/lists';
+import { findListByName } from '@/domain/library/lists';
 import type { ImportTarget } from '@/stores/actions/importActions';
 import { usePastedListStore } from '@/stores/screen/pastedListStore';
 import { ColumnsSheet } from './ColumnsSheet';
@@ -42,7 +42,7 @@ export function PreviewSettings(props: {
   const usesOwnLists = listNames.some((name) => name !== null);
   const described = (usesOwnLists ? listNames : [null])
     .map((name) => name ?? target.name)
-    .map((name) => listNamed(lists, name)?.name ?? `${name} (new)`);
+    .map((name) => findListByName(lists, name)?.name ?? `${name} (new)`);
 
   const chooseList = (listId: string): void => {
     usePastedListStore.setState({ listId });

@@ -4,7 +4,7 @@ import { BarButton } from '@/components/ui/BarButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Side } from '@/domain/browse/myOrder';
-import { movedTo } from '@/domain/library/lists';
+import { moveItem } from '@/domain/library/lists';
 import { useAnnouncement } from '@/hooks/accessibility/useAnnouncement';
 import { showErrorOnFailure } from '@/stores/screen/messageStore';
 import { row } from '@/theme';
@@ -81,7 +81,7 @@ function ReorderableList<Item extends { id: string }>(props: Props<Item>): React
     setOptimisticItems((latest) => (latest === order ? null : latest));
   };
   const moveTo = (wanted: number): void => {
-    const order = movedTo(items, at, wanted);
+    const order = moveItem(items, at, wanted);
     if (order === items) return;
     const index = order.findIndex(({ id }) => id === chosenId);
     setOptimisticItems(order);
@@ -90,7 +90,7 @@ function ReorderableList<Item extends { id: string }>(props: Props<Item>): React
   };
   const onDrag = (pageY: number): void => {
     if (drag === null) return;
-    const order = movedTo(
+    const order = moveItem(
       items,
       at,
       drag.from + Math.round((pageY - drag.pageY) / ORDER_ROW_HEIGHT)

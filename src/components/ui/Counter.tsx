@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { countCharacters, longestRaw } from '@/domain/text/text';
+import { countCharacters, maxCodeUnits } from '@/domain/text/text';
 import { tones } from '@/theme';
 import { Text } from './Text';
 
@@ -13,7 +13,7 @@ export const mayBeNearLimit = (text: string, limit: number): boolean =>
 /** A character count that appears near the limit. Longer text is kept for the user to shorten. */
 export function Counter({ text, limit }: { text: string; limit: number }): ReactElement | null {
   // Counting a pasted megabyte by characters would hold up every key press.
-  const count = text.length > longestRaw(limit) ? text.length : countCharacters(text.trim());
+  const count = text.length > maxCodeUnits(limit) ? text.length : countCharacters(text.trim());
   if (count < limit * SHOWN_FROM) return null;
   return (
     <Text variant="caption" quiet style={count > limit && styles.over}>

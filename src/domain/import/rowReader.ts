@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { nameFromLink } from '../links/nameFromLink';
 import { cutAtWord } from '../text/cutAtWord';
-import { withoutPiledMarks } from '../text/text';
+import { capCombiningMarks } from '../text/text';
 import { memoize } from '../utils/memoize';
 import type { Steps } from '../utils/steps';
 import { createCellReaders } from './cellReaders';
@@ -23,7 +23,7 @@ const CATEGORY_FIRST = /^\W*(?:[a-z]|media)\W*$/i;
 
 function joinNotes(parts: string[], cells: RowCells): string | null {
   if (parts.length === 0) return null;
-  const whole = withoutPiledMarks(parts.join('\n'));
+  const whole = capCombiningMarks(parts.join('\n'));
   const note = cutAtWord(whole, LIMITS.note);
   if (note !== whole) cells.remark('notes', 'Its notes are cut at 2,000 characters');
   return note.trim() || null;

@@ -1,12 +1,12 @@
 import type { FullBatch, Library } from './batch';
-import { isStandIn } from './lists';
+import { isPlaceholderList } from './lists';
 import { LIMITS } from '../limits';
 import { cutAtWord } from '../text/cutAtWord';
 import type { Instant, PriceHistory, Settings, Wish, Wishlist } from '../types';
 import { spellingKey } from '../wish/suggestions';
 
 const CHANGES_BEFORE_SUGGESTING = 10;
-const QUIET_MS = 30 * 86_400_000;
+const SNOOZE_MS = 30 * 86_400_000;
 
 /** Once 10 wishes have changed since the last backup, and 30 days after it or a dismissal. */
 export function isBackupDue(
@@ -14,7 +14,8 @@ export function isBackupDue(
   { lastBackupAt, backupDismissedAt }: Pick<Settings, 'lastBackupAt' | 'backupDismissedAt'>,
   now: Date
 ): boolean {
-  const isRecent = (at: Instant | null) => at !== null && now.getTime() - Date.parse(at) < QUIET_MS;
+  const isRecent = (at: Instant | null) =>
+    at !== null && now.getTime() - Date.parse(at) < SNOOZE_MS;
   if (isRecent(lastBackupAt) || isRecent(backupDismissedAt)) return false;
   let changed = 0;
   return wishes.some(
@@ -61,7 +62,7 @@ export function compareWithBackup(
   for (const list of backup.lists) {
     // A stand-in means that the device has lost the list itself.
     const held = lists.get(list.id);
-    if (held && isStandIn(held) && !isStandIn(list)) lists.delete(list.id);
+    if (held && isPlaceholderList(held) && !isPlaceholderList(list)) lists.delete(list.id);
   }
   return {
     lists: compareRecords(lists, backup.lists),
@@ -106,7 +107,10 @@ export function renameClashingLists(
 }
 
 /** The list of each group of alternatives, as told by the device's wishes that stay. */
-function listsOfAlternatives({ wishes }: Library, taken: ReadonlySet<string>): Map<string, string> {
+function findAlternativeGroupLists(
+  { wishes }: Library,
+  taken: ReadonlySet<string>
+): Map<string, string> {
   const lists = new Map<string, string>();
   for (const { id, alternativeGroup, wishlistId } of wishes)
     if (alternativeGroup !== null && !taken.has(id)) lists.set(alternativeGroup, wishlistId);
@@ -128,9 +132,9 @@ export function planRestore(
   const ids = new Set(wishes.map(({ id }) => id));
   const putHistories = backup.prices.filter(({ id }) => ids.has(id));
   const withHistory = new Set(putHistories.map(({ id }) => id));
-  const alternativesList = listsOfAlternatives(device, ids);
+  const alternativesList = findAlternativeGroupLists(device, ids);
 
-  function fitted(wish: Wish): Wish {
+  function adaptToDevice(wish: Wish): Wish {
     const { alternativeGroup, wishlistId, pendingImageUrl } = wish;
     const alternativesLeft =
       (alternativesList.get(alternativeGroup ?? '') ?? wishlistId) !== wishlistId;
@@ -146,7 +150,7 @@ export function planRestore(
       ...list,
       name: newNames.get(list) ?? list.name,
     })),
-    putWishes: wishes.map(fitted),
+    putWishes: wishes.map(adaptToDevice),
     putHistories,
     removeHistories: [...ids].filter(
       (id) => !withHistory.has(id) && (device.wishById.has(id) || device.histories.has(id))

@@ -56,16 +56,16 @@ export function filterBatch(
 }
 
 /** What a download sets when it ends. */
-function downloaded(wish: Wish): Partial<Wish> {
+function pictureFields(wish: Wish): Partial<Wish> {
   const { imagePath, imageFromWebsite, pendingImageUrl, pendingImageTries } = wish;
   return { imagePath, imageFromWebsite, pendingImageUrl, pendingImageTries };
 }
 
 /** A picture that was on its way may have arrived since, which is no change of the user's. */
-function isAsLeft(left: Wish, now: Wish | undefined): boolean {
+function isUnchangedSince(left: Wish, now: Wish | undefined): boolean {
   if (now === left) return true;
   if (!now || left.pendingImageUrl === null) return false;
-  const expected = { ...left, ...downloaded(now), updatedAt: now.updatedAt };
+  const expected = { ...left, ...pictureFields(now), updatedAt: now.updatedAt };
   const fields = Object.keys(expected) as (keyof Wish)[];
   return fields.every((field) => JSON.stringify(expected[field]) === JSON.stringify(now[field]));
 }
@@ -73,7 +73,7 @@ function isAsLeft(left: Wish, now: Wish | undefined): boolean {
 /** Whether everything that the change stored is still as it left it. */
 export function isStillCurrent({ batch, reverse }: Change, library: Library): boolean {
   return (
-    batch.putWishes.every((wish) => isAsLeft(wish, library.wishById.get(wish.id))) &&
+    batch.putWishes.every((wish) => isUnchangedSince(wish, library.wishById.get(wish.id))) &&
     batch.putLists.every((list) => library.lists.includes(list)) &&
     batch.putHistories.every(({ id, points }) => library.histories.get(id)?.points === points) &&
     !leavesWishWithoutList(reverse, library)
@@ -84,7 +84,7 @@ export function isStillCurrent({ batch, reverse }: Change, library: Library): bo
  * The batch that undoes a change. Undoing an edit is itself an edit, or a backup made in between
  * would count as the later version. Undoing a move, which left `updatedAt` alone, leaves it too.
  */
-export function undoingBatch({ reverse }: Change, library: Library, now: Instant): Batch {
+export function buildUndoBatch({ reverse }: Change, library: Library, now: Instant): Batch {
   return {
     ...reverse,
     putLists: reverse.putLists.map((list) => {
@@ -97,14 +97,16 @@ export function undoingBatch({ reverse }: Change, library: Library, now: Instant
       // A picture that has been downloaded since has deleted the one that it replaced.
       const replaced = wish.imagePath !== null && current.imagePath !== wish.imagePath;
       const keepsPicture = replaced || wish.pendingImageUrl !== null;
-      return { ...wish, ...(keepsPicture && downloaded(current)), updatedAt };
+      return { ...wish, ...(keepsPicture && pictureFields(current)), updatedAt };
     }),
   };
 }
 
 /** What is left of the change after an Undo that failed, which may have rewritten any history. */
 export function notYetUndone({ batch, reverse }: Change, library: Library): Change {
-  const back = batch.putWishes.filter((wish) => !isAsLeft(wish, library.wishById.get(wish.id)));
+  const back = batch.putWishes.filter(
+    (wish) => !isUnchangedSince(wish, library.wishById.get(wish.id))
+  );
   const ids = new Set(back.map(({ id }) => id));
   const rest = (whole: FullBatch): FullBatch => filterBatch(whole, (_kind, id) => !ids.has(id));
   const left = rest(batch);

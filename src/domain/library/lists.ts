@@ -13,7 +13,7 @@ export function isColorTag(tag: string): boolean {
   return /^#[0-9a-f]{6}$/i.test(tag);
 }
 
-export function inListOrder(lists: readonly Wishlist[]): Wishlist[] {
+export function sortLists(lists: readonly Wishlist[]): Wishlist[] {
   return [...lists].sort((a, b) => a.sortIndex - b.sortIndex || (a.id < b.id ? -1 : 1));
 }
 
@@ -40,10 +40,13 @@ export function summarizeLists(wishes: readonly Wish[]): Map<string, ListSummary
 /** Older than any real list, so that the real one wins in a restore. */
 const NEVER_SAVED = new Date(0).toISOString();
 
-export const isStandIn = ({ updatedAt }: Wishlist): boolean => updatedAt === NEVER_SAVED;
+export const isPlaceholderList = ({ updatedAt }: Wishlist): boolean => updatedAt === NEVER_SAVED;
 
 /** Stand-ins for lists whose record is gone or unreadable, so that their wishes stay in reach. */
-export function recoveredLists(lists: readonly Wishlist[], wishes: readonly Wish[]): Wishlist[] {
+export function createPlaceholderLists(
+  lists: readonly Wishlist[],
+  wishes: readonly Wish[]
+): Wishlist[] {
   const known = new Set(lists.map((list) => list.id));
   const recovered: Wishlist[] = [];
   for (const { wishlistId: id, createdAt } of wishes) {
@@ -68,7 +71,7 @@ export function nextSortIndex(lists: readonly Wishlist[]): number {
 }
 
 /** A place past either end is that end. The same array if nothing moves. */
-export function movedTo<Item>(items: readonly Item[], from: number, to: number): readonly Item[] {
+export function moveItem<Item>(items: readonly Item[], from: number, to: number): readonly Item[] {
   const place = Math.min(Math.max(to, 0), items.length - 1);
   if (place === from || items[from] === undefined) return items;
   const order = [...items];
@@ -76,7 +79,7 @@ export function movedTo<Item>(items: readonly Item[], from: number, to: number):
   return order;
 }
 
-export function listNamed(lists: readonly Wishlist[], name: string): Wishlist | undefined {
+export function findListByName(lists: readonly Wishlist[], name: string): Wishlist | undefined {
   const key = spellingKey(name);
   return lists.find((list) => spellingKey(list.name) === key);
 }
@@ -84,5 +87,5 @@ export function listNamed(lists: readonly Wishlist[], name: string): Wishlist | 
 /** Whether a list other than `exceptId` has that name, as people would read it. */
 export function isNameInUse(lists: readonly Wishlist[], name: string, exceptId?: string): boolean {
   const others = lists.filter(({ id }) => id !== exceptId);
-  return listNamed(others, tidyName(name)) !== undefined;
+  return findListByName(others, tidyName(name)) !== undefined;
 }

@@ -1,7 +1,7 @@
 import { cutAtWord } from '../text/cutAtWord';
 import { LIMITS } from '../limits';
 import { shopHost } from './links';
-import { tidyName, withoutPiledMarks } from '../text/text';
+import { tidyName, capCombiningMarks } from '../text/text';
 
 const GENERIC_SEGMENT =
   /^(p|d|dp|gp|ip|pd|itm|item|items|product|products|produkt|listing|index|detail|details|shop|store|app|catalog|view|watch|[a-z]{2}([ ][a-z]{2})?)$/i;
@@ -43,7 +43,7 @@ function wordsInSegment(segment: string): string[] {
 
 /** Text as the editor would store it for a name, and null where it shows nothing. */
 export const toWishName = (text: string): string | null =>
-  cutAtWord(withoutPiledMarks(tidyName(text)), LIMITS.name) || null;
+  cutAtWord(capCombiningMarks(tidyName(text)), LIMITS.name) || null;
 
 /** "Alder stool" for pine.test/p/alder-stool, and null where the path has no words. */
 export function nameInPath(url: string): string | null {

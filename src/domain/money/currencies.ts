@@ -1,5 +1,5 @@
 import { data as table } from 'currency-codes';
-import { currenciesOfSign } from './currencySigns';
+import { currenciesForSign } from './currencySigns';
 import { fold } from '../text/text';
 
 export interface Currency {
@@ -36,7 +36,7 @@ export function searchCurrencies(query: string, own: readonly string[]): Currenc
   const wanted = fold(query.trim());
   const ownFirst = [...new Set([...own.flatMap((code) => BY_CODE.get(code) ?? []), ...CURRENCIES])];
   const byCode = ownFirst.filter(
-    ({ code }) => code.toLowerCase().startsWith(wanted) || currenciesOfSign(query).includes(code)
+    ({ code }) => code.toLowerCase().startsWith(wanted) || currenciesForSign(query).includes(code)
   );
   const byName = ownFirst.filter(({ name }) => fold(name).includes(wanted));
   return [...new Set([...byCode, ...byName])];

@@ -89,7 +89,7 @@ const TYPED_WORDS: Record<string, string> = {
   kc: 'CZK',
 };
 
-const CURRENCIES_OF_WORD = new Map(
+const CURRENCIES_BY_WORD = new Map(
   Object.entries(TYPED_WORDS).flatMap(([words, codes]) =>
     words.split(' ').map((word): [string, string[]] => [word, codes.split(' ')])
   )
@@ -97,7 +97,7 @@ const CURRENCIES_OF_WORD = new Map(
 
 const FULL_WIDTH: Record<string, string> = { '＄': '$', '￥': '¥', '￡': '£', '￦': '₩' };
 
-const CURRENCIES_OF_SIGN = new Map<string, string[]>([
+const CURRENCIES_BY_SIGN = new Map<string, string[]>([
   ...Object.entries(SHARED_SIGNS).map(([sign, codes]): [string, string[]] => [
     sign,
     codes.split(' '),
@@ -108,12 +108,12 @@ const CURRENCIES_OF_SIGN = new Map<string, string[]>([
 ]);
 
 /** The currencies that a sign such as "€", "kr." or "Rs" may stand for. */
-export function currenciesOfSign(written: string): string[] {
+export function currenciesForSign(written: string): string[] {
   const sign = written.toLowerCase().replace(/\s|\.$/g, '');
-  return CURRENCIES_OF_SIGN.get(FULL_WIDTH[sign] ?? sign) ?? [];
+  return CURRENCIES_BY_SIGN.get(FULL_WIDTH[sign] ?? sign) ?? [];
 }
 
 /** The same for what a user writes beside an amount, where "40 pounds" is no weight. */
-export function currenciesOfTypedSign(written: string): string[] {
-  return CURRENCIES_OF_WORD.get(written.trim().toLowerCase()) ?? currenciesOfSign(written);
+export function currenciesForTypedSign(written: string): string[] {
+  return CURRENCIES_BY_WORD.get(written.trim().toLowerCase()) ?? currenciesForSign(written);
 }

@@ -1,5 +1,5 @@
 import { isCurrencyCode } from './currencies';
-import { currenciesOfTypedSign } from './currencySigns';
+import { currenciesForTypedSign } from './currencySigns';
 import { LIMITS } from '../limits';
 import { formatMoney, numberSeparators } from './money';
 import { singleLine } from '../text/text';
@@ -26,7 +26,7 @@ const refuse = (message: string): TypedAmount => ({ ok: false, message });
 
 function possibleCurrencies(sign: string): string[] {
   const code = sign.toUpperCase();
-  return isCurrencyCode(code) ? [code] : currenciesOfTypedSign(sign);
+  return isCurrencyCode(code) ? [code] : currenciesForTypedSign(sign);
 }
 
 /** What all of an amount's signs can mean: CAD for "$40 CAD", and nothing for "€40 CAD". */

@@ -9,12 +9,12 @@ export function countCharacters(text: string): number {
 const UNITS_PER_CHARACTER = 16;
 
 /** The `length` past which no text fits a limit, however few characters it makes. */
-export function longestRaw(limit: number): number {
+export function maxCodeUnits(limit: number): number {
   return limit * UNITS_PER_CHARACTER;
 }
 
 export function fitsWithin(text: string, limit: number): boolean {
-  if (text.length > longestRaw(limit)) return false;
+  if (text.length > maxCodeUnits(limit)) return false;
   return text.length <= limit || firstCharacters(text, limit).length === text.length;
 }
 
@@ -22,20 +22,20 @@ export function firstCharacters(text: string, count: number): string {
   let kept = '';
   let left = count;
   for (const character of splitGraphemes(text)) {
-    if (left-- === 0 || kept.length + character.length > longestRaw(count)) break;
+    if (left-- === 0 || kept.length + character.length > maxCodeUnits(count)) break;
     kept += character;
   }
   return kept;
 }
 
 // Unicode's own bound (stream-safe text). Sorting and drawing a longer pile takes quadratic time.
-const PILE_OF_MARKS = /(\p{M}{30})\p{M}+/gu;
+const EXCESS_MARKS = /(\p{M}{30})\p{M}+/gu;
 // Rules out most text, and far faster.
-const MAY_BE_PILED = /[\u0300-\uffff]{31}/;
+const MAY_HAVE_EXCESS_MARKS = /[\u0300-\uffff]{31}/;
 
 /** Keeps at most 30 accents on a letter, which is more than any script needs. */
-export function withoutPiledMarks(text: string): string {
-  return MAY_BE_PILED.test(text) ? text.replace(PILE_OF_MARKS, '$1') : text;
+export function capCombiningMarks(text: string): string {
+  return MAY_HAVE_EXCESS_MARKS.test(text) ? text.replace(EXCESS_MARKS, '$1') : text;
 }
 
 /** One line with single spaces. */
@@ -46,35 +46,35 @@ export function singleLine(text: string): string {
 // Control characters, and those that set the direction of whatever follows them.
 const CONTROLS = /(?!\s)[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 // The last five are letters and signs that draw nothing.
-const INK = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 
 /** A name as it is stored: one line with no control characters, and empty if it shows nothing. */
 export function tidyName(text: string): string {
-  return INK.test(text) ? singleLine(text.replace(CONTROLS, '')) : '';
+  return VISIBLE_CHARACTER.test(text) ? singleLine(text.replace(CONTROLS, '')) : '';
 }
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\ud802\ud803\ud83a\ud83b]/;
 
 /** Keeps right-to-left words from turning the sentence around them. */
-function isolated(text: string): string {
+function isolateRightToLeft(text: string): string {
   return RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
 }
 
 /** A whole name, safe to put among the app's own words. */
 export function inSentence(name: string): string {
-  return isolated(tidyName(withoutPiledMarks(name)));
+  return isolateRightToLeft(tidyName(capCombiningMarks(name)));
 }
 
 const QUOTED = { whole: 36, start: 22, end: 12 };
 
 /** For naming something inside a sentence. A long name loses its middle: its end may tell it apart. */
 export function quoted(name: string): string {
-  const characters = [...splitGraphemes(tidyName(withoutPiledMarks(name)))];
+  const characters = [...splitGraphemes(tidyName(capCombiningMarks(name)))];
   const parts =
     characters.length > QUOTED.whole
       ? [characters.slice(0, QUOTED.start), characters.slice(-QUOTED.end)]
       : [characters];
-  return `“${isolated(parts.map((part) => part.join('').trim()).join('…'))}”`;
+  return `“${isolateRightToLeft(parts.map((part) => part.join('').trim()).join('…'))}”`;
 }
 
 const NON_ASCII = /[\u0080-\uffff]/;
@@ -103,7 +103,7 @@ const NEEDS_FOLDING = /[`\u0080-\uffff]/;
 /** The form in which text is compared: no case, no accents, one kind of dash, straight quotes. */
 export function fold(text: string): string {
   if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
-  return withoutPiledMarks(text)
+  return capCombiningMarks(text)
     .replace(DASHES, '-')
     .replace(APOSTROPHES, "'")
     .replace(QUOTES, '"')

@@ -10,7 +10,7 @@ export const BACKUP_LIMITS = {
   recordBytes: 100_000_000,
 } as const;
 
-const REFUSALS = {
+const MESSAGES = {
   foreign: "This file isn't a Wishlist backup. Choose the zip that “Back up now” made.",
   cut: 'This backup is cut short, as when a copy or a download stops early. Copy it again.',
   altered: 'This backup has been damaged or changed since it was made. Try another copy of it.',
@@ -24,13 +24,13 @@ const REFUSALS = {
 } as const;
 
 export class BackupError extends StorageError {
-  constructor(readonly reason: keyof typeof REFUSALS) {
-    super(REFUSALS[reason]);
+  constructor(readonly reason: keyof typeof MESSAGES) {
+    super(MESSAGES[reason]);
   }
 }
 
 /** Returns a function that counts each file of a backup, and refuses the one that is too much. */
-export function sizeGuard(): (size: number, isRecords: boolean) => void {
+export function createSizeCheck(): (size: number, isRecords: boolean) => void {
   let bytes = 0;
   let recordBytes = 0;
   return (size, isRecords) => {

@@ -1,4 +1,4 @@
-import { recoveredLists } from '@/domain/library/lists';
+import { createPlaceholderLists } from '@/domain/library/lists';
 import type { Instant } from '@/domain/types';
 import { backupManifest, backupMark, recordsFile, unreadableFile } from '@/schemas/backup';
 import { FORMAT, readRecord } from '@/schemas/formats';
@@ -13,7 +13,7 @@ import {
   type SavedTable,
 } from './contents';
 import { createCheckpoint, type Checkpoint } from './checkpoint';
-import { BackupError, sizeGuard } from './errors';
+import { BackupError, createSizeCheck } from './errors';
 import { forEachZipped, type ReadLater, type ZippedFile } from './zip';
 
 /** A backup whose every byte has been checked. Its pictures are still in the file. */
@@ -28,12 +28,12 @@ async function readJson(zipped: ZippedFile): Promise<unknown> {
   return parseLine(new TextDecoder().decode(await zipped.read()));
 }
 
-function orAltered<Value>(value: Value | undefined): Value {
+function requireIntact<Value>(value: Value | undefined): Value {
   if (value === undefined) throw new BackupError('altered');
   return value;
 }
 
-async function refuseAllButZips(file: ReadableFile): Promise<void> {
+async function checkZipSignature(file: ReadableFile): Promise<void> {
   const start = await file.read(0, 2);
   if (!'PK'.startsWith(String.fromCharCode(...start))) throw new BackupError('foreign');
   if (start.length < 2) throw new BackupError('cut');
@@ -60,14 +60,15 @@ async function readDirectory(file: ReadableFile, checkpoint: Checkpoint): Promis
   if (another) throw new BackupError('several');
 
   const json = await readJson(found);
-  if (orAltered(backupMark.safeParse(json).data).format > FORMAT) throw new BackupError('newer');
-  const manifest = orAltered(backupManifest.safeParse(json).data);
+  if (requireIntact(backupMark.safeParse(json).data).format > FORMAT)
+    throw new BackupError('newer');
+  const manifest = requireIntact(backupManifest.safeParse(json).data);
   const root = found.name.slice(0, -MANIFEST.length);
-  const admit = sizeGuard();
+  const checkSize = createSizeCheck();
   const names = new Map<string, string>();
   for (const [name, crc] of Object.entries(manifest.files)) {
-    const entry = orAltered(listed.get(root + name));
-    admit(entry.size, !name.startsWith(PICTURES));
+    const entry = requireIntact(listed.get(root + name));
+    checkSize(entry.size, !name.startsWith(PICTURES));
     if (entry.crc !== crc) throw new BackupError('altered');
     names.set(root + name, name);
   }
@@ -85,14 +86,14 @@ const noItems = (): Record<SavedTable, unknown[]> => ({
 type Gathered = Record<Folder, Record<SavedTable, unknown[]>>;
 
 function gather(into: Gathered, name: string, json: unknown): void {
-  const { folder, table } = orAltered(readPartName(name));
+  const { folder, table } = requireIntact(readPartName(name));
   if (folder === 'records') {
-    for (const raw of orAltered(recordsFile.safeParse(json).data)) {
-      into.records[table].push(orAltered(readRecord(table, raw)));
+    for (const raw of requireIntact(recordsFile.safeParse(json).data)) {
+      into.records[table].push(requireIntact(readRecord(table, raw)));
     }
     return;
   }
-  for (const line of orAltered(unreadableFile.safeParse(json).data)) {
+  for (const line of requireIntact(unreadableFile.safeParse(json).data)) {
     // A line that this release can read is a record like any other.
     const record = readRecord(table, parseLine(line));
     into[record ? 'records' : 'unreadable'][table].push(record ?? line);
@@ -107,7 +108,7 @@ export async function readBackup(picked: ReadableFile, job: WatchedJob): Promise
       picked.read(start, length).catch(() => Promise.reject(new BackupError('unreadable'))),
   };
   const checkpoint = createCheckpoint(job);
-  await refuseAllButZips(file);
+  await checkZipSignature(file);
   const { createdAt, names } = await readDirectory(file, checkpoint);
 
   const gathered: Gathered = { records: noItems(), unreadable: noItems() };
@@ -123,6 +124,6 @@ export async function readBackup(picked: ReadableFile, job: WatchedJob): Promise
   });
 
   const contents = { ...gathered.records, unreadable: gathered.unreadable } as Contents;
-  const lists = [...contents.lists, ...recoveredLists(contents.lists, contents.wishes)];
+  const lists = [...contents.lists, ...createPlaceholderLists(contents.lists, contents.wishes)];
   return { createdAt, contents: { ...contents, lists }, pictures };
 }

@@ -15,7 +15,7 @@ import {
   type Contents,
 } from './contents';
 import { createCheckpoint } from './checkpoint';
-import { BACKUP_LIMITS, BackupError, sizeGuard } from './errors';
+import { BACKUP_LIMITS, BackupError, createSizeCheck } from './errors';
 import { beginZip } from './zip';
 
 /** Records come in parts, each of which is parsed without holding the thread. */
@@ -24,7 +24,10 @@ const CHARACTERS_PER_PART = 64_000;
 const encode = (text: string): Uint8Array => new TextEncoder().encode(text);
 
 /** JSON arrays, with one item on each line. */
-function* inParts<Item>(items: readonly Item[], toLine: (item: Item) => string): Generator<string> {
+function* toJsonChunks<Item>(
+  items: readonly Item[],
+  toLine: (item: Item) => string
+): Generator<string> {
   let lines: string[] = [];
   let length = 0;
   for (let at = 0; at < items.length; at += 1) {
@@ -42,8 +45,8 @@ function* serializeParts(contents: Contents): Generator<[name: string, text: str
   for (const table of SAVED_TABLES) {
     const toLine = tables[table].layout.toLine as (record: unknown) => string;
     const texts = {
-      records: inParts<unknown>(contents[table], toLine),
-      unreadable: inParts(contents.unreadable[table], JSON.stringify),
+      records: toJsonChunks<unknown>(contents[table], toLine),
+      unreadable: toJsonChunks(contents.unreadable[table], JSON.stringify),
     };
     for (const folder of ['records', 'unreadable'] as const) {
       let number = 0;
@@ -61,7 +64,7 @@ export interface WrittenBackup {
 
 type PictureCounts = Omit<WrittenBackup, 'file'>;
 
-async function fill(
+async function writeZip(
   file: OutgoingFile,
   contents: Contents,
   now: Date,
@@ -70,10 +73,10 @@ async function fill(
   const checkpoint = createCheckpoint(job);
   const zip = beginZip(file.append, checkpoint);
   const files: BackupManifest['files'] = {};
-  const admit = sizeGuard();
+  const checkSize = createSizeCheck();
   let entries = 0;
   async function add(name: string, bytes: Uint8Array): Promise<void> {
-    admit(bytes.length, !name.startsWith(PICTURES));
+    checkSize(bytes.length, !name.startsWith(PICTURES));
     if ((entries += 1) > BACKUP_LIMITS.entries / 2) throw new BackupError('tooMany');
     files[name] = await zip.add(name, bytes);
   }
@@ -107,7 +110,7 @@ export async function writeBackup(
 ): Promise<WrittenBackup> {
   const name = `Wishlist backup ${dateToDay(now)} ${dateToTime(now).replace(':', '')}.zip`;
   const { file, result } = await writeOutgoingFile(name, 'application/zip', (empty) =>
-    fill(empty, contents, now, job)
+    writeZip(empty, contents, now, job)
   );
   return { file, ...result };
 }

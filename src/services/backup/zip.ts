@@ -7,9 +7,9 @@ import { BACKUP_LIMITS, BackupError } from './errors';
 // Hermes has no workers and no CompressionStream. A browser goes the same way, and so tests it.
 zip.configure({ useWebWorkers: false, useCompressionStream: false });
 
-const STORED_PIECE = { chunkSize: 128 * 1024 };
+const STORED_CHUNKS = { chunkSize: 128 * 1024 };
 /** It may unpack to twenty times its size, with no checkpoint. Only the global setting is heeded. */
-const PACKED_PIECE = { chunkSize: 2048 };
+const COMPRESSED_CHUNKS = { chunkSize: 2048 };
 
 /** zip.js never yields by itself, so each piece that it reads waits for a checkpoint. */
 class PausingReader extends zip.Reader<ReadableFile> {
@@ -37,7 +37,7 @@ export interface ZipWriter {
 
 /** Files are stored as they are: pictures do not shrink, and deflating is slow without a JIT. */
 export function beginZip(append: (bytes: Uint8Array) => void, checkpoint: Checkpoint): ZipWriter {
-  zip.configure(STORED_PIECE);
+  zip.configure(STORED_CHUNKS);
   // Some unzippers, Android's among them, refuse a stored file whose size comes after it.
   const options = { level: 0, dataDescriptor: false, extendedTimestamp: false };
   const writer = new zip.ZipWriter(new WritableStream({ write: append }), options);
@@ -76,7 +76,7 @@ const REASONS: Record<string, BackupError['reason']> = {
   [zip.ERR_EOCDR_NOT_FOUND]: 'cut',
 };
 
-function refuse(error: unknown): never {
+function throwBackupError(error: unknown): never {
   if (error instanceof BackupError) throw error;
   throw new BackupError(REASONS[(error as Error).message] ?? 'altered');
 }
@@ -93,7 +93,7 @@ async function readEntry(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uin
   if (entry.uncompressedSize > BACKUP_LIMITS.bytesPerFile) throw new BackupError('tooLarge');
   const packed = entry.compressionMethod !== STORED;
   if (packed) loadInflater();
-  zip.configure(packed ? PACKED_PIECE : STORED_PIECE);
+  zip.configure(packed ? COMPRESSED_CHUNKS : STORED_CHUNKS);
   const bytes = new Uint8Array(entry.uncompressedSize);
   let filled = 0;
   // `set` throws past the end, which stops a file that unpacks to more than it claims.
@@ -101,7 +101,7 @@ async function readEntry(entry: zip.FileEntry, checkCrc32: boolean): Promise<Uin
     bytes.set(piece, filled);
     filled += piece.length;
   };
-  await entry.getData(new WritableStream({ write }), { checkCrc32 }).catch(refuse);
+  await entry.getData(new WritableStream({ write }), { checkCrc32 }).catch(throwBackupError);
   return bytes;
 }
 
@@ -132,7 +132,7 @@ export async function forEachZipped(
     onprogress: (_done, total) => void (listed = total),
   });
   for (;;) {
-    const next = await entries.next().catch(refuse);
+    const next = await entries.next().catch(throwBackupError);
     if (next.done) return;
     if (listed > BACKUP_LIMITS.entries) throw new BackupError('tooMany');
     await checkpoint();

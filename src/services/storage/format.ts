@@ -11,6 +11,6 @@ export async function checkFormat(): Promise<boolean> {
   return stored === FORMAT;
 }
 
-export async function claimFormat(): Promise<void> {
+export async function storeFormatNumber(): Promise<void> {
   if (!(await checkFormat())) await AsyncStorage.setItem(FORMAT_KEY, String(FORMAT));
 }

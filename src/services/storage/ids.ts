@@ -6,7 +6,7 @@ export function newId(): string {
   const { unreadableKeys, layout } = tables.wishes;
   for (;;) {
     const id = uuid.v4();
-    if (!unreadableKeys.has(layout.keyOf(id))) return id;
+    if (!unreadableKeys.has(layout.getKey(id))) return id;
   }
 }
 

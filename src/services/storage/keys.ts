@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeSlices } from '../scheduling/timeSlices';
 import { StorageError } from './errors';
-import { claimFormat } from './format';
+import { storeFormatNumber } from './format';
 
 /** Android cannot read back a value of more than about 2 MB. */
-const MOST_BYTES_PER_KEY = 1_900_000;
+const MAX_BYTES_PER_KEY = 1_900_000;
 const KEYS_PER_CALL = 32;
 
-function refuseOversized(value: string): void {
-  if (value.length * 3 <= MOST_BYTES_PER_KEY) return;
-  if (new TextEncoder().encode(value).length <= MOST_BYTES_PER_KEY) return;
+function checkValueSize(value: string): void {
+  if (value.length * 3 <= MAX_BYTES_PER_KEY) return;
+  if (new TextEncoder().encode(value).length <= MAX_BYTES_PER_KEY) return;
   throw new StorageError('There is too much text to store. Shorten it and try again.');
 }
 
@@ -31,13 +31,13 @@ export async function rewriteKeys(
   for (const [at, key] of keys.entries()) {
     const before = values[at] ?? '';
     const after = edit(key, before);
-    refuseOversized(after);
+    checkValueSize(after);
     if (after === before) unchanged.push(key);
     else writes.push([key, after]);
     if (slices.shouldYield()) await slices.yieldThread();
   }
   for (const key of unchanged) onStored?.(key);
-  if (writes.length > 0) await claimFormat();
+  if (writes.length > 0) await storeFormatNumber();
   for (let at = 0; at < writes.length; at += KEYS_PER_CALL) {
     const some = writes.slice(at, at + KEYS_PER_CALL);
     try {

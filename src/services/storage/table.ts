@@ -7,7 +7,7 @@ import { idReader, splitLines, parseLine } from './lines';
 interface Layout<Item> {
   idField: keyof Item & string;
   keys: readonly string[];
-  keyOf: (id: string) => string;
+  getKey: (id: string) => string;
   toRecord: (raw: unknown) => Item | undefined;
   toLine: (record: Item) => string;
   /** Whether a stored record's upgrade could come out differently the next time it is read. */
@@ -47,7 +47,7 @@ export class Table<Item> {
    * and the rest is returned.
    */
   async read(keys: readonly string[] = this.layout.keys): Promise<Map<string, Item>> {
-    const { idField, keyOf, toRecord, needsRewrite } = this.layout;
+    const { idField, getKey, toRecord, needsRewrite } = this.layout;
     const values = await Promise.allSettled(keys.map((key) => AsyncStorage.getItem(key)));
     const records = new Map<string, Item>();
     const slices = timeSlices();
@@ -67,7 +67,7 @@ export class Table<Item> {
         }
         const id = record[idField] as string;
         if (needsRewrite?.(raw)) this.idsToRewrite.add(id);
-        const misplaced = keyOf(id) !== key;
+        const misplaced = getKey(id) !== key;
         if (misplaced) this.wrongKeys.set(id, [...(this.wrongKeys.get(id) ?? []), key]);
         if (!misplaced || !records.has(id)) records.set(id, record);
       }
@@ -89,15 +89,15 @@ export class Table<Item> {
     remove: readonly string[] = [],
     onStored?: (id: string, record: Item | null) => void
   ): Promise<void> {
-    const { idField, keyOf } = this.layout;
+    const { idField, getKey } = this.layout;
     const edits: Edits<Item> = new Map();
     const leftovers: Edits<Item> = new Map();
-    const note = (id: string, record: Item | null): void => {
-      addEdit(edits, keyOf(id), id, record);
+    const queueEdit = (id: string, record: Item | null): void => {
+      addEdit(edits, getKey(id), id, record);
       this.wrongKeys.get(id)?.forEach((key) => addEdit(leftovers, key, id, null));
     };
-    for (const id of remove) note(id, null);
-    for (const record of put) note(record[idField] as string, record);
+    for (const id of remove) queueEdit(id, null);
+    for (const record of put) queueEdit(record[idField] as string, record);
 
     await this.apply(edits, (key) =>
       edits.get(key)?.forEach((record, id) => onStored?.(id, record))
@@ -107,7 +107,7 @@ export class Table<Item> {
   }
 
   /** Stores lines that could not be read where they came from, unless they are here already. */
-  async setAside(lines: readonly string[]): Promise<void> {
+  async storeUnreadableLines(lines: readonly string[]): Promise<void> {
     const { keys, toRecord } = this.layout;
     const fresh = [...new Set(lines.flatMap(splitLines))].filter(
       (line) => !this.unreadableLines.has(line) && toRecord(parseLine(line)) === undefined
@@ -122,7 +122,7 @@ export class Table<Item> {
   }
 
   /** Nothing is stored that the next start would set aside as unreadable. */
-  private lineOf(record: Item): string {
+  private serialize(record: Item): string {
     if (this.layout.toRecord(record) !== undefined) return this.layout.toLine(record);
     throw new StorageError("Couldn't save, because a value is not one that the app can keep.");
   }
@@ -135,7 +135,7 @@ export class Table<Item> {
       const lines = splitLines(value).filter(
         (line) => !records.has(readId(line)) || this.unreadableLines.has(line)
       );
-      records.forEach((record) => record !== null && lines.push(this.lineOf(record)));
+      records.forEach((record) => record !== null && lines.push(this.serialize(record)));
       return lines.join('\n');
     };
     await rewriteKeys([...edits.keys()], edit, onStored);

@@ -1,21 +1,26 @@
-import { lacksPurchaseDay, readRecord, type RecordKind, type RecordOf } from '@/schemas/formats';
+import {
+  lacksPurchaseDay,
+  readRecord,
+  type RecordKind,
+  type StoredRecord,
+} from '@/schemas/formats';
 import { Table } from './table';
 
-function underOneKey<Kind extends RecordKind>(
+function createSingleKeyTable<Kind extends RecordKind>(
   kind: Kind,
-  idField: keyof RecordOf<Kind> & string
-): Table<RecordOf<Kind>> {
+  idField: keyof StoredRecord<Kind> & string
+): Table<StoredRecord<Kind>> {
   const key = `wishlist:${kind}`;
   return new Table({
     idField,
     keys: [key],
-    keyOf: () => key,
+    getKey: () => key,
     toRecord: (raw) => readRecord(kind, raw),
     toLine: JSON.stringify,
   });
 }
 
-function withoutEmptyFields(record: object): string {
+function stringifyWithoutNulls(record: object): string {
   const filled: Record<string, unknown> = {};
   for (const field in record) {
     const value = record[field as keyof object];
@@ -25,29 +30,31 @@ function withoutEmptyFields(record: object): string {
 }
 
 /** By the first two digits of the id. One key would overflow, and one key each is slow to load. */
-function spreadOverKeys<Kind extends 'wishes' | 'prices'>(kind: Kind): Table<RecordOf<Kind>> {
+function createShardedTable<Kind extends 'wishes' | 'prices'>(
+  kind: Kind
+): Table<StoredRecord<Kind>> {
   const keys = Array.from(
     { length: 256 },
     (_, at) => `wishlist:${kind}:${at.toString(16).padStart(2, '0')}`
   );
-  return new Table<RecordOf<Kind>>({
+  return new Table<StoredRecord<Kind>>({
     idField: 'id',
     keys,
-    keyOf: (id) => keys[parseInt(id.slice(0, 2), 16)] ?? (keys[0] as string),
+    getKey: (id) => keys[parseInt(id.slice(0, 2), 16)] ?? (keys[0] as string),
     toRecord: (raw) => readRecord(kind, raw),
-    toLine: withoutEmptyFields,
+    toLine: stringifyWithoutNulls,
     needsRewrite: kind === 'wishes' ? lacksPurchaseDay : undefined,
   });
 }
 
 export const tables = {
-  lists: underOneKey('lists', 'id'),
-  wishes: spreadOverKeys('wishes'),
-  prices: spreadOverKeys('prices'),
-  settings: underOneKey('settings', 'id'),
-  views: underOneKey('views', 'id'),
-  drafts: underOneKey('drafts', 'id'),
-  reminders: underOneKey('reminders', 'wishId'),
+  lists: createSingleKeyTable('lists', 'id'),
+  wishes: createShardedTable('wishes'),
+  prices: createShardedTable('prices'),
+  settings: createSingleKeyTable('settings', 'id'),
+  views: createSingleKeyTable('views', 'id'),
+  drafts: createSingleKeyTable('drafts', 'id'),
+  reminders: createSingleKeyTable('reminders', 'wishId'),
 };
 
 export function countUnreadable(): number {

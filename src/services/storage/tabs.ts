@@ -1,6 +1,6 @@
 // On a phone the app is its storage's only user.
 
-export function withoutOtherTabs<Result>(
+export function withTabLock<Result>(
   _subject: string,
   task: () => Promise<Result>
 ): Promise<Result> {

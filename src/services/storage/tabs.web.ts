@@ -1,5 +1,5 @@
 /** Waits until no other tab is at work on the same subject. */
-export async function withoutOtherTabs<Result>(
+export async function withTabLock<Result>(
   subject: string,
   task: () => Promise<Result>
 ): Promise<Result> {
@@ -39,7 +39,7 @@ export async function isOnlyTab(): Promise<boolean> {
 // A lock can reach the next tab before the writes that were made under it do. So a tab ends its
 // turn with a mark, which it holds as a lock and sends after those writes, as a key set and removed.
 const MARK = 'wishlist:turn:';
-const LONGEST_WAIT_MS = 1000;
+const MAX_WAIT_MS = 1000;
 
 const marksSeen = new Set<string>();
 const opened = locksHeld(MARK).then((marks) => marks.forEach((mark) => marksSeen.add(mark)));
@@ -51,7 +51,7 @@ watchOtherTabs((key) => {
   onMark?.();
 });
 
-async function seeEarlierTurns(): Promise<void> {
+async function waitForEarlierWrites(): Promise<void> {
   await opened;
   const marks = await locksHeld(MARK);
   const allSeen = (): boolean => marks.every((mark) => marksSeen.has(mark));
@@ -59,12 +59,12 @@ async function seeEarlierTurns(): Promise<void> {
   await new Promise<void>((resolve) => {
     onMark = () => allSeen() && resolve();
     // A full storage takes no mark.
-    setTimeout(resolve, LONGEST_WAIT_MS);
+    setTimeout(resolve, MAX_WAIT_MS);
   });
   marks.forEach((mark) => marksSeen.add(mark));
 }
 
-async function markTurn(): Promise<void> {
+async function announceWrites(): Promise<void> {
   if (await isOnlyTab()) return;
   const mark = MARK + crypto.randomUUID();
   marksSeen.add(mark);
@@ -76,8 +76,8 @@ async function markTurn(): Promise<void> {
 
 /** Runs the task alone, and only once all that other tabs have stored has reached this one. */
 export function withStorageLock<Result>(task: () => Promise<Result>): Promise<Result> {
-  return withoutOtherTabs('storage', async () => {
-    await seeEarlierTurns();
-    return task().finally(() => markTurn().catch(() => undefined));
+  return withTabLock('storage', async () => {
+    await waitForEarlierWrites();
+    return task().finally(() => announceWrites().catch(() => undefined));
   });
 }

@@ -1,7 +1,7 @@
 import type { Change } from '@/domain/library/changes';
 import { wishesToStore } from '@/domain/import/batch';
 import type { ReadRow } from '@/domain/import/types';
-import { listNamed } from '@/domain/library/lists';
+import { findListByName } from '@/domain/library/lists';
 import { memoize } from '@/domain/utils/memoize';
 import type { Wishlist } from '@/domain/types';
 import { runInSlices } from '@/services/scheduling/runInSlices';
@@ -36,7 +36,7 @@ export async function importWishes(
   const putLists: Wishlist[] = [];
   const idOfListNamed = memoize((name: string): string => {
     const lists = [...allLists(), ...putLists];
-    const list = listNamed(lists, name) ?? newList({ name, tag: null }, lists, now);
+    const list = findListByName(lists, name) ?? newList({ name, tag: null }, lists, now);
     if (!lists.includes(list)) putLists.push(list);
     return list.id;
   });

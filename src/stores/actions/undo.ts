@@ -1,4 +1,9 @@
-import { notYetUndone, isStillCurrent, undoingBatch, type Change } from '@/domain/library/changes';
+import {
+  notYetUndone,
+  isStillCurrent,
+  buildUndoBatch,
+  type Change,
+} from '@/domain/library/changes';
 import { formatMoney } from '@/domain/money/money';
 import { countWishes } from '@/domain/text/text';
 import { nameOrCount } from '@/domain/wish/statusMessages';
@@ -6,7 +11,7 @@ import type { Wish } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';
 import { PartlyStoredError, StorageError } from '@/services/storage/errors';
 import { snapshotFilters } from '../preferences/viewFilters';
-import { changeLibrary, picturesDropped } from '../library/changeLibrary';
+import { changeLibrary, findDroppedPictures } from '../library/changeLibrary';
 import { useLibraryStore } from '../library/libraryStore';
 import {
   hideMessage,
@@ -18,7 +23,7 @@ import {
 
 export function undo(change: Change): Promise<Change> {
   return changeLibrary((library, now) => {
-    if (isStillCurrent(change, library)) return undoingBatch(change, library, now);
+    if (isStillCurrent(change, library)) return buildUndoBatch(change, library, now);
     throw new StorageError("That has changed since, so it can't be undone.");
   });
 }
@@ -75,7 +80,7 @@ function showWithUndo(
   stays = change.batch.putWishes.length > 1
 ): void {
   const next = offer.actions?.(change.batch.putWishes) ?? [];
-  if (picturesDropped(change).length > 0) return showMessage(text, ...next);
+  if (findDroppedPictures(change).length > 0) return showMessage(text, ...next);
   const actions = [...next, { label: 'Undo', onPress: () => runUndo(change, offer) }];
   useMessageStore.setState({ message: { text, actions, stays } });
   const stopWatching = useLibraryStore.subscribe(

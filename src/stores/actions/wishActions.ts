@@ -7,7 +7,7 @@ import { newId } from '@/services/storage/ids';
 import type { Change } from '@/domain/library/changes';
 import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
-import { afterOpening } from '../library/loadStore';
+import { waitUntilOpen } from '../library/loadStore';
 
 export const toIds = (wishes: readonly Wish[]): string[] => wishes.map(({ id }) => id);
 
@@ -45,7 +45,7 @@ export function deleteWishes(ids: readonly string[]): Promise<Change> {
 
 /** A Wanted copy with a picture file of its own. */
 export async function duplicateWish(originalId: string): Promise<Wish> {
-  await afterOpening();
+  await waitUntilOpen();
   const wish = requireWish(originalId);
   const imagePath = wish.imagePath && (await imageFiles.copy(wish.imagePath));
   const id = newId();

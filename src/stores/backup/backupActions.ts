@@ -17,12 +17,12 @@ import { tables } from '@/services/storage/tables';
 import { changeLibrary } from '../library/changeLibrary';
 import { releasePictures } from '../library/pictureCleanup';
 import { allWishes, useLibraryStore } from '../library/libraryStore';
-import { afterOpening, enqueueWrite } from '../library/loadStore';
+import { waitUntilOpen, enqueueWrite } from '../library/loadStore';
 import { changeSettings, useSettingsStore } from '../preferences/settingsStore';
 import { allViews, changeView } from '../preferences/viewStore';
 
 /** The user's choices travel. The other settings are about this one device. */
-const TRAVELS: Record<keyof Settings, boolean> = {
+const IS_BACKED_UP: Record<keyof Settings, boolean> = {
   defaultCurrency: true,
   defaultSort: true,
   layout: true,
@@ -38,7 +38,9 @@ const TRAVELS: Record<keyof Settings, boolean> = {
   sparedPictures: false,
 };
 
-const PREFERENCES = (Object.keys(TRAVELS) as (keyof Settings)[]).filter((name) => TRAVELS[name]);
+const PREFERENCES = (Object.keys(IS_BACKED_UP) as (keyof Settings)[]).filter(
+  (name) => IS_BACKED_UP[name]
+);
 
 /** Everything that a backup holds, once the changes under way are stored. */
 export function currentContents(): Promise<Contents> {
@@ -98,7 +100,7 @@ async function restorePictures(
 }
 
 /** Before the wishes, or a restore that stops in between would never take the settings. */
-async function restoreChoices({ contents, createdAt }: CheckedBackup): Promise<void> {
+async function restorePreferences({ contents, createdAt }: CheckedBackup): Promise<void> {
   if (allWishes().length > 0) return;
   const preferences = contents.settings.filter(({ id }) => PREFERENCES.includes(id));
   const settings: Partial<Settings> = Object.fromEntries(
@@ -122,10 +124,10 @@ export async function restoreBackup(
   const { contents } = backup;
   const written: string[] = [];
   try {
-    await afterOpening();
+    await waitUntilOpen();
     const { putWishes } = planRestore(useLibraryStore.getState(), contents, replace);
     const renamed = await restorePictures(backup, putWishes, written, job);
-    await restoreChoices(backup);
+    await restorePreferences(backup);
     const withItsPicture = (wish: Wish): Wish => {
       const imagePath = wish.imagePath && renamed.get(wish.imagePath);
       return imagePath ? { ...wish, imagePath } : wish;
@@ -138,7 +140,8 @@ export async function restoreBackup(
       { imported: true }
     );
     await enqueueWrite(async () => {
-      for (const name of SAVED_TABLES) await tables[name].setAside(contents.unreadable[name]);
+      for (const name of SAVED_TABLES)
+        await tables[name].storeUnreadableLines(contents.unreadable[name]);
     });
     return batch.putWishes.length;
   } catch (error) {

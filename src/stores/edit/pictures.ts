@@ -2,7 +2,7 @@ import { withPicture, type WishPicture } from '@/domain/draft/draftPicture';
 import type { PictureChoice } from '@/domain/draft/drafts';
 import { pickPhoto, takePendingPhoto, type PhotoSource } from '@/services/images/picker';
 import { storePicture } from '@/services/images/store';
-import { afterOpening } from '../library/loadStore';
+import { waitUntilOpen } from '../library/loadStore';
 import { showMessage } from '../screen/messageStore';
 import { releasePictures } from '../library/pictureCleanup';
 import { showPhotoError } from '../screen/pictureFailure';
@@ -75,7 +75,7 @@ export async function finishDraftDownload(
 /** Shrinks and stores a temporary file in the background, and then makes it the draft's picture. */
 export function storePhoto(id: string, uri: string): Promise<void> {
   const isLatest = (): boolean => useDraftStore.getState().photos[id] === storing;
-  const storing: Promise<void> = afterOpening()
+  const storing: Promise<void> = waitUntilOpen()
     .then(() => storePicture(uri))
     .then(
       async (imagePath) => {

@@ -14,7 +14,7 @@ import { PartlyStoredError, StorageError } from '@/services/storage/errors';
 import type { Table } from '@/services/storage/table';
 import { tables } from '@/services/storage/tables';
 import { yieldAfterLongWork } from '@/services/scheduling/timeSlices';
-import { showStored, useLibraryStore, type StoredChanges } from './libraryStore';
+import { applyStoredChanges, useLibraryStore, type StoredChanges } from './libraryStore';
 import { enqueueWrite } from './loadStore';
 import { releasePictures } from './pictureCleanup';
 
@@ -63,7 +63,7 @@ async function writeInOrder(batch: FullBatch, stored: StoredChanges): Promise<vo
 }
 
 /** The pictures that the wishes had before the change, and no longer have after it. */
-export function picturesDropped({ batch, reverse }: Change): string[] {
+export function findDroppedPictures({ batch, reverse }: Change): string[] {
   const kept = new Set(batch.putWishes.map(({ imagePath }) => imagePath));
   return reverse.putWishes.flatMap(({ imagePath }) =>
     kept.has(imagePath) ? [] : (imagePath ?? [])
@@ -93,8 +93,8 @@ async function makeChange(plan: Plan): Promise<Change> {
     const partly = { batch: part(batch), reverse: part(change.reverse) };
     throw new PartlyStoredError(size, total, partly, { cause });
   } finally {
-    await showStored(stored);
-    await releasePictures(picturesDropped(change));
+    await applyStoredChanges(stored);
+    await releasePictures(findDroppedPictures(change));
   }
 }
 

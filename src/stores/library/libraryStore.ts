@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Library } from '@/domain/library/batch';
-import { inListOrder, recoveredLists } from '@/domain/library/lists';
+import { sortLists, createPlaceholderLists } from '@/domain/library/lists';
 import type { PriceHistory, Wish, Wishlist } from '@/domain/types';
 import { newestFirst, withWishes } from '@/domain/wish/wishes';
 import { runInSlices } from '@/services/scheduling/runInSlices';
@@ -43,11 +43,15 @@ function applyTo<Item>(
 }
 
 /** Shows what has been stored, in one step. */
-export async function showStored({ lists, wishes, histories }: StoredChanges): Promise<void> {
+export async function applyStoredChanges({
+  lists,
+  wishes,
+  histories,
+}: StoredChanges): Promise<void> {
   const next = { ...useLibraryStore.getState() };
   if (lists.size > 0) {
     const byId = new Map(next.lists.map((list) => [list.id, list]));
-    next.lists = inListOrder([...applyTo(byId, lists).values()]);
+    next.lists = sortLists([...applyTo(byId, lists).values()]);
   }
   if (wishes.size > 0) {
     next.wishes = await runInSlices(withWishes(next, wishes));
@@ -60,7 +64,7 @@ export async function showStored({ lists, wishes, histories }: StoredChanges): P
 
 export async function loadLists(): Promise<void> {
   const lists = await tables.lists.read();
-  useLibraryStore.setState({ lists: inListOrder([...lists.values()]) });
+  useLibraryStore.setState({ lists: sortLists([...lists.values()]) });
 }
 
 export async function loadWishes(): Promise<void> {
@@ -74,6 +78,6 @@ export async function loadWishes(): Promise<void> {
 
 /** Gives a list to every wish whose own could not be read. */
 export function recoverLists(): void {
-  const recovered = recoveredLists(allLists(), allWishes());
+  const recovered = createPlaceholderLists(allLists(), allWishes());
   if (recovered.length > 0) useLibraryStore.setState({ lists: [...allLists(), ...recovered] });
 }

@@ -39,6 +39,6 @@ export function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Resu
 }
 
 /** Await it before making a picture file, which the start-up sweep would take for a stray. */
-export function afterOpening(): Promise<void> {
+export function waitUntilOpen(): Promise<void> {
   return enqueueWrite(async () => undefined);
 }

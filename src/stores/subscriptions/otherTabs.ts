@@ -3,8 +3,13 @@ import type { Table } from '@/services/storage/table';
 import { tables } from '@/services/storage/tables';
 import { watchOtherTabs } from '@/services/storage/tabs';
 import { readDrafts } from '../edit';
-import { loadLists, recoverLists, showStored, useLibraryStore } from '../library/libraryStore';
-import { afterOpening, catchUpBeforeWrites } from '../library/loadStore';
+import {
+  loadLists,
+  recoverLists,
+  applyStoredChanges,
+  useLibraryStore,
+} from '../library/libraryStore';
+import { waitUntilOpen, catchUpBeforeWrites } from '../library/loadStore';
 import { readSettings } from '../preferences/settingsStore';
 import { readViews } from '../preferences/viewStore';
 
@@ -16,11 +21,11 @@ async function readChanges<Item>(
   known: ReadonlyMap<string, Item>,
   changed: ReadonlySet<string>
 ): Promise<Map<string, Item | null>> {
-  const { keys, keyOf, toRecord } = table.layout;
+  const { keys, getKey, toRecord } = table.layout;
   const changes = new Map<string, Item | null>();
   const read = await table.read(keys.filter((key) => changed.has(key)));
   known.forEach((_record, id) => {
-    const reread = changed.has(keyOf(id)) && !table.unreadableKeys.has(keyOf(id));
+    const reread = changed.has(getKey(id)) && !table.unreadableKeys.has(getKey(id));
     if (reread && !read.has(id)) changes.set(id, null);
   });
   read.forEach((record, id) => {
@@ -39,7 +44,7 @@ async function readChangedKeys(): Promise<void> {
   if (touches(tables.settings)) await readSettings();
   if (touches(tables.views)) await readViews();
   const { wishById, histories } = useLibraryStore.getState();
-  await showStored({
+  await applyStoredChanges({
     lists: new Map(),
     wishes: await readChanges(tables.wishes, wishById, changed),
     histories: await readChanges(tables.prices, histories, changed),
@@ -50,7 +55,7 @@ async function readChangedKeys(): Promise<void> {
 }
 
 /** The write queue reads other tabs' changes before each task, so an empty task is enough. */
-const catchUpSoon = coalesceCalls(() => afterOpening().catch(() => undefined));
+const catchUpSoon = coalesceCalls(() => waitUntilOpen().catch(() => undefined));
 
 /**
  * Keeps this browser tab in step with the others, until the returned function is called. No change

@@ -6,12 +6,12 @@ import { changedWish, type WishChanges } from '@/domain/wish/wishes';
 import { isOffline } from '@/services/device/network';
 import { CutShortError, downloadPicture, PICTURES_AT_ONCE } from '@/services/images/download';
 import { imageFiles } from '@/services/images/files';
-import { withoutOtherTabs } from '@/services/storage/tabs';
+import { withTabLock } from '@/services/storage/tabs';
 import { untilForeground } from '@/services/scheduling/timeSlices';
 import { changeLibrary } from '../library/changeLibrary';
 import { countDraftTry, draftsAwaitingPictures, finishDraftDownload } from '../edit';
 import { allWishes } from '../library/libraryStore';
-import { afterOpening, isLibraryOpen } from '../library/loadStore';
+import { waitUntilOpen, isLibraryOpen } from '../library/loadStore';
 import { releasePictures } from '../library/pictureCleanup';
 import { showDownloadError } from '../screen/pictureFailure';
 
@@ -76,7 +76,7 @@ function giveUp(url: string, error: unknown): Promise<void> {
 /** Resolves to false if the device is offline, and nothing was tried. */
 async function download(url: string, signal: AbortSignal): Promise<boolean> {
   if (await isOffline()) return false;
-  await afterOpening();
+  await waitUntilOpen();
   const waiting = waitingFor(url);
   if (signal.aborted || waiting.length === 0) return true;
   const tries = Math.min(...waiting.map(({ pendingImageTries }) => pendingImageTries ?? 0)) + 1;
@@ -99,13 +99,11 @@ async function download(url: string, signal: AbortSignal): Promise<boolean> {
 async function run(url: string): Promise<void> {
   const controller = new AbortController();
   running.set(url, controller);
-  const tried = await withoutOtherTabs(url, () => download(url, controller.signal)).catch(
-    (error) => {
-      stuck.add(url);
-      showDownloadError(error);
-      return true;
-    }
-  );
+  const tried = await withTabLock(url, () => download(url, controller.signal)).catch((error) => {
+    stuck.add(url);
+    showDownloadError(error);
+    return true;
+  });
   running.delete(url);
   if (tried) downloadPendingPictures();
 }

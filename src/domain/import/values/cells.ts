@@ -1,6 +1,6 @@
 import { cutAtWord } from '../../text/cutAtWord';
 import { readLink } from '../../links/links';
-import { tidyName, withoutPiledMarks } from '../../text/text';
+import { tidyName, capCombiningMarks } from '../../text/text';
 import { possibleDays } from './dates';
 import { priorityNamed, yesOrNo } from './marks';
 import { priceInCell } from './writtenPrice';
@@ -48,7 +48,7 @@ export function linkInCell(cell: string): string | null {
 }
 
 /** A name or a detail as the editor would store it. */
-export const tidyText = (text: string): string => withoutPiledMarks(tidyName(text));
+export const tidyText = (text: string): string => capCombiningMarks(tidyName(text));
 
 /** The same within a limit, and null where it shows nothing. */
 export const tidyWithin = (text: string, limit: number): string | null =>

@@ -1,5 +1,5 @@
 import { isCurrencyCode } from '@/domain/money/currencies';
-import { currenciesOfSign } from '@/domain/money/currencySigns';
+import { currenciesForSign } from '@/domain/money/currencySigns';
 import { findNumbers, inPlainCharacters } from '@/domain/money/writtenAmount';
 
 /** A number in a line of text, with the currency sign or code beside it, if any. */
@@ -27,7 +27,7 @@ export function isSign(text: string): boolean {
   // Feet, where the forint is "Ft", and "a $50 deposit", where Australia's dollar is "A $".
   if (/^(?:ft\.?|[a-z] \$)$/.test(text)) return false;
   if (text.length === 1 && text !== 'R' && /[a-z]/i.test(text)) return false;
-  return (isCurrencyCode(text) && !WORDS.has(text)) || currenciesOfSign(text).length > 0;
+  return (isCurrencyCode(text) && !WORDS.has(text)) || currenciesForSign(text).length > 0;
 }
 
 export function signEnding(text: string): string {

@@ -1,5 +1,5 @@
 import { isCurrencyCode } from '@/domain/money/currencies';
-import { currenciesOfSign } from '@/domain/money/currencySigns';
+import { currenciesForSign } from '@/domain/money/currencySigns';
 import { getMetaTag, valuePerPage, type Page } from '../page/page';
 import { findOffsets } from '../page/search';
 import { regionalCurrencies } from './region';
@@ -30,7 +30,7 @@ const statedCurrencies = valuePerPage((page): string[] => {
 
 /** Whether this is written like a currency's code, but names none that the app has, as HRK does. */
 export function isUnknownCode(written: string): boolean {
-  return /^[a-z]{3}$/i.test(written) && !certainCurrency(written) && !currenciesOfSign(written)[0];
+  return /^[a-z]{3}$/i.test(written) && !certainCurrency(written) && !currenciesForSign(written)[0];
 }
 
 /** The currency as the page's tags write it, for an amount that names none itself. */
@@ -42,7 +42,7 @@ export function taggedCurrency(page: Page): string {
 export function certainCurrency(written: string): string | null {
   const code = written.trim().toUpperCase();
   if (isCurrencyCode(code)) return code;
-  const [only, other] = currenciesOfSign(code);
+  const [only, other] = currenciesForSign(code);
   return only && !other && isCurrencyCode(only) ? only : null;
 }
 
@@ -57,7 +57,7 @@ export function resolveCurrency(
 ): string | null {
   const certain = certainCurrency(written);
   if (certain) return certain;
-  const possible = currenciesOfSign(written);
+  const possible = currenciesForSign(written);
   if (known && (possible.length === 0 || possible.includes(known))) return known;
   const stated = statedCurrencies(page);
   if (possible.length === 0) return stated[0] ?? null;

@@ -1,5 +1,5 @@
 import { decodeHTML } from 'entities/decode';
-import { fold, tidyName, withoutPiledMarks } from '@/domain/text/text';
+import { fold, tidyName, capCombiningMarks } from '@/domain/text/text';
 
 const MAX_TEXT_LENGTH = 500;
 const MARKUP = /<\/?(?:a|b|br|div|em|font|h\d|i|p|small|span|strong|su[bp])(?:\s[^<>]*)?\/?>/gi;
@@ -20,7 +20,7 @@ export function plainText(written: string): string {
     text = text.replace(/&#?\w+;/g, (entity) => decodeHTML(entity));
   }
   text = text.replace(MARKUP, ' ').replace(INVISIBLE, '').replace(BROKEN_PAIR, '$1');
-  text = tidyName(withoutPiledMarks(text));
+  text = tidyName(capCombiningMarks(text));
   return UNFILLED.test(text) ? '' : text;
 }
 
