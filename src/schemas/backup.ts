@@ -1,9 +1,9 @@
-// What a backup holds beside the records themselves, see docs/backup.md.
+// The files of a backup, apart from the records themselves. See docs/data.md.
 import { z } from 'zod';
 
 export const BACKUP_APP = 'wishlist-purchase-planner';
 
-/** All that a backup of any release is sure to say. */
+/** The fields that every release's manifest has, whatever its format. */
 export const backupMark = z.object({ app: z.literal(BACKUP_APP), format: z.int().positive() });
 
 export const backupManifest = backupMark.extend({

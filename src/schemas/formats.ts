@@ -75,9 +75,9 @@ function toFormat4Wish(stored: Record<string, unknown>): object {
 }
 
 /**
- * By the format that they lead to. Storage is never rewritten just to upgrade it, so records of
- * several formats stand side by side, and a step must leave a later record as it is. A new field
- * that may be empty needs no step.
+ * Upgrade steps, keyed by the format that they produce. Storage can hold records of several formats
+ * at once, so every step runs on every record and must leave a later one as it is. A new optional
+ * field needs no step.
  */
 const UPGRADES: Record<number, Upgrade> = {
   2: { wishes: withCappedName, drafts: (draft) => ({ pagePrices: [], ...draft }) },
@@ -90,7 +90,7 @@ const UPGRADES: Record<number, Upgrade> = {
 
 const STEPS = Object.values(UPGRADES);
 
-/** A record of this or any earlier format as today's, or undefined if it is no such record. */
+/** Upgrades and validates a record of any format. Returns undefined if it is not valid. */
 export function readRecord<Kind extends RecordKind>(
   kind: Kind,
   raw: unknown

@@ -81,7 +81,7 @@ export const wishRecord: z.ZodType<Wish> = z.compile(wish);
 
 const NO_FIELDS = Object.fromEntries(Object.keys(wish.shape).map((field) => [field, undefined]));
 
-/** Wishes leave out their empty fields, and checking objects of so many shapes takes twice as long. */
+/** Copies a stored wish into an object of one fixed shape, which halves the time to validate it. */
 export function withEveryWishField(record: object): Record<string, unknown> {
   return Object.assign({ ...NO_FIELDS }, record);
 }

@@ -23,14 +23,14 @@ function msIntoDay(time: string): number {
   return Date.UTC(1970, 0, 1, hours, minutes);
 }
 
-/** That day and time on the device's clock. Noon exists on every day, whatever the clocks do. */
+/** A local day and time as a `Date`. The default is noon, which no clock change skips. */
 export function dayToDate(day: Day, time = '12:00'): Date {
   return new Date(instantAt(dayNumber(day) * MS_PER_DAY + msIntoDay(time)));
 }
 
 /**
- * That time today, or tomorrow if the clocks change today. It must be about now: Hermes applies
- * today's offset to the past, while the system's picker applies the one of that time.
+ * A `Date` for a time picker: that time today, or tomorrow if the clocks change today. A fixed past
+ * date would not do, because Hermes applies today's UTC offset to it and the picker does not.
  */
 export function dateAtTime(time: string): Date {
   const today = currentDay();

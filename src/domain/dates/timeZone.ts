@@ -24,7 +24,7 @@ function offsetsIn(timeZone: string): Offsets {
     const wall = Date.UTC(year, month - 1, day, hour % 24, minute);
     return wall - Math.floor(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
   };
-  // Intl is slow on Hermes, and few days hold a change of the clocks.
+  // Intl is slow on Hermes, so offsets are cached by day. Few days have a clock change.
   const offsetAtDayStart = memoize((day: number) => exact(day * MS_PER_DAY));
   return (instant) => {
     const day = Math.floor(instant / MS_PER_DAY);
@@ -36,17 +36,22 @@ function offsetsIn(timeZone: string): Offsets {
 
 let offsetAt = engineOffsets;
 
-/** Hermes stays in the time zone that it started in. This names another, and null goes back. */
+/** Hermes keeps the time zone that it started in. This overrides it, and null ends the override. */
 export function setTimeZone(timeZone: string | null): void {
   offsetAt = timeZone === null ? engineOffsets : offsetsIn(timeZone);
 }
 
-/** What the device's clock shows at an instant, as the instant at which UTC shows the same. */
+/**
+ * Converts a timestamp to local time, expressed as a timestamp whose UTC fields are the local ones.
+ */
 export function wallTimeAt(instant: number): number {
   return instant + offsetAt(instant);
 }
 
-/** The other way. As with `Date`, a time shown twice is the first, and a skipped one moves on. */
+/**
+ * The inverse of `wallTimeAt`. As with `Date`, a repeated local time gives its first occurrence,
+ * and a skipped one moves forward.
+ */
 export function instantAt(wallTime: number): number {
   const [early = 0, late = 0] = [-MS_PER_DAY, MS_PER_DAY].map(
     (span) => wallTime - offsetAt(wallTime + span)

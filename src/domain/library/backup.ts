@@ -8,7 +8,10 @@ import { spellingKey } from '../wish/suggestions';
 const CHANGES_BEFORE_SUGGESTING = 10;
 const SNOOZE_MS = 30 * 86_400_000;
 
-/** Once 10 wishes have changed since the last backup, and 30 days after it or a dismissal. */
+/**
+ * True once 10 wishes have changed since the last backup, unless one was made or dismissed in the
+ * last 30 days.
+ */
 export function isBackupDue(
   wishes: readonly Wish[],
   { lastBackupAt, backupDismissedAt }: Pick<Settings, 'lastBackupAt' | 'backupDismissedAt'>,
@@ -60,7 +63,7 @@ export function compareWithBackup(
 ): { lists: Difference<Wishlist>; wishes: Difference<Wish> } {
   const lists = new Map(device.lists.map((list) => [list.id, list]));
   for (const list of backup.lists) {
-    // A stand-in means that the device has lost the list itself.
+    // A placeholder means that the device has lost the list itself, so the backup adds it.
     const held = lists.get(list.id);
     if (held && isPlaceholderList(held) && !isPlaceholderList(list)) lists.delete(list.id);
   }
@@ -106,7 +109,7 @@ export function renameClashingLists(
   return newNames;
 }
 
-/** The list of each group of alternatives, as told by the device's wishes that stay. */
+/** Maps each group of alternatives to its list, going by the wishes that the restore leaves alone. */
 function findAlternativeGroupLists(
   { wishes }: Library,
   taken: ReadonlySet<string>
@@ -139,7 +142,7 @@ export function planRestore(
     const alternativesLeft =
       (alternativesList.get(alternativeGroup ?? '') ?? wishlistId) !== wishlistId;
     if (!alternativesLeft && pendingImageUrl === null) return wish;
-    // A picture still to fetch would make the restore lead to a request.
+    // A restore must make no request, so a picture that was still to be downloaded is dropped.
     const withoutFetch = { ...wish, pendingImageUrl: null, pendingImageTries: null };
     return { ...withoutFetch, alternativeGroup: alternativesLeft ? null : alternativeGroup };
   }

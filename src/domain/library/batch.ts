@@ -19,7 +19,7 @@ export interface Batch {
   removeLists?: readonly string[];
   putWishes?: readonly Wish[];
   removeWishes?: readonly string[];
-  /** A history that the batch does not name follows its wish's price, and goes with the wish. */
+  /** A history that is not given here is updated from its wish's price, and removed with the wish. */
   putHistories?: readonly PriceHistory[];
   removeHistories?: readonly string[];
   /** The user typed the new prices, so each corrects a point of the same day. */
@@ -30,7 +30,7 @@ export type FullBatch = Required<Omit<Batch, 'pricesTyped'>>;
 
 const HISTORIES_PER_STEP = 200;
 
-/** The batch with all its parts, and with the changes of price history that it implies. */
+/** Fills in the missing parts of a batch, and adds the price histories that its new prices imply. */
 export function* completeBatch(batch: Batch, library: Library, now: Instant): Steps<FullBatch> {
   const { putLists = [], removeLists = [], putWishes = [], removeWishes = [] } = batch;
   const histories = new Map(batch.putHistories?.map((history) => [history.id, history]));

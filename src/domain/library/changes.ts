@@ -1,4 +1,4 @@
-// A stored change, and the way back from it.
+// A stored change to the library, and how to undo it.
 import { leavesWishWithoutList, type Batch, type FullBatch, type Library } from './batch';
 import type { Instant, Wish } from '../types';
 
@@ -24,7 +24,7 @@ function reverse<Item extends { id: string }>(
   return [putBack, added];
 }
 
-/** The batch that takes this one back. `library` is as it was before. */
+/** The opposite of a batch. `library` is the state before the batch was stored. */
 export function reverseBatch(batch: FullBatch, { lists, wishById, histories }: Library): FullBatch {
   const [putLists, removeLists] = reverse(batch.putLists, batch.removeLists, (id) =>
     lists.find((list) => list.id === id)
@@ -40,7 +40,7 @@ export function reverseBatch(batch: FullBatch, { lists, wishById, histories }: L
 
 type Kind = 'lists' | 'wishes' | 'histories';
 
-/** What the batch does to some of its records. */
+/** Keeps only the records of the batch that pass the test. */
 export function filterBatch(
   batch: FullBatch,
   holds: (kind: Kind, id: string) => boolean
@@ -55,13 +55,13 @@ export function filterBatch(
   };
 }
 
-/** What a download sets when it ends. */
+/** The fields that a picture download sets when it ends. */
 function pictureFields(wish: Wish): Partial<Wish> {
   const { imagePath, imageFromWebsite, pendingImageUrl, pendingImageTries } = wish;
   return { imagePath, imageFromWebsite, pendingImageUrl, pendingImageTries };
 }
 
-/** A picture that was on its way may have arrived since, which is no change of the user's. */
+/** A picture download may have finished since, which does not count as the user's change. */
 function isUnchangedSince(left: Wish, now: Wish | undefined): boolean {
   if (now === left) return true;
   if (!now || left.pendingImageUrl === null) return false;
@@ -70,7 +70,7 @@ function isUnchangedSince(left: Wish, now: Wish | undefined): boolean {
   return fields.every((field) => JSON.stringify(expected[field]) === JSON.stringify(now[field]));
 }
 
-/** Whether everything that the change stored is still as it left it. */
+/** Whether no record of the change has been changed again, so that it can still be undone. */
 export function isStillCurrent({ batch, reverse }: Change, library: Library): boolean {
   return (
     batch.putWishes.every((wish) => isUnchangedSince(wish, library.wishById.get(wish.id))) &&
@@ -102,7 +102,7 @@ export function buildUndoBatch({ reverse }: Change, library: Library, now: Insta
   };
 }
 
-/** What is left of the change after an Undo that failed, which may have rewritten any history. */
+/** The part of a change that a failed Undo did not reach. That Undo may have rewritten any history. */
 export function notYetUndone({ batch, reverse }: Change, library: Library): Change {
   const back = batch.putWishes.filter(
     (wish) => !isUnchangedSince(wish, library.wishById.get(wish.id))

@@ -23,7 +23,7 @@ export interface ListSummary {
   imagePath: string | null;
 }
 
-/** By list id. `wishes` is newest first. */
+/** Returns a summary for each list id. `wishes` must be newest first. */
 export function summarizeLists(wishes: readonly Wish[]): Map<string, ListSummary> {
   const summaries = new Map<string, ListSummary>();
   for (const { wishlistId, imagePath } of wishes) {
@@ -42,7 +42,7 @@ const NEVER_SAVED = new Date(0).toISOString();
 
 export const isPlaceholderList = ({ updatedAt }: Wishlist): boolean => updatedAt === NEVER_SAVED;
 
-/** Stand-ins for lists whose record is gone or unreadable, so that their wishes stay in reach. */
+/** Makes a list for wishes whose own list is missing or unreadable, so that they can be opened. */
 export function createPlaceholderLists(
   lists: readonly Wishlist[],
   wishes: readonly Wish[]
@@ -70,7 +70,7 @@ export function nextSortIndex(lists: readonly Wishlist[]): number {
   return Math.max(-1, ...lists.map((list) => list.sortIndex)) + 1;
 }
 
-/** A place past either end is that end. The same array if nothing moves. */
+/** Clamps `to` to the array. Returns the same array if nothing moves. */
 export function moveItem<Item>(items: readonly Item[], from: number, to: number): readonly Item[] {
   const place = Math.min(Math.max(to, 0), items.length - 1);
   if (place === from || items[from] === undefined) return items;

@@ -113,7 +113,7 @@ export function currenciesForSign(written: string): string[] {
   return CURRENCIES_BY_SIGN.get(FULL_WIDTH[sign] ?? sign) ?? [];
 }
 
-/** The same for what a user writes beside an amount, where "40 pounds" is no weight. */
+/** Also accepts words such as "pounds", which mean money when a user writes them beside an amount. */
 export function currenciesForTypedSign(written: string): string[] {
   return CURRENCIES_BY_WORD.get(written.trim().toLowerCase()) ?? currenciesForSign(written);
 }

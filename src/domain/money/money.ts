@@ -21,7 +21,7 @@ export function formatMoney(amount: number, currency: string, locale: string): s
   return `${formatAmount(amount, currency, locale)} ${currency}`;
 }
 
-/** "1,200", "18.75": a sum on a budget, where room is short and most amounts are round. */
+/** Leaves out ".00", as in "1,200" and "18.75". For budgets, where room is short. */
 export function formatBriefly(amount: number, locale: string): string {
   const { whole, exact } = formats(locale);
   return (Number.isInteger(amount) ? whole : exact).format(amount);
@@ -36,7 +36,7 @@ export const numberSeparators = memoize((locale: string): { group: string; decim
   return { group: marks.length > 1 ? (marks[0] ?? '') : '', decimal: marks.pop() ?? '.' };
 });
 
-/** An amount as a field holds it: no grouping, so that it reads back the same in any locale. */
+/** An amount for a text field. It has no grouping, so that it reads back the same in any locale. */
 export function amountAsText(amount: number | null, locale: string): string {
   if (amount === null) return '';
   if (Number.isInteger(amount)) return String(amount);
@@ -47,14 +47,14 @@ export function amountAsText(amount: number | null, locale: string): string {
 export interface Gap {
   side: 'under' | 'at' | 'over';
   amount: number;
-  /** Of the other amount; none when that is 0. */
+  /** As a percentage of the other amount. Null when that is 0. */
   percent: number | null;
 }
 
 export function gapBetween(price: number, other: number): Gap {
   const over = toCents(price) - toCents(other);
   const percent = Math.round((100 * Math.abs(over)) / toCents(other));
-  // Only what is free is 100% under.
+  // A price above 0 must not be rounded to "100% under".
   const most = over < 0 && price > 0 ? 99 : Infinity;
   return {
     side: over === 0 ? 'at' : over > 0 ? 'over' : 'under',

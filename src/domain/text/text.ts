@@ -8,7 +8,10 @@ export function countCharacters(text: string): number {
 /** The longest emoji takes 15 UTF-16 units. */
 const UNITS_PER_CHARACTER = 16;
 
-/** The `length` past which no text fits a limit, however few characters it makes. */
+/**
+ * The greatest `length` allowed for a limit in characters, since one character can be of any
+ * length.
+ */
 export function maxCodeUnits(limit: number): number {
   return limit * UNITS_PER_CHARACTER;
 }
@@ -28,9 +31,9 @@ export function firstCharacters(text: string, count: number): string {
   return kept;
 }
 
-// Unicode's own bound (stream-safe text). Sorting and drawing a longer pile takes quadratic time.
+// 30 is Unicode's bound for stream-safe text. Sorting and drawing more takes quadratic time.
 const EXCESS_MARKS = /(\p{M}{30})\p{M}+/gu;
-// Rules out most text, and far faster.
+// A much faster test that rules out most text.
 const MAY_HAVE_EXCESS_MARKS = /[\u0300-\uffff]{31}/;
 
 /** Keeps at most 30 accents on a letter, which is more than any script needs. */
@@ -45,7 +48,7 @@ export function singleLine(text: string): string {
 
 // Control characters, and those that set the direction of whatever follows them.
 const CONTROLS = /(?!\s)[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
-// The last five are letters and signs that draw nothing.
+// The last five are letters and signs that are drawn as blanks.
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
 
 /** A name as it is stored: one line with no control characters, and empty if it shows nothing. */
@@ -55,7 +58,7 @@ export function tidyName(text: string): string {
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\ud802\ud803\ud83a\ud83b]/;
 
-/** Keeps right-to-left words from turning the sentence around them. */
+/** Stops right-to-left text from reordering the sentence around it. */
 function isolateRightToLeft(text: string): string {
   return RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
 }
@@ -67,7 +70,10 @@ export function inSentence(name: string): string {
 
 const QUOTED = { whole: 36, start: 22, end: 12 };
 
-/** For naming something inside a sentence. A long name loses its middle: its end may tell it apart. */
+/**
+ * A name in quotes, for use in a sentence. A long one is shortened in the middle, because its end
+ * may be what tells it apart.
+ */
 export function quoted(name: string): string {
   const characters = [...splitGraphemes(tidyName(capCombiningMarks(name)))];
   const parts =

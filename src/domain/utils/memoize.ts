@@ -1,4 +1,4 @@
-/** For functions of a few distinct arguments, such as a locale: results are kept for good. */
+/** Caches results for ever, so use it only where there are few distinct arguments, such as locales. */
 export function memoize<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
   const made = new Map<Key, Value>();
   return (key) => {

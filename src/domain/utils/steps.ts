@@ -1,4 +1,4 @@
-/** Work written as a generator, which yields wherever it may be put aside for a moment. */
+/** Long work written as a generator, which yields wherever it can pause to let the UI run. */
 export type Steps<Result = void> = Generator<void, Result, void>;
 
 /** Runs the steps to their end without a pause, for work that is known to be short. */

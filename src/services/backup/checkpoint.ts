@@ -1,7 +1,9 @@
 import type { WatchedJob } from '../files/types';
 import { timeSlices } from '../scheduling/timeSlices';
 
-/** Awaited between small steps. It shares the thread, and throws once the job is cancelled. */
+/**
+ * Await it between small steps. It yields to the UI when due, and throws once the job is cancelled.
+ */
 export type Checkpoint = () => Promise<void>;
 
 export function createCheckpoint({ signal }: WatchedJob): Checkpoint {

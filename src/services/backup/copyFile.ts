@@ -4,7 +4,10 @@ const folder = new Directory(Paths.document, 'records');
 const CURRENT = 'copy.jsonl';
 const NEXT = 'next.jsonl';
 
-/** Neither system renames over a file, so a stop may leave only the next one, which is then whole. */
+/**
+ * Neither system can rename over a file, so a crash may leave only the new file. It is then
+ * complete.
+ */
 function currentFile(): File {
   const [current, next] = [new File(folder, CURRENT), new File(folder, NEXT)];
   if (!current.exists && next.exists) next.rename(CURRENT);
@@ -16,7 +19,7 @@ export async function readCopyFile(): Promise<string> {
   return file.exists ? file.text() : '';
 }
 
-/** A stop or a full disk leaves the old text or the new. */
+/** After a crash or a full disk, the file has either the old text or the new. */
 export async function replaceCopyFile(text: string): Promise<void> {
   folder.create({ idempotent: true });
   const current = currentFile();

@@ -2,7 +2,7 @@ import { StorageError } from '../storage/errors';
 
 /** The same for making and restoring, so that no backup is made that could not be restored. */
 export const BACKUP_LIMITS = {
-  /** Of its files, unpacked. */
+  /** The total size of its files, unpacked. */
   bytes: 4_000_000_000,
   /** Zipping again on a Mac doubles the entries, so a backup is made with half at most. */
   entries: 60_000,
@@ -29,7 +29,7 @@ export class BackupError extends StorageError {
   }
 }
 
-/** Returns a function that counts each file of a backup, and refuses the one that is too much. */
+/** Returns a function that adds up a backup's files, and throws once they pass a limit. */
 export function createSizeCheck(): (size: number, isRecords: boolean) => void {
   let bytes = 0;
   let recordBytes = 0;

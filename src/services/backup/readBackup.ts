@@ -45,7 +45,7 @@ interface Directory {
   names: Map<string, string>;
 }
 
-/** Finds the manifest, and holds the zip's directory to it and to the limits. */
+/** Finds the manifest, and checks the zip's directory against it and against the limits. */
 async function readDirectory(file: ReadableFile, checkpoint: Checkpoint): Promise<Directory> {
   const listed = new Map<string, Pick<ZippedFile, 'size' | 'crc'>>();
   const manifests: ZippedFile[] = [];

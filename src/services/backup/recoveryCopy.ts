@@ -1,4 +1,4 @@
-// The stored keys and their values, as they are, in a file. Both phones' stores can reset themselves.
+// A copy of the stored keys and values in a file, because AsyncStorage can reset itself on both systems.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { FORMAT } from '@/schemas/formats';
 import { NewerFormatError } from '../storage/errors';
@@ -10,8 +10,8 @@ import { SAVED_TABLES } from './contents';
 import { readCopyFile, replaceCopyFile } from './copyFile';
 
 /**
- * Says that the store has lost nothing that the copy holds. It goes when the store is reset, and
- * comes back as the last write of a recovery. Without it the copy is never overwritten.
+ * While this key exists, storage has not been reset since the copy was made. A recovery writes it
+ * last. Without it the copy is never overwritten.
  */
 const COPIED_KEY = 'wishlist:copied';
 
@@ -42,7 +42,10 @@ function withMissingLines(stored: string[], readable: string[], copied: string[]
   return [...stored, ...missing].join('\n');
 }
 
-/** Run it in turn, after a good load. It takes no rests, since timers stop in the background. */
+/**
+ * Call it from the storage queue, after a successful load. It never yields to a timer, because
+ * timers stop in the background.
+ */
 export async function refreshRecoveryCopy(): Promise<void> {
   const [format, marked, before] = await Promise.all([
     AsyncStorage.getItem(FORMAT_KEY),
@@ -60,7 +63,7 @@ export async function refreshRecoveryCopy(): Promise<void> {
     const lines = table.unreadableLines.size > 0 ? splitLines(value) : [];
     const readable = lines.filter((line) => !table.unreadableLines.has(line));
     if (read?.status === 'rejected' || readable.length < lines.length) {
-      // What a damaged key has lost may now be in the copy alone.
+      // The copy may hold the only good version of a damaged record, so that version is kept.
       copied ??= fromText(before);
       value = withMissingLines(lines, readable, splitLines(copied.get(key) ?? ''));
     }
@@ -73,8 +76,8 @@ export async function refreshRecoveryCopy(): Promise<void> {
 }
 
 /**
- * Run it in turn, before the load. If the store has been reset, it adds what the copy holds, and
- * resolves to whether that had any list. After a stop or a failure, the next call finishes the job.
+ * Call it from the storage queue, before the load. If storage has been reset, it adds the copy's
+ * records and resolves to whether they had any list. If it is interrupted, the next call finishes.
  */
 export async function restoreRecoveryCopy(): Promise<boolean> {
   if ((await AsyncStorage.getItem(COPIED_KEY)) !== null) return false;

@@ -18,7 +18,7 @@ import { createCheckpoint } from './checkpoint';
 import { BACKUP_LIMITS, BackupError, createSizeCheck } from './errors';
 import { beginZip } from './zip';
 
-/** Records come in parts, each of which is parsed without holding the thread. */
+/** Records are split into files small enough to parse without blocking the UI. */
 const CHARACTERS_PER_PART = 64_000;
 
 const encode = (text: string): Uint8Array => new TextEncoder().encode(text);

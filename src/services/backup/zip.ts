@@ -8,7 +8,10 @@ import { BACKUP_LIMITS, BackupError } from './errors';
 zip.configure({ useWebWorkers: false, useCompressionStream: false });
 
 const STORED_CHUNKS = { chunkSize: 128 * 1024 };
-/** It may unpack to twenty times its size, with no checkpoint. Only the global setting is heeded. */
+/**
+ * Small, because a chunk can unpack to twenty times its size in one go. Only the global setting
+ * works.
+ */
 const COMPRESSED_CHUNKS = { chunkSize: 2048 };
 
 /** zip.js never yields by itself, so each piece that it reads waits for a checkpoint. */
@@ -83,7 +86,7 @@ function throwBackupError(error: unknown): never {
 
 const STORED = 0;
 
-/** Its tables take longer to build than all the rest, and only a zip made again needs it. */
+/** The inflater is slow to load, and only a compressed zip needs it. */
 function loadInflater(): void {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   require('./inflater');

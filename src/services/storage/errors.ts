@@ -1,6 +1,6 @@
 import type { Change } from '@/domain/library/changes';
 
-/** A refusal to store whose message is meant for the user. */
+/** A storage error whose message can be shown to the user. */
 export class StorageError extends Error {}
 
 export class NewerFormatError extends StorageError {

@@ -4,7 +4,9 @@ import { NewerFormatError } from './errors';
 
 export const FORMAT_KEY = 'wishlist:format';
 
-/** Refuses data from a newer release. Tells whether the data is marked with this format yet. */
+/**
+ * Throws for data from a newer release. Otherwise says whether the stored format number is today's.
+ */
 export async function checkFormat(): Promise<boolean> {
   const stored = Number(await AsyncStorage.getItem(FORMAT_KEY));
   if (stored > FORMAT) throw new NewerFormatError();

@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 import { tables } from './tables';
 
-/** A UUID. Never one that would put a wish under a key that cannot be read, and so not written. */
+/** A new UUID. It avoids the storage keys that could not be read, because those cannot be written. */
 export function newId(): string {
   const { unreadableKeys, layout } = tables.wishes;
   for (;;) {

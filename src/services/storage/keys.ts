@@ -14,8 +14,8 @@ function checkValueSize(value: string): void {
 }
 
 /**
- * Reads each key afresh and stores what `edit` makes of it. A key is written whole or not at all,
- * but a failure may come between two keys: `onStored` hears of each that holds its new value.
+ * Reads each key again and stores the result of `edit`. A key is written whole or not at all, but a
+ * failure may come between two keys, so `onStored` is called for each key that has its new value.
  */
 export async function rewriteKeys(
   keys: readonly string[],

@@ -1,4 +1,4 @@
-// A stored value is one line of JSON for each record, so that damage to one spares the others.
+// A stored value has one line of JSON for each record, so that a damaged line costs only one record.
 
 export const splitLines = (value: string | null): string[] => (value ? value.split('\n') : []);
 
@@ -10,7 +10,7 @@ export function parseLine(line: string): Record<string, unknown> | null {
   }
 }
 
-/** Most lines begin with their id, which spares parsing them. */
+/** Returns a function that reads a line's id. Most lines begin with it and need no parsing. */
 export function idReader(idField: string): (line: string) => unknown {
   const opening = `{"${idField}":"`;
   return (line) =>

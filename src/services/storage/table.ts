@@ -26,13 +26,13 @@ function addEdit<Item>(edits: Edits<Item>, key: string, id: string, record: Item
  * it has not seen, and an unreadable line stays as it is, byte for byte.
  */
 export class Table<Item> {
-  /** Lines that were set aside when read. */
+  /** Stored lines that are not valid records. */
   readonly unreadableLines = new Set<string>();
   /** Keys that the device failed to read. */
   readonly unreadableKeys = new Set<string>();
   /** The records that `needsRewrite` picked out when they were read. */
   readonly idsToRewrite = new Set<string>();
-  /** For a record found under a key that its id does not lead to: those keys. */
+  /** By id, the keys under which a record was found although it belongs under another. */
   private readonly wrongKeys = new Map<string, string[]>();
 
   constructor(readonly layout: Layout<Item>) {}
@@ -76,14 +76,14 @@ export class Table<Item> {
     return records;
   }
 
-  /** Spares a table that is mostly empty a read of each key. */
+  /** The keys that have a value, so that a mostly empty table need not read them all. */
   async keysInUse(): Promise<readonly string[]> {
     const { keys } = this.layout;
     const inUse = new Set(await AsyncStorage.getAllKeys().catch(() => keys));
     return keys.filter((key) => inUse.has(key));
   }
 
-  /** A failure may come midway. Until then, `onStored` hears of each id that is put or removed. */
+  /** May fail midway. `onStored` is called for each id that was put or removed. */
   async write(
     put: readonly Item[],
     remove: readonly string[] = [],
@@ -102,11 +102,11 @@ export class Table<Item> {
     await this.apply(edits, (key) =>
       edits.get(key)?.forEach((record, id) => onStored?.(id, record))
     );
-    // Only now, so that a misplaced record is never under neither key.
+    // A misplaced record leaves its wrong key last, so that a crash in between cannot lose it.
     await this.apply(leftovers);
   }
 
-  /** Stores lines that could not be read where they came from, unless they are here already. */
+  /** Stores a backup's unreadable lines as they are, unless the table already has them. */
   async storeUnreadableLines(lines: readonly string[]): Promise<void> {
     const { keys, toRecord } = this.layout;
     const fresh = [...new Set(lines.flatMap(splitLines))].filter(
@@ -121,7 +121,7 @@ export class Table<Item> {
     );
   }
 
-  /** Nothing is stored that the next start would set aside as unreadable. */
+  /** Validates first, so that nothing is stored that the next start could not read. */
   private serialize(record: Item): string {
     if (this.layout.toRecord(record) !== undefined) return this.layout.toLine(record);
     throw new StorageError("Couldn't save, because a value is not one that the app can keep.");

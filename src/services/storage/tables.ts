@@ -29,7 +29,10 @@ function stringifyWithoutNulls(record: object): string {
   return JSON.stringify(filled);
 }
 
-/** By the first two digits of the id. One key would overflow, and one key each is slow to load. */
+/**
+ * Spreads records over 256 keys by the start of their id. One key for all would overflow, and one
+ * for each is slow to load.
+ */
 function createShardedTable<Kind extends 'wishes' | 'prices'>(
   kind: Kind
 ): Table<StoredRecord<Kind>> {

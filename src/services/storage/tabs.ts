@@ -1,4 +1,4 @@
-// On a phone the app is its storage's only user.
+// A phone has no other tabs, so these do nothing. See tabs.web.ts for the browser.
 
 export function withTabLock<Result>(
   _subject: string,

@@ -1,4 +1,4 @@
-/** Waits until no other tab is at work on the same subject. */
+/** Runs the task once no other tab holds the lock of that name. */
 export async function withTabLock<Result>(
   subject: string,
   task: () => Promise<Result>
@@ -20,7 +20,7 @@ async function locksHeld(prefix: string): Promise<string[]> {
   return held.flatMap(({ name }) => (name?.startsWith(prefix) ? name : []));
 }
 
-/** Resolves, once the lock is held, to the way to let it go. A tab that closes lets go of all. */
+/** Takes a shared lock, and resolves to a function that releases it. Closing the tab also does. */
 function hold(name: string): Promise<() => void> {
   return new Promise((granted) => {
     const holding = (): Promise<void> => new Promise((release) => granted(release));
@@ -58,7 +58,7 @@ async function waitForEarlierWrites(): Promise<void> {
   if (allSeen()) return;
   await new Promise<void>((resolve) => {
     onMark = () => allSeen() && resolve();
-    // A full storage takes no mark.
+    // The mark never arrives if storage is full.
     setTimeout(resolve, MAX_WAIT_MS);
   });
   marks.forEach((mark) => marksSeen.add(mark));
@@ -74,7 +74,7 @@ async function announceWrites(): Promise<void> {
   localStorage.removeItem(mark);
 }
 
-/** Runs the task alone, and only once all that other tabs have stored has reached this one. */
+/** Runs the task under the storage lock, once the other tabs' writes are visible in this one. */
 export function withStorageLock<Result>(task: () => Promise<Result>): Promise<Result> {
   return withTabLock('storage', async () => {
     await waitForEarlierWrites();

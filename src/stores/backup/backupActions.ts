@@ -21,7 +21,7 @@ import { waitUntilOpen, enqueueWrite } from '../library/loadStore';
 import { changeSettings, useSettingsStore } from '../preferences/settingsStore';
 import { allViews, changeView } from '../preferences/viewStore';
 
-/** The user's choices travel. The other settings are about this one device. */
+/** A backup holds the user's preferences, but not the settings that describe this device. */
 const IS_BACKED_UP: Record<keyof Settings, boolean> = {
   defaultCurrency: true,
   defaultSort: true,
@@ -99,7 +99,7 @@ async function restorePictures(
   return renamed;
 }
 
-/** Before the wishes, or a restore that stops in between would never take the settings. */
+/** Runs before the wishes are stored, because settings are only taken while there are no wishes. */
 async function restorePreferences({ contents, createdAt }: CheckedBackup): Promise<void> {
   if (allWishes().length > 0) return;
   const preferences = contents.settings.filter(({ id }) => PREFERENCES.includes(id));
@@ -114,7 +114,8 @@ async function restorePreferences({ contents, createdAt }: CheckedBackup): Promi
 
 /**
  * Carries out `planRestore`, pictures first, and resolves to how many wishes were added or
- * replaced. Cancel works until the records are reached. After any stop, restoring again finishes.
+ * replaced. It can be cancelled until the records are written. If it is interrupted, restoring
+ * again finishes.
  */
 export async function restoreBackup(
   backup: CheckedBackup,

@@ -40,7 +40,7 @@ export const useBackupFlow = create<{ step: BackupStep | null }>(() => ({ step: 
 
 const show = (step: BackupStep | null): void => useBackupFlow.setState({ step });
 
-/** What leaving the present step must undo: work under way, or a file no longer needed. */
+/** Clean-up for the current step: stopping its work, and deleting its temporary file. */
 let stopWork = (): void => undefined;
 let dropFile = (): void => undefined;
 

@@ -7,7 +7,10 @@ import { useViewStore } from '../preferences/viewStore';
 
 export const useRecoveryStore = create(() => ({ recovered: false }));
 
-/** The first step of a load. Its failure must fail the load, or pictures would look like strays. */
+/**
+ * The first step of a load. If it fails the load must fail, or every picture would be deleted as
+ * unused.
+ */
 export async function recoverIfReset(): Promise<void> {
   if (await restoreRecoveryCopy()) useRecoveryStore.setState({ recovered: true });
 }

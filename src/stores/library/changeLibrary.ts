@@ -18,7 +18,10 @@ import { applyStoredChanges, useLibraryStore, type StoredChanges } from './libra
 import { enqueueWrite } from './loadStore';
 import { releasePictures } from './pictureCleanup';
 
-/** Works out a change from the library as it is at its turn. It cannot wait, so it cannot nest. */
+/**
+ * Computes a change from the current library. It is synchronous, so it cannot wait for another
+ * change.
+ */
 export type Plan = (library: Library, now: Instant) => Batch;
 
 interface Options {
@@ -30,7 +33,7 @@ interface Options {
 
 const listeners = new Set<(change: Change, options: Options) => void>();
 
-/** Hears of each change that this app has stored, until the returned function is called. */
+/** Calls the listener after each stored change. Returns a function that unsubscribes. */
 export function onStored(listener: (change: Change, options: Options) => void): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
@@ -46,13 +49,13 @@ async function write<Item extends { id: string }>(
   await table.write(put, remove, (id, record) => stored.set(id, record));
 }
 
-/** A stop between any two writes leaves each wish old or new, in a list, and with its history. */
+/** A crash between any two writes leaves each wish old or new, in a list, and with its history. */
 async function writeInOrder(batch: FullBatch, stored: StoredChanges): Promise<void> {
   await write(tables.lists, stored.lists, batch.putLists);
   await write(tables.prices, stored.histories, batch.putHistories);
   await write(tables.wishes, stored.wishes, batch.putWishes, batch.removeWishes);
   await write(tables.lists, stored.lists, [], batch.removeLists);
-  // The change is made by now. A history left without its wish goes at the next start.
+  // The change is complete by now. If this fails, the next start removes the orphaned histories.
   const today = currentDay();
   const cleaned = batch.putHistories.flatMap(
     (history) => withoutCorrectedPoint(history, today) ?? []

@@ -27,7 +27,7 @@ export function findWish(id: string): Wish | undefined {
   return useLibraryStore.getState().wishById.get(id);
 }
 
-/** By id. Null is a record that has gone. */
+/** Keyed by id. Null means that the record was removed. */
 export interface StoredChanges {
   lists: Map<string, Wishlist | null>;
   wishes: Map<string, Wish | null>;
@@ -42,7 +42,7 @@ function applyTo<Item>(
   return records;
 }
 
-/** Shows what has been stored, in one step. */
+/** Applies the stored changes to the in-memory library in one update. */
 export async function applyStoredChanges({
   lists,
   wishes,
@@ -55,7 +55,7 @@ export async function applyStoredChanges({
   }
   if (wishes.size > 0) {
     next.wishes = await runInSlices(withWishes(next, wishes));
-    // In place: a copy would cost more than all the rest of a save. `wishes` is what to watch.
+    // Changed in place, because a copy would cost more than the rest of a save. Subscribe to `wishes`.
     applyTo(next.wishById as Map<string, Wish>, wishes);
   }
   if (histories.size > 0) next.histories = applyTo(new Map(next.histories), histories);

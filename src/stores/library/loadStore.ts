@@ -22,12 +22,12 @@ export function isLibraryOpen(): boolean {
 
 let catchUp: (() => Promise<void> | undefined) | undefined;
 
-/** Sets what brings memory up to date with storage that others have changed. */
+/** Registers a function that reads other tabs' changes before each write. */
 export function catchUpBeforeWrites(read: typeof catchUp): void {
   catchUp = read;
 }
 
-/** For the one writer of each table: writes run in turn, and only after a good load. */
+/** Queues a write. Writes run one at a time, and are rejected unless the library has loaded. */
 export function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
   return enqueue(async () => {
     if (!isLibraryOpen()) {
@@ -38,7 +38,9 @@ export function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Resu
   });
 }
 
-/** Await it before making a picture file, which the start-up sweep would take for a stray. */
+/**
+ * Await it before writing a picture file, or the clean-up at start could delete the file as unused.
+ */
 export function waitUntilOpen(): Promise<void> {
   return enqueueWrite(async () => undefined);
 }

@@ -4,8 +4,8 @@ import { draftPictures } from './draftStore';
 import { allWishes } from './libraryStore';
 
 /**
- * Deletes those of the files that no wish or draft holds. It runs after the record that held them
- * is rewritten: a stop in between then leaves a stray file, which the next start sweeps away.
+ * Deletes the named files that no wish or draft uses. Call it after the record is rewritten, so
+ * that a crash in between leaves only an unused file, which the next start deletes.
  */
 export async function releasePictures(
   names: readonly (string | null | undefined)[]
