@@ -94,8 +94,11 @@ appTest(
     };
     await settles(box, [0, 390]);
     await audit(page);
+    const canZoomOut = () => control(page, 'Zoom out').isEnabled();
+    await settles(canZoomOut, false);
     await tap(page, 'Zoom in');
     await settles(box, [-117, 624]);
+    await settles(canZoomOut, true);
     await page.mouse.move(50, 500);
     await page.mouse.down();
     await page.mouse.move(380, 500, { steps: 10 });
@@ -103,6 +106,7 @@ appTest(
     await settles(box, [0, 624]);
     await page.mouse.dblclick(195, 600, { delay: 20 });
     await settles(box, [0, 390]);
+    await settles(canZoomOut, false);
     const fingers = await context.newCDPSession(page);
     for (const [at, apart] of [40, 50, 60, 80, 100, 140].entries()) {
       await fingers.send('Input.dispatchTouchEvent', {

@@ -61,6 +61,13 @@ async function sortAndSwitchLayout(app: App): Promise<void> {
   await seeCells(app, 'wish-row', [LAMP, TEAPOT]);
 }
 
+function checkIosListProps({ views }: App): void {
+  const screen = views.findLast(({ type }) => type === 'RNSScreen');
+  assert.equal(screen?.props.fullScreenSwipeEnabled, 'false', "Going back takes a row's swipe");
+  const picture = views.find((view) => view.props.source);
+  assert.ok(picture?.props.enforceEarlyResizing, "A cell's picture is decoded at full size");
+}
+
 /** With scenes, iOS reports even the tap that started the app as an event, and in no other way. */
 async function tapReminder(app: App): Promise<void> {
   const lines = [...app.phone.storage.values()].flatMap((value) => value.split('\n'));
@@ -121,6 +128,7 @@ export async function checkMainJob(bundle: Bundle, shopOrigin: string): Promise<
       await app.tap('Back');
     },
     'change the sort and the layout': sortAndSwitchLayout,
+    'set up the list for iOS': (app) => phone.platform === 'ios' && checkIosListProps(app),
   });
 
   await runApp(bundle, phone, {

@@ -7,6 +7,8 @@ import { launchUrl, type Phone, type Realm } from './state';
 import { moduleRegistry, SilentEmitter } from './stubs';
 
 const LOCALE = { languageTag: 'en-US', regionCode: 'US', languageRegionCode: 'US' };
+/** The props of Expo's views that the check reads. React passes on only those that are listed. */
+const VIEW_PROPS = { source: true, enforceEarlyResizing: true };
 
 /** Takes a PNG and saves it unchanged. */
 function imageManipulatorModule(phone: Phone): object {
@@ -67,6 +69,6 @@ export function expoGlobal(phone: Phone, realm: Realm): object {
     NativeModule: SilentEmitter,
     SharedObject: SilentEmitter,
     SharedRef: SilentEmitter,
-    getViewConfig: () => ({ validAttributes: { source: true }, directEventTypes: {} }),
+    getViewConfig: () => ({ validAttributes: VIEW_PROPS, directEventTypes: {} }),
   };
 }
