@@ -5,6 +5,7 @@ import type { PageOutline } from './outline';
 
 const MAX_METAS = 1000;
 const MAX_LINKS = 300;
+const NORMAL_URL = /^https?:\/\/(?:[a-z\d-]+\.)+[a-z]+\/[\w./,+@=-]*(?:\?[\w.,+&=%-]+)?$/;
 const LINKS_KEPT = /^(?:canonical|image_src|(?:shortcut |apple-touch-)?icon)$/;
 
 export interface PageUrls {
@@ -27,6 +28,8 @@ export interface Page extends PageOutline, PageUrls {
 }
 
 export function toAbsoluteUrl(address: string, base: string): string | null {
+  // A phone's `URL` is written in JavaScript and slow, and most addresses need no change.
+  if (NORMAL_URL.test(address) && !/\/\.|xn--/.test(address)) return address;
   try {
     return new URL(address, base).href;
   } catch {

@@ -22,6 +22,12 @@ const STARTS_WITH_ID = /^[a-z]{0,3}\d{2}/i;
 export const PRODUCT_FOLDER = /\/(?:product|goods|item|sku)[\w-]{0,8}\//i;
 const THEME_FOLDER = /\/(?:themes?|skins?|templates?|icons?)\//i;
 
+/** The parts of a URL that is already normalised, without the cost of parsing it again. */
+function splitUrl(url: string): { pathname: string; search: string } {
+  const [, pathname = '', search = ''] = /\/\/[^/]*([^?#]*)\??([^#]*)/.exec(url) ?? [];
+  return { pathname, search };
+}
+
 function getFileName(pathname: string): string {
   return pathname
     .slice(pathname.lastIndexOf('/') + 1)
@@ -55,7 +61,7 @@ export function parseImageUrl(page: Page, written: string, name: string): string
   const url = toAbsoluteUrl(address.replace(/^https?:(?=https?:)/, ''), page.base);
   if (!url || url.length > LIMITS.link || !isWebLink(url) || url === page.url) return null;
 
-  const { pathname, search } = new URL(url);
+  const { pathname, search } = splitUrl(url);
   if (UNSUPPORTED_FORMAT.test(pathname) || (pathname === '/' && search === '')) return null;
   const file = getFileName(pathname);
   const isPlaceholder =
@@ -71,7 +77,7 @@ export function parseImageUrl(page: Page, written: string, name: string): string
  * `inShopTags`.
  */
 export function looksSiteWide(page: Page, url: string, name: string, inShopTags: boolean): boolean {
-  const { pathname } = new URL(url);
+  const { pathname } = splitUrl(url);
   const file = getFileName(pathname);
   if (isNamedAfter(page, file, name) || PRODUCT_FOLDER.test(pathname)) return false;
   return (
