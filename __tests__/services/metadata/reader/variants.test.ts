@@ -153,6 +153,7 @@ describe('schema.org data', () => {
       'names that differ by a code',
       group(['AB-101', 'AB-102'].map((sku, id) => member(id, { sku, name: `Oak stool ${sku}` }))),
     ],
+    ['colours that are codes', group(['0012', 'BLK_01'].map((color, id) => member(id, { color })))],
     ['terms of sale', offers(offer(20, { name: 'Regular price' }), offer(18, { name: 'Members' }))],
     ['sellers', offers(...['Alder', 'Birch'].map((name) => offer(20, { name, seller: { name } })))],
     [
@@ -216,6 +217,11 @@ describe('Shopify', () => {
 
   it.each([
     ["the theme's product beside an add-on", script(ADD_ON) + script(THEME)],
+    [
+      'a product after many links to itself',
+      `<link rel="alternate" href="${URL}">`.repeat(200) + script(THEME),
+    ],
+    ['indented JSON', `<script>${JSON.stringify(THEME, null, 2)}</script>`],
     ['a product in an attribute', `${ANALYTICS}<div data-product="${inAttribute(THEME)}"></div>`],
     [
       'a bare list and radio buttons',
@@ -296,6 +302,12 @@ describe('listed prices that the page supersedes', () => {
       `<p class="price">£34</p>${sizes(40, 40)}`,
       '?variant=1',
       [34, 34],
+    ],
+    [
+      "no price but the first size's",
+      `<p class="price">€999</p>${sizes(999, 1299).replace('1299', '"1,299.00"')}`,
+      '?variant=1',
+      [999, 1299],
     ],
     ['tax', `<p class="price">€48</p>${sizes(40, 60)}`, '', [48, null]],
     ['a sale', SALE + sizes(40, 60), '', [29, null]],

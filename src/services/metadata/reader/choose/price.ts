@@ -60,9 +60,14 @@ function* isStated(page: Page, name: string, shown: PagePrice): Steps<boolean> {
 }
 
 /** The distinct prices of the variants that a source lists. */
-function* listVariantPrices(page: Page, name: string, source: PageSource): Steps<Set<number>> {
+function* listVariantPrices(
+  page: Page,
+  name: string,
+  source: PageSource
+): Steps<Set<number | string>> {
   const { variants } = yield* source.read(page, name);
-  return new Set(variants?.entries.map(({ prices }) => Number(prices[0]?.amount)).filter(Boolean));
+  const prices = variants?.entries.flatMap((entry) => entry.prices.slice(0, 1)) ?? [];
+  return new Set(prices.map(({ amount }) => Number(amount) || amount));
 }
 
 /** Keeps a price from tags or data, unless the visible page shows that another one applies. */

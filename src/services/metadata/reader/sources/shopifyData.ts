@@ -17,7 +17,7 @@ const MAX_TRIES = 3;
 const LOOK_BACK = 400;
 const QUOTE = '(?:"|&quot;)';
 const PRODUCT_UP_TO_HANDLE = new RegExp(
-  `\\{\\s*${QUOTE}id${QUOTE}: ?\\d+,\\s*${QUOTE}title${QUOTE}:[^{}]*handle${QUOTE}: ?${QUOTE}$`
+  `\\{\\s*${QUOTE}id${QUOTE}: ?\\d+,\\s*${QUOTE}title${QUOTE}:[^{}]*$`
 );
 const LIST_UP_TO_FIRST_ID = new RegExp(`\\[\\s*\\{\\s*${QUOTE}?id${QUOTE}?: ?${QUOTE}?$`);
 
@@ -49,10 +49,13 @@ export function* findAnalyticsProduct({ html }: Page): Steps<Json> {
 /** Found by the handle in the page's address, or else by the id of its first variant. */
 export function* findThemeProduct({ html, url }: Page, analytics: Json): Steps<ThemeProduct> {
   const handle = /\/products\/([^/]+)$/.exec(getPath(url))?.[1] ?? '';
-  const products = yield* findStarts(html, handle, PRODUCT_UP_TO_HANDLE);
-  const hasHandle = (start: number): boolean =>
-    ['"', '&'].some((end) => html.slice(start, start + 2 * LOOK_BACK).includes(handle + end));
-  for (const start of products.filter(hasHandle).slice(0, MAX_TRIES)) {
+  const needles = handle
+    ? [`handle":"${handle}"`, `handle": "${handle}"`, `handle&quot;:&quot;${handle}&`]
+    : [];
+  const starts = [];
+  for (const needle of needles)
+    starts.push(...(yield* findStarts(html, needle, PRODUCT_UP_TO_HANDLE)));
+  for (const start of starts.slice(0, MAX_TRIES)) {
     const product = yield* parseAt(html, start);
     const variants = valuesAt(product, 'variants');
     if (textAt(product, 'handle') === handle && textAt(variants[0], 'option1')) {

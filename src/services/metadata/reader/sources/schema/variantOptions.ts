@@ -19,6 +19,7 @@ export interface VariantNodes {
 
 const PROPERTIES = ['color', 'size', 'material', 'pattern'];
 const MAX_PROPERTIES = 12;
+const COLOR_CODE = /^#?[a-f]{6}$|^[^\s\d_]*[\d_]\S*$/i;
 const NOT_AN_OPTION = /sku|\bid\b|ean|gtin|upc|mpn|code|number|stock|availab|price|url|weight/i;
 
 /** What the nodes state, by label: schema.org's own properties, then those that the shop named. */
@@ -45,7 +46,10 @@ function* readStatedOptions(variants: VariantNodes[], variesBy: string[]): Steps
   }
   const options = [...new Set(rows.flatMap((row) => [...row.keys()]))]
     .slice(0, MAX_PROPERTIES)
-    .map((label) => ({ label, values: rows.map((row) => row.get(label) ?? '') }));
+    .map((label) => ({ label, values: rows.map((row) => row.get(label) ?? '') }))
+    .filter(
+      ({ label, values }) => label !== 'color' || !values.every((value) => COLOR_CODE.test(value))
+    );
   // A shop may state one option twice, as `color` and as its own "Farbe".
   const columns = options.map(({ values }) => values.join());
   return options.filter((_, at) => columns.indexOf(columns[at] ?? '') === at);
