@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { findAlternatives } from '@/domain/planning/alternatives';
+import { FORMAT } from '@/schemas/formats';
 import { device } from '../../support/device';
 import { inTodaysFields } from '../../support/earlierFormats';
 import { restart, start, startWith, type App } from '../../support/storedApp';
@@ -61,7 +62,7 @@ describe('quantities, payments, places, alternatives, sold-out days, small tiles
 });
 
 // Never edit or remake a sample. A release that raises the format adds one of its own.
-test.each([2, 3])(
+test.each([2, 3, 4])(
   'the sample backup of format %i restores with every record, field and picture',
   async (format) => {
     const zip = sample(format);
@@ -83,6 +84,19 @@ test.each([2, 3])(
     });
   }
 );
+
+test("today's sample has every field of a wish and a view that a restore keeps", async () => {
+  const zip = sample(FORMAT);
+  const app = await onNewPhone();
+  await restore(zip);
+  const fieldsIn = (records) => new Set(records.flatMap(Object.keys));
+  const { wishes, views } = everything(app);
+
+  expect(fieldsIn(Object.values(views))).toEqual(fieldsIn(recordsIn(zip, 'views')));
+  expect(fieldsIn(Object.values(wishes))).toEqual(
+    fieldsIn(recordsIn(zip, 'wishes')).add('pendingImageUrl').add('pendingImageTries')
+  );
+});
 
 test("the format 2 sample's unreadable record is set aside again", async () => {
   await onNewPhone();
