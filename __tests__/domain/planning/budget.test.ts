@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   describeFit,
-  describeLeftOut,
+  describeUncountedPurchases,
   describeSpending,
   describeUncounted,
   fitToBudget,
@@ -133,7 +133,7 @@ test.each([
 });
 
 test('the bar says which purchases it leaves out', () => {
-  const leftOut = (...fields) => describeLeftOut(plan(1200, fields).spending, 'en-US');
+  const leftOut = (...fields) => describeUncountedPurchases(plan(1200, fields).spending, 'en-US');
   const inDollars = bought(450, { paid: { amount: 500, currency: 'USD' } });
   expect(leftOut(bought(450), { price: null })).toBeNull();
   expect(leftOut(bought(450), inDollars)).toBe('1 purchase not counted');

@@ -4,7 +4,7 @@ import {
   changesFromCheck,
   preselectedPrice,
   changesForPrice,
-  worthChecking,
+  wishesToCheck,
 } from '@/domain/prices/priceCheck';
 import {
   describeDoubts,
@@ -176,8 +176,8 @@ test('purchases are checked only where nothing else has a link', () => {
     { status: 'paused' },
     { status: 'purchased' },
   ].map(desk);
-  expect(worthChecking([plain, paused, bought])).toEqual([paused]);
-  expect(worthChecking([plain, bought])).toEqual([bought]);
+  expect(wishesToCheck([plain, paused, bought])).toEqual([paused]);
+  expect(wishesToCheck([plain, bought])).toEqual([bought]);
 });
 
 test('with nothing to check, the message gives the true reason', () => {

@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/device/useToday';
 import { useWishes } from '@/hooks/library/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
 import { leaveAlternatives } from '@/stores/actions/alternativeActions';
-import { letAlternativesGo } from '@/stores/actions/planActions';
+import { pauseOthersActions } from '@/stores/actions/planActions';
 import { spacing } from '@/theme';
 
 const PAGE_SIZE = 10;
@@ -25,7 +25,7 @@ export function Alternatives({ wish }: { wish: Wish }): ReactElement | null {
 
   const [counted = wish] = countedAlternatives([wish, ...others], today).values();
   const group = [...new Set([wish, counted, ...others])];
-  const [pauseOthers] = wish.status === 'purchased' ? letAlternativesGo([wish]) : [];
+  const [pauseOthers] = wish.status === 'purchased' ? pauseOthersActions([wish]) : [];
   return (
     <RowGroup caption="Only one of these">
       {group.slice(0, shown).map((member) => (

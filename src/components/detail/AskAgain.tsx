@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { addDays, formatShortDay } from '@/domain/dates/dates';
-import { WAITS } from '@/domain/planning/decisions';
+import { WAIT_DAYS } from '@/domain/planning/decisions';
 import type { Wish } from '@/domain/types';
 import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
@@ -12,7 +12,7 @@ export function AskAgain({ wish }: { wish: Wish }): ReactElement {
   const today = useToday();
   return (
     <RowGroup caption="Decide later">
-      {WAITS.map((days) => (
+      {WAIT_DAYS.map((days) => (
         <Row
           key={days}
           label={`Ask in ${days} days`}

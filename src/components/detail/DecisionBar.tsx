@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { dueWishes, nextDue, WAITS, type Answer } from '@/domain/planning/decisions';
+import { dueWishes, nextDue, WAIT_DAYS, type Answer } from '@/domain/planning/decisions';
 import { isDue } from '@/domain/wish/status';
 import type { Wish } from '@/domain/types';
 import { useWishes } from '@/hooks/library/useLibrary';
@@ -21,7 +21,7 @@ const ANSWERS: (readonly [Answer, string])[][] = [
     ['buy', 'Bought it'],
     ['letGo', 'Let it go'],
   ],
-  WAITS.map((days) => [days, `Wait ${days} days`]),
+  WAIT_DAYS.map((days) => [days, `Wait ${days} days`]),
 ];
 
 /** The wishes whose question is on the focused screen. There are two only during a transition. */

@@ -7,7 +7,7 @@ import type { Wish } from '@/domain/types';
 
 interface Props {
   wish: Wish;
-  /** The gentler way out, where there is one. */
+  /** Offered instead of deleting, if pausing would change the wish. */
   onPause?: () => void;
   onDelete: () => void;
   onClose: () => void;

@@ -9,7 +9,7 @@ import { useOffline } from '@/hooks/device/useOffline';
 import { centered, colors, outline, radius, sizes, spacing } from '@/theme';
 import { PictureViewer } from './PictureViewer';
 
-/** One that is still coming already takes its full room, so nothing moves when it arrives. */
+/** A picture that is still downloading takes its full height, so nothing moves when it arrives. */
 export function DetailPicture({ wish }: { wish: Wish }): ReactElement {
   const { name, imagePath, pendingImageUrl } = wish;
   const offline = useOffline();

@@ -35,7 +35,7 @@ export function Headline({ wish }: { wish: Wish }): ReactElement {
             <Badge key={label} label={label} />
           ))}
           {soldOutOn !== null && (
-            // Quiet once bought. It keeps its place, so that the status under it does not move.
+            // After a purchase the badge stays, without its colour, so the status row does not move.
             <Badge
               tone={wish.status === 'purchased' ? undefined : 'red'}
               label={`Sold out on ${formatShortDay(soldOutOn, today, locale)}`}

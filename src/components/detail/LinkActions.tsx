@@ -41,7 +41,7 @@ function LinkButton({ icon, label, shop, onPress }: ButtonProps): ReactElement {
           {label}
         </Text>
         {shop !== undefined && (
-          // A host's end says whose it is, so its start gives way.
+          // The end of a host names the shop, so a long one is cut at its start.
           <Text
             variant="caption"
             quiet

@@ -15,22 +15,22 @@ import { colors, row, sizes, spacing, tones } from '@/theme';
 
 const FIRST_SHOWN = 5;
 
-/** Newest first, once there is more to tell than today's price. */
+/** The wish's prices, newest first. Hidden while there is only the current one. */
 export function PriceHistoryCard({ wish }: { wish: Wish }): ReactElement | null {
   const { id, price, priceComfort, currency } = wish;
   const points = getPriceHistory(wish, usePriceHistories().get(id));
-  const [whole, setWhole] = useState(false);
+  const [showAll, setShowAll] = useState(false);
   if (points.length < (price === null ? 1 : 2)) return null;
 
-  const written = (amount: number): string => formatMoney(amount, currency, deviceLocale());
+  const format = (amount: number): string => formatMoney(amount, currency, deviceLocale());
   const comparable = points.flatMap((point) => (point.currency === currency ? point.price : []));
   const highest = Math.max(priceComfort ?? 0, ...comparable);
   const current = price === null ? -1 : points.length - 1;
-  const shown = [...points.entries()].reverse().slice(0, whole ? undefined : FIRST_SHOWN);
+  const shown = [...points.entries()].reverse().slice(0, showAll ? undefined : FIRST_SHOWN);
   return (
     <RowGroup caption="Price history">
       {comparable.length > 0 && (
-        <Row label="Lowest price seen" value={written(Math.min(...comparable))} />
+        <Row label="Lowest price seen" value={format(Math.min(...comparable))} />
       )}
       {shown.map(([at, point]) => (
         <PointLine
@@ -45,12 +45,12 @@ export function PriceHistoryCard({ wish }: { wish: Wish }): ReactElement | null 
         <Row
           icon="chevron-down"
           label={`Show all ${points.length} prices`}
-          onPress={() => setWhole(true)}
+          onPress={() => setShowAll(true)}
         />
       )}
       {priceComfort !== null && comparable.length > 0 && (
         <Text variant="caption" quiet style={styles.legend}>
-          {`The mark is your comfort, ${written(priceComfort)}.`}
+          {`The mark is your comfort, ${format(priceComfort)}.`}
         </Text>
       )}
     </RowGroup>
@@ -60,7 +60,7 @@ export function PriceHistoryCard({ wish }: { wish: Wish }): ReactElement | null 
 interface PointProps {
   wish: Wish;
   point: PricePoint;
-  /** What fills a bar. */
+  /** The amount that a full bar stands for. */
   highest: number;
   onRemove?: () => void;
 }

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useCloseWithWish } from '@/components/editor/useCloseWithWish';
+import { useCloseWithWish } from '@/hooks/library/useCloseWithWish';
 import { Choices } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
 import { NotFound } from '@/components/ui/NotFound';

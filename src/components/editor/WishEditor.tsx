@@ -16,7 +16,7 @@ import { AlternativeNotice, DeletedListNotice, LoadFailure } from './EditorNotic
 import { LeaveGuard } from './LeaveGuard';
 import { SaveBar } from './SaveBar';
 import { Sections } from './Sections';
-import { useCloseWithWish } from './useCloseWithWish';
+import { useCloseWithWish } from '@/hooks/library/useCloseWithWish';
 import { useEditor, type Editor } from './useEditor';
 
 interface Props {

@@ -19,7 +19,7 @@ import { centered, colors, radius, row, sizes, spacing, tones } from '@/theme';
 
 const SHOWN_MS = 5000;
 
-function drawAction({ label, onPress }: MessageAction): ReactElement {
+function renderAction({ label, onPress }: MessageAction): ReactElement {
   return (
     <Touchable
       key={label}
@@ -52,44 +52,43 @@ export function MessageBar(): ReactElement | null {
   }, [message]);
 
   // The newest portal is drawn on top, so each message gets its own.
-  return message && <Placed key={message.text} message={message} />;
+  return message && <PositionedMessage key={message.text} message={message} />;
 }
 
-function takeRoom({ nativeEvent }: LayoutChangeEvent): void {
+function reserveSpace({ nativeEvent }: LayoutChangeEvent): void {
   useFootBarStore.setState({ messageRoom: nativeEvent.layout.height + 2 * spacing.sm });
 }
 
 /**
- * A message lies over no control. It stands in room of its own between the page and the foot bar,
- * or, if it comes while a sheet fills the foot, at the top until that sheet closes. There it
- * stops short of a tall sheet's Close.
+ * A message covers no control: space is reserved for it between the page and the foot bar. If it
+ * appears while a sheet is open, it shows at the top instead, and leaves the sheet's Close button free.
  */
-function Placed({ message: { text, actions, stays } }: { message: Message }): ReactElement {
+function PositionedMessage({ message: { text, actions, stays } }: { message: Message }): ReactElement {
   const footBar = useFootBarStore((state) => state.height);
   const { top, bottom } = useSafeAreaInsets();
   const sheetOpen = useSheetStore(({ open }) => open > 0);
   const [overSheet, setOverSheet] = useState(sheetOpen);
   if (overSheet && !sheetOpen) setOverSheet(false);
-  const place = overSheet ? { top: top + spacing.sm } : { bottom: bottom + footBar + spacing.sm };
+  const position = overSheet ? { top: top + spacing.sm } : { bottom: bottom + footBar + spacing.sm };
   // The last action stands beside the text, and any others on a line of their own.
   return (
     <Portal>
       <KeyboardStickyView
         enabled={!overSheet}
         offset={{ opened: bottom }}
-        style={[styles.stage, place]}
+        style={[styles.stage, position]}
       >
-        <View style={[styles.lane, overSheet && styles.shortOfClose]}>
+        <View style={[styles.lane, overSheet && styles.besideClose]}>
           <View
             role="status"
-            onLayout={takeRoom}
+            onLayout={reserveSpace}
             style={[styles.message, actions.length === 0 && styles.passive]}
           >
             <View style={styles.line}>
               <Text variant="small" maxFontSizeMultiplier={1.4} style={styles.text}>
                 {text}
               </Text>
-              {actions.slice(-1).map(drawAction)}
+              {actions.slice(-1).map(renderAction)}
               {stays && (
                 <Touchable aria-label="Dismiss" style={styles.dismiss} onPress={hideMessage}>
                   <Icon name="close" color={colors.card} />
@@ -97,7 +96,7 @@ function Placed({ message: { text, actions, stays } }: { message: Message }): Re
               )}
             </View>
             {actions.length > 1 && (
-              <View style={styles.further}>{actions.slice(0, -1).map(drawAction)}</View>
+              <View style={styles.extraActions}>{actions.slice(0, -1).map(renderAction)}</View>
             )}
           </View>
         </View>
@@ -115,10 +114,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   lane: { width: '100%', maxWidth: sizes.sheet, pointerEvents: 'box-none' },
-  shortOfClose: { paddingEnd: sizes.touch + spacing.md },
+  besideClose: { paddingEnd: sizes.touch + spacing.md },
   message: { borderRadius: radius.md, backgroundColor: colors.ink },
   line: { ...row, minHeight: sizes.field },
-  further: {
+  extraActions: {
     ...row,
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',

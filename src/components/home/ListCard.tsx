@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { openView } from '@/services/navigation';
-import { BudgetMeter, spokenSpending } from '@/components/planner/BudgetMeter';
+import { BudgetMeter, spendingAccessibilityLabel } from '@/components/planner/BudgetMeter';
 import { CaptionedCard } from '@/components/ui/CaptionedCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -52,7 +52,7 @@ export const ListCard = memo(function ListCard(props: Props): ReactElement {
       <CaptionedCard
         name={list.name}
         imagePath={imagePath}
-        aria-label={[list.name, countText, spending && spokenSpending(spending)]
+        aria-label={[list.name, countText, spending && spendingAccessibilityLabel(spending)]
           .filter(Boolean)
           .join(', ')}
         onPress={() => openView(list.id)}

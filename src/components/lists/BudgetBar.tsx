@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BudgetMeter, spokenSpending } from '@/components/planner/BudgetMeter';
+import { BudgetMeter, spendingAccessibilityLabel } from '@/components/planner/BudgetMeter';
 import { InBudgetSheet } from '@/components/planner/InBudgetSheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { useList } from '@/hooks/library/useLibrary';
@@ -22,7 +22,7 @@ export const BudgetBar = memo(function BudgetBar({
     <>
       {spending && (
         <Touchable
-          aria-label={`Budget: ${spokenSpending(spending)}`}
+          aria-label={`Budget: ${spendingAccessibilityLabel(spending)}`}
           onPress={() => setSheet('fit')}
           style={styles.bar}
         >

@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
-import { describeLeftOut, describeSpending, type Spending } from '@/domain/planning/budget';
+import { describeUncountedPurchases, describeSpending, type Spending } from '@/domain/planning/budget';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, row, sizes, spacing, tones } from '@/theme';
 
 /** What the meter shows, for the spoken name of the control that holds it. */
-export function spokenSpending(spending: Spending): string {
+export function spendingAccessibilityLabel(spending: Spending): string {
   const { spent, wanted, left, shortfall } = describeSpending(spending, deviceLocale());
-  const leftOut = describeLeftOut(spending, deviceLocale());
+  const leftOut = describeUncountedPurchases(spending, deviceLocale());
   return [spent, wanted, left, shortfall, leftOut].filter(Boolean).join(', ');
 }
 
 interface Props {
   spending: Spending;
-  /** In a view, where it is larger and leads to what fits. */
+  /** Shows larger text and a chevron, where a tap opens "What fits". */
   opens?: boolean;
 }
 
@@ -24,7 +24,7 @@ interface Props {
 export function BudgetMeter({ spending, opens }: Props): ReactElement {
   const variant = opens ? 'small' : 'caption';
   const { spent, wanted, left, shortfall } = describeSpending(spending, deviceLocale());
-  const warnings = [shortfall, describeLeftOut(spending, deviceLocale())].filter(Boolean);
+  const warnings = [shortfall, describeUncountedPurchases(spending, deviceLocale())].filter(Boolean);
   const color = spending.left < 0 ? tones.red.text : colors.ink;
   const budget = spending.budget.amount;
   return (

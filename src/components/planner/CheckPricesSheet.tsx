@@ -4,7 +4,7 @@ import { Progress } from '@/components/ui/Progress';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { shopHost } from '@/domain/links/links';
-import { worthChecking } from '@/domain/prices/priceCheck';
+import { wishesToCheck } from '@/domain/prices/priceCheck';
 import { describeNothingToCheck } from '@/domain/prices/priceCheckWords';
 import type { Wish } from '@/domain/types';
 import { usePriceChecks } from './usePriceChecks';
@@ -19,7 +19,7 @@ interface Props {
 /** Checks the price of one wish or of many as it opens, so only a tap may open it. */
 export function CheckPricesSheet({ wishes, onClose }: Props): ReactElement {
   const locale = deviceLocale();
-  const [linked] = useState(() => worthChecking(wishes));
+  const [linked] = useState(() => wishesToCheck(wishes));
   const [leftOut] = useState(wishes.length - linked.length);
   const { done, checks, cancel } = usePriceChecks(linked);
   const [first, second] = linked;

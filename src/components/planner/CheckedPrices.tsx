@@ -26,9 +26,9 @@ import { useCheckResults, type CheckResult } from './useCheckResults';
 
 interface Props {
   checks: readonly PriceCheck[];
-  /** More than there are checks, after Cancel. */
+  /** How many wishes were to be checked. After Cancel there are fewer checks. */
   asked: number;
-  /** Given, but with no link or already bought. */
+  /** How many were skipped, because they have no link or are already bought. */
   leftOut: number;
   onClose: () => void;
 }

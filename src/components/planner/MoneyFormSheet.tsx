@@ -18,7 +18,7 @@ interface Parts<Form> {
 
 interface Props<Form extends MoneyFields, Read> {
   title: string;
-  /** Of the amount, as is the placeholder. */
+  /** The label of the amount field. */
   label: string;
   placeholder: string;
   firstFocus: keyof Form | undefined;
@@ -28,7 +28,7 @@ interface Props<Form extends MoneyFields, Read> {
   children: (parts: Parts<Form>) => ReactNode;
 }
 
-/** A short form that holds an amount in any currency. It gives way to the list of currencies. */
+/** A short form that holds an amount in any currency. The currency picker replaces it while open. */
 export function MoneyFormSheet<Form extends MoneyFields, Read>(
   props: Props<Form, Read>
 ): ReactElement {
@@ -53,7 +53,7 @@ export function MoneyFormSheet<Form extends MoneyFields, Read>(
   if (choosing) {
     return <CurrencySheet title="Currency" value={currency} onChoose={choose} onClose={comeBack} />;
   }
-  const drawMoney = (save: () => void): ReactElement => (
+  const renderMoneyField = (save: () => void): ReactElement => (
     <FormField
       control={control}
       name="amount"
@@ -69,7 +69,7 @@ export function MoneyFormSheet<Form extends MoneyFields, Read>(
   );
   return (
     <FormSheet {...sheet}>
-      {(save) => children({ save, moneyField: drawMoney(save), focus })}
+      {(save) => children({ save, moneyField: renderMoneyField(save), focus })}
     </FormSheet>
   );
 }

@@ -14,7 +14,7 @@ export const alternativeGroups = memoizeWeakly(
     groupBy(wishes, ({ alternativeGroup }) => alternativeGroup)
 );
 
-/** The others of its group among `wishes`. */
+/** The other wishes in this wish's group. */
 export function findAlternatives({ id, alternativeGroup }: Wish, wishes: readonly Wish[]): Wish[] {
   if (alternativeGroup === null) return [];
   return (
@@ -61,7 +61,7 @@ export function isCounted(wish: Wish, counted: ReadonlyMap<string, Wish>): boole
   return group === null || wish.status === 'purchased' || counted.get(group) === wish;
 }
 
-/** Each wish of each group that one of `some` is in. */
+/** Every wish that shares a group with one of `some`, including those themselves. */
 function membersOfSameGroups(some: readonly Wish[], wishes: readonly Wish[]): Wish[] {
   const groups = [...groupBy(some, ({ alternativeGroup }) => alternativeGroup).keys()];
   return groups.flatMap((group) => alternativeGroups(wishes).get(group) ?? []);
@@ -91,7 +91,8 @@ export function addAlternative(added: Wish, other: Wish, newGroup: string, now: 
     : [joined, changedWish(other, { alternativeGroup }, now)];
 }
 
-export function whyNotAlternatives(chosen: readonly Wish[]): string | null {
+/** Why these wishes cannot be made alternatives, or null if they can. */
+export function validateAlternatives(chosen: readonly Wish[]): string | null {
   const [first, second] = chosen;
   if (!first || !second) return 'Select two wishes or more';
   if (chosen.some(({ wishlistId }) => wishlistId !== first.wishlistId))

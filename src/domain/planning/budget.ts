@@ -166,7 +166,7 @@ export function describeSpending(
 }
 
 /** "1 purchase not counted". What is left may then be less than the bar says. */
-export function describeLeftOut({ uncounted }: Spending, locale: string): string | null {
+export function describeUncountedPurchases({ uncounted }: Spending, locale: string): string | null {
   const count = uncounted.noPrice + uncounted.otherCurrency;
   if (count === 0) return null;
   return `${count.toLocaleString(locale)} ${count === 1 ? 'purchase' : 'purchases'} not counted`;

@@ -5,10 +5,10 @@ import type { Day, Status, Wish } from '../types';
 import type { WishChanges } from '../wish/wishes';
 
 /** The waits that a pause and a due wish offer, in days. */
-export const WAITS = [7, 30] as const;
+export const WAIT_DAYS = [7, 30] as const;
 
 /** A number is that many days' wait. `letGo` pauses the wish and clears its date. */
-export type Answer = 'keep' | 'buy' | 'letGo' | (typeof WAITS)[number];
+export type Answer = 'keep' | 'buy' | 'letGo' | (typeof WAIT_DAYS)[number];
 
 /** After any answer, the wish is no longer due. */
 export function changesForAnswer(answer: Answer, today: Day): WishChanges {

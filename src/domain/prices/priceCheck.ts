@@ -38,7 +38,7 @@ export function hasLink(wish: Wish): wish is Linked {
 }
 
 /** Those with a link. What has been bought is left out, unless there is nothing else. */
-export function worthChecking(wishes: readonly Wish[]): Linked[] {
+export function wishesToCheck(wishes: readonly Wish[]): Linked[] {
   const linked = wishes.filter(hasLink);
   const open = linked.filter(({ status }) => status !== 'purchased');
   return open.length > 0 ? open : linked;

@@ -1,7 +1,7 @@
 import { instantToDay } from '../dates/dates';
 import type { Day, PriceHistory, PricePoint, Wish } from '../types';
 
-/** Kept beside the first. */
+/** How many points are kept in addition to the first. */
 const LATEST_KEPT = 100;
 
 type Priced = Pick<Wish, 'price' | 'currency'>;

@@ -4,7 +4,7 @@ import { isDue, statusStamps } from './status';
 import type { Steps } from '../utils/steps';
 import type { Day, Instant, Wish } from '../types';
 
-/** What a wish is without, until something other than the editor's form sets it. */
+/** Fields that start empty, and that the editor's form does not set. */
 const UNSET = {
   pageName: null,
   soldOutOn: null,

@@ -1,4 +1,4 @@
-import { whyNotAlternatives, withTheirAlternatives } from '@/domain/planning/alternatives';
+import { validateAlternatives, withTheirAlternatives } from '@/domain/planning/alternatives';
 import type { Wish } from '@/domain/types';
 import { changedWish } from '@/domain/wish/wishes';
 import { StorageError } from '@/services/storage/errors';
@@ -11,7 +11,7 @@ import { changeWish } from './wishActions';
 export function makeAlternatives(chosen: readonly Wish[]): Promise<boolean> {
   const changing = changeLibrary(({ wishes, wishById }, now) => {
     const current = chosen.flatMap(({ id }) => wishById.get(id) ?? []);
-    const refusal = whyNotAlternatives(current);
+    const refusal = validateAlternatives(current);
     if (refusal !== null) throw new StorageError(`${refusal}.`);
     const joined = { alternativeGroup: newId() };
     return {

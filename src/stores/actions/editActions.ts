@@ -13,7 +13,7 @@ import { changedWish, newWish, type WishFields } from '@/domain/wish/wishes';
 import { StorageError } from '@/services/storage/errors';
 import { newId } from '@/services/storage/ids';
 import { newList } from './listActions';
-import { letAlternativesGo } from './planActions';
+import { pauseOthersActions } from './planActions';
 import { offerUndo } from './undo';
 import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
@@ -91,7 +91,7 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
   void dropDrafts((draft) => draft.id === id);
   // The message names the amount paid that has gone, or offers to let a purchase's alternatives go.
   const bought = before?.status !== 'purchased' && wish.status === 'purchased';
-  const next = bought ? letAlternativesGo([wish]) : [];
+  const next = bought ? pauseOthersActions([wish]) : [];
   if (next.length > 0 || (before?.paid && wish.status !== 'purchased')) {
     const describe = (what: string): string => `Saved ${what}`;
     await offerUndo(Promise.resolve(change), { describe, actions: () => next });

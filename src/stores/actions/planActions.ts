@@ -1,6 +1,6 @@
 import { addDays, currentDay, formatShortDay } from '@/domain/dates/dates';
 import { openAlternatives } from '@/domain/planning/alternatives';
-import { changesForAnswer, statusChanges, WAITS, type Answer } from '@/domain/planning/decisions';
+import { changesForAnswer, statusChanges, WAIT_DAYS, type Answer } from '@/domain/planning/decisions';
 import type { Status, Wish } from '@/domain/types';
 import { describeStatusChange } from '@/domain/wish/statusMessages';
 import { deviceLocale } from '@/services/device/locale';
@@ -15,7 +15,7 @@ const describeStatus: Offer['describe'] = (_what, after, before) =>
 
 export function askAgain(
   ids: readonly string[],
-  days: (typeof WAITS)[number],
+  days: (typeof WAIT_DAYS)[number],
   onUndone?: () => void
 ): Promise<boolean> {
   const day = formatShortDay(addDays(currentDay(), days), currentDay(), deviceLocale());
@@ -28,7 +28,7 @@ export function askAgain(
 /** "Ask in 7 days" and "Ask in 30 days", for wishes that have been paused. */
 function askAgainActions(paused: readonly Wish[]): MessageAction[] {
   const ids = toIds(paused);
-  return WAITS.map((days) => ({
+  return WAIT_DAYS.map((days) => ({
     label: `Ask in ${days} days`,
     onPress: () => askAgain(ids, days),
   }));
@@ -43,7 +43,7 @@ export function pauseAlternatives(bought: readonly Wish[]): Promise<boolean> {
 }
 
 /** "Pause the other 2", if these purchases have alternatives that are still open. */
-export function letAlternativesGo(bought: readonly Wish[]): MessageAction[] {
+export function pauseOthersActions(bought: readonly Wish[]): MessageAction[] {
   const { length } = openAlternatives(bought, allWishes());
   const label = `Pause the other ${length > 1 ? length.toLocaleString(deviceLocale()) : 'one'}`;
   return length > 0 ? [{ label, onPress: () => pauseAlternatives(bought) }] : [];
@@ -51,7 +51,7 @@ export function letAlternativesGo(bought: readonly Wish[]): MessageAction[] {
 
 const NEXT_STEPS: Partial<Record<Status, Offer['actions']>> = {
   paused: askAgainActions,
-  purchased: letAlternativesGo,
+  purchased: pauseOthersActions,
 };
 
 /**
@@ -89,7 +89,7 @@ export function answerQuestion(
   if (typeof answer === 'number') return askAgain([wish.id], answer, onUndone);
   return offerUndo(changeWish(wish.id, changesForAnswer(answer, currentDay())), {
     describe: (what) => `${what} ${OUTCOMES[answer]}`,
-    actions: (changed) => (answer === 'buy' ? letAlternativesGo(changed) : []).concat(actions),
+    actions: (changed) => (answer === 'buy' ? pauseOthersActions(changed) : []).concat(actions),
     onUndone,
   });
 }

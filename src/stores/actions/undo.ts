@@ -42,7 +42,7 @@ export interface Offer {
   onUndone?: () => void;
 }
 
-/** An amount paid goes when its wish leaves Purchased, and the user must hear of that. */
+/** An amount paid goes when its wish leaves Purchased, so the message says that too. */
 function withLostPayments(text: string, { batch, reverse }: Change): string {
   const left = new Set(
     batch.putWishes.flatMap(({ id, status }) => (status === 'purchased' ? [] : id))

@@ -11,7 +11,7 @@ import { FootBar } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatTotal, sumSelection } from '@/domain/planning/totals';
-import { whyNotAlternatives } from '@/domain/planning/alternatives';
+import { validateAlternatives } from '@/domain/planning/alternatives';
 import { STATUS_NAMES } from '@/domain/wish/status';
 import { countWishes } from '@/domain/text/text';
 import { STATUSES } from '@/domain/types';
@@ -105,7 +105,7 @@ export function SelectionBar({ view }: { view: Browsing }): ReactElement {
               <Row
                 icon="git-compare-outline"
                 label="Only one of these"
-                hint={whyNotAlternatives(selected) ?? 'They count once in totals and the budget'}
+                hint={validateAlternatives(selected) ?? 'They count once in totals and the budget'}
                 onPress={closing(() => setAlternatives(selected))}
               />
             )}
