@@ -27,7 +27,7 @@ appTest(
     await tap(page, 'Undo');
     await control(page, 'Amount paid, 449.00 EUR').waitFor();
   },
-  inMarch([{ url: `${SHOP}/desk`, price: 449, status: 'purchased' }], {
+  inMarch([{ url: `${SHOP}/desk`, pageName: 'Oak Chair', price: 449, status: 'purchased' }], {
     ...FIRST_WISH,
     ...SMALL_PHONE,
   })

@@ -41,7 +41,10 @@ appTest(
     assert.deepEqual((await history.innerText()).match(/\d+\.00/g), ['399.00', '399.00', '449.00']);
     assert.equal(shop.requests.length, 5);
   },
-  inMarch([{ url: `${SHOP}/desk`, price: 449 }], { ...FIRST_WISH, ...SMALL_PHONE })
+  inMarch([{ url: `${SHOP}/desk`, pageName: 'Oak Chair', price: 449 }], {
+    ...FIRST_WISH,
+    ...SMALL_PHONE,
+  })
 );
 
 appTest(
@@ -64,7 +67,7 @@ appTest(
     await settles(() => stored(page, 'price', 'currency', 'priceComfort'), [[449, 'EUR', 400]]);
     await seesNo(page, 'Price history');
   },
-  inMarch([{ url: `${SHOP}/desk`, price: 449, priceComfort: 400 }], {
+  inMarch([{ url: `${SHOP}/desk`, pageName: 'Oak Chair', price: 449, priceComfort: 400 }], {
     ...FIRST_WISH,
     ...SMALL_PHONE,
   })
@@ -99,7 +102,13 @@ appTest(
     assert.deepEqual((await stored(page, 'price')).flat(), [100, 100, 100, 100, 90, null]);
     assert.equal(shop.requests.length, 4);
   },
-  inMarch([...[0, 1, 2, 3, 4].map((at) => ({ url: `${SHOP}/${at}`, price: 100 })), {}], SMALL_PHONE)
+  inMarch(
+    [
+      ...[0, 1, 2, 3, 4].map((at) => ({ url: `${SHOP}/${at}`, pageName: 'Oak Chair', price: 100 })),
+      {},
+    ],
+    SMALL_PHONE
+  )
 );
 
 appTest(
@@ -115,7 +124,7 @@ appTest(
     await settles(() => stored(page, 'price'), [[100], [90]]);
     assert.equal(shop.requests.length, 1);
   },
-  inMarch([0, 1].map((at) => ({ url: `${SHOP}/${at}`, price: 100 })))
+  inMarch([0, 1].map((at) => ({ url: `${SHOP}/${at}`, pageName: 'Oak Chair', price: 100 })))
 );
 
 appTest(
@@ -147,7 +156,13 @@ appTest(
     await tap(page, 'Use 1 new price');
     await settles(() => stored(page, 'price'), [[130.9], [119], [119], [null]]);
   },
-  inMarch([119, 119, 119, null].map((price, at) => ({ url: `${SHOP}/${at}`, price })))
+  inMarch(
+    [119, 119, 119, null].map((price, at) => ({
+      url: `${SHOP}/${at}`,
+      pageName: at < 3 ? 'Drill' : 'Oak Chair',
+      price,
+    }))
+  )
 );
 
 appTest(

@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { countedByStatus, sumSelection, totalsByStatus } from '@/domain/planning/totals';
+import {
+  countedByStatus,
+  hasMixedCurrencies,
+  sumSelection,
+  totalsByStatus,
+} from '@/domain/planning/totals';
 import { NO_FILTERS } from '@/domain/browse/filters';
 import { addUp, countedInTab, find } from '@/domain/browse/pipeline';
 import { calculateSpending, fitToBudget } from '@/domain/planning/budget';
@@ -115,6 +120,12 @@ test('a filter chooses among the alternatives that it leaves, and a hidden purch
 test('a selection sums every status, with alternatives once', () => {
   const wishes = makeWishes([sofa(700), sofa(900, 'paused'), { price: 5, status: 'purchased' }]);
   expect(sumSelection(wishes, TODAY)).toEqual([{ amount: 705, currency: 'EUR' }]);
+});
+
+test('currencies are mixed also where a total leaves one out', () => {
+  const yen = { currency: 'JPY' };
+  expect(hasMixedCurrencies(makeWishes([sofa(90_000, 'paused', yen), sofa(900)]))).toBe(true);
+  expect(hasMixedCurrencies(makeWishes([sofa(null, 'paused', yen), sofa(900)]))).toBe(false);
 });
 
 test('no sort changes a total', () => {

@@ -1,9 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { isActive } from '@/domain/wish/status';
-import { formatTotal, TOTAL_NAMES } from '@/domain/planning/totals';
-import { STATUSES } from '@/domain/types';
+import { formatTotal, hasMixedCurrencies, TOTAL_NAMES } from '@/domain/planning/totals';
+import { STATUSES, type Wish } from '@/domain/types';
 import type { Browsing } from './useBrowse';
 import { deviceLocale } from '@/services/device/locale';
 import { spacing } from '@/theme';
@@ -43,14 +43,10 @@ export const Totals = memo(function Totals({ totals, narrowed }: Props): ReactEl
   );
 });
 
-/** For a view that is sorted by price. */
-export function CurrencyNote({ totals }: Pick<Props, 'totals'>): ReactElement | null {
-  const currencies = new Set(
-    Object.values(totals)
-      .flat()
-      .map(({ currency }) => currency)
-  );
-  if (currencies.size < 2) return null;
+/** For a view that is sorted by price. It looks at every wish shown, also those that no total counts. */
+export function CurrencyNote({ wishes }: { wishes: readonly Wish[] }): ReactElement | null {
+  const mixed = useMemo(() => hasMixedCurrencies(wishes), [wishes]);
+  if (!mixed) return null;
   return (
     <Text variant="caption" quiet style={styles.note}>
       Sorted by amount. Currencies are not converted.

@@ -109,7 +109,7 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
               <SortButton view={view} />
             </View>
             <Totals totals={view.totals} narrowed={namesStatuses(query)} />
-            {query.order.sort === 'price' && <CurrencyNote totals={view.totals} />}
+            {query.order.sort === 'price' && <CurrencyNote wishes={view.held} />}
             <BudgetBar listId={viewId} />
           </View>
         }

@@ -63,13 +63,19 @@ function reserveSpace({ nativeEvent }: LayoutChangeEvent): void {
  * A message covers no control: space is reserved for it between the page and the foot bar. If it
  * appears while a sheet is open, it shows at the top instead, and leaves the sheet's Close button free.
  */
-function PositionedMessage({ message: { text, actions, stays } }: { message: Message }): ReactElement {
+function PositionedMessage({
+  message: { text, actions, stays },
+}: {
+  message: Message;
+}): ReactElement {
   const footBar = useFootBarStore((state) => state.height);
   const { top, bottom } = useSafeAreaInsets();
   const sheetOpen = useSheetStore(({ open }) => open > 0);
   const [overSheet, setOverSheet] = useState(sheetOpen);
   if (overSheet && !sheetOpen) setOverSheet(false);
-  const position = overSheet ? { top: top + spacing.sm } : { bottom: bottom + footBar + spacing.sm };
+  const position = overSheet
+    ? { top: top + spacing.sm }
+    : { bottom: bottom + footBar + spacing.sm };
   // The last action stands beside the text, and any others on a line of their own.
   return (
     <Portal>

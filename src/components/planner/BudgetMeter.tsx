@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
-import { describeUncountedPurchases, describeSpending, type Spending } from '@/domain/planning/budget';
+import {
+  describeUncountedPurchases,
+  describeSpending,
+  type Spending,
+} from '@/domain/planning/budget';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, row, sizes, spacing, tones } from '@/theme';
 
@@ -24,7 +28,9 @@ interface Props {
 export function BudgetMeter({ spending, opens }: Props): ReactElement {
   const variant = opens ? 'small' : 'caption';
   const { spent, wanted, left, shortfall } = describeSpending(spending, deviceLocale());
-  const warnings = [shortfall, describeUncountedPurchases(spending, deviceLocale())].filter(Boolean);
+  const warnings = [shortfall, describeUncountedPurchases(spending, deviceLocale())].filter(
+    Boolean
+  );
   const color = spending.left < 0 ? tones.red.text : colors.ink;
   const budget = spending.budget.amount;
   return (

@@ -65,6 +65,15 @@ export function sumSelection(selected: readonly Wish[], today: Day): Money[] {
   return sumCosts(selected.filter((wish) => isCounted(wish, alternatives)));
 }
 
+export function hasMixedCurrencies(wishes: readonly Wish[]): boolean {
+  let first: string | undefined;
+  return wishes.some((wish) => {
+    const currency = wishCost(wish, 'one')?.currency;
+    first ??= currency;
+    return currency !== undefined && currency !== first;
+  });
+}
+
 /** "30.00 EUR + 5.00 GBP". A line breaks only at the `gap` before a plus. */
 export function formatTotal(total: readonly Money[], locale: string, gap = ' '): string {
   return total

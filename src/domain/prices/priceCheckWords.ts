@@ -45,7 +45,7 @@ export function describeSource({ wish, title }: PriceCheck): string {
 
 export function describeDoubts({ wish, doubts, choices }: PriceCheck): string[] {
   const sentences: Record<Doubt, string | null> = {
-    otherProduct: 'The page has another name now: is it the same product?',
+    otherProduct: 'The page has another name: is it the same product?',
     // A badge says it.
     soldOut: null,
     unlistedVariant: `The page does not list ${quoted(nameVariant(wish))}.`,

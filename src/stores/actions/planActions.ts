@@ -1,6 +1,11 @@
 import { addDays, currentDay, formatShortDay } from '@/domain/dates/dates';
 import { openAlternatives } from '@/domain/planning/alternatives';
-import { changesForAnswer, statusChanges, WAIT_DAYS, type Answer } from '@/domain/planning/decisions';
+import {
+  changesForAnswer,
+  statusChanges,
+  WAIT_DAYS,
+  type Answer,
+} from '@/domain/planning/decisions';
 import type { Status, Wish } from '@/domain/types';
 import { describeStatusChange } from '@/domain/wish/statusMessages';
 import { deviceLocale } from '@/services/device/locale';
