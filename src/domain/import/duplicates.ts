@@ -31,27 +31,34 @@ function isSameWish(row: ReadRow, earlier: ReadRow): boolean {
   );
 }
 
+type RowIndex = Map<string, ReadRow[]>;
+
+const repeats = (row: ReadRow, earlier?: ReadRow[]): boolean =>
+  earlier !== undefined && earlier.some((other) => isSameWish(row, other));
+
+function addTo(index: RowIndex, key: string, row: ReadRow): void {
+  const earlier = index.get(key);
+  if (!earlier) index.set(key, [row]);
+  else if (earlier.push(row) > MOST_COMPARED) earlier.shift();
+}
+
 export function* untickRepeated(rows: ReadRow[]): Steps {
-  const seen = new Map<string, ReadRow[]>();
-  const repeats = (row: ReadRow, key: string): boolean =>
-    seen.get(key)?.some((earlier) => isSameWish(row, earlier)) ?? false;
-  const remember = (row: ReadRow, key: string): void => {
-    const earlier = seen.get(key);
-    if (!earlier) seen.set(key, [row]);
-    else if (earlier.push(row) > MOST_COMPARED) earlier.shift();
-  };
+  const byLink: RowIndex = new Map();
+  const byName: RowIndex = new Map();
+  const unlinkedByName: RowIndex = new Map();
   for (const row of rows) {
     yield;
     if (row.reason) continue;
     const name = fold(row.fields.name);
     const link = row.fields.url && linkKey(row.fields.url);
-    const [named, unlinked] = [`named ${name}`, `unlinked ${name}`];
     // Rows with two different links are two wishes, whatever their names.
-    if (link ? repeats(row, link) || repeats(row, unlinked) : repeats(row, named)) {
-      row.reason = REASONS.repeated;
-    } else {
-      remember(row, named);
-      remember(row, link || unlinked);
+    const isRepeated = link
+      ? repeats(row, byLink.get(link)) || repeats(row, unlinkedByName.get(name))
+      : repeats(row, byName.get(name));
+    if (isRepeated) row.reason = REASONS.repeated;
+    else {
+      addTo(byName, name, row);
+      addTo(link ? byLink : unlinkedByName, link || name, row);
     }
   }
 }

@@ -4,14 +4,10 @@ import { createRowReader } from './rowReader';
 import type { Ask, ImportChoices, ImportQuestion, ListReading, ListTable } from './types';
 import { ValueMeanings } from './valueMeanings';
 
-/** What differs between a line read as a note and the same line read as a table's row. */
-const SEPARATORS = /[\s,;|"]+/g;
-
 /** Keys rows by their text, so that a row keeps its key when lines are added above it. */
-function createKeyMaker(): (written: string) => string {
+function createKeyMaker(): (text: string) => string {
   const counts = new Map<string, number>();
-  return (written) => {
-    const text = written.replace(SEPARATORS, ' ').trim();
+  return (text) => {
     const count = (counts.get(text) ?? 0) + 1;
     counts.set(text, count);
     return `${count} ${text}`;
@@ -47,6 +43,7 @@ export function* readRows(tables: ListTable[], choices: ImportChoices): Steps<Li
   }
   // Each sheet of a workbook counts its rows afresh.
   if (!tables[0]?.list) rows.sort((a, b) => a.line - b.line);
+  yield;
   // Two equal wishes in an export were two in the app, and come back so.
   if (tables.some(({ kind }) => kind !== 'export')) yield* untickRepeated(rows);
   const all = [...questions.values()];

@@ -18,6 +18,8 @@ import { priorityNamed, statusNamed } from './values/marks';
 /** The id of the question whether purchases cost their prices. */
 export const PRICES_PAID = 'prices paid';
 
+/** Left out of a row's key, so that it is the same whether the text is read as a note or a table. */
+const SEPARATORS = / ?[,;|"\t][\s,;|"]*/g;
 /** Priorities in a column, but as headings a letter of the alphabet or a kind of thing. */
 const CATEGORY_FIRST = /^\W*(?:[a-z]|media)\W*$/i;
 
@@ -134,7 +136,9 @@ export function* createRowReader(
     fields.notes = joinNotes(notes.concat(unfit, choices.keepExtras ? extras : []), cells);
     const ownReason = sums.sumRows.has(row) ? REASONS.sum : row.reason;
     return {
-      key: createKey(row.firstLine ?? written),
+      key: createKey(
+        isExport ? written : (row.firstLine ?? written).replace(SEPARATORS, ' ').trim()
+      ),
       line: row.line,
       written,
       reason: ownReason ?? (ownName || url ? undefined : REASONS.nameless),

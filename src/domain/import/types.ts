@@ -102,7 +102,7 @@ export interface ReadContext {
   choices: ImportChoices;
   ask: Ask;
   meanings: ValueMeanings;
-  createKey: (written: string) => string;
+  createKey: (text: string) => string;
 }
 
 type NotInLists =

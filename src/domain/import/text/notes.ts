@@ -18,6 +18,7 @@ const NUMBERS_ARE = [
   { value: 'prices', label: 'Prices' },
   { value: 'names', label: 'Part of the name' },
 ];
+const LINES_JUDGED = 500;
 const WORDS_IN_CATEGORY = 3;
 const YEAR = /^(19|20)\d\d$/;
 const WITH_CENTS = /[.,]\d\d$/;
@@ -167,7 +168,7 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
   }
 
   const guessed = yield* findWishes('mixed');
-  const heads = guessed.flatMap(({ head, reason }) => (reason ? [] : head));
+  const heads = guessed.slice(0, LINES_JUDGED).flatMap(({ head, reason }) => (reason ? [] : head));
   const guessedUnsigned = chooseUnsigned(heads);
   const rows = yield* toRows(guessed, guessedUnsigned);
   const [guess] = taken.size > 1 ? ['mixed' as const] : taken;

@@ -1,12 +1,27 @@
 // Amounts that stand beside a price and are not it: a former price, a saving, or postage.
 import { priceAmongWords } from './writtenPrice';
 
-const BEFORE_SIDE_PRICE =
-  /(?<!\p{L})(?:was|were|originally|orig\.?|usually|normally|regularly|reg\.?|(?:list|regular|original|old|full) price|retail|msrp|rrp|(?:down|reduced) from|instead of|save|shipping|postage|(?:an)?statt|vorher|uvp|versand|au lieu de|avant|antes|en vez de|invece di|i\.?p\.?v\.?|zamiast|вместо|было)[\s:]*$/iu;
-const AFTER_SIDE_PRICE = /^\s*(?:(?:off|msrp|rrp|uvp)\b|(?:-+>|=>|→)(?=\s*\D{0,4}\d))/i;
-const BEFORE_CURRENT_PRICE =
-  /^[\s,;(–-]*(?:now|sale|jetzt|maintenant|ahora|agora|ora|nu|teraz|сейчас)[\s:]+(?:only |nur )?\D{0,4}\d/iu;
+const SIDE_WORDS = [
+  'was|were|originally|orig\\.?|usually|normally|regularly|reg\\.?|retail|msrp|rrp|instead of',
+  '(?:list|regular|original|old|full) price|(?:down|reduced) from|save|shipping|postage',
+  '(?:an)?statt|vorher|uvp|versand|au lieu de|avant|antes|en vez de|invece di|i\\.?p\\.?v\\.?',
+  'zamiast|вместо|было',
+].join('|');
+const CURRENT_WORDS = 'now|sale|jetzt|maintenant|ahora|agora|ora|nu|teraz|сейчас';
+const ARROWS = '-+>|=>|→';
+
+const BEFORE_SIDE_PRICE = new RegExp(`(?<!\\p{L})(?:${SIDE_WORDS})[\\s:]*$`, 'iu');
+const AFTER_SIDE_PRICE = new RegExp(
+  `^\\s*(?:(?:off|msrp|rrp|uvp)\\b|(?:${ARROWS})(?=\\s*\\D{0,4}\\d))`,
+  'i'
+);
+const BEFORE_CURRENT_PRICE = new RegExp(
+  `^[\\s,;(–-]*(?:${CURRENT_WORDS})[\\s:]+(?:only |nur )?\\D{0,4}\\d`,
+  'i'
+);
+/** These two rule out most text far faster than looking for its prices. */
 const TWO_NUMBERS = /\d\D{2,}\d/;
+const ANY_CUE = new RegExp(`(?:^|[^a-z])(?:${SIDE_WORDS}|${CURRENT_WORDS}|off)(?![a-z])|[>→]`, 'i');
 const MOST_SIDE_PRICES = 3;
 
 /**
@@ -16,7 +31,7 @@ const MOST_SIDE_PRICES = 3;
 export function takeSidePrices(written: string, gap: string): { text: string; taken: string[] } {
   let text = written;
   const taken: string[] = [];
-  while (taken.length < MOST_SIDE_PRICES && TWO_NUMBERS.test(text)) {
+  while (taken.length < MOST_SIDE_PRICES && TWO_NUMBERS.test(text) && ANY_CUE.test(text)) {
     const price = priceAmongWords(text);
     if (!price) break;
     const [before, after] = [text.slice(0, price.start), text.slice(price.end)];
