@@ -153,6 +153,11 @@ test.each<[string, string, string[]]>([
     'Kauppa;Tuote;Hinta;Linkki\nPine Oy;Lamppu;20;a.test/1',
     ['Lamppu | 20 | a.test/1'],
   ],
+  [
+    'headings for groups of columns',
+    'Details,Values,,,\nKitchen,Price,,Garden,Price\nKettle,20,,Trowel,5',
+    ['Kettle | 20', 'Trowel | 5'],
+  ],
   ['a named delimiter', 'sep=;\nItem;Price\nLamp, tall;20', ['Lamp, tall | 20']],
   [
     'a description beside a shop',
@@ -334,6 +339,29 @@ test.each<[string, string, object[]]>([
     'a size too long for its field',
     `Item,Size\nRug,${'wide '.repeat(30)}end`,
     [{ size: null, notes: `Size: ${'wide '.repeat(30)}end` }],
+  ],
+  [
+    'a gap before its totals',
+    'Item,Price,,Needed,Total\nKettle,20,,yes,20',
+    [{ name: 'Kettle', price: 20 }],
+  ],
+  [
+    'two lists, each with its prices first',
+    'Price,Garden,,Price,Kitchen\n5,Trowel,,20,Kettle',
+    [
+      { name: 'Trowel', category: 'Garden' },
+      { name: 'Kettle', category: 'Kitchen' },
+    ],
+  ],
+  [
+    'sums before its sections',
+    'Sum,Price,Item\n20.00,,Area: Kitchen\n,20.00,Kettle',
+    [{ name: 'Kettle', price: 20, category: 'Kitchen' }],
+  ],
+  [
+    'an error among its ids',
+    'Tin Harbour,298150\nMoss Valley,#DIV/0!\nKite,733020',
+    [{ price: null }, { price: null }, { price: null }],
   ],
   ['a title like a section', 'Nr,Item,Price\n,Room: A Novel,9', [{ name: 'Room: A Novel' }]],
 ])('reads the fields of a sheet with %s', (_, text, expected) => {

@@ -73,6 +73,7 @@ test.each([
   '14 de marzo de 2026',
   '14 mrt 2026',
   '46095',
+  '46,095',
 ])('%s is 14 March', (cell) =>
   expect(getFormFields(column('Due', cell))[0].targetDate).toBe('2026-03-14')
 );

@@ -90,7 +90,7 @@ function priceScore(column: Profile, hasHeader: boolean): number {
   if (field && field !== 'price') return field === 'priceComfort' ? 2 : -1;
   if (isSigned(column)) return 2.5 + byCells;
   if (column.isRowNumbers || (hasHeader && heading && !field)) return -1;
-  const unlike = shareThat((cell) => NO_PRICE.test(cell));
+  const unlike = shareThat((cell) => NO_PRICE.test(cell.replace(/^\D+/, ''))) / amounts;
   return unlike > 0.7 || (at === 0 && !hasCents) ? -1 : byCells + 1 - unlike;
 }
 

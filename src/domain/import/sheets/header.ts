@@ -37,11 +37,14 @@ export function findHeader(rows: ListRow[]): number {
   const top = rows.slice(0, ROWS_ABOVE_HEADER);
   const counts = top.map(countHeadings);
   const least = Math.max(2, Math.max(...counts) / 2);
-  const known = counts.findIndex((count, at) => count >= Math.max(least, counts[at + 1] ?? 0));
+  const widths = rows.slice(0, 2 * ROWS_TO_COMPARE).map((row) => filledCells(row).length);
+  // Of two rows of headings, the one that names more columns is the header.
+  const beatsNext = (at: number): boolean =>
+    ((counts[at] ?? 0) - (counts[at + 1] ?? 0) || (widths[at] ?? 0) - (widths[at + 1] ?? 0)) >= 0;
+  const known = counts.findIndex((count, at) => count >= least && beatsNext(at));
   if (known >= 0) return known;
 
   // Otherwise only the first row that is about as full as the rest can be one.
-  const widths = rows.slice(0, 2 * ROWS_TO_COMPARE).map((row) => filledCells(row).length);
   const usual = mostCommon(widths) ?? 1;
   const at = widths.findIndex((width) => width >= Math.max(Math.min(2, usual), usual / 2));
   const row = top[at];

@@ -5,7 +5,7 @@ import { fold } from '../../text/text';
 import { checkLimit, LIST_LIMITS } from '../intake';
 import { isSumLabel, isTitle } from '../text/wording';
 import type { ColumnField, ListRow, ListTable } from '../types';
-import { matchHeading, matchWholeHeading } from '../values/headings';
+import { headingStrength, matchHeading, matchWholeHeading } from '../values/headings';
 import { splitAtCuts, stripMarkup } from '../values/markup';
 import { guessColumns } from './columns';
 import { findHeader, countHeadings, isLaterHeader, isValue } from './header';
@@ -75,7 +75,10 @@ function* buildTable(part: Part, mayBeRagged: boolean): Steps<ListTable> {
   // A header of unknown words may be the first wish.
   const inDoubt = header && (body.length === 0 || countHeadings(header) === 0);
   const rows: ListRow[] = inDoubt ? [{ ...header, reason: REASONS.header }] : [];
-  const priceAt = headings.findIndex((heading) => matchHeading(heading)?.field === 'price');
+  const priceStrengths = headings.map((heading) =>
+    matchHeading(heading)?.field === 'price' ? headingStrength(heading) : 0
+  );
+  const priceAt = priceStrengths.indexOf(Math.max(1, ...priceStrengths));
   let section: string | undefined;
   const width = headings.length;
   let widest = width;

@@ -22,7 +22,7 @@ const MONTHS = `jan|ene|gen feb|fev mar|maa|mrt apr|avr|abr may|mai|mag|mei jun|
   .split(/\s+/)
   .map((starts) => new RegExp(`^(?:${starts})`));
 /** A spreadsheet's count of days, which shows where a cell has lost its format. */
-const SERIAL = /^[345]\d{4}(?:[.,]\d+)?$/;
+const SERIAL = /^([345]\d)[.,'\s]?(\d{3})(?:[.,]\d+)?$/;
 const SERIAL_ZERO = '1899-12-30';
 const LONGEST_DATE = 50;
 
@@ -39,6 +39,11 @@ export function possibleDays(cell: string): Day[] {
   return [...new Set(days)].filter(isDay);
 }
 
+function serialToDay(cell: string): Day | undefined {
+  const digits = SERIAL.exec(cell)?.slice(1).join('');
+  return digits && addDays(SERIAL_ZERO, Number(digits));
+}
+
 /** Reads each date of a table by the rest: one 13/02/2026 shows that all put the day first. */
 export function createDateReader(
   cells: string[],
@@ -52,7 +57,7 @@ export function createDateReader(
 
   return (cell) => {
     const [dayFirst, monthFirst] = meant(cell);
-    if (!dayFirst) return SERIAL.test(cell) ? addDays(SERIAL_ZERO, parseInt(cell)) : undefined;
+    if (!dayFirst) return serialToDay(cell);
     if (!monthFirst) return dayFirst;
     if (isProven(DAY_FIRST) !== isProven(MONTH_FIRST))
       return isProven(DAY_FIRST) ? dayFirst : monthFirst;
