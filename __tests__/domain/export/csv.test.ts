@@ -4,21 +4,22 @@ import { CURRENCIES } from '@/domain/money/currencies';
 import { addDays, dayToDate, instantToDay } from '@/domain/dates/dates';
 import { writeCsv } from '@/domain/export/csv';
 import { wishesToStore } from '@/domain/import/batch';
-import { textOfFile } from '@/domain/import/intake';
+import { decodeTextFile } from '@/domain/import/intake';
 import { PRIORITIES, STATUSES, type Wish, type Wishlist } from '@/domain/types';
+import { runSteps } from '@/domain/utils/steps';
 import { detailSchema, noteSchema } from '@/schemas/forms';
 import { sampleList, sampleWish } from '../../../scripts/samples/records';
-import { finish, read } from '../import/read';
+import { read } from '../import/read';
 
-function csvOf(wishes: Wish[], lists: Wishlist[], locale: string): string {
+function toCsv(wishes: Wish[], lists: Wishlist[], locale: string): string {
   const parts: string[] = [];
-  finish(writeCsv(wishes, lists, locale, (text) => parts.push(text)));
+  runSteps(writeCsv(wishes, lists, locale, (text) => parts.push(text)));
   return parts.join('');
 }
 
 test('a CSV is written as the locale’s spreadsheet reads it, and no cell is a formula', () => {
   const wishes = [sampleWish(1, { name: '=Knots', price: 1299.5, notes: '@home; "blue"' })];
-  const lines = (locale: string) => csvOf(wishes, [sampleList(0)], locale).split('\r\n');
+  const lines = (locale: string) => toCsv(wishes, [sampleList(0)], locale).split('\r\n');
   expect(lines('en-US')[0]).toMatch(/^\ufeffName,Price,Currency,Link,List,/);
   expect(lines('en-US')[1]).toMatch(/^"'=Knots",1299\.50,EUR,,List 0,Wanted,Medium,/);
   expect(lines('de-DE')[1]).toMatch(/^"'=Knots";1299,50;EUR;.*;"'@home; ""blue""";/);
@@ -27,21 +28,24 @@ test('a CSV is written as the locale’s spreadsheet reads it, and no cell is a 
 test.each(['en-US', 'de-DE'])('in %s no separator of any locale opens a formula', (locale) => {
   const names = ['Lamp;=1+1;', 'Lamp,=1+1,', '＝1+1', 'Lamp;"=1+1'];
   const wishes = names.map((name, at) => sampleWish(at, { name, notes: `${name}\n-2+3` }));
-  const cells = csvOf(wishes, [sampleList(0)], locale).split(/[,;\t\n]/);
+  const cells = toCsv(wishes, [sampleList(0)], locale).split(/[,;\t\n]/);
   expect(cells.filter((cell) => /^"*[=＝+@-]/.test(cell))).toEqual([]);
 });
 
-const PLACING = {
+const STORE_CONTEXT = {
   now: '2027-01-06T12:00:00.000Z',
   currency: 'USD',
-  idOf: String,
+  idForKey: String,
   listIdFor: String,
 };
-const importOf = (text: string) => finish(wishesToStore(read(text, 'a.csv').wishes, PLACING));
+const importCsv = (text: string) =>
+  runSteps(wishesToStore(read(text, 'a.csv').wishes, STORE_CONTEXT));
 
 test('an export of release 1.1 imports whole, and its purchase with no amount takes its price', () => {
   const purchasedAt = '2026-11-05T09:30:00.000Z';
-  expect(importOf(textOfFile(readFileSync('__tests__/fixtures/export-1.1.csv')))).toMatchObject([
+  expect(
+    importCsv(decodeTextFile(readFileSync('__tests__/fixtures/export-1.1.csv')))
+  ).toMatchObject([
     {
       name: '+1 sword',
       wishlistId: 'Desk',
@@ -71,7 +75,7 @@ test('an export of release 1.1 imports whole, and its purchase with no amount ta
 test('an export of release 1.2 imports whole, with the moment of each purchase', () => {
   const purchasedAt = '2026-11-05T09:30:00.000Z';
   const bought = { status: 'purchased', purchasedAt, purchasedOn: instantToDay(purchasedAt) };
-  const wishes = importOf(textOfFile(readFileSync('__tests__/fixtures/export-1.2.csv')));
+  const wishes = importCsv(decodeTextFile(readFileSync('__tests__/fixtures/export-1.2.csv')));
   expect(wishes).toMatchObject([
     {
       name: '+1 sword',
@@ -99,23 +103,23 @@ test('"Purchased on" is the calendar day, and empty where that is unknown', () =
   const wishes = days.map((purchasedOn, at) =>
     sampleWish(at, { status: 'purchased', purchasedOn, purchasedAt: null })
   );
-  const csv = csvOf(wishes, [sampleList(0)], 'en-US');
+  const csv = toCsv(wishes, [sampleList(0)], 'en-US');
   const [headings, ...rows] = csv
     .trim()
     .split('\r\n')
     .map((line) => line.split(','));
   expect(rows.map((cells) => cells[headings.indexOf('Purchased on')] || null)).toEqual(days);
-  expect(importOf(csv).map(({ purchasedOn }) => purchasedOn)).toEqual(days);
+  expect(importCsv(csv).map(({ purchasedOn }) => purchasedOn)).toEqual(days);
 });
 
 test('an export is known with its columns moved and one added', () => {
   const wishes = ['+1 sword', 'Total', '# 1'].map((name, at) => sampleWish(at, { name }));
-  const lines = csvOf(wishes, [sampleList(0)], 'en-US')
+  const lines = toCsv(wishes, [sampleList(0)], 'en-US')
     .slice(1)
     .trim()
     .split('\r\n');
   const moved = lines.map((line, at) => [at ? 'Ann' : 'For', ...line.split(',').reverse()].join());
-  expect(importOf(moved.join('\n'))).toMatchObject(
+  expect(importCsv(moved.join('\n'))).toMatchObject(
     wishes.map(({ name, createdAt }) => ({ name, createdAt, notes: 'For: Ann' }))
   );
 });
@@ -208,17 +212,17 @@ test('an export imports back the same, in any locale', () => {
           name: listName.slice(0, 60).trim() === listName ? listName : 'Desk',
         });
         const wishes = all.map((fields, at) => sampleWish(at, { ...fields, updatedAt: now }));
-        const file = textOfFile(Buffer.from(csvOf(wishes, [list], written)));
+        const file = decodeTextFile(Buffer.from(toCsv(wishes, [list], written)));
         const { wishes: back, skipped, questions } = read(file, 'Desk.csv', { locale: reading });
-        const placing = {
+        const context = {
           now,
           currency: 'USD',
-          idOf: (key: string) =>
+          idForKey: (key: string) =>
             wishes[back.findIndex((row) => row.key === key)]?.id ?? 'alternatives',
           listIdFor: (named: string | null) => (named === list.name ? list.id : 'another'),
         };
         const alone = wishes.filter(({ alternativeGroup }) => alternativeGroup).length === 1;
-        expect(finish(wishesToStore(back, placing))).toEqual(
+        expect(runSteps(wishesToStore(back, context))).toEqual(
           alone ? wishes.map((wish) => ({ ...wish, alternativeGroup: null })) : wishes
         );
         expect([...skipped, ...questions, ...back.flatMap(({ remarks }) => remarks)]).toEqual([]);

@@ -1,15 +1,16 @@
 import fc from 'fast-check';
 import { wishToForm } from '@/domain/draft/drafts';
 import { wishesToStore } from '@/domain/import/batch';
-import { LIST_LIMITS, textOfFile } from '@/domain/import/intake';
+import { LIST_LIMITS, decodeTextFile } from '@/domain/import/intake';
 import { ImportError } from '@/domain/import/types';
+import { runSteps } from '@/domain/utils/steps';
 import { wishFormSchema } from '@/schemas/forms';
 import { wishRecord } from '@/schemas/records';
-import { finish, read } from './read';
+import { read } from './read';
 
 test('UTF-8 is read with or without its mark', () => {
   for (const text of ['Théière', '\ufeffThéière'])
-    expect(textOfFile(Buffer.from(text))).toBe('Théière');
+    expect(decodeTextFile(Buffer.from(text))).toBe('Théière');
 });
 
 test.each<[string, Uint8Array, string]>([
@@ -19,7 +20,7 @@ test.each<[string, Uint8Array, string]>([
   ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), "isn't an .xlsx"],
   ['JSON', Buffer.from('[\n {"name": "Lamp"}]'), "isn't an .xlsx"],
 ])('%s is refused with advice', (_, bytes, advice) => {
-  expect(() => textOfFile(bytes)).toThrow(advice);
+  expect(() => decodeTextFile(bytes)).toThrow(advice);
 });
 
 test.each([
@@ -89,10 +90,10 @@ test('any text gives a refusal, or wishes that the editor and the store accept',
     ]
   );
   const form = wishFormSchema('en-US');
-  const placing = {
+  const context = {
     now: '2027-01-06T12:00:00.000Z',
     currency: 'EUR',
-    idOf: (key: string) => key.replace(/\W/g, '-'),
+    idForKey: (key: string) => key.replace(/\W/g, '-'),
     listIdFor: () => 'list',
   };
   fc.assert(
@@ -106,7 +107,7 @@ test('any text gives a refusal, or wishes that the editor and the store accept',
         } catch (error) {
           return expect(error).toBeInstanceOf(ImportError);
         }
-        for (const wish of finish(wishesToStore(wishes, placing))) {
+        for (const wish of runSteps(wishesToStore(wishes, context))) {
           expect(wishRecord.parse(wish)).toEqual(wish);
           expect(wish).toMatchObject(form.parse(wishToForm(wish, 'en-US')));
         }

@@ -1,4 +1,4 @@
-import { briefs, getFormFields, read } from './read';
+import { briefs, readFields, read } from './read';
 
 test.each<[string, string]>([
   ['[Oak bench](https://a.test/b) - 45 €', 'Oak bench | 45 EUR | a.test/b'],
@@ -139,7 +139,7 @@ MIT
 [k]: https://a.test/k`;
 
 test('headings give categories, ticks and strokes give Purchased, and every other line is unticked', () => {
-  expect(getFormFields(PAGE)).toMatchObject([
+  expect(readFields(PAGE)).toMatchObject([
     {
       name: 'Keyboard',
       url: 'https://a.test/k',
@@ -301,7 +301,7 @@ test('a price that can be read two ways has a remark', () => {
 test('one answer makes indented lines details, or wishes with a category', () => {
   const text = '- Bike\n  - blue\n- Books\n  - Dune, 9 €\n  - Emma';
   const answered = (indented: string) =>
-    getFormFields(text, '', { answers: { indented } }).map(({ name, category, notes }) => [
+    readFields(text, '', { answers: { indented } }).map(({ name, category, notes }) => [
       name,
       category,
       notes,
@@ -320,21 +320,21 @@ test('one answer makes indented lines details, or wishes with a category', () =>
 });
 
 test('names and prices that alternate under a bullet are wishes', () => {
-  expect(getFormFields('- Kitchen\n  - Kettle\n  - 40 €\n  - Toaster\n  - 25 €')).toMatchObject([
+  expect(readFields('- Kitchen\n  - Kettle\n  - 40 €\n  - Toaster\n  - 25 €')).toMatchObject([
     { name: 'Kettle', price: 40, category: 'Kitchen' },
     { name: 'Toaster', price: 25, category: 'Kitchen' },
   ]);
 });
 
 test('a count is the quantity, but a model’s x is not', () => {
-  expect(
-    getFormFields('- 2x Mug\n- Chair × 6, 59 €\n- Socks 2x 9,50 €\n- ThinkPad x1')
-  ).toMatchObject([
-    { name: 'Mug', quantity: 2 },
-    { name: 'Chair', quantity: 6, price: 59 },
-    { name: 'Socks', quantity: 2, price: 9.5 },
-    { name: 'ThinkPad x1', quantity: 1 },
-  ]);
+  expect(readFields('- 2x Mug\n- Chair × 6, 59 €\n- Socks 2x 9,50 €\n- ThinkPad x1')).toMatchObject(
+    [
+      { name: 'Mug', quantity: 2 },
+      { name: 'Chair', quantity: 6, price: 59 },
+      { name: 'Socks', quantity: 2, price: 9.5 },
+      { name: 'ThinkPad x1', quantity: 1 },
+    ]
+  );
 });
 
 test.each([
@@ -362,7 +362,7 @@ test.each([
   ['Skillet, $20 off, $45', 'Skillet', 45, '$20 off'],
   ['Tent 300 €, now 240 €', 'Tent', 240, 'was 300 €'],
 ])('%s is %s at %i, and keeps the other amount', (line, name, price, notes) => {
-  expect(getFormFields(line)).toMatchObject([{ name, price, notes }]);
+  expect(readFields(line)).toMatchObject([{ name, price, notes }]);
 });
 
 test('numbers that only end most names are prices once the user says so', () => {

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { parseText } from '@/domain/import/source';
+import { runSteps } from '@/domain/utils/steps';
 import { readListFile } from '@/services/lists/readListFile';
 import { workbookOf } from '../../support/workbooks';
 import { asReadable } from '../../support/zips';
-import { finish, readingOf } from './read';
+import { readingOf } from './read';
 
 // W becomes a word, N a number and L a link, each of which stands nowhere else in the input.
 const NOTE_LINES =
@@ -72,7 +73,7 @@ function checkLines(lines: string[], fileName: string, shown?): void {
     fc.property(some, answer, readAs, (chosen, answers, form) => {
       const { tokens, fill } = createTokens();
       const text = fill([...chosen, 'W,W,N'].join('\n'));
-      expectAllShown(finish(parseText(text, fileName, form)), tokens, answers, shown);
+      expectAllShown(runSteps(parseText(text, fileName, form)), tokens, answers, shown);
     }),
     RUNS
   );
@@ -101,14 +102,15 @@ describe('every word, number and link reaches a wish, an unticked row or Columns
 
   test('in a typed table', () => checkLines(SHEET_LINES, 'a.csv'));
 
-  test('in a CSV file', () => checkGrids((rows) => finish(parseText(Papa.unparse(rows), 'a.csv'))));
+  test('in a CSV file', () =>
+    checkGrids((rows) => runSteps(parseText(Papa.unparse(rows), 'a.csv'))));
 
   test('in a Markdown table', () =>
     checkGrids(([header, ...body]) => {
       const lines = [header, header.map(() => '---'), ...body].map(
         (cells) => `| ${cells.join(' | ')} |`
       );
-      return finish(parseText(lines.join('\n'), 'a.md'));
+      return runSteps(parseText(lines.join('\n'), 'a.md'));
     }));
 
   test('in a workbook', () =>

@@ -1,14 +1,15 @@
 import { wishesToStore } from '@/domain/import/batch';
-import { finish, read } from './read';
+import { runSteps } from '@/domain/utils/steps';
+import { read } from './read';
 
-const PLACING = {
+const STORE_CONTEXT = {
   now: '2027-01-06T08:00:00.000Z',
   currency: 'EUR',
-  idOf: String,
+  idForKey: String,
   listIdFor: String,
 };
 const stored = (text, answers = {}) =>
-  finish(wishesToStore(read(text, '', { answers }).wishes, PLACING));
+  runSteps(wishesToStore(read(text, '', { answers }).wishes, STORE_CONTEXT));
 
 test.each([
   'Title,Price,Owned\nTides,12,yes',

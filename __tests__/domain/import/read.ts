@@ -1,14 +1,7 @@
 import { readRows } from '@/domain/import/reading';
 import { parseText } from '@/domain/import/source';
 import type { ImportChoices, ParsedList } from '@/domain/import/types';
-import type { Steps } from '@/domain/utils/steps';
-
-export function finish<Result>(steps: Steps<Result>): Result {
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
+import { runSteps } from '@/domain/utils/steps';
 
 export function readingOf({ tables }: ParsedList, choices: Partial<ImportChoices> = {}) {
   const usual = {
@@ -18,7 +11,7 @@ export function readingOf({ tables }: ParsedList, choices: Partial<ImportChoices
     keepExtras: true,
     answers: {},
   };
-  const reading = finish(readRows(tables, { ...usual, ...choices }));
+  const reading = runSteps(readRows(tables, { ...usual, ...choices }));
   const rows = reading.rows.map((row) => ({
     ...row,
     remarks: row.remarks.map(({ text }) => text),
@@ -30,14 +23,14 @@ export function readingOf({ tables }: ParsedList, choices: Partial<ImportChoices
 }
 
 export const read = (text: string, fileName = '', choices: Partial<ImportChoices> = {}) =>
-  readingOf(finish(parseText(text, fileName)), choices);
+  readingOf(runSteps(parseText(text, fileName)), choices);
 
-export const getFormFields = (...given: Parameters<typeof read>) =>
+export const readFields = (...given: Parameters<typeof read>) =>
   read(...given).wishes.map(({ fields }) => fields);
 
 /** Each wish as "name | 12.5 EUR | link", without the parts that it lacks. */
 export const briefs = (...given: Parameters<typeof read>): string[] =>
-  getFormFields(...given).map(({ name, price, currency, url }) =>
+  readFields(...given).map(({ name, price, currency, url }) =>
     [name, price !== null && [price, currency].join(' ').trim(), url?.replace('https://', '')]
       .filter(Boolean)
       .join(' | ')

@@ -1,5 +1,6 @@
 import { parseText } from '@/domain/import/source';
-import { briefs, finish, readingOf } from './read';
+import { runSteps } from '@/domain/utils/steps';
+import { briefs, readingOf } from './read';
 
 test.each([
   ['a .csv file', 'Lamp,40\nRug,30', 'a.csv', 'table'],
@@ -14,7 +15,7 @@ test.each([
   ['tabs that only indent', 'Books\n\tDune\n\tEmma', '', undefined],
   ['a Markdown table', 'Item | Price\n--- | ---\nLamp, tall | 4', '', undefined],
 ])('the switch for text with %s', (_, text, fileName, form) => {
-  expect(finish(parseText(text, fileName)).source?.readAs).toBe(form);
+  expect(runSteps(parseText(text, fileName)).source?.readAs).toBe(form);
 });
 
 test('a decimal comma cuts no price, however many lines have a comma', () => {
@@ -31,7 +32,7 @@ test('a decimal comma cuts no price, however many lines have a comma', () => {
 
 test('the user’s choice overrules the default, either way', () => {
   const names = (text, form) =>
-    readingOf(finish(parseText(text, '', form))).wishes.map(({ fields }) => fields.name);
+    readingOf(runSteps(parseText(text, '', form))).wishes.map(({ fields }) => fields.name);
   expect(names('Boots; brown\nScarf; wool', 'note')).toEqual(['Boots; brown', 'Scarf; wool']);
   expect(names('Boots, brown\nScarf, wool', 'table')).toEqual(['Boots', 'Scarf']);
 });

@@ -1,5 +1,5 @@
 import { dateToDay } from '@/domain/dates/dates';
-import { briefs, getFormFields, read } from './read';
+import { briefs, readFields, read } from './read';
 
 test.each<[string, string, string[]]>([
   [
@@ -202,7 +202,7 @@ test('a shop’s export fills every field that it has, and the rest goes to the 
     '2026-03-02',
   ]);
   expect(questions.map(({ id }) => id)).toEqual(['prices paid']);
-  expect(getFormFields(SHELF, '', { keepExtras: false })[0].notes).toBeNull();
+  expect(readFields(SHELF, '', { keepExtras: false })[0].notes).toBeNull();
 });
 
 test('each row that seems no wish says why', () => {
@@ -365,7 +365,7 @@ test.each<[string, string, object[]]>([
   ],
   ['a title like a section', 'Nr,Item,Price\n,Room: A Novel,9', [{ name: 'Room: A Novel' }]],
 ])('reads the fields of a sheet with %s', (_, text, expected) => {
-  expect(getFormFields(text, 'list.csv')).toMatchObject(expected);
+  expect(readFields(text, 'list.csv')).toMatchObject(expected);
 });
 
 const GUESS = 'Its price is a guess: see Columns';

@@ -1,4 +1,4 @@
-import { getFormFields, read } from './read';
+import { readFields, read } from './read';
 
 const column = (heading: string, ...cells: string[]): string =>
   [`Item\t${heading}`, ...cells.map((cell, at) => `Wish ${at}\t${cell}`)].join('\n');
@@ -29,11 +29,11 @@ test.each<[string, number | null, string | null]>([
   ['n/a', null, null],
   ['9999999999999', null, null],
 ])('the price %s is %s %s', (cell, price, currency) => {
-  expect(getFormFields(column('Price', cell))).toMatchObject([{ price, currency }]);
+  expect(readFields(column('Price', cell))).toMatchObject([{ price, currency }]);
 });
 
 test('a range is kept in the notes', () => {
-  expect(getFormFields(column('Price', '$20-30'))[0].notes).toBe('Price: $20-30');
+  expect(readFields(column('Price', '$20-30'))[0].notes).toBe('Price: $20-30');
 });
 
 test('the rest of its column settles 1.299, and otherwise it is asked', () => {
@@ -44,19 +44,19 @@ test('the rest of its column settles 1.299, and otherwise it is asked', () => {
   const [question] = read(alone).questions;
   expect(question.options.map(({ label }) => label)).toEqual(['1,299.00 USD', '1.30 USD']);
   const answers = { [question.id]: question.options[1].value };
-  expect(getFormFields(alone, '', { answers })[0].price).toBe(1.3);
+  expect(readFields(alone, '', { answers })[0].price).toBe(1.3);
   expect(read(alone, '', { locale: 'de-DE' }).questions).toEqual([]);
 });
 
 test('$ is the user’s own dollar or the one that the row names, and otherwise it is asked', () => {
-  expect(getFormFields(column('Price', '$40'), '', { currency: 'AUD' })[0].currency).toBe('AUD');
-  expect(getFormFields(column('Price\tCurrency', '$40\tNZD'))[0].currency).toBe('NZD');
+  expect(readFields(column('Price', '$40'), '', { currency: 'AUD' })[0].currency).toBe('AUD');
+  expect(readFields(column('Price\tCurrency', '$40\tNZD'))[0].currency).toBe('NZD');
   const { questions } = read(column('Price', '$40', '$50'), '', { currency: 'EUR' });
   expect(questions).toMatchObject([{ text: 'Which currency is $?', answer: 'USD' }]);
 });
 
 test('a comfort in another currency than the price is not re-labelled', () => {
-  expect(getFormFields(column('Price\tBudget', '£40\t€30', '£40\t30'))).toMatchObject([
+  expect(readFields(column('Price\tBudget', '£40\t€30', '£40\t30'))).toMatchObject([
     { currency: 'GBP', priceComfort: null, notes: 'Budget: €30' },
     { currency: 'GBP', priceComfort: 30 },
   ]);
@@ -75,7 +75,7 @@ test.each([
   '46095',
   '46,095',
 ])('%s is 14 March', (cell) =>
-  expect(getFormFields(column('Due', cell))[0].targetDate).toBe('2026-03-14')
+  expect(readFields(column('Due', cell))[0].targetDate).toBe('2026-03-14')
 );
 
 test.each([
@@ -85,10 +85,10 @@ test.each([
   ['5 maggio 2026', '2026-05-05'],
   ['6 de enero de 2026', '2026-01-06'],
   ['12-out-26', '2026-10-12'],
-])('%s is %s', (cell, day) => expect(getFormFields(column('Due', cell))[0].targetDate).toBe(day));
+])('%s is %s', (cell, day) => expect(readFields(column('Due', cell))[0].targetDate).toBe(day));
 
 test('the rest of its column settles 01/03/2026, and otherwise it is asked', () => {
-  const first = (text: string, choices = {}) => getFormFields(text, '', choices)[0].targetDate;
+  const first = (text: string, choices = {}) => readFields(text, '', choices)[0].targetDate;
   expect(first(column('Due', '01/03/2026', '13/02/2026'))).toBe('2026-03-01');
   expect(first(column('Due', '01/03/2026', '02/13/2026'))).toBe('2026-01-03');
 
@@ -104,7 +104,7 @@ test('the rest of its column settles 01/03/2026, and otherwise it is asked', () 
 
 test('a column’s own scale of priorities is spread over the three', () => {
   const priorities = (...cells: string[]) =>
-    getFormFields(column('Priority', ...cells)).map(({ priority }) => priority);
+    readFields(column('Priority', ...cells)).map(({ priority }) => priority);
   expect(priorities('low', 'Mittel', 'Must have', '')).toEqual([1, 2, 3, 2]);
   expect(priorities('⭐', '⭐⭐⭐', '⭐⭐⭐⭐⭐')).toEqual([1, 2, 3]);
   expect(priorities('1/5', '5/5', 'Need it now!')).toEqual([1, 3, 2]);
@@ -122,7 +122,7 @@ test('a yes or a count under Owned makes a wish Purchased, whatever its status s
     'maybe\t',
     '\t:x:'
   );
-  expect(getFormFields(text).map(({ status }) => status)).toEqual([
+  expect(readFields(text).map(({ status }) => status)).toEqual([
     'wanted',
     'purchased',
     'purchased',
@@ -142,7 +142,7 @@ test('each distinct status and priority is listed with what it became, and can b
     ['low', 1],
   ]);
   const meanings = { [values[0].id]: 'purchased', [values[1].id]: null, [values[2].id]: 3 };
-  expect(getFormFields(text, '', { meanings })).toMatchObject([
+  expect(readFields(text, '', { meanings })).toMatchObject([
     { status: 'purchased', priority: 3, notes: null },
     { status: 'purchased', priority: 1 },
     { status: 'wanted', notes: 'Status: done' },

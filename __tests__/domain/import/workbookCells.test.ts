@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { readWorkbook } from '@/domain/import/workbook/workbook';
+import { runSteps } from '@/domain/utils/steps';
 import { readListFile, unpackWorkbook } from '@/services/lists/readListFile';
 import { stylesWithFormat, textCell, textRow, workbookFromXml } from '../../support/workbooks';
 import { asReadable } from '../../support/zips';
-import { finish, readingOf } from './read';
+import { readingOf } from './read';
 
 async function readCells(...source: Parameters<typeof workbookFromXml>): Promise<string[][]> {
   const parts = await unpackWorkbook(asReadable(workbookFromXml(...source)));
-  return [...finish(readWorkbook(parts)).values()].flat().map(({ cells }) => cells);
+  return [...runSteps(readWorkbook(parts)).values()].flat().map(({ cells }) => cells);
 }
 
 const withFormat = (format: string | number) => ({

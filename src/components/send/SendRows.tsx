@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Rows';
-import { wishesToTell } from '@/domain/export/text';
+import { wishesToShare } from '@/domain/export/text';
 import type { Wish, Wishlist } from '@/domain/types';
 import { useLists, useWishes } from '@/hooks/library/useLibrary';
 import { exportWishes, shareWishes } from './send';
@@ -19,7 +19,7 @@ export function ShareListRow({ list, onDone }: Props): ReactElement {
   const wishes = useWishes();
   const share = (): void => {
     onDone?.();
-    void shareWishes(wishesToTell(inList(wishes, list)), list?.name ?? 'My wishes');
+    void shareWishes(wishesToShare(inList(wishes, list)), list?.name ?? 'My wishes');
   };
   return <Row icon="share-outline" label="Share as text" onPress={share} />;
 }

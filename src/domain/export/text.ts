@@ -4,8 +4,8 @@ import type { Steps } from '../utils/steps';
 import { singleLine } from '../text/text';
 import { PRIORITIES, type Wish } from '../types';
 
-/** What a list tells others: the wishes still open, those wanted most first. */
-export function wishesToTell(wishes: readonly Wish[]): Wish[] {
+/** A shared list holds the Wanted and Considering wishes, high priority first. */
+export function wishesToShare(wishes: readonly Wish[]): Wish[] {
   return [...PRIORITIES]
     .reverse()
     .flatMap((level) => wishes.filter((wish) => wish.priority === level && isActive(wish.status)));
@@ -28,7 +28,7 @@ type Private =
   | 'alternativeGroup';
 
 /** What nobody needs in order to buy it. The currency goes with the price. */
-type Needless =
+type Irrelevant =
   | 'id'
   | 'wishlistId'
   | 'currency'
@@ -43,13 +43,13 @@ type Needless =
   | 'createdAt'
   | 'updatedAt';
 
-/** A new field of a wish fails to compile until it is told, or named above. */
-type Told = Record<Exclude<keyof Wish, Private | Needless>, string | null>;
+/** A new field of a wish fails to compile until it is shared, or named above. */
+type SharedFields = Record<Exclude<keyof Wish, Private | Irrelevant>, string | null>;
 
 function describe(wish: Wish, locale: string, withNotes: boolean): string {
   const several = wish.quantity > 1;
   const price = wish.price === null ? null : formatMoney(wish.price, wish.currency, locale);
-  const told: Told = {
+  const shared: SharedFields = {
     name: wish.name,
     size: wish.size && `size: ${wish.size}`,
     color: wish.color && `colour: ${wish.color}`,
@@ -58,9 +58,9 @@ function describe(wish: Wish, locale: string, withNotes: boolean): string {
     url: wish.url,
     notes: withNotes && wish.notes !== null ? `Note: ${singleLine(wish.notes)}` : null,
   };
-  const variant = joined(', ', told.size, told.color, told.quantity);
-  const line = joined(' ', told.name, variant && `(${variant})`, told.price);
-  return joined('\n', line, told.url, told.notes);
+  const variant = joined(', ', shared.size, shared.color, shared.quantity);
+  const line = joined(' ', shared.name, variant && `(${variant})`, shared.price);
+  return joined('\n', line, shared.url, shared.notes);
 }
 
 const joined = (gap: string, ...parts: (string | null)[]): string =>

@@ -4,12 +4,12 @@ import { fullPrice } from '../wish/cost';
 import { newWish } from '../wish/wishes';
 import type { ReadFields, ReadRow } from './types';
 
-export interface Placing {
+export interface StoreContext {
   now: Instant;
   /** For amounts that name none. */
   currency: string;
   /** The same id for the same key. */
-  idOf: (key: string) => string;
+  idForKey: (key: string) => string;
   /** The id of the list of that name, or of the chosen list for none. */
   listIdFor: (name: string | null) => string;
 }
@@ -22,17 +22,17 @@ export function amountPaid(fields: ReadFields, defaultCurrency: string): Money |
   return paid && { amount: paid.amount, currency: paid.currency ?? currency };
 }
 
-export function* wishesToStore(rows: readonly ReadRow[], placing: Placing): Steps<Wish[]> {
-  const { now, idOf, listIdFor } = placing;
+export function* wishesToStore(rows: readonly ReadRow[], context: StoreContext): Steps<Wish[]> {
+  const { now, idForKey, listIdFor } = context;
   const wishes: Wish[] = [];
   // A day is taken at noon, which may be still to come.
   const past = (moment: Instant | null): Instant | null => (moment && moment > now ? now : moment);
   for (const { key, list, fields } of rows) {
     const { alternativeGroup } = fields;
-    const [wishlistId, currency] = [listIdFor(list), fields.currency ?? placing.currency];
+    const [wishlistId, currency] = [listIdFor(list), fields.currency ?? context.currency];
     const paid = amountPaid(fields, currency);
-    const wish = newWish({ ...fields, currency, id: idOf(key), wishlistId, paid }, now);
-    wish.alternativeGroup = alternativeGroup && idOf(`${wishlistId} ${alternativeGroup}`);
+    const wish = newWish({ ...fields, currency, id: idForKey(key), wishlistId, paid }, now);
+    wish.alternativeGroup = alternativeGroup && idForKey(`${wishlistId} ${alternativeGroup}`);
     wish.pausedAt &&= past(fields.pausedAt) ?? now;
     wish.purchasedAt = past(fields.purchasedAt);
     wish.purchasedOn = fields.purchasedOn;

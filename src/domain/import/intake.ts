@@ -31,13 +31,13 @@ export const OTHER_FORMAT =
 const NOT_UTF8 =
   "This file isn't UTF-8 text. Choose the .xlsx workbook itself, or save it again as “CSV UTF-8” or UTF-8 text.";
 
-/** How the files begin that people take for a list. The first is an old or a locked workbook. */
+/** The first bytes of formats that cannot be read: an .xls or locked workbook, PDF, RTF, markup, JSON. */
 const OTHER_START = /^\xd0\xcf|^\s*(%PDF|\{\\rtf|<\?xml|<!doctype|<html|(\[\s*)?\{\s*")/i;
 
-export function textOfFile(bytes: Uint8Array): string {
+export function decodeTextFile(bytes: Uint8Array): string {
   const start = String.fromCharCode(...bytes.subarray(0, 40));
   if (OTHER_START.test(start)) throw new ImportError(OTHER_FORMAT);
-  // No text has a zero near its start, though UTF-8 allows one.
+  // A zero byte near the start means UTF-16 or a binary file, though it is valid UTF-8.
   if (start.includes('\0')) throw new ImportError(NOT_UTF8);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);

@@ -1,4 +1,4 @@
-import { checkLimit, OTHER_FORMAT, textOfFile } from '@/domain/import/intake';
+import { checkLimit, OTHER_FORMAT, decodeTextFile } from '@/domain/import/intake';
 import type { WorkbookParts } from '@/domain/import/workbook/parts';
 import { parseText, parseWorkbook } from '@/domain/import/source';
 import { ImportError, type ParsedList } from '@/domain/import/types';
@@ -35,5 +35,5 @@ export async function readListFile(file: ReadableFile, name: string): Promise<Pa
     return runInSlices(parseWorkbook(parts, name));
   }
   checkLimit('bytes', file.size);
-  return runInSlices(parseText(textOfFile(await file.read(0, file.size)), name));
+  return runInSlices(parseText(decodeTextFile(await file.read(0, file.size)), name));
 }

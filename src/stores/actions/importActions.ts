@@ -42,13 +42,14 @@ export async function importWishes(
   });
   const listIdFor = (name: string | null): string =>
     (name === null && target.id) || idOfListNamed(name ?? target.name);
-  const idOf = (key: string): string =>
+  const idForKey = (key: string): string =>
     idsByKey.get(key) ?? (idsByKey.set(key, newId()).get(key) as string);
 
-  const putWishes = await runInSlices(wishesToStore(rows, { now, currency, idOf, listIdFor }));
+  const putWishes = await runInSlices(wishesToStore(rows, { now, currency, idForKey, listIdFor }));
   for (const { id } of putLists) listIds.add(id);
   madeUpNames.clear();
-  for (const row of rows) if (row.namedFromLink) madeUpNames.set(idOf(row.key), row.fields.name);
+  for (const row of rows)
+    if (row.namedFromLink) madeUpNames.set(idForKey(row.key), row.fields.name);
   return changeLibrary(() => ({ putLists, putWishes }), { imported: true });
 }
 

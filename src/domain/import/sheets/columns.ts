@@ -109,7 +109,7 @@ function otherField(column: Profile): ColumnField {
   if (field === 'status' && share('date') > 0.5) return 'purchasedOn';
   if (field === 'status' && share('money') > 0.5) return 'amountPaid';
   if (field === 'amountPaid' && share('mark') > 0.5) return 'status';
-  // A list's id is no name for it.
+  // A column of ids, or of very many values, does not name lists.
   if (field === 'list' && (share('number') > 0.5 || distinct > MOST_LISTS)) return 'extra';
   if (field) return field;
   if (isRowNumbers && filled > 0) return 'skip';

@@ -16,7 +16,7 @@ import { splitSideBySide } from './sideBySide';
 const COMMENT = /^(# |```)/;
 const TOO_WIDE = 'It has more cells than its table has columns';
 const LONGEST_HEADING = 200;
-/** No other file has this many of the app's own headings. */
+/** A header with more of the app's own headings than this is an export's. */
 const HEADINGS_OF_AN_EXPORT = 12;
 const EXPORTED = new Map<string, ColumnField>(
   EXPORT_COLUMNS.map((key) => [fold(EXPORT_HEADINGS[key]), key === 'updatedAt' ? 'skip' : key])
@@ -27,7 +27,7 @@ interface Part {
   body: ListRow[];
 }
 
-/** A row whose text is for no column. */
+/** An unticked row, such as a title, whose text belongs to no column. */
 function aside(row: ListRow, reason: string): ListRow {
   return { line: row.line, cells: [], written: rowText(row), reason };
 }

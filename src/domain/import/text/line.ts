@@ -14,7 +14,7 @@ export interface UnsignedPrice {
 
 /** One line of running text, taken apart. */
 export interface LineParts {
-  /** Empty for a line such as a bare link or "Price: 40", which tells of another. */
+  /** Empty for a line such as a bare link or "Price: 40", which belongs to another line. */
   name: string;
   links: string[];
   /** The price, and what labels such as "Size:" gave. */
@@ -118,7 +118,7 @@ function takeOpeningLabel(text: string, line: LineParts): string {
   if (said === '' && line.links.length === 0 && !LABELS_OF_LINES_BELOW.includes(field)) return text;
   // In "Colour: Wall paint 30 €" the label is part of a name.
   if (DETAILS.includes(field) && priceAmongWords(said)) return text;
-  // So it is in "Books: $25".
+  // In "Books: $25" the label is the whole name.
   if (field === 'name' && priceAmongWords(said)?.start === 0 && !/\p{L}{4}/u.test(said))
     return text;
   line.label = field;

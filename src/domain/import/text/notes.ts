@@ -140,7 +140,7 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
         }
         found.push({ head: line, details: [], reason: REASONS[role] });
         if (hasIndented) taken.add('wishes');
-        // What has a box to tick is a thing, and no category.
+        // A line with a checkbox names a product, not a category.
         const isThing = line.hasCheckbox && indented === 'mixed';
         const isCategory = hasIndented ? !isThing : name.split(' ').length <= WORDS_IN_CATEGORY;
         const below: Inherited = {

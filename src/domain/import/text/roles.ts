@@ -1,4 +1,4 @@
-// The first guess at which lines are wishes, which head a group of them, and which only talk.
+// The first guess at which lines are wishes, which head a group of them, and which are commentary.
 import { shopHost } from '../../links/links';
 import type { Steps } from '../../utils/steps';
 import { matchWholeHeading } from '../values/headings';
@@ -100,11 +100,11 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
     );
   const sample = siblings.slice(0, SAMPLE);
   const plain = sample.filter((line) => line.form === 'plain' && !line.children.some(isBullet));
-  // Beside headings or tables, plain lines are talk. Elsewhere they may be the list.
+  // Beside headings or tables, plain lines are commentary. Elsewhere they may be the list.
   const besideHeadings = siblings.some(({ form }) => form === 'heading');
   const plainIsCommentary =
     outline.grids[0] || (besideHeadings && (outline.hasBullets || !plain[1]));
-  // A text that is mostly sentences cannot be all talk.
+  // A text that is mostly sentences cannot be all commentary.
   const sentences = plain.filter(({ name }) => siblings[0] === first && isSentence(name));
   const isWordy = !outline.hasBullets && 2 * sentences.length > Math.max(2, plain.length);
   const amongWishes = sample.some(

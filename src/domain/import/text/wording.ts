@@ -1,4 +1,4 @@
-// Words by which a line is about the list, and no wish on it. All are matched against folded text.
+// Words that show a line to be about the list, and not a wish. All are matched against folded text.
 import { DETAIL_WORDS } from '../../text/detailWords';
 import { fold } from '../../text/text';
 

@@ -49,7 +49,7 @@ function signIn(beside = ''): string {
   return candidates.find((each) => currenciesNamedBy(each.trim()).length > 0) ?? '';
 }
 
-const wholePartOf = (digits: string): number => Number(digits.replace(/[.,]\d\d?$|\D/g, ''));
+const wholePart = (digits: string): number => Number(digits.replace(/[.,]\d\d?$|\D/g, ''));
 
 /** A number with the "k" of "2k" or the "+" of "50+". */
 interface SuffixedNumber extends WrittenNumber {
@@ -74,7 +74,7 @@ function isRange(
   if (!dash) return false;
   const before = text.slice(Math.max(0, low.start - 2), low.start);
   const endsName = (dash.length > 1 ? /\p{L} ?$/u : /\p{L}$/u).test(before);
-  const rises = high.inThousands || wholePartOf(high.digits) >= wholePartOf(low.digits);
+  const rises = high.inThousands || wholePart(high.digits) >= wholePart(low.digits);
   return rises && (signed || !(symbol || endsName));
 }
 
