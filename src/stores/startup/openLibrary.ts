@@ -24,15 +24,15 @@ import { recoverIfReset } from '../backup/recoveryCopySync';
 import { changeSettings, readSettings, useSettingsStore } from '../preferences/settingsStore';
 import { readViews } from '../preferences/viewStore';
 
-interface Found {
+interface LoadResult {
   /** What looks left over from a stop may be another browser tab's work under way. */
-  alone: boolean;
+  onlyTab: boolean;
   /** The default currency, which the first start stores, is not stored yet. */
   firstStart: boolean;
 }
 
 /** An unreadable record may hold any file, and so may one that the system has thrown away. */
-async function sweepPictures(): Promise<void> {
+async function deleteOrphanedPictures(): Promise<void> {
   const unreadable = tables.wishes.unreadableCount + tables.drafts.unreadableCount;
   if (unreadable > 0 || useLoadStore.getState().foundEmpty) return;
   // The wishes have only just been read, and drawing them comes first.
@@ -41,7 +41,7 @@ async function sweepPictures(): Promise<void> {
   await releasePictures((await imageFiles.list()).filter((name) => !spared.has(name)));
 }
 
-async function load(): Promise<Found> {
+async function load(): Promise<LoadResult> {
   await checkFormat();
   await recoverIfReset();
   const [storedSettings] = await Promise.all([
@@ -58,15 +58,15 @@ async function load(): Promise<Found> {
   const unreadable = countUnreadable();
   const firstStart = !('defaultCurrency' in storedSettings);
   const records = allLists().length + allDrafts().length + unreadable;
-  const alone = await isOnlyTab();
-  if (alone) {
+  const onlyTab = await isOnlyTab();
+  if (onlyTab) {
     dropSpentDrafts();
     pinDraftCurrencies();
   }
   useLoadStore.setState({ phase: 'ready', unreadable, foundEmpty: firstStart && records === 0 });
   // In this same turn, while memory is still known to equal storage.
-  if (alone) await sweepPictures().catch(() => undefined);
-  return { alone, firstStart };
+  if (onlyTab) await deleteOrphanedPictures().catch(() => undefined);
+  return { onlyTab, firstStart };
 }
 
 /** Fixes the default currency, so that it no longer follows the region. */
@@ -76,7 +76,7 @@ async function storeFirstSettings(): Promise<void> {
   await changeSettings({ defaultCurrency, ...(sparedPictures.length > 0 && { sparedPictures }) });
 }
 
-async function dropHistoriesOfDeleted(): Promise<void> {
+async function deleteOrphanedHistories(): Promise<void> {
   if (tables.wishes.unreadableCount > 0) return;
   await changeLibrary(({ histories, wishById }) => ({
     removeHistories: [...histories.keys()].filter((id) => !wishById.has(id)),
@@ -108,17 +108,17 @@ async function prepareBrowsing(): Promise<void> {
 /** Loads everything stored, then does the chores that no screen waits for. Never rejects. */
 export async function openLibrary(): Promise<void> {
   useLoadStore.setState({ phase: 'starting' });
-  const found = await enqueue(() =>
+  const result = await enqueue(() =>
     load().catch((error) =>
       useLoadStore.setState({ phase: error instanceof NewerFormatError ? 'newer' : 'failed' })
     )
   );
-  if (!found || !isLibraryOpen()) return;
+  if (!result || !isLibraryOpen()) return;
   downloadPendingPictures();
   await Promise.allSettled([
-    found.firstStart && storeFirstSettings(),
-    found.alone && claimPendingPhoto(),
-    dropHistoriesOfDeleted(),
+    result.firstStart && storeFirstSettings(),
+    result.onlyTab && claimPendingPhoto(),
+    deleteOrphanedHistories(),
     clearWorkingFiles(),
     syncReminders(),
     prepareBrowsing().then(storePurchaseDays),
