@@ -8,7 +8,7 @@ import { Text } from './Text';
 interface Props {
   label: string;
   tone?: Tone;
-  /** A badge with no tone always is. */
+  /** A badge with no tone is always outlined. */
   outlined?: boolean;
   dot?: boolean;
 }
@@ -44,7 +44,7 @@ export const STATUS_TONES: Record<Status, Tone> = {
 
 interface StatusProps {
   status: Status;
-  /** Only the word on its tint, where room is short. */
+  /** Shows only the word on its background, for tight spaces. */
   compact?: boolean;
 }
 

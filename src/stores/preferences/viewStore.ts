@@ -15,7 +15,7 @@ export async function readViews(): Promise<void> {
   views.loaded(Object.fromEntries(await tables.views.read()));
 }
 
-/** Shows at once, and is taken back if it cannot be stored. */
+/** The change shows at once, and is rolled back if it cannot be stored. */
 export function changeView(id: string, changes: Partial<ViewPrefs>): Promise<void> {
   const view: ViewPrefs = {
     id,

@@ -25,13 +25,13 @@ import { changeSettings, readSettings, useSettingsStore } from '../preferences/s
 import { readViews } from '../preferences/viewStore';
 
 interface LoadResult {
-  /** What looks left over from a stop may be another browser tab's work under way. */
+  /** Cleanup runs only in a lone browser tab, since what looks left over may be another tab's work. */
   onlyTab: boolean;
   /** The default currency, which the first start stores, is not stored yet. */
   firstStart: boolean;
 }
 
-/** An unreadable record may hold any file, and so may one that the system has thrown away. */
+/** Skipped when records are unreadable or the system has cleared them, as they may name any file. */
 async function deleteOrphanedPictures(): Promise<void> {
   const unreadable = tables.wishes.unreadableCount + tables.drafts.unreadableCount;
   if (unreadable > 0 || useLoadStore.getState().foundEmpty) return;
@@ -64,12 +64,12 @@ async function load(): Promise<LoadResult> {
     pinDraftCurrencies();
   }
   useLoadStore.setState({ phase: 'ready', unreadable, foundEmpty: firstStart && records === 0 });
-  // In this same turn, while memory is still known to equal storage.
+  // Runs in this same queued task, while memory is still known to equal storage.
   if (onlyTab) await deleteOrphanedPictures().catch(() => undefined);
   return { onlyTab, firstStart };
 }
 
-/** Fixes the default currency, so that it no longer follows the region. */
+/** Stores the default currency, so that it no longer follows the region. */
 async function storeFirstSettings(): Promise<void> {
   const sparedPictures = useLoadStore.getState().foundEmpty ? await imageFiles.list() : [];
   const { defaultCurrency } = useSettingsStore.getState();
