@@ -177,6 +177,22 @@ describe('links', () => {
     expect(await readCells(textRow(text), { links: [['A1', LAMP]] })).toEqual([[cell]]);
   });
 
+  test('every word and link of a Link cell reaches its wish', async () => {
+    const rows =
+      textRow('Name', 'Link') +
+      textRow('Lamp', `${LAMP} (the blue one)`) +
+      textRow('Stool', 'https://birch.test/stool');
+    const links = [
+      ['B2', LAMP],
+      ['B3', 'https://pine.test/old-stool'],
+    ];
+    const list = await readListFile(asReadable(workbookFromXml(rows, { links })), 'a.xlsx');
+    expect(readingOf(list).wishes.map(({ fields }) => [fields.url, fields.notes])).toEqual([
+      [LAMP, expect.stringContaining('the blue one')],
+      ['https://birch.test/stool', expect.stringContaining('https://pine.test/old-stool')],
+    ]);
+  });
+
   test('a link over a range reaches each of its rows once', async () => {
     const rows = textRow('Lamp', '40') + textRow('', 'Shade') + textRow('Rug', '90');
     expect(await readCells(rows, { links: [['A1:B2', LAMP]] })).toEqual([
