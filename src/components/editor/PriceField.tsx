@@ -69,7 +69,7 @@ export function PriceField({ editor }: { editor: Editor }): ReactElement {
 function describeCurrencySource(view: DraftView): string | null {
   const { form, saved } = view;
   const offer = currentOffer(view);
-  if (!offer) return null;
+  if (!offer || form.price === '') return null;
   const isOnPage = offeredPrices(offer).some(({ currency }) => currency === form.currency);
   if (isFromWebsite(view, 'price'))
     return isOnPage ? null : 'The currency is not from the website.';
