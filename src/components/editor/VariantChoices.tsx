@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -86,24 +86,20 @@ function OptionRow({ editor, field, variants }: RowProps): ReactElement | null {
   const other = useDraftView(editor, (view) => heldChoice(view)[OTHER_FIELD[field]]);
   const options = useMemo(() => variantOptions(variants, field, other), [variants, field, other]);
   const [showingAll, setShowingAll] = useState(false);
+  const choose = useCallback(
+    (value: string) => chooseOption(editor.id, field, value),
+    [editor, field]
+  );
   if (options.length === 0) return null;
 
   const title = `Choose a ${OPTION_NOUNS[field]}`;
   const chosen = options.find(({ value }) => optionKey(value) === key);
   const shown = optionsInRow(options, chosen);
-  const choose = (value: string): void => chooseOption(editor.id, field, value);
   return (
     <Field label={title}>
       <ChipRow role="radiogroup" label={title}>
         {shown.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.value}
-            note={AVAILABILITY_NOTES[option.availability]}
-            chosen={option === chosen}
-            onPress={() => choose(option.value)}
-          />
+          <OptionChip key={option.value} {...option} chosen={option === chosen} onChoose={choose} />
         ))}
         {shown.length < options.length && (
           <Chip
@@ -124,5 +120,24 @@ function OptionRow({ editor, field, variants }: RowProps): ReactElement | null {
     </Field>
   );
 }
+
+interface ChipProps extends VariantOption {
+  chosen: boolean;
+  onChoose: (value: string) => void;
+}
+
+/** Memoized, so that a choice redraws only the chips that it changes. */
+const OptionChip = memo(function OptionChip(props: ChipProps): ReactElement {
+  const { value, availability, chosen, onChoose } = props;
+  return (
+    <Chip
+      role="radio"
+      label={value}
+      note={AVAILABILITY_NOTES[availability]}
+      chosen={chosen}
+      onPress={() => onChoose(value)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({ rows: { gap: spacing.md, paddingVertical: spacing.sm } });
