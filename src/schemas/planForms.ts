@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currencyMeantBy } from '@/domain/draft/draftFields';
+import { currencyMeantBy } from '@/domain/draft/formAmounts';
 import type { PurchaseFacts } from '@/domain/wish/purchase';
 import type { Day, Money, Wishlist } from '@/domain/types';
 import { amountError, parseAmountField, daySchema, listFormSchema, type ListForm } from './forms';

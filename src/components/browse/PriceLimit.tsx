@@ -4,7 +4,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { CurrencyCode } from '@/components/ui/CurrencyCode';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
-import { currencyMeantBy } from '@/domain/draft/draftFields';
+import { currencyMeantBy } from '@/domain/draft/formAmounts';
 import type { Money } from '@/domain/types';
 import type { MoneyFields } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';

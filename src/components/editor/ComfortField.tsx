@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ComfortText } from '@/components/ui/ComfortText';
 import { CurrencyCode } from '@/components/ui/CurrencyCode';
-import { amountIn } from '@/domain/draft/draftFields';
+import { amountIn } from '@/domain/draft/formAmounts';
 import { amountAsText, formatMoney } from '@/domain/money/money';
 import { parseAmountField } from '@/schemas/forms';
 import { deviceLocale } from '@/services/device/locale';
@@ -18,7 +18,7 @@ export function ComfortField({ editor }: { editor: Editor }): ReactElement {
   const currency = useFieldValue(editor, 'currency');
   const typed = useFieldValue(editor, 'priceComfort');
   const comfort = amountIn(currency, typed, locale);
-  const inOther = comfort === null ? parseAmountField(typed, locale) : null;
+  const amountInOtherCurrency = comfort === null ? parseAmountField(typed, locale) : null;
   const set = (priceComfort: string): boolean => editFields(editor.id, { priceComfort });
   return (
     <View style={styles.field}>
@@ -31,12 +31,12 @@ export function ComfortField({ editor }: { editor: Editor }): ReactElement {
         next="url"
         trailing={<CurrencyCode code={currency} />}
       />
-      <Distance editor={editor} comfort={comfort} />
-      {inOther !== null && (
+      <ComfortGap editor={editor} comfort={comfort} />
+      {amountInOtherCurrency !== null && (
         <ChipRow>
           <Chip
-            label={`Make it ${formatMoney(inOther, currency, locale)}`}
-            onPress={() => set(amountAsText(inOther, locale))}
+            label={`Make it ${formatMoney(amountInOtherCurrency, currency, locale)}`}
+            onPress={() => set(amountAsText(amountInOtherCurrency, locale))}
           />
           <Chip label="Clear" spokenLabel="Clear price comfort" onPress={() => set('')} />
         </ChipRow>
@@ -45,8 +45,8 @@ export function ComfortField({ editor }: { editor: Editor }): ReactElement {
   );
 }
 
-/** Apart, so that a keystroke in Price redraws only this. */
-function Distance({ editor, comfort }: { editor: Editor; comfort: number | null }): ReactElement {
+/** A separate component, so that a keystroke in Price redraws only this. */
+function ComfortGap({ editor, comfort }: { editor: Editor; comfort: number | null }): ReactElement {
   const currency = useFieldValue(editor, 'currency');
   const price = amountIn(currency, useFieldValue(editor, 'price'), deviceLocale());
   return <ComfortText variant="small" price={price} priceComfort={comfort} currency={currency} />;

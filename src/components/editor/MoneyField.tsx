@@ -42,7 +42,7 @@ export function MoneyField({ neighbour, ...props }: Props): ReactElement {
           <DraftField
             {...props}
             inputMode="decimal"
-            // The sign is whole by now, so its currency stays when the text is next replaced.
+            // Once the field is left, a typed sign's currency stays even if the text is replaced.
             onLeave={() => typed.ok && typed.currency === currency && choose(currency)}
             trailing={<CurrencyButton label={label} code={currency} onOpen={setChoosing} />}
           />
@@ -69,7 +69,7 @@ export function MoneyField({ neighbour, ...props }: Props): ReactElement {
   );
 }
 
-/** For a sign that several currencies share, or an amount given before the wish's own changed. */
+/** The currencies to offer for an ambiguous amount, with those that the user already has first. */
 function sortByLikelihood(meant: string[], current: string): string[] {
   if (meant.length === 1) return [...meant, current];
   const own = ownCurrencies().filter((code) => meant.includes(code));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { amountIn, typedTotal } from '@/domain/draft/draftFields';
+import { amountIn, typedTotal } from '@/domain/draft/formAmounts';
 import {
   currentOffer,
   isFromWebsite,

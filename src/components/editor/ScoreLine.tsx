@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 import { isDay } from '@/domain/dates/dates';
-import { amountIn } from '@/domain/draft/draftFields';
+import { amountIn } from '@/domain/draft/formAmounts';
 import type { DraftView } from '@/domain/draft/draftView';
 import type { Day } from '@/domain/types';
 import { wishScore } from '@/domain/wish/score';

@@ -4,7 +4,7 @@ import { CurrencyButton } from '@/components/ui/CurrencyCode';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { FormField } from '@/components/ui/FormField';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { currencyMeantBy, withoutOtherSign } from '@/domain/draft/draftFields';
+import { currencyMeantBy, withoutOtherSign } from '@/domain/draft/formAmounts';
 import type { MoneyFields } from '@/schemas/planForms';
 import { deviceLocale } from '@/services/device/locale';
 

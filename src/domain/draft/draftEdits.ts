@@ -3,7 +3,7 @@ import { isSameLink } from '../links/links';
 import { matchPage } from '../page/matchPage';
 import { VARIANT_FIELDS, type VariantField } from '../page/variants';
 import type { Day, FetchedMetadata, PagePrice } from '../types';
-import { addChanges } from './draftFields';
+import { addChanges } from './formAmounts';
 import { withoutFailedDownload } from './draftPicture';
 import {
   fieldsWhere,

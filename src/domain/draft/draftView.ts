@@ -3,7 +3,7 @@ import { isSameLink } from '../links/links';
 import { optionKey } from '../page/variants';
 import type { Day, PagePrice } from '../types';
 import type { WishChanges, WishFields } from '../wish/wishes';
-import { amountIn, mergeChanges } from './draftFields';
+import { amountIn, mergeChanges } from './formAmounts';
 import { draftPicture, hasPicture, type DraftPicture } from './draftPicture';
 import {
   differences,

@@ -85,9 +85,9 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
   });
   const wish = change.batch.putWishes[0] as Wish;
   const [before] = change.reverse.putWishes;
-  // Waited for, or closing the app as the editor leaves would lose it.
+  // Awaited, so that the setting is not lost if the app is closed right after Save.
   if (!before) await changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
-  // The wish is stored. A draft that cannot be removed now is seen to be spent at the next start.
+  // The wish is stored. A draft that cannot be removed now is dropped at the next start.
   void dropDrafts((draft) => draft.id === id);
   // The message names the amount paid that has gone, or offers to let a purchase's alternatives go.
   const bought = before?.status !== 'purchased' && wish.status === 'purchased';

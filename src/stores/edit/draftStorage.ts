@@ -35,7 +35,7 @@ async function writeDrafts(): Promise<void> {
   }
 }
 
-/** Makes storage agree with memory, and tells whether it could. */
+/** Writes the drafts in memory to storage. Resolves to whether that succeeded. */
 export const storeDrafts = coalesceCalls(() =>
   enqueueWrite(writeDrafts).then(
     () => true,
@@ -54,7 +54,7 @@ let warned = false;
 /** The editor goes on working from memory if the draft cannot be stored. */
 export async function putDraft(draft: Draft): Promise<void> {
   const stamped = { ...draft, updatedAt: new Date().toISOString() };
-  // An editor that opens empty has nothing to store, and need not take a turn at storage.
+  // An editor that opens empty has nothing to store, so it skips the write queue.
   if (!findDraft(draft.id) && !worthStoring(draft))
     return useDraftStore.setState({ drafts: [stamped, ...allDrafts()] });
   const done = await setDrafts([stamped, ...allDrafts().filter(({ id }) => id !== draft.id)]);

@@ -23,5 +23,5 @@ export {
   takeOtherPicture,
   takeWebsitePicture,
 } from './pictures';
-export { dropDraftsOfDeleted, dropSpentDrafts, pinDraftCurrencies } from './spentDrafts';
+export { dropDraftsOfDeleted, dropStaleDrafts, pinDraftCurrencies } from './staleDrafts';
 export { getDraftView, presetListId, toView } from './views';

@@ -11,7 +11,7 @@ import { changeLibrary } from '../library/changeLibrary';
 import {
   allDrafts,
   claimPendingPhoto,
-  dropSpentDrafts,
+  dropStaleDrafts,
   pinDraftCurrencies,
   readDrafts,
 } from '../edit';
@@ -60,7 +60,7 @@ async function load(): Promise<LoadResult> {
   const records = allLists().length + allDrafts().length + unreadable;
   const onlyTab = await isOnlyTab();
   if (onlyTab) {
-    dropSpentDrafts();
+    dropStaleDrafts();
     pinDraftCurrencies();
   }
   useLoadStore.setState({ phase: 'ready', unreadable, foundEmpty: firstStart && records === 0 });

@@ -20,7 +20,7 @@ const MAX_TRIES = 3;
 
 const running = new Map<string, AbortController>();
 /** Addresses whose outcome could not be stored. They wait for the next start, and never loop. */
-const stuck = new Set<string>();
+const postponed = new Set<string>();
 
 const waitingWishes = memoizeWeakly((wishes: readonly Wish[]) =>
   wishes.filter(({ pendingImageUrl }) => pendingImageUrl !== null)
@@ -100,7 +100,7 @@ async function run(url: string): Promise<void> {
   const controller = new AbortController();
   running.set(url, controller);
   const tried = await withTabLock(url, () => download(url, controller.signal)).catch((error) => {
-    stuck.add(url);
+    postponed.add(url);
     showDownloadError(error);
     return true;
   });
@@ -113,9 +113,9 @@ export function downloadPendingPictures(): void {
   if (!isLibraryOpen()) return;
   const wanted = new Set(allWaiting().map(({ pendingImageUrl }) => pendingImageUrl));
   running.forEach((controller, url) => wanted.has(url) || controller.abort());
-  stuck.forEach((url) => wanted.has(url) || stuck.delete(url));
+  postponed.forEach((url) => wanted.has(url) || postponed.delete(url));
   for (const url of wanted) {
     if (running.size >= PICTURES_AT_ONCE) return;
-    if (url !== null && !running.has(url) && !stuck.has(url)) void run(url);
+    if (url !== null && !running.has(url) && !postponed.has(url)) void run(url);
   }
 }

@@ -15,22 +15,22 @@ function changesNothing(draft: Draft, wish: Wish): boolean {
   const { data } = wishFormSchema(deviceLocale()).safeParse(view.form);
   if (draft.awaitingPhoto || data === undefined) return false;
   const saved = { ...wish, ...changesOnSave(view, data) };
-  // The count of tries is no work of the user's.
+  // The number of download tries is not a change that the user made.
   return (
     JSON.stringify({ ...saved, pendingImageTries: wish.pendingImageTries }) === JSON.stringify(wish)
   );
 }
 
 /** Its wish was saved or deleted. Judged by content, as the clock may have been set back. */
-function isSpent(draft: Draft): boolean {
+function isStale(draft: Draft): boolean {
   const wish = findWish(draft.id);
   if (wish) return draft.isNew || changesNothing(draft, wish);
   return !draft.isNew && tables.wishes.unreadableCount === 0;
 }
 
 /** Run at start-up, since the app may have stopped between saving a wish and removing its draft. */
-export function dropSpentDrafts(): void {
-  void dropDrafts(isSpent);
+export function dropStaleDrafts(): void {
+  void dropDrafts(isStale);
 }
 
 function hasBareAmount({ id, changes, givenIn }: Draft): boolean {
