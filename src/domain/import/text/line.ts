@@ -60,9 +60,9 @@ const BASIS_WORDS: [PriceBasis, before: RegExp, after: RegExp][] = [
   ],
 ];
 const NUMBER_APART = new RegExp(
-  `(?:\\s[-–—=]+\\s|[:,;|]\\s|(?<=\\D)[,;]|${CUT}| (?=\\d\\d+[.,]\\d\\d$))\\s*(~?\\d(?:[\\d.,]*\\d)?)\\.?\\s*(?=$|${CUT}|[-–—|]\\s|,\\s*${CUT})`
+  `(?:\\s[-–—=]+\\s|[:,;|]\\s|(?<=\\D)[,;]|${CUT}| (?=\\d\\d+[.,]\\d\\d$))\\s*(~?\\d(?:[\\d.,]{0,20}\\d)?)\\.?\\s*(?=$|${CUT}|[-–—|]\\s|,\\s*${CUT})`
 );
-const NUMBER_AT_END = new RegExp(` (\\d(?:[\\d.,]*\\d)?)\\s*(?=$|${CUT})`, 'u');
+const NUMBER_AT_END = new RegExp(` (\\d(?:[\\d.,]{0,20}\\d)?)\\s*(?=$|${CUT})`, 'u');
 const DONE =
   /^(?:✅|✔|✓|☑|☒)\ufe0f?|(?:✅|✔|✓|☑)\ufe0f?\s*$|[([](?:bought|purchased|owned|got it|done|gekauft)!?[)\]]/i;
 const OPEN = /^(?:☐|⬜|◻|□)\ufe0f?/;
@@ -93,7 +93,7 @@ const BUNDLE = /(?:[,:(]| [-–—]) ?([2-9]|[1-9]\d) (?:for|für) $/;
 const BARE_COUNT = /^([1-9]\d?) (?=\p{L})/u;
 /** "Under $25" and "$25 - $100" head groups, and are no wish's price. */
 const BUDGET = /(under|over|less than|up to|[<>])\W*\d|budget\W*(\d|$)|^[^\p{L}]+[-–+][^\p{L}]*$/iu;
-const COLUMN_GAP = /\t+| {3,}| \| |\.{3,}(?= ?\D?\d)/g;
+const COLUMN_GAP = /\t+| {3,}| \| |(?<!\.)\.{3,}(?= ?\D?\d)/g;
 const VOUCHER = /gift ?card|voucher|credit|gutschein|guthaben/i;
 /** How a chat's export opens each message: "[12/03/2026, 10:15] Ann: ". */
 const CHAT_STAMP =
