@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { orderKeyBeside, getOrderKey } from '@/domain/browse/myOrder';
+import { indexWishes } from '@/domain/browse/keys';
+import { sortEntries } from '@/domain/browse/sort';
 import { newestFirst } from '@/domain/wish/wishes';
 import { sampleWish } from '../../scripts/samples/records';
 
@@ -43,6 +45,9 @@ test('any moves, additions and deletions give the order of a plain list', () => 
           plain.splice(other + Number(step === 'below'), 0, moved);
         }
         expect(inMyOrder(plain).map(({ id }) => id)).toEqual(plain.map(({ id }) => id));
+        const entries = indexWishes(plain.map((wish) => ({ ...wish })));
+        const { ranked } = sortEntries(entries, { sort: 'myOrder', reversed: false }, 0);
+        expect(ranked.map(({ id }) => id)).toEqual(plain.map(({ id }) => id));
         expect(new Set(plain.map(getOrderKey)).size).toBe(plain.length);
       }
     }),

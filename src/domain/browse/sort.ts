@@ -27,6 +27,11 @@ const RULES: Record<Ranking, Rule> = {
   myOrder: { keyOf: cachedOrderKey, first: 'lowest' },
 };
 
+interface SortOrder {
+  sort: Ranking;
+  reversed: boolean;
+}
+
 export interface Sorted {
   ranked: Wish[];
   /** Those with nothing to be sorted by, newest first. */
@@ -37,11 +42,7 @@ export interface Sorted {
  * `entries` is newest first, and equals keep that order. Wishes are grouped by key and only the
  * keys are sorted, by the engine itself: without a JIT, a comparison function costs far more.
  */
-export function sortEntries(
-  entries: readonly IndexedWish[],
-  order: { sort: Ranking; reversed: boolean },
-  today: number
-): Sorted {
+function sortByKey(entries: readonly IndexedWish[], order: SortOrder, today: number): Sorted {
   const { keyOf, first } = RULES[order.sort];
   // Each key leads to its first entry, and each entry to the next with that key.
   const firstWith = new Map<Key, number>();
@@ -70,8 +71,38 @@ export function sortEntries(
   return { ranked: wishesWith(keys), unranked };
 }
 
+/** Wishes that were never moved are already in My order, so only the moved are sorted and merged in. */
+function mergeMovedWishes(entries: readonly IndexedWish[]): Wish[] {
+  const unmoved: IndexedWish[] = [];
+  const moved: Wish[] = [];
+  for (let at = 0; at < entries.length; at += 1) {
+    const entry = entries[at] as IndexedWish;
+    if (entry.wish.orderKey === null) unmoved.push(entry);
+    else moved.push(entry.wish);
+  }
+  const merged: Wish[] = [];
+  let at = 0;
+  for (const wish of sortByMyOrder(moved)) {
+    const key = cachedOrderKey(indexWish(wish));
+    for (let next = unmoved[at]; next && cachedOrderKey(next) < key; next = unmoved[(at += 1)]) {
+      merged.push(next.wish);
+    }
+    merged.push(wish);
+  }
+  return merged.concat(unmoved.slice(at).map(({ wish }) => wish));
+}
+
+/** `entries` must be newest first. */
+export function sortEntries(
+  entries: readonly IndexedWish[],
+  order: SortOrder,
+  today: number
+): Sorted {
+  if (order.sort !== 'myOrder') return sortByKey(entries, order, today);
+  const ranked = mergeMovedWishes(entries);
+  return { ranked: order.reversed ? ranked.reverse() : ranked, unranked: [] };
+}
+
 export function sortByMyOrder(wishes: readonly Wish[]): Wish[] {
-  const byKey = new Map<string, Wish>();
-  wishes.forEach((wish) => byKey.set(cachedOrderKey(indexWish(wish)), wish));
-  return [...byKey.keys()].sort().map((key) => byKey.get(key) as Wish);
+  return sortByKey(wishes.map(indexWish), { sort: 'myOrder', reversed: false }, 0).ranked;
 }

@@ -1,4 +1,4 @@
-import { indexWishes, cachedOrderKey } from '@/domain/browse/keys';
+import { indexWish, indexWishes, cachedOrderKey } from '@/domain/browse/keys';
 import { orderKeyBeside, getOrderKey, type Side } from '@/domain/browse/myOrder';
 import type { Change } from '@/domain/library/changes';
 import type { Order, Wish } from '@/domain/types';
@@ -9,13 +9,13 @@ import { showErrorOnFailure } from '../screen/messageStore';
 import { offerUndo } from './undo';
 import { changeWishes } from './wishActions';
 
+/** The top wish is either a moved one, or the newest of those that were never moved. */
 function firstOrderKey(): string {
-  let first = '';
-  for (const entry of indexWishes(allWishes())) {
-    const key = cachedOrderKey(entry);
-    if (first === '' || key < first) first = key;
-  }
-  return first;
+  const newestUnmoved = allWishes().find(({ orderKey }) => orderKey === null);
+  return allWishes()
+    .filter((wish) => wish.orderKey !== null || wish === newestUnmoved)
+    .map((wish) => cachedOrderKey(indexWish(wish)))
+    .reduce((first, key) => (key < first ? key : first));
 }
 
 /** Switches a view to My order. Returns what switches it back, unless it has been sorted since. */
