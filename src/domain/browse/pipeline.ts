@@ -134,12 +134,20 @@ export function sumSection(
   query: Pick<Query, 'tab' | 'filters' | 'today'>,
   wishes: readonly Wish[]
 ): Money[] {
-  const summed = cached(found, `summed ${query.tab} ${query.today}`, () => {
-    const counted = countedInTab(found, query, wishes);
-    const statuses = namesStatuses(query) ? STATUSES : STATUSES.filter(isActive);
-    return new Set(([] as Wish[]).concat(...statuses.map((status) => counted[status])));
-  });
-  return sumCosts(section.wishes.filter((wish) => summed.has(wish)));
+  const getCounted = (): Set<Wish> =>
+    cached(found, `alternatives ${query.tab} ${query.today}`, () => {
+      const counted = ([] as Wish[]).concat(...Object.values(countedInTab(found, query, wishes)));
+      return new Set(counted.filter(({ alternativeGroup }) => alternativeGroup !== null));
+    });
+  const anyStatus = namesStatuses(query);
+  const candidates = section.wishes.filter(
+    (wish) =>
+      (anyStatus || isActive(wish.status)) &&
+      (wish.alternativeGroup === null || getCounted().has(wish))
+  );
+  return sumCosts(
+    ([] as Wish[]).concat(...Object.values(countedByStatus(candidates, wishes, query.today)))
+  );
 }
 
 /** The heading over the wishes that lack what a sort goes by. */

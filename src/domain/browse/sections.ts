@@ -89,12 +89,14 @@ export function splitOffInactive(scored: Wish[], purchased: Wish[]): SectionedWi
   };
 }
 
-const countStatuses = memoizeWeakly((wishes: Wish[]): string[] =>
-  Array.from(
-    groupBy(wishes, ({ status }) => status),
-    ([status, { length }]) => `${length} ${status}`
-  )
-);
+/** The Paused wishes come first. */
+const countStatuses = memoizeWeakly((wishes: Wish[]): string[] => {
+  const firstPurchase = wishes.findIndex(({ status }) => status === 'purchased');
+  const paused = firstPurchase < 0 ? wishes.length : firstPurchase;
+  return Object.entries({ paused, purchased: wishes.length - paused }).flatMap(([status, count]) =>
+    count > 0 ? `${count} ${status}` : []
+  );
+});
 
 /** Names are worked out only for the sections on screen, as a view can have thousands. */
 export function nameSection({ id, kind, wishes }: Section, locale: string): string {
@@ -139,7 +141,11 @@ export function listRows(
   return { rows, headings };
 }
 
-/** Spreading thousands of arguments into `push` can overflow the stack. */
+/** Spreading is far quicker than a loop without a JIT, but too many arguments overflow the stack. */
+const MOST_ARGUMENTS = 4096;
+
 function append<Item>(target: Item[], items: readonly Item[]): void {
-  for (let at = 0; at < items.length; at += 1) target.push(items[at] as Item);
+  if (items.length <= MOST_ARGUMENTS) return void target.push(...items);
+  for (let at = 0; at < items.length; at += MOST_ARGUMENTS)
+    target.push(...items.slice(at, at + MOST_ARGUMENTS));
 }
