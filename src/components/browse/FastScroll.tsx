@@ -1,26 +1,14 @@
-import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import type { Animated } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { labelAt, offsetForDrag, offsetForStep, type ScrollMap } from '@/domain/browse/fastScroll';
-import { cardBox, cardShadow, centered, colors, radius, sizes, spacing } from '@/theme';
-import { FACT_SCALE } from './cellSize';
+import { spacing } from '@/theme';
+import { ScrollThumb, THUMB_HEIGHT } from './ScrollThumb';
 
-const THUMB_HEIGHT = sizes.field;
 const SHOWN_FOR_MS = 1500;
-const FADE_MS = 160;
 /** A drag this far sideways is a row's swipe, unless it has already gone up or down. */
 const SLOP = { vertical: 6, sideways: 8 };
-
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const DIRECTIONS: Record<string, 1 | -1 | undefined> = {
-  increment: 1,
-  decrement: -1,
-  ArrowDown: 1,
-  ArrowUp: -1,
-};
 
 interface Props {
   map: ScrollMap;
@@ -89,131 +77,29 @@ export function FastScroll(props: Props): ReactElement {
   // The track begins below the sticky heading.
   const top = map.grid.headingHeight + spacing.sm;
   const length = Math.max(map.viewport - top - THUMB_HEIGHT - spacing.sm, 1);
-  const range = map.end - map.start;
-  const translateY = useMemo(
-    () =>
-      scrollY.interpolate({
-        inputRange: [0, range],
-        outputRange: [0, length],
-        extrapolate: 'clamp',
-      }),
-    [scrollY, range, length]
-  );
 
   const [drag] = useState(() => createDrag(setDragging));
   useLayoutEffect(() => drag.setTrack({ ...props, length }));
 
-  const reducedMotion = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    Animated.timing(opacity, {
-      toValue: Number(shown),
-      duration: reducedMotion ? 0 : FADE_MS,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [opacity, shown, reducedMotion]);
-
+  const onStep = useLatestCallback((direction: 1 | -1) =>
+    onJump(offsetForStep(map, offset, direction))
+  );
   const { section, value } = labelAt(map, offset);
   const [title, subtitle] = [section, value].filter((text) => text !== null);
-  const step = (command: string): boolean => {
-    const direction = DIRECTIONS[command];
-    if (direction) onJump(offsetForStep(map, offset, direction));
-    return direction !== undefined;
-  };
-  const roleProps = Platform.select<object>({
-    web: {
-      role: 'slider',
-      tabIndex: 0,
-      'aria-orientation': 'vertical',
-      'aria-valuenow': Math.round(100 * shareScrolled(props)),
-      onKeyDown: (event: KeyboardEvent) => step(event.key) && event.preventDefault(),
-      onFocus: ({ target }: FocusEvent) =>
-        setFocused((target as Element).matches(':focus-visible')),
-      onBlur: () => setFocused(false),
-    },
-    default: { accessibilityRole: 'adjustable' },
-  });
-
   return (
-    <Animated.View style={[styles.carriage, { top, transform: [{ translateY }] }]}>
-      {held && title !== undefined && (
-        <View aria-hidden testID="scroll-label" style={styles.bubble}>
-          <Text
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={FACT_SCALE}
-            style={styles.onInk}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text
-              numberOfLines={1}
-              maxFontSizeMultiplier={FACT_SCALE}
-              variant="small"
-              style={styles.onInk}
-            >
-              {subtitle}
-            </Text>
-          )}
-        </View>
-      )}
-      <GestureDetector gesture={drag.gesture}>
-        <View
-          accessible
-          collapsable={false}
-          aria-label="Fast scroll"
-          aria-valuetext={[title, subtitle].filter(Boolean).join(', ')}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-          {...roleProps}
-          style={[styles.target, !shown && styles.untouchable]}
-        >
-          {/* Only the picture fades, as VoiceOver skips a transparent control. */}
-          <Animated.View style={[styles.thumb, { opacity }]}>
-            <Icon name="chevron-expand" size={sizes.smallIcon} />
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </Animated.View>
+    <ScrollThumb
+      top={top}
+      length={length}
+      range={map.end - map.start}
+      scrollY={scrollY}
+      percent={Math.round(100 * shareScrolled(props))}
+      title={title}
+      subtitle={subtitle}
+      shown={shown}
+      held={held}
+      gesture={drag.gesture}
+      onStep={onStep}
+      onKeyboardFocus={setFocused}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  carriage: {
-    position: 'absolute',
-    left: spacing.md,
-    right: 0,
-    height: THUMB_HEIGHT,
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    // Keeps the label clear of the finger.
-    gap: spacing.lg,
-    pointerEvents: 'box-none',
-  },
-  target: { width: sizes.touch, alignItems: 'flex-end', paddingEnd: spacing.xs },
-  untouchable: { pointerEvents: 'none' },
-  thumb: {
-    ...cardBox,
-    ...cardShadow,
-    ...centered,
-    flex: 1,
-    width: spacing.lg + spacing.xs,
-    borderRadius: radius.pill,
-    pointerEvents: 'none',
-  },
-  bubble: {
-    justifyContent: 'center',
-    alignSelf: 'flex-end',
-    flexShrink: 1,
-    minHeight: THUMB_HEIGHT,
-    paddingVertical: spacing.xs,
-    minWidth: THUMB_HEIGHT,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.sheet,
-    backgroundColor: colors.ink,
-    pointerEvents: 'none',
-  },
-  onInk: { color: colors.card, textAlign: 'center' },
-});

@@ -18,6 +18,7 @@ export const ROW_GAP = spacing.sm + spacing.xs;
 const ONE_LINE_FROM = {
   status: 76,
   priceAndStatus: 198,
+  nameAndPrice: 230,
   rowFacts: 250,
   tileFacts: 145,
   tilePrice: 110,
@@ -71,7 +72,8 @@ export function measureCell(
     const width = Math.min(screen, sizes.column);
     const picture = compact ? sizes.smallThumbnail : sizes.thumbnail;
     const textWidth = (width - picture - ROW_GAP - 2 * spacing.md) / scale;
-    const stacked = textWidth < ONE_LINE_FROM.priceAndStatus;
+    const stacked =
+      textWidth < (compact ? ONE_LINE_FROM.nameAndPrice : ONE_LINE_FROM.priceAndStatus);
     const factLines = compact ? 1 : stacked ? 3 : textWidth < ONE_LINE_FROM.rowFacts ? 2 : 1;
     const maxNameScale = compact ? FACT_SCALE : NAME_SCALE;
     const name = nameLine(maxNameScale);
