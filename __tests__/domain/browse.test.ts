@@ -378,8 +378,8 @@ describe('against a plain reference', () => {
             const query = { order: order(sort, reversed), tab, unfolded: true };
             const ids = (all) => all.filter((row) => !isSection(row)).map(({ id }) => id);
             const expected = ids(reference(wishes, query.order, tab));
-            const { rows, counts, held, headings } = run(wishes, query);
-            expect(ids(held)).toEqual(expected);
+            const { rows, counts, tabWishes, headings } = run(wishes, query);
+            expect(ids(tabWishes)).toEqual(expected);
             expect(headings).toEqual(rows.flatMap((row, at) => (isSection(row) ? at : [])));
             expect(ids(rows)).toEqual(expected);
             expect(ids(run([...wishes].reverse(), query).rows)).toEqual(expected);

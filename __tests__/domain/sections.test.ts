@@ -51,7 +51,7 @@ describe('grouping', () => {
     const isFolded = (section) => section.wishes.length > 1;
     const query = { grouping: 'brand', ...by('name') };
     expect(lines(wishes, query, isFolded)).toBe('[Écru] E [Pine] [No brand] D');
-    expect(run(wishes, query, isFolded).held).toHaveLength(5);
+    expect(run(wishes, query, isFolded).tabWishes).toHaveLength(5);
   });
 
   test("keeps every wish and the sort, and the sections' sums add up to the tab's", () => {
@@ -80,9 +80,9 @@ describe('grouping', () => {
     fc.assert(
       fc.property(fc.array(fields, { maxLength: 25, size: 'max' }), queries, (all, query) => {
         const library = made(...all);
-        const { sections, held, totals, sumSection } = run(library, query);
-        const plain = run(library, { ...query, grouping: 'none' }).held;
-        expect(held.map(({ id }) => id).sort()).toEqual(plain.map(({ id }) => id).sort());
+        const { sections, tabWishes, totals, sumSection } = run(library, query);
+        const plain = run(library, { ...query, grouping: 'none' }).tabWishes;
+        expect(tabWishes.map(({ id }) => id).sort()).toEqual(plain.map(({ id }) => id).sort());
         for (const section of sections)
           expect(section.wishes).toEqual(plain.filter((wish) => section.wishes.includes(wish)));
         const summed = query.tab === 'all' ? ['wanted', 'considering'] : [query.tab];

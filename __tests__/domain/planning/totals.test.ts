@@ -6,7 +6,7 @@ import {
   totalsByStatus,
 } from '@/domain/planning/totals';
 import { NO_FILTERS } from '@/domain/browse/filters';
-import { addUp, countedInTab, find } from '@/domain/browse/pipeline';
+import { getTabTotals, countedInTab, findMatches } from '@/domain/browse/pipeline';
 import { calculateSpending, fitToBudget } from '@/domain/planning/budget';
 import { wishScore } from '@/domain/wish/score';
 import { STATUSES } from '@/domain/types';
@@ -173,9 +173,9 @@ test('the All tab, the status tabs, the budget bar and What fits count the same 
             wish.alternativeGroup === null ||
             wish === bestFirst.find((other) => other.alternativeGroup === wish.alternativeGroup)
         );
-        const found = find(wishes, query);
+        const found = findMatches(wishes, query);
         const counted = (tab) => countedInTab(found, { ...query, tab }, wishes);
-        const totals = (tab) => addUp(found, { ...query, tab }, wishes);
+        const totals = (tab) => getTabTotals(found, { ...query, tab }, wishes);
         for (const status of ['wanted', 'considering']) {
           expect(ids(counted('all')[status])).toEqual(
             ids(expected.filter((wish) => wish.status === status))

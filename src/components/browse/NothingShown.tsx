@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AddFromSearchButton } from '@/components/capture/AddFromSearchButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NO_FILTERS } from '@/domain/browse/filters';
-import { find } from '@/domain/browse/pipeline';
+import { findMatches } from '@/domain/browse/pipeline';
 import type { Status } from '@/domain/types';
 import type { Browsing } from './useBrowse';
 import { STATUS_ICONS } from './statusIcons';
@@ -56,7 +56,7 @@ export function NothingShown({ view }: { view: Browsing }): ReactElement {
 /** Clears the search. The filters and the tab are reset only if there is still nothing to show. */
 function clearUntilSomethingMatches(view: Browsing): void {
   view.setSearch('');
-  if (find(view.wishes, { ...view.query, search: '' }).counts[view.query.tab] > 0) return;
+  if (findMatches(view.wishes, { ...view.query, search: '' }).counts[view.query.tab] > 0) return;
   view.setFilters(NO_FILTERS);
   view.setTab('all');
 }

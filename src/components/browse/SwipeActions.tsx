@@ -24,7 +24,10 @@ interface Props {
 export function SwipeActions({ wish, swipe, over, compact }: Props): ReactElement {
   const steps = quickSteps(wish.status);
   const width = steps.length * ACTION_WIDTH;
-  const translateX = swipe.reach.interpolate({ inputRange: [0, width], outputRange: [width, 0] });
+  const translateX = swipe.revealedWidth.interpolate({
+    inputRange: [0, width],
+    outputRange: [width, 0],
+  });
   return (
     <View style={[styles.clip, over]}>
       <Animated.View style={[styles.actions, { width, transform: [{ translateX }] }]}>

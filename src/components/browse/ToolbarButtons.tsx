@@ -118,7 +118,7 @@ export function MenuButton({ list, view }: { list?: Wishlist; view: Browsing }):
     <>
       <IconButton icon="ellipsis-vertical" label="List options" onPress={show} />
       {open && (
-        <ListMenu list={list} wishes={view.wishes} shown={view.held} onClose={close}>
+        <ListMenu list={list} wishes={view.wishes} shown={view.tabWishes} onClose={close}>
           <CompactSwitch onDone={close} />
           <Row icon="checkmark-circle-outline" label="Select wishes" onPress={select} />
         </ListMenu>

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { row, sizes, spacing } from '@/theme';
 
-/** About, in the title's type. A name that would be cut is set smaller. */
+/** The rough width of a letter of the title. A name that would be cut gets a smaller font. */
 const LETTER_WIDTH = 12;
 const BUTTONS_WIDTH = 4 * sizes.touch + spacing.xl;
 

@@ -63,7 +63,7 @@ export function WishMenu({ wish, view, onClose }: Props): ReactElement {
           icon="push-outline"
           onPress={closing(() => moveToTop(wish, view.viewId))}
         />
-        {view.held.length > 1 && (
+        {view.tabWishes.length > 1 && (
           <Row label="Reorder" icon="swap-vertical" onPress={() => setStep('reorder')} />
         )}
         <Row
@@ -77,8 +77,8 @@ export function WishMenu({ wish, view, onClose }: Props): ReactElement {
 }
 
 /** Lists the view's wishes in My order, whatever the view is sorted or grouped by. */
-function MyOrderSheet({ wish, view: { held, viewId }, onClose }: Props): ReactElement {
-  const wishes = useMemo(() => sortByMyOrder(held), [held]);
+function MyOrderSheet({ wish, view: { tabWishes, viewId }, onClose }: Props): ReactElement {
+  const wishes = useMemo(() => sortByMyOrder(tabWishes), [tabWishes]);
   return (
     <OrderSheet
       title="My order"

@@ -26,7 +26,7 @@ import { ViewHeading } from './ViewHeading';
 import { WishCollection, type CollectionHandle } from './WishCollection';
 import { WishMenu } from './WishMenu';
 
-// The router draws its routes again on every step to another screen.
+// Memoised, because the router renders every route again on each navigation.
 export const WishlistView = memo(function WishlistView({
   viewId,
 }: {
@@ -109,7 +109,7 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
               <SortButton view={view} />
             </View>
             <Totals totals={view.totals} narrowed={namesStatuses(query)} />
-            {query.order.sort === 'price' && <CurrencyNote wishes={view.held} />}
+            {query.order.sort === 'price' && <CurrencyNote wishes={view.tabWishes} />}
             <BudgetBar listId={viewId} />
           </View>
         }

@@ -2,10 +2,10 @@ import { useCallback, useMemo, useState } from 'react';
 import { filtersInUse, NO_FILTERS } from '@/domain/browse/filters';
 import { getRanking, getTabOrder, orderChanges, type Tab } from '@/domain/browse/orders';
 import {
-  addUp,
-  arrange,
-  find,
-  rank,
+  getTabTotals,
+  cutIntoSections,
+  findMatches,
+  sortMatches,
   sumSection,
   type Browsed,
   type Query,
@@ -62,25 +62,25 @@ export function useBrowse(viewId: string): Browsing {
     (): Query => ({ search, filters, tab, order: { sort, reversed }, grouping, today, histories }),
     [search, filters, tab, sort, reversed, grouping, today, histories]
   );
-  const found = useMemo(
-    () => find(wishes, { search, filters, today, histories }),
+  const matches = useMemo(
+    () => findMatches(wishes, { search, filters, today, histories }),
     [wishes, search, filters, today, histories]
   );
   const totals = useMemo(
-    () => addUp(found, { tab, filters, today }, wishes),
-    [found, tab, filters, today, wishes]
+    () => getTabTotals(matches, { tab, filters, today }, wishes),
+    [matches, tab, filters, today, wishes]
   );
   const sorted = useMemo(
-    () => rank(found, ranking, reversed, today),
-    [found, ranking, reversed, today]
+    () => sortMatches(matches, ranking, reversed, today),
+    [matches, ranking, reversed, today]
   );
-  const arranged = useMemo(() => arrange(sorted, query), [sorted, query]);
-  const held = useMemo(() => listWishes(arranged), [arranged]);
+  const sectioned = useMemo(() => cutIntoSections(sorted, query), [sorted, query]);
+  const tabWishes = useMemo(() => listWishes(sectioned), [sectioned]);
   const { isFolded, setFolded } = useFolds(query);
-  const rows = useMemo(() => listRows(arranged, isFolded), [arranged, isFolded]);
+  const rows = useMemo(() => listRows(sectioned, isFolded), [sectioned, isFolded]);
   const getSectionSum = useCallback<Browsed['sumSection']>(
-    (section) => sumSection(section, found, { tab, filters, today }, wishes),
-    [found, tab, filters, today, wishes]
+    (section) => sumSection(section, matches, { tab, filters, today }, wishes),
+    [matches, tab, filters, today, wishes]
   );
 
   const actions = useMemo(() => {
@@ -101,20 +101,20 @@ export function useBrowse(viewId: string): Browsing {
     ];
     const timers = offered.map((order, at) =>
       setTimeout(
-        () => rank(found, getRanking(order.sort, tab), order.reversed, today),
+        () => sortMatches(matches, getRanking(order.sort, tab), order.reversed, today),
         PREPARE_AFTER_MS + at * PREPARE_EVERY_MS
       )
     );
     return () => timers.forEach(clearTimeout);
-  }, [found, sort, reversed, tab, today]);
+  }, [matches, sort, reversed, tab, today]);
 
   return {
-    ...found,
+    ...matches,
     ...rows,
     ...actions,
     viewId,
-    sections: arranged.sections,
-    held,
+    sections: sectioned.sections,
+    tabWishes,
     totals,
     sumSection: getSectionSum,
     wishes,

@@ -11,39 +11,39 @@ export const ACTION_WIDTH = sizes.thumbnail + spacing.xs;
 
 const SLOP = 10;
 /** A flick counts as this many seconds of further travel. */
-const CARRY = 0.1;
+const FLICK_SECONDS = 0.1;
 
 type WishAt = (y: number) => Wish | undefined;
 
-interface Swiping {
+interface SwipeTracker {
   /** How far the actions are out. */
-  reach: Animated.Value;
+  revealedWidth: Animated.Value;
   close: () => void;
   /** A browser ends a drag with a click, which must not count as a press. */
   dragging: () => boolean;
   /** Closes the actions. False if the press only ended a drag, or was on the open row. */
   allowsPress: (wish: Wish) => boolean;
-  /** Tells it where the rows are. */
-  aim: (wishAt: WishAt) => void;
-  pan: (still: boolean) => PanGesture;
+  /** Sets the function that finds the wish under a touch. */
+  setRowLookup: (wishAt: WishAt) => void;
+  createGesture: (reducedMotion: boolean) => PanGesture;
 }
 
-export interface Swipe extends Swiping {
+export interface Swipe extends SwipeTracker {
   /** For the view that holds the rows. */
   gesture: PanGesture;
   /** The one wish whose actions are out. */
   wish: Wish | null;
 }
 
-/** What a finger changes between two renders is held here, outside React. */
-function trackSwipes(onOpen: (wish: Wish | null) => void): Swiping {
-  const reach = new Animated.Value(0);
+/** Keeps a swipe's state outside React, as it changes with every move of the finger. */
+function trackSwipes(onOpen: (wish: Wish | null) => void): SwipeTracker {
+  const revealedWidth = new Animated.Value(0);
   // Not variables: Babel makes each gesture callback a worklet, which gets a copy of those.
   const live = {
     wishAt: undefined as WishAt | undefined,
     open: null as Wish | null,
-    touchedAt: 0,
-    from: 0,
+    touchY: 0,
+    startWidth: 0,
     dragging: false,
   };
   const width = (): number => (live.open ? quickSteps(live.open.status).length * ACTION_WIDTH : 0);
@@ -51,7 +51,7 @@ function trackSwipes(onOpen: (wish: Wish | null) => void): Swiping {
     if (live.open !== null) onOpen((live.open = null));
   };
   return {
-    reach,
+    revealedWidth,
     close,
     dragging: () => live.dragging,
     allowsPress(pressed) {
@@ -60,28 +60,28 @@ function trackSwipes(onOpen: (wish: Wish | null) => void): Swiping {
       close();
       return allowed;
     },
-    aim: (latest) => void (live.wishAt = latest),
-    pan: (still) =>
+    setRowLookup: (latest) => void (live.wishAt = latest),
+    createGesture: (reducedMotion) =>
       Gesture.Pan()
         .runOnJS(true)
         .failOffsetY([-2 * SLOP, 2 * SLOP])
-        .onBegin(({ y }) => (live.touchedAt = y))
+        .onBegin(({ y }) => (live.touchY = y))
         .onStart(() => {
-          const touched = live.wishAt?.(live.touchedAt) ?? null;
-          live.from = touched === live.open ? width() : 0;
+          const touched = live.wishAt?.(live.touchY) ?? null;
+          live.startWidth = touched === live.open ? width() : 0;
           live.dragging = true;
-          reach.setValue(live.from);
+          revealedWidth.setValue(live.startWidth);
           onOpen((live.open = touched));
         })
         .onUpdate(({ translationX }) =>
-          reach.setValue(Math.min(Math.max(live.from - translationX, 0), width()))
+          revealedWidth.setValue(Math.min(Math.max(live.startWidth - translationX, 0), width()))
         )
         .onEnd(({ translationX, velocityX }) => {
-          const pulled = -translationX - CARRY * velocityX;
-          const stays = live.from > 0 ? pulled > -sizes.touch : pulled > sizes.touch;
-          Animated.timing(reach, {
+          const pulled = -translationX - FLICK_SECONDS * velocityX;
+          const stays = live.startWidth > 0 ? pulled > -sizes.touch : pulled > sizes.touch;
+          Animated.timing(revealedWidth, {
             toValue: stays ? width() : 0,
-            duration: still ? 0 : 140,
+            duration: reducedMotion ? 0 : 140,
             useNativeDriver: Platform.OS !== 'web',
           }).start(({ finished }) => finished && !stays && close());
           setTimeout(() => (live.dragging = false));
@@ -95,20 +95,20 @@ function trackSwipes(onOpen: (wish: Wish | null) => void): Swiping {
  */
 export function useSwipe(enabled: boolean, topInset: number, wishAt: WishAt): Swipe {
   const [wish, setWish] = useState<Wish | null>(null);
-  const [swiping] = useState(() => trackSwipes(setWish));
-  const still = useReducedMotion();
-  useLayoutEffect(() => swiping.aim(wishAt));
-  useFocusEffect(useCallback(() => swiping.close, [swiping]));
+  const [tracker] = useState(() => trackSwipes(setWish));
+  const reducedMotion = useReducedMotion();
+  useLayoutEffect(() => tracker.setRowLookup(wishAt));
+  useFocusEffect(useCallback(() => tracker.close, [tracker]));
 
   const open = wish !== null;
   const gesture = useMemo(
     () =>
-      swiping
-        .pan(still)
+      tracker
+        .createGesture(reducedMotion)
         .enabled(enabled)
         .hitSlop({ top: -topInset })
         .activeOffsetX(open ? [-SLOP, SLOP] : -SLOP),
-    [swiping, still, enabled, topInset, open]
+    [tracker, reducedMotion, enabled, topInset, open]
   );
-  return { ...swiping, gesture, wish };
+  return { ...tracker, gesture, wish };
 }

@@ -10,10 +10,9 @@ interface Props {
   tone?: Tone;
   /** A badge with no tone is always outlined. */
   outlined?: boolean;
-  dot?: boolean;
 }
 
-export function Badge({ label, tone, outlined = !tone, dot }: Props): ReactElement {
+export function Badge({ label, tone, outlined = !tone }: Props): ReactElement {
   const shades = tone && tones[tone];
   return (
     <View
@@ -23,7 +22,6 @@ export function Badge({ label, tone, outlined = !tone, dot }: Props): ReactEleme
         shades && { backgroundColor: shades.tint },
       ]}
     >
-      {dot && <View style={[styles.dot, { backgroundColor: shades?.dot }]} />}
       <Text
         variant="caption"
         maxFontSizeMultiplier={1.4}

@@ -2,7 +2,7 @@ import type { Grouping, Order, Sort, Status, ViewPrefs } from '../types';
 
 export type Tab = 'all' | Status;
 
-/** A sort, or the day of purchase, which stands in for the score that a purchase lacks. */
+/** A sort, or `bought`: purchases have no score, so under Active their tab goes by their day. */
 export type Ranking = Sort | 'bought';
 
 export function getRanking(sort: Sort, tab: Tab): Ranking {
@@ -14,7 +14,7 @@ type BothWays = [forward: string, reversed: string];
 interface RankingWords {
   name: string;
   described: BothWays;
-  /** Short enough for a button. An arrow would mean the highest score, but the lowest price. */
+  /** Short enough for the sort button. Words are used because an arrow's meaning would differ by sort. */
   direction: BothWays;
 }
 

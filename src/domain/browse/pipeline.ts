@@ -32,30 +32,30 @@ export interface Query {
 }
 
 /** What the search and the filters leave, whatever the tab and the order. */
-export interface Found {
+export interface Matches {
   entries: readonly IndexedWish[];
   withStatus: Record<Status, Wish[]>;
   counts: Record<Tab, number>;
 }
 
-export interface Browsed extends Found, ViewRows {
+export interface Browsed extends Matches, ViewRows {
   sections: Section[];
   /** The tab's wishes in order, with those that are folded away. */
-  held: Wish[];
+  tabWishes: Wish[];
   totals: Record<Status, Money[]>;
   sumSection: (section: Section) => Money[];
 }
 
 const searchWords = (search: string): string[] => [...new Set(fold(search).match(/\S+/g))];
 
-export function find(
+export function findMatches(
   wishes: readonly Wish[],
   { search, filters, today, histories }: Pick<Query, 'search' | 'filters' | 'today' | 'histories'>
-): Found {
+): Matches {
   let entries = passing(indexWishes(wishes), filters, today, histories);
   for (const word of searchWords(search)) entries = entries.filter(matchesWord(word));
 
-  const withStatus: Found['withStatus'] = {
+  const withStatus: Matches['withStatus'] = {
     wanted: [],
     considering: [],
     purchased: [],
@@ -65,7 +65,7 @@ export function find(
     const { wish } = entries[at] as IndexedWish;
     withStatus[wish.status].push(wish);
   }
-  const counts = { all: 0 } as Found['counts'];
+  const counts = { all: 0 } as Matches['counts'];
   for (const status of STATUSES) counts[status] = withStatus[status].length;
   for (const status of statusesShown({ tab: 'all', filters })) counts.all += counts[status];
   return { entries, withStatus, counts };
@@ -78,12 +78,12 @@ function statusesShown({ tab, filters }: Pick<Query, 'tab' | 'filters'>): readon
   return chosen.length === 0 ? STATUSES : STATUSES.filter((status) => chosen.includes(status));
 }
 
-const results = memoizeWeakly<Found, Map<string, unknown>>(() => new Map());
+const results = memoizeWeakly<Matches, Map<string, unknown>>(() => new Map());
 
-/** Keeps a result for as long as `found` is, so going back to a tab or an order costs nothing. */
-function cached<Result>(found: Found, key: string, work: () => Result): Result {
-  if (!results(found).has(key)) results(found).set(key, work());
-  return results(found).get(key) as Result;
+/** Keeps a result for as long as `matches` is, so going back to a tab or an order costs nothing. */
+function cached<Result>(matches: Matches, key: string, work: () => Result): Result {
+  if (!results(matches).has(key)) results(matches).set(key, work());
+  return results(matches).get(key) as Result;
 }
 
 /**
@@ -92,33 +92,38 @@ function cached<Result>(found: Found, key: string, work: () => Result): Result {
  * tab does not, so that all tabs count the same one.
  */
 export function countedInTab(
-  found: Found,
+  matches: Matches,
   query: Pick<Query, 'tab' | 'filters' | 'today'>,
   wishes: readonly Wish[]
 ): Record<Status, Wish[]> {
   const { tab, today } = query;
   const statuses = tab === 'all' ? statusesShown(query) : STATUSES;
-  const counted = cached(found, `counted ${statuses.join()} ${today}`, () => {
-    const candidates = statuses.map((status) => found.withStatus[status]);
+  const counted = cached(matches, `counted ${statuses.join()} ${today}`, () => {
+    const candidates = statuses.map((status) => matches.withStatus[status]);
     return countedByStatus(([] as Wish[]).concat(...candidates), wishes, today);
   });
   if (tab === 'all') return counted;
   return { wanted: [], considering: [], purchased: [], paused: [], [tab]: counted[tab] };
 }
 
-export function addUp(
-  found: Found,
+export function getTabTotals(
+  matches: Matches,
   query: Pick<Query, 'tab' | 'filters' | 'today'>,
   wishes: readonly Wish[]
 ): Browsed['totals'] {
-  return cached(found, `totals ${query.tab} ${query.today}`, () =>
-    totalsByStatus(countedInTab(found, query, wishes))
+  return cached(matches, `totals ${query.tab} ${query.today}`, () =>
+    totalsByStatus(countedInTab(matches, query, wishes))
   );
 }
 
-export function rank(found: Found, sort: Ranking, reversed: boolean, today: Day): Sorted {
-  return cached(found, `${sort} ${reversed} ${today}`, () =>
-    sortEntries(found.entries, { sort, reversed }, dayNumber(today))
+export function sortMatches(
+  matches: Matches,
+  sort: Ranking,
+  reversed: boolean,
+  today: Day
+): Sorted {
+  return cached(matches, `${sort} ${reversed} ${today}`, () =>
+    sortEntries(matches.entries, { sort, reversed }, dayNumber(today))
   );
 }
 
@@ -130,13 +135,13 @@ export function namesStatuses({ tab, filters }: Pick<Query, 'tab' | 'filters'>):
 /** A section's part of the tab's totals. Alternatives count once, in whichever section that is. */
 export function sumSection(
   section: Section,
-  found: Found,
+  matches: Matches,
   query: Pick<Query, 'tab' | 'filters' | 'today'>,
   wishes: readonly Wish[]
 ): Money[] {
   const getCounted = (): Set<Wish> =>
-    cached(found, `alternatives ${query.tab} ${query.today}`, () => {
-      const counted = ([] as Wish[]).concat(...Object.values(countedInTab(found, query, wishes)));
+    cached(matches, `alternatives ${query.tab} ${query.today}`, () => {
+      const counted = ([] as Wish[]).concat(...Object.values(countedInTab(matches, query, wishes)));
       return new Set(counted.filter(({ alternativeGroup }) => alternativeGroup !== null));
     });
   const anyStatus = namesStatuses(query);
@@ -158,7 +163,7 @@ const UNRANKED_NAMES: Partial<Record<Ranking, string>> = {
 };
 
 /** Picks one tab's wishes from the sorted ones, and cuts them into sections. */
-export function arrange(sorted: Sorted, query: Query): SectionedWishes {
+export function cutIntoSections(sorted: Sorted, query: Query): SectionedWishes {
   const { tab, grouping } = query;
   const ranking = getRanking(query.order.sort, tab);
   const statuses = statusesShown(query);
@@ -197,14 +202,17 @@ export function browse(
   isFolded = (section: Section): boolean => startsFolded(section, query)
 ): Browsed {
   const { order, tab, today } = query;
-  const found = find(wishes, query);
-  const arranged = arrange(rank(found, getRanking(order.sort, tab), order.reversed, today), query);
+  const matches = findMatches(wishes, query);
+  const sectioned = cutIntoSections(
+    sortMatches(matches, getRanking(order.sort, tab), order.reversed, today),
+    query
+  );
   return {
-    ...found,
-    ...listRows(arranged, isFolded),
-    sections: arranged.sections,
-    held: listWishes(arranged),
-    totals: addUp(found, query, wishes),
-    sumSection: (section) => sumSection(section, found, query, wishes),
+    ...matches,
+    ...listRows(sectioned, isFolded),
+    sections: sectioned.sections,
+    tabWishes: listWishes(sectioned),
+    totals: getTabTotals(matches, query, wishes),
+    sumSection: (section) => sumSection(section, matches, query, wishes),
   };
 }

@@ -5,26 +5,26 @@ import type { Ranking } from './orders';
 
 type Key = number | string | null;
 
-interface Rule {
-  keyOf: (entry: IndexedWish, today: number) => Key;
+interface SortKey {
+  getKey: (entry: IndexedWish, today: number) => Key;
   first: 'lowest' | 'highest';
 }
 
-const RULES: Record<Ranking, Rule> = {
+const SORT_KEYS: Record<Ranking, SortKey> = {
   score: {
-    keyOf: (entry, today) =>
+    getKey: (entry, today) =>
       entry.wish.status === 'purchased' ? null : scoreOn(entry.basis, today),
     first: 'highest',
   },
   bought: {
-    keyOf: ({ wish }) => wish.purchasedOn && wish.purchasedOn + (wish.purchasedAt ?? ''),
+    getKey: ({ wish }) => wish.purchasedOn && wish.purchasedOn + (wish.purchasedAt ?? ''),
     first: 'highest',
   },
-  newest: { keyOf: (entry) => entry.wish.createdAt, first: 'highest' },
-  price: { keyOf: (entry) => entry.cost?.amount ?? null, first: 'lowest' },
-  decisionDate: { keyOf: (entry) => entry.decisionDay, first: 'lowest' },
-  name: { keyOf: nameKey, first: 'lowest' },
-  myOrder: { keyOf: cachedOrderKey, first: 'lowest' },
+  newest: { getKey: (entry) => entry.wish.createdAt, first: 'highest' },
+  price: { getKey: (entry) => entry.cost?.amount ?? null, first: 'lowest' },
+  decisionDate: { getKey: (entry) => entry.decisionDay, first: 'lowest' },
+  name: { getKey: nameKey, first: 'lowest' },
+  myOrder: { getKey: cachedOrderKey, first: 'lowest' },
 };
 
 interface SortOrder {
@@ -43,19 +43,19 @@ export interface Sorted {
  * keys are sorted, by the engine itself: without a JIT, a comparison function costs far more.
  */
 function sortByKey(entries: readonly IndexedWish[], order: SortOrder, today: number): Sorted {
-  const { keyOf, first } = RULES[order.sort];
+  const { getKey, first } = SORT_KEYS[order.sort];
   // Each key leads to its first entry, and each entry to the next with that key.
   const firstWith = new Map<Key, number>();
-  const following = new Int32Array(entries.length);
+  const nextWithKey = new Int32Array(entries.length);
   for (let at = entries.length - 1; at >= 0; at -= 1) {
-    const key = keyOf(entries[at] as IndexedWish, today);
-    following[at] = firstWith.get(key) ?? -1;
+    const key = getKey(entries[at] as IndexedWish, today);
+    nextWithKey[at] = firstWith.get(key) ?? -1;
     firstWith.set(key, at);
   }
   const wishesWith = (keys: Iterable<Key>): Wish[] => {
     const wishes: Wish[] = [];
     for (const key of keys) {
-      for (let at = firstWith.get(key) ?? -1; at >= 0; at = following[at] as number) {
+      for (let at = firstWith.get(key) ?? -1; at >= 0; at = nextWithKey[at] as number) {
         wishes.push((entries[at] as IndexedWish).wish);
       }
     }

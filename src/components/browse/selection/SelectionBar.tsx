@@ -38,7 +38,7 @@ const BUTTONS: { step: Step; label: string; icon: IconName; color?: string }[] =
 /** What can be done to the ticked wishes. It stands where the bottom bar does. */
 export function SelectionBar({ view }: { view: Browsing }): ReactElement {
   const selected = useSelected(view.wishes);
-  const shown = useSelected(view.held);
+  const shown = useSelected(view.tabWishes);
   const [step, setStep] = useState<Step | null>(null);
   const close = (): void => setStep(null);
   const closing = (act: () => unknown) => () => {

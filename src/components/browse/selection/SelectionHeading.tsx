@@ -25,8 +25,8 @@ interface Props {
 
 export function SelectionHeading({ view, children }: Props): ReactElement {
   const selected = useSelected(view.wishes);
-  const selectedHere = useSelected(view.held);
-  const all = selectedHere.length > 0 && selectedHere.length === view.held.length;
+  const selectedHere = useSelected(view.tabWishes);
+  const all = selectedHere.length > 0 && selectedHere.length === view.tabWishes.length;
   const count = `${selected.length.toLocaleString(deviceLocale())} selected`;
   const toggleLabel = all ? 'Select none' : 'Select all';
   useAnnouncement(count);
@@ -35,7 +35,7 @@ export function SelectionHeading({ view, children }: Props): ReactElement {
   useEffect(() => stopSelecting, []);
 
   const toggleAll = (): void => {
-    selectOnly(all ? [] : selected.concat(view.held).map(({ id }) => id));
+    selectOnly(all ? [] : selected.concat(view.tabWishes).map(({ id }) => id));
     // What is ticked should not be out of sight.
     if (!all) view.setFolded(view.sections, false);
   };
