@@ -104,6 +104,8 @@ const CELL_AFTER_LINK =
 const LINK_AMONG_CELLS = /,https?:\/\/\S*,|^https?:\/\/[^\s,?]+,\p{Lu}\p{Ll}[^/,]*,/u;
 /** A bracket that closes only after the price: "Emma (paperback, £7)". */
 const BRACKET_OVER_CUT = new RegExp(`(?<=\\S) \\((?=[^()${CUT}]*${CUT})`);
+/** A price is looked for this far into a line's words. Reading thousands of numbers would be slow. */
+const PRICE_REACH = 2000;
 /** No wish takes a longer line, and the patterns here would be slow on one. */
 export const LONGEST_LINE = 12_000;
 
@@ -147,8 +149,9 @@ function takePrice(written: string, line: LineParts): string {
     return written;
   }
   const { text, taken } = takeSidePrices(written, CUT);
-  const price = priceAmongWords(text);
-  if (!price) return written;
+  // The margin keeps a price that begins within reach from being cut short.
+  const price = priceAmongWords(text.slice(0, PRICE_REACH + 100));
+  if (!price || price.start > PRICE_REACH) return written;
   line.notes.push(...taken);
   let [before, after] = [text.slice(0, price.start), text.slice(price.end)];
   line.values.price = `${price.digits}${price.times > 1 ? 'k' : ''} ${price.sign}`;
