@@ -10,6 +10,7 @@ import {
 import { countedByStatus } from '@/domain/planning/totals';
 import { addDays } from '@/domain/dates/dates';
 import { wishScore } from '@/domain/wish/score';
+import { newestFirst } from '@/domain/wish/wishes';
 import { STATUSES, type Wish } from '@/domain/types';
 import { sampleList, sampleWish } from '../../../scripts/samples/records';
 
@@ -18,8 +19,8 @@ const [ROOM, OTHER] = [sampleList(0).id, sampleList(1).id];
 
 function plan(amount: number, fields: Partial<Wish>[], locale = 'en-US') {
   const wishes = fields.map((one, at) => sampleWish(at, one));
-  const spending = calculateSpending(ROOM, { amount, currency: 'EUR' }, wishes, TODAY);
-  const fit = fitToBudget(ROOM, spending, wishes, TODAY);
+  const spending = calculateSpending(ROOM, { amount, currency: 'EUR' }, newestFirst(wishes), TODAY);
+  const fit = fitToBudget(spending, TODAY);
   const { spent, left } = describeSpending(spending, locale);
   const words = [
     spent,
@@ -109,10 +110,10 @@ test('of alternatives, only the one that counts can be in budget, and none once 
   ];
   const names = ({ fit }) =>
     [fit.fitting, fit.outranked, fit.beyond].map((some) => some.map(({ name }) => name).join());
-  expect(names(plan(1000, sofas))).toEqual(['', 'Linen,Cord', 'Velvet']);
-  expect(names(plan(3000, sofas))).toEqual(['Velvet', 'Linen,Cord', '']);
+  expect(names(plan(1000, sofas))).toEqual(['', 'Cord,Linen', 'Velvet']);
+  expect(names(plan(3000, sofas))).toEqual(['Velvet', 'Cord,Linen', '']);
   const inDollars = bought(5, { currency: 'USD', alternativeGroup: 'sofa' });
-  expect(names(plan(1000, [...sofas, inDollars]))).toEqual(['', 'Velvet,Linen,Cord', '']);
+  expect(names(plan(1000, [...sofas, inDollars]))).toEqual(['', 'Cord,Linen,Velvet', '']);
 });
 
 test.each([
@@ -182,7 +183,10 @@ describe('for any wishes', () => {
   test('going down by score, a Wanted wish is in budget exactly when it still fits', () =>
     holds(({ wishes, spending, fit }) => {
       let left = cents(spending.left);
-      const expected = inRoom(countedByStatus(wishes, wishes, TODAY).wanted, 'wanted')
+      const list = wishes.filter(({ wishlistId }) => wishlistId === ROOM);
+      const counted = countedByStatus(list, list, TODAY).wanted;
+      const expected = inRoom(wishes, 'wanted')
+        .filter((wish) => counted.includes(wish))
         .filter(({ price, currency }) => price !== null && currency === 'EUR')
         .reverse()
         .sort((a, b) => wishScore(b, TODAY) - wishScore(a, TODAY))

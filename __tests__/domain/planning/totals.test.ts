@@ -8,6 +8,7 @@ import {
 import { NO_FILTERS } from '@/domain/browse/filters';
 import { getTabTotals, countedInTab, findMatches } from '@/domain/browse/pipeline';
 import { calculateSpending, fitToBudget } from '@/domain/planning/budget';
+import { sumCents, wishCost } from '@/domain/wish/cost';
 import { wishScore } from '@/domain/wish/score';
 import { STATUSES } from '@/domain/types';
 import { sampleList, sampleWish } from '../../../scripts/samples/records';
@@ -128,6 +129,27 @@ test('currencies are mixed also where a total leaves one out', () => {
   expect(hasMixedCurrencies(makeWishes([sofa(null, 'paused', yen), sofa(900)]))).toBe(false);
 });
 
+test('a sum takes each wish at what its cell and the budget say it costs', () => {
+  const amount = fc.nat(1e9).map((cents) => cents / 100);
+  const currency = fc.constantFrom('EUR', 'USD');
+  const anyWish = fc.record({
+    status: fc.constantFrom(...STATUSES),
+    price: fc.option(amount),
+    currency,
+    quantity: fc.integer({ min: 1, max: 999 }),
+    paid: fc.option(fc.record({ amount, currency })),
+  });
+  fc.assert(
+    fc.property(anyWish, (wish) => {
+      const cost = wishCost(wish, 'all');
+      expect(sumCents([wish])).toEqual(
+        cost ? { [cost.currency]: Math.round(cost.amount * 100) } : {}
+      );
+    }),
+    { seed: 30 }
+  );
+});
+
 test('no sort changes a total', () => {
   const anyWish = fc.record({
     status: fc.constantFrom(...STATUSES),
@@ -188,7 +210,7 @@ test('the All tab, the status tabs, the budget bar and What fits count the same 
 
         const inEuros = ({ currency }) => currency === 'EUR';
         const spending = calculateSpending(listId, { amount, currency: 'EUR' }, wishes, TODAY);
-        const { fitting, beyond } = fitToBudget(listId, spending, wishes, TODAY);
+        const { fitting, beyond } = fitToBudget(spending, TODAY);
         expect(ids([...fitting, ...beyond])).toEqual(ids(counted('all').wanted.filter(inEuros)));
         expect(spending.wanted).toBe(totals('all').wanted.find(inEuros)?.amount ?? 0);
       }

@@ -30,12 +30,7 @@ export const BudgetBar = memo(function BudgetBar({
         </Touchable>
       )}
       {spending && sheet === 'fit' && (
-        <InBudgetSheet
-          listId={listId}
-          spending={spending}
-          onEdit={() => setSheet('edit')}
-          onClose={close}
-        />
+        <InBudgetSheet spending={spending} onEdit={() => setSheet('edit')} onClose={close} />
       )}
       {list && sheet === 'edit' && <ListEditor forBudget list={list} onClose={close} />}
     </>

@@ -8,7 +8,6 @@ import {
   fitToBudget,
   type Spending,
 } from '@/domain/planning/budget';
-import { useWishes } from '@/hooks/library/useLibrary';
 import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { spacing } from '@/theme';
@@ -16,19 +15,14 @@ import { SheetList } from '@/components/ui/SheetList';
 import { WishLine } from './WishLine';
 
 interface Props {
-  listId: string;
   spending: Spending;
   onEdit: () => void;
   onClose: () => void;
 }
 
-export function InBudgetSheet({ listId, spending, onEdit, onClose }: Props): ReactElement {
-  const wishes = useWishes();
+export function InBudgetSheet({ spending, onEdit, onClose }: Props): ReactElement {
   const today = useToday();
-  const fit = useMemo(
-    () => fitToBudget(listId, spending, wishes, today),
-    [listId, spending, wishes, today]
-  );
+  const fit = useMemo(() => fitToBudget(spending, today), [spending, today]);
   const locale = deviceLocale();
   const uncounted = describeUncounted(fit.uncounted, locale);
   return (

@@ -1,8 +1,8 @@
-import { indexWishes } from '../browse/keys';
+import { indexWish } from '../browse/keys';
 import { sortEntries } from '../browse/sort';
-import { wishCost } from '../wish/cost';
+import { sumCents, wishCost } from '../wish/cost';
 import { dayNumber } from '../dates/dates';
-import { memoize, memoizeWeakly } from '../utils/memoize';
+import { memoizeWeakly } from '../utils/memoize';
 import { formatBriefly, toCents } from '../money/money';
 import { countedAlternatives, isCounted } from './alternatives';
 import type { Day, Money, Order, Wish } from '../types';
@@ -13,6 +13,14 @@ export interface Uncounted {
   otherCurrency: number;
 }
 
+interface WantedWishes {
+  /** Those that the budget counts, newest first. */
+  counted: Wish[];
+  /** Left out because one of their alternatives counts instead. */
+  outranked: Wish[];
+  uncounted: Uncounted;
+}
+
 export interface Spending {
   budget: Money;
   spent: number;
@@ -20,6 +28,7 @@ export interface Spending {
   left: number;
   /** What the Wanted wishes that count would cost together. */
   wanted: number;
+  wantedWishes: WantedWishes;
   /** Of the purchases. */
   uncounted: Uncounted;
 }
@@ -28,7 +37,6 @@ export interface Fit {
   /** Highest score first, as are those beyond the budget. */
   fitting: Wish[];
   beyond: Wish[];
-  /** Wanted wishes that are left out because one of their alternatives counts instead. */
   outranked: Wish[];
   /** What the fitting wishes cost together. */
   total: number;
@@ -42,84 +50,77 @@ const BY_SCORE: Order = { sort: 'score', reversed: false };
 interface BudgetWishes {
   purchased: Wish[];
   wanted: Wish[];
-  outranked: Wish[];
+  /** Those of either kind that have alternatives. No other status can count before them. */
+  alternatives: Wish[];
 }
 
-const noWishes = (): BudgetWishes => ({ purchased: [], wanted: [], outranked: [] });
+const noWishes = (): BudgetWishes => ({ purchased: [], wanted: [], alternatives: [] });
 
 /** One pass over the library serves every list. */
-const budgetWishesByList = memoizeWeakly((wishes: readonly Wish[]) =>
-  memoize((today: Day): Map<string, BudgetWishes> => {
-    const alternatives = countedAlternatives(wishes, today);
-    const byList = new Map<string, BudgetWishes>();
-    for (let at = 0; at < wishes.length; at += 1) {
-      const wish = wishes[at] as Wish;
-      const { status } = wish;
-      if (status !== 'wanted' && status !== 'purchased') continue;
-      let list = byList.get(wish.wishlistId);
-      if (!list) byList.set(wish.wishlistId, (list = noWishes()));
-      if (status === 'purchased') list.purchased.push(wish);
-      else (isCounted(wish, alternatives) ? list.wanted : list.outranked).push(wish);
-    }
-    return byList;
-  })
-);
-
-function getBudgetWishes(listId: string, wishes: readonly Wish[], today: Day): BudgetWishes {
-  return budgetWishesByList(wishes)(today).get(listId) ?? noWishes();
-}
-
-function sumInCurrency(
-  wishes: readonly Wish[],
-  currency: string
-): { cents: number; uncounted: Uncounted } {
-  const uncounted = { noPrice: 0, otherCurrency: 0 };
-  let cents = 0;
+const budgetWishesByList = memoizeWeakly((wishes: readonly Wish[]): Map<string, BudgetWishes> => {
+  const byList = new Map<string, BudgetWishes>();
   for (let at = 0; at < wishes.length; at += 1) {
-    const cost = wishCost(wishes[at] as Wish, 'all');
-    if (cost === null) uncounted.noPrice += 1;
-    else if (cost.currency !== currency) uncounted.otherCurrency += 1;
-    else cents += toCents(cost.amount);
+    const wish = wishes[at] as Wish;
+    const { status } = wish;
+    if (status !== 'wanted' && status !== 'purchased') continue;
+    let list = byList.get(wish.wishlistId);
+    if (!list) byList.set(wish.wishlistId, (list = noWishes()));
+    (status === 'wanted' ? list.wanted : list.purchased).push(wish);
+    if (wish.alternativeGroup !== null) list.alternatives.push(wish);
   }
-  return { cents, uncounted };
+  return byList;
+});
+
+function classifyWanted(list: BudgetWishes, currency: string, today: Day): WantedWishes {
+  const alternatives = countedAlternatives(list.alternatives, today);
+  const counted: Wish[] = [];
+  const outranked: Wish[] = [];
+  const uncounted = { noPrice: 0, otherCurrency: 0 };
+  const { wanted } = list;
+  for (let at = 0; at < wanted.length; at += 1) {
+    const wish = wanted[at] as Wish;
+    if (wish.alternativeGroup !== null && !isCounted(wish, alternatives)) outranked.push(wish);
+    else if (wish.price === null) uncounted.noPrice += 1;
+    else if (wish.currency !== currency) uncounted.otherCurrency += 1;
+    else counted.push(wish);
+  }
+  return { counted, outranked, uncounted };
 }
 
-/** `wishes` is the whole library, so no search or filter changes what is left. */
+/** `wishes` is the whole library, newest first, so no search or filter changes what is left. */
 export function calculateSpending(
   listId: string,
   budget: Money,
   wishes: readonly Wish[],
   today: Day
 ): Spending {
-  const { purchased, wanted } = getBudgetWishes(listId, wishes, today);
-  const { cents, uncounted } = sumInCurrency(purchased, budget.currency);
+  const list = budgetWishesByList(wishes).get(listId) ?? noWishes();
+  const uncounted = { noPrice: 0, otherCurrency: 0 };
+  let cents = 0;
+  for (const { paid } of list.purchased) {
+    if (paid === null) uncounted.noPrice += 1;
+    else if (paid.currency !== budget.currency) uncounted.otherCurrency += 1;
+    else cents += toCents(paid.amount);
+  }
+  const wantedWishes = classifyWanted(list, budget.currency, today);
   return {
     budget,
     spent: cents / 100,
     left: (toCents(budget.amount) - cents) / 100,
-    wanted: sumInCurrency(wanted, budget.currency).cents / 100,
+    wanted: (sumCents(wantedWishes.counted)[budget.currency] ?? 0) / 100,
+    wantedWishes,
     uncounted,
   };
 }
 
 /** Going down by score, newest first among equals, takes each Wanted wish that counts and still fits. */
-export function fitToBudget(
-  listId: string,
-  spending: Spending,
-  wishes: readonly Wish[],
-  today: Day
-): Fit {
-  const uncounted = { ...spending.uncounted };
-  const { currency } = spending.budget;
-  const priced: Wish[] = [];
-  const { wanted, outranked } = getBudgetWishes(listId, wishes, today);
-  for (let at = 0; at < wanted.length; at += 1) {
-    const wish = wanted[at] as Wish;
-    if (wish.price === null) uncounted.noPrice += 1;
-    else if (wish.currency !== currency) uncounted.otherCurrency += 1;
-    else priced.push(wish);
-  }
-  const { ranked } = sortEntries(indexWishes(priced), BY_SCORE, dayNumber(today));
+export function fitToBudget(spending: Spending, today: Day): Fit {
+  const { counted, outranked, uncounted: wanted } = spending.wantedWishes;
+  const uncounted = {
+    noPrice: spending.uncounted.noPrice + wanted.noPrice,
+    otherCurrency: spending.uncounted.otherCurrency + wanted.otherCurrency,
+  };
+  const { ranked } = sortEntries(counted.map(indexWish), BY_SCORE, dayNumber(today));
 
   const fitting: Wish[] = [];
   const beyond: Wish[] = [];

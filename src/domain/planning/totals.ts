@@ -1,5 +1,5 @@
-import { wishCost, type Costed } from '../wish/cost';
-import { formatMoney, toCents } from '../money/money';
+import { sumCents, wishCost, type Costed } from '../wish/cost';
+import { formatMoney } from '../money/money';
 import { alternativeGroups, countedAlternatives, isCounted } from './alternatives';
 import { isLetGo, STATUS_NAMES } from '../wish/status';
 import type { Day, Money, Status, Wish } from '../types';
@@ -20,32 +20,31 @@ export function countedByStatus(
   all: readonly Wish[],
   today: Day
 ): Record<Status, Wish[]> {
-  const alternatives = countedAlternatives(shown, today);
   const wanted: Wish[] = [];
   const considering: Wish[] = [];
   const purchased: Wish[] = [];
   const paused: Wish[] = [];
+  const alternatives: Wish[] = [];
   for (let at = 0; at < shown.length; at += 1) {
     const wish = shown[at] as Wish;
-    const { status, alternativeGroup: group } = wish;
-    if (group !== null && !isCounted(wish, alternatives)) continue;
-    if (status === 'wanted') wanted.push(wish);
+    const { status } = wish;
+    if (status === 'purchased') purchased.push(wish);
+    if (wish.alternativeGroup !== null) alternatives.push(wish);
+    else if (status === 'wanted') wanted.push(wish);
     else if (status === 'considering') considering.push(wish);
-    else if (status === 'purchased') purchased.push(wish);
-    else if (group === null ? isLetGo(wish) : alternativeGroups(all).get(group)?.every(isLetGo))
-      paused.push(wish);
+    else if (isLetGo(wish)) paused.push(wish);
   }
+  countedAlternatives(alternatives, today).forEach((wish, group) => {
+    if (wish.status === 'wanted') wanted.push(wish);
+    else if (wish.status === 'considering') considering.push(wish);
+    else if (isLetGo(wish) && alternativeGroups(all).get(group)?.every(isLetGo)) paused.push(wish);
+  });
   return { wanted, considering, purchased, paused };
 }
 
 /** What all of these cost, with one sum for each currency. The largest comes first. */
 export function sumCosts(wishes: readonly Costed[]): Money[] {
-  const cents: Record<string, number> = {};
-  for (let at = 0; at < wishes.length; at += 1) {
-    const cost = wishCost(wishes[at] as Costed, 'all');
-    if (cost !== null) cents[cost.currency] = (cents[cost.currency] ?? 0) + toCents(cost.amount);
-  }
-  return Object.entries(cents)
+  return Object.entries(sumCents(wishes))
     .map(([currency, sum]) => ({ currency, amount: sum / 100 }))
     .sort((a, b) => b.amount - a.amount);
 }

@@ -16,6 +16,24 @@ export function wishCost(wish: Costed, count: 'one' | 'all'): Money | null {
   return { amount, currency };
 }
 
+/**
+ * Adds up `wishCost(wish, 'all')`, in cents by currency. It repeats that rule inline, because without
+ * a JIT the calls for 10,000 wishes take longer than the sum itself.
+ */
+export function sumCents(wishes: readonly Costed[]): Record<string, number> {
+  const cents: Record<string, number> = {};
+  const { round } = Math;
+  for (let at = 0; at < wishes.length; at += 1) {
+    const { status, paid, price, currency, quantity } = wishes[at] as Costed;
+    if (status === 'purchased') {
+      if (paid !== null)
+        cents[paid.currency] = (cents[paid.currency] ?? 0) + round(paid.amount * 100);
+    } else if (price !== null)
+      cents[currency] = (cents[currency] ?? 0) + round(price * 100) * quantity;
+  }
+  return cents;
+}
+
 /** What the amount paid starts as. None above the largest amount, which no form or file takes. */
 export function fullPrice(wish: Pick<Wish, 'price' | 'currency' | 'quantity'>): Money | null {
   const { price, currency, quantity } = wish;
