@@ -109,7 +109,24 @@ export function prepareKeys(wish: Wish): void {
   getSectionKeys(wish);
 }
 
+/** After an edit, only the edited wishes need new entries. Null if the wishes or their order differ. */
+function updateIndex(index: readonly IndexedWish[], wishes: readonly Wish[]): IndexedWish[] | null {
+  if (index.length !== wishes.length) return null;
+  const updated = index.slice();
+  for (let at = 0; at < wishes.length; at += 1) {
+    const wish = wishes[at] as Wish;
+    const old = (index[at] as IndexedWish).wish;
+    if (wish === old) continue;
+    if (wish.id !== old.id || wish.createdAt !== old.createdAt) return null;
+    updated[at] = indexWish(wish);
+  }
+  return updated;
+}
+
+let latestIndex: readonly IndexedWish[] = [];
+
 /** The wishes with their keys, newest first. */
-export const indexWishes = memoizeWeakly((wishes: readonly Wish[]): readonly IndexedWish[] =>
-  newestFirst(wishes).map(indexWish)
-);
+export const indexWishes = memoizeWeakly((wishes: readonly Wish[]): readonly IndexedWish[] => {
+  latestIndex = updateIndex(latestIndex, wishes) ?? newestFirst(wishes).map(indexWish);
+  return latestIndex;
+});
