@@ -55,6 +55,18 @@ function DetailScreen({ wish, onDelete }: { wish: Wish; onDelete: () => void }):
     <Screen>
       <TopBar>
         <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+        {/* On a small phone, the question and a message can leave no room for the headline. */}
+        {deciding && (
+          <Text
+            aria-hidden
+            variant="strong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {wish.name}
+          </Text>
+        )}
       </TopBar>
       <Page wish={wish} deciding={deciding} />
       <ActionBar wish={wish} deciding={deciding} onDelete={onDelete} />
@@ -123,6 +135,7 @@ function Note({ caption, text }: { caption: string; text: string | null }): Reac
 
 const styles = StyleSheet.create({
   page: { ...column, gap: spacing.md, padding: spacing.md, paddingTop: 0 },
+  title: { flex: 1, paddingEnd: spacing.md },
   sections: { gap: spacing.lg, paddingTop: spacing.sm },
   note: { gap: spacing.sm },
 });

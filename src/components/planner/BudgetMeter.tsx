@@ -49,7 +49,7 @@ export function BudgetMeter({ spending, opens }: Props): ReactElement {
             {wanted}
           </Text>
         )}
-        <View style={styles.left}>
+        <View style={[styles.left, opens && styles.atEnd]}>
           <Text variant={variant} style={[styles.amount, { color }]}>
             {left}
           </Text>
@@ -67,9 +67,10 @@ export function BudgetMeter({ spending, opens }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   meter: { gap: spacing.xs },
-  amounts: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  amounts: { ...row, flexWrap: 'wrap', columnGap: spacing.sm },
   wanted: { color: tones.blue.text },
   left: { ...row, flexShrink: 1, gap: spacing.xs },
+  atEnd: { marginStart: 'auto' },
   amount: { flexShrink: 1 },
   warning: { color: tones.amber.text },
 });
