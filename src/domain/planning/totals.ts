@@ -34,10 +34,12 @@ export function countedByStatus(
     else if (status === 'considering') considering.push(wish);
     else if (isLetGo(wish)) paused.push(wish);
   }
+  const withHidden = shown.length === all.length ? alternatives : all;
   countedAlternatives(alternatives, today).forEach((wish, group) => {
     if (wish.status === 'wanted') wanted.push(wish);
     else if (wish.status === 'considering') considering.push(wish);
-    else if (isLetGo(wish) && alternativeGroups(all).get(group)?.every(isLetGo)) paused.push(wish);
+    else if (isLetGo(wish) && alternativeGroups(withHidden).get(group)?.every(isLetGo))
+      paused.push(wish);
   });
   return { wanted, considering, purchased, paused };
 }
