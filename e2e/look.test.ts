@@ -12,7 +12,7 @@ appTest(
     const controls = page.getByRole('button').or(page.getByRole('radio'));
     assert.deepEqual(await namesOf(controls), [
       ...['Back', 'Wanted', 'Considering', 'Purchased', 'Paused'],
-      ...['Open link, pine.test', 'Check price', 'Edit', 'Share', 'More'],
+      ...['Open link, pine.test', 'Check price', 'Priority, Medium', 'Edit', 'Share', 'More'],
     ]);
     await tap(page, 'More');
     await settles(
