@@ -17,7 +17,7 @@ appTest(
     await tap(page, 'More');
     await settles(
       () => namesOf(controls),
-      ['Close', 'Low', 'Medium', 'High', 'Move to list', 'Duplicate', 'Delete']
+      ['Close', 'Add an alternative', 'Move to list', 'Duplicate', 'Delete']
     );
   },
   inMarch([{ url: 'https://pine.test/lamp' }], FIRST_WISH)
