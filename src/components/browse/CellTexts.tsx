@@ -32,19 +32,11 @@ export function getCellLabel(wish: Wish, content: CellContent, size: CellSize): 
 
 export function CellTexts({ wish, content, size, showsName, style }: Props): ReactElement {
   const { layout, compact, stacked, textScale } = size;
-  const isTile = layout === 'grid';
-  const small = compact && isTile;
+  const small = compact && layout === 'grid';
   const lines = allotLines(content, size);
 
   const name = showsName && (
-    <Text
-      variant={small ? 'label' : 'strong'}
-      numberOfLines={lines.name}
-      maxFontSizeMultiplier={size.maxNameScale}
-      style={styles.name}
-    >
-      {wish.name}
-    </Text>
+    <Name text={wish.name} small={small} lines={lines.name} maxScale={size.maxNameScale} />
   );
   const details = fitDetails(content.details, size).map((line, lineAt) => (
     <View key={lineAt} style={[styles.details, isCompactRow(size) && styles.shrinking]}>
@@ -54,17 +46,14 @@ export function CellTexts({ wish, content, size, showsName, style }: Props): Rea
     </View>
   ));
   const price = (
-    <Text
-      variant={small ? 'caption' : 'small'}
+    <Price
+      text={content.cost}
+      small={small}
       quiet={wishCost(wish, 'one') === null}
-      numberOfLines={1}
-      maxFontSizeMultiplier={FACT_SCALE}
-      style={fitPrice(content.cost, size)}
-    >
-      {content.cost}
-    </Text>
+      {...fitPrice(content.cost, size)}
+    />
   );
-  const status = <StatusBadge status={wish.status} compact={compact || isTile} />;
+  const status = <StatusBadge status={wish.status} />;
   const facts = content.facts.map((fact, at) => <FactText key={at} {...fact} />);
 
   if (isCompactRow(size)) {
@@ -100,6 +89,50 @@ export function CellTexts({ wish, content, size, showsName, style }: Props): Rea
     </View>
   );
 }
+
+// These are the same on a tile and in a row, so a switch of layout does not draw them again.
+
+interface TextProps {
+  text: string;
+  small: boolean;
+}
+
+const Name = memo(function Name({
+  text,
+  small,
+  lines,
+  maxScale,
+}: TextProps & { lines: number; maxScale: number }): ReactElement {
+  return (
+    <Text
+      variant={small ? 'label' : 'strong'}
+      numberOfLines={lines}
+      maxFontSizeMultiplier={maxScale}
+      style={styles.name}
+    >
+      {text}
+    </Text>
+  );
+});
+
+const Price = memo(function Price({
+  text,
+  small,
+  quiet,
+  fontSize,
+}: TextProps & { quiet: boolean; fontSize?: number }): ReactElement {
+  return (
+    <Text
+      variant={small ? 'caption' : 'small'}
+      quiet={quiet}
+      numberOfLines={1}
+      maxFontSizeMultiplier={FACT_SCALE}
+      style={fontSize !== undefined && { fontSize }}
+    >
+      {text}
+    </Text>
+  );
+});
 
 const Detail = memo(function Detail({ text, shrink }: FittedDetail): ReactElement {
   return (

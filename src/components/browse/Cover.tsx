@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { placeholderBackground } from '@/components/ui/Placeholder';
+import { Placeholder, placeholderBackground } from '@/components/ui/Placeholder';
 import { Text } from '@/components/ui/Text';
-import { spacing, type } from '@/theme';
+import { centered, spacing, type } from '@/theme';
 import type { CellSize } from './cellSize';
 import { fitCoverName } from './textFit';
 
@@ -15,9 +15,16 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-/** Stands in for a tile's picture, and bears the name as a book's cover does. */
+/** Stands in for a picture. On a tile it bears the name, as a book's cover does. */
 export const Cover = memo(function Cover({ name, size, style }: Props): ReactElement {
   const { compact, width, cellHeight, textScale } = size;
+  if (size.layout === 'list') {
+    return (
+      <View style={[style, styles.cover, placeholderBackground(name)]}>
+        <Placeholder small name={name} />
+      </View>
+    );
+  }
   const padding = compact ? spacing.xs : spacing.sm;
   const box = {
     width: width - 2 * (padding + spacing.xs),
@@ -42,6 +49,6 @@ export const Cover = memo(function Cover({ name, size, style }: Props): ReactEle
 });
 
 const styles = StyleSheet.create({
-  cover: { justifyContent: 'center', overflow: 'hidden' },
-  name: { textAlign: 'center' },
+  cover: { ...centered, overflow: 'hidden' },
+  name: { alignSelf: 'stretch', textAlign: 'center' },
 });

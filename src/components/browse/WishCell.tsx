@@ -58,7 +58,7 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
   const { wish, size, top, left, ticked } = props;
   const styles = getCellStyles(size);
   const isTile = size.layout === 'grid';
-  const hasCover = isTile && wish.imagePath === null;
+  const hasCover = wish.imagePath === null;
   const content = getCellContent(props, size, deviceLocale());
   return (
     <Touchable
@@ -91,7 +91,7 @@ export const WishCell = memo(function WishCell(props: Props): ReactElement {
         wish={wish}
         content={content}
         size={size}
-        showsName={!hasCover}
+        showsName={!(isTile && hasCover)}
         style={styles.text}
       />
     </Touchable>

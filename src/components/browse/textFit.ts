@@ -8,7 +8,7 @@ const CHARACTER_WIDTH = { digit: 0.53, body: 0.49, heading: 0.56 };
 
 export const FACT_GAP = spacing.sm;
 
-/** The longest status, as a badge with its dot. */
+/** The longest status badge, with the space before it. */
 const STATUS_WIDTH = 92;
 
 /** With less room, every heading has two lines, so that they look alike. */

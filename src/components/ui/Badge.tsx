@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_NAMES } from '@/domain/wish/status';
 import type { Status } from '@/domain/types';
-import { colors, outline, radius, row, sizes, spacing, tones, type Tone } from '@/theme';
+import { colors, outline, radius, row, spacing, tones, type Tone } from '@/theme';
 import { Text } from './Text';
 
 interface Props {
@@ -40,35 +40,18 @@ export const STATUS_TONES: Record<Status, Tone> = {
   paused: 'grey',
 };
 
-interface StatusProps {
-  status: Status;
-  /** Shows only the word on its background, for tight spaces. */
-  compact?: boolean;
-}
-
 /** Nearly every wish is Wanted, so that status has no tint, and the others stand out. */
-export const StatusBadge = memo(function StatusBadge({
-  status,
-  compact,
-}: StatusProps): ReactElement {
-  const { dot, tint, text } = tones[STATUS_TONES[status]];
-  const quiet = status === 'wanted';
-  const word = (
+export const StatusBadge = memo(function StatusBadge({ status }: { status: Status }): ReactElement {
+  const { tint, text } = tones[STATUS_TONES[status]];
+  return (
     <Text
       variant="caption"
       quiet
       maxFontSizeMultiplier={1.4}
-      style={!quiet && [{ color: text }, compact && [styles.compact, { backgroundColor: tint }]]}
+      style={status !== 'wanted' && [styles.status, { color: text, backgroundColor: tint }]}
     >
       {STATUS_NAMES[status]}
     </Text>
-  );
-  if (compact) return word;
-  return (
-    <View style={[styles.badge, quiet ? styles.bare : { backgroundColor: tint }]}>
-      <View style={[styles.dot, { backgroundColor: dot }]} />
-      {word}
-    </View>
   );
 });
 
@@ -83,8 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   outlined: { ...outline, paddingVertical: spacing.xs / 4, backgroundColor: colors.card },
-  dot: { width: sizes.dot, height: sizes.dot, borderRadius: radius.pill },
-  bare: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
-  compact: { overflow: 'hidden', paddingHorizontal: spacing.xs, borderRadius: radius.sm },
+  status: { overflow: 'hidden', paddingHorizontal: spacing.xs, borderRadius: radius.sm },
 });
