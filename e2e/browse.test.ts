@@ -127,6 +127,10 @@ appTest(
     await page.getByRole('searchbox').fill('lamp');
     await sees(page, 'No wishes match');
     await tap(page, 'Clear filters');
+    await shows(page, ['Écru rug']);
+
+    await tap(page, 'Paused, 0', 'tab');
+    await tap(page, 'Clear filters');
     await settles(async () => (await shownNames(page)).length, 3);
   },
   MIXED
