@@ -1,13 +1,21 @@
 // Reads saved pages with the app's own decoder and reader, and prints one JSON line for each.
 import { readFile } from 'node:fs/promises';
+import type { FetchedMetadata } from '../src/domain/types';
 import { MetadataError } from '../src/services/metadata/errors';
 import { readPage } from '../src/services/metadata/reader';
 import { explainPage } from './explainPage';
 
+/** Why a price is offered is part of the explanation, and not of the plain output. */
+function withPlainPrices(details: FetchedMetadata): FetchedMetadata {
+  const otherPrices = details.otherPrices.map(({ price, currency }) => ({ price, currency }));
+  return { ...details, otherPrices };
+}
+
 async function describe(read: typeof readPage, file: string, url: string): Promise<object> {
   try {
     const bytes = await readFile(file);
-    return await read({ bytes, contentType: 'text/html', url, otherImages: true });
+    const details = await read({ bytes, contentType: 'text/html', url, otherImages: true });
+    return read === explainPage ? details : withPlainPrices(details);
   } catch (error) {
     if (error instanceof MetadataError) return { error: error.message };
     throw error;

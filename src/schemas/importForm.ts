@@ -12,12 +12,12 @@ export function correctionSchema(
   currency: string,
   isFixed: boolean
 ): z.ZodType<Correction, Record<'name' | 'url' | 'price' | 'quantity', string>> {
-  const currencyOf = (price: string): string => {
+  const currencyForPrice = (price: string): string => {
     const typed = readTypedAmount(price, locale);
     return (typed.ok && !isFixed && typed.currency) || currency;
   };
   const price = z.string().superRefine((typed, context) => {
-    const message = amountError(typed, currencyOf(typed), locale);
+    const message = amountError(typed, currencyForPrice(typed), locale);
     if (message) context.addIssue({ code: 'custom', message });
   });
   return z
@@ -25,6 +25,6 @@ export function correctionSchema(
     .transform((form) => ({
       ...form,
       price: parseAmountField(form.price, locale),
-      ...(currencyOf(form.price) !== currency && { currency: currencyOf(form.price) }),
+      ...(currencyForPrice(form.price) !== currency && { currency: currencyForPrice(form.price) }),
     }));
 }

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
+import { fitToBudget, calculateSpending } from '@/domain/planning/budget';
 import {
   describeFit,
   describeUncountedPurchases,
   describeSpending,
   describeUncounted,
-  fitToBudget,
-  calculateSpending,
-} from '@/domain/planning/budget';
+} from '@/domain/planning/budgetText';
 import { countedByStatus } from '@/domain/planning/totals';
 import { addDays } from '@/domain/dates/dates';
 import { wishScore } from '@/domain/wish/score';
@@ -62,7 +61,7 @@ test.each<[number, Partial<Wish>[], (string | null)[]]>([
       '379.50 EUR spent',
       '820.50 EUR left',
       'This one fits, and takes 820.50 of the 820.50 EUR left',
-      'Not counted: 2 with no price.',
+      'Not counted: 2 with no amount.',
     ],
   ],
   [
@@ -223,7 +222,7 @@ describe('for any wishes', () => {
           fitting.length +
           outranked.length +
           beyond.length +
-          uncounted.noPrice +
+          uncounted.noAmount +
           uncounted.otherCurrency
       ).toBe(purchases.length + inRoom(wishes, 'wanted').length);
     }));

@@ -4,7 +4,7 @@ import { LoadingLine } from '@/components/ui/LoadingLine';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { isSameProduct } from '@/domain/draft/draftEdits';
+import { showsThisProduct } from '@/domain/draft/draftEdits';
 import { currentOffer } from '@/domain/draft/draftView';
 import { matchChoice } from '@/domain/draft/pageFields';
 import { readLink } from '@/domain/links/links';
@@ -64,7 +64,7 @@ export function PictureSheet({ editor, removable, onClose }: Props): ReactElemen
     const outcome = link.ok ? await loader.load(link.url, options) : null;
     if (outcome?.failure) setProblem(METADATA_MESSAGES[outcome.failure]);
     if (!outcome?.details) return null;
-    if (isSameProduct(getDraftView(id), outcome.details)) return outcome.details;
+    if (showsThisProduct(getDraftView(id), outcome.details)) return outcome.details;
     setProblem('The link seems to lead to another product. Tap Load details to see which.');
     return null;
   };

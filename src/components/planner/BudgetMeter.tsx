@@ -3,11 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
-import {
-  describeUncountedPurchases,
-  describeSpending,
-  type Spending,
-} from '@/domain/planning/budget';
+import type { Spending } from '@/domain/planning/budget';
+import { describeUncountedPurchases, describeSpending } from '@/domain/planning/budgetText';
 import { deviceLocale } from '@/services/device/locale';
 import { colors, row, sizes, spacing, tones } from '@/theme';
 

@@ -2,12 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import {
-  describeFit,
-  describeUncounted,
-  fitToBudget,
-  type Spending,
-} from '@/domain/planning/budget';
+import { fitToBudget, type Spending } from '@/domain/planning/budget';
+import { describeFit, describeUncounted } from '@/domain/planning/budgetText';
 import { useToday } from '@/hooks/device/useToday';
 import { deviceLocale } from '@/services/device/locale';
 import { spacing } from '@/theme';

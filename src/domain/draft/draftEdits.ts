@@ -91,7 +91,7 @@ export function withOption(view: DraftView, field: VariantField, value: string):
 }
 
 /** Whether a page that was just read from the form's link shows this wish's product. */
-export function isSameProduct(view: DraftView, details: FetchedMetadata): boolean {
+export function showsThisProduct(view: DraftView, details: FetchedMetadata): boolean {
   const { draft, wish, saved, form } = view;
   const savedPageName = wish && isSameLink(saved.url, form.url) ? wish.pageName : null;
   const pageName = currentOffer(view)?.name ?? savedPageName;
@@ -118,7 +118,7 @@ export function withPage(view: DraftView, details: FetchedMetadata, readOn: Day)
     ...withoutFailedDownload(before),
     source: 'link',
     page: { link: view.form.url, readOn, details },
-    choices: { ...before.choices, accepted: isSameProduct(view, details) },
+    choices: { ...before.choices, accepted: showsThisProduct(view, details) },
   };
   const offer = matchDraft(draft, view.saved)?.offer;
   if (!offer) return draft;

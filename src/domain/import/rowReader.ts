@@ -16,7 +16,7 @@ import { linkInCell, tidyText, tidyWithin } from './values/cells';
 import { priorityNamed, statusNamed } from './values/marks';
 
 /** The id of the question whether purchases cost their prices. */
-export const PRICES_PAID = 'prices paid';
+const PRICES_PAID = 'prices paid';
 
 /** Left out of a row's key, so that it is the same whether the text is read as a note or a table. */
 const SEPARATORS = / ?[,;|"\t][\s,;|"]*/g;

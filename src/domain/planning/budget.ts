@@ -3,13 +3,14 @@ import { sortEntries } from '../browse/sort';
 import { sumCents, wishCost } from '../wish/cost';
 import { dayNumber } from '../dates/dates';
 import { memoizeWeakly } from '../utils/memoize';
-import { formatBriefly, toCents } from '../money/money';
+import { toCents } from '../money/money';
 import { countedAlternatives, isCounted } from './alternatives';
 import type { Day, Money, Order, Wish } from '../types';
 
 /** Wishes that a budget leaves out, by why. */
 export interface Uncounted {
-  noPrice: number;
+  /** A Wanted wish with no price, or a purchase with no amount paid. */
+  noAmount: number;
   otherCurrency: number;
 }
 
@@ -75,12 +76,12 @@ function classifyWanted(list: BudgetWishes, currency: string, today: Day): Wante
   const alternatives = countedAlternatives(list.alternatives, today);
   const counted: Wish[] = [];
   const outranked: Wish[] = [];
-  const uncounted = { noPrice: 0, otherCurrency: 0 };
+  const uncounted = { noAmount: 0, otherCurrency: 0 };
   const { wanted } = list;
   for (let at = 0; at < wanted.length; at += 1) {
     const wish = wanted[at] as Wish;
     if (wish.alternativeGroup !== null && !isCounted(wish, alternatives)) outranked.push(wish);
-    else if (wish.price === null) uncounted.noPrice += 1;
+    else if (wish.price === null) uncounted.noAmount += 1;
     else if (wish.currency !== currency) uncounted.otherCurrency += 1;
     else counted.push(wish);
   }
@@ -95,10 +96,10 @@ export function calculateSpending(
   today: Day
 ): Spending {
   const list = budgetWishesByList(wishes).get(listId) ?? noWishes();
-  const uncounted = { noPrice: 0, otherCurrency: 0 };
+  const uncounted = { noAmount: 0, otherCurrency: 0 };
   let cents = 0;
   for (const { paid } of list.purchased) {
-    if (paid === null) uncounted.noPrice += 1;
+    if (paid === null) uncounted.noAmount += 1;
     else if (paid.currency !== budget.currency) uncounted.otherCurrency += 1;
     else cents += toCents(paid.amount);
   }
@@ -117,7 +118,7 @@ export function calculateSpending(
 export function fitToBudget(spending: Spending, today: Day): Fit {
   const { counted, outranked, uncounted: wanted } = spending.wantedWishes;
   const uncounted = {
-    noPrice: spending.uncounted.noPrice + wanted.noPrice,
+    noAmount: spending.uncounted.noAmount + wanted.noAmount,
     otherCurrency: spending.uncounted.otherCurrency + wanted.otherCurrency,
   };
   const { ranked } = sortEntries(counted.map(indexWish), BY_SCORE, dayNumber(today));
@@ -139,62 +140,4 @@ export function fitToBudget(spending: Spending, today: Day): Fit {
     }
   }
   return { fitting, outranked, beyond, total: cents / 100, uncounted };
-}
-
-export interface SpendingLabels {
-  /** "379 EUR spent". */
-  spent: string;
-  /** "4,548 EUR wanted". */
-  wanted: string | null;
-  /** "821 EUR left", or "40 EUR over". */
-  left: string;
-  /** "Buying all would go 3,727 EUR over", if buying all that is wanted would pass the budget. */
-  shortfall: string | null;
-}
-
-export function describeSpending(
-  { budget, spent, left, wanted }: Spending,
-  locale: string
-): SpendingLabels {
-  const sum = (amount: number): string => `${formatBriefly(amount, locale)} ${budget.currency}`;
-  const shortfall = (toCents(wanted) - toCents(left)) / 100;
-  return {
-    spent: `${sum(spent)} spent`,
-    wanted: wanted > 0 ? `${sum(wanted)} wanted` : null,
-    left: left < 0 ? `${sum(-left)} over` : `${sum(left)} left`,
-    shortfall: wanted > 0 && shortfall > 0 ? `Buying all would go ${sum(shortfall)} over` : null,
-  };
-}
-
-/** "1 purchase not counted". What is left may then be less than the bar says. */
-export function describeUncountedPurchases({ uncounted }: Spending, locale: string): string | null {
-  const count = uncounted.noPrice + uncounted.otherCurrency;
-  if (count === 0) return null;
-  return `${count.toLocaleString(locale)} ${count === 1 ? 'purchase' : 'purchases'} not counted`;
-}
-
-/** "These 5 fit, and take 1,140 of the 1,200 EUR". */
-export function describeFit(fit: Fit, { budget, spent, left }: Spending, locale: string): string {
-  const count = fit.fitting.length;
-  if (count === 0 && fit.beyond.length === 0) return 'No Wanted wish to count yet';
-  if (count === 0 && left <= 0) return 'Nothing is left to spend';
-  const room = `${formatBriefly(left, locale)} ${budget.currency}${spent > 0 ? ' left' : ''}`;
-  if (count === 0) return `No Wanted wish fits in ${room}`;
-  const these =
-    count === 1
-      ? 'This one fits, and takes'
-      : `These ${count.toLocaleString(locale)} fit, and take`;
-  return `${these} ${formatBriefly(fit.total, locale)} of the ${room}`;
-}
-
-/** "Not counted: 2 with no price, 1 in another currency." */
-export function describeUncounted(uncounted: Uncounted, locale: string): string | null {
-  const kinds = [
-    [uncounted.noPrice, 'with no price'],
-    [uncounted.otherCurrency, 'in another currency'],
-  ] as const;
-  const some = kinds.flatMap(([count, why]) =>
-    count > 0 ? `${count.toLocaleString(locale)} ${why}` : []
-  );
-  return some.length > 0 ? `Not counted: ${some.join(', ')}.` : null;
 }

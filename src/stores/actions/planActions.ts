@@ -40,7 +40,7 @@ function askAgainActions(paused: readonly Wish[]): MessageAction[] {
 }
 
 /** Clears their decision dates too, so that none of them comes back to be decided. */
-export function pauseAlternatives(bought: readonly Wish[]): Promise<boolean> {
+function pauseAlternatives(bought: readonly Wish[]): Promise<boolean> {
   const changing = changeWishes(toIds(openAlternatives(bought, allWishes())), ({ status }) =>
     status === 'purchased' ? null : changesForAnswer('letGo', currentDay())
   );

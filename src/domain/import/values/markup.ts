@@ -61,12 +61,12 @@ export function stripMarkup(written: string): Plain {
   if (!hasMarkup(written)) return { text: written, links: [], asides: [], struck: false };
   const links: string[] = [];
   const asides: string[] = [];
-  const storeUnreadableLines = (words: string): string => {
+  const setAside = (words: string): string => {
     asides.push(words);
     return '';
   };
   const keepPicture = (address = '', label?: string): string =>
-    /^https?:/i.test(address) ? storeUnreadableLines(`${label || 'Picture'}: ${address}`) : '';
+    /^https?:/i.test(address) ? setAside(`${label || 'Picture'}: ${address}`) : '';
   let text = written
     .replace(
       HYPERLINK,
@@ -77,7 +77,7 @@ export function stripMarkup(written: string): Plain {
     .replace(PICTURE, (whole, label?: string, target?: string) =>
       keepPicture(target ?? /src=["']?([^"'\s>]+)/i.exec(whole)?.[1], label)
     )
-    .replace(STRUCK_PRICE, (_, price: string) => storeUnreadableLines(`was ${price}`))
+    .replace(STRUCK_PRICE, (_, price: string) => setAside(`was ${price}`))
     .trim();
 
   let labelledLater = false;
@@ -88,7 +88,7 @@ export function stripMarkup(written: string): Plain {
       // "Dune [Blu-ray] (2021)" holds no link.
       if (!reading.ok)
         return /^$|[/#]|\.[a-z]/.test(target) && !whole.includes('] (') ? label : whole;
-      if (title && title !== label) storeUnreadableLines(title);
+      if (title && title !== label) setAside(title);
       if (isPicture(reading.url)) return label + keepPicture(reading.url);
       links.push(reading.url);
       const opensLine = !/[\p{L}\d]/u.test(line.slice(0, at));

@@ -5,12 +5,12 @@ const WEB_LINK = /^https?:/i;
 /** Words that can stand as the label of a Markdown link: one short line, with its brackets in pairs. */
 const LABEL = /^(?:[^[\]\n]|\[[^[\]\n]*\]){1,500}$/;
 
-export const isWebLink = (url: string): boolean => WEB_LINK.test(url);
+export const hasWebScheme = (url: string): boolean => WEB_LINK.test(url);
 
 /** The address of a HYPERLINK formula that spells it out. */
 export function findFormulaLink(formula: string): string | undefined {
   const url = HYPERLINK_FORMULA.exec(formula)?.[1]?.replace(/""/g, '"');
-  return url && isWebLink(url) ? url : undefined;
+  return url && hasWebScheme(url) ? url : undefined;
 }
 
 /** A spreadsheet that makes a link of a typed address adds the scheme and a final slash. */

@@ -1,7 +1,7 @@
 import type { Steps } from '../../utils/steps';
 import { checkLimit } from '../intake';
 import type { ListRow } from '../types';
-import { findFormulaLink, isWebLink, withLinks } from './hyperlinks';
+import { findFormulaLink, hasWebScheme, withLinks } from './hyperlinks';
 import {
   decodeAttribute,
   decodeEscapes,
@@ -152,7 +152,7 @@ export function* readWorksheet(path: string, workbook: WorkbookContext): Steps<L
     const { ref: range = '', location } = link.attributes;
     const target = relationships.get(getRelationshipId(link))?.target.trim() ?? '';
     const fragment = location ? `#${decodeAttribute(location)}` : '';
-    if (isWebLink(target)) links.push({ range, url: target + fragment });
+    if (hasWebScheme(target)) links.push({ range, url: target + fragment });
   }
 
   yield* forEachElement(parts.get(path) ?? refuseAsDamaged(), (element) => {
