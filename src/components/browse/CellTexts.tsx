@@ -5,10 +5,10 @@ import { Text } from '@/components/ui/Text';
 import type { CellContent, Fact } from '@/domain/browse/cellContent';
 import { wishCost } from '@/domain/wish/cost';
 import { STATUS_NAMES } from '@/domain/wish/status';
-import type { Wish } from '@/domain/types';
+import type { Status, Wish } from '@/domain/types';
 import { colors, row, spacing, tones, type } from '@/theme';
 import { FACT_SCALE, type CellSize } from './cellSize';
-import { allotLines, FACT_GAP, fitDetails, fitPrice, type FittedDetail } from './textFit';
+import { allotLines, FACT_GAP, fitDetails, fitPrice, detailShrink } from './textFit';
 
 interface Props {
   wish: Wish;
@@ -38,22 +38,27 @@ export function CellTexts({ wish, content, size, showsName, style }: Props): Rea
   const name = showsName && (
     <Name text={wish.name} small={small} lines={lines.name} maxScale={size.maxNameScale} />
   );
-  const details = fitDetails(content.details, size).map((line, lineAt) => (
-    <View key={lineAt} style={[styles.details, isCompactRow(size) && styles.shrinking]}>
-      {line.map((detail, at) => (
-        <Detail key={at} {...detail} />
-      ))}
-    </View>
-  ));
+  const details = fitDetails(content, size).map((parts, line) =>
+    parts.length === 1 ? (
+      <Detail key={line} text={parts[0] as string} />
+    ) : (
+      <View key={line} style={[styles.details, isCompactRow(size) && styles.shrinking]}>
+        {parts.map((text, at) => (
+          <Detail key={at} text={text} shrink={detailShrink(text)} />
+        ))}
+      </View>
+    )
+  );
   const price = (
-    <Price
+    <PriceAndStatus
       text={content.cost}
       small={small}
       quiet={wishCost(wish, 'one') === null}
+      status={wish.status}
+      style={isCompactRow(size) && !stacked ? styles.priceColumn : styles.priceLine}
       {...fitPrice(content.cost, size)}
     />
   );
-  const status = <StatusBadge status={wish.status} />;
   const facts = content.facts.map((fact, at) => <FactText key={at} {...fact} />);
 
   if (isCompactRow(size)) {
@@ -66,10 +71,7 @@ export function CellTexts({ wish, content, size, showsName, style }: Props): Rea
             {facts}
           </View>
         </View>
-        <View style={stacked ? styles.priceLine : styles.priceColumn}>
-          {price}
-          {status}
-        </View>
+        {price}
       </View>
     );
   }
@@ -78,11 +80,8 @@ export function CellTexts({ wish, content, size, showsName, style }: Props): Rea
     <View style={style}>
       {name}
       {details}
-      <View style={styles.priceLine}>
-        {price}
-        {status}
-      </View>
-      <View style={[styles.facts, { maxHeight: factsHeight }]}>
+      {price}
+      <View style={[{ maxHeight: factsHeight }, styles.facts]}>
         {facts}
         {content.shop !== null && <FactText text={content.shop} />}
       </View>
@@ -115,32 +114,44 @@ const Name = memo(function Name({
   );
 });
 
-const Price = memo(function Price({
-  text,
-  small,
-  quiet,
-  fontSize,
-}: TextProps & { quiet: boolean; fontSize?: number }): ReactElement {
+interface PriceProps extends TextProps {
+  quiet: boolean;
+  fontSize?: number;
+  status: Status;
+  style: ViewStyle;
+}
+
+const PriceAndStatus = memo(function PriceAndStatus(props: PriceProps): ReactElement {
+  const { text, small, quiet, fontSize, status, style } = props;
   return (
-    <Text
-      variant={small ? 'caption' : 'small'}
-      quiet={quiet}
-      numberOfLines={1}
-      maxFontSizeMultiplier={FACT_SCALE}
-      style={fontSize !== undefined && { fontSize }}
-    >
-      {text}
-    </Text>
+    <View style={style}>
+      <Text
+        variant={small ? 'caption' : 'small'}
+        quiet={quiet}
+        numberOfLines={1}
+        maxFontSizeMultiplier={FACT_SCALE}
+        style={fontSize !== undefined && { fontSize }}
+      >
+        {text}
+      </Text>
+      <StatusBadge status={status} />
+    </View>
   );
 });
 
-const Detail = memo(function Detail({ text, shrink }: FittedDetail): ReactElement {
+const Detail = memo(function Detail({
+  text,
+  shrink,
+}: {
+  text: string;
+  shrink?: number;
+}): ReactElement {
   return (
     <Text
       variant="caption"
       numberOfLines={1}
       maxFontSizeMultiplier={FACT_SCALE}
-      style={{ flexShrink: shrink }}
+      style={shrink === undefined ? styles.shrinking : { flexShrink: shrink }}
     >
       {text}
     </Text>

@@ -9,6 +9,8 @@ import { fitCoverName } from './textFit';
 /** The share of a tile's height that the longest caption still leaves for the name. */
 const NAME_SHARE = 0.42;
 
+const PADDING = { regular: spacing.sm, compact: spacing.xs };
+
 interface Props {
   name: string;
   size: CellSize;
@@ -25,7 +27,7 @@ export const Cover = memo(function Cover({ name, size, style }: Props): ReactEle
       </View>
     );
   }
-  const padding = compact ? spacing.xs : spacing.sm;
+  const padding = compact ? PADDING.compact : PADDING.regular;
   const box = {
     width: width - 2 * (padding + spacing.xs),
     height: cellHeight * NAME_SHARE,
@@ -33,14 +35,12 @@ export const Cover = memo(function Cover({ name, size, style }: Props): ReactEle
   const largest = (compact ? type.subheading : type.title).fontSize * textScale;
   const { lines, ...font } = fitCoverName(name, box, largest);
   return (
-    <View
-      style={[style, styles.cover, { paddingHorizontal: padding }, placeholderBackground(name)]}
-    >
+    <View style={[style, styles.cover, placeholderBackground(name)]}>
       <Text
         variant="title"
         allowFontScaling={false}
         numberOfLines={lines}
-        style={[styles.name, font]}
+        style={[font, compact ? styles.compactName : styles.name]}
       >
         {name}
       </Text>
@@ -48,7 +48,10 @@ export const Cover = memo(function Cover({ name, size, style }: Props): ReactEle
   );
 });
 
+const CENTERED_NAME = { alignSelf: 'stretch', textAlign: 'center' } as const;
+
 const styles = StyleSheet.create({
   cover: { ...centered, overflow: 'hidden' },
-  name: { alignSelf: 'stretch', textAlign: 'center' },
+  name: { ...CENTERED_NAME, marginHorizontal: PADDING.regular },
+  compactName: { ...CENTERED_NAME, marginHorizontal: PADDING.compact },
 });

@@ -18,26 +18,28 @@ const DIRECTIONS: Record<string, 1 | -1 | undefined> = {
   ArrowUp: -1,
 };
 
-interface Props {
-  /** Where its track begins, and how far it moves while the view scrolls through `range`. */
-  top: number;
-  length: number;
-  range: number;
-  scrollY: Animated.Value;
+interface HandleProps {
   percent: number;
-  title: string | undefined;
-  subtitle: string | undefined;
   shown: boolean;
-  /** Dragged or focused, which shows its label. */
-  held: boolean;
   gesture: PanGesture;
   onStep: (direction: 1 | -1) => void;
   onKeyboardFocus: (focused: boolean) => void;
 }
 
+interface Props extends HandleProps {
+  /** Where its track begins, and how far it moves while the view scrolls through `range`. */
+  top: number;
+  length: number;
+  range: number;
+  scrollY: Animated.Value;
+  title: string | undefined;
+  subtitle: string | undefined;
+  /** Dragged or focused, which shows its label. */
+  held: boolean;
+}
+
 export const ScrollThumb = memo(function ScrollThumb(props: Props): ReactElement {
-  const { top, length, range, scrollY, percent, title, subtitle, shown, held } = props;
-  const { gesture, onStep, onKeyboardFocus } = props;
+  const { top, length, range, scrollY, title, subtitle, held, ...handleProps } = props;
   const translateY = useMemo(
     () =>
       scrollY.interpolate({
@@ -48,6 +50,38 @@ export const ScrollThumb = memo(function ScrollThumb(props: Props): ReactElement
     [scrollY, range, length]
   );
 
+  return (
+    <Animated.View style={[{ top, transform: [{ translateY }] }, styles.carriage]}>
+      {held && title !== undefined && (
+        <View aria-hidden testID="scroll-label" style={styles.bubble}>
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={FACT_SCALE}
+            style={styles.onInk}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text
+              numberOfLines={1}
+              maxFontSizeMultiplier={FACT_SCALE}
+              variant="small"
+              style={styles.onInk}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      )}
+      <Handle {...handleProps} valueText={[title, subtitle].filter(Boolean).join(', ')} />
+    </Animated.View>
+  );
+});
+
+/** The part that is dragged. It does not depend on the track, so a new layout does not redraw it. */
+const Handle = memo(function Handle(props: HandleProps & { valueText: string }): ReactElement {
+  const { percent, valueText, shown, gesture, onStep, onKeyboardFocus } = props;
   const reducedMotion = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(0));
   useEffect(() => {
@@ -78,47 +112,23 @@ export const ScrollThumb = memo(function ScrollThumb(props: Props): ReactElement
   });
 
   return (
-    <Animated.View style={[styles.carriage, { top, transform: [{ translateY }] }]}>
-      {held && title !== undefined && (
-        <View aria-hidden testID="scroll-label" style={styles.bubble}>
-          <Text
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={FACT_SCALE}
-            style={styles.onInk}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text
-              numberOfLines={1}
-              maxFontSizeMultiplier={FACT_SCALE}
-              variant="small"
-              style={styles.onInk}
-            >
-              {subtitle}
-            </Text>
-          )}
-        </View>
-      )}
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          collapsable={false}
-          aria-label="Fast scroll"
-          aria-valuetext={[title, subtitle].filter(Boolean).join(', ')}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-          {...roleProps}
-          style={[styles.target, !shown && styles.untouchable]}
-        >
-          {/* Only the picture fades, as VoiceOver skips a transparent control. */}
-          <Animated.View style={[styles.thumb, { opacity }]}>
-            <Icon name="chevron-expand" size={sizes.smallIcon} />
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </Animated.View>
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        collapsable={false}
+        aria-label="Fast scroll"
+        aria-valuetext={valueText}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+        {...roleProps}
+        style={[styles.target, !shown && styles.untouchable]}
+      >
+        {/* Only the picture fades, as VoiceOver skips a transparent control. */}
+        <Animated.View style={[styles.thumb, { opacity }]}>
+          <Icon name="chevron-expand" size={sizes.smallIcon} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 });
 

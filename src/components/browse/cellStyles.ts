@@ -1,10 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { cardBox, cardShadow, colors, outline, radius, row, sizes, spacing } from '@/theme';
 import { ROW_GAP, type CellSize } from './cellSize';
 
+const positioned: ViewStyle = {
+  position: 'absolute',
+  // A cell's size is fixed. Told so, a browser lays out and paints only the cells that change.
+  ...Platform.select({ web: { contain: 'strict' } as ViewStyle }),
+};
+
 const tileStyles = (corner: number, padding: number) =>
   StyleSheet.create({
-    cell: { ...cardBox, ...cardShadow, position: 'absolute', borderRadius: corner },
+    cell: { ...cardBox, ...cardShadow, ...positioned, borderRadius: corner },
     ticked: { backgroundColor: colors.wash, boxShadow: `0 0 0 2px ${colors.ink}` },
     // It takes the height that the text leaves, so no tile has a blank line.
     picture: { flex: 1, margin: spacing.xs, borderRadius: corner - spacing.xs - 1 },
@@ -24,7 +30,7 @@ const rowStyles = (picture: number, corner: number) =>
   StyleSheet.create({
     cell: {
       ...row,
-      position: 'absolute',
+      ...positioned,
       gap: ROW_GAP,
       paddingHorizontal: spacing.md,
       borderBottomWidth: 1,

@@ -38,27 +38,34 @@ export function allotLines(
   return needed > most ? { name: 1, facts: most + 1 } : { name: 2, facts: most };
 }
 
-export interface FittedDetail {
-  text: string;
-  /** Its `flexShrink`: a short detail stays whole, and the longest gives up the most. */
-  shrink: number;
-}
+const DETAIL_SEPARATOR = ' · ';
 
 /** An ellipsis would leave little of a text this short. */
 const NEVER_SHORTENED = '· Black'.length;
 
-function fitDetailLine(details: string[]): FittedDetail[] {
-  return details.map((detail, at) => {
-    const text = at === 0 ? detail : `· ${detail}`;
-    return { text, shrink: text.length <= NEVER_SHORTENED ? 0 : text.length };
-  });
-}
+/** A detail's `flexShrink`: a short one stays whole, and the longest gives up the most. */
+export const detailShrink = ({ length }: string): number =>
+  length <= NEVER_SHORTENED ? 0 : length;
 
-/** The lines of brand, size and colour. A tile gives the first its own line before it shortens any. */
-export function fitDetails(details: string[], { layout, textWidth }: CellSize): FittedDetail[][] {
-  const splits = layout === 'grid' && captionWidth(details.join(' · ')) > textWidth;
-  const lines = splits ? [details.slice(0, 1), details.slice(1)] : [details];
-  return lines.filter(({ length }) => length > 0).map(fitDetailLine);
+/**
+ * The lines of brand, size and colour. A tile gives the first its own line before it shortens any.
+ * A line that fits is one text, which is quicker to draw. Any other is parts that shrink apart.
+ */
+export function fitDetails({ details, facts }: CellContent, size: CellSize): string[][] {
+  const { layout, compact, textWidth } = size;
+  const sharesLine = layout === 'list' && compact;
+  const factsWidth = facts.reduce((sum, { text }) => sum + captionWidth(text) + FACT_GAP, 0);
+  const room = sharesLine ? textWidth - STATUS_WIDTH - factsWidth : textWidth;
+  const fits = (line: string[]): boolean => captionWidth(line.join(DETAIL_SEPARATOR)) <= room;
+  const lines =
+    layout === 'grid' && !fits(details) ? [details.slice(0, 1), details.slice(1)] : [details];
+  return lines
+    .filter(({ length }) => length > 0)
+    .map((line) =>
+      fits(line)
+        ? [line.join(DETAIL_SEPARATOR)]
+        : line.map((detail, at) => (at === 0 ? detail : `· ${detail}`))
+    );
 }
 
 /** Whether a heading's name, count and sum fit on one line. */
