@@ -43,8 +43,8 @@ for (const width of [390, 340, 320]) {
         );
       };
       for (const next of ['Show as list', 'List options']) {
-        await holds(/^Shirt, M/, ['6 × 59.00 EUR', 'Considering', 'M', '· Blue', 'Under comfort']);
-        await holds(/^Shirt, L/, ['Considering', 'L', '· Blue', 'Sold out', 'pine.test']);
+        await holds(/^Shirt, M/, ['6 × 59.00 EUR', 'Considering', 'M · Blue', 'Under comfort']);
+        await holds(/^Shirt, L/, ['Considering', 'L · Blue', 'Sold out', 'pine.test']);
         await tap(page, next);
       }
       await tap(page, 'Compact', 'switch');

@@ -24,10 +24,13 @@ async function main(): Promise<void> {
     await tap(page, /^All wishes/);
     await takeScreenshot(page, 'grid');
     await tap(page, /^Show as list/);
+    await tap(page, /^Sort:/);
+    await page.getByRole('radio', { name: 'Category' }).click();
     await takeScreenshot(page, 'list');
     await tap(page, /^Add wish/);
     await page.getByRole('textbox', { name: 'Link or name' }).fill(sampleUrl);
     await tap(page, /^Load details/);
+    await page.getByRole('radio', { name: '60 cm' }).click();
     await takeScreenshot(page, 'editor');
   } finally {
     await browser.close();

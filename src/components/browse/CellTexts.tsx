@@ -174,7 +174,7 @@ const FactText = memo(function FactText({ text, emphasis }: Fact): ReactElement 
 
 const EMPHASES = StyleSheet.create({
   soldOut: { color: tones.red.text },
-  due: { color: tones.red.text },
+  due: { color: tones.amber.text },
   dropped: { color: tones.green.text },
   underComfort: { color: tones.green.text },
   high: { color: colors.ink },

@@ -14,8 +14,13 @@ const STATUS_WIDTH = 92;
 /** With less room, every heading has two lines, so that they look alike. */
 const LEAST_HEADING_LINE = 280;
 
+/** Chinese, Japanese and Korean characters are twice as wide as others. */
+const WIDE_CHARACTER = /[\u2e80-\ud7af\uff00-\uff60]/g;
+
 const captionWidth = (text: string): number =>
-  text.length * CHARACTER_WIDTH.body * type.caption.fontSize;
+  (text.length + (text.match(WIDE_CHARACTER)?.length ?? 0)) *
+  CHARACTER_WIDTH.body *
+  type.caption.fontSize;
 
 function countLines(widths: number[], gap: number, lineWidth: number): number {
   let [lines, free] = [0, 0];

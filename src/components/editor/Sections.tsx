@@ -17,7 +17,7 @@ import type { Editor } from './useEditor';
 
 /** Every field, in the order that people think of them. Save moves to the first error in it. */
 export function Sections({ editor }: { editor: Editor }): ReactElement {
-  const detail = { editor, limit: LIMITS.detail };
+  const detail = { editor, limit: LIMITS.detail, narrow: true };
   return (
     <>
       <Section>

@@ -9,6 +9,8 @@ export const FROM_WEBSITE = 'from website';
 export interface FieldProps {
   label: string;
   fromWebsite?: boolean;
+  /** Puts "from website" under the control, as a label that wraps would push it out of its row. */
+  narrow?: boolean;
   /** At the far end of the label's line, such as a counter. */
   aside?: ReactNode;
   /** What the field does, under its label. */
@@ -18,18 +20,19 @@ export interface FieldProps {
 
 /** A control with its label above and its error below. */
 export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
-  const { label, fromWebsite, aside, hint, error, children } = props;
+  const { label, fromWebsite, narrow, aside, hint, error, children } = props;
   const name = <Text variant="small">{label}</Text>;
+  const mark = fromWebsite && (
+    <Text variant="caption" quiet>
+      {FROM_WEBSITE}
+    </Text>
+  );
   return (
     <View style={styles.field}>
-      {fromWebsite || aside ? (
+      {(fromWebsite && !narrow) || aside ? (
         <View style={styles.labelLine}>
           {name}
-          {fromWebsite && (
-            <Text variant="caption" quiet>
-              {FROM_WEBSITE}
-            </Text>
-          )}
+          {!narrow && mark}
           {aside && <View style={styles.aside}>{aside}</View>}
         </View>
       ) : (
@@ -41,6 +44,7 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
         </Text>
       )}
       {children}
+      {narrow && mark}
       <ErrorText>{error}</ErrorText>
     </View>
   );

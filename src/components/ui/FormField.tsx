@@ -30,11 +30,12 @@ export function FormField<Form extends FieldValues, Read>(props: Props<Form, Rea
 
 /** A text box with its label, counter and error. */
 export function TextField(props: FormFieldProps & Pick<FieldProps, 'error'>): ReactElement {
-  const { value = '', error, limit, below, aside, fromWebsite, hint, ...box } = props;
+  const { value = '', error, limit, below, aside, fromWebsite, narrow, hint, ...box } = props;
   return (
     <Field
       label={box.label}
       fromWebsite={fromWebsite}
+      narrow={narrow}
       hint={hint}
       error={error}
       aside={

@@ -13,10 +13,32 @@
     <script type="application/ld+json">
       {
         "@context": "https://schema.org",
-        "@type": "Product",
+        "@type": "ProductGroup",
         "name": "Heron Desk Lamp",
         "brand": { "@type": "Brand", "name": "Studio Reed" },
-        "offers": { "@type": "Offer", "price": "89.00", "priceCurrency": "EUR" }
+        "hasVariant": [
+          {
+            "@type": "Product",
+            "name": "Heron Desk Lamp",
+            "size": "48 cm",
+            "color": "Brick red",
+            "offers": { "@type": "Offer", "price": "89.00", "priceCurrency": "EUR" }
+          },
+          {
+            "@type": "Product",
+            "name": "Heron Desk Lamp",
+            "size": "60 cm",
+            "color": "Brick red",
+            "offers": { "@type": "Offer", "price": "109.00", "priceCurrency": "EUR" }
+          },
+          {
+            "@type": "Product",
+            "name": "Heron Desk Lamp",
+            "size": "75 cm",
+            "color": "Brick red",
+            "offers": { "@type": "Offer", "price": "139.00", "priceCurrency": "EUR" }
+          }
+        ]
       }
     </script>
     <style>
@@ -85,7 +107,7 @@
         </p>
         <ul>
           <li>Brick red enamel</li>
-          <li>48 cm high, on a weighted foot</li>
+          <li>48, 60 or 75 cm high, on a weighted foot</li>
           <li>Warm LED bulb included</li>
         </ul>
       </section>
