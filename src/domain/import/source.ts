@@ -12,6 +12,7 @@ import { parseOutline } from './text/outline';
 import { isAboutTheList } from './text/wording';
 import { ImportError, type ListTable, type ParsedList, type TextForm } from './types';
 import { tidyWithin } from './values/cells';
+import { unescapeQuotes } from './values/hyperlinkFormula';
 import type { WorkbookParts } from './workbook/parts';
 import { readWorkbook } from './workbook/workbook';
 
@@ -40,7 +41,7 @@ function toParsedList(found: ListTable[], fileName: string): ParsedList {
 function* parseNote(text: string, isCsvFile: boolean): Steps<ListTable[]> {
   // A CSV of one column quotes the lines that hold a comma.
   const outline = yield* parseOutline(
-    isCsvFile ? text.replace(QUOTED_LINE, (_, cell: string) => cell.replace(/""/g, '"')) : text
+    isCsvFile ? text.replace(QUOTED_LINE, (_, cell: string) => unescapeQuotes(cell)) : text
   );
   const tables: ListTable[] = [];
   for (const grid of outline.grids) tables.push(...(yield* gridToTables(grid, 'markdown')));

@@ -76,6 +76,8 @@ const NO_PRICE = /^(\d|10|(19[5-9]|20[0-3])\d|0\d+|\d{3,}\D?\d{3}(\.0)?|.*E\+0?[
 const isSigned = ({ share, heading }: Profile): boolean =>
   share('money') > 0.5 || currenciesInHeading(heading).length > 0;
 
+const headedAs = ({ heading }: Profile): ColumnField | undefined => matchHeading(heading)?.field;
+
 const isTotal = ({ heading }: Profile): boolean => basisInHeading(heading) === 'all';
 
 function priceScore(column: Profile, hasHeader: boolean): number {
@@ -97,7 +99,7 @@ function priceScore(column: Profile, hasHeader: boolean): number {
 /** The field of a column that is neither the names' nor the prices'. */
 function otherField(column: Profile): ColumnField {
   const { heading, share, shareThat, isRowNumbers, filled, distinct } = column;
-  const field = matchHeading(heading)?.field;
+  const field = headedAs(column);
   if (field === 'skip') return 'skip';
   // Under "Link", a picture may be all that shows which thing is meant.
   if (share('picture') > 0.5) return field === 'url' ? 'extra' : 'skip';
@@ -122,7 +124,6 @@ function guessLineTotals(
   profiles: Profile[],
   price?: Profile
 ): LineTotals | undefined {
-  const headedAs = ({ heading }: Profile): ColumnField | undefined => matchHeading(heading)?.field;
   const numeric = profiles
     .filter((column) => column.share('money', 'number') > 0.5)
     .filter((column) => (headedAs(column) ?? 'price') === 'price')
@@ -154,7 +155,7 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
     yield;
   }
   // Under headings in a language that is not known here, only the cells can tell.
-  const hasHeader = headings.some((heading) => matchHeading(heading)?.field === 'name');
+  const hasHeader = profiles.some((column) => headedAs(column) === 'name');
   const ranked = (score: (column: Profile) => number): Profile[] =>
     profiles
       .map((column) => ({ column, score: score(column) }))
@@ -178,7 +179,7 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
   const isPrice = (column: Profile): boolean =>
     column === best ||
     (column === second &&
-      matchHeading(second.heading)?.field === 'price' &&
+      headedAs(second) === 'price' &&
       headingStrength(second.heading) > STRENGTHS.vague &&
       !isTotal(second) &&
       second.filled > (best?.filled ?? 0));

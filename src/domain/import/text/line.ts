@@ -73,12 +73,13 @@ const BEFORE_REMARK = new RegExp(
 );
 const NUMBER = '([1-9]\\d{0,2})';
 const UNIT = `(?:${COUNT_UNITS})\\.?`;
+const MARKED_COUNT = `(?:[x×] ?${NUMBER}|${NUMBER} ?(?:[x×]|pcs?|stk|stück)\\.?|qty\\.? ${NUMBER})`;
 const NAME_ENDS = `(?=\\s*(?:$|[-–—(,:@${CUT}]))`;
 /** "ThinkPad x1" and "Puzzle 500 pieces" hold no count. */
 const COUNTS = [
   `^(?:${NUMBER} ?(?:[x×]|${UNIT})|\\[ ?${NUMBER} ?[x×]? ?\\]|\\(${NUMBER} ?[x×]\\)) (?:of )?(?=\\S*\\p{L})`,
-  ` ?[([](?:[x×] ?${NUMBER}|${NUMBER} ?(?:[x×]|pcs?|stk|stück)\\.?|qty\\.? ${NUMBER})[)\\]]`,
-  `(?:,| [-–—]) (?:[x×] ?${NUMBER}|${NUMBER} ?(?:[x×]|pcs?|stk|stück)\\.?|qty\\.? ${NUMBER})${NAME_ENDS}`,
+  ` ?[([]${MARKED_COUNT}[)\\]]`,
+  `(?:,| [-–—]) ${MARKED_COUNT}${NAME_ENDS}`,
 ]
   .map((pattern) => new RegExp(pattern, 'iu'))
   .concat(

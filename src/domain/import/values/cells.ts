@@ -21,6 +21,8 @@ export const isBlank = (cell: string): boolean => cell.length < 10 && BLANK.test
 
 export const isPicture = (link: string): boolean => PICTURE.test(link);
 
+export const hasWebScheme = (url: string): boolean => /^https?:/i.test(url);
+
 export const isLinkCell = (cell: string): boolean => WEB_LINK.test(cell) || SCHEMELESS.test(cell);
 
 export function classifyCell(written: string): CellKind {

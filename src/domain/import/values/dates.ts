@@ -23,7 +23,7 @@ const MONTHS = `jan|ene|gen feb|fev mar|maa|mrt apr|avr|abr may|mai|mag|mei jun|
   .map((starts) => new RegExp(`^(?:${starts})`));
 /** A spreadsheet's count of days, which shows where a cell has lost its format. */
 const SERIAL = /^([345]\d)[.,'\s]?(\d{3})(?:[.,]\d+)?$/;
-const SERIAL_ZERO = '1899-12-30';
+export const SERIAL_ZERO = '1899-12-30';
 const LONGEST_DATE = 50;
 
 /** The days that a cell can mean: two for 01/03/2026, the one with the day first leading. */

@@ -2,7 +2,8 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import { readLink, readLinks, shopHost } from '../../links/links';
 import { fold } from '../../text/text';
-import { isPicture, LINK_WITHOUT_SCHEME } from './cells';
+import { hasWebScheme, isPicture, LINK_WITHOUT_SCHEME } from './cells';
+import { parseHyperlinkFormula } from './hyperlinkFormula';
 
 /** Stands where a link or a price was taken out, or a title ends: a name does not run past it. */
 export const CUT = '\ue000';
@@ -26,7 +27,6 @@ const SCHEMELESS = new RegExp(`(^|[\\s(])(?=${LINK_WITHOUT_SCHEME})`, 'g');
 /** In "Lamp from pine.test/lamp", the name is "Lamp". */
 const LEADS_TO_LINK = / (?:from|at|via) $/;
 const ANCHOR = /<a\s[^<>]*?href=["']([^"'<>]*)["'][^<>]*>(.{0,500}?)<\/a>/gi;
-const HYPERLINK = /^=HYPERLINK\(\s*"([^"]*)"\s*(?:[,;]\s*"(.*)"\s*)?\)$/i;
 const WIKI_LINK = /\[\[([^[\]]*)\]\]/g;
 const TAG =
   /<\/?(?:a|b|i|u|s|p|br|hr|em|del|ins|strike|strong|span|div|small|su[bp]|li|[uo]l|h\d|details|summary|center|font|kbd|code|mark)\b[^<>]*>/gi;
@@ -55,6 +55,12 @@ function isGenericLabel(label: string, url: string, opensLine: boolean): boolean
   return namesShop && (!opensLine || label.includes('.'));
 }
 
+/** Rewrites `=HYPERLINK("link", "name")` as a Markdown link, and leaves any other text as it is. */
+function formulaAsMarkdown(text: string): string {
+  const link = text.startsWith('=') && parseHyperlinkFormula(text.slice(1));
+  return link && link.label !== null ? `[${link.label}](${link.url.replace(/ /g, '%20')})` : text;
+}
+
 export const hasMarkup = (text: string): boolean => MARKUP.test(text);
 
 export function stripMarkup(written: string): Plain {
@@ -66,12 +72,8 @@ export function stripMarkup(written: string): Plain {
     return '';
   };
   const keepPicture = (address = '', label?: string): string =>
-    /^https?:/i.test(address) ? setAside(`${label || 'Picture'}: ${address}`) : '';
-  let text = written
-    .replace(
-      HYPERLINK,
-      (_, url: string, label = '') => `[${label.replace(/""/g, '"')}](${url.replace(/ /g, '%20')})`
-    )
+    hasWebScheme(address) ? setAside(`${label || 'Picture'}: ${address}`) : '';
+  let text = formulaAsMarkdown(written)
     .replace(ANCHOR, '[$2]($1)')
     .replace(WIKI_LINK, '$1')
     .replace(PICTURE, (whole, label?: string, target?: string) =>

@@ -1,15 +1,13 @@
 import { readLinks } from '../../links/links';
+import { hasWebScheme } from '../values/cells';
+import { parseHyperlinkFormula } from '../values/hyperlinkFormula';
 
-const HYPERLINK_FORMULA = /^\s*HYPERLINK\(\s*"((?:[^"]|"")*)"\s*[,;)]/i;
-const WEB_LINK = /^https?:/i;
 /** Words that can stand as the label of a Markdown link: one short line, with its brackets in pairs. */
 const LABEL = /^(?:[^[\]\n]|\[[^[\]\n]*\]){1,500}$/;
 
-export const hasWebScheme = (url: string): boolean => WEB_LINK.test(url);
-
 /** The address of a HYPERLINK formula that spells it out. */
 export function findFormulaLink(formula: string): string | undefined {
-  const url = HYPERLINK_FORMULA.exec(formula)?.[1]?.replace(/""/g, '"');
+  const url = parseHyperlinkFormula(formula)?.url;
   return url && hasWebScheme(url) ? url : undefined;
 }
 

@@ -3,6 +3,7 @@ import type { Steps } from '../../utils/steps';
 import { OTHER_FORMAT } from '../intake';
 import { REASONS } from '../sheets/rows';
 import { ImportError, type ListRow } from '../types';
+import { SERIAL_ZERO } from '../values/dates';
 import { readNumberFormats } from './numberFormats';
 import {
   decodeAttribute,
@@ -25,7 +26,7 @@ const resolvePath = (target: string): string =>
 export function* readWorkbook(parts: WorkbookParts): Steps<Map<string, ListRow[]>> {
   if (!parts.has(WORKBOOK_PATH)) throw new ImportError(OTHER_FORMAT);
   const listed: XmlElement[] = [];
-  let dayZero = '1899-12-30';
+  let dayZero = SERIAL_ZERO;
   yield* forEachElement(parts.get(WORKBOOK_PATH), (element) => {
     if (/1|true/.test(element.attributes.date1904 ?? '')) dayZero = '1904-01-01';
     // A macro module is listed as a sheet that has no part.

@@ -1,7 +1,8 @@
 import type { Steps } from '../../utils/steps';
 import { checkLimit } from '../intake';
 import type { ListRow } from '../types';
-import { findFormulaLink, hasWebScheme, withLinks } from './hyperlinks';
+import { hasWebScheme } from '../values/cells';
+import { findFormulaLink, withLinks } from './hyperlinks';
 import {
   decodeAttribute,
   decodeEscapes,
