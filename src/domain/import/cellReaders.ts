@@ -9,11 +9,13 @@ import type { ColumnField, ListTable, ReadContext } from './types';
 import { tidyText, tidyWithin } from './values/cells';
 import { createDateReader } from './values/dates';
 import { createPriorityReader, statusInCell } from './values/marks';
+import { countInCell } from './values/numbers';
 import { createPriceReader, type PriceReader } from './values/prices';
 
 /** Each gives nothing for text that is not of its kind. */
 export interface CellReaders {
   price: PriceReader;
+  count: (cell: string) => number | undefined;
   day: (cell: string) => Day | undefined;
   /** A moment as an export writes it, or noon of a day that has come. */
   pastMoment: (cell: string) => Instant | undefined;
@@ -37,7 +39,10 @@ export function* createCellReaders(
   function* distinctCells(fields: ColumnField[]): Steps<string[]> {
     const distinct = new Set<string>();
     for (const { at } of fields.flatMap((field) => places[field] ?? [])) {
-      for (const { cells } of table.rows) distinct.add(cells[at]?.trim() ?? '');
+      table.rows.forEach(({ cells }) => {
+        const cell = cells[at];
+        if (cell) distinct.add(cell.trim());
+      });
       yield;
     }
     return [...distinct];
@@ -48,6 +53,7 @@ export function* createCellReaders(
   const isRealDay = memoize(isDay);
   return {
     price: yield* createPriceReader(yield* distinctCells(AMOUNTS), choices, ask),
+    count: memoize(countInCell),
     day,
     pastMoment: (cell) => {
       if (INSTANT.test(cell) && isRealDay(cell.slice(0, 10))) return cell;

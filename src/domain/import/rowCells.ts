@@ -41,8 +41,12 @@ type Headed = Pick<ColumnPlace, 'heading'>;
 const withHeading = (text: string, { heading }: Headed): string =>
   heading ? `${heading}: ${text}` : text;
 
-const currenciesInCell = (cell: string): readonly string[] | null =>
-  currenciesNamedBy(cell)[0] ? currenciesNamedBy(cell) : null;
+const noValue = (): null => null;
+
+function currenciesInCell(cell: string): readonly string[] | null {
+  const currencies = currenciesNamedBy(cell);
+  return currencies.length > 0 ? currencies : null;
+}
 
 /** Hands out a row's cells by field, and gathers what no field could take, so that nothing is lost. */
 export class RowCells {
@@ -92,27 +96,48 @@ export class RowCells {
     return first;
   }
 
-  /** The values of all the field's columns. Text that gives none is kept for the notes. */
+  /** A cell's value. Text that gives none is kept for the notes. */
+  private valueAt<Value>(
+    place: ColumnPlace,
+    field: ColumnField,
+    read: ReadCell<Value>,
+    fieldIsFilled: boolean
+  ): Value | null {
+    const text = this.textAt(place, field);
+    if (text === '') return null;
+    const value = read(text, place) ?? null;
+    if (value !== null) return value;
+    if (fieldIsFilled || UNREMARKED.includes(field)) this.extras.push(withHeading(text, place));
+    else {
+      this.keep(text, place);
+      const label = place.heading || FIELD_NAMES[field];
+      this.remark(field, `“${label}” doesn't fit its field, and goes to the notes`);
+    }
+    return null;
+  }
+
+  /** The values of the field's columns. Those past the first `most` go to the notes. */
   every<Value>(field: ColumnField, read: ReadCell<Value>, most = Infinity): Value[] {
     const values: Value[] = [];
-    for (const place of this.places[field] ?? []) {
-      const text = this.textAt(place, field);
-      if (text === '') continue;
-      const value = values.length < most ? read(text, place) : undefined;
-      if (value !== undefined && value !== null) values.push(value);
-      else if (values.length > 0 || UNREMARKED.includes(field))
-        this.extras.push(withHeading(text, place));
-      else {
-        this.keep(text, place);
-        const label = place.heading || FIELD_NAMES[field];
-        this.remark(field, `“${label}” doesn't fit its field, and goes to the notes`);
-      }
-    }
+    this.places[field]?.forEach((place) => {
+      const value = this.valueAt(
+        place,
+        field,
+        values.length < most ? read : noValue,
+        values.length > 0
+      );
+      if (value !== null) values.push(value);
+    });
     return values;
   }
 
+  /** The first value that the field's columns give. */
   take<Value>(field: ColumnField, read: ReadCell<Value>): Value | null {
-    return this.places[field] ? (this.every(field, read, 1)[0] ?? null) : null;
+    const places = this.places[field];
+    if (!places?.[0]) return null;
+    // Nearly every field has one column, and needs no list of values.
+    if (places.length === 1) return this.valueAt(places[0], field, read, false);
+    return this.every(field, read, 1)[0] ?? null;
   }
 
   /** What the row's cell for a currency can mean. */

@@ -5,7 +5,7 @@ import type { ColumnPlace, RowCells } from './rowCells';
 import type { TableSums } from './sums';
 import type { Ask, ImportChoices, PriceBasis, ReadFields } from './types';
 import { basisInHeading } from './values/headings';
-import { countInCell, exactAmount, isNear, isProduct } from './values/numbers';
+import { exactAmount, isNear, isProduct } from './values/numbers';
 
 type RowPrice = Pick<ReadFields, 'price' | 'priceComfort' | 'currency' | 'quantity'>;
 
@@ -48,7 +48,7 @@ export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
   const priceComfort = takeAmount('priceComfort')?.value ?? null;
   currency ??= currencies?.[0] ?? null;
   const counted = cells.take('quantity', (text, place) => {
-    const value = countInCell(text);
+    const value = readers.count(text);
     return value ? { value, text, place } : null;
   });
   const count = counted?.value ?? 1;

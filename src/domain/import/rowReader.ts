@@ -132,7 +132,7 @@ export function* createRowReader(
       createdAt: cells.take('createdAt', readers.pastMoment),
     };
     const list = cells.take('list', readers.listName) ?? sheetList;
-    unfit.push(...new Set(links.filter((link) => link !== url)));
+    if (links.length > 0) unfit.push(...new Set(links.filter((link) => link !== url)));
     fields.notes = joinNotes(notes.concat(unfit, choices.keepExtras ? extras : []), cells);
     const ownReason = sums.sumRows.has(row) ? REASONS.sum : row.reason;
     return {

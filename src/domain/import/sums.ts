@@ -2,7 +2,7 @@
 import type { Steps } from '../utils/steps';
 import type { ColumnPlaces } from './rowCells';
 import { findLineTotals } from './sheets/lineTotals';
-import { REASONS, sampleRows } from './sheets/rows';
+import { hasLink, REASONS, sampleRows } from './sheets/rows';
 import { mentionsSum } from './text/wording';
 import type { ColumnField, ListRow, ListTable, PriceBasis } from './types';
 import { countInCell, exactAmount } from './values/numbers';
@@ -27,7 +27,6 @@ const ROWS_FOR_RUNNING_TOTAL = 30;
 
 const emptyTally = (): Tally => ({ one: 0, all: 0, rows: 0, rowsWithCount: 0 });
 const isSame = (a: number, b = NaN): boolean => Math.abs(a - b) < 0.015;
-const hasLink = ({ cells }: ListRow): boolean => cells.some((cell) => cell.includes('://'));
 
 /** The readings by which the tally comes to one of these cells. None while both give the same. */
 function matchingBases(tally: Tally, cells: (string | undefined)[]): PriceBasis[] {

@@ -28,6 +28,7 @@ const DIGITS = /\d+(?:[.,]\d+|'\d{3}(?!\d))*|(?:[-–][.,]|(?<![A-Za-zА-я.])\.
 const SPACED_THOUSANDS = /\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?/y;
 const CENTS_AFTER_SIGN = /^([€$])(\d\d)(?![.,]?\d)/;
 const DASH_FOR_CENTS = /^(?:[.,:][-–—]{1,2}(?!\d)|\/-)/;
+const GROUPING_MARKS = /[.,' ]/g;
 const LETTERS_AT_END = /[A-Za-z]*$/;
 /** ISO 4217 gives these minor units, which no shop charges. */
 const CENTS_UNUSED = ['ARS', 'COP', 'HUF', 'IDR', 'IQD'];
@@ -111,8 +112,8 @@ export function splitAmount(digits: string, groups: (mark: string) => boolean): 
 
 /** The number that the parts spell, or NaN where the marks group no thousands, as in "1.2.3". */
 export function numberFrom({ whole, fraction }: AmountParts): number {
-  if (/[.,]/.test(whole) && !/[.,' ]\d{3}$/.test(whole)) return NaN;
-  const units = whole.replace(/[.,' ]/g, '');
+  const units = whole.replace(GROUPING_MARKS, '');
+  if (units !== whole && /[.,]/.test(whole) && !/[.,' ]\d{3}$/.test(whole)) return NaN;
   return Number(`0${units}.${fraction}`);
 }
 
@@ -127,5 +128,7 @@ export function parseAmount(
   groups: (mark: string) => boolean = () => true,
   times = 1
 ): number {
-  return roundToCents(numberFrom(splitAmount(digits, groups)) * times);
+  const parts = splitAmount(digits, groups);
+  const amount = numberFrom(parts);
+  return times === 1 && parts.fraction.length <= 2 ? amount : roundToCents(amount * times);
 }

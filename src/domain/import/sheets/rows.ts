@@ -21,6 +21,8 @@ export const REASONS = {
 export const filledCells = ({ cells }: ListRow): string[] =>
   cells.map((cell) => cell.trim()).filter(Boolean);
 
+export const hasLink = ({ cells }: ListRow): boolean => cells.some((cell) => cell.includes('://'));
+
 export const rowText = (row: ListRow): string => row.written ?? filledCells(row).join(', ');
 
 /** Rows from all over the table. */

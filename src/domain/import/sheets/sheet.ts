@@ -10,7 +10,7 @@ import { splitAtCuts, stripMarkup } from '../values/markup';
 import { guessColumns } from './columns';
 import { findHeader, countHeadings, isLaterHeader, isValue } from './header';
 import { joinSplitPrice, realignCells } from './realign';
-import { mostCommon, filledCells, REASONS, sampleRows, rowText } from './rows';
+import { mostCommon, filledCells, hasLink, REASONS, sampleRows, rowText } from './rows';
 import { splitSideBySide } from './sideBySide';
 
 const COMMENT = /^(# |```)/;
@@ -45,9 +45,10 @@ function readSectionName(row: ListRow, priceAt: number, byCapitals: boolean): st
   return isMarked ? first.replace(/^[-#=*\s]+|[-=*:\s]+$/g, '') : undefined;
 }
 
-function reasonIfSum({ cells }: ListRow): string | undefined {
-  const label = cells.find((cell) => cell.trim() !== '' && !/^\W*\d/.test(cell)) ?? '';
-  return isSumLabel(label) && !cells.join().includes('://') ? REASONS.sum : undefined;
+function reasonIfSum(row: ListRow): string | undefined {
+  if (hasLink(row)) return undefined;
+  const label = row.cells.find((cell) => cell.trim() !== '' && !/^\W*\d/.test(cell)) ?? '';
+  return isSumLabel(label) ? REASONS.sum : undefined;
 }
 
 /** With no header, an empty heading for each column. */
@@ -71,6 +72,7 @@ function* buildTable(part: Part, mayBeRagged: boolean): Steps<ListTable> {
   const headings = readHeadings({ header, body }).slice(0, LIST_LIMITS.columns);
   const exported = headings.map((heading) => EXPORTED.get(fold(heading)));
   const isExport = new Set(exported).size > HEADINGS_OF_AN_EXPORT;
+  const exportedNameAt = exported.indexOf('name');
 
   // A header of unknown words may be the first wish.
   const inDoubt = header && (body.length === 0 || countHeadings(header) === 0);
@@ -91,7 +93,7 @@ function* buildTable(part: Part, mayBeRagged: boolean): Steps<ListTable> {
       ? undefined
       : readSectionName(row, priceAt, width > 2 && (row === body[0] || !!section));
     section = heads ?? section;
-    if (row.reason || (isExport && cells[exported.indexOf('name')])) rows.push(row);
+    if (row.reason || (isExport && cells[exportedNameAt])) rows.push(row);
     else if (heads !== undefined) rows.push(aside(row, REASONS.heading));
     else {
       const reason = COMMENT.test(cells[0] ?? '') ? REASONS.remark : reasonIfSum(row);
@@ -125,7 +127,10 @@ function* stackedTables(grid: ListRow[], at: number, origin: string): Steps<List
   const parts = [part];
   for (const [index, row] of grid.entries()) {
     yield;
-    if (row.cells.slice(LIST_LIMITS.columns).join('').trim())
+    if (
+      row.cells.length > LIST_LIMITS.columns &&
+      row.cells.slice(LIST_LIMITS.columns).join('').trim()
+    )
       checkLimit('columns', row.cells.length);
     if (index <= at || index < above.length) continue;
     if (isLaterHeader(row)) {

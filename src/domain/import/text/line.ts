@@ -113,6 +113,7 @@ export const LONGEST_LINE = 12_000;
 /** Takes "Price: 40" or "Title: Dune" off the start. Returns the rest of the line. */
 function takeOpeningLabel(text: string, line: LineParts): string {
   const [whole = '', label = ''] = OPENING_LABEL.exec(text) ?? [];
+  if (!label) return text;
   const field = BUYING_LABEL.test(label) ? 'url' : matchWholeHeading(label)?.field;
   const value = text.slice(whole.length);
   if (field === undefined || field === 'list' || isSumLabel(label)) return text;

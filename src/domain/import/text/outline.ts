@@ -159,7 +159,15 @@ export function* parseOutline(text: string): Steps<NoteOutline> {
     );
     parts.done ||= Boolean(box?.[1]?.trim());
     const hasCheckbox = box !== null;
-    const read = { ...parts, line, written, form, depth, paragraph, hasCheckbox, children: [] };
+    const read = Object.assign(parts, {
+      line,
+      written,
+      form,
+      depth,
+      paragraph,
+      hasCheckbox,
+      children: [],
+    });
     if (form === 'heading') heading = read;
     outline.hasBullets ||= form === 'bullet';
     if (read.name || read.label || read.links[0] || read.values.price) {

@@ -58,8 +58,9 @@ interface SuffixedNumber extends WrittenNumber {
 
 function findSuffixedNumbers(text: string): SuffixedNumber[] {
   return findNumbers(text, (letters) => SURE_SIGN.test(letters)).map((number) => {
-    const [suffix = '', k] = SUFFIX.exec(text.slice(number.end, number.end + 2)) ?? [];
-    return { ...number, end: number.end + suffix.length, inThousands: k !== undefined };
+    const { digits, innerSign, start, end } = number;
+    const [suffix = '', k] = SUFFIX.exec(text.slice(end, end + 2)) ?? [];
+    return { digits, innerSign, start, end: end + suffix.length, inThousands: k !== undefined };
   });
 }
 
@@ -139,15 +140,16 @@ export function priceAmongWords(written: string): WrittenPrice | undefined {
 
 const LONGEST_PRICE_CELL = 200;
 const EXPONENT = /^\d(\.\d+)?E[+-]\d\d?$/i;
-const PLAIN_PRICE = /^([$€£]?)(\d+(?:[.,]\d+)?)$/;
+const PLAIN_PRICE = /^([$€£])?(\d+(?:[.,]\d+)?)(?: ?([$€£]))?$/;
 
 /** The price in a cell that is meant to hold one. */
 export function priceInCell(cell: string): WrittenPrice | undefined {
   if (cell.length > LONGEST_PRICE_CELL) return undefined;
   // Most cells are this plain, and a long list has thousands.
-  const [, sign = '', digits] =
+  const [, signBefore, digits, signAfter] =
     PLAIN_PRICE.exec(EXPONENT.test(cell) ? Number(cell).toFixed(2) : cell) ?? [];
-  if (digits) {
+  if (digits && !(signBefore && signAfter)) {
+    const sign = signBefore ?? signAfter ?? '';
     const currencies = currenciesNamedBy(sign);
     return { digits, times: 1, sign, currencies, isRange: false, start: 0, end: cell.length };
   }
