@@ -289,6 +289,14 @@ test.each<[string, string, string[]]>([
   expect(briefs(text)).toEqual(expected);
 });
 
+test('a bare number after a price has a remark', () => {
+  expect(read('75 €, 18,Lampe\nRug 40 €, 2 m wide\nPot 9 €, 2,5 l').wishes).toMatchObject([
+    { remarks: ['The 18 after its price may be a quantity, or part of the price'] },
+    { remarks: [] },
+    { remarks: [] },
+  ]);
+});
+
 test('a price that can be read two ways has a remark', () => {
   expect(read('Jeans 501 120€\nSofa 1 299 €\nLampe, 18, 75 €\nRug 40 €').wishes).toMatchObject([
     { fields: { name: 'Jeans 501', price: 120 }, remarks: ['Its price may be 501 120 €'] },

@@ -10,6 +10,8 @@ test.each([
   ['bars', 'Lamp | 40\nRug | 30', '', 'table'],
   ['a Markdown table in a cell', 'Item,Notes\nLamp,"Name | Price\n--- | ---\nA | 4"', '', 'table'],
   ['bullets in a cell', 'Item,Notes\nLamp,"Needs:\n- a\n- b\n- c"', '', 'table'],
+  ['quoted cells', '"Lamp","40"\n"Rug","30"', 'a.txt', 'table'],
+  ['quoted titles', '"Dune", "Emma"\n"Ulysses", "Kim"', '', 'note'],
   ['commas alone', 'Lamp, 40 €\nRug, 30 €', 'a.txt', 'note'],
   ['bars in bullets', '- Lamp | 40 €\n- Rug | 30 €', '', 'note'],
   ['tabs that only indent', 'Books\n\tDune\n\tEmma', '', undefined],
@@ -27,6 +29,13 @@ test('a decimal comma cuts no price, however many lines have a comma', () => {
     'Teppich | 120 EUR',
     'Kissen | 9 EUR',
     'Tuch | 4 EUR',
+  ]);
+});
+
+test('a pasted CSV with no header leaves no quotes in names, and no cents as prices', () => {
+  expect(briefs('"Lampe"," 18","75 €"\n"Socken"," 9","99 €"')).toEqual([
+    'Lampe | 18.75 EUR',
+    'Socken | 9.99 EUR',
   ]);
 });
 

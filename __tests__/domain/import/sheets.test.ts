@@ -137,6 +137,16 @@ test.each<[string, string, string[]]>([
     ['Bike stand', 'Pump | 35', 'Tool | 14.5'],
   ],
   [
+    'as many placeholders as prices',
+    'Bike stand,TBD\nPump,\nTool,14.50',
+    ['Bike stand', 'Pump', 'Tool | 14.5'],
+  ],
+  [
+    'a formula’s error in its first row',
+    'Bike stand,#DIV/0!\nPump,35.00\nTool,14.50',
+    ['Bike stand', 'Pump | 35', 'Tool | 14.5'],
+  ],
+  [
     'links in formulas',
     'Name;Price\n"=HYPERLINK(""https://a.test/s"";""The """"Low"""" stool"")";449\n=HYPERLINK("https://a.test/desk-lamp");40',
     ['The "Low" stool | 449 | a.test/s', 'Desk lamp | 40 | a.test/desk-lamp'],
@@ -368,6 +378,12 @@ test.each<[string, string, object[]]>([
   expect(readFields(text, 'list.csv')).toMatchObject(expected);
 });
 
+test.each(['**Area: Kitchen**', '<b>Area: Kitchen</b>&nbsp;'])('%s heads a section', (cell) => {
+  expect(readFields(`Item,Price,Sum\n${cell},,20\nKettle,20,`, 'a.csv')).toMatchObject([
+    { name: 'Kettle', category: 'Kitchen' },
+  ]);
+});
+
 const GUESS = 'Its price is a guess: see Columns';
 
 test.each([
@@ -378,6 +394,9 @@ test.each([
   ['Item,Price\nPen,30,12\nPot,4', ['It has more cells than its table has columns']],
   ['Lampe;18,75 €\nSocken;9,99 €', []],
   ['Item,Price,Qty\nLamp,20,12', []],
+  ['Price,,Garden,Price\n20,,Trowel,5\n6,,Hose,24', [GUESS]],
+  ['Item,Price,Currency\nChair,$8400,JPY', ['Its currency may be JPY']],
+  ['Item,Price,Currency\nChair,$84,CAD', []],
 ])('a price that may be something else has a remark: %j', (text, remarks) => {
   expect(read(text, 'a.csv').wishes[0].remarks).toEqual(remarks);
 });

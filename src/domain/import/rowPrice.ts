@@ -46,6 +46,8 @@ export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
   const price = takeAmount('price');
   const lineTotal = takeAmount('lineTotal');
   const priceComfort = takeAmount('priceComfort')?.value ?? null;
+  if (currency && currencies && !currencies.includes(currency))
+    cells.remark('currency', `Its currency may be ${currencies[0]}`);
   currency ??= currencies?.[0] ?? null;
   const counted = cells.take('quantity', (text, place) => {
     const value = readers.count(text);

@@ -43,7 +43,7 @@ export interface ListColumn {
   /** Empty in a table with no header. */
   heading: string;
   field: ColumnField;
-  /** Its numbers were taken for the prices, though no heading says so. */
+  /** Its numbers were taken for the prices, though no heading singles them out. */
   inDoubt?: boolean;
 }
 

@@ -3,7 +3,7 @@ import { isCurrencyCode } from '../../money/currencies';
 import type { Steps } from '../../utils/steps';
 import { toAsciiDigits } from '../../text/text';
 import type { ListColumn, ColumnField, ListRow } from '../types';
-import { isBlank, classifyCell, type CellKind } from '../values/cells';
+import { isBlank, isPlaceholder, classifyCell, type CellKind } from '../values/cells';
 import { basisInHeading, matchHeading, STRENGTHS, headingStrength } from '../values/headings';
 import { hasMarkup, splitAtCuts, stripMarkup } from '../values/markup';
 import { countInCell } from '../values/numbers';
@@ -87,7 +87,8 @@ function priceScore(column: Profile, hasHeader: boolean): number {
   const byCells = share('money') + Number(hasCents) / 2 + Math.min(filled, 0.5) - at / 100;
   if (field === 'price' && strength > STRENGTHS.vague && share('link', 'date') <= 0.5)
     return amounts > 0 ? strength + byCells : strength / 10;
-  if (amounts <= 0.5) return -1;
+  // Most cells must be amounts, not counting those that only stand in for one.
+  if (amounts <= (1 - shareThat(isPlaceholder)) / 2) return -1;
   // With nothing better, a budget is the price.
   if (field && field !== 'price') return field === 'priceComfort' ? 2 : -1;
   if (isSigned(column)) return 2.5 + byCells;
@@ -190,10 +191,11 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
     if (column.at === totals?.all) return { heading, field: 'lineTotal' };
     if (isPrice(column)) {
       const isPlain = totals || (!second && (isSigned(column) || hasCents || isTotal(column)));
+      const sharesHeading = !totals && second?.heading === best?.heading;
       return {
         heading,
         field: 'price',
-        inDoubt: headingStrength(heading) <= STRENGTHS.vague && !isPlain,
+        inDoubt: sharesHeading || (headingStrength(heading) <= STRENGTHS.vague && !isPlain),
       };
     }
     const field = column === name ? 'name' : otherField(column);

@@ -8,6 +8,8 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_CHARACTERS = 16_000;
 const SAMPLE_ROWS = 40;
 const FIRST_ROWS = 10;
+/** Only a CSV has such lines. People put a space after the comma. */
+const QUOTED_CELLS = /^".*",".*$/gm;
 
 export interface Delimiter {
   character: string;
@@ -32,6 +34,7 @@ function* tryDelimiter(sample: string, character: string, isCsvFile: boolean): S
   const headings = Math.max(0, ...split.slice(0, FIRST_ROWS).map(countHeadings));
   const hasHeader = headings >= 2 && share >= 0.4;
   const isComma = character === ',';
+  const mayBeProse = isComma && (sample.match(QUOTED_CELLS)?.length ?? 0) <= rows.length / 2;
 
   const hasMarkdownTable =
     lines.some((line) => TABLE_RULE.test(line)) && (character === '|' || !hasHeader);
@@ -40,7 +43,7 @@ function* tryDelimiter(sample: string, character: string, isCsvFile: boolean): S
     !(hasHeader && split[0] === rows[0]);
   const isTable = isCsvFile
     ? hasHeader || share >= 0.5 || (headings > 0 && split[0] === rows[0])
-    : !isOutline && (hasHeader || (!isComma && rows.length > 1 && share > 0.5));
+    : !isOutline && (hasHeader || (!mayBeProse && rows.length > 1 && share > 0.5));
   const score = share && Math.min(headings, 4) + 2 * share + (isComma ? 0 : 0.6);
   return { character, isTable: isTable && !hasMarkdownTable, score, hasMarkdownTable };
 }

@@ -1,5 +1,5 @@
 import type { ListRow } from '../types';
-import { classifyCell } from '../values/cells';
+import { classifyCell, isPlaceholder } from '../values/cells';
 import { matchHeading, matchWholeHeading } from '../values/headings';
 import { mostCommon, filledCells } from './rows';
 
@@ -7,9 +7,6 @@ const ROWS_ABOVE_HEADER = 15;
 const ROWS_TO_COMPARE = 20;
 const MOST_CELLS = 100;
 const VALUES = ['link', 'picture', 'money', 'number', 'date'];
-/** What people write in a wish's row where they have no price or link. */
-const NO_VALUE_YET =
-  /^(?:tb[acd]|todo|unknown|varies|ask|sold out|out of stock|unavailable|n\/a|[?–—-]+)$/i;
 
 export const isValue = (cell = ''): boolean => VALUES.includes(classifyCell(cell));
 
@@ -24,7 +21,7 @@ export function countHeadings(row: ListRow): number {
 
 /** Words above a column of links or numbers are a header in any language. */
 function looksLikeHeader(row: ListRow, below: ListRow[]): boolean {
-  if (row.cells.some((cell) => isValue(cell) || NO_VALUE_YET.test(cell.trim()))) return false;
+  if (row.cells.some((cell) => isValue(cell) || isPlaceholder(cell.trim()))) return false;
   return row.cells.some((cell, at) => {
     const column = below.map(({ cells }) => cells[at] ?? '');
     const filled = column.filter((each) => classifyCell(each) !== 'empty').length;

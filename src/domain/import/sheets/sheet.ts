@@ -32,10 +32,15 @@ function aside(row: ListRow, reason: string): ListRow {
   return { line: row.line, cells: [], written: rowText(row), reason };
 }
 
+const plainHeading = (cell: string): string =>
+  /[*[<`]|^_/.test(cell) ? splitAtCuts(stripMarkup(cell).text).join(' ') : cell;
+
 /** The name in a row such as "## Books", "BOOKS", "Books:" or "Room: Hall" that heads those below. */
 function readSectionName(row: ListRow, priceAt: number, byCapitals: boolean): string | undefined {
   const words = row.cells[priceAt]?.trim() === '' && row.cells.find((cell) => /\p{L}/u.test(cell));
-  const [, label = '', named] = /^\s*(\p{L}+):\s(.+)/u.exec(words || '') ?? [];
+  const heading =
+    words && words.length <= LONGEST_HEADING && !hasLink(row) ? plainHeading(words) : words;
+  const [, label = '', named] = /^\s*(\p{L}+):\s(.+)/u.exec(heading || '') ?? [];
   if (named && matchWholeHeading(label)?.field === 'category') return named;
   if (row.cells[0] && row.cells[1]) return undefined;
   const [first = '', other] = filledCells(row);
@@ -57,9 +62,7 @@ function readHeadings({ header, body }: Part): string[] {
     const widths = sampleRows(body).map(({ cells }) => cells.length);
     return Array<string>(mostCommon(widths.filter((width) => width > 1)) ?? 1).fill('');
   }
-  return header.cells
-    .map((cell) => cell.trim().slice(0, LONGEST_HEADING))
-    .map((cell) => (/[*[<`]|^_/.test(cell) ? splitAtCuts(stripMarkup(cell).text).join(' ') : cell));
+  return header.cells.map((cell) => cell.trim().slice(0, LONGEST_HEADING)).map(plainHeading);
 }
 
 function* buildTable(part: Part, mayBeRagged: boolean): Steps<ListTable> {

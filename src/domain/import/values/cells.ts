@@ -9,6 +9,8 @@ import { priceInCell } from './writtenPrice';
 export type CellKind = 'empty' | 'link' | 'picture' | 'money' | 'number' | 'date' | 'mark' | 'text';
 
 const BLANK = /^(?:[-–—?.]{0,3}|n\/?a|null|none|nan|undefined|-?infinity|#(?:n\/a|ref!|value!))$/i;
+const PLACEHOLDER =
+  /^(?:tb[acd]|todo|unknown|varies|ask|sold out|out of stock|unavailable|n\/a|[?–—-]+|-?inf|#[a-z/0]+[!?])$/i;
 const WEB_LINK = /^<?https?:\/\//i;
 /** "www.pine.test" or "pine.test/stool", but not "Node.js". */
 export const LINK_WITHOUT_SCHEME =
@@ -18,6 +20,9 @@ const PICTURE = /\.(?:jpe?g|png|gif|webp|avif|svg|hei[cf]|bmp|tiff?)(?:$|[?#])|^
 
 /** Empty, or one of the ways to write "nothing". */
 export const isBlank = (cell: string): boolean => cell.length < 10 && BLANK.test(cell);
+
+/** What stands in place of a price or a link: a person's "TBD", or a spreadsheet's "#DIV/0!". */
+export const isPlaceholder = (cell: string): boolean => PLACEHOLDER.test(cell);
 
 export const isPicture = (link: string): boolean => PICTURE.test(link);
 

@@ -14,7 +14,7 @@ export interface WrittenPrice {
   isRange: boolean;
   start: number;
   end: number;
-  /** Set where the number before it may be part of it, or its first digits part of a name. */
+  /** Set where a number beside it may be part of it, or its first digits part of a name. */
   doubt?: string;
 }
 
@@ -129,6 +129,8 @@ export function priceAmongWords(written: string): WrittenPrice | undefined {
   const [before, rest] = [text.slice(0, price.start), text.slice(price.start)];
   const units = /^\d\d\b/.test(rest) && /\b(\d+) *, *$/.exec(before.slice(-SIGN_REACH))?.[1];
   if (units) return { ...price, doubt: `Its price may be ${units},${price.digits} ${price.sign}` };
+  const stray = /^ *, *(\d+) *(?:,(?!\d)|$)/.exec(text.slice(price.end))?.[1];
+  if (stray) price.doubt = `The ${stray} after its price may be a quantity, or part of the price`;
   const first = /^\d{1,3} (?=\d{3})/.exec(rest)?.[0];
   if (!first || !/\p{L} $/u.test(before)) return price;
   // "Phone 15 999 €": a space groups thousands only after a 1, or where prices often have them.
