@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { allWishes } from '@/stores/library/libraryStore';
+import { useMessageStore } from '@/stores/screen/messageStore';
 import { sampleWish } from '../../scripts/samples/records';
 import {
   button,
@@ -82,4 +83,48 @@ test('an alternative from a link joins the group that there is', async () => {
   expect(allWishes().map(({ alternativeGroup }) => alternativeGroup)).toEqual(
     Array(4).fill('sofas')
   );
+});
+
+test('"Add an alternative" offers no import, whose wishes would not join the group', async () => {
+  storeDesk(SOFAS);
+  await launch(`/wish/${CORD.id}`);
+  for (const step of ['More', 'Add an alternative']) await tap(step);
+  expect(screen.queryByText('Import a list')).toBeNull();
+  await write('Link or name', 'https://pine.test/linen https://pine.test/wool');
+  sees('This text holds 2 links. Load details takes the first.');
+  expect(screen.queryByText('Import them all')).toBeNull();
+});
+
+async function beginLinen(cord = {}) {
+  storeDesk([sampleWish(0, { name: 'Cord', price: 650, ...cord })]);
+  await launch(`/wish/${CORD.id}`);
+  for (const step of ['More', 'Add an alternative', 'Enter manually']) await tap(step);
+  await write('Name', 'Linen');
+}
+
+test('"Save and add another" goes on adding alternatives', async () => {
+  await beginLinen();
+  await tap('Save and add another');
+  sees('This will be an alternative to “Cord”.');
+  await write('Name', 'Wool');
+  await tap('Save');
+  const groups = allWishes().map(({ alternativeGroup }) => alternativeGroup);
+  expect(groups).toEqual([expect.any(String), groups[0], groups[0]]);
+});
+
+test('an alternative to a purchase is saved like any new wish, with no Undo to delete it', async () => {
+  await beginLinen({ status: 'purchased', paid: { amount: 650, currency: 'EUR' } });
+  await tap('Save');
+  expect(allWishes()).toHaveLength(2);
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('an alternative that is saved as bought is named, and offers to pause the other', async () => {
+  await beginLinen();
+  await choose('Purchased');
+  await tap('Save');
+  expect(useMessageStore.getState().message).toMatchObject({
+    text: 'Saved “Linen”',
+    actions: [{ label: 'Pause the other one' }],
+  });
 });

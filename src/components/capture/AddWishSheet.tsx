@@ -15,8 +15,9 @@ import { LoadingLine } from '@/components/ui/LoadingLine';
 import { useCapture } from './useCapture';
 
 interface Props {
-  title?: string;
   listId?: string;
+  /** The id of a wish whose alternative the new one becomes. */
+  alternativeTo?: string;
   /** Text from another app. Its link loads at once, unless there is something to ask first. */
   shared?: string;
   /** Called with the new wish's id, before anything is filled in. */
@@ -28,7 +29,7 @@ export function AddWishSheet(props: Props): ReactElement {
   const [holdsText, setHoldsText] = useState(false);
   return (
     <Sheet
-      title={props.title ?? 'Add wish'}
+      title={props.alternativeTo ? 'Add an alternative' : 'Add wish'}
       holdsWork={holdsText}
       staysOpen={props.shared !== undefined}
       onClose={props.onClose}
@@ -47,11 +48,19 @@ function needsConfirmation(shared: string): boolean {
 }
 
 function AddWishForm(props: Props & { onHoldsText: (holds: boolean) => void }): ReactElement {
-  const { listId, shared, onBegun, onClose, onHoldsText } = props;
-  const capture = useCapture({ listId, initialText: shared, onBegun, onLeave: onClose });
+  const { listId, alternativeTo, shared, onBegun, onClose, onHoldsText } = props;
+  const capture = useCapture({
+    listId,
+    alternativeTo,
+    initialText: shared,
+    onBegun,
+    onLeave: onClose,
+  });
   const { text, holdsName, error, loader, load } = capture;
 
   const linkCount = useMemo(() => readLinks(text).length, [text]);
+  // Imported wishes would not join the group of alternatives.
+  const canImport = alternativeTo === undefined;
   const holdsText = text.trim() !== '';
   useEffect(() => onHoldsText(holdsText), [holdsText, onHoldsText]);
 
@@ -95,7 +104,9 @@ function AddWishForm(props: Props & { onHoldsText: (holds: boolean) => void }): 
           tone="blue"
           text={`This text holds ${linkCount} links. Load details takes the first.`}
         >
-          <Button kind="outlined" label="Import them all" onPress={capture.importList} />
+          {canImport && (
+            <Button kind="outlined" label="Import them all" onPress={capture.importList} />
+          )}
         </Notice>
       )}
       {loader.shop === null ? (
@@ -116,7 +127,7 @@ function AddWishForm(props: Props & { onHoldsText: (holds: boolean) => void }): 
         label="Enter manually"
         onPress={capture.enterManually}
       />
-      {linkCount < 2 && (
+      {canImport && linkCount < 2 && (
         <Button
           kind="plain"
           label="Import a list"

@@ -9,6 +9,7 @@ export const TOO_LONG_FOR_A_WISH = 'That text is too long for a wish.';
 
 interface Options {
   listId?: string;
+  alternativeTo?: string;
   /** A name for the editor to offer, should the text give none. */
   sharedName?: string | null;
 }

@@ -26,6 +26,7 @@ export interface Capture {
 
 interface Options {
   listId?: string;
+  alternativeTo?: string;
   initialText?: string;
   onBegun?: (id: string) => void;
   /** Called as the editor or the import opens. */
@@ -33,7 +34,8 @@ interface Options {
 }
 
 /** Add wish's state and actions, which lead from typed, pasted or shared text to the editor. */
-export function useCapture({ listId, initialText = '', onBegun, onLeave }: Options): Capture {
+export function useCapture(options: Options): Capture {
+  const { listId, alternativeTo, initialText = '', onBegun, onLeave } = options;
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
   const loader = useLinkLoader();
@@ -76,11 +78,13 @@ export function useCapture({ listId, initialText = '', onBegun, onLeave }: Optio
     if (!reading.ok) return setError(reading.message);
     const sharedName = nameToOffer(originalText.current);
     const outcome = await loader.load(reading.url);
-    if (outcome !== null) open(beginWish({ listId, url: reading.url, sharedName }), outcome);
+    if (outcome !== null)
+      open(beginWish({ listId, alternativeTo, url: reading.url, sharedName }), outcome);
   };
 
   const enterManually = (): void => {
-    const id = beginFromText(text, { listId, sharedName: nameToOffer(originalText.current) });
+    const sharedName = nameToOffer(originalText.current);
+    const id = beginFromText(text, { listId, alternativeTo, sharedName });
     if (id === null) setError(TOO_LONG_FOR_A_WISH);
     else open(id);
   };

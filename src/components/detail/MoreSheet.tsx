@@ -12,7 +12,6 @@ import { wishRoute } from '@/services/navigation';
 import { moveToList } from '@/stores/actions/listActions';
 import { changeStatus } from '@/stores/actions/planActions';
 import { duplicateWish } from '@/stores/actions/wishActions';
-import { changeDraft } from '@/stores/edit';
 import { showMessage, showErrorOnFailure } from '@/stores/screen/messageStore';
 import { DeleteWishSheet } from './DeleteWishSheet';
 
@@ -39,14 +38,7 @@ export function MoreSheet({ wish, onDelete, onClose }: Props): ReactElement {
   };
 
   if (step === 'alternative') {
-    return (
-      <AddWishSheet
-        title="Add an alternative"
-        listId={wish.wishlistId}
-        onBegun={(id) => changeDraft(id, { alternativeTo: wish.id })}
-        onClose={onClose}
-      />
-    );
+    return <AddWishSheet listId={wish.wishlistId} alternativeTo={wish.id} onClose={onClose} />;
   }
   if (step === 'move') {
     return (

@@ -19,9 +19,10 @@ import type { Editor } from './useEditor';
 /** Where Save leads. */
 type Next = 'detail' | 'another';
 
-function leave(wish: Wish, next: Next, isNew: boolean): void {
+function leave(wish: Wish, next: Next, { isNew, store }: Editor): void {
   if (next === 'another') {
-    router.replace(`/wish/${beginWish({ listId: wish.wishlistId })}/new`);
+    const alternativeTo = wish.alternativeGroup && store.getState().view.draft.alternativeTo;
+    router.replace(`/wish/${beginWish({ listId: wish.wishlistId, alternativeTo })}/new`);
     showMessage(`Saved ${quoted(wish.name)}`);
     return;
   }
@@ -39,8 +40,8 @@ export function SaveBar({ editor }: { editor: Editor }): ReactElement {
 
   // In an effect, so that the leave guard has seen the draft go.
   useEffect(() => {
-    if (saved) leave(saved.wish, saved.next, isNew);
-  }, [saved, isNew]);
+    if (saved) leave(saved.wish, saved.next, editor);
+  }, [saved, editor]);
 
   const store = async (fields: WishFields, next: Next): Promise<void> => {
     const before = findWish(id);

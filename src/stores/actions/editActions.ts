@@ -8,6 +8,7 @@ import {
   type WishForm,
 } from '@/domain/draft/drafts';
 import { addAlternative } from '@/domain/planning/alternatives';
+import { quoted } from '@/domain/text/text';
 import type { Instant, Wish } from '@/domain/types';
 import { changedWish, newWish, type WishFields } from '@/domain/wish/wishes';
 import { StorageError } from '@/services/storage/errors';
@@ -18,6 +19,7 @@ import { offerUndo } from './undo';
 import { changeLibrary } from '../library/changeLibrary';
 import { findWish } from '../library/libraryStore';
 import { changeSetting, useSettingsStore } from '../preferences/settingsStore';
+import { showMessage } from '../screen/messageStore';
 import { dropDrafts, putDraft } from '../edit/draftStorage';
 import { findDraft, setPendingWork, useDraftStore } from '../library/draftStore';
 import { presetListId, toView } from '../edit/views';
@@ -27,15 +29,17 @@ interface Start extends Partial<WishForm> {
   listId?: string;
   /** A name in the words that came with the link. It is offered, and not filled in. */
   sharedName?: string | null;
+  alternativeTo?: string | null;
 }
 
-function newDraft(id: string, { listId, sharedName = null, ...fields }: Start): Draft {
+function newDraft(id: string, start: Start): Draft {
+  const { listId, sharedName = null, alternativeTo = null, ...fields } = start;
   const draft = withFields(toView(emptyDraft(id, true, new Date().toISOString())), {
     wishlistId: presetListId(listId),
     currency: useSettingsStore.getState().defaultCurrency,
     ...fieldsWhere(fields, Boolean),
   });
-  return { ...draft, source: fields.url ? 'link' : 'manual', sharedName };
+  return { ...draft, source: fields.url ? 'link' : 'manual', sharedName, alternativeTo };
 }
 
 /** Begins a new wish, and returns its id. */
@@ -84,7 +88,7 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
     return { putLists: [list], putWishes: [{ ...wish, wishlistId: list.id }] };
   });
   const wish = change.batch.putWishes[0] as Wish;
-  const [before] = change.reverse.putWishes;
+  const before = change.reverse.putWishes.find((one) => one.id === id);
   // Awaited, so that the setting is not lost if the app is closed right after Save.
   if (!before) await changeSetting('lastListId', wish.wishlistId).catch(() => undefined);
   // The wish is stored. A draft that cannot be removed now is dropped at the next start.
@@ -93,8 +97,10 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
   const bought = before?.status !== 'purchased' && wish.status === 'purchased';
   const next = bought ? pauseOthersActions([wish]) : [];
   if (next.length > 0 || (before?.paid && wish.status !== 'purchased')) {
-    const describe = (what: string): string => `Saved ${what}`;
-    await offerUndo(Promise.resolve(change), { describe, actions: () => next });
+    const text = `Saved ${quoted(wish.name)}`;
+    // Undo would delete a new wish, with all that was typed into it.
+    if (!before) showMessage(text, ...next);
+    else await offerUndo(Promise.resolve(change), { describe: () => text, actions: () => next });
   }
   return wish;
 }
