@@ -197,3 +197,30 @@ appTest(
     ...SMALL_PHONE,
   })
 );
+
+appTest(
+  'in a list, "Use this page" settles one wish whose name is not its page\'s',
+  async ({ page, shop }) => {
+    shop.page('/0', priced('100'));
+    shop.page('/1', priced('90'));
+    await linkTo(page, shop.origin);
+    await tap(page, 'List options');
+    await tap(page, 'Check prices');
+    await sees(page, '2 in doubt.');
+    await audit(page, 'pages of another name');
+    await tap(page, 'Use this page for Wish 1');
+    await sees(page, '1 fell, 1 in doubt.');
+    await tap(page, 'Use 1 new price');
+    await settles(
+      () => stored(page, 'price', 'pageName'),
+      [
+        [100, null],
+        [90, 'Oak Chair'],
+      ]
+    );
+  },
+  inMarch(
+    [0, 1].map((at) => ({ url: `${SHOP}/${at}`, price: 100 })),
+    SMALL_PHONE
+  )
+);

@@ -110,3 +110,31 @@ test('the editor, an import and a price check agree on product, price and stock'
   await fc.assert(fc.asyncProperty(anyWish, anyPage, agree), { seed: 27, numRuns: 400 });
   expect(seen.size).toBe(4);
 }, 60_000);
+
+test.each([
+  ['39', expect.any(String)],
+  [null, expect.any(String)],
+  ['40', null],
+])(
+  "a check of the size %s outdates a draft's sold-out 40 only if it is that size",
+  async (size, soldOutOn) => {
+    const wish = sampleWish(0, { name: 'Trail shoe', url: LINK, size, price: 120 });
+    const app = await startWith({ lists: [DESK], wishes: [wish] });
+    const { recordChecks } = require('@/stores/actions/priceActions');
+    const offer = { price: 120, currency: 'EUR', color: null, imageUrl: null };
+    const pageWith40 = (inStock) => ({
+      ...NO_DETAILS,
+      ...offer,
+      title: 'Trail shoe',
+      variants: [
+        { ...offer, size: '39', inStock: true },
+        { ...offer, size: '40', inStock },
+      ],
+    });
+    await app.type(wish.id, { size: '40' });
+    app.applyDetails(wish.id, pageWith40(false));
+    await recordChecks([checkPage(wish, pageWith40(size === '40'))]);
+    await app.save(wish.id);
+    expect(app.findWish(wish.id)).toMatchObject({ size: '40', soldOutOn });
+  }
+);

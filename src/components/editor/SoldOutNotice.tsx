@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { DraftView } from '@/domain/draft/draftView';
+import { isOtherVariant } from '@/domain/page/variants';
 import { markInStock } from '@/stores/edit';
 import { useDraftView, type Editor } from './useEditor';
 
-function describeSoldOut({ soldOutOn, wish, draft }: DraftView): string | null {
+function describeSoldOut({ soldOutOn, wish, draft, form }: DraftView): string | null {
   if (soldOutOn !== undefined) return soldOutOn && 'The page says that this is sold out.';
-  // Saving another link ends the mark.
-  return wish?.soldOutOn && !('url' in draft.changes) ? 'This is marked sold out.' : null;
+  if (!wish?.soldOutOn) return null;
+  // Saving another link, size or colour ends the mark.
+  return 'url' in draft.changes || isOtherVariant(wish, form) ? null : 'This is marked sold out.';
 }
 
 /** Shows while saving would leave the wish marked sold out. The user may know better. */

@@ -63,7 +63,7 @@ function summarizeChecks(
 export function CheckedPrices(props: Props): ReactElement {
   const { checks, asked, leftOut, onClose } = props;
   const locale = deviceLocale();
-  const { results, toggle, pickVariant } = useCheckResults(checks);
+  const { results, toggle, acceptPage, pickVariant } = useCheckResults(checks);
   const groups = useMemo(() => groupByVerdict(results), [results]);
   const [picking, setPicking] = useState<CheckResult | null>(null);
   const [saving, run] = useSingleRun();
@@ -103,7 +103,13 @@ export function CheckedPrices(props: Props): ReactElement {
   }
 
   const renderResult = (result: CheckResult): ReactElement => (
-    <CheckedRow result={result} alone={!!alone} onToggle={togglePrice} onPickVariant={setPicking} />
+    <CheckedRow
+      result={result}
+      alone={!!alone}
+      onToggle={togglePrice}
+      onAcceptPage={() => run(() => acceptPage(result))}
+      onPickVariant={setPicking}
+    />
   );
   const size = taken.length;
   const prices = alone

@@ -32,11 +32,13 @@ interface Props {
   /** It is the only wish that was checked. */
   alone: boolean;
   onToggle: (result: CheckResult, price: Money) => void;
+  onAcceptPage: () => void;
   onPickVariant: (result: CheckResult) => void;
 }
 
 /** What one wish's page said, with a tick for each price that could be taken. */
-export function CheckedRow({ result, alone, onToggle, onPickVariant }: Props): ReactElement {
+export function CheckedRow(props: Props): ReactElement {
+  const { result, alone, onToggle, onAcceptPage, onPickVariant } = props;
   const { check, ticked, choices } = result;
   const { wish, verdict, newPrices, holdsSaved, failure } = check;
   const locale = deviceLocale();
@@ -102,13 +104,22 @@ export function CheckedRow({ result, alone, onToggle, onPickVariant }: Props): R
         {finding && <Text variant={alone ? 'strong' : 'small'}>{finding}</Text>}
       </View>
       {newPrices.map(renderPrice)}
+      {check.doubts.includes('otherProduct') && (
+        <Button
+          kind="outlined"
+          label="Use this page"
+          spokenLabel={alone ? undefined : `Use this page for ${wish.name}`}
+          onPress={onAcceptPage}
+          style={styles.action}
+        />
+      )}
       {choices.length > 0 && (
         <Button
           kind="outlined"
           label={pickLabel}
           spokenLabel={alone ? pickLabel : `${pickLabel} of ${wish.name}`}
           onPress={() => onPickVariant(result)}
-          style={styles.pick}
+          style={styles.action}
         />
       )}
     </View>
@@ -121,7 +132,7 @@ const styles = StyleSheet.create({
   product: { ...row, gap: spacing.sm, paddingBottom: spacing.xs },
   picture: { ...outline, width: sizes.field, aspectRatio: 1, borderRadius: radius.sm },
   names: { flex: 1 },
-  pick: { marginTop: spacing.sm },
+  action: { marginTop: spacing.sm },
   good: { color: tones.green.text },
   warning: { color: tones.amber.text },
 });

@@ -1,7 +1,12 @@
 import { useState } from 'react';
-import { checkVariant, preselectedPrice, type PriceCheck } from '@/domain/prices/priceCheck';
+import {
+  checkAcceptedPage,
+  checkVariant,
+  preselectedPrice,
+  type PriceCheck,
+} from '@/domain/prices/priceCheck';
 import type { Money, Variant } from '@/domain/types';
-import { saveVariant } from '@/stores/actions/priceActions';
+import { saveAcceptedPage, saveVariant } from '@/stores/actions/priceActions';
 
 export interface CheckResult {
   check: PriceCheck;
@@ -13,6 +18,7 @@ export interface CheckResult {
 interface CheckResults {
   results: CheckResult[];
   toggle: (result: CheckResult, price: Money) => void;
+  acceptPage: (result: CheckResult) => Promise<void>;
   pickVariant: (result: CheckResult, variant: Variant) => Promise<void>;
 }
 
@@ -20,7 +26,7 @@ function toResult(check: PriceCheck): CheckResult {
   return { check, ticked: preselectedPrice(check), choices: check.choices };
 }
 
-/** Finished checks, with the prices that the user ticks and the variants that they pick. */
+/** Finished checks, with the prices, pages and variants that the user chooses in them. */
 export function useCheckResults(checks: readonly PriceCheck[]): CheckResults {
   const [results, setResults] = useState(() => checks.map(toResult));
   const replace = (next: CheckResult): void =>
@@ -29,6 +35,12 @@ export function useCheckResults(checks: readonly PriceCheck[]): CheckResults {
     results,
     toggle: (result, price) =>
       replace({ ...result, ticked: result.ticked === price ? null : price }),
+    async acceptPage(result) {
+      const { wish, page } = result.check;
+      if (page === null) return;
+      const check = checkAcceptedPage(wish, page);
+      if (await saveAcceptedPage(check, () => replace(result))) replace(toResult(check));
+    },
     async pickVariant(result, variant) {
       const { wish, page } = result.check;
       if (page === null) return;

@@ -20,6 +20,16 @@ export interface VariantMatch {
 /** Equal for sizes or colours that differ only in case, accents or spacing. Empty for none. */
 export const optionKey = (value: string | null): string => fold(value ?? '').replace(/\s+/g, '');
 
+/** Whether a size or a colour has given way to another. Filling in an empty one does not count. */
+export function isOtherVariant(before: VariantChoice, after: VariantChoice): boolean {
+  return VARIANT_FIELDS.some(
+    (field) =>
+      before[field] &&
+      before[field] !== after[field] &&
+      optionKey(before[field]) !== optionKey(after[field])
+  );
+}
+
 const optionKeys = memoizeWeakly((variant: Variant): Record<VariantField, string> => ({
   size: optionKey(variant.size),
   color: optionKey(variant.color),

@@ -1,6 +1,6 @@
 // Sorts what `matchPage` says of a wish into the result of a price check.
 import { matchPage, type Doubt } from '../page/matchPage';
-import { varyingFields, type VariantChoice } from '../page/variants';
+import { isOtherVariant, varyingFields, type VariantChoice } from '../page/variants';
 import type { Day, FetchedMetadata, Money, Variant, Wish } from '../types';
 import type { WishChanges } from '../wish/wishes';
 
@@ -109,7 +109,13 @@ export function checkPage(wish: Linked, page: FetchedMetadata, variantPicked = f
 export function checkVariant(wish: Linked, page: FetchedMetadata, variant: Variant): PriceCheck {
   const picked = { ...wish };
   for (const field of varyingFields(page.variants)) picked[field] = variant[field];
+  if (isOtherVariant(wish, picked)) picked.soldOutOn = null;
   return checkPage(picked, page, true);
+}
+
+/** The check once the user has said that the page is the right one, whatever its name or address. */
+export function checkAcceptedPage(wish: Linked, page: FetchedMetadata): PriceCheck {
+  return checkPage({ ...wish, pageName: page.title }, { ...page, redirectedTo: undefined });
 }
 
 /** The price that starts ticked. Any other waits for the user's own tick. */

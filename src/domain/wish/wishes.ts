@@ -1,5 +1,6 @@
 import { fullPrice } from './cost';
 import { instantToDay } from '../dates/dates';
+import { isOtherVariant } from '../page/variants';
 import { isDue, statusStamps } from './status';
 import type { Steps } from '../utils/steps';
 import type { Day, Instant, Wish } from '../types';
@@ -45,7 +46,8 @@ export function newWish(
 /**
  * Applies the changes, and resets what depends on a changed field unless that is given too. A new
  * status resets its stamps and the amount paid, a new list the alternatives, a new link what its page
- * said, and a new picture address the count of tries. Pausing a due wish drops its decision date.
+ * said, another size or colour the sold-out mark, and a new picture address the count of tries.
+ * Pausing a due wish drops its decision date.
  * A move in My order is not an edit, so it leaves `updatedAt` as it is.
  */
 export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
@@ -62,6 +64,7 @@ export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wis
     changed.pageName = null;
     changed.soldOutOn = null;
   }
+  if (isOtherVariant(wish, changed)) changed.soldOutOn = null;
   if (changed.pendingImageUrl !== wish.pendingImageUrl) changed.pendingImageTries = null;
   Object.assign(changed, changes);
   const isMove = 'orderKey' in changes && Object.keys(changes).length === 1;

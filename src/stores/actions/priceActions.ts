@@ -1,10 +1,12 @@
 import { currentDay } from '@/domain/dates/dates';
+import type { Change } from '@/domain/library/changes';
 import { formatMoney } from '@/domain/money/money';
 import { changesForPrice, changesFromCheck, type PriceCheck } from '@/domain/prices/priceCheck';
 import { nameVariant } from '@/domain/prices/priceCheckWords';
 import { getPriceHistory, samePrice } from '@/domain/prices/priceHistory';
 import { inSentence } from '@/domain/text/text';
 import type { Money, PricePoint, Wish } from '@/domain/types';
+import { changedWish } from '@/domain/wish/wishes';
 import { deviceLocale } from '@/services/device/locale';
 import { forgetStockSeen } from '../edit';
 import { changeLibrary } from '../library/changeLibrary';
@@ -12,27 +14,37 @@ import { showErrorOnFailure } from '../screen/messageStore';
 import { offerUndo } from './undo';
 import { changeWishes } from './wishActions';
 
-/** Stores what the checks found without asking: each page's name, and whether it is sold out. */
-export async function recordChecks(checks: readonly PriceCheck[]): Promise<void> {
-  for (const { wish, soldOut } of checks) if (soldOut !== null) forgetStockSeen(wish.id, wish.url);
+function storeFindings(checks: readonly PriceCheck[]): Promise<Change> {
+  for (const { wish, soldOut } of checks) if (soldOut !== null) forgetStockSeen(wish);
   const byId = new Map(checks.map((check) => [check.wish.id, check]));
   const today = currentDay();
-  await showErrorOnFailure(
-    changeWishes([...byId.keys()], (wish) =>
-      changesFromCheck(byId.get(wish.id) as PriceCheck, wish, today)
-    )
+  return changeWishes([...byId.keys()], (wish) =>
+    changesFromCheck(byId.get(wish.id) as PriceCheck, wish, today)
   );
+}
+
+/** Stores what the checks found without asking: each page's name, and whether it is sold out. */
+export async function recordChecks(checks: readonly PriceCheck[]): Promise<void> {
+  await showErrorOnFailure(storeFindings(checks));
+}
+
+/** Stores the name and the stock of a page that the user says is the right one. */
+export function saveAcceptedPage(check: PriceCheck, onUndone: () => void): Promise<boolean> {
+  return offerUndo(storeFindings([check]), {
+    describe: (what) => `This page is now used for ${what}`,
+    unchanged: 'This page is used for this check',
+    onUndone,
+  });
 }
 
 /** Stores the size and colour that the user picked in a check, and that variant's stock. */
 export function saveVariant(check: PriceCheck, onUndone: () => void): Promise<boolean> {
-  const { id, url, size, color } = check.wish;
-  if (check.soldOut !== null) forgetStockSeen(id, url);
-  const changing = changeWishes([id], (wish) => ({
-    size,
-    color,
-    ...changesFromCheck(check, wish, currentDay()),
-  }));
+  const { id, size, color } = check.wish;
+  if (check.soldOut !== null) forgetStockSeen(check.wish);
+  const changing = changeWishes([id], (wish) => {
+    const picked = changedWish(wish, { size, color }, wish.updatedAt);
+    return { size, color, ...changesFromCheck(check, picked, currentDay()) };
+  });
   const name = nameVariant(check.wish) || 'Your choice';
   return offerUndo(changing, {
     describe: (what) => `${inSentence(name)} saved for ${what}`,

@@ -1,11 +1,15 @@
+import { shallow } from 'zustand/shallow';
 import { currentDay } from '@/domain/dates/dates';
 import { withOption, withPage, withPagePrice, withReplaced } from '@/domain/draft/draftEdits';
-import type { PageField } from '@/domain/draft/drafts';
+import type { Draft, PageField } from '@/domain/draft/drafts';
+import { matchChoice, ownChoice } from '@/domain/draft/pageFields';
 import { isSameLink } from '@/domain/links/links';
 import type { VariantField } from '@/domain/page/variants';
+import type { Linked } from '@/domain/prices/priceCheck';
 import type { FetchedMetadata, PagePrice } from '@/domain/types';
 import { findDraft } from '../library/draftStore';
 import { changeDraft, updateDraft } from './draftStorage';
+import { toView } from './views';
 
 /** Gives a draft the page that was read from its link. */
 export function applyDetails(id: string, details: FetchedMetadata): void {
@@ -37,8 +41,19 @@ export function markInStock(id: string): void {
   void changeDraft(id, { stock: 'inStock' });
 }
 
-/** Call when a link has been read again, since what a draft saw of its stock is then out of date. */
-export function forgetStockSeen(id: string, link: string): void {
-  const pageLink = findDraft(id)?.page?.link ?? link;
-  if (isSameLink(pageLink, link)) void changeDraft(id, { stock: 'saved' });
+/** Whether the draft's page speaks of the same link and variants as a check of this wish. */
+function isAboutSameStock(draft: Draft, checked: Linked): boolean {
+  if (!draft.page) return true;
+  const { link, details } = draft.page;
+  const { candidates } = matchChoice(details, ownChoice(draft, toView(draft).saved));
+  return (
+    isSameLink(link ?? checked.url, checked.url) &&
+    shallow(candidates, matchChoice(details, checked).candidates)
+  );
+}
+
+/** Call when a wish has been checked, since what a draft saw of its stock is then out of date. */
+export function forgetStockSeen(checked: Linked): void {
+  const draft = findDraft(checked.id);
+  if (draft && isAboutSameStock(draft, checked)) void changeDraft(draft.id, { stock: 'saved' });
 }
