@@ -6,7 +6,7 @@ import { generateWishes } from '../scripts/samples/generated';
 import { asStored, sampleList, sampleWish } from '../scripts/samples/records';
 import { appTest } from './support/appTest';
 import { audit } from './support/audit';
-import { control, pictureSize, sees, settles, storedRecords, tap } from './support/steps';
+import { control, pictureSize, sees, settles, storedRecords, tap, wipe } from './support/steps';
 
 const SAMPLE = '__tests__/fixtures/backup-format-2.zip';
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' } as const;
@@ -48,15 +48,6 @@ async function everything(page: Page) {
       .flatMap((key) => localStorage[key].split('\n'))
   );
   return { lines: values.sort(), picture: await storedBytes(page, 'images', 'oak-chair.png') };
-}
-
-async function wipe(page: Page): Promise<void> {
-  const origin = new URL(page.url()).origin;
-  const browser = await page.context().newCDPSession(page);
-  await page.goto('about:blank');
-  await browser.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
-  await page.goto('/');
-  await sees(page, 'No wishlists yet');
 }
 
 appTest(

@@ -137,3 +137,33 @@ appTest(
   },
   onDesk()
 );
+
+appTest(
+  "a duplicate's picture follows its new colour, and the original keeps its own",
+  async ({ page, shop }) => {
+    await loadLink(page, shoePage(shop));
+    await tap(page, 'Red', 'radio');
+    await showsPicture(page, 140);
+    await tap(page, 'Save and add another');
+    await sees(page, 'Saved “Trail shoe”');
+    await holds(page, 'Colour', '');
+    await seesNo(page, 'Choose a colour');
+
+    const [{ id }] = await storedRecords(page);
+    await page.goto(`/wish/${id}`);
+    await tap(page, 'More');
+    await tap(page, 'Duplicate');
+    await sees(page, 'Duplicated. This is the copy.');
+    await tap(page, 'Edit');
+    await tap(page, 'Load details');
+    await tap(page, 'Blue', 'radio');
+    await showsPicture(page, 90);
+    await save(page);
+    await settles(() => countImageFiles(page), 2);
+
+    await page.goto(`/wish/${id}`);
+    await sees(page, '140.00 EUR');
+    assert.deepEqual(await pictureSize(page, 'Picture of Trail shoe'), [140, 200]);
+  },
+  onDesk()
+);

@@ -170,3 +170,13 @@ export async function swipe(page: Page, name: string): Promise<void> {
   await page.mouse.move(x + 60, y + height / 2, { steps: 12 });
   await page.mouse.up();
 }
+
+/** Leaves the app as a fresh install. */
+export async function wipe(page: Page): Promise<void> {
+  const origin = new URL(page.url()).origin;
+  const browser = await page.context().newCDPSession(page);
+  await page.goto('about:blank');
+  await browser.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await page.goto('/');
+  await sees(page, 'No wishlists yet');
+}
