@@ -7,6 +7,8 @@ it('resolves an address as the URL parser does, also where it skips the parser',
     'https://img.pine.test/',
     'https://Pine.test:443/',
     '//pine.test/',
+    '/p',
+    '/p/',
     'a'
   );
   const piece = fc.constantFrom(...'a B 1 .jpg / . .. ? = & % %2e + , @ - _ # é'.split(' '), ' ');

@@ -27,9 +27,17 @@ export interface Page extends PageOutline, PageUrls {
   tags: Map<string, string[]>;
 }
 
+/** Puts the base's scheme before "//host/path", and its scheme and host before "/path". */
+function withBaseOrigin(address: string, base: string): string {
+  if (!address.startsWith('/')) return address;
+  const [origin = '', scheme = ''] = /^(https?:)\/\/[^/?#]+/.exec(base) ?? [];
+  return (address.startsWith('//') ? scheme : origin) + address;
+}
+
 export function toAbsoluteUrl(address: string, base: string): string | null {
-  // A phone's `URL` is written in JavaScript and slow, and most addresses need no change.
-  if (NORMAL_URL.test(address) && !/\/\.|xn--/.test(address)) return address;
+  // A phone's `URL` is written in JavaScript and slow, and most addresses need no parsing.
+  const joined = withBaseOrigin(address, base);
+  if (NORMAL_URL.test(joined) && !/\/\.|xn--/.test(joined)) return joined;
   try {
     return new URL(address, base).href;
   } catch {
