@@ -20,14 +20,26 @@ const requests = new EventEmitter();
 let shop: Listening;
 let app: App;
 
+const realSetTimeout = setTimeout;
+const timers: ReturnType<typeof setTimeout>[] = [];
+
 beforeAll(async () => {
   shop = await listenOnLoopback((_request, response) => requests.emit('picture', response));
 });
 afterAll(() => shop.close());
 beforeEach(async () => {
+  jest.spyOn(globalThis, 'setTimeout').mockImplementation((...given) => {
+    const timer = realSetTimeout(...given);
+    timers.push(timer);
+    return timer;
+  });
   app = await startWith(LIBRARY);
 });
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  // A download that a test left unanswered would time out later, and write to another test's device.
+  timers.splice(0).forEach((timer) => clearTimeout(timer));
+  jest.restoreAllMocks();
+});
 
 /** Begins a wish from a link. The shop holds its picture back until the test answers. */
 async function beginFromLink(): Promise<{ id: string; response: ServerResponse }> {
