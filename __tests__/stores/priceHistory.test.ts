@@ -1,3 +1,4 @@
+import { droppedFrom } from '@/domain/prices/priceHistory';
 import { device } from '../support/device';
 import { restart, start, startWith, withHeldClock, type App } from '../support/storedApp';
 import { LAMP, LIBRARY, PEN } from './library';
@@ -54,6 +55,41 @@ test('a correction can be undone, and an undone price is nowhere in storage', as
 
   expect(pricesOf(LAMP.id)).toEqual([40, 35]);
   expect([...device.storage.values()].join()).not.toContain('1234.56');
+});
+
+describe('a change of colour', () => {
+  const priceBeforeDrop = () =>
+    droppedFrom(app.findWish(LAMP.id), app.useLibraryStore.getState().histories.get(LAMP.id))
+      ?.price;
+
+  beforeEach(() => app.changeWish(LAMP.id, { size: null, color: 'Red' }));
+
+  test('to a cheaper one is no drop, also after a restart, but its own next fall is', async () => {
+    await app.changeWish(LAMP.id, { color: 'Black', price: 30 });
+    app = await restart(app);
+
+    expect(app.pointsOf(LAMP.id).map(({ variant }) => variant)).toEqual(['Red', undefined]);
+    expect(priceBeforeDrop()).toBeUndefined();
+
+    await app.changeWish(LAMP.id, { price: 25 });
+    expect(priceBeforeDrop()).toBe(30);
+  });
+
+  test('stays no drop when its price is corrected on the same day', async () => {
+    await app.changeWish(LAMP.id, { color: 'Black', price: 30 });
+    await typePrice(LAMP.id, '31');
+
+    expect(pricesOf(LAMP.id)).toEqual([40, 31]);
+    expect(priceBeforeDrop()).toBeUndefined();
+  });
+
+  test('is not made by another spelling, nor by one that was undone', async () => {
+    await app.undo(await app.changeWish(LAMP.id, { color: 'Black', price: 30 }));
+    await app.changeWish(LAMP.id, { color: 'red', price: 35 });
+
+    expect(pricesOf(LAMP.id)).toEqual([40, 35]);
+    expect(priceBeforeDrop()).toBe(40);
+  });
 });
 
 test.each([Infinity, 2])('it goes with its wish (stop at write %d)', async (at) => {

@@ -91,6 +91,11 @@ export interface PricePoint {
   day: Day;
   price: number;
   currency: string;
+  /**
+   * The size and colour that this price was for, or empty text for none. It is noted only when the
+   * wish changes to another size or colour that has another price.
+   */
+  variant?: string;
 }
 
 /** Stored once a wish's price has changed. Read it through `getPriceHistory`. */

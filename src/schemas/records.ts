@@ -86,7 +86,7 @@ export function withEveryWishField(record: object): Record<string, unknown> {
   return Object.assign({ ...NO_FIELDS }, record);
 }
 
-const points = z.array(z.object({ day, price: amount, currency }));
+const points = z.array(z.object({ day, price: amount, currency, variant: z.string().optional() }));
 
 export const priceHistoryRecord: z.ZodType<PriceHistory> = z.compile(
   z.object({

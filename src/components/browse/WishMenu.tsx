@@ -5,8 +5,8 @@ import { PrioritySheet } from '@/components/planner/PrioritySheet';
 import { Picture } from '@/components/ui/Picture';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { describeVariant } from '@/domain/browse/captions';
 import { sortByMyOrder } from '@/domain/browse/sort';
+import { nameVariant } from '@/domain/page/variants';
 import { PRIORITY_NAMES, quickSteps } from '@/domain/wish/status';
 import type { Wish } from '@/domain/types';
 import type { Browsing } from './useBrowse';
@@ -26,8 +26,7 @@ const renderThumbnail = ({ name, imagePath }: Wish): ReactElement => (
   <Picture small name={name} imagePath={imagePath} style={styles.thumbnail} />
 );
 
-const getLabel = (wish: Wish): string =>
-  [wish.name, describeVariant(wish)].filter(Boolean).join(', ');
+const getLabel = (wish: Wish): string => [wish.name, nameVariant(wish)].filter(Boolean).join(', ');
 
 /** What a long press offers, one sheet at a time. */
 export function WishMenu({ wish, view, onClose }: Props): ReactElement {

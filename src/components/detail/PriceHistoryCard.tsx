@@ -6,7 +6,7 @@ import { Row, RowGroup } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { formatDay } from '@/domain/dates/dates';
 import { formatMoney } from '@/domain/money/money';
-import { getPriceHistory } from '@/domain/prices/priceHistory';
+import { getPriceHistory, isComparable, isForOtherVariant } from '@/domain/prices/priceHistory';
 import type { PricePoint, Wish } from '@/domain/types';
 import { usePriceHistories } from '@/hooks/library/useLibrary';
 import { deviceLocale } from '@/services/device/locale';
@@ -23,7 +23,7 @@ export function PriceHistoryCard({ wish }: { wish: Wish }): ReactElement | null 
   if (points.length < (price === null ? 1 : 2)) return null;
 
   const format = (amount: number): string => formatMoney(amount, currency, deviceLocale());
-  const comparable = points.flatMap((point) => (point.currency === currency ? point.price : []));
+  const comparable = points.flatMap((point) => (isComparable(point, wish) ? point.price : []));
   const highest = Math.max(priceComfort ?? 0, ...comparable);
   const current = price === null ? -1 : points.length - 1;
   const shown = [...points.entries()].reverse().slice(0, showAll ? undefined : FIRST_SHOWN);
@@ -65,11 +65,12 @@ interface PointProps {
   onRemove?: () => void;
 }
 
-/** A price in another currency gets no bar, as it is never compared. */
+/** A price that cannot be compared with the wish's gets no bar. */
 function PointLine({ wish, point, highest, onRemove }: PointProps): ReactElement {
   const comfort = wish.priceComfort;
   const day = formatDay(point.day, deviceLocale());
   const price = formatMoney(point.price, point.currency, deviceLocale());
+  const variant = isForOtherVariant(point, wish) && (point.variant || 'No size or colour');
   const color =
     comfort === null ? colors.faint : tones[point.price > comfort ? 'amber' : 'green'].dot;
   return (
@@ -77,11 +78,11 @@ function PointLine({ wish, point, highest, onRemove }: PointProps): ReactElement
       <View accessible style={styles.point}>
         <View style={styles.words}>
           <Text variant="small" quiet>
-            {day}
+            {variant ? `${day} · ${variant}` : day}
           </Text>
           <Text variant="small">{price}</Text>
         </View>
-        {point.currency === wish.currency && (
+        {isComparable(point, wish) && (
           <Meter
             share={point.price / highest}
             mark={comfort === null ? undefined : comfort / highest}

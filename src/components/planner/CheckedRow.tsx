@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
 import { formatShortDay } from '@/domain/dates/dates';
 import { formatMoney } from '@/domain/money/money';
+import { nameVariant } from '@/domain/page/variants';
 import { comfortLostBy, stockNews } from '@/domain/prices/priceCheck';
 import {
   CHECK_FAILURES,
@@ -15,7 +16,6 @@ import {
   describePriceChange,
   describeSaved,
   describeSource,
-  nameVariant,
   STOCK_NAMES,
 } from '@/domain/prices/priceCheckWords';
 import { getPriceHistory } from '@/domain/prices/priceHistory';

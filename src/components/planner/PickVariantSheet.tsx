@@ -3,7 +3,7 @@ import { Row } from '@/components/ui/Rows';
 import { SheetList } from '@/components/ui/SheetList';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/domain/money/money';
-import { nameVariant } from '@/domain/prices/priceCheckWords';
+import { nameVariant } from '@/domain/page/variants';
 import { quoted } from '@/domain/text/text';
 import type { Variant } from '@/domain/types';
 import { deviceLocale } from '@/services/device/locale';

@@ -57,11 +57,6 @@ export function describeCost(wish: Wish, locale: string): string {
   return purchased || wish.quantity === 1 ? money : `${wish.quantity} × ${money}`;
 }
 
-/** "M · Black". */
-export function describeVariant({ size, color }: Wish): string | null {
-  return size !== null && color !== null ? `${size} · ${color}` : (size ?? color);
-}
-
 const monthFormat = memoize(
   (locale: string) =>
     new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'long', timeZone: 'UTC' })

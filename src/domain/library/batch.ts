@@ -1,5 +1,5 @@
 import { instantToDay } from '../dates/dates';
-import { getPriceHistory, samePrice, withPrice } from '../prices/priceHistory';
+import { getPriceHistory, samePrice, withFormerVariant, withPrice } from '../prices/priceHistory';
 import type { Steps } from '../utils/steps';
 import type { Instant, PriceHistory, Wish, Wishlist } from '../types';
 
@@ -42,10 +42,11 @@ export function* completeBatch(batch: Batch, library: Library, now: Instant): St
     if (!before || samePrice(before, wish)) continue;
     const { id, price, currency } = before;
     const former = { price, currency, points: getPriceHistory(before, library.histories.get(id)) };
+    const earlier = withFormerVariant(former.points, before, wish);
     const points =
       histories.has(id) || removed.delete(id)
         ? getPriceHistory(wish, histories.get(id))
-        : withPrice(former.points, wish, today, batch.pricesTyped === true);
+        : withPrice(earlier, wish, today, batch.pricesTyped === true);
     histories.set(id, { id, points, former });
     if ((written += 1) % HISTORIES_PER_STEP === 0) yield;
   }

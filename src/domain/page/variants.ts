@@ -17,6 +17,11 @@ export interface VariantMatch {
   unlisted: VariantField[];
 }
 
+/** "39, Red". Empty where it has neither. */
+export function nameVariant({ size, color }: VariantChoice): string {
+  return [size, color].filter(Boolean).join(', ');
+}
+
 /** Equal for sizes or colours that differ only in case, accents or spacing. Empty for none. */
 export const optionKey = (value: string | null): string => fold(value ?? '').replace(/\s+/g, '');
 

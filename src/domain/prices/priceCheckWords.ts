@@ -1,7 +1,7 @@
 import { shopHost } from '../links/links';
 import { formatAmount, formatGap, formatMoney, gapBetween } from '../money/money';
 import type { Doubt } from '../page/matchPage';
-import type { VariantChoice } from '../page/variants';
+import { nameVariant } from '../page/variants';
 import type { PageFailure, PriceCheck, Verdict } from './priceCheck';
 import { countWishes, fold, inSentence, quoted } from '../text/text';
 import type { Money, Wish } from '../types';
@@ -31,11 +31,6 @@ export const STOCK_NAMES = {
   soldOut: 'Sold out',
   back: 'Back in stock',
 };
-
-/** "39, Red". Empty where it has neither. */
-export function nameVariant({ size, color }: VariantChoice): string {
-  return [size, color].filter(Boolean).join(', ');
-}
 
 /** The shop, with the page's name for the product where that is not the wish's name. */
 export function describeSource({ wish, title }: PriceCheck): string {

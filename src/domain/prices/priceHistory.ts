@@ -1,4 +1,5 @@
 import { instantToDay } from '../dates/dates';
+import { nameVariant, optionKey } from '../page/variants';
 import type { Day, PriceHistory, PricePoint, Wish } from '../types';
 
 /** How many points are kept in addition to the first. */
@@ -28,12 +29,36 @@ export function getPriceHistory(
   return untaken ? points.slice(0, -1) : points;
 }
 
-/** The price before the last change, if that change was a fall within one currency. */
+const isVariantOf = (wish: Wish, variant: string): boolean =>
+  optionKey(variant) === optionKey(nameVariant(wish));
+
+/** Whether the price was for a size or colour that the wish no longer has. */
+export function isForOtherVariant({ variant }: PricePoint, wish: Wish): boolean {
+  return variant !== undefined && !isVariantOf(wish, variant);
+}
+
+/** A price in another currency, or for another size or colour, is never compared with the wish's. */
+export function isComparable(point: PricePoint, wish: Wish): boolean {
+  return point.currency === wish.currency && !isForOtherVariant(point, wish);
+}
+
+/** If the wish's size or colour has changed, notes on its earlier prices which one they were for. */
+export function withFormerVariant(
+  points: readonly PricePoint[],
+  before: Wish,
+  after: Wish
+): readonly PricePoint[] {
+  if (before.size === after.size && before.color === after.color) return points;
+  const variant = nameVariant(before);
+  return isVariantOf(after, variant) ? points : points.map((point) => ({ variant, ...point }));
+}
+
+/** The price before the last change, if that change was a fall. */
 export function droppedFrom(wish: Wish, stored: PriceHistory | undefined): PricePoint | null {
   if (!stored) return null;
   const [earlier, latest] = getPriceHistory(wish, stored).slice(-2);
   if (!earlier || !latest || !samePrice(latest, wish)) return null;
-  return earlier.currency === latest.currency && earlier.price > latest.price ? earlier : null;
+  return isComparable(earlier, wish) && earlier.price > latest.price ? earlier : null;
 }
 
 /** The points once the price is this one. A `typed` price corrects a point of the same day. */

@@ -1,8 +1,8 @@
 import { currentDay } from '@/domain/dates/dates';
 import type { Change } from '@/domain/library/changes';
 import { formatMoney } from '@/domain/money/money';
+import { nameVariant } from '@/domain/page/variants';
 import { changesForPrice, changesFromCheck, type PriceCheck } from '@/domain/prices/priceCheck';
-import { nameVariant } from '@/domain/prices/priceCheckWords';
 import { getPriceHistory, samePrice } from '@/domain/prices/priceHistory';
 import { inSentence } from '@/domain/text/text';
 import type { Money, PricePoint, Wish } from '@/domain/types';
