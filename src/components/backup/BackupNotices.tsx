@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -38,11 +38,18 @@ export function BackupSuggestion(): ReactElement | null {
     () => isBackupDue(wishes, { lastBackupAt, backupDismissedAt }, new Date()),
     [wishes, lastBackupAt, backupDismissedAt]
   );
-  if (!ready || !due) return null;
+  return ready && due ? <SuggestionCard hasBackup={lastBackupAt !== null} /> : null;
+}
+
+const SuggestionCard = memo(function SuggestionCard({
+  hasBackup,
+}: {
+  hasBackup: boolean;
+}): ReactElement {
   return (
     <View style={styles.card}>
       <Text variant="small" quiet>
-        {lastBackupAt
+        {hasBackup
           ? 'Your latest wishes are in no backup, and would go with this device.'
           : 'Your wishes are only on this device. A backup keeps them if it is lost.'}
       </Text>
@@ -52,7 +59,7 @@ export function BackupSuggestion(): ReactElement | null {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { ...cardBox, gap: spacing.sm, padding: spacing.md, borderColor: colors.hairline },

@@ -16,10 +16,10 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 interface Props {
   tab: Tab;
   counts: Record<Tab, number>;
-  onChange: (tab: Tab) => void;
+  onChoose: (tab: Tab) => void;
 }
 
-export const StatusTabs = memo(function StatusTabs({ tab, counts, onChange }: Props): ReactElement {
+export const StatusTabs = memo(function StatusTabs({ tab, counts, onChoose }: Props): ReactElement {
   return (
     <View style={styles.strip}>
       <ScrollView
@@ -29,30 +29,48 @@ export const StatusTabs = memo(function StatusTabs({ tab, counts, onChange }: Pr
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tabs}
       >
-        {TABS.map((one) => {
-          const name = one === 'all' ? 'All' : STATUS_NAMES[one];
-          const count = counts[one].toLocaleString(deviceLocale());
-          const current = one === tab;
-          return (
-            <Touchable
-              key={one}
-              role={TAB_ROLE}
-              aria-selected={current}
-              aria-label={`${name}, ${count}`}
-              onPress={() => onChange(one)}
-              style={[styles.tab, current && styles.current]}
-            >
-              <Text variant="caption" quiet={!current} maxFontSizeMultiplier={1.3}>
-                {name}
-              </Text>
-              <Text variant="strong" quiet={!current} maxFontSizeMultiplier={1.3}>
-                {count}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((one) => (
+          <StatusTab
+            key={one}
+            tab={one}
+            count={counts[one]}
+            selected={one === tab}
+            onChoose={onChoose}
+          />
+        ))}
       </ScrollView>
     </View>
+  );
+});
+
+interface TabProps extends Pick<Props, 'tab' | 'onChoose'> {
+  count: number;
+  selected: boolean;
+}
+
+const StatusTab = memo(function StatusTab({
+  tab,
+  count,
+  selected,
+  onChoose,
+}: TabProps): ReactElement {
+  const name = tab === 'all' ? 'All' : STATUS_NAMES[tab];
+  const countText = count.toLocaleString(deviceLocale());
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={selected}
+      aria-label={`${name}, ${countText}`}
+      onPress={() => onChoose(tab)}
+      style={[styles.tab, selected && styles.selected]}
+    >
+      <Text variant="caption" quiet={!selected} maxFontSizeMultiplier={1.3}>
+        {name}
+      </Text>
+      <Text variant="strong" quiet={!selected} maxFontSizeMultiplier={1.3}>
+        {countText}
+      </Text>
+    </Touchable>
   );
 });
 
@@ -67,5 +85,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderColor: colors.clear,
   },
-  current: { borderColor: colors.ink },
+  selected: { borderColor: colors.ink },
 });

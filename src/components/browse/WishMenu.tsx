@@ -5,7 +5,7 @@ import { PrioritySheet } from '@/components/planner/PrioritySheet';
 import { Picture } from '@/components/ui/Picture';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { sortByMyOrder } from '@/domain/browse/sort';
+import { listInMyOrder } from '@/domain/browse/pipeline';
 import { nameVariant } from '@/domain/page/variants';
 import { PRIORITY_NAMES, quickSteps } from '@/domain/wish/status';
 import type { Wish } from '@/domain/types';
@@ -75,9 +75,8 @@ export function WishMenu({ wish, view, onClose }: Props): ReactElement {
   );
 }
 
-/** Lists the view's wishes in My order, whatever the view is sorted or grouped by. */
-function MyOrderSheet({ wish, view: { tabWishes, viewId }, onClose }: Props): ReactElement {
-  const wishes = useMemo(() => sortByMyOrder(tabWishes), [tabWishes]);
+function MyOrderSheet({ wish, view: { entries, query, viewId }, onClose }: Props): ReactElement {
+  const wishes = useMemo(() => listInMyOrder(entries, query), [entries, query]);
   return (
     <OrderSheet
       title="My order"

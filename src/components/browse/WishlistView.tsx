@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import useLatestCallback from 'use-latest-callback';
 import { AddWishSheet } from '@/components/capture/AddWishSheet';
 import { NotFound } from '@/components/ui/NotFound';
 import { BudgetBar } from '@/components/lists/BudgetBar';
@@ -54,9 +55,8 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
   const collection = useRef<CollectionHandle>(null);
   const searchBox = useRef<TextInput>(null);
   useFocusEffect(useCallback(() => stopSelecting, []));
-  const chooseTab = useCallback(
-    (chosen: Tab) => (chosen === tab ? collection.current?.scrollToTop() : setTab(chosen)),
-    [tab, setTab]
+  const chooseTab = useLatestCallback((chosen: Tab) =>
+    chosen === tab ? collection.current?.scrollToTop() : setTab(chosen)
   );
 
   if (view.wishes.length === 0) {
@@ -90,7 +90,7 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
           <MenuButton list={list} view={view} />
         </ViewHeading>
       )}
-      <StatusTabs tab={tab} counts={view.counts} onChange={chooseTab} />
+      <StatusTabs tab={tab} counts={view.counts} onChoose={chooseTab} />
       <WishCollection
         ref={collection}
         view={view}

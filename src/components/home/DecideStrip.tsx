@@ -49,7 +49,7 @@ export const DecideStrip = memo(function DecideStrip(): ReactElement | null {
   );
 });
 
-function DueCard({ wish }: { wish: Wish }): ReactElement {
+const DueCard = memo(function DueCard({ wish }: { wish: Wish }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const width = CARD_WIDTH * Math.min(Math.max(1, fontScale), MAX_WIDTH_SCALE);
   return (
@@ -71,7 +71,7 @@ function DueCard({ wish }: { wish: Wish }): ReactElement {
       </CaptionedCard>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   whole: {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BackupSuggestion, RecoveryNotice } from '@/components/backup/BackupNotices';
 import { RestoreButton } from '@/components/backup/RestoreButton';
@@ -98,7 +98,7 @@ export function ListsHome(): ReactElement {
 }
 
 /** Everything above the cards. There is no `count` while the wishes load. */
-function HomeHeader({ count }: { count: number | null }): ReactElement {
+const HomeHeader = memo(function HomeHeader({ count }: { count: number | null }): ReactElement {
   const [adding, setAdding] = useState(false);
   const countText = count === null ? '…' : countWishes(count, deviceLocale());
   return (
@@ -129,7 +129,7 @@ function HomeHeader({ count }: { count: number | null }): ReactElement {
       {adding && <AddWishSheet onClose={() => setAdding(false)} />}
     </View>
   );
-}
+});
 
 function EmptyHome({ onCreate }: { onCreate: () => void }): ReactElement {
   return (

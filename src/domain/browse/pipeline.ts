@@ -187,6 +187,13 @@ export function cutIntoSections(sorted: Sorted, query: Query): SectionedWishes {
     : { leading: ranked, sections: last };
 }
 
+/** The tab's wishes in My order, whatever the view is sorted or grouped by. */
+export function listInMyOrder(entries: Matches['entries'], query: Query): Wish[] {
+  const order: Order = { sort: 'myOrder', reversed: false };
+  const sorted = sortEntries(entries, order, dayNumber(query.today));
+  return cutIntoSections(sorted, { ...query, order, grouping: 'none' }).leading;
+}
+
 /** Only Paused and Purchased start folded, and not while the user searches or filters. */
 export function startsFolded(
   { kind }: Section,
