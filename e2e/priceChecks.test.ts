@@ -184,6 +184,8 @@ appTest(
     assert.equal(await page.getByRole('checkbox').count(), 0);
     await tap(page, 'Choose size or colour');
     await audit(page, 'the variants');
+    await page.keyboard.press('Escape');
+    await tap(page, 'Choose size or colour');
     await tap(page, '39, Red, Sold out, 140.00 EUR');
     await sees(page, 'The page shows 140.00 EUR');
     await sees(page, '39, Red');
@@ -191,6 +193,10 @@ appTest(
     assert.deepEqual(await stored(page, 'color', 'price', 'soldOutOn'), [
       ['Red', 140, '2027-03-01'],
     ]);
+
+    await tap(page, 'Undo');
+    await sees(page, '140.00 EUR, the same as on Jan 1, 2026');
+    assert.deepEqual(await stored(page, 'color', 'soldOutOn'), [[null, null]]);
   },
   inMarch([{ name: 'Trail shoe', url: `${SHOP}/shoe`, price: 140 }], {
     ...FIRST_WISH,

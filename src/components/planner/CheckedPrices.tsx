@@ -91,17 +91,6 @@ export function CheckedPrices(props: Props): ReactElement {
   const summary = summarizeChecks(groups, props, locale);
   useAnnouncement(alone ? undefined : summary);
 
-  if (picking) {
-    const stopPicking = (): void => setPicking(null);
-    return (
-      <PickVariantSheet
-        result={picking}
-        onPick={(variant) => run(() => pickVariant(picking, variant).then(stopPicking))}
-        onClose={stopPicking}
-      />
-    );
-  }
-
   const renderResult = (result: CheckResult): ReactElement => (
     <CheckedRow
       result={result}
@@ -124,33 +113,31 @@ export function CheckedPrices(props: Props): ReactElement {
     </View>
   );
 
-  if (alone) {
-    return (
-      <Sheet title="Check price" footer={footer} onClose={onClose}>
-        {renderResult(alone)}
-        {newCurrency !== null && (
-          <FormField
-            control={form.control}
-            name="amount"
-            label="Price comfort"
-            placeholder="None"
-            inputMode="decimal"
-            returnKeyType="done"
-            trailing={<CurrencyCode code={newCurrency} />}
-          />
-        )}
-        {alone.check.verdict !== 'unchanged' && size === 0 && alone.check.failure !== 'offline' && (
-          <Button
-            kind="plain"
-            icon="open-outline"
-            label="Open link"
-            onPress={() => openWishLink(alone.check.wish)}
-          />
-        )}
-      </Sheet>
-    );
-  }
-  return (
+  const sheetProps = { footer, covered: picking !== null, onClose };
+  const sheet = alone ? (
+    <Sheet title="Check price" {...sheetProps}>
+      {renderResult(alone)}
+      {newCurrency !== null && (
+        <FormField
+          control={form.control}
+          name="amount"
+          label="Price comfort"
+          placeholder="None"
+          inputMode="decimal"
+          returnKeyType="done"
+          trailing={<CurrencyCode code={newCurrency} />}
+        />
+      )}
+      {alone.check.verdict !== 'unchanged' && size === 0 && alone.check.failure !== 'offline' && (
+        <Button
+          kind="plain"
+          icon="open-outline"
+          label="Open link"
+          onPress={() => openWishLink(alone.check.wish)}
+        />
+      )}
+    </Sheet>
+  ) : (
     <SheetList
       title="Prices checked"
       holdsWork
@@ -162,9 +149,22 @@ export function CheckedPrices(props: Props): ReactElement {
       groups={groups}
       keyOf={({ check }) => check.wish.id}
       renderItem={renderResult}
-      footer={footer}
-      onClose={onClose}
+      {...sheetProps}
     />
+  );
+  const stopPicking = (): void => setPicking(null);
+  // The results stay mounted under the picker, so that a long list keeps its scroll position.
+  return (
+    <>
+      {sheet}
+      {picking && (
+        <PickVariantSheet
+          result={picking}
+          onPick={(variant) => run(() => pickVariant(picking, variant).then(stopPicking))}
+          onClose={stopPicking}
+        />
+      )}
+    </>
   );
 }
 

@@ -34,6 +34,8 @@ interface Props {
   holdsWork?: boolean;
   /** Keeps the sheet open when the route changes. */
   staysOpen?: boolean;
+  /** Another sheet is open over this one, which keeps its state but takes no input. */
+  covered?: boolean;
 }
 
 // No slide in a browser, where a busy thread would make the sheet jump from under a finger.
@@ -42,9 +44,12 @@ const RISE = Platform.OS === 'web' ? 0 : spacing.xxl;
 // A browser makes room for its keyboard by itself.
 const Stage = Platform.OS === 'web' ? View : KeyboardAvoidingView;
 
+function ignore(): void {}
+
 /** A bottom sheet, open for as long as it is rendered. Every menu and question is one. */
 export function Sheet(props: Props): ReactElement {
   const { title, onClose, children, footer, tall, unscrolled, holdsWork, staysOpen } = props;
+  const { covered } = props;
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   const [shown] = useState(() => new Animated.Value(reducedMotion ? 1 : 0));
@@ -57,7 +62,7 @@ export function Sheet(props: Props): ReactElement {
     if (path !== openedOn && !staysOpen) onClose();
   }, [path, openedOn, staysOpen, onClose]);
 
-  useEscapeToDismiss(onClose);
+  useEscapeToDismiss(covered ? ignore : onClose);
   useEffect(registerOpenSheet, []);
   useEffect(() => {
     Keyboard.dismiss();
@@ -81,7 +86,8 @@ export function Sheet(props: Props): ReactElement {
       <Stage behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.stage}>
         <Animated.View
           role="dialog"
-          aria-modal
+          aria-modal={!covered}
+          {...{ 'aria-hidden': covered, inert: covered }}
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[

@@ -17,6 +17,7 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactNode;
   footer: ReactNode;
   holdsWork?: boolean;
+  covered?: boolean;
   onClose: () => void;
 }
 
