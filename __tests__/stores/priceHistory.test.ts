@@ -1,5 +1,7 @@
+import { checkVariant } from '@/domain/prices/priceCheck';
 import { droppedFrom } from '@/domain/prices/priceHistory';
 import { device } from '../support/device';
+import { NO_DETAILS } from '../support/localMetadataSource';
 import { restart, start, startWith, withHeldClock, type App } from '../support/storedApp';
 import { LAMP, LIBRARY, PEN } from './library';
 
@@ -73,6 +75,28 @@ describe('a change of colour', () => {
 
     await app.changeWish(LAMP.id, { price: 25 });
     expect(priceBeforeDrop()).toBe(30);
+  });
+
+  test('that is picked in a check is no drop when its price is then taken', async () => {
+    const { saveVariant, takePrices } = require('@/stores/actions/priceActions');
+    const variant = (color, price) => ({
+      size: null,
+      color,
+      price,
+      currency: 'EUR',
+      inStock: true,
+      imageUrl: null,
+    });
+    const page = { ...NO_DETAILS, variants: [variant('Black', 30), variant('Blue', 50)] };
+    await app.changeWish(LAMP.id, { url: 'https://pine.test/lamp' });
+    const check = checkVariant(app.findWish(LAMP.id), page, page.variants[0]);
+    await saveVariant(check, jest.fn());
+    await takePrices([
+      { wish: check.wish, price: check.newPrices[0], comfort: null, pageName: null },
+    ]);
+
+    expect(app.pointsOf(LAMP.id)).toMatchObject([{ price: 40, variant: 'Red' }, { price: 30 }]);
+    expect(priceBeforeDrop()).toBeUndefined();
   });
 
   test('stays no drop when its price is corrected on the same day', async () => {

@@ -239,6 +239,13 @@ describe('on a page with variants', () => {
     ]);
   });
 
+  test('it is also said where all sizes share a price, which still counts', () => {
+    const sizes = [variant('S', null, 120), variant('M', null, 120)];
+    const check = checkPage(desk({ price: 140, size: 'XL' }), shoes(sizes));
+    expect(check).toMatchObject({ verdict: 'fell', newPrices: [eur(120)] });
+    expect(describeDoubts(check)).toEqual(['The page does not list “XL”.']);
+  });
+
   test("one variant's price is in doubt while another has none", () => {
     const check = checkPage(desk({ price: 140 }), shoes([VARIANTS[0], variant('40', 'Red', null)]));
     expect(check).toMatchObject({ verdict: 'inDoubt', choices: { length: 2 } });

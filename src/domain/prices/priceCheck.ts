@@ -21,6 +21,8 @@ export interface PriceCheck {
   title: string | null;
   /** The size and colour that the result is for, where the page lists several. */
   variant: VariantChoice | null;
+  /** The page lists sizes or colours, but not the wish's. */
+  unlisted: boolean;
   /** The variants for the user to pick from, where the price depends on which is meant. */
   choices: readonly Variant[];
   /** The page's prices other than the saved one. None while a variant is still to be picked. */
@@ -73,6 +75,7 @@ export function failedCheck(wish: Linked, failure: PageFailure): PriceCheck {
     verdict: 'failed',
     title: null,
     variant: null,
+    unlisted: false,
     choices: [],
     newPrices: [],
     holdsSaved: false,
@@ -95,6 +98,7 @@ export function checkPage(wish: Linked, page: FetchedMetadata, variantPicked = f
     page,
     title: offer.name,
     variant: isNarrowed ? { size: offer.size, color: offer.color } : null,
+    unlisted: sameProduct && match.unlisted.length > 0,
     choices: asks ? variantsToPick : [],
     newPrices: asks ? [] : newPrices,
     holdsSaved: holdsSavedPrice,

@@ -38,7 +38,7 @@ export function describeSource({ wish, title }: PriceCheck): string {
   return title === null || fold(title) === fold(wish.name) ? shop : `${shop}: ${inSentence(title)}`;
 }
 
-export function describeDoubts({ wish, doubts, choices }: PriceCheck): string[] {
+export function describeDoubts({ wish, doubts, choices, unlisted }: PriceCheck): string[] {
   const sentences: Record<Doubt, string | null> = {
     otherProduct: 'The page has another name: is it the same product?',
     // A badge says it.
@@ -52,7 +52,9 @@ export function describeDoubts({ wish, doubts, choices }: PriceCheck): string[] 
     otherCurrency: 'The price is in another currency, and nothing is converted.',
     largeChange: 'Changed by more than half: is it the same product?',
   };
-  return doubts.flatMap((doubt) => sentences[doubt] ?? []);
+  // An unlisted choice is said also where all variants share a price, which is then in no doubt.
+  const said = new Set<Doubt>(unlisted ? ['unlistedVariant', ...doubts] : doubts);
+  return [...said].flatMap((doubt) => sentences[doubt] ?? []);
 }
 
 /** "449.00 EUR, the same as on 6 Jan". `since` is the day of the saved price, as it is written. */

@@ -3,7 +3,7 @@ import type { Change } from '@/domain/library/changes';
 import { formatMoney } from '@/domain/money/money';
 import { nameVariant } from '@/domain/page/variants';
 import { changesForPrice, changesFromCheck, type PriceCheck } from '@/domain/prices/priceCheck';
-import { getPriceHistory, samePrice } from '@/domain/prices/priceHistory';
+import { getPriceHistory, samePrice, withFormerVariant } from '@/domain/prices/priceHistory';
 import { inSentence } from '@/domain/text/text';
 import type { Money, PricePoint, Wish } from '@/domain/types';
 import { changedWish } from '@/domain/wish/wishes';
@@ -37,13 +37,24 @@ export function saveAcceptedPage(check: PriceCheck, onUndone: () => void): Promi
   });
 }
 
-/** Stores the size and colour that the user picked in a check, and that variant's stock. */
+/**
+ * Stores the size and colour that the user picked in a check, and that variant's stock. If it has
+ * another price, the history notes that the prices so far were not this variant's.
+ */
 export function saveVariant(check: PriceCheck, onUndone: () => void): Promise<boolean> {
   const { id, size, color } = check.wish;
   if (check.soldOut !== null) forgetStockSeen(check.wish);
-  const changing = changeWishes([id], (wish) => {
-    const picked = changedWish(wish, { size, color }, wish.updatedAt);
-    return { size, color, ...changesFromCheck(check, picked, currentDay()) };
+  const changing = changeLibrary(({ wishById, histories }, now) => {
+    const wish = wishById.get(id);
+    if (!wish) return {};
+    const picked = changedWish(wish, { size, color }, now);
+    const findings = changesFromCheck(check, picked, currentDay()) ?? {};
+    const points = withFormerVariant(getPriceHistory(wish, histories.get(id)), wish, picked);
+    const hasOtherPrice = check.newPrices.length > 0 && !check.holdsSaved;
+    return {
+      putWishes: [changedWish(picked, findings, now)],
+      putHistories: hasOtherPrice ? [{ id, points }] : [],
+    };
   });
   const name = nameVariant(check.wish) || 'Your choice';
   return offerUndo(changing, {
