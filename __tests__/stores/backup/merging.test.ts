@@ -1,5 +1,7 @@
+import { checkPage } from '@/domain/prices/priceCheck';
 import { getPriceHistory } from '@/domain/prices/priceHistory';
 import { device } from '../../support/device';
+import { NO_DETAILS } from '../../support/localMetadataSource';
 import {
   expectExactImages,
   install,
@@ -99,6 +101,17 @@ describe('a move is no edit', () => {
     await restoreAndReplace(zip);
     expect([app.findWish(PEN.id), app.findList(DESK.id)]).toEqual([PEN, BUDGETED]);
   });
+});
+
+test("a check that only notes the page's name and stock hides no edit made elsewhere", async () => {
+  const own = { ...PEN, name: 'Old pen', url: 'https://pine.test/pen', updatedAt: EARLIER };
+  const app = await startWith({ lists: [DESK], wishes: [own] });
+  const check = checkPage(own, { ...NO_DETAILS, title: 'Fountain pen', inStock: false });
+  await require('@/stores/actions/priceActions').recordChecks([check]);
+  expect(app.findWish(PEN.id)).toMatchObject({ pageName: 'Fountain pen', updatedAt: EARLIER });
+
+  await restoreAndReplace(zip);
+  expect(app.findWish(PEN.id)).toEqual(PEN);
 });
 
 test('an install with a list but no wishes takes the settings', async () => {

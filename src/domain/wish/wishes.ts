@@ -43,12 +43,18 @@ export function newWish(
   };
 }
 
+/** A move in My order and what a price check notes are not edits, and leave `updatedAt` alone. */
+const FIELDS_THAT_ARE_NO_EDIT = new Set(['orderKey', 'pageName', 'soldOutOn']);
+
+function isEdit(changes: WishChanges): boolean {
+  return Object.keys(changes).some((field) => !FIELDS_THAT_ARE_NO_EDIT.has(field));
+}
+
 /**
  * Applies the changes, and resets what depends on a changed field unless that is given too. A new
  * status resets its stamps and the amount paid, a new list the alternatives, a new link what its page
  * said, another size or colour the sold-out mark, and a new picture address the count of tries.
  * Pausing a due wish drops its decision date.
- * A move in My order is not an edit, so it leaves `updatedAt` as it is.
  */
 export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wish {
   const changed = Object.assign({ ...wish }, changes);
@@ -67,8 +73,7 @@ export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wis
   if (isOtherVariant(wish, changed)) changed.soldOutOn = null;
   if (changed.pendingImageUrl !== wish.pendingImageUrl) changed.pendingImageTries = null;
   Object.assign(changed, changes);
-  const isMove = 'orderKey' in changes && Object.keys(changes).length === 1;
-  if (!isMove) changed.updatedAt = now;
+  if (isEdit(changes)) changed.updatedAt = now;
   if (changed.status !== 'purchased') changed.paid = null;
   return changed;
 }
