@@ -178,6 +178,8 @@ test.each([
   ['978–0–15-602760-1', 'Solaris 9780156027601'],
   ['978-0156', 'Solaris 978-0-15-602760-1'],
   ['978-0-', 'Solaris 978-0-15-602760-1'],
+  ['080442957X', 'Solaris 0-8044-2957-X'],
+  ['0-8044-2957-X', 'Solaris 080442957X'],
   ['3-seater', '3-seater sofa'],
 ])('searching %j finds %j', (search, name) => {
   expect(lines(made({ name }), { search })).toEqual([name]);

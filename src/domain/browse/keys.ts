@@ -46,8 +46,8 @@ export function cachedOrderKey(entry: IndexedWish): string {
   return (entry.orderKey ??= getOrderKey(entry.wish));
 }
 
-/** Search ignores the dashes in a number such as an ISBN, also while it is half typed. */
-const DASH_IN_NUMBER = /(\d)-(?=\d|$)/g;
+/** Search ignores the dashes in a number such as an ISBN, which may end in X or be half typed. */
+const DASH_IN_NUMBER = /(\d)-(?=\d|x\b|$)/g;
 
 const withoutNumberDashes = (text: string): string =>
   text.includes('-') ? text.replace(DASH_IN_NUMBER, '$1') : text;
