@@ -227,3 +227,15 @@ test('the rows in view are followed through an edit, but the edited wish is not'
     shiftAfter(3, 999),
   ]).toEqual([1, 0, 0, -1]);
 });
+
+test('when all the rows in view change, the view skips none of those that follow', () => {
+  const shiftAfter = (changes) => {
+    const edited = BOOKS.map((wish, at) =>
+      at >= 180 && at < 240 ? { ...wish, ...changes } : wish
+    );
+    const [before, after] = [BOOKS, edited].map((wishes) => scrollMap(wishes, ROWS, by('price')));
+    return measureRowShift(before, after, 200, 600) / ROWS.cellHeight;
+  };
+  expect(shiftAfter({ priority: 3 })).toBe(0);
+  expect(shiftAfter({ price: 999 })).toBe(-20);
+});
