@@ -1,6 +1,6 @@
 import { dayToDate, formatDay } from '../dates/dates';
 import { formatMoney } from '../money/money';
-import { countWishes, quoted } from '../text/text';
+import { quoted } from '../text/text';
 import type { Day, Money, Wish } from '../types';
 import { fullPrice } from './cost';
 import type { WishChanges } from './wishes';
@@ -33,7 +33,7 @@ export function wouldLosePurchase(wish: Wish, today: Day): boolean {
 export function describePurchaseLoss(purchases: readonly Wish[], locale: string): string {
   const [first, second] = purchases;
   if (!first || second) {
-    return `The amount paid and the day of purchase will be removed from ${countWishes(purchases.length, locale)}.`;
+    return `You bought ${purchases.length.toLocaleString(locale)} of these wishes. Changing their status removes what you paid and when. The wishes themselves stay.`;
   }
   const { name, paid, purchasedOn } = first;
   const amount = paid ? ` for ${formatMoney(paid.amount, paid.currency, locale)}` : '';
