@@ -48,8 +48,8 @@ for (const width of [390, 340, 320]) {
         await tap(page, next);
       }
       await tap(page, 'Compact', 'switch');
-      await holds(/^Shirt, M/, ['Shirt', '6 × 59.00 EUR', 'Considering']);
-      await audit(page, 'compact tiles');
+      await holds(/^Shirt, 6 × 59.00 EUR, M/, ['Shirt', '6 × 59.00 EUR', 'Considering']);
+      await audit(page, 'compact rows');
     },
     { ...onDesk(ALIKE), viewport: { width, height: 700 } }
   );
@@ -122,4 +122,40 @@ appTest(
     { name: 'Desk', price: 300, priceComfort: 400 },
     { name: 'Tea', price: 5, currency: 'USD' },
   ])
+);
+
+appTest(
+  'on a small phone, a heading cuts no amount and a compact row keeps its size and colour',
+  async ({ page }) => {
+    await tap(page, /^Sort:/);
+    await tap(page, 'Category', 'radio');
+    const sum = page.getByTestId('section').getByText(/JPY/);
+    assert.equal(words(await sum.innerText()), '90,000 JPY + 1,900.50 GBP + …');
+    assert.ok(await sum.evaluate((text) => text.scrollWidth <= text.clientWidth));
+
+    const row = control(page, /^Dining chair/);
+    const [size, colour, score] = await Promise.all(
+      [/45 cm/, /Oak/, /^Score/].map((text) => row.getByText(text).boundingBox())
+    );
+    assert.ok(size.x + size.width <= colour.x && colour.x + colour.width <= score.x);
+    await audit(page, 'compact rows under a heading');
+  },
+  {
+    ...onDesk(
+      [
+        {
+          name: 'Dining chair',
+          price: 129.9,
+          quantity: 4,
+          brand: 'Nordhem',
+          size: '45 cm',
+          color: 'Oak',
+        },
+        { name: 'Low table', price: 90_000, currency: 'JPY' },
+        { name: 'Sofa', price: 1900.5, currency: 'GBP' },
+      ],
+      { layout: 'list', smallTiles: true }
+    ),
+    viewport: { width: 320, height: 568 },
+  }
 );

@@ -178,7 +178,7 @@ appTest(
     const first = page.locator(CELLS).first();
     const reads = (expected) =>
       settles(async () => expected.test((await first.innerText()).replace(/\s+/g, ' ')), true);
-    await reads(/Book 399 Author 79 Score \d+ 10.00 EUR Wanted$/);
+    await reads(/Book 399 10.00 EUR Author 79 Score \d+ Wanted$/);
     const [tenth, frame] = [
       await page.locator(CELLS).nth(9).boundingBox(),
       await scroller(page).boundingBox(),

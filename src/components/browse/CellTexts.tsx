@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
 import { StatusBadge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import type { CellContent, Fact } from '@/domain/browse/cellContent';
@@ -24,10 +24,11 @@ const isCompactRow = ({ layout, compact }: CellSize): boolean => compact && layo
 /** A cell's name for screen readers: its visible words, in the order in which they are drawn. */
 export function getCellLabel(wish: Wish, content: CellContent, size: CellSize): string {
   const { details, cost, shop } = content;
-  const price = [cost, STATUS_NAMES[wish.status]];
+  const status = STATUS_NAMES[wish.status];
   const facts = content.facts.map(({ text }) => text).concat(shop ?? []);
-  const rest = isCompactRow(size) ? facts.concat(price) : price.concat(facts);
-  return [wish.name].concat(details, rest).join(', ');
+  if (!isCompactRow(size)) return [wish.name].concat(details, cost, status, facts).join(', ');
+  if (size.stacked) return [wish.name].concat(details, facts, cost, status).join(', ');
+  return [wish.name, cost].concat(details, facts, status).join(', ');
 }
 
 export function CellTexts({ wish, content, size, showsName, style }: Props): ReactElement {
@@ -49,29 +50,30 @@ export function CellTexts({ wish, content, size, showsName, style }: Props): Rea
       </View>
     )
   );
-  const price = (
-    <PriceAndStatus
-      text={content.cost}
-      small={small}
-      quiet={wishCost(wish, 'one') === null}
-      status={wish.status}
-      style={isCompactRow(size) && !stacked ? styles.priceColumn : styles.priceLine}
-      {...fitPrice(content.cost, size)}
-    />
-  );
+  const price = {
+    text: content.cost,
+    small,
+    quiet: wishCost(wish, 'one') === null,
+    ...fitPrice(content.cost, size),
+  };
+  const priceLine = <PriceAndStatus {...price} status={wish.status} />;
   const facts = content.facts.map((fact, at) => <FactText key={at} {...fact} />);
 
   if (isCompactRow(size)) {
     return (
-      <View style={[style, !stacked && styles.columns]}>
-        <View style={!stacked && styles.firstColumn}>
+      <View style={style}>
+        <View style={styles.line}>
           {name}
-          <View style={styles.columns}>
+          {!stacked && <Price {...price} style={styles.atEnd} />}
+        </View>
+        <View style={styles.line}>
+          <View style={[styles.line, styles.fill]}>
             {details}
             {facts}
           </View>
+          {!stacked && <StatusBadge status={wish.status} />}
         </View>
-        {price}
+        {stacked && priceLine}
       </View>
     );
   }
@@ -80,7 +82,7 @@ export function CellTexts({ wish, content, size, showsName, style }: Props): Rea
     <View style={style}>
       {name}
       {details}
-      {price}
+      {priceLine}
       <View style={[{ maxHeight: factsHeight }, styles.facts]}>
         {facts}
         {content.shop !== null && <FactText text={content.shop} />}
@@ -117,23 +119,30 @@ const Name = memo(function Name({
 interface PriceProps extends TextProps {
   quiet: boolean;
   fontSize?: number;
-  status: Status;
-  style: ViewStyle;
+  style?: TextStyle;
 }
 
-const PriceAndStatus = memo(function PriceAndStatus(props: PriceProps): ReactElement {
-  const { text, small, quiet, fontSize, status, style } = props;
+function Price({ text, small, quiet, fontSize, style }: PriceProps): ReactElement {
   return (
-    <View style={style}>
-      <Text
-        variant={small ? 'caption' : 'small'}
-        quiet={quiet}
-        numberOfLines={1}
-        maxFontSizeMultiplier={FACT_SCALE}
-        style={fontSize !== undefined && { fontSize }}
-      >
-        {text}
-      </Text>
+    <Text
+      variant={small ? 'caption' : 'small'}
+      quiet={quiet}
+      numberOfLines={1}
+      maxFontSizeMultiplier={FACT_SCALE}
+      style={[style, fontSize !== undefined && { fontSize }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const PriceAndStatus = memo(function PriceAndStatus({
+  status,
+  ...price
+}: PriceProps & { status: Status }): ReactElement {
+  return (
+    <View style={styles.priceLine}>
+      <Price {...price} />
       <StatusBadge status={status} />
     </View>
   );
@@ -181,7 +190,7 @@ const EMPHASES = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  name: { alignSelf: 'flex-start', maxWidth: '100%' },
+  name: { alignSelf: 'flex-start', flexShrink: 1, maxWidth: '100%' },
   details: { ...row, gap: spacing.xs, overflow: 'hidden' },
   shrinking: { flexShrink: 1 },
   whole: { flexShrink: 0, maxWidth: '100%' },
@@ -194,7 +203,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     columnGap: FACT_GAP,
   },
-  columns: { ...row, gap: FACT_GAP, overflow: 'hidden' },
-  firstColumn: { flex: 1 },
-  priceColumn: { alignItems: 'flex-end' },
+  line: { ...row, gap: FACT_GAP, overflow: 'hidden' },
+  fill: { flex: 1 },
+  atEnd: { flexShrink: 0, marginStart: 'auto' },
 });

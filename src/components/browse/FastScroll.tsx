@@ -74,9 +74,10 @@ export function FastScroll(props: Props): ReactElement {
   // At the very top, it would only be in the way of the header's controls.
   const shown = (useRecentlyMoved(scrolled, held) && scrolled > 0) || held;
 
-  // The track begins below the sticky heading.
+  // The track leaves free the sticky heading above it, and a folded last heading below it.
   const top = map.grid.headingHeight + spacing.sm;
-  const length = Math.max(map.viewport - top - THUMB_HEIGHT - spacing.sm, 1);
+  const bottom = map.grid.headingHeight + spacing.md;
+  const length = Math.max(map.viewport - top - THUMB_HEIGHT - bottom, 1);
 
   const [drag] = useState(() => createDrag(setDragging));
   useLayoutEffect(() => drag.setTrack({ ...props, length }));

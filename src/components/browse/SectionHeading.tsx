@@ -11,7 +11,7 @@ import { deviceLocale } from '@/services/device/locale';
 import { setTicks, useSelectionStore } from '@/stores/screen/selectionStore';
 import { centered, colors, column, row, sizes, spacing } from '@/theme';
 import { FACT_SCALE, type CellSize } from './cellSize';
-import { fitsHeadingLine } from './textFit';
+import { fitHeadingSum, fitsHeadingLine } from './textFit';
 import { Tick, type TickState } from './Tick';
 
 interface Props {
@@ -41,6 +41,7 @@ export const SectionHeading = memo(function SectionHeading(props: Props): ReactE
   const count = section.kind === 'inactive' ? null : countWishes(section.wishes.length, locale);
   const label = [name, count, sum].filter(Boolean).join(', ');
   const stacked = sums.length > 1 || !fitsHeadingLine(name, `${count ?? ''} ${sum}`, size);
+  const textWidth = size.headingWidth - (tickState === null ? 0 : sizes.touch);
 
   const words = (
     <View style={[styles.words, !stacked && styles.line]}>
@@ -65,7 +66,7 @@ export const SectionHeading = memo(function SectionHeading(props: Props): ReactE
             maxFontSizeMultiplier={FACT_SCALE}
             style={styles.shrinking}
           >
-            {sum}
+            {fitHeadingSum(sums, count ?? '', textWidth, locale)}
           </Text>
         )}
       </View>

@@ -1,5 +1,7 @@
 // Fits a cell's text by the count of its characters, as measuring it would take a second layout.
 import type { CellContent } from '@/domain/browse/cellContent';
+import { formatTotal } from '@/domain/planning/totals';
+import type { Money } from '@/domain/types';
 import { spacing, type } from '@/theme';
 import type { CellSize } from './cellSize';
 
@@ -48,26 +50,30 @@ const DETAIL_SEPARATOR = ' · ';
 /** An ellipsis would leave little of a text this short. */
 const NEVER_SHORTENED = '· Black'.length;
 
+/** Fewer letters than these would say nothing. */
+const LEAST_SHOWN = 2;
+
 /** A detail's `flexShrink`: a short one stays whole, and the longest gives up the most. */
 export const detailShrink = ({ length }: string): number =>
   length <= NEVER_SHORTENED ? 0 : length;
 
 /**
  * The lines of brand, size and colour. A tile gives the first its own line before it shortens any.
- * A line that fits is one text, which is quicker to draw. Any other is parts that shrink apart.
+ * A line that is too long is split into parts that shrink apart, if a little of each then shows.
+ * Any other is one text, which is quicker to draw.
  */
 export function fitDetails({ details, facts }: CellContent, size: CellSize): string[][] {
-  const { layout, compact, textWidth } = size;
+  const { layout, compact, stacked, textWidth } = size;
   const sharesLine = layout === 'list' && compact;
   const factsWidth = facts.reduce((sum, { text }) => sum + captionWidth(text) + FACT_GAP, 0);
-  const room = sharesLine ? textWidth - STATUS_WIDTH - factsWidth : textWidth;
+  const room = sharesLine ? textWidth - factsWidth - (stacked ? 0 : STATUS_WIDTH) : textWidth;
   const fits = (line: string[]): boolean => captionWidth(line.join(DETAIL_SEPARATOR)) <= room;
   const lines =
     layout === 'grid' && !fits(details) ? [details.slice(0, 1), details.slice(1)] : [details];
   return lines
     .filter(({ length }) => length > 0)
     .map((line) =>
-      fits(line)
+      fits(line) || !fits(line.map((detail) => detail.slice(0, LEAST_SHOWN)))
         ? [line.join(DETAIL_SEPARATOR)]
         : line.map((detail, at) => (at === 0 ? detail : `· ${detail}`))
     );
@@ -78,6 +84,19 @@ export function fitsHeadingLine(name: string, rest: string, size: CellSize): boo
   const nameWidth = name.length * CHARACTER_WIDTH.heading * type.subheading.fontSize;
   const restWidth = rest.length * CHARACTER_WIDTH.digit * type.caption.fontSize;
   return size.headingWidth >= LEAST_HEADING_LINE && nameWidth + restWidth <= size.headingWidth;
+}
+
+/** A heading's sum, on a line beside its count. An amount is left out rather than cut. */
+export function fitHeadingSum(
+  sums: readonly Money[],
+  count: string,
+  width: number,
+  locale: string
+): string {
+  for (let shown = sums.length; ; shown -= 1) {
+    const text = formatTotal(sums.slice(0, shown), locale) + (shown < sums.length ? ' + …' : '');
+    if (shown <= 1 || captionWidth(count + text) <= width) return text;
+  }
 }
 
 /** A smaller font for a price that is too long for its room, as a price is never cut. */
