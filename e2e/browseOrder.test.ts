@@ -152,3 +152,32 @@ appTest(
   },
   onDesk([{ name: 'Lamp' }, { name: 'Mat' }])
 );
+
+appTest(
+  'a wish stays in view when Move to top switches the sort, and when Undo switches it back',
+  async ({ page }) => {
+    await sortBy(page, 'Name');
+    await tap(page, /^Sort:/);
+    await tap(page, 'Brand', 'radio');
+    await page.getByTestId('wishes').evaluate((wishes) => (wishes.scrollTop = 7000));
+    await settles(async () => /^Book 6\d$/.test((await shownNames(page))[1]), true);
+    const [, name] = await shownNames(page);
+    const firstInView = async () => (await shownNames(page))[0];
+
+    await longPress(page, name);
+    await tap(page, 'Move to top');
+    await control(page, /^Sort: My order/).waitFor();
+    await settles(firstInView, name);
+
+    await tap(page, 'Undo');
+    await control(page, /^Sort: Name/).waitFor();
+    await settles(firstInView, name);
+  },
+  onDesk(
+    Array.from({ length: 120 }, (_, at) => ({
+      name: `Book ${at}`,
+      brand: `Author ${Math.floor(at / 40)}`,
+    })),
+    { layout: 'list' }
+  )
+);

@@ -48,12 +48,14 @@ import { SectionHeading } from './SectionHeading';
 import { Sticky } from './Sticky';
 import { SwipeActions } from './SwipeActions';
 import type { Browsing } from './useBrowse';
+import { useReveal } from './useReveal';
 import { useScrollAnchor } from './useScrollAnchor';
 import { useSwipe } from './useSwipe';
 import { WishCell } from './WishCell';
 
 export interface CollectionHandle {
   scrollToTop: () => void;
+  reveal: (wishId: string) => void;
 }
 
 interface Props {
@@ -84,7 +86,9 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
   );
   const { grid } = content;
   const scroll = useScrollAnchor(scroller, content, onScrolled);
+  const reveal = useReveal(rows, grid, scroll);
   useImperativeHandle(ref, () => ({
+    reveal,
     scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
   }));
 

@@ -22,6 +22,11 @@ interface Props {
   onClose: () => void;
 }
 
+interface MenuProps extends Props {
+  /** Scrolls the view to a wish. */
+  onReveal: (id: string) => void;
+}
+
 const renderThumbnail = ({ name, imagePath }: Wish): ReactElement => (
   <Picture small name={name} imagePath={imagePath} style={styles.thumbnail} />
 );
@@ -29,7 +34,7 @@ const renderThumbnail = ({ name, imagePath }: Wish): ReactElement => (
 const getLabel = (wish: Wish): string => [wish.name, nameVariant(wish)].filter(Boolean).join(', ');
 
 /** What a long press offers, one sheet at a time. */
-export function WishMenu({ wish, view, onClose }: Props): ReactElement {
+export function WishMenu({ wish, view, onReveal, onClose }: MenuProps): ReactElement {
   const [step, setStep] = useState<'menu' | 'priority' | 'reorder'>('menu');
   const closing = (act: () => unknown) => () => {
     onClose();
@@ -60,7 +65,7 @@ export function WishMenu({ wish, view, onClose }: Props): ReactElement {
         <Row
           label="Move to top"
           icon="push-outline"
-          onPress={closing(() => moveToTop(wish, view.viewId))}
+          onPress={closing(() => moveToTop(wish, view.viewId, () => onReveal(wish.id)))}
         />
         {view.tabWishes.length > 1 && (
           <Row label="Reorder" icon="swap-vertical" onPress={() => setStep('reorder')} />

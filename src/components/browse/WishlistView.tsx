@@ -115,7 +115,14 @@ function LoadedView({ list }: { list?: Wishlist }): ReactElement {
         }
       />
       {selecting && <SelectionBar view={view} />}
-      {menuFor && <WishMenu wish={menuFor} view={view} onClose={() => setMenuFor(null)} />}
+      {menuFor && (
+        <WishMenu
+          wish={menuFor}
+          view={view}
+          onReveal={(id) => collection.current?.reveal(id)}
+          onClose={() => setMenuFor(null)}
+        />
+      )}
     </Screen>
   );
 }

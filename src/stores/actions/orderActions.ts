@@ -18,11 +18,16 @@ function firstOrderKey(): string {
     .reduce((first, key) => (key < first ? key : first));
 }
 
+/** Called when a move, or its Undo, gives the view another sort. */
+type OnSortSwitched = () => void;
+
 /** Switches a view to My order. Returns what switches it back, unless it has been sorted since. */
-function showMyOrder(viewId: string): (() => void) | undefined {
+function showMyOrder(viewId: string, onSortSwitched?: OnSortSwitched): (() => void) | undefined {
   const getOrder = (): Order | null => useViewStore.getState()[viewId]?.order ?? null;
-  const setOrder = (order: Order | null): void =>
+  const setOrder = (order: Order | null): void => {
     void showErrorOnFailure(changeView(viewId, { order }));
+    onSortSwitched?.();
+  };
   const previous = getOrder();
   const { sort = useSettingsStore.getState().defaultSort, reversed = false } = previous ?? {};
   if (sort === 'myOrder' && !reversed) return undefined;
@@ -37,13 +42,20 @@ interface Move {
 }
 
 /** Stores a wish's new key. The view switches to My order in the render that shows the move. */
-function move(id: string, viewId: string, newKey: () => string | undefined): Move {
+function move(
+  id: string,
+  viewId: string,
+  newKey: () => string | undefined,
+  onSortSwitched?: OnSortSwitched
+): Move {
   let switchBack: (() => void) | undefined;
   let unsubscribe: (() => void) | undefined;
   const changing = changeWishes([id], () => {
     const orderKey = newKey();
     if (orderKey === undefined) return null;
-    unsubscribe = useLibraryStore.subscribe(() => (switchBack ??= showMyOrder(viewId)));
+    unsubscribe = useLibraryStore.subscribe(
+      () => (switchBack ??= showMyOrder(viewId, onSortSwitched))
+    );
     return { orderKey };
   }).finally(() => unsubscribe?.());
   return { changing, restoreSort: () => switchBack?.() };
@@ -64,10 +76,13 @@ export function moveBeside(
 }
 
 /** Puts a wish above every other, so that it is on top in each view. Undo also restores the sort. */
-export function moveToTop({ id }: Wish, viewId: string): Promise<boolean> {
-  const { changing, restoreSort } = move(id, viewId, () =>
-    orderKeyBeside(firstOrderKey(), 'above', [])
-  );
+export function moveToTop(
+  { id }: Wish,
+  viewId: string,
+  onSortSwitched?: OnSortSwitched
+): Promise<boolean> {
+  const topKey = (): string => orderKeyBeside(firstOrderKey(), 'above', []);
+  const { changing, restoreSort } = move(id, viewId, topKey, onSortSwitched);
   return offerUndo(changing, {
     describe: (what) => `${what} moved to the top of My order`,
     onUndone: restoreSort,
