@@ -7,6 +7,15 @@ export function memoize<Key, Value>(make: (key: Key) => Value): (key: Key) => Va
   };
 }
 
+/** Keeps only the latest result, for a function that is called many times in a row alike. */
+export function memoizeLast<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  let last: { key: Key; value: Value } | undefined;
+  return (key) => {
+    if (!last || last.key !== key) last = { key, value: make(key) };
+    return last.value;
+  };
+}
+
 /** Keeps a result for as long as its argument lives. The argument must never be changed. */
 export function memoizeWeakly<Key extends object, Value extends object>(
   make: (key: Key) => Value

@@ -1,4 +1,5 @@
 import { instantToDay } from '../dates/dates';
+import { memoizeLast } from '../utils/memoize';
 import type { Day, Instant, Priority, Status, Wish } from '../types';
 
 export const STATUS_NAMES: Record<Status, string> = {
@@ -26,6 +27,9 @@ export function isLetGo({ status, decisionDate }: Wish): boolean {
 
 type Stamped = Pick<Wish, 'status' | 'pausedAt' | 'purchasedAt' | 'purchasedOn'>;
 
+/** All the wishes of a batch change at one instant, whose day is slow to work out for each. */
+export const dayOfChange = memoizeLast(instantToDay);
+
 /** Entering Paused or Purchased stamps it, staying keeps the stamp, and leaving clears it. */
 export function statusStamps(before: Stamped | undefined, status: Status, now: Instant): Stamped {
   const stays = before?.status === status;
@@ -33,7 +37,7 @@ export function statusStamps(before: Stamped | undefined, status: Status, now: I
     status,
     pausedAt: status !== 'paused' ? null : stays ? before.pausedAt : now,
     purchasedAt: status !== 'purchased' ? null : stays ? before.purchasedAt : now,
-    purchasedOn: status !== 'purchased' ? null : stays ? before.purchasedOn : instantToDay(now),
+    purchasedOn: status !== 'purchased' ? null : stays ? before.purchasedOn : dayOfChange(now),
   };
 }
 

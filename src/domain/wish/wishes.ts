@@ -1,7 +1,6 @@
 import { fullPrice } from './cost';
-import { instantToDay } from '../dates/dates';
 import { isOtherVariant } from '../page/variants';
-import { isDue, statusStamps } from './status';
+import { dayOfChange, isDue, statusStamps } from './status';
 import type { Steps } from '../utils/steps';
 import type { Day, Instant, Wish } from '../types';
 
@@ -47,7 +46,8 @@ export function newWish(
 const FIELDS_THAT_ARE_NO_EDIT = new Set(['orderKey', 'pageName', 'soldOutOn']);
 
 function isEdit(changes: WishChanges): boolean {
-  return Object.keys(changes).some((field) => !FIELDS_THAT_ARE_NO_EDIT.has(field));
+  for (const field in changes) if (!FIELDS_THAT_ARE_NO_EDIT.has(field)) return true;
+  return false;
 }
 
 /**
@@ -62,7 +62,7 @@ export function changedWish(wish: Wish, changes: WishChanges, now: Instant): Wis
     Object.assign(changed, statusStamps(wish, changed.status, now));
     changed.paid = fullPrice(changed);
   }
-  if (changes.status === 'paused' && changed.decisionDate && isDue(changed, instantToDay(now))) {
+  if (changes.status === 'paused' && changed.decisionDate && isDue(changed, dayOfChange(now))) {
     changed.decisionDate = null;
   }
   if (changed.wishlistId !== wish.wishlistId) changed.alternativeGroup = null;
