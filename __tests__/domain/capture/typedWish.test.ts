@@ -54,6 +54,13 @@ test.each([
   expect(filled(name)).toEqual({ name });
 });
 
+test.each(['✔ Boots 120€', 'Boots 120€ ✅', 'Boots (bought) 120€ for mum', '~~Boots~~ 120€'])(
+  '%j begins no purchase, and is whole in the notes',
+  (text) => {
+    expect(filled(text)).toEqual({ name: 'Boots', price: '120', currency: 'EUR', notes: text });
+  }
+);
+
 test('a price is written as the device writes numbers', () => {
   expect(filled('Sofa 1.299,50 €', { locale: 'de-DE' })).toMatchObject({ price: '1299,50' });
 });

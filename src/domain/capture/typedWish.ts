@@ -51,11 +51,11 @@ function readFields(line: string, context: Context): Partial<WishForm> {
     color: fields.color ?? '',
     category: fields.category ?? '',
     priority: fields.priority,
-    status: fields.status,
     targetDate: fields.targetDate ?? '',
     decisionDate: fields.decisionDate ?? '',
     whyIWantIt: fields.whyIWantIt ?? '',
-    notes: fields.notes ?? '',
+    // An import reads a tick or "(bought)" as a purchase. Here that would begin one out of sight.
+    notes: fields.status === 'wanted' ? (fields.notes ?? '') : line,
   };
 }
 
