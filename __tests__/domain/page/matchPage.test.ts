@@ -64,6 +64,14 @@ describe('which variant is meant', () => {
     });
   });
 
+  test.each([
+    ['42,5', '42.5'],
+    ['42.5', '42,5'],
+  ])("the size %s names the page's %s", (size, listed) => {
+    const page = { ...PLAIN, variants: [variant('425', null, 120), variant(listed, null, 150)] };
+    expect(load({ size }, page).variant).toBe(page.variants[1]);
+  });
+
   test("the link names it, unless the wish's size and colour rule that one out", () => {
     const linked = { ...SHOES, linkedVariant: 3 };
     expect(load({}, linked).offer).toMatchObject({

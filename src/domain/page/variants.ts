@@ -22,8 +22,11 @@ export function nameVariant({ size, color }: VariantChoice): string {
   return [size, color].filter(Boolean).join(', ');
 }
 
-/** Equal for sizes or colours that differ only in case, accents or spacing. Empty for none. */
-export const optionKey = (value: string | null): string => fold(value ?? '').replace(/\s+/g, '');
+/** Equal for values that differ only in case, accents, spacing or decimal sign. Empty for none. */
+export const optionKey = (value: string | null): string =>
+  fold(value ?? '')
+    .replace(/\s+/g, '')
+    .replace(/,/g, '.');
 
 /** Whether a size or a colour has given way to another. Filling in an empty one does not count. */
 export function isOtherVariant(before: VariantChoice, after: VariantChoice): boolean {
