@@ -152,6 +152,53 @@ test("a saved picture from the website follows a choice, until the user's photo 
   expect(app.draftPicture(LAMP.id).pendingImageUrl).toBeNull();
 });
 
+test("a colour's picture stays beside a size that it does not come in", async () => {
+  await load();
+  choose('color', 'Red');
+  choose('size', '42');
+
+  expect((await app.save(NEW_ID)).pendingImageUrl).toBe(picture('Red'));
+});
+
+describe('a saved Red 39 with a picture from the website', () => {
+  const { id } = LAMP;
+  const awaited = () => app.draftPicture(id).pendingImageUrl;
+  beforeEach(() => app.changeWish(id, { color: 'Red', size: '39', imageFromWebsite: true }));
+
+  test("takes a typed colour's picture, and keeps that when a size is tapped", async () => {
+    await load(id);
+    await app.type(id, { color: 'blue' });
+    expect(awaited()).toBe(picture('Blue'));
+
+    choose('size', '42', id);
+    expect(await app.save(id)).toMatchObject({ price: 90, pendingImageUrl: picture('Blue') });
+  });
+
+  test('takes the picture of a colour that was typed before the load', async () => {
+    await app.type(id, { color: 'black' });
+    await load(id);
+    expect(awaited()).toBe(picture('Black'));
+  });
+
+  test('gives up "Use website image" for the next choice', async () => {
+    await load(id);
+    app.takeWebsitePicture(id, picture('Red'));
+    await app.type(id, { color: 'blue' });
+    choose('size', '42', id);
+    expect(awaited()).toBe(picture('Blue'));
+  });
+
+  test('keeps its picture through a half-typed colour and any size', async () => {
+    await load(id);
+    for (const typed of [{ color: 'Re' }, { color: 'red' }, { size: '47' }]) {
+      await app.type(id, typed);
+      expect(awaited()).toBeNull();
+    }
+    choose('size', '42', id);
+    expect(awaited()).toBeNull();
+  });
+});
+
 test.each([
   ['size', null, '39 available, 40 available, 42 available'],
   ['size', 'RED', '39 soldOut, 40 available, 42 unlisted'],

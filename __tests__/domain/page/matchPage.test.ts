@@ -121,6 +121,15 @@ describe('which variant is meant', () => {
     });
   });
 
+  test.each([
+    [{ size: 'EU 47', color: 'Red' }, 'Red'],
+    [{ size: 'EU 41', color: 'Red' }, 'Red'],
+    [{ size: 'EU 41', color: 'Green' }, 'main'],
+    [{ size: 'EU 47' }, 'main'],
+  ])('%j is not listed, and gets the %s picture', (choice, name) => {
+    expect(load(choice, SHOES).offer.imageUrl).toBe(`https://pine.test/${name}.jpg`);
+  });
+
   test('what all variants share counts for a size that is not listed', () => {
     const page = { ...PLAIN, variants: [variant('S', null, 120, false), variant('M', null, 120)] };
     expect(load({ size: 'Large' }, page)).toMatchObject({

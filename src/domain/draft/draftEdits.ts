@@ -4,7 +4,7 @@ import { matchPage } from '../page/matchPage';
 import { VARIANT_FIELDS, type VariantField } from '../page/variants';
 import type { Day, FetchedMetadata, PagePrice } from '../types';
 import { addChanges } from './formAmounts';
-import { withoutFailedDownload } from './draftPicture';
+import { isWebsitePicture, withoutFailedDownload } from './draftPicture';
 import {
   fieldsWhere,
   isBlank,
@@ -73,12 +73,10 @@ export function withPagePrice({ draft, form }: DraftView, price: PagePrice): Dra
 
 /** A picture from the website gives way to a choice that has a picture of its own. */
 function pictureFollows(before: DraftView, chosen: Draft, field: VariantField): boolean {
-  const { fromWebsite, imageFromWebsite, imagePath, pendingImageUrl } = before.picture;
-  const awaitsFirst = imagePath === null && pendingImageUrl !== null;
-  const match = matchDraft(chosen, before.saved);
-  if (!match || !(fromWebsite || imageFromWebsite || awaitsFirst)) return false;
-  if (match.offer.imageUrl !== before.match?.offer.imageUrl) return true;
-  return field === 'color' && match.candidates.some(({ imageUrl }) => imageUrl !== null);
+  const { picture, draft, match, saved } = before;
+  const url = matchDraft(chosen, saved)?.offer.variantImageUrl;
+  if (!url || !(picture.fromWebsite || isWebsitePicture(picture))) return false;
+  return field === 'color' || url !== (draft.picture?.url ?? match?.offer.imageUrl);
 }
 
 /** The user taps a size or a colour. Price, stock and picture follow, unless they are the user's. */

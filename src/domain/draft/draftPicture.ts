@@ -15,17 +15,16 @@ export function hasPicture(picture: WishPicture | undefined): boolean {
   return picture !== undefined && (picture.imagePath !== null || picture.pendingImageUrl !== null);
 }
 
-/** The address that the user chose, or else the page's if the wish has room for its picture. */
-function wantedUrl(draft: Draft, wish: Wish | undefined, offeredUrl: string | null): string | null {
-  if (draft.picture) return draft.picture.url ?? null;
-  return !hasPicture(wish) || draft.choices.replaced.includes('picture') ? offeredUrl : null;
+/** Also true while a wish waits for its first picture. */
+export function isWebsitePicture(picture: WishPicture): boolean {
+  return picture.imagePath === null ? hasPicture(picture) : picture.imageFromWebsite === true;
 }
 
 /** The picture that Save would give the wish. An old one stays until a new one has arrived. */
 export function draftPicture(
   draft: Draft,
   wish: Wish | undefined,
-  offeredUrl: string | null
+  pageUrl: string | null
 ): DraftPicture {
   const { picture, download } = draft;
   const kept = picture?.imagePath === undefined ? wish : undefined;
@@ -36,7 +35,7 @@ export function draftPicture(
     pendingImageTries: kept?.pendingImageTries ?? null,
     fromWebsite: picture?.fromWebsite === true,
   };
-  const url = wantedUrl(draft, wish, offeredUrl);
+  const url = picture ? (picture.url ?? null) : pageUrl;
   if (url === null || url === current.pendingImageUrl) return current;
 
   const { tries = null, imagePath } = download?.url === url ? download : {};

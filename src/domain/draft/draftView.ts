@@ -22,6 +22,7 @@ import {
   matchDraft,
   offeredPrices,
   offeredText,
+  pictureFromPage,
   type DraftMatch,
 } from './pageFields';
 
@@ -51,7 +52,7 @@ export function viewDraft(draft: Draft, context: DraftContext): DraftView {
   const fromPage = match ? fieldsFromPage(draft, match.offer, context) : {};
   const form = mergeChanges({ changes: { ...changes, ...fromPage }, givenIn }, saved, locale);
   const hasPageLink = page !== null && isSameLink(page.link ?? saved.url, form.url);
-  const picture = draftPicture(draft, wish, match?.offer.imageUrl ?? null);
+  const picture = draftPicture(draft, wish, match && pictureFromPage(draft, match.offer, context));
   const soldOutOn = soldOutDay(draft, hasPageLink && match ? match.offer.soldOut : null);
   return {
     wish,

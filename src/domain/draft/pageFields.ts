@@ -6,6 +6,7 @@ import type { VariantChoice, VariantField } from '../page/variants';
 import type { FetchedMetadata, PagePrice } from '../types';
 import { memoize, memoizeWeakly } from '../utils/memoize';
 import { findSpelling, valuesInUse } from '../wish/suggestions';
+import { hasPicture, isWebsitePicture } from './draftPicture';
 import {
   PAGE_TEXT_FIELDS,
   type Draft,
@@ -93,4 +94,15 @@ export function fieldsFromPage(
   const stated = (chosenPrice(draft, offer) ?? anyPriced)?.currency ?? page?.details.currency;
   const currency = choices.currency ?? stated;
   return currency ? { ...fields, currency } : fields;
+}
+
+/** The page's picture, if the wish has room for it or has the website's one of another variant. */
+export function pictureFromPage(
+  { page, choices }: Draft,
+  { imageUrl, variantImageUrl }: PageOffer,
+  { wish, saved }: DraftContext
+): string | null {
+  if (!wish || !hasPicture(wish) || choices.replaced.includes('picture')) return imageUrl;
+  if (!page || !isWebsitePicture(wish)) return null;
+  return imageUrl === matchChoice(page.details, saved).offer.imageUrl ? null : variantImageUrl;
 }

@@ -102,7 +102,7 @@ export function matchPage(
 ): PageMatch {
   const sameProduct = isSameProduct(wish, page, purpose);
   const match = matchVariant(wish, page);
-  const offer = buildOffer(page, match);
+  const offer = buildOffer(page, wish, match);
 
   const prices = possiblePrices(page, match, offer);
   const saved = prices.filter((price) => isSavedPrice(price, wish));

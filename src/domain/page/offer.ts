@@ -1,5 +1,11 @@
 import type { FetchedMetadata, PagePrice, Variant } from '../types';
-import { sharedValue, type VariantField, type VariantMatch } from './variants';
+import {
+  matchVariant,
+  sharedValue,
+  type VariantChoice,
+  type VariantField,
+  type VariantMatch,
+} from './variants';
 
 /** What a page has for each field of one wish. Null is nothing. */
 export interface PageOffer {
@@ -9,7 +15,9 @@ export interface PageOffer {
   color: string | null;
   /** In the shop's words. */
   category: string | null;
+  /** The variant's picture, or else the page's main one. */
   imageUrl: string | null;
+  variantImageUrl: string | null;
   /** The price to fill in. None where the variants that could be meant differ in price. */
   price: PagePrice | null;
   /** More readings of that price, where the page disagrees with itself. */
@@ -62,12 +70,12 @@ function toSoldOut(inStock: boolean | null, price: PagePrice | null): boolean | 
   return price === null ? null : false;
 }
 
-type VariantOffer = Pick<PageOffer, 'imageUrl' | 'price' | 'otherPrices' | 'soldOut'>;
+type VariantOffer = Pick<PageOffer, 'variantImageUrl' | 'price' | 'otherPrices' | 'soldOut'>;
 
 function offerForAnyVariant(page: FetchedMetadata): VariantOffer {
-  const { imageUrl, otherPrices, inStock } = page;
+  const { otherPrices, inStock } = page;
   const price = variantPrice(page, page);
-  return { imageUrl, price, otherPrices, soldOut: toSoldOut(inStock, price) };
+  return { variantImageUrl: null, price, otherPrices, soldOut: toSoldOut(inStock, price) };
 }
 
 function offerForCandidates(candidates: readonly Variant[], page: FetchedMetadata): VariantOffer {
@@ -78,7 +86,7 @@ function offerForCandidates(candidates: readonly Variant[], page: FetchedMetadat
   const inStock = sharedValue(candidates, 'inStock') ?? (pageSpeaksForThem ? page.inStock : null);
   const stockDiffers = candidates.some((one) => one.inStock !== candidates[0]?.inStock);
   return {
-    imageUrl: candidatePicture(candidates) ?? page.imageUrl,
+    variantImageUrl: candidatePicture(candidates),
     price,
     otherPrices: otherReadings(price, page),
     soldOut: stockDiffers ? null : toSoldOut(inStock, price),
@@ -87,26 +95,37 @@ function offerForCandidates(candidates: readonly Variant[], page: FetchedMetadat
 
 function offerForMatch(
   { variant, candidates, unlisted }: VariantMatch,
+  { color }: VariantChoice,
   page: FetchedMetadata
 ): VariantOffer {
-  // A choice that is not listed gets only what all the variants share.
-  if (unlisted.length > 0)
-    return { ...offerForCandidates(page.variants, page), imageUrl: page.imageUrl };
+  // A choice that is not listed gets only its colour's picture and what all the variants share.
+  if (unlisted.length > 0) {
+    const { variants } = page;
+    const ofColor = matchVariant({ size: null, color }, { variants, linkedVariant: null });
+    const variantImageUrl = candidatePicture(ofColor.candidates);
+    return { ...offerForCandidates(variants, page), variantImageUrl };
+  }
   const isNarrowed = variant !== null || candidates.length < page.variants.length;
   return isNarrowed ? offerForCandidates(candidates, page) : offerForAnyVariant(page);
 }
 
-export function buildOffer(page: FetchedMetadata, match: VariantMatch): PageOffer {
+export function buildOffer(
+  page: FetchedMetadata,
+  choice: VariantChoice,
+  match: VariantMatch
+): PageOffer {
   const { title, brand, category, variants } = page;
   const meant = match.unlisted.length > 0 ? variants : match.candidates;
   const option = (field: VariantField): string | null =>
     variants.some((variant) => variant[field] !== null) ? sharedValue(meant, field) : page[field];
+  const ofVariant = offerForMatch(match, choice, page);
   return {
     name: title,
     brand,
     category,
     size: option('size'),
     color: option('color'),
-    ...offerForMatch(match, page),
+    imageUrl: ofVariant.variantImageUrl ?? page.imageUrl,
+    ...ofVariant,
   };
 }
