@@ -199,6 +199,63 @@ describe('a saved Red 39 with a picture from the website', () => {
   });
 });
 
+describe('a saved Black 39 at 120', () => {
+  const { id } = LAMP;
+  beforeEach(async () => {
+    await app.changeWish(id, { color: 'Black', size: '39', price: 120 });
+    await load(id);
+  });
+
+  test('has no price for a choice that is not listed, and keeps its history', async () => {
+    choose('color', 'Red', id);
+    choose('size', '42', id);
+
+    expect(await app.save(id)).toMatchObject({ color: 'Red', size: '42', price: null });
+    expect(app.pointsOf(id).map(({ price }) => price)).toEqual([40, 120]);
+  });
+
+  test("gets no price back from a picked currency, which does not re-label the page's", async () => {
+    choose('size', '42', id);
+    await app.type(id, { currency: 'GBP' });
+    expect(app.getFormFields(id)).toMatchObject({ price: '', currency: 'GBP' });
+
+    choose('size', '40', id);
+    expect(app.getFormFields(id)).toMatchObject({ price: '125', currency: 'EUR' });
+  });
+
+  test('keeps its price beside a page that has none', async () => {
+    const variants = SHOE.variants.map((one) => ({ ...one, price: null }));
+    await load(id, { price: null, variants });
+    choose('color', 'Red', id);
+
+    expect((await app.save(id)).price).toBe(120);
+  });
+});
+
+test.each([
+  ['Blue', null],
+  ['black', 40],
+])('a saved %s at 40 costs %s in Black, whose sizes differ in price', async (color, price) => {
+  await app.changeWish(LAMP.id, { color });
+  await load(LAMP.id);
+  choose('color', 'Black', LAMP.id);
+
+  expect((await app.save(LAMP.id)).price).toBe(price);
+});
+
+test.each([
+  ['saved', LAMP.id],
+  ['new', NEW_ID],
+])("a page with no price for a %s wish's size leaves its comfort's currency", async (_kind, id) => {
+  await app.type(id, { price: '', currency: 'USD', priceComfort: '100', size: 'US 8' });
+  if (id === LAMP.id) await app.save(id);
+  await load(id);
+  expect(app.getFormFields(id)).toMatchObject({ currency: 'USD', priceComfort: '100' });
+
+  choose('color', 'Red', id);
+  expect(await app.save(id)).toMatchObject({ price: null, currency: 'USD', priceComfort: 100 });
+});
+
 test.each([
   ['size', null, '39 available, 40 available, 42 available'],
   ['size', 'RED', '39 soldOut, 40 available, 42 unlisted'],

@@ -2,8 +2,8 @@
 import { amountAsText } from '../money/money';
 import { matchPage, type PageMatch } from '../page/matchPage';
 import type { PageOffer } from '../page/offer';
-import type { VariantChoice, VariantField } from '../page/variants';
-import type { FetchedMetadata, PagePrice } from '../types';
+import { optionKey, VARIANT_FIELDS, type VariantChoice, type VariantField } from '../page/variants';
+import type { FetchedMetadata, PagePrice, Variant } from '../types';
 import { memoize, memoizeWeakly } from '../utils/memoize';
 import { findSpelling, valuesInUse } from '../wish/suggestions';
 import { hasPicture, isWebsitePicture } from './draftPicture';
@@ -72,13 +72,38 @@ export function offeredText(
   return { name, brand, color, size, category: knownCategory(offer.category, context), price };
 }
 
+function firstPricedVariant({ page }: Draft): Variant | undefined {
+  return page?.details.variants.find(({ price }) => price !== null);
+}
+
+/** The price goes by the variant, and this choice has none. A saved one is the saved choice's. */
+function isPriceOpen(draft: Draft, offer: PageOffer, saved: WishForm): boolean {
+  if ('price' in draft.changes || chosenPrice(draft, offer) || !firstPricedVariant(draft))
+    return false;
+  if (saved.price === '') return true;
+  const choice = ownChoice(draft, saved);
+  return (
+    draft.choices.replaced.includes('price') &&
+    VARIANT_FIELDS.some((field) => optionKey(choice[field]) !== optionKey(saved[field]))
+  );
+}
+
+/** The currency comes with the price. */
+function pageCurrency(draft: Draft, offer: PageOffer): string | null {
+  const price = chosenPrice(draft, offer);
+  const stated = (price ?? firstPricedVariant(draft))?.currency ?? draft.page?.details.currency;
+  // A new wish has none of its own, and would jump to the default between two choices.
+  const relabelsNothing = draft.isNew && (draft.givenIn.priceComfort ?? stated) === stated;
+  return stated && (price || relabelsNothing) ? stated : null;
+}
+
 /** The page fills a field that the user has not set, if it is empty or they asked to replace it. */
 export function fieldsFromPage(
   draft: Draft,
   offer: PageOffer,
   context: DraftContext
 ): Partial<WishForm> {
-  const { changes, choices, page } = draft;
+  const { changes, choices } = draft;
   const { saved } = context;
   const offered = offeredText(draft, offer, context);
   const fields: Partial<WishForm> = {};
@@ -86,13 +111,9 @@ export function fieldsFromPage(
     const isFree = !(field in changes) && (saved[field] === '' || choices.replaced.includes(field));
     if (isFree && offered[field] !== null) fields[field] = offered[field];
   }
-
-  // A choice that leaves the price open keeps the shop's currency, so that it does not jump about.
-  const anyPriced = page?.details.variants.find(({ price }) => price !== null);
-  if (anyPriced && !('price' in changes) && saved.price === '') fields.price ??= '';
+  if (isPriceOpen(draft, offer, saved)) fields.price = '';
   if (fields.price === undefined) return fields;
-  const stated = (chosenPrice(draft, offer) ?? anyPriced)?.currency ?? page?.details.currency;
-  const currency = choices.currency ?? stated;
+  const currency = choices.currency ?? pageCurrency(draft, offer);
   return currency ? { ...fields, currency } : fields;
 }
 

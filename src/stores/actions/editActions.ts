@@ -83,7 +83,7 @@ async function save(id: string, fields: WishFields): Promise<Wish> {
     const wish = buildWish(view, fields, now);
     const other = wishById.get(draft.alternativeTo ?? '');
     const putWishes = other ? addAlternative(wish, other, newId(), now) : [wish];
-    if (lists.length > 0) return { putWishes, pricesTyped: !view.fromPage.price };
+    if (lists.length > 0) return { putWishes, pricesTyped: !('price' in view.fromPage) };
     const list = newList({ name: FIRST_LIST_NAME, tag: null }, lists, now);
     return { putLists: [list], putWishes: [{ ...wish, wishlistId: list.id }] };
   });
