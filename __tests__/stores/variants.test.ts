@@ -1,4 +1,4 @@
-import { pricesToOffer } from '@/domain/draft/draftView';
+import { hasUnsavedWork, pricesToOffer } from '@/domain/draft/draftView';
 import { variantOptions } from '@/domain/draft/variantOptions';
 import type { FetchedMetadata } from '@/domain/types';
 import { device } from '../support/device';
@@ -221,6 +221,21 @@ describe('a saved Black 39 at 120', () => {
 
     choose('size', '40', id);
     expect(app.getFormFields(id)).toMatchObject({ price: '125', currency: 'EUR' });
+  });
+
+  test('keeps a typed 120 through other typing, a restart and a tap', async () => {
+    choose('color', 'Red', id);
+    await app.type(id, { price: '120' });
+    await app.type(id, { notes: 'With the voucher' });
+    app = await restart(app);
+    choose('size', '40', id);
+
+    expect(await app.save(id)).toMatchObject({ color: 'Red', size: '40', price: 120 });
+  });
+
+  test('has nothing to lose when only its price is typed again', async () => {
+    await app.type(id, { price: '120' });
+    expect(hasUnsavedWork(app.getDraftView(id))).toBe(false);
   });
 
   test('keeps its price beside a page that has none', async () => {

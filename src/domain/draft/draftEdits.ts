@@ -45,11 +45,12 @@ export function withFields(view: DraftView, typed: Partial<WishForm>): Draft {
     delete fields.currency;
   }
 
-  const { changes, givenIn } = addChanges(draft, fields, { saved, shown }, locale);
-  // An emptied field must stay a change, or the page would fill it again at once.
-  for (const field of draft.page ? PAGE_TEXT_FIELDS : []) {
-    if ((fields[field] ?? draft.changes[field]) === '') changes[field] = '';
-  }
+  // The page would fill an emptied field again at once, and a tap would replace a typed price.
+  const own = { ...draft.changes, ...fields };
+  const pinned = PAGE_TEXT_FIELDS.filter(
+    (field) => draft.page && (field === 'price' ? field in own : own[field] === '')
+  );
+  const { changes, givenIn } = addChanges(draft, fields, { saved, shown, pinned }, locale);
   const sharedName = isSameLink(fields.url ?? shown.url, shown.url) ? draft.sharedName : null;
   return { ...draft, changes, givenIn, choices, sharedName };
 }

@@ -125,11 +125,14 @@ export function fieldsThatDiffer(view: DraftView): PageField[] {
 const PRESET_FIELDS: readonly string[] = ['wishlistId', 'currency'];
 
 export function hasUnsavedWork(view: DraftView): boolean {
-  const { draft, wish, saved, fromPage, picture, soldOutOn } = view;
+  const { draft, wish, saved, form, fromPage, picture, soldOutOn } = view;
   if (picture.imagePath !== (wish?.imagePath ?? null)) return true;
   if (picture.pendingImageUrl !== (wish?.pendingImageUrl ?? null)) return true;
   if (soldOutOn !== undefined && soldOutOn !== (wish?.soldOutOn ?? null)) return true;
-  const typed = fieldsWhere(draft.changes, (value, field) => value !== '' || saved[field] !== '');
+  const typed = fieldsWhere(
+    draft.changes,
+    (value, field) => value !== saved[field] || form[field] !== saved[field]
+  );
   return Object.keys({ ...typed, ...differences(fromPage, saved) }).some(
     (field) => !draft.isNew || !PRESET_FIELDS.includes(field)
   );

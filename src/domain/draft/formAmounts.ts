@@ -11,6 +11,7 @@ import {
   PRICED_FIELDS,
   type Draft,
   type PricedField,
+  type TextFieldName,
   type WishForm,
 } from './drafts';
 
@@ -94,11 +95,18 @@ function ownPayment(
   return { amountPaid: fields.amountPaid ?? standing, paidCurrency };
 }
 
+interface Forms {
+  saved: WishForm;
+  shown: WishForm;
+  /** The fields that count as changed even where they equal the saved form. */
+  pinned: readonly TextFieldName[];
+}
+
 /** The changes once these fields are set in the `shown` form. A currency is the price's too. */
 export function addChanges(
   draft: FormChanges,
   fields: Partial<WishForm>,
-  { saved, shown }: { saved: WishForm; shown: WishForm },
+  { saved, shown, pinned }: Forms,
   locale: string
 ): FormChanges {
   const payment = ownPayment(draft, fields, shown, locale);
@@ -111,6 +119,7 @@ export function addChanges(
   if ('priceComfort' in fields) given.priceComfort = fields.currency ?? shown.currency;
 
   const changes = differences(form, saved);
+  for (const field of pinned) changes[field] = form[field];
   for (const field of PRICED_FIELDS) {
     if (form[field] !== '' && given[field] !== saved.currency) changes[field] = form[field];
   }
