@@ -249,7 +249,10 @@ describe('a saved wish whose page had another name', () => {
   });
 
   test.each<[string, () => unknown]>([
-    ['the user accepts it', () => [load(KETTLE), app.acceptPage(NEW_ID)]],
+    [
+      'the user accepts it',
+      () => [load(KETTLE), app.acceptPage(NEW_ID, { ...NO_DETAILS, ...KETTLE })],
+    ],
     ['it is given another link', () => load(KETTLE, 'kettle')],
   ])('takes such a page once %s', async (_name, take) => {
     take();

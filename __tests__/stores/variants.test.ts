@@ -271,6 +271,22 @@ test.each([
   expect(await app.save(id)).toMatchObject({ price: null, currency: 'USD', priceComfort: 100 });
 });
 
+const GIFT_CARD = { ...NO_DETAILS, title: 'Gift card', price: 25, currency: 'GBP' };
+
+test("another product's page at the same link takes nothing away, however often it loads", async () => {
+  await load();
+  choose('color', 'Red');
+  choose('size', '40');
+  await load(NEW_ID, GIFT_CARD);
+  await load(NEW_ID, GIFT_CARD);
+
+  expect(await app.save(NEW_ID)).toMatchObject({
+    ...{ name: 'Trail shoe', color: 'Red', size: '40', price: 140, currency: 'EUR' },
+    pageName: 'Trail shoe',
+    pendingImageUrl: picture('Red'),
+  });
+});
+
 test.each([
   ['size', null, '39 available, 40 available, 42 available'],
   ['size', 'RED', '39 soldOut, 40 available, 42 unlisted'],

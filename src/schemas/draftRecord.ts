@@ -84,7 +84,6 @@ export const draftRecord: z.ZodType<Draft> = z.object({
   changes: typedFields,
   givenIn,
   choices: z.object({
-    accepted: z.boolean(),
     replaced: z.array(z.enum(PAGE_FIELDS)),
     price: optional(pagePrice),
     currency: optional(currency),

@@ -5,9 +5,9 @@ import { AlreadySaved, LINK_KEYBOARD, LinkCompletion } from '@/components/captur
 import { Button } from '@/components/ui/Button';
 import { LoadingLine } from '@/components/ui/LoadingLine';
 import { Notice } from '@/components/ui/Notice';
-import type { DraftView } from '@/domain/draft/draftView';
 import { readLink } from '@/domain/links/links';
 import { quoted } from '@/domain/text/text';
+import type { FetchedMetadata } from '@/domain/types';
 import { useLinkLoader } from '@/hooks/async/useLinkLoader';
 import { openWish } from '@/services/navigation';
 import { acceptPage, applyDetails, editFields, getDraftView } from '@/stores/edit';
@@ -15,11 +15,10 @@ import { spacing } from '@/theme';
 import { DraftField } from './DraftField';
 import { LoadFailure } from './EditorNotices';
 import { showLoadMessage } from './loadMessage';
-import { useDraftView, useFieldValue, type Editor } from './useEditor';
+import { useFieldValue, type Editor } from './useEditor';
 
-function describeOtherProduct({ draft: { page, choices }, hasPageLink }: DraftView): string | null {
-  if (!page || !hasPageLink || choices.accepted) return null;
-  const name = page.details.title === null ? '' : `, ${quoted(page.details.title)}`;
+function describeOtherProduct({ title }: FetchedMetadata): string {
+  const name = title === null ? '' : `, ${quoted(title)}`;
   return `This link seems to lead to another product${name}. Nothing was filled in.`;
 }
 
@@ -29,22 +28,27 @@ export function LinkField({ editor }: { editor: Editor }): ReactElement {
   const [failure, setFailure] = useState<string>();
   // The Add wish sheet has already said so for the link that the editor opened with.
   const [firstText] = useState(text);
-
-  const otherProduct = useDraftView(editor, describeOtherProduct);
+  // Another product's page stays out of the draft until the user accepts it.
+  const [otherProduct, setOtherProduct] = useState<FetchedMetadata>();
 
   // The message's Replace holds only for this link, and only while the editor is open.
   const withdrawMessage = useRef<() => void>(null);
   useEffect(() => () => withdrawMessage.current?.(), [text]);
 
-  const fillFromPage = (fill: () => void): void => {
+  const forgetOutcome = (): void => {
+    setFailure(undefined);
+    setOtherProduct(undefined);
+  };
+
+  const accept = (details: FetchedMetadata): void => {
     const before = getDraftView(editor.id).form;
-    withdrawMessage.current?.();
-    fill();
-    if (getDraftView(editor.id).match) withdrawMessage.current = showLoadMessage(editor.id, before);
+    forgetOutcome();
+    acceptPage(editor.id, details);
+    withdrawMessage.current = showLoadMessage(editor.id, before);
   };
 
   const load = async (): Promise<void> => {
-    setFailure(undefined);
+    forgetOutcome();
     const reading = readLink(text);
     if (!reading.ok) return editor.validate('url');
     const outcome = await loader.load(reading.url);
@@ -52,8 +56,12 @@ export function LinkField({ editor }: { editor: Editor }): ReactElement {
     // This outcome replaces the one that the editor may have opened with.
     router.setParams({ failure: undefined });
     const { details } = outcome;
-    if (details) fillFromPage(() => applyDetails(editor.id, details));
-    else setFailure(outcome.failure);
+    if (!details) return setFailure(outcome.failure);
+    const before = getDraftView(editor.id).form;
+    withdrawMessage.current?.();
+    if (applyDetails(editor.id, details))
+      withdrawMessage.current = showLoadMessage(editor.id, before);
+    else setOtherProduct(details);
   };
 
   return (
@@ -66,19 +74,15 @@ export function LinkField({ editor }: { editor: Editor }): ReactElement {
         next="notes"
         onChangeText={() => {
           loader.cancel();
-          setFailure(undefined);
+          forgetOutcome();
         }}
       />
       <LinkCompletion text={text} onAccept={(url) => editFields(editor.id, { url })} />
       {text !== firstText && <AlreadySaved text={text} ownId={editor.id} onOpen={openWish} />}
       {failure !== undefined && <LoadFailure editor={editor} failure={failure} />}
-      {otherProduct !== null && (
-        <Notice text={otherProduct}>
-          <Button
-            kind="outlined"
-            label="Use this page"
-            onPress={() => fillFromPage(() => acceptPage(editor.id))}
-          />
+      {otherProduct && (
+        <Notice text={describeOtherProduct(otherProduct)}>
+          <Button kind="outlined" label="Use this page" onPress={() => accept(otherProduct)} />
         </Notice>
       )}
       {loader.shop !== null && <LoadingLine shop={loader.shop} onCancel={loader.cancel} />}

@@ -100,7 +100,7 @@ export function showsThisProduct(view: DraftView, details: FetchedMetadata): boo
   return matchPage({ ...form, name, pageName, price: null }, details, 'details').sameProduct;
 }
 
-/** What the user decided about one link's page does not hold for another's. */
+/** What the user decided about one page does not hold for another link or product. */
 function withoutPageChoices(draft: Draft, details: FetchedMetadata): Draft {
   const { picture } = draft;
   const fresh: Draft = { ...draft, choices: NO_CHOICES, stock: 'page' };
@@ -112,13 +112,12 @@ function withoutPageChoices(draft: Draft, details: FetchedMetadata): Draft {
 
 /** The page of the form's link has been read. It takes the place of any earlier one. */
 export function withPage(view: DraftView, details: FetchedMetadata, readOn: Day): Draft {
-  const isOtherLink = view.draft.page !== null && !view.hasPageLink;
-  const before = isOtherLink ? withoutPageChoices(view.draft, details) : view.draft;
+  const isOtherPage = view.draft.page && !(view.hasPageLink && showsThisProduct(view, details));
+  const before = isOtherPage ? withoutPageChoices(view.draft, details) : view.draft;
   const draft: Draft = {
     ...withoutFailedDownload(before),
     source: 'link',
     page: { link: view.form.url, readOn, details },
-    choices: { ...before.choices, accepted: showsThisProduct(view, details) },
   };
   const offer = matchDraft(draft, view.saved)?.offer;
   if (!offer) return draft;

@@ -58,8 +58,6 @@ export interface LoadedPage {
 
 /** What the user has decided about the loaded page. */
 export interface PageChoices {
-  /** False for another product's page, which gives nothing until the user accepts it. */
-  accepted: boolean;
   /** The fields in which the page's value replaces a saved one. */
   replaced: PageField[];
   /** One of the page's other prices, picked instead of its first. */
@@ -145,7 +143,6 @@ export function wishToForm(wish: Wish | undefined, locale: string): WishForm {
 }
 
 export const NO_CHOICES: PageChoices = {
-  accepted: true,
   replaced: [],
   price: null,
   currency: null,

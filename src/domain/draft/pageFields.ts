@@ -38,10 +38,8 @@ export function ownChoice({ changes, choices }: Draft, saved: WishForm): Variant
   return { size: own('size'), color: own('color') };
 }
 
-/** Null with no page, and for another product's page that the user has not accepted. */
 export function matchDraft(draft: Draft, saved: WishForm): DraftMatch | null {
-  if (!draft.page || !draft.choices.accepted) return null;
-  return matchChoice(draft.page.details, ownChoice(draft, saved));
+  return draft.page && matchChoice(draft.page.details, ownChoice(draft, saved));
 }
 
 export function offeredPrices({ price, otherPrices }: PageOffer): PagePrice[] {

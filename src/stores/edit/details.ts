@@ -1,6 +1,12 @@
 import { shallow } from 'zustand/shallow';
 import { currentDay } from '@/domain/dates/dates';
-import { withOption, withPage, withPagePrice, withReplaced } from '@/domain/draft/draftEdits';
+import {
+  showsThisProduct,
+  withOption,
+  withPage,
+  withPagePrice,
+  withReplaced,
+} from '@/domain/draft/draftEdits';
 import type { Draft, PageField } from '@/domain/draft/drafts';
 import { matchChoice, ownChoice } from '@/domain/draft/pageFields';
 import { isSameLink } from '@/domain/links/links';
@@ -9,19 +15,18 @@ import type { Linked } from '@/domain/prices/priceCheck';
 import type { FetchedMetadata, PagePrice } from '@/domain/types';
 import { findDraft } from '../library/draftStore';
 import { changeDraft, updateDraft } from './draftStorage';
-import { toView } from './views';
+import { getDraftView, toView } from './views';
 
-/** Gives a draft the page that was read from its link. */
-export function applyDetails(id: string, details: FetchedMetadata): void {
+/** Gives a draft the page that was read from its link, whatever product that shows. */
+export function acceptPage(id: string, details: FetchedMetadata): void {
   void updateDraft(id, (view) => withPage(view, details, currentDay()));
 }
 
-/** The user says that a page which looks like another product's is the right one. */
-export function acceptPage(id: string): void {
-  void updateDraft(id, ({ draft }) => ({
-    ...draft,
-    choices: { ...draft.choices, accepted: true },
-  }));
+/** Like `acceptPage`, but returns false and changes nothing for another product's page. */
+export function applyDetails(id: string, details: FetchedMetadata): boolean {
+  const isThisProduct = showsThisProduct(getDraftView(id), details);
+  if (isThisProduct) acceptPage(id, details);
+  return isThisProduct;
 }
 
 export function replaceFromPage(id: string, fields: readonly PageField[]): void {
