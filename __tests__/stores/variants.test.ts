@@ -287,6 +287,55 @@ test("another product's page at the same link takes nothing away, however often 
   });
 });
 
+describe('the next page', () => {
+  const SHIRT = {
+    ...{ ...SHOE, title: 'Shirt', price: 30 },
+    variants: [variant('White', 'S', 30), variant('Blue', 'S', 35), variant('Blue', 'M', 35)],
+  };
+  async function loadNext(page: FetchedMetadata, id = NEW_ID): Promise<void> {
+    app = await restart(app);
+    await app.type(id, { url: 'https://pine.test/next' });
+    app.applyDetails(id, page);
+  }
+
+  test.each([
+    ['Red', { color: '', size: '', price: '30' }],
+    ['Blue', { color: 'Blue', size: '', price: '35' }],
+  ])('keeps of a tapped %s 40 only what it lists', async (color, expected) => {
+    await load();
+    choose('color', color);
+    choose('size', '40');
+    await loadNext(SHIRT);
+
+    expect(form()).toMatchObject(expected);
+  });
+
+  test("keeps a typed size, but not the first link's colour", async () => {
+    await load(NEW_ID, { linkedVariant: 2 });
+    choose('size', '40');
+    await app.type(NEW_ID, { size: '39' });
+    await loadNext(SHIRT);
+
+    expect(form()).toMatchObject({ color: '', size: '39' });
+  });
+
+  test('drops the choices when it is accepted at the same link', async () => {
+    await load();
+    choose('color', 'Red');
+    app.acceptPage(NEW_ID, GIFT_CARD);
+
+    expect(form()).toMatchObject({ name: 'Gift card', color: '', price: '25' });
+  });
+
+  test('does not give a choice that it lists the saved price back', async () => {
+    await load(LAMP.id);
+    choose('color', 'Red', LAMP.id);
+    await loadNext(SHOE, LAMP.id);
+
+    expect(await app.save(LAMP.id)).toMatchObject({ color: 'Red', price: 140 });
+  });
+});
+
 test.each([
   ['size', null, '39 available, 40 available, 42 available'],
   ['size', 'RED', '39 soldOut, 40 available, 42 unlisted'],

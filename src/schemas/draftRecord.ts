@@ -9,6 +9,7 @@ import {
   type PictureDownload,
   type TextFieldName,
 } from '@/domain/draft/drafts';
+import { VARIANT_FIELDS } from '@/domain/page/variants';
 import type { FetchedMetadata, PagePrice, Variant } from '@/domain/types';
 import { memoizeWeakly } from '@/domain/utils/memoize';
 import {
@@ -85,6 +86,7 @@ export const draftRecord: z.ZodType<Draft> = z.object({
   givenIn,
   choices: z.object({
     replaced: z.array(z.enum(PAGE_FIELDS)),
+    options: z.array(z.enum(VARIANT_FIELDS)).default([]),
     price: optional(pagePrice),
     currency: optional(currency),
   } satisfies Shape<PageChoices>),

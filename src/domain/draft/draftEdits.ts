@@ -1,7 +1,7 @@
 // What the user can do to a draft. Each function takes the draft's view and returns the next draft.
 import { isSameLink } from '../links/links';
 import { matchPage } from '../page/matchPage';
-import { VARIANT_FIELDS, type VariantField } from '../page/variants';
+import { listsOption, VARIANT_FIELDS, type VariantField } from '../page/variants';
 import type { Day, FetchedMetadata, PagePrice } from '../types';
 import { addChanges } from './formAmounts';
 import { isWebsitePicture, withoutFailedDownload } from './draftPicture';
@@ -11,6 +11,7 @@ import {
   NO_CHOICES,
   PAGE_TEXT_FIELDS,
   type Draft,
+  type PageChoices,
   type PageField,
   type WishForm,
 } from './drafts';
@@ -38,6 +39,9 @@ export function withFields(view: DraftView, typed: Partial<WishForm>): Draft {
   const choices = {
     ...draft.choices,
     replaced: draft.choices.replaced.filter((field) => !(field in fields)),
+    options: VARIANT_FIELDS.filter(
+      (field) => !(field in typed) && (field in fields || draft.choices.options.includes(field))
+    ),
   };
   // A currency picked beside the page's price corrects that of every variant.
   if (fields.currency && 'price' in fromPage && !('price' in fields)) {
@@ -55,22 +59,32 @@ export function withFields(view: DraftView, typed: Partial<WishForm>): Draft {
   return { ...draft, changes, givenIn, choices, sharedName };
 }
 
-/** Hands these fields to the page, whatever was typed or saved in them. */
-export function withReplaced(draft: Draft, fields: readonly PageField[]): Draft {
+function withoutChanges(draft: Draft, fields: readonly PageField[]): Draft {
   const stays = (_value: unknown, field: string): boolean => !fields.includes(field as PageField);
+  const options = draft.choices.options.filter((field) => !fields.includes(field));
   return {
     ...draft,
     changes: fieldsWhere(draft.changes, stays),
     givenIn: fieldsWhere(draft.givenIn, stays),
-    choices: { ...draft.choices, replaced: [...new Set([...draft.choices.replaced, ...fields])] },
+    choices: { ...draft.choices, options },
     picture: fields.includes('picture') ? null : draft.picture,
   };
+}
+
+function withChoices(draft: Draft, choices: Partial<PageChoices>): Draft {
+  return { ...draft, choices: { ...draft.choices, ...choices } };
+}
+
+/** Hands these fields to the page, whatever was typed or saved in them. */
+export function withReplaced(draft: Draft, fields: readonly PageField[]): Draft {
+  const replaced = [...new Set([...draft.choices.replaced, ...fields])];
+  return withChoices(withoutChanges(draft, fields), { replaced });
 }
 
 /** The user picks one of the page's prices, in the currency that it is offered in. */
 export function withPagePrice({ draft, form }: DraftView, price: PagePrice): Draft {
   const currency = price.currency === null ? form.currency : null;
-  return withReplaced({ ...draft, choices: { ...draft.choices, price, currency } }, ['price']);
+  return withReplaced(withChoices(draft, { price, currency }), ['price']);
 }
 
 /** A picture from the website gives way to a choice that has a picture of its own. */
@@ -87,7 +101,8 @@ export function withOption(view: DraftView, field: VariantField, value: string):
   const followers: PageField[] = [];
   if (isBlank(draft.changes.price)) followers.push('price');
   if (pictureFollows(view, draft, field)) followers.push('picture');
-  return withReplaced(draft, followers);
+  const options = [...draft.choices.options, field];
+  return withReplaced(withChoices(draft, { options }), followers);
 }
 
 /** Whether a page that was just read from the form's link shows this wish's product. */
@@ -100,10 +115,20 @@ export function showsThisProduct(view: DraftView, details: FetchedMetadata): boo
   return matchPage({ ...form, name, pageName, price: null }, details, 'details').sameProduct;
 }
 
+/** A tapped size or colour stays only if the next page lists it too, and the price then follows. */
+function withListedOptions({ draft, form }: DraftView, details: FetchedMetadata): Draft {
+  const { options, replaced } = draft.choices;
+  const unlisted = options.filter((field) => !listsOption(details, field, form[field]));
+  const rest = withoutChanges(draft, unlisted);
+  const listed = rest.choices.options;
+  const followers = replaced.filter((field) => field === 'price' && listed.length > 0);
+  return withChoices(rest, { ...NO_CHOICES, options: listed, replaced: followers });
+}
+
 /** What the user decided about one page does not hold for another link or product. */
-function withoutPageChoices(draft: Draft, details: FetchedMetadata): Draft {
-  const { picture } = draft;
-  const fresh: Draft = { ...draft, choices: NO_CHOICES, stock: 'page' };
+function withoutPageChoices(view: DraftView, details: FetchedMetadata): Draft {
+  const { picture } = view.draft;
+  const fresh: Draft = { ...withListedOptions(view, details), stock: 'page' };
   if (picture?.imagePath === null && details.imageUrl !== null)
     return withReplaced(fresh, ['picture']);
   const isOwn = picture?.imagePath !== undefined && !picture.fromWebsite;
@@ -113,7 +138,7 @@ function withoutPageChoices(draft: Draft, details: FetchedMetadata): Draft {
 /** The page of the form's link has been read. It takes the place of any earlier one. */
 export function withPage(view: DraftView, details: FetchedMetadata, readOn: Day): Draft {
   const isOtherPage = view.draft.page && !(view.hasPageLink && showsThisProduct(view, details));
-  const before = isOtherPage ? withoutPageChoices(view.draft, details) : view.draft;
+  const before = isOtherPage ? withoutPageChoices(view, details) : view.draft;
   const draft: Draft = {
     ...withoutFailedDownload(before),
     source: 'link',

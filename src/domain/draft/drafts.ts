@@ -1,4 +1,5 @@
 import { amountAsText } from '../money/money';
+import type { VariantField } from '../page/variants';
 import type { Day, FetchedMetadata, Instant, PagePrice, Wish } from '../types';
 import type { WishFields } from '../wish/wishes';
 
@@ -60,6 +61,8 @@ export interface LoadedPage {
 export interface PageChoices {
   /** The fields in which the page's value replaces a saved one. */
   replaced: PageField[];
+  /** The changed fields that hold one of the page's sizes or colours, which was not typed. */
+  options: VariantField[];
   /** One of the page's other prices, picked instead of its first. */
   price: PagePrice | null;
   /** A correction of the currency of the page's prices. */
@@ -144,6 +147,7 @@ export function wishToForm(wish: Wish | undefined, locale: string): WishForm {
 
 export const NO_CHOICES: PageChoices = {
   replaced: [],
+  options: [],
   price: null,
   currency: null,
 };

@@ -43,6 +43,12 @@ const optionKeys = memoizeWeakly((variant: Variant): Record<VariantField, string
   color: optionKey(variant.color),
 }));
 
+/** Whether the page has this size or colour, in a variant or as its own. */
+export function listsOption(page: FetchedMetadata, field: VariantField, value: string): boolean {
+  const key = optionKey(value);
+  return [page, ...page.variants].some((one) => optionKeys(one)[field] === key);
+}
+
 /** The fields in which the variants differ. Only those are compared, or offered as a choice. */
 export const varyingFields = memoizeWeakly((variants: readonly Variant[]): VariantField[] =>
   VARIANT_FIELDS.filter((field) => new Set(variants.map((one) => optionKeys(one)[field])).size > 1)
