@@ -118,6 +118,26 @@ appTest(
 );
 
 appTest(
+  "a page's choices show only beside its link, and what they gave outlasts a failed load",
+  async ({ page, shop }) => {
+    const link = shoePage(shop);
+    await loadLink(page, link);
+    await tap(page, 'Red', 'radio');
+    await field(page, 'Link').fill(`${shop.origin}/gone`);
+    await tap(page, 'Load details');
+    await sees(page, /Couldn't load details/);
+    await seesNo(page, 'Choose a size');
+    await holds(page, 'Price', '140');
+    await showsPicture(page, 140);
+
+    await field(page, 'Link').fill(link);
+    await tap(page, '39, sold out', 'radio');
+    await sees(page, SOLD_OUT);
+  },
+  onDesk()
+);
+
+appTest(
   'a long row opens a sheet',
   async ({ page, shop }) => {
     const variants = Array.from({ length: 250 }, (_, at) => ({

@@ -39,7 +39,7 @@ function optionsInRow(options: VariantOption[], chosen?: VariantOption): Variant
   return !chosen || first.includes(chosen) ? first : [...first.slice(0, -1), chosen];
 }
 
-/** A row of colours and a row of sizes, for a page whose product comes in several. */
+/** A row of colours and a row of sizes, while the form has the link of a page that lists several. */
 export const VariantChoices = memo(function VariantChoices({
   editor,
 }: {
@@ -47,7 +47,7 @@ export const VariantChoices = memo(function VariantChoices({
 }): ReactElement | null {
   const variants = useDraftView(
     editor,
-    ({ match, draft }) => match && draft.page?.details.variants
+    ({ hasPageLink, draft }) => hasPageLink && draft.page?.details.variants
   );
   const hint = useDraftView(editor, describeOpenChoice);
   if (!variants || varyingFields(variants).length === 0) return null;

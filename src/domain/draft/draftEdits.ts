@@ -24,6 +24,7 @@ function withCompanions(view: DraftView, fields: Partial<WishForm>): Partial<Wis
   const { fromPage } = view;
   const all = { ...fields };
   if ('price' in fields && fromPage.currency) all.currency ??= fromPage.currency;
+  // This currency corrects none of the page's, and must not bring a saved price back.
   if ('currency' in fields && fromPage.price === '' && !fromPage.currency) all.price ??= '';
   for (const field of VARIANT_FIELDS) {
     const held = OTHER_FIELD[field] in fields && field in fromPage && heldChoice(view)[field];
