@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/domain/limits';
 import { spacing } from '@/theme';
@@ -14,6 +14,9 @@ import { PriceField } from './PriceField';
 import { ScoreLine } from './ScoreLine';
 import { SuggestingField } from './SuggestingField';
 import type { Editor } from './useEditor';
+
+/** The width of screen that two fields need in one row, at the usual size of text. */
+const ROOM_FOR_TWO = 300;
 
 /** Every field, in the order that people think of them. Save moves to the first error in it. */
 export function Sections({ editor }: { editor: Editor }): ReactElement {
@@ -57,10 +60,12 @@ export function Sections({ editor }: { editor: Editor }): ReactElement {
 }
 
 function Pair({ children }: { children: [ReactElement, ReactElement] }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const inRow = width / fontScale >= ROOM_FOR_TWO;
   return (
-    <View style={styles.pair}>
-      <View style={styles.half}>{children[0]}</View>
-      <View style={styles.half}>{children[1]}</View>
+    <View style={[styles.pair, inRow && styles.row]}>
+      <View style={inRow && styles.half}>{children[0]}</View>
+      <View style={inRow && styles.half}>{children[1]}</View>
     </View>
   );
 }
@@ -96,6 +101,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
-  pair: { flexDirection: 'row', gap: spacing.md },
+  pair: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   half: { flex: 1 },
 });
