@@ -116,3 +116,10 @@ test.each([
 ])('%j is meant as a link: %s', (text, expected) => {
   expect(isMeantAsLink(text)).toBe(expected);
 });
+
+test.each(['Air Force 1 120€', 'Jeans 501 120€ in blue'])(
+  'the price in %j can be read two ways, so the notes keep the line',
+  (text) => {
+    expect(filled(text).notes).toBe(text);
+  }
+);

@@ -387,3 +387,17 @@ test('numbers that only end most names are prices once the user says so', () => 
     'Saga - 5',
   ]);
 });
+
+test.each([
+  ['Stiefel Gr. 39 149,95 €', 'Stiefel Gr. 39', 149.95, []],
+  ['Boots size: 42 120€', 'Boots size: 42', 120, []],
+  ['Boots 42/43 120€', 'Boots 42/43', 120, ['Its price may be 43 120 €']],
+  ['Scent No. 5 120 €', 'Scent No. 5', 120, ['Its price may be 5 120 €']],
+  ['Skor storlek 42 899 kr', 'Skor storlek 42', 899, ['Its price may be 42 899 kr']],
+  ['Boots, 42 120€', 'Boots', 42120, ['Its price may be 120 €']],
+  ['Canapé : 2 499 €', 'Canapé', 2499, []],
+  ['Sofa ca. 2 499 €', 'Sofa', 2499, []],
+  ['Диван - 42 990 руб', 'Диван', 42990, []],
+])('a number before the price: %s is %s at %d', (line, name, price, remarks) => {
+  expect(read(line).wishes).toMatchObject([{ fields: { name, price }, remarks }]);
+});

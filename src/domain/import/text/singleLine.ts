@@ -20,6 +20,8 @@ export function readSingleLine(written: string, choices: ImportChoices): LineRea
     ...parts,
     // Nothing needs asking: the editor shows the price beside the quantity.
     basis: parts.basis ?? 'one',
+    // The editor shows no remarks, so the line itself must show what else its price could be.
+    notes: parts.doubt ? [written] : parts.notes,
     written,
     line: 1,
     form: 'bullet',

@@ -1,6 +1,7 @@
 import { memoize } from '../../utils/memoize';
 import { readTypedAmount } from '../../money/typedAmount';
 import { findNumbers, inPlainCharacters, type WrittenNumber } from '../../money/writtenAmount';
+import { matchWholeHeading } from './headings';
 
 /** A price as it stands in a text, before its column says what its marks mean. */
 export interface WrittenPrice {
@@ -36,6 +37,9 @@ const FRANCS = /^S?Fr\.? ?[\d']+(?:\.\d\d|\.[-–—]+)?(?![\d.:]| Uhr)|^[\d'.�
 const UNLIKELY = /^(ft|r|all|amd|bob|cup|gel|mad|mop|pen|php|sos|top|try)$/i;
 /** What may stand beside a number with no sign, for it to be a price. */
 const HEDGE = /^(?:[\s~≈<?*+]|\([^()]*\)|about|approx\.?|around|ca\.?|from|each|\/-|:-)*$/i;
+const NUMBER_LABEL = /^(?:gr|sz|no|nr|vol|#)$/i;
+/** What stands before a number of a name: a word, or the "42/" of "42/43". "ca." leads to a price. */
+const INSIDE_NAME = /(?:\p{L}(?<!\b(?:ca|approx|env|max))(?:\.? |\.)|\d\/)$/iu;
 
 /** What a sign, a code or a word such as "dollars" can mean. Empty for any other text. */
 export const currenciesNamedBy = memoize((sign: string): readonly string[] => {
@@ -111,6 +115,30 @@ function amountsIn(text: string): WrittenPrice[] {
   return amounts;
 }
 
+/** Whether the text ends in a label whose value is a number, as "size:", "Gr." and "No." are. */
+export function endsInNumberLabel(text: string): boolean {
+  const label = /(\p{L}+|#)[.:]? ?$/u.exec(text.slice(-SIGN_REACH))?.[1] ?? '';
+  const field = matchWholeHeading(label)?.field;
+  return field === 'size' || field === 'quantity' || NUMBER_LABEL.test(label);
+}
+
+const mayBe = (digits: string, sign: string): string => `Its price may be ${digits} ${sign}`.trim();
+
+/** In "Phone 15 999 €" the space may group thousands, or part the name's number from the price. */
+function partFromName(price: WrittenPrice, first: string, before: string): WrittenPrice {
+  const cut = first.length + 1;
+  const short = { ...price, digits: price.digits.slice(cut), start: price.start + cut };
+  const oftenThousands = !/^$|[$€£]/.test(price.sign);
+  const isUsualAmount = oftenThousands || first.length === 1;
+  const isLabelled = endsInNumberLabel(before);
+  const standsApart = !isLabelled && !INSIDE_NAME.test(before.slice(-SIGN_REACH));
+  if (standsApart && isUsualAmount) return price;
+  if (isLabelled && !isUsualAmount) return short;
+  return standsApart || first === '1' || (oftenThousands && !isLabelled)
+    ? { ...price, doubt: mayBe(short.digits, price.sign) }
+    : { ...short, doubt: mayBe(price.digits, price.sign) };
+}
+
 /** The first price with a sign among other words. */
 export function priceAmongWords(written: string): WrittenPrice | undefined {
   // Direction marks would be dropped, and the price's place shifted.
@@ -127,17 +155,13 @@ export function priceAmongWords(written: string): WrittenPrice | undefined {
   });
   if (!price) return undefined;
   const [before, rest] = [text.slice(0, price.start), text.slice(price.start)];
-  const units = /^\d\d\b/.test(rest) && /\b(\d+) *, *$/.exec(before.slice(-SIGN_REACH))?.[1];
-  if (units) return { ...price, doubt: `Its price may be ${units},${price.digits} ${price.sign}` };
+  const units = /^\d\d\b/.test(rest) && /\b(\d+) *, *$/.exec(before.slice(-SIGN_REACH));
+  if (units && !endsInNumberLabel(before.slice(0, -units[0].length)))
+    return { ...price, doubt: mayBe(`${units[1]},${price.digits}`, price.sign) };
   const stray = /^ *, *(\d+) *(?:,(?!\d)|$)/.exec(text.slice(price.end))?.[1];
   if (stray) price.doubt = `The ${stray} after its price may be a quantity, or part of the price`;
-  const first = /^\d{1,3} (?=\d{3})/.exec(rest)?.[0];
-  if (!first || !/\p{L} $/u.test(before)) return price;
-  // "Phone 15 999 €": a space groups thousands only after a 1, or where prices often have them.
-  const [digits, whole] = [price.digits.slice(first.length), `${price.digits} ${price.sign}`];
-  return first === '1 ' || !/[$€£]/.test(price.sign)
-    ? { ...price, doubt: `Its price may be ${digits} ${price.sign}` }
-    : { ...price, digits, start: price.start + first.length, doubt: `Its price may be ${whole}` };
+  const first = /^\d{1,3}(?= \d{3})/.exec(rest)?.[0];
+  return first && /\p{L}/u.test(before) ? partFromName(price, first, before) : price;
 }
 
 const LONGEST_PRICE_CELL = 200;
