@@ -401,3 +401,14 @@ test.each([
 ])('a number before the price: %s is %s at %d', (line, name, price, remarks) => {
   expect(read(line).wishes).toMatchObject([{ fields: { name, price }, remarks }]);
 });
+
+test.each([
+  ['Boots, size: 42, colour: tan 120€', { size: '42', color: 'tan' }],
+  ['Boots, colour: tan, size: 42 120€', { size: '42', color: 'tan' }],
+  ['Boots, size: 9 for $120', { size: '9', quantity: 1 }],
+  ['Boots, colour: tan was 150€ now 120€', { color: 'tan', notes: 'was 150€' }],
+])('a price ends the detail before it: %s', (line, details) => {
+  expect(read(line).wishes).toMatchObject([
+    { fields: { name: 'Boots', price: 120, ...details }, remarks: [] },
+  ]);
+});

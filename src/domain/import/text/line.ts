@@ -3,7 +3,7 @@ import { matchWholeHeading } from '../values/headings';
 import { CUT, splitAtCuts, stripMarkup } from '../values/markup';
 import { COUNT_UNITS } from '../values/numbers';
 import { takeSidePrices } from '../values/sidePrices';
-import { priceAmongWords, priceInCell } from '../values/writtenPrice';
+import { endsInNumberLabel, priceAmongWords, priceInCell } from '../values/writtenPrice';
 import { isSumLabel } from './wording';
 
 export interface UnsignedPrice {
@@ -133,12 +133,13 @@ function takeOpeningLabel(text: string, line: LineParts): string {
   return '';
 }
 
-function takeInnerLabels(text: string, line: LineParts): string {
+function takeInnerLabels(text: string, line: LineParts, fields: ColumnField[]): string {
   if (!text.includes(':')) return text;
   return text.replace(INNER_LABEL, (whole, label: string, value: string) => {
     const field = matchWholeHeading(label)?.field;
-    if (!field || !['price', 'url', ...DETAILS].includes(field) || line.values[field]) return whole;
+    if (!field || !fields.includes(field) || line.values[field]) return whole;
     if (field === 'url') return CUT + value;
+    if (value.trim() === '') return whole;
     line.values[field] = value.trim();
     return CUT;
   });
@@ -171,7 +172,7 @@ function takePrice(written: string, line: LineParts): string {
   // "Socks 2x 9.50" is a multiplication.
   if (/\d ?[x×] ?$/.test(before.slice(-4))) line.basis = 'one';
   const [bundle, count] = BUNDLE.exec(before) ?? [];
-  if (bundle) {
+  if (bundle && !endsInNumberLabel(before.slice(0, 1 - bundle.length))) {
     [line.values.quantity, line.basis] = [count, 'all'];
     before = before.slice(0, -bundle.length);
   }
@@ -216,9 +217,10 @@ export function readLine(written: string, isHeading: boolean): LineParts {
     done: struck || DONE.test(plain),
   };
   let text = plain.replace(DONE, '').replace(OPEN, '').trim().replace(COLUMN_GAP, CUT);
-  text = takeInnerLabels(takeOpeningLabel(text, line), line);
+  text = takeInnerLabels(takeOpeningLabel(text, line), line, ['price', 'url']);
   if (!isHeading || !BUDGET.test(text)) text = takePrice(text, line);
-  text = takeCount(text, line);
+  // The price goes first, so that it ends a detail's value: "colour: tan 120€".
+  text = takeCount(takeInnerLabels(text, line, DETAILS), line);
 
   text = text.replace(BRACKET_OVER_CUT, CUT);
   const [name = '', ...rest] = splitAtCuts(text.replace(BEFORE_REMARK, CUT));
