@@ -356,6 +356,15 @@ test.each([
   ['2 x Pillow @ £8', 'Pillow', 2, 8],
   ['Candles, 4 for $10', 'Candles', 4, 2.5],
   ['6x Chair, 354 € total', 'Chair', 6, 59],
+  ['Chairs 4 x $59', 'Chairs', 4, 59],
+  ['Stühle 4 x 59 €', 'Stühle', 4, 59],
+  ['Boards (12 × $18.50)', 'Boards', 12, 18.5],
+  ['Stools $59 x4', 'Stools', 4, 59],
+  ['Bolts $2 x 10 = $20', 'Bolts', 10, 2],
+  ['Rug 200 x 300 $90', 'Rug 200 x 300', 1, 90],
+  ['Lumber 2 x 4 $5', 'Lumber 2 x 4', 1, 5],
+  ['Lumber 2 x 4 $5 x 6', 'Lumber 2 x 4', 6, 5],
+  ['Phone $30 x 12 months', 'Phone', 1, 30],
 ])('%s is %s, %i at %s', (line, name, quantity, price) => {
   const { wishes, questions } = read(`- ${line}`);
   expect([wishes, questions]).toMatchObject([[{ fields: { name, quantity, price } }], []]);
@@ -410,5 +419,14 @@ test.each([
 ])('a price ends the detail before it: %s', (line, details) => {
   expect(read(line).wishes).toMatchObject([
     { fields: { name: 'Boots', price: 120, ...details }, remarks: [] },
+  ]);
+});
+
+test('a number that may be a count or a model stays in the name, with a remark', () => {
+  expect(read('Loupe 10x $8').wishes).toMatchObject([
+    {
+      fields: { name: 'Loupe 10x', quantity: 1 },
+      remarks: ['The 10x before its price may be a quantity'],
+    },
   ]);
 });

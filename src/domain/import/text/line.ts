@@ -1,9 +1,9 @@
 import type { ColumnField, PriceBasis } from '../types';
 import { matchWholeHeading } from '../values/headings';
 import { CUT, splitAtCuts, stripMarkup } from '../values/markup';
-import { COUNT_UNITS } from '../values/numbers';
 import { takeSidePrices } from '../values/sidePrices';
-import { endsInNumberLabel, priceAmongWords, priceInCell } from '../values/writtenPrice';
+import { priceAmongWords, priceInCell } from '../values/writtenPrice';
+import { countAtName, countAtPrice } from './counts';
 import { isSumLabel } from './wording';
 
 export interface UnsignedPrice {
@@ -71,27 +71,8 @@ const BEFORE_REMARK = new RegExp(
   `(?:\\s[-–—]+\\s|:\\s|\\s\\()(?=(?:I\\b|\\p{Ll})[^\\s${CUT}]*(?: [^\\s${CUT}]+){2}|\\S+(?: \\p{Ll}[^\\s${CUT}]*){4})`,
   'u'
 );
-const NUMBER = '([1-9]\\d{0,2})';
-const UNIT = `(?:${COUNT_UNITS})\\.?`;
-const MARKED_COUNT = `(?:[x×] ?${NUMBER}|${NUMBER} ?(?:[x×]|pcs?|stk|stück)\\.?|qty\\.? ${NUMBER})`;
-const NAME_ENDS = `(?=\\s*(?:$|[-–—(,:@${CUT}]))`;
-/** "ThinkPad x1" and "Puzzle 500 pieces" hold no count. */
-const COUNTS = [
-  `^(?:${NUMBER} ?(?:[x×]|${UNIT})|\\[ ?${NUMBER} ?[x×]? ?\\]|\\(${NUMBER} ?[x×]\\)) (?:of )?(?=\\S*\\p{L})`,
-  ` ?[([]${MARKED_COUNT}[)\\]]`,
-  `(?:,| [-–—]) ${MARKED_COUNT}${NAME_ENDS}`,
-]
-  .map((pattern) => new RegExp(pattern, 'iu'))
-  .concat(
-    new RegExp(
-      `(?<=[\\p{L})]) (?:× ?${NUMBER}|([2-9])[x×]|x ?([2-9]|1[02])|([2-9]) ?${UNIT})${NAME_ENDS}`,
-      'u'
-    )
-  );
-/** "Candles, 3 for $10". Without the comma it could be "Switch 2 for $449". */
-const BUNDLE = /(?:[,:(]| [-–—]) ?([2-9]|[1-9]\d) (?:for|für) $/;
-/** "4 chairs" is a count only beside "each": "4 Seasons" is a name. */
-const BARE_COUNT = /^([1-9]\d?) (?=\p{L})/u;
+/** "Hinges 12x $3" holds a count, but "Loupe 10x $8" does not. */
+const COUNT_OR_MODEL = new RegExp(` (\\d{1,3}x) ?${CUT}`);
 /** "Under $25" and "$25 - $100" head groups, and are no wish's price. */
 const BUDGET = /(under|over|less than|up to|[<>])\W*\d|budget\W*(\d|$)|^[^\p{L}]+[-–+][^\p{L}]*$/iu;
 const COLUMN_GAP = /\t+| {3,}| \| |(?<!\.)\.{3,}(?= ?\D?\d)/g;
@@ -171,22 +152,23 @@ function takePrice(written: string, line: LineParts): string {
   }
   // "Socks 2x 9.50" is a multiplication.
   if (/\d ?[x×] ?$/.test(before.slice(-4))) line.basis = 'one';
-  const [bundle, count] = BUNDLE.exec(before) ?? [];
-  if (bundle && !endsInNumberLabel(before.slice(0, 1 - bundle.length))) {
-    [line.values.quantity, line.basis] = [count, 'all'];
-    before = before.slice(0, -bundle.length);
+  const counted = countAtPrice(before, after);
+  if (counted) {
+    [line.values.quantity, line.basis] = [counted.count, counted.basis];
+    ({ before, after } = counted);
   }
   return before.replace(HEDGE_BEFORE_PRICE, '') + CUT + after;
 }
 
 function takeCount(text: string, line: LineParts): string {
-  if (line.values.quantity || !/\d/.test(text)) return text;
-  for (const pattern of line.basis ? [...COUNTS, BARE_COUNT] : COUNTS) {
-    const count = pattern.exec(text)?.slice(1).find(Boolean);
-    if (count === undefined) continue;
-    line.values.quantity = count;
-    return text.replace(pattern, '');
+  if (line.values.quantity) return text;
+  const counted = countAtName(text, line.basis !== undefined);
+  if (counted) {
+    line.values.quantity = counted.count;
+    return counted.rest;
   }
+  const unsure = line.basis && COUNT_OR_MODEL.exec(text)?.[1];
+  if (unsure) line.doubt ??= `The ${unsure} before its price may be a quantity`;
   return text;
 }
 
