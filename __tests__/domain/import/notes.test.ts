@@ -30,6 +30,10 @@ test.each<[string, string]>([
   ['Set https://a.test/set,1031', 'Set | a.test/set,1031'],
   ['[12/03/2026, 10:16] Ann: Desk lamp 40€', 'Desk lamp | 40 EUR'],
   ['A $50 gift card', 'A $50 gift card | 50 USD'],
+  ['Perfume: Chanel $90', 'Perfume: Chanel | 90 USD'],
+  ['**Book**: Dune', 'Book: Dune'],
+  ['Title: Dune', 'Dune'],
+  ['Gift idea: Scarf $20', 'Scarf | 20 USD'],
   ...[
     'Lamp 2000',
     'Socks, size 42',

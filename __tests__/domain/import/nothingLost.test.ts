@@ -8,12 +8,16 @@ import { asReadable } from '../../support/zips';
 import { readingOf } from './read';
 
 // W becomes a word, N a number and L a link, each of which stands nowhere else in the input.
+// K becomes a word that the importer knows as a heading, which a made-up word never is.
+const KNOWN_WORDS =
+  'Perfume Book Game Album Livre Movie Film Toy Plant Tool Song Spiel Series'.split(' ');
 const NOTE_LINES =
   `W|W N|W W - N|- W W, N €|* [ ] W $N|  - W|  - N €|  - Size: W|  - W for N €|    - W W|  W W|1. [W](L) W
 # W|## Notes|## Licence|**W**|W:|Price: N|Link: W|Shop: W|Name: W|Total N|Total: N €|L|W L L|W,L,N
 This is W and W for W.|~~W~~ (W)|- W (colour: W, colour: W) N €|- Console: W|||---|W ..... N
 - W was $N now $N|W ~~$N~~ $N|- W (W, N €) W|[ N ] W|- W (N x) N € each|Status: W|Priority: W|Qty: W
-- [W](L "W")|- ![W](L.png) W|W L.jpg|[12/03/2026, 10:15] W: W|- W $N - $N|Bought: W`.split(/[|\n]/);
+- [W](L "W")|- ![W](L.png) W|W L.jpg|[12/03/2026, 10:15] W: W|- W $N - $N|Bought: W
+K: W|- K: W $N|  - K: W|**K:** [W](L)|K: L`.split(/[|\n]/);
 const HIDDEN_LINES = ['<!-- W -->', '[W]: L', '![W](L.png)', '```W'];
 const SHEET_LINES =
   `Item,Price,Link,Qty|W,N,L,N|W,W,W,W|W|,N|# W,N|W:|Total,N|W,N €,,,W|"W, W",N|`.split('|');
@@ -30,10 +34,11 @@ const CELLS =
 function createTokens() {
   const tokens: string[] = [];
   const fill = (pattern: string): string =>
-    pattern.replace(/\b[WNL]\b/g, (kind) => {
+    pattern.replace(/\b[WNLK]\b/g, (kind) => {
       const number = String(300 + tokens.length);
       const word = `Zq${[...number].map((digit) => 'bcdfghjklm'[+digit]).join('')}`;
-      tokens.push({ N: number, W: word, L: `https://a.test/${word}` }[kind]);
+      const known = KNOWN_WORDS.find((each) => !tokens.includes(each));
+      tokens.push({ N: number, W: word, K: known, L: `https://a.test/${word}` }[kind]);
       return tokens.at(-1);
     });
   return { tokens, fill };

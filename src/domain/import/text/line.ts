@@ -1,5 +1,5 @@
 import type { ColumnField, PriceBasis } from '../types';
-import { matchWholeHeading } from '../values/headings';
+import { isGenericName, matchWholeHeading } from '../values/headings';
 import { CUT, splitAtCuts, stripMarkup } from '../values/markup';
 import { takeSidePrices } from '../values/sidePrices';
 import { priceAmongWords, priceInCell } from '../values/writtenPrice';
@@ -108,7 +108,7 @@ function takeOpeningLabel(text: string, line: LineParts): string {
     return text;
   line.label = field;
   line.labelled = `${label}: ${said}`;
-  if (field === 'name') return value;
+  if (field === 'name') return isGenericName(label) ? value : `${label}: ${value}`;
   if (field === 'notes' || field === 'url') line.notes.push(said);
   else if (said) line.values[field] = field === 'extra' ? line.labelled : said;
   return '';

@@ -180,6 +180,20 @@ export function matchHeading(heading: string): Meaning | undefined {
   return rule && { field: rule[0], strength: STRENGTHS.wordInHeading };
 }
 
+/** The headings of names that say nothing of the thing itself, as "Book" and "Perfume" do. */
+const GENERIC_NAMES = new Set(
+  fold(`title titel titre titolo titulo titol tytul nazev otsikko tittel baslik judul название
+    заглавие назва タイトル 제목 标题 標題 商品名 商品名称 品名 상품명 itemname productname
+    producttitle itemtitle giftname giftidea item product gift present wish want thing idea what
+    artikel article produkt geschenk wunsch produit cadeau souhait producto articulo regalo deseo
+    prodotto articolo desiderio produto presente desejo wens prezent товар подарок желание 商品
+    产品 상품 name naam nom nombre nome nazwa namn navn nimi nev nume isim nama bezeichnung
+    designation наименование имя 名前 名称 名稱 이름 שם الاسم`).split(/\s+/)
+);
+
+export const isGenericName = (label: string): boolean =>
+  GENERIC_NAMES.has(singular(splitWords(label).join('')));
+
 const FOR_ONE =
   /\b(?:unit\w*|each|ea|apiece|per (?:item|piece|part|stuk))\b|einzel|stuckpreis|jedn|за (?:шт|ед)|[单単][价価]/;
 const FOR_ALL = /tota+l|\b(?:sum|ext|extended)\b|summe|gesamt|razem|сумма|итого|[合小总][計计价]/;
