@@ -31,3 +31,28 @@ test('the day and the amount that the file gives are kept, and nothing is asked'
   ]);
   expect(read(text).questions).toEqual([]);
 });
+
+const statuses = (text) => stored(text).map(({ name, status }) => `${name}: ${status}`);
+
+test.each(['Schon gekauft:', 'Bereits gekauft:', 'Déjà acheté :', 'Already have:'])(
+  'the heading %s is a status, and no category',
+  (heading) => {
+    expect(stored(`Lamp\n\n${heading}\n- Rug\n- Mug`).slice(-2)).toMatchObject([
+      { status: 'purchased', category: null },
+      { status: 'purchased', category: null },
+    ]);
+  }
+);
+
+test.each([
+  ['Rug $90 - bought', 'Rug: purchased'],
+  ['Desk - BOUGHT', 'Desk: purchased'],
+  ['Lamp (ordered) $40', 'Lamp: purchased'],
+  ['Lampe, schon gekauft', 'Lampe: purchased'],
+  ['Rug $90 - not bought', 'Rug: wanted'],
+  ['Rug $90 - bought?', 'Rug: wanted'],
+  ['Rug $90 - bought one for Ann', 'Rug: wanted'],
+  ['Watch $90 - pre-owned', 'Watch: wanted'],
+])('the line %s is %s', (line, expected) => {
+  expect(statuses(`- ${line}`)).toEqual([expected]);
+});

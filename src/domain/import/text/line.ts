@@ -1,5 +1,6 @@
 import type { ColumnField, PriceBasis } from '../types';
 import { isGenericName, matchWholeHeading } from '../values/headings';
+import { ALREADY } from '../values/marks';
 import { CUT, splitAtCuts, stripMarkup } from '../values/markup';
 import { takeSidePrices } from '../values/sidePrices';
 import { priceAmongWords, priceInCell } from '../values/writtenPrice';
@@ -63,12 +64,21 @@ const NUMBER_APART = new RegExp(
   `(?:\\s[-–—=]+\\s|[:,;|]\\s|(?<=\\D)[,;]|${CUT}| (?=\\d\\d+[.,]\\d\\d$))\\s*(~?\\d(?:[\\d.,]{0,20}\\d)?)\\.?\\s*(?=$|${CUT}|[-–—|]\\s|,\\s*${CUT})`
 );
 const NUMBER_AT_END = new RegExp(` (\\d(?:[\\d.,]{0,20}\\d)?)\\s*(?=$|${CUT})`, 'u');
-const DONE =
-  /^(?:✅|✔|✓|☑|☒)\ufe0f?|(?:✅|✔|✓|☑)\ufe0f?\s*$|[([](?:bought|purchased|owned|got it|done|gekauft)!?[)\]]/i;
+const BOUGHT = `(?:(?:${ALREADY}) )?(?:bought|purchased|ordered|owned|got it|gekauft|bestellt|acheté)`;
+const DONE = new RegExp(
+  [
+    '^[✅✔✓☑☒]\\ufe0f?|[✅✔✓☑]\\ufe0f?\\s*$',
+    `[([](?:${BOUGHT}|done)!?[)\\]]`,
+    `(?: [-–—]|,) ${BOUGHT}[.!]?(?=\\s*(?:$|${CUT}))`,
+  ].join('|'),
+  'i'
+);
 const OPEN = /^(?:☐|⬜|◻|□)\ufe0f?/;
+/** A dash or a bracket that only leads to the price is no word. */
+const WORD = `(?![-–—=|:@~(]+(?![^\\s${CUT}]))[^\\s${CUT}]+`;
 /** "Lamp - for the desk at home" has a remark, but "Pine - Low Tide" is one name. */
 const BEFORE_REMARK = new RegExp(
-  `(?:\\s[-–—]+\\s|:\\s|\\s\\()(?=(?:I\\b|\\p{Ll})[^\\s${CUT}]*(?: [^\\s${CUT}]+){2}|\\S+(?: \\p{Ll}[^\\s${CUT}]*){4})`,
+  `(?:\\s[-–—]+\\s|:\\s|\\s\\()(?=(?:I\\b|\\p{Ll})[^\\s${CUT}]*(?: ${WORD}){2}|\\S+(?: \\p{Ll}[^\\s${CUT}]*){4})`,
   'u'
 );
 /** "Hinges 12x $3" holds a count, but "Loupe 10x $8" does not. */

@@ -19,12 +19,12 @@ function vocabulary<Value>(entries: [Value, string][]): (text: string) => Value 
   };
 }
 
-export const statusNamed = vocabulary<Status>([
+const statusWord = vocabulary<Status>([
   [
     'purchased',
     `purchased bought owned own have got got_it received acquired obtained ordered done gifted
-    fulfilled already_have already_own already_owned already_bought already_purchased gekauft
-    erledigt erhalten achete comprado comprato acquistato gekocht kopt куплено 購入済 已购`,
+    fulfilled gekauft bestellt erledigt erhalten achete achetes comprado comprados
+    comprato acquistato gekocht kopt куплено 購入済 已购`,
   ],
   [
     'considering',
@@ -37,6 +37,12 @@ export const statusNamed = vocabulary<Status>([
     available not_owned not_bought not_purchased unpurchased offen`,
   ],
 ]);
+
+export const ALREADY = 'already|schon|bereits|déjà|ya|già|já|al|уже';
+const OPENS_WITH_ALREADY = new RegExp(`^\\P{L}*(?:${fold(ALREADY)})[ _-]`, 'u');
+
+export const statusNamed = (text: string): Status | undefined =>
+  statusWord(fold(text).replace(OPENS_WITH_ALREADY, ''));
 
 export const yesOrNo = vocabulary<Status>([
   ['purchased', 'yes y x true wahr vrai verdadero ja oui si sim tak да はい 是 ✓ ✔ ✅ ☑'],

@@ -33,6 +33,8 @@ const SURE_SIGN =
   /\p{Sc}|^(USD|EUR|GBP|CAD|AUD|NZD|CHF|SEK|NOK|DKK|PLN|CZK|HUF|RUB|UAH|INR|JPY|CNY|RMB|BRL|MXN|SGD|HKD|KRW|ZAR|euros?|dollars?|kr|zł|zl|kč|lei|руб|рублей|грн|лв|rs|rp|yen|円|元|원)\.?$/iu;
 /** "Fr. 12.3." is a Friday, and "2 FR" a country. Francs are "Fr. 89", "Fr. 89.-" or "89.50 Fr.". */
 const FRANCS = /^S?Fr\.? ?[\d']+(?:\.\d\d|\.[-–—]+)?(?![\d.:]| Uhr)|^[\d'.–—-]+ ?S?Fr\b/;
+/** "49,-" is a price, but "3.- 5. Mai" is a span of days. */
+const NO_CENTS = /^\d[\d.,' ]*[.,][-–—]{1,2}(?![-–—\p{L}]| ?\d)/u;
 /** Signs that are a unit or part of a name more often than money, even between two dashes. */
 const UNLIKELY = /^(ft|r|all|amd|bob|cup|gel|mad|mop|pen|php|sos|top|try)$/i;
 /** What may stand beside a number with no sign, for it to be a price. */
@@ -139,11 +141,12 @@ function partFromName(price: WrittenPrice, first: string, before: string): Writt
     : { ...short, doubt: mayBe(price.digits, price.sign) };
 }
 
-/** The first price with a sign among other words. */
+/** The first price with a sign among other words, or else with a dash for its cents: "49,-". */
 export function priceAmongWords(written: string): WrittenPrice | undefined {
   // Direction marks would be dropped, and the price's place shifted.
   const text = inPlainCharacters(written.replace(/[\u061c\u200b-\u200f\u202a-\u206f\ufeff]/g, ' '));
-  const price = amountsIn(text).find((each) => {
+  const amounts = amountsIn(text);
+  const signed = amounts.find((each) => {
     const standsApart =
       /(^|[-–—:(,|])\s*$/.test(text.slice(Math.max(0, each.start - 3), each.start)) &&
       /^\s*($|[-–—),|])/.test(text.slice(each.end, each.end + 3));
@@ -153,6 +156,8 @@ export function priceAmongWords(written: string): WrittenPrice | undefined {
       (each.sign && standsApart && !UNLIKELY.test(each.sign))
     );
   });
+  const price =
+    signed ?? amounts.find(({ start, end }) => NO_CENTS.test(text.slice(start, end + 2)));
   if (!price) return undefined;
   const [before, rest] = [text.slice(0, price.start), text.slice(price.start)];
   const units = /^\d\d\b/.test(rest) && /\b(\d+) *, *$/.exec(before.slice(-SIGN_REACH));
