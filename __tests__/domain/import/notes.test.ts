@@ -410,6 +410,7 @@ test.each([
   ['Stiefel Gr. 39 149,95 €', 'Stiefel Gr. 39', 149.95, []],
   ['Boots size: 42 120€', 'Boots size: 42', 120, []],
   ['Boots 42/43 120€', 'Boots 42/43', 120, ['Its price may be 43 120 €']],
+  ['Air Max 90 120€', 'Air Max 90', 120, ['Its price may be 90 120 €']],
   ['Scent No. 5 120 €', 'Scent No. 5', 120, ['Its price may be 5 120 €']],
   ['Skor storlek 42 899 kr', 'Skor storlek 42', 899, ['Its price may be 42 899 kr']],
   ['Boots, 42 120€', 'Boots', 42120, ['Its price may be 120 €']],

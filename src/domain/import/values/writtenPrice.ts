@@ -41,7 +41,7 @@ const UNLIKELY = /^(ft|r|all|amd|bob|cup|gel|mad|mop|pen|php|sos|top|try)$/i;
 const HEDGE = /^(?:[\s~≈<?*+]|\([^()]*\)|about|approx\.?|around|ca\.?|from|each|\/-|:-)*$/i;
 const NUMBER_LABEL = /^(?:gr|sz|no|nr|vol|#)$/i;
 /** What stands before a number of a name: a word, or the "42/" of "42/43". "ca." leads to a price. */
-const INSIDE_NAME = /(?:\p{L}(?<!\b(?:ca|approx|env|max))(?:\.? |\.)|\d\/)$/iu;
+const INSIDE_NAME = /(?:\p{L}(?<!\b(?:ca|approx|env))(?:\.? |\.)|\d\/)$/iu;
 
 /** What a sign, a code or a word such as "dollars" can mean. Empty for any other text. */
 export const currenciesNamedBy = memoize((sign: string): readonly string[] => {
