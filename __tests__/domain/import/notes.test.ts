@@ -440,3 +440,22 @@ test('a number that may be a count or a model stays in the name, with a remark',
     },
   ]);
 });
+
+test.each([
+  ['## Bought\n### Books\n- Dune $10', { status: 'purchased', category: 'Books' }],
+  ['## Books\n### High priority\n- Dune $10\n## Games', { priority: 3, category: 'Books' }],
+  ['## Books\n### Novels\n- Dune $10\n## Games', { category: 'Novels' }],
+  ['# Bought\n## To buy\n- Dune $10', { status: 'wanted', category: null }],
+  ['- Bought\n  - Books\n    - Dune $10\n    - Emma $8', { status: 'purchased', category: 'Books' }],
+  ['Bought:\nDune $10\nEmma $8', { status: 'purchased' }],
+  [
+    '# Winter\n## Bought\n### Books\n| Item | Price |\n|---|---|\n| Dune | 10 |',
+    { status: 'purchased', category: 'Books' },
+  ],
+  [
+    '# Winter\n## Bought\n## Must have\n| Item | Price |\n|---|---|\n| Dune | 10 |',
+    { status: 'wanted', priority: 3, category: null },
+  ],
+])('each heading above a wish gives its own field: %j', (text, fields) => {
+  expect(readFields(text)[0]).toMatchObject({ name: 'Dune', ...fields });
+});

@@ -2,26 +2,22 @@ import { LIMITS } from '../limits';
 import { nameFromLink } from '../links/nameFromLink';
 import { cutAtWord } from '../text/cutAtWord';
 import { capCombiningMarks } from '../text/text';
-import { memoize } from '../utils/memoize';
 import type { Steps } from '../utils/steps';
 import { createCellReaders } from './cellReaders';
 import { columnsByField, RowCells } from './rowCells';
 import { readRowPrice } from './rowPrice';
 import { readRowPurchase } from './rowPurchase';
+import { createSectionReader } from './sections';
 import { REASONS, rowText } from './sheets/rows';
 import { checkSums } from './sums';
-import { isTitle } from './text/wording';
 import type { ListRow, ListTable, ReadContext, ReadFields, ReadRow } from './types';
-import { linkInCell, tidyText, tidyWithin } from './values/cells';
-import { priorityNamed, statusNamed } from './values/marks';
+import { linkInCell, tidyText } from './values/cells';
 
 /** The id of the question whether purchases cost their prices. */
 const PRICES_PAID = 'prices paid';
 
 /** Left out of a row's key, so that it is the same whether the text is read as a note or a table. */
 const SEPARATORS = / ?[,;|"\t][\s,;|"]*/g;
-/** Priorities in a column, but as headings a letter of the alphabet or a kind of thing. */
-const CATEGORY_FIRST = /^\W*(?:[a-z]|media)\W*$/i;
 
 function joinNotes(parts: string[], cells: RowCells): string | null {
   if (parts.length === 0) return null;
@@ -29,14 +25,6 @@ function joinNotes(parts: string[], cells: RowCells): string | null {
   const note = cutAtWord(whole, LIMITS.note);
   if (note !== whole) cells.remark('notes', 'Its notes are cut at 2,000 characters');
   return note.trim() || null;
-}
-
-/** What a heading above some rows says of them: "Bought", "Must have", or else their category. */
-function readSection(section: string): Partial<ReadFields> {
-  const [status, priority] = [statusNamed(section), priorityNamed(section)];
-  if ((status ?? priority ?? isTitle(section)) && !CATEGORY_FIRST.test(section))
-    return { status, priority };
-  return { category: tidyWithin(section, LIMITS.detail) };
 }
 
 /** Looks through the table, then makes a wish of any row. */
@@ -50,7 +38,7 @@ export function* createRowReader(
   const readers = yield* createCellReaders(table, places, context);
   const sums = yield* checkSums(table, places);
   const sheetList = (!choices.oneList && table.list) || null;
-  const sectionFields = memoize(readSection);
+  const readSections = createSectionReader();
   const priceInDoubt = table.columns.some(({ inDoubt }) => inDoubt);
 
   function pricesWerePaid(row: ListRow): boolean {
@@ -87,7 +75,7 @@ export function* createRowReader(
     if (priceInDoubt && cost.price !== null)
       cells.remark('price', 'Its price is a guess: see Columns');
 
-    const section = row.section ? sectionFields(row.section) : {};
+    const section = readSections(row.sections);
     const sectionStatus = section.status;
     const purchase = readRowPurchase(cells, { readers, currencies, sectionStatus, isExport });
     const lacksAmount = purchase.status === 'purchased' && !purchase.paid && cost.price !== null;

@@ -26,8 +26,8 @@ export interface ListRow {
   cells: string[];
   /** The lines that it was made of, where those are not its cells. */
   written?: string;
-  /** The heading that it stands under. */
-  section?: string;
+  /** The headings that it stands under, the outermost first. */
+  sections?: readonly string[];
   /** Why it seems to be no wish. */
   reason?: string;
   /** What is in doubt about its price. */

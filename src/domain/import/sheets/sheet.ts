@@ -102,7 +102,8 @@ function* buildTable(part: Part, mayBeRagged: boolean): Steps<ListTable> {
       const reason = COMMENT.test(cells[0] ?? '') ? REASONS.remark : reasonIfSum(row);
       const isTooWide = (header || mayBeRagged) && row.cells.length > width && row.cells.at(-1);
       const remark = isTooWide ? TOO_WIDE : undefined;
-      rows.push({ line: row.line, cells, section: section ?? row.section, reason, remark });
+      const sections = section ? [...(row.sections ?? []), section] : row.sections;
+      rows.push({ line: row.line, cells, sections, reason, remark });
     }
   }
   const all = Array.from({ length: widest }, (_, at) => headings[at] ?? '');
@@ -122,7 +123,7 @@ function opensWithTitle([first, second]: ListRow[]): boolean {
 function* stackedTables(grid: ListRow[], at: number, origin: string): Steps<ListTable[]> {
   const above = grid.slice(0, at >= 0 ? at : Number(opensWithTitle(grid))).map((row, index) => {
     const isAlone = index === 0 && !filledCells(row)[1] && !COMMENT.test(row.cells[0] ?? '');
-    if (row.section === rowText(row)) return aside(row, REASONS.heading);
+    if (row.sections?.at(-1) === rowText(row)) return aside(row, REASONS.heading);
     return aside(row, isAlone ? REASONS.title : REASONS.remark);
   });
 

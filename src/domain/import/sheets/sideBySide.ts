@@ -34,8 +34,9 @@ export function splitSideBySide(grid: ListRow[], header: ListRow): ListRow[][] {
     const section =
       title ??
       (hasNameHeading ? undefined : headings.find((heading) => heading && !matchHeading(heading)));
+    const sections = section ? [section] : undefined;
     return grid
-      .map((row) => ({ ...row, section, cells: row.cells.slice(at && start, starts[at + 1]) }))
+      .map((row) => ({ ...row, sections, cells: row.cells.slice(at && start, starts[at + 1]) }))
       .filter((row) => filledCells(row).length > 0);
   });
 }

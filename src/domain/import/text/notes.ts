@@ -27,11 +27,16 @@ type ReadUnsigned = (line: NoteLine) => UnsignedPrice | undefined;
 type Indented = keyof typeof INDENTED_ARE;
 
 /** What a line takes from those above it. `parent` opens the name of a variant, such as "Thin". */
-type Inherited = Pick<ListRow, 'section' | 'reason'> & { parent?: string };
+type Inherited = Pick<ListRow, 'sections' | 'reason'> & { parent?: string };
 type Found = Inherited & { head: NoteLine; details: NoteLine[]; joinedLines?: JoinedLine[] };
 
 const isIndented = (child: NoteLine, parent: NoteLine): boolean =>
   child.name !== '' && parent.form !== 'heading' && child.depth > parent.depth + 1;
+
+const withSection = ({ sections = [] }: Inherited, { name }: NoteLine): string[] => [...sections, name];
+
+const nearestGroup = ({ sections }: Inherited): string | undefined =>
+  sections?.findLast((section) => !isTitle(section));
 
 /** "Lamp - 45" may have a price where most lines end so, but "Dune - 1965" has a year. */
 function usualNumbers(heads: NoteLine[], read: ReadUnsigned): UnsignedPrice[] {
@@ -60,7 +65,7 @@ function chooseUnsigned(heads: NoteLine[], ask?: Ask): ReadUnsigned {
 }
 
 function toRow(found: Found, readUnsigned: ReadUnsigned): ListRow {
-  const { head, details, section, parent, reason, joinedLines } = found;
+  const { head, details, sections, parent, reason, joinedLines } = found;
   const all = [head, ...details];
   const unsigned = readUnsigned(head);
   const isPriced = unsigned && !all.some(hasOwnPrice);
@@ -84,7 +89,7 @@ function toRow(found: Found, readUnsigned: ReadUnsigned): ListRow {
   const cells = FIELDS.map((field) => values[field] ?? '');
   const { doubt: remark, basis } = all.find(hasOwnPrice) ?? head;
   const { line, written: firstLine } = head;
-  return { line, cells, written, firstLine, joinedLines, section, reason, remark, basis };
+  return { line, cells, written, firstLine, joinedLines, sections, reason, remark, basis };
 }
 
 export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
@@ -104,11 +109,11 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
             ? indented === 'wishes'
             : isSeparateWish(child, wish.head);
         if (isAsked) taken.add(isWish ? 'wishes' : 'details');
-        const section = indented === 'wishes' ? wish.head.name : wish.section;
+        const sections = indented === 'wishes' ? withSection(wish, wish.head) : wish.sections;
         const joined = { id: `${wish.head.written}\n${child.written}`, written: child.written };
         if (!isWish && (child.name || hasOwnLink(child))) (wish.joinedLines ??= []).push(joined);
         if (isWish || separated.includes(joined.id))
-          yield* take(child, { section, reason: wish.reason });
+          yield* take(child, { sections, reason: wish.reason });
         else {
           wish.details.push(child);
           yield* gather(wish, child.children, child);
@@ -134,7 +139,7 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
           role = indented === 'details' || hasLinkOrPrice(line) ? 'wish' : 'heading';
         if (role === 'wish') {
           // "500" says nothing without the "Tokens" above it.
-          const parent = own.parent ?? (/\p{L}/u.test(name) ? undefined : own.section);
+          const parent = own.parent ?? (/\p{L}/u.test(name) ? undefined : nearestGroup(own));
           yield* take(line, { ...own, parent });
           continue;
         }
@@ -144,7 +149,7 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
         const isThing = line.hasCheckbox && indented === 'mixed';
         const isCategory = hasIndented ? !isThing : name.split(' ').length <= WORDS_IN_CATEGORY;
         const below: Inherited = {
-          section: role === 'heading' && isCategory && !isTitle(name) ? name : inherited.section,
+          sections: role === 'heading' && isCategory ? withSection(inherited, line) : inherited.sections,
           parent: isThing ? name : undefined,
           reason: role === 'aside' ? REASONS.aside : inherited.reason,
         };

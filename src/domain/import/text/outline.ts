@@ -4,6 +4,7 @@ import type { Steps } from '../../utils/steps';
 import { checkLimit, LIST_LIMITS } from '../intake';
 import { REASONS } from '../sheets/rows';
 import type { ListRow } from '../types';
+import { statusNamed } from '../values/marks';
 import { LONGEST_LINE, readLine, type LineParts } from './line';
 import { mentionsSum } from './wording';
 
@@ -103,13 +104,22 @@ function splitAtLinks(whole: NoteLine): NoteLine[] {
   return links.map((link) => ({ ...whole, name: '', links: [link], notes, children: [] }));
 }
 
+/** The first line of a text can be its title, unless it says that what follows is bought. */
+export const mayBeTitle = (line: NoteLine, { lines }: NoteOutline): boolean =>
+  line === lines[0] && statusNamed(line.name) !== 'purchased';
+
+const isPageTitle = (heading: NoteLine, outline: NoteOutline): boolean =>
+  heading.depth === 1 && mayBeTitle(heading, outline);
+
 export function* parseOutline(text: string): Steps<NoteOutline> {
   const typed = text.split('\n', LIST_LIMITS.lines + 1);
   checkLimit('lines', typed.length);
   const shown = visibleText(text).split('\n');
   const outline: NoteOutline = { lines: [], grids: [], unread: [], hasBullets: false };
   let grid: ListRow[] | undefined;
-  let heading: NoteLine | undefined;
+  /** Those that the line stands under, the outermost first. */
+  let headings: NoteLine[] = [];
+  let sections: string[] = [];
   let paragraph = 0;
 
   for (const [at, raw] of shown.entries()) {
@@ -130,10 +140,11 @@ export function* parseOutline(text: string): Steps<NoteOutline> {
     const next = shown[at + 1]?.slice(0, LONGEST_LINE).trim() ?? '';
     const isFramed = words[0] === '|' && next[0] === '|';
     if (words.includes('|') && (grid || isFramed || TABLE_RULE.test(next))) {
+      const heading = headings.at(-1);
       if (heading) heading.headsTable = true;
       if (!grid) outline.grids.push((grid = []));
       if (!TABLE_RULE.test(words))
-        grid.push({ line, cells: splitTableRow(words), section: heading?.name });
+        grid.push({ line, cells: splitTableRow(words), sections });
       continue;
     }
     grid = undefined;
@@ -168,7 +179,11 @@ export function* parseOutline(text: string): Steps<NoteOutline> {
       hasCheckbox,
       children: [],
     });
-    if (form === 'heading') heading = read;
+    if (form === 'heading') {
+      const outer = headings.filter((each) => each.depth < depth && !isPageTitle(each, outline));
+      headings = [...outer, read];
+      sections = headings.map(({ name }) => name);
+    }
     outline.hasBullets ||= form === 'bullet';
     if (read.name || read.label || read.links[0] || read.values.price) {
       outline.lines.push(...splitAtLinks(read));

@@ -3,7 +3,7 @@ import { shopHost } from '../../links/links';
 import type { Steps } from '../../utils/steps';
 import { matchWholeHeading } from '../values/headings';
 import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isLabelledName } from './nesting';
-import { STYLED, type NoteLine, type NoteOutline } from './outline';
+import { mayBeTitle, STYLED, type NoteLine, type NoteOutline } from './outline';
 import {
   isAboutTheList,
   isDetail,
@@ -127,11 +127,11 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
     if (hasOwnPrice(line)) return 'wish';
     if (hasOwnLink(line))
       return isSentence(name) && written[0] !== '[' && !isWordy ? 'remark' : 'wish';
-    if (line === first && (isTitle(name) || standsApart))
+    if (mayBeTitle(line, outline) && (isTitle(name) || standsApart))
       return isRemark(name) ? 'remark' : 'title';
     // The header of one column, or of several that are lined up with spaces.
     if (
-      line === first &&
+      mayBeTitle(line, outline) &&
       !line.children[0] &&
       matchWholeHeading(name) &&
       line.notes.every(matchWholeHeading)
@@ -164,7 +164,7 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
           siblings.length === 1 &&
           first?.paragraph !== second?.paragraph &&
           !isBullet(line);
-    roles.push(line === first && role !== 'wish' && isOnly ? 'title' : role);
+    roles.push(mayBeTitle(line, outline) && role !== 'wish' && isOnly ? 'title' : role);
     if (line.form !== 'heading' || role === 'aside') continue;
     all += 1;
     if (role && role !== 'wish') groups += 1;
