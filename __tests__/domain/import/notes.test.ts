@@ -459,3 +459,16 @@ test.each([
 ])('each heading above a wish gives its own field: %j', (text, fields) => {
   expect(readFields(text)[0]).toMatchObject({ name: 'Dune', ...fields });
 });
+
+test('a bare line heads its paragraph only where all paragraphs have that shape', () => {
+  const kitchen = 'Kitchen\nToaster $30\nKettle $25';
+  const both = `${kitchen}\n\nBathroom\nTowels $40\nMat $15`;
+  expect(readFields(both).map(({ name, category }) => `${category}: ${name}`)).toEqual([
+    'Kitchen: Toaster',
+    'Kitchen: Kettle',
+    'Bathroom: Towels',
+    'Bathroom: Mat',
+  ]);
+  for (const text of [kitchen, `${both}\nSoap`, `${both}\n\nLamp $40\nRug $90`])
+    expect(briefs(text)).toContain('Kitchen');
+});

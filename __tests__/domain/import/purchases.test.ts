@@ -56,3 +56,12 @@ test.each([
 ])('the line %s is %s', (line, expected) => {
   expect(statuses(`- ${line}`)).toEqual([expected]);
 });
+
+test('an empty line ends a block of plain lines under "Bought:"', () => {
+  expect(statuses('Bought:\nTowels $40\nMat $15\n\nMirror $20')).toEqual([
+    'Towels: purchased',
+    'Mat: purchased',
+    'Mirror: wanted',
+  ]);
+  expect(statuses('Bought:\n\nTowels $40\n\nMat $15')).toEqual(['Towels: purchased', 'Mat: purchased']);
+});

@@ -3,6 +3,7 @@ import { quoted } from '../../text/text';
 import type { Steps } from '../../utils/steps';
 import { REASONS } from '../sheets/rows';
 import type { Ask, ColumnField, JoinedLine, ListRow, ListTable, ReadContext } from '../types';
+import { statusNamed } from '../values/marks';
 import type { UnsignedPrice } from './line';
 import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, nest } from './nesting';
 import type { NoteLine, NoteOutline } from './outline';
@@ -37,6 +38,10 @@ const withSection = ({ sections = [] }: Inherited, { name }: NoteLine): string[]
 
 const nearestGroup = ({ sections }: Inherited): string | undefined =>
   sections?.findLast((section) => !isTitle(section));
+
+/** An empty line ends a block of several wishes under "Bought:", so that no purchase is invented. */
+const lastParagraphUnder = ({ name, paragraph }: NoteLine, secondBelow?: NoteLine): number =>
+  secondBelow?.paragraph === paragraph && statusNamed(name) === 'purchased' ? paragraph : Infinity;
 
 /** "Lamp - 45" may have a price where most lines end so, but "Dune - 1965" has a year. */
 function usualNumbers(heads: NoteLine[], read: ReadUnsigned): UnsignedPrice[] {
@@ -130,9 +135,11 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
     function* visit(siblings: NoteLine[], inherited: Inherited): Steps {
       const roles = yield* assignRoles(siblings, outline);
       let own = inherited;
+      let ownUntil = Infinity;
       for (const [at, line] of siblings.entries()) {
         yield;
         const { name, form, children } = line;
+        if (line.paragraph > ownUntil) own = inherited;
         const hasIndented = children.some((child) => isIndented(child, line));
         let role = roles[at] as LineRole;
         if (hasIndented && name && indented !== 'mixed')
@@ -154,7 +161,8 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
           reason: role === 'aside' ? REASONS.aside : inherited.reason,
         };
         // A plain "Books:" heads the plain lines after it.
-        if (role === 'heading' && form === 'plain' && children.length === 0) own = below;
+        if (role === 'heading' && form === 'plain' && children.length === 0)
+          [own, ownUntil] = [below, lastParagraphUnder(line, siblings[at + 2])];
         yield* visit(children, below);
       }
     }

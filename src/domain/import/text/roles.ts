@@ -1,5 +1,6 @@
 // The first guess at which lines are wishes, which head a group of them, and which are commentary.
 import { shopHost } from '../../links/links';
+import { groupBy } from '../../utils/groupBy';
 import type { Steps } from '../../utils/steps';
 import { matchWholeHeading } from '../values/headings';
 import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isLabelledName } from './nesting';
@@ -20,6 +21,8 @@ export type LineRole = 'wish' | 'title' | 'heading' | 'aside' | 'remark' | 'sum'
 const SAMPLE = 50;
 /** Titles of books are sentences too, but shorter ones. */
 const WORDS_IN_LONG_SENTENCE = 10;
+/** Up to three words, and no number. */
+const GROUP_NAME = /^\p{L}[\p{L}'’-]*(?: [\p{L}&'’-]+){0,2} ?:?$/u;
 
 const isBullet = ({ form }: NoteLine): boolean => form === 'bullet';
 const isSum = (line: NoteLine): boolean =>
@@ -89,6 +92,19 @@ function guessHeadingRole(line: NoteLine): LineRole | undefined {
   return onlyCommentary || (hasOwnDetails(line) && named.length <= 1) ? undefined : 'heading';
 }
 
+/**
+ * "Kitchen" above "Toaster $30" and "Kettle $25" could be a wish with no price. It is a heading only
+ * where there are several paragraphs of wishes, and all have that shape.
+ */
+function findParagraphHeadings(siblings: NoteLine[]): Set<NoteLine> {
+  const plain = siblings.filter(({ form, name }) => form === 'plain' && name);
+  const runs = [...groupBy(plain, (line) => line.paragraph).values()].filter((run) => run[1]);
+  const isHeaded = ([head, ...rest]: NoteLine[]): boolean =>
+    head !== undefined && GROUP_NAME.test(head.written) && !head.children[0] && rest.every(hasOwnPrice);
+  const areHeaded = runs.filter((run) => run[2]).length > 1 && runs.every(isHeaded);
+  return new Set(areHeaded ? runs.map(([head]) => head as NoteLine) : []);
+}
+
 /** The roles of lines that stand side by side. */
 export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<LineRole[]> {
   const [first, second, third] = outline.lines;
@@ -116,6 +132,7 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
   const capitalsHead =
     capitals.length > 1 &&
     capitals.every((line) => plain[plain.indexOf(line) - 1]?.paragraph !== line.paragraph);
+  const paragraphHeadings = findParagraphHeadings(siblings);
 
   function guessRole(line: NoteLine, next?: NoteLine): LineRole | undefined {
     const { name, written } = line;
@@ -129,6 +146,7 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
       return isSentence(name) && written[0] !== '[' && !isWordy ? 'remark' : 'wish';
     if (mayBeTitle(line, outline) && (isTitle(name) || standsApart))
       return isRemark(name) ? 'remark' : 'title';
+    if (paragraphHeadings.has(line)) return 'heading';
     // The header of one column, or of several that are lined up with spaces.
     if (
       mayBeTitle(line, outline) &&
