@@ -321,3 +321,10 @@ test('a correction holds only its own field, through a change of column and a st
     { name: 'Lamp', price: 35, url: 'https://a.test/lamp' },
   ]);
 });
+
+test('a row shows the amounts and dates that its lines gave it', async () => {
+  storeDesk();
+  await openOn('Lamp $40\nBudget: $50\nDeadline: Dec 20 2027\nRug\nPaid: $80');
+  expect(tickBox(/^Lamp.*Comfort 50.00\sUSD, Target Dec 20, 2027/)).toBeChecked();
+  expect(tickBox(/^Rug, Purchased, Paid 80.00\sUSD/)).toBeChecked();
+});

@@ -472,3 +472,31 @@ test('a bare line heads its paragraph only where all paragraphs have that shape'
   for (const text of [kitchen, `${both}\nSoap`, `${both}\n\nLamp $40\nRug $90`])
     expect(briefs(text)).toContain('Kitchen');
 });
+
+test.each([
+  '\n$130 total',
+  '$130 total',
+  '\n= $130',
+  '\nPaid: $130',
+  '\nBudget: $400\nDeadline: Dec 20 2027',
+])('a closing line about the whole list is no part of the last wish: %j', (closing) => {
+  for (const list of ['Lamp $40\nRug $90\nMug', '## Home\n- Lamp $40\n- Rug $90\n- Mug']) {
+    const text = `${list}\n${closing}`;
+    expect(readFields(text)).toEqual(readFields(list));
+    expect(read(text).skipped.at(-1).text).toBe(closing.split('\n').at(-1));
+  }
+});
+
+test('a detail after an empty line belongs to a wish that stands alone', () => {
+  expect(briefs('Lamp\n\n$40\n\nRug\n\nPrice: $90')).toEqual(['Lamp | 40 USD', 'Rug | 90 USD']);
+  expect(readFields('6x Chair\n\n354 € total')).toMatchObject([{ quantity: 6, price: 59 }]);
+});
+
+test('every joined line can be made its own row', () => {
+  const text = 'Lamp $40\nMug\nPaid: $130';
+  const separatedLines = read(text).wishes[1].joinedLines.map(({ id }) => id);
+  expect(read(text, '', { separatedLines })).toMatchObject({
+    wishes: [{}, { fields: { name: 'Mug', status: 'wanted', paid: null } }],
+    skipped: [{ text: 'Paid: $130' }],
+  });
+});

@@ -58,7 +58,7 @@ export function CorrectionSheet({ row, preview, onClose }: Props): ReactElement 
             Line {row.line}: {excerpt(row.written)}
           </Text>
           {row.joinedLines && (
-            <Field label="Make a line its own wish">
+            <Field label="Make a line its own row">
               {row.joinedLines.slice(0, MOST_JOINED_LINES).map(({ id, written }, at) => (
                 <TickRow
                   key={at}

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TickRow } from '@/components/ui/TickRow';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatDay } from '@/domain/dates/dates';
 import type { ReadRow } from '@/domain/import/types';
 import { shopHost } from '@/domain/links/links';
 import { formatMoney } from '@/domain/money/money';
@@ -25,12 +26,20 @@ export const PreviewRow = memo(function PreviewRow(props: Props): ReactElement {
   const { row, currency, ticked, onTick, onCorrect } = props;
   const { name, price, quantity, url, status, priority, brand, size, color, category, notes } =
     row.fields;
+  const { priceComfort, paid, targetDate, decisionDate } = row.fields;
+  const locale = deviceLocale();
+  const money = (amount: number, own?: string | null): string =>
+    formatMoney(amount, own ?? row.fields.currency ?? currency, locale);
   const facts = [
     !ticked && row.reason,
-    price !== null && formatMoney(price, row.fields.currency ?? currency, deviceLocale()),
+    price !== null && money(price),
     quantity > 1 && `Quantity ${quantity}`,
     url !== null && shopHost(url),
     status !== 'wanted' && STATUS_NAMES[status],
+    paid !== null && paid !== 'price' && `Paid ${money(paid.amount, paid.currency)}`,
+    priceComfort !== null && `Comfort ${money(priceComfort)}`,
+    targetDate !== null && `Target ${formatDay(targetDate, locale)}`,
+    decisionDate !== null && `Decide by ${formatDay(decisionDate, locale)}`,
     priority !== 2 && `${PRIORITY_NAMES[priority]} priority`,
     ...[brand, size, color, category, ...(notes?.slice(0, 120).split('\n').map(singleLine) ?? [])],
   ].filter(Boolean);

@@ -14,7 +14,7 @@ export type PriceBasis = 'one' | 'all';
 
 export type TextForm = 'note' | 'table';
 
-/** A line of a note that was read as part of the wish above it, and could be a wish itself. */
+/** A line of a note that was read as part of the wish above it. */
 export interface JoinedLine {
   id: string;
   written: string;
@@ -93,7 +93,7 @@ export interface ImportChoices {
   answers: Record<string, string>;
   /** What the user says that the values of status and priority columns mean, by their ids. */
   meanings?: Record<string, Meaning>;
-  /** The ids of the joined lines that the user made wishes of their own. */
+  /** The ids of the joined lines that the user made rows of their own. */
   separatedLines?: string[];
 }
 

@@ -7,8 +7,19 @@ export const hasOwnLink = ({ links }: NoteLine): boolean => links.length > 0;
 export const hasLinkOrPrice = (line: NoteLine): boolean => hasOwnLink(line) || hasOwnPrice(line);
 
 /** Among bullets that are wishes, "Console: PS5" is one too. */
-export const isLabelledName = ({ form, label }: NoteLine): boolean =>
+const isLabelledName = ({ form, label }: NoteLine): boolean =>
   form === 'bullet' && ['extra', 'brand', 'category'].includes(label ?? '');
+
+export const isNameless = (line: NoteLine): boolean =>
+  !line.name && !hasOwnLink(line) && !isLabelledName(line);
+
+/** "$130 total" or "= $130". */
+export const isBareSum = (line: NoteLine): boolean =>
+  !line.name &&
+  hasOwnPrice(line) &&
+  !hasOwnLink(line) &&
+  !line.values.quantity &&
+  (line.basis === 'all' || line.written.startsWith('='));
 
 const isBareLink = (line?: NoteLine): boolean =>
   line?.name === '' && !line.label && hasOwnLink(line);
@@ -35,17 +46,26 @@ const alternates = (lines: NoteLine[], at: number): boolean =>
     return isLevel && name?.name && other?.name === '' && hasOwnPrice(other);
   });
 
+/** The paragraphs that name several things, not counting headings such as "Books:". */
+function listParagraphs(lines: NoteLine[]): Set<number> {
+  const named = lines.filter(
+    ({ name, form, written }) => name && form !== 'heading' && !written.endsWith(':')
+  );
+  const later = named.filter((line, at) => line.paragraph === named[at - 1]?.paragraph);
+  return new Set(later.map(({ paragraph }) => paragraph));
+}
+
 /** A link, a price or a labelled value belongs to the line above, however it is indented. */
 function continues(
   line: NoteLine,
   open: NoteLine[],
-  linksComeSingly: boolean,
+  bridgesGap: (above: NoteLine, line: NoteLine) => boolean,
   alternating: boolean
 ): boolean {
   const [above, parent] = [open.at(-1), open.at(-2)];
   if (line.name || !above?.name || above.form === 'heading') return false;
-  if (line.form === 'plain')
-    return above.paragraph === line.paragraph || linksComeSingly || !isBareLink(line);
+  if (isBareSum(line) && (!above.values.quantity || hasOwnPrice(above))) return false;
+  if (line.form === 'plain') return above.paragraph === line.paragraph || bridgesGap(above, line);
   const isOwn =
     isLabelledName(line) || (parent?.form === 'bullet' && !hasOwnLink(line) && !alternating);
   if (line.depth !== above.depth || (isOwn && above.label !== 'name')) return false;
@@ -61,6 +81,10 @@ export function* nest(lines: NoteLine[]): Steps<NoteLine[]> {
     for (const child of head.children) taken.add(child);
   }
   const linksComeSingly = !lines.some((line, at) => isBareLink(line) && isBareLink(lines[at + 1]));
+  const lists = listParagraphs(lines);
+  // After several wishes and an empty line, "Paid: $130" is about them all.
+  const bridgesGap = (above: NoteLine, line: NoteLine): boolean =>
+    !lists.has(above.paragraph) && (linksComeSingly || !isBareLink(line));
 
   const top: NoteLine[] = [];
   const open: NoteLine[] = [];
@@ -71,7 +95,7 @@ export function* nest(lines: NoteLine[]): Steps<NoteLine[]> {
       continues(
         line,
         open,
-        linksComeSingly,
+        bridgesGap,
         !line.name && hasOwnPrice(line) && alternates(lines, at)
       )
     ) {

@@ -5,7 +5,7 @@ import { REASONS } from '../sheets/rows';
 import type { Ask, ColumnField, JoinedLine, ListRow, ListTable, ReadContext } from '../types';
 import { statusNamed } from '../values/marks';
 import type { UnsignedPrice } from './line';
-import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, nest } from './nesting';
+import { hasLinkOrPrice, hasOwnPrice, isNameless, nest } from './nesting';
 import type { NoteLine, NoteOutline } from './outline';
 import { assignRoles, isSeparateWish, type LineRole } from './roles';
 import { isTitle } from './wording';
@@ -33,6 +33,9 @@ type Found = Inherited & { head: NoteLine; details: NoteLine[]; joinedLines?: Jo
 
 const isIndented = (child: NoteLine, parent: NoteLine): boolean =>
   child.name !== '' && parent.form !== 'heading' && child.depth > parent.depth + 1;
+
+const reasonIfNameless = (line: NoteLine): string | undefined =>
+  isNameless(line) ? REASONS.nameless : undefined;
 
 const withSection = ({ sections = [] }: Inherited, { name }: NoteLine): string[] => [...sections, name];
 
@@ -116,9 +119,9 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
         if (isAsked) taken.add(isWish ? 'wishes' : 'details');
         const sections = indented === 'wishes' ? withSection(wish, wish.head) : wish.sections;
         const joined = { id: `${wish.head.written}\n${child.written}`, written: child.written };
-        if (!isWish && (child.name || hasOwnLink(child))) (wish.joinedLines ??= []).push(joined);
+        if (!isWish) (wish.joinedLines ??= []).push(joined);
         if (isWish || separated.includes(joined.id))
-          yield* take(child, { sections, reason: wish.reason });
+          yield* take(child, { sections, reason: wish.reason ?? reasonIfNameless(child) });
         else {
           wish.details.push(child);
           yield* gather(wish, child.children, child);

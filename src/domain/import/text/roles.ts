@@ -3,7 +3,7 @@ import { shopHost } from '../../links/links';
 import { groupBy } from '../../utils/groupBy';
 import type { Steps } from '../../utils/steps';
 import { matchWholeHeading } from '../values/headings';
-import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isLabelledName } from './nesting';
+import { hasLinkOrPrice, hasOwnLink, hasOwnPrice, isBareSum, isNameless } from './nesting';
 import { mayBeTitle, STYLED, type NoteLine, type NoteOutline } from './outline';
 import {
   isAboutTheList,
@@ -42,7 +42,7 @@ const bareLinksUnder = (line: NoteLine): string[] =>
 function hasOwnDetails(line: NoteLine): boolean {
   const links = bareLinksUnder(line);
   return (
-    under(line).some((child) => !child.name && hasLinkOrPrice(child)) &&
+    under(line).some((child) => !child.name && hasLinkOrPrice(child) && !isBareSum(child)) &&
     links.length <= (isBullet(line) ? new Set(links.map(shopHost)).size : 1) &&
     !namedUnder(line).some((child) => !isSentence(child.name) && looksLikeWish(child))
   );
@@ -136,7 +136,8 @@ export function* assignRoles(siblings: NoteLine[], outline: NoteOutline): Steps<
 
   function guessRole(line: NoteLine, next?: NoteLine): LineRole | undefined {
     const { name, written } = line;
-    if (!name && !hasOwnLink(line) && !isLabelledName(line)) return 'nameless';
+    if (isBareSum(line)) return 'sum';
+    if (isNameless(line)) return 'nameless';
     if (isSum(line)) return 'sum';
     if (line.form === 'heading') return guessHeadingRole(line);
     if (isBullet(line)) return isGroupHeading(line, amongWishes) ? 'heading' : 'wish';
