@@ -5,7 +5,7 @@ import type { ColumnPlace, RowCells } from './rowCells';
 import type { TableSums } from './sums';
 import type { Ask, ImportChoices, PriceBasis, ReadFields } from './types';
 import { basisInHeading } from './values/headings';
-import { exactAmount, isNear, isProduct } from './values/numbers';
+import { exactAmount, factorInCell, isNear, isProduct } from './values/numbers';
 
 type RowPrice = Pick<ReadFields, 'price' | 'priceComfort' | 'currency' | 'quantity'>;
 
@@ -24,6 +24,11 @@ interface NumberCell {
   value: number;
   text: string;
   place: ColumnPlace;
+}
+
+interface CountCell extends NumberCell {
+  /** The cell says more than a count, as "2 cans" does, and is kept in the notes. */
+  hasUnit?: boolean;
 }
 
 const BASIS_OPTIONS = [
@@ -49,9 +54,14 @@ export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
   if (currency && currencies && !currencies.includes(currency))
     cells.remark('currency', `Its currency may be ${currencies[0]}`);
   currency ??= currencies?.[0] ?? null;
-  const counted = cells.take('quantity', (text, place) => {
+  const counted = cells.take('quantity', (text, place): CountCell | null => {
     const value = readers.count(text);
-    return value ? { value, text, place } : null;
+    if (value) return { value, text, place };
+    if (!price || !lineTotal?.value) return null;
+    cells.keep(text, place);
+    const factor = factorInCell(text) ?? 1;
+    const multiplies = isProduct(price.value, factor, lineTotal.value);
+    return { value: multiplies ? factor : 1, text, place, hasUnit: true };
   });
   const count = counted?.value ?? 1;
 
@@ -69,6 +79,11 @@ export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
   function costOfAll(): number | undefined {
     if (!price) return lineTotal?.value || undefined;
     if (lineTotal && isProduct(price.value, count, lineTotal.value)) return lineTotal.value;
+    if (counted?.hasUnit) {
+      // Beside "500 g" the price may be for a kilo, so only the total says what the row costs.
+      cells.keep(price.text, price.place);
+      return lineTotal?.value;
+    }
     const exact = count === 1 ? price.value : (exactAmount(price.text) ?? 0);
     const multiplied = (Math.abs(exact - price.value) < 0.01 ? exact : price.value) * count;
     if (lineTotal) {
@@ -90,7 +105,7 @@ export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
     const forOne = cost === undefined || isTooLarge ? (price?.value ?? null) : cents / count / 100;
     return { price: forOne, quantity: count, priceComfort, currency };
   }
-  if (counted) cells.keep(counted.text, { heading: counted.place.heading || 'Quantity' });
+  if (counted && !counted.hasUnit) cells.keep(counted.text, { heading: counted.place.heading || 'Quantity' });
   const isWhole = cost !== undefined && !isTooLarge;
   cells.remark(
     'quantity',

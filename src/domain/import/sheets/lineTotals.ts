@@ -1,6 +1,6 @@
 // Finds the columns in which one number is another times the quantity, whatever their headings.
 import type { ListRow } from '../types';
-import { countInCell, exactAmount, isNear, isProduct } from '../values/numbers';
+import { exactAmount, factorInCell, isNear, isProduct } from '../values/numbers';
 
 /** Column indexes. */
 export interface LineTotals {
@@ -24,7 +24,7 @@ export function findLineTotals(
     values: rows.map(({ cells }) => exactAmount(cells[at])),
   }));
   return quantityColumns.flatMap((quantity) => {
-    const counts = rows.map(({ cells }) => countInCell(cells[quantity]));
+    const counts = rows.map(({ cells }) => factorInCell(cells[quantity]));
     const multiplies = (each: (number | undefined)[], all: (number | undefined)[]): boolean => {
       let [tried, agreeing, telling] = [0, 0, 0];
       for (let row = 0; row < counts.length; row += 1) {
@@ -53,7 +53,7 @@ export function totalsFollowPrices(rows: ListRow[], { quantity, each, all }: Lin
   const results = rows.flatMap(({ cells }) => {
     const [price, total] = [exactAmount(cells[each]), exactAmount(cells[all])];
     if (!price || !total) return [];
-    return isNear(price, total) || isNear(price * (countInCell(cells[quantity]) ?? 1), total);
+    return isNear(price, total) || isNear(price * (factorInCell(cells[quantity]) ?? 1), total);
   });
   return results.filter(Boolean).length > LEAST_SHARE * results.length;
 }

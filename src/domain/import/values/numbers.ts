@@ -6,16 +6,21 @@ import { priceInCell } from './writtenPrice';
 /** What people write after a count. */
 export const COUNT_UNITS = 'pcs?|pieces|units?|ea|stk|stück|stuks|szt|ks|uds?|pz|pçs|шт|個|个';
 
-const COUNT = new RegExp(
-  `^[x×]? ?(\\d{1,6}(?:[.,]\\d{1,3})?) ?(?:[x×]|st|${COUNT_UNITS})?\\.?$`,
-  'i'
-);
+const NUMBER = '(\\d{1,6}(?:[.,]\\d{1,3})?)';
+const COUNT = new RegExp(`^[x×]? ?${NUMBER} ?(?:[x×]|st|${COUNT_UNITS})?\\.?$`, 'i');
+const MEASURE = new RegExp(`^${NUMBER} ?\\p{L}`, 'u');
 
-export function countInCell(cell?: string): number | undefined {
+function numberInCell(pattern: RegExp, cell?: string): number | undefined {
   if (!cell) return undefined;
-  const digits = COUNT.exec(toAsciiDigits(cell.trim()))?.[1];
+  const digits = pattern.exec(toAsciiDigits(cell.trim()))?.[1];
   return (digits && numberFrom(splitAmount(digits, (mark) => mark === ','))) || undefined;
 }
+
+export const countInCell = (cell?: string): number | undefined => numberInCell(COUNT, cell);
+
+/** Also a number with any unit. Only a total can show that "2 cans" multiplies and "500 g" does not. */
+export const factorInCell = (cell?: string): number | undefined =>
+  countInCell(cell) ?? numberInCell(MEASURE, cell);
 
 /** The amount with all its decimals: a screw may cost 0.065. */
 export function exactAmount(cell?: string): number | undefined {
