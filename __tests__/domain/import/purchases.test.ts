@@ -65,3 +65,36 @@ test('an empty line ends a block of plain lines under "Bought:"', () => {
   ]);
   expect(statuses('Bought:\n\nTowels $40\n\nMat $15')).toEqual(['Towels: purchased', 'Mat: purchased']);
 });
+
+test.each([
+  ['Quantity', 'Purchased'],
+  ['Quantity', 'Has'],
+  ['Qty', 'Qty purchased'],
+  ['Need', 'Have'],
+])('a count below the %s under %s stays Wanted, and goes to the notes', (asked, bought) => {
+  const text = `Item,Price,${asked},${bought}\nPlates,12.95,8,2\nTowels,18,6,6\nMixer,449,1,0\nCups,3,4,1 of 4`;
+  expect(stored(text)).toMatchObject([
+    { status: 'wanted', quantity: 8, notes: `${bought}: 2` },
+    { status: 'purchased', quantity: 6, notes: null },
+    { status: 'wanted', notes: null },
+    { status: 'wanted', notes: `${bought}: 1 of 4` },
+  ]);
+  expect(read(text).wishes[0].remarks).toEqual(['With 2 of 8 bought, it stays Wanted']);
+});
+
+test.each(['Pre-owned OK?', 'Not bought yet', 'To be purchased'])(
+  'a yes under %s is no purchase, and goes to the notes',
+  (heading) => {
+    expect(stored(`Item,Price,${heading}\nLamp,40,Yes\nRug,90,No`)).toMatchObject([
+      { status: 'wanted', notes: `${heading}: Yes` },
+      { status: 'wanted', notes: `${heading}: No` },
+    ]);
+  }
+);
+
+test.each(['Already bought?', 'Bought yet?', 'isOwned', 'Purchased Y/N'])(
+  'a yes under %s is a purchase',
+  (heading) => {
+    expect(statuses(`Item,Price,${heading}\nLamp,40,Yes`)).toEqual(['Lamp: purchased']);
+  }
+);

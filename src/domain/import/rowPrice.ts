@@ -7,7 +7,10 @@ import type { Ask, ImportChoices, PriceBasis, ReadFields } from './types';
 import { basisInHeading } from './values/headings';
 import { exactAmount, factorInCell, isNear, isProduct } from './values/numbers';
 
-type RowPrice = Pick<ReadFields, 'price' | 'priceComfort' | 'currency' | 'quantity'>;
+interface RowPrice extends Pick<ReadFields, 'price' | 'priceComfort' | 'currency' | 'quantity'> {
+  /** How many the file asks for, also where that cannot be the quantity. */
+  count: number;
+}
 
 interface PriceContext {
   readers: CellReaders;
@@ -103,7 +106,7 @@ export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
   const isTooLarge = cents / 100 > LIMITS.price;
   if (isQuantity && (isTooLarge || cents % count === 0)) {
     const forOne = cost === undefined || isTooLarge ? (price?.value ?? null) : cents / count / 100;
-    return { price: forOne, quantity: count, priceComfort, currency };
+    return { price: forOne, quantity: count, count, priceComfort, currency };
   }
   if (counted && !counted.hasUnit) cells.keep(counted.text, { heading: counted.place.heading || 'Quantity' });
   const isWhole = cost !== undefined && !isTooLarge;
@@ -114,5 +117,5 @@ export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
       : `A quantity of ${count} doesn't fit its field, and goes to the notes`
   );
   const whole = isWhole ? cents / 100 : (price?.value ?? null);
-  return { price: whole, quantity: 1, priceComfort, currency };
+  return { price: whole, quantity: 1, count, priceComfort, currency };
 }

@@ -12,14 +12,32 @@ interface PurchaseContext {
   currencies: readonly string[] | null;
   /** What the heading above the row says, such as "Bought". */
   sectionStatus?: Status;
+  /** How many the row asks for. */
+  count: number;
   isExport: boolean;
+}
+
+/** The end of "2 of 8" and "2/8". */
+const OUT_OF = / ?(?:of|\/) ?\d+$/;
+
+/** A count of those bought is a purchase only if it covers all that the row asks for. */
+function readStatuses(cells: RowCells, { readers, count }: PurchaseContext): Status[] {
+  return cells.every('status', (text, place) => {
+    const status = readers.status(text, place);
+    const bought = status === 'purchased' && readers.count(text.replace(OUT_OF, ''));
+    if (!bought || bought === count) return status;
+    cells.keep(text, place);
+    if (bought > count) return status;
+    cells.remark('status', `With ${bought} of ${count} bought, it stays Wanted`);
+    return 'wanted';
+  });
 }
 
 /** A row's status, with only the day and the amount of a purchase that the file gives as such. */
 export function readRowPurchase(cells: RowCells, context: PurchaseContext): RowPurchase {
   const { readers, sectionStatus = 'wanted', isExport } = context;
   // "To read" beside "Owned: yes" is Purchased.
-  const statuses = cells.every('status', readers.status);
+  const statuses = readStatuses(cells, context);
   const stated = cells.struck
     ? 'purchased'
     : (statuses.find((each) => each !== 'wanted') ?? statuses[0]);

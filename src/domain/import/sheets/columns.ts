@@ -97,16 +97,19 @@ function priceScore(column: Profile, hasHeader: boolean): number {
   return unlike > 0.7 || (at === 0 && !hasCents) ? -1 : byCells + 1 - unlike;
 }
 
+const ASKED_FOR = /^(?:needs?|needed|requested|desired)$/i;
+
 /** The field of a column that is neither the names' nor the prices'. */
-function otherField(column: Profile): ColumnField {
+function otherField(column: Profile, countsBought: boolean): ColumnField {
   const { heading, share, shareThat, isRowNumbers, filled, distinct } = column;
   const field = headedAs(column);
   if (field === 'skip') return 'skip';
   // Under "Link", a picture may be all that shows which thing is meant.
   if (share('picture') > 0.5) return field === 'url' ? 'extra' : 'skip';
   if (share('link') > 0.5) return 'url';
-  // Beside a price, an "Amount" of 2 is a count.
-  if (/^amount$/i.test(heading) && shareThat((cell) => /^\d{1,3}$/.test(cell)) === 1)
+  // Beside a price, an "Amount" of 2 is a count. So is a "Need" of 10 beside a "Have" of 3.
+  const mayCount = /^amount$/i.test(heading) || (countsBought && ASKED_FOR.test(heading));
+  if (mayCount && shareThat((cell) => /^\d{1,3}$/.test(cell)) === 1)
     return 'quantity';
   if (field === 'name' || field === 'price') return 'extra';
   if (field === 'status' && share('date') > 0.5) return 'purchasedOn';
@@ -184,6 +187,7 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
       headingStrength(second.heading) > STRENGTHS.vague &&
       !isTotal(second) &&
       second.filled > (best?.filled ?? 0));
+  const countsBought = profiles.some((column) => headedAs(column) === 'status' && column.share('number') > 0.5);
 
   return profiles.map((column) => {
     const { heading, hasCents } = column;
@@ -198,7 +202,7 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
         inDoubt: sharesHeading || (headingStrength(heading) <= STRENGTHS.vague && !isPlain),
       };
     }
-    const field = column === name ? 'name' : otherField(column);
+    const field = column === name ? 'name' : otherField(column, countsBought);
     return { heading, field: field === 'quantity' && totals ? 'extra' : field };
   });
 }

@@ -204,4 +204,16 @@ export const basisInHeading = memoize((heading: string): PriceBasis | undefined 
   return FOR_ALL.test(words) ? 'all' : FOR_ONE.test(words) ? 'one' : undefined;
 });
 
+/** The words that leave "Bought" or "Owned" meaning what it says, as "not" and "to be" do not. */
+const PLAIN_STATUS_WORDS = new Set(
+  `status owned bought purchased purchase order already yet is has have been i we it item gift
+  qty quantity amount total units copies how many y n yes`.split(/\s+/)
+);
+
+/** Under a heading such as "Pre-owned OK?" or "Not bought yet", a yes is no purchase. */
+export function qualifiesStatus(heading: string): boolean {
+  if (matchWholeHeading(heading) || matchHeading(heading)?.field !== 'status') return false;
+  return splitWords(heading).some((word) => !PLAIN_STATUS_WORDS.has(word));
+}
+
 export const headingStrength = (heading: string): number => matchHeading(heading)?.strength ?? 0;

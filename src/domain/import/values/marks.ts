@@ -2,7 +2,7 @@
 import { fold } from '../../text/text';
 import type { Priority, Status } from '../../types';
 import type { Ask } from '../types';
-import { STRENGTHS, headingStrength } from './headings';
+import { STRENGTHS, headingStrength, qualifiesStatus } from './headings';
 
 /** Folded words, with _ for a space, by what they mean. */
 function vocabulary<Value>(entries: [Value, string][]): (text: string) => Value | undefined {
@@ -75,6 +75,7 @@ const MARKDOWN_MARKS = new Map([
 
 /** A yes means Purchased, and so does a count under a heading such as "Owned". */
 export function statusInCell(cell: string, heading: string): Status | undefined {
+  if (qualifiesStatus(heading)) return statusNamed(cell);
   const isCount = /^\d/.test(cell) && headingStrength(heading) < STRENGTHS.sure;
   if (isCount) return /^0+(?:[.,]0+)?$/.test(cell) ? 'wanted' : 'purchased';
   return yesOrNo(MARKDOWN_MARKS.get(cell) ?? cell) ?? statusNamed(cell);
