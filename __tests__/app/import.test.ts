@@ -328,3 +328,15 @@ test('a row shows the amounts and dates that its lines gave it', async () => {
   expect(tickBox(/^Lamp.*Comfort 50.00\sUSD, Target Dec 20, 2027/)).toBeChecked();
   expect(tickBox(/^Rug, Purchased, Paid 80.00\sUSD/)).toBeChecked();
 });
+
+test('Currency starts at the list’s own, and can be set back to the default', async () => {
+  storeDesk();
+  await openOn('Item,Price (£),Sale price\nCoat,225,\nLoafers,175,122.50');
+  expect(screen.getByText(/add up to 347.50\sGBP/)).toBeOnTheScreen();
+  await tap(/^Currency.*GBP/);
+  await write('Search by code or name', 'USD');
+  await fire(screen.getByRole('radio', { name: /^USD/ }), 'press');
+  await settle();
+  await tap('Import 2 wishes');
+  expect(allWishes().map(({ currency }) => currency)).toEqual(['GBP', 'USD']);
+});

@@ -414,3 +414,24 @@ test('a header of unknown words can be ticked as a wish', () => {
     fields: { name: 'Lamp' },
   });
 });
+
+test.each([
+  ['Item,Price (£),Sale price\nCoat,225,\nLoafers,175,122.50', 'GBP'],
+  ['Item,Price (£),Sale price\nLoafers,175,122.50', 'GBP'],
+  ['Item;Price\nLamp;18,75 €\nSofa;1.299', 'EUR'],
+  ['Item,Price,Currency\nLamp,40,CHF\nRug,90,', 'CHF'],
+  ['Lampe 49,-\nTeppich 89 €', 'EUR'],
+  ['Item,Price\nLamp,£40\nRug,90 €\nMug,5', 'USD'],
+  ['Item,Price\nLamp,40', 'USD'],
+  ['Lamp 40 €\nSocks', 'USD'],
+])('rows of %j that name no currency start in %s', (text, currency) => {
+  expect(read(text).currency).toBe(currency);
+  expect(read(text, '', { currency: 'CAD', currencyIsChosen: true }).currency).toBe('CAD');
+});
+
+test('a price with no sign follows the answer about the list’s sign', () => {
+  const text = 'Item,Price\nSaw,40 kr\nAxe,90';
+  const [{ id }] = read(text).questions;
+  expect(read(text).currency).toBe('SEK');
+  expect(read(text, '', { answers: { [id]: 'NOK' } }).currency).toBe('NOK');
+});

@@ -27,7 +27,7 @@ export function CorrectionSheet({ row, preview, onClose }: Props): ReactElement 
   const { locale } = preview.choices;
   const { name, url, price, quantity, priceComfort } = row.fields;
   const [separatedLines, setSeparatedLines] = useState(preview.choices.separatedLines);
-  const currency = row.fields.currency ?? preview.choices.currency;
+  const currency = row.fields.currency ?? preview.currency;
   const form = useForm({
     resolver: zodResolver(correctionSchema(locale, currency, priceComfort !== null)),
     defaultValues: {

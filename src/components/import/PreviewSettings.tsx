@@ -6,7 +6,7 @@ import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { ErrorText } from '@/components/ui/Field';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import { withField } from '@/domain/import/columnFields';
-import type { ReadRow } from '@/domain/import/types';
+import { hasUnsignedAmount } from '@/domain/import/listCurrency';
 import { useLists } from '@/hooks/library/useLibrary';
 import { findListByName } from '@/domain/library/lists';
 import type { ImportTarget } from '@/stores/actions/importActions';
@@ -20,9 +20,6 @@ import type { ReadAs } from './useReadAs';
 const LISTS_NAMED = 3;
 const TEXT_FORMS = { note: 'Note', table: 'Table' };
 
-const hasBarePrice = ({ fields }: ReadRow): boolean =>
-  fields.price !== null && fields.currency === null;
-
 /** Where the wishes go and how the text was read, each a tap from being changed. */
 export function PreviewSettings(props: {
   preview: ImportPreview;
@@ -30,7 +27,7 @@ export function PreviewSettings(props: {
   target: ImportTarget;
 }): ReactElement {
   const { preview, readAs, target } = props;
-  const { tables, choices, rows, choose, setColumns } = preview;
+  const { tables, currency, rows, choose, setColumns } = preview;
   const lists = useLists();
   const [sheet, setSheet] = useState<string | null>(null);
   const close = (): void => setSheet(null);
@@ -38,7 +35,7 @@ export function PreviewSettings(props: {
     () => [...new Set(rows.filter((row) => row.list || !row.reason).map(({ list }) => list))],
     [rows]
   );
-  const needsCurrency = useMemo(() => rows.some(hasBarePrice), [rows]);
+  const needsCurrency = useMemo(() => rows.some(hasUnsignedAmount), [rows]);
   const usesOwnLists = listNames.some((name) => name !== null);
   const described = (usesOwnLists ? listNames : [null])
     .map((name) => name ?? target.name)
@@ -92,7 +89,7 @@ export function PreviewSettings(props: {
           <Row
             label="Currency"
             hint="For prices with no sign"
-            value={choices.currency}
+            value={currency}
             onPress={() => setSheet('currency')}
           />
         )}
@@ -113,8 +110,8 @@ export function PreviewSettings(props: {
       {sheet === 'currency' && (
         <CurrencySheet
           title="Currency"
-          value={choices.currency}
-          onChoose={(currency) => choose({ currency })}
+          value={currency}
+          onChoose={(chosen) => choose({ currency: chosen, currencyIsChosen: true })}
           onClose={close}
         />
       )}

@@ -35,8 +35,8 @@ export function PreviewStep({ list, imported, onImported }: Props): ReactElement
   const readAs = useReadAs(list);
   const preview = useImportPreview(readAs.list);
   const upToDate = preview.upToDate && !readAs.switching;
-  const { rows, ticked, isTicked, setTicked } = preview;
-  const { currency, locale } = preview.choices;
+  const { rows, currency, ticked, isTicked, setTicked } = preview;
+  const { locale } = preview.choices;
   const listId = usePastedListStore((state) => state.listId);
   const target = useLists().find(({ id }) => id === listId) ?? { name: readAs.list.name };
   const { show, leaveMadeList } = useLeaveImport();

@@ -7,19 +7,19 @@ import type { ImportPreview } from './useImportPreview';
 
 /** The ticked rows' prices times their quantities, whatever their status. A wrong reading shows here. */
 export function TickedSum({ preview }: { preview: ImportPreview }): ReactElement | null {
-  const { ticked, choices } = preview;
+  const { ticked, choices, currency: unsigned } = preview;
   const sum = useMemo(
     () =>
       sumCosts(
         ticked.map(({ fields: { price, quantity, currency } }) => ({
           price,
           quantity,
-          currency: currency ?? choices.currency,
+          currency: currency ?? unsigned,
           status: 'wanted',
           paid: null,
         }))
       ),
-    [ticked, choices.currency]
+    [ticked, unsigned]
   );
   if (sum.length === 0) return null;
   return (

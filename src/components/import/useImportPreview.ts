@@ -80,6 +80,7 @@ export function useImportPreview(list: ParsedList): ImportPreview {
   );
   const [reading, setReading] = useState<Reading>(() => ({
     rows: [],
+    currency: choices.currency,
     questions: [],
     settledQuestions: [],
     columnValues: new Map(),

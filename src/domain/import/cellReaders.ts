@@ -26,7 +26,7 @@ export interface CellReaders {
   listName: (cell: string) => string | null;
 }
 
-const AMOUNTS: ColumnField[] = ['price', 'lineTotal', 'priceComfort', 'amountPaid'];
+export const AMOUNTS: ColumnField[] = ['price', 'lineTotal', 'priceComfort', 'amountPaid'];
 const DATES: ColumnField[] = ['targetDate', 'decisionDate', 'createdAt', 'purchasedOn', 'pausedAt'];
 const INSTANT = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
@@ -34,8 +34,9 @@ const INSTANT = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 export function* createCellReaders(
   table: ListTable,
   places: ColumnPlaces,
-  { choices, ask, meanings }: ReadContext
+  context: ReadContext
 ): Steps<CellReaders> {
+  const { choices, ask, meanings } = context;
   function* distinctCells(fields: ColumnField[]): Steps<string[]> {
     const distinct = new Set<string>();
     for (const { at } of fields.flatMap((field) => places[field] ?? [])) {
@@ -52,7 +53,7 @@ export function* createCellReaders(
   const noon = memoize((each: Day) => dayToDate(each).toISOString());
   const isRealDay = memoize(isDay);
   return {
-    price: yield* createPriceReader(yield* distinctCells(AMOUNTS), choices, ask),
+    price: yield* createPriceReader(yield* distinctCells(AMOUNTS), context),
     count: memoize(countInCell),
     day,
     pastMoment: (cell) => {

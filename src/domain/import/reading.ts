@@ -1,5 +1,6 @@
 import type { Steps } from '../utils/steps';
 import { untickRepeated } from './duplicates';
+import { hasUnsignedAmount, unsignedCurrency } from './listCurrency';
 import { createRowReader } from './rowReader';
 import type { Ask, ImportChoices, ImportQuestion, ListReading, ListTable } from './types';
 import { ValueMeanings } from './valueMeanings';
@@ -28,7 +29,8 @@ export function* readRows(tables: ListTable[], choices: ImportChoices): Steps<Li
     return question.answer;
   };
   const meanings = new ValueMeanings(choices.meanings);
-  const context = { choices, ask, meanings, createKey: createKeyMaker() };
+  const currency = yield* unsignedCurrency(tables, choices);
+  const context = { choices, currency, ask, meanings, createKey: createKeyMaker() };
 
   const rows: ListReading['rows'] = [];
   for (const found of tables) {
@@ -49,6 +51,7 @@ export function* readRows(tables: ListTable[], choices: ImportChoices): Steps<Li
   const all = [...questions.values()];
   return {
     rows,
+    currency: rows.some(hasUnsignedAmount) ? currency : choices.currency,
     questions: all.filter(({ settled }) => !settled),
     settledQuestions: all.filter(({ settled }) => settled),
     columnValues: meanings.columns,

@@ -3,7 +3,7 @@ import { formatMoney, toCents } from '../money/money';
 import type { CellReaders } from './cellReaders';
 import type { ColumnPlace, RowCells } from './rowCells';
 import type { TableSums } from './sums';
-import type { Ask, ImportChoices, PriceBasis, ReadFields } from './types';
+import type { Ask, PriceBasis, ReadFields } from './types';
 import { basisInHeading } from './values/headings';
 import { exactAmount, factorInCell, isNear, isProduct } from './values/numbers';
 
@@ -14,7 +14,9 @@ interface RowPrice extends Pick<ReadFields, 'price' | 'priceComfort' | 'currency
 
 interface PriceContext {
   readers: CellReaders;
-  choices: ImportChoices;
+  /** For amounts with no sign. */
+  unsigned: string;
+  locale: string;
   ask: Ask;
   /** What the row's currency cell can mean. */
   currencies: readonly string[] | null;
@@ -41,7 +43,7 @@ const BASIS_OPTIONS = [
 
 /** A row's price for one and its quantity, which together come to what the file says it costs. */
 export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
-  const { readers, choices, ask, currencies, sums } = context;
+  const { readers, unsigned, ask, currencies, sums } = context;
   let currency = null as string | null;
   const takeAmount = (field: 'price' | 'lineTotal' | 'priceComfort'): NumberCell | null =>
     cells.take(field, (text, place) => {
@@ -73,7 +75,7 @@ export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
     const settled = sums.basis === 'one' || headed === 'one' ? 'one' : sums.basis;
     const likeliest = settled ?? headed ?? sums.likelier ?? 'one';
     return ask(`price for ${likeliest}${settled ? ', settled' : ''}`, () => ({
-      text: `Is ${formatMoney(value, currency ?? choices.currency, choices.locale)} the price for one, or for all ${count}?`,
+      text: `Is ${formatMoney(value, currency ?? unsigned, context.locale)} the price for one, or for all ${count}?`,
       options: likeliest === 'all' ? [...BASIS_OPTIONS].reverse() : BASIS_OPTIONS,
       settled: settled !== undefined,
     }));

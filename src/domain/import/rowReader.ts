@@ -66,7 +66,8 @@ export function* createRowReader(
     const basis = isExport || places.lineTotal ? 'one' : row.basis;
     const cost = readRowPrice(cells, {
       readers,
-      choices,
+      unsigned: context.currency,
+      locale: choices.locale,
       ask,
       currencies,
       basis,

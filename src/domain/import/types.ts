@@ -86,6 +86,8 @@ export interface ImportChoices {
   today: Day;
   /** The default one, which a sign such as $ means wherever it can. */
   currency: string;
+  /** The user chose `currency`, so the list's own does not replace it for amounts with no sign. */
+  currencyIsChosen?: boolean;
   keepExtras: boolean;
   /** The user chose one list for all the sheets of a workbook. */
   oneList?: boolean;
@@ -100,6 +102,8 @@ export interface ImportChoices {
 /** What the tables of one list share while they are read. */
 export interface ReadContext {
   choices: ImportChoices;
+  /** For amounts with no sign. */
+  currency: string;
   ask: Ask;
   meanings: ValueMeanings;
   createKey: (text: string) => string;
@@ -142,6 +146,8 @@ export interface ReadRow extends Pick<ListRow, 'line' | 'reason' | 'joinedLines'
 
 export interface ListReading {
   rows: ReadRow[];
+  /** For the rows that name none. */
+  currency: string;
   questions: ImportQuestion[];
   settledQuestions: ImportQuestion[];
   columnValues: ValueMeanings['columns'];

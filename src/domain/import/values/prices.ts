@@ -8,7 +8,7 @@ import {
   parseAmount,
   splitAmount,
 } from '../../money/writtenAmount';
-import type { Ask, ImportChoices } from '../types';
+import type { ReadContext } from '../types';
 import { takeSidePrices } from './sidePrices';
 import { currenciesNamedBy, priceInCell, type WrittenPrice } from './writtenPrice';
 
@@ -42,11 +42,13 @@ export function currenciesInHeading(heading: string): readonly string[] {
   return named.map(currenciesNamedBy).find((currencies) => currencies.length > 0) ?? [];
 }
 
+/** The id of the question which of these currencies a sign means. */
+export const signQuestionId = (currencies: readonly string[]): string => currencies.join();
+
 /** Looks through the amounts of a table, so that each can be read by the rest. */
 export function* createPriceReader(
   cells: string[],
-  choices: ImportChoices,
-  ask: Ask
+  { choices, ask, currency: unsigned }: Pick<ReadContext, 'choices' | 'ask' | 'currency'>
 ): Steps<PriceReader> {
   const written = memoize(currentPriceInCell);
   const proven = new Set<string | undefined>();
@@ -61,7 +63,7 @@ export function* createPriceReader(
     const possible = agreed.length > 0 ? agreed : signed;
     if (possible.length < 2) return possible[0] ?? null;
     if (possible.includes(choices.currency)) return choices.currency;
-    return ask(possible.join(), () => ({
+    return ask(signQuestionId(possible), () => ({
       text: `Which currency is ${price.sign || 'meant'}?`,
       options: possible.map((code) => ({ value: code, label: code })),
     }));
@@ -95,7 +97,7 @@ export function* createPriceReader(
     if (!price) return undefined;
     const currency = resolveCurrency(price, named);
     const groups = (mark: string): boolean =>
-      groupsThousands(mark, price, currency ?? choices.currency);
+      groupsThousands(mark, price, currency ?? unsigned);
     const amount = parseAmount(price.digits, groups, price.times);
     const saysMore =
       price.isRange || (price.end - price.start < cell.length - 1 && /\d/.test(cell));
