@@ -340,3 +340,41 @@ test('Currency starts at the list’s own, and can be set back to the default', 
   await tap('Import 2 wishes');
   expect(allWishes().map(({ currency }) => currency)).toEqual(['GBP', 'USD']);
 });
+
+test('Undo import returns the typed list to the box', async () => {
+  const text = 'Lamp https://a.test/lamp\nRug\nMug';
+  await launch('/import');
+  await write(BOX, text);
+  await tap('Preview');
+  await tap('Import 3 wishes');
+  await tap('Undo import');
+  await tap('Back');
+  expect(field(BOX)).toHaveDisplayValue(text);
+});
+
+test('an import clears the box, and its message’s Undo fills it again', async () => {
+  await launch('/import');
+  await write(BOX, 'Lamp\nRug');
+  await tap('Preview');
+  await tap('Import 2 wishes');
+  expect(usePastedListStore.getState().typed).toBe('');
+  await tap('Undo');
+  act(() => openImport());
+  await settle();
+  expect(field(BOX)).toHaveDisplayValue('Lamp\nRug');
+});
+
+test('a paste replaces an earlier paste in the box, but nothing typed', async () => {
+  const pasteAndReturn = async (text: string): Promise<void> => {
+    device.clipboard.text = text;
+    await tap('Paste');
+    await tap('Back');
+  };
+  await launch('/import');
+  await pasteAndReturn('Lamp');
+  await pasteAndReturn('Rug');
+  expect(field(BOX)).toHaveDisplayValue('Rug');
+  await write(BOX, 'Rug, red');
+  await pasteAndReturn('Mug');
+  expect(field(BOX)).toHaveDisplayValue('Rug, red');
+});

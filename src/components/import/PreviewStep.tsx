@@ -13,7 +13,7 @@ import { useSingleRun } from '@/hooks/async/useSingleRun';
 import { importWishes, newImportRun, takeImportBack } from '@/stores/actions/importActions';
 import { offerUndo } from '@/stores/actions/undo';
 import { endImportEdits } from '@/stores/screen/importEditsStore';
-import { usePastedListStore } from '@/stores/screen/pastedListStore';
+import { clearImportedText, usePastedListStore } from '@/stores/screen/pastedListStore';
 import { column, row as inRow, spacing } from '@/theme';
 import { CorrectionSheet } from './CorrectionSheet';
 import { DetailsStep } from './DetailsStep';
@@ -60,7 +60,7 @@ export function PreviewStep({ list, imported, onImported }: Props): ReactElement
     if (!(await offerUndo(importing, offer))) return;
     const wishes = (await importing).batch.putWishes;
     endImportEdits();
-    usePastedListStore.setState(({ typed, read }) => ({ typed: typed === read ? '' : typed }));
+    clearImportedText();
     if (wishes.some(({ url }) => url)) onImported(wishes);
     else show(wishes);
   };

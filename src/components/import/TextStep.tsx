@@ -9,7 +9,7 @@ import { TextBox } from '@/components/ui/TextBox';
 import { ImportError, type ParsedList } from '@/domain/import/types';
 import { readClipboardText } from '@/services/device/clipboard';
 import { pickListFile } from '@/services/lists/pickListFile';
-import { usePastedListStore } from '@/stores/screen/pastedListStore';
+import { keepPastedText, usePastedListStore } from '@/stores/screen/pastedListStore';
 import { column, sizes, spacing } from '@/theme';
 
 /** Resolves to null where the user cancels. */
@@ -39,7 +39,7 @@ export function TextStep({ busy, failure, onRead }: Props): ReactElement {
   };
   const type = (text: string): void => {
     if (text.length > LONGEST_IN_BOX) read(async () => text);
-    else usePastedListStore.setState({ typed: text });
+    else usePastedListStore.setState({ typed: text, isPaste: false });
   };
   const paste = (): void =>
     read(async () => {
@@ -47,8 +47,7 @@ export function TextStep({ busy, failure, onRead }: Props): ReactElement {
         await readClipboardText(),
         'Nothing to paste. Copy your list first.'
       );
-      if (typed === '' && pasted.length <= LONGEST_IN_BOX)
-        usePastedListStore.setState({ typed: pasted });
+      keepPastedText(pasted.length <= LONGEST_IN_BOX ? pasted : '');
       return pasted;
     });
   const preview = (): void =>

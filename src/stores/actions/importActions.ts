@@ -8,6 +8,7 @@ import { runInSlices } from '@/services/scheduling/runInSlices';
 import { newId } from '@/services/storage/ids';
 import { changeLibrary } from '../library/changeLibrary';
 import { allLists } from '../library/libraryStore';
+import { restoreImportedText } from '../screen/pastedListStore';
 import { newList } from './listActions';
 
 /** A list of the user's, or the name for a new one. */
@@ -53,9 +54,12 @@ export async function importWishes(
   return changeLibrary(() => ({ putLists, putWishes }), { imported: true });
 }
 
-/** Removes the import's wishes, whatever their pages have added, and the lists made only for them. */
-export function takeImportBack({ idsByKey, listIds }: ImportRun): Promise<Change> {
-  return changeLibrary(({ lists, wishes, wishById }) => {
+/**
+ * Removes the import's wishes, whatever their pages have added, and the lists made only for them.
+ * Its text returns to the box.
+ */
+export async function takeImportBack({ idsByKey, listIds }: ImportRun): Promise<Change> {
+  const change = await changeLibrary(({ lists, wishes, wishById }) => {
     const own = new Set(idsByKey.values());
     const inUse = new Set(wishes.map(({ id, wishlistId }) => !own.has(id) && wishlistId));
     return {
@@ -63,4 +67,6 @@ export function takeImportBack({ idsByKey, listIds }: ImportRun): Promise<Change
       removeLists: lists.map(({ id }) => id).filter((id) => listIds.has(id) && !inUse.has(id)),
     };
   });
+  restoreImportedText();
+  return change;
 }
