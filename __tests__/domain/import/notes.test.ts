@@ -477,10 +477,12 @@ test.each([
   '\n$130 total',
   '$130 total',
   '\n= $130',
+  '\n$130',
   '\nPaid: $130',
+  '\n- Paid: $130',
   '\nBudget: $400\nDeadline: Dec 20 2027',
 ])('a closing line about the whole list is no part of the last wish: %j', (closing) => {
-  for (const list of ['Lamp $40\nRug $90\nMug', '## Home\n- Lamp $40\n- Rug $90\n- Mug']) {
+  for (const list of ['Lamp $40\nRug $90\nMug', '## Home\n- Lamp $40\n- Rug $90\n- Mug', '## Home\n- Lamp\n- Rug']) {
     const text = `${list}\n${closing}`;
     expect(readFields(text)).toEqual(readFields(list));
     expect(read(text).skipped.at(-1).text).toBe(closing.split('\n').at(-1));
@@ -489,7 +491,8 @@ test.each([
 
 test('a detail after an empty line belongs to a wish that stands alone', () => {
   expect(briefs('Lamp\n\n$40\n\nRug\n\nPrice: $90')).toEqual(['Lamp | 40 USD', 'Rug | 90 USD']);
-  expect(readFields('6x Chair\n\n354 € total')).toMatchObject([{ quantity: 6, price: 59 }]);
+  for (const text of ['6x Chair\n\n354 € total', 'Chair\nQty: 6\n354 € total'])
+    expect(readFields(text)).toMatchObject([{ quantity: 6, price: 59 }]);
 });
 
 test('every joined line can be made its own row', () => {

@@ -1,6 +1,7 @@
 import { groupBy } from '../../utils/groupBy';
 import type { Steps } from '../../utils/steps';
 import type { NoteLine } from './outline';
+import { isSentence } from './wording';
 
 export const hasOwnPrice = ({ values }: NoteLine): boolean => values.price !== undefined;
 export const hasOwnLink = ({ links }: NoteLine): boolean => links.length > 0;
@@ -46,26 +47,42 @@ const alternates = (lines: NoteLine[], at: number): boolean =>
     return isLevel && name?.name && other?.name === '' && hasOwnPrice(other);
   });
 
-/** The paragraphs that name several things, not counting headings such as "Books:". */
-function listParagraphs(lines: NoteLine[]): Set<number> {
-  const named = lines.filter(
-    ({ name, form, written }) => name && form !== 'heading' && !written.endsWith(':')
-  );
-  const later = named.filter((line, at) => line.paragraph === named[at - 1]?.paragraph);
-  return new Set(later.map(({ paragraph }) => paragraph));
+const mayBeWish = ({ name, form, written }: NoteLine): boolean =>
+  form !== 'heading' && !written.endsWith(':') && !isSentence(name);
+
+/** "Paid: $130" is about the whole list after several wishes and an empty line. A sum needs no gap. */
+function* markClosingLines(lines: NoteLine[]): Steps {
+  // Those of the latest paragraph that has any.
+  let wishes: NoteLine[] = [];
+  // After "6x Chair", "354 € total" is the chairs' own price.
+  let awaitsTotal = false;
+  for (const line of lines) {
+    yield;
+    const [first, second] = wishes;
+    const followsGap = line.paragraph !== first?.paragraph;
+    if (line.name) {
+      if (followsGap || line.form === 'heading') wishes = [];
+      if (mayBeWish(line)) wishes.push(line);
+      awaitsTotal = false;
+    } else if (first && line.depth <= first.depth + 1) {
+      line.closesList = (followsGap && second !== undefined) || (isBareSum(line) && !awaitsTotal);
+      // A bullet would otherwise fall under the last of some plain lines.
+      if (line.closesList) line.depth = Math.min(line.depth, first.depth);
+    }
+    awaitsTotal = !hasOwnPrice(line) && (awaitsTotal || line.values.quantity !== undefined);
+  }
 }
 
 /** A link, a price or a labelled value belongs to the line above, however it is indented. */
 function continues(
   line: NoteLine,
   open: NoteLine[],
-  bridgesGap: (above: NoteLine, line: NoteLine) => boolean,
+  linksComeSingly: boolean,
   alternating: boolean
 ): boolean {
   const [above, parent] = [open.at(-1), open.at(-2)];
-  if (line.name || !above?.name || above.form === 'heading') return false;
-  if (isBareSum(line) && (!above.values.quantity || hasOwnPrice(above))) return false;
-  if (line.form === 'plain') return above.paragraph === line.paragraph || bridgesGap(above, line);
+  if (line.name || line.closesList || !above?.name || above.form === 'heading') return false;
+  if (line.form === 'plain') return above.paragraph === line.paragraph || linksComeSingly || !isBareLink(line);
   const isOwn =
     isLabelledName(line) || (parent?.form === 'bullet' && !hasOwnLink(line) && !alternating);
   if (line.depth !== above.depth || (isOwn && above.label !== 'name')) return false;
@@ -81,10 +98,7 @@ export function* nest(lines: NoteLine[]): Steps<NoteLine[]> {
     for (const child of head.children) taken.add(child);
   }
   const linksComeSingly = !lines.some((line, at) => isBareLink(line) && isBareLink(lines[at + 1]));
-  const lists = listParagraphs(lines);
-  // After several wishes and an empty line, "Paid: $130" is about them all.
-  const bridgesGap = (above: NoteLine, line: NoteLine): boolean =>
-    !lists.has(above.paragraph) && (linksComeSingly || !isBareLink(line));
+  yield* markClosingLines(lines);
 
   const top: NoteLine[] = [];
   const open: NoteLine[] = [];
@@ -95,7 +109,7 @@ export function* nest(lines: NoteLine[]): Steps<NoteLine[]> {
       continues(
         line,
         open,
-        bridgesGap,
+        linksComeSingly,
         !line.name && hasOwnPrice(line) && alternates(lines, at)
       )
     ) {

@@ -16,6 +16,8 @@ export interface NoteLine extends LineParts {
   depth: number;
   hasCheckbox: boolean;
   headsTable?: boolean;
+  /** It has no name, and still is no detail of the wish above it. */
+  closesList?: boolean;
   /** Counts the runs of lines between empty ones. */
   paragraph: number;
   children: NoteLine[];

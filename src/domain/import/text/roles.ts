@@ -42,7 +42,7 @@ const bareLinksUnder = (line: NoteLine): string[] =>
 function hasOwnDetails(line: NoteLine): boolean {
   const links = bareLinksUnder(line);
   return (
-    under(line).some((child) => !child.name && hasLinkOrPrice(child) && !isBareSum(child)) &&
+    under(line).some((child) => !child.name && hasLinkOrPrice(child) && !child.closesList) &&
     links.length <= (isBullet(line) ? new Set(links.map(shopHost)).size : 1) &&
     !namedUnder(line).some((child) => !isSentence(child.name) && looksLikeWish(child))
   );
