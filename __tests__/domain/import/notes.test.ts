@@ -37,6 +37,7 @@ test.each<[string, string]>([
   ['Dad - golf balls ($25)', 'Dad - golf balls | 25 USD'],
   ['Perfume: Chanel $90', 'Perfume: Chanel | 90 USD'],
   ['**Book**: Dune', 'Book: Dune'],
+  ['book: the long way home', 'book: the long way home'],
   ['Title: Dune', 'Dune'],
   ['Gift idea: Scarf $20', 'Scarf | 20 USD'],
   ...[
@@ -445,6 +446,7 @@ test.each([
   ['## Bought\n### Books\n- Dune $10', { status: 'purchased', category: 'Books' }],
   ['## Books\n### High priority\n- Dune $10\n## Games', { priority: 3, category: 'Books' }],
   ['## Books\n### Novels\n- Dune $10\n## Games', { category: 'Novels' }],
+  ['## Books (bought)\n- Dune $10\n## Games', { status: 'purchased', category: 'Books' }],
   ['# Bought\n## To buy\n- Dune $10', { status: 'wanted', category: null }],
   ['- Bought\n  - Books\n    - Dune $10\n    - Emma $8', { status: 'purchased', category: 'Books' }],
   ['Bought:\nDune $10\nEmma $8', { status: 'purchased' }],

@@ -26,6 +26,8 @@ export interface LineParts {
   /** The label and its value, in case it is a wish after all, as "Console: PS5" can be. */
   labelled?: string;
   done: boolean;
+  /** What made it `done`, such as "(bought)" or a tick. */
+  doneMark?: string;
   doubt?: string;
   /** Set where words such as "each" say what the price is for. */
   basis?: PriceBasis;
@@ -182,6 +184,12 @@ function takeCount(text: string, line: LineParts): string {
   return text;
 }
 
+function cutBeforeRemark(text: string, { label }: LineParts): string {
+  // What follows "Book:" is a name, however it is written.
+  const kept = (label === 'name' && OPENING_LABEL.exec(text)?.[0]) || '';
+  return kept + text.slice(kept.length).replace(BEFORE_REMARK, CUT);
+}
+
 function readUnsignedPrice(
   text: string,
   pattern: RegExp,
@@ -201,21 +209,23 @@ export function readLine(written: string, isHeading: boolean): LineParts {
   if (LINK_AMONG_CELLS.test(message)) message = message.replace(CELL_AFTER_LINK, '$1 ');
   const { text: plain, links, asides, struck } = stripMarkup(message);
   if (stamp) asides.push(stamp.slice(0, -2));
+  const doneMark = DONE.exec(plain)?.[0];
   const line: LineParts = {
     name: '',
     links,
     values: {},
     notes: [],
-    done: struck || DONE.test(plain),
+    done: struck || doneMark !== undefined,
+    doneMark,
   };
-  let text = plain.replace(DONE, '').replace(OPEN, '').trim().replace(COLUMN_GAP, CUT);
+  let text = (doneMark ? plain.replace(DONE, '') : plain).replace(OPEN, '').trim().replace(COLUMN_GAP, CUT);
   text = takeInnerLabels(takeOpeningLabel(text, line), line, ['price', 'url']);
   if (!isHeading || !BUDGET.test(text)) text = takePrice(text, line);
   // The price goes first, so that it ends a detail's value: "colour: tan 120€".
   text = takeCount(takeInnerLabels(text, line, DETAILS), line);
 
   text = text.replace(BRACKET_OVER_CUT, CUT);
-  const [name = '', ...rest] = splitAtCuts(text.replace(BEFORE_REMARK, CUT));
+  const [name = '', ...rest] = splitAtCuts(cutBeforeRemark(text, line));
   if (line.values.price === undefined) {
     line.unsigned = readUnsignedPrice(text, NUMBER_APART, asides);
     line.trailing = readUnsignedPrice(text, NUMBER_AT_END, asides);

@@ -37,7 +37,10 @@ const isIndented = (child: NoteLine, parent: NoteLine): boolean =>
 const reasonIfNameless = (line: NoteLine): string | undefined =>
   isNameless(line) ? REASONS.nameless : undefined;
 
-const withSection = ({ sections = [] }: Inherited, { name }: NoteLine): string[] => [...sections, name];
+/** "Books (bought)" counts as two headings. A tick beside a heading may be only decoration. */
+function withSection({ sections = [] }: Inherited, { name, doneMark }: NoteLine): string[] {
+  return doneMark && statusNamed(doneMark) ? [...sections, doneMark, name] : [...sections, name];
+}
 
 const nearestGroup = ({ sections }: Inherited): string | undefined =>
   sections?.findLast((section) => !isTitle(section));

@@ -106,9 +106,12 @@ function splitAtLinks(whole: NoteLine): NoteLine[] {
   return links.map((link) => ({ ...whole, name: '', links: [link], notes, children: [] }));
 }
 
-/** The first line of a text can be its title, unless it says that what follows is bought. */
+const headsPurchases = ({ form, name, written }: NoteLine): boolean =>
+  (form === 'heading' || written !== name) && statusNamed(name) === 'purchased';
+
+/** The first line of a text can be its title, but not if it is "Bought:" or "## Bought". */
 export const mayBeTitle = (line: NoteLine, { lines }: NoteOutline): boolean =>
-  line === lines[0] && statusNamed(line.name) !== 'purchased';
+  line === lines[0] && !headsPurchases(line);
 
 const isPageTitle = (heading: NoteLine, outline: NoteOutline): boolean =>
   heading.depth === 1 && mayBeTitle(heading, outline);
