@@ -98,7 +98,10 @@ test('a quantity with a unit follows the line total, and the unit is kept', () =
   const reading = read(
     'Item,Qty,Price,Total\nPaint,2 cans,30.00,60.00\nTiles,12 m²,25.00,300.00\nHose,2.5m,2.00,5.00\nNails,500 g,8.00,4.00'
   );
-  expect([costs(reading), reading.questions]).toEqual([['2 at 30', '12 at 25', '1 at 5', '1 at 4'], []]);
+  expect([costs(reading), reading.questions]).toEqual([
+    ['2 at 30', '12 at 25', '1 at 5', '1 at 4'],
+    [],
+  ]);
   expect(reading.wishes.map(({ fields }) => fields.notes)).toEqual([
     'Qty: 2 cans',
     'Qty: 12 m²',

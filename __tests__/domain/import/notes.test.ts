@@ -448,7 +448,10 @@ test.each([
   ['## Books\n### Novels\n- Dune $10\n## Games', { category: 'Novels' }],
   ['## Books (bought)\n- Dune $10\n## Games', { status: 'purchased', category: 'Books' }],
   ['# Bought\n## To buy\n- Dune $10', { status: 'wanted', category: null }],
-  ['- Bought\n  - Books\n    - Dune $10\n    - Emma $8', { status: 'purchased', category: 'Books' }],
+  [
+    '- Bought\n  - Books\n    - Dune $10\n    - Emma $8',
+    { status: 'purchased', category: 'Books' },
+  ],
   ['Bought:\nDune $10\nEmma $8', { status: 'purchased' }],
   [
     '# Winter\n## Bought\n### Books\n| Item | Price |\n|---|---|\n| Dune | 10 |',
@@ -484,7 +487,11 @@ test.each([
   '\n- Paid: $130',
   '\nBudget: $400\nDeadline: Dec 20 2027',
 ])('a closing line about the whole list is no part of the last wish: %j', (closing) => {
-  for (const list of ['Lamp $40\nRug $90\nMug', '## Home\n- Lamp $40\n- Rug $90\n- Mug', '## Home\n- Lamp\n- Rug']) {
+  for (const list of [
+    'Lamp $40\nRug $90\nMug',
+    '## Home\n- Lamp $40\n- Rug $90\n- Mug',
+    '## Home\n- Lamp\n- Rug',
+  ]) {
     const text = `${list}\n${closing}`;
     expect(readFields(text)).toEqual(readFields(list));
     expect(read(text).skipped.at(-1).text).toBe(closing.split('\n').at(-1));

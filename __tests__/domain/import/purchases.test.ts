@@ -63,7 +63,10 @@ test('an empty line ends a block of plain lines under "Bought:"', () => {
     'Mat: purchased',
     'Mirror: wanted',
   ]);
-  expect(statuses('Bought:\n\nTowels $40\n\nMat $15')).toEqual(['Towels: purchased', 'Mat: purchased']);
+  expect(statuses('Bought:\n\nTowels $40\n\nMat $15')).toEqual([
+    'Towels: purchased',
+    'Mat: purchased',
+  ]);
 });
 
 test.each([

@@ -23,7 +23,9 @@ function* signsIn({ columns, rows }: ListTable): Steps<(readonly string[])[]> {
       if (!shape || seen.has(shape)) continue;
       seen.add(shape);
       signs.push(
-        column.field === 'currency' ? currenciesNamedBy(shape) : (priceInCell(shape)?.currencies ?? [])
+        column.field === 'currency'
+          ? currenciesNamedBy(shape)
+          : (priceInCell(shape)?.currencies ?? [])
       );
       yield;
     }

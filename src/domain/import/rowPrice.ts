@@ -110,7 +110,8 @@ export function readRowPrice(cells: RowCells, context: PriceContext): RowPrice {
     const forOne = cost === undefined || isTooLarge ? (price?.value ?? null) : cents / count / 100;
     return { price: forOne, quantity: count, count, priceComfort, currency };
   }
-  if (counted && !counted.hasUnit) cells.keep(counted.text, { heading: counted.place.heading || 'Quantity' });
+  if (counted && !counted.hasUnit)
+    cells.keep(counted.text, { heading: counted.place.heading || 'Quantity' });
   const isWhole = cost !== undefined && !isTooLarge;
   cells.remark(
     'quantity',

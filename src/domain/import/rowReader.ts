@@ -77,7 +77,13 @@ export function* createRowReader(
       cells.remark('price', 'Its price is a guess: see Columns');
 
     const section = readSections(row.sections);
-    const purchase = readRowPurchase(cells, { readers, currencies, sectionStatus: section.status, count: cost.count, isExport });
+    const purchase = readRowPurchase(cells, {
+      readers,
+      currencies,
+      sectionStatus: section.status,
+      count: cost.count,
+      isExport,
+    });
     const lacksAmount = purchase.status === 'purchased' && !purchase.paid && cost.price !== null;
     const notes = cells.every('notes', String);
     cells.take('extra', () => null);

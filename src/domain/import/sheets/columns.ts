@@ -109,8 +109,7 @@ function otherField(column: Profile, countsBought: boolean): ColumnField {
   if (share('link') > 0.5) return 'url';
   // Beside a price, an "Amount" of 2 is a count. So is a "Need" of 10 beside a "Have" of 3.
   const mayCount = /^amount$/i.test(heading) || (countsBought && ASKED_FOR.test(heading));
-  if (mayCount && shareThat((cell) => /^\d{1,3}$/.test(cell)) === 1)
-    return 'quantity';
+  if (mayCount && shareThat((cell) => /^\d{1,3}$/.test(cell)) === 1) return 'quantity';
   if (field === 'name' || field === 'price') return 'extra';
   if (field === 'status' && share('date') > 0.5) return 'purchasedOn';
   if (field === 'status' && share('money') > 0.5) return 'amountPaid';
@@ -187,7 +186,9 @@ export function* guessColumns(headings: string[], rows: ListRow[]): Steps<ListCo
       headingStrength(second.heading) > STRENGTHS.vague &&
       !isTotal(second) &&
       second.filled > (best?.filled ?? 0));
-  const countsBought = profiles.some((column) => headedAs(column) === 'status' && column.share('number') > 0.5);
+  const countsBought = profiles.some(
+    (column) => headedAs(column) === 'status' && column.share('number') > 0.5
+  );
 
   return profiles.map((column) => {
     const { heading, hasCents } = column;

@@ -218,7 +218,10 @@ export function readLine(written: string, isHeading: boolean): LineParts {
     done: struck || doneMark !== undefined,
     doneMark,
   };
-  let text = (doneMark ? plain.replace(DONE, '') : plain).replace(OPEN, '').trim().replace(COLUMN_GAP, CUT);
+  let text = (doneMark ? plain.replace(DONE, '') : plain)
+    .replace(OPEN, '')
+    .trim()
+    .replace(COLUMN_GAP, CUT);
   text = takeInnerLabels(takeOpeningLabel(text, line), line, ['price', 'url']);
   if (!isHeading || !BUDGET.test(text)) text = takePrice(text, line);
   // The price goes first, so that it ends a detail's value: "colour: tan 120€".

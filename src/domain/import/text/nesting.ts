@@ -82,7 +82,8 @@ function continues(
 ): boolean {
   const [above, parent] = [open.at(-1), open.at(-2)];
   if (line.name || line.closesList || !above?.name || above.form === 'heading') return false;
-  if (line.form === 'plain') return above.paragraph === line.paragraph || linksComeSingly || !isBareLink(line);
+  if (line.form === 'plain')
+    return above.paragraph === line.paragraph || linksComeSingly || !isBareLink(line);
   const isOwn =
     isLabelledName(line) || (parent?.form === 'bullet' && !hasOwnLink(line) && !alternating);
   if (line.depth !== above.depth || (isOwn && above.label !== 'name')) return false;

@@ -162,7 +162,8 @@ export function* noteToTable(outline: NoteOutline): Steps<ListTable> {
         const isThing = line.hasCheckbox && indented === 'mixed';
         const isCategory = hasIndented ? !isThing : name.split(' ').length <= WORDS_IN_CATEGORY;
         const below: Inherited = {
-          sections: role === 'heading' && isCategory ? withSection(inherited, line) : inherited.sections,
+          sections:
+            role === 'heading' && isCategory ? withSection(inherited, line) : inherited.sections,
           parent: isThing ? name : undefined,
           reason: role === 'aside' ? REASONS.aside : inherited.reason,
         };

@@ -148,8 +148,7 @@ export function* parseOutline(text: string): Steps<NoteOutline> {
       const heading = headings.at(-1);
       if (heading) heading.headsTable = true;
       if (!grid) outline.grids.push((grid = []));
-      if (!TABLE_RULE.test(words))
-        grid.push({ line, cells: splitTableRow(words), sections });
+      if (!TABLE_RULE.test(words)) grid.push({ line, cells: splitTableRow(words), sections });
       continue;
     }
     grid = undefined;

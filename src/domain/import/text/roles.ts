@@ -100,7 +100,10 @@ function findParagraphHeadings(siblings: NoteLine[]): Set<NoteLine> {
   const plain = siblings.filter(({ form, name }) => form === 'plain' && name);
   const runs = [...groupBy(plain, (line) => line.paragraph).values()].filter((run) => run[1]);
   const isHeaded = ([head, ...rest]: NoteLine[]): boolean =>
-    head !== undefined && GROUP_NAME.test(head.written) && !head.children[0] && rest.every(hasOwnPrice);
+    head !== undefined &&
+    GROUP_NAME.test(head.written) &&
+    !head.children[0] &&
+    rest.every(hasOwnPrice);
   const areHeaded = runs.filter((run) => run[2]).length > 1 && runs.every(isHeaded);
   return new Set(areHeaded ? runs.map(([head]) => head as NoteLine) : []);
 }

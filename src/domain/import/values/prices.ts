@@ -96,8 +96,7 @@ export function* createPriceReader(
     const price = written(cell);
     if (!price) return undefined;
     const currency = resolveCurrency(price, named);
-    const groups = (mark: string): boolean =>
-      groupsThousands(mark, price, currency ?? unsigned);
+    const groups = (mark: string): boolean => groupsThousands(mark, price, currency ?? unsigned);
     const amount = parseAmount(price.digits, groups, price.times);
     const saysMore =
       price.isRange || (price.end - price.start < cell.length - 1 && /\d/.test(cell));
