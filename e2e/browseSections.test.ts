@@ -101,9 +101,11 @@ appTest(
     await page.mouse.down();
     await page.mouse.move(x - 200, y, { steps: 12 });
     await page.mouse.up();
+    // The scroll view repeats its last event a moment after it has stopped.
+    await scroller(page).dispatchEvent('scroll');
+    await settles(() => takesTouches(page), false);
     const pause = await control(page, 'Pause').boundingBox();
     assert.ok(pause.y <= y && y <= pause.y + pause.height);
-    await settles(() => takesTouches(page), false);
 
     await thumb(page).press('ArrowDown');
     await settles(async () => Number(await thumb(page).getAttribute('aria-valuenow')) >= 10, true);

@@ -104,8 +104,11 @@ export function WishCollection({ view, header, onScrolled, onMenu, ref }: Props)
   useEffect(close, [close, queryKey, size, swipes]);
 
   const [scrollY] = useState(() => new Animated.Value(0));
+  const lastOffset = useRef(0);
   const onScroll = useLatestCallback((offset: number) => {
-    close();
+    // A scroll view repeats its last event once it has stopped, when a swipe may have begun.
+    if (offset !== lastOffset.current) close();
+    lastOffset.current = offset;
     scroll.onScroll(offset);
   });
   const scrollEvent = useMemo(
