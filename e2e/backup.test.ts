@@ -6,23 +6,28 @@ import { generateWishes } from '../scripts/samples/generated';
 import { asStored, sampleList, sampleWish } from '../scripts/samples/records';
 import { appTest } from './support/appTest';
 import { audit } from './support/audit';
-import { control, pictureSize, sees, settles, storedRecords, tap, wipe } from './support/steps';
+import {
+  control,
+  download,
+  pictureSize,
+  sees,
+  settles,
+  storedRecords,
+  tap,
+  upload,
+  wipe,
+} from './support/steps';
 
 const SAMPLE = '__tests__/fixtures/backup-format-2.zip';
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' } as const;
 
-async function choose(page: Page, buffer: Buffer, opener = 'Restore from a backup') {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, opener);
-  await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
-}
+const choose = (page: Page, buffer: Buffer, opener = 'Restore from a backup') =>
+  upload(page, opener, { name: 'backup.zip', mimeType: 'application/zip', buffer });
 
-async function download(page: Page): Promise<Buffer> {
-  const started = page.waitForEvent('download');
-  await tap(page, /^Back up now/);
-  const file = await started;
-  assert.match(file.suggestedFilename(), /^Wishlist backup \d{4}-\d\d-\d\d \d{4}\.zip$/);
-  return readFile(await file.path());
+async function downloadBackup(page: Page): Promise<Buffer> {
+  const { name, buffer } = await download(page, /^Back up now/);
+  assert.match(name, /^Wishlist backup \d{4}-\d\d-\d\d \d{4}\.zip$/);
+  return buffer;
 }
 
 /** A stored value of the app's IndexedDB, as bytes. */
@@ -65,7 +70,7 @@ appTest(
 
     await tap(page, 'Settings');
     await context.setOffline(true);
-    const zip = await download(page);
+    const zip = await downloadBackup(page);
     await sees(page, "The backup went to your browser's downloads.");
     await audit(page, 'Settings');
     await context.setOffline(false);
@@ -106,7 +111,7 @@ appTest(
 
     await page.evaluate(`for (let size = 2 ** 23; size >= 1; size >>= 1)
       try { localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size); } catch {}`);
-    assert.ok(unzip(await download(page)).has('pictures/oak-chair.png'));
+    assert.ok(unzip(await downloadBackup(page)).has('pictures/oak-chair.png'));
     await sees(page, /^The backup went to your browser's downloads\. .*couldn't note the day/);
   },
   {
@@ -170,7 +175,7 @@ appTest(
   async ({ page }) => {
     await control(page, 'Not now').waitFor();
     await audit(page, 'the suggestion');
-    await download(page);
+    await downloadBackup(page);
     await control(page, 'Not now').waitFor({ state: 'detached' });
 
     await page.evaluate(() => {

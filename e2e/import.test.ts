@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
 import { appTest } from './support/appTest';
 import { audit } from './support/audit';
@@ -8,6 +7,7 @@ import {
   control,
   countImageFiles,
   DESK,
+  download,
   field,
   onDesk,
   productPage,
@@ -16,13 +16,11 @@ import {
   shows,
   storedRecords,
   tap,
+  upload,
 } from './support/steps';
 
-async function chooseFile(page: Page, name: string, content: string | Buffer): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
+const chooseFile = (page: Page, name: string, content: string | Buffer) =>
+  upload(page, 'Choose a file', { name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 
 const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
@@ -116,11 +114,8 @@ appTest(
         .sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
     await tap(page, 'List options');
     const before = await fieldsOfStored();
-    const downloading = page.waitForEvent('download');
-    await tap(page, 'Export as CSV');
-    const download = await downloading;
-    assert.equal(download.suggestedFilename(), 'Desk.csv');
-    const file = await readFile(await download.path());
+    const { name, buffer: file } = await download(page, 'Export as CSV');
+    assert.equal(name, 'Desk.csv');
 
     await page.evaluate(() => localStorage.clear());
     await page.goto('/settings');

@@ -1,6 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
-import type { Page } from 'playwright-core';
 import { variantPage } from '../scripts/samples/variantPage';
 import { appTest } from './support/appTest';
 import { audit } from './support/audit';
@@ -8,6 +6,7 @@ import { stored, TODAY } from './support/planning';
 import type { Shop } from './support/shop';
 import {
   control,
+  download,
   field,
   pictureSize,
   productPage,
@@ -18,6 +17,7 @@ import {
   shows,
   storedRecords,
   tap,
+  upload,
   wipe,
 } from './support/steps';
 
@@ -33,19 +33,6 @@ function coatPage(shop: Shop, price: number): string {
     }));
   });
   return shop.page('/mantel', variantPage('Wollmantel', variants));
-}
-
-async function download(page: Page, button: string | RegExp) {
-  const started = page.waitForEvent('download');
-  await tap(page, button);
-  const file = await started;
-  return { name: file.suggestedFilename(), buffer: await readFile(await file.path()) };
-}
-
-async function upload(page: Page, button: string, file): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, button);
-  await (await chooser).setFiles(file);
 }
 
 appTest(

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from 'playwright-core';
 import type { Settings, Wish } from '@/domain/types';
 import { asStored, sampleList, sampleWish } from '../../scripts/samples/records';
@@ -105,11 +106,32 @@ export async function sortBy(page: Page, name: string): Promise<void> {
   await tap(page, new RegExp(`^${name},`), 'radio');
 }
 
-export async function choosePhoto(page: Page, buffer: Buffer): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Choose photo');
-  await (await chooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+interface NamedFile {
+  name: string;
+  buffer: Buffer;
 }
+
+/** Taps a button that opens a file chooser, and picks this file there. */
+export async function upload(
+  page: Page,
+  button: Name,
+  file: NamedFile & { mimeType: string }
+): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, button);
+  await (await chooser).setFiles(file);
+}
+
+/** Taps a button that starts a download, and gives its file. */
+export async function download(page: Page, button: Name): Promise<NamedFile> {
+  const started = page.waitForEvent('download');
+  await tap(page, button);
+  const file = await started;
+  return { name: file.suggestedFilename(), buffer: await readFile(await file.path()) };
+}
+
+export const choosePhoto = (page: Page, buffer: Buffer) =>
+  upload(page, 'Choose photo', { name: 'photo.png', mimeType: 'image/png', buffer });
 
 /** The size of the picture with that description, once it has loaded. */
 export async function pictureSize(page: Page, description: Name): Promise<number[]> {
