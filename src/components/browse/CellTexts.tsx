@@ -8,7 +8,7 @@ import { STATUS_NAMES } from '@/domain/wish/status';
 import type { Status, Wish } from '@/domain/types';
 import { colors, row, spacing, tones, type } from '@/theme';
 import { FACT_SCALE, type CellSize } from './cellSize';
-import { allotLines, FACT_GAP, fitDetails, fitPrice, detailShrink } from './textFit';
+import { allotLines, FACT_GAP, fitDetails, fitPrice, detailShrink, isCompactRow } from './textFit';
 
 interface Props {
   wish: Wish;
@@ -18,8 +18,6 @@ interface Props {
   showsName: boolean;
   style: ViewStyle;
 }
-
-const isCompactRow = ({ layout, compact }: CellSize): boolean => compact && layout === 'list';
 
 /** A cell's name for screen readers: its visible words, in the order in which they are drawn. */
 export function getCellLabel(wish: Wish, content: CellContent, size: CellSize): string {

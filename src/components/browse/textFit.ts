@@ -45,6 +45,9 @@ export function allotLines(
   return needed > most ? { name: 1, facts: most + 1 } : { name: 2, facts: most };
 }
 
+export const isCompactRow = ({ layout, compact }: CellSize): boolean =>
+  compact && layout === 'list';
+
 const DETAIL_SEPARATOR = ' · ';
 
 /** An ellipsis would leave little of a text this short. */
@@ -57,19 +60,23 @@ const LEAST_SHOWN = 2;
 export const detailShrink = ({ length }: string): number =>
   length <= NEVER_SHORTENED ? 0 : length;
 
+/** Only in a compact row do the details share their line, with the facts and the status. */
+function roomForDetails(facts: CellContent['facts'], size: CellSize): number {
+  if (!isCompactRow(size)) return size.textWidth;
+  const factsWidth = facts.reduce((sum, { text }) => sum + captionWidth(text) + FACT_GAP, 0);
+  return size.textWidth - factsWidth - (size.stacked ? 0 : STATUS_WIDTH);
+}
+
 /**
  * The lines of brand, size and colour. A tile gives the first its own line before it shortens any.
  * A line that is too long is split into parts that shrink apart, if a little of each then shows.
  * Any other is one text, which is quicker to draw.
  */
 export function fitDetails({ details, facts }: CellContent, size: CellSize): string[][] {
-  const { layout, compact, stacked, textWidth } = size;
-  const sharesLine = layout === 'list' && compact;
-  const factsWidth = facts.reduce((sum, { text }) => sum + captionWidth(text) + FACT_GAP, 0);
-  const room = sharesLine ? textWidth - factsWidth - (stacked ? 0 : STATUS_WIDTH) : textWidth;
+  const room = roomForDetails(facts, size);
   const fits = (line: string[]): boolean => captionWidth(line.join(DETAIL_SEPARATOR)) <= room;
   const lines =
-    layout === 'grid' && !fits(details) ? [details.slice(0, 1), details.slice(1)] : [details];
+    size.layout === 'grid' && !fits(details) ? [details.slice(0, 1), details.slice(1)] : [details];
   return lines
     .filter(({ length }) => length > 0)
     .map((line) =>
